@@ -1,0 +1,109 @@
+const { version } = require('./package.json');
+
+const APP_ID = 'com.trailhand.app';
+const NAVY = '#0f172a';
+const ORANGE = '#f97316';
+const LINK_PATH_PREFIXES = ['/g/', '/p/', '/r/', '/bookings/'];
+const LOCATION_PURPOSE = 'Trailhand uses your location to show the trips nearest to you.';
+const PHOTOS_PURPOSE = 'Trailhand adds the photos you choose to your trips and your profile.';
+
+function readUrl(name) {
+  return process.env[name]?.replace(/\/+$/, '');
+}
+
+// docs/phone.md lists the environment variables.
+function createAppConfig() {
+  const apiUrl = readUrl('API_URL');
+  const publicUrl = readUrl('PUBLIC_URL') ?? apiUrl;
+  const linkHost = publicUrl?.startsWith('https://') ? new URL(publicUrl).host : undefined;
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+  return {
+    name: 'Trailhand',
+    slug: 'trailhand',
+    version,
+    scheme: 'trailhand',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      associatedDomains: linkHost && [`applinks:${linkHost}`],
+    },
+    android: {
+      package: APP_ID,
+      allowBackup: false,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon-monochrome.png',
+        backgroundColor: NAVY,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+      intentFilters: linkHost && [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: LINK_PATH_PREFIXES.map((pathPrefix) => ({
+            scheme: 'https',
+            host: linkHost,
+            pathPrefix,
+          })),
+        },
+      ],
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PURPOSE,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        { photosPermission: PHOTOS_PURPOSE, cameraPermission: false, microphonePermission: false },
+      ],
+      [
+        'expo-notifications',
+        { icon: './assets/notification-icon.png', color: ORANGE, defaultChannel: 'default' },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+      'expo-localization',
+      'expo-web-browser',
+    ],
+    extra: {
+      apiUrl,
+      publicUrl,
+      hasMapsKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
+    },
+  };
+}
+
+module.exports = () => {
+  const config = createAppConfig();
+  const { apiUrl } = config.extra;
+  // Expo sets NODE_ENV to production whenever it bundles a release.
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`A release build needs an https API_URL; received ${apiUrl ?? 'no value'}`);
+  }
+  return config;
+};
+
+// The dev project finds the API at run time, so it skips the check above.
+module.exports.createAppConfig = createAppConfig;

@@ -1,0 +1,9 @@
+import { AccessibilityInfo, TextInput } from 'react-native';
+
+/** Fills the gaps in react-native-web that the app's libraries run into. */
+export function patchReactNativeWeb() {
+  // BottomSheetTextInput calls this on blur.
+  TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+  // react-native-web always reports a screen reader, which expands the week strip to a month.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
+}

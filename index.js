@@ -1,0 +1,4 @@
+import { registerApp } from './App';
+import { deviceServices } from './src/platform';
+
+registerApp(deviceServices);

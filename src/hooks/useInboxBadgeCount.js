@@ -1,0 +1,4 @@
+/** Returns the number on the Inbox tab. Zero hides the badge. */
+export function useInboxBadgeCount() {
+  return 0;
+}

@@ -1,0 +1,2 @@
+/** Mounted once, inside the navigation container and after it is ready. */
+export function usePushRegistration() {}

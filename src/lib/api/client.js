@@ -1,0 +1,59 @@
+import { create, isCancel } from 'axios';
+
+import { createApiError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Calls resolve to the response body and reject with an `ApiError`. */
+export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
+
+const formatAuthorization = (token) => `Bearer ${token}`;
+
+/**
+ * Connects `apiClient` to the server and the session. `onUnauthorized` runs when the server rejects
+ * the current token.
+ */
+export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
+  apiClient.defaults.baseURL = baseUrl;
+  apiClient.interceptors.request.clear();
+  apiClient.interceptors.response.clear();
+
+  function addToken(config) {
+    const token = getToken();
+    if (token && !config.isAnonymous) {
+      config.headers.Authorization = formatAuthorization(token);
+    }
+    return config;
+  }
+
+  function rejectWithApiError(error) {
+    if (isCancel(error)) {
+      throw error;
+    }
+    // A late 401 for an earlier token says nothing about the current session.
+    const hasCurrentToken = error.config?.headers.Authorization === formatAuthorization(getToken());
+    if (error.response?.status === 401 && hasCurrentToken) {
+      onUnauthorized();
+    }
+    throw createApiError(error);
+  }
+
+  apiClient.interceptors.request.use(addToken, null, { synchronous: true });
+  apiClient.interceptors.response.use((response) => response.data, rejectWithApiError);
+}
+
+/** Returns the request config that sends `idempotencyKey`. */
+export function createIdempotentConfig(idempotencyKey) {
+  return { headers: { 'Idempotency-Key': idempotencyKey } };
+}
+
+/** Returns the request config for a FormData body. `onProgress` receives a fraction from 0 to 1. */
+export function createUploadConfig(onProgress) {
+  return {
+    // Without this header axios declares a URL-encoded body, which Android's network stack rejects.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
+  };
+}

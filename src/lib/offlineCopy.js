@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+// Android cannot read an AsyncStorage value above 2 MB.
+const MAX_SERIALIZED_LENGTH = 1_500_000;
+
+/** Serializes the most recently fetched queries that fit, without the state of a failed refetch. */
+function serializeClient(persistedClient) {
+  const { clientState } = persistedClient;
+  const newestFirst = [...clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let serializedLength = 0;
+  for (const query of newestFirst) {
+    serializedLength += JSON.stringify(query.state.data).length;
+    if (serializedLength > MAX_SERIALIZED_LENGTH) {
+      break;
+    }
+    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    queries.push({ ...query, state, promise: undefined });
+  }
+  return JSON.stringify({ ...persistedClient, clientState: { ...clientState, queries } });
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'trailhand.offlineCopy',
+  throttleTime: 250,
+  serialize: serializeClient,
+});
+
+/** Loads the stored queries into `queryClient`, or deletes them when another user stored them. */
+export function restoreOfflineCopy(queryClient, userId) {
+  return persistQueryClientRestore({ queryClient, persister, buster: userId, maxAge: MAX_AGE_MS });
+}
+
+/** Stores each query that has `meta: { isPersisted: true }` until the returned function is called. */
+export function subscribeOfflineCopy(queryClient, userId) {
+  return persistQueryClientSubscribe({
+    queryClient,
+    persister,
+    buster: userId,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        Boolean(query.meta?.isPersisted) && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+}
+
+export function deleteOfflineCopy() {
+  return persister.removeClient();
+}

@@ -1,0 +1,46 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import account from './en/account.json';
+import auth from './en/auth.json';
+import booking from './en/booking.json';
+import calendar from './en/calendar.json';
+import catalog from './en/catalog.json';
+import common from './en/common.json';
+import errors from './en/errors.json';
+import notifications from './en/notifications.json';
+import reviews from './en/reviews.json';
+import safety from './en/safety.json';
+import sales from './en/sales.json';
+import search from './en/search.json';
+
+const english = {
+  common,
+  errors,
+  auth,
+  account,
+  catalog,
+  search,
+  calendar,
+  reviews,
+  notifications,
+  safety,
+  booking,
+  sales,
+};
+
+export const NAMESPACES = Object.keys(english);
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en: english },
+  lng: 'en',
+  fallbackLng: 'en',
+  ns: NAMESPACES,
+  defaultNS: 'common',
+  fallbackNS: 'common',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show as entities.
+  interpolation: { escapeValue: false },
+});

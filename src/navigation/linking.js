@@ -1,0 +1,17 @@
+import { getTabsRouteName } from '../lib/navigationState';
+
+/** Returns React Navigation's link options. The tabs of `mode` lie under a linked screen. */
+export function createLinkingOptions({ publicUrl, mode }) {
+  return {
+    prefixes: ['trailhand://', publicUrl].filter(Boolean),
+    config: {
+      initialRouteName: getTabsRouteName(mode),
+      screens: {
+        GuideProfile: 'g/:slug',
+        PackageDetail: 'p/:packageId',
+        WriteReview: 'r/:inviteToken',
+        ClientBooking: 'bookings/:bookingId',
+      },
+    },
+  };
+}

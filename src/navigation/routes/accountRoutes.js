@@ -1,0 +1,3 @@
+import WelcomeScreen from '../../screens/auth/WelcomeScreen';
+
+export const accountRoutes = [{ name: 'Welcome', component: WelcomeScreen }];

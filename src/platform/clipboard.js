@@ -1,0 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export const clipboard = {
+  copyText: (text) => setStringAsync(text),
+};

@@ -1,0 +1,10 @@
+import { styles } from '../styles/components/FloatingButton.styles';
+import Button from './Button';
+
+/**
+ * The orange pill at the bottom right of a tab screen. It takes Button's props.
+ * The list below it needs `layout.floatingButtonClearance` as bottom padding.
+ */
+export default function FloatingButton({ style, ...buttonProps }) {
+  return <Button variant="accent" style={[styles.button, style]} {...buttonProps} />;
+}

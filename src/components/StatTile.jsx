@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { styles } from '../styles/components/StatTile.styles';
+import { fontScaleLimits } from '../styles/theme';
+import Text from './Text';
+
+/**
+ * A figure with its label. Put several in a row with an 8-point gap and `flexWrap: 'wrap'`.
+ * Props: `label`, `value`, `tone` of the value, `isOnHeader`.
+ */
+export default function StatTile({ label, value, tone, isOnHeader = false, style }) {
+  return (
+    <View accessible style={[styles.tile, isOnHeader ? styles.header : styles.light, style]}>
+      <Text
+        variant="caption"
+        tone={isOnHeader ? 'onHeaderSecondary' : 'secondary'}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        style={!isOnHeader && styles.strongLabel}
+      >
+        {label}
+      </Text>
+      <Text
+        variant="heading"
+        tone={isOnHeader ? 'onHeader' : tone}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,4 +1,3 @@
-import i18next from 'i18next';
 import Bike from 'lucide-react-native/icons/bike';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import Compass from 'lucide-react-native/icons/compass';
@@ -10,6 +9,8 @@ import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Utensils from 'lucide-react-native/icons/utensils';
+
+import { i18n } from '../locales/i18n';
 
 const ARTWORK_BY_CATEGORY = {
   fishing: { icon: Fish, cover: require('../../assets/covers/fishing.webp') },
@@ -34,7 +35,7 @@ function resolveCategory(category) {
 }
 
 export function getCategoryLabel(category) {
-  return i18next.t(`categories.${resolveCategory(category)}`);
+  return i18n.t(`categories.${resolveCategory(category)}`);
 }
 
 /** Returns the Lucide icon component of `category`. */

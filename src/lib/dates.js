@@ -7,8 +7,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import i18next from 'i18next';
 
+import { i18n } from '../locales/i18n';
 import { formatWithDateOptions, getDeviceCalendar } from './locale';
 
 const MINUTE_MS = 60_000;
@@ -110,27 +110,27 @@ export function formatInstant(instant) {
 /** "Today", "Tomorrow", "In 2 days", "Yesterday", "3 days ago". */
 export function formatRelativeDay(localDate, today = toLocalDate()) {
   const dayCount = countDaysBetween(today, localDate);
-  if (dayCount === 0) return i18next.t('dates.today');
-  if (dayCount === 1) return i18next.t('dates.tomorrow');
-  if (dayCount === -1) return i18next.t('dates.yesterday');
-  return i18next.t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
+  if (dayCount === 0) return i18n.t('dates.today');
+  if (dayCount === 1) return i18n.t('dates.tomorrow');
+  if (dayCount === -1) return i18n.t('dates.yesterday');
+  return i18n.t(dayCount > 0 ? 'dates.inDays' : 'dates.daysAgo', { count: Math.abs(dayCount) });
 }
 
 /** The time until the instant `deadline`: "41 h left", "25 min left", "Expired". */
 export function formatTimeLeft(deadline, now = new Date()) {
   const minuteCount = Math.ceil((new Date(deadline) - new Date(now)) / MINUTE_MS);
-  if (minuteCount <= 0) return i18next.t('dates.expired');
-  if (minuteCount < MINUTES_PER_HOUR) return i18next.t('dates.minutesLeft', { count: minuteCount });
-  return i18next.t('dates.hoursLeft', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+  if (minuteCount <= 0) return i18n.t('dates.expired');
+  if (minuteCount < MINUTES_PER_HOUR) return i18n.t('dates.minutesLeft', { count: minuteCount });
+  return i18n.t('dates.hoursLeft', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
 }
 
 /** The time since `instant`: "Just now", "5 min ago", "3 h ago", then "Jun 12". */
 export function formatTimeAgo(instant, now = new Date()) {
   const minuteCount = Math.floor((new Date(now) - new Date(instant)) / MINUTE_MS);
-  if (minuteCount < 1) return i18next.t('dates.justNow');
-  if (minuteCount < MINUTES_PER_HOUR) return i18next.t('dates.minutesAgo', { count: minuteCount });
+  if (minuteCount < 1) return i18n.t('dates.justNow');
+  if (minuteCount < MINUTES_PER_HOUR) return i18n.t('dates.minutesAgo', { count: minuteCount });
   if (minuteCount < MINUTES_PER_DAY) {
-    return i18next.t('dates.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+    return i18n.t('dates.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
   }
   const localDate = toLocalDate(instant);
   return formatDateRange(localDate, localDate, toLocalDate(now));
@@ -145,12 +145,12 @@ export function formatDuration(durationMin, { long = false } = {}) {
   };
   const nonZeroCounts = Object.entries(countsByUnit).filter(([, count]) => count > 0);
   return (nonZeroCounts.length > 0 ? nonZeroCounts : [['minutes', 0]])
-    .map(([unit, count]) => i18next.t(`duration.${long ? 'long' : 'short'}.${unit}`, { count }))
+    .map(([unit, count]) => i18n.t(`duration.${long ? 'long' : 'short'}.${unit}`, { count }))
     .join(' ');
 }
 
 /** Names an IANA zone by its city ("Denver time"); returns null when it is the device's zone. */
 export function formatForeignTimeZone(timeZone) {
   if (!timeZone || timeZone === getDeviceCalendar().timeZone) return null;
-  return i18next.t('dates.zoneTime', { city: timeZone.split('/').pop().replace(/_/g, ' ') });
+  return i18n.t('dates.zoneTime', { city: timeZone.split('/').pop().replace(/_/g, ' ') });
 }

@@ -1,5 +1,4 @@
-import i18next from 'i18next';
-
+import { i18n } from '../locales/i18n';
 import { formatNumber, getDeviceLocale } from './locale';
 
 const KM_PER_MILE = 1.609344;
@@ -14,7 +13,7 @@ export function usesMiles() {
 export function formatDistance(distanceKm) {
   const isMiles = usesMiles();
   const distance = Math.max(isMiles ? distanceKm / KM_PER_MILE : distanceKm, 0.1);
-  return i18next.t(isMiles ? 'distance.miles' : 'distance.kilometers', {
+  return i18n.t(isMiles ? 'distance.miles' : 'distance.kilometers', {
     distance: formatNumber(distance, { maximumFractionDigits: distance < 10 ? 1 : 0 }),
   });
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, sizes } from '../theme';
+import { colors, radius, shadows, sizes } from '../theme';
 
 export const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../theme';
+import { layout, sizes, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   header: { ...layout.row, marginBottom: spacing.sm },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../theme';
+import { colors, layout, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   banner: {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, spacing } from '../theme';
+import { layout, radius, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   surface: { ...layout.row, padding: 0, gap: 0 },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
+import { layout, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   rating: { ...layout.row, gap: spacing.xs },

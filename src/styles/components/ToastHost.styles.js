@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../theme';
+import { colors, layout, radius, shadows, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   // The toast covers the header, whose buttons must stay usable.

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { formatMoney } from '../lib/money';
 import account from './en/account.json';
 import auth from './en/auth.json';
 import booking from './en/booking.json';
@@ -44,3 +45,7 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show as entities.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter.add('money', (amountCents, language, { currency }) =>
+  formatMoney(amountCents, currency),
+);

@@ -3,8 +3,8 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 
+import ToastHost from '../components/ToastHost';
 import { ServicesContext } from '../hooks/services';
 import { i18n } from '../locales/i18n';
 
@@ -18,7 +18,7 @@ export default function AppProviders({ services, queryClient, children }) {
             <ServicesContext value={services}>
               <QueryClientProvider client={queryClient}>
                 {children}
-                <Toast />
+                <ToastHost />
               </QueryClientProvider>
             </ServicesContext>
           </I18nextProvider>

@@ -1,10 +1,36 @@
-import { useIsSignedIn } from '../hooks/session';
+import { useTranslation } from 'react-i18next';
 
-function SignInGuard({ children }) {
-  return useIsSignedIn() ? children : null;
+import SignedOutState from '../components/account/SignedOutState';
+import GradientHeader from '../components/GradientHeader';
+import Screen from '../components/Screen';
+import { useIsSignedIn, useRequireSignIn } from '../hooks/session';
+
+function SignInGuard({ route, navigation, children }) {
+  const { t } = useTranslation('account');
+  const isSignedIn = useIsSignedIn();
+  const { requireSignIn } = useRequireSignIn();
+  if (isSignedIn) {
+    return children;
+  }
+
+  const isTab = navigation.getState().type === 'tab';
+  return (
+    <Screen>
+      {isTab ? (
+        <GradientHeader title={t(`tabs.${route.name}`)} />
+      ) : (
+        <GradientHeader title={t('common:appName')} onBack={navigation.goBack} />
+      )}
+      <SignedOutState routeName={route.name} onSignIn={requireSignIn} />
+    </Screen>
+  );
 }
 
 /** The `layout` of a route that has `isSignInRequired`. */
-export function renderSignInGuard({ children }) {
-  return <SignInGuard>{children}</SignInGuard>;
+export function renderSignInGuard({ route, navigation, children }) {
+  return (
+    <SignInGuard route={route} navigation={navigation}>
+      {children}
+    </SignInGuard>
+  );
 }

@@ -1,5 +1,26 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import GradientHeader from '../GradientHeader';
+import Logo from '../Logo';
+import Screen from '../Screen';
+
+function CrashView({ onReset }) {
+  const { t } = useTranslation('errors');
+  return (
+    <Screen>
+      <GradientHeader leading={<Logo />} />
+      <EmptyState
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={<Button label={t('crash.action')} onPress={onReset} />}
+      />
+    </Screen>
+  );
+}
 
 /** Replaces children that threw during rendering with a way back. */
 export default class ErrorBoundary extends Component {
@@ -19,6 +40,6 @@ export default class ErrorBoundary extends Component {
   };
 
   render() {
-    return this.state.hasError ? null : this.props.children;
+    return this.state.hasError ? <CrashView onReset={this.handleReset} /> : this.props.children;
   }
 }

@@ -1,5 +1,6 @@
 import { create, isCancel } from 'axios';
 
+import { getDeviceLocale } from '../locale';
 import { createApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -10,12 +11,19 @@ export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
 const formatAuthorization = (token) => `Bearer ${token}`;
 
+/** The server reads a phone number without a country code in this tag's region. */
+function getLanguageTag() {
+  const { languageCode, regionCode } = getDeviceLocale();
+  return [languageCode, regionCode].filter(Boolean).join('-');
+}
+
 /**
  * Connects `apiClient` to the server and the session. `onUnauthorized` runs when the server rejects
  * the current token.
  */
 export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
   apiClient.defaults.baseURL = baseUrl;
+  apiClient.defaults.headers.common['Accept-Language'] = getLanguageTag();
   apiClient.interceptors.request.clear();
   apiClient.interceptors.response.clear();
 

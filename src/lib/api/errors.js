@@ -34,7 +34,10 @@ export function isOutcomeUnknown(error) {
   return isConnectionError(error) || error.status >= 500;
 }
 
-/** Returns the user-facing text under `errors.<code>`, searching every namespace. */
+/**
+ * Returns the user-facing text under `errors.<code>`, searching every namespace. The text can
+ * interpolate `error.details`; `{{name_cents, money}}` formats an amount in `details.currency`.
+ */
 export function getErrorMessage(error) {
   return i18n.t([`errors.${error?.code}`, 'errors.unknown'], { ...error?.details, ns: NAMESPACES });
 }

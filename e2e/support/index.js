@@ -1,0 +1,19 @@
+const { expect } = require('@playwright/test');
+
+const { captureScreen } = require('./captureScreen');
+const { createEmail } = require('./createApi');
+const factories = require('./factories');
+const { test } = require('./fixtures');
+
+const SEED_GUIDE_EMAIL = 'nora@trailhand.test';
+const SEED_CLIENT_EMAIL = 'jo@trailhand.test';
+
+module.exports = {
+  test,
+  expect,
+  captureScreen,
+  createEmail,
+  SEED_GUIDE_EMAIL,
+  SEED_CLIENT_EMAIL,
+  ...factories,
+};

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+
+/** Invites a visitor to sign in, with the wording for `routeName` when it has its own. */
+export default function SignedOutState({ routeName, onSignIn }) {
+  const { t } = useTranslation('account');
+  const translate = (key) => t([`signedOut.${routeName}.${key}`, `signedOut.default.${key}`]);
+
+  return (
+    <EmptyState
+      category={routeName === 'MyTrips' ? 'hiking' : 'other'}
+      title={translate('title')}
+      message={translate('message')}
+      action={<Button variant="accent" label={t('signedOut.action')} onPress={onSignIn} />}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+export const CLIENT_USER = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'jo@example.com',
+  display_name: 'Jo Rivera',
+  phone: null,
+  roles: ['client'],
+  has_password: false,
+  has_guide_profile: false,
+};
+
+export const GUIDE_USER = {
+  id: '00000000-0000-4000-8000-000000000002',
+  email: 'nora@example.com',
+  display_name: 'Nora Lindqvist',
+  phone: '+14065550123',
+  roles: ['client', 'guide'],
+  has_password: true,
+  has_guide_profile: true,
+};

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { styles } from '../styles/components/PackageRow.styles';
+import Card from './Card';
 import CoverImage from './CoverImage';
 import Text from './Text';
+import Touchable from './Touchable';
 
 /**
  * A card with a thumbnail. Props: `title`, `subtitle`, `photoUrl`, `category`, `onPress`,

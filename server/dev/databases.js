@@ -1,0 +1,43 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+// Like psql, connect as the operating system's user when the URL names no role. pg reads only the
+// USER variable, which some environments lack.
+process.env.PGUSER ??= userInfo().username;
+
+export function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Returns the URL of another database on the same server. */
+export function replaceDatabaseName(databaseUrl, databaseName) {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+async function runMaintenanceQuery(databaseUrl, text, values) {
+  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+  await client.connect();
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(databaseUrl, { templateName = 'template0' } = {}) {
+  const name = getDatabaseName(databaseUrl);
+  const lookup = 'SELECT FROM pg_database WHERE datname = $1';
+  if ((await runMaintenanceQuery(databaseUrl, lookup, [name])).rowCount > 0) return;
+  await runMaintenanceQuery(
+    databaseUrl,
+    `CREATE DATABASE ${pg.escapeIdentifier(name)}
+     TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
+}
+
+export async function dropDatabase(databaseUrl) {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runMaintenanceQuery(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+}

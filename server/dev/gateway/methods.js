@@ -1,0 +1,169 @@
+import { PaymentGatewayError } from '../../src/adapters/paymentGateway.js';
+import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
+import { queryRow, queryRows } from '../../src/queries/rows.js';
+import { withTransaction } from '../../src/queries/transactions.js';
+
+// Real processors forget a key after about a day, and then repeat the refund.
+const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
+
+function serializeRefund(row) {
+  return {
+    refundId: row.id,
+    idempotencyKey: row.idempotency_key,
+    amountCents: row.amount_cents,
+    status: row.status,
+  };
+}
+
+function listRefunds(connection, paymentId) {
+  return queryRows(connection, 'SELECT * FROM fake_gateway.refunds WHERE payment_id = $1', [
+    paymentId,
+  ]);
+}
+
+/** The methods of the PaymentGateway interface. */
+export function createGatewayMethods({ database, clock, publicUrl, settings }) {
+  async function getAccountRow(accountId) {
+    const lookup = 'SELECT * FROM fake_gateway.accounts WHERE id = $1';
+    const account = await queryRow(database, lookup, [accountId]);
+    if (!account) throw new PaymentGatewayError('rejected', `accountId ${accountId} is unknown`);
+    return account;
+  }
+
+  async function getPayment({ accountId, paymentId }) {
+    const payment = await queryRow(
+      database,
+      'SELECT * FROM fake_gateway.payments WHERE id = $1 AND account_id = $2',
+      [paymentId, accountId],
+    );
+    if (!payment) throw new PaymentGatewayError('rejected', `paymentId ${paymentId} is unknown`);
+    const isExpired =
+      payment.status === 'authorized' && payment.authorization_expires_at <= clock.now();
+    return {
+      status: isExpired ? 'expired' : payment.status,
+      amountCents: payment.amount_cents,
+      currency: payment.currency,
+      authorizationExpiresAt: payment.authorization_expires_at ?? undefined,
+      declineReason: payment.decline_reason ?? undefined,
+      refunds: (await listRefunds(database, paymentId)).map(serializeRefund),
+    };
+  }
+
+  async function changeStatus(reference, { from, to, acceptedStatuses }) {
+    await database.query(
+      `UPDATE fake_gateway.payments SET status = $3
+       WHERE id = $1 AND account_id = $2 AND status = ANY($4)
+         AND coalesce(authorization_expires_at > $5, true)`,
+      [reference.paymentId, reference.accountId, to, from, clock.now()],
+    );
+    const payment = await getPayment(reference);
+    if (!acceptedStatuses.includes(payment.status)) {
+      throw new PaymentGatewayError('invalid_state', `a ${payment.status} payment cannot be ${to}`);
+    }
+    return payment;
+  }
+
+  function createRefund({ idempotencyKey, accountId, paymentId, amountCents }, { leavePending }) {
+    return withTransaction(database, async (connection) => {
+      const payment = await queryRow(
+        connection,
+        'SELECT * FROM fake_gateway.payments WHERE id = $1 AND account_id = $2 FOR UPDATE',
+        [paymentId, accountId],
+      );
+      if (payment?.status !== 'captured') {
+        throw new PaymentGatewayError('invalid_state', `paymentId ${paymentId} is not captured`);
+      }
+
+      const refunds = await listRefunds(connection, paymentId);
+      const keyCutoff = addMilliseconds(clock.now(), -IDEMPOTENCY_KEY_LIFETIME_MS);
+      const earlierRefund = refunds.find(
+        (refund) => refund.idempotency_key === idempotencyKey && refund.created_at > keyCutoff,
+      );
+      if (earlierRefund) return serializeRefund(earlierRefund);
+
+      const refundedCents = refunds
+        .filter((refund) => refund.status !== 'failed')
+        .reduce((sum, refund) => sum + refund.amount_cents, 0);
+      if (refundedCents + amountCents > payment.amount_cents) {
+        throw new PaymentGatewayError('rejected', `amountCents ${amountCents} exceeds the balance`);
+      }
+
+      const refund = await queryRow(
+        connection,
+        `INSERT INTO fake_gateway.refunds (payment_id, idempotency_key, amount_cents, status, created_at)
+         VALUES ($1, $2, $3, $4, $5) RETURNING *`,
+        [
+          paymentId,
+          idempotencyKey,
+          amountCents,
+          leavePending ? 'pending' : 'succeeded',
+          clock.now(),
+        ],
+      );
+      return serializeRefund(refund);
+    });
+  }
+
+  return {
+    async createPayoutAccount({ idempotencyKey, email }) {
+      const { id } = await queryRow(
+        database,
+        `INSERT INTO fake_gateway.accounts (idempotency_key, email) VALUES ($1, $2)
+         ON CONFLICT (idempotency_key) DO UPDATE SET email = $2 RETURNING id`,
+        [idempotencyKey, email],
+      );
+      return { accountId: id };
+    },
+
+    async createOnboardingLink({ accountId, returnUrl }) {
+      await getAccountRow(accountId);
+      await database.query('UPDATE fake_gateway.accounts SET return_url = $2 WHERE id = $1', [
+        accountId,
+        returnUrl,
+      ]);
+      const url = `${publicUrl}/dev/onboarding/${accountId}`;
+      return { url, presentationMode: settings.presentationMode };
+    },
+
+    async getPayoutAccount({ accountId }) {
+      return { payoutsEnabled: (await getAccountRow(accountId)).payouts_enabled };
+    },
+
+    async createPayment(input) {
+      const { idempotencyKey, accountId, amountCents, currency, description, returnUrl } = input;
+      if (!(await getAccountRow(accountId)).payouts_enabled) {
+        throw new PaymentGatewayError(
+          'account_restricted',
+          `accountId ${accountId} has no payouts`,
+        );
+      }
+      const { id } = await queryRow(
+        database,
+        `INSERT INTO fake_gateway.payments
+           (idempotency_key, account_id, amount_cents, currency, description, return_url)
+         VALUES ($1, $2, $3, $4, $5, $6)
+         ON CONFLICT (idempotency_key) DO UPDATE SET idempotency_key = $1 RETURNING id`,
+        [idempotencyKey, accountId, amountCents, currency, description, returnUrl],
+      );
+      return { paymentId: id, checkoutUrl: `${publicUrl}/dev/card/${id}` };
+    },
+
+    getPayment,
+
+    capturePayment: (reference, { leavePending }) =>
+      changeStatus(reference, {
+        from: ['authorized'],
+        to: leavePending ? 'capture_pending' : 'captured',
+        acceptedStatuses: ['capture_pending', 'captured'],
+      }),
+
+    cancelPayment: (reference) =>
+      changeStatus(reference, {
+        from: ['open', 'authorized'],
+        to: 'cancelled',
+        acceptedStatuses: ['cancelled', 'expired', 'failed'],
+      }),
+
+    createRefund,
+  };
+}

@@ -1,0 +1,24 @@
+import { runTaskListOnce } from 'graphile-worker';
+import { createWorkerOptions, TASKS } from '../src/jobs/index.js';
+
+/** Runs the jobs in the queue, those waiting for a retry included, and waits for them. */
+export async function runQueuedJobs(context) {
+  const { taskList, logger } = createWorkerOptions(context);
+  const connection = await context.database.connect();
+  try {
+    await connection.query(
+      'SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), now())',
+    );
+    await runTaskListOnce({ logger, noHandleSignals: true }, taskList, connection).promise;
+  } finally {
+    connection.release();
+  }
+}
+
+/** Runs every recurring task now instead of on its schedule, and then the queue. */
+export async function runDueJobs(context) {
+  for (const task of Object.values(TASKS)) {
+    if (task.schedule) await task.run(context, {});
+  }
+  await runQueuedJobs(context);
+}

@@ -1,0 +1,36 @@
+-- Up Migration
+
+CREATE TABLE reviews (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  guide_id uuid NOT NULL REFERENCES guide_profiles,
+  booking_id uuid NOT NULL UNIQUE REFERENCES bookings,
+  author_id uuid NOT NULL REFERENCES users CHECK (author_id <> guide_id),
+  rating int NOT NULL CHECK (rating BETWEEN 1 AND 5),
+  text text NOT NULL DEFAULT '',
+  reply_text text,
+  replied_at timestamptz,
+  -- Set when the operator hides the review.
+  hidden_at timestamptz,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON reviews (guide_id, created_at, id);
+CREATE INDEX ON reviews (author_id);
+
+CREATE TABLE review_invites (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  booking_id uuid NOT NULL REFERENCES bookings,
+  token_hash text NOT NULL UNIQUE,
+  sent_to text NOT NULL,
+  expires_at timestamptz NOT NULL,
+  used boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON review_invites (booking_id);
+
+CREATE TABLE endorsements (
+  endorser_id uuid NOT NULL REFERENCES guide_profiles,
+  endorsee_id uuid NOT NULL REFERENCES guide_profiles CHECK (endorsee_id <> endorser_id),
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (endorser_id, endorsee_id)
+);
+CREATE INDEX ON endorsements (endorsee_id);

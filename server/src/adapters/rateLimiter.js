@@ -1,0 +1,40 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../domain/errors.js';
+import { hashToken } from '../domain/tokens.js';
+
+/** @typedef {{ name: string, limit: number, windowSeconds: number }} RateLimit */
+
+function createRateLimitError({ name, limit, windowSeconds }, { msBeforeNext }) {
+  const message = `${name} is limited to ${limit} per ${windowSeconds} seconds`;
+  const details = { limit, retry_after_seconds: Math.ceil(msBeforeNext / 1000) };
+  return new ApiError(429, 'rate_limited', message, { details });
+}
+
+/** Counts in PostgreSQL, so that a limit holds across server processes. */
+export function createRateLimiter(database) {
+  function createCounter({ name, limit, windowSeconds }) {
+    return new RateLimiterPostgres({
+      storeClient: database,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: limit,
+      duration: windowSeconds,
+    });
+  }
+
+  return {
+    /** Counts one use of a {@link RateLimit} for `key`, and throws a 429 error past the limit. */
+    async consume(rateLimit, key) {
+      try {
+        await createCounter(rateLimit).consume(hashToken(key));
+      } catch (error) {
+        throw error instanceof RateLimiterRes ? createRateLimitError(rateLimit, error) : error;
+      }
+    },
+    /** Takes back one use. */
+    release: (rateLimit, key) => createCounter(rateLimit).reward(hashToken(key)),
+  };
+}

@@ -1,0 +1,38 @@
+import express from 'express';
+import helmet from 'helmet';
+import { createAuthenticator } from './middleware/authentication.js';
+import { createErrorHandler } from './middleware/errors.js';
+import { parseJsonBody, rejectNulInUrl } from './middleware/input.js';
+import { createRequestLogger } from './middleware/requestLog.js';
+import { createValidator } from './middleware/validation.js';
+import { addApiRoutes } from './routes/index.js';
+import { addPageRoutes } from './routes/pages.js';
+
+/** @param {ReturnType<import('./context.js').createContext>} context */
+export function createApp(context, { validateResponses = false } = {}) {
+  const { config, logger } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  // Responses are never cached, so hashing each one for an ETag would be wasted work.
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger));
+  app.use(
+    helmet({
+      // Link previews and emails embed the photos from other origins.
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    }),
+  );
+  app.use(rejectNulInUrl);
+  app.use('/photos', express.static(config.photoDirectory, { immutable: true, maxAge: '1y' }));
+  addPageRoutes(app, context);
+
+  app.use(createAuthenticator(context));
+  app.use(parseJsonBody);
+  app.use(createValidator({ validateResponses }));
+  addApiRoutes(app, context);
+
+  app.use(createErrorHandler(logger));
+  return app;
+}

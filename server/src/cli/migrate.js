@@ -1,0 +1,8 @@
+import { migrateDatabase } from '../adapters/migrations.js';
+import { readDatabaseUrl } from '../config.js';
+import { runCommand } from './runCommand.js';
+
+await runCommand(async () => {
+  const migrationNames = await migrateDatabase(readDatabaseUrl());
+  console.log(`Applied ${migrationNames.length} migrations. ${migrationNames.join(' ')}`);
+});

@@ -1,0 +1,26 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { createFieldError } from './errors.js';
+
+// The excluded punctuation would let one value name several recipients in a mail header.
+const EMAIL_PATTERN = /^[^\s@,;:<>()[\]"\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
+
+export function normalizeEmail(field, email) {
+  if (!EMAIL_PATTERN.test(email)) {
+    throw createFieldError(field, 'invalid_email', `${field} is not an email address`);
+  }
+  return email.toLowerCase();
+}
+
+/**
+ * Returns the number in E.164 form, or null for an empty value. A number without a country code
+ * is read as one of `region` (ISO 3166).
+ */
+export function normalizePhone(field, phone, region) {
+  if (!phone) return null;
+  const parsedPhone = parsePhoneNumberFromString(phone, region);
+  if (!parsedPhone?.isValid()) {
+    const message = `${field} is not a phone number of region ${region}; add a country code`;
+    throw createFieldError(field, 'invalid_phone', message);
+  }
+  return parsedPhone.number;
+}

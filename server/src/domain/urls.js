@@ -1,0 +1,35 @@
+const PHOTO_FILE_SUFFIXES = { card: 'card.webp', full: 'full.jpg' };
+
+/** @param {'card' | 'full'} size */
+export function getPhotoFileName(storageKey, size) {
+  return `${storageKey}-${PHOTO_FILE_SUFFIXES[size]}`;
+}
+
+/** Returns null when there is no photo. */
+export function getPhotoUrl(config, storageKey, size = 'card') {
+  return storageKey ? `${config.publicUrl}/photos/${getPhotoFileName(storageKey, size)}` : null;
+}
+
+export function getProfileUrl(config, slug) {
+  return `${config.publicUrl}/g/${slug}`;
+}
+
+export function getPackageUrl(config, packageId) {
+  return `${config.publicUrl}/p/${packageId}`;
+}
+
+export function getReviewInviteUrl(config, token) {
+  return `${config.publicUrl}/r/${token}`;
+}
+
+export function getBookingUrl(config, bookingId) {
+  return `${config.publicUrl}/b/${bookingId}`;
+}
+
+export function getPaymentReturnUrl(config) {
+  return `${config.publicUrl}/payment-return`;
+}
+
+export function getPayoutReturnUrl(config) {
+  return `${config.publicUrl}/payout-return`;
+}

@@ -1,0 +1,67 @@
+import OpenApiValidator from 'express-openapi-validator';
+import { ApiError } from '../domain/errors.js';
+import { MAX_BODY_BYTES } from './input.js';
+import { MAX_PHOTO_BYTES } from './validation.js';
+
+const CODES_BY_STATUS = { 401: 'unauthenticated', 404: 'not_found', 405: 'method_not_allowed' };
+
+const LIMIT_CODES_BY_KEYWORD = {
+  minLength: 'too_short',
+  maxLength: 'too_long',
+  minimum: 'too_small',
+  maximum: 'too_large',
+  minItems: 'too_few',
+  maxItems: 'too_many',
+};
+
+// SQLSTATE class 22: PostgreSQL refused a value, such as a date outside its range.
+const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
+// SQLSTATE classes 08 and 57P, and socket errors: PostgreSQL is down or restarting.
+const CONNECTION_ERROR_PATTERN = /^(08...|57P0.|ECONNREFUSED|ECONNRESET)$/;
+
+/** Turns `{ path: '/body/title', errorCode: 'maxLength.openapi.validation' }` into a field entry. */
+function describeViolation({ path, errorCode = '', message }) {
+  const field = path.split('/').slice(2).join('.') || 'body';
+  const [keyword] = errorCode.split('.');
+  const limitCode = LIMIT_CODES_BY_KEYWORD[keyword];
+  const limit = limitCode && Number(message.match(/-?\d+/));
+  const isMissing = keyword === 'required' || (keyword === 'minLength' && limit === 1);
+  const code = isMissing ? 'required' : (limitCode ?? 'invalid');
+  return [field, { code, message: `${field} ${message}`, limit }];
+}
+
+function convertToApiError(error) {
+  if (error instanceof ApiError) return error;
+  if (error instanceof OpenApiValidator.error.BadRequest) {
+    const fields = Object.fromEntries(error.errors.slice(0, 20).map(describeViolation));
+    const messages = Object.values(fields).map((field) => field.message);
+    return new ApiError(400, 'invalid_input', messages.join('; '), { fields });
+  }
+  if (error.status === 413) {
+    const limit = error.type === 'entity.too.large' ? MAX_BODY_BYTES : MAX_PHOTO_BYTES;
+    const message = `the request body exceeds ${limit} bytes`;
+    return new ApiError(413, 'payload_too_large', message, { details: { limit } });
+  }
+  if (error.status >= 400 && error.status < 500) {
+    const code = CODES_BY_STATUS[error.status] ?? 'invalid_input';
+    return new ApiError(error.status, code, error.message);
+  }
+  if (DATA_EXCEPTION_PATTERN.test(error.code)) {
+    return new ApiError(400, 'invalid_input', error.message);
+  }
+  if (CONNECTION_ERROR_PATTERN.test(error.code)) {
+    return new ApiError(503, 'service_unavailable', 'the database is unavailable');
+  }
+  return new ApiError(500, 'internal_error', 'the server failed to handle the request');
+}
+
+export function createErrorHandler(logger) {
+  return (error, req, res, next) => {
+    const { status, code, message, fields, details } = convertToApiError(error);
+    if (status >= 500 && !(error instanceof ApiError))
+      logger.error({ err: error }, 'request failed');
+    if (res.headersSent) return next(error);
+    if (details?.retry_after_seconds) res.set('Retry-After', details.retry_after_seconds);
+    res.status(status).json({ error: { code, message, fields, details } });
+  };
+}

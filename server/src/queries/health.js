@@ -1,0 +1,3 @@
+export async function pingDatabase(connection) {
+  await connection.query('SELECT 1');
+}

@@ -1,0 +1,43 @@
+import pg from 'pg';
+
+const quoteIdentifier = pg.escapeIdentifier;
+
+function listDefinedEntries(values) {
+  return Object.entries(values).filter(([, value]) => value !== undefined);
+}
+
+/** Returns the first row of the result, or undefined. */
+export async function queryRow(connection, query, parameters) {
+  return (await connection.query(query, parameters)).rows[0];
+}
+
+export async function queryRows(connection, query, parameters) {
+  return (await connection.query(query, parameters)).rows;
+}
+
+/** Inserts `values`, keyed by column name, and returns the row. Undefined means the default. */
+export function insertRow(connection, table, values) {
+  const entries = listDefinedEntries(values);
+  const columns = entries.map(([column]) => quoteIdentifier(column));
+  const placeholders = entries.map((entry, index) => `$${index + 1}`);
+  return queryRow(
+    connection,
+    `INSERT INTO ${quoteIdentifier(table)} (${columns}) VALUES (${placeholders}) RETURNING *`,
+    entries.map(([, value]) => value),
+  );
+}
+
+/** Sets `values` on the row with the given key, such as `{ id }`. Undefined means unchanged. */
+export function updateRow(connection, table, key, values) {
+  const [[keyColumn, keyValue]] = Object.entries(key);
+  // Assigning the key to itself keeps the statement valid when nothing else changes.
+  const entries = [[keyColumn, keyValue], ...listDefinedEntries(values)];
+  const assignments = entries.map(
+    ([column], index) => `${quoteIdentifier(column)} = $${index + 1}`,
+  );
+  return queryRow(
+    connection,
+    `UPDATE ${quoteIdentifier(table)} SET ${assignments} WHERE ${assignments[0]} RETURNING *`,
+    entries.map(([, value]) => value),
+  );
+}

@@ -1,0 +1,32 @@
+import { queryRow } from './rows.js';
+
+export async function withTransaction(database, action) {
+  const connection = await database.connect();
+  try {
+    await connection.query('BEGIN');
+    const result = await action(connection);
+    await connection.query('COMMIT');
+    connection.release();
+    return result;
+  } catch (error) {
+    // Passing the rollback's error to release() removes a broken connection from the pool.
+    await connection.query('ROLLBACK').then(() => connection.release(), connection.release);
+    throw error;
+  }
+}
+
+/**
+ * Runs `action(connection, guideProfile)` in a transaction that first locks the guide's row. Every
+ * booking or schedule change takes this lock and reads afterwards, which serializes seats, overlaps
+ * and regeneration for one guide. `action` must not call the gateway or use another connection.
+ */
+export function withGuideLock(database, guideId, action) {
+  return withTransaction(database, async (connection) => {
+    const guideProfile = await queryRow(
+      connection,
+      'SELECT * FROM guide_profiles WHERE user_id = $1 FOR NO KEY UPDATE',
+      [guideId],
+    );
+    return action(connection, guideProfile);
+  });
+}

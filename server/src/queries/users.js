@@ -1,0 +1,32 @@
+import { queryRow, updateRow } from './rows.js';
+
+export const USER_COLUMNS = `
+  users.*, EXISTS (SELECT FROM guide_profiles WHERE user_id = users.id) AS has_guide_profile`;
+
+export function findUser(connection, userId) {
+  return queryRow(connection, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+}
+
+export function findUserByEmail(connection, email) {
+  return queryRow(connection, `SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [email]);
+}
+
+export async function insertUserIfAbsent(connection, email, now) {
+  await connection.query(
+    'INSERT INTO users (email, created_at) VALUES ($1, $2) ON CONFLICT (email) DO NOTHING',
+    [email, now],
+  );
+}
+
+export function updateUser(connection, userId, values) {
+  return updateRow(connection, 'users', { id: userId }, values);
+}
+
+/** True when either user has blocked the other. */
+export async function hasBlockBetween(connection, userId, otherUserId) {
+  const { rowCount } = await connection.query(
+    'SELECT FROM user_blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1))',
+    [userId, otherUserId],
+  );
+  return rowCount > 0;
+}

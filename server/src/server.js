@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { promisify } from 'node:util';
+import { closeContext } from './context.js';
+import { startWorker } from './jobs/index.js';
+
+const IDLE_CONNECTION_SWEEP_MS = 100;
+
+/** Serves `app` and runs the jobs. The returned function finishes the work in progress and stops. */
+export async function startServer(app, context) {
+  const httpServer = app.listen(context.config.port, context.config.host);
+  await once(httpServer, 'listening');
+  const worker = await startWorker(context);
+
+  return async function stopServer() {
+    // close() waits for keep-alive connections, which become idle as their responses finish.
+    const sweepTimer = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_CONNECTION_SWEEP_MS,
+    );
+    await Promise.all([promisify(httpServer.close).call(httpServer), worker.stop()]);
+    clearInterval(sweepTimer);
+    await closeContext(context);
+  };
+}
+
+export function stopOnSignal(stop) {
+  let stopPromise;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      stopPromise ??= stop().then(() => process.exit(0));
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import { normalizePhone } from '../domain/contacts.js';
+import { createFieldError } from '../domain/errors.js';
+import { MINUTE_MS } from '../domain/time.js';
+import { assertPasswordLength, serializeUser } from '../domain/users.js';
+import { deleteUserSessions } from '../queries/sessions.js';
+import { withTransaction } from '../queries/transactions.js';
+import { updateUser } from '../queries/users.js';
+import { PASSWORD_ATTEMPT_LIMIT } from './signIn.js';
+
+const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
+
+export function getAccount(user) {
+  return serializeUser(user);
+}
+
+export async function updateAccount({ database }, user, input, phoneRegion) {
+  const updatedUser = await updateUser(database, user.id, {
+    display_name: input.display_name,
+    roles: input.roles,
+    phone: 'phone' in input ? normalizePhone('phone', input.phone, phoneRegion) : undefined,
+  });
+  return serializeUser({ ...user, ...updatedUser });
+}
+
+async function assertMaySetPassword(context, user, currentPassword) {
+  const hasRecentCodeSignIn =
+    user.sign_in_method === 'code' && context.clock.now() - user.signed_in_at <= RECENT_SIGN_IN_MS;
+  if (hasRecentCodeSignIn) return;
+
+  if (!currentPassword) {
+    const message = 'current_password is required without a code sign-in in the last 10 minutes';
+    throw createFieldError('current_password', 'verification_required', message);
+  }
+  await context.rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, user.email);
+  if (!(await context.passwordHasher.verifyPassword(currentPassword, user.password_hash))) {
+    throw createFieldError('current_password', 'password_incorrect', 'current_password is wrong');
+  }
+}
+
+export async function setPassword(context, user, input) {
+  assertPasswordLength(input.password);
+  await assertMaySetPassword(context, user, input.current_password);
+
+  const passwordHash = await context.passwordHasher.hashPassword(input.password);
+  await withTransaction(context.database, async (connection) => {
+    await updateUser(connection, user.id, { password_hash: passwordHash });
+    await deleteUserSessions(connection, user.id, { exceptTokenHash: user.session_token_hash });
+  });
+}

@@ -1,0 +1,27 @@
+import { addMilliseconds, DAY_MS } from '../domain/time.js';
+import { pingDatabase } from '../queries/health.js';
+import { deleteIdempotencyKeysBefore } from '../queries/idempotencyKeys.js';
+import { deleteExpiredRateLimits } from '../queries/rateLimits.js';
+import { deleteUnusedSessions } from '../queries/sessions.js';
+import { deleteExpiredSignInCodes } from '../queries/signInCodes.js';
+import { SESSION_IDLE_TIMEOUT_MS } from './sessions.js';
+
+const IDEMPOTENCY_KEY_LIFETIME_MS = 30 * DAY_MS;
+
+export async function deleteExpiredRecords({ database, clock }) {
+  const now = clock.now();
+  await deleteExpiredSignInCodes(database, now);
+  await deleteUnusedSessions(database, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
+  await deleteIdempotencyKeysBefore(database, addMilliseconds(now, -IDEMPOTENCY_KEY_LIFETIME_MS));
+  await deleteExpiredRateLimits(database);
+}
+
+export async function isDatabaseUp({ database, logger }) {
+  try {
+    await pingDatabase(database);
+    return true;
+  } catch (error) {
+    logger.warn({ err: error }, 'the health check cannot reach the database');
+    return false;
+  }
+}

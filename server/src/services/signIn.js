@@ -1,0 +1,84 @@
+import { normalizeEmail } from '../domain/contacts.js';
+import { ApiError } from '../domain/errors.js';
+import { addMilliseconds, MINUTE_MS } from '../domain/time.js';
+import { generateSignInCode, hashToken } from '../domain/tokens.js';
+import { assertPasswordLength } from '../domain/users.js';
+import { countCodeAttempt, deleteSignInCode, replaceSignInCode } from '../queries/signInCodes.js';
+import { findUserByEmail, insertUserIfAbsent } from '../queries/users.js';
+import { renderSignInCodeEmail } from '../views/emails/signInCode.js';
+import { createSession } from './sessions.js';
+
+const CODE_LIFETIME_MIN = 10;
+const MAX_ATTEMPTS_PER_CODE = 5;
+
+const CODE_REQUEST_LIMIT = { name: 'code_requests', limit: 5, windowSeconds: 900 };
+const FAILED_CODE_LIMIT = { name: 'failed_code_attempts', limit: 20, windowSeconds: 86_400 };
+export const PASSWORD_ATTEMPT_LIMIT = { name: 'password_attempts', limit: 10, windowSeconds: 900 };
+
+function consumeIpLimit({ config, rateLimiter }, ipAddress) {
+  const rateLimit = { name: 'sign_ins_per_ip', limit: config.signInLimitPerIp, windowSeconds: 900 };
+  return rateLimiter.consume(rateLimit, ipAddress);
+}
+
+function hashCode(email, code) {
+  return hashToken(`${email}:${code}`);
+}
+
+export async function requestSignInCode(context, input, ipAddress) {
+  const email = normalizeEmail('email', input.email);
+  await consumeIpLimit(context, ipAddress);
+  await context.rateLimiter.consume(CODE_REQUEST_LIMIT, email);
+
+  const code = generateSignInCode();
+  await replaceSignInCode(context.database, {
+    email,
+    codeHash: hashCode(email, code),
+    expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MIN * MINUTE_MS),
+  });
+
+  // Sent here and not by a job, because a job's payload would store the code in clear.
+  const message = renderSignInCodeEmail({ code, lifetimeMin: CODE_LIFETIME_MIN });
+  try {
+    await context.mailer.send({ to: email, ...message });
+  } catch (error) {
+    context.logger.error({ err: error }, 'sending the sign-in code failed');
+    await context.rateLimiter.release(CODE_REQUEST_LIMIT, email);
+    throw new ApiError(503, 'mail_unavailable', 'the SMTP server did not accept the message');
+  }
+}
+
+export async function signInWithCode(context, input, ipAddress) {
+  const { database, clock, rateLimiter } = context;
+  const email = normalizeEmail('email', input.email);
+  await consumeIpLimit(context, ipAddress);
+  await rateLimiter.consume(FAILED_CODE_LIMIT, email);
+
+  const storedCode = await countCodeAttempt(database, email);
+  const isUsable =
+    storedCode?.expires_at > clock.now() && storedCode.attempt_count <= MAX_ATTEMPTS_PER_CODE;
+  if (!isUsable) {
+    throw new ApiError(400, 'code_expired', 'the code is expired, used or out of attempts');
+  }
+  const codeHash = hashCode(email, input.code.replaceAll(/\D/g, ''));
+  if (!(await deleteSignInCode(database, email, codeHash))) {
+    throw new ApiError(400, 'code_incorrect', 'code does not match the emailed code');
+  }
+
+  await rateLimiter.release(FAILED_CODE_LIMIT, email);
+  await insertUserIfAbsent(database, email, clock.now());
+  return createSession(context, await findUserByEmail(database, email), 'code');
+}
+
+export async function signInWithPassword(context, input, ipAddress) {
+  const email = normalizeEmail('email', input.email);
+  assertPasswordLength(input.password);
+  await consumeIpLimit(context, ipAddress);
+  await context.rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, email);
+
+  const user = await findUserByEmail(context.database, email);
+  if (!(await context.passwordHasher.verifyPassword(input.password, user?.password_hash))) {
+    throw new ApiError(401, 'credentials_incorrect', 'email and password do not match an account');
+  }
+  await context.rateLimiter.release(PASSWORD_ATTEMPT_LIMIT, email);
+  return createSession(context, user, 'password');
+}

@@ -1,0 +1,117 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createFakeClock } from '../../dev/clock.js';
+import { createDevContext, readDevConfig } from '../../dev/context.js';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
+import { DEFAULT_GATEWAY_SETTINGS } from '../../dev/gateway/index.js';
+import { runDueJobs, runQueuedJobs } from '../../dev/jobs.js';
+import { startMailbox } from '../../dev/mailbox.js';
+import { createLogger } from '../../src/adapters/logger.js';
+import { createApp } from '../../src/app.js';
+import { closeContext } from '../../src/context.js';
+import { queryRows } from '../../src/queries/rows.js';
+import { createApiClient } from './apiClient.js';
+import { generateDatabaseUrl } from './databases.js';
+
+/** Every test starts on Monday 1 February 2027, with the clock stopped. */
+export const START_TIME = '2027-02-01T12:00:00.000Z';
+
+/** DELETE is many times faster than TRUNCATE on small tables, but must follow the foreign keys. */
+const RESET_DATABASE = `
+  DO $$
+  DECLARE
+    table_names text[] := array(
+      SELECT relid::regclass::text FROM pg_stat_user_tables
+      WHERE schemaname IN ('public', 'fake_gateway') AND relname <> 'migrations');
+  BEGIN
+    PERFORM graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs));
+    IF EXISTS (SELECT FROM payments) THEN TRUNCATE payments; END IF;
+    WHILE cardinality(table_names) > 0 LOOP
+      BEGIN
+        EXECUTE 'DELETE FROM ' || table_names[1];
+        table_names := table_names[2:];
+      EXCEPTION WHEN foreign_key_violation THEN
+        table_names := table_names[2:] || table_names[1];
+      END;
+    END LOOP;
+  END $$`;
+
+function createTestLogger(logLines) {
+  return createLogger('info', {
+    write(line) {
+      logLines.push(line);
+      if (line.includes('"request failed"')) console.error(JSON.parse(line).err.stack);
+    },
+  });
+}
+
+/**
+ * Runs the real app over HTTP for one test file, on its own database, which is emptied before each
+ * test. Responses are validated against openapi.yaml. `environment` overrides the configuration.
+ */
+export function useTestServer(environment = {}) {
+  const server = { logLines: [] };
+  let httpServer;
+
+  beforeAll(async () => {
+    const mailbox = await startMailbox();
+    const config = readDevConfig({
+      DATABASE_URL: generateDatabaseUrl(),
+      PUBLIC_URL: 'https://trailhand.test',
+      SMTP_URL: mailbox.url,
+      PHOTO_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'trailhand-photos-')),
+      ...environment,
+    });
+    await createDatabaseIfMissing(config.databaseUrl, { templateName: inject('templateName') });
+    const clock = createFakeClock(() => 0);
+    const logger = createTestLogger(server.logLines);
+    const context = await createDevContext(config, { clock, logger });
+    httpServer = createApp(context, { validateResponses: true }).listen(0, '127.0.0.1');
+    await once(httpServer, 'listening');
+    const url = `http://127.0.0.1:${httpServer.address().port}`;
+
+    Object.assign(server, {
+      context,
+      clock,
+      mailbox,
+      url,
+      database: context.database,
+      gateway: context.paymentGateway,
+      notifier: context.notifier,
+      /** A signed-out visitor's client. */
+      api: createApiClient(url),
+      queryRows: (text, values) => queryRows(context.database, text, values),
+      runQueuedJobs: () => runQueuedJobs(context),
+      runDueJobs: () => runDueJobs(context),
+    });
+  });
+
+  beforeEach(async () => {
+    await server.database.query(RESET_DATABASE);
+    server.clock.set(START_TIME);
+    server.context.paymentGateway = server.gateway;
+    server.context.notifier = server.notifier;
+    server.gateway.clearFaults();
+    server.logLines.length = 0;
+    Object.assign(server.gateway.settings, DEFAULT_GATEWAY_SETTINGS);
+    Object.assign(server.mailbox, { messages: [], isFailing: false });
+    Object.assign(server.notifier, { messages: [], isFailing: false });
+  });
+
+  afterAll(async () => {
+    const { config } = server.context;
+    httpServer.close();
+    await Promise.all([
+      server.mailbox.close(),
+      server.gateway.close(),
+      closeContext(server.context),
+    ]);
+    await dropDatabase(config.databaseUrl);
+    await rm(config.photoDirectory, { recursive: true });
+  });
+
+  return server;
+}

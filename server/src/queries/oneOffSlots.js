@@ -1,0 +1,60 @@
+import { queryRow } from './rows.js';
+import { refreshSlotConflicts } from './slotAvailability.js';
+
+/**
+ * Inserts a slot that no schedule rule generated, and returns its row. Call it under the guide's
+ * lock. `localDate` and `localTime` are read in the guide's time zone and may be in the past.
+ * `capacity` defaults to the package's.
+ */
+export async function insertOneOffSlot(
+  connection,
+  packageId,
+  { localDate, localTime, capacity, isOnSale = true },
+) {
+  const slot = await queryRow(
+    connection,
+    `INSERT INTO slots (
+      package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left, is_on_sale
+    )
+    SELECT packages.id, packages.guide_id, starts_at,
+      starts_at + make_interval(mins => duration_min), time_zone,
+      coalesce($4, capacity), coalesce($4, capacity), $5
+    FROM packages
+    JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
+    CROSS JOIN LATERAL (SELECT ($2::date + $3::time) AT TIME ZONE time_zone AS starts_at) start
+    WHERE packages.id = $1
+    RETURNING *`,
+    [packageId, localDate, localTime, capacity, isOnSale],
+  );
+  await refreshSlotConflicts(connection, slot.guide_id, slot);
+  return slot;
+}
+
+/** Finds the package's open or blocked slot that starts at a local date and time. */
+export function findSlotAtLocalTime(connection, packageId, { localDate, localTime }) {
+  return queryRow(
+    connection,
+    `SELECT slots.* FROM packages
+    JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
+    JOIN slots ON slots.package_id = packages.id
+      AND slots.starts_at = ($2::date + $3::time) AT TIME ZONE guide_profiles.time_zone
+    WHERE packages.id = $1 AND slots.status IN ('open', 'blocked')
+    ORDER BY slots.is_on_sale DESC, slots.id
+    LIMIT 1`,
+    [packageId, localDate, localTime],
+  );
+}
+
+/** Finds the guide's first occupied slot, other than `slot`, that overlaps it. */
+export function findOverlappingSlot(connection, slot) {
+  return queryRow(
+    connection,
+    `SELECT slots.*, packages.title AS package_title
+    FROM slots JOIN packages ON packages.id = slots.package_id
+    WHERE slots.guide_id = $1 AND slots.is_occupied AND slots.id <> $2
+      AND tstzrange(slots.starts_at, slots.ends_at) && tstzrange($3, $4)
+    ORDER BY slots.starts_at
+    LIMIT 1`,
+    [slot.guide_id, slot.id, slot.starts_at, slot.ends_at],
+  );
+}

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { useIdempotentMutation, usePagedQuery } from '../../src/hooks/queries';
 import { apiClient, createIdempotentConfig } from '../../src/lib/api/client';
@@ -10,10 +10,9 @@ function RefundScreen() {
     mutationFn: (body, key) => apiClient.post('/refunds', body, createIdempotentConfig(key)),
   });
   return (
-    <Button
-      title={refund.isPending ? 'Sending' : 'Refund'}
-      onPress={() => refund.mutate({ amount_cents: 3000 })}
-    />
+    <Text onPress={() => refund.mutate({ amount_cents: 3000 })}>
+      {refund.isPending ? 'Sending' : 'Refund'}
+    </Text>
   );
 }
 

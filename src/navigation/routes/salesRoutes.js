@@ -1,1 +1,5 @@
-export const salesRoutes = [];
+import DueBookingsScreen from '../../screens/guide/DueBookingsScreen';
+
+export const salesRoutes = [
+  { name: 'DueBookings', component: DueBookingsScreen, isSignInRequired: true },
+];

@@ -1,5 +1,147 @@
+import Download from 'lucide-react-native/icons/download';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-export default function SalesScreen() {
-  return <View />;
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import DueSection from '../../components/sales/DueSection';
+import PaymentRow from '../../components/sales/PaymentRow';
+import SalesChart from '../../components/sales/SalesChart';
+import SalesHeadline from '../../components/sales/SalesHeadline';
+import SalesRangeSheet from '../../components/sales/SalesRangeSheet';
+import SalesSkeleton from '../../components/sales/SalesSkeleton';
+import SalesTotals from '../../components/sales/SalesTotals';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import Text from '../../components/Text';
+import { useSales, useSalesExport } from '../../hooks/sales';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { getErrorMessage } from '../../lib/api/errors';
+import { toLocalDate } from '../../lib/dates';
+import { showToast } from '../../lib/toast';
+import { styles } from '../../styles/screens/guide/SalesScreen.styles';
+
+export default function SalesScreen({ navigation }) {
+  const { t } = useTranslation('sales');
+  const [selectedRange, setSelectedRange] = useState(null);
+  const [selectedCurrency, setSelectedCurrency] = useState(null);
+  const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
+  const salesQuery = useSales(selectedRange);
+  const salesExport = useSalesExport();
+  const offlineStatus = useOfflineStatus(salesQuery);
+
+  const { firstPage: sales, items: payments } = salesQuery;
+  const range = sales ? { from: sales.from, to: sales.to } : selectedRange;
+  const totals = sales?.totals ?? [];
+  const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0];
+
+  const openBooking = useCallback(
+    (bookingId) => navigation.navigate('GuideBooking', { bookingId }),
+    [navigation],
+  );
+
+  function exportSales() {
+    salesExport.mutate(range, {
+      onError: (error) =>
+        showToast({ type: 'error', title: t('export.failed'), message: getErrorMessage(error) }),
+    });
+  }
+
+  const summary = sales ? (
+    <View style={styles.summary}>
+      {total ? (
+        <>
+          <SalesTotals total={total} />
+          <SalesChart
+            key={`${sales.from} ${sales.to} ${total.currency}`}
+            sales={sales}
+            currency={total.currency}
+          />
+        </>
+      ) : null}
+      <DueSection
+        due={sales.due}
+        onOpen={openBooking}
+        onSeeAll={() => navigation.navigate('DueBookings')}
+      />
+      {payments.length > 0 ? <SectionHeader title={t('payments.title')} /> : null}
+    </View>
+  ) : null;
+
+  const emptyState = (
+    <EmptyState
+      category="fishing"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      isCompact={sales?.due.bookings.length > 0}
+      action={
+        <Button
+          icon={Plus}
+          label={t('empty.action')}
+          requiresNetwork
+          onPress={() => navigation.navigate('OutsideBooking')}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t('title')}
+        actions={
+          <HeaderButton
+            icon={Download}
+            label={t(salesExport.isPending ? 'export.pending' : 'export.action')}
+            disabled={payments.length === 0 || salesExport.isPending}
+            requiresNetwork
+            onPress={exportSales}
+          />
+        }
+      >
+        <SalesHeadline
+          range={range}
+          totals={totals}
+          total={total}
+          isLoading={salesQuery.isLoading}
+          onOpenRange={() => setIsRangeSheetOpen(true)}
+          onSelectCurrency={setSelectedCurrency}
+        />
+      </GradientHeader>
+      <OfflineBanner {...offlineStatus} />
+      <PagedList
+        query={salesQuery}
+        skeleton={<SalesSkeleton />}
+        emptyState={emptyState}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={summary}
+        renderItem={({ item, index }) => (
+          <PaymentRow
+            payment={item}
+            isFirst={index === 0}
+            isLast={index === payments.length - 1}
+            onOpen={openBooking}
+          />
+        )}
+        footer={
+          <Text variant="caption" align="center" style={styles.footer}>
+            {t('payments.feeNote')}
+          </Text>
+        }
+      />
+      <SalesRangeSheet
+        isOpen={isRangeSheetOpen}
+        onClose={() => setIsRangeSheetOpen(false)}
+        today={sales?.today ?? toLocalDate()}
+        value={range}
+        onSelect={setSelectedRange}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,26 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo } from 'react';
+
+import { formatDateRange } from '../../lib/dates';
+import { formatMoney } from '../../lib/money';
+import SalesRow from './SalesRow';
+
+/** A booking with an amount due. Props: `booking`, `onOpen(bookingId)`, `isFirst`, `isLast`. */
+function DueBookingRow({ booking, onOpen, ...rowProps }) {
+  const tripDate = formatDateRange(booking.local_date, booking.local_date);
+
+  return (
+    <SalesRow
+      icon={Hourglass}
+      tone="warning"
+      title={booking.client_name}
+      subtitle={`${tripDate} · ${booking.package_title}`}
+      amount={formatMoney(booking.due_cents, booking.currency)}
+      amountTone="warning"
+      onPress={() => onOpen(booking.booking_id)}
+      {...rowProps}
+    />
+  );
+}
+
+export default memo(DueBookingRow);

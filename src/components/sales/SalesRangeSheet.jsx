@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { listRangePresets } from '../../lib/salesRanges';
+import { styles } from '../../styles/components/sales/SalesRangeSheet.styles';
+import Chip from '../Chip';
+import DateRangeSheet from '../DateRangeSheet';
+
+const MAX_RANGE_DAYS = 366;
+
+/** Presets above a calendar. Props: `isOpen`, `onClose`, `today`, `value`, `onSelect({ from, to })`. */
+export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpen }) {
+  const { t } = useTranslation('sales');
+  const presets = listRangePresets(today);
+  // In January two presets are the same range, and only one radio may be checked.
+  const selectedPreset = presets.find(({ from, to }) => from === value?.from && to === value?.to);
+
+  function selectPreset({ from, to }) {
+    onClose();
+    onSelect({ from, to });
+  }
+
+  return (
+    <DateRangeSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('range.title')}
+      value={value}
+      maxDate={today}
+      maxDayCount={MAX_RANGE_DAYS}
+      onSelect={onSelect}
+    >
+      <View role="radiogroup" aria-label={t('range.title')} style={styles.presets}>
+        {presets.map((preset) => (
+          <Chip
+            key={preset.name}
+            label={t(`range.${preset.name}`)}
+            isSelected={preset === selectedPreset}
+            onPress={() => selectPreset(preset)}
+          />
+        ))}
+      </View>
+    </DateRangeSheet>
+  );
+}

@@ -26,7 +26,8 @@ function SheetBackground({ style }) {
 /**
  * A modal bottom sheet as tall as its content, which scrolls when it exceeds the screen.
  * The children mount on each opening and render in a portal, outside the screen's own contexts
- * (route, FormProvider), so they take those values as props.
+ * (route, FormProvider), so they take those values as props. The portal delivers props one render
+ * late, so a text input's state belongs in a child component or in a FormField.
  * @param {object} props
  * @param {boolean} props.isOpen
  * @param {Function} props.onClose Called when the user dismisses the sheet; it must clear `isOpen`.

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { styles } from '../styles/components/StatTile.styles';
-import { fontScaleLimits } from '../styles/theme';
+import { fontScaleLimits, layout } from '../styles/theme';
 import Text from './Text';
 
 /**
@@ -9,8 +9,18 @@ import Text from './Text';
  * Props: `label`, `value`, `tone` of the value, `isOnHeader`.
  */
 export default function StatTile({ label, value, tone, isOnHeader = false, style }) {
+  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+
   return (
-    <View accessible style={[styles.tile, isOnHeader ? styles.header : styles.light, style]}>
+    <View
+      accessible
+      style={[
+        styles.tile,
+        !isNarrow && styles.thirdWidth,
+        isOnHeader ? styles.header : styles.light,
+        style,
+      ]}
+    >
       <Text
         variant="caption"
         tone={isOnHeader ? 'onHeaderSecondary' : 'secondary'}

@@ -1,6 +1,6 @@
 import { Switch } from 'react-native';
 
-import { colors, spacing } from '../styles/theme';
+import { colors } from '../styles/theme';
 import ListRow from './ListRow';
 
 /** A labelled switch. Props: `label`, `hint`, `icon`, `value`, `onChange`, `disabled`. */
@@ -10,6 +10,12 @@ export default function SwitchRow({ label, hint, icon, value, onChange, disabled
       icon={icon}
       title={label}
       subtitle={hint}
+      // The whole row is a touch target, but screen readers focus the switch itself.
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
       style={style}
       trailing={
         <Switch
@@ -17,7 +23,6 @@ export default function SwitchRow({ label, hint, icon, value, onChange, disabled
           value={Boolean(value)}
           onValueChange={onChange}
           disabled={disabled}
-          hitSlop={spacing.md}
           trackColor={{ false: colors.textDisabled, true: colors.success }}
           thumbColor={colors.white}
           ios_backgroundColor={colors.textDisabled}

@@ -4,7 +4,8 @@ import { colors, radius, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
   // The basis is the content's width, so a long amount widens its tile instead of being cut.
-  tile: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  tile: { flexGrow: 1, flexShrink: 1 },
+  thirdWidth: { minWidth: '31%' },
   light: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.card,

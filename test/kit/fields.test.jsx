@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import Button from '../../src/components/Button';
+import DateField from '../../src/components/DateField';
+import DateRangeSheet from '../../src/components/DateRangeSheet';
+import FormField from '../../src/components/FormField';
+import PhoneField from '../../src/components/PhoneField';
+import Stepper from '../../src/components/Stepper';
+import SwitchRow from '../../src/components/SwitchRow';
+import TimeField from '../../src/components/TimeField';
+import { renderScreen } from '../support';
+
+const onChange = jest.fn();
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function pressRadio(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+function TitleForm() {
+  const { control, handleSubmit } = useForm({ defaultValues: { title: '' } });
+  return (
+    <>
+      <FormField
+        control={control}
+        name="title"
+        label="Title"
+        rules={{ required: 'Enter a title.' }}
+      />
+      <Button label="Save" onPress={handleSubmit(onChange)} />
+    </>
+  );
+}
+
+test('FormField shows the validation error beside the field', async () => {
+  await renderScreen(TitleForm);
+  pressButton('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a title.');
+});
+
+test.each([
+  ['+61 491 570 156', '+61 491 570 156'],
+  ['4065550142', '(406) 555-0142'],
+  ['0491570156', '049 157 0156'],
+  ['+', '+'],
+])('PhoneField masks %s as %s', async (typedText, expectedText) => {
+  await renderScreen(() => <PhoneField label="Phone" value="" onChange={onChange} />);
+  fireEvent.changeText(screen.getByLabelText('Phone'), typedText);
+  expect(onChange).toHaveBeenCalledWith(expectedText);
+});
+
+test('Stepper disables the increase button at max', async () => {
+  await renderScreen(() => <Stepper label="Party size" value={4} max={4} onChange={onChange} />);
+  expect(screen.getByRole('button', { name: 'Increase Party size' })).toBeDisabled();
+});
+
+test('SwitchRow toggles when its label is pressed', async () => {
+  await renderScreen(() => <SwitchRow label="Paid" value={false} onChange={onChange} />);
+  fireEvent.press(screen.getByText('Paid'));
+  expect(onChange).toHaveBeenCalledWith(true);
+});
+
+test('TimeField returns a 24-hour value from a 12-hour selection', async () => {
+  await renderScreen(() => <TimeField label="Start" value="09:00" onChange={onChange} />);
+  pressButton('Start, 9:00 AM');
+  pressRadio('PM');
+  pressRadio('Minute 30');
+  pressButton('Set 9:30 PM');
+  expect(onChange).toHaveBeenCalledWith('21:30');
+});
+
+test('DateField returns a day of the next month', async () => {
+  await renderScreen(() => <DateField label="Date" value="2027-01-31" onChange={onChange} />);
+  pressButton(/^Date/);
+  pressButton('Next month');
+  pressRadio('Tuesday, February 16');
+  expect(onChange).toHaveBeenCalledWith('2027-02-16');
+});
+
+test('DateField disables the days before minDate', async () => {
+  await renderScreen(() => <DateField label="Date" value="2027-06-12" minDate="2027-06-10" />);
+  pressButton(/^Date/);
+  expect(screen.getByRole('radio', { name: 'Wednesday, June 9' })).toBeDisabled();
+});
+
+test('DateRangeSheet returns the two pressed days', async () => {
+  const range = { from: '2027-06-01', to: '2027-06-02' };
+  await renderScreen(() => (
+    <DateRangeSheet isOpen title="Dates" value={range} onClose={jest.fn()} onSelect={onChange} />
+  ));
+  pressRadio('Thursday, June 10');
+  pressRadio('Saturday, June 12');
+  pressButton('Apply');
+  expect(onChange).toHaveBeenCalledWith({ from: '2027-06-10', to: '2027-06-12' });
+});

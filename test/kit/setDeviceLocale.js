@@ -1,0 +1,15 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+const DEVICES = {
+  'en-US': { regionCode: 'US', decimalSeparator: '.', measurementSystem: 'us', is24Hour: false },
+  'fr-FR': { regionCode: 'FR', decimalSeparator: ',', measurementSystem: 'metric', is24Hour: true },
+};
+
+/** Makes the expo-localization mock report a device with `languageTag`. */
+export function setDeviceLocale(languageTag) {
+  const { is24Hour, ...locale } = DEVICES[languageTag];
+  getLocales.mockReturnValue([{ languageTag, ...locale }]);
+  getCalendars.mockReturnValue([
+    { timeZone: 'America/Denver', uses24hourClock: is24Hour, firstWeekday: 1 },
+  ]);
+}

@@ -14,18 +14,25 @@ CREATE TABLE reviews (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON reviews (guide_id, created_at, id);
+CREATE INDEX reviews_rating_index ON reviews (guide_id, rating, created_at, id)
+  WHERE hidden_at IS NULL;
 CREATE INDEX ON reviews (author_id);
 
 CREATE TABLE review_invites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   booking_id uuid NOT NULL REFERENCES bookings,
   token_hash text NOT NULL UNIQUE,
+  -- An email address or a phone number; empty when the guide passes the link on by other means.
   sent_to text NOT NULL,
   expires_at timestamptz NOT NULL,
   used boolean NOT NULL DEFAULT false,
+  -- Set when a newer invite replaces this one.
+  revoked_at timestamptz,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON review_invites (booking_id);
+CREATE UNIQUE INDEX review_invites_current_key ON review_invites (booking_id)
+  WHERE revoked_at IS NULL;
 
 CREATE TABLE endorsements (
   endorser_id uuid NOT NULL REFERENCES guide_profiles,
@@ -33,4 +40,4 @@ CREATE TABLE endorsements (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (endorser_id, endorsee_id)
 );
-CREATE INDEX ON endorsements (endorsee_id);
+CREATE INDEX ON endorsements (endorsee_id, created_at);

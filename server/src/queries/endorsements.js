@@ -1,0 +1,33 @@
+import { queryRows } from './rows.js';
+
+export async function insertEndorsementIfAbsent(connection, endorserId, endorseeId, now) {
+  await connection.query(
+    `INSERT INTO endorsements (endorser_id, endorsee_id, created_at) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [endorserId, endorseeId, now],
+  );
+}
+
+export async function deleteEndorsement(connection, endorserId, endorseeId) {
+  await connection.query('DELETE FROM endorsements WHERE endorser_id = $1 AND endorsee_id = $2', [
+    endorserId,
+    endorseeId,
+  ]);
+}
+
+/** Lists the latest endorsers of a guide, without hidden ones or those whom the viewer blocked. */
+export function listEndorsers(connection, endorseeId, { viewerId, rowLimit }) {
+  return queryRows(connection, {
+    name: 'list_endorsers',
+    text: `
+      SELECT guide_profiles.*, users.display_name
+      FROM endorsements
+      JOIN guide_profiles ON guide_profiles.user_id = endorser_id
+      JOIN users ON users.id = endorser_id
+      WHERE endorsee_id = $1 AND guide_profiles.hidden_at IS NULL
+        AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = $2 AND blocked_id = endorser_id)
+      ORDER BY endorsements.created_at DESC, endorser_id
+      LIMIT $3`,
+    values: [endorseeId, viewerId, rowLimit],
+  });
+}

@@ -1,0 +1,34 @@
+import { ApiError, createConflictError } from '../domain/errors.js';
+import { getInviteStatus } from '../domain/reviews.js';
+import { hashToken } from '../domain/tokens.js';
+import { findReviewableBooking } from '../queries/reviewableBookings.js';
+import { findInvite, markInviteUsed } from '../queries/reviewInvites.js';
+import { withGuideLock } from '../queries/transactions.js';
+import { describeReviewSubject, recordReview } from './reviews.js';
+
+async function loadInvite(connection, token) {
+  const invite = await findInvite(connection, hashToken(token));
+  if (!invite) throw new ApiError(404, 'invite_unknown', 'no review invite has this token');
+  return { invite, booking: await findReviewableBooking(connection, invite.booking_id) };
+}
+
+export async function getReviewInvite(context, viewer, token) {
+  const { invite, booking } = await loadInvite(context.database, token);
+  return {
+    status: getInviteStatus(invite, booking, { viewer, now: context.clock.now() }),
+    ...(await describeReviewSubject(context, booking)),
+  };
+}
+
+export async function redeemReviewInvite(context, author, token, input) {
+  const guideId = (await loadInvite(context.database, token)).booking.guide_id;
+  return withGuideLock(context.database, guideId, async (connection) => {
+    const { invite, booking } = await loadInvite(connection, token);
+    const status = getInviteStatus(invite, booking, { viewer: author, now: context.clock.now() });
+    if (status !== 'valid') {
+      throw createConflictError(`invite_${status}`, `invite ${invite.id} has status ${status}`);
+    }
+    await markInviteUsed(connection, invite.id);
+    return recordReview(context, connection, { author, booking, input });
+  });
+}

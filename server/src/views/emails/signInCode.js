@@ -1,6 +1,11 @@
+import { renderEmail } from './layout.js';
+
 export function renderSignInCodeEmail({ code, lifetimeMin }) {
-  return {
+  return renderEmail({
     subject: `${code} is your Trailhand code`,
-    text: `Enter ${code} in the app to sign in. It works once, for ${lifetimeMin} minutes.`,
-  };
+    heading: 'Your sign-in code',
+    paragraphs: [`Enter this code in the app. It works once, for ${lifetimeMin} minutes.`],
+    code,
+    footer: 'If you did not ask for it, ignore this email. Nobody can sign in without the code.',
+  });
 }

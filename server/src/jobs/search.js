@@ -1,1 +1,5 @@
-export const searchTasks = {};
+import { rebuildVocabulary } from '../services/search.js';
+
+export const searchTasks = {
+  rebuild_search_vocabulary: { schedule: '41 3 * * *', run: rebuildVocabulary },
+};

@@ -1,1 +1,16 @@
-export function addSearchRoutes() {}
+import { listAlternatives } from '../services/packageCards.js';
+import { searchGuides, searchPackages } from '../services/search.js';
+
+export function addSearchRoutes(router, context) {
+  router.get('/packages', async (req, res) => {
+    res.type('json').send(await searchPackages(context, req.user, req.query));
+  });
+
+  router.get('/packages/:id/alternatives', async (req, res) => {
+    res.json(await listAlternatives(context, req.user, req.params.id));
+  });
+
+  router.get('/guides', async (req, res) => {
+    res.json(await searchGuides(context, req.user, req.query));
+  });
+}

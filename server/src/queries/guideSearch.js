@@ -1,0 +1,34 @@
+import { queryRows } from './rows.js';
+import {
+  buildBestRatedQuery,
+  buildDistanceKm,
+  buildGuideCard,
+  buildNearestQuery,
+  buildNotBlockedCondition,
+} from './searchFragments.js';
+import { createParameters } from './statements.js';
+
+/** Returns up to `search.limit + 1` rows, with `card` as JSON text. */
+export function listDirectoryGuides(connection, search) {
+  const { tsquery, position, viewerId, after, limit } = search;
+  const { values, bind } = createParameters();
+  const viewer = bind(viewerId, 'uuid');
+  const scan = {
+    columns: 'entry.id, entry.card_members, entry.photo_storage_key, entry.location',
+    source: 'guide_search entry',
+    condition: `entry.id IS DISTINCT FROM ${viewer}
+      AND ${buildNotBlockedCondition(bind, 'entry.id', viewerId)}
+      AND ${tsquery ? `entry.search_vector @@ ${bind(tsquery, 'tsquery')}` : 'true'}`,
+    position,
+    after,
+    rowCount: limit + 1,
+  };
+  const text = `
+    SELECT id, tier, sort_value, ${buildGuideCard(bind, search)} AS card,
+      ${buildDistanceKm(bind, position)} AS distance_km,
+      EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
+        AS is_endorsed
+    FROM (${position ? buildNearestQuery(bind, scan) : buildBestRatedQuery(bind, scan)}) entry
+    ORDER BY sort_value, id`;
+  return queryRows(connection, text, values);
+}

@@ -1,0 +1,100 @@
+// SQL fragments over a row of package_search or guide_search, which is always aliased `entry`.
+// Cards leave PostgreSQL as JSON text: most of a card is stored ready, and decoding and encoding
+// its fields in Node would cost more than the rest of the request. `bind` is from createParameters.
+
+export const STORAGE_KEY_PLACEHOLDER = '{storage_key}';
+
+/** The columns of package_search that buildPackageCard and buildNextSlotQuery read. */
+export const PACKAGE_CARD_COLUMNS = `
+  entry.id, entry.card_members, entry.photo_storage_key, entry.location, entry.payouts_enabled,
+  entry.min_lead_time`;
+
+/** The sub-select makes a prepared statement compute the position once instead of for each row. */
+export function buildLocation(bind, { lat, lng }) {
+  return `(SELECT to_location(${bind(lat, 'float8')}, ${bind(lng, 'float8')}))`;
+}
+
+export function buildDistanceKm(bind, position) {
+  if (!position) return 'NULL::float8';
+  return `round(convert_chord_to_km(entry.location <-> ${buildLocation(bind, position)}) * 10) / 10`;
+}
+
+export function buildNotBlockedCondition(bind, guideIdColumn, viewerId) {
+  if (!viewerId) return 'true';
+  return `${guideIdColumn} <> ALL (ARRAY(
+    SELECT blocked_id FROM user_blocks WHERE blocker_id = ${bind(viewerId, 'uuid')}))`;
+}
+
+/**
+ * The package's first bookable slot, as JSON text in the column `next_slot`. The conditions are
+ * those of slot_availability, in a form that slots_open_index answers without a join.
+ */
+export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
+  const localDate = date && bind(date, 'date');
+  // The starts_at bounds narrow the index scan; no time zone is a day away from UTC.
+  const dateCondition = date
+    ? `local_date = ${localDate} AND starts_at > ${localDate} - 2 AND starts_at < ${localDate} + 3`
+    : 'true';
+  const currentTime = bind(now, 'timestamptz');
+  return `
+    SELECT to_char(
+      starts_at AT TIME ZONE time_zone,
+      '"{\\"local_date\\":\\""YYYY-MM-DD"\\",\\"local_time\\":\\""HH24:MI"\\"}"'
+    ) AS next_slot
+    FROM slots
+    WHERE package_id = entry.id AND entry.payouts_enabled
+      AND seats_open > 0 AND seats_open >= ${bind(partySize, 'int')}
+      AND starts_at > ${currentTime} AND starts_at >= ${currentTime} + entry.min_lead_time
+      AND ${dateCondition}
+    ORDER BY starts_at LIMIT 1`;
+}
+
+function buildCardMembers(bind, photoUrlTemplate) {
+  const template = bind(JSON.stringify(photoUrlTemplate), 'text');
+  return `entry.card_members || ',"photo_url":'
+    || coalesce(replace(${template}, '${STORAGE_KEY_PLACEHOLDER}', entry.photo_storage_key), 'null')`;
+}
+
+/** The `PackageCard` schema. `nextSlot` is an SQL expression from buildNextSlotQuery. */
+export function buildPackageCard(bind, { photoUrlTemplate, position }, nextSlot) {
+  return `concat('{', ${buildCardMembers(bind, photoUrlTemplate)},
+    ',"distance_km":', coalesce((${buildDistanceKm(bind, position)})::text, 'null'),
+    ',"next_slot":', coalesce(${nextSlot}, 'null'), '}')`;
+}
+
+/** The `GuideSearchCard` schema. */
+export function buildGuideCard(bind, { photoUrlTemplate }) {
+  return `concat('{', ${buildCardMembers(bind, photoUrlTemplate)}, '}')`;
+}
+
+/**
+ * The first `rowCount` rows after the cursor, nearest first. The index orders by distance alone and
+ * rows share pins, so every tie is fetched before the id decides.
+ */
+export function buildNearestQuery(bind, { columns, source, condition, position, after, rowCount }) {
+  const distance = `entry.location <-> ${buildLocation(bind, position)}`;
+  return `
+    SELECT * FROM (
+      SELECT ${columns}, 0 AS tier, ${distance} AS sort_value FROM ${source}
+      WHERE ${condition} AND ${buildAfterCondition(bind, distance, after)}
+      ORDER BY sort_value FETCH FIRST ${rowCount} ROWS WITH TIES
+    ) nearest
+    ORDER BY sort_value, id LIMIT ${rowCount}`;
+}
+
+/** The first `rowCount` rows after the cursor, best rated first. */
+export function buildBestRatedQuery(
+  bind,
+  { columns, source, condition, after, rowCount, tier = 0 },
+) {
+  return `
+    SELECT ${columns}, ${tier} AS tier, entry.quality_rank AS sort_value FROM ${source}
+    WHERE ${condition} AND ${buildAfterCondition(bind, 'entry.quality_rank', after)}
+    ORDER BY entry.quality_rank, entry.id LIMIT ${rowCount}`;
+}
+
+function buildAfterCondition(bind, sortExpression, after) {
+  if (!after) return 'true';
+  const cursorRow = `(${bind(after.sortValue, 'float8')}, ${bind(after.id, 'uuid')})`;
+  return `(${sortExpression}, entry.id) > ${cursorRow}`;
+}

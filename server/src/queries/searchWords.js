@@ -1,0 +1,53 @@
+import { queryRow, queryRows } from './rows.js';
+
+/**
+ * Returns a row for each word of `text`, in order: `correction` when nothing in the vocabulary
+ * starts with the word or shares its stem, and `variants`, the vocabulary's completions (at most
+ * `maxVariantCount + 1`) and inflections of the word or its correction.
+ */
+export function lookUpSearchWords(connection, text, maxVariantCount) {
+  return queryRows(connection, {
+    name: 'look_up_search_words',
+    text: `
+      SELECT typed.word, typed_stem IS NULL AS is_stop_word, correction.word AS correction,
+        ARRAY(
+          (SELECT word FROM search_words
+           WHERE word >= searched_word AND word < searched_word || U&'\\+10FFFF'
+           ORDER BY word LIMIT $2 + 1)
+          UNION
+          SELECT word FROM search_words WHERE stem = coalesce(correction.stem, typed_stem)
+        ) AS variants
+      FROM unnest(split_search_words($1)) WITH ORDINALITY typed (word, word_index)
+      CROSS JOIN LATERAL (SELECT (ts_lexize('english_stem', typed.word))[1] AS typed_stem) stemmed
+      LEFT JOIN LATERAL (
+        SELECT word, stem FROM search_words
+        WHERE length(typed.word) >= 4 AND typed_stem IS NOT NULL
+          AND NOT EXISTS (SELECT FROM search_words WHERE stem = typed_stem)
+          AND NOT coalesce((SELECT min(word) FROM search_words WHERE word >= typed.word) ^@ typed.word, false)
+          AND word COLLATE "default" % typed.word AND levenshtein(word, typed.word) <= 2
+        ORDER BY levenshtein(word, typed.word), package_count DESC, word LIMIT 1
+      ) correction ON true
+      CROSS JOIN coalesce(correction.word, typed.word) searched_word
+      ORDER BY word_index`,
+    values: [text, maxVariantCount],
+  });
+}
+
+export async function splitSearchWords(connection, text) {
+  const row = await queryRow(connection, 'SELECT split_search_words($1) AS words', [text]);
+  return row.words;
+}
+
+/** Recounts the vocabulary from package_search, and deletes the words that no package uses. */
+export async function rebuildSearchWords(connection) {
+  await connection.query(`
+    WITH used_words AS MATERIALIZED (
+      SELECT word COLLATE "C", ndoc FROM ts_stat('SELECT search_vector FROM package_search')
+    ), deleted_words AS (
+      DELETE FROM search_words
+      WHERE NOT EXISTS (SELECT FROM used_words WHERE used_words.word = search_words.word)
+    )
+    INSERT INTO search_words (word, package_count) SELECT word, ndoc FROM used_words ORDER BY word
+    ON CONFLICT (word) DO UPDATE SET package_count = excluded.package_count
+    WHERE search_words.package_count <> excluded.package_count`);
+}

@@ -23,6 +23,8 @@ CREATE TABLE guide_profiles (
   app_rating_count int NOT NULL DEFAULT 0,
   endorsement_count int NOT NULL DEFAULT 0,
   link_shared_at timestamptz,
+  -- The last local date for which the extension job generated the guide's slots.
+  slots_generated_through date,
   -- Set when the operator hides the guide, or the account is suspended or deleted.
   hidden_at timestamptz,
   created_at timestamptz NOT NULL
@@ -63,7 +65,8 @@ CREATE TABLE packages (
 );
 CREATE INDEX ON packages (guide_id, created_at);
 
--- The photo with the lowest position is the package's cover.
+-- The photo with the lowest position is the package's cover. A duplicated package shares its
+-- source's storage keys.
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   package_id uuid NOT NULL REFERENCES packages,
@@ -78,6 +81,7 @@ CREATE TABLE schedule_rules (
   -- 0 is Sunday.
   weekday int NOT NULL CHECK (weekday BETWEEN 0 AND 6),
   start_time time NOT NULL,
+  -- -infinity for a rule without a first date.
   valid_from date NOT NULL,
   valid_to date CHECK (valid_to >= valid_from)
 );

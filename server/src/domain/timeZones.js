@@ -1,0 +1,25 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+
+// PostgreSQL reads a bare name such as CET as a fixed offset, and Intl as a zone with clock changes.
+const ZONE_NAME_PATTERN = /^([A-Z][a-z]+\/[\w/+-]+|UTC)$/;
+
+export function getTimeZoneAt({ lat, lng }) {
+  return lookUpTimeZone(lat, lng);
+}
+
+export function isIntlTimeZone(timeZone) {
+  if (!ZONE_NAME_PATTERN.test(timeZone)) return false;
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+/** The requested zone; otherwise the stored one, unless the pin is new or left its former zone. */
+export function chooseTimeZone(input, storedProfile) {
+  if (input.time_zone) return input.time_zone;
+  const pinTimeZone = getTimeZoneAt(input);
+  const isSamePinZone = storedProfile && getTimeZoneAt(storedProfile) === pinTimeZone;
+  return isSamePinZone ? storedProfile.time_zone : pinTimeZone;
+}

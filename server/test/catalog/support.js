@@ -1,0 +1,40 @@
+import sharp from 'sharp';
+
+export const SATURDAY_AT_NINE = { weekday: 6, start_time: '09:00' };
+
+export function buildProfileInput(overrides = {}) {
+  return { slug: 'nora-lind', lat: 48.41, lng: -114.34, radius_km: 50, ...overrides };
+}
+
+/** The body of an instant package of 3 hours for 4 people, on Saturdays at 09:00. */
+export function buildPackageInput(overrides = {}) {
+  return {
+    title: 'Emerald Lake by kayak',
+    category: 'paddling',
+    duration_min: 180,
+    price_cents: 5000,
+    currency: 'USD',
+    capacity: 4,
+    booking_mode: 'instant',
+    schedule_rules: [SATURDAY_AT_NINE],
+    ...overrides,
+  };
+}
+
+/** Creates a package through the API, so that its slots are generated. */
+export async function publishPackage(guide, overrides) {
+  return (await guide.api.post('/packages', buildPackageInput(overrides)).expect(201)).body;
+}
+
+export async function listSlots(user, tripPackage, from = '2027-02-01', to = '2027-12-31') {
+  const { body } = await user.api.get(`/packages/${tripPackage.id}/slots`, { from, to });
+  return body.items;
+}
+
+export function createImage({ width = 400, height = 300, ...options } = {}) {
+  return sharp({ create: { width, height, channels: 3, background: 'teal', ...options } });
+}
+
+export function uploadPhoto(guide, tripPackage, bytes) {
+  return guide.api.post(`/packages/${tripPackage.id}/photos`).attach('photo', bytes, 'photo.jpg');
+}

@@ -3,7 +3,7 @@ const { version } = require('./package.json');
 const APP_ID = 'com.trailhand.app';
 const NAVY = '#0f172a';
 const ORANGE = '#f97316';
-const LINK_PATH_PREFIXES = ['/g/', '/p/', '/r/', '/bookings/'];
+const LINK_PATH_PREFIXES = ['/g/', '/p/', '/r/', '/b/'];
 const LOCATION_PURPOSE = 'Trailhand uses your location to show the trips nearest to you.';
 const PHOTOS_PURPOSE = 'Trailhand adds the photos you choose to your trips and your profile.';
 

@@ -27,8 +27,9 @@ const SERVER_ZONES = [
   { target: './server', from: ['./src', './dev'] },
   forbidImports('./server', 'src', ['dev', 'test', 'bench']),
   forbidImports('./server/src', 'routes', ['queries', 'jobs']),
+  forbidImports('./server/src', 'middleware', ['queries', 'jobs', 'routes']),
   forbidImports('./server/src', 'jobs', ['queries', 'routes']),
-  forbidImports('./server/src', 'services', ['routes', 'jobs']),
+  forbidImports('./server/src', 'services', ['routes', 'middleware', 'jobs']),
   forbidImports('./server/src', 'queries', ['routes', 'jobs', 'services']),
   forbidImports('./server/src', 'domain', ['routes', 'jobs', 'services', 'queries', 'adapters']),
 ];

@@ -46,19 +46,12 @@ export const fakeBrowser = {
   openPage: async (url) => window.open(url),
   getReturnUrl: () => 'trailhand://return',
 
-  /** Opens a popup. The dev server's return pages post a message to their opener. */
-  openFlow(url) {
+  /** Opens a popup, and resolves when the user closes it. */
+  async openFlow(url) {
     const popup = window.open(url);
-    return new Promise((resolve) => {
-      const timer = setInterval(() => popup.closed && finishFlow(false), POPUP_POLL_INTERVAL_MS);
-      const handleMessage = (event) => event.source === popup && finishFlow(true);
-      function finishFlow(hasReturned) {
-        clearInterval(timer);
-        window.removeEventListener('message', handleMessage);
-        popup.close();
-        resolve({ hasReturned });
-      }
-      window.addEventListener('message', handleMessage);
-    });
+    while (popup && !popup.closed) {
+      await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_INTERVAL_MS));
+    }
+    return { hasReturned: false };
   },
 };

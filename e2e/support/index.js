@@ -4,6 +4,7 @@ const { captureScreen } = require('./captureScreen');
 const { createEmail } = require('./createApi');
 const factories = require('./factories');
 const { test } = require('./fixtures');
+const { signInWithCode, signUp } = require('./signIn');
 
 const SEED_GUIDE_EMAIL = 'nora@trailhand.test';
 const SEED_CLIENT_EMAIL = 'jo@trailhand.test';
@@ -13,6 +14,8 @@ module.exports = {
   expect,
   captureScreen,
   createEmail,
+  signInWithCode,
+  signUp,
   SEED_GUIDE_EMAIL,
   SEED_CLIENT_EMAIL,
   ...factories,

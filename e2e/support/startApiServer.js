@@ -6,23 +6,16 @@ const { tmpdir } = require('node:os');
 const path = require('node:path');
 
 const { probePort, waitForUrl } = require('../../dev/scripts/ports');
-const { requireFromServer, SERVER_DIRECTORY } = require('./serverPackage');
+const { SERVER_DIRECTORY } = require('./serverPackage');
 
-const ADMIN_DATABASE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres';
-
-async function dropDatabase(databaseName) {
-  const { Client } = requireFromServer('pg');
-  const client = new Client(ADMIN_DATABASE_URL);
-  await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
-  await client.end();
-}
+const POSTGRES_URL =
+  process.env.TEST_DATABASE_URL ?? process.env.DATABASE_URL ?? 'postgres://localhost:5432/postgres';
 
 /** Starts the dev server on a free port and a new database. `stop()` removes both. */
 async function startApiServer({ isSeeded }) {
+  const { dropDatabase, replaceDatabaseName } = await import('../../server/dev/databases.js');
   const databaseName = `trailhand_e2e_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = new URL(ADMIN_DATABASE_URL);
-  databaseUrl.pathname = databaseName;
+  const databaseUrl = replaceDatabaseName(POSTGRES_URL, databaseName);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'trailhand-e2e-'));
   const port = await probePort(0);
   const url = `http://localhost:${port}`;
@@ -32,7 +25,7 @@ async function startApiServer({ isSeeded }) {
     env: {
       ...process.env,
       PORT: port,
-      DATABASE_URL: databaseUrl.href,
+      DATABASE_URL: databaseUrl,
       PHOTO_DIRECTORY: photoDirectory,
       SEED: isSeeded,
     },
@@ -43,7 +36,7 @@ async function startApiServer({ isSeeded }) {
   async function stop() {
     serverProcess.kill('SIGKILL');
     await exit;
-    await dropDatabase(databaseName);
+    await dropDatabase(databaseUrl);
     await rm(photoDirectory, { recursive: true });
   }
 

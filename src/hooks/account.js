@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getCurrentUser, updateCurrentUser } from '../lib/api/account';
+import { getCurrentUser, setPassword, updateCurrentUser } from '../lib/api/account';
 import { useSessionStore } from '../stores/sessionStore';
 import { useInvalidateResources } from './queries';
 import { useIsSignedIn } from './session';
@@ -26,4 +26,9 @@ export function useUpdateCurrentUser() {
     mutationFn: (changes) => updateCurrentUser(changes).then(storeUser),
     onSuccess: invalidateGuideData,
   });
+}
+
+export function useSetPassword() {
+  const invalidateCurrentUser = useInvalidateResources(['me']);
+  return useMutation({ mutationFn: setPassword, onSuccess: invalidateCurrentUser });
 }

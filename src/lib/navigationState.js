@@ -1,4 +1,5 @@
 const SIGN_IN_ROUTE_NAMES = ['Welcome', 'VerifyCode', 'PasswordSignIn', 'ChooseRole'];
+const TABS_ROUTE_NAMES = ['ClientTabs', 'GuideTabs'];
 
 /** @param {'client' | 'guide' | null} mode */
 export function getTabsRouteName(mode) {
@@ -17,9 +18,34 @@ export function getHomeRoutes(mode, user) {
     : [tabsRoute];
 }
 
-/** Returns the routes that sign-in interrupted, followed by the route that required it. */
-export function getInterruptedRoutes(routes) {
-  const nextRoute = routes.findLast((route) => route.name === 'Welcome')?.params?.nextRoute;
-  const remainingRoutes = routes.filter((route) => !SIGN_IN_ROUTE_NAMES.includes(route.name));
-  return nextRoute ? [...remainingRoutes, nextRoute] : remainingRoutes;
+/**
+ * Returns what sign-in interrupted: the `tabsRoute` and the `screenRoutes` above it, and the
+ * `nextRoute` that required an account. Each can be absent.
+ */
+export function getInterruption(routes) {
+  const isSignInRoute = (route) => SIGN_IN_ROUTE_NAMES.includes(route.name);
+  const isTabsRoute = (route) => TABS_ROUTE_NAMES.includes(route.name);
+  return {
+    tabsRoute: routes.find(isTabsRoute),
+    screenRoutes: routes.filter((route) => !isSignInRoute(route) && !isTabsRoute(route)),
+    nextRoute: routes.findLast((route) => route.params?.nextRoute)?.params.nextRoute,
+  };
+}
+
+/**
+ * Returns the `mode` and the `routes` that follow sign-in: the interrupted screens when there are
+ * any, and otherwise the home of `chosenMode` or of the user's roles.
+ */
+export function getSignInDestination({ interruption, user, chosenMode }) {
+  const { tabsRoute, screenRoutes, nextRoute } = interruption;
+  const pendingRoutes = nextRoute ? [...screenRoutes, nextRoute] : screenRoutes;
+
+  if (pendingRoutes.length > 0 || (tabsRoute && chosenMode !== 'guide')) {
+    return {
+      mode: tabsRoute?.name === 'GuideTabs' ? 'guide' : 'client',
+      routes: [tabsRoute ?? { name: 'ClientTabs' }, ...pendingRoutes],
+    };
+  }
+  const mode = chosenMode ?? (user.roles.includes('guide') ? 'guide' : 'client');
+  return { mode, routes: getHomeRoutes(mode, user) };
 }

@@ -10,7 +10,7 @@ export function createLinkingOptions({ publicUrl, mode }) {
         GuideProfile: 'g/:slug',
         PackageDetail: 'p/:packageId',
         WriteReview: 'r/:inviteToken',
-        ClientBooking: 'bookings/:bookingId',
+        ClientBooking: 'b/:bookingId',
       },
     },
   };

@@ -1,5 +1,144 @@
-import { View } from 'react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Backpack from 'lucide-react-native/icons/backpack';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export default function AccountScreen() {
-  return <View />;
+import AccountIdentity from '../../components/account/AccountIdentity';
+import AccountRows from '../../components/account/AccountRows';
+import PublicPageRows from '../../components/account/PublicPageRows';
+import SignedOutState from '../../components/account/SignedOutState';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import GradientHeader from '../../components/GradientHeader';
+import ListRow from '../../components/ListRow';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useUpdateCurrentUser } from '../../hooks/account';
+import { useServices } from '../../hooks/services';
+import {
+  useCurrentUser,
+  useMode,
+  useRequireSignIn,
+  useSignOut,
+  useSwitchMode,
+} from '../../hooks/session';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { useOpenPublicPage } from '../../hooks/useOpenPublicPage';
+import { getErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { colors, layout, spacing } from '../../styles/theme';
+
+function ModeSwitchRow() {
+  const { t } = useTranslation('account');
+  const otherMode = useMode() === 'guide' ? 'client' : 'guide';
+  const switchMode = useSwitchMode();
+
+  return (
+    <ListRow
+      icon={ArrowLeftRight}
+      tone="warning"
+      title={t(`mode.${otherMode}.title`)}
+      subtitle={t(`mode.${otherMode}.hint`)}
+      onPress={() => switchMode(otherMode)}
+    />
+  );
+}
+
+function BecomeGuideRow() {
+  const { t } = useTranslation('account');
+  const updateUser = useUpdateCurrentUser();
+  const switchMode = useSwitchMode();
+
+  async function becomeGuide() {
+    try {
+      await updateUser.mutateAsync({ roles: ['client', 'guide'] });
+      switchMode('guide');
+    } catch (error) {
+      showToast({ type: 'error', title: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <ListRow
+      icon={Backpack}
+      tone="warning"
+      title={t('mode.becomeGuide.title')}
+      subtitle={t('mode.becomeGuide.hint')}
+      trailing={
+        updateUser.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
+      }
+      disabled={updateUser.isPending}
+      requiresNetwork
+      onPress={becomeGuide}
+    />
+  );
+}
+
+/** The Account tab in client mode, and the stack screen `AccountSettings` in guide mode. */
+export default function AccountScreen({ navigation, route }) {
+  const { t } = useTranslation('account');
+  const { version } = useServices().config;
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const { requireSignIn } = useRequireSignIn();
+  const signOut = useSignOut();
+  const openPublicPage = useOpenPublicPage();
+  const offlineStatus = useOfflineStatus();
+  const isTab = route.name === 'Account';
+  const paddingBottom = spacing.lg + (isTab ? 0 : insets.bottom);
+
+  return (
+    <Screen>
+      <GradientHeader title={t('title')} onBack={isTab ? undefined : navigation.goBack}>
+        {user ? <AccountIdentity user={user} /> : null}
+      </GradientHeader>
+      <OfflineBanner {...offlineStatus} />
+      <ScrollView contentContainerStyle={[layout.content, { paddingBottom }]}>
+        {user ? (
+          <>
+            <Card variant="list">
+              {user.roles.includes('guide') ? <ModeSwitchRow /> : <BecomeGuideRow />}
+            </Card>
+            <AccountRows user={user} onOpen={navigation.navigate} />
+          </>
+        ) : (
+          <SignedOutState routeName="Account" isCompact onSignIn={requireSignIn} />
+        )}
+        <PublicPageRows onOpenPage={openPublicPage} />
+        {user ? (
+          <>
+            <Button
+              variant="outline"
+              icon={LogOut}
+              label={t('signOut.action')}
+              onPress={() => setIsSignOutOpen(true)}
+            />
+            <Button
+              variant="plain"
+              color={colors.danger}
+              label={t('rows.deleteAccount')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </>
+        ) : null}
+        <Text variant="caption" align="center">
+          {t('version', { version })}
+        </Text>
+      </ScrollView>
+      <ConfirmSheet
+        isOpen={isSignOutOpen}
+        onClose={() => setIsSignOutOpen(false)}
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.action')}
+        onConfirm={signOut}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,143 @@
-import { View } from 'react-native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export default function WelcomeScreen() {
-  return <View />;
+import ConsentNotice from '../../components/account/ConsentNotice';
+import EmailField from '../../components/account/EmailField';
+import WelcomeHero from '../../components/account/WelcomeHero';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import FormScrollView from '../../components/FormScrollView';
+import IconButton from '../../components/IconButton';
+import Logo from '../../components/Logo';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import TextField from '../../components/TextField';
+import { useSignOut, useSwitchMode } from '../../hooks/session';
+import { useRequestSignInCode } from '../../hooks/signIn';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOpenPublicPage } from '../../hooks/useOpenPublicPage';
+import { useSessionStore } from '../../stores/sessionStore';
+import { styles } from '../../styles/screens/auth/WelcomeScreen.styles';
+import { colors, spacing } from '../../styles/theme';
+
+const COMPACT_HEIGHT = 700;
+// Keeps the submit button and an error banner above the keyboard.
+const KEYBOARD_CLEARANCE = 140;
+
+/** A field's red error text is unreadable on navy, so the screen shows it in a banner. */
+function FieldWithoutError({ error, ...props }) {
+  return <TextField {...props} aria-invalid={Boolean(error)} />;
+}
+
+/** Returns why Welcome is showing: 'start', 'resume' or 'expired'. */
+function getPurpose(navigation) {
+  if (useSessionStore.getState().isExpired) {
+    return 'expired';
+  }
+  return navigation.canGoBack() ? 'resume' : 'start';
+}
+
+export default function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [purpose] = useState(() => getPurpose(navigation));
+  const form = useForm({ defaultValues: { email: useSessionStore.getState().user?.email ?? '' } });
+  const requestCode = useRequestSignInCode();
+  const switchMode = useSwitchMode();
+  const signOut = useSignOut();
+  const openPublicPage = useOpenPublicPage();
+  const { errors, isSubmitting } = form.formState;
+  const errorMessage = errors.email?.message ?? errors.root?.server?.message;
+
+  const submit = useFormSubmit(form, async (values) => {
+    const email = values.email.trim();
+    await requestCode.mutateAsync({ email });
+    navigation.navigate('VerifyCode', { email });
+  });
+
+  // The screens underneath belong to the expired session, so going back to them signs out.
+  const handleBeforeRemove = useEffectEvent((event) => {
+    if (useSessionStore.getState().isExpired) {
+      event.preventDefault();
+      signOut();
+    }
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', (event) => handleBeforeRemove(event)),
+    [navigation],
+  );
+
+  return (
+    <Screen style={styles.screen}>
+      <FormScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
+        <WelcomeHero />
+        <View style={[styles.form, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+          <Logo size={34} />
+          <Text
+            role="heading"
+            variant={height < COMPACT_HEIGHT ? 'largeTitle' : 'hero'}
+            tone="onHeader"
+          >
+            {t(`welcome.${purpose}.title`)}
+          </Text>
+          <Text tone="onHeaderSecondary">{t(`welcome.${purpose}.message`)}</Text>
+          <EmailField
+            control={form.control}
+            component={FieldWithoutError}
+            isLabelHidden
+            placeholder={t('email.label')}
+            returnKeyType="send"
+            onSubmitEditing={submit}
+            inputStyle={styles.input}
+          />
+          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+          <Button
+            variant="accent"
+            label={t('welcome.sendCode')}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+          <View style={styles.links}>
+            <Button
+              variant="plain"
+              color={colors.onHeader}
+              label={t('welcome.usePassword')}
+              onPress={() =>
+                navigation.navigate('PasswordSignIn', { email: form.getValues('email') })
+              }
+            />
+            {purpose === 'start' ? (
+              <Button
+                variant="plain"
+                color={colors.accentSoft}
+                icon={ArrowRight}
+                label={t('welcome.browse')}
+                onPress={() => switchMode('client')}
+                style={styles.browseButton}
+              />
+            ) : null}
+          </View>
+          <ConsentNotice onOpenPage={openPublicPage} />
+        </View>
+      </FormScrollView>
+      {purpose === 'start' ? null : (
+        <IconButton
+          icon={X}
+          label={t('common:actions.close')}
+          onPress={navigation.goBack}
+          style={[styles.closeButton, { top: insets.top + spacing.sm }]}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,139 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import CodeField from '../../components/account/CodeField';
+import Banner from '../../components/Banner';
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import DiscardSheet from '../../components/DiscardSheet';
+import FormErrorBanner from '../../components/FormErrorBanner';
+import FormField from '../../components/FormField';
+import FormScrollView from '../../components/FormScrollView';
+import GradientHeader from '../../components/GradientHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useSetPassword } from '../../hooks/account';
+import { useCurrentUser } from '../../hooks/session';
+import { useRenewSession, useRequestSignInCode } from '../../hooks/signIn';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { applyFormErrors, getFieldErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { styles } from '../../styles/screens/auth/AccountForm.styles';
+
+const MIN_PASSWORD_LENGTH = 8;
+
+function validatePassword(password) {
+  return (
+    password.length >= MIN_PASSWORD_LENGTH ||
+    getFieldErrorMessage({ code: 'too_short', limit: MIN_PASSWORD_LENGTH })
+  );
+}
+
+/** The server needs the current password or a recent emailed code; the form asks for either. */
+export default function SetPasswordScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const { email, has_password: hasPassword } = useCurrentUser();
+  const [isCodeRequired, setIsCodeRequired] = useState(false);
+  const form = useForm({ defaultValues: { current_password: '', password: '', code: '' } });
+  const setPassword = useSetPassword();
+  const requestCode = useRequestSignInCode();
+  const renewSession = useRenewSession();
+  const { allowLeave, sheetProps } = useDiscardGuard(form.formState.isDirty);
+  const offlineStatus = useOfflineStatus();
+
+  async function sendCode() {
+    await requestCode.mutateAsync({ email });
+    form.setValue('code', '');
+    setIsCodeRequired(true);
+  }
+
+  function resendCode() {
+    sendCode().then(
+      () => showToast({ title: t('auth:code.resent') }),
+      (error) => applyFormErrors(form, error),
+    );
+  }
+
+  const submit = useFormSubmit(form, async ({ code, ...passwords }) => {
+    if (isCodeRequired) {
+      await renewSession.mutateAsync({ email, code });
+      setIsCodeRequired(false);
+    }
+    try {
+      await setPassword.mutateAsync(passwords);
+    } catch (error) {
+      if (error.fields?.current_password?.code === 'verification_required') {
+        return sendCode();
+      }
+      throw error;
+    }
+    showToast({ title: t('password.saved') });
+    allowLeave();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t(hasPassword ? 'password.changeTitle' : 'password.setTitle')}
+        onBack={navigation.goBack}
+      />
+      <OfflineBanner {...offlineStatus} />
+      <FormScrollView contentContainerStyle={styles.content}>
+        <Text>{t('password.intro')}</Text>
+        {hasPassword && !isCodeRequired ? (
+          <FormField
+            control={form.control}
+            name="current_password"
+            label={t('password.current')}
+            hint={t('password.currentHint')}
+            isSecure
+            autoComplete="current-password"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+        ) : null}
+        <FormField
+          control={form.control}
+          name="password"
+          rules={{ validate: validatePassword }}
+          label={t('password.new')}
+          hint={t('password.newHint', { limit: MIN_PASSWORD_LENGTH })}
+          isSecure
+          autoComplete="new-password"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        {isCodeRequired ? (
+          <>
+            <Banner message={t('password.codeSent', { email })} />
+            <CodeField control={form.control} onComplete={submit} />
+            <Button
+              variant="link"
+              label={t('auth:code.resend')}
+              isLoading={requestCode.isPending}
+              requiresNetwork
+              onPress={resendCode}
+            />
+          </>
+        ) : null}
+      </FormScrollView>
+      <BottomBar>
+        <FormErrorBanner control={form.control} />
+        <Button
+          variant="accent"
+          label={t('password.save')}
+          isLoading={form.formState.isSubmitting}
+          requiresNetwork
+          onPress={submit}
+        />
+      </BottomBar>
+      <DiscardSheet {...sheetProps} />
+    </Screen>
+  );
+}

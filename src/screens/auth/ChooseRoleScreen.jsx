@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import NameField from '../../components/account/NameField';
+import RoleOptions from '../../components/account/RoleOptions';
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import FormErrorBanner from '../../components/FormErrorBanner';
+import FormField from '../../components/FormField';
+import FormScrollView from '../../components/FormScrollView';
+import GradientHeader from '../../components/GradientHeader';
+import Screen from '../../components/Screen';
+import { useSignOut } from '../../hooks/session';
+import { useChooseRole } from '../../hooks/signIn';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { styles } from '../../styles/screens/auth/AccountForm.styles';
+
+/** An account without a name cannot use the screens underneath, so only a reset leaves this one. */
+function preventGoingBack(event) {
+  if (event.data.action.type !== 'RESET') {
+    event.preventDefault();
+  }
+}
+
+export default function ChooseRoleScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  // A visitor who was on the way to a booking or a review is a client.
+  const form = useForm({
+    defaultValues: { display_name: '', role: navigation.canGoBack() ? 'client' : null },
+  });
+  const chooseRole = useChooseRole();
+  const signOut = useSignOut();
+
+  const submit = useFormSubmit(form, ({ display_name: displayName, role }) =>
+    chooseRole({ displayName, role }),
+  );
+
+  useEffect(() => navigation.addListener('beforeRemove', preventGoingBack), [navigation]);
+
+  return (
+    <Screen>
+      <GradientHeader title={t('role.title')} subtitle={t('role.subtitle')} />
+      <FormScrollView contentContainerStyle={styles.content}>
+        <NameField control={form.control} hint={t('role.nameHint')} returnKeyType="done" />
+        <FormField
+          control={form.control}
+          name="role"
+          rules={{ required: t('role.required') }}
+          component={RoleOptions}
+          label={t('role.question')}
+          hint={t('role.switchHint')}
+        />
+        <Button variant="link" label={t('role.useOtherEmail')} onPress={signOut} />
+      </FormScrollView>
+      <BottomBar>
+        <FormErrorBanner control={form.control} />
+        <Button
+          variant="accent"
+          label={t('common:actions.continue')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import CodeField from '../../components/account/CodeField';
+import Button from '../../components/Button';
+import FormErrorBanner from '../../components/FormErrorBanner';
+import FormScrollView from '../../components/FormScrollView';
+import GradientHeader from '../../components/GradientHeader';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useCodeSignIn, useRequestSignInCode } from '../../hooks/signIn';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { applyFormErrors } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { styles } from '../../styles/screens/auth/VerifyCodeScreen.styles';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export default function VerifyCodeScreen({ navigation, route }) {
+  const { t } = useTranslation('auth');
+  const { email } = route.params;
+  const form = useForm({ defaultValues: { code: '' } });
+  const signIn = useCodeSignIn();
+  const requestCode = useRequestSignInCode();
+  const { secondsLeft, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+
+  const submit = useFormSubmit(form, ({ code }) => signIn.mutateAsync({ email, code }));
+
+  function handleCodeResent() {
+    form.reset();
+    restartCountdown();
+    showToast({ title: t('code.resent') });
+  }
+
+  function resendCode() {
+    requestCode.mutate(
+      { email },
+      { onSuccess: handleCodeResent, onError: (error) => applyFormErrors(form, error) },
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t('code.title')} onBack={navigation.goBack} />
+      <FormScrollView contentContainerStyle={styles.content}>
+        <View>
+          <Text align="center">{t('code.sentTo')}</Text>
+          <Text variant="heading" align="center">
+            {email}
+          </Text>
+        </View>
+        <CodeField
+          control={form.control}
+          isLabelHidden
+          isLarge
+          inputStyle={styles.code}
+          onComplete={submit}
+          onSubmitEditing={submit}
+        />
+        <FormErrorBanner control={form.control} />
+        <Button
+          variant="accent"
+          label={t('common:actions.continue')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submit}
+        />
+        <View>
+          <Text variant="secondary" align="center">
+            {t('code.notReceived')}
+          </Text>
+          <Button
+            variant={secondsLeft > 0 ? 'plain' : 'link'}
+            label={
+              secondsLeft > 0 ? t('code.resendIn', { seconds: secondsLeft }) : t('code.resend')
+            }
+            disabled={secondsLeft > 0}
+            isLoading={requestCode.isPending}
+            onPress={resendCode}
+          />
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}

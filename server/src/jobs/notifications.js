@@ -1,1 +1,11 @@
-export const notificationTasks = {};
+import { sendNotificationEmail, sendNotificationPush } from '../services/notifications.js';
+import { queueBookingReminders, queueExpiryWarnings } from '../services/reminders.js';
+import { sendReportEmail } from '../services/reports.js';
+
+export const notificationTasks = {
+  send_notification_email: { run: sendNotificationEmail },
+  send_notification_push: { run: sendNotificationPush },
+  send_report_email: { run: sendReportEmail },
+  queue_booking_reminders: { schedule: '*/5 * * * *', run: queueBookingReminders },
+  queue_expiry_warnings: { schedule: '*/5 * * * *', run: queueExpiryWarnings },
+};

@@ -1,4 +1,7 @@
-import { insertNotification } from '../queries/notifications.js';
+import { enqueueJob } from '../queries/jobs.js';
+import { findNotificationForDelivery, insertNotification } from '../queries/notifications.js';
+import { renderNotificationEmail } from '../views/emails/notification.js';
+import { hasNotificationText, renderNotificationText } from '../views/notificationText.js';
 
 /**
  * Notifies one party to a booking. Call it in the transaction that made the change, after the
@@ -25,6 +28,60 @@ import { insertNotification } from '../queries/notifications.js';
  *
  * @param {{ type: string, bookingId: string, recipient: 'client' | 'guide', data?: object }} event
  */
-export async function queueNotification(context, connection, event) {
-  await insertNotification(connection, { data: {}, ...event }, context.clock.now());
+export async function queueNotification({ clock, notifier }, connection, event) {
+  if (!hasNotificationText(event.type, event.recipient)) {
+    throw new Error(`notification type ${event.type} has no text for recipient ${event.recipient}`);
+  }
+  const notification = await insertNotification(
+    connection,
+    { ...event, data: event.data ?? {} },
+    clock.now(),
+  );
+  if (!notification) return;
+
+  // One job for each channel, so that retrying one does not repeat the other.
+  const payload = { notification_id: notification.id };
+  await enqueueJob(connection, 'send_notification_email', payload);
+  if (notification.user_id && notifier) {
+    await enqueueJob(connection, 'send_notification_push', payload);
+  }
+}
+
+/** A retry can come hours later, when a reminder or a prompt may no longer apply. */
+function isApplicable(notification) {
+  const { current_lifecycle_status: lifecycleStatus, booking_snapshot: booking } = notification;
+  switch (notification.type) {
+    case 'booking_reminder':
+      return (
+        lifecycleStatus === 'confirmed' &&
+        notification.current_starts_at.getTime() === Date.parse(booking.starts_at)
+      );
+    case 'request_expiring':
+      return lifecycleStatus === 'pending';
+    case 'review_prompt':
+      // The client of an outside booking can review only through the guide's invite.
+      return booking.source === 'app';
+    default:
+      return true;
+  }
+}
+
+/** Returns undefined when nothing is left to send, as after the recipient's account is deleted. */
+async function findDeliverableNotification(database, payload) {
+  const notification = await findNotificationForDelivery(database, payload.notification_id);
+  return notification?.recipient_email && isApplicable(notification) ? notification : undefined;
+}
+
+export async function sendNotificationEmail({ config, database, mailer }, payload) {
+  const notification = await findDeliverableNotification(database, payload);
+  if (!notification) return;
+  const email = renderNotificationEmail(config, notification);
+  await mailer.send({ to: notification.recipient_email, ...email });
+}
+
+export async function sendNotificationPush({ database, notifier }, payload) {
+  const notification = await findDeliverableNotification(database, payload);
+  if (!notification || !notifier) return;
+  const { title, body } = renderNotificationText(notification);
+  await notifier.send(notification.user_id, title, body);
 }

@@ -1,0 +1,32 @@
+import { queryRows } from './rows.js';
+
+export async function insertUserBlock(connection, blockerId, blockedId, now) {
+  await connection.query(
+    `INSERT INTO user_blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [blockerId, blockedId, now],
+  );
+}
+
+export async function deleteUserBlock(connection, blockerId, blockedId) {
+  await connection.query('DELETE FROM user_blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+    blockerId,
+    blockedId,
+  ]);
+}
+
+/** Newest first. */
+export function listUserBlocks(connection, blockerId, { cursorValues, limit }) {
+  const [createdAt, blockedId] = cursorValues;
+  return queryRows(
+    connection,
+    `SELECT user_blocks.*, users.display_name, guide_profiles.user_id IS NOT NULL AS is_guide
+     FROM user_blocks
+     JOIN users ON users.id = blocked_id
+     LEFT JOIN guide_profiles ON guide_profiles.user_id = blocked_id
+     WHERE blocker_id = $1
+       AND ($2::timestamptz IS NULL OR (user_blocks.created_at, blocked_id) < ($2, $3))
+     ORDER BY user_blocks.created_at DESC, blocked_id DESC LIMIT $4`,
+    [blockerId, createdAt, blockedId, limit],
+  );
+}

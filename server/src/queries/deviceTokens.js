@@ -7,7 +7,10 @@ export function listDeviceTokens(connection, userId) {
 }
 
 /** A session has one device, and a device belongs to the session that registered it last. */
-export async function replaceDeviceToken(connection, { token, platform, userId, sessionTokenHash }) {
+export async function replaceDeviceToken(
+  connection,
+  { token, platform, userId, sessionTokenHash },
+) {
   await connection.query(
     `WITH former_tokens AS (
        DELETE FROM device_tokens WHERE session_token_hash = $4 AND token <> $1

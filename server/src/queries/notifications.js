@@ -41,7 +41,8 @@ export function findNotificationForDelivery(connection, notificationId) {
   return queryRow(
     connection,
     `SELECT ${NOTIFICATION_COLUMNS},
-       coalesce(recipients.email, bookings.client_email) AS recipient_email,
+       CASE WHEN recipients.id IS NULL THEN bookings.client_email ELSE recipients.email END
+         AS recipient_email,
        bookings.reference, bookings.contact_note, bookings.created_at AS booked_at,
        bookings.lifecycle_status AS current_lifecycle_status,
        bookings.starts_at AS current_starts_at,

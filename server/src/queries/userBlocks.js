@@ -20,10 +20,9 @@ export function listUserBlocks(connection, blockerId, { cursorValues, limit }) {
   const [createdAt, blockedId] = cursorValues;
   return queryRows(
     connection,
-    `SELECT user_blocks.*, users.display_name, guide_profiles.user_id IS NOT NULL AS is_guide
+    `SELECT user_blocks.*, users.display_name
      FROM user_blocks
      JOIN users ON users.id = blocked_id
-     LEFT JOIN guide_profiles ON guide_profiles.user_id = blocked_id
      WHERE blocker_id = $1
        AND ($2::timestamptz IS NULL OR (user_blocks.created_at, blocked_id) < ($2, $3))
      ORDER BY user_blocks.created_at DESC, blocked_id DESC LIMIT $4`,

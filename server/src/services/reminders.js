@@ -29,5 +29,10 @@ export function queueBookingReminders(context) {
 
 export function queueExpiryWarnings(context) {
   const event = { type: 'request_expiring', recipient: 'guide' };
-  return queueForDueBookings(context, claimDueExpiryWarnings, EXPIRY_WARNING_LEAD_TIME_HOURS, event);
+  return queueForDueBookings(
+    context,
+    claimDueExpiryWarnings,
+    EXPIRY_WARNING_LEAD_TIME_HOURS,
+    event,
+  );
 }

@@ -51,7 +51,8 @@ function listDetails(notification) {
 }
 
 function getQuote({ type, recipient_role, data, contact_note, client_name, guide_name }) {
-  if (recipient_role === 'client') return data.message && { author: guide_name, text: data.message };
+  if (recipient_role === 'client')
+    return data.message && { author: guide_name, text: data.message };
   const text = TYPES_WITH_CLIENT_NOTE.includes(type) ? contact_note : data.message;
   return text && { author: client_name, text };
 }

@@ -1,0 +1,20 @@
+import { recomputeGuideRating, recountEndorsements } from '../queries/guideRatings.js';
+import { lockRelatedGuides, refreshGuideVisibility } from '../queries/moderation.js';
+import { withTransaction } from '../queries/transactions.js';
+
+/**
+ * Runs `action(connection)`, which hides, shows or erases a user or their content. The same
+ * transaction then corrects the user's visibility, and the ratings and endorsement counts that
+ * depend on the user.
+ */
+export function withVisibilityChange({ database, clock }, userId, action) {
+  return withTransaction(database, async (connection) => {
+    const guideIds = await lockRelatedGuides(connection, userId);
+    await action(connection);
+    await refreshGuideVisibility(connection, userId, clock.now());
+    for (const guideId of guideIds) {
+      await recomputeGuideRating(connection, guideId);
+      await recountEndorsements(connection, guideId);
+    }
+  });
+}

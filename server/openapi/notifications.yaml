@@ -116,7 +116,7 @@ components:
     Notification:
       type: object
       additionalProperties: false
-      required: [id, type, title, body, booking_id, role, target, is_read, created_at]
+      required: [id, type, title, body, booking_id, role, target, guide_slug, is_read, created_at]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         type: { type: string, example: booking_confirmed }
@@ -124,7 +124,11 @@ components:
         body: { type: string }
         booking_id: { $ref: '#/components/schemas/Uuid' }
         role: { type: string, enum: [client, guide], description: The user's side of the booking. }
-        target: { type: string, enum: [booking, review_form], description: What a tap opens. }
+        target:
+          type: string
+          enum: [booking, review_form, reviews]
+          description: What a tap opens.
+        guide_slug: { type: string }
         is_read: { type: boolean }
         created_at: { $ref: '#/components/schemas/Timestamp' }
     NotificationPage:

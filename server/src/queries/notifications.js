@@ -61,7 +61,8 @@ export function listUserNotifications(connection, userId, { beforeSequenceNumber
   return queryRows(
     connection,
     `SELECT ${NOTIFICATION_COLUMNS},
-       EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review
+       EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review,
+       (SELECT slug FROM guide_profiles WHERE user_id = bookings.guide_id) AS guide_slug
      FROM ${NOTIFICATION_TABLES}
      WHERE notifications.user_id = $1 AND ($2::bigint IS NULL OR sequence_number < $2)
      ORDER BY sequence_number DESC LIMIT $3`,

@@ -9,9 +9,13 @@ import {
 } from '../queries/notifications.js';
 import { renderNotificationText } from '../views/notificationText.js';
 
+function getTarget({ type, has_review: hasReview }) {
+  if (type === 'review_prompt' && !hasReview) return 'review_form';
+  return ['review_received', 'review_replied'].includes(type) ? 'reviews' : 'booking';
+}
+
 function serializeNotification(notification) {
   const { title, body } = renderNotificationText(notification);
-  const awaitsReview = notification.type === 'review_prompt' && !notification.has_review;
   return {
     id: notification.id,
     type: notification.type,
@@ -19,7 +23,8 @@ function serializeNotification(notification) {
     body,
     booking_id: notification.booking_id,
     role: notification.recipient_role,
-    target: awaitsReview ? 'review_form' : 'booking',
+    target: getTarget(notification),
+    guide_slug: notification.guide_slug,
     is_read: notification.read_at !== null,
     created_at: notification.created_at,
   };

@@ -45,6 +45,11 @@ components:
       description: Repeating a request with the same key within 30 days repeats no effect.
       schema: { type: string, maxLength: 100 }
   responses:
+    Booking:
+      description: The booking.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Booking' }
     Error:
       description: The request was refused or failed.
       content:

@@ -1,1 +1,11 @@
-export const bookingTasks = {};
+import { completeEndedBookings } from '../services/bookings.js';
+import { reconcileCheckouts, reconcileRefunds } from '../services/settlement.js';
+
+const EVERY_MINUTE = '* * * * *';
+
+export const bookingTasks = {
+  // Also declines the requests that have expired.
+  reconcile_checkouts: { schedule: EVERY_MINUTE, run: reconcileCheckouts },
+  reconcile_refunds: { schedule: EVERY_MINUTE, run: reconcileRefunds },
+  complete_bookings: { schedule: EVERY_MINUTE, run: completeEndedBookings },
+};

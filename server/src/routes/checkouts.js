@@ -1,1 +1,19 @@
-export function addCheckoutRoutes() {}
+import { completeCheckout, createCheckout, getQuote } from '../services/checkouts.js';
+import { getIdempotency, getPhoneRegion } from './headers.js';
+
+export function addCheckoutRoutes(router, context) {
+  router.get('/slots/:id/quote', async (req, res) => {
+    res.json(await getQuote(context, req.params.id));
+  });
+
+  router.post('/checkouts', async (req, res) => {
+    const options = { idempotency: getIdempotency(req), phoneRegion: getPhoneRegion(req) };
+    res.status(201).json(await createCheckout(context, req.user, req.body, options));
+  });
+
+  router.post('/bookings', async (req, res) => {
+    const booking = await completeCheckout(context, req.user, req.body.checkout_id);
+    if (booking) res.status(201).json(booking);
+    else res.status(202).json({ checkout_id: req.body.checkout_id });
+  });
+}

@@ -1,0 +1,88 @@
+import { generateBookingReference } from '../domain/bookings.js';
+import { insertRow, queryRow, queryRows, updateRow } from './rows.js';
+
+/** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
+export const SELECT_BOOKINGS = `
+  SELECT bookings.*, checkouts.state AS checkout_state, slots.time_zone, slots.local_date,
+    to_char(bookings.starts_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_time,
+    (bookings.ends_at AT TIME ZONE slots.time_zone)::date AS local_end_date,
+    to_char(bookings.ends_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_end_time,
+    packages.category, packages.lat, packages.lng, packages.meeting_point_name,
+    packages.meeting_point_directions, packages.equipment_notes,
+    guides.display_name AS guide_name, guides.phone AS guide_phone,
+    guide_profiles.slug AS guide_slug, guide_profiles.photo_storage_key AS guide_photo_storage_key,
+    reviews.id AS review_id, reviews.rating AS review_rating,
+    (SELECT storage_key FROM photos WHERE package_id = bookings.package_id
+     ORDER BY position LIMIT 1) AS cover_storage_key,
+    coalesce((SELECT CASE status WHEN 'failed' THEN amount_cents END FROM refunds
+     WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1), 0) AS failed_refund_cents,
+    (SELECT coalesce(json_agg(json_build_object(
+        'id', id, 'kind', kind, 'amount_cents', amount_cents, 'created_at', created_at,
+        'local_date', (created_at AT TIME ZONE guide_profiles.time_zone)::date
+      ) ORDER BY sequence_number), '[]')
+     FROM payments WHERE booking_id = bookings.id) AS payments
+  FROM bookings
+  JOIN slots ON slots.id = bookings.slot_id
+  JOIN packages ON packages.id = bookings.package_id
+  JOIN users guides ON guides.id = bookings.guide_id
+  JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
+  LEFT JOIN checkouts ON checkouts.id = bookings.checkout_id
+  LEFT JOIN reviews ON reviews.booking_id = bookings.id`;
+
+export function findBooking(connection, bookingId) {
+  return queryRow(connection, {
+    name: 'find_booking',
+    text: `${SELECT_BOOKINGS} WHERE bookings.id = $1`,
+    values: [bookingId],
+  });
+}
+
+/** Lists the slots' bookings in every lifecycle status, oldest first. */
+export function listSlotBookings(connection, slotIds) {
+  return queryRows(connection, {
+    name: 'list_slot_bookings',
+    text: `${SELECT_BOOKINGS} WHERE bookings.slot_id = ANY($1)
+           ORDER BY bookings.created_at, bookings.id`,
+    values: [slotIds],
+  });
+}
+
+/** Returns the table's columns only, without those that findBooking joins. */
+export function findBookingByCheckout(connection, checkoutId) {
+  return queryRow(connection, 'SELECT * FROM bookings WHERE checkout_id = $1', [checkoutId]);
+}
+
+export function insertBooking(connection, values) {
+  return insertRow(connection, 'bookings', { reference: generateBookingReference(), ...values });
+}
+
+export function updateBooking(connection, bookingId, values) {
+  return updateRow(connection, 'bookings', { id: bookingId }, values);
+}
+
+export function listPendingSlotIds(connection, { guideId, clientId }) {
+  return queryRows(
+    connection,
+    `SELECT slot_id FROM bookings
+     WHERE guide_id = $1 AND client_id = $2 AND lifecycle_status = 'pending'`,
+    [guideId, clientId],
+  ).then((rows) => rows.map((row) => row.slot_id));
+}
+
+export function listGuidesWithEndedBookings(connection, now) {
+  return queryRows(
+    connection,
+    "SELECT DISTINCT guide_id FROM bookings WHERE lifecycle_status = 'confirmed' AND ends_at <= $1",
+    [now],
+  );
+}
+
+export function markEndedBookingsCompleted(connection, guideId, now) {
+  return queryRows(
+    connection,
+    `UPDATE bookings SET lifecycle_status = 'completed'
+     WHERE guide_id = $1 AND lifecycle_status = 'confirmed' AND ends_at <= $2
+     RETURNING id, client_id`,
+    [guideId, now],
+  );
+}

@@ -1,0 +1,57 @@
+// Carries committed intents out at the gateway. Whatever fails here stays pending in the database,
+// and the recurring jobs try it again.
+
+import { findBooking } from '../queries/bookings.js';
+import { listCheckoutsToReconcile } from '../queries/checkouts.js';
+import { listPendingRefunds } from '../queries/refunds.js';
+import { reconcileCheckout } from './checkoutReconciliation.js';
+import { reconcileRefund } from './refundReconciliation.js';
+
+const GATEWAY_CONCURRENCY = 8;
+// Leaves time to answer within 10 seconds.
+const RESPONSE_TIMEOUT_MS = 8000;
+
+/** Processes several items at a time. One item's error is logged and does not stop the others. */
+async function processEach({ logger }, items, processItem) {
+  const queue = [...items];
+  async function drainQueue() {
+    while (queue.length > 0) {
+      await processItem(queue.shift()).catch((error) =>
+        logger.warn({ err: error }, 'settlement failed, and will be retried'),
+      );
+    }
+  }
+  await Promise.all(Array.from({ length: GATEWAY_CONCURRENCY }, drainQueue));
+}
+
+/** Returns the promise's result, or undefined if it takes too long for a response. The work goes on. */
+export function waitForGateway(promise) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+async function settleBooking(context, bookingId) {
+  const { checkout_id: checkoutId } = await findBooking(context.database, bookingId);
+  if (!checkoutId) return;
+  await reconcileCheckout(context, checkoutId);
+  for (const refund of await listPendingRefunds(context.database, bookingId)) {
+    await reconcileRefund(context, refund);
+  }
+}
+
+/** Sends the bookings' captures, voids and refunds. Call it after the commit; it never rejects. */
+export function settleBookings(context, bookingIds) {
+  return waitForGateway(processEach(context, bookingIds, (id) => settleBooking(context, id)));
+}
+
+export async function reconcileCheckouts(context) {
+  const checkouts = await listCheckoutsToReconcile(context.database, context.clock.now());
+  await processEach(context, checkouts, ({ id }) => reconcileCheckout(context, id));
+}
+
+export async function reconcileRefunds(context) {
+  const refunds = await listPendingRefunds(context.database);
+  await processEach(context, refunds, (refund) => reconcileRefund(context, refund));
+}

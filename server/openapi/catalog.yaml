@@ -138,14 +138,6 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/PayoutOnboarding' }
         default: { $ref: '#/components/responses/Error' }
-  /payout-return:
-    get:
-      operationId: returnFromPayoutOnboarding
-      summary: Send a browser back to the app after payout onboarding
-      security: []
-      responses:
-        '303': { description: 'A redirect to trailhand://payout-return.' }
-        default: { $ref: '#/components/responses/Error' }
   /currencies:
     get:
       operationId: listCurrencies
@@ -493,10 +485,14 @@ components:
       allOf:
         - { $ref: '#/components/schemas/PackageWithAvailability' }
         - type: object
-          required: [guide, is_own, distance_km, time_zone, today, slots, slots_through]
+          required: [guide, is_owner, distance_km, time_zone, today, slots, slots_through]
           properties:
             guide: { $ref: '#/components/schemas/GuideCard' }
-            is_own: { type: boolean }
+            reviews:
+              type: array
+              description: The guide's three newest reviews.
+              items: { $ref: '#/components/schemas/Review' }
+            is_owner: { type: boolean }
             distance_km: { type: number, nullable: true }
             time_zone: { type: string }
             today: { $ref: '#/components/schemas/Date' }

@@ -12,8 +12,6 @@ import { startPayoutOnboarding } from '../services/payouts.js';
 import { getPhoneRegion } from './headers.js';
 import { getUploadedPhoto } from './uploads.js';
 
-const APP_PAYOUT_RETURN_URL = 'trailhand://payout-return';
-
 export function addGuideProfileRoutes(router, context) {
   router.get('/me/guide-profile', async (req, res) => {
     res.json(await getOwnGuideProfile(context, req.user));
@@ -51,9 +49,5 @@ export function addGuideProfileRoutes(router, context) {
 
   router.post('/me/payout-onboarding', async (req, res) => {
     res.json(await startPayoutOnboarding(context, req.user));
-  });
-
-  router.get('/payout-return', (req, res) => {
-    res.status(303).location(APP_PAYOUT_RETURN_URL).end();
   });
 }

@@ -6,6 +6,7 @@ import { serializeSlot } from '../domain/slots.js';
 import { addDays, assertDateRange, getLocalDateTime } from '../domain/time.js';
 import { findVisiblePackage } from '../queries/packages.js';
 import { listPackageSlots } from '../queries/slotAvailability.js';
+import { listFirstReviews } from './reviewLists.js';
 
 const DETAIL_WINDOW_DAYS = 28;
 
@@ -28,13 +29,17 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
   const today = getLocalDateTime(now, guide.time_zone).local_date;
   const firstDate = nextSlot?.local_date ?? today;
   const lastDate = addDays(date > firstDate ? date : firstDate, DETAIL_WINDOW_DAYS - 1);
-  const slots = await listPackageSlots(database, packageId, { from: today, to: lastDate, now });
+  const [slots, reviews] = await Promise.all([
+    listPackageSlots(database, packageId, { from: today, to: lastDate, now }),
+    listFirstReviews(context, user, tripPackage.guide_id),
+  ]);
   const hasOrigin = lat !== undefined && lng !== undefined;
 
   return {
     ...serializePackage(config, tripPackage),
     guide: serializeGuideCard(config, guide),
-    is_own: tripPackage.guide_id === user?.id,
+    reviews,
+    is_owner: tripPackage.guide_id === user?.id,
     distance_km: hasOrigin ? getDistanceKm({ lat, lng }, tripPackage) : null,
     next_slot: nextSlot,
     unbookable_reason: getUnbookableReason(tripPackage, guide, nextSlot !== null),

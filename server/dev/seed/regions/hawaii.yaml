@@ -31,7 +31,14 @@ guides:
         category: ocean
         keywords: [surf, coaching, video, private]
         description: Ready for green waves? I pick the break for the day's swell, film every ride, and go through the clips with you over shave ice.
-        terms: { duration_min: 150, price_cents: 24000, capacity: 2, pricing_unit: group, booking_mode: request }
+        terms:
+          {
+            duration_min: 150,
+            price_cents: 24000,
+            capacity: 2,
+            pricing_unit: group,
+            booking_mode: request,
+          }
         schedule: { weekdays: [0, 2, 4], times: ['16:00'] }
         meeting_point: [Chun's Reef, 21.622, -158.08]
   - email: leilani@trailhand.test
@@ -82,7 +89,15 @@ guides:
         category: fishing
         keywords: [marlin, tuna, charter, boat, private]
         description: The bottom drops to 3,000 feet just a mile offshore, so lines are in the water within minutes. We troll for ahi, mahi-mahi and marlin, and you take fillets home.
-        terms: { duration_min: 480, price_cents: 115000, capacity: 6, pricing_unit: group, booking_mode: request, cancellation_cutoff_hours: 72 }
+        terms:
+          {
+            duration_min: 480,
+            price_cents: 115000,
+            capacity: 6,
+            pricing_unit: group,
+            booking_mode: request,
+            cancellation_cutoff_hours: 72,
+          }
         schedule: { weekdays: [1, 4, 6], times: ['06:00'] }
         meeting_point: ['Waiʻanae harbor, pier B', 21.449, -158.197]
       - title: Whales and dolphins by small boat

@@ -36,7 +36,14 @@ guides:
         category: fishing
         keywords: [fly fishing, drift boat, trout, private]
         description: A full day on the Flathead River with the drift boat to yourselves. We chase native cutthroat on dry flies, pull over for a hot riverside lunch, and go at whatever pace suits you. One price for up to three anglers, beginners welcome.
-        terms: { duration_min: 480, price_cents: 55000, capacity: 3, pricing_unit: group, cancellation_cutoff_hours: 72 }
+        terms:
+          {
+            duration_min: 480,
+            price_cents: 55000,
+            capacity: 3,
+            pricing_unit: group,
+            cancellation_cutoff_hours: 72,
+          }
         schedule: { weekdays: [1, 3, 5], times: ['08:00'] }
         meeting_point: [Teakettle fishing access, 48.368, -114.168]
         meeting_point_directions: Just east of the highway bridge in Columbia Falls. I'll be rigging the boat at the ramp.
@@ -65,7 +72,14 @@ guides:
         category: fishing
         keywords: [boat, lake trout, charter, private]
         description: Troll the deep shelves of the West's largest natural freshwater lake from a heated 24-foot cabin boat. We clean and bag your catch back at the dock.
-        terms: { duration_min: 300, price_cents: 62000, capacity: 5, pricing_unit: group, min_lead_time_min: 720 }
+        terms:
+          {
+            duration_min: 300,
+            price_cents: 62000,
+            capacity: 5,
+            pricing_unit: group,
+            min_lead_time_min: 720,
+          }
         schedule: { weekdays: [1, 3, 5, 6], times: ['13:00'] }
         meeting_point: ['Bigfork marina, slip 14', 48.061, -114.081]
       - title: Swan River canoe at dusk
@@ -125,7 +139,14 @@ guides:
         category: snow
         keywords: [ski touring, powder, avalanche safety]
         description: Leave the lifts behind. Learn to skin, use a beacon and pick a safe line, then earn two long runs through untracked glades. For confident resort skiers.
-        terms: { duration_min: 420, price_cents: 21000, capacity: 4, booking_mode: request, cancellation_cutoff_hours: 48 }
+        terms:
+          {
+            duration_min: 420,
+            price_cents: 21000,
+            capacity: 4,
+            booking_mode: request,
+            cancellation_cutoff_hours: 48,
+          }
         schedule: { weekdays: [0, 3, 6], times: ['08:00'] }
         meeting_point: [Canyon Creek trailhead, 48.459, -114.144]
         equipment_notes: Touring skis or a splitboard, and lunch. Beacon, shovel and probe are provided.

@@ -1,0 +1,91 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDate, formatDuration } from '../../lib/dates';
+import { formatMoney } from '../../lib/money';
+import Avatar from '../Avatar';
+import Card from '../Card';
+import Divider from '../Divider';
+import ListRow from '../ListRow';
+import PackageRow from '../PackageRow';
+import SectionHeader from '../SectionHeader';
+import Text from '../Text';
+import ReviewCard from './ReviewCard';
+
+function GuidePackageRow({ card, onPress }) {
+  const { t } = useTranslation('reviews');
+  const nextDate =
+    card.next_slot && t('profile.nextSlot', { date: formatDate(card.next_slot.local_date) });
+  const price =
+    card.price_cents === 0
+      ? t('price.free')
+      : formatMoney(card.price_cents, card.currency, { compact: true });
+
+  return (
+    <PackageRow
+      title={card.title}
+      subtitle={[formatDuration(card.duration_min), nextDate].filter(Boolean).join(' · ')}
+      photoUrl={card.cover_url}
+      category={card.category}
+      trailing={
+        <Text variant="subheading" tone="accent">
+          {price}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function EmptySection({ message }) {
+  return (
+    <Card>
+      <Text tone="secondary">{message}</Text>
+    </Card>
+  );
+}
+
+/** The trips, first reviews and endorsers of a public profile. */
+export default function GuideProfileSections({ guide, onOpenPackage, onOpenReviews, onOpenGuide }) {
+  const { t } = useTranslation('reviews');
+  const { packages, reviews, endorsers, display_name: name } = guide;
+
+  return (
+    <>
+      <SectionHeader title={t('profile.tripsTitle')} />
+      {packages.length === 0 ? <EmptySection message={t('profile.noTrips', { name })} /> : null}
+      {packages.map((card) => (
+        <GuidePackageRow key={card.id} card={card} onPress={() => onOpenPackage(card)} />
+      ))}
+
+      <SectionHeader
+        title={t('list.title')}
+        actionLabel={reviews.length > 0 ? t('actions.seeAll') : undefined}
+        onAction={onOpenReviews}
+      />
+      {reviews.length === 0 ? <EmptySection message={t('profile.noReviews', { name })} /> : null}
+      {reviews.map((review) => (
+        <ReviewCard key={review.id} review={review} guideName={name} />
+      ))}
+
+      {endorsers.length > 0 ? (
+        <>
+          <SectionHeader title={t('profile.endorsedBy', { count: guide.endorsement_count })} />
+          <Card variant="list">
+            {endorsers.map((endorser, index) => (
+              <Fragment key={endorser.id}>
+                {index > 0 ? <Divider /> : null}
+                <ListRow
+                  title={endorser.display_name}
+                  subtitle={endorser.area_name}
+                  leading={<Avatar name={endorser.display_name} photoUrl={endorser.photo_url} />}
+                  onPress={() => onOpenGuide(endorser)}
+                />
+              </Fragment>
+            ))}
+          </Card>
+        </>
+      ) : null}
+    </>
+  );
+}

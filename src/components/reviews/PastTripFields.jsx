@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { toLocalDate } from '../../lib/dates';
+import Banner from '../Banner';
+import DateField from '../DateField';
+import FormField from '../FormField';
+import QueryState from '../QueryState';
+import SelectField from '../SelectField';
+import SkeletonList from '../SkeletonList';
+import TimeField from '../TimeField';
+
+const MAX_NAME_LENGTH = 100;
+
+/** The fields under `trip` that record a past outside booking. Props: `control`, `packagesQuery`. */
+export default function PastTripFields({ control, packagesQuery }) {
+  const { t } = useTranslation('reviews');
+  const fieldProps = { control, rules: { required: true } };
+
+  function renderFields() {
+    const options = packagesQuery.items.map(({ id, title }) => ({ value: id, label: title }));
+    if (options.length === 0) return <Banner tone="warning" message={t('invite.noPackages')} />;
+
+    return (
+      <>
+        <Banner title={t('invite.tripTitle')} message={t('invite.tripMessage')} />
+        <FormField
+          {...fieldProps}
+          name="trip.client_name"
+          label={t('invite.clientName')}
+          autoCapitalize="words"
+          autoComplete="off"
+          maxLength={MAX_NAME_LENGTH}
+        />
+        <FormField
+          {...fieldProps}
+          name="trip.package_id"
+          component={SelectField}
+          label={t('invite.package')}
+          options={options}
+        />
+        <FormField
+          {...fieldProps}
+          name="trip.local_date"
+          component={DateField}
+          label={t('invite.date')}
+          maxDate={toLocalDate()}
+        />
+        <FormField
+          {...fieldProps}
+          name="trip.local_time"
+          component={TimeField}
+          label={t('invite.time')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <QueryState isCompact query={packagesQuery} skeleton={<SkeletonList count={1} />}>
+      {renderFields}
+    </QueryState>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { styles } from '../../styles/components/reviews/ProfileQrCard.styles';
+import { colors } from '../../styles/theme';
+import Avatar from '../Avatar';
+import Card from '../Card';
+import CoverImage from '../CoverImage';
+import Rating from '../Rating';
+import Text from '../Text';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** A guide's card with the QR code of their link. `coverPackage` is undefined without packages. */
+export default function ProfileQrCard({ name, profile, coverPackage }) {
+  const { t } = useTranslation('reviews');
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+
+  return (
+    <Card variant="flush">
+      <CoverImage
+        photoUrl={coverPackage?.cover_url}
+        category={coverPackage?.category ?? 'other'}
+        style={isShort ? styles.shortCover : styles.cover}
+      />
+      <View style={styles.content}>
+        <Avatar name={name} photoUrl={profile.photo_url} size={68} style={styles.avatar} />
+        <Text variant="heading" align="center">
+          {name}
+        </Text>
+        <View style={styles.details}>
+          <Rating average={profile.rating_avg} />
+          {profile.area_name ? <Text variant="secondary">· {profile.area_name}</Text> : null}
+        </View>
+        <View accessible role="img" aria-label={t('share.qrLabel')} style={styles.qrCode}>
+          <QRCode value={profile.profile_url} size={isShort ? 150 : 190} color={colors.primary} />
+        </View>
+        <Text variant="secondary" align="center">
+          {t('share.scan')}
+        </Text>
+      </View>
+    </Card>
+  );
+}

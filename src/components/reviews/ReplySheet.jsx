@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { layout } from '../../styles/theme';
+import Banner from '../Banner';
+import Button from '../Button';
+import Card from '../Card';
+import FormField from '../FormField';
+import Sheet from '../Sheet';
+import Stars from '../Stars';
+import Text from '../Text';
+
+const MAX_REPLY_LENGTH = 1000;
+
+/** Props: `review`, `control` (of a form with the field `text`), `error`, `isLoading`, `onSubmit`, and Sheet's. */
+export default function ReplySheet({ review, control, error, isLoading, onSubmit, ...sheetProps }) {
+  const { t } = useTranslation('reviews');
+
+  return (
+    <Sheet
+      title={t('reply.title', { name: review?.author_name })}
+      subtitle={t('reply.subtitle')}
+      isDismissible={!isLoading}
+      {...sheetProps}
+    >
+      <Card variant="inset">
+        <View style={layout.row}>
+          <Stars rating={review?.rating} />
+        </View>
+        {review?.text ? <Text numberOfLines={3}>{review.text}</Text> : null}
+      </Card>
+      <FormField
+        control={control}
+        name="text"
+        rules={{ validate: (text) => text.trim() !== '' || t('reply.required') }}
+        label={t('reply.label')}
+        multiline
+        maxLength={MAX_REPLY_LENGTH}
+      />
+      {error ? <Banner tone="error" message={error} /> : null}
+      <Button label={t('reply.submit')} requiresNetwork isLoading={isLoading} onPress={onSubmit} />
+    </Sheet>
+  );
+}

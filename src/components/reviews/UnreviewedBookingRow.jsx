@@ -1,0 +1,54 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDateRange, toLocalDate } from '../../lib/dates';
+import { styles } from '../../styles/components/reviews/UnreviewedBookingRow.styles';
+import Badge from '../Badge';
+import Button from '../Button';
+import Card from '../Card';
+import Text from '../Text';
+
+const CHANNEL_ICONS = { email: Mail, sms: MessageCircle, share: Share };
+
+const formatDay = (localDate) => formatDateRange(localDate, localDate);
+
+/** A completed booking with its invite button. Props: `booking`, `isInviting`, `onInvite`. */
+export default function UnreviewedBookingRow({ booking, isInviting, onInvite }) {
+  const { t } = useTranslation('reviews');
+  const { channel, client_name: name, invited_at: invitedAt } = booking;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <Text variant="subheading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="secondary" numberOfLines={3}>
+          {formatDay(booking.local_date)} · {booking.package_title}
+        </Text>
+        {invitedAt ? (
+          <Badge
+            tone="success"
+            label={t('invite.invitedOn', { date: formatDay(toLocalDate(invitedAt)) })}
+            style={styles.badge}
+          />
+        ) : null}
+      </View>
+      <Button
+        isSmall
+        requiresNetwork
+        variant={invitedAt ? 'outline' : 'primary'}
+        icon={CHANNEL_ICONS[channel]}
+        label={t(invitedAt ? 'invite.resend' : `invite.channels.${channel}`)}
+        aria-label={t(invitedAt ? 'invite.resendLabel' : `invite.channelLabels.${channel}`, {
+          name,
+        })}
+        isLoading={isInviting}
+        onPress={onInvite}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { apiClient } from './client';
+
+const getGuidePath = (slug) => `/guides/${encodeURIComponent(slug)}`;
+
+/** @returns {Promise<import('./types').components['schemas']['PublicGuide']>} */
+export function getPublicGuide(slug) {
+  return apiClient.get(getGuidePath(slug));
+}
+
+/** @returns {Promise<import('./types').components['schemas']['EndorsementState']>} */
+export function setEndorsement({ slug, isEndorsed }) {
+  const path = `${getGuidePath(slug)}/endorsement`;
+  return isEndorsed ? apiClient.put(path) : apiClient.delete(path);
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  filter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,170 @@
+import { describe, expect, test } from 'vitest';
+import { HOUR_MS } from '../../src/domain/time.js';
+import {
+  createPendingBooking,
+  listGatewayStatuses,
+  postCheckout,
+  readBooking,
+} from '../support/bookingFactories.js';
+import { createBookableSlot, createSlot, readSlot } from '../support/factories.js';
+import { useTestServer } from '../support/server.js';
+
+const server = useTestServer();
+
+function approve({ guide, booking }) {
+  return guide.api.post(`/bookings/${booking.id}/approve`);
+}
+
+function decline({ guide, booking }, body) {
+  return guide.api.post(`/bookings/${booking.id}/decline`, body);
+}
+
+describe('a request', () => {
+  test('authorizes the card without charging it', async () => {
+    const { booking } = await createPendingBooking(server);
+
+    expect(booking).toMatchObject({ status: 'pending', paid_cents: 0 });
+    expect(await listGatewayStatuses(server)).toEqual(['authorized']);
+  });
+
+  test('holds its seats without reducing seats_left', async () => {
+    const { slot } = await createPendingBooking(server);
+
+    expect(await readSlot(server, slot)).toMatchObject({ seats_left: 4, seats_available: 2 });
+  });
+
+  test("hides the guide's phone", async () => {
+    const { booking } = await createPendingBooking(server);
+
+    expect(booking.guide.phone).toBeNull();
+  });
+
+  test('is refused when the client already has one for the slot', async () => {
+    const fixture = await createPendingBooking(server);
+
+    const { body } = await postCheckout(server, fixture);
+
+    expect(body.error.code).toBe('request_duplicate');
+  });
+
+  test('is refused when the client already has 3 with the guide', async () => {
+    const { client, tripPackage } = await createPendingBooking(server);
+    const createSlotOn = (date) => createSlot(server, tripPackage, { starts_at: `${date}T16:00Z` });
+    await createPendingBooking(server, { client, slot: await createSlotOn('2027-02-07') });
+    await createPendingBooking(server, { client, slot: await createSlotOn('2027-02-08') });
+
+    const { body } = await postCheckout(server, { client, slot: await createSlotOn('2027-02-09') });
+
+    expect(body.error.code).toBe('request_limit');
+  });
+});
+
+describe('approve', () => {
+  test('captures the payment and confirms the seats', async () => {
+    const fixture = await createPendingBooking(server);
+
+    const { body } = await approve(fixture).expect(200);
+
+    expect(body).toMatchObject({ status: 'confirmed', paid_cents: 10000 });
+    expect(await readSlot(server, fixture.slot)).toMatchObject({ seats_left: 2, seats_held: 0 });
+  });
+
+  test("returns 404 to the booking's client", async () => {
+    const fixture = await createPendingBooking(server);
+
+    const response = await approve({ ...fixture, guide: fixture.client });
+
+    expect(response.status).toBe(404);
+  });
+
+  test('returns 409 for an expired request that the job has not declined yet', async () => {
+    const fixture = await createPendingBooking(server);
+    server.clock.advance(48 * HOUR_MS);
+
+    const { body } = await approve(fixture).expect(409);
+
+    expect(body.error.code).toBe('request_expired');
+  });
+
+  test('captures $120 in total when a second request follows a declined one', async () => {
+    const first = await createPendingBooking(server, { packageOverrides: { price_cents: 6000 } });
+    await decline(first);
+    const { guide, client, slot } = first;
+
+    await approve(await createPendingBooking(server, { guide, client, slot }));
+
+    expect(await server.gateway.listPayments()).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'captured', amount_cents: 12000 },
+    ]);
+  });
+});
+
+describe('decline and withdraw', () => {
+  test('declining voids the authorization and releases the seats', async () => {
+    const fixture = await createPendingBooking(server);
+
+    const { body } = await decline(fixture, { message: 'Sorry' }).expect(200);
+
+    expect(body).toMatchObject({ status: 'declined', guide_message: 'Sorry' });
+    expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
+    expect((await readSlot(server, fixture.slot)).seats_available).toBe(4);
+  });
+
+  test('withdrawing cancels the request and voids the authorization', async () => {
+    const { client, booking } = await createPendingBooking(server);
+
+    const { body } = await client.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+
+    expect(body).toMatchObject({ status: 'cancelled', end_reason: 'withdrawn' });
+    expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
+  });
+});
+
+describe('expiry', () => {
+  test('declines and voids a request after 48 hours', async () => {
+    const fixture = await createPendingBooking(server);
+    server.clock.advance(48 * HOUR_MS);
+
+    await server.runDueJobs();
+
+    expect(await readBooking(fixture)).toMatchObject({ status: 'declined', end_reason: 'expired' });
+    expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
+  });
+
+  test('keeps a request pending after 47 hours', async () => {
+    const fixture = await createPendingBooking(server);
+    server.clock.advance(47 * HOUR_MS);
+
+    await server.runDueJobs();
+
+    expect((await readBooking(fixture)).status).toBe('pending');
+  });
+
+  test('declines a request while the gateway is down', async () => {
+    const fixture = await createPendingBooking(server);
+    server.gateway.injectFault('getPayment', { kind: 'timeout_before', callCount: 10 });
+    server.clock.advance(48 * HOUR_MS);
+
+    await server.runDueJobs();
+
+    expect((await readBooking(fixture)).status).toBe('declined');
+  });
+
+  test('is at the start when that comes within 48 hours', async () => {
+    const { slot } = await createBookableSlot(server, { booking_mode: 'request' });
+    server.clock.set('2027-02-06T10:00:00Z');
+
+    const { booking } = await createPendingBooking(server, { slot });
+
+    expect(booking.expires_at).toBe('2027-02-06T16:00:00.000Z');
+  });
+
+  test('is an hour before a short authorization expires', async () => {
+    server.gateway.settings.authorizationLifetimeMs = 10 * HOUR_MS;
+
+    const { booking } = await createPendingBooking(server);
+
+    expect(booking.expires_at).toBe('2027-02-01T21:00:00.000Z');
+  });
+});

@@ -1,0 +1,89 @@
+import { expect, test } from 'vitest';
+import {
+  createConfirmedBooking,
+  listGatewayStatuses,
+  readBooking,
+} from '../support/bookingFactories.js';
+import { createPackage, createSlot, readSlot } from '../support/factories.js';
+import { useTestServer } from '../support/server.js';
+
+const server = useTestServer();
+const SUNDAY = { starts_at: '2027-02-07T16:00:00Z' };
+
+function reschedule({ guide, booking }, slot, options) {
+  return guide.api.post(`/bookings/${booking.id}/reschedule`, { slot_id: slot.id, ...options });
+}
+
+async function createOverlappedTarget({ guide, tripPackage }) {
+  const otherSlot = await createSlot(server, await createPackage(server, guide), SUNDAY);
+  await createConfirmedBooking(server, { slot: otherSlot });
+  return createSlot(server, tripPackage, SUNDAY);
+}
+
+test('moves the seats of a paid party of 2 without a new charge', async () => {
+  const fixture = await createConfirmedBooking(server);
+  const targetSlot = await createSlot(server, fixture.tripPackage, SUNDAY);
+
+  await reschedule(fixture, targetSlot).expect(200);
+
+  expect((await readSlot(server, fixture.slot)).seats_left).toBe(4);
+  expect((await readSlot(server, targetSlot)).seats_left).toBe(2);
+  expect(await listGatewayStatuses(server)).toEqual(['captured']);
+});
+
+test('changes nothing when the target has too few seats', async () => {
+  const fixture = await createConfirmedBooking(server);
+  const targetSlot = await createSlot(server, fixture.tripPackage, { ...SUNDAY, capacity: 1 });
+
+  const { body } = await reschedule(fixture, targetSlot).expect(409);
+
+  expect(body.error.code).toBe('slot_full');
+  expect(await readBooking(fixture)).toEqual(fixture.booking);
+});
+
+test("accepts a target that overlaps only the booking's own slot", async () => {
+  const fixture = await createConfirmedBooking(server);
+  const anHourLater = { starts_at: '2027-02-06T17:00:00Z' };
+
+  const { body } = await reschedule(
+    fixture,
+    await createSlot(server, fixture.tripPackage, anHourLater),
+  );
+
+  expect(body.local_time).toBe('10:00');
+});
+
+test('warns when the target overlaps another booked slot', async () => {
+  const fixture = await createConfirmedBooking(server);
+
+  const { body } = await reschedule(fixture, await createOverlappedTarget(fixture)).expect(409);
+
+  expect(body.error).toMatchObject({ code: 'slot_conflict', details: { reason: 'overlap' } });
+});
+
+test('accepts an overlap with ignore_conflicts', async () => {
+  const fixture = await createConfirmedBooking(server);
+  const targetSlot = await createOverlappedTarget(fixture);
+
+  const { body } = await reschedule(fixture, targetSlot, { ignore_conflicts: true });
+
+  expect(body.local_date).toBe('2027-02-07');
+});
+
+test('returns 404 for a slot of another package', async () => {
+  const fixture = await createConfirmedBooking(server);
+  const targetSlot = await createSlot(server, await createPackage(server, fixture.guide), SUNDAY);
+
+  expect((await reschedule(fixture, targetSlot)).status).toBe(404);
+});
+
+test('returns 409 for a slot that has started', async () => {
+  const fixture = await createConfirmedBooking(server);
+  const pastSlot = await createSlot(server, fixture.tripPackage, {
+    starts_at: '2027-01-30T16:00Z',
+  });
+
+  const { body } = await reschedule(fixture, pastSlot).expect(409);
+
+  expect(body.error.code).toBe('slot_started');
+});

@@ -171,9 +171,10 @@ components:
       allOf:
         - $ref: '#/components/schemas/GuideSearchCard'
         - type: object
-          required: [distance_km, is_endorsed]
+          required: [distance_km, endorsement_count, is_endorsed]
           properties:
             distance_km: { type: number, nullable: true }
+            endorsement_count: { type: integer }
             is_endorsed: { type: boolean, description: Whether the caller endorses this guide. }
     GuideDirectoryPage:
       type: object

@@ -27,7 +27,8 @@ export function listDirectoryGuides(connection, search) {
     SELECT id, tier, sort_value, ${buildGuideCard(bind, search)} AS card,
       ${buildDistanceKm(bind, position)} AS distance_km,
       EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
-        AS is_endorsed
+        AS is_endorsed,
+      (SELECT endorsement_count FROM guide_profiles WHERE user_id = entry.id)
     FROM (${position ? buildNearestQuery(bind, scan) : buildBestRatedQuery(bind, scan)}) entry
     ORDER BY sort_value, id`;
   return queryRows(connection, text, values);

@@ -43,8 +43,8 @@ export async function searchPackages(context, user, query) {
   );
 }
 
-function serializeDirectoryEntry({ card, distance_km, is_endorsed }) {
-  return { ...JSON.parse(card), distance_km, is_endorsed };
+function serializeDirectoryEntry({ card, distance_km, endorsement_count, is_endorsed }) {
+  return { ...JSON.parse(card), distance_km, endorsement_count, is_endorsed };
 }
 
 export async function searchGuides(context, user, query) {

@@ -1,1 +1,5 @@
-export const notificationRoutes = [];
+import CalendarFeedScreen from '../../screens/guide/CalendarFeedScreen';
+
+export const notificationRoutes = [
+  { name: 'CalendarFeed', component: CalendarFeedScreen, isSignInRequired: true },
+];

@@ -1,5 +1,114 @@
-import { View } from 'react-native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function InboxScreen() {
-  return <View />;
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import NotificationList from '../../components/notifications/NotificationList';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import {
+  useInboxCounts,
+  useMarkAllNotificationsRead,
+  useMarkNotificationRead,
+  useNotifications,
+} from '../../hooks/notifications';
+import { usePushPrompt } from '../../hooks/pushPermission';
+import { useMode } from '../../hooks/session';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { getErrorMessage } from '../../lib/api/errors';
+import { getNotificationRoute, getUrgentInboxSection } from '../../lib/notifications';
+import { showToast } from '../../lib/toast';
+
+function NotificationSection({ navigation, mode }) {
+  const query = useNotifications();
+  const pushPrompt = usePushPrompt();
+  const offlineStatus = useOfflineStatus(query);
+  const { mutate: markRead } = useMarkNotificationRead();
+
+  const openNotification = useCallback(
+    (notification) => {
+      if (!notification.is_read) markRead(notification.id);
+      const { name, params } = getNotificationRoute(notification);
+      navigation.navigate(name, params);
+    },
+    [markRead, navigation],
+  );
+
+  return (
+    <>
+      <OfflineBanner {...offlineStatus} />
+      <NotificationList
+        query={query}
+        pushPrompt={pushPrompt}
+        mode={mode}
+        onOpen={openNotification}
+        onEmptyAction={() => navigation.navigate(mode === 'guide' ? 'ShareLink' : 'Explore')}
+      />
+    </>
+  );
+}
+
+/** `route.params.section` is 'requests' or 'notifications'. Client mode has only the latter. */
+export default function InboxScreen({ navigation, route }) {
+  const { t } = useTranslation('notifications');
+  const mode = useMode();
+  const counts = useInboxCounts();
+  const markAllRead = useMarkAllNotificationsRead();
+  const [initialSection] = useState(() => getUrgentInboxSection(counts));
+  const section = mode === 'guide' ? (route.params?.section ?? initialSection) : 'notifications';
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () =>
+        navigation.setParams({ section: getUrgentInboxSection(counts) }),
+      ),
+    [navigation, counts],
+  );
+
+  function createSectionOption(value, count) {
+    const title = t(`inbox.sections.${value}`);
+    return { value, label: count > 0 ? t('inbox.sectionWithCount', { title, count }) : title };
+  }
+
+  function handleMarkAllRead() {
+    markAllRead.mutate(undefined, {
+      onError: (error) => showToast({ type: 'error', title: getErrorMessage(error) }),
+    });
+  }
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t('inbox.title')}
+        actions={
+          section === 'notifications' && counts?.unread_count > 0 ? (
+            <HeaderButton
+              icon={CheckCheck}
+              label={t('inbox.markAllRead')}
+              requiresNetwork
+              onPress={handleMarkAllRead}
+            />
+          ) : null
+        }
+      >
+        {mode === 'guide' ? (
+          <SegmentedControl
+            isOnHeader
+            label={t('inbox.title')}
+            value={section}
+            options={[
+              createSectionOption('requests', counts?.pending_request_count),
+              createSectionOption('notifications', counts?.unread_count),
+            ]}
+            onChange={(value) => navigation.setParams({ section: value })}
+          />
+        ) : null}
+      </GradientHeader>
+      {section === 'notifications' ? (
+        <NotificationSection navigation={navigation} mode={mode} />
+      ) : null}
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDate, toLocalDate } from '../../lib/dates';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import Card from '../Card';
+import ListRow from '../ListRow';
+
+export default function BlockedUserCard({ user, isUnblocking, onUnblock }) {
+  const { t } = useTranslation('safety');
+  const date = formatDate(toLocalDate(new Date(user.blocked_at)), 'dayMonth');
+
+  return (
+    <Card variant="list">
+      <ListRow
+        leading={<Avatar name={user.display_name} />}
+        title={user.display_name}
+        subtitle={t('blocked.since', { date })}
+        trailing={
+          <Button
+            variant="outline"
+            isSmall
+            requiresNetwork
+            label={t('blocked.unblock')}
+            aria-label={t('blocked.unblockName', { name: user.display_name })}
+            isLoading={isUnblocking}
+            onPress={onUnblock}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { styles } from '../../styles/components/safety/ReportForm.styles';
+import BottomBar from '../BottomBar';
+import Button from '../Button';
+import FormErrorBanner from '../FormErrorBanner';
+import FormField from '../FormField';
+import FormScrollView from '../FormScrollView';
+import ReportReasonField from './ReportReasonField';
+
+const MAX_DETAILS_LENGTH = 1000;
+
+/** The fields `reason` and `details` of `control`, followed by `children` and the Send bar. */
+export default function ReportForm({ control, isSubmitting, onSubmit, children }) {
+  const { t } = useTranslation('safety');
+
+  function validateDetails(details, { reason }) {
+    return reason !== 'other' || details.trim() !== '' || t('report.detailsRequired');
+  }
+
+  return (
+    <>
+      <FormScrollView contentContainerStyle={styles.content}>
+        <FormField
+          control={control}
+          name="reason"
+          component={ReportReasonField}
+          label={t('report.reason')}
+          rules={{ required: t('report.reasonRequired'), deps: 'details' }}
+        />
+        <FormField
+          control={control}
+          name="details"
+          label={t('report.details')}
+          hint={t('report.detailsHint')}
+          rules={{ validate: validateDetails }}
+          multiline
+          maxLength={MAX_DETAILS_LENGTH}
+        />
+        {children}
+      </FormScrollView>
+      <BottomBar>
+        <FormErrorBanner control={control} />
+        <Button
+          variant="accent"
+          label={t('report.submit')}
+          isLoading={isSubmitting}
+          requiresNetwork
+          onPress={onSubmit}
+        />
+      </BottomBar>
+    </>
+  );
+}

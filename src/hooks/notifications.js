@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  getInboxCounts,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../lib/api/notifications';
+import { useInvalidateResources, usePagedQuery } from './queries';
+import { useIsSignedIn } from './session';
+
+const LIST_QUERY_KEY = ['notifications', 'list'];
+
+// Without the push permission, polling is the only way to learn of a notification.
+const POLL_INTERVAL_MS = 60_000;
+
+export function useNotifications() {
+  const isFocused = useIsFocused();
+  return usePagedQuery({
+    queryKey: LIST_QUERY_KEY,
+    fetchPage: listNotifications,
+    refetchInterval: isFocused && POLL_INTERVAL_MS,
+  });
+}
+
+/** Returns the counts, or undefined for a visitor and until they load. */
+export function useInboxCounts() {
+  const isSignedIn = useIsSignedIn();
+  return useQuery({
+    queryKey: ['notifications', 'counts'],
+    queryFn: getInboxCounts,
+    enabled: isSignedIn,
+    refetchInterval: POLL_INTERVAL_MS,
+  }).data;
+}
+
+function markItemsRead(data, isAffected) {
+  const markItem = (item) => (isAffected(item) ? { ...item, is_read: true } : item);
+  return {
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: page.items.map(markItem) })),
+  };
+}
+
+/** Updates the list at once. The refetch afterwards restores it if the request failed. */
+function useReadMutation(mutationFn, isAffected) {
+  const queryClient = useQueryClient();
+  const invalidateNotifications = useInvalidateResources(['notifications']);
+  return useMutation({
+    mutationFn,
+    onMutate(variables) {
+      queryClient.setQueryData(
+        LIST_QUERY_KEY,
+        (data) => data && markItemsRead(data, (item) => isAffected(item, variables)),
+      );
+    },
+    onSettled: invalidateNotifications,
+  });
+}
+
+export function useMarkNotificationRead() {
+  return useReadMutation(markNotificationRead, (item, notificationId) => item.id === notificationId);
+}
+
+export function useMarkAllNotificationsRead() {
+  return useReadMutation(markAllNotificationsRead, () => true);
+}

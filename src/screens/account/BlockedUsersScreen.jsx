@@ -1,0 +1,57 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import EmptyState from '../../components/EmptyState';
+import GradientHeader from '../../components/GradientHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import BlockedUserCard from '../../components/safety/BlockedUserCard';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { useBlockedUsers, useUnblockUser } from '../../hooks/safety';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { getErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+
+export default function BlockedUsersScreen({ navigation }) {
+  const { t } = useTranslation('safety');
+  const query = useBlockedUsers();
+  const unblockUser = useUnblockUser();
+  const offlineStatus = useOfflineStatus(query);
+
+  function handleUnblock(user) {
+    unblockUser.mutate(user.id, {
+      onSuccess: () => showToast({ title: t('blocked.done', { name: user.display_name }) }),
+      onError: (error) => showToast({ type: 'error', title: getErrorMessage(error) }),
+    });
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t('account:rows.blockedUsers')} onBack={navigation.goBack} />
+      <OfflineBanner {...offlineStatus} />
+      <PagedList
+        query={query}
+        renderItem={({ item: user }) => (
+          <BlockedUserCard
+            user={user}
+            isUnblocking={unblockUser.isPending && unblockUser.variables === user.id}
+            onUnblock={() => handleUnblock(user)}
+          />
+        )}
+        footer={
+          <Text variant="secondary" align="center">
+            {t('blocked.effect')}
+          </Text>
+        }
+        emptyState={
+          <EmptyState
+            icon={ShieldCheck}
+            title={t('blocked.emptyTitle')}
+            message={t('blocked.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import GradientHeader from '../../components/GradientHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import PullToRefresh from '../../components/PullToRefresh';
+import QueryState from '../../components/QueryState';
+import DeletionBlockers from '../../components/safety/DeletionBlockers';
+import DeletionEffects from '../../components/safety/DeletionEffects';
+import Screen from '../../components/Screen';
+import { useDeleteAccount, useDeletionBlockers } from '../../hooks/safety';
+import { useCurrentUser, useSignOut } from '../../hooks/session';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { getErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { layout } from '../../styles/theme';
+
+export default function DeleteAccountScreen({ navigation }) {
+  const { t } = useTranslation('safety');
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const query = useDeletionBlockers();
+  const deleteAccount = useDeleteAccount();
+  const offlineStatus = useOfflineStatus(query);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    deleteAccount.reset();
+    setIsSheetOpen(true);
+  }
+
+  function handleDeleted() {
+    setIsSheetOpen(false);
+    signOut();
+    showToast({ title: t('deletion.done') });
+  }
+
+  function renderContent(blockers) {
+    return (
+      <>
+        <ScrollView
+          contentContainerStyle={layout.content}
+          refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        >
+          <DeletionBlockers blockers={blockers} />
+          <DeletionEffects isGuide={user.has_guide_profile} />
+        </ScrollView>
+        <BottomBar>
+          <Button
+            variant="danger"
+            label={t('deletion.action')}
+            disabled={Object.values(blockers).some((count) => count > 0)}
+            requiresNetwork
+            onPress={openSheet}
+          />
+        </BottomBar>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t('deletion.title')}
+        subtitle={user.email}
+        onBack={navigation.goBack}
+      />
+      <OfflineBanner {...offlineStatus} />
+      <QueryState query={query}>{renderContent}</QueryState>
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        isDestructive
+        requiresNetwork
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage', { email: user.email })}
+        confirmLabel={t('deletion.confirm')}
+        cancelLabel={t('deletion.cancel')}
+        isLoading={deleteAccount.isPending}
+        error={deleteAccount.error && getErrorMessage(deleteAccount.error)}
+        onConfirm={() => deleteAccount.mutate(undefined, { onSuccess: handleDeleted })}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Screen>
+  );
+}

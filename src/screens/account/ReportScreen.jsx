@@ -1,0 +1,110 @@
+import Ban from 'lucide-react-native/icons/ban';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardSheet from '../../components/DiscardSheet';
+import EmptyState from '../../components/EmptyState';
+import GradientHeader from '../../components/GradientHeader';
+import ListCard from '../../components/ListCard';
+import OfflineBanner from '../../components/OfflineBanner';
+import ReportForm from '../../components/safety/ReportForm';
+import Screen from '../../components/Screen';
+import { useBlockUser, useCreateReport } from '../../hooks/safety';
+import { useServices } from '../../hooks/services';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { getErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { layout } from '../../styles/theme';
+
+export default function ReportScreen({ navigation, route }) {
+  const { targetType, targetId, userId, userName } = route.params;
+  const { t } = useTranslation('safety');
+  const { haptics } = useServices();
+  const form = useForm({ defaultValues: { reason: null, details: '' } });
+  const createReport = useCreateReport();
+  const blockUser = useBlockUser();
+  const offlineStatus = useOfflineStatus();
+  const [isBlockSheetOpen, setIsBlockSheetOpen] = useState(false);
+  const isSent = createReport.isSuccess;
+  const hasUnsentDetails = !isSent && Boolean(form.formState.dirtyFields.details);
+  const { sheetProps } = useDiscardGuard(hasUnsentDetails);
+
+  const submit = useFormSubmit(form, async (values) => {
+    await createReport.mutateAsync({ ...values, target_type: targetType, target_id: targetId });
+    haptics.notifySuccess();
+  });
+
+  function handleBlocked() {
+    setIsBlockSheetOpen(false);
+    showToast({ title: t('block.done', { name: userName }) });
+    if (hasUnsentDetails) return;
+    // The screens under this one show the blocked guide, unless a review was reported.
+    if (targetType === 'review') navigation.goBack();
+    else navigation.popToTop();
+  }
+
+  const blockRow = {
+    icon: Ban,
+    tone: 'danger',
+    title: t('block.action', { name: userName }),
+    subtitle: t('block.hint'),
+    requiresNetwork: true,
+    onPress: () => setIsBlockSheetOpen(true),
+  };
+  const blockCard = blockUser.isSuccess ? null : <ListCard rows={[blockRow]} />;
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t(`report.title.${targetType}`)}
+        subtitle={t(`report.subtitle.${targetType}`, { name: userName })}
+        onBack={navigation.goBack}
+      />
+      <OfflineBanner {...offlineStatus} />
+      {isSent ? (
+        <>
+          <ScrollView contentContainerStyle={layout.content}>
+            <EmptyState
+              icon={ShieldCheck}
+              title={t('report.sentTitle')}
+              message={t('report.sentMessage', { name: userName })}
+            />
+            {blockCard}
+          </ScrollView>
+          <BottomBar>
+            <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+          </BottomBar>
+        </>
+      ) : (
+        <ReportForm
+          control={form.control}
+          isSubmitting={form.formState.isSubmitting}
+          onSubmit={submit}
+        >
+          {blockCard}
+        </ReportForm>
+      )}
+      <ConfirmSheet
+        isOpen={isBlockSheetOpen}
+        isDestructive
+        requiresNetwork
+        title={t('block.confirmTitle', { name: userName })}
+        message={t('block.confirmMessage')}
+        confirmLabel={t('block.confirm')}
+        isLoading={blockUser.isPending}
+        error={blockUser.error && getErrorMessage(blockUser.error)}
+        onConfirm={() => blockUser.mutate(userId, { onSuccess: handleBlocked })}
+        onClose={() => setIsBlockSheetOpen(false)}
+      />
+      <DiscardSheet {...sheetProps} />
+    </Screen>
+  );
+}

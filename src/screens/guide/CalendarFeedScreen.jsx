@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import Banner from '../../components/Banner';
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import GradientHeader from '../../components/GradientHeader';
+import CalendarFeedIntro from '../../components/notifications/CalendarFeedIntro';
+import CalendarFeedLink from '../../components/notifications/CalendarFeedLink';
+import CalendarFeedSettings from '../../components/notifications/CalendarFeedSettings';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import {
+  useCalendarFeed,
+  useCreateCalendarFeed,
+  useRevokeCalendarFeed,
+} from '../../hooks/calendarFeed';
+import { useServices } from '../../hooks/services';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { getErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { layout } from '../../styles/theme';
+
+export default function CalendarFeedScreen({ navigation }) {
+  const { t } = useTranslation('notifications');
+  const { clipboard, links } = useServices();
+  const query = useCalendarFeed();
+  const createFeed = useCreateCalendarFeed();
+  const revokeFeed = useRevokeCalendarFeed();
+  const offlineStatus = useOfflineStatus(query);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const url = createFeed.data?.url;
+
+  async function copyUrl() {
+    await clipboard.copyText(url);
+    showToast({ title: t('feed.copied') });
+  }
+
+  function openCalendarApp(subscriptionUrl) {
+    links
+      .openUrl(subscriptionUrl)
+      .catch(() => showToast({ type: 'error', title: t('feed.openFailed') }));
+  }
+
+  function renderSheet(name, mutation) {
+    const closeSheet = () => setOpenSheetName(null);
+    return (
+      <ConfirmSheet
+        isOpen={openSheetName === name}
+        isDestructive={name === 'revoke'}
+        requiresNetwork
+        title={t(`feed.${name}.title`)}
+        message={t(`feed.${name}.message`)}
+        confirmLabel={t(`feed.${name}.confirm`)}
+        isLoading={mutation.isPending}
+        error={mutation.error && getErrorMessage(mutation.error)}
+        onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
+        onClose={closeSheet}
+      />
+    );
+  }
+
+  function renderEnabledFeed(feed) {
+    return (
+      <ScrollView contentContainerStyle={layout.content}>
+        <CalendarFeedSettings
+          feed={feed}
+          onReplace={() => setOpenSheetName('replace')}
+          onRevoke={() => setOpenSheetName('revoke')}
+        >
+          {url ? <CalendarFeedLink url={url} onCopy={copyUrl} onOpenUrl={openCalendarApp} /> : null}
+        </CalendarFeedSettings>
+      </ScrollView>
+    );
+  }
+
+  function renderIntro() {
+    return (
+      <>
+        <ScrollView contentContainerStyle={layout.content}>
+          <CalendarFeedIntro />
+        </ScrollView>
+        <BottomBar>
+          {createFeed.error ? (
+            <Banner tone="error" message={getErrorMessage(createFeed.error)} />
+          ) : null}
+          <Button
+            variant="accent"
+            label={t('feed.create')}
+            isLoading={createFeed.isPending}
+            requiresNetwork
+            onPress={() => createFeed.mutate()}
+          />
+        </BottomBar>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t('feed.title')} onBack={navigation.goBack} />
+      <OfflineBanner {...offlineStatus} />
+      <QueryState query={query}>
+        {(feed) => (feed.is_enabled ? renderEnabledFeed(feed) : renderIntro())}
+      </QueryState>
+      {renderSheet('replace', createFeed)}
+      {renderSheet('revoke', revokeFeed)}
+    </Screen>
+  );
+}

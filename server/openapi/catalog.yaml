@@ -102,7 +102,7 @@ paths:
   /time-zones/lookup:
     get:
       operationId: lookUpTimeZone
-      summary: Find the time zone of a point
+      summary: Find the time zone that the profile would get with a pin
       parameters:
         - {
             name: lat,

@@ -1,10 +1,10 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
+import findTimeZone from '@photostructure/tz-lookup';
 
 // PostgreSQL reads a bare name such as CET as a fixed offset, and Intl as a zone with clock changes.
 const ZONE_NAME_PATTERN = /^([A-Z][a-z]+\/[\w/+-]+|UTC)$/;
 
-export function getTimeZoneAt({ lat, lng }) {
-  return lookUpTimeZone(lat, lng);
+function getTimeZoneAt({ lat, lng }) {
+  return findTimeZone(lat, lng);
 }
 
 export function isIntlTimeZone(timeZone) {

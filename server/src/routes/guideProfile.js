@@ -1,9 +1,9 @@
-import { getTimeZoneAt } from '../domain/timeZones.js';
 import {
   checkSlug,
   deleteProfilePhoto,
   getOwnGuideProfile,
   listTimeZones,
+  lookUpTimeZone,
   markLinkShared,
   saveGuideProfile,
   setProfilePhoto,
@@ -43,8 +43,8 @@ export function addGuideProfileRoutes(router, context) {
     res.json(await listTimeZones(context));
   });
 
-  router.get('/time-zones/lookup', (req, res) => {
-    res.json({ time_zone: getTimeZoneAt(req.query) });
+  router.get('/time-zones/lookup', async (req, res) => {
+    res.json(await lookUpTimeZone(context, req.user, req.query));
   });
 
   router.post('/me/payout-onboarding', async (req, res) => {

@@ -54,6 +54,12 @@ export async function listTimeZones({ database }) {
   return { items: names.filter(isIntlTimeZone), next_cursor: null };
 }
 
+/** Returns the zone that saving the profile with this pin and no time_zone would store. */
+export async function lookUpTimeZone({ database }, user, { lat, lng }) {
+  const storedProfile = await findOwnGuideProfile(database, user.id);
+  return { time_zone: chooseTimeZone({ lat, lng }, storedProfile) };
+}
+
 async function assertTimeZone(connection, timeZone) {
   if (!isIntlTimeZone(timeZone) || !(await listTimeZoneNames(connection)).includes(timeZone)) {
     const message = `time_zone ${timeZone} is not listed by GET /time-zones`;

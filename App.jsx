@@ -1,30 +1,29 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 
 import ErrorBoundary from './src/components/account/ErrorBoundary';
 import { useAppStartup } from './src/hooks/useAppStartup';
 import { createQueryClient } from './src/lib/queryClient';
 import AppProviders from './src/navigation/AppProviders';
 import RootNavigator from './src/navigation/RootNavigator';
+import { useSessionStore } from './src/stores/sessionStore';
 
-export function App({ services }) {
-  const [queryClient] = useState(createQueryClient);
-  const [hasCrashed, setHasCrashed] = useState(false);
+export function App({ services, queryClient }) {
+  const navigatorKey = useSessionStore((state) => state.navigatorKey);
   const isReady = useAppStartup(services, queryClient);
 
   function recoverFromCrash() {
     // The cached data or the launch link may have caused the error.
     queryClient.clear();
-    setHasCrashed(true);
+    useSessionStore.getState().restartNavigator();
   }
 
   return (
     <AppProviders services={services} queryClient={queryClient}>
       <StatusBar style="light" />
       <ErrorBoundary onReset={recoverFromCrash}>
-        {isReady && <RootNavigator isInitialLinkIgnored={hasCrashed} />}
+        {isReady && <RootNavigator key={navigatorKey} isInitialLinkIgnored={navigatorKey > 0} />}
       </ErrorBoundary>
     </AppProviders>
   );
@@ -32,6 +31,7 @@ export function App({ services }) {
 
 /** Starts the app with the device services that the entry point chose. */
 export function registerApp(services) {
+  const queryClient = createQueryClient();
   preventAutoHideAsync();
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(() => <App services={services} queryClient={queryClient} />);
 }

@@ -7,15 +7,10 @@ const LINK_PATH_PREFIXES = ['/g/', '/p/', '/r/', '/b/'];
 const LOCATION_PURPOSE = 'Trailhand uses your location to show the trips nearest to you.';
 const PHOTOS_PURPOSE = 'Trailhand adds the photos you choose to your trips and your profile.';
 
-function readUrl(name) {
-  return process.env[name]?.replace(/\/+$/, '');
-}
-
 // docs/phone.md lists the environment variables.
 function createAppConfig() {
-  const apiUrl = readUrl('API_URL');
-  const publicUrl = readUrl('PUBLIC_URL') ?? apiUrl;
-  const linkHost = publicUrl?.startsWith('https://') ? new URL(publicUrl).host : undefined;
+  const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
+  const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).host : undefined;
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -89,7 +84,6 @@ function createAppConfig() {
     ],
     extra: {
       apiUrl,
-      publicUrl,
       hasMapsKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
     },
   };

@@ -28,6 +28,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -70,7 +70,9 @@ export function useSignOut() {
 
   return function signOut() {
     const revocation = deleteSession();
-    useSessionStore.getState().endSession();
+    const { endSession, restartNavigator } = useSessionStore.getState();
+    endSession();
+    restartNavigator();
     queryClient.clear();
     Promise.allSettled([
       revocation,

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { requestSignInCode, verifyPassword, verifySignInCode } from '../lib/api/account';
-import { createStackState, getInterruption, getSignInDestination } from '../lib/navigationState';
+import {
+  createStackState,
+  getDefaultMode,
+  getInterruption,
+  getSignInDestination,
+} from '../lib/navigationState';
 import { deleteOfflineCopy } from '../lib/offlineCopy';
 import { TOKEN_STORAGE_KEY, useSessionStore } from '../stores/sessionStore';
 import { useUpdateCurrentUser } from './account';
@@ -42,17 +47,25 @@ function useSignIn(verifyCredentials) {
   const leaveSignIn = useLeaveSignIn();
 
   function enterApp(session) {
-    const { user: expiredUser, startSession } = useSessionStore.getState();
+    const { user } = session;
+    const {
+      user: expiredUser,
+      startSession,
+      setMode,
+      restartNavigator,
+    } = useSessionStore.getState();
+    startSession(session);
+
     // After a token expired, another person can sign in above the first one's screens and data.
-    const isOtherUser = expiredUser !== null && expiredUser.id !== session.user.id;
-    if (isOtherUser) {
+    if (expiredUser && expiredUser.id !== user.id) {
       queryClient.clear();
       deleteOfflineCopy();
+      setMode(getDefaultMode(user));
+      restartNavigator();
+    } else {
+      queryClient.invalidateQueries();
+      leaveSignIn({ user, interruption: getInterruption(navigation.getState().routes) });
     }
-    startSession(session);
-    queryClient.invalidateQueries();
-    const routes = isOtherUser ? [] : navigation.getState().routes;
-    leaveSignIn({ user: session.user, interruption: getInterruption(routes) });
   }
 
   return useMutation({ mutationFn: useCreateSession(verifyCredentials), onSuccess: enterApp });

@@ -6,6 +6,10 @@ export function getTabsRouteName(mode) {
   return mode === 'guide' ? 'GuideTabs' : 'ClientTabs';
 }
 
+export function getDefaultMode(user) {
+  return user.roles.includes('guide') ? 'guide' : 'client';
+}
+
 export function createStackState(routes) {
   return { index: routes.length - 1, routes };
 }
@@ -46,6 +50,6 @@ export function getSignInDestination({ interruption, user, chosenMode }) {
       routes: [tabsRoute ?? { name: 'ClientTabs' }, ...pendingRoutes],
     };
   }
-  const mode = chosenMode ?? (user.roles.includes('guide') ? 'guide' : 'client');
+  const mode = chosenMode ?? getDefaultMode(user);
   return { mode, routes: getHomeRoutes(mode, user) };
 }

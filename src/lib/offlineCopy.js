@@ -18,12 +18,12 @@ function serializeClient(persistedClient) {
   const queries = [];
   let serializedLength = 0;
   for (const query of newestFirst) {
-    serializedLength += JSON.stringify(query.state.data).length;
-    if (serializedLength > MAX_SERIALIZED_LENGTH) {
-      break;
+    const dataLength = JSON.stringify(query.state.data).length;
+    if (serializedLength + dataLength <= MAX_SERIALIZED_LENGTH) {
+      serializedLength += dataLength;
+      const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+      queries.push({ ...query, state });
     }
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
-    queries.push({ ...query, state, promise: undefined });
   }
   return JSON.stringify({ ...persistedClient, clientState: { ...clientState, queries } });
 }

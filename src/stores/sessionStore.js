@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const TOKEN_STORAGE_KEY = 'trailhand.token';
 
-export const SIGNED_OUT_STATE = {
+const SIGNED_OUT_STATE = {
   token: null,
   user: null,
   /** 'client' or 'guide'; null until the user signs in or chooses to browse. */
@@ -18,6 +18,9 @@ export const useSessionStore = create(
   persist(
     (set) => ({
       ...SIGNED_OUT_STATE,
+      /** The key of the navigator: a new value discards every screen, even one with unsaved edits. */
+      navigatorKey: 0,
+      restartNavigator: () => set((state) => ({ navigatorKey: state.navigatorKey + 1 })),
       startSession: ({ token, user }) => set({ token, user, isExpired: false }),
       expireSession: () => set({ isExpired: true }),
       endSession: () => set(SIGNED_OUT_STATE),

@@ -1,0 +1,72 @@
+import NetInfo from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
+import { notificationAsync } from 'expo-haptics';
+import { openURL } from 'expo-linking';
+import { setItemAsync } from 'expo-secure-store';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { browser } from '../../src/platform/browser';
+import { clipboard } from '../../src/platform/clipboard';
+import { haptics } from '../../src/platform/haptics';
+import { links } from '../../src/platform/links';
+import { network } from '../../src/platform/network';
+import { secureStore } from '../../src/platform/secureStore';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-auth-session', () => ({
+  makeRedirectUri: ({ scheme, path }) => `${scheme}://${path}`,
+}));
+jest.mock('expo-clipboard');
+jest.mock('expo-haptics');
+jest.mock('expo-linking');
+jest.mock('expo-secure-store');
+jest.mock('expo-web-browser');
+
+test.each([
+  ['success', true],
+  ['cancel', false],
+])('browser.openFlow reports the result %s as hasReturned %s', async (type, hasReturned) => {
+  openAuthSessionAsync.mockResolvedValueOnce({ type });
+
+  expect(await browser.openFlow('https://example.com')).toEqual({ hasReturned });
+});
+
+test.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('network reports isConnected %s as isOnline %s', (isConnected, expectedIsOnline) => {
+  const listener = jest.fn();
+  network.subscribe(listener);
+  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+
+  emitState({ isConnected });
+
+  expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+});
+
+test('haptics resolves on a device without a haptic engine', async () => {
+  notificationAsync.mockRejectedValueOnce(new Error('unavailable'));
+
+  await expect(haptics.notifySuccess()).resolves.toBeUndefined();
+});
+
+test('links.openUrl rejects when no app handles the URL', async () => {
+  openURL.mockRejectedValueOnce(new Error('no handler'));
+
+  await expect(links.openUrl('tel:+14065550123')).rejects.toThrow('no handler');
+});
+
+test('clipboard.copyText writes to the system clipboard', async () => {
+  await clipboard.copyText('link');
+
+  expect(setStringAsync).toHaveBeenCalledWith('link');
+});
+
+test('secureStore.setItem writes to the keychain', async () => {
+  await secureStore.setItem('key', 'token');
+
+  expect(setItemAsync).toHaveBeenCalledWith('key', 'token');
+});

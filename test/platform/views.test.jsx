@@ -1,0 +1,106 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import MapView from '../../src/platform/MapView';
+import WebPageView from '../../src/platform/WebPageView';
+
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native');
+  return {
+    __esModule: true,
+    default: View,
+    Circle: (props) => <View testID="circle" {...props} />,
+    Marker: View,
+    PROVIDER_GOOGLE: 'google',
+  };
+});
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+
+const REGION = { lat: 48, lng: -114, latDelta: 1, lngDelta: 2 };
+const RETURN_URL = 'https://api.example.com/payment-return';
+
+function renderMap(props) {
+  render(<MapView accessibilityLabel="Map" initialRegion={REGION} {...props} />);
+  return screen.getByLabelText('Map').props;
+}
+
+function renderWebPage() {
+  const handlers = { onReturn: jest.fn(), onError: jest.fn() };
+  render(
+    <WebPageView
+      accessibilityLabel="Card page"
+      url="https://pay.example.com"
+      returnUrl={RETURN_URL}
+      {...handlers}
+    />,
+  );
+  return { ...handlers, webView: screen.getByLabelText('Card page').props };
+}
+
+describe('MapView', () => {
+  test('reports a pressed coordinate as lat and lng', () => {
+    const onPress = jest.fn();
+
+    renderMap({ onPress }).onPress({ nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });
+
+    expect(onPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+  });
+
+  test('reports a region in the form that it accepts', () => {
+    const onRegionChangeComplete = jest.fn();
+    const nativeMap = renderMap({ onRegionChangeComplete });
+
+    nativeMap.onRegionChangeComplete(nativeMap.initialRegion, { isGesture: true });
+
+    expect(onRegionChangeComplete).toHaveBeenCalledWith(REGION, { isGesture: true });
+  });
+
+  test('reports the id of a pressed marker', () => {
+    const onMarkerPress = jest.fn();
+    renderMap({ onMarkerPress, markers: [{ id: 'a', lat: 1, lng: 2, view: <Text>$85</Text> }] });
+
+    fireEvent.press(screen.getByText('$85'));
+
+    expect(onMarkerPress).toHaveBeenCalledWith('a');
+  });
+
+  test('passes the circle radius in meters', () => {
+    renderMap({ circle: { lat: 1, lng: 2, radiusKm: 25 } });
+
+    expect(screen.getByTestId('circle')).toHaveProp('radius', 25_000);
+  });
+});
+
+describe('WebPageView', () => {
+  test('loads a URL other than returnUrl', () => {
+    const { webView } = renderWebPage();
+
+    expect(webView.onShouldStartLoadWithRequest({ url: 'https://bank.example.com' })).toBe(true);
+  });
+
+  test('reports the return once when both navigation events fire', () => {
+    const { webView, onReturn } = renderWebPage();
+
+    webView.onShouldStartLoadWithRequest({ url: `${RETURN_URL}?id=1` });
+    webView.onNavigationStateChange({ url: `${RETURN_URL}?id=1` });
+
+    expect(onReturn.mock.calls).toEqual([[`${RETURN_URL}?id=1`]]);
+  });
+
+  test('reports a load error', () => {
+    const { webView, onError } = renderWebPage();
+
+    webView.onError();
+
+    expect(onError).toHaveBeenCalled();
+  });
+
+  test('ignores the error of the cancelled return navigation', () => {
+    const { webView, onError } = renderWebPage();
+    webView.onShouldStartLoadWithRequest({ url: RETURN_URL });
+
+    webView.onError();
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+});

@@ -15,7 +15,7 @@ function isConfirmedUntil(deadline, booking, now) {
   return booking.lifecycle_status === 'confirmed' && now < deadline;
 }
 
-function isBooked(booking) {
+export function isBooked(booking) {
   return ['confirmed', 'completed'].includes(booking.lifecycle_status);
 }
 

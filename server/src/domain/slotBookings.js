@@ -1,0 +1,32 @@
+const CURRENT_STATUSES = ['pending', 'confirmed', 'completed'];
+
+export function isCurrentBooking(booking) {
+  return CURRENT_STATUSES.includes(booking.lifecycle_status);
+}
+
+/** Returns true for a booking on the slot's guest list: current, or ended by its cancellation. */
+export function isListedBooking(booking) {
+  return isCurrentBooking(booking) || booking.end_reason === 'slot_cancelled';
+}
+
+/** Sums `party_size` over bookings or checkouts. */
+export function countPeople(parties) {
+  return parties.reduce((sum, party) => sum + party.party_size, 0);
+}
+
+export function isReachable(booking) {
+  return Boolean(booking.client_id ?? booking.client_email);
+}
+
+/** The `SlotRecipients` schema. */
+export function serializeRecipients(bookings) {
+  const unreachableBookings = bookings.filter((booking) => !isReachable(booking));
+  return {
+    reachable_count: bookings.length - unreachableBookings.length,
+    unreachable: unreachableBookings.map((booking) => ({
+      booking_id: booking.id,
+      client_name: booking.client_name,
+      client_phone: booking.client_phone,
+    })),
+  };
+}

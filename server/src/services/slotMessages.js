@@ -1,0 +1,30 @@
+import { isCurrentBooking, isReachable, serializeRecipients } from '../domain/slotBookings.js';
+import { DAY_MS } from '../domain/time.js';
+import { withTransaction } from '../queries/transactions.js';
+import { getOwnSlot } from './guideSlots.js';
+import { runIdempotently } from './idempotency.js';
+import { queueNotification } from './notifications.js';
+
+const MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: DAY_MS / 1000 };
+
+export async function sendSlotMessage(context, user, slotId, { message }, idempotency) {
+  const { database, clock, rateLimiter } = context;
+  const slot = await getOwnSlot(database, user, slotId, clock.now());
+  const bookings = slot.bookings.filter(isCurrentBooking);
+  await rateLimiter.consume(MESSAGE_LIMIT, user.id);
+
+  await withTransaction(database, (connection) =>
+    runIdempotently(connection, idempotency, clock.now(), async () => {
+      for (const booking of bookings.filter(isReachable)) {
+        await queueNotification(context, connection, {
+          type: 'guide_message',
+          bookingId: booking.id,
+          recipient: 'client',
+          data: { message },
+        });
+      }
+      return slot.id;
+    }),
+  );
+  return serializeRecipients(bookings);
+}

@@ -1,0 +1,149 @@
+import { describe, expect, test } from 'vitest';
+import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
+import { createBookableSlot, createClient, createGuide, createSlot } from '../support/factories.js';
+import { useTestServer } from '../support/server.js';
+import { createOutsideBooking, SATURDAY } from './support.js';
+
+const server = useTestServer();
+
+async function readCalendar(guide, from = SATURDAY, to = from) {
+  return (await guide.api.get('/me/calendar', { from, to }).expect(200)).body;
+}
+
+describe('GET /me/calendar', () => {
+  test("returns today in the guide's time zone", async () => {
+    const guide = await createGuide(server, { time_zone: 'Pacific/Auckland' });
+
+    const calendar = await readCalendar(guide);
+
+    expect(calendar).toMatchObject({ time_zone: 'Pacific/Auckland', today: '2027-02-02' });
+  });
+
+  test('returns each booking as GET /bookings/:id does', async () => {
+    const { guide, booking } = await createConfirmedBooking(server);
+
+    const { slots } = await readCalendar(guide);
+
+    expect(slots[0].bookings).toEqual([(await guide.api.get(`/bookings/${booking.id}`)).body]);
+  });
+
+  test("totals a day's card and outside bookings", async () => {
+    const fixture = await createConfirmedBooking(server);
+    await createOutsideBooking(fixture, { paid: false });
+
+    const { days } = await readCalendar(fixture.guide);
+
+    expect(days[0].guest_count).toBe(3);
+    expect(days[0].booked_totals).toEqual([{ currency: 'USD', amount_cents: 15000 }]);
+  });
+
+  test('lists a request without counting it', async () => {
+    const { guide } = await createPendingBooking(server);
+
+    const { days, slots } = await readCalendar(guide);
+
+    expect(slots[0].bookings).toHaveLength(1);
+    expect(days[0]).toMatchObject({ guest_count: 0, booked_totals: [] });
+  });
+
+  test('leaves out a cancelled booking', async () => {
+    const { guide, booking } = await createConfirmedBooking(server);
+    await guide.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+
+    const { slots } = await readCalendar(guide);
+
+    expect(slots[0].bookings).toEqual([]);
+  });
+
+  test('lists a slot on each day that it covers', async () => {
+    const { guide } = await createBookableSlot(server, { duration_min: 48 * 60 });
+
+    const { days } = await readCalendar(guide, '2027-02-07', '2027-02-09');
+
+    expect(days.map((day) => day.slot_ids.length)).toEqual([1, 1, 0]);
+  });
+
+  test("counts a multi-day slot's amount on its first day only", async () => {
+    const packageOverrides = { duration_min: 24 * 60 };
+    const { guide } = await createConfirmedBooking(server, { packageOverrides });
+
+    const { days } = await readCalendar(guide, SATURDAY, '2027-02-07');
+
+    expect(days.map((day) => day.booked_totals.length)).toEqual([1, 0]);
+  });
+
+  test('does not list a slot on the day that begins when it ends', async () => {
+    const { guide } = await createBookableSlot(server, { duration_min: 15 * 60 });
+
+    const { days } = await readCalendar(guide, SATURDAY, '2027-02-07');
+
+    expect(days.map((day) => day.slot_ids.length)).toEqual([1, 0]);
+  });
+
+  test("leaves out other guides' slots", async () => {
+    await createBookableSlot(server);
+
+    const { slots } = await readCalendar(await createGuide(server));
+
+    expect(slots).toEqual([]);
+  });
+
+  test('returns 400 for a range over 366 days', async () => {
+    const guide = await createGuide(server);
+
+    const { body } = await guide.api.get('/me/calendar', { from: '2027-01-01', to: '2028-01-02' });
+
+    expect(body.error.fields.to.code).toBe('date_range_too_long');
+  });
+
+  test('returns 403 without a guide profile', async () => {
+    const client = await createClient(server);
+
+    const { status } = await client.api.get('/me/calendar', { from: SATURDAY, to: SATURDAY });
+
+    expect(status).toBe(403);
+  });
+});
+
+describe('GET /me/calendar/booked-dates', () => {
+  test('lists only the dates with a booking', async () => {
+    const { guide, tripPackage } = await createConfirmedBooking(server);
+    await createSlot(server, tripPackage, { starts_at: '2027-02-07T16:00:00Z' });
+
+    const range = { from: '2027-02-01', to: '2027-02-28' };
+    const { body } = await guide.api.get('/me/calendar/booked-dates', range);
+
+    expect(body.items).toEqual([SATURDAY]);
+  });
+});
+
+describe('GET /slots/:id', () => {
+  test('counts the guests, the checked-in people and the amount due', async () => {
+    const { guide, slot, booking } = await createConfirmedBooking(server);
+    await createOutsideBooking({ guide, slot }, { paid: false });
+    await guide.api.put(`/bookings/${booking.id}/attendance`, { attendance: 'checked_in' });
+
+    const { body } = await guide.api.get(`/slots/${slot.id}`);
+
+    expect(body).toMatchObject({
+      guest_count: 3,
+      checked_in_count: 2,
+      due_totals: [{ currency: 'USD', amount_cents: 5000 }],
+    });
+  });
+
+  test('allows only a late booking on an empty slot that has ended', async () => {
+    const { guide, slot } = await createBookableSlot(server);
+    server.clock.set(slot.ends_at);
+
+    const { body } = await guide.api.get(`/slots/${slot.id}`);
+
+    expect(body.allowed_actions).toEqual(['add_booking']);
+  });
+
+  test('returns 404 to a client of the slot', async () => {
+    const { client, slot } = await createConfirmedBooking(server);
+
+    expect((await client.api.get(`/slots/${slot.id}`)).status).toBe(404);
+  });
+});

@@ -377,42 +377,31 @@ components:
         area_name: { type: string }
     PublicGuide:
       allOf:
-        - $ref: '#/components/schemas/Endorser'
-        - $ref: '#/components/schemas/EndorsementState'
+        - $ref: '#/components/schemas/GuideCard'
         - type: object
           required:
             [
-              profile_url,
+              id,
               bio,
-              website_url,
-              facebook_url,
-              instagram_url,
-              rating_avg,
-              rating_count,
               rating_breakdown,
               packages,
               reviews,
               endorsers,
+              is_endorsed,
               can_endorse,
               is_own,
               is_blocked,
             ]
           properties:
-            profile_url: { type: string }
+            id: { $ref: '#/components/schemas/Uuid' }
             bio: { type: string }
-            website_url: { type: string, nullable: true }
-            facebook_url: { type: string, nullable: true }
-            instagram_url: { type: string, nullable: true }
-            rating_avg: { type: number, nullable: true }
-            rating_count: { type: integer }
             rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
-            packages: { type: array, items: { type: object } }
+            packages: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
             reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }
             endorsers: { type: array, items: { $ref: '#/components/schemas/Endorser' } }
+            is_endorsed: { type: boolean, description: The viewer endorses this guide. }
             can_endorse: { type: boolean }
             is_own: { type: boolean }
             is_blocked:
-              {
-                type: boolean,
-                description: 'The viewer blocked this guide. The bio, links and lists are then empty.',
-              }
+              type: boolean
+              description: The viewer blocked this guide, so `bio` and the lists are empty.

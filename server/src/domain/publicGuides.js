@@ -1,4 +1,5 @@
-import { getPhotoUrl, getProfileUrl } from './urls.js';
+import { serializeGuideCard } from './guideProfiles.js';
+import { getPhotoUrl } from './urls.js';
 
 export function serializeEndorser(config, guide) {
   return {
@@ -14,15 +15,9 @@ export function serializeEndorser(config, guide) {
 export function serializePublicGuide(config, guide, viewer) {
   const isOwn = guide.user_id === viewer?.id;
   return {
-    ...serializeEndorser(config, guide),
-    profile_url: getProfileUrl(config, guide.slug),
+    id: guide.user_id,
+    ...serializeGuideCard(config, guide),
     bio: guide.bio,
-    website_url: guide.website_url,
-    facebook_url: guide.facebook_url,
-    instagram_url: guide.instagram_url,
-    rating_avg: guide.rating_avg,
-    rating_count: guide.rating_count,
-    endorsement_count: guide.endorsement_count,
     is_endorsed: guide.is_endorsed,
     is_blocked: guide.is_blocked,
     is_own: isOwn,

@@ -25,7 +25,7 @@ function GuidePackageRow({ card, onPress }) {
     <PackageRow
       title={card.title}
       subtitle={[formatDuration(card.duration_min), nextDate].filter(Boolean).join(' · ')}
-      photoUrl={card.cover_url}
+      photoUrl={card.photo_url}
       category={card.category}
       trailing={
         <Text variant="subheading" tone="accent">

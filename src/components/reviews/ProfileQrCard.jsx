@@ -20,7 +20,7 @@ export default function ProfileQrCard({ name, profile, coverPackage }) {
   return (
     <Card variant="flush">
       <CoverImage
-        photoUrl={coverPackage?.cover_url}
+        photoUrl={coverPackage?.photo_url}
         category={coverPackage?.category ?? 'other'}
         style={isShort ? styles.shortCover : styles.cover}
       />

@@ -2,6 +2,11 @@ import { apiClient } from './client';
 
 const getGuidePath = (slug) => `/guides/${encodeURIComponent(slug)}`;
 
+/** @returns {Promise<{ items: import('./types').components['schemas']['GuideDirectoryEntry'][] }>} */
+export function listGuides(params) {
+  return apiClient.get('/guides', { params });
+}
+
 /** @returns {Promise<import('./types').components['schemas']['PublicGuide']>} */
 export function getPublicGuide(slug) {
   return apiClient.get(getGuidePath(slug));

@@ -1,1 +1,17 @@
-export const reviewRoutes = [];
+import GuideProfileScreen from '../../screens/client/GuideProfileScreen';
+import GuideReviewsScreen from '../../screens/client/GuideReviewsScreen';
+import WriteReviewScreen from '../../screens/client/WriteReviewScreen';
+import EndorseScreen from '../../screens/guide/EndorseScreen';
+import InviteToReviewScreen from '../../screens/guide/InviteToReviewScreen';
+import ReviewInvitesScreen from '../../screens/guide/ReviewInvitesScreen';
+import ShareLinkScreen from '../../screens/guide/ShareLinkScreen';
+
+export const reviewRoutes = [
+  { name: 'GuideProfile', component: GuideProfileScreen },
+  { name: 'GuideReviews', component: GuideReviewsScreen },
+  { name: 'WriteReview', component: WriteReviewScreen },
+  { name: 'ReviewInvites', component: ReviewInvitesScreen, isSignInRequired: true },
+  { name: 'InviteToReview', component: InviteToReviewScreen, isSignInRequired: true },
+  { name: 'Endorse', component: EndorseScreen, isSignInRequired: true },
+  { name: 'ShareLink', component: ShareLinkScreen, isSignInRequired: true },
+];

@@ -1,0 +1,42 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { getErrorMessage } from '../lib/api/errors';
+import { getPublicGuide, listGuides, setEndorsement } from '../lib/api/publicGuides';
+import { showToast } from '../lib/toast';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
+import { useServices } from './services';
+import { useCurrentUser } from './session';
+
+/** Waits while `slug` is undefined. The key holds the viewer, on whom the response depends. */
+export function usePublicGuide(slug) {
+  const viewerId = useCurrentUser()?.id;
+  return useScreenQuery({
+    queryKey: ['guides', 'profile', slug, viewerId],
+    queryFn: () => getPublicGuide(slug),
+    enabled: Boolean(slug),
+  });
+}
+
+export function useGuideDirectory(searchText) {
+  return usePagedQuery({
+    queryKey: ['guides', 'directory', searchText],
+    fetchPage: (cursor) => listGuides({ q: searchText || undefined, cursor }),
+    placeholderData: (previousData) => previousData,
+  });
+}
+
+/** Stays pending until the guides are refetched, so that a toggle never shows its old state. */
+export function useSetEndorsement() {
+  const queryClient = useQueryClient();
+  const { haptics } = useServices();
+  const invalidatePackages = useInvalidateResources(['packages']);
+  return useMutation({
+    mutationFn: setEndorsement,
+    onSuccess() {
+      haptics.selectionChanged();
+      invalidatePackages();
+      return queryClient.invalidateQueries({ queryKey: ['guides'] });
+    },
+    onError: (error) => showToast({ type: 'error', title: getErrorMessage(error) }),
+  });
+}

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+
+import {
+  createReview,
+  getReviewEligibility,
+  listGuideReviews,
+  listOwnReviews,
+  replyToReview,
+} from '../lib/api/reviews';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
+import { useCurrentUser, useRequireSignIn } from './session';
+
+const REVIEW_RESOURCES = ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'];
+
+/** A null `rating` means every rating. The last list stays visible while another rating loads. */
+export function useGuideReviews(slug, rating) {
+  return usePagedQuery({
+    queryKey: ['reviews', 'guide', slug, rating],
+    fetchPage: (cursor) => listGuideReviews(slug, { rating, cursor }),
+    placeholderData: (previousData) => previousData,
+  });
+}
+
+export function useOwnReviews(rating) {
+  return usePagedQuery({
+    queryKey: ['reviews', 'own', rating],
+    fetchPage: (cursor) => listOwnReviews({ rating, cursor }),
+    placeholderData: (previousData) => previousData,
+  });
+}
+
+/** `subject` is `{ bookingId }` or `{ inviteToken }`. The status depends on who is signed in. */
+export function useReviewEligibility(subject) {
+  const viewerId = useCurrentUser()?.id;
+  return useScreenQuery({
+    queryKey: ['reviews', 'eligibility', subject, viewerId],
+    queryFn: () => getReviewEligibility(subject),
+  });
+}
+
+export function useCreateReview(subject) {
+  return useMutation({
+    mutationFn: (values) => createReview(subject, values),
+    onSuccess: useInvalidateResources(REVIEW_RESOURCES),
+  });
+}
+
+export function useReplyToReview() {
+  return useMutation({
+    mutationFn: replyToReview,
+    onSettled: useInvalidateResources(REVIEW_RESOURCES),
+  });
+}
+
+/** Returns `reportReview(review)`, which opens the Report screen, after sign-in when necessary. */
+export function useReportReview() {
+  const { navigateSignedIn } = useRequireSignIn();
+  return function reportReview(review) {
+    navigateSignedIn('Report', {
+      targetType: 'review',
+      targetId: review.id,
+      userId: review.author_id,
+      userName: review.author_name,
+    });
+  };
+}

@@ -1,0 +1,147 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import OfflineBanner from '../../components/OfflineBanner';
+import PullToRefresh from '../../components/PullToRefresh';
+import QueryState from '../../components/QueryState';
+import EndorseButton from '../../components/reviews/EndorseButton';
+import GuideHero from '../../components/reviews/GuideHero';
+import GuideLinks from '../../components/reviews/GuideLinks';
+import GuideProfileSections from '../../components/reviews/GuideProfileSections';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { usePublicGuide, useSetEndorsement } from '../../hooks/publicGuides';
+import { useServices } from '../../hooks/services';
+import { useRequireSignIn } from '../../hooks/session';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { styles } from '../../styles/screens/client/GuideProfileScreen.styles';
+import { layout } from '../../styles/theme';
+
+// Past this offset the header's buttons would scroll under the status bar.
+const PINNED_HEADER_OFFSET = 24;
+
+function GuideProfile({ guide, query, navigation }) {
+  const { t } = useTranslation('reviews');
+  const { share } = useServices();
+  const { navigateSignedIn } = useRequireSignIn();
+  const insets = useSafeAreaInsets();
+  const offlineStatus = useOfflineStatus(query);
+  const endorsement = useSetEndorsement();
+  const [isHeaderPinned, setIsHeaderPinned] = useState(false);
+  const name = guide.display_name;
+
+  function shareProfile() {
+    share.shareText({ message: t('profile.shareMessage', { name }), url: guide.profile_url });
+  }
+
+  function reportGuide() {
+    navigateSignedIn('Report', {
+      targetType: 'guide',
+      targetId: guide.id,
+      userId: guide.id,
+      userName: name,
+    });
+  }
+
+  const headerActions = (
+    <>
+      {guide.is_own ? null : (
+        <HeaderButton isIconOnly icon={Flag} label={t('profile.report')} onPress={reportGuide} />
+      )}
+      <HeaderButton isIconOnly icon={Share} label={t('actions.share')} onPress={shareProfile} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScrollView
+        refreshControl={<PullToRefresh onRefresh={query.refetch} progressViewOffset={insets.top} />}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderPinned(nativeEvent.contentOffset.y > PINNED_HEADER_OFFSET)
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <GradientHeader onBack={navigation.goBack} actions={headerActions}>
+          <GuideHero guide={guide} />
+        </GradientHeader>
+        <OfflineBanner {...offlineStatus} />
+        <View style={layout.content}>
+          {guide.bio ? <Text>{guide.bio}</Text> : null}
+          <GuideLinks guide={guide} />
+          {guide.can_endorse ? (
+            <EndorseButton
+              guide={guide}
+              isLoading={endorsement.isPending}
+              onChange={endorsement.mutate}
+            />
+          ) : null}
+          <GuideProfileSections
+            guide={guide}
+            onOpenPackage={({ id }) => navigation.push('PackageDetail', { packageId: id })}
+            onOpenReviews={() => navigation.push('GuideReviews', { slug: guide.slug })}
+            onOpenGuide={({ slug }) => navigation.push('GuideProfile', { slug })}
+          />
+        </View>
+      </ScrollView>
+      {isHeaderPinned ? (
+        <GradientHeader
+          title={name}
+          onBack={navigation.goBack}
+          actions={headerActions}
+          style={styles.pinnedHeader}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+export default function GuideProfileScreen({ navigation, route }) {
+  const { t } = useTranslation('reviews');
+  const query = usePublicGuide(route.params.slug);
+  const guide = query.data;
+  const isMissing = query.error?.code === 'not_found';
+
+  if (guide && !guide.is_blocked && !isMissing) {
+    return <GuideProfile guide={guide} query={query} navigation={navigation} />;
+  }
+
+  const renderBlockedState = () => (
+    <EmptyState
+      icon={Ban}
+      title={t('profile.blockedTitle', { name: guide.display_name })}
+      message={t('profile.blockedMessage')}
+      action={
+        <Button
+          label={t('profile.blockedAction')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen>
+      <GradientHeader title={t('profile.title')} onBack={navigation.goBack} />
+      {isMissing ? (
+        <EmptyState
+          category="hiking"
+          title={t('profile.missingTitle')}
+          message={t('profile.missingMessage')}
+          action={<Button label={t('actions.goBack')} onPress={navigation.goBack} />}
+        />
+      ) : (
+        <QueryState query={query}>{renderBlockedState}</QueryState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,177 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Banner from '../../components/Banner';
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import DiscardSheet from '../../components/DiscardSheet';
+import EmptyState from '../../components/EmptyState';
+import FormField from '../../components/FormField';
+import FormScrollView from '../../components/FormScrollView';
+import GradientHeader from '../../components/GradientHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import PhoneField from '../../components/PhoneField';
+import PastTripFields from '../../components/reviews/PastTripFields';
+import UnreviewedBookingRow from '../../components/reviews/UnreviewedBookingRow';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import Text from '../../components/Text';
+import { useOwnPackages } from '../../hooks/packages';
+import {
+  useInviteBookingClient,
+  useInviteByPhone,
+  useUnreviewedBookings,
+} from '../../hooks/reviewInvites';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { applyFormErrors, getErrorMessage } from '../../lib/api/errors';
+import { showToast } from '../../lib/toast';
+import { spacing } from '../../styles/theme';
+
+const EMPTY_PHONE_FORM = {
+  phone: '',
+  isTripRequired: false,
+  trip: { client_name: '', package_id: null, local_date: null, local_time: '09:00' },
+};
+
+function getInviteErrorMessage(error, t) {
+  return error.code === 'rate_limited'
+    ? t('invite.limitReached', error.details)
+    : getErrorMessage(error);
+}
+
+function BookingInvites({ onUsePhone }) {
+  const { t } = useTranslation('reviews');
+  const insets = useSafeAreaInsets();
+  const query = useUnreviewedBookings();
+  const invitation = useInviteBookingClient();
+
+  function inviteClient(booking) {
+    invitation.mutate(booking.id, {
+      onError: (error) =>
+        showToast({
+          type: 'error',
+          title: t('invite.failed'),
+          message: getInviteErrorMessage(error, t),
+        }),
+    });
+  }
+
+  return (
+    <PagedList
+      query={query}
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      ListHeaderComponent={
+        query.items.length > 0 ? <Text variant="secondary">{t('invite.bookingsHint')}</Text> : null
+      }
+      renderItem={({ item }) => (
+        <UnreviewedBookingRow
+          booking={item}
+          isInviting={invitation.isPending && invitation.variables === item.id}
+          onInvite={() => inviteClient(item)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          category="paddling"
+          title={t('invite.emptyTitle')}
+          message={t('invite.emptyMessage')}
+          action={<Button label={t('invite.emptyAction')} onPress={onUsePhone} />}
+        />
+      }
+    />
+  );
+}
+
+function PhoneInvite({ form }) {
+  const { t } = useTranslation('reviews');
+  const packagesQuery = useOwnPackages();
+  const invitation = useInviteByPhone();
+  const serverError = form.formState.errors.root?.server;
+
+  function handleError(error) {
+    if (error.code === 'trip_required') form.setValue('isTripRequired', true);
+    else if (error.code === 'invalid_input') applyFormErrors(form, error);
+    else form.setError('root.server', { message: getInviteErrorMessage(error, t) });
+  }
+
+  function handleSuccess(invite) {
+    form.reset();
+    showToast({ title: t('invite.ready', { name: invite.client_name }) });
+  }
+
+  const sendInvite = form.handleSubmit(({ phone, isTripRequired, trip }) =>
+    invitation.mutate(
+      { phone, trip: isTripRequired ? trip : undefined },
+      { onSuccess: handleSuccess, onError: handleError },
+    ),
+  );
+
+  return (
+    <>
+      <FormScrollView>
+        <Text>{t('invite.phoneIntro')}</Text>
+        <FormField
+          control={form.control}
+          name="phone"
+          rules={{ required: t('invite.phoneRequired') }}
+          component={PhoneField}
+          label={t('invite.phoneLabel')}
+          hint={t('invite.phoneHint')}
+          autoComplete="off"
+        />
+        {form.watch('isTripRequired') ? (
+          <PastTripFields control={form.control} packagesQuery={packagesQuery} />
+        ) : null}
+      </FormScrollView>
+      <BottomBar>
+        {serverError ? <Banner tone="error" message={serverError.message} /> : null}
+        <Button
+          variant="accent"
+          requiresNetwork
+          icon={MessageCircle}
+          label={t('invite.sendText')}
+          isLoading={invitation.isPending}
+          onPress={sendInvite}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+export default function InviteToReviewScreen({ navigation }) {
+  const { t } = useTranslation('reviews');
+  const offlineStatus = useOfflineStatus();
+  const [method, setMethod] = useState('booking');
+  const phoneForm = useForm({ defaultValues: EMPTY_PHONE_FORM });
+  const discardGuard = useDiscardGuard(phoneForm.formState.isDirty);
+  const methodOptions = ['booking', 'phone'].map((value) => ({
+    value,
+    label: t(`invite.methods.${value}`),
+  }));
+
+  return (
+    <Screen>
+      <GradientHeader title={t('invite.title')} onBack={navigation.goBack}>
+        <SegmentedControl
+          isOnHeader
+          label={t('invite.methodLabel')}
+          options={methodOptions}
+          value={method}
+          onChange={setMethod}
+        />
+      </GradientHeader>
+      <OfflineBanner {...offlineStatus} />
+      {method === 'booking' ? (
+        <BookingInvites onUsePhone={() => setMethod('phone')} />
+      ) : (
+        <PhoneInvite form={phoneForm} />
+      )}
+      <DiscardSheet {...discardGuard.sheetProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import QueryState from '../../components/QueryState';
+import ProfileQrCard from '../../components/reviews/ProfileQrCard';
+import Screen from '../../components/Screen';
+import SkeletonList from '../../components/SkeletonList';
+import Text from '../../components/Text';
+import { useOwnGuideProfile, useMarkLinkShared } from '../../hooks/guideProfile';
+import { usePublicGuide } from '../../hooks/publicGuides';
+import { useServices } from '../../hooks/services';
+import { showToast } from '../../lib/toast';
+import { styles } from '../../styles/screens/guide/ShareLinkScreen.styles';
+import { colors, layout } from '../../styles/theme';
+
+function ProfileLink({ profile }) {
+  const { t } = useTranslation('reviews');
+  const { clipboard, haptics, share } = useServices();
+  const publicGuide = usePublicGuide(profile.slug).data;
+  const markLinkShared = useMarkLinkShared();
+  const url = profile.profile_url;
+
+  async function copyLink() {
+    await clipboard.copyText(url);
+    haptics.notifySuccess();
+    showToast({ title: t('share.copied') });
+    markLinkShared.mutate();
+  }
+
+  async function shareLink() {
+    await share.shareText({ message: t('share.message'), url });
+    markLinkShared.mutate();
+  }
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={layout.content}>
+        <ProfileQrCard
+          name={profile.display_name}
+          profile={profile}
+          coverPackage={publicGuide?.packages[0]}
+        />
+        <View style={styles.linkRow}>
+          <Text selectable variant="bodyStrong" style={styles.link}>
+            {url.replace(/^https?:\/\//, '')}
+          </Text>
+          <Button
+            variant="plain"
+            icon={Copy}
+            color={colors.accentText}
+            label={t('actions.copy')}
+            onPress={copyLink}
+          />
+        </View>
+        <Text variant="secondary" align="center">
+          {t('share.hint')}
+        </Text>
+      </ScrollView>
+      <BottomBar>
+        <Button variant="accent" icon={Share} label={t('share.action')} onPress={shareLink} />
+      </BottomBar>
+    </>
+  );
+}
+
+export default function ShareLinkScreen({ navigation }) {
+  const { t } = useTranslation('reviews');
+  const query = useOwnGuideProfile();
+  const previewButton = query.data ? (
+    <HeaderButton
+      label={t('share.preview')}
+      onPress={() => navigation.navigate('GuideProfile', { slug: query.data.slug })}
+    />
+  ) : null;
+
+  return (
+    <Screen>
+      <GradientHeader title={t('share.title')} onBack={navigation.goBack} actions={previewButton} />
+      <QueryState query={query} skeleton={<SkeletonList variant="card" count={1} />}>
+        {(profile) => <ProfileLink profile={profile} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -7,5 +7,5 @@ const apiUrl = getDevApiUrl(Constants.expoConfig.hostUri.split(':')[0]);
 
 export const services = {
   ...deviceServices,
-  config: { ...deviceServices.config, apiUrl, publicUrl: apiUrl },
+  config: { ...deviceServices.config, apiUrl },
 };

@@ -43,7 +43,7 @@ const fakeHaptics = {
 export const services = {
   browser: fakeBrowser,
   clipboard: fakeClipboard,
-  config: { apiUrl, publicUrl: apiUrl, hasMapsKey: isMapAvailable, version },
+  config: { apiUrl, hasMapsKey: isMapAvailable, version },
   haptics: fakeHaptics,
   links: fakeLinks,
   location: fakeLocation,

@@ -39,11 +39,11 @@ function getInitialRouteName() {
 
 /** With `isInitialLinkIgnored` the app starts at home even when a link launched it. */
 export default function RootNavigator({ isInitialLinkIgnored }) {
-  const { publicUrl } = useServices().config;
+  const { apiUrl } = useServices().config;
   const mode = useMode();
   const [initialRouteName] = useState(getInitialRouteName);
   const [isReady, setIsReady] = useState(false);
-  const linking = useMemo(() => createLinkingOptions({ publicUrl, mode }), [publicUrl, mode]);
+  const linking = useMemo(() => createLinkingOptions({ apiUrl, mode }), [apiUrl, mode]);
 
   function handleReady() {
     setIsReady(true);

@@ -1,9 +1,9 @@
 import { getTabsRouteName } from '../lib/navigationState';
 
 /** Returns React Navigation's link options. The tabs of `mode` lie under a linked screen. */
-export function createLinkingOptions({ publicUrl, mode }) {
+export function createLinkingOptions({ apiUrl, mode }) {
   return {
-    prefixes: ['trailhand://', publicUrl].filter(Boolean),
+    prefixes: ['trailhand://', apiUrl].filter(Boolean),
     config: {
       initialRouteName: getTabsRouteName(mode),
       screens: {

@@ -39,7 +39,7 @@ export function createFakeServices({ overrides = {}, isOnline = true } = {}) {
       openFlow: createAsyncMock({ hasReturned: true }),
     },
     clipboard: { copyText: createAsyncMock() },
-    config: { apiUrl: API_URL, publicUrl: API_URL, version: '1.0.0' },
+    config: { apiUrl: API_URL, version: '1.0.0' },
     haptics: {
       notifySuccess: createAsyncMock(),
       notifyError: createAsyncMock(),

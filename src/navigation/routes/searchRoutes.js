@@ -1,1 +1,3 @@
-export const searchRoutes = [];
+import PackageDetailScreen from '../../screens/client/PackageDetailScreen';
+
+export const searchRoutes = [{ name: 'PackageDetail', component: PackageDetailScreen }];

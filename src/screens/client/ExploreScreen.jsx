@@ -1,5 +1,108 @@
-import { View } from 'react-native';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function ExploreScreen() {
-  return <View />;
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import Logo from '../../components/Logo';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import CategoryChips from '../../components/search/CategoryChips';
+import FilterChips from '../../components/search/FilterChips';
+import LocationBanner from '../../components/search/LocationBanner';
+import ResultList from '../../components/search/ResultList';
+import ResultMap from '../../components/search/ResultMap';
+import SearchField from '../../components/search/SearchField';
+import { usePackageSearch } from '../../hooks/search';
+import { useServices } from '../../hooks/services';
+import { useDevicePosition } from '../../hooks/useDevicePosition';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+
+export default function ExploreScreen({ navigation }) {
+  const { t } = useTranslation('search');
+  const { map } = useServices();
+  const device = useDevicePosition();
+  const [filters, setFilters] = useState({});
+  const [isNearMeOff, setIsNearMeOff] = useState(false);
+  const [isMapShown, setIsMapShown] = useState(false);
+  // As the key of SearchField, it discards the typed text when the filters are cleared.
+  const [clearCount, setClearCount] = useState(0);
+
+  const position = isNearMeOff ? undefined : device.position;
+  const query = usePackageSearch({ ...filters, position }, { enabled: device.isSettled });
+  const offlineStatus = useOfflineStatus(query);
+  const { date, partySize } = filters;
+
+  function changeFilters(changes) {
+    setFilters((current) => ({ ...current, ...changes }));
+  }
+
+  function clearFilters() {
+    setFilters({});
+    setClearCount(clearCount + 1);
+  }
+
+  function toggleNearMe() {
+    setIsNearMeOff(Boolean(position));
+    if (!device.position) device.enableLocation();
+  }
+
+  const openPackage = useCallback(
+    (card) => navigation.navigate('PackageDetail', { packageId: card.id, date, partySize }),
+    [navigation, date, partySize],
+  );
+
+  const viewToggle = (
+    <HeaderButton
+      icon={isMapShown ? List : MapIcon}
+      label={t(isMapShown ? 'views.list' : 'views.map')}
+      onPress={() => setIsMapShown(!isMapShown)}
+    />
+  );
+  const locationBanner = device.problem && !filters.area && (
+    <LocationBanner problem={device.problem} onEnable={toggleNearMe} />
+  );
+
+  return (
+    <Screen>
+      <GradientHeader leading={<Logo />} actions={map.isAvailable ? viewToggle : null}>
+        <SearchField
+          key={clearCount}
+          onSearch={(text) => changeFilters({ text })}
+          isSearching={query.isPlaceholderData}
+        />
+        <FilterChips
+          filters={filters}
+          isNearMe={Boolean(position)}
+          onChange={changeFilters}
+          onToggleNearMe={toggleNearMe}
+        />
+      </GradientHeader>
+      <OfflineBanner {...offlineStatus} />
+      <CategoryChips
+        category={filters.category}
+        onChange={(category) => changeFilters({ category })}
+      />
+      {isMapShown ? (
+        <ResultMap
+          query={query}
+          position={position}
+          hasArea={Boolean(filters.area)}
+          onSearchArea={(area) => changeFilters({ area })}
+          onOpenPackage={openPackage}
+          onShowList={() => setIsMapShown(false)}
+        />
+      ) : (
+        <ResultList
+          query={query}
+          filters={filters}
+          banner={locationBanner}
+          onOpenPackage={openPackage}
+          onOpenGuide={({ slug }) => navigation.navigate('GuideProfile', { slug })}
+          onClearFilters={clearFilters}
+        />
+      )}
+    </Screen>
+  );
 }

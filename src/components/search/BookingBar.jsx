@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDateTime } from '../../lib/dates';
+import BottomBar from '../BottomBar';
+import Button from '../Button';
+import Text from '../Text';
+import Price from './Price';
+
+/** `tripPackage` is the detail, or the package's card while the detail loads. */
+export default function BookingBar({ tripPackage, slot, onBook, onEdit }) {
+  const { t } = useTranslation('search');
+
+  function getCaption() {
+    if (slot) return formatDateTime(slot.local_date, slot.local_time);
+    if (tripPackage.unbookable_reason) return t('detail.unavailable');
+    return tripPackage.slots ? t('detail.noSelection') : t('detail.checkingTimes');
+  }
+
+  const leading = (
+    <>
+      <Price tripPackage={tripPackage} variant="title" />
+      <Text variant="secondary">{getCaption()}</Text>
+    </>
+  );
+
+  return (
+    <BottomBar leading={leading}>
+      {tripPackage.is_owner ? (
+        <Button label={t('detail.edit')} onPress={onEdit} />
+      ) : (
+        <Button
+          variant="accent"
+          requiresNetwork
+          label={t(`detail.book.${tripPackage.booking_mode}`)}
+          disabled={!slot}
+          onPress={onBook}
+        />
+      )}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+
+export default function NoResults({ filters, onClearFilters }) {
+  const { t } = useTranslation('search');
+  const { text, category, date, partySize, area } = filters;
+  const hasFilters = Boolean(category || date || partySize || area);
+
+  if (!text && !hasFilters) {
+    return <EmptyState title={t('empty.noTripsTitle')} message={t('empty.noTripsMessage')} />;
+  }
+  return (
+    <EmptyState
+      category={category}
+      title={text ? t('empty.textTitle', { text }) : t('empty.filtersTitle')}
+      message={t(hasFilters ? 'empty.filtersMessage' : 'empty.textMessage')}
+      action={<Button label={t('empty.showAll')} onPress={onClearFilters} />}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Users from 'lucide-react-native/icons/users';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getCategoryLabel } from '../../lib/categories';
+import { formatDuration } from '../../lib/dates';
+import { formatCardLocation } from '../../lib/packageCards';
+import { styles } from '../../styles/components/search/PackageOverview.styles';
+import { colors, sizes } from '../../styles/theme';
+import Rating from '../Rating';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+function Fact({ icon: Icon, label }) {
+  return (
+    <View style={styles.fact}>
+      <Icon size={sizes.icon} color={colors.success} />
+      <Text variant="control">{label}</Text>
+    </View>
+  );
+}
+
+/** The title and facts. `card` has the fields of a search result. */
+export default function PackageOverview({ card, onOpenReviews }) {
+  const { t } = useTranslation('search');
+  const isInstant = card.booking_mode === 'instant';
+  const isWholeHours = card.duration_min % 60 === 0;
+  const details = [getCategoryLabel(card.category), formatCardLocation(card)].filter(Boolean);
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text role="heading" variant="largeTitle">
+          {card.title}
+        </Text>
+        <View style={styles.meta}>
+          <Rating average={card.rating_avg} />
+          {card.rating_count > 0 ? (
+            <Touchable role="link" onPress={onOpenReviews} style={styles.reviewsLink}>
+              <Text variant="secondary" style={styles.underlined}>
+                {t('reviewCount', { count: card.rating_count })}
+              </Text>
+            </Touchable>
+          ) : null}
+          {details.map((detail) => (
+            <Text key={detail} variant="secondary" style={styles.detail}>
+              · {detail}
+            </Text>
+          ))}
+        </View>
+      </View>
+      <View style={styles.facts}>
+        <Fact icon={Clock} label={formatDuration(card.duration_min, { long: isWholeHours })} />
+        <Fact icon={Users} label={t('detail.capacity', { count: card.capacity })} />
+        <Fact icon={isInstant ? Zap : Hourglass} label={t(`bookingMode.${card.booking_mode}`)} />
+      </View>
+    </>
+  );
+}

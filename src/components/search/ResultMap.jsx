@@ -1,0 +1,130 @@
+import Search from 'lucide-react-native/icons/search';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View, useWindowDimensions } from 'react-native';
+
+import { useServices } from '../../hooks/services';
+import { getRegionAround, getRegionEdges, groupCardsByPin } from '../../lib/mapRegions';
+import { formatPackagePrice } from '../../lib/packageCards';
+import { styles } from '../../styles/components/search/ResultMap.styles';
+import { spacing } from '../../styles/theme';
+import Button from '../Button';
+import CompactPackageCard from './CompactPackageCard';
+import MapStatus from './MapStatus';
+import PriceMarker from './PriceMarker';
+import ScrollRow from './ScrollRow';
+
+const MAX_MARKED_CARD_COUNT = 100;
+const LOAD_TIMEOUT_MS = 10_000;
+
+function createMarker({ id, lat, lng, cards }, isSelected, t) {
+  const price = formatPackagePrice(cards[0]);
+  return {
+    // A phone draws a marker's view once, so a changed label needs a new id.
+    id: `${id}|${price}|${cards.length}`,
+    lat,
+    lng,
+    isSelected,
+    accessibilityLabel: t('map.marker', { title: cards[0].title, price, count: cards.length }),
+    view: <PriceMarker price={price} extraCount={cards.length - 1} isSelected={isSelected} />,
+  };
+}
+
+function SelectedCards({ cards, onPress }) {
+  const { width } = useWindowDimensions();
+  // The edge of the next card shows that the row scrolls.
+  const cardWidth = width - 2 * spacing.lg - (cards.length > 1 ? spacing.lg : 0);
+
+  return (
+    <ScrollRow snapToInterval={cardWidth + spacing.sm} decelerationRate="fast">
+      {cards.map((card) => (
+        <CompactPackageCard
+          key={card.id}
+          card={card}
+          onPress={onPress}
+          style={[styles.card, { width: cardWidth }]}
+        />
+      ))}
+    </ScrollRow>
+  );
+}
+
+/** `query` is from usePackageSearch. The map follows the results unless they are for a map area. */
+export default function ResultMap({
+  query,
+  position,
+  hasArea,
+  onSearchArea,
+  onOpenPackage,
+  onShowList,
+}) {
+  const { t } = useTranslation('search');
+  const { MapView } = useServices().map;
+  const map = useRef(null);
+  const [loadState, setLoadState] = useState('loading');
+  const [movedRegion, setMovedRegion] = useState(null);
+  const [selectedPinId, setSelectedPinId] = useState(null);
+
+  const pins = groupCardsByPin(query.items.slice(0, MAX_MARKED_CARD_COUNT));
+  const selectedPin = pins.find((pin) => pin.id === selectedPinId);
+  const markers = pins.map((pin) => createMarker(pin, pin === selectedPin, t));
+  const resultsRegion = getRegionAround(pins.length === 0 && position ? [position] : pins);
+  const pinIds = pins.map((pin) => pin.id).join();
+
+  const showResults = useEffectEvent(() => {
+    if (!hasArea && pins.length > 0) map.current?.moveToRegion(resultsRegion);
+  });
+  useEffect(() => {
+    showResults();
+  }, [pinIds]);
+
+  useEffect(() => {
+    if (loadState !== 'loading') return undefined;
+    const timer = setTimeout(() => setLoadState('failed'), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [loadState]);
+
+  function selectPin(pinId) {
+    Keyboard.dismiss();
+    setSelectedPinId(pinId);
+  }
+
+  function searchArea() {
+    onSearchArea(getRegionEdges(movedRegion));
+    setMovedRegion(null);
+  }
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        ref={map}
+        accessibilityLabel={t('map.label')}
+        initialRegion={resultsRegion}
+        markers={markers}
+        onMarkerPress={(markerId) => selectPin(markerId.split('|')[0])}
+        onPress={() => selectPin(null)}
+        onRegionChangeComplete={(region, { isGesture }) =>
+          setMovedRegion(isGesture ? region : null)
+        }
+        onLoad={() => setLoadState('loaded')}
+        style={styles.map}
+      />
+      {movedRegion ? (
+        <Button
+          isSmall
+          requiresNetwork
+          icon={Search}
+          label={t('map.searchArea')}
+          onPress={searchArea}
+          style={styles.searchButton}
+        />
+      ) : null}
+      <View style={styles.bottom}>
+        <MapStatus query={query} hasMapFailed={loadState === 'failed'} onShowList={onShowList} />
+        {selectedPin ? (
+          <SelectedCards key={selectedPin.id} cards={selectedPin.cards} onPress={onOpenPackage} />
+        ) : null}
+      </View>
+    </View>
+  );
+}

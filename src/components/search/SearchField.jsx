@@ -1,0 +1,67 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { styles } from '../../styles/components/search/SearchField.styles';
+import { colors } from '../../styles/theme';
+import IconButton from '../IconButton';
+import TextField from '../TextField';
+
+const DEBOUNCE_MS = 250;
+const MAX_TEXT_LENGTH = 100;
+
+/** Holds the typed text itself, so that a keystroke re-renders nothing else. */
+export default function SearchField({ onSearch, isSearching }) {
+  const { t } = useTranslation('search');
+  const [text, setText] = useState('');
+  const search = useDebouncedCallback(onSearch, DEBOUNCE_MS);
+
+  function changeText(nextText) {
+    setText(nextText);
+    search(nextText.trim());
+  }
+
+  function clearText() {
+    changeText('');
+    search.flush();
+  }
+
+  const trailing = (
+    <>
+      {isSearching ? (
+        <ActivityIndicator aria-label={t('states.loading')} color={colors.placeholder} />
+      ) : null}
+      {text ? (
+        <IconButton
+          variant="plain"
+          icon={X}
+          color={colors.placeholder}
+          label={t('field.clear')}
+          onPress={clearText}
+          style={styles.clearButton}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <TextField
+      isLabelHidden
+      role="searchbox"
+      label={t('field.label')}
+      placeholder={t('field.placeholder')}
+      icon={Search}
+      value={text}
+      onChange={changeText}
+      onSubmitEditing={() => search.flush()}
+      maxLength={MAX_TEXT_LENGTH}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={trailing}
+    />
+  );
+}

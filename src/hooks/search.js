@@ -1,0 +1,88 @@
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getPackage } from '../lib/api/packages';
+import { listAlternatives, listPackageSlots, searchPackages } from '../lib/api/search';
+import { addDaysToDate } from '../lib/dates';
+import { BOOKING_HORIZON_DAYS } from '../lib/packageCards';
+import { usePagedQuery, useScreenQuery } from './queries';
+import { useCurrentUser } from './session';
+
+const SEARCH_GC_MS = 5 * 60_000;
+const MAX_REFETCHED_PAGE_COUNT = 3;
+const MAP_AREA_PAGE_SIZE = 40;
+
+/** A refetch requests every loaded page in turn, so a long list refreshes only when pulled. */
+function getSearchStaleTime({ state }) {
+  return state.data?.pages.length > MAX_REFETCHED_PAGE_COUNT ? Infinity : 0;
+}
+
+/** The previous results stay visible while a changed search loads. */
+export function usePackageSearch({ text, category, date, partySize, area, position }, { enabled }) {
+  const userId = useCurrentUser()?.id;
+  const params = {
+    q: text || undefined,
+    category,
+    date,
+    party_size: partySize,
+    ...position,
+    ...area,
+    limit: area && MAP_AREA_PAGE_SIZE,
+  };
+  return usePagedQuery({
+    queryKey: ['search', params, userId],
+    fetchPage: (cursor) => searchPackages({ ...params, cursor }),
+    placeholderData: keepPreviousData,
+    staleTime: getSearchStaleTime,
+    gcTime: SEARCH_GC_MS,
+    enabled,
+  });
+}
+
+export function usePackageDetail(packageId, date) {
+  const userId = useCurrentUser()?.id;
+  return useScreenQuery({
+    queryKey: ['packages', 'detail', packageId, date, userId],
+    queryFn: () => getPackage(packageId, { date }),
+    // Signing in changes the key while the screen stays open.
+    placeholderData: (previous) => (previous?.id === packageId ? previous : undefined),
+  });
+}
+
+/** The slots between the end of `detail.slots` and the booking horizon. */
+export function useLaterSlots(detail) {
+  const from = detail && addDaysToDate(detail.slots_through, 1);
+  const to = detail && addDaysToDate(detail.today, BOOKING_HORIZON_DAYS);
+  return useScreenQuery({
+    queryKey: ['slots', 'package', detail?.id, from, to],
+    queryFn: () => listPackageSlots(detail.id, { from, to }),
+    enabled: Boolean(detail?.next_slot) && from <= to,
+  });
+}
+
+export function useAlternatives(packageId, { enabled }) {
+  return useScreenQuery({
+    queryKey: ['search', 'alternatives', packageId],
+    queryFn: () => listAlternatives(packageId),
+    enabled,
+  });
+}
+
+function listCachedCards(data) {
+  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? data?.packages ?? [];
+}
+
+/** The package's card from the newest search or guide profile that holds it, if any. */
+export function useCachedPackageCard(packageId) {
+  const queryClient = useQueryClient();
+  return useMemo(
+    () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ predicate: ({ queryKey }) => ['search', 'guides'].includes(queryKey[0]) })
+        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+        .flatMap((query) => listCachedCards(query.state.data))
+        .find((card) => card.id === packageId),
+    [queryClient, packageId],
+  );
+}

@@ -1,0 +1,51 @@
+const NEARBY_DEGREES = 1;
+const MIN_SPAN_DEGREES = 0.08;
+const SPAN_PADDING_FACTOR = 1.6;
+const WORLD_REGION = { lat: 30, lng: -40, latDelta: 100, lngDelta: 140 };
+
+function getRange(values) {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return {
+    center: (min + max) / 2,
+    span: Math.max((max - min) * SPAN_PADDING_FACTOR, MIN_SPAN_DEGREES),
+  };
+}
+
+function wrapLongitude(lng) {
+  return ((lng + 540) % 360) - 180;
+}
+
+/** A region around the first point and those near it. Search results can span continents. */
+export function getRegionAround(points) {
+  if (points.length === 0) return WORLD_REGION;
+  const [first] = points;
+  const nearbyPoints = points.filter(
+    ({ lat, lng }) => Math.hypot(lat - first.lat, lng - first.lng) <= NEARBY_DEGREES,
+  );
+  const lat = getRange(nearbyPoints.map((point) => point.lat));
+  const lng = getRange(nearbyPoints.map((point) => point.lng));
+  return { lat: lat.center, lng: lng.center, latDelta: lat.span, lngDelta: lng.span };
+}
+
+/** The edges of `region`. `west` is greater than `east` when it crosses the antimeridian. */
+export function getRegionEdges({ lat, lng, latDelta, lngDelta }) {
+  const isWholeWorld = lngDelta >= 360;
+  return {
+    north: Math.min(lat + latDelta / 2, 90),
+    south: Math.max(lat - latDelta / 2, -90),
+    east: isWholeWorld ? 180 : wrapLongitude(lng + lngDelta / 2),
+    west: isWholeWorld ? -180 : wrapLongitude(lng - lngDelta / 2),
+  };
+}
+
+/** Returns `{ id, lat, lng, cards }` for each distinct pin: a guide's packages often share one. */
+export function groupCardsByPin(cards) {
+  const pinsById = new Map();
+  for (const card of cards) {
+    const id = `${card.lat.toFixed(4)},${card.lng.toFixed(4)}`;
+    if (!pinsById.has(id)) pinsById.set(id, { id, lat: card.lat, lng: card.lng, cards: [] });
+    pinsById.get(id).cards.push(card);
+  }
+  return [...pinsById.values()];
+}

@@ -1,0 +1,40 @@
+import { i18n } from '../locales/i18n';
+import { countDaysBetween, formatDate, formatDuration, formatTime, toLocalDate } from './dates';
+import { formatDistance } from './distance';
+import { formatMoney } from './money';
+
+/** The number of days ahead for which the server keeps slots. */
+export const BOOKING_HORIZON_DAYS = 90;
+
+const WEEK_DAYS = 7;
+
+/** "$85" or "Free". */
+export function formatPackagePrice({ price_cents, currency }) {
+  return price_cents === 0
+    ? i18n.t('price.free')
+    : formatMoney(price_cents, currency, { compact: true });
+}
+
+/** "Sat 9:00 AM" within a week, and "Feb 20" after it. */
+function formatNextSlot({ local_date, local_time }) {
+  const isThisWeek = countDaysBetween(toLocalDate(), local_date) < WEEK_DAYS;
+  return isThisWeek
+    ? `${formatDate(local_date, 'weekday')} ${formatTime(local_time)}`
+    : formatDate(local_date, 'dayMonth');
+}
+
+/** "Nora Lind · 3 h · Next: Sat 9:00 AM". A line break never falls inside the last two parts. */
+export function formatCardSummary(card) {
+  const availability = card.next_slot
+    ? i18n.t('search:card.nextSlot', { time: formatNextSlot(card.next_slot) })
+    : i18n.t('search:card.noSlots');
+  const parts = [formatDuration(card.duration_min), availability];
+  return [card.guide_name, ...parts.map((part) => part.replaceAll(' ', '\u00a0'))].join(' · ');
+}
+
+/** "4.2 km away", or the guide's area when the card has no distance. */
+export function formatCardLocation({ distance_km, area_name }) {
+  return distance_km == null
+    ? area_name
+    : i18n.t('search:card.distance', { distance: formatDistance(distance_km) });
+}

@@ -1,0 +1,155 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import Alternatives from '../../components/search/Alternatives';
+import BookingBar from '../../components/search/BookingBar';
+import DetailLayout from '../../components/search/DetailLayout';
+import DetailSkeleton from '../../components/search/DetailSkeleton';
+import GuideSummary from '../../components/search/GuideSummary';
+import PackageNotFound from '../../components/search/PackageNotFound';
+import PackageOverview from '../../components/search/PackageOverview';
+import PackageSections from '../../components/search/PackageSections';
+import SlotSection from '../../components/search/SlotSection';
+import {
+  useAlternatives,
+  useCachedPackageCard,
+  useLaterSlots,
+  usePackageDetail,
+} from '../../hooks/search';
+import { useServices } from '../../hooks/services';
+import { useRequireSignIn } from '../../hooks/session';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { useOpenMaps } from '../../hooks/useOpenMaps';
+import { useSlotSelection } from '../../hooks/useSlotSelection';
+import { colors } from '../../styles/theme';
+
+// A mistyped link has an id that is not a UUID, which is a 400.
+const NOT_FOUND_STATUSES = [400, 404];
+
+/** The detail in the shape of a card. Only the search that led here knows the distance. */
+function createCard(detail, cachedCard) {
+  const { slug, area_name, rating_avg, rating_count } = detail.guide;
+  const distance_km = cachedCard?.distance_km;
+  return { ...detail, guide_slug: slug, area_name, rating_avg, rating_count, distance_km };
+}
+
+export default function PackageDetailScreen({ navigation, route }) {
+  const { packageId, date, partySize } = route.params;
+  const { t } = useTranslation('search');
+  const { share } = useServices();
+  const openMaps = useOpenMaps();
+  const { navigateSignedIn } = useRequireSignIn();
+  const cachedCard = useCachedPackageCard(packageId);
+  const query = usePackageDetail(packageId, date);
+  const offlineStatus = useOfflineStatus(query);
+  const detail = query.data;
+  const laterSlots = useLaterSlots(detail);
+  const slots = [...(detail?.slots ?? []), ...(laterSlots.data?.items ?? [])];
+  const selection = useSlotSelection(slots, { date, partySize });
+
+  const isNotFound = NOT_FOUND_STATUSES.includes(query.error?.status);
+  const needsAlternatives = isNotFound || (Boolean(detail?.unbookable_reason) && !detail.is_owner);
+  const alternativesQuery = useAlternatives(packageId, { enabled: needsAlternatives });
+  const card = detail ? createCard(detail, cachedCard) : cachedCard;
+  const cardPhotos = card?.photo_url ? [{ card_url: card.photo_url }] : [];
+
+  const goBack = () => navigation.goBack();
+  const openReviews = () => navigation.push('GuideReviews', { slug: card.guide_slug });
+  const sharePackage = () => share.shareText({ message: detail.title, url: detail.share_url });
+
+  function openCheckout() {
+    const slotId = selection.selectedSlot.id;
+    navigation.navigate('Checkout', {
+      packageId,
+      slotId,
+      partySize: partySize && selection.partySize,
+    });
+  }
+
+  function openReport() {
+    const { user_id: userId, display_name: userName } = detail.guide;
+    navigateSignedIn('Report', { targetType: 'package', targetId: packageId, userId, userName });
+  }
+
+  function refreshDetail() {
+    if (laterSlots.isEnabled) laterSlots.refetch();
+    return query.refetch();
+  }
+
+  const alternatives = needsAlternatives ? (
+    <Alternatives
+      cards={alternativesQuery.data?.items}
+      guideName={detail?.guide.display_name}
+      onOpenPackage={({ id }) =>
+        navigation.push('PackageDetail', { packageId: id, date, partySize })
+      }
+    />
+  ) : null;
+
+  function renderDetail() {
+    return (
+      <>
+        <GuideSummary
+          guide={detail.guide}
+          onPress={() => navigation.push('GuideProfile', { slug: detail.guide.slug })}
+        />
+        <SlotSection detail={detail} selection={selection} />
+        {alternatives}
+        <PackageSections
+          detail={detail}
+          onOpenMaps={() => openMaps(detail)}
+          onOpenReviews={openReviews}
+        />
+        {detail.is_owner ? null : (
+          <Button
+            variant="link"
+            isSmall
+            icon={Flag}
+            color={colors.textSecondary}
+            label={t('detail.report')}
+            onPress={openReport}
+          />
+        )}
+      </>
+    );
+  }
+
+  if (isNotFound) return <PackageNotFound onBack={goBack}>{alternatives}</PackageNotFound>;
+  return (
+    <Screen>
+      <DetailLayout
+        title={card?.title}
+        category={card?.category ?? (query.isError ? 'other' : undefined)}
+        photos={detail?.photos ?? cardPhotos}
+        onBack={goBack}
+        onShare={detail && sharePackage}
+        onRefresh={refreshDetail}
+      >
+        {detail?.is_owner ? <Banner icon={Eye} message={t('detail.ownerPreview')} /> : null}
+        {card ? <PackageOverview card={card} onOpenReviews={openReviews} /> : null}
+        <QueryState
+          isCompact
+          query={query}
+          skeleton={<DetailSkeleton hasOverview={Boolean(card)} />}
+        >
+          {renderDetail}
+        </QueryState>
+      </DetailLayout>
+      {detail ? <OfflineBanner {...offlineStatus} /> : null}
+      {detail || (card && !query.isError) ? (
+        <BookingBar
+          tripPackage={card}
+          slot={selection.selectedSlot}
+          onBook={openCheckout}
+          onEdit={() => navigation.navigate('PackageEditor', { packageId }, { pop: true })}
+        />
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, layout, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  identity: { ...layout.row, gap: spacing.md, padding: spacing.md },
+  text: { flex: 1, gap: spacing.xxs },
+  standing: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
+  links: {
+    ...layout.row,
+    paddingLeft: spacing.card,
+    paddingRight: spacing.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

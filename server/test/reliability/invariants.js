@@ -1,0 +1,71 @@
+// Each query returns the rows that break one rule, once the gateway has settled and the jobs have run.
+// They are written from the base tables, independently of the code that maintains the counters.
+const VIOLATION_QUERIES = {
+  oversoldSlots: `
+    SELECT slots.id FROM slots JOIN bookings ON bookings.slot_id = slots.id
+    WHERE lifecycle_status IN ('pending', 'confirmed', 'completed')
+    GROUP BY slots.id HAVING sum(party_size) > capacity`,
+
+  miscountedSlots: `
+    SELECT slots.id FROM slots LEFT JOIN bookings ON bookings.slot_id = slots.id
+    GROUP BY slots.id
+    HAVING capacity - seats_left
+        <> coalesce(sum(party_size) FILTER (WHERE lifecycle_status IN ('confirmed', 'completed')), 0)
+      OR seats_held <> coalesce(sum(party_size) FILTER (WHERE lifecycle_status = 'pending'), 0)`,
+
+  staleConflictFlags: `
+    SELECT id FROM slots
+    WHERE status <> 'retired' AND (
+      is_overlapped <> EXISTS (
+        SELECT FROM bookings
+        WHERE guide_id = slots.guide_id AND slot_id <> slots.id
+          AND lifecycle_status IN ('pending', 'confirmed', 'completed')
+          AND (starts_at, ends_at) OVERLAPS (slots.starts_at, slots.ends_at))
+      OR is_time_blocked <> EXISTS (
+        SELECT FROM time_blocks
+        WHERE guide_id = slots.guide_id
+          AND (starts_at, ends_at) OVERLAPS (slots.starts_at, slots.ends_at)))`,
+
+  bookingsOnClosedSlots: `
+    SELECT bookings.id FROM bookings JOIN slots ON slots.id = bookings.slot_id
+    WHERE lifecycle_status IN ('pending', 'confirmed') AND slots.status IN ('cancelled', 'retired')`,
+
+  ledgerDifferences: `
+    WITH gateway AS (
+      SELECT id, 'charge' AS kind, amount_cents FROM fake_gateway.payments WHERE status = 'captured'
+      UNION ALL
+      SELECT id, 'refund', amount_cents FROM fake_gateway.refunds WHERE status = 'succeeded'
+    ), ledger AS (
+      SELECT external_id, kind, amount_cents FROM payments WHERE source = 'app'
+    )
+    (TABLE gateway EXCEPT ALL TABLE ledger) UNION ALL (TABLE ledger EXCEPT ALL TABLE gateway)`,
+
+  wrongBookingTotals: `
+    SELECT bookings.id FROM bookings LEFT JOIN payments ON payments.booking_id = bookings.id
+    GROUP BY bookings.id
+    HAVING refund_pending_cents <> 0 OR paid_cents - refunded_cents <> coalesce(
+      sum(CASE kind WHEN 'charge' THEN payments.amount_cents ELSE -payments.amount_cents END), 0)`,
+
+  unpaidConfirmedBookings: `
+    SELECT id FROM bookings
+    WHERE source = 'app' AND lifecycle_status IN ('confirmed', 'completed')
+      AND paid_cents <> amount_cents`,
+
+  orphanedAuthorizations: `
+    SELECT id FROM fake_gateway.payments
+    WHERE status = 'authorized' AND authorization_expires_at > (TABLE test_clock) AND NOT EXISTS (
+      SELECT FROM bookings WHERE payment_intent_id = payments.id AND lifecycle_status = 'pending')`,
+};
+
+/** Returns `{ [rule]: rows }` for each broken rule; an empty object means that all hold. */
+export async function findInvariantViolations(server) {
+  const violations = {};
+  for (const [ruleName, query] of Object.entries(VIOLATION_QUERIES)) {
+    const rows = await server.queryRows(
+      `WITH test_clock AS (SELECT $1::timestamptz) SELECT * FROM (${query}) violations`,
+      [server.clock.now()],
+    );
+    if (rows.length > 0) violations[ruleName] = rows;
+  }
+  return violations;
+}

@@ -6,7 +6,7 @@ import { parseJsonBody, rejectNulInUrl } from './middleware/input.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createValidator } from './middleware/validation.js';
 import { addApiRoutes } from './routes/index.js';
-import { addPageRoutes } from './routes/pages.js';
+import { addPageRoutes, createUnknownPathHandler } from './routes/pages.js';
 
 /** @param {ReturnType<import('./context.js').createContext>} context */
 export function createApp(context, { validateResponses = false } = {}) {
@@ -33,6 +33,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   app.use(createValidator({ validateResponses }));
   addApiRoutes(app, context);
 
+  app.use(createUnknownPathHandler(context));
   app.use(createErrorHandler(logger));
   return app;
 }

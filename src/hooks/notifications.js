@@ -60,7 +60,10 @@ function useReadMutation(mutationFn, isAffected) {
 }
 
 export function useMarkNotificationRead() {
-  return useReadMutation(markNotificationRead, (item, notificationId) => item.id === notificationId);
+  return useReadMutation(
+    markNotificationRead,
+    (item, notificationId) => item.id === notificationId,
+  );
 }
 
 export function useMarkAllNotificationsRead() {

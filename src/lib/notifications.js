@@ -4,7 +4,9 @@ export function getNotificationRoute({ target, role, booking_id: bookingId, guid
     return { name: 'WriteReview', params: { bookingId } };
   }
   if (target === 'reviews') {
-    return role === 'guide' ? { name: 'ReviewInvites' } : { name: 'GuideReviews', params: { slug } };
+    return role === 'guide'
+      ? { name: 'ReviewInvites' }
+      : { name: 'GuideReviews', params: { slug } };
   }
   return { name: role === 'guide' ? 'GuideBooking' : 'ClientBooking', params: { bookingId } };
 }

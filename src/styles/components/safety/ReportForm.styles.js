@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-content: { gap: spacing.lg },
+  content: { gap: spacing.lg },
 });

@@ -11,8 +11,7 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
        count(*) FILTER (WHERE is_upcoming AND client_id = $1) AS client_booking_count,
        count(*) FILTER (WHERE is_upcoming AND guide_id = $1) AS guide_booking_count,
        (SELECT count(*) FROM checkouts
-        WHERE state NOT IN ('captured', 'closed') AND state <> 'awaiting_approval'
-          AND $1 IN (client_id, guide_id)) AS checkout_count,
+        WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)) AS checkout_count,
        count(*) FILTER (WHERE refund_pending_cents > 0 OR has_failed_refund) AS refund_count
      FROM (
        SELECT client_id, guide_id, refund_pending_cents,

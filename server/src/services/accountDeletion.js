@@ -1,6 +1,5 @@
 import { createConflictError } from '../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../domain/time.js';
-import { getPhotoFileName } from '../domain/urls.js';
 import {
   countDeletionBlockers,
   erasePersonalData,
@@ -9,6 +8,7 @@ import {
 } from '../queries/accountDeletion.js';
 import { enqueueJob } from '../queries/jobs.js';
 import { updateUser } from '../queries/users.js';
+import { deletePhotoFiles } from './photoFiles.js';
 import { withVisibilityChange } from './visibility.js';
 
 const FAILED_REFUND_BLOCK_MS = 30 * DAY_MS;
@@ -41,9 +41,8 @@ export function deleteAccount(context, user) {
   });
 }
 
-export async function deleteAccountPhotos({ photoStorage }, payload) {
+export async function deleteAccountPhotos(context, payload) {
   for (const storageKey of payload.storage_keys) {
-    await photoStorage.deleteFile(getPhotoFileName(storageKey, 'card'));
-    await photoStorage.deleteFile(getPhotoFileName(storageKey, 'full'));
+    await deletePhotoFiles(context, storageKey);
   }
 }

@@ -18,7 +18,7 @@ function getPhrases({ booking_snapshot: booking, data, client_name, guide_name }
     refund: formatAmount(data.refund_cents ?? data.amount_cents),
     rating: data.rating,
     isOutside: booking.source === 'outside',
-    isCancelledByClient: booking.end_reason === 'client_cancelled',
+    isCancelledByClient: booking.end_reason === 'cancelled_by_client',
   };
 }
 

@@ -1,0 +1,137 @@
+import { describe, expect, test } from 'vitest';
+import { listDeviceTokens } from '../../src/queries/deviceTokens.js';
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/bookingFactories.js';
+import { createClient } from '../support/factories.js';
+import { useTestServer } from '../support/server.js';
+import { cancelAsGuide, listNotifications, listNotificationsOfType } from './support.js';
+
+const server = useTestServer();
+
+async function readCounts(user) {
+  return (await user.api.get('/me/inbox-counts').expect(200)).body;
+}
+
+describe('GET /me/notifications', () => {
+  test('names the booking and the user’s role in it', async () => {
+    const { guide, booking } = await createConfirmedBooking(server);
+
+    expect(await listNotifications(guide)).toMatchObject([
+      { booking_id: booking.id, role: 'guide', target: 'booking', is_read: false },
+    ]);
+  });
+
+  test('pages newest first', async () => {
+    const fixture = await createConfirmedBooking(server);
+    await cancelAsGuide(fixture);
+    const getPage = async (query) => (await fixture.client.api.get('/me/notifications', query)).body;
+
+    const firstPage = await getPage({ limit: 2 });
+    const lastPage = await getPage({ limit: 2, cursor: firstPage.next_cursor });
+
+    expect([...firstPage.items, ...lastPage.items].map(({ type }) => type)).toEqual([
+      'refund_succeeded',
+      'booking_cancelled',
+      'booking_confirmed',
+    ]);
+    expect(lastPage.next_cursor).toBeNull();
+  });
+
+  test('targets the review form from a review prompt', async () => {
+    const { client } = await createCompletedBooking(server);
+
+    const [prompt] = await listNotificationsOfType(client, 'review_prompt');
+
+    expect(prompt.target).toBe('review_form');
+  });
+
+  test('targets the booking from a review prompt once the review exists', async () => {
+    const { client, booking } = await createCompletedBooking(server);
+    await client.api.post(`/bookings/${booking.id}/review`, { rating: 5 }).expect(201);
+
+    const [prompt] = await listNotificationsOfType(client, 'review_prompt');
+
+    expect(prompt.target).toBe('booking');
+  });
+});
+
+describe('read state', () => {
+  test('counts a request and its notification', async () => {
+    const { guide } = await createPendingBooking(server);
+
+    expect(await readCounts(guide)).toEqual({
+      unread_count: 1,
+      unread_request_count: 1,
+      pending_request_count: 1,
+    });
+  });
+
+  test('marks one notification as read', async () => {
+    const fixture = await createConfirmedBooking(server);
+    await cancelAsGuide(fixture, { refund_cents: 0 });
+    const [cancellation] = await listNotifications(fixture.client);
+
+    await fixture.client.api.post(`/me/notifications/${cancellation.id}/read`).expect(204);
+
+    const notifications = await listNotifications(fixture.client);
+    expect(notifications.map((notification) => notification.is_read)).toEqual([true, false]);
+  });
+
+  test('marks all of one user’s notifications as read', async () => {
+    const { client, guide } = await createConfirmedBooking(server);
+
+    await client.api.post('/me/notifications/read').expect(204);
+
+    expect((await readCounts(client)).unread_count).toBe(0);
+    expect((await readCounts(guide)).unread_count).toBe(1);
+  });
+
+  test('returns 404 for another user’s notification', async () => {
+    const { client, guide } = await createConfirmedBooking(server);
+    const [notification] = await listNotifications(guide);
+
+    const { status } = await client.api.post(`/me/notifications/${notification.id}/read`);
+
+    expect(status).toBe(404);
+  });
+});
+
+describe('PUT /me/device-token', () => {
+  const DEVICE = { token: 'device-1', platform: 'ios' };
+
+  async function createRegisteredClient() {
+    const client = await createClient(server);
+    await client.api.put('/me/device-token', DEVICE).expect(204);
+    return client;
+  }
+
+  test('replaces the session’s former token', async () => {
+    const client = await createRegisteredClient();
+
+    await client.api.put('/me/device-token', { ...DEVICE, token: 'device-2' });
+
+    expect(await listDeviceTokens(server.database, client.id)).toEqual([
+      { token: 'device-2', platform: 'ios' },
+    ]);
+  });
+
+  test('moves a device to the account that registered it last', async () => {
+    const formerClient = await createRegisteredClient();
+
+    const client = await createRegisteredClient();
+
+    expect(await listDeviceTokens(server.database, formerClient.id)).toEqual([]);
+    expect(await listDeviceTokens(server.database, client.id)).toEqual([DEVICE]);
+  });
+
+  test('ends with the session', async () => {
+    const client = await createRegisteredClient();
+
+    await client.api.delete('/auth/session');
+
+    expect(await listDeviceTokens(server.database, client.id)).toEqual([]);
+  });
+});

@@ -1,0 +1,153 @@
+import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '../../src/domain/time.js';
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/bookingFactories.js';
+import { useTestServer } from '../support/server.js';
+import {
+  cancelAsGuide,
+  listNotifications,
+  listNotificationsOfType,
+  rescheduleBooking,
+  SUNDAY_AT_NINE,
+} from './support.js';
+
+const server = useTestServer();
+
+const TRIP = 'Emerald Lake by kayak on Sat, Feb 6 at 9:00 AM MST';
+
+async function readNewestText(user) {
+  const [{ title, body }] = await listNotifications(user);
+  return [title, body];
+}
+
+describe('to the client', () => {
+  test('words a confirmation in the slot’s time zone', async () => {
+    const { client } = await createConfirmedBooking(server);
+
+    expect(await readNewestText(client)).toEqual([
+      'Your trip is confirmed',
+      `${TRIP}, for 2 people, with Nora Lind.`,
+    ]);
+  });
+
+  test('gives a request’s deadline and price', async () => {
+    const { client } = await createPendingBooking(server);
+
+    expect(await readNewestText(client)).toEqual([
+      'Request sent',
+      `You asked Nora Lind for ${TRIP}. Expect an answer by Wed, Feb 3 at 5:00 AM MST. You pay $100.00 only if it is approved.`,
+    ]);
+  });
+
+  test('quotes the guide’s message in a decline', async () => {
+    const { client, guide, booking } = await createPendingBooking(server);
+
+    await guide.api.post(`/bookings/${booking.id}/decline`, { message: 'Ice on the lake.' });
+
+    expect(await readNewestText(client)).toEqual([
+      'Request declined',
+      `Nora Lind can’t take you on ${TRIP}. You were not charged.\n“Ice on the lake.”`,
+    ]);
+  });
+
+  test('gives both times of a reschedule', async () => {
+    const fixture = await createConfirmedBooking(server);
+
+    await rescheduleBooking(server, fixture, SUNDAY_AT_NINE);
+
+    expect(await readNewestText(fixture.client)).toEqual([
+      'Your trip has a new time',
+      'Nora Lind moved Emerald Lake by kayak to Sun, Feb 7 at 9:00 AM MST. It was Sat, Feb 6 at 9:00 AM MST.',
+    ]);
+  });
+
+  test('keeps the original time in the confirmation after a reschedule', async () => {
+    const fixture = await createConfirmedBooking(server);
+
+    await rescheduleBooking(server, fixture, SUNDAY_AT_NINE);
+
+    const [confirmation] = await listNotificationsOfType(fixture.client, 'booking_confirmed');
+    expect(confirmation.body).toContain('Sat, Feb 6');
+  });
+
+  test.each([
+    [3000, '$30.00 is being refunded.'],
+    [0, 'No refund comes with this cancellation.'],
+  ])('words a guide’s cancellation with refund_cents %i', async (refundCents, expectedSentence) => {
+    const fixture = await createConfirmedBooking(server);
+
+    await cancelAsGuide(fixture, { refund_cents: refundCents });
+
+    const [cancellation] = await listNotificationsOfType(fixture.client, 'booking_cancelled');
+    expect(cancellation.body).toBe(`Nora Lind cancelled ${TRIP}. ${expectedSentence}`);
+  });
+
+  test('attributes the client’s own cancellation to the client', async () => {
+    const { client, booking } = await createConfirmedBooking(server);
+
+    await client.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+
+    const [cancellation] = await listNotificationsOfType(client, 'booking_cancelled');
+    expect(cancellation.body).toBe(`You cancelled ${TRIP}. $100.00 is being refunded.`);
+  });
+
+  test('formats a refund in the currency’s minor unit', async () => {
+    const packageOverrides = { currency: 'JPY', price_cents: 8000 };
+    const { client, guide, booking } = await createConfirmedBooking(server, { packageOverrides });
+
+    await guide.api.post(`/bookings/${booking.id}/refund`, { amount_cents: 3000 });
+
+    expect((await readNewestText(client))[0]).toBe('¥3,000 refunded');
+  });
+});
+
+describe('to the guide', () => {
+  test('names the client and the amount of a booking', async () => {
+    const { guide } = await createConfirmedBooking(server);
+
+    expect(await readNewestText(guide)).toEqual([
+      'New booking from Jo Park',
+      `${TRIP}, for 2 people. $100.00 paid.`,
+    ]);
+  });
+
+  test('mentions no payment for a free trip', async () => {
+    const { guide } = await createConfirmedBooking(server, {
+      packageOverrides: { price_cents: 0 },
+    });
+
+    expect((await readNewestText(guide))[1]).toBe(`${TRIP}, for 2 people.`);
+  });
+
+  test('reports an expired request', async () => {
+    const { guide } = await createPendingBooking(server);
+
+    server.clock.advance(2 * DAY_MS);
+    await server.runDueJobs();
+
+    expect((await readNewestText(guide))[0]).toBe('Request expired');
+  });
+
+  test('reports a failed refund', async () => {
+    const { guide, booking } = await createConfirmedBooking(server);
+    server.gateway.injectFault('createRefund', { kind: 'rejected' });
+
+    await guide.api.post(`/bookings/${booking.id}/refund`, { amount_cents: 3000 });
+
+    expect(await readNewestText(guide)).toEqual([
+      'A refund did not go through',
+      `Jo Park did not get $30.00 back for ${TRIP}. Open the booking to try again.`,
+    ]);
+  });
+
+  test('gives the rating of a review', async () => {
+    const { client, guide, booking } = await createCompletedBooking(server);
+
+    await client.api.post(`/bookings/${booking.id}/review`, { rating: 4 }).expect(201);
+
+    expect((await readNewestText(guide))[0]).toBe('New 4-star review');
+  });
+});

@@ -1,0 +1,132 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { describe, expect, test } from 'vitest';
+import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
+import { useTestServer } from '../support/server.js';
+import { createReviewedBooking, postReport, readGuideProfile } from './support.js';
+
+const server = useTestServer();
+
+const COMMAND_PATH = fileURLToPath(new URL('../../src/cli/moderate.js', import.meta.url));
+
+/** Runs the real command, and returns what it printed. */
+async function runModerate(...commandArguments) {
+  const env = { ...process.env, DATABASE_URL: server.context.config.databaseUrl };
+  const result = await promisify(execFile)(process.execPath, [COMMAND_PATH, ...commandArguments], {
+    env,
+  });
+  return result.stdout;
+}
+
+async function createReportedPackage() {
+  const { tripPackage } = await createBookableSlot(server);
+  await postReport(await createClient(server), 'package', tripPackage.id).expect(204);
+  return tripPackage;
+}
+
+async function readProfileStatus(guide) {
+  return (await server.api.get(`/guides/${guide.slug}`)).status;
+}
+
+describe('reports', () => {
+  test('lists an open report with its content', async () => {
+    const tripPackage = await createReportedPackage();
+
+    expect(await runModerate('reports')).toContain(
+      `package ${tripPackage.id}: "Emerald Lake by kayak"`,
+    );
+  });
+
+  test('dismisses a report', async () => {
+    await createReportedPackage();
+    const [report] = await server.queryRows('SELECT id FROM reports');
+
+    await runModerate('dismiss', report.id);
+
+    expect(await runModerate('reports')).toBe('No open reports.\n');
+  });
+
+  test('closes the reports of hidden content', async () => {
+    const tripPackage = await createReportedPackage();
+
+    await runModerate('hide', 'package', tripPackage.id);
+
+    expect(await runModerate('reports')).toBe('No open reports.\n');
+  });
+});
+
+describe('content', () => {
+  test('takes a hidden review out of the rating', async () => {
+    const { guide, review } = await createReviewedBooking(server);
+
+    await runModerate('hide', 'review', review.id);
+
+    expect((await readGuideProfile(server, guide)).rating_count).toBe(0);
+  });
+
+  test('returns an unhidden review to the rating', async () => {
+    const { guide, review } = await createReviewedBooking(server);
+    await runModerate('hide', 'review', review.id);
+
+    await runModerate('unhide', 'review', review.id);
+
+    expect(await readGuideProfile(server, guide)).toMatchObject({ rating_avg: 2, rating_count: 1 });
+  });
+
+  test('takes a hidden package out of search', async () => {
+    const { tripPackage } = await createBookableSlot(server);
+
+    await runModerate('hide', 'package', tripPackage.id);
+
+    expect((await server.api.get('/packages')).body.items).toEqual([]);
+  });
+
+  test('hides a guide by slug', async () => {
+    const guide = await createGuide(server);
+
+    await runModerate('hide', 'guide', guide.slug);
+
+    expect(await readProfileStatus(guide)).toBe(404);
+  });
+});
+
+describe('accounts', () => {
+  test('signs out and hides a suspended guide', async () => {
+    const guide = await createGuide(server);
+
+    await runModerate('suspend', guide.email);
+
+    expect((await guide.api.get('/me')).status).toBe(401);
+    expect(await readProfileStatus(guide)).toBe(404);
+  });
+
+  test('shows a restored guide again', async () => {
+    const guide = await createGuide(server);
+    await runModerate('suspend', guide.id);
+
+    await runModerate('restore', guide.id);
+
+    expect(await readProfileStatus(guide)).toBe(200);
+  });
+
+  test('keeps a hidden guide hidden when the account is restored', async () => {
+    const guide = await createGuide(server);
+    await runModerate('hide', 'guide', guide.id);
+    await runModerate('suspend', guide.id);
+
+    await runModerate('restore', guide.id);
+
+    expect(await readProfileStatus(guide)).toBe(404);
+  });
+});
+
+test.each([
+  [['hide', 'review', 'abc'], 'review abc was not found'],
+  [['hide', 'photo', 'abc'], 'Usage: npm run moderate'],
+])('exits with status 1 for %j', async (commandArguments, expectedMessage) => {
+  await expect(runModerate(...commandArguments)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(expectedMessage),
+  });
+});

@@ -27,7 +27,8 @@ describe('GET /me/notifications', () => {
   test('pages newest first', async () => {
     const fixture = await createConfirmedBooking(server);
     await cancelAsGuide(fixture);
-    const getPage = async (query) => (await fixture.client.api.get('/me/notifications', query)).body;
+    const getPage = async (query) =>
+      (await fixture.client.api.get('/me/notifications', query)).body;
 
     const firstPage = await getPage({ limit: 2 });
     const lastPage = await getPage({ limit: 2, cursor: firstPage.next_cursor });

@@ -18,6 +18,10 @@ CREATE INDEX reviews_rating_index ON reviews (guide_id, rating, created_at, id)
   WHERE hidden_at IS NULL;
 CREATE INDEX ON reviews (author_id);
 
+-- An invite by phone number looks for the guide's booking with that number.
+CREATE INDEX bookings_client_phone_index ON bookings (guide_id, client_phone)
+  WHERE lifecycle_status = 'completed';
+
 CREATE TABLE review_invites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   booking_id uuid NOT NULL REFERENCES bookings,

@@ -178,8 +178,8 @@ paths:
       description: |
         The invite belongs to the guide's latest completed, unreviewed booking with that number. When
         there is none, `trip` records a past outside booking for it. The channel is always `sms`.
-        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `trip_required`; 429 `rate_limited`;
-        field errors `invalid_phone`, `trip_not_ended`.
+        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `trip_required`, `slot_full`;
+        429 `rate_limited`; field errors `invalid_phone`, `trip_not_ended`.
       requestBody:
         required: true
         content:

@@ -63,16 +63,3 @@ export function findReviewSubject(connection, bookingId) {
     [bookingId],
   );
 }
-
-/** Returns when a trip of the guide's package ends, or undefined when the package is not theirs. */
-export async function findTripEnd(connection, guideId, trip) {
-  const row = await queryRow(
-    connection,
-    `SELECT ($3::date + $4::time) AT TIME ZONE time_zone + make_interval(mins => duration_min)
-       AS ends_at
-     FROM packages JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
-     WHERE packages.guide_id = $1 AND packages.id = $2`,
-    [guideId, trip.package_id, trip.local_date, trip.local_time],
-  );
-  return row?.ends_at;
-}

@@ -1,0 +1,149 @@
+import { normalizePhone } from '../domain/contacts.js';
+import {
+  ApiError,
+  createConflictError,
+  createFieldError,
+  createNotFoundError,
+} from '../domain/errors.js';
+import { createPage, decodeCursor } from '../domain/pagination.js';
+import {
+  assertReviewable,
+  getInviteDelivery,
+  serializeUnreviewedBooking,
+} from '../domain/reviews.js';
+import { addMilliseconds, DAY_MS } from '../domain/time.js';
+import { generateToken, hashToken } from '../domain/tokens.js';
+import { getReviewInviteUrl } from '../domain/urls.js';
+import { assertGuide } from '../domain/users.js';
+import {
+  findReviewableBooking,
+  findUnreviewedBookingByPhone,
+  listUnreviewedBookings,
+} from '../queries/reviewableBookings.js';
+import { replaceInvite } from '../queries/reviewInvites.js';
+import { withGuideLock } from '../queries/transactions.js';
+import { renderReviewInviteEmail } from '../views/emails/reviewInvite.js';
+import { insertOutsideBooking } from './outsideBookings.js';
+
+const INVITE_LIFETIME_DAYS = 14;
+const INVITE_LIMIT = { name: 'review_invites', limit: 100, windowSeconds: 86_400 };
+
+export async function listInvitableBookings({ database }, guide, { cursor, limit }) {
+  assertGuide(guide);
+  const bookings = await listUnreviewedBookings(database, guide.id, {
+    cursorValues: decodeCursor(cursor, ['timestamp', 'uuid']),
+    rowLimit: limit + 1,
+  });
+  return createPage(bookings, limit, {
+    getCursorValues: (booking) => [booking.starts_at, booking.id],
+    serializeRow: serializeUnreviewedBooking,
+  });
+}
+
+/** Counts `createInvite()` against the guide's daily limit, unless it fails. */
+async function withInviteLimit({ rateLimiter }, guide, createInvite) {
+  await rateLimiter.consume(INVITE_LIMIT, guide.id);
+  try {
+    return await createInvite();
+  } catch (error) {
+    await rateLimiter.release(INVITE_LIMIT, guide.id);
+    throw error;
+  }
+}
+
+// Sent in the request and not by a job, because a job's payload would store the token in clear.
+async function sendInviteEmail({ mailer, logger }, guide, booking, url) {
+  const message = renderReviewInviteEmail({
+    guideName: guide.display_name,
+    packageTitle: booking.package_title,
+    url,
+    lifetimeDays: INVITE_LIFETIME_DAYS,
+  });
+  try {
+    await mailer.send({ to: booking.client_email, ...message });
+  } catch (error) {
+    logger.error({ err: error }, 'sending the review invite failed');
+    throw new ApiError(503, 'mail_unavailable', 'the SMTP server did not accept the message');
+  }
+}
+
+async function issueInvite(context, guide, booking, { channel, sentTo }) {
+  const token = generateToken();
+  const url = getReviewInviteUrl(context.config, token);
+  // The email goes first, so that an SMTP failure leaves the previous invite valid.
+  if (channel === 'email') await sendInviteEmail(context, guide, booking, url);
+
+  const now = context.clock.now();
+  const invite = await withGuideLock(context.database, guide.id, (connection) =>
+    replaceInvite(connection, {
+      booking_id: booking.id,
+      token_hash: hashToken(token),
+      sent_to: sentTo,
+      expires_at: addMilliseconds(now, INVITE_LIFETIME_DAYS * DAY_MS),
+      created_at: now,
+    }),
+  );
+  return {
+    id: invite.id,
+    booking_id: booking.id,
+    client_name: booking.client_name,
+    package_title: booking.package_title,
+    url,
+    channel,
+    sent_to: sentTo,
+    expires_at: invite.expires_at,
+  };
+}
+
+export async function inviteBookingClient(context, guide, bookingId) {
+  const booking = await findReviewableBooking(context.database, bookingId);
+  if (booking?.guide_id !== guide.id) throw createNotFoundError('booking', bookingId);
+  assertReviewable(booking);
+  if (!booking.is_invitable) {
+    const message = `the client of booking ${bookingId} cannot be invited`;
+    throw createConflictError('client_not_invitable', message);
+  }
+  return withInviteLimit(context, guide, () =>
+    issueInvite(context, guide, booking, getInviteDelivery(booking)),
+  );
+}
+
+/** Records a trip that the guide ran without the app, as a completed outside booking with no amount. */
+async function recordPastTrip(context, connection, { guide, phone, trip }) {
+  if (!trip) {
+    const message = 'trip is required: no completed booking without a review has this phone';
+    throw createConflictError('trip_required', message);
+  }
+  const bookingId = await insertOutsideBooking(context, connection, {
+    user: guide,
+    input: {
+      package_id: trip.package_id,
+      local_date: trip.local_date,
+      local_time: trip.local_time,
+      client_name: trip.client_name,
+      client_phone: phone,
+      party_size: 1,
+      amount_cents: 0,
+      ignore_conflicts: true,
+    },
+  });
+  const booking = await findReviewableBooking(connection, bookingId);
+  if (booking.lifecycle_status !== 'completed') {
+    const message = `a trip that starts on ${trip.local_date} at ${trip.local_time} has not ended`;
+    throw createFieldError('trip.local_date', 'trip_not_ended', message);
+  }
+  return booking;
+}
+
+export function inviteByPhone(context, guide, input, phoneRegion) {
+  assertGuide(guide);
+  const phone = normalizePhone('phone', input.phone, phoneRegion);
+  const findOrRecordBooking = async (connection) =>
+    (await findUnreviewedBookingByPhone(connection, guide.id, phone)) ??
+    recordPastTrip(context, connection, { guide, phone, trip: input.trip });
+
+  return withInviteLimit(context, guide, async () => {
+    const booking = await withGuideLock(context.database, guide.id, findOrRecordBooking);
+    return issueInvite(context, guide, booking, { channel: 'sms', sentTo: phone });
+  });
+}

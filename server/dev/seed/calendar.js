@@ -1,1 +1,33 @@
-export async function seedCalendar() {}
+import { addDays, getLocalDateTime } from '../../src/domain/time.js';
+import { queryRow } from '../../src/queries/rows.js';
+import { getCalendar } from '../../src/services/calendar.js';
+import { updateSlot } from '../../src/services/slotEdits.js';
+import { createTimeBlock } from '../../src/services/timeBlocks.js';
+
+const GUIDE_EMAIL = 'nora@trailhand.test';
+const SEARCH_DAY_COUNT = 14;
+
+/** Gives the featured guide a blocked evening tomorrow and a blocked slot, both clear of bookings. */
+export async function seedCalendar(context) {
+  const guide = await queryRow(
+    context.database,
+    `SELECT id, time_zone, true AS has_guide_profile
+     FROM users JOIN guide_profiles ON user_id = id WHERE email = $1`,
+    [GUIDE_EMAIL],
+  );
+  const tomorrow = addDays(getLocalDateTime(context.clock.now(), guide.time_zone).local_date, 1);
+
+  await createTimeBlock(context, guide, {
+    start_date: tomorrow,
+    start_time: '17:30',
+    end_date: tomorrow,
+    end_time: '20:00',
+    reason: 'Trailer repair',
+  });
+
+  const range = { from: addDays(tomorrow, 1), to: addDays(tomorrow, SEARCH_DAY_COUNT) };
+  const { slots } = await getCalendar(context, guide, range);
+  const emptySlot = slots.find((slot) => slot.bookings.length === 0 && slot.seats_available > 0);
+  const changes = { status: 'blocked', block_reason: 'First aid course' };
+  await updateSlot(context, guide, emptySlot.id, changes);
+}

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
 import { createBookableSlot, createClient, createGuide, createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createOutsideBooking, SATURDAY } from './support.js';
+import { createCashBooking, SATURDAY } from './support.js';
 
 const server = useTestServer();
 
@@ -29,7 +29,7 @@ describe('GET /me/calendar', () => {
 
   test("totals a day's card and outside bookings", async () => {
     const fixture = await createConfirmedBooking(server);
-    await createOutsideBooking(fixture, { paid: false });
+    await createCashBooking(fixture, { paid: false });
 
     const { days } = await readCalendar(fixture.guide);
 
@@ -120,7 +120,7 @@ describe('GET /me/calendar/booked-dates', () => {
 describe('GET /slots/:id', () => {
   test('counts the guests, the checked-in people and the amount due', async () => {
     const { guide, slot, booking } = await createConfirmedBooking(server);
-    await createOutsideBooking({ guide, slot }, { paid: false });
+    await createCashBooking({ guide, slot }, { paid: false });
     await guide.api.put(`/bookings/${booking.id}/attendance`, { attendance: 'checked_in' });
 
     const { body } = await guide.api.get(`/slots/${slot.id}`);

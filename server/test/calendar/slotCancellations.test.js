@@ -9,7 +9,7 @@ import { createBookableSlot, createGuide, createSlot, readSlot } from '../suppor
 import { useTestServer } from '../support/server.js';
 import {
   createCapturingCheckout,
-  createOutsideBooking,
+  createCashBooking,
   listNotificationData,
   listRefundedAmounts,
   SATURDAY,
@@ -26,7 +26,7 @@ async function readCancellation({ guide, slot }) {
 describe('the preview', () => {
   test('separates card refunds from cash', async () => {
     const fixture = await createConfirmedBooking(server);
-    await createOutsideBooking(fixture);
+    await createCashBooking(fixture);
 
     expect(await readCancellation(fixture)).toMatchObject({
       is_cancelled: false,
@@ -95,7 +95,7 @@ describe('POST /slots/:id/cancel', () => {
 
   test('lists cash until its refund is recorded', async () => {
     const fixture = await createBookableSlot(server);
-    const booking = await createOutsideBooking(fixture);
+    const booking = await createCashBooking(fixture);
     const { body } = await cancelSlot(fixture);
 
     await fixture.guide.api.post(`/bookings/${booking.id}/refund`, { amount_cents: 5000 });

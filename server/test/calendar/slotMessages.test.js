@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
 import { createBookableSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createOutsideBooking, listNotificationData } from './support.js';
+import { createCashBooking, listNotificationData } from './support.js';
 
 const server = useTestServer();
 
@@ -13,7 +13,7 @@ function postMessage({ guide, slot }, message = 'Bring a warm layer') {
 describe('POST /slots/:id/messages', () => {
   test('emails app clients and outside guests with an email', async () => {
     const fixture = await createConfirmedBooking(server);
-    await createOutsideBooking(fixture, { client_email: 'eli@trailhand.test' });
+    await createCashBooking(fixture, { client_email: 'eli@trailhand.test' });
 
     await postMessage(fixture).expect(200);
     await server.runQueuedJobs();
@@ -26,7 +26,7 @@ describe('POST /slots/:id/messages', () => {
 
   test('returns the guests with only a phone number', async () => {
     const fixture = await createConfirmedBooking(server);
-    await createOutsideBooking(fixture);
+    await createCashBooking(fixture);
 
     const { body } = await postMessage(fixture);
 

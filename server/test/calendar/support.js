@@ -1,20 +1,18 @@
 import { createAuthorizedCheckout, postBooking } from '../support/bookingFactories.js';
+import { createOutsideBooking } from '../support/outsideBookingFactories.js';
 
 /** The date of the default slot, which runs from 09:00 to 12:00 in America/Denver. */
 export const SATURDAY = '2027-02-06';
 
-/** An outside booking of 1 seat for $50, paid, with only a phone number. */
-export async function createOutsideBooking({ guide, slot }, overrides = {}) {
-  const input = {
-    slot_id: slot.id,
-    client_name: 'Eli Moss',
+/** An outside booking of 1 seat for $50, paid, by a client with only a phone number. */
+export function createCashBooking(fixture, overrides = {}) {
+  return createOutsideBooking(fixture, {
     client_phone: '+14065550142',
     party_size: 1,
     amount_cents: 5000,
     paid: true,
     ...overrides,
-  };
-  return (await guide.api.post('/outside-bookings', input).expect(201)).body;
+  });
 }
 
 /** A checkout for $100 whose capture the gateway has not finished. */
@@ -25,7 +23,7 @@ export async function createCapturingCheckout(server, options) {
   return fixture;
 }
 
-/** The `data` of each notification of a type, oldest first. */
+/** The `data` of each notification of a type. */
 export async function listNotificationData(server, type) {
   const rows = await server.queryRows('SELECT data FROM notifications WHERE type = $1', [type]);
   return rows.map((row) => row.data);

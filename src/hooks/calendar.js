@@ -1,0 +1,115 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  cancelDay,
+  createTimeBlock,
+  deleteTimeBlock,
+  getCalendar,
+  getDayCancellation,
+  listBookedDates,
+} from '../lib/api/calendar';
+import { DAYS_PER_WEEK, getWeekRange, isCancellationSettling } from '../lib/calendar';
+import { addDaysToDate, toLocalDate } from '../lib/dates';
+import { useInvalidateBookingData, useScreenQuery } from './queries';
+import { useCurrentUser } from './session';
+
+export const SETTLEMENT_POLL_INTERVAL_MS = 5000;
+const WEEKS_KEY = ['calendar', 'week'];
+const LONGEST_MONTH_DAYS = 31;
+
+/** The week that contains `localDate`. The query is disabled for a user without a guide profile. */
+export function useCalendarWeek(localDate) {
+  const range = getWeekRange(localDate);
+  return useScreenQuery({
+    queryKey: [...WEEKS_KEY, range.from],
+    queryFn: () => getCalendar(range),
+    enabled: Boolean(useCurrentUser()?.has_guide_profile),
+    meta: { isPersisted: true },
+  });
+}
+
+/** The week after `localDate`'s. Loading it early makes it immediate, and available offline. */
+export function useNextCalendarWeek(localDate) {
+  return useCalendarWeek(addDaysToDate(localDate, DAYS_PER_WEEK));
+}
+
+/** Returns today's date in the guide's time zone, or the device's until the server has sent it. */
+export function useGuideToday() {
+  const deviceToday = toLocalDate();
+  const { data, dataUpdatedAt } = useCalendarWeek(deviceToday);
+  const isLoadedToday = data !== undefined && toLocalDate(dataUpdatedAt) === deviceToday;
+  return isLoadedToday ? data.today : deviceToday;
+}
+
+/** Returns the query options that start with what `findItem` finds in the newest loaded week. */
+function createInitialDataOptions(queryClient, findItem) {
+  const findWeekState = () =>
+    queryClient
+      .getQueryCache()
+      .findAll({ queryKey: WEEKS_KEY })
+      .map((query) => query.state)
+      .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)
+      .find((state) => state.data && findItem(state.data));
+
+  return {
+    initialData() {
+      const weekState = findWeekState();
+      return weekState && findItem(weekState.data);
+    },
+    initialDataUpdatedAt: () => findWeekState()?.dataUpdatedAt,
+  };
+}
+
+/** Query options that show a slot from a loaded calendar at once, also offline. */
+export function useInitialCalendarSlot(slotId) {
+  return createInitialDataOptions(useQueryClient(), (calendar) =>
+    calendar.slots.find((slot) => slot.id === slotId),
+  );
+}
+
+/** Query options that show a booking from a loaded calendar at once, also offline. */
+export function useInitialCalendarBooking(bookingId) {
+  return createInitialDataOptions(useQueryClient(), (calendar) =>
+    calendar.slots.flatMap((slot) => slot.bookings).find((booking) => booking.id === bookingId),
+  );
+}
+
+/** The booked dates of the month that contains `localDate`. */
+export function useBookedDates(localDate, { enabled }) {
+  const from = `${localDate.slice(0, 7)}-01`;
+  return useQuery({
+    queryKey: ['calendar', 'bookedDates', from],
+    queryFn: () => listBookedDates({ from, to: addDaysToDate(from, LONGEST_MONTH_DAYS - 1) }),
+    enabled,
+  });
+}
+
+const getDayCancellationKey = (localDate) => ['calendar', 'cancellation', localDate];
+
+export function useDayCancellation(localDate, { enabled }) {
+  return useQuery({
+    queryKey: getDayCancellationKey(localDate),
+    queryFn: () => getDayCancellation(localDate),
+    enabled,
+    refetchInterval: ({ state }) =>
+      isCancellationSettling(state.data) && SETTLEMENT_POLL_INTERVAL_MS,
+  });
+}
+
+export function useCancelDay(localDate) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => cancelDay(localDate, input),
+    onSuccess: (cancellation) =>
+      queryClient.setQueryData(getDayCancellationKey(localDate), cancellation),
+    onSettled: useInvalidateBookingData(),
+  });
+}
+
+export function useCreateTimeBlock() {
+  return useMutation({ mutationFn: createTimeBlock, onSettled: useInvalidateBookingData() });
+}
+
+export function useDeleteTimeBlock() {
+  return useMutation({ mutationFn: deleteTimeBlock, onSettled: useInvalidateBookingData() });
+}

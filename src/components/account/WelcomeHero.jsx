@@ -13,7 +13,7 @@ export default function WelcomeHero() {
       <Image
         source={heroImage}
         accessibilityLabel=""
-        contentPosition={{ top: '62%', left: '50%' }}
+        contentPosition={{ top: '70%', left: '50%' }}
         style={styles.image}
       />
       <LinearGradient colors={gradients.heroFade} style={styles.fade} />

@@ -1,0 +1,83 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { getWordingValues } from '../../lib/bookingText';
+import { formatMoney, formatMoneyInput, parseMoney } from '../../lib/money';
+import Button from '../Button';
+import Card from '../Card';
+import FormErrorBanner from '../FormErrorBanner';
+import Sheet from '../Sheet';
+import SummaryRow from '../SummaryRow';
+import AmountField from './AmountField';
+
+function PaymentForm({ booking, onSubmit }) {
+  const { t } = useTranslation('booking');
+  const { currency, due_cents: dueCents } = booking;
+  const form = useForm({
+    mode: 'onChange',
+    defaultValues: { amount: formatMoneyInput(dueCents, currency) },
+  });
+  const amount = useWatch({ control: form.control, name: 'amount' });
+  const amountCents = parseMoney(amount, currency) ?? 0;
+  const submit = useFormSubmit(form, () => onSubmit(amountCents), { amount_cents: 'amount' });
+
+  return (
+    <>
+      <AmountField
+        form={form}
+        label={t('payment.amount')}
+        currency={currency}
+        maxCents={dueCents}
+        maxMessage={t('errors.payment_exceeds_due', { due_cents: dueCents, currency })}
+        presets={[
+          { label: t('presets.half'), amountCents: Math.round(dueCents / 2) },
+          { label: t('presets.allDue'), amountCents: dueCents },
+        ]}
+      />
+      <Card variant="inset">
+        <SummaryRow
+          isStrong
+          label={t('payment.dueAfter')}
+          value={formatMoney(Math.max(dueCents - amountCents, 0), currency)}
+        />
+      </Card>
+      <FormErrorBanner control={form.control} />
+      <Button
+        requiresNetwork
+        label={t('payment.submit', { amountCents, currency })}
+        isLoading={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+/**
+ * Records money received for an outside booking, confirms it and closes.
+ * Props: `booking`, `mutation` (from `useRecordPayment`), `isOpen`, `onClose`.
+ */
+export default function RecordPaymentSheet({ booking, mutation, isOpen, onClose }) {
+  const { t } = useTranslation('booking');
+  const confirmSuccess = useSuccessFeedback();
+  const values = getWordingValues(booking);
+
+  async function savePayment(amountCents) {
+    await mutation.mutateAsync({ bookingId: booking.id, amount_cents: amountCents });
+    onClose();
+    confirmSuccess(t('payment.saved', { ...values, amountCents }));
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      isDismissible={!mutation.isPending}
+      title={t('payment.title')}
+      subtitle={t('payment.subtitle', values)}
+    >
+      <PaymentForm booking={booking} onSubmit={savePayment} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatPartySize, joinDetails } from '../../lib/bookingText';
+import { formatDateTime } from '../../lib/dates';
+import { formatMoney } from '../../lib/money';
+import { styles } from '../../styles/components/booking/RequestCard.styles';
+import { colors } from '../../styles/theme';
+import Avatar from '../Avatar';
+import Card from '../Card';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import RequestButtons from './RequestButtons';
+import TimeLeftBadge from './TimeLeftBadge';
+
+/** Props: `booking`, `onOpen(bookingId)`, and RequestButtons' `onApprove` and `onDecline`. */
+export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
+  const { t } = useTranslation('booking');
+  const amount = formatMoney(booking.amount_cents, booking.currency, { compact: true });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => onOpen(booking.id)} style={styles.summary}>
+        <View style={styles.row}>
+          <Avatar name={booking.client_name} />
+          <View style={styles.titles}>
+            <Text variant="subheading">
+              {joinDetails(booking.client_name, formatPartySize(booking.party_size))}
+            </Text>
+            <Text variant="secondary" numberOfLines={2}>
+              {booking.package_title}
+            </Text>
+          </View>
+          <Text variant="heading" tone="accent">
+            {booking.amount_cents > 0 ? amount : t('price.free')}
+          </Text>
+        </View>
+        <View style={styles.schedule}>
+          <View style={styles.date}>
+            <Calendar size={16} color={colors.text} />
+            <Text variant="bodyStrong" style={styles.dateText}>
+              {formatDateTime(booking.local_date, booking.local_time)}
+            </Text>
+          </View>
+          {booking.is_capturing ? null : <TimeLeftBadge deadline={booking.expires_at} />}
+        </View>
+        {booking.contact_note ? (
+          <View style={styles.note}>
+            <Text numberOfLines={4}>{booking.contact_note}</Text>
+          </View>
+        ) : null}
+      </Touchable>
+      <RequestButtons booking={booking} onApprove={onApprove} onDecline={onDecline} />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from '../../styles/components/booking/RequestList.styles';
+import { colors } from '../../styles/theme';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import PagedList from '../PagedList';
+import Text from '../Text';
+import DeclineSheet from './DeclineSheet';
+import RequestCard from './RequestCard';
+
+// An answered request stays in the cached list until the refetch arrives.
+function listPendingItems(data) {
+  return data.pages
+    .flatMap((page) => page.items)
+    .filter((booking) => booking.lifecycle_status === 'pending');
+}
+
+/** Props: the result of `usePendingRequests`, `onOpen(bookingId)`, and `onShareLink`. */
+export default function RequestList({ query, onApprove, onDecline, onOpen, onShareLink }) {
+  const { t } = useTranslation('booking');
+  const [declineSheet, setDeclineSheet] = useState(null);
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        getItems={listPendingItems}
+        renderItem={({ item }) => (
+          <RequestCard
+            booking={item}
+            onOpen={onOpen}
+            onApprove={onApprove}
+            onDecline={(booking) => setDeclineSheet({ booking, isOpen: true })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            category="wildlife"
+            title={t('requests.emptyTitle')}
+            message={t('requests.emptyMessage')}
+            action={<Button label={t('requests.emptyAction')} onPress={onShareLink} />}
+          />
+        }
+        footer={
+          <View style={styles.footer}>
+            <Info size={16} color={colors.textSecondary} />
+            <Text variant="secondary" style={styles.footerText}>
+              {t('requests.footer')}
+            </Text>
+          </View>
+        }
+      />
+      {declineSheet ? (
+        <DeclineSheet
+          {...declineSheet}
+          onClose={() => setDeclineSheet((sheet) => ({ ...sheet, isOpen: false }))}
+          onDecline={onDecline}
+        />
+      ) : null}
+    </>
+  );
+}

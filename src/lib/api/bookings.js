@@ -1,0 +1,39 @@
+import { apiClient, createIdempotentConfig } from './client';
+
+/** @typedef {import('./types').components['schemas']['Booking']} Booking */
+
+/** @returns {Promise<Booking>} */
+export function getBooking(bookingId) {
+  return apiClient.get(`/bookings/${bookingId}`);
+}
+
+/**
+ * @param {{ role: 'client' | 'guide', status?: string, q?: string, cursor?: string }} params
+ * @returns {Promise<import('./types').components['schemas']['BookingPage']>}
+ */
+export function listBookings(params) {
+  return apiClient.get('/me/bookings', { params });
+}
+
+/**
+ * Returns the call for the endpoint `action` of a booking. Its input is `bookingId` and the fields
+ * of the request body.
+ *
+ * @returns {(input: { bookingId: string }, idempotencyKey: string) => Promise<Booking>}
+ */
+function createActionCall(action, method = 'post') {
+  return ({ bookingId, ...body }, idempotencyKey) =>
+    apiClient[method](
+      `/bookings/${bookingId}/${action}`,
+      body,
+      createIdempotentConfig(idempotencyKey),
+    );
+}
+
+export const approveBooking = createActionCall('approve');
+export const declineBooking = createActionCall('decline');
+export const rescheduleBooking = createActionCall('reschedule');
+export const cancelBooking = createActionCall('cancel');
+export const refundBooking = createActionCall('refund');
+export const recordPayment = createActionCall('payments');
+export const setAttendance = createActionCall('attendance', 'put');

@@ -26,6 +26,9 @@ function createAppConfig() {
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       associatedDomains: linkHost && [`applinks:${linkHost}`],
     },
     android: {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import {
   getInboxCounts,
@@ -7,7 +7,7 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '../lib/api/notifications';
-import { useInvalidateResources, usePagedQuery } from './queries';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
 import { useIsSignedIn } from './session';
 
 const LIST_QUERY_KEY = ['notifications', 'list'];
@@ -27,7 +27,7 @@ export function useNotifications() {
 /** Returns the counts, or undefined for a visitor and until they load. */
 export function useInboxCounts() {
   const isSignedIn = useIsSignedIn();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['notifications', 'counts'],
     queryFn: getInboxCounts,
     enabled: isSignedIn,

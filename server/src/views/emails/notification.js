@@ -39,7 +39,7 @@ function listDetails(notification) {
   const hasMeetingPoint = isForClient && TYPES_WITH_MEETING_POINT.includes(type);
   return [
     { label: 'Trip', value: booking.package_title },
-    { label: 'Starts', value: formatLocalTime(booking.starts_at, booking.time_zone) },
+    { label: 'When', value: formatLocalTime(booking.starts_at, booking.time_zone) },
     isForClient
       ? { label: 'Guide', value: notification.guide_name }
       : { label: 'Guest', value: notification.client_name },

@@ -88,8 +88,7 @@ function ReviewForm({ subject, form, isSubmitting, onSubmit }) {
   );
 }
 
-/** Opens with `{ bookingId }` or `{ inviteToken }`. A visitor can write first and sign in to post. */
-export default function WriteReviewScreen({ navigation, route }) {
+function WriteReview({ navigation, route }) {
   const { t } = useTranslation('reviews');
   const { haptics } = useServices();
   const { requireSignIn } = useRequireSignIn();
@@ -160,4 +159,11 @@ export default function WriteReviewScreen({ navigation, route }) {
       <DiscardSheet {...discardGuard.sheetProps} />
     </Screen>
   );
+}
+
+/** Opens with `{ bookingId }` or `{ inviteToken }`. A visitor can write first and sign in to post. */
+export default function WriteReviewScreen({ navigation, route }) {
+  // A second link reuses the open screen, and must not inherit its form or outcome.
+  const subjectKey = route.params.inviteToken ?? route.params.bookingId;
+  return <WriteReview key={subjectKey} navigation={navigation} route={route} />;
 }

@@ -1,0 +1,61 @@
+export const REVIEW = {
+  id: 'review-1',
+  rating: 5,
+  text: 'Calm, funny and watchful.',
+  author_id: 'author-1',
+  author_name: 'Ida B.',
+  source: 'outside',
+  package_title: 'Morning float',
+  reply_text: null,
+  replied_at: null,
+  created_at: '2027-05-14T18:00:00.000Z',
+};
+
+export const REVIEW_PAGE = {
+  guide_name: 'Nora Lind',
+  rating_avg: 4.5,
+  rating_count: 2,
+  rating_breakdown: [5, 4, 3, 2, 1].map((rating) => ({ rating, review_count: rating > 3 ? 1 : 0 })),
+  items: [REVIEW],
+  next_cursor: null,
+};
+
+export const PUBLIC_GUIDE = {
+  id: 'guide-1',
+  slug: 'nora-lind',
+  display_name: 'Nora Lind',
+  profile_url: 'https://api.example.com/g/nora-lind',
+  area_name: 'Whitefish, Montana',
+  bio: 'Small groups, slow mornings.',
+  website_url: 'https://nora.example.com',
+  rating_avg: 4.5,
+  rating_count: 2,
+  endorsement_count: 1,
+  packages: [
+    {
+      id: 'package-1',
+      title: 'Emerald Lake by kayak',
+      category: 'paddling',
+      duration_min: 180,
+      price_cents: 8500,
+      currency: 'USD',
+      next_slot: { local_date: '2027-06-12', local_time: '09:00' },
+    },
+  ],
+  reviews: [REVIEW],
+  endorsers: [{ id: 'guide-2', slug: 'sam', display_name: 'Sam Whitaker', area_name: '' }],
+  is_endorsed: false,
+  can_endorse: false,
+  is_own: false,
+  is_blocked: false,
+};
+
+export const REVIEW_ELIGIBILITY = {
+  status: 'valid',
+  guide_name: 'Nora Lind',
+  guide_slug: 'nora-lind',
+  package_title: 'Morning float',
+  category: 'fishing',
+  cover_url: null,
+  local_date: '2027-05-14',
+};

@@ -1,0 +1,120 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import EndorseScreen from '../../src/screens/guide/EndorseScreen';
+import InviteToReviewScreen from '../../src/screens/guide/InviteToReviewScreen';
+import ReviewInvitesScreen from '../../src/screens/guide/ReviewInvitesScreen';
+import ShareLinkScreen from '../../src/screens/guide/ShareLinkScreen';
+import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import { PUBLIC_GUIDE, REVIEW_PAGE } from './fixtures';
+
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const renderAsGuide = (Screen, api, services) =>
+  renderScreen(Screen, { user: GUIDE_USER, api, services });
+const createPage = (items) => ({ items, next_cursor: null });
+
+describe('ReviewInvitesScreen', () => {
+  test('keeps a draft reply when its sheet closes', async () => {
+    await renderAsGuide(ReviewInvitesScreen, { 'GET /me/reviews': REVIEW_PAGE });
+    await press('button', 'Reply to Ida B.');
+    fireEvent.changeText(await screen.findByLabelText('Your reply'), 'Thank you');
+    await press('button', 'Close');
+
+    await press('button', 'Reply to Ida B.');
+
+    expect(await screen.findByDisplayValue('Thank you')).toBeOnTheScreen();
+  });
+});
+
+describe('InviteToReviewScreen', () => {
+  const BOOKING = {
+    id: 'booking-1',
+    client_name: 'Ida Berg',
+    package_title: 'Morning float',
+    local_date: '2027-05-14',
+    channel: 'sms',
+  };
+  const INVITE = { ...BOOKING, sent_to: '+14065550142', url: 'https://api.example.com/r/token' };
+  const API = {
+    'GET /me/unreviewed-bookings': createPage([BOOKING]),
+    'POST /bookings/booking-1/review-invites': INVITE,
+  };
+
+  test("opens the platform's SMS composer", async () => {
+    const { services } = await renderAsGuide(InviteToReviewScreen, API);
+
+    await press('button', 'Text an invite to Ida Berg');
+
+    const expectedPrefix = { ios: 'sms:+14065550142&body=', android: 'sms:+14065550142?body=' }[
+      Platform.OS
+    ];
+    await waitFor(() =>
+      expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedPrefix)),
+    );
+  });
+
+  test('opens the share sheet on a device without SMS', async () => {
+    const links = { openUrl: () => Promise.reject(new Error('no app handles sms:')) };
+    const { services } = await renderAsGuide(InviteToReviewScreen, API, { links });
+
+    await press('button', 'Text an invite to Ida Berg');
+
+    await waitFor(() =>
+      expect(services.share.shareText).toHaveBeenCalledWith(
+        expect.objectContaining({ url: INVITE.url }),
+      ),
+    );
+  });
+
+  test('names the daily limit', async () => {
+    await renderAsGuide(InviteToReviewScreen, {
+      ...API,
+      'POST /review-invites': createErrorResponse(429, 'rate_limited', { details: { limit: 100 } }),
+    });
+    await press('tab', 'Phone number');
+    fireEvent.changeText(screen.getByLabelText('Guest’s phone number'), '4065550142');
+
+    await press('button', 'Text the invite');
+
+    expect(await screen.findByText(/You can send 100 invites a day/)).toBeOnTheScreen();
+  });
+});
+
+describe('EndorseScreen', () => {
+  test('withdraws an endorsement', async () => {
+    const { getRequests } = await renderAsGuide(EndorseScreen, {
+      'GET /guides': createPage([{ ...PUBLIC_GUIDE, is_endorsed: true }]),
+      'DELETE /guides/nora-lind/endorsement': { is_endorsed: false, endorsement_count: 0 },
+    });
+
+    await press('checkbox', 'Endorse Nora Lind');
+
+    await waitFor(() =>
+      expect(getRequests('DELETE /guides/nora-lind/endorsement')).toHaveLength(1),
+    );
+  });
+});
+
+describe('ShareLinkScreen', () => {
+  const API = { 'GET /me/guide-profile': PUBLIC_GUIDE, 'GET /guides/nora-lind': PUBLIC_GUIDE };
+
+  test('copies the whole link', async () => {
+    const { services } = await renderAsGuide(ShareLinkScreen, API);
+
+    await press('button', 'Copy');
+
+    await waitFor(() =>
+      expect(services.clipboard.copyText).toHaveBeenCalledWith(
+        'https://api.example.com/g/nora-lind',
+      ),
+    );
+  });
+
+  test('marks the link as shared', async () => {
+    const { getRequests } = await renderAsGuide(ShareLinkScreen, API);
+
+    await press('button', 'Share link');
+
+    await waitFor(() => expect(getRequests('PUT /me/guide-profile/link-shared')).toHaveLength(1));
+  });
+});

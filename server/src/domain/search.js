@@ -3,6 +3,7 @@ import { decodeCursor, encodeCursor } from './pagination.js';
 
 export const MAX_SEARCH_DEPTH = 2000;
 export const MAX_WORD_VARIANTS = 12;
+const RARE_WORD_PACKAGE_COUNT = 500;
 
 /** Returns the named query parameters, which come all together or not at all. */
 function readParameterGroup(query, names) {
@@ -73,16 +74,21 @@ function formatWordTerm({ word, correction, variants }) {
   return `(${terms.join(' | ')})`;
 }
 
+function isRareWord({ variants, package_count }) {
+  return variants.length <= MAX_WORD_VARIANTS && package_count <= RARE_WORD_PACKAGE_COUNT;
+}
+
 /**
- * Turns the rows of lookUpSearchWords into a tsquery that requires every word. Stop words count
- * only when the text has no other word.
+ * Turns the rows of lookUpSearchWords into a `tsquery` that requires every word, and the normalized
+ * `text`. Stop words count only when the text has no other word.
  */
 export function createKeywordQuery(words) {
   const contentWords = words.filter((word) => !word.is_stop_word);
   const requiredWords = contentWords.length > 0 ? contentWords : words;
-  const isCorrected = words.some((word) => word.correction);
   return {
     tsquery: requiredWords.map(formatWordTerm).join(' & '),
-    correctedText: isCorrected ? words.map((row) => row.correction ?? row.word).join(' ') : null,
+    text: words.map((row) => row.correction ?? row.word).join(' '),
+    isCorrected: words.some((word) => word.correction),
+    isRare: requiredWords.some(isRareWord),
   };
 }

@@ -2,6 +2,7 @@ import { queryRows } from './rows.js';
 import {
   buildBestRatedQuery,
   buildDistanceKm,
+  buildFencedSource,
   buildGuideCard,
   buildNearestQuery,
   buildNotBlockedCondition,
@@ -10,15 +11,17 @@ import { createParameters } from './statements.js';
 
 /** Returns up to `search.limit + 1` rows, with `card` as JSON text. */
 export function listDirectoryGuides(connection, search) {
-  const { tsquery, position, viewerId, after, limit } = search;
+  const { tsquery, isSelective, position, viewerId, after, limit } = search;
   const { values, bind } = createParameters();
   const viewer = bind(viewerId, 'uuid');
+  const match = tsquery ? `search_vector @@ ${bind(tsquery, 'tsquery')}` : 'true';
   const scan = {
     columns: 'entry.id, entry.card_members, entry.photo_storage_key, entry.location',
-    source: 'guide_search entry',
+    // The planner overestimates a rare prefix, and would scan every guide in result order.
+    source: isSelective ? buildFencedSource('guide_search', match) : 'guide_search entry',
     condition: `entry.id IS DISTINCT FROM ${viewer}
       AND ${buildNotBlockedCondition(bind, 'entry.id', viewerId)}
-      AND ${tsquery ? `entry.search_vector @@ ${bind(tsquery, 'tsquery')}` : 'true'}`,
+      AND ${match}`,
     position,
     after,
     rowCount: limit + 1,

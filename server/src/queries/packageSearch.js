@@ -1,6 +1,8 @@
 import { queryRow } from './rows.js';
 import {
   buildBestRatedQuery,
+  buildBlockedIds,
+  buildFencedSource,
   buildGuideCard,
   buildLocation,
   buildNearestQuery,
@@ -13,6 +15,7 @@ import { createParameters, prepareStatement } from './statements.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
+const FEW_OPEN_SLOT_COUNT = 1000;
 
 function buildAreaCondition(bind, { north, south, east, west }) {
   const crossesAntimeridian = west > east;
@@ -21,21 +24,29 @@ function buildAreaCondition(bind, { north, south, east, west }) {
       entry.lng <= ${bind(east, 'float8')})`;
 }
 
-/** Evaluated once. Without it, a date on which nothing is open would probe every package. */
-function buildOpenDateCondition(bind, { date, partySize = 1, now }) {
-  const localDate = bind(date, 'date');
-  return `${localDate} >= ${bind(now, 'timestamptz')}::date - 1
-    AND (SELECT max(seats_open) FROM slots WHERE local_date = ${localDate} AND seats_open > 0)
-      >= ${bind(partySize, 'int')}`;
+function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
+  return `SELECT package_id FROM slots
+    WHERE local_date = ${bind(date, 'date')} AND starts_at > ${bind(now, 'timestamptz')}
+      AND seats_open > 0 AND seats_open >= ${bind(partySize, 'int')}`;
+}
+
+/**
+ * Whether so few slots meet the date and party size that a search should start from them. A scan
+ * in result order would otherwise probe most packages before it filled a page.
+ */
+export async function hasFewOpenSlots(connection, search) {
+  const { values, bind } = createParameters();
+  const text = `${buildOpenSlotsQuery(bind, search)} ORDER BY seats_open
+    OFFSET ${FEW_OPEN_SLOT_COUNT} LIMIT 1`;
+  return !(await queryRow(connection, prepareStatement(text, values)));
 }
 
 function buildFilterCondition(bind, search) {
-  const { viewerId, category, area, date, partySize } = search;
+  const { viewerId, category, area, partySize } = search;
   const conditions = [
     buildNotBlockedCondition(bind, 'entry.guide_id', viewerId),
     category && `entry.category = ${bind(category, 'text')}`,
     area && buildAreaCondition(bind, area),
-    date && buildOpenDateCondition(bind, search),
     partySize && `entry.capacity >= ${bind(partySize, 'int')}`,
   ];
   return conditions.filter(Boolean).join(' AND ');
@@ -46,7 +57,7 @@ function buildFilterCondition(bind, search) {
  * keywords and category), and any other match. A tier runs only if the one before left room.
  */
 function buildRelevanceQuery(bind, scan, { text, tsquery }) {
-  const title = `normalize_search_text(${bind(text, 'text')})`;
+  const title = bind(text, 'text');
   const query = bind(tsquery, 'tsquery');
   const tierConditions = [
     `entry.normalized_title = ${title}`,
@@ -88,35 +99,42 @@ function buildMatchQuery(bind, search, availability) {
   return keywords ? buildRelevanceQuery(bind, scan, keywords) : buildBestRatedQuery(bind, scan);
 }
 
+/** A filter that few rows meet is applied first, and its rows are sorted. */
+function buildEntries(bind, search) {
+  if (search.keywords?.isRare) {
+    const match = `search_vector @@ ${bind(search.keywords.tsquery, 'tsquery')}`;
+    return buildFencedSource('package_search', match);
+  }
+  if (search.hasFewOpenSlots) {
+    const match = `id = ANY (ARRAY(${buildOpenSlotsQuery(bind, search)}))`;
+    return buildFencedSource('package_search', match);
+  }
+  return 'package_search entry';
+}
+
 /** A date or party size needs a slot to match. Otherwise slots are read for the page's rows only. */
 function buildAvailability(bind, search) {
+  const entries = buildEntries(bind, search);
   const nextSlotQuery = buildNextSlotQuery(bind, search);
   if (search.date || search.partySize) {
     return {
-      source: `package_search entry CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
+      source: `${entries} CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
       columns: `${PACKAGE_CARD_COLUMNS}, slot.next_slot`,
       nextSlot: 'entry.next_slot',
     };
   }
-  return {
-    source: 'package_search entry',
-    columns: PACKAGE_CARD_COLUMNS,
-    nextSlot: `(${nextSlotQuery})`,
-  };
+  return { source: entries, columns: PACKAGE_CARD_COLUMNS, nextSlot: `(${nextSlotQuery})` };
 }
 
 function buildLocalGuidesQuery(bind, search) {
   if (!search.position || search.after) return 'NULL';
   const location = buildLocation(bind, search.position);
-  return `array_to_string(ARRAY(
-    SELECT ${buildGuideCard(bind, search)} FROM guide_search entry
-    WHERE entry.area_box @> ${location}
-      AND convert_chord_to_km(entry.location <-> ${location}) <= entry.radius_km
-      AND ${buildNotBlockedCondition(bind, 'entry.id', search.viewerId)}
-    ORDER BY entry.location <-> ${location} LIMIT ${MAX_LOCAL_GUIDE_COUNT}), ',')`;
+  const blockedIds = buildBlockedIds(bind, search.viewerId);
+  return `(SELECT string_agg(${buildGuideCard(bind, search)}, ',')
+    FROM list_local_guides(${location}, ${blockedIds}, ${MAX_LOCAL_GUIDE_COUNT}) entry)`;
 }
 
-export function buildPackageSearch(search) {
+function buildPackageSearch(search) {
   const { values, bind } = createParameters();
   const { nextSlot, ...availability } = buildAvailability(bind, search);
   const limit = bind(search.limit, 'int');
@@ -135,7 +153,7 @@ export function buildPackageSearch(search) {
     ) entry`;
   // The best index for these filters depends on how common their values are, so they are planned
   // for each request.
-  const dependsOnValues = search.keywords || search.area || search.partySize;
+  const dependsOnValues = search.keywords || search.area || (search.partySize && !search.date);
   return dependsOnValues ? { text, values } : prepareStatement(text, values);
 }
 

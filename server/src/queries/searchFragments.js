@@ -19,10 +19,18 @@ export function buildDistanceKm(bind, position) {
   return `round(convert_chord_to_km(entry.location <-> ${buildLocation(bind, position)}) * 10) / 10`;
 }
 
+export function buildBlockedIds(bind, viewerId) {
+  if (!viewerId) return "'{}'::uuid[]";
+  return `ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = ${bind(viewerId, 'uuid')})`;
+}
+
 export function buildNotBlockedCondition(bind, guideIdColumn, viewerId) {
-  if (!viewerId) return 'true';
-  return `${guideIdColumn} <> ALL (ARRAY(
-    SELECT blocked_id FROM user_blocks WHERE blocker_id = ${bind(viewerId, 'uuid')}))`;
+  return viewerId ? `${guideIdColumn} <> ALL (${buildBlockedIds(bind, viewerId)})` : 'true';
+}
+
+/** Finds the rows that meet `condition` before any ordering: OFFSET 0 is an optimization fence. */
+export function buildFencedSource(table, condition) {
+  return `(SELECT * FROM ${table} WHERE ${condition} OFFSET 0) entry`;
 }
 
 /**

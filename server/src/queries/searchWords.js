@@ -2,22 +2,16 @@ import { queryRow, queryRows } from './rows.js';
 
 /**
  * Returns a row for each word of `text`, in order: `correction` when nothing in the vocabulary
- * starts with the word or shares its stem, and `variants`, the vocabulary's completions (at most
- * `maxVariantCount + 1`) and inflections of the word or its correction.
+ * starts with the word or shares its stem; `variants`, the vocabulary's completions (at most
+ * `maxVariantCount + 1`) and inflections of the word or its correction; and their `package_count`.
  */
 export function lookUpSearchWords(connection, text, maxVariantCount) {
+  // The sub-selects hide the values from the planner, which then reuses one plan.
   return queryRows(connection, {
     name: 'look_up_search_words',
     text: `
-      SELECT typed.word, typed_stem IS NULL AS is_stop_word, correction.word AS correction,
-        ARRAY(
-          (SELECT word FROM search_words
-           WHERE word >= searched_word AND word < searched_word || U&'\\+10FFFF'
-           ORDER BY word LIMIT $2 + 1)
-          UNION
-          SELECT word FROM search_words WHERE stem = coalesce(correction.stem, typed_stem)
-        ) AS variants
-      FROM unnest(split_search_words($1)) WITH ORDINALITY typed (word, word_index)
+      SELECT typed.word, typed_stem IS NULL AS is_stop_word, correction.word AS correction, found.*
+      FROM unnest((SELECT split_search_words($1))) WITH ORDINALITY typed (word, word_index)
       CROSS JOIN LATERAL (SELECT (ts_lexize('english_stem', typed.word))[1] AS typed_stem) stemmed
       LEFT JOIN LATERAL (
         SELECT word, stem FROM search_words
@@ -28,6 +22,18 @@ export function lookUpSearchWords(connection, text, maxVariantCount) {
         ORDER BY levenshtein(word, typed.word), package_count DESC, word LIMIT 1
       ) correction ON true
       CROSS JOIN coalesce(correction.word, typed.word) searched_word
+      CROSS JOIN LATERAL (
+        SELECT coalesce(array_agg(word), '{}') AS variants,
+          coalesce(sum(package_count), 0) AS package_count
+        FROM (
+          (SELECT word, package_count FROM search_words
+           WHERE word >= searched_word AND word < searched_word || U&'\\+10FFFF'
+           ORDER BY word LIMIT (SELECT $2 + 1))
+          UNION
+          SELECT word, package_count FROM search_words
+          WHERE stem = coalesce(correction.stem, typed_stem)
+        ) variants
+      ) found
       ORDER BY word_index`,
     values: [text, maxVariantCount],
   });

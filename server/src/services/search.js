@@ -8,16 +8,16 @@ import {
   readPosition,
 } from '../domain/search.js';
 import { listDirectoryGuides } from '../queries/guideSearch.js';
-import { findPackageSearchPage } from '../queries/packageSearch.js';
+import { findPackageSearchPage, hasFewOpenSlots } from '../queries/packageSearch.js';
 import { lookUpSearchWords, rebuildSearchWords, splitSearchWords } from '../queries/searchWords.js';
 import { getCardOptions } from './packageCards.js';
+
+const SELECTIVE_PREFIX_LENGTH = 3;
 
 /** Returns undefined when the text has no word, as with punctuation alone. */
 async function resolveKeywords(database, text) {
   const words = await lookUpSearchWords(database, text, MAX_WORD_VARIANTS);
-  if (words.length === 0) return undefined;
-  const { tsquery, correctedText } = createKeywordQuery(words);
-  return { tsquery, correctedText, text: correctedText ?? text };
+  return words.length > 0 ? createKeywordQuery(words) : undefined;
 }
 
 /** Returns the `PackageSearchPage` schema as JSON text. */
@@ -33,9 +33,12 @@ export async function searchPackages(context, user, query) {
     partySize: query.party_size,
     keywords: query.q ? await resolveKeywords(context.database, query.q) : undefined,
   };
-  const page = await findPackageSearchPage(context.database, search);
+  const page = await findPackageSearchPage(context.database, {
+    ...search,
+    hasFewOpenSlots: search.date && (await hasFewOpenSlots(context.database, search)),
+  });
   const nextCursor = page.has_more_rows ? createNextCursor(pageRequest, page) : null;
-  const correctedText = (page.cards && search.keywords?.correctedText) ?? null;
+  const correctedText = page.cards && search.keywords?.isCorrected ? search.keywords.text : null;
   return (
     `{"items":[${page.cards ?? ''}],"guides":[${page.guide_cards ?? ''}],` +
     `"next_cursor":${JSON.stringify(nextCursor)},"corrected_q":${JSON.stringify(correctedText)},` +
@@ -55,6 +58,7 @@ export async function searchGuides(context, user, query) {
     ...pageRequest,
     position: readPosition(query),
     tsquery: words.map(formatPrefixTerm).join(' & '),
+    isSelective: words.some((word) => word.length >= SELECTIVE_PREFIX_LENGTH),
   });
   const pageRows = rows.slice(0, pageRequest.limit);
   const hasMoreRows = rows.length > pageRows.length;

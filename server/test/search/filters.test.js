@@ -131,6 +131,22 @@ describe.each([
   });
 });
 
+describe('a date with more than 1000 open slots', () => {
+  it('returns only the packages that are open on it', async () => {
+    const { slot } = await createBookableSlot(server, { title: 'Open' });
+    await createPackages(server, [{ title: 'Without slots' }]);
+    await server.queryRows(
+      `INSERT INTO slots (package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left)
+       SELECT package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left
+       FROM slots, generate_series(1, 1000)`,
+    );
+
+    const titles = await searchTitles(server.api, { ...WHITEFISH, date: slot.local_date });
+
+    expect(titles).toEqual(['Open']);
+  });
+});
+
 describe('next_slot', () => {
   it('is the first slot on the requested date', async () => {
     const { tripPackage } = await createBookableSlot(server);

@@ -47,6 +47,13 @@ describe.each([
     expect(await searchTitles(server.api, { q, ...position })).toEqual(['Drift boat']);
   });
 
+  it('matches a word that many packages use', async () => {
+    await createPackages(server, [{ title: 'Sunset sail' }, { title: 'Unrelated' }]);
+    await server.queryRows('UPDATE search_words SET package_count = 10000');
+
+    expect(await searchTitles(server.api, { q: 'sunset', ...position })).toEqual(['Sunset sail']);
+  });
+
   it('requires every word', async () => {
     await createPackages(server, [{ title: 'Sunset sail' }, { title: 'Sunset ride' }]);
 

@@ -1,0 +1,140 @@
+const {
+  captureScreen,
+  createGuide,
+  createPackage,
+  expect,
+  SEED_CLIENT_EMAIL,
+  SEED_GUIDE_EMAIL,
+  test,
+} = require('../support');
+
+const WHITEFISH = { latitude: 48.4, longitude: -114.31 };
+const SEARCH_URL_PATTERN = /\/packages(\?|$)/;
+const LONG_TITLE =
+  'Sunrise to sunset on the upper Flathead: rafting, fly fishing and a riverside dinner for the family';
+
+const getButton = (page, name) => page.getByRole('button', { name });
+const getFirstCard = (page) => page.getByTestId('package-card').first();
+
+async function findPackageId(api, text) {
+  return (await api.get(`/packages?q=${encodeURIComponent(text)}`)).items[0].id;
+}
+
+/** Delays the matching requests until the returned function is called. */
+async function holdResponses(page, urlPattern) {
+  let respond;
+  const release = new Promise((resolve) => (respond = resolve));
+  await page.route(urlPattern, (route) => release.then(() => route.continue()));
+  return respond;
+}
+
+function scrollToCenter(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test.describe('with location', () => {
+  test.use({ permissions: ['geolocation'], geolocation: WHITEFISH });
+
+  test('Explore', async ({ app, page }) => {
+    await app.open({ mode: 'client' });
+    await expect(page.getByText('Guides in your area')).toBeVisible();
+    await captureScreen(page, 'search-explore');
+
+    await getButton(page, 'Any date').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScreen(page, 'search-date-sheet');
+    await getButton(page, 'Close').click();
+
+    await getButton(page, 'People').click();
+    await expect(getButton(page, 'Show trips')).toBeVisible();
+    await captureScreen(page, 'search-party-sheet');
+    await getButton(page, 'Show trips').click();
+
+    await page.getByRole('searchbox').fill('fishng');
+    await expect(page.getByText('Showing results for')).toBeVisible();
+    await captureScreen(page, 'search-corrected');
+
+    await page.getByRole('searchbox').fill('zeppelin');
+    await expect(getButton(page, 'Show all trips')).toBeVisible();
+    await captureScreen(page, 'search-empty');
+  });
+
+  test('the map', async ({ app, page }) => {
+    await app.open({ mode: 'client' });
+    await expect(getFirstCard(page)).toBeVisible();
+    await getButton(page, 'Map').click();
+    await getButton(page, /^Emerald Lake by kayak, /).dispatchEvent('click');
+    await getButton(page, 'Zoom in').click();
+    await expect(getButton(page, 'Search this area')).toBeVisible();
+    await captureScreen(page, 'search-map');
+
+    await getButton(page, 'Search this area').click();
+    await page.getByRole('searchbox').fill('fado');
+    await expect(page.getByText('No trips here')).toBeVisible();
+    await captureScreen(page, 'search-map-empty');
+  });
+
+  test('Package Detail', async ({ api, app, page }) => {
+    await app.open({ as: await api.signIn(SEED_CLIENT_EMAIL) });
+    await page.getByRole('searchbox').fill('emerald');
+    await expect(page.getByTestId('package-card')).toHaveCount(1);
+    const respond = await holdResponses(page, /\/packages\/[\w-]+$/);
+    await getFirstCard(page).click();
+    await expect(page.getByText('Checking times…')).toBeVisible();
+    await captureScreen(page, 'search-detail-loading');
+
+    respond();
+    await expect(page.getByText('Pick a time')).toBeVisible();
+    await captureScreen(page, 'search-detail');
+
+    await scrollToCenter(page.getByText('Open in Maps'));
+    await captureScreen(page, 'search-detail-meeting-point');
+
+    await scrollToCenter(getButton(page, 'Report this trip'));
+    await captureScreen(page, 'search-detail-reviews');
+
+    await app.goOffline();
+    await scrollToCenter(page.getByText('Good to know'));
+    await captureScreen(page, 'search-detail-offline');
+  });
+});
+
+test('Explore without location', async ({ app, page }) => {
+  const respond = await holdResponses(page, SEARCH_URL_PATTERN);
+  await app.open({ mode: 'client' });
+  await expect(page.getByText('Location is off')).toBeVisible();
+  await captureScreen(page, 'search-loading');
+
+  respond();
+  await expect(getFirstCard(page)).toBeVisible();
+  await captureScreen(page, 'search-location-off');
+
+  await page.route(SEARCH_URL_PATTERN, (route) => route.abort());
+  await page.getByRole('radio', { name: 'Fishing' }).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'search-error');
+});
+
+test('a package that cannot be booked', async ({ api, app, page }) => {
+  const guide = await createGuide(api, { name: 'Maximiliana Featherstonehaugh' });
+  await guide.put('/guides/nora-lind/endorsement');
+  const { id } = await createPackage(guide, { title: LONG_TITLE, schedule_rules: [] });
+  await app.open({ mode: 'client', path: `/p/${id}` });
+  await expect(page.getByText('Try one of these')).toBeVisible();
+  await captureScreen(page, 'search-detail-unbookable');
+
+  await scrollToCenter(page.getByText('Try one of these'));
+  await captureScreen(page, 'search-detail-alternatives');
+
+  await guide.patch(`/packages/${id}`, { active: false });
+  await app.restart(`/p/${id}`);
+  await expect(page.getByText('Try one of these')).toBeVisible();
+  await captureScreen(page, 'search-detail-not-found');
+});
+
+test("the owner's preview", async ({ api, app, page }) => {
+  const packageId = await findPackageId(api, 'Private fly fishing float');
+  await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL), path: `/p/${packageId}` });
+  await expect(getButton(page, 'Edit trip')).toBeVisible();
+  await captureScreen(page, 'search-detail-owner');
+});

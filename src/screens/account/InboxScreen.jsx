@@ -2,6 +2,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import RequestList from '../../components/booking/RequestList';
 import GradientHeader from '../../components/GradientHeader';
 import HeaderButton from '../../components/HeaderButton';
 import NotificationList from '../../components/notifications/NotificationList';
@@ -15,11 +16,28 @@ import {
   useNotifications,
 } from '../../hooks/notifications';
 import { usePushPrompt } from '../../hooks/pushPermission';
+import { usePendingRequests } from '../../hooks/requests';
 import { useMode } from '../../hooks/session';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { getErrorMessage } from '../../lib/api/errors';
 import { getNotificationRoute, getUrgentInboxSection } from '../../lib/notifications';
 import { showToast } from '../../lib/toast';
+
+function RequestSection({ navigation }) {
+  const requests = usePendingRequests();
+  const offlineStatus = useOfflineStatus(requests.query);
+
+  return (
+    <>
+      <OfflineBanner {...offlineStatus} />
+      <RequestList
+        {...requests}
+        onOpen={(bookingId) => navigation.navigate('GuideBooking', { bookingId })}
+        onShareLink={() => navigation.navigate('ShareLink')}
+      />
+    </>
+  );
+}
 
 function NotificationSection({ navigation, mode }) {
   const query = useNotifications();
@@ -108,7 +126,9 @@ export default function InboxScreen({ navigation, route }) {
       </GradientHeader>
       {section === 'notifications' ? (
         <NotificationSection navigation={navigation} mode={mode} />
-      ) : null}
+      ) : (
+        <RequestSection navigation={navigation} />
+      )}
     </Screen>
   );
 }

@@ -41,37 +41,17 @@ export function useGuideToday() {
   return isLoadedToday ? data.today : deviceToday;
 }
 
-/** Returns the query options that start with what `findItem` finds in the newest loaded week. */
-function createInitialDataOptions(queryClient, findItem) {
-  const findWeekState = () =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: WEEKS_KEY })
-      .map((query) => query.state)
-      .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)
-      .find((state) => state.data && findItem(state.data));
-
-  return {
-    initialData() {
-      const weekState = findWeekState();
-      return weekState && findItem(weekState.data);
-    },
-    initialDataUpdatedAt: () => findWeekState()?.dataUpdatedAt,
-  };
-}
-
-/** Query options that show a slot from a loaded calendar at once, also offline. */
-export function useInitialCalendarSlot(slotId) {
-  return createInitialDataOptions(useQueryClient(), (calendar) =>
-    calendar.slots.find((slot) => slot.id === slotId),
-  );
-}
-
-/** Query options that show a booking from a loaded calendar at once, also offline. */
-export function useInitialCalendarBooking(bookingId) {
-  return createInitialDataOptions(useQueryClient(), (calendar) =>
-    calendar.slots.flatMap((slot) => slot.bookings).find((booking) => booking.id === bookingId),
-  );
+/** Returns `{ slot, updatedAt }` from the most recently fetched week that holds the slot. */
+export function findCalendarSlot(queryClient, slotId) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: WEEKS_KEY })
+    .map(({ state }) => ({
+      slot: state.data?.slots.find((slot) => slot.id === slotId),
+      updatedAt: state.dataUpdatedAt,
+    }))
+    .filter(({ slot }) => slot)
+    .sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
 /** The booked dates of the month that contains `localDate`. */

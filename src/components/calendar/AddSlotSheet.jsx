@@ -1,0 +1,72 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { formatDuration } from '../../lib/dates';
+import FormField from '../FormField';
+import QueryState from '../QueryState';
+import SelectField from '../SelectField';
+import Sheet from '../Sheet';
+import SkeletonList from '../SkeletonList';
+import DateTimeFields from './DateTimeFields';
+import SubmitRow from './SubmitRow';
+
+function AddSlotForm({ packages, date, today, onSubmit }) {
+  const { t } = useTranslation('calendar');
+  const form = useForm({
+    defaultValues: {
+      packageId: packages.length === 1 ? packages[0].id : null,
+      local_date: date,
+      local_time: '09:00',
+    },
+  });
+  const options = packages.map((tripPackage) => ({
+    value: tripPackage.id,
+    label: tripPackage.title,
+    description: t('addSlot.packageDetail', {
+      duration: formatDuration(tripPackage.duration_min),
+      count: tripPackage.capacity,
+    }),
+  }));
+
+  const submit = useFormSubmit(form, onSubmit);
+
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="packageId"
+        rules={{ required: t('addSlot.packageRequired') }}
+        component={SelectField}
+        label={t('addSlot.package')}
+        options={options}
+      />
+      <DateTimeFields
+        control={form.control}
+        date={{ name: 'local_date', label: t('fields.date'), minDate: today }}
+        time={{ name: 'local_time', label: t('fields.startTime') }}
+      />
+      <SubmitRow control={form.control} label={t('addSlot.submit')} onPress={submit} />
+    </>
+  );
+}
+
+/** Props: `packagesQuery`, `date`, `today`, `onSubmit` (returns a promise), and Sheet's. */
+export default function AddSlotSheet({ packagesQuery, date, today, onSubmit, ...sheetProps }) {
+  const { t } = useTranslation('calendar');
+
+  return (
+    <Sheet title={t('addSlot.title')} subtitle={t('addSlot.subtitle')} {...sheetProps}>
+      <QueryState isCompact query={packagesQuery} skeleton={<SkeletonList count={2} />}>
+        {() => (
+          <AddSlotForm
+            packages={packagesQuery.items}
+            date={date}
+            today={today}
+            onSubmit={onSubmit}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDateRange, formatTime } from '../../lib/dates';
+import { styles } from '../../styles/components/calendar/BookingResultRow.styles';
+import Avatar from '../Avatar';
+import BookingStatusBadge from '../booking/BookingStatusBadge';
+import Card from '../Card';
+import Text from '../Text';
+
+/** A booking outside its day: who, which trip and when. Props: `booking`, `onPress(id)`. */
+function BookingResultRow({ booking, onPress }) {
+  const { t } = useTranslation();
+  const details = [
+    formatDateRange(booking.local_date, booking.local_date),
+    formatTime(booking.local_time),
+    t('people', { count: booking.party_size }),
+  ];
+
+  return (
+    <Card onPress={() => onPress(booking.id)} style={styles.card}>
+      <Avatar name={booking.client_name} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text variant="subheading" numberOfLines={1} style={styles.name}>
+            {booking.client_name}
+          </Text>
+          <BookingStatusBadge booking={booking} />
+        </View>
+        <Text variant="secondary" numberOfLines={1}>
+          {booking.package_title}
+        </Text>
+        <Text variant="secondary">{details.join(' · ')}</Text>
+      </View>
+    </Card>
+  );
+}
+
+export default memo(BookingResultRow);

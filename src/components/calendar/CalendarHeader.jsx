@@ -1,0 +1,68 @@
+import Ban from 'lucide-react-native/icons/ban';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { formatDate } from '../../lib/dates';
+import { styles } from '../../styles/components/calendar/CalendarHeader.styles';
+import { colors, fontScaleLimits } from '../../styles/theme';
+import GradientHeader from '../GradientHeader';
+import HeaderButton from '../HeaderButton';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import WeekStrip from './WeekStrip';
+
+const MIN_WIDTH_FOR_BLOCK_LABEL = 375;
+
+function formatMonth(localDate, today) {
+  const year = localDate.slice(0, 4);
+  return today.startsWith(year)
+    ? formatDate(localDate, 'month')
+    : `${formatDate(localDate, 'monthShort')} ${year}`;
+}
+
+/** Props: `onOpenMonth`, `onSearch`, `onBlockTime`, and WeekStrip's. */
+export default function CalendarHeader({ onOpenMonth, onSearch, onBlockTime, ...weekProps }) {
+  const { t } = useTranslation('calendar');
+  const { width, fontScale } = useWindowDimensions();
+  const month = formatMonth(weekProps.selectedDate, weekProps.today);
+
+  return (
+    <GradientHeader
+      style={styles.header}
+      leading={
+        <Touchable
+          aria-label={t('header.openMonth', { month })}
+          onPress={onOpenMonth}
+          style={styles.monthButton}
+        >
+          <Text
+            variant="largeTitle"
+            tone="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+            style={styles.month}
+          >
+            {month}
+          </Text>
+          <ChevronDown size={22} color={colors.onHeader} />
+        </Touchable>
+      }
+      actions={
+        <>
+          <HeaderButton isIconOnly icon={Search} label={t('search.title')} onPress={onSearch} />
+          <HeaderButton
+            requiresNetwork
+            isIconOnly={width / fontScale < MIN_WIDTH_FOR_BLOCK_LABEL}
+            icon={Ban}
+            label={t('timeBlock.title')}
+            onPress={onBlockTime}
+          />
+        </>
+      }
+    >
+      <WeekStrip {...weekProps} />
+    </GradientHeader>
+  );
+}

@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { formatTotals } from '../../lib/calendar';
+import FormField from '../FormField';
+import Text from '../Text';
+import CancellationSummary from './CancellationSummary';
+import MessageField from './MessageField';
+import SubmitRow from './SubmitRow';
+
+/**
+ * States what cancelling does and takes a message.
+ * Props: `cancellation` (the preview), `onSubmit({ message })` (returns a promise).
+ */
+export default function CancellationForm({ cancellation, onSubmit }) {
+  const { t } = useTranslation('calendar');
+  const form = useForm({ defaultValues: { message: '' } });
+  const { slot_count: count, refund_totals: refundTotals } = cancellation;
+  const submitLabel =
+    refundTotals.length > 0
+      ? t('cancellation.submitWithRefund', { amount: formatTotals(refundTotals) })
+      : t('cancellation.submit', { count });
+
+  const submit = useFormSubmit(form, onSubmit);
+
+  return (
+    <>
+      {cancellation.people_count > 0 ? (
+        <>
+          <CancellationSummary variant="inset" cancellation={cancellation} />
+          <FormField
+            control={form.control}
+            name="message"
+            component={MessageField}
+            placeholder={t('cancellation.messagePlaceholder')}
+          />
+          <Text variant="secondary">{t('cancellation.effect')}</Text>
+        </>
+      ) : (
+        <Text>{t('cancellation.effectWithoutGuests', { count })}</Text>
+      )}
+      <SubmitRow control={form.control} variant="danger" label={submitLabel} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { formatTotals, listDayEntries } from '../../lib/calendar';
+import { formatDate, formatForeignTimeZone } from '../../lib/dates';
+import { styles } from '../../styles/components/calendar/DayAgenda.styles';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import PullToRefresh from '../PullToRefresh';
+import SectionHeader from '../SectionHeader';
+import Text from '../Text';
+import SlotCard from './SlotCard';
+import TimeBlockCard from './TimeBlockCard';
+
+function formatDaySummary(day, t) {
+  if (day.guest_count === 0) return undefined;
+  const guests = t('agenda.guests', { count: day.guest_count });
+  if (day.booked_totals.length === 0) return guests;
+  const amount = formatTotals(day.booked_totals, { compact: true });
+  return t('agenda.summary', { guests, amount });
+}
+
+function DayActions({ day, entries, canAddSlot, onAddSlot, onOpenCancellation }) {
+  const { t } = useTranslation('calendar');
+  const buttonProps = { isSmall: true, requiresNetwork: true, style: styles.action };
+  const hasCancelledBookings = entries.some(
+    ({ slot }) =>
+      slot?.local_date === day.date && slot.status === 'cancelled' && slot.bookings.length > 0,
+  );
+
+  return (
+    <View style={styles.actions}>
+      {canAddSlot ? (
+        <Button
+          {...buttonProps}
+          variant="outline"
+          icon={CalendarPlus}
+          label={t('addSlot.title')}
+          onPress={onAddSlot}
+        />
+      ) : null}
+      {day.is_cancellable ? (
+        <Button
+          {...buttonProps}
+          variant="destructive"
+          icon={CloudLightning}
+          label={t('agenda.cancelDay')}
+          onPress={onOpenCancellation}
+        />
+      ) : null}
+      {!day.is_cancellable && hasCancelledBookings ? (
+        <Button
+          {...buttonProps}
+          variant="outline"
+          icon={ClipboardList}
+          label={t('agenda.seeCancellation')}
+          onPress={onOpenCancellation}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+/**
+ * The day view of a loaded calendar.
+ * @param {object} props
+ * @param {object} props.calendar
+ * @param {string} props.date
+ * @param {import('react').ReactNode} [props.notice] Shown above the day.
+ * @param {import('react').ReactElement} [props.emptyState] Replaces the default empty state.
+ * @param {boolean} props.canAddSlot
+ */
+export default function DayAgenda({
+  calendar,
+  date,
+  notice,
+  emptyState,
+  onRefresh,
+  onOpenSlot,
+  onOpenBooking,
+  onOpenTimeBlock,
+  ...actionProps
+}) {
+  const { t } = useTranslation('calendar');
+  const day = calendar.days.find((calendarDay) => calendarDay.date === date);
+  const entries = useMemo(() => listDayEntries(calendar, day), [calendar, day]);
+  const foreignTimeZone = formatForeignTimeZone(calendar.time_zone);
+
+  function renderEntry({ item: { slot, timeBlock } }) {
+    return slot ? (
+      <SlotCard slot={slot} date={date} onOpenSlot={onOpenSlot} onOpenBooking={onOpenBooking} />
+    ) : (
+      <TimeBlockCard timeBlock={timeBlock} date={date} onPress={onOpenTimeBlock} />
+    );
+  }
+
+  return (
+    <FlatList
+      key={date}
+      data={entries}
+      renderItem={renderEntry}
+      contentContainerStyle={styles.content}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {notice}
+          <SectionHeader
+            title={`${formatDate(date, 'weekdayLong')} ${Number(date.slice(8))}`}
+            detail={formatDaySummary(day, t)}
+          />
+          {foreignTimeZone ? (
+            <Text variant="secondary">{t('agenda.timeZone', { zone: foreignTimeZone })}</Text>
+          ) : null}
+        </View>
+      }
+      ListEmptyComponent={
+        emptyState ?? (
+          <EmptyState
+            isCompact
+            title={t('agenda.emptyTitle')}
+            message={t('agenda.emptyMessage')}
+            style={styles.emptyState}
+          />
+        )
+      }
+      ListFooterComponent={<DayActions day={day} entries={entries} {...actionProps} />}
+    />
+  );
+}

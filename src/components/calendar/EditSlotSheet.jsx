@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { formatDateTime } from '../../lib/dates';
+import { countTakenSeats } from '../../lib/slotLabels';
+import Banner from '../Banner';
+import FormField from '../FormField';
+import Sheet from '../Sheet';
+import Stepper from '../Stepper';
+import SwitchRow from '../SwitchRow';
+import DateTimeFields from './DateTimeFields';
+import MessageField from './MessageField';
+import SubmitRow from './SubmitRow';
+import UnreachableGuests from './UnreachableGuests';
+
+const MAX_CAPACITY = 500;
+const MAX_REASON_LENGTH = 100;
+
+function SaleFields({ control, slot }) {
+  const { t } = useTranslation('calendar');
+  const isBlocked = useWatch({ control, name: 'isBlocked' });
+  const takenSeatCount = countTakenSeats(slot);
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="capacity"
+        component={Stepper}
+        label={t('guests.seats')}
+        hint={takenSeatCount > 0 ? t('edit.takenSeats', { count: takenSeatCount }) : undefined}
+        min={Math.max(takenSeatCount, 1)}
+        max={MAX_CAPACITY}
+      />
+      {slot.is_on_sale ? (
+        <FormField
+          control={control}
+          name="isBlocked"
+          component={SwitchRow}
+          label={t('edit.block')}
+          hint={t('edit.blockHint')}
+        />
+      ) : null}
+      {isBlocked ? (
+        <FormField
+          control={control}
+          name="block_reason"
+          label={t('fields.reason')}
+          placeholder={t('fields.reasonPlaceholder')}
+          maxLength={MAX_REASON_LENGTH}
+          returnKeyType="done"
+        />
+      ) : null}
+    </>
+  );
+}
+
+function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
+  const { t } = useTranslation('calendar');
+  const form = useForm({
+    defaultValues: {
+      local_date: slot.local_date,
+      local_time: slot.local_time,
+      capacity: slot.capacity,
+      isBlocked: slot.status === 'blocked',
+      block_reason: slot.block_reason,
+      message: '',
+    },
+  });
+  const { control } = form;
+  // The details of the server's `slot_conflict` warning about the chosen time.
+  const [overlap, setOverlap] = useState(null);
+  const [localDate, localTime] = useWatch({ control, name: ['local_date', 'local_time'] });
+  const isMoved = localDate !== slot.local_date || localTime !== slot.local_time;
+  const notifiesGuests = (isMoveOnly || isMoved) && slot.bookings.length > 0;
+  const rules = { onChange: () => setOverlap(null) };
+  const submitLabel = isMoveOnly ? t('move.submit') : t('actions.save');
+
+  async function save({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
+    const move = { local_date, local_time, message, ignore_conflicts: overlap !== null };
+    const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
+    try {
+      await onSubmit({ ...(isMoved && move), ...(!isMoveOnly && sale) });
+    } catch (error) {
+      if (error.code !== 'slot_conflict') throw error;
+      setOverlap(error.details);
+    }
+  }
+  const submit = useFormSubmit(form, save);
+
+  return (
+    <>
+      {slot.allowed_actions.includes('move') ? (
+        <DateTimeFields
+          control={control}
+          date={{ name: 'local_date', label: t('fields.date'), minDate: today, rules }}
+          time={{ name: 'local_time', label: t('fields.startTime'), rules }}
+        />
+      ) : null}
+      {isMoveOnly ? null : <SaleFields control={control} slot={slot} />}
+      {notifiesGuests ? (
+        <>
+          <FormField
+            control={control}
+            name="message"
+            component={MessageField}
+            placeholder={t('move.messagePlaceholder')}
+          />
+          <Banner message={t('move.effect', { count: slot.bookings.length })} />
+          <UnreachableGuests guests={slot.recipients.unreachable} />
+        </>
+      ) : null}
+      {overlap ? (
+        <Banner
+          tone="warning"
+          title={t('move.overlapTitle')}
+          message={t('move.overlapMessage', {
+            title: overlap.package_title,
+            time: formatDateTime(overlap.local_date, overlap.local_time),
+          })}
+        />
+      ) : null}
+      <SubmitRow
+        control={control}
+        label={overlap ? t('move.submitAnyway') : submitLabel}
+        disabled={isMoveOnly && !isMoved}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+/**
+ * Changes a slot's time, capacity and block, or only its time with `isMoveOnly`.
+ * Props: `slot`, `today`, `isMoveOnly`, `onSubmit` (returns a promise), and Sheet's.
+ */
+export default function EditSlotSheet({ slot, today, isMoveOnly, onSubmit, ...sheetProps }) {
+  const { t } = useTranslation('calendar');
+
+  return (
+    <Sheet
+      title={t(isMoveOnly ? 'move.title' : 'edit.title')}
+      subtitle={t('edit.subtitle')}
+      {...sheetProps}
+    >
+      <EditSlotForm slot={slot} today={today} isMoveOnly={isMoveOnly} onSubmit={onSubmit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { useCallback, useState } from 'react';
+
+/**
+ * Tracks which of a screen's sheets is open. `subject` is the value last given to `openSheet`; it
+ * outlives the closing animation. `getSheetProps(name)` returns a Sheet's `isOpen` and `onClose`.
+ */
+export function useOpenSheet() {
+  const [{ openName, subject }, setState] = useState({ openName: null, subject: null });
+
+  const openSheet = useCallback(
+    (name, nextSubject = null) => setState({ openName: name, subject: nextSubject }),
+    [],
+  );
+  const closeSheet = useCallback(() => setState((state) => ({ ...state, openName: null })), []);
+  const getSheetProps = (name) => ({ isOpen: openName === name, onClose: closeSheet });
+
+  return { openName, subject, openSheet, closeSheet, getSheetProps };
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, layout, radius, sizes, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  segment: {
+    paddingHorizontal: spacing.card,
+    backgroundColor: colors.card,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  row: { ...layout.row, gap: spacing.md, paddingVertical: spacing.md },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  mark: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.pill,
+  },
+  checkedIn: { backgroundColor: colors.success, borderColor: colors.success },
+  noShow: { backgroundColor: colors.dangerSurface, borderColor: colors.dangerBorder },
+  pending: { backgroundColor: colors.warningSurface, borderColor: colors.warningBorder },
+  content: { ...layout.row, flex: 1, flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexBasis: 110, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

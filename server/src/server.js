@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { closeContext } from './context.js';
-import { startWorker } from './jobs/index.js';
+import { startWorker } from './jobs/worker.js';
 
 const IDLE_CONNECTION_SWEEP_MS = 100;
 

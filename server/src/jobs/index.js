@@ -1,4 +1,4 @@
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { Logger, parseCronItems } from 'graphile-worker';
 import { accountTasks } from './accounts.js';
 import { bookingTasks } from './bookings.js';
 import { notificationTasks } from './notifications.js';
@@ -36,9 +36,9 @@ export function createWorkerOptions(context) {
   };
 }
 
-export function startWorker(context) {
+export function listCronItems() {
   const cronItems = Object.entries(TASKS)
     .filter(([, task]) => task.schedule)
     .map(([name, task]) => ({ task: name, match: task.schedule, options: { maxAttempts: 3 } }));
-  return run({ ...createWorkerOptions(context), parsedCronItems: parseCronItems(cronItems) });
+  return parseCronItems(cronItems);
 }

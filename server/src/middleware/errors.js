@@ -18,6 +18,9 @@ const LIMIT_CODES_BY_KEYWORD = {
 const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
 // SQLSTATE classes 08 and 57P, and socket errors: PostgreSQL is down or restarting.
 const CONNECTION_ERROR_PATTERN = /^(08...|57P0.|ECONNREFUSED|ECONNRESET)$/;
+// pg gives no code to the errors for a connection that closed or timed out.
+const CONNECTION_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect)/;
 
 /** Turns `{ path: '/body/title', errorCode: 'maxLength.openapi.validation' }` into a field entry. */
 function describeViolation({ path, errorCode = '', message }) {
@@ -49,7 +52,7 @@ function convertToApiError(error) {
   if (DATA_EXCEPTION_PATTERN.test(error.code)) {
     return new ApiError(400, 'invalid_input', error.message);
   }
-  if (CONNECTION_ERROR_PATTERN.test(error.code)) {
+  if (CONNECTION_ERROR_PATTERN.test(error.code) || CONNECTION_MESSAGE_PATTERN.test(error.message)) {
     return new ApiError(503, 'service_unavailable', 'the database is unavailable');
   }
   return new ApiError(500, 'internal_error', 'the server failed to handle the request');

@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS } from '../domain/time.js';
 import { pingDatabase } from '../queries/health.js';
 import { deleteIdempotencyKeysBefore } from '../queries/idempotencyKeys.js';
+import { unlockWorkerJobs } from '../queries/jobs.js';
 import { deleteExpiredRateLimits } from '../queries/rateLimits.js';
 import { deleteUnusedSessions } from '../queries/sessions.js';
 import { deleteExpiredSignInCodes } from '../queries/signInCodes.js';
@@ -14,6 +15,10 @@ export async function deleteExpiredRecords({ database, clock }) {
   await deleteUnusedSessions(database, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
   await deleteIdempotencyKeysBefore(database, addMilliseconds(now, -IDEMPOTENCY_KEY_LIFETIME_MS));
   await deleteExpiredRateLimits(database);
+}
+
+export function releaseWorkerJobs({ database }, poolId) {
+  return unlockWorkerJobs(database, poolId);
 }
 
 export async function isDatabaseUp({ database, logger }) {

@@ -1,0 +1,58 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { lockTable } from '../support/databaseLocks.js';
+import { createClient } from '../support/factories.js';
+import { createProbeJob, PROBE_TABLE } from '../support/probeJob.js';
+import { startProductionServer, waitUntil } from '../support/productionServer.js';
+import { useTestServer } from '../support/server.js';
+
+const server = useTestServer();
+
+beforeEach(() => server.clock.set(Date.now()));
+
+async function beginShutdown(production) {
+  production.sendSignal('SIGTERM');
+  await waitUntil(() => expect(production.api.get('/health')).rejects.toThrow('ECONNREFUSED'));
+}
+
+describe('SIGTERM', () => {
+  test('ends an idle process with exit code 0', async () => {
+    const production = await startProductionServer(server);
+
+    production.sendSignal('SIGTERM');
+
+    expect(await production.exitCode).toBe(0);
+  });
+
+  test('lets a request in progress finish', async () => {
+    const production = await startProductionServer(server);
+    const api = production.createUserApi((await createClient(server)).token);
+    const lock = await lockTable(server, 'users');
+    const response = Promise.resolve(api.patch('/me', { display_name: 'Jo Moss' }));
+    await lock.waitForWriter();
+
+    await beginShutdown(production);
+    await lock.release();
+
+    expect((await response).body.display_name).toBe('Jo Moss');
+    expect(await production.exitCode).toBe(0);
+  });
+
+  test('lets a job in progress finish', async () => {
+    const production = await startProductionServer(server);
+    const job = await createProbeJob(server);
+    const lock = await lockTable(server, PROBE_TABLE);
+    await job.enqueue();
+    await lock.waitForWriter();
+
+    await beginShutdown(production);
+    await lock.release();
+
+    expect(await production.exitCode).toBe(0);
+    expect(await job.hasRun()).toBe(true);
+    expect(
+      await server.queryRows(
+        "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'delete_expired_records'",
+      ),
+    ).toEqual([]);
+  });
+});

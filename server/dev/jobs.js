@@ -15,10 +15,14 @@ export async function runQueuedJobs(context) {
   }
 }
 
-/** Runs every recurring task now instead of on its schedule, and then the queue. */
-export async function runDueJobs(context) {
+/** Runs every recurring task now instead of on its schedule. */
+export async function runRecurringJobs(context) {
   for (const task of Object.values(TASKS)) {
     if (task.schedule) await task.run(context, {});
   }
+}
+
+export async function runDueJobs(context) {
+  await runRecurringJobs(context);
   await runQueuedJobs(context);
 }

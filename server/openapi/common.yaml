@@ -104,7 +104,7 @@ components:
         ends_at: { $ref: '#/components/schemas/Timestamp' }
         local_date: { $ref: '#/components/schemas/Date' }
         local_time: { $ref: '#/components/schemas/Time' }
-        local_end_date: { $ref: '#/components/schemas/Date' }
+        local_end_date: { type: string, format: date }
         local_end_time: { $ref: '#/components/schemas/Time' }
         time_zone: { type: string, example: America/Denver }
         time_zone_abbreviation: { type: string, example: MDT }

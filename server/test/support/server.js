@@ -7,7 +7,7 @@ import { createFakeClock } from '../../dev/clock.js';
 import { createDevContext, readDevConfig } from '../../dev/context.js';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { DEFAULT_GATEWAY_SETTINGS } from '../../dev/gateway/index.js';
-import { runDueJobs, runQueuedJobs } from '../../dev/jobs.js';
+import { runDueJobs, runQueuedJobs, runRecurringJobs } from '../../dev/jobs.js';
 import { startMailbox } from '../../dev/mailbox.js';
 import { createLogger } from '../../src/adapters/logger.js';
 import { createApp } from '../../src/app.js';
@@ -85,11 +85,12 @@ export function useTestServer(environment = {}) {
       api: createApiClient(url),
       queryRows: (text, values) => queryRows(context.database, text, values),
       runQueuedJobs: () => runQueuedJobs(context),
+      runRecurringJobs: () => runRecurringJobs(context),
       runDueJobs: () => runDueJobs(context),
     });
   });
 
-  beforeEach(async () => {
+  server.reset = async () => {
     await server.database.query(RESET_DATABASE);
     server.clock.set(START_TIME);
     server.context.paymentGateway = server.gateway;
@@ -99,7 +100,8 @@ export function useTestServer(environment = {}) {
     Object.assign(server.gateway.settings, DEFAULT_GATEWAY_SETTINGS);
     Object.assign(server.mailbox, { messages: [], isFailing: false });
     Object.assign(server.notifier, { messages: [], isFailing: false });
-  });
+  };
+  beforeEach(server.reset);
 
   afterAll(async () => {
     const { config } = server.context;

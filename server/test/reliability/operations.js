@@ -1,0 +1,244 @@
+import { loadApiSpec } from '../../src/middleware/validation.js';
+import {
+  buildPackageInput,
+  buildProfileInput,
+  createImage,
+  uploadPhoto,
+} from '../catalog/support.js';
+import {
+  createAuthorizedCheckout,
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/bookingFactories.js';
+import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
+
+const spec = loadApiSpec();
+
+export function resolveReference(node) {
+  if (!node?.$ref) return node;
+  const keys = node.$ref.split('/').slice(1);
+  return resolveReference(keys.reduce((parent, key) => parent[key], spec));
+}
+
+/** Every operation of openapi.yaml. */
+export const OPERATIONS = Object.entries(spec.paths).flatMap(([path, pathItem]) =>
+  Object.entries(pathItem).map(([method, operation]) => ({
+    ...operation,
+    path,
+    method,
+    isPublic: operation.security?.length === 0,
+  })),
+);
+
+const getLastSegment = (url) => url.split('/').at(-1);
+
+/** One guide and one client, with a resource of every kind between them. */
+export async function createMarketplace(server) {
+  const guide = await createGuide(server, { slug: 'nora-lind' });
+  const client = await createClient(server, { phone: '+14065550142' });
+  const tripPackage = await createPackage(server, guide, { capacity: 10 });
+  const requestPackage = await createPackage(server, guide, { booking_mode: 'request' });
+  const createSlotOn = (day, owner = tripPackage) =>
+    createSlot(server, owner, { starts_at: `2027-02-${day}T16:00:00Z` });
+  const bookOn = async (createBooking, day, owner) =>
+    (await createBooking(server, { client, slot: await createSlotOn(day, owner) })).booking;
+  const post = async (user, path, body) => (await user.api.post(path, body).expect(201)).body;
+
+  const reviewed = await bookOn(createCompletedBooking, '02');
+  const completed = await bookOn(createCompletedBooking, '03');
+  const confirmed = await bookOn(createConfirmedBooking, '10');
+  const freeSlot = await createSlotOn('12');
+  const photoBytes = await createImage().jpeg().toBuffer();
+  const invite = await post(guide, `/bookings/${completed.id}/review-invites`);
+  const feed = await post(guide, '/me/calendar-feed');
+  const outsideInput = { slot_id: confirmed.slot_id, client_name: 'Eli Moss', party_size: 1 };
+
+  return {
+    guide,
+    client,
+    tripPackage,
+    completed,
+    confirmed,
+    freeSlot,
+    photoBytes,
+    pending: await bookOn(createPendingBooking, '11', requestPackage),
+    checkout: (await createAuthorizedCheckout(server, { client, slot: freeSlot })).checkout,
+    review: await post(client, `/bookings/${reviewed.id}/review`, { rating: 5 }),
+    photo: (await uploadPhoto(guide, tripPackage, photoBytes)).body,
+    outside: await post(guide, '/outside-bookings', { ...outsideInput, amount_cents: 5000 }),
+    timeBlock: await post(guide, '/time-blocks', {
+      start_date: '2027-03-01',
+      end_date: '2027-03-01',
+    }),
+    notification: (await guide.api.get('/me/notifications')).body.items[0],
+    inviteToken: getLastSegment(invite.url),
+    feedToken: feed.url.split('/').at(-2),
+  };
+}
+
+const RANGE = { from: '2027-02-01', to: '2027-02-28' };
+const POSITION = { lat: 48.4, lng: -114.3 };
+
+/**
+ * A valid request for each operation that names the marketplace's private resource. Only `owner`
+ * (the guide by default) may send it.
+ */
+export const OWNED_REQUESTS = {
+  createBooking: (fixture) => ({
+    owner: fixture.client,
+    body: { checkout_id: fixture.checkout.id },
+  }),
+  getBooking: (fixture) => ({ id: fixture.confirmed.id }),
+  approveBooking: (fixture) => ({ id: fixture.pending.id }),
+  declineBooking: (fixture) => ({ id: fixture.pending.id, body: {} }),
+  rescheduleBooking: (fixture) => ({
+    id: fixture.confirmed.id,
+    body: { slot_id: fixture.freeSlot.id },
+  }),
+  cancelBooking: (fixture) => ({ id: fixture.confirmed.id, body: {} }),
+  refundBooking: (fixture) => ({ id: fixture.confirmed.id, body: { amount_cents: 1 } }),
+  recordPayment: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
+  setAttendance: (fixture) => ({ id: fixture.confirmed.id, body: { attendance: 'checked_in' } }),
+  exportBookingCalendar: (fixture) => ({ owner: fixture.client, id: fixture.confirmed.id }),
+  createSlot: (fixture) => ({
+    id: fixture.tripPackage.id,
+    body: { local_date: '2027-02-20', local_time: '09:00' },
+  }),
+  getSlot: (fixture) => ({ id: fixture.confirmed.slot_id }),
+  updateSlot: (fixture) => ({ id: fixture.confirmed.slot_id, body: { capacity: 9 } }),
+  sendSlotMessage: (fixture) => ({
+    id: fixture.confirmed.slot_id,
+    body: { message: 'Bring a hat' },
+  }),
+  cancelSlot: (fixture) => ({ id: fixture.confirmed.slot_id, body: {} }),
+  deleteTimeBlock: (fixture) => ({ id: fixture.timeBlock.id }),
+  updatePackage: (fixture) => ({ id: fixture.tripPackage.id, body: { title: 'Renamed' } }),
+  duplicatePackage: (fixture) => ({ id: fixture.tripPackage.id }),
+  addPackagePhoto: (fixture) => ({ id: fixture.tripPackage.id, photo: fixture.photoBytes }),
+  deletePackagePhoto: (fixture) => ({ id: fixture.tripPackage.id, photoId: fixture.photo.id }),
+  reorderPackagePhotos: (fixture) => ({
+    id: fixture.tripPackage.id,
+    body: { photo_ids: [fixture.photo.id] },
+  }),
+  markNotificationRead: (fixture) => ({ id: fixture.notification.id }),
+  getReviewEligibility: (fixture) => ({ owner: fixture.client, id: fixture.completed.id }),
+  reviewBooking: (fixture) => ({
+    owner: fixture.client,
+    id: fixture.completed.id,
+    body: { rating: 5 },
+  }),
+  replyToReview: (fixture) => ({ id: fixture.review.id, body: { text: 'Thank you' } }),
+  inviteBookingClient: (fixture) => ({ id: fixture.completed.id }),
+  redeemReviewInvite: (fixture) => ({
+    owner: fixture.client,
+    token: fixture.inviteToken,
+    body: { rating: 5 },
+  }),
+  createOutsideBooking: (fixture) => ({
+    body: { slot_id: fixture.freeSlot.id, client_name: 'Ana', party_size: 1, amount_cents: 100 },
+  }),
+  updateOutsideBooking: (fixture) => ({ id: fixture.outside.id, body: { client_name: 'Eli M' } }),
+};
+
+/**
+ * A valid request for each operation that is public, or acts on the caller's own account. It must
+ * reveal nothing private about the marketplace's guide and client.
+ */
+export const SHARED_REQUESTS = {
+  getHealth: () => ({}),
+  requestSignInCode: (fixture) => ({ body: { email: fixture.client.email } }),
+  signInWithCode: (fixture) => ({ body: { email: fixture.client.email, code: '1' } }),
+  signInWithPassword: (fixture) => ({
+    body: { email: fixture.client.email, password: 'wrong horse' },
+  }),
+  getAccount: () => ({}),
+  updateAccount: () => ({ body: { display_name: 'Eve' } }),
+  setPassword: () => ({ body: { password: 'correct horse' } }),
+  getQuote: (fixture) => ({ id: fixture.freeSlot.id }),
+  createCheckout: (fixture) => ({
+    owner: fixture.client,
+    body: { slot_id: fixture.freeSlot.id, party_size: 1, expected_amount_cents: 5000 },
+  }),
+  listBookings: () => ({ query: { role: 'guide' } }),
+  getCalendar: () => ({ query: RANGE }),
+  listBookedDates: () => ({ query: RANGE }),
+  getDayCancellation: () => ({ date: '2027-02-10' }),
+  cancelDay: () => ({ date: '2027-02-10', body: {} }),
+  createTimeBlock: () => ({ body: { start_date: '2027-02-10', end_date: '2027-02-10' } }),
+  getOwnGuideProfile: () => ({}),
+  saveGuideProfile: () => ({ body: buildProfileInput() }),
+  setProfilePhoto: (fixture) => ({ photo: fixture.photoBytes }),
+  deleteProfilePhoto: () => ({}),
+  markLinkShared: () => ({}),
+  checkSlug: () => ({ query: { slug: 'nora-lind' } }),
+  listTimeZones: () => ({}),
+  lookUpTimeZone: () => ({ query: POSITION }),
+  startPayoutOnboarding: () => ({}),
+  listCurrencies: () => ({}),
+  listOwnPackages: () => ({}),
+  createPackage: () => ({ body: buildPackageInput() }),
+  searchPackages: () => ({ query: POSITION }),
+  searchGuides: () => ({ query: POSITION }),
+  getPackage: (fixture) => ({ id: fixture.tripPackage.id, query: POSITION }),
+  listPackageSlots: (fixture) => ({ id: fixture.tripPackage.id, query: RANGE }),
+  listPackageAlternatives: (fixture) => ({ id: fixture.tripPackage.id }),
+  listNotifications: () => ({}),
+  markAllNotificationsRead: () => ({}),
+  getInboxCounts: () => ({}),
+  registerDeviceToken: () => ({ body: { token: 'device-1', platform: 'ios' } }),
+  getCalendarFeed: () => ({}),
+  createCalendarFeed: () => ({}),
+  revokeCalendarFeed: () => ({}),
+  // The feed's token is its only credential, so the test tries a wrong one.
+  exportCalendarFeed: () => ({ token: 'wrong-token' }),
+  getGuide: (fixture) => ({ slug: fixture.guide.slug }),
+  listGuideReviews: (fixture) => ({ slug: fixture.guide.slug }),
+  endorseGuide: (fixture) => ({ slug: fixture.guide.slug }),
+  withdrawEndorsement: (fixture) => ({ slug: fixture.guide.slug }),
+  listOwnReviews: () => ({}),
+  listUnreviewedBookings: () => ({}),
+  inviteByPhone: (fixture) => ({ body: { phone: fixture.client.phone } }),
+  getReviewInvite: (fixture) => ({ token: fixture.inviteToken }),
+  createReport: (fixture) => ({
+    body: {
+      target_type: 'review',
+      target_id: fixture.review.id,
+      reason: 'other',
+      details: 'Untrue',
+    },
+  }),
+  blockUser: (fixture) => ({ id: fixture.client.id }),
+  listBlockedUsers: () => ({}),
+  unblockUser: (fixture) => ({ id: fixture.client.id }),
+  getSales: () => ({ query: RANGE }),
+  listDueBookings: () => ({}),
+  exportSales: () => ({ query: RANGE }),
+  getHomePage: () => ({}),
+  getGuidePage: (fixture) => ({ slug: fixture.guide.slug }),
+  getPackagePage: (fixture) => ({ id: fixture.tripPackage.id }),
+  getReviewInvitePage: (fixture) => ({ token: fixture.inviteToken }),
+  getBookingPage: (fixture) => ({ id: fixture.confirmed.id }),
+  getPaymentReturnPage: () => ({}),
+  getPayoutReturnPage: () => ({}),
+  getPrivacyPage: () => ({}),
+  getTermsPage: () => ({}),
+  getSupportPage: () => ({}),
+  getAppleAppSiteAssociation: () => ({}),
+  getAndroidAssetLinks: () => ({}),
+  getDeletionBlockers: () => ({}),
+  deleteAccount: () => ({}),
+  signOut: () => ({}),
+};
+
+export function buildRequest(operation, marketplace) {
+  const build = OWNED_REQUESTS[operation.operationId] ?? SHARED_REQUESTS[operation.operationId];
+  return { owner: marketplace.guide, ...build(marketplace) };
+}
+
+/** The request's other keys fill the path's parameters. */
+export function sendRequest(api, { method, path }, request) {
+  const url = path.replaceAll(/{(\w+)}/g, (match, name) => encodeURIComponent(request[name]));
+  if (request.photo) return api[method](url).attach('photo', request.photo, 'photo.jpg');
+  return api[method](url, method === 'get' ? request.query : request.body);
+}

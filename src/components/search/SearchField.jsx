@@ -13,8 +13,8 @@ import TextField from '../TextField';
 const DEBOUNCE_MS = 250;
 const MAX_TEXT_LENGTH = 100;
 
-/** Holds the typed text itself, so that a keystroke re-renders nothing else. */
-export default function SearchField({ onSearch, isSearching }) {
+/** Holds the typed text itself, so that a keystroke re-renders nothing else. Other props go to TextField. */
+export default function SearchField({ onSearch, isSearching, ...fieldProps }) {
   const { t } = useTranslation('search');
   const [text, setText] = useState('');
   const search = useDebouncedCallback(onSearch, DEBOUNCE_MS);
@@ -62,6 +62,7 @@ export default function SearchField({ onSearch, isSearching }) {
       autoCapitalize="none"
       autoCorrect={false}
       trailing={trailing}
+      {...fieldProps}
     />
   );
 }

@@ -8,13 +8,22 @@ const NOTIFICATION_TABLES = `
   JOIN bookings ON bookings.id = notifications.booking_id
   JOIN users guides ON guides.id = bookings.guide_id`;
 
-/** Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. */
+const ASKS_FOR_ANSWER = `
+  (recipient_role = 'guide' AND type IN ('booking_requested', 'request_expiring'))`;
+
+// A notification that asks for an answer counts as read once its request has ended.
+const IS_UNREAD = `(read_at IS NULL AND (NOT ${ASKS_FOR_ANSWER} OR lifecycle_status = 'pending'))`;
+
+/**
+ * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. The
+ * confirmation of a request starts as read for the guide, who has just approved it.
+ */
 export function insertNotification(connection, { type, bookingId, recipient, data }, now) {
   return queryRow(connection, {
     name: 'insert_notification',
     text: `
       INSERT INTO notifications
-        (user_id, recipient_role, type, booking_id, booking_snapshot, data, created_at)
+        (user_id, recipient_role, type, booking_id, booking_snapshot, data, created_at, read_at)
       SELECT users.id, $3, $1, bookings.id,
         jsonb_build_object(
           'package_title', bookings.package_title, 'starts_at', bookings.starts_at,
@@ -24,7 +33,10 @@ export function insertNotification(connection, { type, bookingId, recipient, dat
           'currency', bookings.currency, 'source', bookings.source,
           'end_reason', bookings.end_reason, 'expires_at', bookings.expires_at,
           'rescheduled_at', bookings.rescheduled_at),
-        $4, $5
+        $4, $5,
+        (SELECT $5::timestamptz FROM checkouts
+         WHERE id = bookings.checkout_id AND booking_mode = 'request'
+           AND $1::text = 'booking_confirmed' AND $3::text = 'guide')
       FROM bookings
       JOIN slots ON slots.id = bookings.slot_id
       LEFT JOIN users
@@ -60,7 +72,7 @@ export function findNotificationForDelivery(connection, notificationId) {
 export function listUserNotifications(connection, userId, { beforeSequenceNumber, limit }) {
   return queryRows(
     connection,
-    `SELECT ${NOTIFICATION_COLUMNS},
+    `SELECT ${NOTIFICATION_COLUMNS}, NOT ${IS_UNREAD} AS is_read,
        EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review,
        (SELECT slug FROM guide_profiles WHERE user_id = bookings.guide_id) AS guide_slug
      FROM ${NOTIFICATION_TABLES}
@@ -74,15 +86,12 @@ export function countInboxItems(connection, userId, now) {
   return queryRow(
     connection,
     `SELECT count(*) AS unread_count,
-       count(*) FILTER (
-         WHERE recipient_role = 'guide' AND type IN ('booking_requested', 'request_expiring')
-           AND lifecycle_status = 'pending' AND expires_at > $2
-       ) AS unread_request_count,
+       count(*) FILTER (WHERE ${ASKS_FOR_ANSWER}) AS unread_request_count,
        (SELECT count(*) FROM bookings
         WHERE guide_id = $1 AND lifecycle_status = 'pending' AND expires_at > $2
        ) AS pending_request_count
      FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
-     WHERE user_id = $1 AND read_at IS NULL`,
+     WHERE user_id = $1 AND ${IS_UNREAD}`,
     [userId, now],
   );
 }

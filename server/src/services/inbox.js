@@ -25,7 +25,7 @@ function serializeNotification(notification) {
     role: notification.recipient_role,
     target: getTarget(notification),
     guide_slug: notification.guide_slug,
-    is_read: notification.read_at !== null,
+    is_read: notification.is_read,
     created_at: notification.created_at,
   };
 }

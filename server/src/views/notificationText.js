@@ -98,7 +98,8 @@ const GUIDE_TEXTS = {
   ],
   request_expiring: ({ client, trip, deadline }) => [
     `${client} is waiting for your answer`,
-    `The request for ${trip} expires ${deadline}.`,
+    `${trip}.`,
+    `Answer by ${deadline}, or the request expires.`,
   ],
   request_expired: ({ client, trip }) => [
     'Request expired',

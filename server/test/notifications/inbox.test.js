@@ -70,6 +70,18 @@ describe('read state', () => {
     });
   });
 
+  test.each(['approve', 'decline'])('counts nothing for the guide after %s', async (action) => {
+    const { guide, booking } = await createPendingBooking(server);
+
+    await guide.api.post(`/bookings/${booking.id}/${action}`, {}).expect(200);
+
+    expect(await readCounts(guide)).toEqual({
+      unread_count: 0,
+      unread_request_count: 0,
+      pending_request_count: 0,
+    });
+  });
+
   test('marks one notification as read', async () => {
     const fixture = await createConfirmedBooking(server);
     await cancelAsGuide(fixture, { refund_cents: 0 });

@@ -5,6 +5,7 @@ import {
   createConfirmedBooking,
   createPendingBooking,
 } from '../support/bookingFactories.js';
+import { createBookableSlot, createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import {
   cancelAsGuide,
@@ -31,6 +32,15 @@ describe('to the client', () => {
       'Your trip is confirmed',
       `${TRIP}, for 2 people, with Nora Lind.`,
     ]);
+  });
+
+  test('names a time zone without an abbreviation by its city', async () => {
+    const { tripPackage } = await createBookableSlot(server);
+    const slot = await createSlot(server, tripPackage, { time_zone: 'America/Sao_Paulo' });
+
+    const { client } = await createConfirmedBooking(server, { slot });
+
+    expect((await readNewestText(client))[1]).toContain('Sat, Feb 6 at 1:00 PM Sao Paulo time');
   });
 
   test('gives a request’s deadline and price', async () => {

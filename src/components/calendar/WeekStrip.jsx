@@ -2,11 +2,14 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
-import { getFirstWeekday } from '../../lib/dates';
+import { countDaysBetween, getFirstWeekday } from '../../lib/dates';
 import { styles } from '../../styles/components/calendar/WeekStrip.styles';
 import { colors } from '../../styles/theme';
 import WeekStripDay from './WeekStripDay';
 
+const STRIP_HEIGHT = 72;
+// WeekCalendar can jump at most 50 weeks from where it mounted, so a farther date mounts it anew.
+const DAYS_PER_MOUNT = 168;
 const CALENDAR_THEME = { calendarBackground: colors.transparent };
 
 function createMarkings({ selectedDate, today, bookedSlotCounts }) {
@@ -33,6 +36,7 @@ export default function WeekStrip({ selectedDate, today, bookedSlotCounts, onSel
     () => createMarkings({ selectedDate, today, bookedSlotCounts }),
     [selectedDate, today, bookedSlotCounts],
   );
+  const mountIndex = Math.trunc(countDaysBetween(today, selectedDate) / DAYS_PER_MOUNT);
 
   return (
     <CalendarProvider
@@ -41,7 +45,9 @@ export default function WeekStrip({ selectedDate, today, bookedSlotCounts, onSel
       style={styles.strip}
     >
       <WeekCalendar
-        key={width}
+        key={`${width} ${mountIndex}`}
+        current={selectedDate}
+        calendarHeight={STRIP_HEIGHT}
         calendarWidth={width}
         firstDay={getFirstWeekday()}
         hideDayNames

@@ -77,7 +77,7 @@ export default function SalesChart({ sales, currency }) {
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={selectAdjacentBar}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => width > 0}
+        onStartShouldSetResponder={() => true}
         onResponderGrant={selectTouchedBar}
         onResponderMove={selectTouchedBar}
         style={styles.plot}

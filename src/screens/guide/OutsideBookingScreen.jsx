@@ -1,0 +1,157 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import GradientHeader from '../../components/GradientHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryState from '../../components/QueryState';
+import OutsideBookingForm from '../../components/sales/OutsideBookingForm';
+import Screen from '../../components/Screen';
+import SkeletonList from '../../components/SkeletonList';
+import { useBooking } from '../../hooks/bookings';
+import { useOwnGuideProfile } from '../../hooks/guideProfile';
+import { useGuideSlot } from '../../hooks/guideSlots';
+import { useSaveOutsideBooking } from '../../hooks/outsideBookings';
+import { useOwnPackages } from '../../hooks/packages';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOutsideBookingForm } from '../../hooks/useOutsideBookingForm';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { formatDateTime, formatForeignTimeZone } from '../../lib/dates';
+import {
+  createEditValues,
+  createNewValues,
+  listPackageChoices,
+} from '../../lib/outsideBookingForm';
+
+function LoadedEditor({ navigation, packages, profile, initialValues, booking, fixedSlot }) {
+  const { t } = useTranslation('sales');
+  // A refetch must not replace what the form started with.
+  const [defaultValues] = useState(initialValues);
+  const { today, time_zone: timeZone } = profile;
+  const bookingForm = useOutsideBookingForm({ defaultValues, packages, today, booking, fixedSlot });
+  const saveBooking = useSaveOutsideBooking(booking?.id);
+  const confirmSuccess = useSuccessFeedback();
+
+  function closeEditor(savedBooking) {
+    const startText = formatDateTime(savedBooking.local_date, savedBooking.local_time);
+    confirmSuccess(
+      t(booking ? 'form.saved' : 'form.added'),
+      `${savedBooking.client_name} · ${startText}`,
+    );
+    navigation.goBack();
+  }
+
+  return (
+    <OutsideBookingForm
+      bookingForm={bookingForm}
+      packages={listPackageChoices(packages, defaultValues.package_id)}
+      booking={booking}
+      isSlotFixed={Boolean(fixedSlot)}
+      timeZoneName={formatForeignTimeZone(timeZone)}
+      onSave={saveBooking.mutateAsync}
+      onSaved={closeEditor}
+    />
+  );
+}
+
+/** The booking's package may be on a later page of the list, or newer than its cached copy. */
+function BookingEditor(props) {
+  const hasPackage = props.packages.some(({ id }) => id === props.initialValues.package_id);
+  return hasPackage ? <LoadedEditor {...props} /> : <SkeletonList />;
+}
+
+function NewBooking({ date, ...editorProps }) {
+  const { t } = useTranslation('sales');
+  const { navigation, packages, profile } = editorProps;
+
+  if (packages.length === 0) {
+    return (
+      <EmptyState
+        category="paddling"
+        title={t('form.noPackages.title')}
+        message={t('form.noPackages.message')}
+        action={
+          <Button
+            variant="accent"
+            icon={Plus}
+            label={t('form.noPackages.action')}
+            requiresNetwork
+            onPress={() => navigation.navigate('PackageEditor')}
+          />
+        }
+      />
+    );
+  }
+  const initialValues = createNewValues({ packageId: packages[0].id, date: date ?? profile.today });
+  return <BookingEditor initialValues={initialValues} {...editorProps} />;
+}
+
+function WalkUp({ slotId, ...editorProps }) {
+  return (
+    <QueryState query={useGuideSlot(slotId)}>
+      {(slot) => (
+        <BookingEditor
+          initialValues={createNewValues({
+            packageId: slot.package_id,
+            slotId,
+            date: slot.local_date,
+          })}
+          fixedSlot={slot}
+          {...editorProps}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function ExistingBooking({ bookingId, ...editorProps }) {
+  return (
+    <QueryState query={useBooking(bookingId)}>
+      {(booking) => (
+        <BookingEditor
+          initialValues={createEditValues(booking)}
+          booking={booking}
+          {...editorProps}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function selectVariant({ bookingId, slotId }) {
+  if (bookingId) return { Content: ExistingBooking, titleKey: 'form.editTitle' };
+  if (slotId) return { Content: WalkUp, titleKey: 'form.walkUpTitle' };
+  return { Content: NewBooking, titleKey: 'form.addTitle' };
+}
+
+/** Params: `bookingId` edits a booking, `slotId` adds a walk-up, and `date` is a new booking's day. */
+export default function OutsideBookingScreen({ navigation, route }) {
+  const { t } = useTranslation('sales');
+  const { bookingId, slotId, date } = route.params ?? {};
+  const isOnline = useIsOnline();
+  const packagesQuery = useOwnPackages();
+  const profileQuery = useOwnGuideProfile();
+  const { Content, titleKey } = selectVariant({ bookingId, slotId });
+
+  const { hasNextPage, isError, loadMore } = packagesQuery;
+  useEffect(() => {
+    if (hasNextPage && !isError) loadMore();
+  }, [hasNextPage, isError, loadMore]);
+
+  function renderContent(profile) {
+    const editorProps = { navigation, profile, packages: packagesQuery.items };
+    return <Content bookingId={bookingId} slotId={slotId} date={date} {...editorProps} />;
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t(titleKey)} onBack={navigation.goBack} />
+      <OfflineBanner isOffline={!isOnline} />
+      <QueryState query={packagesQuery}>
+        {() => <QueryState query={profileQuery}>{renderContent}</QueryState>}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  card: { gap: spacing.card },
+  switchRow: { paddingVertical: 0 },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../hooks/services';
+import { styles } from '../styles/components/WebPageFrame.styles';
+import { colors } from '../styles/theme';
+import ErrorState from './ErrorState';
+
+/**
+ * A payment provider's page in the web view, with its loading and error states. It fills the screen
+ * below the header. Props: `url`, `returnUrl`, `onReturn`, `label`, `errorMessage`.
+ */
+export default function WebPageFrame({ url, returnUrl, onReturn, label, errorMessage }) {
+  const { t } = useTranslation();
+  const { WebPageView } = useServices();
+  const insets = useSafeAreaInsets();
+  const [status, setStatus] = useState('loading');
+
+  if (status === 'failed') {
+    return <ErrorState message={errorMessage} onRetry={() => setStatus('loading')} />;
+  }
+  return (
+    <View style={[styles.frame, { paddingBottom: insets.bottom }]}>
+      <WebPageView
+        url={url}
+        returnUrl={returnUrl}
+        accessibilityLabel={label}
+        onReturn={onReturn}
+        onLoad={() => setStatus((current) => (current === 'loading' ? 'loaded' : current))}
+        onError={() => setStatus('failed')}
+      />
+      {status === 'loading' ? (
+        <View style={styles.loading}>
+          <ActivityIndicator
+            aria-label={t('states.loading')}
+            size="large"
+            color={colors.textSecondary}
+          />
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDuration } from '../../lib/dates';
+import { styles } from '../../styles/components/catalog/DurationField.styles';
+import Button from '../Button';
+import Chip from '../Chip';
+import PickerField from '../PickerField';
+import Sheet from '../Sheet';
+import Stepper from '../Stepper';
+
+const HOUR_MIN = 60;
+const DAY_MIN = 24 * HOUR_MIN;
+const MAX_DURATION_MIN = 14 * DAY_MIN;
+const PRESETS_MIN = [1, 1.5, 2, 3, 4, 6, 8].map((hourCount) => hourCount * HOUR_MIN);
+
+const UNITS = [
+  { labelKey: 'editor.durationDays', unitMin: DAY_MIN, modulus: 15, step: 1 },
+  { labelKey: 'editor.durationHours', unitMin: HOUR_MIN, modulus: 24, step: 1 },
+  { labelKey: 'editor.durationMinutes', unitMin: 1, modulus: 60, step: 15 },
+];
+
+function DurationPicker({ initialDurationMin, onSelect }) {
+  const { t } = useTranslation('catalog');
+  const [durationMin, setDurationMin] = useState(initialDurationMin);
+
+  function renderStepper({ labelKey, unitMin, modulus, step }) {
+    const unitCount = Math.floor(durationMin / unitMin) % modulus;
+    const changeCount = (nextCount) =>
+      setDurationMin(Math.min(durationMin + (nextCount - unitCount) * unitMin, MAX_DURATION_MIN));
+    return (
+      <Stepper
+        key={labelKey}
+        label={t(labelKey)}
+        value={unitCount}
+        min={0}
+        max={modulus - step}
+        step={step}
+        onChange={changeCount}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.presets}>
+        {PRESETS_MIN.map((presetMin) => (
+          <Chip
+            key={presetMin}
+            label={formatDuration(presetMin)}
+            isSelected={presetMin === durationMin}
+            onPress={() => onSelect(presetMin)}
+          />
+        ))}
+      </View>
+      {UNITS.map(renderStepper)}
+      <Button
+        label={t('editor.durationConfirm', {
+          duration: formatDuration(durationMin, { long: true }),
+        })}
+        disabled={durationMin === 0}
+        onPress={() => onSelect(durationMin)}
+      />
+    </>
+  );
+}
+
+/** Chooses a number of minutes, up to 14 days. Props: `value`, `onChange`, and PickerField's. */
+export default function DurationField({ label, value, onChange, ...fieldProps }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDuration(durationMin) {
+    setIsOpen(false);
+    onChange(durationMin);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        valueText={formatDuration(value)}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
+        <DurationPicker initialDurationMin={value} onSelect={selectDuration} />
+      </Sheet>
+    </>
+  );
+}

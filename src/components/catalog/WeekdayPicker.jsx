@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { formatWeekday, getFirstWeekday } from '../../lib/dates';
+import { styles } from '../../styles/components/catalog/WeekdayPicker.styles';
+import { fontScaleLimits } from '../../styles/theme';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+const DAYS_PER_WEEK = 7;
+
+/** Seven toggles in the device's week order. `value` lists weekday indexes; 0 is Sunday. */
+export default function WeekdayPicker({ value, onChange }) {
+  const weekdays = Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (getFirstWeekday() + index) % DAYS_PER_WEEK,
+  );
+
+  function toggleWeekday(weekday) {
+    const otherWeekdays = value.filter((selectedWeekday) => selectedWeekday !== weekday);
+    onChange(value.includes(weekday) ? otherWeekdays : [...otherWeekdays, weekday].sort());
+  }
+
+  return (
+    <View style={styles.week}>
+      {weekdays.map((weekday) => {
+        const isSelected = value.includes(weekday);
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-label={formatWeekday(weekday, 'weekdayLong')}
+            aria-checked={isSelected}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.target}
+          >
+            <View style={[styles.circle, isSelected && styles.selected]}>
+              <Text
+                variant="bodyStrong"
+                tone={isSelected ? 'onHeader' : 'default'}
+                maxFontSizeMultiplier={fontScaleLimits.compact}
+              >
+                {formatWeekday(weekday, 'weekdayNarrow')}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

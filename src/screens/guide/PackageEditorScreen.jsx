@@ -1,0 +1,201 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import BottomBar from '../../components/BottomBar';
+import Button from '../../components/Button';
+import FormSkeleton from '../../components/catalog/FormSkeleton';
+import PackageForm from '../../components/catalog/PackageForm';
+import SetupPrompt from '../../components/catalog/SetupPrompt';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardSheet from '../../components/DiscardSheet';
+import FormErrorBanner from '../../components/FormErrorBanner';
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import { useOwnGuideProfile } from '../../hooks/guideProfile';
+import {
+  useCurrencies,
+  useDuplicatePackage,
+  useEditedPackage,
+  useSavePackage,
+} from '../../hooks/packages';
+import { useServices } from '../../hooks/services';
+import { useCurrentUser } from '../../hooks/session';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { usePackagePhotos } from '../../hooks/usePackagePhotos';
+import { getErrorMessage } from '../../lib/api/errors';
+import {
+  createNewPackageValues,
+  createPackageInput,
+  createPackageValues,
+  PACKAGE_FIELD_NAMES,
+} from '../../lib/packageForm';
+import { showToast } from '../../lib/toast';
+
+function DuplicateButton({ packageId, onDuplicated }) {
+  const { t } = useTranslation('catalog');
+  const duplicate = useDuplicatePackage();
+
+  async function duplicatePackage() {
+    try {
+      const copy = await duplicate.mutateAsync(packageId);
+      showToast({ title: t('editor.duplicated'), message: t('editor.duplicatedMessage') });
+      onDuplicated(copy.id);
+    } catch (error) {
+      const message = getErrorMessage(error);
+      showToast({ type: 'error', title: t('editor.duplicateFailed'), message });
+    }
+  }
+
+  return (
+    <Button
+      variant="outline"
+      icon={Copy}
+      label={t('editor.duplicate')}
+      isLoading={duplicate.isPending}
+      requiresNetwork
+      onPress={duplicatePackage}
+    />
+  );
+}
+
+/** `tripPackage` is null for a new package. */
+function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes }) {
+  const { t } = useTranslation('catalog');
+  const { haptics } = useServices();
+  const form = useForm({
+    defaultValues: tripPackage
+      ? createPackageValues(tripPackage)
+      : createNewPackageValues(profile, currencyCodes),
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const [isPreviewSheetOpen, setIsPreviewSheetOpen] = useState(false);
+  const savePackage = useSavePackage(tripPackage?.id);
+  const photos = usePackagePhotos(tripPackage);
+  const { allowLeave, sheetProps } = useDiscardGuard(isDirty || photos.hasDrafts);
+  const offlineStatus = useOfflineStatus();
+
+  const openPreview = () => navigation.navigate('PackageDetail', { packageId: tripPackage.id });
+
+  async function saveAndClose(values) {
+    const savedPackage = await savePackage.mutateAsync(createPackageInput(values));
+    photos.uploadDrafts(savedPackage.id);
+    haptics.notifySuccess();
+    showToast({ title: t('editor.saved') });
+    allowLeave();
+    navigation.goBack();
+  }
+
+  async function saveAndPreview(values) {
+    await savePackage.mutateAsync(createPackageInput(values));
+    form.reset(values);
+    openPreview();
+  }
+
+  const submit = useFormSubmit(form, saveAndClose, PACKAGE_FIELD_NAMES);
+  const submitForPreview = useFormSubmit(form, saveAndPreview, PACKAGE_FIELD_NAMES);
+
+  function confirmPreview() {
+    setIsPreviewSheetOpen(false);
+    submitForPreview();
+  }
+
+  function openCopy(packageId) {
+    // Unsaved edits stay in this editor, underneath the copy's.
+    if (isDirty) navigation.push('PackageEditor', { packageId });
+    else navigation.replace('PackageEditor', { packageId });
+  }
+
+  const previewButton = (
+    <HeaderButton
+      icon={Eye}
+      label={t('editor.preview')}
+      requiresNetwork
+      onPress={isDirty ? () => setIsPreviewSheetOpen(true) : openPreview}
+    />
+  );
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={title}
+        onBack={navigation.goBack}
+        actions={tripPackage ? previewButton : null}
+      />
+      <OfflineBanner {...offlineStatus} />
+      <PackageForm
+        form={form}
+        profile={profile}
+        currencyCodes={currencyCodes}
+        photoGridProps={photos.gridProps}
+        unbookableReason={tripPackage?.unbookable_reason}
+        onOpenPayouts={() => navigation.navigate('Payouts')}
+      >
+        {tripPackage ? (
+          <DuplicateButton packageId={tripPackage.id} onDuplicated={openCopy} />
+        ) : null}
+      </PackageForm>
+      <BottomBar>
+        <FormErrorBanner control={form.control} />
+        <Button
+          label={t('editor.save')}
+          isLoading={isSubmitting}
+          requiresNetwork
+          onPress={submit}
+        />
+      </BottomBar>
+      <ConfirmSheet
+        isOpen={isPreviewSheetOpen}
+        onClose={() => setIsPreviewSheetOpen(false)}
+        title={t('editor.previewUnsavedTitle')}
+        message={t('editor.previewUnsavedMessage')}
+        confirmLabel={t('editor.saveAndPreview')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={confirmPreview}
+      />
+      <DiscardSheet {...sheetProps} />
+    </Screen>
+  );
+}
+
+export default function PackageEditorScreen({ navigation, route }) {
+  const { t } = useTranslation('catalog');
+  const packageId = route.params?.packageId;
+  const hasProfile = useCurrentUser().has_guide_profile;
+  const profileQuery = useOwnGuideProfile();
+  const currenciesQuery = useCurrencies();
+  const packageQuery = useEditedPackage(packageId);
+  const title = t(packageId ? 'editor.editTitle' : 'editor.newTitle');
+  const queries = [profileQuery, currenciesQuery, packageQuery];
+  const unloadedQuery = queries.find((query) => query.data === undefined);
+
+  if (unloadedQuery) {
+    return (
+      <Screen>
+        <GradientHeader title={title} onBack={navigation.goBack} />
+        {hasProfile ? (
+          <QueryState query={unloadedQuery} skeleton={<FormSkeleton />} />
+        ) : (
+          <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <PackageEditor
+      key={packageId}
+      navigation={navigation}
+      title={title}
+      tripPackage={packageQuery.data}
+      profile={profileQuery.data}
+      currencyCodes={currenciesQuery.data.items.map(({ code }) => code)}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  titled: { marginTop: spacing.md },
+});

@@ -1,0 +1,109 @@
+const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+
+const DAY_SECONDS = 24 * 60 * 60;
+
+async function createBookedTrip(api, packageFields) {
+  const guide = await createGuide(api);
+  const tripPackage = await createPackage(guide, packageFields);
+  const [slot] = await listSlots(api, tripPackage.id);
+  const client = await api.createUser();
+  return { guide, client, booking: await createBooking(client, { slot }) };
+}
+
+const getInboxTab = (page) => page.getByRole('tab', { name: /^Inbox/ });
+
+test('a notification opens its booking and leaves the badge', async ({ page, api, app }) => {
+  const { client, booking } = await createBookedTrip(api);
+  await app.open({ as: client });
+  await expect(getInboxTab(page)).toContainText('1');
+  await app.openTab('Inbox');
+
+  await page.getByRole('button', { name: 'Unread. Your trip is confirmed' }).click();
+
+  await expect(page.getByText(booking.reference)).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(getInboxTab(page)).toHaveText('Inbox');
+});
+
+test('Mark all read clears the badge', async ({ page, api, app }) => {
+  const { guide } = await createBookedTrip(api);
+  await app.open({ as: guide });
+  await expect(getInboxTab(page)).toContainText('1');
+  await app.openTab('Inbox');
+
+  await page.getByRole('button', { name: 'Mark all read' }).click();
+
+  await expect(page.getByRole('button', { name: /^New booking from Jo Rivera/ })).toBeVisible();
+  await expect(getInboxTab(page)).toHaveText('Inbox');
+});
+
+test('a guide approves a request in two taps', async ({ page, api, app }) => {
+  const { guide, client, booking } = await createBookedTrip(api, { booking_mode: 'request' });
+  await app.open({ as: guide });
+
+  await app.openTab('Inbox');
+  await page.getByRole('button', { name: /^Approve/ }).click();
+
+  await expect
+    .poll(async () => (await client.get(`/bookings/${booking.id}`)).status)
+    .toBe('confirmed');
+});
+
+test('a review prompt opens the review form', async ({ page, api, app }) => {
+  const { client } = await createBookedTrip(api);
+  await api.advanceClock(7 * DAY_SECONDS);
+  await app.open({ as: client });
+  await app.openTab('Inbox');
+
+  await page.getByRole('button', { name: 'How was your trip?' }).click();
+
+  await expect(page.getByRole('radio', { name: /5 stars/ })).toBeVisible();
+});
+
+test('allowing pushes registers the device', async ({ page, api, app }) => {
+  await app.open({ as: await api.createUser() });
+  await app.openTab('Inbox');
+  const registration = page.waitForResponse(
+    (response) => response.url().endsWith('/me/device-token') && response.request().postData(),
+  );
+
+  await page.getByRole('button', { name: 'Notify me' }).click();
+
+  expect((await registration).status()).toBe(204);
+});
+
+test('the list works after the push permission is refused', async ({ page, api, app }) => {
+  const { client } = await createBookedTrip(api);
+  await app.open({ as: client, storage: { 'preview.pushAnswer': 'blocked' } });
+  await app.openTab('Inbox');
+
+  await page.getByRole('button', { name: 'Notify me' }).click();
+
+  await expect(page.getByText('Notifications are off.')).toBeVisible();
+  await expect(page.getByText('Your trip is confirmed')).toBeVisible();
+});
+
+test('a push tap opens the Inbox from a stack screen', async ({ page, api, app }) => {
+  const { guide } = await createBookedTrip(api);
+  await app.open({ as: guide, path: `/g/${guide.profile.slug}` });
+
+  await page.evaluate(() => window.dispatchEvent(new Event('preview:pushTap')));
+
+  await expect(page.getByText('New booking from Jo Rivera')).toBeVisible();
+});
+
+test('a calendar feed lists bookings until it is turned off', async ({ page, api, app }) => {
+  const { guide } = await createBookedTrip(api);
+  await app.open({ as: guide });
+  await app.openTab('Profile');
+  await page.getByRole('button', { name: 'Calendar feed' }).click();
+
+  await page.getByRole('button', { name: 'Create my private link' }).click();
+  const feedUrl = await page.getByText(/bookings\.ics$/).textContent();
+  expect(await (await fetch(feedUrl)).text()).toContain('SUMMARY:Jo Rivera (2) · Morning float');
+
+  await page.getByRole('button', { name: 'Turn off the feed' }).click();
+  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Create my private link' })).toBeVisible();
+  expect((await fetch(feedUrl)).status).toBe(404);
+});

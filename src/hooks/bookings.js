@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
@@ -7,6 +7,7 @@ import {
   cancelBooking,
   declineBooking,
   getBooking,
+  getBookingCalendarFile,
   listBookings,
   recordPayment,
   refundBooking,
@@ -20,6 +21,7 @@ import {
   usePagedQuery,
   useScreenQuery,
 } from './queries';
+import { useServices } from './services';
 
 const CAPTURE_POLL_INTERVAL_MS = 3000;
 const PENDING_POLL_INTERVAL_MS = 15_000;
@@ -90,6 +92,19 @@ export function useBookingSearch(searchText) {
     queryKey: ['bookings', 'guide', { q }],
     fetchPage: (cursor) => listBookings({ role: 'guide', q, cursor }),
     placeholderData: keepPreviousData,
+  });
+}
+
+/** Its variable is the booking, whose calendar file goes to the share sheet. */
+export function useBookingCalendarExport() {
+  const { share } = useServices();
+  return useMutation({
+    mutationFn: async ({ id, reference }) =>
+      share.shareFile({
+        fileName: `trailhand-${reference}.ics`,
+        mimeType: 'text/calendar',
+        content: await getBookingCalendarFile(id),
+      }),
   });
 }
 

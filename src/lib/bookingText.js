@@ -1,5 +1,13 @@
 import { i18n } from '../locales/i18n';
-import { formatDate, formatDateTime, formatTime, formatTimeRange } from './dates';
+import {
+  formatDate,
+  formatDateTime,
+  formatForeignTimeZone,
+  formatTime,
+  formatTimeRange,
+  toLocalDate,
+} from './dates';
+import { formatMoney } from './money';
 
 export function getFirstName(displayName) {
   return displayName.trim().split(/\s+/)[0];
@@ -41,4 +49,32 @@ export function formatZonedTimeRange(slot) {
       ? joinDetails(formatDate(date), formatTimeRange(time, endTime))
       : `${formatDateTime(date, time)} – ${joinDetails(formatDate(endDate), formatTime(endTime))}`;
   return appendZone(text, slot);
+}
+
+/** "$85 × 3 people" or "Private trip · 3 people", for a quote or a booking. */
+export function formatPriceBreakdown(pricing, partySize) {
+  return i18n.t(`booking:breakdown.${pricing.pricing_unit}`, {
+    price: formatMoney(pricing.unit_price_cents, pricing.currency, { compact: true }),
+    people: formatPartySize(partySize),
+  });
+}
+
+function formatTripStart(booking) {
+  const { local_date: date, local_time: time } = booking;
+  if (!booking.is_upcoming) {
+    const isCurrentYear = date.startsWith(toLocalDate().slice(0, 4));
+    return formatDate(date, isCurrentYear ? 'default' : 'dayMonthYear');
+  }
+  const isForeignZone = formatForeignTimeZone(booking.time_zone) !== null;
+  return isForeignZone ? formatZonedTime(booking) : formatDateTime(date, time);
+}
+
+/** "Sat, Jun 12 · 9:00 AM · 3 people". A past trip has no time. */
+export function formatTripSummary(booking) {
+  return joinDetails(formatTripStart(booking), formatPartySize(booking.party_size));
+}
+
+/** A client without an account or an email address gets no notification of a change. */
+export function isClientNotified(booking) {
+  return Boolean(booking.client_id ?? booking.client_email);
 }

@@ -1,10 +1,10 @@
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAmountForm } from '../../hooks/useAmountForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { getWordingValues } from '../../lib/bookingText';
-import { formatMoney, formatMoneyInput, parseMoney } from '../../lib/money';
+import { formatMoney } from '../../lib/money';
 import Button from '../Button';
 import Card from '../Card';
 import FormErrorBanner from '../FormErrorBanner';
@@ -15,12 +15,7 @@ import AmountField from './AmountField';
 function PaymentForm({ booking, onSubmit }) {
   const { t } = useTranslation('booking');
   const { currency, due_cents: dueCents } = booking;
-  const form = useForm({
-    mode: 'onChange',
-    defaultValues: { amount: formatMoneyInput(dueCents, currency) },
-  });
-  const amount = useWatch({ control: form.control, name: 'amount' });
-  const amountCents = parseMoney(amount, currency) ?? 0;
+  const { form, amountCents } = useAmountForm({ currency, initialCents: dueCents });
   const submit = useFormSubmit(form, () => onSubmit(amountCents), { amount_cents: 'amount' });
 
   return (

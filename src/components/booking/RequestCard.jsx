@@ -11,6 +11,7 @@ import Avatar from '../Avatar';
 import Card from '../Card';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import NoteBlock from './NoteBlock';
 import RequestButtons from './RequestButtons';
 import TimeLeftBadge from './TimeLeftBadge';
 
@@ -45,11 +46,7 @@ export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
           </View>
           {booking.is_capturing ? null : <TimeLeftBadge deadline={booking.expires_at} />}
         </View>
-        {booking.contact_note ? (
-          <View style={styles.note}>
-            <Text numberOfLines={4}>{booking.contact_note}</Text>
-          </View>
-        ) : null}
+        <NoteBlock text={booking.contact_note} numberOfLines={4} />
       </Touchable>
       <RequestButtons booking={booking} onApprove={onApprove} onDecline={onDecline} />
     </Card>

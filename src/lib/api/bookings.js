@@ -15,6 +15,11 @@ export function listBookings(params) {
   return apiClient.get('/me/bookings', { params });
 }
 
+/** @returns {Promise<string>} The text of an iCalendar file. */
+export function getBookingCalendarFile(bookingId) {
+  return apiClient.get(`/bookings/${bookingId}/calendar.ics`);
+}
+
 /**
  * Returns the call for the endpoint `action` of a booking. Its input is `bookingId` and the fields
  * of the request body.

@@ -1,1 +1,12 @@
-export const bookingRoutes = [];
+import CheckoutScreen from '../../screens/client/CheckoutScreen';
+import ClientBookingScreen from '../../screens/client/ClientBookingScreen';
+import GuideBookingScreen from '../../screens/guide/GuideBookingScreen';
+import RescheduleBookingScreen from '../../screens/guide/RescheduleBookingScreen';
+
+export const bookingRoutes = [
+  // A visitor sees the total and the policy first, and signs in from the screen.
+  { name: 'Checkout', component: CheckoutScreen },
+  { name: 'ClientBooking', component: ClientBookingScreen, isSignInRequired: true },
+  { name: 'GuideBooking', component: GuideBookingScreen, isSignInRequired: true },
+  { name: 'RescheduleBooking', component: RescheduleBookingScreen, isSignInRequired: true },
+];

@@ -1,5 +1,74 @@
-import { View } from 'react-native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function MyTripsScreen() {
-  return <View />;
+import NextTripCard from '../../components/booking/NextTripCard';
+import TripRow from '../../components/booking/TripRow';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import GradientHeader from '../../components/GradientHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import { useClientBookings } from '../../hooks/bookings';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+
+/** Returns the bookings of all pages, with a heading row before each section that has any. */
+function listRows(data) {
+  const bookings = data.pages.flatMap((page) => page.items);
+  const sections = {
+    upcoming: bookings.filter((booking) => booking.is_upcoming),
+    past: bookings.filter((booking) => !booking.is_upcoming),
+  };
+  return Object.entries(sections).flatMap(([id, items]) =>
+    items.length > 0 ? [{ id, isHeading: true }, ...items] : [],
+  );
+}
+
+export default function MyTripsScreen({ navigation }) {
+  const { t } = useTranslation('booking');
+  const query = useClientBookings();
+  const offlineStatus = useOfflineStatus(query);
+  const nextBookingId = query.items.find((booking) => booking.is_upcoming)?.id;
+
+  const openBooking = useCallback(
+    (bookingId) => navigation.navigate('ClientBooking', { bookingId }),
+    [navigation],
+  );
+  const openReview = useCallback(
+    (bookingId) => navigation.navigate('WriteReview', { bookingId }),
+    [navigation],
+  );
+
+  function renderRow({ item }) {
+    if (item.isHeading) return <SectionHeader title={t(`trips.${item.id}`)} />;
+    if (item.id === nextBookingId) return <NextTripCard booking={item} onOpen={openBooking} />;
+    return <TripRow booking={item} onOpen={openBooking} onReview={openReview} />;
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t('trips.title')} />
+      <OfflineBanner {...offlineStatus} />
+      <PagedList
+        query={query}
+        getItems={listRows}
+        renderItem={renderRow}
+        emptyState={
+          <EmptyState
+            category="hiking"
+            title={t('trips.emptyTitle')}
+            message={t('trips.emptyMessage')}
+            action={
+              <Button
+                variant="accent"
+                label={t('trips.emptyAction')}
+                onPress={() => navigation.navigate('Explore')}
+              />
+            }
+          />
+        }
+      />
+    </Screen>
+  );
 }

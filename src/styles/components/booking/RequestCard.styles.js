@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, layout, radius, spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   card: { gap: spacing.md },
@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
   schedule: { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
   date: { ...layout.row, flexShrink: 1, gap: spacing.xs },
   dateText: { flexShrink: 1 },
-  note: { padding: spacing.md, borderRadius: radius.input, backgroundColor: colors.subtle },
 });

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatPriceBreakdown, formatZonedTimeRange, getFirstName } from '../../lib/bookingText';
+import { formatMoney } from '../../lib/money';
+import { styles } from '../../styles/components/booking/CheckoutForm.styles';
+import Button from '../Button';
+import Card from '../Card';
+import Divider from '../Divider';
+import FormField from '../FormField';
+import FormScrollView from '../FormScrollView';
+import PackageRow from '../PackageRow';
+import PhoneField from '../PhoneField';
+import Stepper from '../Stepper';
+import SummaryRow from '../SummaryRow';
+import Text from '../Text';
+import CheckoutTerms from './CheckoutTerms';
+import { MAX_NOTE_LENGTH } from './MessageField';
+
+function PriceSummary({ quote, partySize, amountCents }) {
+  const { t } = useTranslation('booking');
+  const total = amountCents > 0 ? formatMoney(amountCents, quote.currency) : t('price.free');
+
+  return (
+    <Card>
+      {amountCents > 0 ? (
+        <>
+          <SummaryRow label={formatPriceBreakdown(quote, partySize)} value={total} />
+          <SummaryRow label={t('checkout.fee')} value={t('checkout.noFee')} tone="success" />
+          <Divider />
+        </>
+      ) : null}
+      <SummaryRow isTotal label={t('total')} value={total} />
+    </Card>
+  );
+}
+
+/** `amountCents` is the total for `partySize`, or undefined when the party does not fit. */
+export default function CheckoutForm({ control, quote, partySize, amountCents, onChangeTime }) {
+  const { t } = useTranslation('booking');
+  const guide = getFirstName(quote.guide_name);
+  const seatCount = quote.slot.seats_available;
+  const seatsKey = quote.pricing_unit === 'group' ? 'checkout.groupSeats' : 'seatsLeft';
+
+  return (
+    <FormScrollView>
+      <Card>
+        <PackageRow
+          isBare
+          title={quote.package_title}
+          subtitle={formatZonedTimeRange(quote.slot)}
+          photoUrl={quote.cover_url}
+          category={quote.category}
+          thumbnailSize={64}
+        >
+          <Text variant="secondary" style={styles.guideName}>
+            {t('checkout.withGuide', { name: quote.guide_name })}
+          </Text>
+          <Button
+            isSmall
+            requiresNetwork
+            variant="link"
+            label={t('checkout.change')}
+            aria-label={t('checkout.changeTime')}
+            onPress={onChangeTime}
+            style={styles.changeButton}
+          />
+        </PackageRow>
+        <Divider />
+        <FormField
+          control={control}
+          name="party_size"
+          component={Stepper}
+          label={t('checkout.partySize')}
+          hint={seatCount > 0 ? t(seatsKey, { count: seatCount }) : t('checkout.noSeats')}
+          max={Math.max(quote.totals.length, 1)}
+          disabled={seatCount === 0}
+        />
+      </Card>
+      <FormField
+        control={control}
+        name="client_phone"
+        component={PhoneField}
+        label={t('checkout.phone')}
+        placeholder={t('checkout.phonePlaceholder', { guide })}
+      />
+      <FormField
+        control={control}
+        name="contact_note"
+        label={t('checkout.note', { guide })}
+        placeholder={t('checkout.notePlaceholder')}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+        inputStyle={styles.noteInput}
+      />
+      {amountCents === undefined ? null : (
+        <>
+          <PriceSummary quote={quote} partySize={partySize} amountCents={amountCents} />
+          <CheckoutTerms quote={quote} amountCents={amountCents} />
+        </>
+      )}
+    </FormScrollView>
+  );
+}

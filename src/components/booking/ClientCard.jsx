@@ -1,0 +1,64 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  formatPartySize,
+  formatZonedTimeRange,
+  getWordingValues,
+  joinDetails,
+} from '../../lib/bookingText';
+import { formatPhone } from '../../lib/phone';
+import { styles } from '../../styles/components/booking/ClientCard.styles';
+import Avatar from '../Avatar';
+import Badge from '../Badge';
+import Card from '../Card';
+import ContactButtons from '../ContactButtons';
+import Divider from '../Divider';
+import ListRow from '../ListRow';
+import Stars from '../Stars';
+import BookingStatusBadge from './BookingStatusBadge';
+import NoteBlock from './NoteBlock';
+import TimeLeftBadge from './TimeLeftBadge';
+
+const ATTENDANCE_TONES = { checked_in: 'success', no_show: 'danger' };
+
+/** Who booked what, as the guide sees it. Props: `booking`. */
+export default function ClientCard({ booking }) {
+  const { t } = useTranslation('booking');
+  const { client_name: name, client_phone: phone, attendance } = booking;
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={joinDetails(formatPartySize(booking.party_size), formatPhone(phone))}
+        trailing={<ContactButtons phone={phone} name={name} />}
+        style={styles.row}
+      />
+      <Divider />
+      <ListRow
+        icon={Calendar}
+        title={formatZonedTimeRange(booking)}
+        subtitle={booking.package_title}
+        style={styles.row}
+      />
+      <View style={styles.badges}>
+        <BookingStatusBadge booking={booking} />
+        {booking.allowed_actions.includes('approve') ? (
+          <TimeLeftBadge deadline={booking.expires_at} />
+        ) : null}
+        {attendance ? (
+          <Badge tone={ATTENDANCE_TONES[attendance]} label={t(`guide.attendance.${attendance}`)} />
+        ) : null}
+        {booking.review ? <Stars rating={booking.review.rating} /> : null}
+      </View>
+      <NoteBlock
+        label={t(`guide.note.${booking.source}`, getWordingValues(booking))}
+        text={booking.contact_note}
+      />
+      <NoteBlock label={t('guide.ownMessage')} text={booking.guide_message} />
+    </Card>
+  );
+}

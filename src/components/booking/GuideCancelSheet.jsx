@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAmountForm } from '../../hooks/useAmountForm';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { getWordingValues, isClientNotified } from '../../lib/bookingText';
+import Button from '../Button';
+import FormErrorBanner from '../FormErrorBanner';
+import Sheet from '../Sheet';
+import MessageField from './MessageField';
+import RefundFields from './RefundFields';
+
+function CancelForm({ booking, onCancelBooking }) {
+  const { t } = useTranslation('booking');
+  const { currency, refundable_cents: refundableCents } = booking;
+  const { form, amountCents } = useAmountForm({
+    currency,
+    initialCents: refundableCents,
+    otherDefaults: { message: '' },
+  });
+  const submit = useFormSubmit(form, ({ message }) =>
+    onCancelBooking({ refund_cents: amountCents, message }),
+  );
+
+  function getSubmitKey() {
+    if (amountCents > 0) return 'refund';
+    return refundableCents > 0 ? 'noRefund' : 'unpaid';
+  }
+
+  return (
+    <>
+      {refundableCents > 0 ? (
+        <RefundFields
+          form={form}
+          booking={booking}
+          amountCents={amountCents}
+          purpose="cancellation"
+        />
+      ) : null}
+      {isClientNotified(booking) ? (
+        <MessageField control={form.control} recipientName={getWordingValues(booking).client} />
+      ) : null}
+      <FormErrorBanner control={form.control} />
+      <Button
+        requiresNetwork
+        variant="danger"
+        label={t(`guideCancel.submit.${getSubmitKey()}`, { amountCents, currency })}
+        isLoading={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+/** `onCancelBooking` takes the request body and may reject. Other props go to Sheet. */
+export default function GuideCancelSheet({ booking, onCancelBooking, ...sheetProps }) {
+  const { t } = useTranslation('booking');
+  const values = getWordingValues(booking);
+  const effectKey = isClientNotified(booking) ? 'notified' : 'notNotified';
+
+  return (
+    <Sheet
+      title={t('guideCancel.title', values)}
+      subtitle={t(`guideCancel.${effectKey}`, values)}
+      {...sheetProps}
+    >
+      <CancelForm booking={booking} onCancelBooking={onCancelBooking} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getWordingValues } from '../../lib/bookingText';
+import { styles } from '../../styles/components/booking/GuideCard.styles';
+import Avatar from '../Avatar';
+import Card from '../Card';
+import ContactButtons from '../ContactButtons';
+import ListRow from '../ListRow';
+import NoteBlock from './NoteBlock';
+
+/** The guide of `booking`, their latest message, and the client's own note. */
+export default function GuideCard({ booking, onOpenProfile }) {
+  const { t } = useTranslation('booking');
+  const { guide } = booking;
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <ListRow
+          leading={<Avatar name={guide.display_name} photoUrl={guide.photo_url} />}
+          title={guide.display_name}
+          subtitle={t('client.yourGuide')}
+          hasChevron={!guide.phone}
+          onPress={onOpenProfile}
+          style={styles.guide}
+        />
+        <ContactButtons phone={guide.phone} name={guide.display_name} />
+      </View>
+      <NoteBlock
+        label={t('client.guideMessage', getWordingValues(booking))}
+        text={booking.guide_message}
+      />
+      <NoteBlock label={t('client.ownNote')} text={booking.is_upcoming && booking.contact_note} />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  formatPartySize,
+  getWordingValues,
+  isClientNotified,
+  joinDetails,
+} from '../../lib/bookingText';
+import { formatDateTime } from '../../lib/dates';
+import Avatar from '../Avatar';
+import Banner from '../Banner';
+import FormScrollView from '../FormScrollView';
+import ListCard from '../ListCard';
+import QueryState from '../QueryState';
+import SectionHeader from '../SectionHeader';
+import SlotPicker from '../SlotPicker';
+import MessageField from './MessageField';
+import SlotPickerSkeleton from './SlotPickerSkeleton';
+
+const WARNING_REASONS = ['blocked', 'overlap'];
+
+/** A guide may use any slot with free seats, also one that clients cannot book. */
+function listTargetSlots(slots, booking) {
+  return slots
+    .filter((slot) => slot.id !== booking.slot_id)
+    .map((slot) => ({ ...slot, seats_available: slot.seats_left - slot.seats_held }));
+}
+
+export default function RescheduleForm({
+  control,
+  booking,
+  slotsQuery,
+  selectedSlotId,
+  onSelectSlot,
+}) {
+  const { t } = useTranslation('booking');
+  const values = getWordingValues(booking);
+  const isNotified = isClientNotified(booking);
+  const currentRow = {
+    leading: <Avatar name={booking.client_name} />,
+    title: joinDetails(booking.client_name, formatPartySize(booking.party_size)),
+    subtitle: t('reschedule.current', {
+      title: booking.package_title,
+      time: formatDateTime(booking.local_date, booking.local_time),
+    }),
+  };
+
+  function getCaption({ unavailable_reason: reason, seats_available: seatCount }) {
+    const hasWarning = seatCount >= booking.party_size && WARNING_REASONS.includes(reason);
+    return hasWarning ? t(`reschedule.captions.${reason}`) : undefined;
+  }
+
+  return (
+    <FormScrollView>
+      <ListCard rows={[currentRow]} />
+      <SectionHeader title={t('reschedule.newTime')} />
+      <QueryState isCompact query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
+        {(slots) => (
+          <SlotPicker
+            slots={listTargetSlots(slots, booking)}
+            partySize={booking.party_size}
+            initialDate={booking.local_date}
+            selectedSlotId={selectedSlotId}
+            getCaption={getCaption}
+            onSelect={onSelectSlot}
+          />
+        )}
+      </QueryState>
+      {isNotified ? <MessageField control={control} recipientName={values.client} /> : null}
+      <Banner message={t(isNotified ? 'reschedule.notified' : 'reschedule.notNotified', values)} />
+    </FormScrollView>
+  );
+}

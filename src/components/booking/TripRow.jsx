@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { formatTripSummary } from '../../lib/bookingText';
+import { layout } from '../../styles/theme';
+import Button from '../Button';
+import PackageRow from '../PackageRow';
+import Stars from '../Stars';
+import BookingStatusBadge from './BookingStatusBadge';
+
+/** A booking in My Trips. `onOpen` and `onReview` receive its id. */
+function TripRow({ booking, onOpen, onReview }) {
+  const { t } = useTranslation('booking');
+  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+  const reviewButton = (
+    <Button
+      isSmall
+      requiresNetwork
+      label={t('trips.review')}
+      aria-label={t('trips.reviewTrip', { title: booking.package_title })}
+      onPress={() => onReview(booking.id)}
+    />
+  );
+
+  return (
+    <PackageRow
+      title={booking.package_title}
+      subtitle={formatTripSummary(booking)}
+      photoUrl={booking.cover_url}
+      category={booking.category}
+      thumbnailSize={isNarrow ? 48 : 64}
+      action={booking.allowed_actions.includes('review') ? reviewButton : null}
+      onPress={() => onOpen(booking.id)}
+    >
+      <BookingStatusBadge booking={booking} />
+      {booking.review ? <Stars rating={booking.review.rating} /> : null}
+    </PackageRow>
+  );
+}
+
+export default memo(TripRow);

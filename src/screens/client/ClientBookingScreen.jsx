@@ -1,0 +1,133 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import BookingContent from '../../components/booking/BookingContent';
+import BookingSuccess from '../../components/booking/BookingSuccess';
+import ClientActions from '../../components/booking/ClientActions';
+import ClientCancelSheet from '../../components/booking/ClientCancelSheet';
+import ClientHeadline from '../../components/booking/ClientHeadline';
+import GuideCard from '../../components/booking/GuideCard';
+import MeetingPointCard from '../../components/booking/MeetingPointCard';
+import Receipt from '../../components/booking/Receipt';
+import ReviewPrompt from '../../components/booking/ReviewPrompt';
+import StatusNotice from '../../components/booking/StatusNotice';
+import GradientHeader from '../../components/GradientHeader';
+import HeaderButton from '../../components/HeaderButton';
+import PushPermissionCard from '../../components/notifications/PushPermissionCard';
+import Screen from '../../components/Screen';
+import SkeletonList from '../../components/SkeletonList';
+import { useBookingCalendarExport, useCancelBooking } from '../../hooks/bookings';
+import { usePushPrompt } from '../../hooks/pushPermission';
+import { useServices } from '../../hooks/services';
+import { useOpenMaps } from '../../hooks/useOpenMaps';
+import { useRoleBooking } from '../../hooks/useRoleBooking';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { formatZonedTime, joinDetails } from '../../lib/bookingText';
+import { showErrorToast } from '../../lib/toast';
+
+/** With the param `isNew`, the screen opens with the confirmation of a booking just made. */
+export default function ClientBookingScreen({ navigation, route }) {
+  const { bookingId, isNew } = route.params;
+  const { t } = useTranslation('booking');
+  const { share } = useServices();
+  const openMaps = useOpenMaps();
+  const confirmSuccess = useSuccessFeedback();
+  const pushPrompt = usePushPrompt();
+  const query = useRoleBooking(bookingId, 'client');
+  const cancelBooking = useCancelBooking();
+  const calendarExport = useBookingCalendarExport();
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const booking = query.data;
+
+  function shareTrip() {
+    const details = booking.is_upcoming
+      ? [formatZonedTime(booking), booking.meeting_point.name]
+      : [];
+    share.shareText({
+      message: joinDetails(booking.package_title, ...details),
+      url: booking.package_url,
+    });
+  }
+
+  function openCancelSheet() {
+    cancelBooking.reset();
+    setIsCancelSheetOpen(true);
+  }
+
+  function handleCancelled({ end_reason: endReason }) {
+    setIsCancelSheetOpen(false);
+    confirmSuccess(t(endReason === 'withdrawn' ? 'withdraw.done' : 'clientCancel.done'));
+  }
+
+  function submitCancellation() {
+    const input = { bookingId, refund_cents: booking.cancellation_refund_cents };
+    cancelBooking.mutate(input, { onSuccess: handleCancelled });
+  }
+
+  function renderBooking() {
+    return (
+      <>
+        {isNew && booking.is_upcoming ? (
+          <BookingSuccess booking={booking} />
+        ) : (
+          <StatusNotice booking={booking} />
+        )}
+        <ReviewPrompt
+          booking={booking}
+          onReview={() => navigation.navigate('WriteReview', { bookingId })}
+        />
+        {booking.is_upcoming ? (
+          <MeetingPointCard
+            booking={booking}
+            isExporting={calendarExport.isPending}
+            onOpenMaps={() => openMaps(booking.meeting_point)}
+            onAddToCalendar={() => calendarExport.mutate(booking, { onError: showErrorToast })}
+          />
+        ) : null}
+        <GuideCard
+          booking={booking}
+          onOpenProfile={() => navigation.navigate('GuideProfile', { slug: booking.guide.slug })}
+        />
+        {booking.is_upcoming ? <PushPermissionCard {...pushPrompt} mode="client" /> : null}
+        <Receipt booking={booking} />
+        <ClientActions
+          booking={booking}
+          onCancel={openCancelSheet}
+          onBookAgain={() =>
+            navigation.navigate('PackageDetail', { packageId: booking.package_id })
+          }
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t('client.title')}
+        onBack={navigation.goBack}
+        actions={
+          booking ? (
+            <HeaderButton isIconOnly icon={Share} label={t('client.share')} onPress={shareTrip} />
+          ) : null
+        }
+      >
+        {booking ? <ClientHeadline booking={booking} /> : null}
+      </GradientHeader>
+      <BookingContent query={query} skeleton={<SkeletonList variant="card" count={2} />}>
+        {renderBooking}
+      </BookingContent>
+      {booking ? (
+        <ClientCancelSheet
+          booking={booking}
+          isOpen={isCancelSheetOpen}
+          isLoading={cancelBooking.isPending}
+          error={cancelBooking.error}
+          onConfirm={submitCancellation}
+          onClose={() => setIsCancelSheetOpen(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

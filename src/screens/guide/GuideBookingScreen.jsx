@@ -1,0 +1,132 @@
+import { useTranslation } from 'react-i18next';
+
+import BookingContent from '../../components/booking/BookingContent';
+import BookingLinks from '../../components/booking/BookingLinks';
+import ClientCard from '../../components/booking/ClientCard';
+import DeclineSheet from '../../components/booking/DeclineSheet';
+import GuideActions from '../../components/booking/GuideActions';
+import GuideCancelSheet from '../../components/booking/GuideCancelSheet';
+import Receipt from '../../components/booking/Receipt';
+import RecordPaymentSheet from '../../components/booking/RecordPaymentSheet';
+import RefundSheet from '../../components/booking/RefundSheet';
+import RequestButtons from '../../components/booking/RequestButtons';
+import StatusNotice from '../../components/booking/StatusNotice';
+import GradientHeader from '../../components/GradientHeader';
+import BlockUserSheet from '../../components/safety/BlockUserSheet';
+import Screen from '../../components/Screen';
+import SkeletonList from '../../components/SkeletonList';
+import { useRecordPayment } from '../../hooks/bookings';
+import { useRequestActions } from '../../hooks/requests';
+import { useInviteBookingClient } from '../../hooks/reviewInvites';
+import { useBlockUser } from '../../hooks/safety';
+import { useServices } from '../../hooks/services';
+import { useOpenSheet } from '../../hooks/useOpenSheet';
+import { useRefundActions } from '../../hooks/useRefundActions';
+import { useRoleBooking } from '../../hooks/useRoleBooking';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { showErrorToast, showToast } from '../../lib/toast';
+
+export default function GuideBookingScreen({ navigation, route }) {
+  const { bookingId } = route.params;
+  const { t } = useTranslation('booking');
+  const { links } = useServices();
+  const confirmSuccess = useSuccessFeedback();
+  const { openSheet, closeSheet, getSheetProps } = useOpenSheet();
+  const query = useRoleBooking(bookingId, 'guide');
+  const { onApprove, onDecline } = useRequestActions();
+  const refunds = useRefundActions(query.data, { onSuccess: closeSheet });
+  const recordPayment = useRecordPayment();
+  const invitation = useInviteBookingClient();
+  const blockUser = useBlockUser();
+  const booking = query.data;
+
+  function selectAction(action) {
+    if (action === 'reschedule') navigation.navigate('RescheduleBooking', { bookingId });
+    else openSheet(action);
+  }
+
+  function emailClient() {
+    links
+      .openUrl(`mailto:${booking.client_email}`)
+      .catch(() => showToast({ type: 'error', title: t('contact.unavailable') }));
+  }
+
+  function handleBlocked() {
+    closeSheet();
+    confirmSuccess(t('safety:block.done', { name: booking.client_name }));
+  }
+
+  function renderBooking() {
+    return (
+      <>
+        <ClientCard booking={booking} />
+        <StatusNotice
+          booking={booking}
+          isRetryingRefund={refunds.isPending}
+          onRetryRefund={refunds.retryFailedRefund}
+        />
+        <RequestButtons
+          booking={booking}
+          onApprove={onApprove}
+          onDecline={() => openSheet('decline')}
+        />
+        <GuideActions booking={booking} onSelect={selectAction} />
+        <Receipt booking={booking} />
+        <BookingLinks
+          booking={booking}
+          isInviting={invitation.isPending}
+          isBlocked={blockUser.isSuccess}
+          onInvite={() => invitation.mutate(bookingId, { onError: showErrorToast })}
+          onEdit={() => navigation.navigate('OutsideBooking', { bookingId })}
+          onOpenSlot={() =>
+            navigation.navigate('SlotBookings', { slotId: booking.slot_id }, { pop: true })
+          }
+          onEmail={emailClient}
+          onBlock={() => openSheet('block')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t(booking?.lifecycle_status === 'pending' ? 'guide.requestTitle' : 'guide.title')}
+        onBack={navigation.goBack}
+      />
+      <BookingContent query={query} skeleton={<SkeletonList count={3} />}>
+        {renderBooking}
+      </BookingContent>
+      {booking ? (
+        <>
+          <DeclineSheet booking={booking} onDecline={onDecline} {...getSheetProps('decline')} />
+          <RefundSheet
+            booking={booking}
+            isDismissible={!refunds.isPending}
+            onRefund={refunds.refund}
+            onCancelBooking={refunds.cancel}
+            {...getSheetProps('refund')}
+          />
+          <GuideCancelSheet
+            booking={booking}
+            isDismissible={!refunds.isPending}
+            onCancelBooking={refunds.cancel}
+            {...getSheetProps('cancel')}
+          />
+          <RecordPaymentSheet
+            booking={booking}
+            mutation={recordPayment}
+            {...getSheetProps('record_payment')}
+          />
+          <BlockUserSheet
+            userName={booking.client_name}
+            isLoading={blockUser.isPending}
+            error={blockUser.error}
+            onConfirm={() => blockUser.mutate(booking.client_id, { onSuccess: handleBlocked })}
+            {...getSheetProps('block')}
+          />
+        </>
+      ) : null}
+    </Screen>
+  );
+}

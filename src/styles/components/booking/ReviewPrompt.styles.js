@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+import { radius } from '../../theme';
+
+export const styles = StyleSheet.create({
+  cover: { width: '100%', height: 120, borderRadius: radius.input },
+});

@@ -1,0 +1,167 @@
+const {
+  test,
+  captureScreen,
+  createBooking,
+  SEED_CLIENT_EMAIL,
+  SEED_GUIDE_EMAIL,
+} = require('../support');
+const {
+  addSeat,
+  createBookedOffer,
+  createOffer,
+  openBooking,
+  openCheckout,
+  pressButton,
+  submitCard,
+} = require('../support/bookingSteps');
+
+const KAYAK_PACKAGE = {
+  title: 'Emerald Lake by kayak',
+  category: 'paddling',
+  meeting_point_name: 'North boat ramp',
+  meeting_point_directions: 'Look for the orange kayak trailer.',
+  equipment_notes: 'Water, sun hat, shoes that can get wet',
+};
+
+async function captureWhenVisible(page, text, name) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}
+
+async function captureSheet(page, buttonName, name) {
+  await pressButton(page, buttonName);
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, name);
+}
+
+async function closeSheet(page) {
+  await pressButton(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+test('checkout', async ({ page, api, app }) => {
+  const offer = await createOffer(api, KAYAK_PACKAGE);
+  await offer.guide.patch('/me', { phone: '+14065550123' });
+  await openCheckout({ page, app }, offer);
+  await addSeat(page);
+  await captureScreen(page, 'checkout');
+
+  await pressButton(page, /^Pay/);
+  await submitCard(app, 'Has insufficient funds');
+  await app.webPage.getByRole('alert').waitFor();
+  await captureScreen(page, 'checkout-card-page');
+
+  await pressButton(page, 'Back');
+  await captureWhenVisible(page, 'Try another card', 'checkout-declined');
+
+  await createBooking(await api.createUser(), { slot: offer.slot, partySize: 3 });
+  await pressButton(page, 'Try another card');
+  await submitCard(app);
+  await captureWhenVisible(page, 'Pick another time', 'checkout-sold-out');
+  await captureSheet(page, 'Pick another time', 'checkout-change-time');
+
+  await api.post('/dev/payment-faults', { method: 'capturePayment', kind: 'pending' });
+  await pressButton(page, /^Choose \w{3},/);
+  await pressButton(page, /^Pay/);
+  await submitCard(app);
+  await captureWhenVisible(page, 'Still confirming', 'checkout-confirming');
+
+  await api.delete('/dev/payment-faults');
+  await captureWhenVisible(page, 'You’re booked!', 'client-booking-success');
+});
+
+test('request', async ({ page, api, app }) => {
+  const offer = await createOffer(api, { ...KAYAK_PACKAGE, booking_mode: 'request' });
+  await openCheckout({ page, app }, offer);
+  await captureScreen(page, 'checkout-request');
+
+  await pressButton(page, /^Request for/);
+  await submitCard(app);
+  await captureWhenVisible(page, 'Request sent', 'client-booking-requested');
+  await captureSheet(page, 'Withdraw request', 'client-booking-withdraw');
+});
+
+test('my trips', async ({ page, api, app }) => {
+  await app.open({ as: await api.createUser() });
+  await app.openTab('My Trips');
+  await captureWhenVisible(page, 'No trips yet', 'my-trips-empty');
+
+  await app.open({ as: await api.signIn(SEED_CLIENT_EMAIL) });
+  await app.openTab('My Trips');
+  await captureWhenVisible(page, 'Upcoming', 'my-trips');
+
+  await pressButton(page, /Confirmed/);
+  await captureWhenVisible(page, 'Your guide', 'client-booking');
+  await captureSheet(page, 'Cancel trip', 'client-booking-cancel');
+  await closeSheet(page);
+  await captureScreen(page, 'client-booking-receipt');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /Cancelled/);
+  await captureWhenVisible(page, 'Your guide', 'client-booking-cancelled');
+
+  await pressButton(page, 'Back');
+  await page
+    .getByRole('button', { name: /Completed/ })
+    .first()
+    .click();
+  await captureWhenVisible(page, 'Book again', 'client-booking-completed');
+
+  await pressButton(page, 'Back');
+  await app.goOffline();
+  await captureWhenVisible(page, 'You’re offline', 'my-trips-offline');
+});
+
+test('requests', async ({ page, api, app }) => {
+  await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
+  await app.openTab(/Inbox/);
+  await captureWhenVisible(page, 'Cards are charged only', 'requests');
+
+  await page
+    .getByRole('button', { name: /h left/ })
+    .first()
+    .click();
+  await captureWhenVisible(page, 'Booking request', 'guide-booking-request');
+  await captureSheet(page, 'Decline', 'guide-booking-decline');
+});
+
+test('card booking', async ({ page, api, app }) => {
+  const { guide, slot, client } = await createOffer(api, KAYAK_PACKAGE);
+  await client.patch('/me', { phone: '+14065550142' });
+  await openBooking(app, guide, await createBooking(client, { slot, partySize: 3 }));
+  await captureWhenVisible(page, 'Guest list', 'guide-booking');
+
+  await captureSheet(page, 'Refund', 'guide-booking-refund');
+  await page.getByRole('radio', { name: /^Full/ }).click();
+  await page.getByRole('switch', { name: 'Also cancel the trip' }).click();
+  await captureScreen(page, 'guide-booking-refund-full');
+  await closeSheet(page);
+
+  await pressButton(page, 'Reschedule');
+  await page.getByRole('radio', { name: /seats left/ }).click();
+  await captureScreen(page, 'reschedule');
+  await pressButton(page, 'Back');
+
+  await api.post('/dev/payment-faults', { method: 'createRefund', kind: 'rejected' });
+  await captureSheet(page, 'Cancel', 'guide-booking-cancel');
+  await pressButton(page, /^Cancel and refund/);
+  await captureWhenVisible(page, /^Retry the/, 'guide-booking-refund-failed');
+});
+
+test('outside booking', async ({ page, api, app }) => {
+  const { guide, slot } = await createBookedOffer(api, KAYAK_PACKAGE);
+  const booking = await guide.post('/outside-bookings', {
+    slot_id: slot.id,
+    client_name: 'Eli Moss',
+    client_phone: '+14065550188',
+    party_size: 2,
+    paid: false,
+  });
+  await guide.post(`/bookings/${booking.id}/payments`, { amount_cents: 4000 });
+  await openBooking(app, guide, booking);
+  await captureWhenVisible(page, 'Edit booking', 'guide-booking-outside');
+
+  await captureSheet(page, 'Record payment', 'guide-booking-record-payment');
+  await closeSheet(page);
+  await captureSheet(page, 'Refund', 'guide-booking-refund-outside');
+});

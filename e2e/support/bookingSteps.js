@@ -1,0 +1,74 @@
+const {
+  createBooking,
+  createGuide,
+  createPackage,
+  getDateFromToday,
+  listSlots,
+} = require('./factories');
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** The first slot is days away, so that it is refundable and a request lasts its full 48 hours. */
+function createScheduleRules() {
+  const validFrom = getDateFromToday(4);
+  return WEEKDAYS.map((weekday) => ({ weekday, start_time: '09:00', valid_from: validFrom }));
+}
+
+/** Returns a `guide` with a `tripPackage`, its `slots`, the first `slot`, and a `client`. */
+async function createOffer(api, packageFields, guideFields) {
+  const guide = await createGuide(api, guideFields);
+  const tripPackage = await createPackage(guide, {
+    schedule_rules: createScheduleRules(),
+    ...packageFields,
+  });
+  const slots = await listSlots(api, tripPackage.id);
+  return { guide, tripPackage, slots, slot: slots[0], client: await api.createUser() };
+}
+
+/** `createOffer` with the client's `booking` of 2 seats at $50 each in `slot`. */
+async function createBookedOffer(api, packageFields) {
+  const offer = await createOffer(api, packageFields);
+  return { ...offer, booking: await createBooking(offer.client, { slot: offer.slot }) };
+}
+
+function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens Checkout for the package's first free slot, as `client` or as a visitor. */
+async function openCheckout({ page, app }, { client, tripPackage }) {
+  await app.open({ as: client, mode: 'client', path: `/p/${tripPackage.id}` });
+  await pressButton(page, /^(Book now|Request)$/);
+  await page.getByText('Party size').waitFor();
+}
+
+function addSeat(page) {
+  return pressButton(page, 'Increase Party size');
+}
+
+/** Submits the processor's page with the test card whose label contains `cardLabel`. */
+async function submitCard(app, cardLabel = 'Succeeds') {
+  await app.webPage.getByLabel(cardLabel).check();
+  await pressButton(app.webPage, /^Pay/);
+}
+
+/** Opens `booking` from its link, which leads each party to their own screen. */
+function openBooking(app, account, booking) {
+  return app.open({ as: account, path: `/b/${booking.id}` });
+}
+
+/** Returns the gateway's newest payment. The tests of one worker share its ledger. */
+async function getLatestPayment(api) {
+  return (await api.listPayments()).at(-1);
+}
+
+module.exports = {
+  addSeat,
+  createBookedOffer,
+  createOffer,
+  getLatestPayment,
+  openBooking,
+  openCheckout,
+  pressButton,
+  submitCard,
+};

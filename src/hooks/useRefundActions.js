@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../lib/bookingText';
-import { showErrorToast, showToast } from '../lib/toast';
+import { showErrorToast } from '../lib/errorToast';
+import { showToast } from '../lib/toast';
 import { useCancelBooking, useRefundBooking } from './bookings';
 import { useSuccessFeedback } from './useSuccessFeedback';
 

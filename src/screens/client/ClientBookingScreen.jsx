@@ -24,7 +24,7 @@ import { useOpenMaps } from '../../hooks/useOpenMaps';
 import { useRoleBooking } from '../../hooks/useRoleBooking';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { formatZonedTime, joinDetails } from '../../lib/bookingText';
-import { showErrorToast } from '../../lib/toast';
+import { showErrorToast } from '../../lib/errorToast';
 
 /** With the param `isNew`, the screen opens with the confirmation of a booking just made. */
 export default function ClientBookingScreen({ navigation, route }) {

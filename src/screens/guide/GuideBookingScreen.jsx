@@ -24,7 +24,8 @@ import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { useRefundActions } from '../../hooks/useRefundActions';
 import { useRoleBooking } from '../../hooks/useRoleBooking';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import { showErrorToast, showToast } from '../../lib/toast';
+import { showErrorToast } from '../../lib/errorToast';
+import { showToast } from '../../lib/toast';
 
 export default function GuideBookingScreen({ navigation, route }) {
   const { bookingId } = route.params;

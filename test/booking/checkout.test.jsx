@@ -1,0 +1,119 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import CheckoutScreen from '../../src/screens/client/CheckoutScreen';
+import { createErrorResponse, NETWORK_FAILURE, renderScreen } from '../support';
+import { createClientBooking, createQuote, SLOT } from './fixtures';
+
+const RETRY_WAIT_OPTIONS = { timeout: 10_000 };
+const CHECKOUT = {
+  id: 'checkout-1',
+  checkout_url: 'https://pay.example.com/1',
+  return_url: 'https://api.example.com/return',
+};
+const NEW_BOOKING_ROUTE = {
+  name: 'ClientBooking',
+  params: { bookingId: 'booking-1', isNew: true },
+};
+
+function renderCheckout({ quote, api, ...options } = {}) {
+  return renderScreen(CheckoutScreen, {
+    params: { packageId: 'package-1', slotId: SLOT.id, partySize: 2 },
+    api: { 'GET /slots/slot-1/quote': createQuote(quote), 'POST /checkouts': CHECKOUT, ...api },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function payByCard(buttonName = 'Pay $100.00') {
+  await pressButton(buttonName);
+  fireEvent(await screen.findByTestId('web-page'), 'return', CHECKOUT.return_url);
+}
+
+test('sends the displayed total as expected_amount_cents', async () => {
+  const { getRequests } = await renderCheckout();
+
+  await pressButton('Pay $100.00');
+  await screen.findByTestId('web-page');
+
+  expect(getRequests('POST /checkouts')[0].body).toMatchObject({
+    party_size: 2,
+    expected_amount_cents: 10_000,
+    expected_currency: 'USD',
+  });
+});
+
+test('warns that a trip past its free cancellation period is non-refundable', async () => {
+  await renderCheckout({ quote: { free_cancellation_until: null } });
+
+  expect(await screen.findByText('Non-refundable')).toBeOnTheScreen();
+});
+
+test('repeats POST /bookings after a lost response', async () => {
+  const respond = jest.fn(() => createClientBooking()).mockReturnValueOnce(NETWORK_FAILURE);
+  const { getLastNavigation } = await renderCheckout({ api: { 'POST /bookings': respond } });
+
+  await payByCard();
+
+  await waitFor(() => expect(getLastNavigation()).toEqual(NEW_BOOKING_ROUTE), RETRY_WAIT_OPTIONS);
+});
+
+test('continues the same checkout after a declined card', async () => {
+  const details = { reason: 'Your card was declined.' };
+  const { getRequests } = await renderCheckout({
+    api: { 'POST /bookings': createErrorResponse(402, 'card_declined', { details }) },
+  });
+  await payByCard();
+
+  await pressButton('Try another card');
+  await screen.findByTestId('web-page');
+
+  expect(getRequests('POST /checkouts')).toHaveLength(1);
+});
+
+test('creates a new checkout after one has expired', async () => {
+  const { getRequests } = await renderCheckout({
+    api: { 'POST /bookings': createErrorResponse(409, 'checkout_expired') },
+  });
+  await payByCard();
+
+  await pressButton('Pay $100.00');
+  await screen.findByTestId('web-page');
+
+  expect(getRequests('POST /checkouts')).toHaveLength(2);
+});
+
+test.each([
+  [409, 'price_changed', 'The total is now $120.00. Check it before you pay.'],
+  [503, 'gateway_unavailable', 'Card payments are down'],
+])('explains a %i %s', async (status, code, expectedText) => {
+  const details = { amount_cents: 12_000, currency: 'USD' };
+  await renderCheckout({
+    api: { 'POST /checkouts': createErrorResponse(status, code, { details }) },
+  });
+
+  await pressButton('Pay $100.00');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows a rejected phone number beside its field', async () => {
+  const fields = { client_phone: { code: 'invalid_phone' } };
+  await renderCheckout({
+    api: { 'POST /checkouts': createErrorResponse(400, 'invalid_input', { fields }) },
+  });
+
+  await pressButton('Pay $100.00');
+
+  expect(await screen.findByText(/^Enter the full number/)).toBeOnTheScreen();
+});
+
+test('offers no payment when the guide has not connected payouts', async () => {
+  const slot = { ...SLOT, seats_available: 0, unavailable_reason: 'payouts_disabled' };
+  await renderCheckout({ quote: { slot, totals: [] } });
+
+  expect(await screen.findByText(/can’t take bookings in the app yet/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+});

@@ -1,0 +1,89 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
+import MyTripsScreen from '../../src/screens/client/MyTripsScreen';
+import { renderScreen } from '../support';
+import { createClientBooking, createGuideBooking, createPage } from './fixtures';
+
+function renderMyTrips(bookings) {
+  return renderScreen(MyTripsScreen, { api: { 'GET /me/bookings': createPage(bookings) } });
+}
+
+function renderBooking(booking) {
+  return renderScreen(ClientBookingScreen, {
+    params: { bookingId: 'booking-1' },
+    api: booking ? { 'GET /bookings/booking-1': booking } : {},
+  });
+}
+
+describe('My Trips', () => {
+  test('leads to Explore when there are no bookings', async () => {
+    const { getLastNavigation } = await renderMyTrips([]);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Explore trips' }));
+
+    expect(getLastNavigation().name).toBe('Explore');
+  });
+
+  test('opens Write Review for a booking that allows it', async () => {
+    const { getLastNavigation } = await renderMyTrips([
+      createClientBooking({
+        lifecycle_status: 'completed',
+        is_upcoming: false,
+        allowed_actions: ['review'],
+      }),
+    ]);
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Review/ }));
+
+    expect(getLastNavigation()).toEqual({
+      name: 'WriteReview',
+      params: { bookingId: 'booking-1' },
+    });
+  });
+
+  test.each([
+    ['Confirmed · $30 refunded', { refunded_cents: 3000 }],
+    ['Waiting for Nora', { lifecycle_status: 'pending' }],
+    ['Confirming payment', { lifecycle_status: 'pending', is_capturing: true }],
+    ['Expired', { lifecycle_status: 'declined', end_reason: 'expired' }],
+    ['Cancelled · Refund on its way', { lifecycle_status: 'cancelled', refund_pending_cents: 100 }],
+  ])('shows the status "%s"', async (expectedLabel, overrides) => {
+    await renderMyTrips([createClientBooking(overrides)]);
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+});
+
+describe('the client’s booking', () => {
+  test('states that a late cancellation has no refund before confirming', async () => {
+    await renderBooking(
+      createClientBooking({ free_cancellation_until: null, cancellation_refund_cents: 0 }),
+    );
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Cancel trip' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Cancel without a refund' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('has no Cancel button unless allowed_actions lists it', async () => {
+    await renderBooking(createClientBooking({ allowed_actions: [] }));
+    await screen.findByText('North boat ramp');
+
+    expect(screen.queryByRole('button', { name: 'Cancel trip' })).toBeNull();
+  });
+
+  test('redirects the booking’s guide to the guide’s screen', async () => {
+    const { getLastNavigation } = await renderBooking(createGuideBooking());
+
+    await waitFor(() => expect(getLastNavigation()?.name).toBe('GuideBooking'));
+  });
+
+  test('explains a booking that the account cannot read', async () => {
+    await renderBooking(null);
+
+    expect(await screen.findByText('We can’t find this booking')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,99 @@
+export const SLOT = {
+  id: 'slot-1',
+  package_id: 'package-1',
+  starts_at: '2027-06-12T15:00:00Z',
+  ends_at: '2027-06-12T18:00:00Z',
+  local_date: '2027-06-12',
+  local_time: '09:00',
+  local_end_date: '2027-06-12',
+  local_end_time: '12:00',
+  time_zone: 'America/Denver',
+  time_zone_abbreviation: 'MDT',
+  status: 'open',
+  capacity: 4,
+  seats_left: 4,
+  seats_held: 0,
+  seats_available: 4,
+  unavailable_reason: null,
+};
+
+const TERMS = {
+  package_title: 'Emerald Lake by kayak',
+  category: 'paddling',
+  cover_url: null,
+  pricing_unit: 'person',
+  unit_price_cents: 5000,
+  currency: 'USD',
+  free_cancellation_until: {
+    at: '2027-06-11T15:00:00Z',
+    local_date: '2027-06-11',
+    local_time: '09:00',
+    time_zone_abbreviation: 'MDT',
+  },
+};
+
+export function createQuote(overrides) {
+  return {
+    ...TERMS,
+    slot: SLOT,
+    guide_name: 'Nora Lind',
+    booking_mode: 'instant',
+    totals: [1, 2, 3, 4].map((size) => ({ party_size: size, amount_cents: size * 5000 })),
+    ...overrides,
+  };
+}
+
+/** A confirmed $100 card booking for 2 people, as its client sees it. */
+export function createClientBooking(overrides) {
+  return {
+    ...SLOT,
+    ...TERMS,
+    id: 'booking-1',
+    slot_id: SLOT.id,
+    reference: 'TH-7K2M9Q',
+    role: 'client',
+    source: 'app',
+    status: 'confirmed',
+    lifecycle_status: 'confirmed',
+    end_reason: null,
+    is_upcoming: true,
+    is_capturing: false,
+    allowed_actions: ['cancel'],
+    expires_at: null,
+    package_url: 'https://api.example.com/p/package-1',
+    equipment_notes: 'Water and a sun hat',
+    meeting_point: { name: 'North boat ramp', directions: '', lat: 48.4, lng: -114.3 },
+    guide: { id: 'guide-1', display_name: 'Nora Lind', slug: 'nora', phone: '+14065550123' },
+    guide_message: '',
+    client_id: 'client-1',
+    client_name: 'Jo Park',
+    client_phone: '+14065550142',
+    client_email: 'jo@example.com',
+    contact_note: '',
+    party_size: 2,
+    attendance: null,
+    review: null,
+    amount_cents: 10_000,
+    paid_cents: 10_000,
+    due_cents: 0,
+    refunded_cents: 0,
+    refund_pending_cents: 0,
+    failed_refund_cents: 0,
+    refundable_cents: 10_000,
+    cancellation_refund_cents: 10_000,
+    payments: [{ id: 'payment-1', kind: 'charge', amount_cents: 10_000, local_date: '2027-06-01' }],
+    ...overrides,
+  };
+}
+
+export function createGuideBooking(overrides) {
+  return createClientBooking({
+    role: 'guide',
+    allowed_actions: ['reschedule', 'cancel', 'refund'],
+    ...overrides,
+  });
+}
+
+export function createPage(items) {
+  return { items, next_cursor: null };
+}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { deleteSession } from '../lib/api/account';
 import { createStackState, getHomeRoutes } from '../lib/navigationState';
@@ -49,13 +50,16 @@ export function useRequireSignIn() {
     return isSignedIn;
   }
 
-  function navigateSignedIn(name, params) {
-    if (isSignedIn) {
-      navigation.navigate(name, params);
-    } else {
-      navigation.navigate('Welcome', { nextRoute: { name, params } });
-    }
-  }
+  const navigateSignedIn = useCallback(
+    (name, params) => {
+      if (isSignedIn) {
+        navigation.navigate(name, params);
+      } else {
+        navigation.navigate('Welcome', { nextRoute: { name, params } });
+      }
+    },
+    [navigation, isSignedIn],
+  );
 
   return { requireSignIn, navigateSignedIn };
 }

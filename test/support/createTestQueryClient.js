@@ -1,12 +1,9 @@
 import { createQueryClient } from '../../src/lib/queryClient';
 
-/** The app's query client without retries, and without timers that would keep Jest running. */
+/** The app's query client without retries. */
 export function createTestQueryClient() {
   const queryClient = createQueryClient();
   const { queries, mutations } = queryClient.getDefaultOptions();
-  queryClient.setDefaultOptions({
-    queries: { ...queries, retry: false, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
+  queryClient.setDefaultOptions({ queries: { ...queries, retry: false }, mutations });
   return queryClient;
 }

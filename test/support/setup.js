@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import '../../src/locales/i18n';
 
@@ -35,5 +36,16 @@ jest.mock('expo-localization', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Query updates arrive on timers, which can fire between a test's own `act` scopes.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A query's garbage collection timer would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(() => AsyncStorage.clear());

@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getErrorMessage } from '../lib/api/errors';
 import { getPublicGuide, listGuides, setEndorsement } from '../lib/api/publicGuides';
 import { showToast } from '../lib/toast';
+import { useOwnGuideProfile } from './guideProfile';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
 import { useServices } from './services';
 import { useCurrentUser } from './session';
@@ -17,10 +18,14 @@ export function usePublicGuide(slug) {
   });
 }
 
+/** Lists the other guides, nearest to the signed-in guide's area first. */
 export function useGuideDirectory(searchText) {
+  const { data: profile, isLoading: isProfileLoading } = useOwnGuideProfile();
+  const params = { q: searchText || undefined, lat: profile?.lat, lng: profile?.lng };
   return usePagedQuery({
-    queryKey: ['guides', 'directory', searchText],
-    fetchPage: (cursor) => listGuides({ q: searchText || undefined, cursor }),
+    queryKey: ['guides', 'directory', params],
+    fetchPage: (cursor) => listGuides({ ...params, cursor }),
+    enabled: !isProfileLoading,
     placeholderData: (previousData) => previousData,
   });
 }

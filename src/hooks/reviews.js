@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import {
   createReview,
@@ -55,12 +56,15 @@ export function useReplyToReview() {
 /** Returns `reportReview(review)`, which opens the Report screen, after sign-in when necessary. */
 export function useReportReview() {
   const { navigateSignedIn } = useRequireSignIn();
-  return function reportReview(review) {
-    navigateSignedIn('Report', {
-      targetType: 'review',
-      targetId: review.id,
-      userId: review.author_id,
-      userName: review.author_name,
-    });
-  };
+  // A stable function lets the memoized cards of a long list skip rendering.
+  return useCallback(
+    (review) =>
+      navigateSignedIn('Report', {
+        targetType: 'review',
+        targetId: review.id,
+        userId: review.author_id,
+        userName: review.author_name,
+      }),
+    [navigateSignedIn],
+  );
 }

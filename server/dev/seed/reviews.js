@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'yaml';
-import { HOUR_MS } from '../../src/domain/time.js';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time.js';
 import { queryRows } from '../../src/queries/rows.js';
 import { findUser, findUserByEmail } from '../../src/queries/users.js';
 import { setEndorsement } from '../../src/services/endorsements.js';
@@ -26,7 +26,7 @@ function listBookingsToReview(database) {
      ) completed_bookings
      WHERE NOT (email = 'jo@trailhand.test' AND client_rank = 1)
        AND NOT (slug = 'nora-lind' AND guide_rank <= 3)
-     ORDER BY slug, ends_at DESC, client_name`,
+     ORDER BY slug <> 'nora-lind', slug, ends_at DESC, client_name`,
   );
 }
 
@@ -44,7 +44,6 @@ async function seedAppReviews(context, samples) {
     const review = await reviewBooking(context, { id: booking.client_id }, booking.id, input);
     if (reply) await replyToReview(context, { id: booking.guide_id }, review.id, { text: reply });
   }
-  clock.set(Date.now());
 }
 
 async function seedOutsideReview(context) {
@@ -58,7 +57,7 @@ async function seedOutsideReview(context) {
   const trip = {
     client_name: author.display_name,
     package_id: tripPackage.id,
-    local_date: new Date(context.clock.now() - 60 * 24 * HOUR_MS).toISOString().slice(0, 10),
+    local_date: new Date(context.clock.now() - 40 * DAY_MS).toISOString().slice(0, 10),
     local_time: '09:00',
   };
   const { url } = await inviteByPhone(context, guide, { phone: '+14065550177', trip });
@@ -73,7 +72,9 @@ export async function seedReviews(context) {
     await readFile(new URL('reviews.yaml', import.meta.url), 'utf8'),
   );
   await seedAppReviews(context, reviews);
+  context.clock.set(Date.now() - 20 * DAY_MS);
   await seedOutsideReview(context);
+  context.clock.set(Date.now());
 
   for (const [endorserSlug, endorseeSlugs] of Object.entries(endorsements)) {
     const endorser = await findGuideUser(context, endorserSlug);

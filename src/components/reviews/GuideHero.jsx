@@ -9,10 +9,13 @@ import Avatar from '../Avatar';
 import StatTile from '../StatTile';
 import Text from '../Text';
 
+const LONG_NAME_LENGTH = 24;
+
 /** A guide's photo, name and figures, as the children of GradientHeader. */
 export default function GuideHero({ guide }) {
   const { t } = useTranslation('reviews');
   const packageCount = guide.packages.length;
+  const isNameLong = guide.display_name.length > LONG_NAME_LENGTH;
 
   return (
     <View style={styles.hero}>
@@ -24,7 +27,7 @@ export default function GuideHero({ guide }) {
           style={styles.avatar}
         />
         <View style={styles.names}>
-          <Text role="heading" variant="largeTitle" tone="onHeader">
+          <Text role="heading" variant={isNameLong ? 'heading' : 'largeTitle'} tone="onHeader">
             {guide.display_name}
           </Text>
           {guide.area_name ? (

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatDuration } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
+import { formatPackagePrice } from '../../lib/packageCards';
 import Avatar from '../Avatar';
 import Card from '../Card';
 import Divider from '../Divider';
@@ -13,13 +13,9 @@ import Text from '../Text';
 import ReviewCard from './ReviewCard';
 
 function GuidePackageRow({ card, onPress }) {
-  const { t } = useTranslation('reviews');
+  const { t } = useTranslation('search');
   const nextDate =
-    card.next_slot && t('profile.nextSlot', { date: formatDate(card.next_slot.local_date) });
-  const price =
-    card.price_cents === 0
-      ? t('price.free')
-      : formatMoney(card.price_cents, card.currency, { compact: true });
+    card.next_slot && t('card.nextSlot', { time: formatDate(card.next_slot.local_date) });
 
   return (
     <PackageRow
@@ -29,7 +25,7 @@ function GuidePackageRow({ card, onPress }) {
       category={card.category}
       trailing={
         <Text variant="subheading" tone="accent">
-          {price}
+          {formatPackagePrice(card)}
         </Text>
       }
       onPress={onPress}

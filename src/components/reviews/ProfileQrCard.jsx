@@ -34,7 +34,7 @@ export default function ProfileQrCard({ name, profile, coverPackage }) {
           {profile.area_name ? <Text variant="secondary">· {profile.area_name}</Text> : null}
         </View>
         <View accessible role="img" aria-label={t('share.qrLabel')} style={styles.qrCode}>
-          <QRCode value={profile.profile_url} size={isShort ? 150 : 190} color={colors.primary} />
+          <QRCode value={profile.profile_url} size={isShort ? 120 : 190} color={colors.primary} />
         </View>
         <Text variant="secondary" align="center">
           {t('share.scan')}

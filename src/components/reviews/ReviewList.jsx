@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { styles } from '../../styles/components/reviews/ReviewList.styles';
 import Chip from '../Chip';
@@ -14,7 +14,14 @@ function RatingFilter({ breakdown, rating, onChange }) {
   if (ratings.length < 2 && rating === null) return null;
 
   return (
-    <View role="radiogroup" aria-label={t('list.filter')} style={styles.filter}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('list.filter')}
+      style={styles.filter}
+      contentContainerStyle={styles.filterContent}
+    >
       {[null, ...ratings].map((option) => (
         <Chip
           key={String(option)}
@@ -23,7 +30,7 @@ function RatingFilter({ breakdown, rating, onChange }) {
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -24,8 +24,8 @@ import { useCreateReview, useReviewEligibility } from '../../hooks/reviews';
 import { useServices } from '../../hooks/services';
 import { useIsSignedIn, useRequireSignIn } from '../../hooks/session';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { applyFormErrors } from '../../lib/api/errors';
 import { formatDate } from '../../lib/dates';
 
 const MAX_REVIEW_LENGTH = 1000;
@@ -103,12 +103,10 @@ function WriteReview({ navigation, route }) {
   const isClosed = status !== undefined && status !== 'valid';
   const discardGuard = useDiscardGuard(form.formState.isDirty && !isClosed);
 
-  const postReview = form.handleSubmit((values) =>
-    creation.mutate(values, {
-      onSuccess: () => haptics.notifySuccess(),
-      onError: (error) => applyFormErrors(form, error),
-    }),
-  );
+  const postReview = useFormSubmit(form, async (values) => {
+    await creation.mutateAsync(values);
+    haptics.notifySuccess();
+  });
 
   function renderOutcome() {
     const name = subject?.guide_name;

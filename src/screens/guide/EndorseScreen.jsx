@@ -1,9 +1,7 @@
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDebounce } from 'use-debounce';
 
 import EmptyState from '../../components/EmptyState';
 import GradientHeader from '../../components/GradientHeader';
@@ -11,19 +9,15 @@ import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import DirectoryGuideRow from '../../components/reviews/DirectoryGuideRow';
 import Screen from '../../components/Screen';
+import SearchField from '../../components/search/SearchField';
 import Text from '../../components/Text';
-import TextField from '../../components/TextField';
 import { useGuideDirectory, useSetEndorsement } from '../../hooks/publicGuides';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-
-const SEARCH_DEBOUNCE_MS = 300;
-const MAX_SEARCH_LENGTH = 100;
 
 export default function EndorseScreen({ navigation }) {
   const { t } = useTranslation('reviews');
   const insets = useSafeAreaInsets();
-  const [typedText, setTypedText] = useState('');
-  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const [searchText, setSearchText] = useState('');
   const query = useGuideDirectory(searchText);
   const offlineStatus = useOfflineStatus(query);
   const endorsement = useSetEndorsement();
@@ -36,17 +30,11 @@ export default function EndorseScreen({ navigation }) {
   return (
     <Screen style={{ paddingBottom: insets.bottom }}>
       <GradientHeader title={t('endorse.title')} onBack={navigation.goBack}>
-        <TextField
-          isLabelHidden
-          icon={Search}
+        <SearchField
           label={t('endorse.search')}
           placeholder={t('endorse.search')}
-          value={typedText}
-          onChange={setTypedText}
-          maxLength={MAX_SEARCH_LENGTH}
-          autoCorrect={false}
-          enterKeyHint="search"
-          clearButtonMode="while-editing"
+          isSearching={query.isPlaceholderData}
+          onSearch={setSearchText}
         />
       </GradientHeader>
       <OfflineBanner {...offlineStatus} />

@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Banner from '../../components/Banner';
@@ -94,9 +95,15 @@ function PhoneInvite({ form }) {
   const serverError = form.formState.errors.root?.server;
 
   function handleError(error) {
-    if (error.code === 'trip_required') form.setValue('isTripRequired', true);
-    else if (error.code === 'invalid_input') applyFormErrors(form, error);
-    else form.setError('root.server', { message: getInviteErrorMessage(error, t) });
+    if (error.code === 'trip_required') {
+      // The keyboard would cover the fields that appear.
+      Keyboard.dismiss();
+      form.setValue('isTripRequired', true);
+    } else if (error.code === 'invalid_input') {
+      applyFormErrors(form, error);
+    } else {
+      form.setError('root.server', { message: getInviteErrorMessage(error, t) });
+    }
   }
 
   function handleSuccess(invite) {

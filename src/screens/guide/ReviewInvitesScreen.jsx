@@ -12,50 +12,42 @@ import ReplySheet from '../../components/reviews/ReplySheet';
 import ReviewList from '../../components/reviews/ReviewList';
 import Screen from '../../components/Screen';
 import { useOwnReviews, useReplyToReview, useReportReview } from '../../hooks/reviews';
-import { useServices } from '../../hooks/services';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { applyFormErrors } from '../../lib/api/errors';
-import { showToast } from '../../lib/toast';
+import { useOpenSheet } from '../../hooks/useOpenSheet';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 
 export default function ReviewInvitesScreen({ navigation }) {
   const { t } = useTranslation('reviews');
-  const { haptics } = useServices();
+  const confirmSuccess = useSuccessFeedback();
   const [rating, setRating] = useState(null);
   const query = useOwnReviews(rating);
   const offlineStatus = useOfflineStatus(query);
   const reportReview = useReportReview();
   const reply = useReplyToReview();
-  const { reset: resetForm, ...form } = useForm({ defaultValues: { text: '' } });
-  const [replySheet, setReplySheet] = useState({ isOpen: false, review: null });
+  const form = useForm({ defaultValues: { text: '' } });
+  const { subject: selectedReview, openName, openSheet, closeSheet } = useOpenSheet();
   // Closing the sheet keeps what was typed, by review id.
   const replyDrafts = useRef(new Map());
 
   const openReplySheet = useCallback(
     (review) => {
-      resetForm({ text: replyDrafts.current.get(review.id) ?? '' });
-      setReplySheet({ isOpen: true, review });
+      form.reset({ text: replyDrafts.current.get(review.id) ?? '' });
+      openSheet('reply', review);
     },
-    [resetForm],
+    [form, openSheet],
   );
 
   function closeReplySheet() {
-    replyDrafts.current.set(replySheet.review.id, form.getValues('text'));
-    setReplySheet({ ...replySheet, isOpen: false });
+    replyDrafts.current.set(selectedReview.id, form.getValues('text'));
+    closeSheet();
   }
 
-  function postReply({ text }) {
-    reply.mutate(
-      { reviewId: replySheet.review.id, text },
-      {
-        onSuccess() {
-          haptics.notifySuccess();
-          showToast({ title: t('reply.posted') });
-          closeReplySheet();
-        },
-        onError: (error) => applyFormErrors(form, error),
-      },
-    );
-  }
+  const postReply = useFormSubmit(form, async ({ text }) => {
+    await reply.mutateAsync({ reviewId: selectedReview.id, text });
+    confirmSuccess(t('reply.posted'));
+    closeSheet();
+  });
 
   return (
     <Screen>
@@ -85,11 +77,12 @@ export default function ReviewInvitesScreen({ navigation }) {
         />
       </BottomBar>
       <ReplySheet
-        {...replySheet}
+        isOpen={openName === 'reply'}
+        review={selectedReview}
         control={form.control}
         error={form.formState.errors.root?.server.message}
         isLoading={reply.isPending}
-        onSubmit={() => form.handleSubmit(postReply)()}
+        onSubmit={postReply}
         onClose={closeReplySheet}
       />
     </Screen>

@@ -15,21 +15,21 @@ import Text from '../../components/Text';
 import { useOwnGuideProfile, useMarkLinkShared } from '../../hooks/guideProfile';
 import { usePublicGuide } from '../../hooks/publicGuides';
 import { useServices } from '../../hooks/services';
-import { showToast } from '../../lib/toast';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { styles } from '../../styles/screens/guide/ShareLinkScreen.styles';
 import { colors, layout } from '../../styles/theme';
 
 function ProfileLink({ profile }) {
   const { t } = useTranslation('reviews');
-  const { clipboard, haptics, share } = useServices();
+  const { clipboard, share } = useServices();
+  const confirmSuccess = useSuccessFeedback();
   const publicGuide = usePublicGuide(profile.slug).data;
   const markLinkShared = useMarkLinkShared();
   const url = profile.profile_url;
 
   async function copyLink() {
     await clipboard.copyText(url);
-    haptics.notifySuccess();
-    showToast({ title: t('share.copied') });
+    confirmSuccess(t('share.copied'));
     markLinkShared.mutate();
   }
 

@@ -20,7 +20,7 @@ export const STATIC_PAGES = {
   '/payout-return': {
     title: 'Return to the app',
     description: 'Go back to Trailhand to see whether your payouts are connected.',
-    appPath: 'payout-return',
+    appPath: 'return',
   },
   '/privacy': {
     templateName: 'privacy',

@@ -125,6 +125,10 @@ footer a {
   text-decoration: none;
 }
 
+.brand-accent {
+  color: var(--accent);
+}
+
 .card {
   padding: 14px;
   border: 1px solid var(--border);

@@ -4,7 +4,7 @@ import { colors, layout, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   cover: { width: '100%', height: 120 },
-  shortCover: { width: '100%', height: 64 },
+  shortCover: { width: '100%', height: 48 },
   content: {
     alignItems: 'center',
     gap: spacing.xxs,

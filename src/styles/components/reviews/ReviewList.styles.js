@@ -4,5 +4,6 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  filter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  filter: { marginHorizontal: -spacing.lg },
+  filterContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
 });

@@ -1,0 +1,124 @@
+const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = require('../support');
+const { createPhoneInvite } = require('../support/reviewInvites');
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+async function captureWithText(page, text, name) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}
+
+async function openProfileRow(page, app, guide, name) {
+  await app.open({ as: guide });
+  await app.openTab('Profile');
+  await pressButton(page, name);
+}
+
+async function createInvite(api) {
+  const guide = await createGuide(api);
+  return createPhoneInvite(guide, (await createPackage(guide)).id);
+}
+
+test('guide profile', async ({ page, api, app }) => {
+  await app.open({ mode: 'client', path: '/g/nora-lind' });
+  await captureWithText(page, 'Trips', 'guide-profile');
+
+  await page.getByRole('button', { name: 'Sam Whitaker' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide-profile-scrolled');
+
+  await pressButton(page, 'See all');
+  await captureWithText(page, '5 stars', 'guide-reviews');
+
+  await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL), path: '/g/erik-halvorsen' });
+  await captureWithText(page, 'Trips', 'guide-profile-endorse');
+
+  await app.restart('/g/nobody');
+  await captureWithText(page, 'We can’t find this guide', 'guide-profile-missing');
+});
+
+test('write review', async ({ page, api, app }) => {
+  const invite = await createInvite(api);
+  await app.open({ as: await api.createUser(), path: invite.path });
+  await pressButton(page, 'Post review');
+  await captureWithText(page, 'Choose from 1 to 5 stars.', 'write-review-error');
+
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox').fill('A calm morning, three trout and very good coffee.');
+  await captureScreen(page, 'write-review');
+
+  await pressButton(page, 'Post review');
+  await captureWithText(page, 'Thanks for your review', 'write-review-posted');
+
+  await app.restart(invite.path);
+  await captureWithText(page, 'This link has been used', 'write-review-used');
+
+  await app.restart('/r/unknown');
+  await captureWithText(page, 'We don’t know this link', 'write-review-unknown');
+});
+
+test('reviews and invites', async ({ page, api, app }) => {
+  await openProfileRow(page, app, await api.signIn(SEED_GUIDE_EMAIL), /^Reviews & invites/);
+  await captureWithText(page, '5 stars', 'own-reviews');
+
+  await pressButton(page, /^Reply to/);
+  await captureWithText(page, 'Post reply', 'reply-sheet');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Invite to review');
+  await captureWithText(page, 'These guests', 'invite-bookings');
+
+  await page.getByRole('tab', { name: 'Phone number' }).click();
+  await page.getByRole('textbox').fill('4065550199');
+  await captureScreen(page, 'invite-phone');
+
+  await pressButton(page, 'Text the invite');
+  await captureWithText(page, 'Which trip did they take?', 'invite-phone-trip');
+});
+
+test('endorse and share', async ({ page, api, app }) => {
+  await openProfileRow(page, app, await api.signIn(SEED_GUIDE_EMAIL), /^Endorse guides/);
+  await captureWithText(page, 'Vouch for guides', 'endorse');
+
+  await page.getByRole('searchbox').fill('zzzz');
+  await captureWithText(page, 'No guides found', 'endorse-no-match');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Share link/);
+  await captureWithText(page, 'Scan to see', 'share-link');
+});
+
+test('a new guide', async ({ page, api, app }) => {
+  const name = 'Maximiliane Featherstonehaugh-Oyelaran';
+  const guide = await createGuide(api, { name, hasPayouts: false });
+  await openProfileRow(page, app, guide, /^Reviews & invites/);
+  await captureWithText(page, 'No reviews yet', 'own-reviews-empty');
+
+  await pressButton(page, 'Invite to review');
+  await captureWithText(page, 'Nobody to invite yet', 'invite-bookings-empty');
+
+  await app.restart(`/g/${guide.profile.slug}`);
+  await captureWithText(page, 'no trips on offer', 'guide-profile-empty');
+
+  await app.goOffline();
+  await captureWithText(page, 'You’re offline', 'guide-profile-offline');
+});
+
+test('public pages', async ({ page, api }) => {
+  const guide = await api.get('/guides/nora-lind');
+  const pathsByName = {
+    guide: '/g/nora-lind',
+    package: `/p/${guide.packages[0].id}`,
+    invite: (await createInvite(api)).path,
+    booking: `/b/${guide.id}`,
+    home: '/',
+    'payment-return': '/payment-return',
+    privacy: '/privacy',
+    terms: '/terms',
+    support: '/support',
+    'not-found': '/g/nobody',
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await page.goto(`${api.url}${path}`);
+    await captureScreen(page, `page-${name}`);
+  }
+});

@@ -63,7 +63,7 @@ test.describe('with location', () => {
     await app.open({ mode: 'client' });
     await expect(getFirstCard(page)).toBeVisible();
     await getButton(page, 'Map').click();
-    await getButton(page, /^Emerald Lake by kayak, /).dispatchEvent('click');
+    await getButton(page, /^Emerald Lake by kayak, /).click();
     await getButton(page, 'Zoom in').click();
     await expect(getButton(page, 'Search this area')).toBeVisible();
     await captureScreen(page, 'search-map');
@@ -86,6 +86,11 @@ test.describe('with location', () => {
     respond();
     await expect(page.getByText('Pick a time')).toBeVisible();
     await captureScreen(page, 'search-detail');
+
+    await getButton(page, 'Photo 1 of 3').click();
+    await expect(getButton(page, 'Close')).toBeVisible();
+    await captureScreen(page, 'search-photo-viewer');
+    await getButton(page, 'Close').click();
 
     await scrollToCenter(page.getByText('Open in Maps'));
     await captureScreen(page, 'search-detail-meeting-point');

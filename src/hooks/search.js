@@ -8,7 +8,6 @@ import { BOOKING_HORIZON_DAYS } from '../lib/packageCards';
 import { usePagedQuery, useScreenQuery } from './queries';
 import { useCurrentUser } from './session';
 
-const SEARCH_GC_MS = 5 * 60_000;
 const MAX_REFETCHED_PAGE_COUNT = 3;
 const MAP_AREA_PAGE_SIZE = 40;
 
@@ -34,7 +33,6 @@ export function usePackageSearch({ text, category, date, partySize, area, positi
     fetchPage: (cursor) => searchPackages({ ...params, cursor }),
     placeholderData: keepPreviousData,
     staleTime: getSearchStaleTime,
-    gcTime: SEARCH_GC_MS,
     enabled,
   });
 }

@@ -1,6 +1,10 @@
 const NEARBY_DEGREES = 1;
 const MIN_SPAN_DEGREES = 0.08;
 const SPAN_PADDING_FACTOR = 1.6;
+const MAP_ASPECT_RATIO = 0.7;
+// A marker's size as fractions of the map's width.
+const MARKER_WIDTH_FRACTION = 0.16;
+const MARKER_HEIGHT_FRACTION = 0.08;
 const WORLD_REGION = { lat: 30, lng: -40, latDelta: 100, lngDelta: 140 };
 
 function getRange(values) {
@@ -39,13 +43,22 @@ export function getRegionEdges({ lat, lng, latDelta, lngDelta }) {
   };
 }
 
-/** Returns `{ id, lat, lng, cards }` for each distinct pin: a guide's packages often share one. */
-export function groupCardsByPin(cards) {
-  const pinsById = new Map();
+/**
+ * Returns `{ lat, lng, cards }` for each marker. Cards whose markers would overlap in `region` share
+ * the first one's, so that each can be reached.
+ */
+export function clusterCards(cards, region) {
+  const latScale = Math.cos((region.lat * Math.PI) / 180);
+  const visibleLngSpan = Math.max(region.lngDelta, (region.latDelta * MAP_ASPECT_RATIO) / latScale);
+  const isOverlapping = (cluster, card) =>
+    Math.abs(cluster.lng - card.lng) < visibleLngSpan * MARKER_WIDTH_FRACTION &&
+    Math.abs(cluster.lat - card.lat) < visibleLngSpan * latScale * MARKER_HEIGHT_FRACTION;
+
+  const clusters = [];
   for (const card of cards) {
-    const id = `${card.lat.toFixed(4)},${card.lng.toFixed(4)}`;
-    if (!pinsById.has(id)) pinsById.set(id, { id, lat: card.lat, lng: card.lng, cards: [] });
-    pinsById.get(id).cards.push(card);
+    const cluster = clusters.find((candidate) => isOverlapping(candidate, card));
+    if (cluster) cluster.cards.push(card);
+    else clusters.push({ lat: card.lat, lng: card.lng, cards: [card] });
   }
-  return [...pinsById.values()];
+  return clusters;
 }

@@ -14,6 +14,7 @@ import IconButton from '../IconButton';
 import PullToRefresh from '../PullToRefresh';
 import Skeleton from '../Skeleton';
 import PhotoCarousel from './PhotoCarousel';
+import PhotoViewer from './PhotoViewer';
 
 const PHOTO_ASPECT_RATIO = 1.6;
 const STATUS_BAR_SCRIM = [colors.scrim, 'rgba(15, 23, 42, 0)'];
@@ -35,6 +36,7 @@ export default function DetailLayout({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [isHeaderShown, setIsHeaderShown] = useState(false);
+  const [viewedPhotoIndex, setViewedPhotoIndex] = useState(null);
   const photoHeight = Math.round(width / PHOTO_ASPECT_RATIO) + insets.top;
   const buttonTop = Math.max(insets.top + spacing.xs, spacing.card);
   const headerOffset = photoHeight - radius.sheet - buttonTop - sizes.touchTarget;
@@ -49,12 +51,25 @@ export default function DetailLayout({
         contentContainerStyle={styles.scrollContent}
       >
         {category ? (
-          <PhotoCarousel photos={photos} category={category} width={width} height={photoHeight} />
+          <PhotoCarousel
+            photos={photos}
+            category={category}
+            size={{ width, height: photoHeight }}
+            onPressPhoto={setViewedPhotoIndex}
+          />
         ) : (
           <Skeleton height={photoHeight} borderRadius={0} />
         )}
         <View style={styles.sheet}>{children}</View>
       </ScrollView>
+      {viewedPhotoIndex === null ? null : (
+        <PhotoViewer
+          photos={photos}
+          category={category}
+          initialIndex={viewedPhotoIndex}
+          onClose={() => setViewedPhotoIndex(null)}
+        />
+      )}
       {isHeaderShown ? (
         <GradientHeader
           title={title}

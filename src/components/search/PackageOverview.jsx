@@ -28,6 +28,7 @@ export default function PackageOverview({ card, onOpenReviews }) {
   const { t } = useTranslation('search');
   const isInstant = card.booking_mode === 'instant';
   const isWholeHours = card.duration_min % 60 === 0;
+  const reviewCount = t('reviewCount', { count: card.rating_count });
   const details = [getCategoryLabel(card.category), formatCardLocation(card)].filter(Boolean);
 
   return (
@@ -39,9 +40,17 @@ export default function PackageOverview({ card, onOpenReviews }) {
         <View style={styles.meta}>
           <Rating average={card.rating_avg} />
           {card.rating_count > 0 ? (
-            <Touchable role="link" onPress={onOpenReviews} style={styles.reviewsLink}>
-              <Text variant="secondary" style={styles.underlined}>
-                {t('reviewCount', { count: card.rating_count })}
+            <Touchable
+              role="link"
+              aria-label={reviewCount}
+              onPress={onOpenReviews}
+              style={styles.reviewsLink}
+            >
+              <Text variant="secondary">
+                ·{' '}
+                <Text variant="secondary" style={styles.underlined}>
+                  {reviewCount}
+                </Text>
               </Text>
             </Touchable>
           ) : null}

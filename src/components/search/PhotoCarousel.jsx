@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { styles } from '../../styles/components/search/PhotoCarousel.styles';
@@ -14,34 +15,61 @@ function configurePanGesture(gesture) {
   gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }
 
-/** `photos` are `{ card_url, full_url? }`. The card image shows until the full one has loaded. */
-export default function PhotoCarousel({ photos, category, width, height }) {
+/**
+ * `photos` are `{ card_url, full_url? }`; the card image shows until the full one has loaded.
+ * Props: `category` (for the cover without photos), `size`, `initialIndex`, `isUncropped`, and
+ * `onPressPhoto(index)`.
+ */
+export default function PhotoCarousel({
+  photos,
+  category,
+  size,
+  initialIndex = 0,
+  isUncropped = false,
+  onPressPhoto,
+}) {
   const { t } = useTranslation('search');
-  const [photoIndex, setPhotoIndex] = useState(0);
-  const size = { width, height };
+  const [photoIndex, setPhotoIndex] = useState(initialIndex);
   const total = photos.length;
+  const contentFit = isUncropped ? 'contain' : 'cover';
 
   function renderPhoto({ item: photo, index }) {
-    return (
+    const label = t('detail.photoLabel', { number: index + 1, total });
+    const image = (
       <CoverImage
-        photoUrl={photo?.full_url ?? photo?.card_url}
-        placeholder={photo?.full_url && { uri: photo.card_url }}
-        placeholderContentFit="cover"
+        photoUrl={photo.full_url ?? photo.card_url}
+        placeholder={{ uri: photo.card_url }}
+        contentFit={contentFit}
+        placeholderContentFit={contentFit}
         category={category}
-        label={photo && t('detail.photoLabel', { number: index + 1, total })}
-        style={size}
+        label={onPressPhoto ? '' : label}
+        style={[size, isUncropped && styles.uncropped]}
       />
+    );
+    if (!onPressPhoto) return image;
+    // Unlike React Native's Pressable, this one is cancelled by the carousel's swipe.
+    return (
+      <Pressable
+        accessibilityRole="button"
+        accessibilityLabel={label}
+        accessibilityHint={t('detail.photoHint')}
+        onPress={() => onPressPhoto(index)}
+      >
+        {image}
+      </Pressable>
     );
   }
 
-  if (total <= 1) return renderPhoto({ item: photos[0], index: 0 });
+  if (total === 0) return <CoverImage category={category} style={size} />;
+  if (total === 1) return renderPhoto({ item: photos[0], index: 0 });
   return (
-    <View testID="photo-carousel" style={size}>
+    <View style={size}>
       <Carousel
         data={photos}
         renderItem={renderPhoto}
+        defaultIndex={initialIndex}
         loop={false}
-        itemSize={width}
+        itemSize={size.width}
         renderWindowSize={3}
         onSnapToItem={setPhotoIndex}
         onConfigurePanGesture={configurePanGesture}

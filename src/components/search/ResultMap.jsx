@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../hooks/services';
-import { getRegionAround, getRegionEdges, groupCardsByPin } from '../../lib/mapRegions';
+import { clusterCards, getRegionAround, getRegionEdges } from '../../lib/mapRegions';
 import { formatPackagePrice } from '../../lib/packageCards';
 import { styles } from '../../styles/components/search/ResultMap.styles';
 import { spacing } from '../../styles/theme';
@@ -17,11 +17,11 @@ import ScrollRow from './ScrollRow';
 const MAX_MARKED_CARD_COUNT = 100;
 const LOAD_TIMEOUT_MS = 10_000;
 
-function createMarker({ id, lat, lng, cards }, isSelected, t) {
+function createMarker({ lat, lng, cards }, isSelected, t) {
   const price = formatPackagePrice(cards[0]);
   return {
     // A phone draws a marker's view once, so a changed label needs a new id.
-    id: `${id}|${price}|${cards.length}`,
+    id: `${cards[0].id}|${price}|${cards.length}`,
     lat,
     lng,
     isSelected,
@@ -62,21 +62,24 @@ export default function ResultMap({
   const { MapView } = useServices().map;
   const map = useRef(null);
   const [loadState, setLoadState] = useState('loading');
-  const [movedRegion, setMovedRegion] = useState(null);
-  const [selectedPinId, setSelectedPinId] = useState(null);
+  const [camera, setCamera] = useState(null);
+  const [selectedCardId, setSelectedCardId] = useState(null);
 
-  const pins = groupCardsByPin(query.items.slice(0, MAX_MARKED_CARD_COUNT));
-  const selectedPin = pins.find((pin) => pin.id === selectedPinId);
-  const markers = pins.map((pin) => createMarker(pin, pin === selectedPin, t));
-  const resultsRegion = getRegionAround(pins.length === 0 && position ? [position] : pins);
-  const pinIds = pins.map((pin) => pin.id).join();
+  const cards = query.items.slice(0, MAX_MARKED_CARD_COUNT);
+  const cardIds = cards.map((card) => card.id).join();
+  const resultsRegion = getRegionAround(cards.length === 0 && position ? [position] : cards);
+  const clusters = clusterCards(cards, camera?.region ?? resultsRegion);
+  const selectedCluster = clusters.find((cluster) =>
+    cluster.cards.some((card) => card.id === selectedCardId),
+  );
+  const markers = clusters.map((cluster) => createMarker(cluster, cluster === selectedCluster, t));
 
   const showResults = useEffectEvent(() => {
-    if (!hasArea && pins.length > 0) map.current?.moveToRegion(resultsRegion);
+    if (!hasArea && cards.length > 0) map.current?.moveToRegion(resultsRegion);
   });
   useEffect(() => {
     showResults();
-  }, [pinIds]);
+  }, [cardIds]);
 
   useEffect(() => {
     if (loadState !== 'loading') return undefined;
@@ -84,14 +87,14 @@ export default function ResultMap({
     return () => clearTimeout(timer);
   }, [loadState]);
 
-  function selectPin(pinId) {
+  function selectCard(cardId) {
     Keyboard.dismiss();
-    setSelectedPinId(pinId);
+    setSelectedCardId(cardId);
   }
 
   function searchArea() {
-    onSearchArea(getRegionEdges(movedRegion));
-    setMovedRegion(null);
+    onSearchArea(getRegionEdges(camera.region));
+    setCamera({ ...camera, isMovedByUser: false });
   }
 
   return (
@@ -101,15 +104,15 @@ export default function ResultMap({
         accessibilityLabel={t('map.label')}
         initialRegion={resultsRegion}
         markers={markers}
-        onMarkerPress={(markerId) => selectPin(markerId.split('|')[0])}
-        onPress={() => selectPin(null)}
+        onMarkerPress={(markerId) => selectCard(markerId.split('|')[0])}
+        onPress={() => selectCard(null)}
         onRegionChangeComplete={(region, { isGesture }) =>
-          setMovedRegion(isGesture ? region : null)
+          setCamera({ region, isMovedByUser: isGesture })
         }
         onLoad={() => setLoadState('loaded')}
         style={styles.map}
       />
-      {movedRegion ? (
+      {camera?.isMovedByUser ? (
         <Button
           isSmall
           requiresNetwork
@@ -121,8 +124,12 @@ export default function ResultMap({
       ) : null}
       <View style={styles.bottom}>
         <MapStatus query={query} hasMapFailed={loadState === 'failed'} onShowList={onShowList} />
-        {selectedPin ? (
-          <SelectedCards key={selectedPin.id} cards={selectedPin.cards} onPress={onOpenPackage} />
+        {selectedCluster ? (
+          <SelectedCards
+            key={selectedCardId}
+            cards={selectedCluster.cards}
+            onPress={onOpenPackage}
+          />
         ) : null}
       </View>
     </View>

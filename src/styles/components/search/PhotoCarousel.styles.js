@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { radius, spacing } from '../../theme';
+import { colors, radius, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
+  uncropped: { backgroundColor: colors.black },
   counter: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
 });

@@ -1,0 +1,163 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as packageCards from '../../src/lib/packageCards';
+import ExploreScreen from '../../src/screens/client/ExploreScreen';
+import { NETWORK_FAILURE, renderScreen } from '../support';
+import { createCard, createSearchPage } from './fixtures';
+
+const BOZEMAN = { lat: 45.68, lng: -111.04 };
+
+function renderExplore({ response = createSearchPage(), location, map } = {}) {
+  return renderScreen(ExploreScreen, {
+    api: { 'GET /packages': response },
+    services: { location: { ...location }, map: { ...map } },
+  });
+}
+
+const withPermission = (status, others) => ({ getPermissionStatus: async () => status, ...others });
+const findCard = () => screen.findByText('Emerald Lake by kayak');
+const listSearchParams = ({ getRequests }) =>
+  getRequests('GET /packages').map(({ params }) => params);
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+describe('location', () => {
+  it('sends one search, with the position, when permission is granted', async () => {
+    const explore = await renderExplore({ location: withPermission('granted') });
+
+    await findCard();
+
+    expect(listSearchParams(explore)).toEqual([BOZEMAN]);
+  });
+
+  it('searches nearby after "Turn on" is accepted', async () => {
+    const explore = await renderExplore();
+    await findCard();
+
+    fireEvent.press(screen.getByText('Turn on'));
+
+    await waitFor(() => expect(listSearchParams(explore).at(-1)).toEqual(BOZEMAN));
+  });
+
+  it('opens the settings when permission is blocked', async () => {
+    const { services } = await renderExplore({ location: withPermission('blocked') });
+    await findCard();
+
+    fireEvent.press(screen.getByText('Turn on'));
+
+    expect(services.links.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('says so when the position cannot be read', async () => {
+    const getPosition = () => Promise.reject(new Error('location services are off'));
+
+    await renderExplore({ location: withPermission('granted', { getPosition }) });
+
+    await findCard();
+    expect(screen.getByText('We can’t find you')).toBeOnTheScreen();
+  });
+
+  it('shows results when the position does not arrive in time', async () => {
+    jest.useFakeTimers();
+    const getPosition = () => new Promise(() => {});
+    await renderExplore({ location: withPermission('granted', { getPosition }) });
+
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(await findCard()).toBeOnTheScreen();
+  });
+});
+
+describe('the result list', () => {
+  it('sends one search for several quick keystrokes', async () => {
+    const explore = await renderExplore();
+    await findCard();
+
+    for (const text of ['k', 'ka', 'kayak ']) {
+      fireEvent.changeText(screen.getByLabelText('Search trips'), text);
+    }
+
+    await waitFor(() => expect(listSearchParams(explore)).toEqual([{}, { q: 'kayak' }]));
+  });
+
+  it('renders only the first few of 2,000 results', async () => {
+    const cards = Array.from({ length: 2000 }, (value, index) => createCard({ id: `${index}` }));
+
+    await renderExplore({ response: createSearchPage(cards) });
+
+    expect((await screen.findAllByTestId('package-card')).length).toBeLessThan(20);
+  });
+
+  it('does not re-render a card while a typed search loads', async () => {
+    const response = ({ params }) => (params.q ? new Promise(() => {}) : createSearchPage());
+    await renderExplore({ response });
+    await findCard();
+    const formatSummary = jest.spyOn(packageCards, 'formatCardSummary');
+
+    fireEvent.changeText(screen.getByLabelText('Search trips'), 'kayak');
+
+    await screen.findByLabelText('Loading');
+    expect(formatSummary).not.toHaveBeenCalled();
+  });
+
+  it('opens Package Detail from a card', async () => {
+    const { getLastNavigation } = await renderExplore();
+
+    fireEvent.press(await findCard());
+
+    expect(getLastNavigation()).toEqual({
+      name: 'PackageDetail',
+      params: { packageId: 'package-1' },
+    });
+  });
+
+  it('clears the search from the empty state', async () => {
+    await renderExplore({ response: ({ params }) => createSearchPage(params.q ? [] : undefined) });
+    fireEvent.changeText(screen.getByLabelText('Search trips'), 'zeppelin');
+
+    fireEvent.press(await screen.findByText('Show all trips'));
+
+    await findCard();
+    expect(screen.getByLabelText('Search trips')).toHaveDisplayValue('');
+  });
+
+  it('offers Retry when the search fails', async () => {
+    await renderExplore({ response: NETWORK_FAILURE });
+
+    expect(await screen.findByText('Retry')).toBeOnTheScreen();
+  });
+});
+
+describe('the map', () => {
+  it('is not offered without a map key', async () => {
+    await renderExplore({ map: { isAvailable: false } });
+
+    await findCard();
+
+    expect(screen.queryByText('Map')).not.toBeOnTheScreen();
+  });
+
+  it('leads back to the list when its tiles do not load', async () => {
+    jest.useFakeTimers();
+    await renderExplore();
+    fireEvent.press(screen.getByText('Map'));
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    fireEvent.press(screen.getByText('Show list'));
+
+    expect(await findCard()).toBeOnTheScreen();
+  });
+
+  it('shows every package at a shared pin', async () => {
+    const cards = [createCard(), createCard({ id: 'package-2', title: 'Night paddle' })];
+    await renderExplore({ response: createSearchPage(cards) });
+    fireEvent.press(screen.getByText('Map'));
+
+    fireEvent.press(await screen.findByLabelText(/one of 2 trips here/));
+
+    expect(screen.getByText('Night paddle')).toBeOnTheScreen();
+  });
+});

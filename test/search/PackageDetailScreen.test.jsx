@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Button } from 'react-native';
+
+import PackageDetailScreen from '../../src/screens/client/PackageDetailScreen';
+import { createErrorResponse, renderScreen } from '../support';
+import { createCard, createDetail, createSearchPage, createSlot } from './fixtures';
+
+function renderDetail({
+  response = createDetail(),
+  params,
+  Screen = PackageDetailScreen,
+  ...options
+} = {}) {
+  return renderScreen(Screen, {
+    params: { packageId: 'package-1', ...params },
+    api: {
+      'GET /packages/package-1': response,
+      'GET /packages/package-1/slots': { items: [] },
+      'GET /packages/package-1/alternatives': {
+        items: [createCard({ title: 'Swan River canoe' })],
+      },
+    },
+    ...options,
+  });
+}
+
+/** Mounts the screen on a press, so that a test can fill the query cache first. */
+function DeferredScreen(props) {
+  const [isOpen, setIsOpen] = useState(false);
+  return isOpen ? (
+    <PackageDetailScreen {...props} />
+  ) : (
+    <Button title="Open" onPress={() => setIsOpen(true)} />
+  );
+}
+
+describe('the preselected slot', () => {
+  it.each([
+    ['the first free one', {}, 'one-seat'],
+    ['the first with seats for the party', { partySize: 3 }, 'six-seats'],
+    ['on the searched date', { date: '2027-06-13' }, 'six-seats'],
+  ])('is %s', async (caseName, params, expectedSlotId) => {
+    const { getLastNavigation } = await renderDetail({ params });
+
+    fireEvent.press(await screen.findByText('Book now'));
+
+    expect(getLastNavigation()).toEqual({
+      name: 'Checkout',
+      params: { packageId: 'package-1', slotId: expectedSlotId, partySize: params.partySize },
+    });
+  });
+});
+
+it('disables booking when the chosen slot sells out', async () => {
+  const detail = createDetail();
+  const { queryClient } = await renderDetail({ response: () => ({ ...detail }) });
+  fireEvent.press(await screen.findByLabelText('Sunday, June 13'));
+
+  detail.slots = [
+    createSlot('one-seat', '2027-06-12', 1),
+    createSlot('six-seats', '2027-06-13', 0),
+  ];
+  await act(() => queryClient.invalidateQueries({ queryKey: ['packages'] }));
+
+  await screen.findByText('Choose an open time');
+  expect(screen.getByLabelText('Book now')).toBeDisabled();
+});
+
+it('labels the button "Request" in request mode', async () => {
+  await renderDetail({ response: createDetail({ booking_mode: 'request' }) });
+
+  expect(await screen.findByLabelText('Request')).toBeEnabled();
+});
+
+it("shows a search result's data before the detail arrives", async () => {
+  const { queryClient } = await renderDetail({
+    Screen: DeferredScreen,
+    response: () => new Promise(() => {}),
+  });
+  queryClient.setQueryData(['search', {}], { pages: [createSearchPage()] });
+
+  fireEvent.press(screen.getByText('Open'));
+
+  expect(screen.getByText('Emerald Lake by kayak')).toBeOnTheScreen();
+});
+
+it('offers the owner Edit instead of booking', async () => {
+  await renderDetail({ response: createDetail({ is_owner: true }) });
+
+  await screen.findByText('Edit trip');
+
+  expect(screen.queryByText('Book now')).not.toBeOnTheScreen();
+});
+
+it('offers alternatives for a package that is no longer on sale', async () => {
+  await renderDetail({ response: createErrorResponse(404, 'not_found') });
+
+  expect(await screen.findByText('Swan River canoe')).toBeOnTheScreen();
+});
+
+it("opens the guide's profile", async () => {
+  const { getLastNavigation } = await renderDetail();
+
+  fireEvent.press(await screen.findByText('Guided by Nora Lind'));
+
+  expect(getLastNavigation()).toEqual({ name: 'GuideProfile', params: { slug: 'nora-lind' } });
+});
+
+it('opens the meeting point in the maps app', async () => {
+  const { services } = await renderDetail();
+
+  fireEvent.press(await screen.findByText('Open in Maps'));
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining('48.43,-114.36'));
+});
+
+it('asks a visitor to sign in before reporting', async () => {
+  const { getLastNavigation } = await renderDetail({ user: null });
+
+  fireEvent.press(await screen.findByText('Report this trip'));
+
+  expect(getLastNavigation()).toMatchObject({
+    name: 'Welcome',
+    params: { nextRoute: { name: 'Report', params: { targetId: 'package-1', userId: 'guide-1' } } },
+  });
+});
+
+it('opens a photo full screen', async () => {
+  const photos = [1, 2].map((number) => ({
+    card_url: `card-${number}`,
+    full_url: `full-${number}`,
+  }));
+  await renderDetail({ response: createDetail({ photos }) });
+
+  fireEvent.press(await screen.findByLabelText('Photo 1 of 2'));
+
+  expect(screen.getByLabelText('Close')).toBeOnTheScreen();
+});

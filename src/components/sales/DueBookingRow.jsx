@@ -1,5 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { formatDateRange } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
@@ -7,6 +8,7 @@ import SalesRow from './SalesRow';
 
 /** A booking with an amount due. Props: `booking`, `onOpen(bookingId)`, `isFirst`, `isLast`. */
 function DueBookingRow({ booking, onOpen, ...rowProps }) {
+  const { t } = useTranslation('sales');
   const tripDate = formatDateRange(booking.local_date, booking.local_date);
 
   return (
@@ -14,7 +16,7 @@ function DueBookingRow({ booking, onOpen, ...rowProps }) {
       icon={Hourglass}
       tone="warning"
       title={booking.client_name}
-      subtitle={`${tripDate} · ${booking.package_title}`}
+      subtitle={t('due.tripDate', { date: tripDate })}
       amount={formatMoney(booking.due_cents, booking.currency)}
       amountTone="warning"
       onPress={() => onOpen(booking.booking_id)}

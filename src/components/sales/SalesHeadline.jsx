@@ -32,42 +32,21 @@ function NetAmount({ total }) {
   );
 }
 
-/**
- * The rows of the Sales header: the range, the currencies when there are several, and the net.
- * Props: `range`, `totals`, `total` (the selected one), `isLoading`, `onOpenRange`, `onSelectCurrency`.
- */
-export default function SalesHeadline({
-  range,
-  totals,
-  total,
-  isLoading,
-  onOpenRange,
-  onSelectCurrency,
-}) {
+/** The rows of the Sales header. Props: `range`, `total` (of one currency), `isLoading`, `onOpenRange`. */
+export default function SalesHeadline({ range, total, isLoading, onOpenRange }) {
   const { t } = useTranslation('sales');
   const rangeText = range ? formatDateRange(range.from, range.to) : t('range.last30Days');
-  const selectableTotals = totals.length > 1 ? totals : [];
 
   return (
     <>
-      <View style={styles.chips}>
-        <Chip
-          isOnHeader
-          icon={Calendar}
-          label={rangeText}
-          aria-label={t('range.label', { range: rangeText })}
-          onPress={onOpenRange}
-        />
-        {selectableTotals.map(({ currency }) => (
-          <Chip
-            key={currency}
-            isOnHeader
-            label={currency}
-            isSelected={currency === total.currency}
-            onPress={() => onSelectCurrency(currency)}
-          />
-        ))}
-      </View>
+      <Chip
+        isOnHeader
+        icon={Calendar}
+        label={rangeText}
+        aria-label={t('range.label', { range: rangeText })}
+        onPress={onOpenRange}
+        style={styles.range}
+      />
       {total ? <NetAmount total={total} /> : null}
       {isLoading ? <View style={styles.amountSkeleton} /> : null}
     </>

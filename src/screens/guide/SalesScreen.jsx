@@ -57,7 +57,7 @@ export default function SalesScreen({ navigation }) {
     <View style={styles.summary}>
       {total ? (
         <>
-          <SalesTotals total={total} />
+          <SalesTotals totals={totals} total={total} onSelectCurrency={setSelectedCurrency} />
           <SalesChart
             key={`${sales.from} ${sales.to} ${total.currency}`}
             sales={sales}
@@ -107,11 +107,9 @@ export default function SalesScreen({ navigation }) {
       >
         <SalesHeadline
           range={range}
-          totals={totals}
           total={total}
           isLoading={salesQuery.isLoading}
           onOpenRange={() => setIsRangeSheetOpen(true)}
-          onSelectCurrency={setSelectedCurrency}
         />
       </GradientHeader>
       <OfflineBanner {...offlineStatus} />

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing, typography } from '../../theme';
+import { colors, radius, typography } from '../../theme';
 
 export const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  range: { alignSelf: 'flex-start' },
   amountSkeleton: {
     width: '55%',
     height: typography.display.lineHeight,

@@ -3,5 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
+  currencies: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,0 +1,184 @@
+const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+const { openCalendarDate, pickDate } = require('./support/calendar');
+
+/** A guide's daily 09:00 package, with Jo Rivera's party of 2 on `slot`. */
+async function createBookedSlot(api, slotRange) {
+  const guide = await createGuide(api);
+  const tripPackage = await createPackage(guide);
+  const [slot, nextSlot] = await listSlots(api, tripPackage.id, slotRange);
+  const client = await api.createUser();
+  const booking = await createBooking(client, { slot });
+  return { guide, tripPackage, slot, nextSlot, client, booking };
+}
+
+async function openGuestList({ app, page }, { guide, slot }) {
+  await app.open({ as: guide });
+  await openCalendarDate(page, slot.local_date);
+  await page.getByRole('button', { name: /^Morning float/ }).click();
+}
+
+const readSlot = ({ guide, slot }) => guide.get(`/slots/${slot.id}`);
+
+test('blocking a day closes its slot and shows the booking that stands', async ({
+  api,
+  app,
+  page,
+}) => {
+  const fixture = await createBookedSlot(api);
+  await app.open({ as: fixture.guide });
+  await openCalendarDate(page, fixture.slot.local_date);
+
+  await page.getByRole('button', { name: 'Block time' }).click();
+  await page.getByRole('button', { name: 'Block this time' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Time blocked' })).toContainText('Jo Rivera');
+  expect((await readSlot(fixture)).seats_available).toBe(0);
+});
+
+test('unblocking a day reopens its slot', async ({ api, app, page }) => {
+  const fixture = await createBookedSlot(api);
+  const date = fixture.slot.local_date;
+  await fixture.guide.post('/time-blocks', { start_date: date, end_date: date, reason: 'Dentist' });
+  await app.open({ as: fixture.guide });
+  await openCalendarDate(page, date);
+
+  await page.getByRole('button', { name: 'Blocked · Dentist' }).click();
+  await page.getByRole('button', { name: 'Unblock', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Blocked · Dentist' })).toBeHidden();
+  expect((await readSlot(fixture)).seats_available).toBe(2);
+});
+
+test('a one-off slot appears on its day', async ({ api, app, page }) => {
+  const { guide, tripPackage, slot } = await createBookedSlot(api);
+  await guide.patch(`/packages/${tripPackage.id}`, { schedule_rules: [] });
+  const emptyDate = new Date(Date.parse(slot.local_date) + 86_400_000).toISOString().slice(0, 10);
+  await app.open({ as: guide });
+  await openCalendarDate(page, emptyDate);
+
+  await page.getByRole('button', { name: 'Add a departure' }).click();
+  await page.getByRole('button', { name: 'Add departure' }).click();
+
+  await expect(page.getByRole('button', { name: /^Morning float, 9:00/ })).toContainText('0 / 4');
+});
+
+test('editing a slot changes its capacity and blocks it', async ({ api, app, page }) => {
+  const fixture = await createBookedSlot(api);
+  await openGuestList({ app, page }, fixture);
+
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Increase Seats' }).click();
+  await page.getByRole('switch', { name: 'Block this departure' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
+  expect(await readSlot(fixture)).toMatchObject({ capacity: 5, status: 'blocked' });
+});
+
+test('moving a slot moves its booking', async ({ api, app, page }) => {
+  const fixture = await createBookedSlot(api);
+  const newDate = fixture.nextSlot.local_date;
+  await fixture.guide.patch(`/packages/${fixture.tripPackage.id}`, { schedule_rules: [] });
+  await openGuestList({ app, page }, fixture);
+
+  await page.getByRole('button', { name: /^Move this departure/ }).click();
+  await page.getByRole('button', { name: /^Date,/ }).click();
+  await pickDate(page.getByRole('dialog', { name: 'Date', exact: true }), newDate);
+  await page.getByRole('button', { name: 'Move departure' }).click();
+
+  await expect(page.getByText('Departure moved')).toBeVisible();
+  expect((await fixture.client.get(`/bookings/${fixture.booking.id}`)).local_date).toBe(newDate);
+});
+
+test('the guest list checks a party in', async ({ api, app, page }) => {
+  const fixture = await createBookedSlot(api);
+  await openGuestList({ app, page }, fixture);
+
+  await page.getByRole('checkbox', { name: 'Check in Jo Rivera' }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Check in Jo Rivera' })).toBeChecked();
+  await expect.poll(async () => (await readSlot(fixture)).checked_in_count).toBe(2);
+});
+
+test('the guest list records a cash payment', async ({ api, app, page }) => {
+  const fixture = await createBookedSlot(api);
+  await fixture.guide.post('/outside-bookings', {
+    slot_id: fixture.slot.id,
+    client_name: 'Eli Moss',
+    party_size: 1,
+    amount_cents: 5000,
+    paid: false,
+  });
+  await openGuestList({ app, page }, fixture);
+
+  await page.getByRole('button', { name: 'Record $50' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Record/ })
+    .click();
+
+  await expect(page.getByRole('button', { name: /^Record/ })).toHaveCount(0);
+  expect((await readSlot(fixture)).due_totals).toEqual([]);
+});
+
+test('a message to everyone reaches the client by email', async ({ api, app, page }) => {
+  const fixture = await createBookedSlot(api);
+  await openGuestList({ app, page }, fixture);
+
+  await page.getByRole('button', { name: /^Message everyone/ }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Bring a warm layer.');
+  await page.getByRole('button', { name: 'Send message' }).click();
+
+  await expect
+    .poll(async () => (await api.listMail(fixture.client.user.email)).map((mail) => mail.text))
+    .toContainEqual(expect.stringContaining('Bring a warm layer.'));
+});
+
+test('searching by name opens the booking', async ({ api, app, page }) => {
+  const { guide, booking } = await createBookedSlot(api);
+  await app.open({ as: guide });
+
+  await page.getByRole('button', { name: 'Search bookings' }).click();
+  await page.getByRole('searchbox').fill('rive');
+  await page.getByRole('button', { name: /Jo Rivera/ }).click();
+
+  await expect(page.getByText(booking.reference)).toBeVisible();
+});
+
+test.describe('after a cold start without a network', () => {
+  async function openOfflineDay({ api, app, page }) {
+    const fixture = await createBookedSlot(api);
+    await app.open({ as: fixture.guide });
+    await openCalendarDate(page, fixture.slot.local_date);
+    await expect(page.getByText('Jo Rivera')).toBeVisible();
+    await app.restartOffline();
+    await openCalendarDate(page, fixture.slot.local_date);
+    return fixture;
+  }
+
+  test('the guest list opens with its actions disabled', async ({ api, app, page }) => {
+    await openOfflineDay({ api, app, page });
+
+    await page.getByRole('button', { name: /^Morning float/ }).click();
+
+    await expect(page.getByRole('status')).toContainText('Showing what was saved');
+    await expect(page.getByRole('checkbox', { name: 'Check in Jo Rivera' })).toBeDisabled();
+  });
+
+  test('a booking opens', async ({ api, app, page }) => {
+    const { booking } = await openOfflineDay({ api, app, page });
+
+    await page.getByRole('button', { name: /Jo Rivera/ }).click();
+
+    await expect(page.getByText(booking.reference)).toBeVisible();
+  });
+
+  test('the calendar refreshes when the network returns', async ({ api, app, page }) => {
+    const { slot } = await openOfflineDay({ api, app, page });
+    await createBooking(await api.createUser({ name: 'Ana Reyes' }), { slot });
+
+    await app.goOnline();
+
+    await expect(page.getByText('Ana Reyes')).toBeVisible();
+  });
+});

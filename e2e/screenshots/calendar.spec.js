@@ -1,0 +1,140 @@
+const {
+  test,
+  expect,
+  captureScreen,
+  createBooking,
+  createGuide,
+  createPackage,
+  getDateFromToday,
+  listSlots,
+  SEED_GUIDE_EMAIL,
+} = require('../support');
+const { openCalendarDate } = require('../support/calendar');
+
+const KAYAK_TITLE = 'Emerald Lake by kayak';
+
+/** A day with card, cash and requested bookings, a closed slot and a time block. */
+async function createBusyDay(api) {
+  const guide = await createGuide(api);
+  const createSlot = async (fields, startTime) => {
+    const schedule_rules = [{ weekday: 6, start_time: startTime }];
+    const { id } = await createPackage(guide, { capacity: 6, schedule_rules, ...fields });
+    return (await listSlots(api, id))[0];
+  };
+  const slot = await createSlot({ title: KAYAK_TITLE }, '09:00');
+  const hikeSlot = await createSlot({ title: 'Ridge hike', booking_mode: 'request' }, '13:00');
+  await createSlot({ title: 'Learn to fly fish in a morning on the upper river' }, '10:00');
+
+  await createBooking(await api.createUser({ name: 'Jo Park' }), { slot, partySize: 3 });
+  await createBooking(await api.createUser({ name: 'Tom Beck' }), { slot: hikeSlot });
+  const eli = await guide.post('/outside-bookings', {
+    slot_id: slot.id,
+    client_name: 'Eli Moss',
+    client_phone: '+14065550142',
+    contact_note: 'One of us has never paddled.',
+    party_size: 2,
+    amount_cents: 17000,
+    paid: false,
+  });
+  await guide.post(`/bookings/${eli.id}/payments`, { amount_cents: 5000 });
+  const date = slot.local_date;
+  await guide.post('/time-blocks', {
+    start_date: date,
+    start_time: '17:30',
+    end_date: date,
+    end_time: '20:00',
+    reason: 'Trailer repair',
+  });
+  return { guide, date };
+}
+
+async function openBusyDay({ api, app, page }) {
+  const { guide, date } = await createBusyDay(api);
+  await app.open({ as: guide });
+  await openCalendarDate(page, date);
+  await expect(page.getByText('Eli Moss')).toBeVisible();
+}
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function captureSheet(page, buttonName, name) {
+  await pressButton(page, buttonName);
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toBeVisible();
+  await expect(dialog.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, name);
+  await dialog.getByRole('button', { name: 'Close' }).click();
+  await expect(dialog).toBeHidden();
+}
+
+test('the seeded calendar and its search', async ({ api, app, page }) => {
+  await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
+  await expect(page.getByRole('button', { name: 'Add a departure' })).toBeVisible();
+  await captureScreen(page, 'calendar-today');
+  await captureSheet(page, /go to a date/, 'calendar-month');
+
+  await pressButton(page, 'Search bookings');
+  await page.getByRole('searchbox').fill('jo');
+  await expect(page.getByRole('button', { name: /Jo Park.*·/ }).first()).toBeVisible();
+  await captureScreen(page, 'booking-search');
+  await page.getByRole('searchbox').fill('Xavier');
+  await expect(page.getByText('No bookings found')).toBeVisible();
+  await captureScreen(page, 'booking-search-empty');
+});
+
+test('a busy day and its sheets', async ({ api, app, page }) => {
+  await openBusyDay({ api, app, page });
+  await captureScreen(page, 'calendar-day');
+  await captureSheet(page, /Trailer repair/, 'calendar-unblock');
+  await captureSheet(page, 'Add a departure', 'calendar-add-slot');
+
+  await pressButton(page, 'Block time');
+  await page.getByRole('switch', { name: 'All day' }).click();
+  await captureScreen(page, 'calendar-block-time');
+  await captureSheet(page, 'Block this time', 'calendar-blocked-bookings');
+
+  await captureSheet(page, 'Cancel this day', 'calendar-cancel-day');
+  await pressButton(page, 'Cancel this day');
+  await pressButton(page, /^Cancel and refund/);
+  await expect(page.getByRole('dialog', { name: 'Day cancelled' })).toBeVisible();
+  await captureScreen(page, 'calendar-cancel-day-result');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'calendar-cancelled-day');
+});
+
+test('the guest list and its sheets', async ({ api, app, page }) => {
+  await openBusyDay({ api, app, page });
+  await pressButton(page, new RegExp(`^${KAYAK_TITLE}`));
+  await page.getByRole('checkbox', { name: 'Check in Jo Park' }).click();
+  await captureScreen(page, 'guest-list');
+  await captureSheet(page, /^Eli Moss · 2/, 'guest-list-guest');
+  await captureSheet(page, 'Edit', 'guest-list-edit');
+  await captureSheet(page, /^Move this departure/, 'guest-list-move');
+  await captureSheet(page, /^Message everyone/, 'guest-list-message');
+  await captureSheet(page, 'Cancel and refund everyone', 'guest-list-cancel');
+
+  await api.post('/dev/payment-faults', { method: 'createRefund', kind: 'rejected' });
+  await pressButton(page, 'Cancel and refund everyone');
+  await pressButton(page, /^Cancel and refund \$/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'guest-list-cancelled');
+});
+
+test('a new guide', async ({ api, app, page }) => {
+  const guide = await createGuide(api, { hasPayouts: false });
+  await app.open({ as: guide });
+  await expect(page.getByRole('img', { name: 'Done' })).toBeVisible();
+  await captureScreen(page, 'calendar-checklist');
+
+  await createPackage(guide);
+  await app.restart();
+  await openCalendarDate(page, getDateFromToday(3));
+  await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeVisible();
+  await captureScreen(page, 'calendar-without-payouts');
+});
+
+test('the calendar offline', async ({ api, app, page }) => {
+  await openBusyDay({ api, app, page });
+  await app.goOffline();
+  await captureScreen(page, 'calendar-offline');
+});

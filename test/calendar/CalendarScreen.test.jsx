@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import CalendarScreen from '../../src/screens/guide/CalendarScreen';
+import { CLIENT_USER, createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import { createBooking, createCalendarStub, createSlot, TODAY } from './fixtures';
+
+function renderCalendar(slots, api) {
+  return renderScreen(CalendarScreen, {
+    user: GUIDE_USER,
+    api: {
+      'GET /me/calendar': createCalendarStub(slots),
+      'GET /me/packages': { items: [{ id: 'package-1' }], next_cursor: null },
+      ...api,
+    },
+  });
+}
+
+test('a slot opens its guest list', async () => {
+  const { getLastNavigation } = await renderCalendar([createSlot()]);
+
+  fireEvent.press(await screen.findByLabelText(/^Emerald Lake by kayak/));
+
+  expect(getLastNavigation()).toEqual({ name: 'SlotBookings', params: { slotId: 'slot-1' } });
+});
+
+test('a booking opens its details', async () => {
+  const { getLastNavigation } = await renderCalendar([createSlot()]);
+
+  fireEvent.press(await screen.findByText('Jo Park'));
+
+  expect(getLastNavigation()).toEqual({ name: 'GuideBooking', params: { bookingId: 'booking-1' } });
+});
+
+test('Add booking passes the selected date', async () => {
+  const { getLastNavigation } = await renderCalendar([]);
+
+  fireEvent.press(await screen.findByText('Add booking'));
+
+  expect(getLastNavigation()).toEqual({ name: 'OutsideBooking', params: { date: TODAY } });
+});
+
+test('a slot with 200 bookings renders 6 of them', async () => {
+  const bookings = Array.from({ length: 200 }, (_, index) => createBooking({ id: `${index}` }));
+
+  await renderCalendar([createSlot({ bookings })]);
+
+  expect(await screen.findByText('See all 200 bookings')).toBeTruthy();
+  expect(screen.getAllByText('Jo Park')).toHaveLength(6);
+});
+
+test('a slot says why clients cannot book it', async () => {
+  await renderCalendar([createSlot({ unavailable_reason: 'payouts_disabled' })]);
+
+  expect(await screen.findByText('Not on sale until payouts are connected')).toBeTruthy();
+});
+
+test('a failed load offers Retry instead of an empty day', async () => {
+  await renderCalendar([], { 'GET /me/calendar': createErrorResponse(400, 'unknown') });
+
+  expect(await screen.findByText('Retry')).toBeTruthy();
+});
+
+test('a user without a guide profile gets the checklist and no calendar request', async () => {
+  const { getRequests } = await renderScreen(CalendarScreen, { user: CLIENT_USER, mode: 'guide' });
+
+  expect(screen.getByText('0 of 4', { exact: false })).toBeTruthy();
+  expect(getRequests('GET /me/calendar')).toEqual([]);
+});

@@ -1,0 +1,105 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import SlotBookingsScreen from '../../src/screens/guide/SlotBookingsScreen';
+import { createErrorResponse, GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
+import { createBooking, createCancellation, createSlot, TODAY } from './fixtures';
+
+const ATTENDANCE_ROUTE = 'PUT /bookings/booking-1/attendance';
+
+function renderSlot(slot, api) {
+  return renderScreen(SlotBookingsScreen, {
+    user: GUIDE_USER,
+    params: { slotId: slot.id },
+    api: { 'GET /slots/slot-1': slot, ...api },
+  });
+}
+
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+
+test('a check-in shows before the server answers', async () => {
+  await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: () => new Promise(() => {}) });
+
+  fireEvent.press(await screen.findByLabelText('Check in Jo Park'));
+
+  await waitFor(() => expect(screen.getByLabelText('Check in Jo Park')).toBeChecked());
+});
+
+test('a check-in that fails is taken back', async () => {
+  await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: NETWORK_FAILURE });
+
+  fireEvent.press(await screen.findByLabelText('Check in Jo Park'));
+
+  await screen.findByText(/can’t reach Trailhand/);
+  await waitFor(() => expect(screen.getByLabelText('Check in Jo Park')).not.toBeChecked());
+});
+
+test('a guest can be marked as a no-show', async () => {
+  const { getRequests } = await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: createBooking() });
+
+  await pressText('Jo Park · 3');
+  await pressText('Mark as no-show');
+
+  await waitFor(() =>
+    expect(getRequests(ATTENDANCE_ROUTE)).toMatchObject([{ body: { attendance: 'no_show' } }]),
+  );
+});
+
+test('Add a walk-up passes the slot', async () => {
+  const { getLastNavigation } = await renderSlot(createSlot());
+
+  await pressText('Add a walk-up');
+
+  expect(getLastNavigation()).toEqual({
+    name: 'OutsideBooking',
+    params: { slotId: 'slot-1', packageId: 'package-1', date: TODAY },
+  });
+});
+
+test('a move that overlaps another trip is sent again with ignore_conflicts', async () => {
+  const details = { package_title: 'Ridge hike', local_date: TODAY, local_time: '10:00' };
+  const { getRequests } = await renderSlot(createSlot(), {
+    'PATCH /slots/slot-1': ({ body }) =>
+      body.ignore_conflicts ? createSlot() : createErrorResponse(409, 'slot_conflict', { details }),
+  });
+  await pressText('Move this departure');
+  fireEvent.press(await screen.findByLabelText(/^Start time/));
+  await pressText('PM');
+  await pressText(/^Set /);
+  await pressText('Move departure');
+
+  await pressText('Move anyway');
+
+  await screen.findByText('Departure moved');
+  const flags = getRequests('PATCH /slots/slot-1').map(({ body }) => body.ignore_conflicts);
+  expect(flags).toEqual([false, true]);
+});
+
+test('the cancel sheet states the refund before anything is sent', async () => {
+  const { getRequests } = await renderSlot(createSlot());
+
+  await pressText('Cancel and refund everyone');
+
+  expect(await screen.findByText('Cancel and refund $255.00')).toBeTruthy();
+  expect(getRequests('POST /slots/slot-1/cancel')).toEqual([]);
+});
+
+test('a cancelled slot records cash as handed back', async () => {
+  const cashRefund = {
+    booking_id: 'booking-1',
+    client_name: 'Eli Moss',
+    amount_cents: 17000,
+    currency: 'USD',
+  };
+  const cancellation = createCancellation({ is_cancelled: true, cash_refunds: [cashRefund] });
+  const { getRequests } = await renderSlot(createSlot({ status: 'cancelled', cancellation }), {
+    'POST /bookings/booking-1/refund': createBooking(),
+  });
+
+  await pressText('Handed back');
+
+  await waitFor(() =>
+    expect(getRequests('POST /bookings/booking-1/refund')).toMatchObject([
+      { body: { amount_cents: 17000 } },
+    ]),
+  );
+});

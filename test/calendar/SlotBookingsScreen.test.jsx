@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import SlotBookingsScreen from '../../src/screens/guide/SlotBookingsScreen';
 import { createErrorResponse, GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
@@ -14,7 +14,10 @@ function renderSlot(slot, api) {
   });
 }
 
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+async function pressText(text) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}
 
 test('a check-in shows before the server answers', async () => {
   await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: () => new Promise(() => {}) });

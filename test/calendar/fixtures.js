@@ -21,6 +21,7 @@ export function createBooking(overrides) {
     status: 'confirmed',
     lifecycle_status: 'confirmed',
     package_title: 'Emerald Lake by kayak',
+    guide: { display_name: 'Nora Lind' },
     client_name: 'Jo Park',
     client_phone: null,
     contact_note: '',

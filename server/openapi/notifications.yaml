@@ -142,7 +142,7 @@ components:
       additionalProperties: false
       required: [unread_count, unread_request_count, pending_request_count]
       properties:
-        unread_count: { type: integer }
+        unread_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
         unread_request_count:
           type: integer
           description: The part of `unread_count` that announces a request which is still pending.

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useInboxBadgeCount } from '../hooks/useInboxBadgeCount';
+import { formatBadgeCount } from '../lib/notifications';
 import AccountScreen from '../screens/account/AccountScreen';
 import InboxScreen from '../screens/account/InboxScreen';
 import ExploreScreen from '../screens/client/ExploreScreen';
@@ -21,8 +22,6 @@ import SalesScreen from '../screens/guide/SalesScreen';
 import { styles, TAB_BAR_HEIGHT } from '../styles/navigation/Tabs.styles';
 import { colors, sizes } from '../styles/theme';
 import { renderSignInGuard } from './SignInGuard';
-
-const MAX_BADGE_COUNT = 99;
 
 const CLIENT_TABS = [
   { name: 'Explore', component: ExploreScreen, Icon: Compass },
@@ -49,11 +48,10 @@ function Tabs({ tabs }) {
   function getTabOptions({ name, Icon }) {
     const title = t(`tabs.${name}`);
     const count = name === 'Inbox' ? inboxCount : 0;
-    const badge = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count;
     return {
       title,
       tabBarAccessibilityLabel: count > 0 ? t('tabs.withCount', { title, count }) : title,
-      tabBarBadge: count > 0 ? badge : undefined,
+      tabBarBadge: count > 0 ? formatBadgeCount(count) : undefined,
       tabBarIcon: ({ color }) => <Icon color={color} size={sizes.iconLarge} />,
     };
   }

@@ -82,16 +82,20 @@ export function listUserNotifications(connection, userId, { beforeSequenceNumber
   );
 }
 
+/** Stops counting unread notifications at 100, where the app shows "99+". */
 export function countInboxItems(connection, userId, now) {
   return queryRow(
     connection,
     `SELECT count(*) AS unread_count,
-       count(*) FILTER (WHERE ${ASKS_FOR_ANSWER}) AS unread_request_count,
+       count(*) FILTER (WHERE asks_for_answer) AS unread_request_count,
        (SELECT count(*) FROM bookings
         WHERE guide_id = $1 AND lifecycle_status = 'pending' AND expires_at > $2
        ) AS pending_request_count
-     FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
-     WHERE user_id = $1 AND ${IS_UNREAD}`,
+     FROM (
+       SELECT ${ASKS_FOR_ANSWER} AS asks_for_answer
+       FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
+       WHERE user_id = $1 AND ${IS_UNREAD} LIMIT 100
+     ) unread_notifications`,
     [userId, now],
   );
 }

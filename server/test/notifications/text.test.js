@@ -104,6 +104,26 @@ describe('to the client', () => {
     expect(cancellation.body).toBe(`You cancelled ${TRIP}. $100.00 is being refunded.`);
   });
 
+  test('starts a guide’s message with the message', async () => {
+    const { client, guide, slot } = await createConfirmedBooking(server);
+
+    await guide.api.post(`/slots/${slot.id}/messages`, { message: 'Bring a rain jacket.' });
+
+    expect(await readNewestText(client)).toEqual([
+      'Message from Nora Lind',
+      `“Bring a rain jacket.”\nAbout ${TRIP}.`,
+    ]);
+  });
+
+  test('reports a refused capture', async () => {
+    const { client, guide, booking } = await createPendingBooking(server);
+    server.gateway.injectFault('capturePayment', { kind: 'rejected' });
+
+    await guide.api.post(`/bookings/${booking.id}/approve`);
+
+    expect((await readNewestText(client))[0]).toBe('Your payment did not go through');
+  });
+
   test('formats a refund in the currency’s minor unit', async () => {
     const packageOverrides = { currency: 'JPY', price_cents: 8000 };
     const { client, guide, booking } = await createConfirmedBooking(server, { packageOverrides });
@@ -139,6 +159,14 @@ describe('to the guide', () => {
     await server.runDueJobs();
 
     expect((await readNewestText(guide))[0]).toBe('Request expired');
+  });
+
+  test('reports a withdrawn request', async () => {
+    const { client, guide, booking } = await createPendingBooking(server);
+
+    await client.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+
+    expect((await readNewestText(guide))[0]).toBe('Jo Park withdrew a request');
   });
 
   test('reports a failed refund', async () => {

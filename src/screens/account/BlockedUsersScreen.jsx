@@ -1,5 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import EmptyState from '../../components/EmptyState';
 import GradientHeader from '../../components/GradientHeader';
@@ -15,6 +16,7 @@ import { showToast } from '../../lib/toast';
 
 export default function BlockedUsersScreen({ navigation }) {
   const { t } = useTranslation('safety');
+  const insets = useSafeAreaInsets();
   const query = useBlockedUsers();
   const unblockUser = useUnblockUser();
   const offlineStatus = useOfflineStatus(query);
@@ -27,7 +29,7 @@ export default function BlockedUsersScreen({ navigation }) {
   }
 
   return (
-    <Screen>
+    <Screen style={{ paddingBottom: insets.bottom }}>
       <GradientHeader title={t('account:rows.blockedUsers')} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
       <PagedList

@@ -20,7 +20,11 @@ import { usePendingRequests } from '../../hooks/requests';
 import { useMode } from '../../hooks/session';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { getErrorMessage } from '../../lib/api/errors';
-import { getNotificationRoute, getUrgentInboxSection } from '../../lib/notifications';
+import {
+  formatBadgeCount,
+  getNotificationRoute,
+  getUrgentInboxSection,
+} from '../../lib/notifications';
 import { showToast } from '../../lib/toast';
 
 function RequestSection({ navigation }) {
@@ -87,7 +91,8 @@ export default function InboxScreen({ navigation, route }) {
 
   function createSectionOption(value, count) {
     const title = t(`inbox.sections.${value}`);
-    return { value, label: count > 0 ? t('inbox.sectionWithCount', { title, count }) : title };
+    const labelWithCount = t('inbox.sectionWithCount', { title, badge: formatBadgeCount(count) });
+    return { value, label: count > 0 ? labelWithCount : title };
   }
 
   function handleMarkAllRead() {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Banner from '../../components/Banner';
 import BottomBar from '../../components/BottomBar';
@@ -22,11 +23,12 @@ import { useServices } from '../../hooks/services';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { getErrorMessage } from '../../lib/api/errors';
 import { showToast } from '../../lib/toast';
-import { layout } from '../../styles/theme';
+import { layout, spacing } from '../../styles/theme';
 
 export default function CalendarFeedScreen({ navigation }) {
   const { t } = useTranslation('notifications');
   const { clipboard, links } = useServices();
+  const insets = useSafeAreaInsets();
   const query = useCalendarFeed();
   const createFeed = useCreateCalendarFeed();
   const revokeFeed = useRevokeCalendarFeed();
@@ -65,7 +67,9 @@ export default function CalendarFeedScreen({ navigation }) {
 
   function renderEnabledFeed(feed) {
     return (
-      <ScrollView contentContainerStyle={layout.content}>
+      <ScrollView
+        contentContainerStyle={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         <CalendarFeedSettings
           feed={feed}
           onReplace={() => setOpenSheetName('replace')}

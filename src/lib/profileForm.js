@@ -40,7 +40,7 @@ export function createProfileInput({ photo, pin, time_zone, ...fields }) {
 
 /** Returns the zones that contain `searchText`, or the device's and the selected one without it. */
 export function filterTimeZones(timeZones, searchText, selectedTimeZone) {
-  const term = searchText.trim().toLowerCase().replace(/\s+/g, '_');
+  const term = searchText.toLowerCase().replace(/\s+/g, '_');
   const suggestions = [selectedTimeZone, getDeviceCalendar().timeZone];
   return timeZones.filter((timeZone) =>
     term ? timeZone.toLowerCase().includes(term) : suggestions.includes(timeZone),

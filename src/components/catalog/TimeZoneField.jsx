@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +9,10 @@ import { colors } from '../../styles/theme';
 import ListRow from '../ListRow';
 import PickerField from '../PickerField';
 import QueryState from '../QueryState';
+import SearchField from '../search/SearchField';
 import Sheet from '../Sheet';
 import Skeleton from '../Skeleton';
 import Text from '../Text';
-import TextField from '../TextField';
 
 const MAX_VISIBLE_ZONE_COUNT = 4;
 
@@ -21,19 +20,14 @@ function TimeZoneSearch({ timeZones, selectedTimeZone, onSelect }) {
   const { t } = useTranslation('catalog');
   const [searchText, setSearchText] = useState('');
   const matches = filterTimeZones(timeZones, searchText, selectedTimeZone);
-  const isComplete = searchText.trim() !== '' && matches.length <= MAX_VISIBLE_ZONE_COUNT;
+  const isComplete = searchText !== '' && matches.length <= MAX_VISIBLE_ZONE_COUNT;
 
   return (
     <>
-      <TextField
-        isLabelHidden
-        icon={Search}
+      <SearchField
         label={t('timeZone.search')}
         placeholder={t('timeZone.search')}
-        value={searchText}
-        onChange={setSearchText}
-        autoCorrect={false}
-        returnKeyType="search"
+        onSearch={setSearchText}
       />
       <View style={styles.results}>
         {matches.slice(0, MAX_VISIBLE_ZONE_COUNT).map((timeZone) => (

@@ -1,0 +1,53 @@
+import { parsePin } from '../../src/lib/pins';
+import { suggestSlug } from '../../src/lib/profileForm';
+import {
+  createScheduleGroup,
+  expandScheduleGroups,
+  findScheduleViolation,
+  groupScheduleRules,
+} from '../../src/lib/scheduleGroups';
+import { createRule } from './fixtures';
+
+describe('schedule groups', () => {
+  test('merge the weekdays that have the same times', () => {
+    const rules = [createRule(0, '09:00'), createRule(3, '14:00'), createRule(6, '09:00')];
+
+    expect(groupScheduleRules(rules)).toMatchObject([
+      { weekdays: [0, 6], times: ['09:00'] },
+      { weekdays: [3], times: ['14:00'] },
+    ]);
+  });
+
+  test('keep every rule of overlapping seasons', () => {
+    const rules = [
+      createRule(6, '09:00'),
+      createRule(6, '13:00', { valid_from: '2027-06-01', valid_to: '2027-08-31' }),
+      createRule(6, '13:00', { valid_from: '2027-12-20' }),
+    ];
+
+    expect(expandScheduleGroups(groupScheduleRules(rules))).toEqual(rules);
+  });
+
+  test.each([
+    ['weekdaysRequired', { times: ['09:00'] }],
+    ['timesRequired', { weekdays: [1] }],
+    ['seasonInvalid', { validFrom: '2027-06-02', validTo: '2027-06-01' }],
+    ['tooManyRules', { weekdays: [0, 1, 2, 3, 4, 5, 6], times: Array(15).fill('09:00') }],
+  ])('report %s', (expectedCode, overrides) => {
+    expect(findScheduleViolation([createScheduleGroup(overrides)]).code).toBe(expectedCode);
+  });
+});
+
+test.each([
+  ['48.411, -114.338', { lat: 48.411, lng: -114.338 }],
+  ['48,411 -114,338', { lat: 48.411, lng: -114.338 }],
+  ['48.411 N, 114.338 W', null],
+  ['-114.338, 48.411', null],
+  ['48.411', null],
+])('parsePin reads "%s" as %o', (text, expectedPin) => {
+  expect(parsePin(text)).toEqual(expectedPin);
+});
+
+test('suggestSlug removes accents and punctuation', () => {
+  expect(suggestSlug('Inês O’Brien')).toBe('ines-o-brien');
+});

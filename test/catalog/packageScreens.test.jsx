@@ -1,0 +1,98 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import PackageEditorScreen from '../../src/screens/guide/PackageEditorScreen';
+import PackagesScreen from '../../src/screens/guide/PackagesScreen';
+import { GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
+import { createList, PACKAGE, PROFILE } from './fixtures';
+
+const API = {
+  'GET /me/guide-profile': PROFILE,
+  'GET /currencies': createList([{ code: 'EUR' }, { code: 'USD' }]),
+  'GET /packages/package-1': PACKAGE,
+  'PATCH /packages/package-1': PACKAGE,
+};
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Packages', () => {
+  function renderPackages(packages, options) {
+    const api = { ...API, 'GET /me/packages': createList(packages) };
+    return renderScreen(PackagesScreen, { user: GUIDE_USER, api, ...options });
+  }
+
+  test('says why a package cannot be booked', async () => {
+    await renderPackages([{ ...PACKAGE, next_slot: null, unbookable_reason: 'no_available_slot' }]);
+
+    expect(await screen.findByText('No open times')).toBeOnTheScreen();
+  });
+
+  test('opens the editor from the empty state', async () => {
+    const { getLastNavigation } = await renderPackages([]);
+
+    await pressButton('New package');
+
+    expect(getLastNavigation().name).toBe('PackageEditor');
+  });
+
+  test('leads to Guide Setup without a profile', async () => {
+    const user = { ...GUIDE_USER, has_guide_profile: false };
+    const { getLastNavigation } = await renderPackages([], { user });
+
+    await pressButton('Start guide setup');
+
+    expect(getLastNavigation().name).toBe('GuideSetup');
+  });
+});
+
+describe('Package Editor', () => {
+  function renderEditor(params, api) {
+    return renderScreen(PackageEditorScreen, { user: GUIDE_USER, params, api: { ...API, ...api } });
+  }
+
+  test("starts a new package in the guide's last currency", async () => {
+    await renderEditor();
+
+    expect(await screen.findByRole('button', { name: 'Currency, EUR' })).toBeOnTheScreen();
+  });
+
+  test('requires a weekday for the start time', async () => {
+    await renderEditor();
+
+    await pressButton('Save package');
+
+    expect(await screen.findByText(/^Choose the days for these times/)).toBeOnTheScreen();
+  });
+
+  test('sends every stored value back unchanged', async () => {
+    const { getRequests, hasGoneBack } = await renderEditor({ packageId: PACKAGE.id });
+    const { id, photo_url, photos, next_slot, unbookable_reason, ...expectedBody } = PACKAGE;
+
+    await pressButton('Save package');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(getRequests('PATCH /packages/package-1')[0].body).toEqual(expectedBody);
+  });
+
+  test('keeps the typed text when saving fails', async () => {
+    await renderEditor({ packageId: PACKAGE.id }, { 'PATCH /packages/package-1': NETWORK_FAILURE });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Moonlight paddle');
+
+    await pressButton('Save package');
+
+    expect(await screen.findByText(/^We can’t reach Trailhand/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Moonlight paddle');
+  });
+
+  test('saves edits before opening the preview', async () => {
+    const { getRequests, getLastNavigation } = await renderEditor({ packageId: PACKAGE.id });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Moonlight paddle');
+
+    await pressButton('Preview');
+    await pressButton('Save and preview');
+
+    await waitFor(() => expect(getLastNavigation()?.name).toBe('PackageDetail'));
+    expect(getRequests('PATCH /packages/package-1')[0].body.title).toBe('Moonlight paddle');
+  });
+});

@@ -1,0 +1,135 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import EditProfileScreen from '../../src/screens/guide/EditProfileScreen';
+import GuideSetupScreen from '../../src/screens/guide/GuideSetupScreen';
+import PayoutsScreen from '../../src/screens/guide/PayoutsScreen';
+import ProfileScreen from '../../src/screens/guide/ProfileScreen';
+import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import { createList, PROFILE } from './fixtures';
+
+const API = { 'GET /me/guide-profile': PROFILE, 'PUT /me/guide-profile': PROFILE };
+
+function renderGuideScreen(Screen, { api, ...options } = {}) {
+  return renderScreen(Screen, { user: GUIDE_USER, api: { ...API, ...api }, ...options });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Guide Setup', () => {
+  function renderSetup(services) {
+    const user = { ...GUIDE_USER, has_guide_profile: false };
+    return renderGuideScreen(GuideSetupScreen, { user, services });
+  }
+
+  test('saves typed coordinates when the map is unavailable', async () => {
+    const { getRequests, getLastNavigation } = await renderSetup({ map: { isAvailable: false } });
+    await pressButton('Enter coordinates');
+    fireEvent.changeText(await screen.findByLabelText('Latitude and longitude'), '38.71, -9.13');
+    await pressButton('Set pin');
+    await screen.findByText('38.71, -9.13');
+
+    await pressButton('Save and continue');
+
+    await waitFor(() => expect(getLastNavigation()?.name).toBe('Payouts'));
+    expect(getRequests('PUT /me/guide-profile')[0].body).toMatchObject({ lat: 38.71, lng: -9.13 });
+  });
+
+  test('offers the settings when location is blocked', async () => {
+    const { services } = await renderSetup({
+      location: { requestPermission: async () => 'blocked' },
+    });
+
+    await pressButton('Use my location');
+    await pressButton('Settings');
+
+    expect(services.links.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('Edit Profile', () => {
+  test("shows the server's link error beside its field", async () => {
+    const fields = { facebook_url: { code: 'facebook_url_wrong_domain' } };
+    const api = { 'PUT /me/guide-profile': createErrorResponse(400, 'invalid_input', { fields }) };
+    await renderGuideScreen(EditProfileScreen, { api });
+
+    await pressButton('Save profile');
+
+    expect(await screen.findByText(/^Enter a link on facebook.com/)).toBeOnTheScreen();
+  });
+
+  test('sends the time zone that the guide searched for', async () => {
+    const api = { 'GET /time-zones': createList(['America/Denver', 'America/Los_Angeles']) };
+    const { getRequests, hasGoneBack } = await renderGuideScreen(EditProfileScreen, { api });
+    await pressButton(/^Time zone, Denver/);
+    fireEvent.changeText(await screen.findByLabelText('Search by city or region'), 'los ang');
+    fireEvent.press(await screen.findByRole('radio', { name: /Los Angeles/ }));
+
+    await pressButton('Save profile');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(getRequests('PUT /me/guide-profile')[0].body.time_zone).toBe('America/Los_Angeles');
+  });
+
+  test('stays open when the photo upload fails', async () => {
+    const services = { photos: { pickPhotos: async () => [{ uri: 'file:///a.jpg', file: 'a' }] } };
+    const api = { 'POST /me/guide-profile/photo': createErrorResponse(413, 'payload_too_large') };
+    const { hasGoneBack } = await renderGuideScreen(EditProfileScreen, { api, services });
+    await pressButton('Add photo');
+    await screen.findByText('Change photo');
+
+    await pressButton('Save profile');
+
+    expect(await screen.findByText(/^Your profile is saved, but the photo/)).toBeOnTheScreen();
+    expect(hasGoneBack()).toBe(false);
+  });
+});
+
+describe('Payouts', () => {
+  function renderPayouts(status, presentationMode) {
+    const api = {
+      'GET /me/guide-profile': { ...PROFILE, payouts_enabled: false, payout_status: status },
+      'POST /me/payout-onboarding': {
+        url: 'https://provider.test/onboarding',
+        return_url: 'https://trailhand.test/payout-return',
+        presentation_mode: presentationMode,
+      },
+    };
+    return renderGuideScreen(PayoutsScreen, { api });
+  }
+
+  test('opens the system browser when the provider requires it', async () => {
+    const { services } = await renderPayouts('not_started', 'browser');
+
+    await pressButton('Connect payouts');
+
+    await waitFor(() =>
+      expect(services.browser.openFlow).toHaveBeenCalledWith('https://provider.test/onboarding'),
+    );
+  });
+
+  test("offers a retry when the provider's page fails to load", async () => {
+    await renderPayouts('not_started', 'webview');
+    await pressButton('Connect payouts');
+
+    fireEvent(await screen.findByTestId('web-page'), 'error');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test('says why payouts cannot be connected without a gateway', async () => {
+    await renderPayouts('unavailable');
+
+    expect(await screen.findByText(/isn’t linked to a payment provider/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Connect payouts' })).toBeNull();
+  });
+});
+
+test("Profile opens the guide's public page", async () => {
+  const { getLastNavigation } = await renderGuideScreen(ProfileScreen);
+
+  await pressButton('Public page');
+
+  expect(getLastNavigation()).toEqual({ name: 'GuideProfile', params: { slug: 'nora-lind' } });
+});

@@ -21,7 +21,8 @@ import { layout } from '../../styles/theme';
 
 export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation('safety');
-  const user = useCurrentUser();
+  // The user is null between the sign-out and the removal of this screen.
+  const { email, has_guide_profile: isGuide } = useCurrentUser() ?? {};
   const signOut = useSignOut();
   const query = useDeletionBlockers();
   const deleteAccount = useDeleteAccount();
@@ -47,7 +48,7 @@ export default function DeleteAccountScreen({ navigation }) {
           refreshControl={<PullToRefresh onRefresh={query.refetch} />}
         >
           <DeletionBlockers blockers={blockers} />
-          <DeletionEffects isGuide={user.has_guide_profile} />
+          <DeletionEffects isGuide={isGuide} />
         </ScrollView>
         <BottomBar>
           <Button
@@ -64,11 +65,7 @@ export default function DeleteAccountScreen({ navigation }) {
 
   return (
     <Screen>
-      <GradientHeader
-        title={t('deletion.title')}
-        subtitle={user.email}
-        onBack={navigation.goBack}
-      />
+      <GradientHeader title={t('deletion.title')} subtitle={email} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
       <QueryState query={query}>{renderContent}</QueryState>
       <ConfirmSheet
@@ -76,7 +73,7 @@ export default function DeleteAccountScreen({ navigation }) {
         isDestructive
         requiresNetwork
         title={t('deletion.confirmTitle')}
-        message={t('deletion.confirmMessage', { email: user.email })}
+        message={t('deletion.confirmMessage', { email })}
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.cancel')}
         isLoading={deleteAccount.isPending}

@@ -126,9 +126,11 @@ test('corrects a misspelling and says so', async ({ api, app, page }) => {
 });
 
 test('loads the next page on scrolling', async ({ api, app, page }) => {
-  const fillers = Array.from({ length: 20 }, () => ({ title: 'Glacier', schedule_rules: [] }));
-  const word = await publishPackages(api, [...fillers, { title: 'Last', description: 'glacier' }]);
-  await openSearch({ app, page }, `glacier ${word}`);
+  const word = createUniqueWord();
+  const titleMatches = Array(20).fill({ title: word, schedule_rules: [] });
+  await publishPackages(api, [...titleMatches, { title: 'Last', description: word }]);
+  await openSearch({ app, page }, word);
+  await expect(getCards(page).first()).toContainText(word);
   await getCards(page).first().hover();
 
   await expect(async () => {

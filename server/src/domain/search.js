@@ -74,6 +74,12 @@ function formatWordTerm({ word, correction, variants }) {
   return `(${terms.join(' | ')})`;
 }
 
+function isMatchedByInflectionOnly({ word, correction, variants }) {
+  return (
+    !correction && variants.length > 0 && !variants.some((variant) => variant.startsWith(word))
+  );
+}
+
 function isRareWord({ variants, package_count }) {
   return variants.length <= MAX_WORD_VARIANTS && package_count <= RARE_WORD_PACKAGE_COUNT;
 }
@@ -89,6 +95,7 @@ export function createKeywordQuery(words) {
     tsquery: requiredWords.map(formatWordTerm).join(' & '),
     text: words.map((row) => row.correction ?? row.word).join(' '),
     isCorrected: words.some((word) => word.correction),
+    hasInflectionOnlyMatch: words.some(isMatchedByInflectionOnly),
     isRare: requiredWords.some(isRareWord),
   };
 }

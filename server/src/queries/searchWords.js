@@ -1,11 +1,12 @@
 import { queryRow, queryRows } from './rows.js';
 
 /**
- * Returns a row for each word of `text`, in order: `correction` when nothing in the vocabulary
- * starts with the word or shares its stem; `variants`, the vocabulary's completions (at most
- * `maxVariantCount + 1`) and inflections of the word or its correction; and their `package_count`.
+ * Returns a row for each word of `text`, in order. It has a `correction` when no word of the
+ * vocabulary starts with it or, unless `correctsInflections`, shares its stem. `variants` are the
+ * completions (at most `maxVariantCount + 1`) and inflections of the word or its correction, and
+ * `package_count` is their total.
  */
-export function lookUpSearchWords(connection, text, maxVariantCount) {
+export function lookUpSearchWords(connection, text, { maxVariantCount, correctsInflections }) {
   // The sub-selects hide the values from the planner, which then reuses one plan.
   return queryRows(connection, {
     name: 'look_up_search_words',
@@ -16,7 +17,7 @@ export function lookUpSearchWords(connection, text, maxVariantCount) {
       LEFT JOIN LATERAL (
         SELECT word, stem FROM search_words
         WHERE length(typed.word) >= 4 AND typed_stem IS NOT NULL
-          AND NOT EXISTS (SELECT FROM search_words WHERE stem = typed_stem)
+          AND ((SELECT $3::boolean) OR NOT EXISTS (SELECT FROM search_words WHERE stem = typed_stem))
           AND NOT coalesce((SELECT min(word) FROM search_words WHERE word >= typed.word) ^@ typed.word, false)
           AND word COLLATE "default" % typed.word AND levenshtein(word, typed.word) <= 2
         ORDER BY levenshtein(word, typed.word), package_count DESC, word LIMIT 1
@@ -35,7 +36,7 @@ export function lookUpSearchWords(connection, text, maxVariantCount) {
         ) variants
       ) found
       ORDER BY word_index`,
-    values: [text, maxVariantCount],
+    values: [text, maxVariantCount, correctsInflections],
   });
 }
 

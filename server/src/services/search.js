@@ -14,10 +14,18 @@ import { getCardOptions } from './packageCards.js';
 
 const SELECTIVE_PREFIX_LENGTH = 3;
 
-/** Returns undefined when the text has no word, as with punctuation alone. */
-async function resolveKeywords(database, text) {
-  const words = await lookUpSearchWords(database, text, MAX_WORD_VARIANTS);
-  return words.length > 0 ? createKeywordQuery(words) : undefined;
+/** Text without a word, such as punctuation alone, does not narrow the search. */
+async function findPageForText(database, search, text, correctsInflections = false) {
+  const lookupOptions = { maxVariantCount: MAX_WORD_VARIANTS, correctsInflections };
+  const words = text ? await lookUpSearchWords(database, text, lookupOptions) : [];
+  const keywords = words.length > 0 ? createKeywordQuery(words) : undefined;
+  const page = await findPackageSearchPage(database, { ...search, keywords });
+
+  // A misspelling can share its stem with another word, as "canyonering" does with "canyon".
+  if (!page.cards && keywords?.hasInflectionOnlyMatch && !correctsInflections) {
+    return findPageForText(database, search, text, true);
+  }
+  return { page, correctedText: page.cards && keywords?.isCorrected ? keywords.text : null };
 }
 
 /** Returns the `PackageSearchPage` schema as JSON text. */
@@ -31,14 +39,11 @@ export async function searchPackages(context, user, query) {
     category: query.category,
     date: query.date,
     partySize: query.party_size,
-    keywords: query.q ? await resolveKeywords(context.database, query.q) : undefined,
   };
-  const page = await findPackageSearchPage(context.database, {
-    ...search,
-    hasFewOpenSlots: search.date && (await hasFewOpenSlots(context.database, search)),
-  });
+  if (search.date) search.hasFewOpenSlots = await hasFewOpenSlots(context.database, search);
+
+  const { page, correctedText } = await findPageForText(context.database, search, query.q);
   const nextCursor = page.has_more_rows ? createNextCursor(pageRequest, page) : null;
-  const correctedText = page.cards && search.keywords?.isCorrected ? search.keywords.text : null;
   return (
     `{"items":[${page.cards ?? ''}],"guides":[${page.guide_cards ?? ''}],` +
     `"next_cursor":${JSON.stringify(nextCursor)},"corrected_q":${JSON.stringify(correctedText)},` +

@@ -135,6 +135,14 @@ describe('misspellings', () => {
     });
   });
 
+  it('corrects a misspelling whose stem matches only other packages', async () => {
+    await createPackages(server, [{ title: 'Zion canyoneering' }, { title: 'Canyon walk' }]);
+
+    const page = await searchPackages(server.api, { q: 'zion canyonering' });
+
+    expect(page.corrected_q).toBe('zion canyoneering');
+  });
+
   it('does not replace a word with a different one', async () => {
     await createPackages(server, [{ title: 'Reef diving' }]);
 

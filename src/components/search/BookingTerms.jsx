@@ -3,13 +3,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '../../lib/dates';
-import Card from '../Card';
-import Divider from '../Divider';
-import ListRow from '../ListRow';
+import ListCard from '../ListCard';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -35,22 +32,12 @@ function listTerms(detail) {
 
 export default function BookingTerms({ detail }) {
   const { t } = useTranslation('search');
+  const context = detail.price_cents === 0 ? 'free' : undefined;
+  const rows = listTerms(detail).map(({ name, icon, duration }) => ({
+    icon,
+    title: t(`terms.${name}.title`),
+    subtitle: t(`terms.${name}.message`, { duration, context }),
+  }));
 
-  return (
-    <Card variant="list">
-      {listTerms(detail).map(({ name, icon, duration }, index) => (
-        <Fragment key={name}>
-          {index > 0 ? <Divider /> : null}
-          <ListRow
-            icon={icon}
-            title={t(`terms.${name}.title`)}
-            subtitle={t(`terms.${name}.message`, {
-              duration,
-              context: detail.price_cents === 0 ? 'free' : undefined,
-            })}
-          />
-        </Fragment>
-      ))}
-    </Card>
-  );
+  return <ListCard rows={rows} />;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 
 import { styles } from '../styles/components/PagedList.styles';
-import { colors, layout } from '../styles/theme';
+import { colors } from '../styles/theme';
 import Banner from './Banner';
 import PullToRefresh from './PullToRefresh';
 import QueryState from './QueryState';
@@ -68,7 +68,7 @@ export default function PagedList({
       <FlatList
         data={items}
         keyExtractor={(item) => String(item.id)}
-        contentContainerStyle={[layout.content, contentContainerStyle]}
+        contentContainerStyle={[styles.content, contentContainerStyle]}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={<PullToRefresh onRefresh={query.refetch} />}

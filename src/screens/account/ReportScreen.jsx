@@ -7,12 +7,12 @@ import { ScrollView } from 'react-native';
 
 import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
-import ConfirmSheet from '../../components/ConfirmSheet';
 import DiscardSheet from '../../components/DiscardSheet';
 import EmptyState from '../../components/EmptyState';
 import GradientHeader from '../../components/GradientHeader';
 import ListCard from '../../components/ListCard';
 import OfflineBanner from '../../components/OfflineBanner';
+import BlockUserSheet from '../../components/safety/BlockUserSheet';
 import ReportForm from '../../components/safety/ReportForm';
 import Screen from '../../components/Screen';
 import { useBlockUser, useCreateReport } from '../../hooks/safety';
@@ -20,7 +20,6 @@ import { useServices } from '../../hooks/services';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { getErrorMessage } from '../../lib/api/errors';
 import { showToast } from '../../lib/toast';
 import { layout } from '../../styles/theme';
 
@@ -92,15 +91,11 @@ export default function ReportScreen({ navigation, route }) {
           {blockCard}
         </ReportForm>
       )}
-      <ConfirmSheet
+      <BlockUserSheet
         isOpen={isBlockSheetOpen}
-        isDestructive
-        requiresNetwork
-        title={t('block.confirmTitle', { name: userName })}
-        message={t('block.confirmMessage')}
-        confirmLabel={t('block.confirm')}
+        userName={userName}
         isLoading={blockUser.isPending}
-        error={blockUser.error && getErrorMessage(blockUser.error)}
+        error={blockUser.error}
         onConfirm={() => blockUser.mutate(userId, { onSuccess: handleBlocked })}
         onClose={() => setIsBlockSheetOpen(false)}
       />

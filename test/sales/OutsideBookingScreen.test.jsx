@@ -74,7 +74,7 @@ describe('a new booking', () => {
     const { getRequests, hasGoneBack } = await renderNamedForm();
 
     pressButton('Increase Party size');
-    pressButton('Save booking');
+    pressButton('Save');
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     expect(getRequests('POST /outside-bookings')[0].body).toEqual({
@@ -105,7 +105,7 @@ describe('a new booking', () => {
     await renderNamedForm();
 
     fireEvent.changeText(screen.getByLabelText(label), text);
-    pressButton('Save booking');
+    pressButton('Save');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('a new booking', () => {
     await renderForm({ params: { date: '2027-06-11' } });
 
     expect(await screen.findByText(/no departure on Fri, Jun 11/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save booking' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   test('asks for a date and time when the package has no slots', async () => {
@@ -129,7 +129,7 @@ describe('a new booking', () => {
       api: { 'POST /outside-bookings': ({ body }) => (body.ignore_conflicts ? BOOKING : conflict) },
     });
 
-    pressButton('Save booking');
+    pressButton('Save');
     fireEvent.press(await screen.findByRole('button', { name: 'Book anyway' }));
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
@@ -141,7 +141,7 @@ describe('a new booking', () => {
     const refusal = createErrorResponse(409, 'slot_full', { details: { seats_available: 0 } });
     await renderNamedForm({ api: { 'POST /outside-bookings': refusal } });
 
-    pressButton('Save booking');
+    pressButton('Save');
 
     expect(await screen.findByText(/doesn’t have room/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Eli Moss')).toBeOnTheScreen();
@@ -169,7 +169,7 @@ test('an edit prices a larger party at the rate of the booking', async () => {
   await screen.findByText('Room for 5');
 
   pressButton('Increase Party size');
-  pressButton('Save booking');
+  pressButton('Save');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   const [{ body }] = getRequests('PATCH /outside-bookings/booking-1');

@@ -114,7 +114,7 @@ export default function OutsideBookingForm({
       <BottomBar leading={summary}>
         <Button
           variant="accent"
-          label={t('form.submit')}
+          label={t('actions.save')}
           disabled={!start}
           isLoading={isSubmitting}
           requiresNetwork

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { listRangePresets } from '../../lib/salesRanges';
 import { styles } from '../../styles/components/sales/SalesRangeSheet.styles';
@@ -7,10 +8,13 @@ import Chip from '../Chip';
 import DateRangeSheet from '../DateRangeSheet';
 
 const MAX_RANGE_DAYS = 366;
+// Below this height, wrapped presets would push the Apply button off the screen.
+const MIN_HEIGHT_TO_WRAP = 700;
 
 /** Presets above a calendar. Props: `isOpen`, `onClose`, `today`, `value`, `onSelect({ from, to })`. */
 export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpen }) {
   const { t } = useTranslation('sales');
+  const { height } = useWindowDimensions();
   const presets = listRangePresets(today);
   // In January two presets are the same range, and only one radio may be checked.
   const selectedPreset = presets.find(({ from, to }) => from === value?.from && to === value?.to);
@@ -19,6 +23,19 @@ export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpe
     onClose();
     onSelect({ from, to });
   }
+
+  const presetChips = (
+    <View role="radiogroup" aria-label={t('range.title')} style={styles.presets}>
+      {presets.map((preset) => (
+        <Chip
+          key={preset.name}
+          label={t(`range.${preset.name}`)}
+          isSelected={preset === selectedPreset}
+          onPress={() => selectPreset(preset)}
+        />
+      ))}
+    </View>
+  );
 
   return (
     <DateRangeSheet
@@ -30,16 +47,13 @@ export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpe
       maxDayCount={MAX_RANGE_DAYS}
       onSelect={onSelect}
     >
-      <View role="radiogroup" aria-label={t('range.title')} style={styles.presets}>
-        {presets.map((preset) => (
-          <Chip
-            key={preset.name}
-            label={t(`range.${preset.name}`)}
-            isSelected={preset === selectedPreset}
-            onPress={() => selectPreset(preset)}
-          />
-        ))}
-      </View>
+      {height < MIN_HEIGHT_TO_WRAP ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {presetChips}
+        </ScrollView>
+      ) : (
+        presetChips
+      )}
     </DateRangeSheet>
   );
 }

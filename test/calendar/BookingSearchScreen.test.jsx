@@ -16,13 +16,16 @@ function renderSearch() {
   });
 }
 
-const typeName = (text) =>
-  fireEvent.changeText(screen.getByLabelText('Guest’s name or reference'), text);
+function searchFor(text) {
+  const field = screen.getByLabelText('Guest’s name or reference');
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing');
+}
 
 test('a match opens its booking', async () => {
   const { getLastNavigation } = await renderSearch();
 
-  typeName('park');
+  searchFor('park');
   fireEvent.press(await screen.findByText('Jo Park'));
 
   expect(getLastNavigation()).toEqual({ name: 'GuideBooking', params: { bookingId: 'booking-1' } });
@@ -31,7 +34,7 @@ test('a match opens its booking', async () => {
 test('a name without a match says so', async () => {
   await renderSearch();
 
-  typeName('zoë');
+  searchFor('zoë');
 
   expect(await screen.findByText(/Nothing matches “zoë”/)).toBeTruthy();
 });

@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDate } from '../../lib/dates';
 import { styles } from '../../styles/components/calendar/CalendarHeader.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
@@ -12,8 +12,6 @@ import HeaderButton from '../HeaderButton';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import WeekStrip from './WeekStrip';
-
-const MIN_WIDTH_FOR_BLOCK_LABEL = 375;
 
 function formatMonth(localDate, today) {
   const year = localDate.slice(0, 4);
@@ -25,7 +23,7 @@ function formatMonth(localDate, today) {
 /** Props: `onOpenMonth`, `onSearch`, `onBlockTime`, and WeekStrip's. */
 export default function CalendarHeader({ onOpenMonth, onSearch, onBlockTime, ...weekProps }) {
   const { t } = useTranslation('calendar');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const month = formatMonth(weekProps.selectedDate, weekProps.today);
 
   return (
@@ -54,7 +52,7 @@ export default function CalendarHeader({ onOpenMonth, onSearch, onBlockTime, ...
           <HeaderButton isIconOnly icon={Search} label={t('search.title')} onPress={onSearch} />
           <HeaderButton
             requiresNetwork
-            isIconOnly={width / fontScale < MIN_WIDTH_FOR_BLOCK_LABEL}
+            isIconOnly={isNarrowScreen}
             icon={Ban}
             label={t('timeBlock.title')}
             onPress={onBlockTime}

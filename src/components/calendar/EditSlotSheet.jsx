@@ -109,7 +109,6 @@ function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
             placeholder={t('move.messagePlaceholder')}
           />
           <Banner message={t('move.effect', { count: slot.bookings.length })} />
-          <UnreachableGuests guests={slot.recipients.unreachable} />
         </>
       ) : null}
       {overlap ? (
@@ -128,6 +127,7 @@ function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
         disabled={isMoveOnly && !isMoved}
         onPress={submit}
       />
+      {notifiesGuests ? <UnreachableGuests guests={slot.recipients.unreachable} /> : null}
     </>
   );
 }

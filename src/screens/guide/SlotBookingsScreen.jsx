@@ -27,6 +27,7 @@ import {
 } from '../../hooks/guideSlots';
 import { useServices } from '../../hooks/services';
 import { useCancellationFollowUp } from '../../hooks/useCancellationFollowUp';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
@@ -40,6 +41,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const { haptics } = useServices();
   const confirmSuccess = useSuccessFeedback();
   const insets = useSafeAreaInsets();
+  const isNarrowScreen = useIsNarrowScreen();
   const { subject: bookingId, openSheet, closeSheet, getSheetProps } = useOpenSheet();
   const today = useGuideToday();
   const slotQuery = useGuideSlot(slotId);
@@ -134,6 +136,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
           slot?.allowed_actions.includes('edit') ? (
             <HeaderButton
               requiresNetwork
+              isIconOnly={isNarrowScreen}
               icon={Pencil}
               label={t('actions.edit')}
               onPress={() => openSheet('edit')}

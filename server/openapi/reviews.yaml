@@ -289,17 +289,7 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     ReviewEligibility:
       type: object
-      required:
-        [
-          status,
-          guide_name,
-          guide_slug,
-          guide_photo_url,
-          package_title,
-          category,
-          cover_url,
-          local_date,
-        ]
+      required: [status, guide_name, guide_slug, package_title, category, cover_url, local_date]
       properties:
         status:
           {
@@ -308,7 +298,6 @@ components:
           }
         guide_name: { type: string }
         guide_slug: { type: string }
-        guide_photo_url: { type: string, nullable: true }
         package_title: { type: string }
         category: { $ref: '#/components/schemas/Category' }
         cover_url: { type: string, nullable: true }

@@ -51,8 +51,7 @@ export function findUnreviewedBookingByPhone(connection, guideId, phone) {
 export function findReviewSubject(connection, bookingId) {
   return queryRow(
     connection,
-    `SELECT guide_profiles.slug, guide_profiles.photo_storage_key, users.display_name,
-       packages.category,
+    `SELECT guide_profiles.slug, users.display_name, packages.category,
        (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
          AS cover_storage_key
      FROM bookings

@@ -22,7 +22,6 @@ export async function describeReviewSubject({ config, database }, booking) {
   return {
     guide_name: subject.display_name,
     guide_slug: subject.slug,
-    guide_photo_url: getPhotoUrl(config, subject.photo_storage_key),
     package_title: booking.package_title,
     category: subject.category,
     cover_url: getPhotoUrl(config, subject.cover_storage_key),

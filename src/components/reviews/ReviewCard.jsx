@@ -48,7 +48,7 @@ function ReviewCard({ review, guideName, onReply, onReport }) {
       {review.reply_text ? (
         <View style={styles.reply}>
           <Text variant="label" tone="default">
-            {guideName ? t('review.replyFrom', { name: guideName }) : t('review.guideReply')}
+            {t('review.replyFrom', { name: guideName })}
           </Text>
           <Text>{review.reply_text}</Text>
         </View>

@@ -263,6 +263,7 @@ footer a {
   font-size: 20px;
 }
 .button {
+  white-space: nowrap;
   display: grid;
   flex: 1;
   place-items: center;

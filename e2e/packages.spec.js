@@ -78,7 +78,7 @@ test.describe('on a French phone', () => {
   });
 });
 
-test('uploads the photos of a new package in their chosen order', async ({ page, api, app }) => {
+test('uploads the photos that were picked before the first save', async ({ page, api, app }) => {
   const guide = await openNewPackage(page, api, app);
   await pickPhotos(page, getButton(page, 'Add photos'), ['paddling', 'fishing']);
   await fillNewPackage(page);

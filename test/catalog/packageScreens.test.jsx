@@ -4,6 +4,7 @@ import PackageEditorScreen from '../../src/screens/guide/PackageEditorScreen';
 import PackagesScreen from '../../src/screens/guide/PackagesScreen';
 import { GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
 import { createList, PACKAGE, PROFILE } from './fixtures';
+import { pressButton } from './pressButton';
 
 const API = {
   'GET /me/guide-profile': PROFILE,
@@ -11,10 +12,6 @@ const API = {
   'GET /packages/package-1': PACKAGE,
   'PATCH /packages/package-1': PACKAGE,
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Packages', () => {
   function renderPackages(packages, options) {

@@ -6,15 +6,12 @@ import PayoutsScreen from '../../src/screens/guide/PayoutsScreen';
 import ProfileScreen from '../../src/screens/guide/ProfileScreen';
 import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
 import { createList, PROFILE } from './fixtures';
+import { pressButton } from './pressButton';
 
 const API = { 'GET /me/guide-profile': PROFILE, 'PUT /me/guide-profile': PROFILE };
 
 function renderGuideScreen(Screen, { api, ...options } = {}) {
   return renderScreen(Screen, { user: GUIDE_USER, api: { ...API, ...api }, ...options });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Guide Setup', () => {

@@ -49,7 +49,10 @@ function buildInsertQuery(occurrencesQuery) {
       WHERE NOT EXISTS (
         SELECT FROM slots
         WHERE slots.package_id = occurrences.package_id AND slots.starts_at = occurrences.starts_at
-          AND slots.status <> 'retired' AND slots.is_on_sale)
+          AND slots.status <> 'retired' AND slots.is_on_sale
+        -- OFFSET 0 keeps this an index lookup. The planner overestimates generate_series, and
+        -- would otherwise scan all slots for each batch.
+        OFFSET 0)
       ON CONFLICT (package_id, rule_starts_at) WHERE status <> 'retired' DO NOTHING
       RETURNING guide_id, starts_at, ends_at
     )
@@ -69,8 +72,9 @@ export async function retireStaleSlots(connection, packageIds, now) {
   await connection.query(
     `UPDATE slots SET status = 'retired'
      WHERE package_id = ANY ($2) AND ${IS_REGENERABLE}
-       AND (package_id, starts_at) NOT IN (
-         SELECT package_id, starts_at FROM (${PACKAGE_OCCURRENCES}) occurrences)`,
+       AND NOT EXISTS (
+         SELECT FROM (${PACKAGE_OCCURRENCES}) occurrences
+         WHERE occurrences.package_id = slots.package_id AND occurrences.starts_at = slots.starts_at)`,
     [now, packageIds],
   );
 }

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { usePackageUploads } from '../../hooks/photoUploads';
 import { formatDateTime, formatDuration } from '../../lib/dates';
 import { formatPackagePrice } from '../../lib/packageCards';
 import { styles } from '../../styles/components/catalog/OwnPackageRow.styles';
+import { layout } from '../../styles/theme';
 import Badge from '../Badge';
 import PackageRow from '../PackageRow';
 import Text from '../Text';
@@ -31,6 +33,7 @@ function UploadBadge({ packageId }) {
 export default function OwnPackageRow({ tripPackage, onPress }) {
   const { t } = useTranslation('catalog');
   const { price_cents: priceCents, next_slot: nextSlot, unbookable_reason: reason } = tripPackage;
+  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
   const priceUnit = priceCents > 0 ? t(`price.${tripPackage.pricing_unit}`) : '';
   const facts = [
     formatDuration(tripPackage.duration_min),
@@ -44,7 +47,7 @@ export default function OwnPackageRow({ tripPackage, onPress }) {
       subtitle={facts.join(' · ')}
       photoUrl={tripPackage.photo_url}
       category={tripPackage.category}
-      thumbnailSize={88}
+      thumbnailSize={isNarrow ? 56 : 88}
       onPress={onPress}
     >
       <Text variant="control" tone="accent" style={styles.price}>

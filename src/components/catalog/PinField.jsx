@@ -43,7 +43,9 @@ export default function PinField({ label, hint, error, value, onChange, radiusKm
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <View style={styles.field}>
+      {/* The message precedes the map, below which a small screen would hide it. */}
+      <FieldFrame label={label} hint={hint} error={error} />
       {map.isAvailable ? (
         <PinMap label={label} pin={value} radiusKm={radiusKm} onChange={changePin} />
       ) : (
@@ -88,6 +90,6 @@ export default function PinField({ label, hint, error, value, onChange, radiusKm
         pin={value}
         onSelect={changePin}
       />
-    </FieldFrame>
+    </View>
   );
 }

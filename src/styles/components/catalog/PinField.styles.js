@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { layout, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  actions: { ...layout.row, flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xxs },
+  field: { gap: spacing.sm },
+  actions: { ...layout.row, flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -165,3 +165,15 @@ test('outside booking', async ({ page, api, app }) => {
   await closeSheet(page);
   await captureSheet(page, 'Refund', 'guide-booking-refund-outside');
 });
+
+test('long title', async ({ page, api, app }) => {
+  const title =
+    'A full day on the upper Gallatin by drift boat, with a riverside lunch and an evening caddis hatch';
+  const offer = await createOffer(api, { title, pricing_unit: 'group', price_cents: 125_000 });
+  await openCheckout({ page, app }, offer);
+  await captureScreen(page, 'checkout-long-title');
+
+  await pressButton(page, /^Pay/);
+  await submitCard(app);
+  await captureWhenVisible(page, 'You’re booked!', 'client-booking-long-title');
+});

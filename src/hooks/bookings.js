@@ -12,7 +12,6 @@ import {
   recordPayment,
   refundBooking,
   rescheduleBooking,
-  setAttendance,
 } from '../lib/api/bookings';
 import { findListedBooking } from '../lib/bookingCache';
 import {
@@ -124,4 +123,3 @@ export const useRescheduleBooking = () => useBookingMutation(rescheduleBooking);
 export const useCancelBooking = () => useBookingMutation(cancelBooking);
 export const useRefundBooking = () => useBookingMutation(refundBooking);
 export const useRecordPayment = () => useBookingMutation(recordPayment);
-export const useSetAttendance = () => useBookingMutation(setAttendance);

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { completeCheckout, createCheckout, getQuote } from '../lib/api/checkouts';
-import { ApiError, isOutcomeUnknown } from '../lib/api/errors';
+import { ApiError, getErrorMessage, isOutcomeUnknown } from '../lib/api/errors';
+import { showToast } from '../lib/toast';
 import { getBookingKey, usePrefetchClientBookings } from './bookings';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from './queries';
 import { useServices } from './services';
@@ -26,6 +29,8 @@ async function getCheckoutBooking(checkoutId) {
 
 /** Repeats the request until the server gives an outcome, also after the user leaves the screen. */
 function useCompleteCheckout() {
+  const { t } = useTranslation('booking');
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const invalidateBookingData = useInvalidateBookingData();
   const prefetchClientBookings = usePrefetchClientBookings();
@@ -36,7 +41,16 @@ function useCompleteCheckout() {
       isOutcomeUnknown(error) || UNRESOLVED_STATUSES.includes(error.status),
     retryDelay: (failureCount) =>
       Math.min((failureCount + 1) * RETRY_DELAY_STEP_MS, MAX_RETRY_DELAY_MS),
-    onError: invalidateBookingData,
+    onError(error) {
+      invalidateBookingData();
+      if (!navigation.isFocused()) {
+        showToast({
+          type: 'error',
+          title: t('confirming.failed'),
+          message: getErrorMessage(error),
+        });
+      }
+    },
     onSuccess(booking) {
       queryClient.setQueryData(getBookingKey(booking.id), booking);
       invalidateBookingData();

@@ -1,6 +1,11 @@
 import { getWordingValues } from './bookingText';
 import { formatInstant } from './dates';
 
+function getWordingContext(booking) {
+  if (booking.amount_cents === 0) return 'free';
+  return booking.refunded_cents > 0 ? 'refunded' : undefined;
+}
+
 /** Returns the interpolation values of the texts under `notices`. */
 export function getNoticeValues(booking) {
   return {
@@ -8,7 +13,8 @@ export function getNoticeValues(booking) {
     deadline: booking.expires_at && formatInstant(booking.expires_at),
     pendingCents: booking.refund_pending_cents,
     failedCents: booking.failed_refund_cents,
-    context: booking.amount_cents === 0 ? 'free' : undefined,
+    refundedCents: booking.refunded_cents,
+    context: getWordingContext(booking),
   };
 }
 

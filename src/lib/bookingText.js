@@ -59,14 +59,17 @@ export function formatPriceBreakdown(pricing, partySize) {
   });
 }
 
+/** "Sat, Jun 12 · 9:00 AM", with the zone when it is not the device's. */
+export function formatStartTime(booking) {
+  return formatForeignTimeZone(booking.time_zone)
+    ? formatZonedTime(booking)
+    : formatDateTime(booking.local_date, booking.local_time);
+}
+
 function formatTripStart(booking) {
-  const { local_date: date, local_time: time } = booking;
-  if (!booking.is_upcoming) {
-    const isCurrentYear = date.startsWith(toLocalDate().slice(0, 4));
-    return formatDate(date, isCurrentYear ? 'default' : 'dayMonthYear');
-  }
-  const isForeignZone = formatForeignTimeZone(booking.time_zone) !== null;
-  return isForeignZone ? formatZonedTime(booking) : formatDateTime(date, time);
+  if (booking.is_upcoming) return formatStartTime(booking);
+  const isCurrentYear = booking.local_date.startsWith(toLocalDate().slice(0, 4));
+  return formatDate(booking.local_date, isCurrentYear ? 'default' : 'dayMonthYear');
 }
 
 /** "Sat, Jun 12 · 9:00 AM · 3 people". A past trip has no time. */

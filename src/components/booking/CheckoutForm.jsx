@@ -14,7 +14,7 @@ import Stepper from '../Stepper';
 import SummaryRow from '../SummaryRow';
 import Text from '../Text';
 import CheckoutTerms from './CheckoutTerms';
-import { MAX_NOTE_LENGTH } from './MessageField';
+import NoteField from './NoteField';
 
 function PriceSummary({ quote, partySize, amountCents }) {
   const { t } = useTranslation('booking');
@@ -35,10 +35,18 @@ function PriceSummary({ quote, partySize, amountCents }) {
 }
 
 /** `amountCents` is the total for `partySize`, or undefined when the party does not fit. */
-export default function CheckoutForm({ control, quote, partySize, amountCents, onChangeTime }) {
+export default function CheckoutForm({
+  control,
+  quote,
+  partySize,
+  amountCents,
+  onChangeTime,
+  onChangePartySize,
+}) {
   const { t } = useTranslation('booking');
   const guide = getFirstName(quote.guide_name);
   const seatCount = quote.slot.seats_available;
+  const isBookable = amountCents !== undefined;
   const seatsKey = quote.pricing_unit === 'group' ? 'checkout.groupSeats' : 'seatsLeft';
 
   return (
@@ -69,6 +77,7 @@ export default function CheckoutForm({ control, quote, partySize, amountCents, o
         <FormField
           control={control}
           name="party_size"
+          rules={{ onChange: onChangePartySize }}
           component={Stepper}
           label={t('checkout.partySize')}
           hint={seatCount > 0 ? t(seatsKey, { count: seatCount }) : t('checkout.noSeats')}
@@ -76,6 +85,7 @@ export default function CheckoutForm({ control, quote, partySize, amountCents, o
           disabled={seatCount === 0}
         />
       </Card>
+      {isBookable ? <CheckoutTerms quote={quote} amountCents={amountCents} /> : null}
       <FormField
         control={control}
         name="client_phone"
@@ -83,21 +93,15 @@ export default function CheckoutForm({ control, quote, partySize, amountCents, o
         label={t('checkout.phone')}
         placeholder={t('checkout.phonePlaceholder', { guide })}
       />
-      <FormField
+      <NoteField
         control={control}
         name="contact_note"
         label={t('checkout.note', { guide })}
         placeholder={t('checkout.notePlaceholder')}
-        maxLength={MAX_NOTE_LENGTH}
-        multiline
-        inputStyle={styles.noteInput}
       />
-      {amountCents === undefined ? null : (
-        <>
-          <PriceSummary quote={quote} partySize={partySize} amountCents={amountCents} />
-          <CheckoutTerms quote={quote} amountCents={amountCents} />
-        </>
-      )}
+      {isBookable ? (
+        <PriceSummary quote={quote} partySize={partySize} amountCents={amountCents} />
+      ) : null}
     </FormScrollView>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import {
   formatPartySize,
-  formatZonedTimeRange,
+  formatStartTime,
   getWordingValues,
   joinDetails,
 } from '../../lib/bookingText';
@@ -32,15 +32,15 @@ export default function ClientCard({ booking }) {
     <Card style={styles.card}>
       <ListRow
         leading={<Avatar name={name} />}
-        title={name}
-        subtitle={joinDetails(formatPartySize(booking.party_size), formatPhone(phone))}
+        title={joinDetails(name, formatPartySize(booking.party_size))}
+        subtitle={phone ? formatPhone(phone) : t('guide.noPhone')}
         trailing={<ContactButtons phone={phone} name={name} />}
         style={styles.row}
       />
       <Divider />
       <ListRow
         icon={Calendar}
-        title={formatZonedTimeRange(booking)}
+        title={formatStartTime(booking)}
         subtitle={booking.package_title}
         style={styles.row}
       />

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import FormField from '../FormField';
-
-export const MAX_NOTE_LENGTH = 1000;
+import NoteField from './NoteField';
 
 /** The optional `message` field that a guide sends with a change. Props: `control`, `recipientName`. */
 export default function MessageField({ control, recipientName }) {
   const { t } = useTranslation('booking');
   return (
-    <FormField
+    <NoteField
       control={control}
       name="message"
       label={t('messageLabel', { name: recipientName })}
-      maxLength={MAX_NOTE_LENGTH}
-      multiline
     />
   );
 }

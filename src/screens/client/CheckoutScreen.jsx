@@ -91,6 +91,7 @@ export default function CheckoutScreen({ navigation, route }) {
           quote={quote}
           partySize={partySize}
           amountCents={amountCents}
+          onChangePartySize={payment.clearError}
           onChangeTime={() => setIsTimeSheetOpen(true)}
         />
         <CheckoutBar

@@ -68,7 +68,7 @@ export default function ClientBookingScreen({ navigation, route }) {
   function renderBooking() {
     return (
       <>
-        {isNew && booking.is_upcoming ? (
+        {isNew && booking.is_upcoming && !booking.is_capturing ? (
           <BookingSuccess booking={booking} />
         ) : (
           <StatusNotice booking={booking} />

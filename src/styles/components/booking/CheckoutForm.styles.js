@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   guideName: { flex: 1 },
   changeButton: { marginVertical: -spacing.card },
-  noteInput: { minHeight: sizes.input },
 });

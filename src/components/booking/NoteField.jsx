@@ -1,0 +1,11 @@
+import { styles } from '../../styles/components/booking/NoteField.styles';
+import FormField from '../FormField';
+
+const MAX_NOTE_LENGTH = 1000;
+
+/** A short multiline FormField for the API's `Note`. */
+export default function NoteField(fieldProps) {
+  return (
+    <FormField multiline maxLength={MAX_NOTE_LENGTH} inputStyle={styles.input} {...fieldProps} />
+  );
+}

@@ -11,7 +11,7 @@ const FIELD_LABEL_WIDTHS = ['20%', '35%', '28%', '40%'];
 export default function FormSkeleton() {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('states.loading')} style={layout.content}>
+    <View accessible role="progressbar" aria-label={t('states.loading')} style={layout.content}>
       <Skeleton width={84} height={84} borderRadius={radius.input} />
       {FIELD_LABEL_WIDTHS.map((width) => (
         <View key={width} style={styles.field}>

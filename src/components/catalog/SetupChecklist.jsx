@@ -16,7 +16,12 @@ function StepRow({ step, number, onOpen }) {
 
   if (step.isDone) {
     const marker = (
-      <View role="img" aria-label={t('checklist.done')} style={[styles.marker, styles.doneMarker]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('checklist.done')}
+        style={[styles.marker, styles.doneMarker]}
+      >
         <Check size={16} strokeWidth={3} color={colors.white} />
       </View>
     );

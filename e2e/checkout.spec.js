@@ -115,6 +115,24 @@ test('a gateway timeout keeps confirming and charges once', async ({ api, app, p
   expect(newPayments).toMatchObject([{ status: 'captured' }]);
 });
 
+test('a client who leaves while the payment is confirming finds it in My Trips', async ({
+  api,
+  app,
+  page,
+}) => {
+  await openCheckout({ page, app }, await createOffer(api));
+  await api.post('/dev/payment-faults', { method: 'capturePayment', kind: 'pending' });
+  await pressButton(page, 'Pay $50.00');
+  await submitCard(app);
+  await page.getByText('Still confirming').waitFor();
+
+  await pressButton(page, 'Back');
+  await page.getByText('No trips yet').waitFor();
+  await api.delete('/dev/payment-faults');
+
+  await expect(page.getByRole('button', { name: /Morning float.*Confirmed/ })).toBeVisible();
+});
+
 test('a visitor signs in from Checkout and keeps the selection', async ({ api, app, page }) => {
   const { client, tripPackage } = await createOffer(api);
   await client.patch('/me', { phone: '+14065550142' });

@@ -9,6 +9,8 @@ import {
 } from './dates';
 import { formatMoney } from './money';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function getFirstName(displayName) {
   return displayName.trim().split(/\s+/)[0];
 }
@@ -23,8 +25,9 @@ export function getWordingValues(booking) {
   };
 }
 
+/** "3 people", which does not break across lines. */
 export function formatPartySize(partySize) {
-  return i18n.t('people', { count: partySize });
+  return i18n.t('people', { count: partySize }).replace(' ', NO_BREAK_SPACE);
 }
 
 export function joinDetails(...details) {

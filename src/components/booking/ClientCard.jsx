@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   formatPartySize,
@@ -10,6 +10,7 @@ import {
 } from '../../lib/bookingText';
 import { formatPhone } from '../../lib/phone';
 import { styles } from '../../styles/components/booking/ClientCard.styles';
+import { layout } from '../../styles/theme';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
 import Card from '../Card';
@@ -26,12 +27,13 @@ const ATTENDANCE_TONES = { checked_in: 'success', no_show: 'danger' };
 /** Who booked what, as the guide sees it. Props: `booking`. */
 export default function ClientCard({ booking }) {
   const { t } = useTranslation('booking');
+  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
   const { client_name: name, client_phone: phone, attendance } = booking;
 
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={isNarrow ? null : <Avatar name={name} />}
         title={joinDetails(name, formatPartySize(booking.party_size))}
         subtitle={phone ? formatPhone(phone) : t('guide.noPhone')}
         trailing={<ContactButtons phone={phone} name={name} />}

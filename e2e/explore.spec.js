@@ -117,12 +117,12 @@ test.describe('on a phone in Los Angeles', () => {
 });
 
 test('corrects a misspelling and says so', async ({ api, app, page }) => {
-  const word = await publishPackages(api, [{ title: 'Canyoneering' }]);
+  const word = await publishPackages(api, [{ title: 'Spelunking' }]);
 
-  await openSearch({ app, page }, `canyonering ${word}`);
+  await openSearch({ app, page }, `spelunkng ${word}`);
 
-  await expect(page.getByText(`Showing results for “canyoneering ${word}”`)).toBeVisible();
-  await expect(getCards(page)).toHaveText([/Canyoneering/]);
+  await expect(page.getByText(`Showing results for “spelunking ${word}”`)).toBeVisible();
+  await expect(getCards(page)).toHaveText([/Spelunking/]);
 });
 
 test('loads the next page on scrolling', async ({ api, app, page }) => {

@@ -28,6 +28,14 @@ async function holdResponses(page, urlPattern) {
   return respond;
 }
 
+async function swipeLeft(page, locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width * 0.9, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.1, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
 function scrollToCenter(locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
@@ -63,8 +71,8 @@ test.describe('with location', () => {
     await app.open({ mode: 'client' });
     await expect(getFirstCard(page)).toBeVisible();
     await getButton(page, 'Map').click();
-    await getButton(page, /^Emerald Lake by kayak, /).click();
-    await getButton(page, 'Zoom in').click();
+    await getButton(page, /^Emerald Lake by kayak, \$/).click();
+    await getButton(page, 'Zoom out').dispatchEvent('click');
     await expect(getButton(page, 'Search this area')).toBeVisible();
     await captureScreen(page, 'search-map');
 
@@ -87,7 +95,9 @@ test.describe('with location', () => {
     await expect(page.getByText('Pick a time')).toBeVisible();
     await captureScreen(page, 'search-detail');
 
-    await getButton(page, 'Photo 1 of 3').click();
+    await swipeLeft(page, page.getByRole('slider'));
+    await expect(page.getByText('2 / 3')).toBeVisible();
+    await page.getByRole('slider').click();
     await expect(getButton(page, 'Close')).toBeVisible();
     await captureScreen(page, 'search-photo-viewer');
     await getButton(page, 'Close').click();

@@ -1,10 +1,7 @@
 const NEARBY_DEGREES = 1;
 const MIN_SPAN_DEGREES = 0.08;
 const SPAN_PADDING_FACTOR = 1.6;
-const MAP_ASPECT_RATIO = 0.7;
-// A marker's size as fractions of the map's width.
-const MARKER_WIDTH_FRACTION = 0.16;
-const MARKER_HEIGHT_FRACTION = 0.08;
+const MARKER_SIZE = { width: 72, height: 38 };
 const WORLD_REGION = { lat: 30, lng: -40, latDelta: 100, lngDelta: 140 };
 
 function getRange(values) {
@@ -44,15 +41,18 @@ export function getRegionEdges({ lat, lng, latDelta, lngDelta }) {
 }
 
 /**
- * Returns `{ lat, lng, cards }` for each marker. Cards whose markers would overlap in `region` share
- * the first one's, so that each can be reached.
+ * Returns `{ lat, lng, cards }` for each marker. Cards whose markers would overlap on a map of
+ * `mapSize` points that shows `region` share the first one's, so that each can be reached.
  */
-export function clusterCards(cards, region) {
+export function clusterCards(cards, region, mapSize) {
   const latScale = Math.cos((region.lat * Math.PI) / 180);
-  const visibleLngSpan = Math.max(region.lngDelta, (region.latDelta * MAP_ASPECT_RATIO) / latScale);
+  const lngPerPoint = Math.max(
+    region.lngDelta / mapSize.width,
+    region.latDelta / latScale / mapSize.height,
+  );
   const isOverlapping = (cluster, card) =>
-    Math.abs(cluster.lng - card.lng) < visibleLngSpan * MARKER_WIDTH_FRACTION &&
-    Math.abs(cluster.lat - card.lat) < visibleLngSpan * latScale * MARKER_HEIGHT_FRACTION;
+    Math.abs(cluster.lng - card.lng) < MARKER_SIZE.width * lngPerPoint &&
+    Math.abs(cluster.lat - card.lat) < MARKER_SIZE.height * lngPerPoint * latScale;
 
   const clusters = [];
   for (const card of cards) {

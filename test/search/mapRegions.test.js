@@ -43,6 +43,6 @@ describe('clusterCards', () => {
   ])('in a region of %d degrees gives %d markers', (span, expectedCount) => {
     const region = { lat: 48, lng: -114, latDelta: span, lngDelta: span };
 
-    expect(clusterCards(cards, region)).toHaveLength(expectedCount);
+    expect(clusterCards(cards, region, { width: 390, height: 540 })).toHaveLength(expectedCount);
   });
 });

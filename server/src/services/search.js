@@ -21,7 +21,7 @@ async function findPageForText(database, search, text, correctsInflections = fal
   const keywords = words.length > 0 ? createKeywordQuery(words) : undefined;
   const page = await findPackageSearchPage(database, { ...search, keywords });
 
-  // A misspelling can share its stem with another word, as "canyonering" does with "canyon".
+  // A misspelling can share its stem with another word, as "waling" does with "Wales".
   if (!page.cards && keywords?.hasInflectionOnlyMatch && !correctsInflections) {
     return findPageForText(database, search, text, true);
   }

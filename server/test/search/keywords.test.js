@@ -136,11 +136,11 @@ describe('misspellings', () => {
   });
 
   it('corrects a misspelling whose stem matches only other packages', async () => {
-    await createPackages(server, [{ title: 'Zion canyoneering' }, { title: 'Canyon walk' }]);
+    await createPackages(server, [{ title: 'Zion walking' }, { title: 'Wales' }]);
 
-    const page = await searchPackages(server.api, { q: 'zion canyonering' });
+    const page = await searchPackages(server.api, { q: 'zion waling' });
 
-    expect(page.corrected_q).toBe('zion canyoneering');
+    expect(page.corrected_q).toBe('zion walking');
   });
 
   it('does not replace a word with a different one', async () => {

@@ -1,26 +1,29 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { formatCardSummary } from '../../lib/packageCards';
 import { styles } from '../../styles/components/search/CompactPackageCard.styles';
+import { layout } from '../../styles/theme';
 import PackageRow from '../PackageRow';
 import Rating from '../Rating';
 import Price from './Price';
 
 /** A package card with a thumbnail, for the map and for alternatives. */
 export default function CompactPackageCard({ card, onPress, style }) {
+  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+
   return (
     <PackageRow
       title={card.title}
       subtitle={formatCardSummary(card)}
       photoUrl={card.photo_url}
       category={card.category}
-      thumbnailSize={76}
+      thumbnailSize={isNarrow ? 48 : 76}
       onPress={() => onPress(card)}
       style={style}
     >
       <View style={styles.footer}>
         <Price tripPackage={card} variant="subheading" />
-        <Rating average={card.rating_avg} count={card.rating_count} />
+        <Rating average={card.rating_avg} count={isNarrow ? undefined : card.rating_count} />
       </View>
     </PackageRow>
   );

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { styles } from '../../styles/components/search/PhotoCarousel.styles';
@@ -9,6 +9,9 @@ import Badge from '../Badge';
 import CoverImage from '../CoverImage';
 
 const SWIPE_THRESHOLD = 10;
+// The default snap mode returns a slow drag to its first photo. This moves a flick about one photo.
+const SNAP_MOMENTUM = 0.15;
+const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture) {
@@ -29,57 +32,76 @@ export default function PhotoCarousel({
   onPressPhoto,
 }) {
   const { t } = useTranslation('search');
+  const carousel = useRef(null);
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
   const total = photos.length;
   const contentFit = isUncropped ? 'contain' : 'cover';
 
-  function renderPhoto({ item: photo, index }) {
-    const label = t('detail.photoLabel', { number: index + 1, total });
-    const image = (
+  if (total === 0) return <CoverImage category={category} style={size} />;
+
+  const pressPhoto = () => onPressPhoto?.(photoIndex);
+  // A Pressable would take the swipe from the carousel, whereas a tap fails once the finger moves.
+  const tap = Gesture.Tap().maxDistance(SWIPE_THRESHOLD).runOnJS(true).onStart(pressPhoto);
+
+  function handleScreenReaderAction({ nativeEvent: { actionName } }) {
+    if (actionName === 'activate') pressPhoto();
+    if (actionName === 'increment') carousel.current?.next();
+    if (actionName === 'decrement') carousel.current?.prev();
+  }
+
+  function renderPhoto({ item: photo }) {
+    return (
       <CoverImage
         photoUrl={photo.full_url ?? photo.card_url}
         placeholder={{ uri: photo.card_url }}
         contentFit={contentFit}
         placeholderContentFit={contentFit}
         category={category}
-        label={onPressPhoto ? '' : label}
-        style={[size, isUncropped && styles.uncropped]}
+        style={[size, styles.photo, isUncropped && styles.uncropped]}
       />
-    );
-    if (!onPressPhoto) return image;
-    // Unlike React Native's Pressable, this one is cancelled by the carousel's swipe.
-    return (
-      <Pressable
-        accessibilityRole="button"
-        accessibilityLabel={label}
-        accessibilityHint={t('detail.photoHint')}
-        onPress={() => onPressPhoto(index)}
-      >
-        {image}
-      </Pressable>
     );
   }
 
-  if (total === 0) return <CoverImage category={category} style={size} />;
-  if (total === 1) return renderPhoto({ item: photos[0], index: 0 });
   return (
-    <View style={size}>
-      <Carousel
-        data={photos}
-        renderItem={renderPhoto}
-        defaultIndex={initialIndex}
-        loop={false}
-        itemSize={size.width}
-        renderWindowSize={3}
-        onSnapToItem={setPhotoIndex}
-        onConfigurePanGesture={configurePanGesture}
+    <GestureDetector gesture={tap}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('detail.photos')}
+        aria-valuemin={1}
+        aria-valuemax={total}
+        aria-valuenow={photoIndex + 1}
+        aria-valuetext={t('detail.photoLabel', { number: photoIndex + 1, total })}
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={handleScreenReaderAction}
         style={size}
-      />
-      <Badge
-        tone="dark"
-        label={t('detail.photoCounter', { number: photoIndex + 1, total })}
-        style={styles.counter}
-      />
-    </View>
+      >
+        {total === 1 ? (
+          renderPhoto({ item: photos[0] })
+        ) : (
+          <>
+            <Carousel
+              ref={carousel}
+              data={photos}
+              renderItem={renderPhoto}
+              defaultIndex={initialIndex}
+              loop={false}
+              snapMode="nearest"
+              snapMomentum={SNAP_MOMENTUM}
+              itemSize={size.width}
+              renderWindowSize={3}
+              onSnapToItem={setPhotoIndex}
+              onConfigurePanGesture={configurePanGesture}
+              style={size}
+            />
+            <Badge
+              tone="dark"
+              label={t('detail.photoCounter', { number: photoIndex + 1, total })}
+              style={styles.counter}
+            />
+          </>
+        )}
+      </View>
+    </GestureDetector>
   );
 }

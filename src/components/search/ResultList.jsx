@@ -28,7 +28,7 @@ export default function ResultList({
   const list = useRef(null);
   const { items, firstPage, isPlaceholderData } = query;
   const correctedText = isPlaceholderData ? null : firstPage?.corrected_q;
-  const guides = firstPage && !filters.area ? firstPage.guides : [];
+  const guides = items.length > 0 && !filters.area ? firstPage.guides : [];
 
   const renderCard = useCallback(
     ({ item }) => <PackageCard card={item} onPress={onOpenPackage} />,

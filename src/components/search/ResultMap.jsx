@@ -62,13 +62,15 @@ export default function ResultMap({
   const { MapView } = useServices().map;
   const map = useRef(null);
   const [loadState, setLoadState] = useState('loading');
+  const windowSize = useWindowDimensions();
+  const [mapSize, setMapSize] = useState(null);
   const [camera, setCamera] = useState(null);
   const [selectedCardId, setSelectedCardId] = useState(null);
 
   const cards = query.items.slice(0, MAX_MARKED_CARD_COUNT);
   const cardIds = cards.map((card) => card.id).join();
   const resultsRegion = getRegionAround(cards.length === 0 && position ? [position] : cards);
-  const clusters = clusterCards(cards, camera?.region ?? resultsRegion);
+  const clusters = clusterCards(cards, camera?.region ?? resultsRegion, mapSize ?? windowSize);
   const selectedCluster = clusters.find((cluster) =>
     cluster.cards.some((card) => card.id === selectedCardId),
   );
@@ -87,6 +89,10 @@ export default function ResultMap({
     return () => clearTimeout(timer);
   }, [loadState]);
 
+  function measureMap({ nativeEvent: { layout } }) {
+    if (layout.height > 0) setMapSize(layout);
+  }
+
   function selectCard(cardId) {
     Keyboard.dismiss();
     setSelectedCardId(cardId);
@@ -98,7 +104,7 @@ export default function ResultMap({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={measureMap}>
       <MapView
         ref={map}
         accessibilityLabel={t('map.label')}

@@ -82,7 +82,8 @@ function createAppConfig() {
       ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
-      'expo-localization',
+      // The text is English, so a right-to-left device must not mirror the layout.
+      ['expo-localization', { supportsRTL: false }],
       'expo-web-browser',
     ],
     extra: {

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { styles } from '../styles/components/Banner.styles';
 import { colors } from '../styles/theme';
 import Button from './Button';
@@ -32,6 +33,7 @@ export default function Banner({
   const { defaultIcon, color } = TONES[tone];
   const Icon = icon ?? defaultIcon;
   const isError = tone === 'error';
+  useAnnouncement(isError && [title, message].filter(Boolean).join('. '));
 
   return (
     <View

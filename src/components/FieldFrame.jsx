@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { styles } from '../styles/components/FieldFrame.styles';
 import Text from './Text';
 
 /** The label above a form control, and its `error` or `hint` and `counter` below. */
 export default function FieldFrame({ label, hint, error, counter, children, style }) {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.frame, style]}>
       {label ? <Text variant="label">{label}</Text> : null}

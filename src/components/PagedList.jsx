@@ -17,7 +17,8 @@ function PageFooter({ query }) {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={t('states.loading')}
+        accessible
+        accessibilityLabel={t('states.loading')}
         color={colors.textSecondary}
         style={styles.spinner}
       />

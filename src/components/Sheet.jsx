@@ -1,4 +1,4 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { styles } from '../styles/components/Sheet.styles';
 import { colors, spacing } from '../styles/theme';
 import IconButton from './IconButton';
 import { SheetContext } from './SheetContext';
+import SheetScrollView from './SheetScrollView';
 import Text from './Text';
 
 const ANIMATION_CONFIG = { duration: 250 };
@@ -83,7 +84,7 @@ export default function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView topInset={topInset}>
         <View
           role="dialog"
           aria-modal
@@ -110,7 +111,7 @@ export default function Sheet({
           </View>
           <SheetContext value>{children}</SheetContext>
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

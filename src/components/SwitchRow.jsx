@@ -19,7 +19,8 @@ export default function SwitchRow({ label, hint, icon, value, onChange, disabled
       style={style}
       trailing={
         <Switch
-          aria-label={label}
+          // React Native's Switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={Boolean(value)}
           onValueChange={onChange}
           disabled={disabled}

@@ -32,6 +32,8 @@ export default function Text({ variant = 'body', tone, align, style, ...textProp
   const color = TONE_COLORS[tone ?? DEFAULT_TONES[variant] ?? 'default'];
   return (
     <NativeText
+      // React Native translates `aria-live` only on a View.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={fontScaleLimits.default}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...textProps}

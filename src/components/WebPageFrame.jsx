@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../hooks/services';
@@ -22,24 +23,32 @@ export default function WebPageFrame({ url, returnUrl, onReturn, label, errorMes
     return <ErrorState message={errorMessage} onRetry={() => setStatus('loading')} />;
   }
   return (
-    <View style={[styles.frame, { paddingBottom: insets.bottom }]}>
-      <WebPageView
-        url={url}
-        returnUrl={returnUrl}
-        accessibilityLabel={label}
-        onReturn={onReturn}
-        onLoad={() => setStatus((current) => (current === 'loading' ? 'loaded' : current))}
-        onError={() => setStatus('failed')}
-      />
-      {status === 'loading' ? (
-        <View style={styles.loading}>
-          <ActivityIndicator
-            aria-label={t('states.loading')}
-            size="large"
-            color={colors.textSecondary}
-          />
-        </View>
-      ) : null}
-    </View>
+    // An edge-to-edge Android window is not resized for the keyboard. The iOS web view avoids it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.frame}
+    >
+      <View style={[styles.frame, { paddingBottom: insets.bottom }]}>
+        <WebPageView
+          url={url}
+          returnUrl={returnUrl}
+          accessibilityLabel={label}
+          onReturn={onReturn}
+          onLoad={() => setStatus((current) => (current === 'loading' ? 'loaded' : current))}
+          onError={() => setStatus('failed')}
+        />
+        {status === 'loading' ? (
+          <View style={styles.loading}>
+            <ActivityIndicator
+              accessible
+              accessibilityLabel={t('states.loading')}
+              size="large"
+              color={colors.textSecondary}
+            />
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
   );
 }

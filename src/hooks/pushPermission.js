@@ -28,7 +28,10 @@ export function usePushPrompt() {
   const { isDismissed, dismissPrompt } = usePushPromptStore();
   const permissionRequest = useMutation({
     mutationFn: () => push.requestPermission(),
-    onSuccess: (newStatus) => queryClient.setQueryData(STATUS_QUERY_KEY, newStatus),
+    onSuccess(newStatus) {
+      queryClient.setQueryData(STATUS_QUERY_KEY, newStatus);
+      if (newStatus !== 'granted') dismissPrompt();
+    },
   });
 
   const isPromptVisible = status === 'undetermined' && !isDismissed;

@@ -3,13 +3,15 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { configureApiClient } from '../lib/api/client';
+import { clearDeviceSettings } from '../lib/locale';
 import { restoreOfflineCopy, subscribeOfflineCopy } from '../lib/offlineCopy';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
 
 function subscribeToAppFocus(setFocused) {
-  const subscription = AppState.addEventListener('change', (appState) =>
-    setFocused(appState === 'active'),
-  );
+  const subscription = AppState.addEventListener('change', (appState) => {
+    clearDeviceSettings();
+    setFocused(appState === 'active');
+  });
   return () => subscription.remove();
 }
 

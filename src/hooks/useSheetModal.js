@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
@@ -6,6 +7,7 @@ import { BackHandler, Keyboard } from 'react-native';
  * Returns the `ref`, `onChange` and `onDismiss` props of the modal.
  */
 export function useSheetModal({ isOpen, onClose, isDismissible }) {
+  const navigation = useNavigation();
   const modalRef = useRef(null);
   const statusRef = useRef('closed');
   // The modal keeps its previous callbacks during the closing animation.
@@ -38,6 +40,13 @@ export function useSheetModal({ isOpen, onClose, isDismissible }) {
     });
     return () => subscription.remove();
   }, [isOpen, isDismissible]);
+
+  // Sheets are drawn above the navigator, so one would cover a screen that a link, a notification
+  // or an expired session opens.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    return navigation.addListener('blur', () => latestPropsRef.current.onClose());
+  }, [isOpen, navigation]);
 
   // The modal ignores `dismiss` before its first layout, so the call is repeated once it has opened.
   const onChange = useCallback(

@@ -1,15 +1,27 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 const formatterCache = new Map();
+// Each read is a synchronous native call, and a calendar formats hundreds of dates in one render.
+let deviceSettings = null;
+
+function getDeviceSettings() {
+  deviceSettings ??= { locale: getLocales()[0], calendar: getCalendars()[0] };
+  return deviceSettings;
+}
+
+/** Makes the next call read the device's locale and time zone again. */
+export function clearDeviceSettings() {
+  deviceSettings = null;
+}
 
 /** Returns the device's preferred locale: `languageTag`, `regionCode`, `currencyCode` and others. */
 export function getDeviceLocale() {
-  return getLocales()[0];
+  return getDeviceSettings().locale;
 }
 
 /** Returns the device's `timeZone`, `uses24hourClock` and `firstWeekday` (1 is Sunday). */
 export function getDeviceCalendar() {
-  return getCalendars()[0];
+  return getDeviceSettings().calendar;
 }
 
 // Constructing an Intl formatter takes milliseconds on Hermes, which is too slow for list rows.
@@ -29,10 +41,10 @@ export function formatNumber(value, options = {}) {
 
 /** Formats `date` for the device's locale with `Intl.DateTimeFormat` options. */
 export function formatWithDateOptions(date, options) {
+  // Day numbers are Gregorian, but some locales default to another calendar's months.
+  const formatter = getCachedFormatter('DateTimeFormat', { ...options, calendar: 'gregory' });
   // ICU versions differ in the space before AM and PM.
-  return getCachedFormatter('DateTimeFormat', options)
-    .format(date)
-    .replace(/\u202f/g, ' ');
+  return formatter.format(date).replace(/\u202f/g, ' ');
 }
 
 /** Formats an average rating with one decimal: "4.9". */

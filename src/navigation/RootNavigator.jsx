@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 
+import SheetProvider from '../components/SheetProvider';
 import { useServices } from '../hooks/services';
 import { useMode } from '../hooks/session';
 import { getTabsRouteName } from '../lib/navigationState';
@@ -26,6 +26,9 @@ const NAVIGATION_THEME = {
     border: colors.border,
   },
 };
+
+// On iOS 26 a swipe anywhere goes back by default, which competes with the carousel and the maps.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator();
 
@@ -57,8 +60,8 @@ export default function RootNavigator({ isInitialLinkIgnored }) {
       initialState={isInitialLinkIgnored ? { routes: [{ name: initialRouteName }] } : undefined}
       onReady={handleReady}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+      <SheetProvider>
+        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="ClientTabs" component={ClientTabs} />
           <Stack.Screen name="GuideTabs" component={GuideTabs} />
           {stackRoutes.map(({ name, component, options, isSignInRequired }) => (
@@ -71,7 +74,7 @@ export default function RootNavigator({ isInitialLinkIgnored }) {
             />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
       {isReady && <SessionEffects />}
     </NavigationContainer>
   );

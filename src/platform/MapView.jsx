@@ -85,9 +85,15 @@ export default function MapView({
   style,
 }) {
   const nativeMap = useRef(null);
-  useImperativeHandle(ref, () => ({
-    moveToRegion: (region) => nativeMap.current.animateToRegion(createNativeRegion(region)),
-  }));
+  const [isReady, setIsReady] = useState(false);
+  const [targetRegion, setTargetRegion] = useState(null);
+  useImperativeHandle(ref, () => ({ moveToRegion: (region) => setTargetRegion({ ...region }) }));
+
+  // The native map drops a camera move that arrives before it is ready.
+  useEffect(() => {
+    if (isReady && targetRegion)
+      nativeMap.current.animateToRegion(createNativeRegion(targetRegion));
+  }, [isReady, targetRegion]);
 
   function handlePress({ nativeEvent }) {
     if (nativeEvent.action !== 'marker-press') {
@@ -103,6 +109,7 @@ export default function MapView({
     <NativeMapView
       ref={nativeMap}
       provider={PROVIDER_GOOGLE}
+      userInterfaceStyle="light"
       style={style}
       accessibilityLabel={accessibilityLabel}
       initialRegion={createNativeRegion(initialRegion)}
@@ -114,6 +121,7 @@ export default function MapView({
       moveOnMarkerPress={false}
       onPress={handlePress}
       onRegionChangeComplete={handleRegionChange}
+      onMapReady={() => setIsReady(true)}
       onMapLoaded={() => onLoad?.()}
     >
       {circle && (

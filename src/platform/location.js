@@ -9,6 +9,9 @@ import {
 import { parsePermissionStatus } from './permissionStatus';
 
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
+// Closing Android's settings dialog returns the app to the foreground, where it reads the position
+// again, so a user who declines would get the dialog without end.
+const POSITION_OPTIONS = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false };
 
 /** Foreground location. After the status `blocked`, offer `links.openSettings()`. */
 export const location = {
@@ -23,7 +26,7 @@ export const location = {
   async getPosition() {
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+      (await getCurrentPositionAsync(POSITION_OPTIONS));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

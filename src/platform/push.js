@@ -13,17 +13,25 @@ Notifications.setNotificationHandler({
   }),
 });
 
+async function createAndroidChannel() {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync('default', {
+      name: i18n.t('account:pushChannelName'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
 export const push = {
-  getPermissionStatus: () => Notifications.getPermissionsAsync().then(parsePermissionStatus),
+  async getPermissionStatus() {
+    const status = parsePermissionStatus(await Notifications.getPermissionsAsync());
+    // Android 13 reports `denied` before the first request too.
+    return status === 'denied' ? 'undetermined' : status;
+  },
 
   async requestPermission() {
     // Android 13 shows the permission prompt only after a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync('default', {
-        name: i18n.t('account:pushChannelName'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await createAndroidChannel();
     return parsePermissionStatus(await Notifications.requestPermissionsAsync());
   },
 
@@ -33,6 +41,8 @@ export const push = {
    * @returns {Promise<{ platform: 'ios' | 'android', token: string }>}
    */
   async getDeviceToken() {
+    // Before Android 13 the permission is granted without `requestPermission`.
+    await createAndroidChannel();
     const { type, data } = await Notifications.getDevicePushTokenAsync();
     return { platform: type, token: data };
   },

@@ -48,6 +48,14 @@ test.each([`${API_URL}/g/nora-lind`, 'trailhand://g/nora-lind'])(
   },
 );
 
+test('opens a launch link that is slow to read', async () => {
+  const initialUrl = new Promise((resolve) => setTimeout(resolve, 1000, 'trailhand://g/nora-lind'));
+
+  const { requests } = await renderApp({ initialUrl });
+
+  await waitFor(() => expect(listRoutes(requests)).toContain('GET /guides/nora-lind'));
+});
+
 test('goes back from a linked screen to the tabs', async () => {
   await renderApp({ initialUrl: 'trailhand://g/nora-lind' });
 

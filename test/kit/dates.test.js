@@ -1,5 +1,6 @@
 import {
   addDaysToDate,
+  formatDate,
   formatDateRange,
   formatDateTime,
   formatDuration,
@@ -84,4 +85,10 @@ test.each([
   ['America/Denver', null],
 ])('formatForeignTimeZone formats %s as %s on a device in Denver', (timeZone, expectedText) => {
   expect(formatForeignTimeZone(timeZone)).toBe(expectedText);
+});
+
+test('names the Gregorian month in a locale with another default calendar', () => {
+  setDeviceLocale('fa-IR');
+
+  expect(formatDate('2027-06-01', 'month')).toBe(formatDate('2027-06-30', 'month'));
 });

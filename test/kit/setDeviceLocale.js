@@ -1,6 +1,9 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { clearDeviceSettings } from '../../src/lib/locale';
+
 const DEVICES = {
+  'fa-IR': { regionCode: 'IR', decimalSeparator: '.', measurementSystem: 'metric', is24Hour: true },
   'en-US': { regionCode: 'US', decimalSeparator: '.', measurementSystem: 'us', is24Hour: false },
   'fr-FR': { regionCode: 'FR', decimalSeparator: ',', measurementSystem: 'metric', is24Hour: true },
 };
@@ -12,4 +15,5 @@ export function setDeviceLocale(languageTag) {
   getCalendars.mockReturnValue([
     { timeZone: 'America/Denver', uses24hourClock: is24Hour, firstWeekday: 1 },
   ]);
+  clearDeviceSettings();
 }

@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'android', data: 'fcm-token' })),
   getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -45,9 +46,32 @@ describe('location', () => {
 
     expect(await location.getPosition()).toEqual({ lat: 1, lng: 2 });
   });
+
+  test("measures the position without Android's settings dialog", async () => {
+    await location.getPosition();
+
+    const [options] = Location.getCurrentPositionAsync.mock.lastCall;
+    expect(options.mayShowUserSettingsDialog).toBe(false);
+  });
 });
 
 describe('push', () => {
+  test.each([
+    [{ status: 'denied', canAskAgain: true }, 'undetermined'],
+    [{ status: 'denied', canAskAgain: false }, 'blocked'],
+  ])('reports the permission %j as %s', async (permission, expectedStatus) => {
+    Notifications.getPermissionsAsync.mockResolvedValueOnce(permission);
+
+    expect(await push.getPermissionStatus()).toBe(expectedStatus);
+  });
+
+  test('creates the Android channel for a permission that needed no request', async () => {
+    await push.getDeviceToken();
+
+    const expectedCount = Platform.select({ android: 1, ios: 0 });
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(expectedCount);
+  });
+
   test('creates a notification channel only on Android', async () => {
     await push.requestPermission();
 

@@ -1,14 +1,22 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 import { Text } from 'react-native';
 
 import MapView from '../../src/platform/MapView';
 import WebPageView from '../../src/platform/WebPageView';
 
+const mockAnimateToRegion = jest.fn();
+
 jest.mock('react-native-maps', () => {
+  const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
+  function NativeMapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    return <View {...props} />;
+  }
   return {
     __esModule: true,
-    default: View,
+    default: NativeMapView,
     Circle: (props) => <View testID="circle" {...props} />,
     Marker: View,
     PROVIDER_GOOGLE: 'google',
@@ -62,6 +70,17 @@ describe('MapView', () => {
     fireEvent.press(screen.getByText('$85'));
 
     expect(onMarkerPress).toHaveBeenCalledWith('a');
+  });
+
+  test('postpones a camera move until the map is ready', () => {
+    const ref = createRef();
+    const nativeMap = renderMap({ ref });
+    act(() => ref.current.moveToRegion(REGION));
+    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+
+    act(() => nativeMap.onMapReady());
+
+    expect(mockAnimateToRegion.mock.calls).toEqual([[nativeMap.initialRegion]]);
   });
 
   test('passes the circle radius in meters', () => {

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '../../App';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { createTestQueryClient } from './createTestQueryClient';
 import { createFakeServices } from './fakeServices';
+import { renderWithTextCheck } from './renderWithTextCheck';
 import { stubApi } from './stubApi';
 
 /**
@@ -15,7 +15,7 @@ import { stubApi } from './stubApi';
  * @param {object | null} [options.user] The stored user.
  * @param {string | null} [options.mode] The stored mode.
  * @param {string | null} [options.token] The token in the secure store.
- * @param {string | null} [options.initialUrl] The link that launches the app.
+ * @param {string | Promise<string> | null} [options.initialUrl] The link that launches the app.
  */
 export async function renderApp(options = {}) {
   const { user = null, mode = null, token = user && 'session-token', initialUrl = null } = options;
@@ -29,6 +29,6 @@ export async function renderApp(options = {}) {
     JSON.stringify({ state: { user, mode }, version: 0 }),
   );
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
-  render(<App services={services} queryClient={createTestQueryClient()} />);
+  renderWithTextCheck(<App services={services} queryClient={createTestQueryClient()} />);
   return { services, requests };
 }

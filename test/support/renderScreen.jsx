@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { connectServices } from '../../src/hooks/useAppStartup';
@@ -9,6 +9,7 @@ import AppProviders from '../../src/navigation/AppProviders';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { createTestQueryClient } from './createTestQueryClient';
 import { createFakeServices } from './fakeServices';
+import { renderWithTextCheck } from './renderWithTextCheck';
 import { stubApi } from './stubApi';
 import { CLIENT_USER } from './users';
 
@@ -40,7 +41,7 @@ export async function renderScreen(Screen, options = {}) {
 
   useSessionStore.setState({ user, mode, token: user ? 'session-token' : null, isExpired: false });
   connectServices(services);
-  render(
+  renderWithTextCheck(
     <AppProviders services={services} queryClient={queryClient}>
       <NavigationContainer
         ref={navigation}

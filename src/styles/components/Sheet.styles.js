@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
+  screens: { flex: 1 },
   backdrop: { backgroundColor: colors.primary },
   background: {
     backgroundColor: colors.card,

@@ -1,0 +1,34 @@
+const { expect } = require('@playwright/test');
+
+const { captureScreen } = require('./captureScreen');
+
+/** `scope` is a page, a frame or a locator. A string `name` must match in full. */
+function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+function pressButton(scope, name) {
+  return getButton(scope, name).click();
+}
+
+async function closeSheet(page) {
+  const sheet = page.getByRole('dialog');
+  await pressButton(sheet, 'Close');
+  await expect(sheet).toBeHidden();
+}
+
+async function captureWhenVisible(page, text, name) {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}
+
+/** Opens a sheet with the button `buttonName`, and captures it once its content has loaded. */
+async function captureSheet(page, buttonName, name) {
+  await pressButton(page, buttonName);
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toBeVisible();
+  await expect(sheet.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, name);
+}
+
+module.exports = { captureSheet, captureWhenVisible, closeSheet, getButton, pressButton };

@@ -45,7 +45,7 @@ export default function DetailLayout({
   return (
     <View style={styles.container}>
       <ScrollView
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} progressViewOffset={insets.top} />}
         onScroll={({ nativeEvent }) => setIsHeaderShown(nativeEvent.contentOffset.y > headerOffset)}
         scrollEventThrottle={32}
         contentContainerStyle={styles.scrollContent}

@@ -1,18 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatPackagePrice } from '../../lib/packageCards';
+import { typography } from '../../styles/theme';
 import Text from '../Text';
 
 /** "$85 per person". Props: `tripPackage` (a card or a detail), and the amount's text `variant`. */
 export default function Price({ tripPackage, variant = 'heading' }) {
   const { t } = useTranslation();
+  // Android applies the last span's lineHeight to the whole line.
+  const unitStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
 
   return (
-    <Text variant="secondary">
-      <Text variant={variant} tone="accent">
-        {formatPackagePrice(tripPackage)}
-      </Text>
-      {tripPackage.price_cents > 0 ? ` ${t(`price.${tripPackage.pricing_unit}`)}` : null}
+    <Text variant={variant} tone="accent">
+      {formatPackagePrice(tripPackage)}
+      {tripPackage.price_cents > 0 ? (
+        <Text variant="secondary" style={unitStyle}>
+          {` ${t(`price.${tripPackage.pricing_unit}`)}`}
+        </Text>
+      ) : null}
     </Text>
   );
 }

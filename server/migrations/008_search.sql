@@ -104,8 +104,7 @@ CREATE INDEX ON package_search (guide_id);
 CREATE INDEX ON package_search USING gist (location);
 CREATE INDEX ON package_search USING gist (category, location);
 CREATE INDEX ON package_search USING gist (location, search_vector tsvector_ops (siglen = 256));
--- With the position, the best rated packages of a crowded map area are found within the index.
-CREATE INDEX ON package_search (quality_rank, id, lat, lng);
+CREATE INDEX ON package_search (quality_rank, id);
 CREATE INDEX ON package_search (category, quality_rank, id);
 CREATE INDEX ON package_search (normalized_title, quality_rank, id);
 CREATE INDEX ON package_search (lat, lng);

@@ -26,14 +26,19 @@ async function runMaintenanceQuery(databaseUrl, text, values) {
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl, { templateName = 'template0' } = {}) {
+/** The `file_copy` strategy copies a large template faster, at the cost of two checkpoints. */
+export async function createDatabaseIfMissing(
+  databaseUrl,
+  { templateName = 'template0', strategy = 'wal_log' } = {},
+) {
   const name = getDatabaseName(databaseUrl);
   const lookup = 'SELECT FROM pg_database WHERE datname = $1';
   if ((await runMaintenanceQuery(databaseUrl, lookup, [name])).rowCount > 0) return;
   await runMaintenanceQuery(
     databaseUrl,
     `CREATE DATABASE ${pg.escapeIdentifier(name)}
-     TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+     TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'
+     STRATEGY ${pg.escapeIdentifier(strategy)}`,
   );
 }
 

@@ -4,9 +4,10 @@
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
 
 -- A position as a unit vector. The chord between two of them, cube's <->, orders like the
--- great-circle distance, across the poles and the antimeridian too.
+-- great-circle distance, across the poles and the antimeridian too. STRICT would prevent inlining,
+-- and PostgreSQL would then plan the function's body in every search.
 CREATE FUNCTION to_location(lat float8, lng float8) RETURNS cube
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
 
 CREATE FUNCTION convert_chord_to_km(chord float8) RETURNS float8
@@ -193,7 +194,11 @@ CREATE CONSTRAINT TRIGGER refresh_search AFTER INSERT OR UPDATE OR DELETE ON pac
   INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_package_search_change('id');
 CREATE CONSTRAINT TRIGGER refresh_search AFTER INSERT OR UPDATE OR DELETE ON photos
   INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_package_search_change('package_id');
-CREATE CONSTRAINT TRIGGER refresh_search AFTER INSERT OR UPDATE OR DELETE ON guide_profiles
+-- The columns are those that the two views read. The slot extension updates every guide each day.
+CREATE CONSTRAINT TRIGGER refresh_search
+  AFTER INSERT OR DELETE OR UPDATE OF slug, lat, lng, radius_km, area_name, photo_storage_key,
+    payouts_enabled, rating_avg, rating_count, app_rating_avg, app_rating_count, hidden_at
+  ON guide_profiles
   INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_guide_search_change('user_id');
 CREATE CONSTRAINT TRIGGER refresh_search AFTER UPDATE OF display_name ON users
   INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.display_name <> OLD.display_name)

@@ -1,3 +1,4 @@
+import { waitForTurn } from './lockQueue.js';
 import { queryRow } from './rows.js';
 
 export async function withTransaction(database, action) {
@@ -20,13 +21,17 @@ export async function withTransaction(database, action) {
  * booking or schedule change takes this lock and reads afterwards, which serializes seats, overlaps
  * and regeneration for one guide. `action` must not call the gateway or use another connection.
  */
-export function withGuideLock(database, guideId, action) {
+export async function withGuideLock(database, guideId, action) {
+  // Only one caller at a time waits for the row. The others wait without a connection, so a rush on
+  // one guide cannot exhaust the pool.
+  const endTurn = await waitForTurn(guideId);
   return withTransaction(database, async (connection) => {
-    const guideProfile = await queryRow(
-      connection,
-      'SELECT * FROM guide_profiles WHERE user_id = $1 FOR NO KEY UPDATE',
-      [guideId],
-    );
+    const guideProfile = await queryRow(connection, {
+      name: 'lock_guide',
+      text: 'SELECT * FROM guide_profiles WHERE user_id = $1 FOR NO KEY UPDATE',
+      values: [guideId],
+    });
+    endTurn();
     return action(connection, guideProfile);
-  });
+  }).finally(endTurn);
 }

@@ -12,6 +12,8 @@ export function createDatabase({ databaseUrl, poolSize, logger }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    // Closing an idle connection would discard its prepared statements.
+    min: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Every query is short, so compiling one costs more than it saves.
     options: '-c jit=off',

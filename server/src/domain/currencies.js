@@ -30,8 +30,16 @@ export function convertToMajorUnits(amountCents, currency) {
   return amountCents / 10 ** CURRENCY_EXPONENTS[currency];
 }
 
+// Constructing an Intl.NumberFormat costs far more than using one.
+const formattersByCurrency = new Map();
+
 /** Formats an amount for the server's own English text: notifications, emails and pages. */
 export function formatMoney(amountCents, currency) {
-  const formatter = new Intl.NumberFormat('en-US', { style: 'currency', currency });
-  return formatter.format(convertToMajorUnits(amountCents, currency));
+  if (!formattersByCurrency.has(currency)) {
+    formattersByCurrency.set(
+      currency,
+      new Intl.NumberFormat('en-US', { style: 'currency', currency }),
+    );
+  }
+  return formattersByCurrency.get(currency).format(convertToMajorUnits(amountCents, currency));
 }

@@ -1,4 +1,3 @@
-import { SELECT_BOOKINGS } from './bookings.js';
 import { queryRows } from './rows.js';
 
 const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
@@ -15,8 +14,8 @@ const SECTIONS = {
 };
 
 /**
- * Lists one section of a user's bookings, after the position `[sort_value, id]`. Each row carries
- * its `section` and `sort_value`.
+ * Lists the `id`, `section` and `sort_value` of one section of a user's bookings, after the position
+ * `[sort_value, id]`. It is planned for each request, since users differ a thousandfold in rows.
  * @param {keyof typeof SECTIONS} section
  */
 export async function listBookingSection(connection, section, filter) {
@@ -25,18 +24,15 @@ export async function listBookingSection(connection, section, filter) {
   const [sortValue, bookingId] = position;
   const rows = await queryRows(
     connection,
-    `${SELECT_BOOKINGS}
-     WHERE bookings.id = ANY(ARRAY(
-       SELECT id FROM bookings, (SELECT $2::timestamptz AS now) parameters
-       WHERE ${USER_COLUMNS_BY_ROLE[role]} = $1 AND ${condition}
-         AND ($3::text IS NULL OR status = $3)
-         AND ($4::text IS NULL OR reference = upper($4)
-           OR strpos(lower(unaccent(client_name)), lower(unaccent($4))) > 0)
-         AND ($5::timestamptz IS NULL OR (${sortColumn}, id) ${order === 'ASC' ? '>' : '<'} ($5, $6))
-       ORDER BY ${sortColumn} ${order}, id ${order} LIMIT $7
-     ))
-     ORDER BY bookings.${sortColumn} ${order}, bookings.id ${order}`,
+    `SELECT id, ${sortColumn} AS sort_value
+     FROM bookings, (SELECT $2::timestamptz AS now) parameters
+     WHERE ${USER_COLUMNS_BY_ROLE[role]} = $1 AND ${condition}
+       AND ($3::text IS NULL OR status = $3)
+       AND ($4::text IS NULL OR reference = upper($4)
+         OR strpos(lower(unaccent(client_name)), lower(unaccent($4))) > 0)
+       AND ($5::timestamptz IS NULL OR (${sortColumn}, id) ${order === 'ASC' ? '>' : '<'} ($5, $6))
+     ORDER BY ${sortColumn} ${order}, id ${order} LIMIT $7`,
     [userId, now, status, searchText, sortValue, bookingId, limit],
   );
-  return rows.map((row) => ({ ...row, section, sort_value: row[sortColumn] }));
+  return rows.map((row) => ({ ...row, section }));
 }

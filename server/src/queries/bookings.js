@@ -37,6 +37,17 @@ export function findBooking(connection, bookingId) {
   });
 }
 
+/** Lists the bookings in the order of `bookingIds`. */
+export function listBookingsById(connection, bookingIds) {
+  // The sub-select hides the number of ids from the planner, which then reuses one plan.
+  return queryRows(connection, {
+    name: 'list_bookings_by_id',
+    text: `${SELECT_BOOKINGS} WHERE bookings.id = ANY((SELECT $1::uuid[])::uuid[])
+           ORDER BY array_position($1, bookings.id)`,
+    values: [bookingIds],
+  });
+}
+
 /** Lists the slots' bookings in every lifecycle status, oldest first. */
 export function listSlotBookings(connection, slotIds) {
   return queryRows(connection, {

@@ -5,6 +5,7 @@ import { createPage, decodeCursor } from '../domain/pagination.js';
 import { listBookingSection } from '../queries/bookingLists.js';
 import {
   findBooking,
+  listBookingsById,
   listGuidesWithEndedBookings,
   markEndedBookingsCompleted,
 } from '../queries/bookings.js';
@@ -47,10 +48,12 @@ export async function listBookings({ config, database, clock }, user, query) {
     const sectionFilter = { ...filter, position, limit: limit + 1 - rows.length };
     rows.push(...(await listBookingSection(database, section, sectionFilter)));
   }
-  return createPage(rows, limit, {
+  const { items: bookingIds, next_cursor } = createPage(rows, limit, {
     getCursorValues: (row) => [row.section, row.sort_value, row.id],
-    serializeRow: (row) => serializeBooking(config, row, role, now),
+    serializeRow: (row) => row.id,
   });
+  const bookings = await listBookingsById(database, bookingIds);
+  return { items: bookings.map((row) => serializeBooking(config, row, role, now)), next_cursor };
 }
 
 export async function completeEndedBookings(context) {

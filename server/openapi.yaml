@@ -2404,7 +2404,7 @@ components:
               properties:
                 id: { $ref: '#/components/schemas/Uuid' }
                 display_name: { type: string }
-                slug: { type: string }
+                slug: { type: string, nullable: true, description: Null once the guide is hidden. }
                 photo_url: { type: string, nullable: true }
                 phone: { type: string, nullable: true, description: Only once confirmed. }
             guide_message: { type: string, description: Sent with the last change by the guide. }

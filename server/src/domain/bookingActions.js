@@ -20,7 +20,9 @@ export function isBooked(booking) {
 }
 
 function isReviewable(booking) {
-  return booking.lifecycle_status === 'completed' && !booking.review_id;
+  return (
+    booking.lifecycle_status === 'completed' && !booking.review_id && booking.guide_slug !== null
+  );
 }
 
 /** When each party may take each action. Both `allowed_actions` and the endpoints follow it. */

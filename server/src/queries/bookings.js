@@ -10,7 +10,8 @@ export const SELECT_BOOKINGS = `
     packages.category, packages.lat, packages.lng, packages.meeting_point_name,
     packages.meeting_point_directions, packages.equipment_notes,
     guides.display_name AS guide_name, guides.phone AS guide_phone,
-    guide_profiles.slug AS guide_slug, guide_profiles.photo_storage_key AS guide_photo_storage_key,
+    CASE WHEN guide_profiles.hidden_at IS NULL THEN guide_profiles.slug END AS guide_slug,
+    guide_profiles.photo_storage_key AS guide_photo_storage_key,
     reviews.id AS review_id, reviews.rating AS review_rating,
     (SELECT storage_key FROM photos WHERE package_id = bookings.package_id
      ORDER BY position LIMIT 1) AS cover_storage_key,

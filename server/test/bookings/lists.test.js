@@ -81,6 +81,17 @@ describe('GET /bookings/:id', () => {
     expect((await readBooking(fixture)).status).toBe('completed');
   });
 
+  test('offers no profile link or review once the guide has deleted the account', async () => {
+    const fixture = await createCompletedBooking(server);
+
+    await fixture.guide.api.delete('/me').expect(204);
+
+    expect(await readBooking(fixture)).toMatchObject({
+      guide: { slug: null },
+      allowed_actions: [],
+    });
+  });
+
   test('still offers a review after a no-show mark', async () => {
     const fixture = await createCompletedBooking(server);
     const attendancePath = `/bookings/${fixture.booking.id}/attendance`;

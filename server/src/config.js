@@ -22,12 +22,10 @@ const VARIABLES = {
   ANDROID_CERT_FINGERPRINTS: str({ default: '' }),
 };
 
-export class ConfigError extends Error {}
-
 function throwConfigError({ errors }) {
   const problems = Object.entries(errors).map(([name, error]) => `${name} (${error.message})`);
   if (problems.length > 0) {
-    throw new ConfigError(`Missing or invalid environment variables: ${problems.join('; ')}`);
+    throw new Error(`Missing or invalid environment variables: ${problems.join('; ')}`);
   }
 }
 
@@ -37,7 +35,7 @@ export function readDatabaseUrl(environment = process.env) {
   return cleanEnv(environment, { DATABASE_URL }, { reporter: throwConfigError }).DATABASE_URL;
 }
 
-/** Validates the environment, and throws a ConfigError that names every bad variable. */
+/** Validates the environment, and throws an error that names every bad variable. */
 export function readConfig(environment = process.env) {
   const values = cleanEnv(environment, VARIABLES, { reporter: throwConfigError });
   return {

@@ -1,7 +1,7 @@
 import pino from 'pino';
 
 /** Keeps only fields that cannot hold row values, such as the `detail` of a PostgreSQL error. */
-export function serializeError(error) {
+function serializeError(error) {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 

@@ -3,7 +3,7 @@ import { createConflictError } from './errors.js';
 const ANONYMOUS_AUTHOR_NAME = 'A guest';
 
 /** Shortens 'Jo Park' to 'Jo P.', since reviews are public. */
-export function abbreviateName(displayName) {
+function abbreviateName(displayName) {
   const [firstName, ...otherNames] = displayName.split(/\s+/).filter(Boolean);
   if (!firstName) return ANONYMOUS_AUTHOR_NAME;
   if (otherNames.length === 0) return firstName;

@@ -1,6 +1,6 @@
 import { queryRows } from './rows.js';
 
-export const SLOT_HORIZON_DAYS = 90;
+const SLOT_HORIZON_DAYS = 90;
 
 // Every fragment below reads the current time from parameter $1.
 const LOCAL_TODAY = '($1::timestamptz AT TIME ZONE guide_profiles.time_zone)::date';

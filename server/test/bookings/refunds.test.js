@@ -5,6 +5,7 @@ import {
   readBooking,
 } from '../support/bookingFactories.js';
 import { createBookableSlot, createSlot, readSlot } from '../support/factories.js';
+import { createOutsideBooking } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -156,17 +157,9 @@ describe('cancellation by the client', () => {
 });
 
 describe("an outside booking's payments", () => {
-  async function createOutsideBooking({ paid }) {
-    const { guide, slot } = await createBookableSlot(server);
-    const input = {
-      slot_id: slot.id,
-      client_name: 'Eli',
-      party_size: 2,
-      amount_cents: 10000,
-      paid,
-    };
-    const { body } = await guide.api.post('/outside-bookings', input).expect(201);
-    return { guide, booking: body };
+  async function createOutsideFixture({ paid }) {
+    const fixture = await createBookableSlot(server);
+    return { ...fixture, booking: await createOutsideBooking(fixture, { paid }) };
   }
 
   function recordPayment({ guide, booking }, amountCents) {
@@ -174,25 +167,25 @@ describe("an outside booking's payments", () => {
   }
 
   test('recording a part leaves the rest due', async () => {
-    const { body } = await recordPayment(await createOutsideBooking({ paid: false }), 4000);
+    const { body } = await recordPayment(await createOutsideFixture({ paid: false }), 4000);
 
     expect(body).toMatchObject({ paid_cents: 4000, due_cents: 6000 });
   });
 
   test('recording more than is due returns 409', async () => {
-    const { body } = await recordPayment(await createOutsideBooking({ paid: false }), 10001);
+    const { body } = await recordPayment(await createOutsideFixture({ paid: false }), 10001);
 
     expect(body.error.code).toBe('payment_exceeds_due');
   });
 
   test('a refund leaves nothing due', async () => {
-    const { body } = await refund(await createOutsideBooking({ paid: true }), 3000);
+    const { body } = await refund(await createOutsideFixture({ paid: true }), 3000);
 
     expect(body).toMatchObject({ status: 'partially_refunded', due_cents: 0 });
   });
 
   test('a correction makes the amount due again', async () => {
-    const fixture = await createOutsideBooking({ paid: true });
+    const fixture = await createOutsideFixture({ paid: true });
 
     const { body } = await refund(fixture, 3000, { is_correction: true });
 

@@ -5,7 +5,7 @@ import { createClient } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import {
   cancelAsGuide,
-  createOutsideBooking,
+  createOutsideFixture,
   listNotifications,
   parseEvents,
   receiveEmail,
@@ -67,7 +67,7 @@ describe('channels', () => {
 
 describe('the client of an outside booking', () => {
   test('gets an email without a link to the app, and no push', async () => {
-    const fixture = await createOutsideBooking(server, { client_email: 'tom@example.com' });
+    const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
 
     await cancelAsGuide(fixture, {});
 
@@ -78,7 +78,7 @@ describe('the client of an outside booking', () => {
   });
 
   test('gets nothing without an email address', async () => {
-    await cancelAsGuide(await createOutsideBooking(server), {});
+    await cancelAsGuide(await createOutsideFixture(server), {});
 
     await server.runQueuedJobs();
 

@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { createBookableSlot, createSlot } from '../support/factories.js';
+import { createOutsideBooking } from '../support/outsideBookingFactories.js';
 
 export const SUNDAY_AT_NINE = '2027-02-07T16:00:00Z';
 
@@ -27,19 +28,10 @@ export function cancelAsGuide({ guide, booking }, input = { refund_cents: 10000 
   return guide.api.post(`/bookings/${booking.id}/cancel`, input).expect(200);
 }
 
-/** An unpaid outside booking for $100. `overrides` replace fields of the request. */
-export async function createOutsideBooking(server, overrides) {
+/** A new guide and slot, with an unpaid outside booking for $100. */
+export async function createOutsideFixture(server, overrides) {
   const fixture = await createBookableSlot(server);
-  const { body: booking } = await fixture.guide.api
-    .post('/outside-bookings', {
-      slot_id: fixture.slot.id,
-      client_name: 'Tom Beck',
-      party_size: 2,
-      amount_cents: 10000,
-      paid: false,
-      ...overrides,
-    })
-    .expect(201);
+  const booking = await createOutsideBooking(fixture, { client_name: 'Tom Beck', ...overrides });
   return { ...fixture, booking };
 }
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { createClient, createGuide } from '../support/factories.js';
+import { blockUser, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { addFormerSlug, blockUser, createReview } from './support.js';
+import { addFormerSlug, createReview } from './support.js';
 
 const server = useTestServer();
 

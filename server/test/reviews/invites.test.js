@@ -1,10 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
 import { createCompletedBooking, createConfirmedBooking } from '../support/bookingFactories.js';
-import { createClient, createGuide } from '../support/factories.js';
+import { blockUser, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import {
-  blockUser,
   createPastTrip,
   createPhoneInvite,
   createReview,

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { createCompletedBooking, createConfirmedBooking } from '../support/bookingFactories.js';
-import { createClient, createGuide } from '../support/factories.js';
+import { blockUser, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { blockUser, createReview, readRating } from './support.js';
+import { createReview, readRating } from './support.js';
 
 const server = useTestServer();
 

@@ -56,14 +56,6 @@ export async function readRating(server, guide) {
   return rating;
 }
 
-export function blockUser(server, blocker, blocked) {
-  return insertRow(server.database, 'user_blocks', {
-    blocker_id: blocker.id,
-    blocked_id: blocked.id,
-    created_at: server.clock.now(),
-  });
-}
-
 export function addFormerSlug(server, guide, slug) {
   return insertRow(server.database, 'guide_slugs', { slug, guide_id: guide.id });
 }

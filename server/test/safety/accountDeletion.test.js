@@ -4,7 +4,7 @@ import { DAY_MS } from '../../src/domain/time.js';
 import { createImage, uploadPhoto } from '../catalog/support.js';
 import {
   cancelAsGuide,
-  createOutsideBooking,
+  createOutsideFixture,
   listNotifications,
 } from '../notifications/support.js';
 import {
@@ -151,7 +151,7 @@ describe('deleting a client', () => {
 
 describe('deleting a guide', () => {
   test('leaves their personal data and their outside clients’ in no table', async () => {
-    const fixture = await createOutsideBooking(server, { client_email: 'tom@example.com' });
+    const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
     const { guide, slot } = fixture;
     const appFixture = await createConfirmedBooking(server, { guide, slot });
     await cancelAsGuide(appFixture, { refund_cents: 10000, message: 'I broke my wrist.' });

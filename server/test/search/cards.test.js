@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { insertRow, updateRow } from '../../src/queries/rows.js';
 import { listGuidePackageCards } from '../../src/services/packageCards.js';
 import {
+  blockUser,
   createBookableSlot,
   createClient,
   createGuide,
@@ -9,7 +10,7 @@ import {
   createSlot,
 } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { blockUser, endorseGuide, KALISPELL, searchPackages, searchTitles } from './support.js';
+import { endorseGuide, KALISPELL, searchPackages, searchTitles } from './support.js';
 
 const server = useTestServer();
 

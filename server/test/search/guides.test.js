@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createClient, createGuide } from '../support/factories.js';
+import { blockUser, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { blockUser, endorseGuide, KALISPELL, LISBON, readAllPages } from './support.js';
+import { endorseGuide, KALISPELL, LISBON, readAllPages } from './support.js';
 
 const server = useTestServer();
 

@@ -35,14 +35,6 @@ export async function readAllPages(api, path, query) {
   return pages;
 }
 
-export function blockUser(server, blocker, blocked) {
-  return server.queryRows('INSERT INTO user_blocks VALUES ($1, $2, $3)', [
-    blocker.id,
-    blocked.id,
-    server.clock.now(),
-  ]);
-}
-
 export function endorseGuide(server, endorser, endorsee) {
   return server.queryRows('INSERT INTO endorsements VALUES ($1, $2, $3)', [
     endorser.id,

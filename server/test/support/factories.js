@@ -98,3 +98,11 @@ export async function createBookableSlot(server, packageOverrides = {}) {
 export function readSlot(server, slot) {
   return findSlot(server.database, slot.id, server.clock.now());
 }
+
+export function blockUser(server, blocker, blocked) {
+  return insertRow(server.database, 'user_blocks', {
+    blocker_id: blocker.id,
+    blocked_id: blocked.id,
+    created_at: server.clock.now(),
+  });
+}

@@ -1,12 +1,5 @@
 const { test, expect, BOZEMAN, createGuide, createPackage } = require('./support');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function openProfileRow(page, app, guide, name) {
-  await app.open({ as: guide });
-  await app.openTab('Profile');
-  await pressButton(page, name);
-}
+const { openProfileRow } = require('./support/guideSteps');
 
 test('acceptance 11: a guide is not offered to endorse themselves', async ({ page, api, app }) => {
   const guide = await createGuide(api, { name: 'Ingrid Quillfeldt' });

@@ -1,11 +1,6 @@
 const { test, expect, BOZEMAN, createEmail, createGuide, signUp } = require('./support');
 const { pickPhotos } = require('./support/catalog');
-
-async function openEditProfile(page, app, guide) {
-  await app.open({ as: guide });
-  await app.openTab('Profile');
-  await page.getByRole('button', { name: 'Edit profile' }).click();
-}
+const { openProfileRow } = require('./support/guideSteps');
 
 test.describe('a new guide', () => {
   test.use({
@@ -13,7 +8,7 @@ test.describe('a new guide', () => {
     geolocation: { latitude: BOZEMAN.lat, longitude: BOZEMAN.lng },
   });
 
-  test('acceptance check 1: signs up and lands on Guide Setup with empty lists', async ({
+  test('acceptance 1: signs up and lands on Guide Setup with empty lists', async ({
     page,
     api,
     app,
@@ -35,13 +30,13 @@ test.describe('a new guide', () => {
   });
 });
 
-test('acceptance check 9: a taken slug shows an error and blocks the save', async ({
+test('acceptance 9: a taken slug shows an error and blocks the save', async ({
   page,
   api,
   app,
 }) => {
   const [guide, otherGuide] = await Promise.all([createGuide(api), createGuide(api)]);
-  await openEditProfile(page, app, guide);
+  await openProfileRow(page, app, guide, 'Edit profile');
 
   await page.getByRole('textbox', { name: 'Custom link' }).fill(otherGuide.profile.slug);
   await expect(page.getByText('That link is already taken.')).toBeVisible();
@@ -66,7 +61,7 @@ test('connects payouts in the web view', async ({ page, api, app }) => {
 
 test('saves a profile photo and a link without a scheme', async ({ page, api, app }) => {
   const guide = await createGuide(api);
-  await openEditProfile(page, app, guide);
+  await openProfileRow(page, app, guide, 'Edit profile');
 
   await pickPhotos(page, page.getByRole('button', { name: 'Add photo' }), ['hiking']);
   await page.getByRole('button', { name: 'Change photo' }).waitFor();

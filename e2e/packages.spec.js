@@ -1,4 +1,5 @@
 const { test, expect, createGuide, createPackage } = require('./support');
+const { openCalendarDate } = require('./support/calendar');
 const {
   fillNewPackage,
   openPackageEditor,
@@ -28,20 +29,14 @@ async function openSavedPackage(page, api, app, fields) {
   return guide;
 }
 
-/** Opens the first Saturday after today in the Calendar, whose own departure may have passed. */
-async function openNextSaturday(page, guide) {
-  const today = new Date(`${guide.profile.today}T12:00:00Z`);
-  const saturday = new Date(today);
-  saturday.setUTCDate(today.getUTCDate() + (6 - today.getUTCDay() || 7));
-  const options = { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' };
-  const name = saturday.toLocaleDateString('en-US', options);
-
-  await getButton(page, 'go to a date').click();
-  if (saturday.getUTCMonth() !== today.getUTCMonth()) await getButton(page, 'Next month').click();
-  await page.getByRole('dialog').getByRole('radio', { name, exact: true }).click();
+/** Returns the first Saturday after `today`, whose own departure may have passed. */
+function getNextSaturday(today) {
+  const date = new Date(today);
+  date.setUTCDate(date.getUTCDate() + (6 - date.getUTCDay() || 7));
+  return date.toISOString().slice(0, 10);
 }
 
-test('acceptance check 2: a Saturday 09:00 rule puts Saturday slots on the calendar', async ({
+test('acceptance 2: a Saturday 09:00 rule puts Saturday slots on the calendar', async ({
   page,
   api,
   app,
@@ -53,7 +48,7 @@ test('acceptance check 2: a Saturday 09:00 rule puts Saturday slots on the calen
   await savePackage(page);
 
   await app.openTab('Calendar');
-  await openNextSaturday(page, guide);
+  await openCalendarDate(page, getNextSaturday(guide.profile.today));
   await expect(getButton(page, 'Saturday paddle')).toHaveAccessibleName(/9:00/);
 });
 

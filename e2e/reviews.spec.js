@@ -8,6 +8,7 @@ const {
   listSlots,
   signUp,
 } = require('./support');
+const { openProfileRow } = require('./support/guideSteps');
 const { createPhoneInvite } = require('./support/reviewInvites');
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
@@ -26,12 +27,6 @@ async function createCompletedBooking(api) {
 async function createInvitingGuide(api) {
   const guide = await createGuide(api);
   return { guide, invite: await createPhoneInvite(guide, (await createPackage(guide)).id) };
-}
-
-async function openOwnReviews(page, app, guide) {
-  await app.open({ as: guide });
-  await app.openTab('Profile');
-  await pressButton(page, /^Reviews & invites/);
 }
 
 test('acceptance 8: a completed trip takes one review, which raises rating_count', async ({
@@ -62,7 +57,7 @@ test('acceptance 8: a completed trip takes one review, which raises rating_count
 
 test('a guide emails an invite for a completed booking', async ({ page, api, app }) => {
   const { guide, client } = await createCompletedBooking(api);
-  await openOwnReviews(page, app, guide);
+  await openProfileRow(page, app, guide, 'Reviews & invites');
 
   await pressButton(page, 'Invite to review');
   await pressButton(page, 'Email an invite to Jo Rivera');
@@ -79,7 +74,7 @@ test('an invite to a new phone number opens the SMS composer with the link', asy
 }) => {
   const guide = await createGuide(api);
   await createPackage(guide);
-  await openOwnReviews(page, app, guide);
+  await openProfileRow(page, app, guide, 'Reviews & invites');
   await pressButton(page, 'Invite to review');
   await page.getByRole('tab', { name: 'Phone number' }).click();
 
@@ -119,7 +114,7 @@ test('a guide replies to a review', async ({ page, api, app }) => {
   const { guide, invite } = await createInvitingGuide(api);
   const client = await api.createUser();
   await client.post(`${invite.path.replace('/r/', '/review-invites/')}/review`, { rating: 5 });
-  await openOwnReviews(page, app, guide);
+  await openProfileRow(page, app, guide, 'Reviews & invites');
 
   await pressButton(page, 'Reply to Jo R.');
   await page.getByRole('textbox', { name: 'Your reply' }).fill('Come back in spring!');

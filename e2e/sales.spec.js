@@ -1,6 +1,7 @@
 const { readFile } = require('node:fs/promises');
 
 const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+const { openSales } = require('./support/guideSteps');
 
 async function createSlot(api, guide, packageFields) {
   const [slot] = await listSlots(api, (await createPackage(guide, packageFields)).id);
@@ -15,11 +16,6 @@ function createOutsideBooking(guide, slot, fields) {
     paid: true,
     ...fields,
   });
-}
-
-async function openSales(app, guide) {
-  await app.open({ as: guide });
-  await app.openTab('Sales');
 }
 
 test('shows a refund as a negative amount and takes it off the net', async ({ api, app, page }) => {

@@ -7,6 +7,7 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openPackageEditor, pickPhotos } = require('../support/catalog');
+const { openProfileRow } = require('../support/guideSteps');
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
@@ -46,7 +47,9 @@ test('Guide Setup and Payouts', async ({ page, api, app }) => {
   await captureFrom(page, page.getByText('Area name'), 'guide-setup-slug-taken');
   await captureSheet(page, getButton(page, /^Time zone,/), 'guide-setup-time-zone');
 
-  await page.getByRole('textbox', { name: 'Custom link' }).fill(`robin-${Date.now() % 1e6}`);
+  await page
+    .getByRole('textbox', { name: 'Custom link' })
+    .fill(`robin-ames-${page.viewportSize().width}`);
   await getButton(page, 'Save and continue').click();
   await getButton(page, 'Do this later').waitFor();
   await captureScreen(page, 'payouts-not-started');
@@ -64,6 +67,21 @@ test('Guide Setup without the map', async ({ page, api, app }) => {
   await openGuideSetup(page, api, app, { 'preview.isMapAvailable': 'false' });
   await captureFrom(page, page.getByText('Where you guide').last(), 'guide-setup-without-map');
 });
+
+for (const status of ['incomplete', 'unavailable']) {
+  test(`Payouts with the status ${status}`, async ({ page, api, app }) => {
+    const guide = await createGuide(api, { hasPayouts: false });
+    await page.route('**/me/guide-profile', async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        json: { ...guide.profile, payout_status: status },
+      }),
+    );
+    await openProfileRow(page, app, guide, /^Payouts/);
+    await page.getByText('payment provider').first().waitFor();
+    await captureScreen(page, `payouts-${status}`);
+  });
+}
 
 test('Profile and Edit Profile', async ({ page, api, app }) => {
   await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
@@ -93,6 +111,7 @@ test('Packages of a new guide', async ({ page, api, app }) => {
   await getButton(page, 'Save package').click();
   await page.getByText('Give your trip a title.').waitFor();
   await captureScreen(page, 'package-editor-errors');
+  await captureSheet(page, getButton(page, /^Category,/), 'package-editor-category');
 
   await createPackage(guide, {
     title: 'Three days on the Smith River with camp cooking, canyon walls and wild brown trout',

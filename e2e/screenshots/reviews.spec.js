@@ -1,17 +1,15 @@
 const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = require('../support');
+const { openProfileRow } = require('../support/guideSteps');
 const { createPhoneInvite } = require('../support/reviewInvites');
+
+const LONG_TITLE =
+  'Full-day backcountry fly fishing float on the Middle Fork of the Flathead, with a riverside barbecue';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function captureWithText(page, text, name) {
   await page.getByText(text).last().waitFor();
   await captureScreen(page, name);
-}
-
-async function openProfileRow(page, app, guide, name) {
-  await app.open({ as: guide });
-  await app.openTab('Profile');
-  await pressButton(page, name);
 }
 
 async function createInvite(api) {
@@ -96,11 +94,41 @@ test('a new guide', async ({ page, api, app }) => {
   await pressButton(page, 'Invite to review');
   await captureWithText(page, 'Nobody to invite yet', 'invite-bookings-empty');
 
+  await pressButton(page, 'Invite by phone number');
+  await page.getByRole('textbox').fill('4065550199');
+  await pressButton(page, 'Text the invite');
+  await captureWithText(page, 'Create a package first', 'invite-phone-no-packages');
+
   await app.restart(`/g/${guide.profile.slug}`);
   await captureWithText(page, 'no trips on offer', 'guide-profile-empty');
 
   await app.goOffline();
   await captureWithText(page, 'You’re offline', 'guide-profile-offline');
+});
+
+test('long names and titles', async ({ page, api, app }) => {
+  const guide = await createGuide(api, {
+    name: 'Maximiliane Featherstonehaugh-Oyelaran',
+    area_name: 'The Bob Marshall Wilderness and the Middle Fork of the Flathead, Montana',
+  });
+  const tripPackage = await createPackage(guide, { title: LONG_TITLE, price_cents: 1_250_050 });
+  const invite = await createPhoneInvite(guide, tripPackage.id);
+  await app.open({ as: guide });
+  await app.openTab('Profile');
+  await captureWithText(page, 'Connected', 'profile-long-text');
+
+  await pressButton(page, /^Share link/);
+  await captureWithText(page, 'Scan to see', 'share-link-long-text');
+
+  await pressButton(page, 'Preview');
+  await page.getByRole('button', { name: LONG_TITLE }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide-profile-long-text');
+
+  await app.open({ path: invite.path });
+  await captureWithText(page, 'Sign in to post', 'write-review-signed-out');
+
+  await page.goto(guide.profile.profile_url);
+  await captureScreen(page, 'page-guide-long-text');
 });
 
 test('public pages', async ({ page, api }) => {

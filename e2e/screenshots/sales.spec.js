@@ -8,17 +8,13 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
+const { openSales } = require('../support/guideSteps');
 
 const LONG_TITLE =
   'Full-day backcountry fly fishing float on the Middle Fork of the Flathead, with a riverside lunch';
 
 function scrollToTop(locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
-async function openSales(app, guide) {
-  await app.open({ as: guide });
-  await app.openTab('Sales');
 }
 
 /** Two currencies, a long title, and a slot that an unpaid booking overlaps. */
@@ -119,7 +115,7 @@ test('editing an outside booking', async ({ api, app, page }) => {
   await captureScreen(page, 'outside-booking-refused');
 });
 
-test('a walk-up, and the overlap warning', async ({ api, app, page }) => {
+test('a booking for a given slot, and the overlap warning', async ({ api, app, page }) => {
   const guide = await createGuide(api);
   const { id: packageId } = await createPackage(guide);
   const [{ local_date: localDate }] = await listSlots(api, packageId);
@@ -143,7 +139,7 @@ test('a walk-up, and the overlap warning', async ({ api, app, page }) => {
     .click();
   await page.getByRole('button', { name: /walk-up/ }).click();
   await page.getByLabel('Guest name').fill('Eli Moss');
-  await captureScreen(page, 'outside-booking-walk-up');
+  await captureScreen(page, 'outside-booking-fixed-slot');
 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Book anyway' })).toBeVisible();

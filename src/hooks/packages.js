@@ -37,8 +37,6 @@ export function useEditedPackage(packageId) {
   return useQuery({
     queryKey: getEditedPackageKey(packageId),
     queryFn: () => (packageId ? getPackage(packageId) : null),
-    // A form filled from a cached copy would overwrite changes made on another device.
-    gcTime: 0,
   });
 }
 

@@ -1,8 +1,7 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../lib/api/errors';
 import { getPublicGuide, listGuides, setEndorsement } from '../lib/api/publicGuides';
-import { showToast } from '../lib/toast';
+import { showErrorToast } from '../lib/errorToast';
 import { useOwnGuideProfile } from './guideProfile';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
 import { useServices } from './services';
@@ -26,7 +25,7 @@ export function useGuideDirectory(searchText) {
     queryKey: ['guides', 'directory', params],
     fetchPage: (cursor) => listGuides({ ...params, cursor }),
     enabled: !isProfileLoading,
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -42,6 +41,6 @@ export function useSetEndorsement() {
       invalidatePackages();
       return queryClient.invalidateQueries({ queryKey: ['guides'] });
     },
-    onError: (error) => showToast({ type: 'error', title: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 }

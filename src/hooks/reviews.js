@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import {
@@ -11,6 +11,7 @@ import {
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
 import { useCurrentUser, useRequireSignIn } from './session';
 
+const OWN_REVIEWS_KEY = ['reviews', 'own'];
 const REVIEW_RESOURCES = ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'];
 
 /** A null `rating` means every rating. The last list stays visible while another rating loads. */
@@ -18,15 +19,15 @@ export function useGuideReviews(slug, rating) {
   return usePagedQuery({
     queryKey: ['reviews', 'guide', slug, rating],
     fetchPage: (cursor) => listGuideReviews(slug, { rating, cursor }),
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
   });
 }
 
 export function useOwnReviews(rating) {
   return usePagedQuery({
-    queryKey: ['reviews', 'own', rating],
+    queryKey: [...OWN_REVIEWS_KEY, rating],
     fetchPage: (cursor) => listOwnReviews({ rating, cursor }),
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -46,10 +47,25 @@ export function useCreateReview(subject) {
   });
 }
 
+function replaceReview(data, review) {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === review.id ? review : item)),
+  }));
+  return { ...data, pages };
+}
+
+/** Writes the reply into the loaded pages, since a refetch would request each of them in turn. */
 export function useReplyToReview() {
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: replyToReview,
-    onSettled: useInvalidateResources(REVIEW_RESOURCES),
+    onSuccess: (review) =>
+      queryClient.setQueriesData(
+        { queryKey: OWN_REVIEWS_KEY },
+        (data) => data && replaceReview(data, review),
+      ),
+    onError: useInvalidateResources(['reviews']),
   });
 }
 

@@ -3,9 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../lib/api/errors';
 import { deletePackagePhoto, reorderPackagePhotos } from '../lib/api/packages';
-import { showToast } from '../lib/toast';
+import { showTitledErrorToast } from '../lib/errorToast';
 import { getEditedPackageKey, useInvalidatePackageData } from './packages';
 import { usePackageUploads, usePhotoUploader } from './photoUploads';
 import { usePickPhotos } from './usePickPhotos';
@@ -40,11 +39,7 @@ function useStoredPhotos(uploader, tripPackage) {
       await sendRequest();
     } catch (error) {
       queryClient.setQueryData(queryKey, tripPackage);
-      showToast({
-        type: 'error',
-        title: t('photos.changeFailed'),
-        message: getErrorMessage(error),
-      });
+      showTitledErrorToast(t('photos.changeFailed'), error);
     }
     invalidatePackageData();
   }

@@ -102,6 +102,11 @@ export function formatDateRange(fromDate, toDate, today = toLocalDate()) {
   return `${formatDate(fromDate, style)} – ${formatDate(toDate, style)}`;
 }
 
+/** "Jun 13", with the year when it is not the current one. */
+export function formatShortDate(localDate) {
+  return formatDateRange(localDate, localDate);
+}
+
 /** Formats `instant` in the device's zone: "Fri, Jun 11 · 9:00 AM". */
 export function formatInstant(instant) {
   return formatDateTime(toLocalDate(instant), toLocalTime(instant));

@@ -5,3 +5,8 @@ import { showToast } from './toast';
 export function showErrorToast(error) {
   showToast({ type: 'error', title: getErrorMessage(error) });
 }
+
+/** Like `showErrorToast`, below a `title` that names the action that failed. */
+export function showTitledErrorToast(title, error) {
+  showToast({ type: 'error', title, message: getErrorMessage(error) });
+}

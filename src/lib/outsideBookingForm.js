@@ -1,8 +1,7 @@
 import { addDaysToDate } from './dates';
 import { formatMoneyInput } from './money';
+import { BOOKING_HORIZON_DAYS } from './packageCards';
 import { formatPhone } from './phone';
-
-const SLOT_WINDOW_DAYS = 90;
 
 /** The key of each conflict's caption, by the slot's `unavailable_reason`. */
 const CONFLICTS_BY_REASON = { blocked: 'blocked', overlap: 'overlap', full: 'private' };
@@ -65,9 +64,9 @@ export function createEditValues(booking) {
 
 /** The range of slots to offer: from today, unless `date` lies outside the scheduled days. */
 export function getSlotRange(date, today) {
-  const isScheduled = date >= today && date <= addDaysToDate(today, SLOT_WINDOW_DAYS);
+  const isScheduled = date >= today && date <= addDaysToDate(today, BOOKING_HORIZON_DAYS);
   const from = isScheduled ? today : date;
-  return { from, to: addDaysToDate(from, SLOT_WINDOW_DAYS) };
+  return { from, to: addDaysToDate(from, BOOKING_HORIZON_DAYS) };
 }
 
 /**

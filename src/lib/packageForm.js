@@ -71,8 +71,3 @@ export function createPackageInput({ price, capacity, keywords, pin, schedule, .
     schedule_rules: expandScheduleGroups(schedule),
   };
 }
-
-/** Returns `presets` with `value` added in order, so that a stored value is always selectable. */
-export function includeValue(presets, value) {
-  return [...new Set([...presets, value])].sort((first, second) => first - second);
-}

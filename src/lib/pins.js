@@ -17,10 +17,18 @@ export function formatPin({ lat, lng }) {
   return `${lat}, ${lng}`;
 }
 
-/** Reads "48.41, -114.34" or "48,41 -114,34". Returns null for anything that is not a point. */
+/** "48.41° N, 114.34° W", as Apple Maps copies it, becomes "48.41, -114.34". */
+function replaceHemispheres(text) {
+  return text.replace(/(\d+(?:[.,]\d+)?)°?\s*([NESW])/gi, (match, degrees, hemisphere) =>
+    /[SW]/i.test(hemisphere) ? `-${degrees}` : degrees,
+  );
+}
+
+/** Reads "48.41, -114.34", "48,41 -114,34" or "48.41° N, 114.34° W". Anything else gives null. */
 export function parsePin(text) {
-  const numberTexts = text.replace(/\u2212/g, '-').match(/-?\d+(?:[.,]\d+)?/g);
-  if (numberTexts?.length !== 2 || /[a-z]/i.test(text)) return null;
+  const signedText = replaceHemispheres(text).replace(/\u2212/g, '-');
+  const numberTexts = signedText.match(/-?\d+(?:[.,]\d+)?/g);
+  if (numberTexts?.length !== 2 || /[a-z]/i.test(signedText)) return null;
   const [lat, lng] = numberTexts.map((numberText) => Number(numberText.replace(',', '.')));
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? roundPin({ lat, lng }) : null;
 }

@@ -1,4 +1,3 @@
-import { getDeviceCalendar } from './locale';
 import { formatPhone } from './phone';
 
 const DEFAULT_RADIUS_KM = 50;
@@ -18,6 +17,11 @@ export function suggestSlug(name) {
   return (words ?? []).join('-').slice(0, MAX_SLUG_LENGTH);
 }
 
+/** The link without its scheme. */
+export function formatProfileUrl(url) {
+  return url.replace(/^https?:\/\//, '');
+}
+
 /** `profile` is undefined for a new guide. `time_zone` stays null until the guide picks one. */
 export function createProfileValues(user, profile) {
   return {
@@ -34,21 +38,17 @@ export function createProfileValues(user, profile) {
   };
 }
 
+/** With the domain "instagram.com", "@nora" becomes "instagram.com/nora". */
+function expandHandle(link, domain) {
+  return link.trim().replace(/^@/, `${domain}/`);
+}
+
 export function createProfileInput({ photo, pin, time_zone, ...fields }) {
-  return { ...fields, ...pin, time_zone: time_zone ?? undefined };
-}
-
-/** Returns the zones that contain `searchText`, or the device's and the selected one without it. */
-export function filterTimeZones(timeZones, searchText, selectedTimeZone) {
-  const term = searchText.toLowerCase().replace(/\s+/g, '_');
-  const suggestions = [selectedTimeZone, getDeviceCalendar().timeZone];
-  return timeZones.filter((timeZone) =>
-    term ? timeZone.toLowerCase().includes(term) : suggestions.includes(timeZone),
-  );
-}
-
-/** "America/Los_Angeles" becomes "Los Angeles (America)". */
-export function formatTimeZone(timeZone) {
-  const [region, ...places] = timeZone.replace(/_/g, ' ').split('/');
-  return places.length > 0 ? `${places.at(-1)} (${region})` : region;
+  return {
+    ...fields,
+    ...pin,
+    time_zone: time_zone ?? undefined,
+    facebook_url: expandHandle(fields.facebook_url, 'facebook.com'),
+    instagram_url: expandHandle(fields.instagram_url, 'instagram.com'),
+  };
 }

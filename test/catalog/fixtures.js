@@ -47,7 +47,3 @@ export const PACKAGE = {
   next_slot: { local_date: '2027-06-12', local_time: '09:00' },
   unbookable_reason: null,
 };
-
-export function createList(items) {
-  return { items, next_cursor: null };
-}

@@ -41,7 +41,9 @@ describe('schedule groups', () => {
 test.each([
   ['48.411, -114.338', { lat: 48.411, lng: -114.338 }],
   ['48,411 -114,338', { lat: 48.411, lng: -114.338 }],
-  ['48.411 N, 114.338 W', null],
+  ['48.411° N, 114.338° W', { lat: 48.411, lng: -114.338 }],
+  ['33.86 S 151.21 E', { lat: -33.86, lng: 151.21 }],
+  ['Highway 93, exit 12', null],
   ['-114.338, 48.411', null],
   ['48.411', null],
 ])('parsePin reads "%s" as %o', (text, expectedPin) => {

@@ -1,21 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getEditedPackageKey } from '../../src/hooks/packages';
 import PackageEditorScreen from '../../src/screens/guide/PackageEditorScreen';
 import PackagesScreen from '../../src/screens/guide/PackagesScreen';
-import { GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
-import { createList, PACKAGE, PROFILE } from './fixtures';
-import { pressButton } from './pressButton';
+import { createPage, GUIDE_USER, NETWORK_FAILURE, pressButton, renderScreen } from '../support';
+import { PACKAGE, PROFILE } from './fixtures';
 
 const API = {
   'GET /me/guide-profile': PROFILE,
-  'GET /currencies': createList([{ code: 'EUR' }, { code: 'USD' }]),
+  'GET /currencies': createPage([{ code: 'EUR' }, { code: 'USD' }]),
   'GET /packages/package-1': PACKAGE,
   'PATCH /packages/package-1': PACKAGE,
 };
 
 describe('Packages', () => {
   function renderPackages(packages, options) {
-    const api = { ...API, 'GET /me/packages': createList(packages) };
+    const api = { ...API, 'GET /me/packages': createPage(packages) };
     return renderScreen(PackagesScreen, { user: GUIDE_USER, api, ...options });
   }
 
@@ -80,6 +80,33 @@ describe('Package Editor', () => {
 
     expect(await screen.findByText(/^We can’t reach Trailhand/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Moonlight paddle');
+  });
+
+  describe('when a refetch brings a change from another device', () => {
+    const CHANGED_PACKAGE = { ...PACKAGE, title: 'Dawn paddle', unbookable_reason: 'hidden' };
+
+    async function refetchPackage(queryClient) {
+      queryClient.setQueryData(getEditedPackageKey(PACKAGE.id), CHANGED_PACKAGE);
+      await screen.findByText(/^Trailhand has hidden this package/);
+    }
+
+    test('an unedited form shows it', async () => {
+      const { queryClient } = await renderEditor({ packageId: PACKAGE.id });
+      await screen.findByLabelText('Title');
+
+      await refetchPackage(queryClient);
+
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dawn paddle');
+    });
+
+    test('an edited form keeps the typed text', async () => {
+      const { queryClient } = await renderEditor({ packageId: PACKAGE.id });
+      fireEvent.changeText(await screen.findByLabelText('Title'), 'Moonlight paddle');
+
+      await refetchPackage(queryClient);
+
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('Moonlight paddle');
+    });
   });
 
   test('saves edits before opening the preview', async () => {

@@ -4,9 +4,15 @@ import EditProfileScreen from '../../src/screens/guide/EditProfileScreen';
 import GuideSetupScreen from '../../src/screens/guide/GuideSetupScreen';
 import PayoutsScreen from '../../src/screens/guide/PayoutsScreen';
 import ProfileScreen from '../../src/screens/guide/ProfileScreen';
-import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
-import { createList, PROFILE } from './fixtures';
-import { pressButton } from './pressButton';
+import {
+  createErrorResponse,
+  createPage,
+  GUIDE_USER,
+  pressButton,
+  pressByRole,
+  renderScreen,
+} from '../support';
+import { PROFILE } from './fixtures';
 
 const API = { 'GET /me/guide-profile': PROFILE, 'PUT /me/guide-profile': PROFILE };
 
@@ -57,16 +63,27 @@ describe('Edit Profile', () => {
   });
 
   test('sends the time zone that the guide searched for', async () => {
-    const api = { 'GET /time-zones': createList(['America/Denver', 'America/Los_Angeles']) };
+    const api = { 'GET /time-zones': createPage(['America/Denver', 'America/Los_Angeles']) };
     const { getRequests, hasGoneBack } = await renderGuideScreen(EditProfileScreen, { api });
     await pressButton(/^Time zone, Denver/);
     fireEvent.changeText(await screen.findByLabelText('Search by city or region'), 'los ang');
-    fireEvent.press(await screen.findByRole('radio', { name: /Los Angeles/ }));
+    await pressByRole('radio', /Los Angeles/);
 
     await pressButton('Save profile');
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     expect(getRequests('PUT /me/guide-profile')[0].body.time_zone).toBe('America/Los_Angeles');
+  });
+
+  test('sends an Instagram handle as a link', async () => {
+    const { getRequests, hasGoneBack } = await renderGuideScreen(EditProfileScreen);
+    fireEvent.changeText(await screen.findByLabelText('Instagram page'), ' @nora.lind');
+
+    await pressButton('Save profile');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    const [{ body }] = getRequests('PUT /me/guide-profile');
+    expect(body.instagram_url).toBe('instagram.com/nora.lind');
   });
 
   test('stays open when the photo upload fails', async () => {

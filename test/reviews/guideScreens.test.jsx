@@ -5,22 +5,27 @@ import EndorseScreen from '../../src/screens/guide/EndorseScreen';
 import InviteToReviewScreen from '../../src/screens/guide/InviteToReviewScreen';
 import ReviewInvitesScreen from '../../src/screens/guide/ReviewInvitesScreen';
 import ShareLinkScreen from '../../src/screens/guide/ShareLinkScreen';
-import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import {
+  createErrorResponse,
+  createPage,
+  GUIDE_USER,
+  pressButton,
+  pressByRole,
+  renderScreen,
+} from '../support';
 import { PUBLIC_GUIDE, REVIEW_PAGE } from './fixtures';
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const renderAsGuide = (Screen, api, services) =>
   renderScreen(Screen, { user: GUIDE_USER, api, services });
-const createPage = (items) => ({ items, next_cursor: null });
 
 describe('ReviewInvitesScreen', () => {
   test('keeps a draft reply when its sheet closes', async () => {
     await renderAsGuide(ReviewInvitesScreen, { 'GET /me/reviews': REVIEW_PAGE });
-    await press('button', 'Reply to Ida B.');
+    await pressButton('Reply to Ida B.');
     fireEvent.changeText(await screen.findByLabelText('Your reply'), 'Thank you');
-    await press('button', 'Close');
+    await pressButton('Close');
 
-    await press('button', 'Reply to Ida B.');
+    await pressButton('Reply to Ida B.');
 
     expect(await screen.findByDisplayValue('Thank you')).toBeOnTheScreen();
   });
@@ -43,7 +48,7 @@ describe('InviteToReviewScreen', () => {
   test("opens the platform's SMS composer", async () => {
     const { services } = await renderAsGuide(InviteToReviewScreen, API);
 
-    await press('button', 'Text an invite to Ida Berg');
+    await pressButton('Text an invite to Ida Berg');
 
     const expectedPrefix = { ios: 'sms:+14065550142&body=', android: 'sms:+14065550142?body=' }[
       Platform.OS
@@ -57,7 +62,7 @@ describe('InviteToReviewScreen', () => {
     const links = { openUrl: () => Promise.reject(new Error('no app handles sms:')) };
     const { services } = await renderAsGuide(InviteToReviewScreen, API, { links });
 
-    await press('button', 'Text an invite to Ida Berg');
+    await pressButton('Text an invite to Ida Berg');
 
     await waitFor(() =>
       expect(services.share.shareText).toHaveBeenCalledWith(
@@ -71,10 +76,10 @@ describe('InviteToReviewScreen', () => {
       ...API,
       'POST /review-invites': createErrorResponse(429, 'rate_limited', { details: { limit: 100 } }),
     });
-    await press('tab', 'Phone number');
+    await pressByRole('tab', 'Phone number');
     fireEvent.changeText(screen.getByLabelText('Guest’s phone number'), '4065550142');
 
-    await press('button', 'Text the invite');
+    await pressButton('Text the invite');
 
     expect(await screen.findByText(/You can send 100 invites a day/)).toBeOnTheScreen();
   });
@@ -87,7 +92,7 @@ describe('EndorseScreen', () => {
       'DELETE /guides/nora-lind/endorsement': { is_endorsed: false, endorsement_count: 0 },
     });
 
-    await press('checkbox', 'Endorse Nora Lind');
+    await pressByRole('checkbox', 'Endorse Nora Lind');
 
     await waitFor(() =>
       expect(getRequests('DELETE /guides/nora-lind/endorsement')).toHaveLength(1),
@@ -101,7 +106,7 @@ describe('ShareLinkScreen', () => {
   test('copies the whole link', async () => {
     const { services } = await renderAsGuide(ShareLinkScreen, API);
 
-    await press('button', 'Copy');
+    await pressButton('Copy');
 
     await waitFor(() =>
       expect(services.clipboard.copyText).toHaveBeenCalledWith(
@@ -113,7 +118,7 @@ describe('ShareLinkScreen', () => {
   test('marks the link as shared', async () => {
     const { getRequests } = await renderAsGuide(ShareLinkScreen, API);
 
-    await press('button', 'Share link');
+    await pressButton('Share link');
 
     await waitFor(() => expect(getRequests('PUT /me/guide-profile/link-shared')).toHaveLength(1));
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import OutsideBookingScreen from '../../src/screens/guide/OutsideBookingScreen';
-import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import { createErrorResponse, createPage, GUIDE_USER, pressButton, renderScreen } from '../support';
 
 const PACKAGE = {
   id: 'package-1',
@@ -41,13 +41,13 @@ const BOOKING = {
   refundable_cents: 0,
 };
 
-function renderForm({ params = { date: '2027-06-12' }, api } = {}) {
+function renderForm({ params = { date: '2027-06-12' }, user = GUIDE_USER, api } = {}) {
   return renderScreen(OutsideBookingScreen, {
-    user: GUIDE_USER,
+    user,
     params,
     api: {
       'GET /me/guide-profile': { today: '2027-06-10', time_zone: 'America/Denver' },
-      'GET /me/packages': { items: [PACKAGE], next_cursor: null },
+      'GET /me/packages': createPage([PACKAGE]),
       'GET /packages/package-1/slots': { items: [SLOT] },
       'GET /slots/slot-1': SLOT,
       'GET /bookings/booking-1': BOOKING,
@@ -65,16 +65,12 @@ async function renderNamedForm(options) {
   return result;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('a new booking', () => {
   test("takes the day's slot and the price of the party, even without payouts", async () => {
     const { getRequests, hasGoneBack } = await renderNamedForm();
 
-    pressButton('Increase Party size');
-    pressButton('Save');
+    await pressButton('Increase Party size');
+    await pressButton('Save');
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     expect(getRequests('POST /outside-bookings')[0].body).toEqual({
@@ -93,7 +89,7 @@ describe('a new booking', () => {
     await renderNamedForm();
 
     fireEvent.changeText(screen.getByLabelText('Amount'), '42,50');
-    pressButton('Increase Party size');
+    await pressButton('Increase Party size');
 
     expect(screen.getByText('$42.50')).toBeOnTheScreen();
   });
@@ -105,7 +101,7 @@ describe('a new booking', () => {
     await renderNamedForm();
 
     fireEvent.changeText(screen.getByLabelText(label), text);
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -129,8 +125,8 @@ describe('a new booking', () => {
       api: { 'POST /outside-bookings': ({ body }) => (body.ignore_conflicts ? BOOKING : conflict) },
     });
 
-    pressButton('Save');
-    fireEvent.press(await screen.findByRole('button', { name: 'Book anyway' }));
+    await pressButton('Save');
+    await pressButton('Book anyway');
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     const requests = getRequests('POST /outside-bookings');
@@ -141,23 +137,32 @@ describe('a new booking', () => {
     const refusal = createErrorResponse(409, 'slot_full', { details: { seats_available: 0 } });
     await renderNamedForm({ api: { 'POST /outside-bookings': refusal } });
 
-    pressButton('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/doesn’t have room/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Eli Moss')).toBeOnTheScreen();
   });
 
+  test('leads a guide without a profile to Guide Setup', async () => {
+    const user = { ...GUIDE_USER, has_guide_profile: false };
+    const { getLastNavigation } = await renderForm({ user });
+
+    await pressButton('Start guide setup');
+
+    expect(getLastNavigation().name).toBe('GuideSetup');
+  });
+
   test('leads a guide without packages to the editor', async () => {
-    const api = { 'GET /me/packages': { items: [], next_cursor: null } };
+    const api = { 'GET /me/packages': createPage([]) };
     const { getLastNavigation } = await renderForm({ api });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Create a package' }));
+    await pressButton('Create a package');
 
     expect(getLastNavigation().name).toBe('PackageEditor');
   });
 });
 
-test('a walk-up shows its departure and offers no other', async () => {
+test('a booking for a given slot offers no other slot', async () => {
   await renderNamedForm({ params: { slotId: 'slot-1' } });
 
   expect(screen.getByText('Morning float')).toBeOnTheScreen();
@@ -168,8 +173,8 @@ test('an edit prices a larger party at the rate of the booking', async () => {
   const { getRequests, hasGoneBack } = await renderForm({ params: { bookingId: 'booking-1' } });
   await screen.findByText('Room for 5');
 
-  pressButton('Increase Party size');
-  pressButton('Save');
+  await pressButton('Increase Party size');
+  await pressButton('Save');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));
   const [{ body }] = getRequests('PATCH /outside-bookings/booking-1');

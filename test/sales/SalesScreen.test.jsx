@@ -2,7 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import DueBookingsScreen from '../../src/screens/guide/DueBookingsScreen';
 import SalesScreen from '../../src/screens/guide/SalesScreen';
-import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import {
+  createErrorResponse,
+  createPage,
+  GUIDE_USER,
+  pressButton,
+  pressByRole,
+  renderScreen,
+} from '../support';
 
 const DUE_BOOKING = {
   booking_id: 'booking-2',
@@ -75,7 +82,7 @@ describe('SalesScreen', () => {
   test('leads to the rest of the amounts due', async () => {
     const { getLastNavigation } = await renderSales();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+    await pressButton('See all');
 
     expect(getLastNavigation().name).toBe('DueBookings');
   });
@@ -84,8 +91,8 @@ describe('SalesScreen', () => {
     const { getRequests } = await renderSales();
     await screen.findByText('$70.00');
 
-    fireEvent.press(screen.getByRole('button', { name: /^Dates/ }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Last 7 days' }));
+    await pressButton(/^Dates/);
+    await pressByRole('radio', 'Last 7 days');
 
     await screen.findByText('$70.00');
     expect(getRequests('GET /me/sales')[1].params).toEqual({
@@ -108,7 +115,7 @@ describe('SalesScreen', () => {
     const { services } = await renderSales({ 'GET /me/sales.csv': csv });
     await screen.findByText('$70.00');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Export' }));
+    await pressButton('Export');
 
     await waitFor(() =>
       expect(services.share.shareFile).toHaveBeenCalledWith({
@@ -122,9 +129,18 @@ describe('SalesScreen', () => {
   test('offers to add a booking when there are no sales', async () => {
     const { getLastNavigation } = await renderSales({ 'GET /me/sales': EMPTY_SALES });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Add a booking' }));
+    await pressButton('Add a booking');
 
     expect(getLastNavigation().name).toBe('OutsideBooking');
+  });
+
+  test('leads a guide without a profile to Guide Setup', async () => {
+    const user = { ...GUIDE_USER, has_guide_profile: false };
+    const { getLastNavigation } = await renderScreen(SalesScreen, { user });
+
+    await pressButton('Start guide setup');
+
+    expect(getLastNavigation().name).toBe('GuideSetup');
   });
 
   test('offers Retry when loading fails', async () => {
@@ -138,7 +154,7 @@ test.each([
   ['$60.00', [DUE_BOOKING]],
   ['Everyone has paid', []],
 ])('DueBookingsScreen shows "%s"', async (expectedText, items) => {
-  const api = { 'GET /me/sales/due': { items, next_cursor: null } };
+  const api = { 'GET /me/sales/due': createPage(items) };
 
   await renderScreen(DueBookingsScreen, { user: GUIDE_USER, api });
 

@@ -14,6 +14,11 @@ export function createErrorResponse(status, code, extra = {}) {
   return new StubResponse(status, { error: { code, message: code, ...extra } });
 }
 
+/** A stub value for a list that has one page. */
+export function createPage(items) {
+  return { items, next_cursor: null };
+}
+
 /** A stub value for a request that gets no response. */
 export const NETWORK_FAILURE = Symbol('NETWORK_FAILURE');
 

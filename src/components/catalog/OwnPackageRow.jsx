@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { usePackageUploads } from '../../hooks/photoUploads';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDateTime, formatDuration } from '../../lib/dates';
 import { formatPackagePrice } from '../../lib/packageCards';
 import { styles } from '../../styles/components/catalog/OwnPackageRow.styles';
-import { layout } from '../../styles/theme';
 import Badge from '../Badge';
 import PackageRow from '../PackageRow';
 import Text from '../Text';
@@ -33,7 +32,7 @@ function UploadBadge({ packageId }) {
 export default function OwnPackageRow({ tripPackage, onPress }) {
   const { t } = useTranslation('catalog');
   const { price_cents: priceCents, next_slot: nextSlot, unbookable_reason: reason } = tripPackage;
-  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+  const isNarrow = useIsNarrowScreen();
   const priceUnit = priceCents > 0 ? t(`price.${tripPackage.pricing_unit}`) : '';
   const facts = [
     formatDuration(tripPackage.duration_min),

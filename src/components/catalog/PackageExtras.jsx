@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '../../lib/dates';
-import { includeValue } from '../../lib/packageForm';
+import { includeValue } from '../../lib/presets';
 import Card from '../Card';
 import Divider from '../Divider';
 import FormField from '../FormField';
@@ -19,6 +19,10 @@ const PRICING_UNITS = ['person', 'group'];
 const LEAD_TIME_PRESETS_MIN = [0, 1, 2, 4, 12, 24, 48, 168].map((hours) => hours * HOUR_MIN);
 const CUTOFF_PRESETS_HOURS = [0, 12, 24, 48, 72, 168, 336, 720];
 
+function formatHours(hours) {
+  return formatDuration(hours * HOUR_MIN, { long: true });
+}
+
 function PolicyRow({ control }) {
   const { t } = useTranslation('catalog');
   const [pricingUnit, leadTimeMin, cutoffHours] = useWatch({
@@ -27,14 +31,16 @@ function PolicyRow({ control }) {
   });
   const formatLeadTime = (minutes) =>
     minutes === 0 ? t('editor.leadTimeNone') : formatDuration(minutes, { long: true });
-  const formatCutoff = (hours, key = 'editor.cutoff') =>
-    t(`${key}${hours === 0 ? 'AtStart' : 'Before'}`, {
-      duration: formatDuration(hours * HOUR_MIN, { long: true }),
-    });
+  const formatCutoff = (hours) =>
+    hours === 0
+      ? t('editor.cutoffAtStart')
+      : t('editor.cutoffBefore', { duration: formatHours(hours) });
   const summary = [
     t(`editor.pricingUnits.${pricingUnit}`),
     leadTimeMin > 0 && t('editor.leadTimeSummary', { duration: formatDuration(leadTimeMin) }),
-    formatCutoff(cutoffHours, 'editor.cutoffSummary'),
+    t(cutoffHours === 0 ? 'editor.cutoffSummaryAtStart' : 'editor.cutoffSummaryBefore', {
+      duration: formatHours(cutoffHours),
+    }),
   ].filter(Boolean);
 
   return (

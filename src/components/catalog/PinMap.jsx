@@ -31,7 +31,7 @@ export default function PinMap({ label, pin, radiusKm, onChange }) {
     visibleTargetRef.current = target;
   }, [lat, lng, viewRadiusKm]);
 
-  function placePin(coordinate) {
+  function selectCoordinate(coordinate) {
     const nextPin = roundPin(coordinate);
     // The first tap is on a map of the world, so that one does zoom in.
     if (pin) visibleTargetRef.current = [nextPin.lat, nextPin.lng, viewRadiusKm].join();
@@ -54,7 +54,7 @@ export default function PinMap({ label, pin, radiusKm, onChange }) {
         initialRegion={getPinRegion(pin, viewRadiusKm)}
         markers={pin ? [marker] : []}
         circle={pin && radiusKm ? { ...pin, radiusKm, ...CIRCLE_COLORS } : undefined}
-        onPress={placePin}
+        onPress={selectCoordinate}
         style={styles.map}
       />
       <Badge

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatDistance, usesMiles } from '../../lib/distance';
-import { includeValue } from '../../lib/packageForm';
+import { includeValue } from '../../lib/presets';
 import FormField from '../FormField';
 import SelectField from '../SelectField';
 import PinField from './PinField';

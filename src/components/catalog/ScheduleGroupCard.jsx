@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDateRange, formatTime } from '../../lib/dates';
+import { formatDateRange, formatShortDate, formatTime } from '../../lib/dates';
 import { styles } from '../../styles/components/catalog/ScheduleGroupCard.styles';
 import { colors } from '../../styles/theme';
 import Button from '../Button';
@@ -17,8 +17,8 @@ import WeekdayPicker from './WeekdayPicker';
 
 function formatSeason({ validFrom, validTo }, t) {
   if (validFrom && validTo) return formatDateRange(validFrom, validTo);
-  if (validFrom) return t('schedule.from', { date: formatDateRange(validFrom, validFrom) });
-  if (validTo) return t('schedule.until', { date: formatDateRange(validTo, validTo) });
+  if (validFrom) return t('schedule.from', { date: formatShortDate(validFrom) });
+  if (validTo) return t('schedule.until', { date: formatShortDate(validTo) });
   return t('schedule.allYear');
 }
 

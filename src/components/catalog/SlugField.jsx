@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { getFieldErrorMessage } from '../../lib/api/errors';
-import { MAX_SLUG_LENGTH } from '../../lib/profileForm';
+import { formatProfileUrl, MAX_SLUG_LENGTH } from '../../lib/profileForm';
 import { colors } from '../../styles/theme';
 import TextField from '../TextField';
 
@@ -19,7 +19,7 @@ export default function SlugField({ isChecking, availability, storedSlug, error,
   const checkError = availability?.reason && getFieldErrorMessage({ code: availability.reason });
   const isAvailable = Boolean(availability?.is_available) && !error;
   const availableKey = availability?.slug === storedSlug ? 'slugCurrent' : 'slugAvailable';
-  const url = availability?.profile_url?.replace(/^https?:\/\//, '');
+  const url = isAvailable && formatProfileUrl(availability.profile_url);
 
   return (
     <TextField

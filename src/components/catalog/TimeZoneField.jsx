@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { filterTimeZones, formatTimeZone } from '../../lib/profileForm';
+import { filterTimeZones, formatTimeZone } from '../../lib/timeZones';
 import { styles } from '../../styles/components/catalog/TimeZoneField.styles';
 import { colors } from '../../styles/theme';
 import ListRow from '../ListRow';

@@ -1,12 +1,10 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatDuration } from '../../lib/dates';
 import { formatPackagePrice } from '../../lib/packageCards';
 import Avatar from '../Avatar';
 import Card from '../Card';
-import Divider from '../Divider';
-import ListRow from '../ListRow';
+import ListCard from '../ListCard';
 import PackageRow from '../PackageRow';
 import SectionHeader from '../SectionHeader';
 import Text from '../Text';
@@ -45,6 +43,12 @@ function EmptySection({ message }) {
 export default function GuideProfileSections({ guide, onOpenPackage, onOpenReviews, onOpenGuide }) {
   const { t } = useTranslation('reviews');
   const { packages, reviews, endorsers, display_name: name } = guide;
+  const endorserRows = endorsers.map((endorser) => ({
+    title: endorser.display_name,
+    subtitle: endorser.area_name,
+    leading: <Avatar name={endorser.display_name} photoUrl={endorser.photo_url} />,
+    onPress: () => onOpenGuide(endorser),
+  }));
 
   return (
     <>
@@ -67,19 +71,7 @@ export default function GuideProfileSections({ guide, onOpenPackage, onOpenRevie
       {endorsers.length > 0 ? (
         <>
           <SectionHeader title={t('profile.endorsedBy', { count: guide.endorsement_count })} />
-          <Card variant="list">
-            {endorsers.map((endorser, index) => (
-              <Fragment key={endorser.id}>
-                {index > 0 ? <Divider /> : null}
-                <ListRow
-                  title={endorser.display_name}
-                  subtitle={endorser.area_name}
-                  leading={<Avatar name={endorser.display_name} photoUrl={endorser.photo_url} />}
-                  onPress={() => onOpenGuide(endorser)}
-                />
-              </Fragment>
-            ))}
-          </Card>
+          <ListCard rows={endorserRows} />
         </>
       ) : null}
     </>

@@ -11,14 +11,23 @@ import TimeField from '../TimeField';
 
 const MAX_NAME_LENGTH = 100;
 
-/** The fields under `trip` that record a past outside booking. Props: `control`, `packagesQuery`. */
-export default function PastTripFields({ control, packagesQuery }) {
+/** The fields under `trip` that record a past outside booking. */
+export default function PastTripFields({ control, packagesQuery, onCreatePackage }) {
   const { t } = useTranslation('reviews');
   const fieldProps = { control, rules: { required: true } };
 
   function renderFields() {
     const options = packagesQuery.items.map(({ id, title }) => ({ value: id, label: title }));
-    if (options.length === 0) return <Banner tone="warning" message={t('invite.noPackages')} />;
+    if (options.length === 0) {
+      return (
+        <Banner
+          tone="warning"
+          message={t('invite.noPackages')}
+          actionLabel={t('invite.createPackage')}
+          onAction={onCreatePackage}
+        />
+      );
+    }
 
     return (
       <>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { styles } from '../../styles/components/reviews/ProfileQrCard.styles';
 import { colors } from '../../styles/theme';
 import Avatar from '../Avatar';
@@ -10,12 +11,11 @@ import CoverImage from '../CoverImage';
 import Rating from '../Rating';
 import Text from '../Text';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 /** A guide's card with the QR code of their link. `coverPackage` is undefined without packages. */
-export default function ProfileQrCard({ name, profile, coverPackage }) {
+export default function ProfileQrCard({ profile, coverPackage }) {
   const { t } = useTranslation('reviews');
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortScreen();
+  const name = profile.display_name;
 
   return (
     <Card variant="flush">

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '../../styles/theme';
-import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
+import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import Stars from '../Stars';
@@ -12,8 +12,8 @@ import Text from '../Text';
 
 const MAX_REPLY_LENGTH = 1000;
 
-/** Props: `review`, `control` (of a form with the field `text`), `error`, `isLoading`, `onSubmit`, and Sheet's. */
-export default function ReplySheet({ review, control, error, isLoading, onSubmit, ...sheetProps }) {
+/** It takes the `sheetProps` of `useReplyEditor`. */
+export default function ReplySheet({ review, control, isLoading, onSubmit, ...sheetProps }) {
   const { t } = useTranslation('reviews');
 
   return (
@@ -37,7 +37,7 @@ export default function ReplySheet({ review, control, error, isLoading, onSubmit
         multiline
         maxLength={MAX_REPLY_LENGTH}
       />
-      {error ? <Banner tone="error" message={error} /> : null}
+      <FormErrorBanner control={control} />
       <Button label={t('reply.submit')} requiresNetwork isLoading={isLoading} onPress={onSubmit} />
     </Sheet>
   );

@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { styles } from '../../styles/components/reviews/ReviewList.styles';
 import Chip from '../Chip';
 import PagedList from '../PagedList';
+import ScrollRow from '../search/ScrollRow';
 import RatingSummary from './RatingSummary';
 import ReviewCard from './ReviewCard';
 
@@ -14,14 +15,7 @@ function RatingFilter({ breakdown, rating, onChange }) {
   if (ratings.length < 2 && rating === null) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={t('list.filter')}
-      style={styles.filter}
-      contentContainerStyle={styles.filterContent}
-    >
+    <ScrollRow role="radiogroup" aria-label={t('list.filter')}>
       {[null, ...ratings].map((option) => (
         <Chip
           key={String(option)}
@@ -30,7 +24,7 @@ function RatingFilter({ breakdown, rating, onChange }) {
           onPress={() => onChange(option)}
         />
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 

@@ -1,10 +1,11 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDateRange, toLocalDate } from '../../lib/dates';
+import { formatShortDate, toLocalDate } from '../../lib/dates';
 import { styles } from '../../styles/components/reviews/UnreviewedBookingRow.styles';
 import Badge from '../Badge';
 import Button from '../Button';
@@ -13,10 +14,8 @@ import Text from '../Text';
 
 const CHANNEL_ICONS = { email: Mail, sms: MessageCircle, share: Share };
 
-const formatDay = (localDate) => formatDateRange(localDate, localDate);
-
-/** A completed booking with its invite button. Props: `booking`, `isInviting`, `onInvite`. */
-export default function UnreviewedBookingRow({ booking, isInviting, onInvite }) {
+/** A completed booking with its invite button. Props: `booking`, `isInviting`, `onInvite(bookingId)`. */
+function UnreviewedBookingRow({ booking, isInviting, onInvite }) {
   const { t } = useTranslation('reviews');
   const { channel, client_name: name, invited_at: invitedAt } = booking;
 
@@ -27,12 +26,12 @@ export default function UnreviewedBookingRow({ booking, isInviting, onInvite }) 
           {name}
         </Text>
         <Text variant="secondary" numberOfLines={3}>
-          {formatDay(booking.local_date)} · {booking.package_title}
+          {formatShortDate(booking.local_date)} · {booking.package_title}
         </Text>
         {invitedAt ? (
           <Badge
             tone="success"
-            label={t('invite.invitedOn', { date: formatDay(toLocalDate(invitedAt)) })}
+            label={t('invite.invitedOn', { date: formatShortDate(toLocalDate(invitedAt)) })}
             style={styles.badge}
           />
         ) : null}
@@ -47,8 +46,10 @@ export default function UnreviewedBookingRow({ booking, isInviting, onInvite }) 
           name,
         })}
         isLoading={isInviting}
-        onPress={onInvite}
+        onPress={() => onInvite(booking.id)}
       />
     </Card>
   );
 }
+
+export default memo(UnreviewedBookingRow);

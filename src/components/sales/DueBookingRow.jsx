@@ -2,14 +2,14 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateRange } from '../../lib/dates';
+import { formatShortDate } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import SalesRow from './SalesRow';
 
 /** A booking with an amount due. Props: `booking`, `onOpen(bookingId)`, `isFirst`, `isLast`. */
 function DueBookingRow({ booking, onOpen, ...rowProps }) {
   const { t } = useTranslation('sales');
-  const tripDate = formatDateRange(booking.local_date, booking.local_date);
+  const tripDate = formatShortDate(booking.local_date);
 
   return (
     <SalesRow

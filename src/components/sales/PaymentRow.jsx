@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateRange } from '../../lib/dates';
+import { formatShortDate } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import SalesRow from './SalesRow';
 
@@ -21,7 +21,7 @@ function PaymentRow({ payment, onOpen, ...rowProps }) {
       icon={isRefund ? Undo2 : CHARGE_ICONS[source]}
       tone={isRefund ? 'danger' : 'success'}
       title={payment.client_name}
-      subtitle={t(`payments.${kind}.${source}`, { date: formatDateRange(localDate, localDate) })}
+      subtitle={t(`payments.${kind}.${source}`, { date: formatShortDate(localDate) })}
       amount={formatMoney(isRefund ? -amountCents : amountCents, payment.currency)}
       amountTone={isRefund ? 'danger' : 'default'}
       onPress={() => onOpen(payment.booking_id)}

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { listRangePresets } from '../../lib/salesRanges';
 import { styles } from '../../styles/components/sales/SalesRangeSheet.styles';
 import Chip from '../Chip';
 import DateRangeSheet from '../DateRangeSheet';
 
 const MAX_RANGE_DAYS = 366;
-// Below this height, wrapped presets would push the Apply button off the screen.
-const MIN_HEIGHT_TO_WRAP = 700;
 
 /** Presets above a calendar. Props: `isOpen`, `onClose`, `today`, `value`, `onSelect({ from, to })`. */
 export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpen }) {
   const { t } = useTranslation('sales');
-  const { height } = useWindowDimensions();
+  // Wrapped presets would push the Apply button off a short screen.
+  const isShortScreen = useIsShortScreen();
   const presets = listRangePresets(today);
   // In January two presets are the same range, and only one radio may be checked.
   const selectedPreset = presets.find(({ from, to }) => from === value?.from && to === value?.to);
@@ -47,7 +47,7 @@ export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpe
       maxDayCount={MAX_RANGE_DAYS}
       onSelect={onSelect}
     >
-      {height < MIN_HEIGHT_TO_WRAP ? (
+      {isShortScreen ? (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           {presetChips}
         </ScrollView>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Banner from '../../components/Banner';
 import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import EmptyState from '../../components/EmptyState';
+import FormErrorBanner from '../../components/FormErrorBanner';
 import FormField from '../../components/FormField';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
@@ -23,13 +23,14 @@ import SegmentedControl from '../../components/SegmentedControl';
 import Text from '../../components/Text';
 import { useOwnPackages } from '../../hooks/packages';
 import {
+  getInviteErrorMessage,
   useInviteBookingClient,
   useInviteByPhone,
   useUnreviewedBookings,
 } from '../../hooks/reviewInvites';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { applyFormErrors, getErrorMessage } from '../../lib/api/errors';
+import { applyFormErrors } from '../../lib/api/errors';
 import { showToast } from '../../lib/toast';
 import { spacing } from '../../styles/theme';
 
@@ -39,28 +40,11 @@ const EMPTY_PHONE_FORM = {
   trip: { client_name: '', package_id: null, local_date: null, local_time: '09:00' },
 };
 
-function getInviteErrorMessage(error, t) {
-  return error.code === 'rate_limited'
-    ? t('invite.limitReached', error.details)
-    : getErrorMessage(error);
-}
-
 function BookingInvites({ onUsePhone }) {
   const { t } = useTranslation('reviews');
   const insets = useSafeAreaInsets();
   const query = useUnreviewedBookings();
   const invitation = useInviteBookingClient();
-
-  function inviteClient(booking) {
-    invitation.mutate(booking.id, {
-      onError: (error) =>
-        showToast({
-          type: 'error',
-          title: t('invite.failed'),
-          message: getInviteErrorMessage(error, t),
-        }),
-    });
-  }
 
   return (
     <PagedList
@@ -73,7 +57,7 @@ function BookingInvites({ onUsePhone }) {
         <UnreviewedBookingRow
           booking={item}
           isInviting={invitation.isPending && invitation.variables === item.id}
-          onInvite={() => inviteClient(item)}
+          onInvite={invitation.mutate}
         />
       )}
       emptyState={
@@ -88,11 +72,10 @@ function BookingInvites({ onUsePhone }) {
   );
 }
 
-function PhoneInvite({ form }) {
+function PhoneInvite({ form, onCreatePackage }) {
   const { t } = useTranslation('reviews');
   const packagesQuery = useOwnPackages();
   const invitation = useInviteByPhone();
-  const serverError = form.formState.errors.root?.server;
 
   function handleError(error) {
     if (error.code === 'trip_required') {
@@ -102,7 +85,7 @@ function PhoneInvite({ form }) {
     } else if (error.code === 'invalid_input') {
       applyFormErrors(form, error);
     } else {
-      form.setError('root.server', { message: getInviteErrorMessage(error, t) });
+      form.setError('root.server', { message: getInviteErrorMessage(error) });
     }
   }
 
@@ -132,11 +115,15 @@ function PhoneInvite({ form }) {
           autoComplete="off"
         />
         {form.watch('isTripRequired') ? (
-          <PastTripFields control={form.control} packagesQuery={packagesQuery} />
+          <PastTripFields
+            control={form.control}
+            packagesQuery={packagesQuery}
+            onCreatePackage={onCreatePackage}
+          />
         ) : null}
       </FormScrollView>
       <BottomBar>
-        {serverError ? <Banner tone="error" message={serverError.message} /> : null}
+        <FormErrorBanner control={form.control} />
         <Button
           variant="accent"
           requiresNetwork
@@ -176,7 +163,10 @@ export default function InviteToReviewScreen({ navigation }) {
       {method === 'booking' ? (
         <BookingInvites onUsePhone={() => setMethod('phone')} />
       ) : (
-        <PhoneInvite form={phoneForm} />
+        <PhoneInvite
+          form={phoneForm}
+          onCreatePackage={() => navigation.navigate('PackageEditor')}
+        />
       )}
       <DiscardSheet {...discardGuard.sheetProps} />
     </Screen>

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
+import SetupPrompt from '../../components/catalog/SetupPrompt';
 import EmptyState from '../../components/EmptyState';
 import GradientHeader from '../../components/GradientHeader';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -15,7 +16,8 @@ import { useOwnGuideProfile } from '../../hooks/guideProfile';
 import { useGuideSlot } from '../../hooks/guideSlots';
 import { useSaveOutsideBooking } from '../../hooks/outsideBookings';
 import { useOwnPackages } from '../../hooks/packages';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCurrentUser } from '../../hooks/session';
+import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOutsideBookingForm } from '../../hooks/useOutsideBookingForm';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { formatDateTime, formatForeignTimeZone } from '../../lib/dates';
@@ -84,11 +86,15 @@ function NewBooking({ date, ...editorProps }) {
       />
     );
   }
-  const initialValues = createNewValues({ packageId: packages[0].id, date: date ?? profile.today });
+  const [firstPackage] = listPackageChoices(packages);
+  const initialValues = createNewValues({
+    packageId: firstPackage.id,
+    date: date ?? profile.today,
+  });
   return <BookingEditor initialValues={initialValues} {...editorProps} />;
 }
 
-function WalkUp({ slotId, ...editorProps }) {
+function FixedSlotBooking({ slotId, ...editorProps }) {
   return (
     <QueryState query={useGuideSlot(slotId)}>
       {(slot) => (
@@ -122,15 +128,16 @@ function ExistingBooking({ bookingId, ...editorProps }) {
 
 function selectVariant({ bookingId, slotId }) {
   if (bookingId) return { Content: ExistingBooking, titleKey: 'form.editTitle' };
-  if (slotId) return { Content: WalkUp, titleKey: 'form.walkUpTitle' };
+  if (slotId) return { Content: FixedSlotBooking, titleKey: 'form.fixedSlotTitle' };
   return { Content: NewBooking, titleKey: 'form.addTitle' };
 }
 
-/** Params: `bookingId` edits a booking, `slotId` adds a walk-up, and `date` is a new booking's day. */
+/** Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` is a new booking's day. */
 export default function OutsideBookingScreen({ navigation, route }) {
   const { t } = useTranslation('sales');
   const { bookingId, slotId, date } = route.params ?? {};
-  const isOnline = useIsOnline();
+  const hasProfile = useCurrentUser().has_guide_profile;
+  const offlineStatus = useOfflineStatus();
   const packagesQuery = useOwnPackages();
   const profileQuery = useOwnGuideProfile();
   const { Content, titleKey } = selectVariant({ bookingId, slotId });
@@ -148,10 +155,14 @@ export default function OutsideBookingScreen({ navigation, route }) {
   return (
     <Screen>
       <GradientHeader title={t(titleKey)} onBack={navigation.goBack} />
-      <OfflineBanner isOffline={!isOnline} />
-      <QueryState query={packagesQuery}>
-        {() => <QueryState query={profileQuery}>{renderContent}</QueryState>}
-      </QueryState>
+      <OfflineBanner {...offlineStatus} />
+      {hasProfile ? (
+        <QueryState query={packagesQuery}>
+          {() => <QueryState query={profileQuery}>{renderContent}</QueryState>}
+        </QueryState>
+      ) : (
+        <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import BottomBar from '../../components/BottomBar';
@@ -24,60 +23,25 @@ import {
   useEditedPackage,
   useSavePackage,
 } from '../../hooks/packages';
-import { useServices } from '../../hooks/services';
 import { useCurrentUser } from '../../hooks/session';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { usePackageForm } from '../../hooks/usePackageForm';
 import { usePackagePhotos } from '../../hooks/usePackagePhotos';
-import { getErrorMessage } from '../../lib/api/errors';
-import {
-  createNewPackageValues,
-  createPackageInput,
-  createPackageValues,
-  PACKAGE_FIELD_NAMES,
-} from '../../lib/packageForm';
-import { showToast } from '../../lib/toast';
-
-function DuplicateButton({ packageId, onDuplicated }) {
-  const { t } = useTranslation('catalog');
-  const duplicate = useDuplicatePackage();
-
-  async function duplicatePackage() {
-    try {
-      const copy = await duplicate.mutateAsync(packageId);
-      showToast({ title: t('editor.duplicated'), message: t('editor.duplicatedMessage') });
-      onDuplicated(copy.id);
-    } catch (error) {
-      const message = getErrorMessage(error);
-      showToast({ type: 'error', title: t('editor.duplicateFailed'), message });
-    }
-  }
-
-  return (
-    <Button
-      variant="outline"
-      icon={Copy}
-      label={t('editor.duplicate')}
-      isLoading={duplicate.isPending}
-      requiresNetwork
-      onPress={duplicatePackage}
-    />
-  );
-}
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { showTitledErrorToast } from '../../lib/errorToast';
+import { createPackageInput, PACKAGE_FIELD_NAMES } from '../../lib/packageForm';
 
 /** `tripPackage` is null for a new package. */
 function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes }) {
   const { t } = useTranslation('catalog');
-  const { haptics } = useServices();
-  const form = useForm({
-    defaultValues: tripPackage
-      ? createPackageValues(tripPackage)
-      : createNewPackageValues(profile, currencyCodes),
-  });
+  const confirmSuccess = useSuccessFeedback();
+  const form = usePackageForm({ tripPackage, profile, currencyCodes });
   const { isDirty, isSubmitting } = form.formState;
   const [isPreviewSheetOpen, setIsPreviewSheetOpen] = useState(false);
   const savePackage = useSavePackage(tripPackage?.id);
+  const duplication = useDuplicatePackage();
   const photos = usePackagePhotos(tripPackage);
   const { allowLeave, sheetProps } = useDiscardGuard(isDirty || photos.hasDrafts);
   const offlineStatus = useOfflineStatus();
@@ -87,8 +51,7 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
   async function saveAndClose(values) {
     const savedPackage = await savePackage.mutateAsync(createPackageInput(values));
     photos.uploadDrafts(savedPackage.id);
-    haptics.notifySuccess();
-    showToast({ title: t('editor.saved') });
+    confirmSuccess(t('editor.saved'));
     allowLeave();
     navigation.goBack();
   }
@@ -107,10 +70,18 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
     submitForPreview();
   }
 
-  function openCopy(packageId) {
+  function openCopy({ id: packageId }) {
+    confirmSuccess(t('editor.duplicated'), t('editor.duplicatedMessage'));
     // Unsaved edits stay in this editor, underneath the copy's.
     if (isDirty) navigation.push('PackageEditor', { packageId });
     else navigation.replace('PackageEditor', { packageId });
+  }
+
+  function duplicatePackage() {
+    duplication.mutate(tripPackage.id, {
+      onSuccess: openCopy,
+      onError: (error) => showTitledErrorToast(t('editor.duplicateFailed'), error),
+    });
   }
 
   const previewButton = (
@@ -139,7 +110,14 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
         onOpenPayouts={() => navigation.navigate('Payouts')}
       >
         {tripPackage ? (
-          <DuplicateButton packageId={tripPackage.id} onDuplicated={openCopy} />
+          <Button
+            variant="outline"
+            icon={Copy}
+            label={t('editor.duplicate')}
+            isLoading={duplication.isPending}
+            requiresNetwork
+            onPress={duplicatePackage}
+          />
         ) : null}
       </PackageForm>
       <BottomBar>

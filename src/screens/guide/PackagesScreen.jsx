@@ -19,13 +19,15 @@ import { styles } from '../../styles/screens/guide/PackagesScreen.styles';
 
 function PayoutsBanner({ status, onOpen }) {
   const { t } = useTranslation('catalog');
-  const keyPrefix = status === 'unavailable' ? 'packages.payoutsUnavailable' : 'packages.payouts';
+  const isUnavailable = status === 'unavailable';
   return (
     <Banner
       tone="warning"
       title={t('packages.payoutsTitle')}
-      message={t(`${keyPrefix}Message`)}
-      actionLabel={t(`${keyPrefix}Action`)}
+      message={t(isUnavailable ? 'packages.payoutsUnavailableMessage' : 'packages.payoutsMessage')}
+      actionLabel={t(
+        isUnavailable ? 'packages.payoutsUnavailableAction' : 'packages.payoutsAction',
+      )}
       onAction={onOpen}
     />
   );

@@ -1,6 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
-import { useCallback, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BottomBar from '../../components/BottomBar';
@@ -11,43 +10,17 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ReplySheet from '../../components/reviews/ReplySheet';
 import ReviewList from '../../components/reviews/ReviewList';
 import Screen from '../../components/Screen';
-import { useOwnReviews, useReplyToReview, useReportReview } from '../../hooks/reviews';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOwnReviews, useReportReview } from '../../hooks/reviews';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { useOpenSheet } from '../../hooks/useOpenSheet';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { useReplyEditor } from '../../hooks/useReplyEditor';
 
 export default function ReviewInvitesScreen({ navigation }) {
   const { t } = useTranslation('reviews');
-  const confirmSuccess = useSuccessFeedback();
   const [rating, setRating] = useState(null);
   const query = useOwnReviews(rating);
   const offlineStatus = useOfflineStatus(query);
   const reportReview = useReportReview();
-  const reply = useReplyToReview();
-  const form = useForm({ defaultValues: { text: '' } });
-  const { subject: selectedReview, openName, openSheet, closeSheet } = useOpenSheet();
-  // Closing the sheet keeps what was typed, by review id.
-  const replyDrafts = useRef(new Map());
-
-  const openReplySheet = useCallback(
-    (review) => {
-      form.reset({ text: replyDrafts.current.get(review.id) ?? '' });
-      openSheet('reply', review);
-    },
-    [form, openSheet],
-  );
-
-  function closeReplySheet() {
-    replyDrafts.current.set(selectedReview.id, form.getValues('text'));
-    closeSheet();
-  }
-
-  const postReply = useFormSubmit(form, async ({ text }) => {
-    await reply.mutateAsync({ reviewId: selectedReview.id, text });
-    confirmSuccess(t('reply.posted'));
-    closeSheet();
-  });
+  const replyEditor = useReplyEditor();
 
   return (
     <Screen>
@@ -57,7 +30,7 @@ export default function ReviewInvitesScreen({ navigation }) {
         query={query}
         rating={rating}
         onRatingChange={setRating}
-        onReply={openReplySheet}
+        onReply={replyEditor.openReply}
         onReport={reportReview}
         emptyState={
           <EmptyState
@@ -76,15 +49,7 @@ export default function ReviewInvitesScreen({ navigation }) {
           onPress={() => navigation.navigate('InviteToReview')}
         />
       </BottomBar>
-      <ReplySheet
-        isOpen={openName === 'reply'}
-        review={selectedReview}
-        control={form.control}
-        error={form.formState.errors.root?.server.message}
-        isLoading={reply.isPending}
-        onSubmit={postReply}
-        onClose={closeReplySheet}
-      />
+      <ReplySheet {...replyEditor.sheetProps} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../components/Button';
+import SetupPrompt from '../../components/catalog/SetupPrompt';
 import EmptyState from '../../components/EmptyState';
 import GradientHeader from '../../components/GradientHeader';
 import HeaderButton from '../../components/HeaderButton';
@@ -21,13 +22,13 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import Text from '../../components/Text';
 import { useSales, useSalesExport } from '../../hooks/sales';
+import { useCurrentUser } from '../../hooks/session';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { getErrorMessage } from '../../lib/api/errors';
 import { toLocalDate } from '../../lib/dates';
-import { showToast } from '../../lib/toast';
+import { showTitledErrorToast } from '../../lib/errorToast';
 import { styles } from '../../styles/screens/guide/SalesScreen.styles';
 
-export default function SalesScreen({ navigation }) {
+function Sales({ navigation }) {
   const { t } = useTranslation('sales');
   const [selectedRange, setSelectedRange] = useState(null);
   const [selectedCurrency, setSelectedCurrency] = useState(null);
@@ -48,8 +49,7 @@ export default function SalesScreen({ navigation }) {
 
   function exportSales() {
     salesExport.mutate(range, {
-      onError: (error) =>
-        showToast({ type: 'error', title: t('export.failed'), message: getErrorMessage(error) }),
+      onError: (error) => showTitledErrorToast(t('export.failed'), error),
     });
   }
 
@@ -140,6 +140,19 @@ export default function SalesScreen({ navigation }) {
         value={range}
         onSelect={setSelectedRange}
       />
+    </Screen>
+  );
+}
+
+export default function SalesScreen({ navigation }) {
+  const { t } = useTranslation('sales');
+  const hasProfile = useCurrentUser().has_guide_profile;
+  if (hasProfile) return <Sales navigation={navigation} />;
+
+  return (
+    <Screen>
+      <GradientHeader title={t('title')} />
+      <SetupPrompt onStart={() => navigation.navigate('GuideSetup')} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -16,6 +17,7 @@ import { useOwnGuideProfile, useMarkLinkShared } from '../../hooks/guideProfile'
 import { usePublicGuide } from '../../hooks/publicGuides';
 import { useServices } from '../../hooks/services';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { formatProfileUrl } from '../../lib/profileForm';
 import { styles } from '../../styles/screens/guide/ShareLinkScreen.styles';
 import { colors, layout } from '../../styles/theme';
 
@@ -41,14 +43,10 @@ function ProfileLink({ profile }) {
   return (
     <>
       <ScrollView contentContainerStyle={layout.content}>
-        <ProfileQrCard
-          name={profile.display_name}
-          profile={profile}
-          coverPackage={publicGuide?.packages[0]}
-        />
+        <ProfileQrCard profile={profile} coverPackage={publicGuide?.packages[0]} />
         <View style={styles.linkRow}>
           <Text selectable variant="bodyStrong" style={styles.link}>
-            {url.replace(/^https?:\/\//, '')}
+            {formatProfileUrl(url)}
           </Text>
           <Button
             variant="plain"
@@ -74,6 +72,7 @@ export default function ShareLinkScreen({ navigation }) {
   const query = useOwnGuideProfile();
   const previewButton = query.data ? (
     <HeaderButton
+      icon={Eye}
       label={t('share.preview')}
       onPress={() => navigation.navigate('GuideProfile', { slug: query.data.slug })}
     />

@@ -4,6 +4,4 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  filter: { marginHorizontal: -spacing.lg },
-  filterContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
 });

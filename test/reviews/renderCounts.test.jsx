@@ -1,0 +1,94 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+
+import Avatar from '../../src/components/Avatar';
+import ReviewInvitesScreen from '../../src/screens/guide/ReviewInvitesScreen';
+import { GUIDE_USER, pressButton, renderScreen } from '../support';
+import { REVIEW, REVIEW_PAGE } from './fixtures';
+
+// Each render of a ReviewCard renders one Avatar, which is not memoized.
+jest.mock('../../src/components/Avatar', () => jest.fn(() => null));
+
+const ROW_HEIGHT = 200;
+const VIEWPORT = { width: 390, height: 700 };
+const REVIEWS = Array.from({ length: 1000 }, (_, index) => ({
+  ...REVIEW,
+  id: `review-${index}`,
+  author_name: `Author ${index}`,
+}));
+
+const listRenderedAuthors = () => Avatar.mock.calls.map(([props]) => props.name);
+
+async function renderReviews() {
+  Avatar.mockClear();
+  const result = await renderScreen(ReviewInvitesScreen, {
+    user: GUIDE_USER,
+    api: {
+      'GET /me/reviews': { ...REVIEW_PAGE, items: REVIEWS },
+      'POST /reviews/review-3/reply': { ...REVIEWS[3], reply_text: 'Thank you' },
+    },
+  });
+  await screen.findByText('Author 0');
+  return result;
+}
+
+/** Reports the layout that a device would measure, then scrolls to `offset`. */
+function scrollList(offset) {
+  const list = screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView');
+  const contentSize = { width: VIEWPORT.width, height: REVIEWS.length * ROW_HEIGHT };
+  fireEvent(list, 'layout', { nativeEvent: { layout: VIEWPORT } });
+  fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
+  screen.getAllByText(/^Author/).forEach((author, index) => {
+    const layout = { x: 0, y: index * ROW_HEIGHT, width: VIEWPORT.width, height: ROW_HEIGHT };
+    fireEvent(author, 'layout', { nativeEvent: { layout } });
+  });
+  fireEvent.scroll(list, {
+    nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement: VIEWPORT },
+  });
+}
+
+async function typeReply(text) {
+  await pressButton('Reply to Author 3');
+  const input = await screen.findByLabelText('Your reply');
+  for (let length = 1; length <= text.length; length += 1) {
+    fireEvent.changeText(input, text.slice(0, length));
+  }
+}
+
+describe('with 1,000 reviews', () => {
+  test('opening the list renders 10 cards', async () => {
+    await renderReviews();
+
+    expect(listRenderedAuthors()).toHaveLength(10);
+  });
+
+  test('scrolling renders no card twice', async () => {
+    await renderReviews();
+
+    scrollList(8 * ROW_HEIGHT);
+
+    await waitFor(() => expect(listRenderedAuthors()).toContain('Author 11'));
+    const authors = listRenderedAuthors();
+    expect(authors).toEqual([...new Set(authors)]);
+  });
+
+  test('typing a reply renders no card', async () => {
+    await renderReviews();
+    Avatar.mockClear();
+
+    await typeReply('Thank you');
+
+    expect(listRenderedAuthors()).toEqual([]);
+  });
+
+  test('posting a reply renders only its card', async () => {
+    await renderReviews();
+    await typeReply('Thank you');
+    Avatar.mockClear();
+
+    await pressButton('Post reply');
+
+    await screen.findByText('Reply from Nora Lind');
+    expect(listRenderedAuthors()).toEqual(['Author 3']);
+  });
+});

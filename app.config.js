@@ -28,6 +28,7 @@ function createAppConfig() {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        UIStatusBarStyle: 'UIStatusBarStyleLightContent',
       },
       associatedDomains: linkHost && [`applinks:${linkHost}`],
     },

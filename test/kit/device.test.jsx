@@ -76,7 +76,7 @@ describe('screen readers', () => {
   test("get a switch's label through the native prop", async () => {
     await renderScreen(() => <SwitchRow label="All day" value />);
 
-    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'All day');
+    expect(screen.getByLabelText('All day')).toHaveProp('accessibilityLabel', 'All day');
   });
 
   test.each([

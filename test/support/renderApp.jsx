@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '../../App';
@@ -30,5 +31,6 @@ export async function renderApp(options = {}) {
   );
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(initialUrl);
   renderWithTextCheck(<App services={services} queryClient={createTestQueryClient()} />);
+  await act(async () => {});
   return { services, requests };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { Animated } from 'react-native';
 
 import '../../src/locales/i18n';
 
@@ -35,6 +36,11 @@ jest.mock('expo-localization', () => ({
   ]),
 }));
 
+// A toast's spring would go on updating the tree between a test's `act` scopes.
+jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
+  start: () => value.setValue(toValue),
+}));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // Query updates arrive on timers, which can fire between a test's own `act` scopes.
@@ -49,3 +55,6 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// The library's own cleanup, which runs after this one, first lets pending timers update the tree.
+afterEach(() => cleanupAsync());

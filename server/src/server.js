@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
+import { createHttpServer } from './adapters/httpServer.js';
 import { closeContext } from './context.js';
 import { startWorker } from './jobs/worker.js';
 
@@ -7,7 +8,7 @@ const IDLE_CONNECTION_SWEEP_MS = 100;
 
 /** Serves `app` and runs the jobs. The returned function finishes the work in progress and stops. */
 export async function startServer(app, context) {
-  const httpServer = app.listen(context.config.port, context.config.host);
+  const httpServer = createHttpServer(app).listen(context.config.port, context.config.host);
   await once(httpServer, 'listening');
   const worker = await startWorker(context);
 

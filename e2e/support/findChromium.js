@@ -1,12 +1,18 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a page in half the time.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium executable on `PATH`. */
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    process.env.PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {

@@ -7,8 +7,7 @@ const {
   savePackage,
   selectOption,
 } = require('./support/catalog');
-
-const getButton = (page, name) => page.getByRole('button', { name });
+const { getButton } = require('./support/steps');
 
 async function readFirstPackage(guide) {
   return (await guide.get('/me/packages')).items[0];
@@ -49,7 +48,7 @@ test('acceptance 2: a Saturday 09:00 rule puts Saturday slots on the calendar', 
 
   await app.openTab('Calendar');
   await openCalendarDate(page, getNextSaturday(guide.profile.today));
-  await expect(getButton(page, 'Saturday paddle')).toHaveAccessibleName(/9:00/);
+  await expect(getButton(page, /Saturday paddle/)).toHaveAccessibleName(/9:00/);
 });
 
 test.describe('on a French phone', () => {
@@ -65,7 +64,7 @@ test.describe('on a French phone', () => {
     await savePackage(page);
     expect(await readFirstPackage(guide)).toMatchObject({ price_cents: 4250, currency: 'EUR' });
 
-    await getButton(page, 'Balade en kayak').click();
+    await getButton(page, /Balade en kayak/).click();
     await expect(page.getByRole('textbox', { name: 'Price per person' })).toHaveValue('42,50');
     await savePackage(page);
 
@@ -87,12 +86,12 @@ test('retries a failed upload after leaving the editor', async ({ page, api, app
   const guide = await openSavedPackage(page, api, app);
   await page.route('**/packages/*/photos', (route) => route.abort());
   await pickPhotos(page, getButton(page, 'Add photos'), ['fishing']);
-  await getButton(page, 'upload failed').waitFor();
+  await getButton(page, /upload failed/).waitFor();
   await page.unroute('**/packages/*/photos');
   await savePackage(page);
 
-  await getButton(page, '1 photo to retry').click();
-  await getButton(page, 'upload failed').click();
+  await getButton(page, /1 photo to retry/).click();
+  await getButton(page, /upload failed/).click();
   await getButton(page, 'Retry upload').click();
 
   await expect(page.getByText('Cover')).toBeVisible();

@@ -10,10 +10,9 @@ const {
 } = require('./support');
 const { openProfileRow } = require('./support/guideSteps');
 const { createPhoneInvite } = require('./support/reviewInvites');
+const { pressButton } = require('./support/steps');
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function createCompletedBooking(api) {
   const guide = await createGuide(api);

@@ -7,21 +7,12 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openPackageEditor, pickPhotos } = require('../support/catalog');
-const { openProfileRow } = require('../support/guideSteps');
+const { captureFrom, openProfileRow } = require('../support/guideSteps');
+const { captureSheet, closeSheet, getButton } = require('../support/steps');
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
-async function captureFrom(page, locator, name) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await captureScreen(page, name);
-}
-
-async function captureSheet(page, button, name) {
-  await button.click();
-  await page.getByRole('dialog').waitFor();
-  await captureScreen(page, name);
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+async function captureAndCloseSheet(page, buttonName, name) {
+  await captureSheet(page, buttonName, name);
+  await closeSheet(page);
 }
 
 async function openGuideSetup(page, api, app, storage) {
@@ -39,13 +30,13 @@ test('Guide Setup and Payouts', async ({ page, api, app }) => {
   await getButton(page, 'Save and continue').click();
   await page.getByText('Set a pin so that').waitFor();
   await captureScreen(page, 'guide-setup-pin-error');
-  await captureSheet(page, getButton(page, 'Enter coordinates'), 'guide-setup-coordinates');
+  await captureAndCloseSheet(page, 'Enter coordinates', 'guide-setup-coordinates');
 
   await page.getByRole('img', { name: 'Map for Area pin' }).click({ position: { x: 60, y: 90 } });
   await page.getByRole('textbox', { name: 'Custom link' }).fill('nora-lind');
   await page.getByText('already taken').waitFor();
   await captureFrom(page, page.getByText('Area name'), 'guide-setup-slug-taken');
-  await captureSheet(page, getButton(page, /^Time zone,/), 'guide-setup-time-zone');
+  await captureAndCloseSheet(page, /^Time zone,/, 'guide-setup-time-zone');
 
   await page
     .getByRole('textbox', { name: 'Custom link' })
@@ -54,7 +45,7 @@ test('Guide Setup and Payouts', async ({ page, api, app }) => {
   await getButton(page, 'Do this later').waitFor();
   await captureScreen(page, 'payouts-not-started');
 
-  await getButton(page, 'Connect payouts').last().click();
+  await getButton(page, 'Connect payouts').click();
   await app.webPage.getByRole('button', { name: 'Finish setup' }).waitFor();
   await captureScreen(page, 'payouts-provider-page');
 
@@ -89,7 +80,7 @@ test('Profile and Edit Profile', async ({ page, api, app }) => {
   await page.getByText('Connected').waitFor();
   await captureScreen(page, 'profile');
 
-  await getButton(page, 'Edit profile').click();
+  await getButton(page, /Edit profile/).click();
   await captureScreen(page, 'edit-profile');
   await captureFrom(page, page.getByText('Where you guide'), 'edit-profile-area');
   await captureFrom(page, page.getByRole('heading', { name: 'Your link' }), 'edit-profile-links');
@@ -111,7 +102,7 @@ test('Packages of a new guide', async ({ page, api, app }) => {
   await getButton(page, 'Save package').click();
   await page.getByText('Give your trip a title.').waitFor();
   await captureScreen(page, 'package-editor-errors');
-  await captureSheet(page, getButton(page, /^Category,/), 'package-editor-category');
+  await captureAndCloseSheet(page, /^Category,/, 'package-editor-category');
 
   await createPackage(guide, {
     title: 'Three days on the Smith River with camp cooking, canyon walls and wild brown trout',
@@ -129,14 +120,14 @@ test('Packages of a new guide', async ({ page, api, app }) => {
 test('Packages and Package Editor', async ({ page, api, app }) => {
   await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
   await app.openTab('Packages');
-  await getButton(page, 'Sunrise ridge hike').waitFor();
+  await getButton(page, /Sunrise ridge hike/).waitFor();
   await captureScreen(page, 'packages');
 
   await openPackageEditor(page, app, 'Emerald Lake by kayak');
   await getButton(page, 'Photo 2').waitFor();
   await captureScreen(page, 'package-editor');
-  await captureSheet(page, getButton(page, 'Photo 2'), 'package-editor-photo-menu');
-  await captureSheet(page, getButton(page, /^Duration,/), 'package-editor-duration');
+  await captureAndCloseSheet(page, 'Photo 2', 'package-editor-photo-menu');
+  await captureAndCloseSheet(page, /^Duration,/, 'package-editor-duration');
 
   await getButton(page, 'Different times on other days').click();
   await getButton(page, /^Season,/)
@@ -145,14 +136,14 @@ test('Packages and Package Editor', async ({ page, api, app }) => {
   await captureFrom(page, page.getByText('Booking mode'), 'package-editor-schedule');
   await captureFrom(page, page.getByText('About the trip'), 'package-editor-more');
 
-  await getButton(page, 'Pricing and policies').click();
-  await getButton(page, 'Meeting point').click();
+  await getButton(page, /Pricing and policies/).click();
+  await getButton(page, /Meeting point/).click();
   await captureFrom(page, page.getByText('More options'), 'package-editor-policies');
   await captureFrom(page, page.getByText('Place name'), 'package-editor-meeting-point');
-  await captureSheet(page, getButton(page, 'Preview'), 'package-editor-preview-unsaved');
+  await captureAndCloseSheet(page, 'Preview', 'package-editor-preview-unsaved');
 
   await page.route('**/packages/*/photos', (route) => route.abort());
   await pickPhotos(page, getButton(page, 'Add photos'), ['wildlife']);
-  await expect(getButton(page, 'upload failed')).toBeVisible();
-  await captureSheet(page, getButton(page, 'upload failed'), 'package-editor-upload-failed');
+  await expect(getButton(page, /upload failed/)).toBeVisible();
+  await captureAndCloseSheet(page, /upload failed/, 'package-editor-upload-failed');
 });

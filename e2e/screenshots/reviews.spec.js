@@ -1,16 +1,10 @@
 const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = require('../support');
 const { openProfileRow } = require('../support/guideSteps');
 const { createPhoneInvite } = require('../support/reviewInvites');
+const { captureWhenVisible, closeSheet, getButton, pressButton } = require('../support/steps');
 
 const LONG_TITLE =
   'Full-day backcountry fly fishing float on the Middle Fork of the Flathead, with a riverside barbecue';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
-
-async function captureWithText(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, name);
-}
 
 async function createInvite(api) {
   const guide = await createGuide(api);
@@ -19,91 +13,93 @@ async function createInvite(api) {
 
 test('guide profile', async ({ page, api, app }) => {
   await app.open({ mode: 'client', path: '/g/nora-lind' });
-  await captureWithText(page, 'Trips', 'guide-profile');
+  await captureWhenVisible(page, 'Trips', 'guide-profile');
 
   await page.getByRole('button', { name: 'Sam Whitaker' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guide-profile-scrolled');
 
   await pressButton(page, 'See all');
-  await captureWithText(page, '5 stars', 'guide-reviews');
+  await captureWhenVisible(page, '5 stars', 'guide-reviews');
 
   await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL), path: '/g/erik-halvorsen' });
-  await captureWithText(page, 'Trips', 'guide-profile-endorse');
+  await captureWhenVisible(page, 'Trips', 'guide-profile-endorse');
 
   await app.restart('/g/nobody');
-  await captureWithText(page, 'We can’t find this guide', 'guide-profile-missing');
+  await captureWhenVisible(page, 'We can’t find this guide', 'guide-profile-missing');
 });
 
 test('write review', async ({ page, api, app }) => {
   const invite = await createInvite(api);
   await app.open({ as: await api.createUser(), path: invite.path });
   await pressButton(page, 'Post review');
-  await captureWithText(page, 'Choose from 1 to 5 stars.', 'write-review-error');
+  await captureWhenVisible(page, 'Choose from 1 to 5 stars.', 'write-review-error');
 
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('textbox').fill('A calm morning, three trout and very good coffee.');
   await captureScreen(page, 'write-review');
 
   await pressButton(page, 'Post review');
-  await captureWithText(page, 'Thanks for your review', 'write-review-posted');
+  await captureWhenVisible(page, 'Thanks for your review', 'write-review-posted');
 
   await app.restart(invite.path);
-  await captureWithText(page, 'This link has been used', 'write-review-used');
+  await captureWhenVisible(page, 'This link has been used', 'write-review-used');
 
   await app.restart('/r/unknown');
-  await captureWithText(page, 'We don’t know this link', 'write-review-unknown');
+  await captureWhenVisible(page, 'We don’t know this link', 'write-review-unknown');
 });
 
 test('reviews and invites', async ({ page, api, app }) => {
   await openProfileRow(page, app, await api.signIn(SEED_GUIDE_EMAIL), /^Reviews & invites/);
-  await captureWithText(page, '5 stars', 'own-reviews');
+  await captureWhenVisible(page, '5 stars', 'own-reviews');
 
-  await pressButton(page, /^Reply to/);
-  await captureWithText(page, 'Post reply', 'reply-sheet');
+  await getButton(page, /^Reply to/)
+    .first()
+    .click();
+  await captureWhenVisible(page, 'Post reply', 'reply-sheet');
 
-  await pressButton(page, 'Close');
+  await closeSheet(page);
   await pressButton(page, 'Invite to review');
-  await captureWithText(page, 'These guests', 'invite-bookings');
+  await captureWhenVisible(page, 'These guests', 'invite-bookings');
 
   await page.getByRole('tab', { name: 'Phone number' }).click();
   await page.getByRole('textbox').fill('4065550199');
   await captureScreen(page, 'invite-phone');
 
   await pressButton(page, 'Text the invite');
-  await captureWithText(page, 'Which trip did they take?', 'invite-phone-trip');
+  await captureWhenVisible(page, 'Which trip did they take?', 'invite-phone-trip');
 });
 
 test('endorse and share', async ({ page, api, app }) => {
   await openProfileRow(page, app, await api.signIn(SEED_GUIDE_EMAIL), /^Endorse guides/);
-  await captureWithText(page, 'Vouch for guides', 'endorse');
+  await captureWhenVisible(page, 'Vouch for guides', 'endorse');
 
   await page.getByRole('searchbox').fill('zzzz');
-  await captureWithText(page, 'No guides found', 'endorse-no-match');
+  await captureWhenVisible(page, 'No guides found', 'endorse-no-match');
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Share link/);
-  await captureWithText(page, 'Scan to see', 'share-link');
+  await captureWhenVisible(page, 'Scan to see', 'share-link');
 });
 
 test('a new guide', async ({ page, api, app }) => {
   const name = 'Maximiliane Featherstonehaugh-Oyelaran';
   const guide = await createGuide(api, { name, hasPayouts: false });
   await openProfileRow(page, app, guide, /^Reviews & invites/);
-  await captureWithText(page, 'No reviews yet', 'own-reviews-empty');
+  await captureWhenVisible(page, 'No reviews yet', 'own-reviews-empty');
 
   await pressButton(page, 'Invite to review');
-  await captureWithText(page, 'Nobody to invite yet', 'invite-bookings-empty');
+  await captureWhenVisible(page, 'Nobody to invite yet', 'invite-bookings-empty');
 
   await pressButton(page, 'Invite by phone number');
   await page.getByRole('textbox').fill('4065550199');
   await pressButton(page, 'Text the invite');
-  await captureWithText(page, 'Create a package first', 'invite-phone-no-packages');
+  await captureWhenVisible(page, 'Create a package first', 'invite-phone-no-packages');
 
   await app.restart(`/g/${guide.profile.slug}`);
-  await captureWithText(page, 'no trips on offer', 'guide-profile-empty');
+  await captureWhenVisible(page, 'no trips on offer', 'guide-profile-empty');
 
   await app.goOffline();
-  await captureWithText(page, 'You’re offline', 'guide-profile-offline');
+  await captureWhenVisible(page, 'You’re offline', 'guide-profile-offline');
 });
 
 test('long names and titles', async ({ page, api, app }) => {
@@ -115,17 +111,17 @@ test('long names and titles', async ({ page, api, app }) => {
   const invite = await createPhoneInvite(guide, tripPackage.id);
   await app.open({ as: guide });
   await app.openTab('Profile');
-  await captureWithText(page, 'Connected', 'profile-long-text');
+  await captureWhenVisible(page, 'Connected', 'profile-long-text');
 
   await pressButton(page, /^Share link/);
-  await captureWithText(page, 'Scan to see', 'share-link-long-text');
+  await captureWhenVisible(page, 'Scan to see', 'share-link-long-text');
 
   await pressButton(page, 'Preview');
   await page.getByRole('button', { name: LONG_TITLE }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guide-profile-long-text');
 
   await app.open({ path: invite.path });
-  await captureWithText(page, 'Sign in to post', 'write-review-signed-out');
+  await captureWhenVisible(page, 'Sign in to post', 'write-review-signed-out');
 
   await page.goto(guide.profile.profile_url);
   await captureScreen(page, 'page-guide-long-text');

@@ -8,14 +8,10 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
-const { openSales } = require('../support/guideSteps');
+const { captureFrom, openSales } = require('../support/guideSteps');
 
 const LONG_TITLE =
   'Full-day backcountry fly fishing float on the Middle Fork of the Flathead, with a riverside lunch';
-
-function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 /** Two currencies, a long title, and a slot that an unpaid booking overlaps. */
 async function createBusyGuide(api) {
@@ -36,8 +32,7 @@ test('Sales', async ({ api, app, page }) => {
   await expect(page.getByText('By day')).toBeVisible();
   await captureScreen(page, 'sales');
 
-  await scrollToTop(page.getByRole('heading', { name: 'Payments' }));
-  await captureScreen(page, 'sales-payments');
+  await captureFrom(page, page.getByRole('heading', { name: 'Payments' }), 'sales-payments');
 
   await page.getByRole('button', { name: /^Dates/ }).click();
   await expect(page.getByRole('radio', { name: 'Last year' })).toBeVisible();
@@ -55,8 +50,7 @@ test('Sales with two currencies and long text', async ({ api, app, page }) => {
   await captureScreen(page, 'sales-currencies');
 
   await app.goOffline();
-  await scrollToTop(page.getByRole('heading', { name: 'Still to collect' }));
-  await captureScreen(page, 'sales-offline');
+  await captureFrom(page, page.getByRole('heading', { name: 'Still to collect' }), 'sales-offline');
 });
 
 test('Sales while it loads, and after a failure', async ({ api, app, page }) => {

@@ -39,6 +39,7 @@ export const PUBLIC_GUIDE = {
       duration_min: 180,
       price_cents: 8500,
       currency: 'USD',
+      pricing_unit: 'person',
       next_slot: { local_date: '2027-06-12', local_time: '09:00' },
     },
   ],

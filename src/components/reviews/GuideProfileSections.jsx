@@ -1,35 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, formatDuration } from '../../lib/dates';
-import { formatPackagePrice } from '../../lib/packageCards';
 import Avatar from '../Avatar';
 import Card from '../Card';
 import ListCard from '../ListCard';
-import PackageRow from '../PackageRow';
 import SectionHeader from '../SectionHeader';
 import Text from '../Text';
+import GuidePackageRow from './GuidePackageRow';
 import ReviewCard from './ReviewCard';
-
-function GuidePackageRow({ card, onPress }) {
-  const { t } = useTranslation('search');
-  const nextDate =
-    card.next_slot && t('card.nextSlot', { time: formatDate(card.next_slot.local_date) });
-
-  return (
-    <PackageRow
-      title={card.title}
-      subtitle={[formatDuration(card.duration_min), nextDate].filter(Boolean).join(' · ')}
-      photoUrl={card.photo_url}
-      category={card.category}
-      trailing={
-        <Text variant="subheading" tone="accent">
-          {formatPackagePrice(card)}
-        </Text>
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 function EmptySection({ message }) {
   return (

@@ -31,7 +31,11 @@ export default function ProfileQrCard({ profile, coverPackage }) {
         </Text>
         <View style={styles.details}>
           <Rating average={profile.rating_avg} />
-          {profile.area_name ? <Text variant="secondary">· {profile.area_name}</Text> : null}
+          {profile.area_name ? (
+            <Text variant="secondary" align="center">
+              {profile.area_name}
+            </Text>
+          ) : null}
         </View>
         <View accessible role="img" aria-label={t('share.qrLabel')} style={styles.qrCode}>
           <QRCode value={profile.profile_url} size={isShort ? 120 : 190} color={colors.primary} />

@@ -117,6 +117,17 @@ footer a {
   font-weight: 800;
   white-space: nowrap;
 }
+.card-price {
+  display: grid;
+  flex: none;
+  text-align: right;
+}
+.clamped {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
 .brand {
   gap: 8px;
   min-height: 44px;
@@ -233,12 +244,16 @@ footer a {
 }
 
 .message {
+  margin-block: auto;
   display: flex;
   flex-direction: column;
   align-items: center;
   gap: 12px;
   padding: 32px 20px;
   text-align: center;
+}
+.message .text {
+  margin-top: 0;
 }
 .message .illustration {
   width: 128px;

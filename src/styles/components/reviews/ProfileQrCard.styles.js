@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   avatar: { marginTop: -34, marginBottom: spacing.xxs, borderWidth: 3, borderColor: colors.card },
-  details: { ...layout.row, flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  details: { ...layout.row, flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
   qrCode: { padding: spacing.md },
 });

@@ -45,7 +45,7 @@ export function useBooking(bookingId) {
     const queryKey = getBookingKey(bookingId);
     const listed = findListedBooking(queryClient, bookingId);
     if (listed && listed.updatedAt > queryClient.getQueryState(queryKey)?.dataUpdatedAt) {
-      queryClient.setQueryData(queryKey, listed.booking, { updatedAt: listed.updatedAt });
+      queryClient.setQueryData(queryKey, listed.item, { updatedAt: listed.updatedAt });
     }
   }, [queryClient, bookingId]);
 
@@ -53,7 +53,7 @@ export function useBooking(bookingId) {
     queryKey: getBookingKey(bookingId),
     queryFn: () => getBooking(bookingId),
     enabled: Boolean(bookingId),
-    initialData: () => findListedBooking(queryClient, bookingId)?.booking,
+    initialData: () => findListedBooking(queryClient, bookingId)?.item,
     initialDataUpdatedAt: () => findListedBooking(queryClient, bookingId)?.updatedAt,
     refetchInterval: ({ state }) => isFocused && getPollInterval(state.data ? [state.data] : []),
     meta: { isPersisted: true },

@@ -14,14 +14,13 @@ import { useInvalidateBookingData, useScreenQuery } from './queries';
 import { useCurrentUser } from './session';
 
 export const SETTLEMENT_POLL_INTERVAL_MS = 5000;
-const WEEKS_KEY = ['calendar', 'week'];
 const LONGEST_MONTH_DAYS = 31;
 
 /** The week that contains `localDate`. The query is disabled for a user without a guide profile. */
 export function useCalendarWeek(localDate) {
   const range = getWeekRange(localDate);
   return useScreenQuery({
-    queryKey: [...WEEKS_KEY, range.from],
+    queryKey: ['calendar', 'week', range.from],
     queryFn: () => getCalendar(range),
     enabled: Boolean(useCurrentUser()?.has_guide_profile),
     meta: { isPersisted: true },
@@ -39,19 +38,6 @@ export function useGuideToday() {
   const { data, dataUpdatedAt } = useCalendarWeek(deviceToday);
   const isLoadedToday = data !== undefined && toLocalDate(dataUpdatedAt) === deviceToday;
   return isLoadedToday ? data.today : deviceToday;
-}
-
-/** Returns `{ slot, updatedAt }` from the most recently fetched week that holds the slot. */
-export function findCalendarSlot(queryClient, slotId) {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: WEEKS_KEY })
-    .map(({ state }) => ({
-      slot: state.data?.slots.find((slot) => slot.id === slotId),
-      updatedAt: state.dataUpdatedAt,
-    }))
-    .filter(({ slot }) => slot)
-    .sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
 /** The booked dates of the month that contains `localDate`. */

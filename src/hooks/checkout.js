@@ -4,8 +4,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { completeCheckout, createCheckout, getQuote } from '../lib/api/checkouts';
-import { ApiError, getErrorMessage, isOutcomeUnknown } from '../lib/api/errors';
-import { showToast } from '../lib/toast';
+import { ApiError, isOutcomeUnknown } from '../lib/api/errors';
+import { showTitledErrorToast } from '../lib/errorToast';
 import { getBookingKey, usePrefetchClientBookings } from './bookings';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from './queries';
 import { useServices } from './services';
@@ -43,13 +43,7 @@ function useCompleteCheckout() {
       Math.min((failureCount + 1) * RETRY_DELAY_STEP_MS, MAX_RETRY_DELAY_MS),
     onError(error) {
       invalidateBookingData();
-      if (!navigation.isFocused()) {
-        showToast({
-          type: 'error',
-          title: t('confirming.failed'),
-          message: getErrorMessage(error),
-        });
-      }
+      if (!navigation.isFocused()) showTitledErrorToast(t('confirming.failed'), error);
     },
     onSuccess(booking) {
       queryClient.setQueryData(getBookingKey(booking.id), booking);

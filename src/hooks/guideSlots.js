@@ -4,10 +4,18 @@ import { setAttendance } from '../lib/api/bookings';
 import { cancelSlot, createSlot, getSlot, sendSlotMessage, updateSlot } from '../lib/api/calendar';
 import { isCancellationSettling } from '../lib/calendar';
 import { showErrorToast } from '../lib/errorToast';
-import { SETTLEMENT_POLL_INTERVAL_MS, findCalendarSlot } from './calendar';
+import { findCachedItem } from '../lib/findCachedItem';
+import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from './queries';
 
 const getSlotKey = (slotId) => ['slots', 'guide', slotId];
+
+function findCalendarSlot(queryClient, slotId) {
+  return findCachedItem(queryClient, slotId, {
+    resources: ['calendar'],
+    listItems: (week) => week?.slots,
+  });
+}
 
 /** A slot of a loaded calendar week is available at once, also offline. */
 export function useGuideSlot(slotId) {
@@ -15,7 +23,7 @@ export function useGuideSlot(slotId) {
   return useScreenQuery({
     queryKey: getSlotKey(slotId),
     queryFn: () => getSlot(slotId),
-    initialData: () => findCalendarSlot(queryClient, slotId)?.slot,
+    initialData: () => findCalendarSlot(queryClient, slotId)?.item,
     initialDataUpdatedAt: () => findCalendarSlot(queryClient, slotId)?.updatedAt,
     // The next visit starts from the calendar's copy again, which may be newer by then.
     gcTime: 0,
@@ -50,18 +58,13 @@ export function useCancelSlot(slotId) {
     onSuccess: (cancellation) =>
       queryClient.setQueryData(
         getSlotKey(slotId),
-        (slot) =>
-          slot && {
-            ...slot,
-            status: 'cancelled',
-            cancellation,
-          },
+        (slot) => slot && { ...slot, status: 'cancelled', cancellation },
       ),
     onSettled: useInvalidateBookingData(),
   });
 }
 
-/** Marks a booking's attendance on the guest list at once, and takes the mark back on a failure. */
+/** Marks a booking's attendance on the guest list at once, and reverts it on a failure. */
 export function useSetSlotAttendance(slotId) {
   const queryClient = useQueryClient();
   const invalidateBookingData = useInvalidateBookingData();

@@ -3,10 +3,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { listBookings } from '../lib/api/bookings';
-import { getErrorMessage } from '../lib/api/errors';
 import { replaceListedBooking } from '../lib/bookingCache';
 import { getWordingValues } from '../lib/bookingText';
-import { showToast } from '../lib/toast';
+import { showTitledErrorToast } from '../lib/errorToast';
 import { getPollInterval, useApproveBooking, useDeclineBooking } from './bookings';
 import { usePagedQuery } from './queries';
 import { useSuccessFeedback } from './useSuccessFeedback';
@@ -36,11 +35,7 @@ export function useRequestActions() {
       const titleKey = booking.is_capturing ? 'requests.approving' : 'requests.approved';
       confirmSuccess(t(titleKey, getWordingValues(booking)));
     } catch (error) {
-      showToast({
-        type: 'error',
-        title: t('requests.notApproved'),
-        message: getErrorMessage(error),
-      });
+      showTitledErrorToast(t('requests.notApproved'), error);
     }
   }
 

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { getPackage } from '../lib/api/packages';
 import { listAlternatives, listPackageSlots, searchPackages } from '../lib/api/search';
 import { addDaysToDate } from '../lib/dates';
+import { findCachedItem } from '../lib/findCachedItem';
 import { BOOKING_HORIZON_DAYS } from '../lib/packageCards';
 import { usePagedQuery, useScreenQuery } from './queries';
 import { useCurrentUser } from './session';
@@ -67,20 +68,16 @@ export function useAlternatives(packageId, { enabled }) {
 }
 
 function listCachedCards(data) {
-  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? data?.packages ?? [];
+  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? data?.packages;
 }
+
+const CARD_SOURCES = { resources: ['search', 'guides'], listItems: listCachedCards };
 
 /** The package's card from the newest search or guide profile that holds it, if any. */
 export function useCachedPackageCard(packageId) {
   const queryClient = useQueryClient();
   return useMemo(
-    () =>
-      queryClient
-        .getQueryCache()
-        .findAll({ predicate: ({ queryKey }) => ['search', 'guides'].includes(queryKey[0]) })
-        .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-        .flatMap((query) => listCachedCards(query.state.data))
-        .find((card) => card.id === packageId),
+    () => findCachedItem(queryClient, packageId, CARD_SOURCES)?.item,
     [queryClient, packageId],
   );
 }

@@ -1,10 +1,13 @@
 import { useCallback, useState } from 'react';
 
+import { useSuccessFeedback } from './useSuccessFeedback';
+
 /**
  * Tracks which of a screen's sheets is open. `subject` is the value last given to `openSheet`; it
  * outlives the closing animation. `getSheetProps(name)` returns a Sheet's `isOpen` and `onClose`.
  */
 export function useOpenSheet() {
+  const confirmSuccess = useSuccessFeedback();
   const [{ openName, subject }, setState] = useState({ openName: null, subject: null });
 
   const openSheet = useCallback(
@@ -14,5 +17,10 @@ export function useOpenSheet() {
   const closeSheet = useCallback(() => setState((state) => ({ ...state, openName: null })), []);
   const getSheetProps = (name) => ({ isOpen: openName === name, onClose: closeSheet });
 
-  return { openName, subject, openSheet, closeSheet, getSheetProps };
+  function closeWithSuccess(title) {
+    closeSheet();
+    confirmSuccess(title);
+  }
+
+  return { openName, subject, openSheet, closeSheet, closeWithSuccess, getSheetProps };
 }

@@ -15,11 +15,18 @@ export function getFirstName(displayName) {
   return displayName.trim().split(/\s+/)[0];
 }
 
+/** False once the guide's account is deleted or their profile is hidden, along with its packages. */
+export function hasPublicGuide(booking) {
+  return booking.guide.slug !== null;
+}
+
 /** Returns the interpolation values that the wording about `booking` can use. */
 export function getWordingValues(booking) {
+  const guideName = booking.guide.display_name;
   return {
     client: getFirstName(booking.client_name),
-    guide: getFirstName(booking.guide.display_name),
+    // A deleted account is named "Former member", which has no first name.
+    guide: hasPublicGuide(booking) ? getFirstName(guideName) : guideName,
     currency: booking.currency,
     amountCents: booking.amount_cents,
   };

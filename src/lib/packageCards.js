@@ -1,12 +1,11 @@
 import { i18n } from '../locales/i18n';
+import { DAYS_PER_WEEK } from './calendar';
 import { countDaysBetween, formatDate, formatDuration, formatTime, toLocalDate } from './dates';
 import { formatDistance } from './distance';
 import { formatMoney } from './money';
 
 /** The number of days ahead for which the server keeps slots. */
 export const BOOKING_HORIZON_DAYS = 90;
-
-const WEEK_DAYS = 7;
 
 /** "$85" or "Free". */
 export function formatPackagePrice({ price_cents, currency }) {
@@ -17,7 +16,7 @@ export function formatPackagePrice({ price_cents, currency }) {
 
 /** "Sat 9:00 AM" within a week, and "Feb 20" after it. */
 function formatNextSlot({ local_date, local_time }) {
-  const isThisWeek = countDaysBetween(toLocalDate(), local_date) < WEEK_DAYS;
+  const isThisWeek = countDaysBetween(toLocalDate(), local_date) < DAYS_PER_WEEK;
   return isThisWeek
     ? `${formatDate(local_date, 'weekday')} ${formatTime(local_time)}`
     : formatDate(local_date, 'dayMonth');

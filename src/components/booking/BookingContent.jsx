@@ -4,14 +4,12 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { isNotFoundError } from '../../lib/api/errors';
 import { layout, spacing } from '../../styles/theme';
 import EmptyState from '../EmptyState';
 import OfflineBanner from '../OfflineBanner';
 import PullToRefresh from '../PullToRefresh';
 import QueryState from '../QueryState';
-
-// A mistyped link has an id that is not a UUID, which is a 400.
-const NOT_FOUND_STATUSES = [400, 403, 404];
 
 /** The scrolling body of a booking's screen, with its states. `children()` renders the cards. */
 export default function BookingContent({ query, skeleton, children }) {
@@ -19,7 +17,7 @@ export default function BookingContent({ query, skeleton, children }) {
   const insets = useSafeAreaInsets();
   const offlineStatus = useOfflineStatus(query);
 
-  if (!query.data && NOT_FOUND_STATUSES.includes(query.error?.status)) {
+  if (!query.data && isNotFoundError(query.error)) {
     return (
       <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')} />
     );

@@ -67,8 +67,7 @@ export default function CheckoutForm({
             isSmall
             requiresNetwork
             variant="link"
-            label={t('checkout.change')}
-            aria-label={t('checkout.changeTime')}
+            label={t('checkout.changeTime')}
             onPress={onChangeTime}
             style={styles.changeButton}
           />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatZonedTime } from '../../lib/bookingText';
+import { formatZonedTime, hasPublicGuide } from '../../lib/bookingText';
 import Button from '../Button';
 import Text from '../Text';
 
@@ -17,6 +17,7 @@ export default function ClientActions({ booking, onCancel, onBookAgain }) {
   const { t } = useTranslation('booking');
 
   if (!booking.is_upcoming) {
+    if (!hasPublicGuide(booking)) return null;
     const key = booking.lifecycle_status === 'completed' ? 'bookAgain' : 'findAnotherTime';
     return (
       <Button requiresNetwork variant="outline" label={t(`client.${key}`)} onPress={onBookAgain} />

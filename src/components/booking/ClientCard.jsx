@@ -1,7 +1,8 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import {
   formatPartySize,
   formatStartTime,
@@ -10,7 +11,6 @@ import {
 } from '../../lib/bookingText';
 import { formatPhone } from '../../lib/phone';
 import { styles } from '../../styles/components/booking/ClientCard.styles';
-import { layout } from '../../styles/theme';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
 import Card from '../Card';
@@ -27,14 +27,14 @@ const ATTENDANCE_TONES = { checked_in: 'success', no_show: 'danger' };
 /** Who booked what, as the guide sees it. Props: `booking`. */
 export default function ClientCard({ booking }) {
   const { t } = useTranslation('booking');
-  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+  const isNarrow = useIsNarrowScreen();
   const { client_name: name, client_phone: phone, attendance } = booking;
 
   return (
     <Card style={styles.card}>
       <ListRow
         leading={isNarrow ? null : <Avatar name={name} />}
-        title={joinDetails(name, formatPartySize(booking.party_size))}
+        title={name}
         subtitle={phone ? formatPhone(phone) : t('guide.noPhone')}
         trailing={<ContactButtons phone={phone} name={name} />}
         style={styles.row}
@@ -43,7 +43,7 @@ export default function ClientCard({ booking }) {
       <ListRow
         icon={Calendar}
         title={formatStartTime(booking)}
-        subtitle={booking.package_title}
+        subtitle={joinDetails(formatPartySize(booking.party_size), booking.package_title)}
         style={styles.row}
       />
       <View style={styles.badges}>

@@ -1,31 +1,30 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { getWordingValues, joinDetails } from '../../lib/bookingText';
 import { formatDateTime } from '../../lib/dates';
-import Button from '../Button';
-import FormErrorBanner from '../FormErrorBanner';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import MessageField from './MessageField';
+import SubmitRow from './SubmitRow';
 
-function DeclineForm({ booking, onSubmit }) {
+function DeclineForm({ booking, draft, onSubmit }) {
   const { t } = useTranslation('booking');
-  const form = useForm({ defaultValues: { message: '' } });
+  const form = useForm({ defaultValues: { message: draft.getText() } });
   const submit = useFormSubmit(form, ({ message }) => onSubmit(message));
   const values = getWordingValues(booking);
 
   return (
     <>
       <Text>{t(booking.amount_cents > 0 ? 'decline.effect' : 'decline.freeEffect', values)}</Text>
-      <MessageField control={form.control} recipientName={values.client} />
-      <FormErrorBanner control={form.control} />
-      <Button
-        requiresNetwork
+      <MessageField control={form.control} draft={draft} recipientName={values.client} />
+      <SubmitRow
+        control={form.control}
         variant="danger"
         label={t('decline.submit')}
-        isLoading={form.formState.isSubmitting}
         onPress={submit}
       />
     </>
@@ -35,9 +34,12 @@ function DeclineForm({ booking, onSubmit }) {
 /** Props: `booking`, `isOpen`, `onClose`, and `onDecline(booking, message)`, which may reject. */
 export default function DeclineSheet({ booking, isOpen, onClose, onDecline }) {
   const { t } = useTranslation('booking');
+  const draft = useMessageDraft(booking.id);
+  const [isDeclining, setIsDeclining] = useState(false);
 
   async function declineRequest(message) {
-    await onDecline(booking, message);
+    setIsDeclining(true);
+    await onDecline(booking, message).finally(() => setIsDeclining(false));
     onClose();
   }
 
@@ -45,13 +47,14 @@ export default function DeclineSheet({ booking, isOpen, onClose, onDecline }) {
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      isDismissible={!isDeclining}
       title={t('decline.title', getWordingValues(booking))}
       subtitle={joinDetails(
         booking.package_title,
         formatDateTime(booking.local_date, booking.local_time),
       )}
     >
-      <DeclineForm booking={booking} onSubmit={declineRequest} />
+      <DeclineForm booking={booking} draft={draft} onSubmit={declineRequest} />
     </Sheet>
   );
 }

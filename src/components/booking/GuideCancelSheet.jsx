@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useAmountForm } from '../../hooks/useAmountForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { getWordingValues, isClientNotified } from '../../lib/bookingText';
-import Button from '../Button';
-import FormErrorBanner from '../FormErrorBanner';
 import Sheet from '../Sheet';
 import MessageField from './MessageField';
 import RefundFields from './RefundFields';
+import SubmitRow from './SubmitRow';
 
-function CancelForm({ booking, onCancelBooking }) {
+function CancelForm({ booking, draft, onCancelBooking }) {
   const { t } = useTranslation('booking');
   const { currency, refundable_cents: refundableCents } = booking;
   const { form, amountCents } = useAmountForm({
     currency,
     initialCents: refundableCents,
-    otherDefaults: { message: '' },
+    otherDefaults: { message: draft.getText() },
   });
   const submit = useFormSubmit(form, ({ message }) =>
     onCancelBooking({ refund_cents: amountCents, message }),
@@ -37,14 +37,16 @@ function CancelForm({ booking, onCancelBooking }) {
         />
       ) : null}
       {isClientNotified(booking) ? (
-        <MessageField control={form.control} recipientName={getWordingValues(booking).client} />
+        <MessageField
+          control={form.control}
+          draft={draft}
+          recipientName={getWordingValues(booking).client}
+        />
       ) : null}
-      <FormErrorBanner control={form.control} />
-      <Button
-        requiresNetwork
+      <SubmitRow
+        control={form.control}
         variant="danger"
         label={t(`guideCancel.submit.${getSubmitKey()}`, { amountCents, currency })}
-        isLoading={form.formState.isSubmitting}
         onPress={submit}
       />
     </>
@@ -55,6 +57,7 @@ function CancelForm({ booking, onCancelBooking }) {
 export default function GuideCancelSheet({ booking, onCancelBooking, ...sheetProps }) {
   const { t } = useTranslation('booking');
   const values = getWordingValues(booking);
+  const draft = useMessageDraft(booking.id);
   const effectKey = isClientNotified(booking) ? 'notified' : 'notNotified';
 
   return (
@@ -63,7 +66,7 @@ export default function GuideCancelSheet({ booking, onCancelBooking, ...sheetPro
       subtitle={t(`guideCancel.${effectKey}`, values)}
       {...sheetProps}
     >
-      <CancelForm booking={booking} onCancelBooking={onCancelBooking} />
+      <CancelForm booking={booking} draft={draft} onCancelBooking={onCancelBooking} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getWordingValues } from '../../lib/bookingText';
+import { getWordingValues, hasPublicGuide } from '../../lib/bookingText';
 import { styles } from '../../styles/components/booking/GuideCard.styles';
 import Avatar from '../Avatar';
 import Card from '../Card';
@@ -13,6 +13,7 @@ import NoteBlock from './NoteBlock';
 export default function GuideCard({ booking, onOpenProfile }) {
   const { t } = useTranslation('booking');
   const { guide } = booking;
+  const hasProfile = hasPublicGuide(booking);
 
   return (
     <Card>
@@ -21,8 +22,8 @@ export default function GuideCard({ booking, onOpenProfile }) {
           leading={<Avatar name={guide.display_name} photoUrl={guide.photo_url} />}
           title={guide.display_name}
           subtitle={t('client.yourGuide')}
-          hasChevron={!guide.phone}
-          onPress={onOpenProfile}
+          hasChevron={hasProfile && !guide.phone}
+          onPress={hasProfile ? onOpenProfile : undefined}
           style={styles.guide}
         />
         <ContactButtons phone={guide.phone} name={guide.display_name} />

@@ -2,14 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import NoteField from './NoteField';
 
-/** The optional `message` field that a guide sends with a change. Props: `control`, `recipientName`. */
-export default function MessageField({ control, recipientName }) {
+/**
+ * The optional `message` field that a guide sends with a change. Other props go to NoteField.
+ * Props: `recipientName` (omitted for all guests of a slot), `draft` (from `useMessageDraft`).
+ */
+export default function MessageField({ recipientName, draft, ...fieldProps }) {
   const { t } = useTranslation('booking');
   return (
     <NoteField
-      control={control}
       name="message"
-      label={t('messageLabel', { name: recipientName })}
+      label={recipientName ? t('messageLabel', { name: recipientName }) : t('guestsMessageLabel')}
+      rules={{ onChange: ({ target }) => draft?.setText(target.value) }}
+      {...fieldProps}
     />
   );
 }

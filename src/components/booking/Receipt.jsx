@@ -12,6 +12,9 @@ import SummaryRow from '../SummaryRow';
 
 function getHeadline(booking) {
   if (booking.due_cents > 0) return { key: 'due', amountCents: booking.due_cents, tone: 'warning' };
+  if (booking.status === 'refunded') {
+    return { key: 'refunded', amountCents: booking.refunded_cents, tone: 'neutral' };
+  }
   if (booking.paid_cents > 0) return { key: 'paid', amountCents: booking.paid_cents };
   if (booking.amount_cents === 0) return { key: 'free' };
   return booking.lifecycle_status === 'pending'

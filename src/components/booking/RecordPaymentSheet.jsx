@@ -5,12 +5,11 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { getWordingValues } from '../../lib/bookingText';
 import { formatMoney } from '../../lib/money';
-import Button from '../Button';
 import Card from '../Card';
-import FormErrorBanner from '../FormErrorBanner';
 import Sheet from '../Sheet';
 import SummaryRow from '../SummaryRow';
 import AmountField from './AmountField';
+import SubmitRow from './SubmitRow';
 
 function PaymentForm({ booking, onSubmit }) {
   const { t } = useTranslation('booking');
@@ -38,11 +37,9 @@ function PaymentForm({ booking, onSubmit }) {
           value={formatMoney(Math.max(dueCents - amountCents, 0), currency)}
         />
       </Card>
-      <FormErrorBanner control={form.control} />
-      <Button
-        requiresNetwork
+      <SubmitRow
+        control={form.control}
         label={t('payment.submit', { amountCents, currency })}
-        isLoading={form.formState.isSubmitting}
         onPress={submit}
       />
     </>

@@ -4,12 +4,11 @@ import { useAmountForm } from '../../hooks/useAmountForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { getWordingValues } from '../../lib/bookingText';
 import { styles } from '../../styles/components/booking/RefundSheet.styles';
-import Button from '../Button';
-import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
 import RefundFields, { getSeatCents } from './RefundFields';
+import SubmitRow from './SubmitRow';
 
 function RefundForm({ booking, onRefund, onCancelBooking }) {
   const { t } = useTranslation('booking');
@@ -58,12 +57,10 @@ function RefundForm({ booking, onRefund, onCancelBooking }) {
       />
       {booking.source === 'outside' ? renderSwitch('isCorrection', 'correction') : null}
       {canCancel ? renderSwitch('isCancellation', 'alsoCancel') : null}
-      <FormErrorBanner control={form.control} />
-      <Button
-        requiresNetwork
+      <SubmitRow
+        control={form.control}
         variant={isCancellation ? 'danger' : 'primary'}
         label={t(`refund.submit.${getSubmitKey()}`, { amountCents, currency })}
-        isLoading={form.formState.isSubmitting}
         onPress={submit}
       />
     </>

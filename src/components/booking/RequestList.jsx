@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { styles } from '../../styles/components/booking/RequestList.styles';
 import { colors } from '../../styles/theme';
 import Button from '../Button';
@@ -22,7 +22,7 @@ function listPendingItems(data) {
 /** Props: the result of `usePendingRequests`, `onOpen(bookingId)`, and `onShareLink`. */
 export default function RequestList({ query, onApprove, onDecline, onOpen, onShareLink }) {
   const { t } = useTranslation('booking');
-  const [declineSheet, setDeclineSheet] = useState(null);
+  const { subject: selectedBooking, openSheet, getSheetProps } = useOpenSheet();
 
   return (
     <>
@@ -34,7 +34,7 @@ export default function RequestList({ query, onApprove, onDecline, onOpen, onSha
             booking={item}
             onOpen={onOpen}
             onApprove={onApprove}
-            onDecline={(booking) => setDeclineSheet({ booking, isOpen: true })}
+            onDecline={(booking) => openSheet('decline', booking)}
           />
         )}
         emptyState={
@@ -54,11 +54,11 @@ export default function RequestList({ query, onApprove, onDecline, onOpen, onSha
           </View>
         }
       />
-      {declineSheet ? (
+      {selectedBooking ? (
         <DeclineSheet
-          {...declineSheet}
-          onClose={() => setDeclineSheet((sheet) => ({ ...sheet, isOpen: false }))}
+          booking={selectedBooking}
           onDecline={onDecline}
+          {...getSheetProps('decline')}
         />
       ) : null}
     </>

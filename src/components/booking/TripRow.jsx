@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatTripSummary } from '../../lib/bookingText';
-import { layout } from '../../styles/theme';
 import Button from '../Button';
 import PackageRow from '../PackageRow';
 import Stars from '../Stars';
@@ -12,7 +11,7 @@ import BookingStatusBadge from './BookingStatusBadge';
 /** A booking in My Trips. `onOpen` and `onReview` receive its id. */
 function TripRow({ booking, onOpen, onReview }) {
   const { t } = useTranslation('booking');
-  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+  const isNarrow = useIsNarrowScreen();
   const reviewButton = (
     <Button
       isSmall

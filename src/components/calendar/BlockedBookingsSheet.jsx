@@ -7,7 +7,7 @@ import BookingResultRow from './BookingResultRow';
 
 const MAX_ROW_COUNT = 20;
 
-/** The `bookings` that stand inside a new time block. Props: `onOpenBooking(id)`, and Sheet's. */
+/** The `bookings` that remain inside a new time block. Props: `onOpenBooking(id)`, and Sheet's. */
 export default function BlockedBookingsSheet({ bookings, onOpenBooking, ...sheetProps }) {
   const { t } = useTranslation('calendar');
 

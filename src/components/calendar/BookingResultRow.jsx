@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPartySize, joinDetails } from '../../lib/bookingText';
 import { formatDateRange, formatTime } from '../../lib/dates';
 import { styles } from '../../styles/components/calendar/BookingResultRow.styles';
 import Avatar from '../Avatar';
@@ -11,12 +11,11 @@ import Text from '../Text';
 
 /** A booking outside its day: who, which trip and when. Props: `booking`, `onPress(id)`. */
 function BookingResultRow({ booking, onPress }) {
-  const { t } = useTranslation();
-  const details = [
+  const details = joinDetails(
     formatDateRange(booking.local_date, booking.local_date),
     formatTime(booking.local_time),
-    t('people', { count: booking.party_size }),
-  ];
+    formatPartySize(booking.party_size),
+  );
 
   return (
     <Card onPress={() => onPress(booking.id)} style={styles.card}>
@@ -31,7 +30,7 @@ function BookingResultRow({ booking, onPress }) {
         <Text variant="secondary" numberOfLines={1}>
           {booking.package_title}
         </Text>
-        <Text variant="secondary">{details.join(' · ')}</Text>
+        <Text variant="secondary">{details}</Text>
       </View>
     </Card>
   );

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { formatTotals } from '../../lib/calendar';
-import FormField from '../FormField';
+import MessageField from '../booking/MessageField';
+import SubmitRow from '../booking/SubmitRow';
 import Text from '../Text';
 import CancellationSummary from './CancellationSummary';
-import MessageField from './MessageField';
-import SubmitRow from './SubmitRow';
 
 /**
  * States what cancelling does and takes a message.
- * Props: `cancellation` (the preview), `onSubmit({ message })` (returns a promise).
+ * Props: `cancellation` (the preview), `draft`, `onSubmit({ message })` (returns a promise).
  */
-export default function CancellationForm({ cancellation, onSubmit }) {
+export default function CancellationForm({ cancellation, draft, onSubmit }) {
   const { t } = useTranslation('calendar');
-  const form = useForm({ defaultValues: { message: '' } });
+  const form = useForm({ defaultValues: { message: draft.getText() } });
   const { slot_count: count, refund_totals: refundTotals } = cancellation;
   const submitLabel =
     refundTotals.length > 0
@@ -29,10 +28,9 @@ export default function CancellationForm({ cancellation, onSubmit }) {
       {cancellation.people_count > 0 ? (
         <>
           <CancellationSummary variant="inset" cancellation={cancellation} />
-          <FormField
+          <MessageField
             control={form.control}
-            name="message"
-            component={MessageField}
+            draft={draft}
             placeholder={t('cancellation.messagePlaceholder')}
           />
           <Text variant="secondary">{t('cancellation.effect')}</Text>

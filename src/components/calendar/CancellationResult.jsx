@@ -40,10 +40,10 @@ export default function CancellationResult({
 }) {
   const { t } = useTranslation('calendar');
   const outcome = getOutcome(cancellation);
-  const toldCount = cancellation.recipients.reachable_count;
+  const notifiedCount = cancellation.recipients.reachable_count;
   const message = [
     t(`result.${outcome.name}.message`),
-    toldCount > 0 && t('result.told', { count: toldCount }),
+    notifiedCount > 0 && t('result.told', { count: notifiedCount }),
   ];
 
   return (

@@ -11,7 +11,7 @@ export default function CancellationSummary({ cancellation, ...cardProps }) {
   const rows = [
     ['slots', cancellation.slot_count > 1 && cancellation.slot_count],
     ['guests', t('people', { count: cancellation.people_count })],
-    ['requests', cancellation.request_count],
+    [isPreview ? 'requestsToDecline' : 'requestsDeclined', cancellation.request_count],
     ['paymentsInProgress', cancellation.payment_in_progress_count],
     ['unreachable', isPreview && cancellation.recipients.unreachable.length],
     ['cash', isPreview && formatTotals(cancellation.cash_totals)],

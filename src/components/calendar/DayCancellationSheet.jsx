@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { formatDate } from '../../lib/dates';
 import QueryState from '../QueryState';
 import Sheet from '../Sheet';
@@ -19,6 +20,7 @@ export default function DayCancellationSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation('calendar');
+  const draft = useMessageDraft(date);
 
   return (
     <Sheet
@@ -31,7 +33,7 @@ export default function DayCancellationSheet({
           cancellation.is_cancelled ? (
             <CancellationResult cancellation={cancellation} {...resultProps} />
           ) : (
-            <CancellationForm cancellation={cancellation} onSubmit={onSubmit} />
+            <CancellationForm cancellation={cancellation} draft={draft} onSubmit={onSubmit} />
           )
         }
       </QueryState>

@@ -3,20 +3,21 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { formatDateTime } from '../../lib/dates';
 import { countTakenSeats } from '../../lib/slotLabels';
 import Banner from '../Banner';
+import MessageField from '../booking/MessageField';
+import SubmitRow from '../booking/SubmitRow';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import Stepper from '../Stepper';
 import SwitchRow from '../SwitchRow';
+import BlockReasonField from './BlockReasonField';
 import DateTimeFields from './DateTimeFields';
-import MessageField from './MessageField';
-import SubmitRow from './SubmitRow';
 import UnreachableGuests from './UnreachableGuests';
 
 const MAX_CAPACITY = 500;
-const MAX_REASON_LENGTH = 100;
 
 function SaleFields({ control, slot }) {
   const { t } = useTranslation('calendar');
@@ -43,21 +44,12 @@ function SaleFields({ control, slot }) {
           hint={t('edit.blockHint')}
         />
       ) : null}
-      {isBlocked ? (
-        <FormField
-          control={control}
-          name="block_reason"
-          label={t('fields.reason')}
-          placeholder={t('fields.reasonPlaceholder')}
-          maxLength={MAX_REASON_LENGTH}
-          returnKeyType="done"
-        />
-      ) : null}
+      {isBlocked ? <BlockReasonField control={control} name="block_reason" /> : null}
     </>
   );
 }
 
-function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
+function EditSlotForm({ slot, today, isMoveOnly, draft, onSubmit }) {
   const { t } = useTranslation('calendar');
   const form = useForm({
     defaultValues: {
@@ -66,7 +58,7 @@ function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
       capacity: slot.capacity,
       isBlocked: slot.status === 'blocked',
       block_reason: slot.block_reason,
-      message: '',
+      message: draft.getText(),
     },
   });
   const { control } = form;
@@ -83,6 +75,7 @@ function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
     const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
     try {
       await onSubmit({ ...(isMoved && move), ...(!isMoveOnly && sale) });
+      draft.setText('');
     } catch (error) {
       if (error.code !== 'slot_conflict') throw error;
       setOverlap(error.details);
@@ -102,10 +95,9 @@ function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
       {isMoveOnly ? null : <SaleFields control={control} slot={slot} />}
       {notifiesGuests ? (
         <>
-          <FormField
+          <MessageField
             control={control}
-            name="message"
-            component={MessageField}
+            draft={draft}
             placeholder={t('move.messagePlaceholder')}
           />
           <Banner message={t('move.effect', { count: slot.bookings.length })} />
@@ -138,6 +130,7 @@ function EditSlotForm({ slot, today, isMoveOnly, onSubmit }) {
  */
 export default function EditSlotSheet({ slot, today, isMoveOnly, onSubmit, ...sheetProps }) {
   const { t } = useTranslation('calendar');
+  const draft = useMessageDraft(slot.id);
 
   return (
     <Sheet
@@ -145,7 +138,13 @@ export default function EditSlotSheet({ slot, today, isMoveOnly, onSubmit, ...sh
       subtitle={t('edit.subtitle')}
       {...sheetProps}
     >
-      <EditSlotForm slot={slot} today={today} isMoveOnly={isMoveOnly} onSubmit={onSubmit} />
+      <EditSlotForm
+        slot={slot}
+        today={today}
+        isMoveOnly={isMoveOnly}
+        draft={draft}
+        onSubmit={onSubmit}
+      />
     </Sheet>
   );
 }

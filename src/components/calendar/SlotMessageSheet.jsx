@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import FormField from '../FormField';
+import NoteField from '../booking/NoteField';
+import SubmitRow from '../booking/SubmitRow';
 import Sheet from '../Sheet';
-import MessageField from './MessageField';
-import SubmitRow from './SubmitRow';
 import UnreachableGuests from './UnreachableGuests';
 
 /**
@@ -36,11 +35,10 @@ export default function SlotMessageSheet({ recipients, onSubmit, ...sheetProps }
     >
       {reachableCount > 0 ? (
         <>
-          <FormField
+          <NoteField
             control={form.control}
             name="message"
             rules={{ validate: (message) => message.trim() !== '' || t('message.required') }}
-            component={MessageField}
             label={t('message.label')}
             placeholder={t('message.placeholder')}
           />

@@ -2,13 +2,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import SubmitRow from '../booking/SubmitRow';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
+import BlockReasonField from './BlockReasonField';
 import DateTimeFields from './DateTimeFields';
-import SubmitRow from './SubmitRow';
-
-const MAX_REASON_LENGTH = 100;
 
 function TimeBlockForm({ date, today, onSubmit }) {
   const { t } = useTranslation('calendar');
@@ -57,14 +56,7 @@ function TimeBlockForm({ date, today, onSubmit }) {
         date={{ name: 'end_date', label: t('timeBlock.endDate'), minDate: startDate }}
         time={!isAllDay && { name: 'end_time', label: t('timeBlock.endTime') }}
       />
-      <FormField
-        control={control}
-        name="reason"
-        label={t('fields.reason')}
-        placeholder={t('fields.reasonPlaceholder')}
-        maxLength={MAX_REASON_LENGTH}
-        returnKeyType="done"
-      />
+      <BlockReasonField control={control} name="reason" />
       <SubmitRow control={control} label={t('timeBlock.submit')} onPress={submit} />
     </>
   );

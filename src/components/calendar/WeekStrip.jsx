@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
@@ -28,9 +28,10 @@ function createMarkings({ selectedDate, today, bookedSlotCounts }) {
 
 /**
  * A week of days on the header, paged by swiping.
- * Props: `selectedDate`, `today`, `bookedSlotCounts` (keyed by date), `onSelect`.
+ * Props: `selectedDate`, `today`, `bookedSlotCounts` (keyed by date), and `onSelect`, which must
+ * keep its identity: WeekCalendar holds on to the first one.
  */
-export default function WeekStrip({ selectedDate, today, bookedSlotCounts, onSelect }) {
+function WeekStrip({ selectedDate, today, bookedSlotCounts, onSelect }) {
   const { width } = useWindowDimensions();
   const markings = useMemo(
     () => createMarkings({ selectedDate, today, bookedSlotCounts }),
@@ -60,3 +61,5 @@ export default function WeekStrip({ selectedDate, today, bookedSlotCounts, onSel
     </CalendarProvider>
   );
 }
+
+export default memo(WeekStrip);

@@ -2,10 +2,10 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { addDaysToDate, formatDate, toLocalDate } from '../../lib/dates';
 import { BOOKING_HORIZON_DAYS } from '../../lib/packageCards';
 import Chip from '../Chip';
@@ -16,15 +16,11 @@ import ScrollRow from './ScrollRow';
 /** The header's filters and their sheets. `onChange` receives the changed members of `filters`. */
 export default function FilterChips({ filters, isNearMe, onChange, onToggleNearMe }) {
   const { t } = useTranslation('search');
-  const [openSheetName, setOpenSheetName] = useState(null);
+  const { openSheet, getSheetProps } = useOpenSheet();
+  // Without icons, all three chips fit on a small phone.
+  const hasIcons = !useIsNarrowScreen();
   const { date, partySize, area } = filters;
   const today = toLocalDate();
-  const closeSheet = () => setOpenSheetName(null);
-
-  function openSheet(name) {
-    Keyboard.dismiss();
-    setOpenSheetName(name);
-  }
 
   return (
     <>
@@ -33,7 +29,7 @@ export default function FilterChips({ filters, isNearMe, onChange, onToggleNearM
           <Chip
             isOnHeader
             isSelected
-            icon={Scan}
+            icon={hasIcons ? Scan : undefined}
             label={t('filters.mapArea')}
             onRemove={() => onChange({ area: undefined })}
           />
@@ -41,7 +37,7 @@ export default function FilterChips({ filters, isNearMe, onChange, onToggleNearM
           <Chip
             isOnHeader
             role="checkbox"
-            icon={LocateFixed}
+            icon={hasIcons ? LocateFixed : undefined}
             label={t('filters.nearMe')}
             isSelected={isNearMe}
             onPress={onToggleNearMe}
@@ -50,7 +46,7 @@ export default function FilterChips({ filters, isNearMe, onChange, onToggleNearM
         <Chip
           isOnHeader
           role="button"
-          icon={Calendar}
+          icon={hasIcons ? Calendar : undefined}
           label={date ? formatDate(date) : t('filters.anyDate')}
           isSelected={Boolean(date)}
           onPress={() => openSheet('date')}
@@ -58,15 +54,14 @@ export default function FilterChips({ filters, isNearMe, onChange, onToggleNearM
         <Chip
           isOnHeader
           role="button"
-          icon={Users}
+          icon={hasIcons ? Users : undefined}
           label={partySize ? t('people', { count: partySize }) : t('filters.anyPartySize')}
           isSelected={Boolean(partySize)}
           onPress={() => openSheet('partySize')}
         />
       </ScrollRow>
       <DateSheet
-        isOpen={openSheetName === 'date'}
-        onClose={closeSheet}
+        {...getSheetProps('date')}
         title={t('filters.dateTitle')}
         subtitle={t('filters.dateSubtitle')}
         value={date}
@@ -76,8 +71,7 @@ export default function FilterChips({ filters, isNearMe, onChange, onToggleNearM
         isClearable
       />
       <PartySizeSheet
-        isOpen={openSheetName === 'partySize'}
-        onClose={closeSheet}
+        {...getSheetProps('partySize')}
         value={partySize}
         onSelect={(nextPartySize) => onChange({ partySize: nextPartySize })}
       />

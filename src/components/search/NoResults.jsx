@@ -3,13 +3,26 @@ import { useTranslation } from 'react-i18next';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 
-export default function NoResults({ filters, onClearFilters }) {
+export default function NoResults({ filters, isRefreshing, onRefresh, onClearFilters }) {
   const { t } = useTranslation('search');
   const { text, category, date, partySize, area } = filters;
   const hasFilters = Boolean(category || date || partySize || area);
 
   if (!text && !hasFilters) {
-    return <EmptyState title={t('empty.noTripsTitle')} message={t('empty.noTripsMessage')} />;
+    return (
+      <EmptyState
+        title={t('empty.noTripsTitle')}
+        message={t('empty.noTripsMessage')}
+        action={
+          <Button
+            requiresNetwork
+            label={t('empty.refresh')}
+            isLoading={isRefreshing}
+            onPress={() => onRefresh()}
+          />
+        }
+      />
+    );
   }
   return (
     <EmptyState

@@ -14,6 +14,8 @@ import Rating from '../Rating';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 function Fact({ icon: Icon, label }) {
   return (
     <View style={styles.fact}>
@@ -34,7 +36,10 @@ export default function PackageOverview({ card, onOpenReviews }) {
   return (
     <>
       <View style={styles.heading}>
-        <Text role="heading" variant="largeTitle">
+        <Text
+          role="heading"
+          variant={card.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        >
           {card.title}
         </Text>
         <View style={styles.meta}>

@@ -73,7 +73,14 @@ export default function ResultList({
       ListHeaderComponent={banner || correctedText || guides.length > 0 ? header : null}
       skeleton={skeleton}
       emptyState={
-        isPlaceholderData ? null : <NoResults filters={filters} onClearFilters={onClearFilters} />
+        isPlaceholderData ? null : (
+          <NoResults
+            filters={filters}
+            isRefreshing={query.isFetching}
+            onRefresh={query.refetch}
+            onClearFilters={onClearFilters}
+          />
+        )
       }
       footer={footer}
       initialNumToRender={INITIAL_CARD_COUNT}

@@ -29,6 +29,11 @@ export function isConnectionError(error) {
   return error instanceof ApiError && error.status === null;
 }
 
+/** A mistyped link has an id that is not a UUID, which is a 400; another user's record is a 403. */
+export function isNotFoundError(error) {
+  return [400, 403, 404].includes(error?.status);
+}
+
 /** Returns true when the request may or may not have taken effect on the server. */
 export function isOutcomeUnknown(error) {
   return isConnectionError(error) || error.status >= 500;

@@ -23,7 +23,7 @@ import { useServices } from '../../hooks/services';
 import { useOpenMaps } from '../../hooks/useOpenMaps';
 import { useRoleBooking } from '../../hooks/useRoleBooking';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import { formatZonedTime, joinDetails } from '../../lib/bookingText';
+import { formatZonedTime, hasPublicGuide, joinDetails } from '../../lib/bookingText';
 import { showErrorToast } from '../../lib/errorToast';
 
 /** With the param `isNew`, the screen opens with the confirmation of a booking just made. */
@@ -108,7 +108,7 @@ export default function ClientBookingScreen({ navigation, route }) {
         title={t('client.title')}
         onBack={navigation.goBack}
         actions={
-          booking ? (
+          booking && hasPublicGuide(booking) ? (
             <HeaderButton isIconOnly icon={Share} label={t('client.share')} onPress={shareTrip} />
           ) : null
         }

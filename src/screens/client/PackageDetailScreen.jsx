@@ -27,10 +27,8 @@ import { useRequireSignIn } from '../../hooks/session';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOpenMaps } from '../../hooks/useOpenMaps';
 import { useSlotSelection } from '../../hooks/useSlotSelection';
+import { isNotFoundError } from '../../lib/api/errors';
 import { colors } from '../../styles/theme';
-
-// A mistyped link has an id that is not a UUID, which is a 400.
-const NOT_FOUND_STATUSES = [400, 404];
 
 /** The detail in the shape of a card. Only the search that led here knows the distance. */
 function createCard(detail, cachedCard) {
@@ -53,7 +51,7 @@ export default function PackageDetailScreen({ navigation, route }) {
   const slots = [...(detail?.slots ?? []), ...(laterSlots.data?.items ?? [])];
   const selection = useSlotSelection(slots, { date, partySize });
 
-  const isNotFound = NOT_FOUND_STATUSES.includes(query.error?.status);
+  const isNotFound = isNotFoundError(query.error);
   const needsAlternatives = isNotFound || (Boolean(detail?.unbookable_reason) && !detail.is_owner);
   const alternativesQuery = useAlternatives(packageId, { enabled: needsAlternatives });
   const card = detail ? createCard(detail, cachedCard) : cachedCard;

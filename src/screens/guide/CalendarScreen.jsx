@@ -20,40 +20,28 @@ import GradientHeader from '../../components/GradientHeader';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
-import {
-  useBookedDates,
-  useCalendarWeek,
-  useCancelDay,
-  useCreateTimeBlock,
-  useDayCancellation,
-  useDeleteTimeBlock,
-  useGuideToday,
-  useNextCalendarWeek,
-} from '../../hooks/calendar';
-import { useCreateSlot } from '../../hooks/guideSlots';
+import { useCalendarWeek, useGuideToday, useNextCalendarWeek } from '../../hooks/calendar';
 import { useOwnPackages } from '../../hooks/packages';
-import { useServices } from '../../hooks/services';
 import { useCurrentUser } from '../../hooks/session';
-import { useCancellationFollowUp } from '../../hooks/useCancellationFollowUp';
+import { useCalendarSheets } from '../../hooks/useCalendarSheets';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { useSetupChecklist } from '../../hooks/useSetupChecklist';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import { getErrorMessage } from '../../lib/api/errors';
 import { countBookedSlotsByDate } from '../../lib/calendar';
 import { styles } from '../../styles/screens/guide/CalendarScreen.styles';
 import { layout } from '../../styles/theme';
 
 export default function CalendarScreen({ navigation }) {
   const { t } = useTranslation('calendar');
-  const { haptics } = useServices();
-  const confirmSuccess = useSuccessFeedback();
-  const { openName, subject, openSheet, closeSheet, getSheetProps } = useOpenSheet();
   const today = useGuideToday();
   // Null follows today, which can change while the app is open.
   const [pickedDate, setPickedDate] = useState(null);
+  if (pickedDate === today) setPickedDate(null);
   const date = pickedDate ?? today;
-  const [pickerMonth, setPickerMonth] = useState(date);
+  const { sheetProps, openSheet, closeSheet, openMonth, openTimeBlock } = useCalendarSheets({
+    date,
+    today,
+    onSelectDate: setPickedDate,
+  });
 
   const weekQuery = useCalendarWeek(date);
   const { data: nextWeek } = useNextCalendarWeek(date);
@@ -61,13 +49,6 @@ export default function CalendarScreen({ navigation }) {
   const hasProfile = useCurrentUser()?.has_guide_profile;
   const checklist = useSetupChecklist();
   const packagesQuery = useOwnPackages();
-  const bookedDatesQuery = useBookedDates(pickerMonth, { enabled: openName === 'month' });
-  const cancellationQuery = useDayCancellation(date, { enabled: openName === 'cancellation' });
-  const createTimeBlock = useCreateTimeBlock();
-  const deleteTimeBlock = useDeleteTimeBlock();
-  const createSlot = useCreateSlot();
-  const cancelDay = useCancelDay(date);
-  const followUpProps = useCancellationFollowUp(cancelDay);
 
   const week = weekQuery.data;
   const bookedSlotCounts = useMemo(
@@ -88,41 +69,6 @@ export default function CalendarScreen({ navigation }) {
     },
     [closeSheet, navigation],
   );
-  const { reset: resetDeletion } = deleteTimeBlock;
-  const openTimeBlock = useCallback(
-    (timeBlock) => {
-      resetDeletion();
-      openSheet('unblock', timeBlock);
-    },
-    [openSheet, resetDeletion],
-  );
-
-  function openMonth() {
-    setPickerMonth(date);
-    openSheet('month');
-  }
-
-  function closeWithSuccess(title) {
-    closeSheet();
-    confirmSuccess(title);
-  }
-
-  async function submitTimeBlock(input) {
-    const timeBlock = await createTimeBlock.mutateAsync(input);
-    setPickedDate(timeBlock.local_date);
-    if (timeBlock.bookings.length > 0) openSheet('blockedBookings');
-    else closeWithSuccess(t('timeBlock.created'));
-  }
-
-  function submitUnblock() {
-    deleteTimeBlock.mutate(subject.id, { onSuccess: () => closeWithSuccess(t('unblock.done')) });
-  }
-
-  async function submitSlot(input) {
-    const slot = await createSlot.mutateAsync(input);
-    setPickedDate(slot.local_date);
-    closeWithSuccess(t('addSlot.created'));
-  }
 
   if (!hasProfile) {
     return (
@@ -150,7 +96,7 @@ export default function CalendarScreen({ navigation }) {
         selectedDate={date}
         today={today}
         bookedSlotCounts={bookedSlotCounts}
-        onSelect={(nextDate) => setPickedDate(nextDate === today ? null : nextDate)}
+        onSelect={setPickedDate}
         onOpenMonth={openMonth}
         onSearch={() => navigation.navigate('BookingSearch')}
         onBlockTime={() => openSheet('timeBlock')}
@@ -192,49 +138,12 @@ export default function CalendarScreen({ navigation }) {
         />
       ) : null}
 
-      <DateSheet
-        title={t('header.goToDate')}
-        value={date}
-        markedDates={bookedDatesQuery.data?.items}
-        onMonthChange={setPickerMonth}
-        onSelect={setPickedDate}
-        {...getSheetProps('month')}
-      />
-      <TimeBlockSheet
-        date={date}
-        today={today}
-        onSubmit={submitTimeBlock}
-        isDismissible={!createTimeBlock.isPending}
-        {...getSheetProps('timeBlock')}
-      />
-      <BlockedBookingsSheet
-        bookings={createTimeBlock.data?.bookings ?? []}
-        onOpenBooking={openBooking}
-        {...getSheetProps('blockedBookings')}
-      />
-      <UnblockSheet
-        timeBlock={subject}
-        isLoading={deleteTimeBlock.isPending}
-        error={deleteTimeBlock.error && getErrorMessage(deleteTimeBlock.error)}
-        onConfirm={submitUnblock}
-        {...getSheetProps('unblock')}
-      />
-      <AddSlotSheet
-        packagesQuery={packagesQuery}
-        date={date}
-        today={today}
-        onSubmit={submitSlot}
-        isDismissible={!createSlot.isPending}
-        {...getSheetProps('addSlot')}
-      />
-      <DayCancellationSheet
-        date={date}
-        query={cancellationQuery}
-        onSubmit={(input) => cancelDay.mutateAsync(input).then(haptics.notifySuccess)}
-        resultProps={followUpProps}
-        isDismissible={!cancelDay.isPending}
-        {...getSheetProps('cancellation')}
-      />
+      <DateSheet title={t('header.goToDate')} {...sheetProps.month} />
+      <TimeBlockSheet {...sheetProps.timeBlock} />
+      <BlockedBookingsSheet onOpenBooking={openBooking} {...sheetProps.blockedBookings} />
+      <UnblockSheet {...sheetProps.unblock} />
+      <AddSlotSheet packagesQuery={packagesQuery} {...sheetProps.addSlot} />
+      <DayCancellationSheet {...sheetProps.cancellation} />
     </Screen>
   );
 }

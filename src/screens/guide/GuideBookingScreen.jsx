@@ -23,16 +23,13 @@ import { useServices } from '../../hooks/services';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { useRefundActions } from '../../hooks/useRefundActions';
 import { useRoleBooking } from '../../hooks/useRoleBooking';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import { showErrorToast } from '../../lib/errorToast';
 import { showToast } from '../../lib/toast';
 
 export default function GuideBookingScreen({ navigation, route }) {
   const { bookingId } = route.params;
   const { t } = useTranslation('booking');
   const { links } = useServices();
-  const confirmSuccess = useSuccessFeedback();
-  const { openSheet, closeSheet, getSheetProps } = useOpenSheet();
+  const { openSheet, closeSheet, closeWithSuccess, getSheetProps } = useOpenSheet();
   const query = useRoleBooking(bookingId, 'guide');
   const { onApprove, onDecline } = useRequestActions();
   const refunds = useRefundActions(query.data, { onSuccess: closeSheet });
@@ -53,8 +50,7 @@ export default function GuideBookingScreen({ navigation, route }) {
   }
 
   function handleBlocked() {
-    closeSheet();
-    confirmSuccess(t('safety:block.done', { name: booking.client_name }));
+    closeWithSuccess(t('safety:block.done', { name: booking.client_name }));
   }
 
   function renderBooking() {
@@ -77,7 +73,7 @@ export default function GuideBookingScreen({ navigation, route }) {
           booking={booking}
           isInviting={invitation.isPending}
           isBlocked={blockUser.isSuccess}
-          onInvite={() => invitation.mutate(bookingId, { onError: showErrorToast })}
+          onInvite={() => invitation.mutate(bookingId)}
           onEdit={() => navigation.navigate('OutsideBooking', { bookingId })}
           onOpenSlot={() =>
             navigation.navigate('SlotBookings', { slotId: booking.slot_id }, { pop: true })

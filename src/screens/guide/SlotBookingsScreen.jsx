@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import RecordPaymentSheet from '../../components/booking/RecordPaymentSheet';
-import CancellationForm from '../../components/calendar/CancellationForm';
 import CancelledSlot from '../../components/calendar/CancelledSlot';
 import EditSlotSheet from '../../components/calendar/EditSlotSheet';
 import GuestList from '../../components/calendar/GuestList';
 import GuestSheet from '../../components/calendar/GuestSheet';
+import SlotCancellationSheet from '../../components/calendar/SlotCancellationSheet';
 import SlotMessageSheet from '../../components/calendar/SlotMessageSheet';
 import GradientHeader from '../../components/GradientHeader';
 import HeaderButton from '../../components/HeaderButton';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
-import Sheet from '../../components/Sheet';
 import { useRecordPayment } from '../../hooks/bookings';
 import { useGuideToday } from '../../hooks/calendar';
 import {
@@ -30,7 +29,6 @@ import { useCancellationFollowUp } from '../../hooks/useCancellationFollowUp';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { joinDetails } from '../../lib/bookingText';
 import { formatDateTime, formatForeignTimeZone } from '../../lib/dates';
 import { showErrorToast } from '../../lib/errorToast';
@@ -39,10 +37,15 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const { slotId } = route.params;
   const { t } = useTranslation('calendar');
   const { haptics } = useServices();
-  const confirmSuccess = useSuccessFeedback();
   const insets = useSafeAreaInsets();
   const isNarrowScreen = useIsNarrowScreen();
-  const { subject: bookingId, openSheet, closeSheet, getSheetProps } = useOpenSheet();
+  const {
+    subject: bookingId,
+    openSheet,
+    closeSheet,
+    closeWithSuccess,
+    getSheetProps,
+  } = useOpenSheet();
   const today = useGuideToday();
   const slotQuery = useGuideSlot(slotId);
   const offlineStatus = useOfflineStatus(slotQuery);
@@ -80,11 +83,6 @@ export default function SlotBookingsScreen({ navigation, route }) {
     } else {
       openSheet(action);
     }
-  }
-
-  function closeWithSuccess(title) {
-    closeSheet();
-    confirmSuccess(title);
   }
 
   async function saveSlot(changes) {
@@ -156,14 +154,12 @@ export default function SlotBookingsScreen({ navigation, route }) {
             isDismissible={!sendMessage.isPending}
             {...getSheetProps('message')}
           />
-          <Sheet
-            title={t('cancellation.slotTitle')}
-            subtitle={`${startText} · ${slot.package_title}`}
+          <SlotCancellationSheet
+            slot={slot}
+            onSubmit={submitCancellation}
             isDismissible={!cancelSlot.isPending}
             {...getSheetProps('cancel')}
-          >
-            <CancellationForm cancellation={slot.cancellation} onSubmit={submitCancellation} />
-          </Sheet>
+          />
         </>
       ) : null}
       {selectedBooking ? (

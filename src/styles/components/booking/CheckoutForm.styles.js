@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  guideName: { flex: 1 },
+  guideName: { flexGrow: 1, flexShrink: 1 },
   changeButton: { marginVertical: -spacing.card },
 });

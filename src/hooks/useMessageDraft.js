@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+/**
+ * Keeps the message typed in a sheet's form, which unmounts when the sheet is dismissed. Call it
+ * outside the Sheet. Each `subjectId` has its own text, and setting it causes no render.
+ */
+export function useMessageDraft(subjectId) {
+  const [textsBySubjectId] = useState(() => new Map());
+  return {
+    getText: () => textsBySubjectId.get(subjectId) ?? '',
+    setText: (text) => textsBySubjectId.set(subjectId, text),
+  };
+}

@@ -11,7 +11,7 @@ test.each([
   const queryClient = createTestQueryClient();
   queryClient.setQueryData(queryKey, data);
 
-  expect(findListedBooking(queryClient, BOOKING.id).booking).toEqual(BOOKING);
+  expect(findListedBooking(queryClient, BOOKING.id).item).toEqual(BOOKING);
 });
 
 test('prefers the most recently fetched copy', () => {
@@ -20,5 +20,5 @@ test('prefers the most recently fetched copy', () => {
   queryClient.setQueryData(['slots', 'old'], { bookings: [BOOKING] }, { updatedAt: 1 });
   queryClient.setQueryData(['slots', 'new'], { bookings: [cancelledBooking] }, { updatedAt: 2 });
 
-  expect(findListedBooking(queryClient, BOOKING.id).booking).toEqual(cancelledBooking);
+  expect(findListedBooking(queryClient, BOOKING.id).item).toEqual(cancelledBooking);
 });

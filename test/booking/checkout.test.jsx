@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import CheckoutScreen from '../../src/screens/client/CheckoutScreen';
-import { createErrorResponse, NETWORK_FAILURE, renderScreen } from '../support';
+import { createErrorResponse, NETWORK_FAILURE, pressButton, renderScreen } from '../support';
 import { createClientBooking, createQuote, SLOT } from './fixtures';
 
 const RETRY_WAIT_OPTIONS = { timeout: 10_000 };
@@ -21,10 +21,6 @@ function renderCheckout({ quote, api, ...options } = {}) {
     api: { 'GET /slots/slot-1/quote': createQuote(quote), 'POST /checkouts': CHECKOUT, ...api },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function payByCard(buttonName = 'Pay $100.00') {

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
 import MyTripsScreen from '../../src/screens/client/MyTripsScreen';
-import { renderScreen } from '../support';
-import { createClientBooking, createGuideBooking, createPage } from './fixtures';
+import { createPage, renderScreen } from '../support';
+import { createClientBooking, createGuideBooking } from './fixtures';
 
 function renderMyTrips(bookings) {
   return renderScreen(MyTripsScreen, { api: { 'GET /me/bookings': createPage(bookings) } });
@@ -73,6 +73,20 @@ describe('the client’s booking', () => {
     await screen.findByText('North boat ramp');
 
     expect(screen.queryByRole('button', { name: 'Cancel trip' })).toBeNull();
+  });
+
+  test('has no link to a guide whose account is deleted', async () => {
+    await renderBooking(
+      createClientBooking({
+        lifecycle_status: 'completed',
+        is_upcoming: false,
+        allowed_actions: [],
+        guide: { id: 'guide-1', display_name: 'Former member', slug: null, phone: null },
+      }),
+    );
+    await screen.findByText('Former member');
+
+    expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Back' })]);
   });
 
   test('redirects the booking’s guide to the guide’s screen', async () => {

@@ -93,7 +93,3 @@ export function createGuideBooking(overrides) {
     ...overrides,
   });
 }
-
-export function createPage(items) {
-  return { items, next_cursor: null };
-}

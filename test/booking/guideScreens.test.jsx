@@ -2,8 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import GuideBookingScreen from '../../src/screens/guide/GuideBookingScreen';
 import RescheduleBookingScreen from '../../src/screens/guide/RescheduleBookingScreen';
-import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
-import { createGuideBooking, createPage, SLOT } from './fixtures';
+import {
+  createErrorResponse,
+  createPage,
+  GUIDE_USER,
+  pressButton,
+  pressByRole,
+  renderScreen,
+} from '../support';
+import { createGuideBooking, SLOT } from './fixtures';
 
 const OUTSIDE_BOOKING = createGuideBooking({
   source: 'outside',
@@ -33,18 +40,14 @@ async function renderWithAction(booking, action) {
   };
 }
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('the guide’s booking', () => {
   test('sends a full refund with "Also cancel the trip" as a cancellation', async () => {
     const getSentBody = await renderWithAction(createGuideBooking(), 'cancel');
 
-    await pressControl('Refund');
-    await pressControl('Full $100', 'radio');
+    await pressButton('Refund');
+    await pressByRole('radio', 'Full $100');
     fireEvent(await screen.findByLabelText('Also cancel the trip'), 'valueChange', true);
-    await pressControl('Refund $100.00 and cancel');
+    await pressButton('Refund $100.00 and cancel');
 
     expect(await getSentBody()).toEqual({ refund_cents: 10_000 });
   });
@@ -52,9 +55,9 @@ describe('the guide’s booking', () => {
   test('cancels with refund_cents 0 when the guide keeps the payment', async () => {
     const getSentBody = await renderWithAction(createGuideBooking(), 'cancel');
 
-    await pressControl('Cancel');
-    await pressControl('No refund', 'radio');
-    await pressControl('Cancel without a refund');
+    await pressButton('Cancel');
+    await pressByRole('radio', 'No refund');
+    await pressButton('Cancel without a refund');
 
     expect(await getSentBody()).toMatchObject({ refund_cents: 0 });
   });
@@ -62,9 +65,9 @@ describe('the guide’s booking', () => {
   test('sends a payment recorded by mistake with is_correction', async () => {
     const getSentBody = await renderWithAction(OUTSIDE_BOOKING, 'refund');
 
-    await pressControl('Refund');
+    await pressButton('Refund');
     fireEvent(await screen.findByLabelText('I recorded this by mistake'), 'valueChange', true);
-    await pressControl('Mark $40.00 as unpaid');
+    await pressButton('Mark $40.00 as unpaid');
 
     expect(await getSentBody()).toEqual({ amount_cents: 4000, is_correction: true });
   });
@@ -72,8 +75,8 @@ describe('the guide’s booking', () => {
   test('records the whole amount due by default', async () => {
     const getSentBody = await renderWithAction(OUTSIDE_BOOKING, 'payments');
 
-    await pressControl('Record payment');
-    await pressControl('Record $60.00');
+    await pressButton('Record payment');
+    await pressButton('Record $60.00');
 
     expect(await getSentBody()).toEqual({ amount_cents: 6000 });
   });
@@ -84,6 +87,83 @@ describe('the guide’s booking', () => {
 
     expect(await screen.findByText('Approved. Charging the card')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  });
+});
+
+describe('a typed message', () => {
+  test.each([
+    ['Cancel', {}],
+    ['Decline', { lifecycle_status: 'pending', allowed_actions: ['approve', 'decline'] }],
+  ])('stays when the %s sheet is closed', async (buttonName, overrides) => {
+    const booking = createGuideBooking({ expires_at: SLOT.starts_at, ...overrides });
+    await renderWithBooking(GuideBookingScreen, booking);
+    await pressButton(buttonName);
+    fireEvent.changeText(await screen.findByLabelText(/^Message for Jo/), 'The river is too high.');
+    await pressButton('Close');
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByDisplayValue('The river is too high.')).toBeOnTheScreen();
+  });
+});
+
+describe('the rows of the guide’s booking', () => {
+  const INVITE_ROUTE = 'POST /bookings/booking-1/review-invites';
+  const COMPLETED_BOOKING = createGuideBooking({
+    lifecycle_status: 'completed',
+    allowed_actions: ['invite_review'],
+  });
+
+  test('Guest list opens the booking’s slot', async () => {
+    const { getLastNavigation } = await renderWithBooking(GuideBookingScreen, createGuideBooking());
+
+    await pressButton('Guest list');
+
+    expect(getLastNavigation()).toEqual({ name: 'SlotBookings', params: { slotId: 'slot-1' } });
+  });
+
+  test('Edit booking opens the outside booking’s form', async () => {
+    const { getLastNavigation } = await renderWithBooking(GuideBookingScreen, OUTSIDE_BOOKING);
+
+    await pressButton('Edit booking');
+
+    expect(getLastNavigation()).toEqual({
+      name: 'OutsideBooking',
+      params: { bookingId: 'booking-1' },
+    });
+  });
+
+  test('Invite to review confirms the emailed invite', async () => {
+    await renderWithBooking(GuideBookingScreen, COMPLETED_BOOKING, {
+      [INVITE_ROUTE]: { channel: 'email', client_name: 'Jo Park' },
+    });
+
+    await pressButton('Invite to review');
+
+    expect(await screen.findByText('Invite emailed to Jo Park')).toBeOnTheScreen();
+  });
+
+  test('Invite to review names the daily limit', async () => {
+    await renderWithBooking(GuideBookingScreen, COMPLETED_BOOKING, {
+      [INVITE_ROUTE]: createErrorResponse(429, 'rate_limited', { details: { limit: 100 } }),
+    });
+
+    await pressButton('Invite to review');
+
+    expect(await screen.findByText(/100 invites/)).toBeOnTheScreen();
+  });
+
+  test('Block blocks the client after a confirmation', async () => {
+    const route = 'PUT /me/blocked-users/client-1';
+    const { getRequests } = await renderWithBooking(GuideBookingScreen, createGuideBooking(), {
+      [route]: {},
+    });
+
+    await pressButton('Block Jo');
+    await pressButton('Block');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Block Jo' })).toBeNull());
+    expect(getRequests(route)).toHaveLength(1);
   });
 });
 
@@ -111,9 +191,9 @@ describe('Reschedule', () => {
       { [ROUTE]: ({ body }) => (body.ignore_conflicts ? createGuideBooking() : conflict) },
     );
 
-    await pressControl(/Blocked/, 'radio');
-    await pressControl(/^Move to/);
-    await pressControl('Move anyway');
+    await pressByRole('radio', /Blocked/);
+    await pressButton(/^Move to/);
+    await pressButton('Move anyway');
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     expect(getRequests(ROUTE).map(({ body }) => body.ignore_conflicts)).toEqual([false, true]);

@@ -1,19 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getWeekRange } from '../../src/lib/calendar';
+import { addDaysToDate } from '../../src/lib/dates';
 import CalendarScreen from '../../src/screens/guide/CalendarScreen';
-import { CLIENT_USER, createErrorResponse, GUIDE_USER, renderScreen } from '../support';
-import { createBooking, createCalendarStub, createSlot, TODAY } from './fixtures';
-
-function renderCalendar(slots, api) {
-  return renderScreen(CalendarScreen, {
-    user: GUIDE_USER,
-    api: {
-      'GET /me/calendar': createCalendarStub(slots),
-      'GET /me/packages': { items: [{ id: 'package-1' }], next_cursor: null },
-      ...api,
-    },
-  });
-}
+import { CLIENT_USER, createErrorResponse, renderScreen } from '../support';
+import { createBooking, createSlot, TODAY } from './fixtures';
+import { layOutWeekStrip, renderCalendar, swipeToWeek } from './steps';
 
 test('a slot opens its guest list', async () => {
   const { getLastNavigation } = await renderCalendar([createSlot()]);
@@ -65,4 +57,31 @@ test('a user without a guide profile gets the checklist and no calendar request'
 
   expect(screen.getByText('0 of 4', { exact: false })).toBeTruthy();
   expect(getRequests('GET /me/calendar')).toEqual([]);
+});
+
+describe('the week strip', () => {
+  async function renderWeekStrip() {
+    const result = await renderCalendar([createSlot()]);
+    await screen.findByText('Jo Park');
+    await layOutWeekStrip();
+    return result;
+  }
+
+  test('selects the first day of the week that is swiped to', async () => {
+    const { getLastNavigation } = await renderWeekStrip();
+
+    await swipeToWeek(1);
+
+    fireEvent.press(await screen.findByText('Add booking'));
+    expect(getLastNavigation().params.date).toBe(addDaysToDate(getWeekRange(TODAY).to, 1));
+  });
+
+  test('returns to today when it is swiped back', async () => {
+    await renderWeekStrip();
+    await swipeToWeek(1);
+
+    await swipeToWeek(0);
+
+    expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
+  });
 });

@@ -1,18 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import SlotBookingsScreen from '../../src/screens/guide/SlotBookingsScreen';
-import { createErrorResponse, GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
+import { createErrorResponse, NETWORK_FAILURE } from '../support';
 import { createBooking, createCancellation, createSlot, TODAY } from './fixtures';
+import { renderSlot } from './steps';
 
 const ATTENDANCE_ROUTE = 'PUT /bookings/booking-1/attendance';
-
-function renderSlot(slot, api) {
-  return renderScreen(SlotBookingsScreen, {
-    user: GUIDE_USER,
-    params: { slotId: slot.id },
-    api: { 'GET /slots/slot-1': slot, ...api },
-  });
-}
 
 async function pressText(text) {
   const element = await screen.findByText(text);
@@ -27,7 +19,7 @@ test('a check-in shows before the server answers', async () => {
   await waitFor(() => expect(screen.getByLabelText('Check in Jo Park')).toBeChecked());
 });
 
-test('a check-in that fails is taken back', async () => {
+test('a check-in that fails is reverted', async () => {
   await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: NETWORK_FAILURE });
 
   fireEvent.press(await screen.findByLabelText('Check in Jo Park'));
@@ -106,3 +98,18 @@ test('a cancelled slot records cash as handed back', async () => {
     ]),
   );
 });
+
+test.each(['Move this departure', 'Cancel and refund everyone'])(
+  'the sheet of "%s" keeps its message when it is closed',
+  async (actionLabel) => {
+    await renderSlot(createSlot());
+    await pressText(actionLabel);
+    fireEvent.changeText(await screen.findByLabelText(/^Message to guests/), 'Storm at noon.');
+    fireEvent.press(screen.getByLabelText('Close'));
+    expect(screen.queryByLabelText(/^Message to guests/)).toBeNull();
+
+    await pressText(actionLabel);
+
+    expect(await screen.findByDisplayValue('Storm at noon.')).toBeOnTheScreen();
+  },
+);

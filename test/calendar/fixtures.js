@@ -21,7 +21,7 @@ export function createBooking(overrides) {
     status: 'confirmed',
     lifecycle_status: 'confirmed',
     package_title: 'Emerald Lake by kayak',
-    guide: { display_name: 'Nora Lind' },
+    guide: { display_name: 'Nora Lind', slug: 'nora-lind' },
     client_name: 'Jo Park',
     client_phone: null,
     contact_note: '',
@@ -93,7 +93,7 @@ export function createCalendarStub(slots) {
         booked_totals: [],
         is_cancellable: date === TODAY && weekSlots.length > 0,
       })),
-      slots: weekSlots,
+      slots: [...weekSlots],
       time_blocks: [],
     };
   };

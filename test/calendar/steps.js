@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import WeekStrip from '../../src/components/calendar/WeekStrip';
+import CalendarScreen from '../../src/screens/guide/CalendarScreen';
+import SlotBookingsScreen from '../../src/screens/guide/SlotBookingsScreen';
+import { createPage, GUIDE_USER, renderScreen } from '../support';
+import { createCalendarStub } from './fixtures';
+
+// WeekCalendar starts with this many weeks before the selected one.
+const INITIAL_WEEK_INDEX = 50;
+
+export function renderCalendar(slots, api) {
+  return renderScreen(CalendarScreen, {
+    user: GUIDE_USER,
+    api: {
+      'GET /me/calendar': createCalendarStub(slots),
+      'GET /me/packages': createPage([{ id: 'package-1' }]),
+      ...api,
+    },
+  });
+}
+
+export function renderSlot(slot, api) {
+  return renderScreen(SlotBookingsScreen, {
+    user: GUIDE_USER,
+    params: { slotId: slot.id },
+    api: { 'GET /slots/slot-1': slot, ...api },
+  });
+}
+
+function getWeekScrollView() {
+  return screen.UNSAFE_getByType(WeekStrip.type).findByType('RCTScrollView');
+}
+
+function scrollToWeek(weekOffset) {
+  const x = (INITIAL_WEEK_INDEX + weekOffset) * Dimensions.get('window').width;
+  const nativeEvent = { contentOffset: { x, y: 0 } };
+  return act(async () => fireEvent.scroll(getWeekScrollView(), { nativeEvent }));
+}
+
+/** The strip renders its days once it has a size and a scroll offset. */
+export async function layOutWeekStrip() {
+  const layout = { width: Dimensions.get('window').width, height: 72 };
+  await act(async () => fireEvent(getWeekScrollView(), 'layout', { nativeEvent: { layout } }));
+  await scrollToWeek(0);
+}
+
+/** Drags the strip to the week `weekOffset` weeks from the initial one. */
+export async function swipeToWeek(weekOffset) {
+  fireEvent(getWeekScrollView(), 'scrollBeginDrag');
+  await scrollToWeek(weekOffset);
+}

@@ -1,11 +1,14 @@
 const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
-const { openCalendarDate, pickDate } = require('./support/calendar');
+const { formatDate, openCalendarDate, pickDate } = require('./support/calendar');
+const { pressButton } = require('./support/steps');
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A guide's daily 09:00 package, with Jo Rivera's party of 2 on `slot`. */
-async function createBookedSlot(api, slotRange) {
+async function createBookedSlot(api) {
   const guide = await createGuide(api);
   const tripPackage = await createPackage(guide);
-  const [slot, nextSlot] = await listSlots(api, tripPackage.id, slotRange);
+  const [slot, nextSlot] = await listSlots(api, tripPackage.id);
   const client = await api.createUser();
   const booking = await createBooking(client, { slot });
   return { guide, tripPackage, slot, nextSlot, client, booking };
@@ -14,12 +17,12 @@ async function createBookedSlot(api, slotRange) {
 async function openGuestList({ app, page }, { guide, slot }) {
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
-  await page.getByRole('button', { name: /^Morning float/ }).click();
+  await pressButton(page, /^Morning float/);
 }
 
 const readSlot = ({ guide, slot }) => guide.get(`/slots/${slot.id}`);
 
-test('blocking a day closes its slot and shows the booking that stands', async ({
+test('blocking a day closes its slot and shows the booking that remains', async ({
   api,
   app,
   page,
@@ -28,8 +31,8 @@ test('blocking a day closes its slot and shows the booking that stands', async (
   await app.open({ as: fixture.guide });
   await openCalendarDate(page, fixture.slot.local_date);
 
-  await page.getByRole('button', { name: 'Block time' }).click();
-  await page.getByRole('button', { name: 'Block this time' }).click();
+  await pressButton(page, 'Block time');
+  await pressButton(page, 'Block this time');
 
   await expect(page.getByRole('dialog', { name: 'Time blocked' })).toContainText('Jo Rivera');
   expect((await readSlot(fixture)).seats_available).toBe(0);
@@ -42,22 +45,21 @@ test('unblocking a day reopens its slot', async ({ api, app, page }) => {
   await app.open({ as: fixture.guide });
   await openCalendarDate(page, date);
 
-  await page.getByRole('button', { name: 'Blocked · Dentist' }).click();
-  await page.getByRole('button', { name: 'Unblock', exact: true }).click();
+  await pressButton(page, 'Blocked · Dentist');
+  await pressButton(page, 'Unblock');
 
   await expect(page.getByRole('button', { name: 'Blocked · Dentist' })).toBeHidden();
   expect((await readSlot(fixture)).seats_available).toBe(2);
 });
 
 test('a one-off slot appears on its day', async ({ api, app, page }) => {
-  const { guide, tripPackage, slot } = await createBookedSlot(api);
+  const { guide, tripPackage, nextSlot } = await createBookedSlot(api);
   await guide.patch(`/packages/${tripPackage.id}`, { schedule_rules: [] });
-  const emptyDate = new Date(Date.parse(slot.local_date) + 86_400_000).toISOString().slice(0, 10);
   await app.open({ as: guide });
-  await openCalendarDate(page, emptyDate);
+  await openCalendarDate(page, nextSlot.local_date);
 
-  await page.getByRole('button', { name: 'Add a departure' }).click();
-  await page.getByRole('button', { name: 'Add departure' }).click();
+  await pressButton(page, 'Add a departure');
+  await pressButton(page, 'Add departure');
 
   await expect(page.getByRole('button', { name: /^Morning float, 9:00/ })).toContainText('0 / 4');
 });
@@ -66,10 +68,10 @@ test('editing a slot changes its capacity and blocks it', async ({ api, app, pag
   const fixture = await createBookedSlot(api);
   await openGuestList({ app, page }, fixture);
 
-  await page.getByRole('button', { name: 'Edit' }).click();
-  await page.getByRole('button', { name: 'Increase Seats' }).click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Increase Seats');
   await page.getByRole('switch', { name: 'Block this departure' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
   expect(await readSlot(fixture)).toMatchObject({ capacity: 5, status: 'blocked' });
@@ -81,10 +83,10 @@ test('moving a slot moves its booking', async ({ api, app, page }) => {
   await fixture.guide.patch(`/packages/${fixture.tripPackage.id}`, { schedule_rules: [] });
   await openGuestList({ app, page }, fixture);
 
-  await page.getByRole('button', { name: /^Move this departure/ }).click();
-  await page.getByRole('button', { name: /^Date,/ }).click();
+  await pressButton(page, /^Move this departure/);
+  await pressButton(page, /^Date,/);
   await pickDate(page.getByRole('dialog', { name: 'Date', exact: true }), newDate);
-  await page.getByRole('button', { name: 'Move departure' }).click();
+  await pressButton(page, 'Move departure');
 
   await expect(page.getByText('Departure moved')).toBeVisible();
   expect((await fixture.client.get(`/bookings/${fixture.booking.id}`)).local_date).toBe(newDate);
@@ -111,7 +113,7 @@ test('the guest list records a cash payment', async ({ api, app, page }) => {
   });
   await openGuestList({ app, page }, fixture);
 
-  await page.getByRole('button', { name: 'Record $50' }).click();
+  await pressButton(page, 'Record $50');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Record/ })
@@ -125,22 +127,42 @@ test('a message to everyone reaches the client by email', async ({ api, app, pag
   const fixture = await createBookedSlot(api);
   await openGuestList({ app, page }, fixture);
 
-  await page.getByRole('button', { name: /^Message everyone/ }).click();
+  await pressButton(page, /^Message everyone/);
   await page.getByRole('textbox', { name: 'Message' }).fill('Bring a warm layer.');
-  await page.getByRole('button', { name: 'Send message' }).click();
+  await pressButton(page, 'Send message');
 
   await expect
     .poll(async () => (await api.listMail(fixture.client.user.email)).map((mail) => mail.text))
     .toContainEqual(expect.stringContaining('Bring a warm layer.'));
 });
 
+test('scrolling the week strip leads to a day of the next week', async ({ api, app, page }) => {
+  const { guide, slot } = await createBookedSlot(api);
+  const getDay = (dayOffset) => {
+    const date = Date.parse(slot.local_date) + dayOffset * DAY_MS;
+    const label = formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
+    return page.getByRole('radio', { name: new RegExp(`^${label}(,|$)`) });
+  };
+  await app.open({ as: guide });
+  await openCalendarDate(page, slot.local_date);
+  await expect(getDay(0)).toBeInViewport({ ratio: 1 });
+
+  await getDay(0).hover();
+  await page.mouse.wheel(page.viewportSize().width, 0);
+  await expect(getDay(7)).toBeInViewport({ ratio: 1 });
+  await getDay(7).click();
+
+  await expect(getDay(7)).toBeChecked();
+  await expect(page.getByRole('button', { name: /^Morning float/ })).toContainText('0 / 4');
+});
+
 test('searching by name opens the booking', async ({ api, app, page }) => {
   const { guide, booking } = await createBookedSlot(api);
   await app.open({ as: guide });
 
-  await page.getByRole('button', { name: 'Search bookings' }).click();
+  await pressButton(page, 'Search bookings');
   await page.getByRole('searchbox').fill('rive');
-  await page.getByRole('button', { name: /Jo Rivera/ }).click();
+  await pressButton(page, /Jo Rivera/);
 
   await expect(page.getByText(booking.reference)).toBeVisible();
 });
@@ -159,7 +181,7 @@ test.describe('after a cold start without a network', () => {
   test('the guest list opens with its actions disabled', async ({ api, app, page }) => {
     await openOfflineDay({ api, app, page });
 
-    await page.getByRole('button', { name: /^Morning float/ }).click();
+    await pressButton(page, /^Morning float/);
 
     await expect(page.getByRole('status')).toContainText('Showing what was saved');
     await expect(page.getByRole('checkbox', { name: 'Check in Jo Rivera' })).toBeDisabled();
@@ -168,7 +190,7 @@ test.describe('after a cold start without a network', () => {
   test('a booking opens', async ({ api, app, page }) => {
     const { booking } = await openOfflineDay({ api, app, page });
 
-    await page.getByRole('button', { name: /Jo Rivera/ }).click();
+    await pressButton(page, /Jo Rivera/);
 
     await expect(page.getByText(booking.reference)).toBeVisible();
   });

@@ -1,5 +1,6 @@
 const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
 const { openCalendarDate } = require('./support/calendar');
+const { pressButton } = require('./support/steps');
 
 const STORM_MESSAGE = 'Lightning is forecast all day.';
 
@@ -75,10 +76,10 @@ test('cancelling a storm Saturday refunds each card once and tells everyone', as
   await app.open({ as: guide });
   await openCalendarDate(page, date);
 
-  await page.getByRole('button', { name: 'Cancel this day' }).click();
+  await pressButton(page, 'Cancel this day');
   await expect(page.getByRole('dialog')).toContainText('15 people');
   await page.getByRole('textbox', { name: /Message to guests/ }).fill(STORM_MESSAGE);
-  await page.getByRole('button', { name: 'Cancel and refund $450.00' }).click();
+  await pressButton(page, 'Cancel and refund $450.00');
   const result = page.getByRole('dialog', { name: 'Day cancelled' });
   await expect(result).toContainText('Refunds are on their way');
   await api.delete('/dev/payment-faults');
@@ -108,10 +109,10 @@ test('a refund that failed when its slot was cancelled can be retried', async ({
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
 
-  await page.getByRole('button', { name: /^Morning float/ }).click();
-  await page.getByRole('button', { name: 'Cancel and refund everyone' }).click();
-  await page.getByRole('button', { name: 'Cancel and refund $50.00' }).click();
-  await page.getByRole('button', { name: 'Retry the failed refund' }).click();
+  await pressButton(page, /^Morning float/);
+  await pressButton(page, 'Cancel and refund everyone');
+  await pressButton(page, 'Cancel and refund $50.00');
+  await pressButton(page, 'Retry the failed refund');
 
   await expect(page.getByText(/No refunds are left to make/)).toBeVisible();
   expect(await api.listPayments()).toMatchObject([{ refunded_cents: 5000 }]);

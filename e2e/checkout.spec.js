@@ -4,9 +4,9 @@ const {
   createOffer,
   getLatestPayment,
   openCheckout,
-  pressButton,
   submitCard,
 } = require('./support/bookingSteps');
+const { pressButton } = require('./support/steps');
 
 const getSuccessTitle = (page) => page.getByText('You’re booked!');
 

@@ -7,9 +7,9 @@ const {
   getLatestPayment,
   openBooking,
   openCheckout,
-  pressButton,
   submitCard,
 } = require('./support/bookingSteps');
+const { pressButton } = require('./support/steps');
 
 const MEETING_POINT = {
   meeting_point_name: 'North boat ramp',

@@ -1,16 +1,12 @@
 const { createGuide, createPackage, expect, test } = require('./support');
-const {
-  createSingleRule,
-  createUniqueWord,
-  getDayOfNextMonth,
-  tapCalendarDay,
-} = require('./support/searchSteps');
+const { pickDate } = require('./support/calendar');
+const { createSingleRule, createUniqueWord, getDayOfNextMonth } = require('./support/searchSteps');
+const { pressButton } = require('./support/steps');
 
 const QUEENSTOWN = { lat: -45.03, lng: 168.66 };
 const WANAKA = { lat: -44.7, lng: 169.13 };
 
 const getCards = (page) => page.getByTestId('package-card');
-const getButton = (page, name) => page.getByRole('button', { name });
 
 /** Publishes packages by a new guide, and returns a word that finds only them. */
 async function publishPackages(api, fieldsList, guideFields) {
@@ -72,7 +68,7 @@ test.describe('with location allowed', () => {
     await createGuide(api, { name: 'Tama Reid', bio: 'Born beside the lake.', ...WANAKA });
     await app.open({ mode: 'client' });
 
-    await getButton(page, /^Tama Reid/).click();
+    await pressButton(page, /^Tama Reid/);
 
     await expect(page.getByText('Born beside the lake.')).toBeVisible();
   });
@@ -91,9 +87,9 @@ test('filters by party size', async ({ api, app, page }) => {
   const word = await publishPackages(api, [{ title: 'Big raft' }, { capacity: 2 }]);
   await openSearch({ app, page }, word);
 
-  await getButton(page, 'People').click();
-  await getButton(page, 'Increase People').click();
-  await getButton(page, 'Show trips').click();
+  await pressButton(page, 'People');
+  await pressButton(page, 'Increase People');
+  await pressButton(page, 'Show trips');
 
   await expect(getCards(page)).toHaveText([/Big raft/]);
 });
@@ -109,8 +105,8 @@ test.describe('on a phone in Los Angeles', () => {
     ]);
     await openSearch({ app, page }, word);
 
-    await getButton(page, 'Any date').click();
-    await tapCalendarDay(page, day);
+    await pressButton(page, 'Any date');
+    await pickDate(page.getByRole('dialog'), day.date);
 
     await expect(getCards(page)).toHaveText([/That day/]);
   });
@@ -148,14 +144,14 @@ test.describe('the map', () => {
     ]);
     await openSearch({ app, page }, word);
     await expect(getCards(page)).toHaveText(Array(3).fill(new RegExp(word)));
-    await getButton(page, 'Map').click();
+    await pressButton(page, 'Map');
   }
 
   test("opens a package from its marker's card", async ({ api, app, page }) => {
     await openMap({ api, app, page });
 
-    await getButton(page, 'Middle float, $85').click();
-    await getButton(page, /^Middle float.*per person/).click();
+    await pressButton(page, 'Middle float, $85');
+    await pressButton(page, /^Middle float.*per person/);
 
     await expect(page.getByRole('heading', { name: 'Middle float' })).toBeVisible();
   });
@@ -163,9 +159,9 @@ test.describe('the map', () => {
   test('limits the results to the visible area', async ({ api, app, page }) => {
     await openMap({ api, app, page });
 
-    await getButton(page, 'Zoom in').click();
-    await getButton(page, 'Search this area').click();
-    await getButton(page, 'List').click();
+    await pressButton(page, 'Zoom in');
+    await pressButton(page, 'Search this area');
+    await pressButton(page, 'List');
 
     await expect(getCards(page)).toHaveText([/Middle float/]);
   });

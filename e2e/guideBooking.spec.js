@@ -1,10 +1,6 @@
 const { test, expect, listSlots } = require('./support');
-const {
-  createBookedOffer,
-  getLatestPayment,
-  openBooking,
-  pressButton,
-} = require('./support/bookingSteps');
+const { createBookedOffer, getLatestPayment, openBooking } = require('./support/bookingSteps');
+const { pressButton } = require('./support/steps');
 
 async function enterRefund(page, amountText) {
   await pressButton(page, 'Refund');

@@ -1,5 +1,6 @@
 const { test, expect, createGuide, createPackage } = require('./support');
-const { pressButton, submitCard } = require('./support/bookingSteps');
+const { submitCard } = require('./support/bookingSteps');
+const { pressButton } = require('./support/steps');
 
 test.use({ hasOwnDatabase: true });
 

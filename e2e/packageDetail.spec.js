@@ -1,9 +1,10 @@
 const { createGuide, createPackage, expect, test } = require('./support');
-const { createSingleRule, getDayOfNextMonth, tapCalendarDay } = require('./support/searchSteps');
+const { pickDate } = require('./support/calendar');
+const { createSingleRule, getDayOfNextMonth } = require('./support/searchSteps');
+const { getButton, pressButton } = require('./support/steps');
 
 const HONOLULU = { lat: 21.31, lng: -157.86 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const openPackage = (app, { id }) => app.open({ mode: 'client', path: `/p/${id}` });
 
 test.describe('on a phone in Tokyo', () => {
@@ -37,8 +38,8 @@ test.describe('on a phone in Los Angeles', () => {
     ];
     await openPackage(app, await createPackage(await createGuide(api), { schedule_rules }));
 
-    await getButton(page, 'Open calendar').click();
-    await tapCalendarDay(page, day);
+    await pressButton(page, 'Open calendar');
+    await pickDate(page.getByRole('dialog'), day.date);
 
     await expect(page.getByRole('radio', { name: '2:30 PM, 4 seats left' })).toBeChecked();
     await expect(page.getByText(`${day.shortText} · 2:30 PM`)).toBeVisible();
@@ -61,7 +62,7 @@ test("offers an endorsed guide's package when no slot is free", async ({ api, ap
   await guide.put(`/guides/${endorsed.profile.slug}/endorsement`);
   await openPackage(app, await createPackage(guide, { schedule_rules: [] }));
 
-  await getButton(page, /^Evening hatch/).click();
+  await pressButton(page, /^Evening hatch/);
 
   await expect(page.getByText('Guided by Sam Ortega')).toBeVisible();
 });
@@ -70,7 +71,7 @@ test("shares the package's public link", async ({ api, app, page }) => {
   const tripPackage = await createPackage(await createGuide(api));
   await openPackage(app, tripPackage);
 
-  await getButton(page, 'Share this trip').click();
+  await pressButton(page, 'Share this trip');
 
   await expect(app.systemNotice).toContainText(`/p/${tripPackage.id}`);
 });

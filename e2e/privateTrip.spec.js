@@ -1,6 +1,7 @@
 const { test, expect, createPackage, listSlots } = require('./support');
-const { createOffer, openCheckout, pressButton, submitCard } = require('./support/bookingSteps');
+const { createOffer, openCheckout, submitCard } = require('./support/bookingSteps');
 const { openCalendarDate } = require('./support/calendar');
+const { pressButton } = require('./support/steps');
 
 test('booking a full-day private trip closes its spare seats and the overlapping half day', async ({
   api,

@@ -5,9 +5,9 @@ const {
   getLatestPayment,
   openBooking,
   openCheckout,
-  pressButton,
   submitCard,
 } = require('./support/bookingSteps');
+const { pressButton } = require('./support/steps');
 
 const REQUEST_PACKAGE = { booking_mode: 'request' };
 const REQUEST_TIMEOUT_SECONDS = 48 * 60 * 60;

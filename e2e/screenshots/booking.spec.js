@@ -11,9 +11,9 @@ const {
   createOffer,
   openBooking,
   openCheckout,
-  pressButton,
   submitCard,
 } = require('../support/bookingSteps');
+const { captureSheet, captureWhenVisible, closeSheet, pressButton } = require('../support/steps');
 
 const KAYAK_PACKAGE = {
   title: 'Emerald Lake by kayak',
@@ -22,22 +22,6 @@ const KAYAK_PACKAGE = {
   meeting_point_directions: 'Look for the orange kayak trailer.',
   equipment_notes: 'Water, sun hat, shoes that can get wet',
 };
-
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, name);
-}
-
-async function captureSheet(page, buttonName, name) {
-  await pressButton(page, buttonName);
-  await page.getByRole('dialog').waitFor();
-  await captureScreen(page, name);
-}
-
-async function closeSheet(page) {
-  await pressButton(page, 'Close');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
 
 test('checkout', async ({ page, api, app }) => {
   const offer = await createOffer(api, KAYAK_PACKAGE);
@@ -176,4 +160,16 @@ test('long title', async ({ page, api, app }) => {
   await pressButton(page, /^Pay/);
   await submitCard(app);
   await captureWhenVisible(page, 'You’re booked!', 'client-booking-long-title');
+
+  await pressButton(page, 'Back');
+  await captureWhenVisible(page, 'Upcoming', 'my-trips-long-title');
+
+  const [booking] = (await offer.client.get('/me/bookings')).items;
+  await openBooking(app, offer.guide, booking);
+  await captureWhenVisible(page, 'Guest list', 'guide-booking-long-title');
+  await pressButton(page, 'Guest list');
+  await captureWhenVisible(page, 'Checked in', 'guest-list-long-title');
+
+  await app.restart('/b/unknown');
+  await captureWhenVisible(page, 'We can’t find this booking', 'booking-not-found');
 });

@@ -10,6 +10,13 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
+const {
+  captureSheet,
+  captureWhenVisible,
+  closeSheet,
+  holdResponses,
+  pressButton,
+} = require('../support/steps');
 
 const KAYAK_TITLE = 'Emerald Lake by kayak';
 
@@ -55,23 +62,16 @@ async function openBusyDay({ api, app, page }) {
   await expect(page.getByText('Eli Moss')).toBeVisible();
 }
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function captureSheet(page, buttonName, name) {
-  await pressButton(page, buttonName);
-  const dialog = page.getByRole('dialog');
-  await expect(dialog).toBeVisible();
-  await expect(dialog.getByRole('progressbar')).toHaveCount(0);
-  await captureScreen(page, name);
-  await dialog.getByRole('button', { name: 'Close' }).click();
-  await expect(dialog).toBeHidden();
+async function captureAndCloseSheet(page, buttonName, name) {
+  await captureSheet(page, buttonName, name);
+  await closeSheet(page);
 }
 
 test('the seeded calendar and its search', async ({ api, app, page }) => {
   await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
   await expect(page.getByRole('button', { name: 'Add a departure' })).toBeVisible();
   await captureScreen(page, 'calendar-today');
-  await captureSheet(page, /go to a date/, 'calendar-month');
+  await captureAndCloseSheet(page, /go to a date/, 'calendar-month');
 
   await pressButton(page, 'Search bookings');
   await page.getByRole('searchbox').fill('jo');
@@ -85,20 +85,20 @@ test('the seeded calendar and its search', async ({ api, app, page }) => {
 test('a busy day and its sheets', async ({ api, app, page }) => {
   await openBusyDay({ api, app, page });
   await captureScreen(page, 'calendar-day');
-  await captureSheet(page, /Trailer repair/, 'calendar-unblock');
-  await captureSheet(page, 'Add a departure', 'calendar-add-slot');
+  await captureAndCloseSheet(page, /Trailer repair/, 'calendar-unblock');
+  await captureAndCloseSheet(page, 'Add a departure', 'calendar-add-slot');
 
   await pressButton(page, 'Block time');
   await page.getByRole('switch', { name: 'All day' }).click();
   await captureScreen(page, 'calendar-block-time');
-  await captureSheet(page, 'Block this time', 'calendar-blocked-bookings');
+  await captureAndCloseSheet(page, 'Block this time', 'calendar-blocked-bookings');
 
-  await captureSheet(page, 'Cancel this day', 'calendar-cancel-day');
+  await captureAndCloseSheet(page, 'Cancel this day', 'calendar-cancel-day');
   await pressButton(page, 'Cancel this day');
   await pressButton(page, /^Cancel and refund/);
   await expect(page.getByRole('dialog', { name: 'Day cancelled' })).toBeVisible();
   await captureScreen(page, 'calendar-cancel-day-result');
-  await pressButton(page, 'Close');
+  await closeSheet(page);
   await captureScreen(page, 'calendar-cancelled-day');
 });
 
@@ -107,11 +107,11 @@ test('the guest list and its sheets', async ({ api, app, page }) => {
   await pressButton(page, new RegExp(`^${KAYAK_TITLE}`));
   await page.getByRole('checkbox', { name: 'Check in Jo Park' }).click();
   await captureScreen(page, 'guest-list');
-  await captureSheet(page, /^Eli Moss · 2/, 'guest-list-guest');
-  await captureSheet(page, 'Edit', 'guest-list-edit');
-  await captureSheet(page, /^Move this departure/, 'guest-list-move');
-  await captureSheet(page, /^Message everyone/, 'guest-list-message');
-  await captureSheet(page, 'Cancel and refund everyone', 'guest-list-cancel');
+  await captureAndCloseSheet(page, /^Eli Moss · 2/, 'guest-list-guest');
+  await captureAndCloseSheet(page, 'Edit', 'guest-list-edit');
+  await captureAndCloseSheet(page, /^Move this departure/, 'guest-list-move');
+  await captureAndCloseSheet(page, /^Message everyone/, 'guest-list-message');
+  await captureAndCloseSheet(page, 'Cancel and refund everyone', 'guest-list-cancel');
 
   await api.post('/dev/payment-faults', { method: 'createRefund', kind: 'rejected' });
   await pressButton(page, 'Cancel and refund everyone');
@@ -131,6 +131,20 @@ test('a new guide', async ({ api, app, page }) => {
   await openCalendarDate(page, getDateFromToday(3));
   await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeVisible();
   await captureScreen(page, 'calendar-without-payouts');
+});
+
+test('an empty calendar', async ({ api, app, page }) => {
+  const guide = await createGuide(api);
+  await createPackage(guide, { schedule_rules: [] });
+  const releaseResponses = await holdResponses(page, /\/me\/calendar\?/);
+  await app.open({ as: guide });
+  await captureScreen(page, 'calendar-loading');
+
+  releaseResponses();
+  await expect(page.getByRole('button', { name: 'Add a departure' })).toBeVisible();
+  await app.openTab(/Inbox/);
+  await page.getByText('Requests', { exact: true }).click();
+  await captureWhenVisible(page, 'No requests waiting', 'requests-empty');
 });
 
 test('the calendar offline', async ({ api, app, page }) => {

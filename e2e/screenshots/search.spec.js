@@ -7,25 +7,17 @@ const {
   SEED_GUIDE_EMAIL,
   test,
 } = require('../support');
+const { getButton, holdResponses, pressButton } = require('../support/steps');
 
 const WHITEFISH = { latitude: 48.4, longitude: -114.31 };
 const SEARCH_URL_PATTERN = /\/packages(\?|$)/;
 const LONG_TITLE =
   'Sunrise to sunset on the upper Flathead: rafting, fly fishing and a riverside dinner for the family';
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getFirstCard = (page) => page.getByTestId('package-card').first();
 
 async function findPackageId(api, text) {
   return (await api.get(`/packages?q=${encodeURIComponent(text)}`)).items[0].id;
-}
-
-/** Delays the matching requests until the returned function is called. */
-async function holdResponses(page, urlPattern) {
-  let respond;
-  const release = new Promise((resolve) => (respond = resolve));
-  await page.route(urlPattern, (route) => release.then(() => route.continue()));
-  return respond;
 }
 
 async function swipeLeft(page, locator) {
@@ -48,15 +40,15 @@ test.describe('with location', () => {
     await expect(page.getByText('Guides in your area')).toBeVisible();
     await captureScreen(page, 'search-explore');
 
-    await getButton(page, 'Any date').click();
+    await pressButton(page, 'Any date');
     await expect(page.getByRole('dialog')).toBeVisible();
     await captureScreen(page, 'search-date-sheet');
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
 
-    await getButton(page, 'People').click();
+    await pressButton(page, 'People');
     await expect(getButton(page, 'Show trips')).toBeVisible();
     await captureScreen(page, 'search-party-sheet');
-    await getButton(page, 'Show trips').click();
+    await pressButton(page, 'Show trips');
 
     await page.getByRole('searchbox').fill('fishng');
     await expect(page.getByText('Showing results for')).toBeVisible();
@@ -70,13 +62,13 @@ test.describe('with location', () => {
   test('the map', async ({ app, page }) => {
     await app.open({ mode: 'client' });
     await expect(getFirstCard(page)).toBeVisible();
-    await getButton(page, 'Map').click();
-    await getButton(page, /^Emerald Lake by kayak, \$/).click();
+    await pressButton(page, 'Map');
+    await pressButton(page, /^Emerald Lake by kayak, \$/);
     await getButton(page, 'Zoom out').dispatchEvent('click');
     await expect(getButton(page, 'Search this area')).toBeVisible();
     await captureScreen(page, 'search-map');
 
-    await getButton(page, 'Search this area').click();
+    await pressButton(page, 'Search this area');
     await page.getByRole('searchbox').fill('fado');
     await expect(page.getByText('No trips here')).toBeVisible();
     await captureScreen(page, 'search-map-empty');
@@ -86,12 +78,12 @@ test.describe('with location', () => {
     await app.open({ as: await api.signIn(SEED_CLIENT_EMAIL) });
     await page.getByRole('searchbox').fill('emerald');
     await expect(page.getByTestId('package-card')).toHaveCount(1);
-    const respond = await holdResponses(page, /\/packages\/[\w-]+$/);
+    const releaseResponses = await holdResponses(page, /\/packages\/[\w-]+$/);
     await getFirstCard(page).click();
     await expect(page.getByText('Checking times…')).toBeVisible();
     await captureScreen(page, 'search-detail-loading');
 
-    respond();
+    releaseResponses();
     await expect(page.getByText('Pick a time')).toBeVisible();
     await captureScreen(page, 'search-detail');
 
@@ -100,7 +92,7 @@ test.describe('with location', () => {
     await page.getByRole('slider').click();
     await expect(getButton(page, 'Close')).toBeVisible();
     await captureScreen(page, 'search-photo-viewer');
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
 
     await scrollToCenter(page.getByText('Open in Maps'));
     await captureScreen(page, 'search-detail-meeting-point');
@@ -115,12 +107,12 @@ test.describe('with location', () => {
 });
 
 test('Explore without location', async ({ app, page }) => {
-  const respond = await holdResponses(page, SEARCH_URL_PATTERN);
+  const releaseResponses = await holdResponses(page, SEARCH_URL_PATTERN);
   await app.open({ mode: 'client' });
   await expect(page.getByText('Location is off')).toBeVisible();
   await captureScreen(page, 'search-loading');
 
-  respond();
+  releaseResponses();
   await expect(getFirstCard(page)).toBeVisible();
   await captureScreen(page, 'search-location-off');
 
@@ -128,6 +120,17 @@ test('Explore without location', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'Fishing' }).click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'search-error');
+});
+
+test('an empty marketplace', async ({ app, page }) => {
+  await page.route(SEARCH_URL_PATTERN, async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), items: [], next_cursor: null };
+    await route.fulfill({ response, json });
+  });
+  await app.open({ mode: 'client' });
+  await expect(getButton(page, 'Check again')).toBeVisible();
+  await captureScreen(page, 'search-no-trips');
 });
 
 test('a package that cannot be booked', async ({ api, app, page }) => {

@@ -5,6 +5,7 @@ const {
   getDateFromToday,
   listSlots,
 } = require('./factories');
+const { pressButton } = require('./steps');
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -29,10 +30,6 @@ async function createOffer(api, packageFields, guideFields) {
 async function createBookedOffer(api, packageFields) {
   const offer = await createOffer(api, packageFields);
   return { ...offer, booking: await createBooking(offer.client, { slot: offer.slot }) };
-}
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 /** Opens Checkout for the package's first free slot, as `client` or as a visitor. */
@@ -69,6 +66,5 @@ module.exports = {
   getLatestPayment,
   openBooking,
   openCheckout,
-  pressButton,
   submitCard,
 };

@@ -23,4 +23,4 @@ async function openCalendarDate(page, localDate) {
   await pickDate(page.getByRole('dialog', { name: 'Go to a date' }), localDate);
 }
 
-module.exports = { openCalendarDate, pickDate };
+module.exports = { formatDate, openCalendarDate, pickDate };

@@ -31,4 +31,19 @@ async function captureSheet(page, buttonName, name) {
   await captureScreen(page, name);
 }
 
-module.exports = { captureSheet, captureWhenVisible, closeSheet, getButton, pressButton };
+/** Delays the matching requests until the returned function is called. */
+async function holdResponses(page, urlPattern) {
+  let releaseResponses;
+  const release = new Promise((resolve) => (releaseResponses = resolve));
+  await page.route(urlPattern, (route) => release.then(() => route.continue()));
+  return releaseResponses;
+}
+
+module.exports = {
+  captureSheet,
+  captureWhenVisible,
+  closeSheet,
+  getButton,
+  holdResponses,
+  pressButton,
+};

@@ -105,10 +105,11 @@ CREATE INDEX ON package_search (guide_id);
 CREATE INDEX ON package_search USING gist (location);
 CREATE INDEX ON package_search USING gist (category, location);
 CREATE INDEX ON package_search USING gist (location, search_vector tsvector_ops (siglen = 256));
-CREATE INDEX ON package_search (quality_rank, id);
-CREATE INDEX ON package_search (category, quality_rank, id);
+-- With the position, a scan for a crowded map area skips the other packages within the index.
+CREATE INDEX ON package_search (quality_rank, id, lat, lng);
+CREATE INDEX ON package_search (category, quality_rank, id, lat, lng);
 CREATE INDEX ON package_search (normalized_title, quality_rank, id);
-CREATE INDEX ON package_search (lat, lng);
+CREATE INDEX ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng);
 CREATE INDEX ON package_search (capacity);
 CREATE INDEX ON package_search USING gin (headline_vector) WITH (fastupdate = off);
 CREATE INDEX ON package_search USING gin (search_vector) WITH (fastupdate = off);

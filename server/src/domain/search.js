@@ -3,7 +3,6 @@ import { decodeCursor, encodeCursor } from './pagination.js';
 
 export const MAX_SEARCH_DEPTH = 2000;
 export const MAX_WORD_VARIANTS = 12;
-const RARE_WORD_PACKAGE_COUNT = 500;
 
 /** Returns the named query parameters, which come all together or not at all. */
 function readParameterGroup(query, names) {
@@ -80,13 +79,18 @@ function isMatchedByInflectionOnly({ word, correction, variants }) {
   );
 }
 
-function isRareWord({ variants, package_count }) {
-  return variants.length <= MAX_WORD_VARIANTS && package_count <= RARE_WORD_PACKAGE_COUNT;
+/** Assumes that the words occur independently. A common prefix has no count, and narrows nothing. */
+function estimateMatchCount(words) {
+  const countedWords = words.filter((word) => word.variants.length <= MAX_WORD_VARIANTS);
+  if (countedWords.length === 0) return Infinity;
+  const counts = countedWords.map((word) => word.package_count);
+  const totalCount = Math.max(words[0].total_package_count, ...counts, 1);
+  return counts.reduce((estimate, count) => (estimate * count) / totalCount, totalCount);
 }
 
 /**
- * Turns the rows of lookUpSearchWords into a `tsquery` that requires every word, and the normalized
- * `text`. Stop words count only when the text has no other word.
+ * Turns the rows of lookUpSearchWords into a `tsquery` that requires every word, the normalized `text`
+ * and an estimated `matchCount`. Stop words count only when the text has no other word.
  */
 export function createKeywordQuery(words) {
   const contentWords = words.filter((word) => !word.is_stop_word);
@@ -96,6 +100,6 @@ export function createKeywordQuery(words) {
     text: words.map((row) => row.correction ?? row.word).join(' '),
     isCorrected: words.some((word) => word.correction),
     hasInflectionOnlyMatch: words.some(isMatchedByInflectionOnly),
-    isRare: requiredWords.some(isRareWord),
+    matchCount: estimateMatchCount(requiredWords),
   };
 }

@@ -1,4 +1,5 @@
 import { queryRow } from './rows.js';
+import { CANDIDATE_FILTERS, chooseCandidateFilter } from './searchCandidates.js';
 import {
   buildBestRatedQuery,
   buildBlockedIds,
@@ -15,30 +16,13 @@ import { createParameters, prepareStatement } from './statements.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
-const FEW_OPEN_SLOT_COUNT = 1000;
 
+/** The index on quality_rank answers this form, and the index on the point answers the candidates'. */
 function buildAreaCondition(bind, { north, south, east, west }) {
   const crossesAntimeridian = west > east;
   return `entry.lat BETWEEN ${bind(south, 'float8')} AND ${bind(north, 'float8')}
     AND (entry.lng >= ${bind(west, 'float8')} ${crossesAntimeridian ? 'OR' : 'AND'}
       entry.lng <= ${bind(east, 'float8')})`;
-}
-
-function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
-  return `SELECT package_id FROM slots
-    WHERE local_date = ${bind(date, 'date')} AND starts_at > ${bind(now, 'timestamptz')}
-      AND seats_open > 0 AND seats_open >= ${bind(partySize, 'int')}`;
-}
-
-/**
- * Whether so few slots meet the date and party size that a search should start from them. A scan
- * in result order would otherwise probe most packages before it filled a page.
- */
-export async function hasFewOpenSlots(connection, search) {
-  const { values, bind } = createParameters();
-  const text = `${buildOpenSlotsQuery(bind, search)} ORDER BY seats_open
-    OFFSET ${FEW_OPEN_SLOT_COUNT} LIMIT 1`;
-  return !(await queryRow(connection, prepareStatement(text, values)));
 }
 
 function buildFilterCondition(bind, search) {
@@ -54,16 +38,38 @@ function buildFilterCondition(bind, search) {
 
 /**
  * Relevance is three tiers, each best rated first: the exact title, a match in the headline (title,
- * keywords and category), and any other match. A tier runs only if the one before left room.
+ * keywords and category), and any other match.
  */
-function buildRelevanceQuery(bind, scan, { text, tsquery }) {
+function buildTierConditions(bind, { text, tsquery }) {
   const title = bind(text, 'text');
   const query = bind(tsquery, 'tsquery');
-  const tierConditions = [
+  return [
     `entry.normalized_title = ${title}`,
     `entry.headline_vector @@ ${query} AND entry.normalized_title <> ${title}`,
     `entry.search_vector @@ ${query} AND NOT entry.headline_vector @@ ${query}`,
   ];
+}
+
+/** Sorts a few candidates by relevance in one pass. */
+function buildRelevanceSort(bind, { columns, source, condition, after, rowCount }, tierConditions) {
+  const tierCases = tierConditions.map(
+    (tierCondition, tier) => `WHEN ${tierCondition} THEN ${tier}`,
+  );
+  const afterCondition = after
+    ? `(tier, sort_value, id) > (${bind(after.tier, 'bigint')},
+        ${bind(after.sortValue, 'float8')}, ${bind(after.id, 'uuid')})`
+    : 'true';
+  return `
+    SELECT * FROM (
+      SELECT ${columns}, CASE ${tierCases.join(' ')} END AS tier, entry.quality_rank AS sort_value
+      FROM ${source} WHERE ${condition}
+    ) candidates
+    WHERE tier IS NOT NULL AND ${afterCondition}
+    ORDER BY tier, sort_value, id LIMIT ${rowCount}`;
+}
+
+/** Scans each tier in result order. A tier runs only if the one before left room. */
+function buildRelevanceScan(bind, scan, tierConditions) {
   const { after, rowCount } = scan;
   const tierQueries = tierConditions.map((tierCondition, tier) => {
     const isServed = tier < after?.tier;
@@ -81,6 +87,20 @@ function buildRelevanceQuery(bind, scan, { text, tsquery }) {
     SELECT * FROM tier_2 ORDER BY tier, sort_value, id LIMIT ${rowCount}`;
 }
 
+/** Whether the best index depends on how common the values are, so that no plan can be reused. */
+function needsCustomPlan({ candidateFilter, position, area, keywords, category, partySize, date }) {
+  if (candidateFilter) return false;
+  if (keywords) return Boolean(!position || area || category || partySize);
+  return Boolean(partySize && !date);
+}
+
+function buildKeywordCondition(bind, search) {
+  if (!search.keywords) return 'true';
+  const query = bind(search.keywords.tsquery, 'tsquery');
+  // The sub-select hides the value from the planner, which then reuses one plan.
+  return `entry.search_vector @@ ${needsCustomPlan(search) ? query : `(SELECT ${query})`}`;
+}
+
 function buildMatchQuery(bind, search, availability) {
   const { position, area, keywords, after, limit } = search;
   const scan = {
@@ -92,24 +112,18 @@ function buildMatchQuery(bind, search, availability) {
     rowCount: Math.ceil(limit / ROW_COUNT_STEP) * ROW_COUNT_STEP + 1,
   };
   if (position && !area) {
-    const match = keywords ? `entry.search_vector @@ ${bind(keywords.tsquery, 'tsquery')}` : 'true';
-    const condition = `${scan.condition} AND ${match}`;
+    const condition = `${scan.condition} AND ${buildKeywordCondition(bind, search)}`;
     return buildNearestQuery(bind, { ...scan, condition, position });
   }
-  return keywords ? buildRelevanceQuery(bind, scan, keywords) : buildBestRatedQuery(bind, scan);
+  if (!keywords) return buildBestRatedQuery(bind, scan);
+  const buildRelevanceQuery = search.candidateFilter ? buildRelevanceSort : buildRelevanceScan;
+  return buildRelevanceQuery(bind, scan, buildTierConditions(bind, keywords));
 }
 
-/** A filter that few rows meet is applied first, and its rows are sorted. */
 function buildEntries(bind, search) {
-  if (search.keywords?.isRare) {
-    const match = `search_vector @@ ${bind(search.keywords.tsquery, 'tsquery')}`;
-    return buildFencedSource('package_search', match);
-  }
-  if (search.hasFewOpenSlots) {
-    const match = `id = ANY (ARRAY(${buildOpenSlotsQuery(bind, search)}))`;
-    return buildFencedSource('package_search', match);
-  }
-  return 'package_search entry';
+  if (!search.candidateFilter) return 'package_search entry';
+  const match = CANDIDATE_FILTERS[search.candidateFilter](bind, search);
+  return buildFencedSource('package_search', match);
 }
 
 /** A date or party size needs a slot to match. Otherwise slots are read for the page's rows only. */
@@ -151,16 +165,14 @@ function buildPackageSearch(search) {
       SELECT *, row_number() OVER (ORDER BY tier, sort_value, id)
       FROM (${buildMatchQuery(bind, search, availability)}) matches
     ) entry`;
-  // The best index for these filters depends on how common their values are, so they are planned
-  // for each request.
-  const dependsOnValues = search.keywords || search.area || (search.partySize && !search.date);
-  return dependsOnValues ? { text, values } : prepareStatement(text, values);
+  return needsCustomPlan(search) ? { text, values } : prepareStatement(text, values);
 }
 
 /**
  * Returns one row: `cards` and `guide_cards` as comma-separated JSON objects (null when there are
  * none), `has_more_rows`, and the sort key of the page's last row.
  */
-export function findPackageSearchPage(connection, search) {
-  return queryRow(connection, buildPackageSearch(search));
+export async function findPackageSearchPage(connection, search) {
+  const candidateFilter = await chooseCandidateFilter(connection, search);
+  return queryRow(connection, buildPackageSearch({ ...search, candidateFilter }));
 }

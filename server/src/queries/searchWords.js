@@ -4,14 +4,15 @@ import { queryRow, queryRows } from './rows.js';
  * Returns a row for each word of `text`, in order. It has a `correction` when no word of the
  * vocabulary starts with it or, unless `correctsInflections`, shares its stem. `variants` are the
  * completions (at most `maxVariantCount + 1`) and inflections of the word or its correction, and
- * `package_count` is their total.
+ * `package_count` is their total. `total_package_count` is PostgreSQL's estimate for all packages.
  */
 export function lookUpSearchWords(connection, text, { maxVariantCount, correctsInflections }) {
   // The sub-selects hide the values from the planner, which then reuses one plan.
   return queryRows(connection, {
     name: 'look_up_search_words',
     text: `
-      SELECT typed.word, typed_stem IS NULL AS is_stop_word, correction.word AS correction, found.*
+      SELECT typed.word, typed_stem IS NULL AS is_stop_word, correction.word AS correction, found.*,
+        (SELECT reltuples FROM pg_class WHERE oid = 'package_search'::regclass) AS total_package_count
       FROM unnest((SELECT split_search_words($1))) WITH ORDINALITY typed (word, word_index)
       CROSS JOIN LATERAL (SELECT (ts_lexize('english_stem', typed.word))[1] AS typed_stem) stemmed
       LEFT JOIN LATERAL (

@@ -8,7 +8,7 @@ import {
   readPosition,
 } from '../domain/search.js';
 import { listDirectoryGuides } from '../queries/guideSearch.js';
-import { findPackageSearchPage, hasFewOpenSlots } from '../queries/packageSearch.js';
+import { findPackageSearchPage } from '../queries/packageSearch.js';
 import { lookUpSearchWords, rebuildSearchWords, splitSearchWords } from '../queries/searchWords.js';
 import { getCardOptions } from './packageCards.js';
 
@@ -40,8 +40,6 @@ export async function searchPackages(context, user, query) {
     date: query.date,
     partySize: query.party_size,
   };
-  if (search.date) search.hasFewOpenSlots = await hasFewOpenSlots(context.database, search);
-
   const { page, correctedText } = await findPageForText(context.database, search, query.q);
   const nextCursor = page.has_more_rows ? createNextCursor(pageRequest, page) : null;
   return (

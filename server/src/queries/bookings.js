@@ -61,7 +61,11 @@ export function listSlotBookings(connection, slotIds) {
 
 /** Returns the table's columns only, without those that findBooking joins. */
 export function findBookingByCheckout(connection, checkoutId) {
-  return queryRow(connection, 'SELECT * FROM bookings WHERE checkout_id = $1', [checkoutId]);
+  return queryRow(connection, {
+    name: 'find_booking_by_checkout',
+    text: 'SELECT * FROM bookings WHERE checkout_id = $1',
+    values: [checkoutId],
+  });
 }
 
 export function insertBooking(connection, values) {

@@ -5,7 +5,11 @@ export function insertCheckout(connection, values) {
 }
 
 export function findCheckout(connection, checkoutId) {
-  return queryRow(connection, 'SELECT * FROM checkouts WHERE id = $1', [checkoutId]);
+  return queryRow(connection, {
+    name: 'find_checkout',
+    text: 'SELECT * FROM checkouts WHERE id = $1',
+    values: [checkoutId],
+  });
 }
 
 export function updateCheckout(connection, checkoutId, values) {

@@ -4,7 +4,11 @@ export const USER_COLUMNS = `
   users.*, EXISTS (SELECT FROM guide_profiles WHERE user_id = users.id) AS has_guide_profile`;
 
 export function findUser(connection, userId) {
-  return queryRow(connection, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+  return queryRow(connection, {
+    name: 'find_user',
+    text: `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
+    values: [userId],
+  });
 }
 
 export function findUserByEmail(connection, email) {
@@ -24,9 +28,10 @@ export function updateUser(connection, userId, values) {
 
 /** True when either user has blocked the other. */
 export async function hasBlockBetween(connection, userId, otherUserId) {
-  const { rowCount } = await connection.query(
-    'SELECT FROM user_blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1))',
-    [userId, otherUserId],
-  );
+  const { rowCount } = await connection.query({
+    name: 'has_block_between',
+    text: 'SELECT FROM user_blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1))',
+    values: [userId, otherUserId],
+  });
   return rowCount > 0;
 }

@@ -1,4 +1,4 @@
-import { enqueueJob } from '../queries/jobs.js';
+import { enqueueJobs } from '../queries/jobs.js';
 import { findNotificationForDelivery, insertNotification } from '../queries/notifications.js';
 import { renderNotificationEmail } from '../views/emails/notification.js';
 import { hasNotificationText, renderNotificationText } from '../views/notificationText.js';
@@ -40,11 +40,9 @@ export async function queueNotification({ clock, notifier }, connection, event) 
   if (!notification) return;
 
   // One job for each channel, so that retrying one does not repeat the other.
-  const payload = { notification_id: notification.id };
-  await enqueueJob(connection, 'send_notification_email', payload);
-  if (notification.user_id && notifier) {
-    await enqueueJob(connection, 'send_notification_push', payload);
-  }
+  const taskNames = ['send_notification_email'];
+  if (notification.user_id && notifier) taskNames.push('send_notification_push');
+  await enqueueJobs(connection, taskNames, { notification_id: notification.id });
 }
 
 /** A retry can come hours later, when a reminder or a prompt may no longer apply. */

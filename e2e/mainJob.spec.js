@@ -1,5 +1,6 @@
-const { test, expect, createGuide, createPackage } = require('./support');
-const { submitCard } = require('./support/bookingSteps');
+const { test, expect } = require('./support');
+const { createOffer, submitCard } = require('./support/bookingSteps');
+const { openCalendarDate } = require('./support/calendar');
 const { pressButton } = require('./support/steps');
 
 test.use({ hasOwnDatabase: true });
@@ -9,9 +10,9 @@ test('a client goes from Explore to a paid booking that the guide sees in Calend
   app,
   page,
 }) => {
-  const guide = await createGuide(api);
-  await createPackage(guide, { title: 'Evening hatch on the Gallatin' });
-  const client = await api.createUser({ name: 'Sam Okafor' });
+  const { guide, client, slot } = await createOffer(api, {
+    title: 'Evening hatch on the Gallatin',
+  });
 
   await app.open({ as: client });
   await pressButton(page, /Evening hatch on the Gallatin/);
@@ -20,10 +21,8 @@ test('a client goes from Explore to a paid booking that the guide sees in Calend
   await submitCard(app);
   await expect(page.getByText('You’re booked!')).toBeVisible();
 
-  const [booking] = (await client.get('/me/bookings')).items;
-  // Calendar opens on the device's date, and the first slot can be today's or tomorrow's.
-  await page.clock.setSystemTime(new Date(booking.starts_at));
   await app.open({ as: guide });
-  await pressButton(page, /^Sam Okafor.*Paid/);
+  await openCalendarDate(page, slot.local_date);
+  await pressButton(page, /^Jo Rivera.*Paid/);
   await expect(page.getByText('Paid $50.00')).toBeVisible();
 });

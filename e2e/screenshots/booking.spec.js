@@ -16,7 +16,7 @@ const {
 const { captureSheet, captureWhenVisible, closeSheet, pressButton } = require('../support/steps');
 
 const KAYAK_PACKAGE = {
-  title: 'Emerald Lake by kayak',
+  title: 'Hyalite Lake by kayak',
   category: 'paddling',
   meeting_point_name: 'North boat ramp',
   meeting_point_directions: 'Look for the orange kayak trailer.',

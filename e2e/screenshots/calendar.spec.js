@@ -18,7 +18,7 @@ const {
   pressButton,
 } = require('../support/steps');
 
-const KAYAK_TITLE = 'Emerald Lake by kayak';
+const KAYAK_TITLE = 'Hyalite Lake by kayak';
 
 /** A day with card, cash and requested bookings, a closed slot and a time block. */
 async function createBusyDay(api) {

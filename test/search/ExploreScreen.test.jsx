@@ -24,7 +24,7 @@ afterEach(() => {
 });
 
 describe('location', () => {
-  it('sends one search, with the position, when permission is granted', async () => {
+  test('sends one search, with the position, when permission is granted', async () => {
     const explore = await renderExplore({ location: withPermission('granted') });
 
     await findCard();
@@ -32,7 +32,7 @@ describe('location', () => {
     expect(listSearchParams(explore)).toEqual([BOZEMAN]);
   });
 
-  it('searches nearby after "Turn on" is accepted', async () => {
+  test('searches nearby after "Turn on" is accepted', async () => {
     const explore = await renderExplore();
     await findCard();
 
@@ -41,7 +41,7 @@ describe('location', () => {
     await waitFor(() => expect(listSearchParams(explore).at(-1)).toEqual(BOZEMAN));
   });
 
-  it('opens the settings when permission is blocked', async () => {
+  test('opens the settings when permission is blocked', async () => {
     const { services } = await renderExplore({ location: withPermission('blocked') });
     await findCard();
 
@@ -50,7 +50,7 @@ describe('location', () => {
     expect(services.links.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('says so when the position cannot be read', async () => {
+  test('says so when the position cannot be read', async () => {
     const getPosition = () => Promise.reject(new Error('location services are off'));
 
     await renderExplore({ location: withPermission('granted', { getPosition }) });
@@ -59,7 +59,7 @@ describe('location', () => {
     expect(screen.getByText('We can’t find you')).toBeOnTheScreen();
   });
 
-  it('shows results when the position does not arrive in time', async () => {
+  test('shows results when the position does not arrive in time', async () => {
     jest.useFakeTimers();
     const getPosition = () => new Promise(() => {});
     await renderExplore({ location: withPermission('granted', { getPosition }) });
@@ -71,7 +71,7 @@ describe('location', () => {
 });
 
 describe('the result list', () => {
-  it('sends one search for several quick keystrokes', async () => {
+  test('sends one search for several quick keystrokes', async () => {
     const explore = await renderExplore();
     await findCard();
 
@@ -82,7 +82,7 @@ describe('the result list', () => {
     await waitFor(() => expect(listSearchParams(explore)).toEqual([{}, { q: 'kayak' }]));
   });
 
-  it('opens Package Detail from a card', async () => {
+  test('opens Package Detail from a card', async () => {
     const { getLastNavigation } = await renderExplore();
 
     fireEvent.press(await findCard());
@@ -93,7 +93,7 @@ describe('the result list', () => {
     });
   });
 
-  it('clears the search from the empty state', async () => {
+  test('clears the search from the empty state', async () => {
     await renderExplore({ response: ({ params }) => createSearchPage(params.q ? [] : undefined) });
     fireEvent.changeText(screen.getByLabelText('Search trips'), 'zeppelin');
 
@@ -103,7 +103,7 @@ describe('the result list', () => {
     expect(screen.getByLabelText('Search trips')).toHaveDisplayValue('');
   });
 
-  it('searches again from an empty marketplace', async () => {
+  test('searches again from an empty marketplace', async () => {
     const response = jest.fn(() => createSearchPage()).mockReturnValueOnce(createSearchPage([]));
     await renderExplore({ response });
 
@@ -112,7 +112,7 @@ describe('the result list', () => {
     expect(await findCard()).toBeOnTheScreen();
   });
 
-  it('offers Retry when the search fails', async () => {
+  test('offers Retry when the search fails', async () => {
     await renderExplore({ response: NETWORK_FAILURE });
 
     expect(await screen.findByText('Retry')).toBeOnTheScreen();
@@ -120,7 +120,7 @@ describe('the result list', () => {
 });
 
 describe('the map', () => {
-  it('is not offered without a map key', async () => {
+  test('is not offered without a map key', async () => {
     await renderExplore({ map: { isAvailable: false } });
 
     await findCard();
@@ -128,7 +128,7 @@ describe('the map', () => {
     expect(screen.queryByText('Map')).not.toBeOnTheScreen();
   });
 
-  it('leads back to the list when its tiles do not load', async () => {
+  test('leads back to the list when its tiles do not load', async () => {
     jest.useFakeTimers();
     await renderExplore();
     fireEvent.press(screen.getByText('Map'));
@@ -139,7 +139,7 @@ describe('the map', () => {
     expect(await findCard()).toBeOnTheScreen();
   });
 
-  it('shows every package at a shared pin', async () => {
+  test('shows every package at a shared pin', async () => {
     const cards = [createCard(), createCard({ id: 'package-2', title: 'Night paddle' })];
     await renderExplore({ response: createSearchPage(cards) });
     fireEvent.press(screen.getByText('Map'));

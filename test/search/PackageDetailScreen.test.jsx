@@ -36,7 +36,7 @@ function DeferredScreen(props) {
 }
 
 describe('the preselected slot', () => {
-  it.each([
+  test.each([
     ['the first free one', {}, 'one-seat'],
     ['the first with seats for the party', { partySize: 3 }, 'six-seats'],
     ['on the searched date', { date: '2027-06-13' }, 'six-seats'],
@@ -52,7 +52,7 @@ describe('the preselected slot', () => {
   });
 });
 
-it('disables booking when the chosen slot sells out', async () => {
+test('disables booking when the chosen slot sells out', async () => {
   const detail = createDetail();
   const { queryClient } = await renderDetail({ response: () => ({ ...detail }) });
   fireEvent.press(await screen.findByLabelText('Sunday, June 13'));
@@ -67,13 +67,13 @@ it('disables booking when the chosen slot sells out', async () => {
   expect(screen.getByLabelText('Book now')).toBeDisabled();
 });
 
-it('labels the button "Request" in request mode', async () => {
+test('labels the button "Request" in request mode', async () => {
   await renderDetail({ response: createDetail({ booking_mode: 'request' }) });
 
   expect(await screen.findByLabelText('Request')).toBeEnabled();
 });
 
-it("shows a search result's data before the detail arrives", async () => {
+test("shows a search result's data before the detail arrives", async () => {
   const { queryClient } = await renderDetail({
     Screen: DeferredScreen,
     response: () => new Promise(() => {}),
@@ -85,7 +85,7 @@ it("shows a search result's data before the detail arrives", async () => {
   expect(screen.getByText('Emerald Lake by kayak')).toBeOnTheScreen();
 });
 
-it('offers the owner Edit instead of booking', async () => {
+test('offers the owner Edit instead of booking', async () => {
   await renderDetail({ response: createDetail({ is_owner: true }) });
 
   await screen.findByText('Edit trip');
@@ -93,13 +93,13 @@ it('offers the owner Edit instead of booking', async () => {
   expect(screen.queryByText('Book now')).not.toBeOnTheScreen();
 });
 
-it('offers alternatives for a package that is no longer on sale', async () => {
+test('offers alternatives for a package that is no longer on sale', async () => {
   await renderDetail({ response: createErrorResponse(404, 'not_found') });
 
   expect(await screen.findByText('Swan River canoe')).toBeOnTheScreen();
 });
 
-it("opens the guide's profile", async () => {
+test("opens the guide's profile", async () => {
   const { getLastNavigation } = await renderDetail();
 
   fireEvent.press(await screen.findByText('Guided by Nora Lind'));
@@ -107,7 +107,7 @@ it("opens the guide's profile", async () => {
   expect(getLastNavigation()).toEqual({ name: 'GuideProfile', params: { slug: 'nora-lind' } });
 });
 
-it('opens the meeting point in the maps app', async () => {
+test('opens the meeting point in the maps app', async () => {
   const { services } = await renderDetail();
 
   fireEvent.press(await screen.findByText('Open in Maps'));
@@ -115,7 +115,7 @@ it('opens the meeting point in the maps app', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining('48.43,-114.36'));
 });
 
-it('asks a visitor to sign in before reporting', async () => {
+test('asks a visitor to sign in before reporting', async () => {
   const { getLastNavigation } = await renderDetail({ user: null });
 
   fireEvent.press(await screen.findByText('Report this trip'));
@@ -126,7 +126,7 @@ it('asks a visitor to sign in before reporting', async () => {
   });
 });
 
-it('opens a photo full screen', async () => {
+test('opens a photo full screen', async () => {
   const photos = [1, 2].map((number) => ({
     card_url: `card-${number}`,
     full_url: `full-${number}`,

@@ -1,7 +1,7 @@
 import { clusterCards, getRegionAround, getRegionEdges } from '../../src/lib/mapRegions';
 
 describe('getRegionAround', () => {
-  it('ignores points far from the first', () => {
+  test('ignores points far from the first', () => {
     const points = [
       { lat: 48, lng: -114 },
       { lat: 48.5, lng: -114 },
@@ -18,13 +18,13 @@ describe('getRegionAround', () => {
 });
 
 describe('getRegionEdges', () => {
-  it('wraps across the antimeridian', () => {
+  test('wraps across the antimeridian', () => {
     const region = { lat: -17, lng: 179, latDelta: 2, lngDelta: 4 };
 
     expect(getRegionEdges(region)).toEqual({ north: -16, south: -18, west: 177, east: -179 });
   });
 
-  it('stays within the world when zoomed far out', () => {
+  test('stays within the world when zoomed far out', () => {
     const region = { lat: 10, lng: 50, latDelta: 220, lngDelta: 400 };
 
     expect(getRegionEdges(region)).toEqual({ north: 90, south: -90, west: -180, east: 180 });
@@ -37,7 +37,7 @@ describe('clusterCards', () => {
     { lat: 48, lng: -114.05 },
   ];
 
-  it.each([
+  test.each([
     [1, 1],
     [0.1, 2],
   ])('in a region of %d degrees gives %d markers', (span, expectedCount) => {

@@ -29,13 +29,13 @@ async function renderResults() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('2,000 search results', () => {
-  it('mounts 4 cards at first', async () => {
+  test('mounts 4 cards at first', async () => {
     await renderResults();
 
     expect(screen.getAllByTestId('package-card')).toHaveLength(4);
   });
 
-  it('renders no card while a typed search loads', async () => {
+  test('renders no card while a typed search loads', async () => {
     const { getRenderedIds } = await renderResults();
 
     fireEvent.changeText(screen.getByLabelText('Search trips'), 'kayak');
@@ -44,7 +44,7 @@ describe('2,000 search results', () => {
     expect(getRenderedIds()).toEqual([]);
   });
 
-  it('renders 1 card when a refetch changes it', async () => {
+  test('renders 1 card when a refetch changes it', async () => {
     const { cards, queryClient, getRenderedIds } = await renderResults();
 
     cards[1] = { ...cards[1], title: 'Night paddle' };
@@ -54,7 +54,7 @@ describe('2,000 search results', () => {
     expect(getRenderedIds()).toEqual(['1']);
   });
 
-  it('renders each card once while scrolling', async () => {
+  test('renders each card once while scrolling', async () => {
     const { getRenderedIds } = await renderResults();
 
     await scrollList({ rowHeight: CARD_HEIGHT, rowCount: CARD_COUNT, offset: 5 * CARD_HEIGHT });

@@ -14,6 +14,26 @@ function getCancellationEffect(booking) {
   return booking.cancellation_refund_cents > 0 ? 'refund' : 'noRefund';
 }
 
+function getWording(booking, t) {
+  const values = { ...getNoticeValues(booking), refundCents: booking.cancellation_refund_cents };
+  // A withdrawn request is 'declined' while the sheet closes.
+  if (['pending', 'declined'].includes(booking.lifecycle_status)) {
+    return {
+      title: t('withdraw.title'),
+      message: t('withdraw.message', values),
+      confirmLabel: t('withdraw.confirm'),
+      cancelLabel: t('withdraw.keep'),
+    };
+  }
+  const effect = getCancellationEffect(booking);
+  return {
+    title: t('clientCancel.title'),
+    message: t(`clientCancel.message.${effect}`, values),
+    confirmLabel: t(`clientCancel.confirm.${effect}`, values),
+    cancelLabel: t('clientCancel.keep'),
+  };
+}
+
 function RefundSummary({ booking }) {
   const { t } = useTranslation('booking');
   const formatAmount = (amountCents) => formatMoney(amountCents, booking.currency);
@@ -39,25 +59,17 @@ function RefundSummary({ booking }) {
 /** Confirms a withdrawal, or a cancellation with its refund. `error` is an ApiError or null. */
 export default function ClientCancelSheet({ booking, error, ...sheetProps }) {
   const { t } = useTranslation('booking');
-  const isRequest = ['pending', 'declined'].includes(booking.lifecycle_status);
-  const values = { ...getNoticeValues(booking), refundCents: booking.cancellation_refund_cents };
-  const effect = getCancellationEffect(booking);
-  const section = isRequest ? 'withdraw' : 'clientCancel';
-  const suffix = isRequest ? '' : `.${effect}`;
 
   return (
     <ConfirmSheet
       isDestructive
       requiresNetwork
-      title={t(`${section}.title`)}
       subtitle={joinDetails(booking.package_title, formatZonedTime(booking))}
-      message={t(`${section}.message${suffix}`, values)}
-      confirmLabel={t(`${section}.confirm${suffix}`, values)}
-      cancelLabel={t(`${section}.keep`)}
+      {...getWording(booking, t)}
       error={error && getErrorMessage(error)}
       {...sheetProps}
     >
-      {effect === 'unpaid' ? null : <RefundSummary booking={booking} />}
+      {booking.refundable_cents > 0 ? <RefundSummary booking={booking} /> : null}
     </ConfirmSheet>
   );
 }

@@ -14,7 +14,12 @@ export default function ConfirmingPayment({ isDelayed, onOpenMyTrips }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.circle}>
-        <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.success} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('states.loading')}
+          size="large"
+          color={colors.success}
+        />
       </View>
       <View aria-live="polite" style={styles.text}>
         <Text role="heading" aria-level={2} variant="title" align="center">

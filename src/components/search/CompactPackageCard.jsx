@@ -1,15 +1,15 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatCardSummary } from '../../lib/packageCards';
 import { styles } from '../../styles/components/search/CompactPackageCard.styles';
-import { layout } from '../../styles/theme';
 import PackageRow from '../PackageRow';
 import Rating from '../Rating';
 import Price from './Price';
 
 /** A package card with a thumbnail, for the map and for alternatives. */
 export default function CompactPackageCard({ card, onPress, style }) {
-  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <PackageRow

@@ -32,7 +32,11 @@ export default function SearchField({ onSearch, isSearching, ...fieldProps }) {
   const trailing = (
     <>
       {isSearching ? (
-        <ActivityIndicator aria-label={t('states.loading')} color={colors.placeholder} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('states.loading')}
+          color={colors.placeholder}
+        />
       ) : null}
       {text ? (
         <IconButton

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
-import { Animated } from 'react-native';
+import { Animated, VirtualizedList } from 'react-native';
 
 import '../../src/locales/i18n';
 
@@ -40,6 +40,9 @@ jest.mock('expo-localization', () => ({
 jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
   start: () => value.setValue(toValue),
 }));
+
+// So would a list's timer, which has no cells to add without a layout.
+VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 60_000 };
 
 configure({ asyncUtilTimeout: 10_000 });
 

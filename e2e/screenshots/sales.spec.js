@@ -84,6 +84,11 @@ test('Add Outside Booking', async ({ api, app, page }) => {
     .getByRole('radio', { name: /^\w+day, /, disabled: false })
     .nth(1)
     .click();
+  // On some weekdays every departure overlaps a seeded booking, and none is preselected.
+  await page
+    .getByRole('radio', { name: /^\d+:\d\d/, disabled: false })
+    .first()
+    .click();
   await captureScreen(page, 'outside-booking');
 
   await page.getByLabel('Guest name').fill('Eli Moss');

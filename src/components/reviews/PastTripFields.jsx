@@ -14,7 +14,6 @@ const MAX_NAME_LENGTH = 100;
 /** The fields under `trip` that record a past outside booking. */
 export default function PastTripFields({ control, packagesQuery, onCreatePackage }) {
   const { t } = useTranslation('reviews');
-  const fieldProps = { control, rules: { required: true } };
 
   function renderFields() {
     const options = packagesQuery.items.map(({ id, title }) => ({ value: id, label: title }));
@@ -33,29 +32,32 @@ export default function PastTripFields({ control, packagesQuery, onCreatePackage
       <>
         <Banner title={t('invite.tripTitle')} message={t('invite.tripMessage')} />
         <FormField
-          {...fieldProps}
+          control={control}
           name="trip.client_name"
+          rules={{ validate: (name) => name.trim() !== '' || t('invite.clientNameRequired') }}
           label={t('invite.clientName')}
           autoCapitalize="words"
           autoComplete="off"
           maxLength={MAX_NAME_LENGTH}
         />
         <FormField
-          {...fieldProps}
+          control={control}
           name="trip.package_id"
+          rules={{ required: t('invite.packageRequired') }}
           component={SelectField}
           label={t('invite.package')}
           options={options}
         />
         <FormField
-          {...fieldProps}
+          control={control}
           name="trip.local_date"
+          rules={{ required: t('invite.dateRequired') }}
           component={DateField}
           label={t('invite.date')}
           maxDate={toLocalDate()}
         />
         <FormField
-          {...fieldProps}
+          control={control}
           name="trip.local_time"
           component={TimeField}
           label={t('invite.time')}

@@ -152,19 +152,16 @@ function buildPackageSearch(search) {
   const { values, bind } = createParameters();
   const { nextSlot, ...availability } = buildAvailability(bind, search);
   const limit = bind(search.limit, 'int');
+  // The aggregates keep the order of the sorted subquery, provided that nothing is joined to it.
   const text = `
     SELECT
-      string_agg(${buildPackageCard(bind, search, nextSlot)}, ',' ORDER BY row_number)
-        FILTER (WHERE row_number <= ${limit}) AS cards,
+      array_to_string((array_agg(${buildPackageCard(bind, search, nextSlot)}))[:${limit}], ',') AS cards,
       count(*) > ${limit} AS has_more_rows,
-      min(tier) FILTER (WHERE row_number = ${limit}) AS tier,
-      min(sort_value) FILTER (WHERE row_number = ${limit}) AS sort_value,
-      min(id::text) FILTER (WHERE row_number = ${limit}) AS id,
+      (array_agg(tier))[${limit}] AS tier,
+      (array_agg(sort_value))[${limit}] AS sort_value,
+      (array_agg(id))[${limit}] AS id,
       ${buildLocalGuidesQuery(bind, search)} AS guide_cards
-    FROM (
-      SELECT *, row_number() OVER (ORDER BY tier, sort_value, id)
-      FROM (${buildMatchQuery(bind, search, availability)}) matches
-    ) entry`;
+    FROM (${buildMatchQuery(bind, search, availability)}) entry`;
   return needsCustomPlan(search) ? { text, values } : prepareStatement(text, values);
 }
 

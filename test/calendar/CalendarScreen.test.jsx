@@ -70,7 +70,7 @@ describe('the week strip', () => {
   test('selects the first day of the week that is swiped to', async () => {
     const { getLastNavigation } = await renderWeekStrip();
 
-    await swipeToWeek(1);
+    swipeToWeek(1);
 
     fireEvent.press(await screen.findByText('Add booking'));
     expect(getLastNavigation().params.date).toBe(addDaysToDate(getWeekRange(TODAY).to, 1));
@@ -78,9 +78,10 @@ describe('the week strip', () => {
 
   test('returns to today when it is swiped back', async () => {
     await renderWeekStrip();
-    await swipeToWeek(1);
+    swipeToWeek(1);
+    await screen.findByText('Today');
 
-    await swipeToWeek(0);
+    swipeToWeek(0);
 
     expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
   });

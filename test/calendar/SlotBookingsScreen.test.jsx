@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, NETWORK_FAILURE } from '../support';
 import { createBooking, createCancellation, createSlot, TODAY } from './fixtures';
@@ -7,8 +7,7 @@ import { renderSlot } from './steps';
 const ATTENDANCE_ROUTE = 'PUT /bookings/booking-1/attendance';
 
 async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
+  await userEvent.press(await screen.findByText(text));
 }
 
 test('a check-in shows before the server answers', async () => {

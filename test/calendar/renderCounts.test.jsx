@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as AgendaRow from '../../src/components/calendar/AgendaRow';
 import * as PaymentBadge from '../../src/components/calendar/PaymentBadge';
@@ -73,7 +73,7 @@ describe('a day of 200 bookings in 40 slots', () => {
     const renderCard = spyOnRenders(AgendaRow);
 
     slots[2] = { ...slots[2], bookings: [createBooking({ client_name: 'Ana Reyes' })] };
-    await act(() => queryClient.invalidateQueries({ queryKey: ['calendar'] }));
+    queryClient.invalidateQueries({ queryKey: ['calendar'] });
 
     await screen.findByText('Ana Reyes');
     expect(renderCard).toHaveBeenCalledTimes(1);
@@ -119,7 +119,7 @@ describe('a guest list of 200 bookings', () => {
     await renderLongGuestList();
     const renderRow = spyOnRenders(PaymentBadge);
 
-    await scrollList({ rowHeight: 70, rowCount: BOOKING_COUNT, offset: 1400 });
+    scrollList({ rowHeight: 70, rowCount: BOOKING_COUNT, offset: 1400 });
 
     await screen.findByLabelText('Check in Guest 25');
     const renderedIds = renderRow.mock.calls.map(([{ booking }]) => booking.id);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import WeekStrip from '../../src/components/calendar/WeekStrip';
@@ -36,18 +36,19 @@ function getWeekScrollView() {
 function scrollToWeek(weekOffset) {
   const x = (INITIAL_WEEK_INDEX + weekOffset) * Dimensions.get('window').width;
   const nativeEvent = { contentOffset: { x, y: 0 } };
-  return act(async () => fireEvent.scroll(getWeekScrollView(), { nativeEvent }));
+  fireEvent.scroll(getWeekScrollView(), { nativeEvent });
 }
 
 /** The strip renders its days once it has a size and a scroll offset. */
 export async function layOutWeekStrip() {
   const layout = { width: Dimensions.get('window').width, height: 72 };
-  await act(async () => fireEvent(getWeekScrollView(), 'layout', { nativeEvent: { layout } }));
-  await scrollToWeek(0);
+  fireEvent(getWeekScrollView(), 'layout', { nativeEvent: { layout } });
+  scrollToWeek(0);
+  await screen.findByRole('radio', { checked: true });
 }
 
 /** Drags the strip to the week `weekOffset` weeks from the initial one. */
-export async function swipeToWeek(weekOffset) {
+export function swipeToWeek(weekOffset) {
   fireEvent(getWeekScrollView(), 'scrollBeginDrag');
-  await scrollToWeek(weekOffset);
+  scrollToWeek(weekOffset);
 }

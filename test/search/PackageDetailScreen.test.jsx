@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Button } from 'react-native';
+import { Text } from 'react-native';
 
 import PackageDetailScreen from '../../src/screens/client/PackageDetailScreen';
 import { createErrorResponse, renderScreen } from '../support';
@@ -31,7 +31,7 @@ function DeferredScreen(props) {
   return isOpen ? (
     <PackageDetailScreen {...props} />
   ) : (
-    <Button title="Open" onPress={() => setIsOpen(true)} />
+    <Text onPress={() => setIsOpen(true)}>Open</Text>
   );
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as packageCards from '../../src/lib/packageCards';
 import ExploreScreen from '../../src/screens/client/ExploreScreen';
@@ -48,7 +48,7 @@ describe('2,000 search results', () => {
     const { cards, queryClient, getRenderedIds } = await renderResults();
 
     cards[1] = { ...cards[1], title: 'Night paddle' };
-    await act(() => queryClient.invalidateQueries({ queryKey: ['search'] }));
+    queryClient.invalidateQueries({ queryKey: ['search'] });
 
     await screen.findByText('Night paddle');
     expect(getRenderedIds()).toEqual(['1']);
@@ -57,7 +57,7 @@ describe('2,000 search results', () => {
   test('renders each card once while scrolling', async () => {
     const { getRenderedIds } = await renderResults();
 
-    await scrollList({ rowHeight: CARD_HEIGHT, rowCount: CARD_COUNT, offset: 5 * CARD_HEIGHT });
+    scrollList({ rowHeight: CARD_HEIGHT, rowCount: CARD_COUNT, offset: 5 * CARD_HEIGHT });
 
     await screen.findByText('Trip 10');
     expect(getRenderedIds()).toEqual([...new Set(getRenderedIds())]);

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 const VIEWPORT = { width: 390, height: 700 };
 
 /** Gives the screen's FlatList the layout that a phone would report, and scrolls it to `offset`. */
-export async function scrollList({ rowHeight, rowCount, offset }) {
+export function scrollList({ rowHeight, rowCount, offset }) {
   const list = screen.UNSAFE_getByType(FlatList);
   const [scrollView] = list.findAllByType('RCTScrollView');
   const contentSize = { width: VIEWPORT.width, height: rowHeight * rowCount };
@@ -21,5 +21,5 @@ export async function scrollList({ rowHeight, rowCount, offset }) {
     contentSize,
     layoutMeasurement: VIEWPORT,
   };
-  await act(async () => fireEvent.scroll(scrollView, { nativeEvent }));
+  fireEvent.scroll(scrollView, { nativeEvent });
 }

@@ -6,20 +6,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { isNotFoundError } from '../../lib/api/errors';
 import { layout, spacing } from '../../styles/theme';
+import Button from '../Button';
 import EmptyState from '../EmptyState';
 import OfflineBanner from '../OfflineBanner';
 import PullToRefresh from '../PullToRefresh';
 import QueryState from '../QueryState';
 
 /** The scrolling body of a booking's screen, with its states. `children()` renders the cards. */
-export default function BookingContent({ query, skeleton, children }) {
+export default function BookingContent({ query, skeleton, onBack, children }) {
   const { t } = useTranslation('booking');
   const insets = useSafeAreaInsets();
   const offlineStatus = useOfflineStatus(query);
 
   if (!query.data && isNotFoundError(query.error)) {
     return (
-      <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')} />
+      <EmptyState
+        icon={SearchX}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={<Button label={t('actions.goBack')} onPress={() => onBack()} />}
+      />
     );
   }
   return (

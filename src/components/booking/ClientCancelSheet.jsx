@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/api/errors';
 import { getNoticeValues } from '../../lib/bookingNotices';
-import { formatZonedTime, joinDetails } from '../../lib/bookingText';
+import { formatZonedTime } from '../../lib/bookingText';
 import { formatMoney } from '../../lib/money';
 import Card from '../Card';
 import ConfirmSheet from '../ConfirmSheet';
@@ -64,7 +64,7 @@ export default function ClientCancelSheet({ booking, error, ...sheetProps }) {
     <ConfirmSheet
       isDestructive
       requiresNetwork
-      subtitle={joinDetails(booking.package_title, formatZonedTime(booking))}
+      subtitle={`${booking.package_title}\n${formatZonedTime(booking)}`}
       {...getWording(booking, t)}
       error={error && getErrorMessage(error)}
       {...sheetProps}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
-import { getWordingValues, joinDetails } from '../../lib/bookingText';
-import { formatDateTime } from '../../lib/dates';
+import { formatStartTime, getWordingValues } from '../../lib/bookingText';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import MessageField from './MessageField';
@@ -49,10 +48,7 @@ export default function DeclineSheet({ booking, isOpen, onClose, onDecline }) {
       onClose={onClose}
       isDismissible={!isDeclining}
       title={t('decline.title', getWordingValues(booking))}
-      subtitle={joinDetails(
-        booking.package_title,
-        formatDateTime(booking.local_date, booking.local_time),
-      )}
+      subtitle={`${booking.package_title}\n${formatStartTime(booking)}`}
     >
       <DeclineForm booking={booking} draft={draft} onSubmit={declineRequest} />
     </Sheet>

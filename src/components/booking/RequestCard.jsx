@@ -26,11 +26,9 @@ export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
         <View style={styles.row}>
           <Avatar name={booking.client_name} />
           <View style={styles.titles}>
-            <Text variant="subheading">
-              {joinDetails(booking.client_name, formatPartySize(booking.party_size))}
-            </Text>
+            <Text variant="subheading">{booking.client_name}</Text>
             <Text variant="secondary" numberOfLines={2}>
-              {booking.package_title}
+              {joinDetails(formatPartySize(booking.party_size), booking.package_title)}
             </Text>
           </View>
           <Text variant="heading" tone="accent">

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useMessageDraft } from '../../hooks/useMessageDraft';
-import { joinDetails } from '../../lib/bookingText';
 import { formatDateTime } from '../../lib/dates';
 import Sheet from '../Sheet';
 import CancellationForm from './CancellationForm';
@@ -14,7 +13,7 @@ export default function SlotCancellationSheet({ slot, onSubmit, ...sheetProps })
   return (
     <Sheet
       title={t('cancellation.slotTitle')}
-      subtitle={joinDetails(formatDateTime(slot.local_date, slot.local_time), slot.package_title)}
+      subtitle={`${slot.package_title}\n${formatDateTime(slot.local_date, slot.local_time)}`}
       {...sheetProps}
     >
       <CancellationForm cancellation={slot.cancellation} draft={draft} onSubmit={onSubmit} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../lib/bookingText';
 import { getLastDate } from '../../lib/calendar';
 import { formatDate, formatDateRange, formatDateTime, formatTimeRange } from '../../lib/dates';
 import ConfirmSheet from '../ConfirmSheet';
@@ -23,7 +22,7 @@ export default function UnblockSheet({ timeBlock, ...sheetProps }) {
     <ConfirmSheet
       requiresNetwork
       title={t('unblock.title')}
-      subtitle={timeBlock && joinDetails(timeBlock.reason, formatPeriod(timeBlock))}
+      subtitle={timeBlock && `${timeBlock.reason}\n${formatPeriod(timeBlock)}`.trim()}
       message={t('unblock.message')}
       confirmLabel={t('unblock.confirm')}
       cancelLabel={t('unblock.cancel')}

@@ -66,7 +66,7 @@ export default function PhotoCarousel({
     <GestureDetector gesture={tap}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('detail.photos')}
         aria-valuemin={1}
         aria-valuemax={total}

@@ -115,7 +115,11 @@ export default function ClientBookingScreen({ navigation, route }) {
       >
         {booking ? <ClientHeadline booking={booking} /> : null}
       </GradientHeader>
-      <BookingContent query={query} skeleton={<SkeletonList variant="card" count={2} />}>
+      <BookingContent
+        query={query}
+        onBack={navigation.goBack}
+        skeleton={<SkeletonList variant="card" count={2} />}
+      >
         {renderBooking}
       </BookingContent>
       {booking ? (

@@ -91,7 +91,11 @@ export default function GuideBookingScreen({ navigation, route }) {
         title={t(booking?.lifecycle_status === 'pending' ? 'guide.requestTitle' : 'guide.title')}
         onBack={navigation.goBack}
       />
-      <BookingContent query={query} skeleton={<SkeletonList count={3} />}>
+      <BookingContent
+        query={query}
+        onBack={navigation.goBack}
+        skeleton={<SkeletonList count={3} />}
+      >
         {renderBooking}
       </BookingContent>
       {booking ? (

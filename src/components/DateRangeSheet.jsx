@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { addDaysToDate, formatDateRange } from '../lib/dates';
 import Button from './Button';
 import MonthCalendar from './MonthCalendar';
@@ -9,6 +10,7 @@ import Text from './Text';
 
 function RangePicker({ value, onSelect, maxDayCount, maxDate, ...calendarProps }) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const [{ from, to }, setRange] = useState(value ?? {});
   const isSelectingEnd = Boolean(from) && !to;
   const lastAllowedDate =
@@ -29,9 +31,11 @@ function RangePicker({ value, onSelect, maxDayCount, maxDate, ...calendarProps }
         onSelect={selectDate}
         {...calendarProps}
       />
-      <Text aria-live="polite" variant={to ? 'bodyStrong' : 'body'} align="center">
-        {to ? formatDateRange(from, to) : prompt}
-      </Text>
+      {isShortScreen ? null : (
+        <Text aria-live="polite" variant={to ? 'bodyStrong' : 'body'} align="center">
+          {to ? formatDateRange(from, to) : prompt}
+        </Text>
+      )}
       <Button
         label={t('actions.apply')}
         disabled={!from}

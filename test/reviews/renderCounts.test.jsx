@@ -1,16 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import Avatar from '../../src/components/Avatar';
 import ReviewInvitesScreen from '../../src/screens/guide/ReviewInvitesScreen';
 import { GUIDE_USER, pressButton, renderScreen } from '../support';
+import { scrollList } from '../support/scrollList';
 import { REVIEW, REVIEW_PAGE } from './fixtures';
 
 // Each render of a ReviewCard renders one Avatar, which is not memoized.
 jest.mock('../../src/components/Avatar', () => jest.fn(() => null));
 
 const ROW_HEIGHT = 200;
-const VIEWPORT = { width: 390, height: 700 };
 const REVIEWS = Array.from({ length: 1000 }, (_, index) => ({
   ...REVIEW,
   id: `review-${index}`,
@@ -32,21 +31,6 @@ async function renderReviews() {
   return result;
 }
 
-/** Reports the layout that a device would measure, then scrolls to `offset`. */
-function scrollList(offset) {
-  const list = screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView');
-  const contentSize = { width: VIEWPORT.width, height: REVIEWS.length * ROW_HEIGHT };
-  fireEvent(list, 'layout', { nativeEvent: { layout: VIEWPORT } });
-  fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
-  screen.getAllByText(/^Author/).forEach((author, index) => {
-    const layout = { x: 0, y: index * ROW_HEIGHT, width: VIEWPORT.width, height: ROW_HEIGHT };
-    fireEvent(author, 'layout', { nativeEvent: { layout } });
-  });
-  fireEvent.scroll(list, {
-    nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement: VIEWPORT },
-  });
-}
-
 async function typeReply(text) {
   await pressButton('Reply to Author 3');
   const input = await screen.findByLabelText('Your reply');
@@ -65,9 +49,9 @@ describe('with 1,000 reviews', () => {
   test('scrolling renders no card twice', async () => {
     await renderReviews();
 
-    scrollList(8 * ROW_HEIGHT);
+    await scrollList({ rowHeight: ROW_HEIGHT, rowCount: REVIEWS.length, offset: 8 * ROW_HEIGHT });
 
-    await waitFor(() => expect(listRenderedAuthors()).toContain('Author 11'));
+    await screen.findByText('Author 11');
     const authors = listRenderedAuthors();
     expect(authors).toEqual([...new Set(authors)]);
   });

@@ -297,3 +297,19 @@ footer a {
 .store-links {
   margin-top: 10px;
 }
+@media (max-width: 374px) {
+  header h1 {
+    font-size: 20px;
+  }
+  .package {
+    flex-wrap: wrap;
+    row-gap: 0;
+  }
+  .card-price {
+    display: flex;
+    align-items: baseline;
+    gap: 4px;
+    width: 100%;
+    padding-left: 68px;
+  }
+}

@@ -1,18 +1,9 @@
-const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+const { test, expect, createBooking } = require('./support');
+const { createBookedOffer } = require('./support/bookingSteps');
 const { formatDate, openCalendarDate, pickDate } = require('./support/calendar');
 const { pressButton } = require('./support/steps');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** A guide's daily 09:00 package, with Jo Rivera's party of 2 on `slot`. */
-async function createBookedSlot(api) {
-  const guide = await createGuide(api);
-  const tripPackage = await createPackage(guide);
-  const [slot, nextSlot] = await listSlots(api, tripPackage.id);
-  const client = await api.createUser();
-  const booking = await createBooking(client, { slot });
-  return { guide, tripPackage, slot, nextSlot, client, booking };
-}
 
 async function openGuestList({ app, page }, { guide, slot }) {
   await app.open({ as: guide });
@@ -27,36 +18,36 @@ test('blocking a day closes its slot and shows the booking that remains', async 
   app,
   page,
 }) => {
-  const fixture = await createBookedSlot(api);
-  await app.open({ as: fixture.guide });
-  await openCalendarDate(page, fixture.slot.local_date);
+  const offer = await createBookedOffer(api);
+  await app.open({ as: offer.guide });
+  await openCalendarDate(page, offer.slot.local_date);
 
   await pressButton(page, 'Block time');
   await pressButton(page, 'Block this time');
 
   await expect(page.getByRole('dialog', { name: 'Time blocked' })).toContainText('Jo Rivera');
-  expect((await readSlot(fixture)).seats_available).toBe(0);
+  expect((await readSlot(offer)).seats_available).toBe(0);
 });
 
 test('unblocking a day reopens its slot', async ({ api, app, page }) => {
-  const fixture = await createBookedSlot(api);
-  const date = fixture.slot.local_date;
-  await fixture.guide.post('/time-blocks', { start_date: date, end_date: date, reason: 'Dentist' });
-  await app.open({ as: fixture.guide });
+  const offer = await createBookedOffer(api);
+  const date = offer.slot.local_date;
+  await offer.guide.post('/time-blocks', { start_date: date, end_date: date, reason: 'Dentist' });
+  await app.open({ as: offer.guide });
   await openCalendarDate(page, date);
 
   await pressButton(page, 'Blocked · Dentist');
   await pressButton(page, 'Unblock');
 
   await expect(page.getByRole('button', { name: 'Blocked · Dentist' })).toBeHidden();
-  expect((await readSlot(fixture)).seats_available).toBe(2);
+  expect((await readSlot(offer)).seats_available).toBe(2);
 });
 
 test('a one-off slot appears on its day', async ({ api, app, page }) => {
-  const { guide, tripPackage, nextSlot } = await createBookedSlot(api);
+  const { guide, tripPackage, slots } = await createBookedOffer(api);
   await guide.patch(`/packages/${tripPackage.id}`, { schedule_rules: [] });
   await app.open({ as: guide });
-  await openCalendarDate(page, nextSlot.local_date);
+  await openCalendarDate(page, slots[1].local_date);
 
   await pressButton(page, 'Add a departure');
   await pressButton(page, 'Add departure');
@@ -65,8 +56,8 @@ test('a one-off slot appears on its day', async ({ api, app, page }) => {
 });
 
 test('editing a slot changes its capacity and blocks it', async ({ api, app, page }) => {
-  const fixture = await createBookedSlot(api);
-  await openGuestList({ app, page }, fixture);
+  const offer = await createBookedOffer(api);
+  await openGuestList({ app, page }, offer);
 
   await pressButton(page, 'Edit');
   await pressButton(page, 'Increase Seats');
@@ -74,14 +65,14 @@ test('editing a slot changes its capacity and blocks it', async ({ api, app, pag
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
-  expect(await readSlot(fixture)).toMatchObject({ capacity: 5, status: 'blocked' });
+  expect(await readSlot(offer)).toMatchObject({ capacity: 5, status: 'blocked' });
 });
 
 test('moving a slot moves its booking', async ({ api, app, page }) => {
-  const fixture = await createBookedSlot(api);
-  const newDate = fixture.nextSlot.local_date;
-  await fixture.guide.patch(`/packages/${fixture.tripPackage.id}`, { schedule_rules: [] });
-  await openGuestList({ app, page }, fixture);
+  const offer = await createBookedOffer(api);
+  const newDate = offer.slots[1].local_date;
+  await offer.guide.patch(`/packages/${offer.tripPackage.id}`, { schedule_rules: [] });
+  await openGuestList({ app, page }, offer);
 
   await pressButton(page, /^Move this departure/);
   await pressButton(page, /^Date,/);
@@ -89,29 +80,29 @@ test('moving a slot moves its booking', async ({ api, app, page }) => {
   await pressButton(page, 'Move departure');
 
   await expect(page.getByText('Departure moved')).toBeVisible();
-  expect((await fixture.client.get(`/bookings/${fixture.booking.id}`)).local_date).toBe(newDate);
+  expect((await offer.client.get(`/bookings/${offer.booking.id}`)).local_date).toBe(newDate);
 });
 
 test('the guest list checks a party in', async ({ api, app, page }) => {
-  const fixture = await createBookedSlot(api);
-  await openGuestList({ app, page }, fixture);
+  const offer = await createBookedOffer(api);
+  await openGuestList({ app, page }, offer);
 
   await page.getByRole('checkbox', { name: 'Check in Jo Rivera' }).click();
 
   await expect(page.getByRole('checkbox', { name: 'Check in Jo Rivera' })).toBeChecked();
-  await expect.poll(async () => (await readSlot(fixture)).checked_in_count).toBe(2);
+  await expect.poll(async () => (await readSlot(offer)).checked_in_count).toBe(2);
 });
 
 test('the guest list records a cash payment', async ({ api, app, page }) => {
-  const fixture = await createBookedSlot(api);
-  await fixture.guide.post('/outside-bookings', {
-    slot_id: fixture.slot.id,
+  const offer = await createBookedOffer(api);
+  await offer.guide.post('/outside-bookings', {
+    slot_id: offer.slot.id,
     client_name: 'Eli Moss',
     party_size: 1,
     amount_cents: 5000,
     paid: false,
   });
-  await openGuestList({ app, page }, fixture);
+  await openGuestList({ app, page }, offer);
 
   await pressButton(page, 'Record $50');
   await page
@@ -120,24 +111,24 @@ test('the guest list records a cash payment', async ({ api, app, page }) => {
     .click();
 
   await expect(page.getByRole('button', { name: /^Record/ })).toHaveCount(0);
-  expect((await readSlot(fixture)).due_totals).toEqual([]);
+  expect((await readSlot(offer)).due_totals).toEqual([]);
 });
 
 test('a message to everyone reaches the client by email', async ({ api, app, page }) => {
-  const fixture = await createBookedSlot(api);
-  await openGuestList({ app, page }, fixture);
+  const offer = await createBookedOffer(api);
+  await openGuestList({ app, page }, offer);
 
   await pressButton(page, /^Message everyone/);
   await page.getByRole('textbox', { name: 'Message' }).fill('Bring a warm layer.');
   await pressButton(page, 'Send message');
 
   await expect
-    .poll(async () => (await api.listMail(fixture.client.user.email)).map((mail) => mail.text))
+    .poll(async () => (await api.listMail(offer.client.user.email)).map((mail) => mail.text))
     .toContainEqual(expect.stringContaining('Bring a warm layer.'));
 });
 
 test('scrolling the week strip leads to a day of the next week', async ({ api, app, page }) => {
-  const { guide, slot } = await createBookedSlot(api);
+  const { guide, slot } = await createBookedOffer(api);
   const getDay = (dayOffset) => {
     const date = Date.parse(slot.local_date) + dayOffset * DAY_MS;
     const label = formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
@@ -157,7 +148,7 @@ test('scrolling the week strip leads to a day of the next week', async ({ api, a
 });
 
 test('searching by name opens the booking', async ({ api, app, page }) => {
-  const { guide, booking } = await createBookedSlot(api);
+  const { guide, booking } = await createBookedOffer(api);
   await app.open({ as: guide });
 
   await pressButton(page, 'Search bookings');
@@ -169,13 +160,13 @@ test('searching by name opens the booking', async ({ api, app, page }) => {
 
 test.describe('after a cold start without a network', () => {
   async function openOfflineDay({ api, app, page }) {
-    const fixture = await createBookedSlot(api);
-    await app.open({ as: fixture.guide });
-    await openCalendarDate(page, fixture.slot.local_date);
+    const offer = await createBookedOffer(api);
+    await app.open({ as: offer.guide });
+    await openCalendarDate(page, offer.slot.local_date);
     await expect(page.getByText('Jo Rivera')).toBeVisible();
     await app.restartOffline();
-    await openCalendarDate(page, fixture.slot.local_date);
-    return fixture;
+    await openCalendarDate(page, offer.slot.local_date);
+    return offer;
   }
 
   test('the guest list opens with its actions disabled', async ({ api, app, page }) => {

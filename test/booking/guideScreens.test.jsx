@@ -184,6 +184,12 @@ describe('Reschedule', () => {
     expect(await screen.findByRole('radio', { name: /1 seat left/ })).toBeDisabled();
   });
 
+  test('says what to do when the package has no other slot', async () => {
+    await renderReschedule({}, { 'GET /packages/package-1/slots': createPage([SLOT]) });
+
+    expect(await screen.findByText(/^Add a departure from your Calendar/)).toBeOnTheScreen();
+  });
+
   test('sends ignore_conflicts once the guide confirms a slot_conflict', async () => {
     const conflict = createErrorResponse(409, 'slot_conflict', { details: { reason: 'blocked' } });
     const { getRequests, hasGoneBack } = await renderReschedule(

@@ -50,21 +50,35 @@ export default function RescheduleForm({
     return hasWarning ? t(`reschedule.captions.${reason}`) : undefined;
   }
 
+  function renderSlots(slots) {
+    const targetSlots = listTargetSlots(slots, booking);
+    if (targetSlots.length === 0) {
+      return (
+        <Banner
+          tone="warning"
+          title={t('reschedule.noSlotsTitle')}
+          message={t('reschedule.noSlotsMessage')}
+        />
+      );
+    }
+    return (
+      <SlotPicker
+        slots={targetSlots}
+        partySize={booking.party_size}
+        initialDate={booking.local_date}
+        selectedSlotId={selectedSlotId}
+        getCaption={getCaption}
+        onSelect={onSelectSlot}
+      />
+    );
+  }
+
   return (
     <FormScrollView>
       <ListCard rows={[currentRow]} />
       <SectionHeader title={t('reschedule.newTime')} />
       <QueryState isCompact query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
-        {(slots) => (
-          <SlotPicker
-            slots={listTargetSlots(slots, booking)}
-            partySize={booking.party_size}
-            initialDate={booking.local_date}
-            selectedSlotId={selectedSlotId}
-            getCaption={getCaption}
-            onSelect={onSelectSlot}
-          />
-        )}
+        {renderSlots}
       </QueryState>
       {isNotified ? <MessageField control={control} recipientName={values.client} /> : null}
       <Banner message={t(isNotified ? 'reschedule.notified' : 'reschedule.notNotified', values)} />

@@ -95,7 +95,8 @@ async function expireRequest(context, connection, checkout) {
 
 async function confirmBooking(context, connection, checkout) {
   const slot = await findSlot(connection, checkout.slot_id, context.clock.now());
-  const request = await findBookingByCheckout(connection, checkout.id);
+  const request =
+    checkout.booking_mode === 'request' && (await findBookingByCheckout(connection, checkout.id));
   const values = { lifecycle_status: 'confirmed', expires_at: null };
   const booking = request
     ? await updateBooking(connection, request.id, values)

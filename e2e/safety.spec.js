@@ -1,13 +1,7 @@
 const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
 
 const OPERATOR_EMAIL = 'operator@trailhand.test';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function openAccountRow(page, app, name) {
-  await app.openTab('Account');
-  await page.getByRole('button', { name }).click();
-}
+const { openAccountRow, pressButton } = require('./support/steps');
 
 test('a report of a package reaches the operator', async ({ page, api, app }) => {
   const tripPackage = await createPackage(await createGuide(api));

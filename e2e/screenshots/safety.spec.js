@@ -1,11 +1,5 @@
 const { test, captureScreen, SEED_GUIDE_EMAIL } = require('../support');
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function openAccountRow(page, app, name) {
-  await app.openTab('Account');
-  await page.getByRole('button', { name }).click();
-}
+const { openAccountRow, pressButton } = require('../support/steps');
 
 test('report and block', async ({ page, api, app }) => {
   await app.open({ as: await api.createUser(), path: '/g/nora-lind' });

@@ -11,6 +11,11 @@ function pressButton(scope, name) {
   return getButton(scope, name).click();
 }
 
+async function openAccountRow(page, app, name) {
+  await app.openTab('Account');
+  await page.getByRole('button', { name }).click();
+}
+
 async function closeSheet(page) {
   const sheet = page.getByRole('dialog');
   await pressButton(sheet, 'Close');
@@ -45,5 +50,6 @@ module.exports = {
   closeSheet,
   getButton,
   holdResponses,
+  openAccountRow,
   pressButton,
 };

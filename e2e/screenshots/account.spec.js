@@ -5,8 +5,7 @@ const {
   SEED_CLIENT_EMAIL,
   SEED_GUIDE_EMAIL,
 } = require('../support');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+const { pressButton } = require('../support/steps');
 
 test('sign-up', async ({ page, api, app }) => {
   const email = createEmail();
@@ -57,7 +56,7 @@ test('client account', async ({ page, api, app }) => {
   await app.openTab('Account');
   await captureScreen(page, 'account');
 
-  await pressButton(page, 'Your details');
+  await pressButton(page, /^Your details/);
   await captureScreen(page, 'edit-account');
 
   await pressButton(page, 'Back');

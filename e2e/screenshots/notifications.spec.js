@@ -5,8 +5,7 @@ const {
   SEED_CLIENT_EMAIL,
   SEED_GUIDE_EMAIL,
 } = require('../support');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
+const { pressButton } = require('../support/steps');
 
 test('client inbox', async ({ page, api, app }) => {
   const storage = { 'preview.pushAnswer': 'blocked' };
@@ -52,7 +51,7 @@ test('empty inbox', async ({ page, api, app }) => {
 test('calendar feed', async ({ page, api, app }) => {
   await app.open({ as: await createGuide(api) });
   await app.openTab('Profile');
-  await pressButton(page, 'Calendar feed');
+  await pressButton(page, /^Calendar feed/);
   await page.getByText('Create my private link').waitFor();
   await captureScreen(page, 'calendar-feed-off');
 
@@ -61,10 +60,10 @@ test('calendar feed', async ({ page, api, app }) => {
   await captureScreen(page, 'calendar-feed-created');
 
   await pressButton(page, 'Back');
-  await pressButton(page, 'Calendar feed');
+  await pressButton(page, /^Calendar feed/);
   await captureScreen(page, 'calendar-feed-on');
 
-  await pressButton(page, 'Turn off the feed');
+  await pressButton(page, /^Turn off the feed/);
   await page.getByText('Turn off the feed?').waitFor();
   await captureScreen(page, 'calendar-feed-revoke');
 });

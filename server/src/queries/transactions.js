@@ -1,9 +1,6 @@
 import { waitForTurn } from './lockQueue.js';
 import { queryRow } from './rows.js';
 
-// A migration changed the columns of a prepared statement, which then fails until it is prepared again.
-const STALE_STATEMENT_CODE = '0A000';
-
 export async function withTransaction(database, action) {
   const connection = await database.connect();
   try {
@@ -13,11 +10,8 @@ export async function withTransaction(database, action) {
     connection.release();
     return result;
   } catch (error) {
-    // A truthy argument to release(), such as the rollback's error, closes the connection.
-    const hasStaleStatement = error.code === STALE_STATEMENT_CODE;
-    await connection
-      .query('ROLLBACK')
-      .then(() => connection.release(hasStaleStatement), connection.release);
+    // Passing the rollback's error to release() removes a broken connection from the pool.
+    await connection.query('ROLLBACK').then(() => connection.release(), connection.release);
     throw error;
   }
 }

@@ -1,7 +1,6 @@
+import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/booking/NoteField.styles';
 import FormField from '../FormField';
-
-const MAX_NOTE_LENGTH = 1000;
 
 /** A short multiline FormField for the API's `Note`. */
 export default function NoteField(fieldProps) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { formatDateTime } from '../../lib/dates';
+import { MAX_CAPACITY } from '../../lib/limits';
 import { countTakenSeats } from '../../lib/slotLabels';
 import Banner from '../Banner';
 import MessageField from '../booking/MessageField';
@@ -16,8 +17,6 @@ import SwitchRow from '../SwitchRow';
 import BlockReasonField from './BlockReasonField';
 import DateTimeFields from './DateTimeFields';
 import UnreachableGuests from './UnreachableGuests';
-
-const MAX_CAPACITY = 500;
 
 function SaleFields({ control, slot }) {
   const { t } = useTranslation('calendar');

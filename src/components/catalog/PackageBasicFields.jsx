@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listCategoryOptions } from '../../lib/categories';
+import { MAX_AMOUNT_CENTS, MAX_CAPACITY } from '../../lib/limits';
 import { formatMoneyInput, parseMoney } from '../../lib/money';
 import { styles } from '../../styles/components/catalog/PackageBasicFields.styles';
 import FormField from '../FormField';
@@ -11,8 +12,6 @@ import SegmentedControl from '../SegmentedControl';
 import SelectField from '../SelectField';
 import DurationField from './DurationField';
 
-const MAX_CAPACITY = 500;
-const MAX_PRICE_CENTS = 2_000_000_000;
 const EXAMPLE_PRICE_CENTS = 8500;
 const BOOKING_MODES = ['instant', 'request'];
 
@@ -31,7 +30,7 @@ export default function PackageBasicFields({ control, currencyCodes }) {
 
   function validatePrice(text, values) {
     const priceCents = parseMoney(text, values.currency);
-    if (priceCents !== null) return priceCents <= MAX_PRICE_CENTS || t('editor.priceTooLarge');
+    if (priceCents !== null) return priceCents <= MAX_AMOUNT_CENTS || t('editor.priceTooLarge');
     const example = formatMoneyInput(EXAMPLE_PRICE_CENTS, values.currency);
     return t('fields.invalidAmount', { example });
   }

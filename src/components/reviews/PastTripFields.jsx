@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { toLocalDate } from '../../lib/dates';
+import { MAX_NAME_LENGTH } from '../../lib/limits';
 import Banner from '../Banner';
 import DateField from '../DateField';
 import FormField from '../FormField';
@@ -8,8 +9,6 @@ import QueryState from '../QueryState';
 import SelectField from '../SelectField';
 import SkeletonList from '../SkeletonList';
 import TimeField from '../TimeField';
-
-const MAX_NAME_LENGTH = 100;
 
 /** The fields under `trip` that record a past outside booking. */
 export default function PastTripFields({ control, packagesQuery, onCreatePackage }) {

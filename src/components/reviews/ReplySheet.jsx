@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { layout } from '../../styles/theme';
 import Button from '../Button';
 import Card from '../Card';
@@ -9,8 +10,6 @@ import FormField from '../FormField';
 import Sheet from '../Sheet';
 import Stars from '../Stars';
 import Text from '../Text';
-
-const MAX_REPLY_LENGTH = 1000;
 
 /** It takes the `sheetProps` of `useReplyEditor`. */
 export default function ReplySheet({ review, control, isLoading, onSubmit, ...sheetProps }) {
@@ -35,7 +34,7 @@ export default function ReplySheet({ review, control, isLoading, onSubmit, ...sh
         rules={{ validate: (text) => text.trim() !== '' || t('reply.required') }}
         label={t('reply.label')}
         multiline
-        maxLength={MAX_REPLY_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
       />
       <FormErrorBanner control={control} />
       <Button label={t('reply.submit')} requiresNetwork isLoading={isLoading} onPress={onSubmit} />

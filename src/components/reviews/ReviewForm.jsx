@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../lib/dates';
+import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import BottomBar from '../BottomBar';
 import Button from '../Button';
 import Card from '../Card';
@@ -9,8 +10,6 @@ import FormField from '../FormField';
 import FormScrollView from '../FormScrollView';
 import PackageRow from '../PackageRow';
 import RatingField from './RatingField';
-
-const MAX_REVIEW_LENGTH = 1000;
 
 /** The rating and text of a review, with the bottom bar. `subject` is a ReviewEligibility. */
 export default function ReviewForm({ subject, control, isSignedIn, isSubmitting, onSubmit }) {
@@ -41,7 +40,7 @@ export default function ReviewForm({ subject, control, isSignedIn, isSubmitting,
           placeholder={t('write.textPlaceholder')}
           hint={t('write.textHint')}
           multiline
-          maxLength={MAX_REVIEW_LENGTH}
+          maxLength={MAX_NOTE_LENGTH}
         />
       </FormScrollView>
       <BottomBar>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/safety/ReportForm.styles';
 import BottomBar from '../BottomBar';
 import Button from '../Button';
@@ -7,8 +8,6 @@ import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import FormScrollView from '../FormScrollView';
 import ReportReasonField from './ReportReasonField';
-
-const MAX_DETAILS_LENGTH = 1000;
 
 /** The fields `reason` and `details` of `control`, followed by `children` and the Send bar. */
 export default function ReportForm({ control, isSubmitting, onSubmit, children }) {
@@ -35,7 +34,7 @@ export default function ReportForm({ control, isSubmitting, onSubmit, children }
           hint={t('report.detailsHint')}
           rules={{ validate: validateDetails }}
           multiline
-          maxLength={MAX_DETAILS_LENGTH}
+          maxLength={MAX_NOTE_LENGTH}
         />
         {children}
       </FormScrollView>

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import FormField from '../FormField';
 import PhoneField from '../PhoneField';
 import SectionHeader from '../SectionHeader';
-
-const MAX_NOTE_LENGTH = 1000;
 
 /** The optional fields of an outside booking. Autofill is off, since it would offer the guide's own. */
 export default function ContactFields({ form }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH } from '../../lib/limits';
 import { formatMoney, formatMoneyInput, parseMoney } from '../../lib/money';
 import { styles } from '../../styles/components/sales/PartyFields.styles';
 import Card from '../Card';
@@ -8,9 +9,6 @@ import MoneyField from '../MoneyField';
 import Stepper from '../Stepper';
 import SummaryRow from '../SummaryRow';
 import SwitchRow from '../SwitchRow';
-
-const MAX_NAME_LENGTH = 100;
-const MAX_AMOUNT_CENTS = 2_000_000_000;
 
 /** The name, the party size and the money. `booking` is the edited booking, if any. */
 export default function PartyFields({ bookingForm, booking }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_CAPACITY } from '../../lib/limits';
 import Button from '../Button';
 import Sheet from '../Sheet';
 import Stepper from '../Stepper';
 
 const DEFAULT_PARTY_SIZE = 2;
-const MAX_PARTY_SIZE = 500;
 
 function PartySizeForm({ value, onSubmit }) {
   const { t } = useTranslation('search');
@@ -19,7 +19,7 @@ function PartySizeForm({ value, onSubmit }) {
         hint={t('filters.partySizeHint')}
         value={partySize}
         onChange={setPartySize}
-        max={MAX_PARTY_SIZE}
+        max={MAX_CAPACITY}
       />
       <Button label={t('filters.showTrips')} onPress={() => onSubmit(partySize)} />
       {value ? (

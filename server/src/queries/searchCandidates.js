@@ -11,8 +11,12 @@ const MAX_OPEN_SLOT_COUNT = 1000;
 const MAX_REGION_DEGREES = 5;
 const MAX_KEYWORD_MATCHES_FOR_REGION = 10_000;
 
+/**
+ * The sub-select hides the value from the planner. Seeing a rare one, it would choose the
+ * nearest-first index over the inverted one, and read all of it.
+ */
 function buildKeywordMatch(bind, { keywords }) {
-  return keywords ? `search_vector @@ ${bind(keywords.tsquery, 'tsquery')}` : 'true';
+  return keywords ? `search_vector @@ (SELECT ${bind(keywords.tsquery, 'tsquery')})` : 'true';
 }
 
 function buildAreaMatch(bind, { area: { north, south, east, west } }) {

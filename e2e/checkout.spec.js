@@ -10,7 +10,7 @@ const { pressButton } = require('./support/steps');
 
 const getSuccessTitle = (page) => page.getByText('You’re booked!');
 
-test('acceptance check 3: paying for 2 of 4 seats confirms the booking and leaves 2', async ({
+test('acceptance: paying for 2 of 4 seats confirms the booking and leaves 2', async ({
   api,
   app,
   page,

@@ -24,7 +24,7 @@ async function openSearch({ app, page }, text) {
 test.describe('with location denied', () => {
   test.use({ permissions: [] });
 
-  test('acceptance check 10: shows a banner and sorts by relevance without distances', async ({
+  test('acceptance: shows a banner and sorts by relevance without distances', async ({
     api,
     app,
     page,

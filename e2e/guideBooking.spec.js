@@ -7,7 +7,7 @@ async function enterRefund(page, amountText) {
   await page.getByLabel('Amount to refund').fill(amountText);
 }
 
-test('acceptance check 6: a $30 refund of $100 is partial and shows in Sales', async ({
+test('acceptance: a $30 refund of $100 is partial and shows in Sales', async ({
   api,
   app,
   page,

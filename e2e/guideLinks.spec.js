@@ -1,7 +1,7 @@
 const { test, expect, BOZEMAN, createGuide, createPackage } = require('./support');
 const { openProfileRow } = require('./support/guideSteps');
 
-test('acceptance 11: a guide is not offered to endorse themselves', async ({ page, api, app }) => {
+test('acceptance: a guide is not offered to endorse themselves', async ({ page, api, app }) => {
   const guide = await createGuide(api, { name: 'Ingrid Quillfeldt' });
   await createGuide(api, { name: 'Oskar Quillfeldt' });
   await openProfileRow(page, app, guide, /^Endorse guides/);
@@ -26,7 +26,7 @@ test('a guide endorses another from their profile', async ({ page, api, app }) =
   await expect(page.getByText('Endorsed by 1 guide')).toBeVisible();
 });
 
-test("acceptance 12: a shared custom link opens the guide's public profile", async ({
+test("acceptance: a shared custom link opens the guide's public profile", async ({
   page,
   api,
   app,

@@ -8,7 +8,7 @@ test.describe('a new guide', () => {
     geolocation: { latitude: BOZEMAN.lat, longitude: BOZEMAN.lng },
   });
 
-  test('acceptance 1: signs up and lands on Guide Setup with empty lists', async ({
+  test('acceptance: signs up and lands on Guide Setup with empty lists', async ({
     page,
     api,
     app,
@@ -30,11 +30,7 @@ test.describe('a new guide', () => {
   });
 });
 
-test('acceptance 9: a taken slug shows an error and blocks the save', async ({
-  page,
-  api,
-  app,
-}) => {
+test('acceptance: a taken slug shows an error and blocks the save', async ({ page, api, app }) => {
   const [guide, otherGuide] = await Promise.all([createGuide(api), createGuide(api)]);
   await openProfileRow(page, app, guide, 'Edit profile');
 

@@ -26,7 +26,7 @@ async function readSavedBooking(guide) {
   return items[0];
 }
 
-test('acceptance 7: an outside booking is in Calendar and Sales, with no charge', async ({
+test('acceptance: an outside booking is in Calendar and Sales, with no charge', async ({
   api,
   app,
   page,

@@ -35,7 +35,7 @@ function getNextSaturday(today) {
   return date.toISOString().slice(0, 10);
 }
 
-test('acceptance 2: a Saturday 09:00 rule puts Saturday slots on the calendar', async ({
+test('acceptance: a Saturday 09:00 rule puts Saturday slots on the calendar', async ({
   page,
   api,
   app,

@@ -17,7 +17,7 @@ async function openRequests(app, guide) {
   await app.openTab(/Inbox/);
 }
 
-test('acceptance check 4: a declined request leaves no charge', async ({ api, app, page }) => {
+test('acceptance: a declined request leaves no charge', async ({ api, app, page }) => {
   const offer = await createOffer(api, REQUEST_PACKAGE);
   await openCheckout({ page, app }, offer);
   await pressButton(page, 'Request for $50.00');
@@ -38,11 +38,7 @@ test('acceptance check 4: a declined request leaves no charge', async ({ api, ap
   expect((await getLatestPayment(api)).status).toBe('cancelled');
 });
 
-test('acceptance check 5: a request unanswered for 48 hours is declined', async ({
-  api,
-  app,
-  page,
-}) => {
+test('acceptance: a request unanswered for 48 hours is declined', async ({ api, app, page }) => {
   const { client, booking } = await createBookedOffer(api, REQUEST_PACKAGE);
   await app.open({ as: client });
   await app.openTab('My Trips');

@@ -28,7 +28,7 @@ async function createInvitingGuide(api) {
   return { guide, invite: await createPhoneInvite(guide, (await createPackage(guide)).id) };
 }
 
-test('acceptance 8: a completed trip takes one review, which raises rating_count', async ({
+test('acceptance: a completed trip takes one review, which raises rating_count', async ({
   page,
   api,
   app,

@@ -1889,7 +1889,7 @@ components:
         local_end_date: { type: string, format: date }
         local_end_time: { $ref: '#/components/schemas/Time' }
         time_zone: { type: string, example: America/Denver }
-        time_zone_abbreviation: { type: string, example: MDT }
+        time_zone_abbreviation: { type: string, description: Such as MDT or Lisbon time. }
     Slot:
       allOf:
         - $ref: '#/components/schemas/SlotTime'

@@ -37,6 +37,12 @@ function getFormatter(timeZone) {
   return formattersByTimeZone.get(timeZone);
 }
 
+// English has abbreviations for the North American zones only, and prints the others as 'GMT+1'.
+function nameTimeZone(shortName, timeZone) {
+  if (!shortName.startsWith('GMT') || timeZone.startsWith('Etc/')) return shortName;
+  return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
+}
+
 /** Returns `{ local_date: '2027-06-12', local_time: '09:00', time_zone_abbreviation: 'MDT' }`. */
 export function getLocalDateTime(instant, timeZone) {
   const parts = getFormatter(timeZone).formatToParts(instant);
@@ -44,7 +50,7 @@ export function getLocalDateTime(instant, timeZone) {
   return {
     local_date: `${values.year}-${values.month}-${values.day}`,
     local_time: `${values.hour}:${values.minute}`,
-    time_zone_abbreviation: values.timeZoneName,
+    time_zone_abbreviation: nameTimeZone(values.timeZoneName, timeZone),
   };
 }
 

@@ -8,7 +8,7 @@ import { createParameters, prepareStatement } from './statements.js';
 const MAX_CANDIDATE_COUNT = 500;
 const MAX_OPEN_SLOT_COUNT = 1000;
 // Few of a keyword's matches lie in one region, and intersecting the two indexes reads only those.
-const MAX_REGION_DEGREES = 5;
+const MAX_REGION_DEGREES = 15;
 const MAX_KEYWORD_MATCHES_FOR_REGION = 10_000;
 
 /**

@@ -1411,8 +1411,8 @@ paths:
       tags: [Reviews]
       summary: Write the review that an invite asks for
       description: |
-        Errors: 404 `invite_unknown`; 409 `invite_used`, `invite_expired`, `invite_revoked`,
-        `invite_own_trip`, `invite_other_client`.
+        Errors: 403 `invite_other_client`; 404 `invite_unknown`; 409 `invite_used`,
+        `invite_expired`, `invite_revoked`, `invite_own_trip`.
       parameters:
         - $ref: '#/components/parameters/InviteToken'
       requestBody:

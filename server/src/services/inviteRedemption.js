@@ -25,6 +25,9 @@ export async function redeemReviewInvite(context, author, token, input) {
   return withGuideLock(context.database, guideId, async (connection) => {
     const { invite, booking } = await loadInvite(connection, token);
     const status = getInviteStatus(invite, booking, { viewer: author, now: context.clock.now() });
+    if (status === 'other_client') {
+      throw new ApiError(403, 'invite_other_client', `invite ${invite.id} is for another client`);
+    }
     if (status !== 'valid') {
       throw createConflictError(`invite_${status}`, `invite ${invite.id} has status ${status}`);
     }

@@ -225,7 +225,7 @@ describe('redeeming', () => {
   test('refuses another client for an app booking', async () => {
     const { token } = await createEmailInvite();
 
-    const { body } = await redeemInvite(await createClient(server), token).expect(409);
+    const { body } = await redeemInvite(await createClient(server), token).expect(403);
 
     expect(body.error.code).toBe('invite_other_client');
   });

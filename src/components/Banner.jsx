@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { styles } from '../styles/components/Banner.styles';
 import { colors } from '../styles/theme';
-import Button from './Button';
+import InlineAction from './InlineAction';
 import Text from './Text';
 
 const TONES = {
@@ -50,15 +50,7 @@ export default function Banner({
           </Text>
         ) : null}
       </View>
-      {actionLabel ? (
-        <Button
-          variant="link"
-          isSmall
-          label={actionLabel}
-          onPress={onAction}
-          style={styles.action}
-        />
-      ) : null}
+      <InlineAction label={actionLabel} onPress={onAction} style={styles.action} />
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { addDaysToDate, countDaysBetween, formatDate } from '../lib/dates';
 import { styles } from '../styles/components/DayStrip.styles';
-import { colors, feedback, fontScaleLimits, layout } from '../styles/theme';
+import { colors, feedback, fontScaleLimits } from '../styles/theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -33,8 +34,7 @@ function listVisibleDates(dates, selectedDate, tileCount) {
  */
 export default function DayStrip({ dates, selectedDate, onSelect, onOpenCalendar }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const tileCount = width < layout.narrowWidth ? MAX_TILE_COUNT - 1 : MAX_TILE_COUNT;
+  const tileCount = useIsNarrowScreen() ? MAX_TILE_COUNT - 1 : MAX_TILE_COUNT;
 
   return (
     <View style={styles.strip}>

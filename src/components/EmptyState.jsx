@@ -1,5 +1,6 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { styles } from '../styles/components/EmptyState.styles';
 import { colors } from '../styles/theme';
 import CoverImage from './CoverImage';
@@ -19,8 +20,8 @@ export default function EmptyState({
   isCompact = false,
   style,
 }) {
-  const { height } = useWindowDimensions();
-  const artworkSize = isCompact || height < 700 ? 112 : 180;
+  const isShortScreen = useIsShortScreen();
+  const artworkSize = isCompact || isShortScreen ? 112 : 180;
 
   return (
     <View style={[styles.container, style]}>

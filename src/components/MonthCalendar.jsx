@@ -13,6 +13,7 @@ import {
   formatDate,
   formatWeekday,
   getFirstWeekday,
+  getMonthStart,
   toLocalDate,
 } from '../lib/dates';
 import { styles } from '../styles/components/MonthCalendar.styles';
@@ -23,10 +24,6 @@ import Text from './Text';
 
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const CALENDAR_THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 0 };
-
-function getMonthStart(localDate) {
-  return `${localDate.slice(0, 7)}-01`;
-}
 
 function createMarkings(
   monthStart,

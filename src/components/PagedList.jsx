@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 
+import { listPageItems } from '../lib/pages';
 import { styles } from '../styles/components/PagedList.styles';
 import { colors } from '../styles/theme';
 import Banner from './Banner';
 import PullToRefresh from './PullToRefresh';
 import QueryState from './QueryState';
-
-function listPageItems(data) {
-  return data.pages.flatMap((page) => page.items);
-}
 
 function PageFooter({ query }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { styles } from '../styles/components/SectionHeader.styles';
-import Button from './Button';
+import InlineAction from './InlineAction';
 import Text from './Text';
 
 /** Props: `title`, and on the right either `detail` text or a link (`actionLabel`, `onAction`). */
@@ -16,15 +16,7 @@ export default function SectionHeader({ title, detail, actionLabel, onAction, st
           {detail}
         </Text>
       ) : null}
-      {actionLabel ? (
-        <Button
-          variant="link"
-          isSmall
-          label={actionLabel}
-          onPress={onAction}
-          style={styles.action}
-        />
-      ) : null}
+      <InlineAction label={actionLabel} onPress={onAction} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { styles } from '../styles/components/StatTile.styles';
-import { fontScaleLimits, layout } from '../styles/theme';
+import { fontScaleLimits } from '../styles/theme';
 import Text from './Text';
 
 /**
@@ -9,7 +10,7 @@ import Text from './Text';
  * Props: `label`, `value`, `tone` of the value, `isOnHeader`.
  */
 export default function StatTile({ label, value, tone, isOnHeader = false, style }) {
-  const isNarrow = useWindowDimensions().width < layout.narrowWidth;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View

@@ -8,8 +8,8 @@ import {
   getDayCancellation,
   listBookedDates,
 } from '../lib/api/calendar';
-import { DAYS_PER_WEEK, getWeekRange, isCancellationSettling } from '../lib/calendar';
-import { addDaysToDate, toLocalDate } from '../lib/dates';
+import { getWeekRange, isCancellationSettling } from '../lib/calendar';
+import { DAYS_PER_WEEK, addDaysToDate, getMonthStart, toLocalDate } from '../lib/dates';
 import { useInvalidateBookingData, useScreenQuery } from './queries';
 import { useCurrentUser } from './session';
 
@@ -42,7 +42,7 @@ export function useGuideToday() {
 
 /** The booked dates of the month that contains `localDate`. */
 export function useBookedDates(localDate, { enabled }) {
-  const from = `${localDate.slice(0, 7)}-01`;
+  const from = getMonthStart(localDate);
   return useQuery({
     queryKey: ['calendar', 'bookedDates', from],
     queryFn: () => listBookedDates({ from, to: addDaysToDate(from, LONGEST_MONTH_DAYS - 1) }),

@@ -7,6 +7,7 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '../lib/api/notifications';
+import { mapPageItems } from '../lib/pages';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
 import { useIsSignedIn } from './session';
 
@@ -35,14 +36,6 @@ export function useInboxCounts() {
   }).data;
 }
 
-function markItemsRead(data, isAffected) {
-  const markItem = (item) => (isAffected(item) ? { ...item, is_read: true } : item);
-  return {
-    ...data,
-    pages: data.pages.map((page) => ({ ...page, items: page.items.map(markItem) })),
-  };
-}
-
 /** Updates the list at once. The refetch afterwards restores it if the request failed. */
 function useReadMutation(mutationFn, isAffected) {
   const queryClient = useQueryClient();
@@ -50,9 +43,10 @@ function useReadMutation(mutationFn, isAffected) {
   return useMutation({
     mutationFn,
     onMutate(variables) {
-      queryClient.setQueryData(
-        LIST_QUERY_KEY,
-        (data) => data && markItemsRead(data, (item) => isAffected(item, variables)),
+      queryClient.setQueryData(LIST_QUERY_KEY, (data) =>
+        mapPageItems(data, (item) =>
+          isAffected(item, variables) ? { ...item, is_read: true } : item,
+        ),
       );
     },
     onSettled: invalidateNotifications,

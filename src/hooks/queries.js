@@ -7,9 +7,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { isOutcomeUnknown } from '../lib/api/errors';
+import { listPageItems } from '../lib/pages';
 
 const BOOKING_RESOURCES = [
   'bookings',
@@ -41,8 +42,7 @@ export function useScreenQuery(options) {
 
 /**
  * `useScreenQuery` for an endpoint that returns `{ items, next_cursor }`. `fetchPage(cursor)`
- * receives undefined for the first page. The result adds `items` from all pages, `firstPage`, and
- * `loadMore` for a list's `onEndReached`.
+ * receives undefined for the first page. The result adds `items` from all pages, and `firstPage`.
  */
 export function usePagedQuery({ fetchPage, ...options }) {
   useRefetchOnFocus(options.queryKey);
@@ -52,15 +52,10 @@ export function usePagedQuery({ fetchPage, ...options }) {
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.next_cursor,
   });
-  const { data, hasNextPage, isFetching, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetching) {
-      fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, fetchNextPage]);
+  const { data } = query;
+  const items = useMemo(() => (data ? listPageItems(data) : []), [data]);
 
-  return { ...query, items, firstPage: data?.pages[0], loadMore };
+  return { ...query, items, firstPage: data?.pages[0] };
 }
 
 /**

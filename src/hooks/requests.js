@@ -3,9 +3,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { listBookings } from '../lib/api/bookings';
-import { replaceListedBooking } from '../lib/bookingCache';
 import { getWordingValues } from '../lib/bookingText';
 import { showTitledErrorToast } from '../lib/errorToast';
+import { replacePageItem } from '../lib/pages';
 import { getPollInterval, useApproveBooking, useDeclineBooking } from './bookings';
 import { usePagedQuery } from './queries';
 import { useSuccessFeedback } from './useSuccessFeedback';
@@ -25,7 +25,7 @@ export function useRequestActions() {
   const declineBooking = useDeclineBooking();
 
   function updateRequestList(booking) {
-    queryClient.setQueryData(REQUESTS_KEY, (data) => data && replaceListedBooking(data, booking));
+    queryClient.setQueryData(REQUESTS_KEY, (data) => replacePageItem(data, booking));
   }
 
   async function onApprove({ id: bookingId }) {

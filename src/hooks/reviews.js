@@ -8,6 +8,7 @@ import {
   listOwnReviews,
   replyToReview,
 } from '../lib/api/reviews';
+import { replacePageItem } from '../lib/pages';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from './queries';
 import { useCurrentUser, useRequireSignIn } from './session';
 
@@ -47,23 +48,14 @@ export function useCreateReview(subject) {
   });
 }
 
-function replaceReview(data, review) {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === review.id ? review : item)),
-  }));
-  return { ...data, pages };
-}
-
 /** Writes the reply into the loaded pages, since a refetch would request each of them in turn. */
 export function useReplyToReview() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: replyToReview,
     onSuccess: (review) =>
-      queryClient.setQueriesData(
-        { queryKey: OWN_REVIEWS_KEY },
-        (data) => data && replaceReview(data, review),
+      queryClient.setQueriesData({ queryKey: OWN_REVIEWS_KEY }, (data) =>
+        replacePageItem(data, review),
       ),
     onError: useInvalidateResources(['reviews']),
   });

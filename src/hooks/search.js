@@ -6,6 +6,7 @@ import { listAlternatives, listPackageSlots, searchPackages } from '../lib/api/s
 import { addDaysToDate } from '../lib/dates';
 import { findCachedItem } from '../lib/findCachedItem';
 import { BOOKING_HORIZON_DAYS } from '../lib/packageCards';
+import { listPageItems } from '../lib/pages';
 import { usePagedQuery, useScreenQuery } from './queries';
 import { useCurrentUser } from './session';
 
@@ -68,7 +69,7 @@ export function useAlternatives(packageId, { enabled }) {
 }
 
 function listCachedCards(data) {
-  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? data?.packages;
+  return data?.pages ? listPageItems(data) : (data?.items ?? data?.packages);
 }
 
 const CARD_SOURCES = { resources: ['search', 'guides'], listItems: listCachedCards };

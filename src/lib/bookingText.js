@@ -7,6 +7,7 @@ import {
   formatTimeRange,
   toLocalDate,
 } from './dates';
+import { joinDetails } from './joinDetails';
 import { formatMoney } from './money';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -35,10 +36,6 @@ export function getWordingValues(booking) {
 /** "3 people", which does not break across lines. */
 export function formatPartySize(partySize) {
   return i18n.t('people', { count: partySize }).replace(' ', NO_BREAK_SPACE);
-}
-
-export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
 }
 
 function appendZone(text, { time_zone_abbreviation: abbreviation }) {

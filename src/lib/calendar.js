@@ -1,10 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import { addDaysToDate, getFirstWeekday, toLocalDate } from './dates';
+import { DAYS_PER_WEEK, addDaysToDate, getFirstWeekday, toLocalDate } from './dates';
 import { formatMoney } from './money';
 
-export const DAYS_PER_WEEK = 7;
 const MIDNIGHT = '00:00';
 
 /** Returns the first and the last date of the device's week that contains `localDate`. */

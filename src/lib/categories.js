@@ -27,7 +27,7 @@ const ARTWORK_BY_CATEGORY = {
 };
 
 /** The package categories, in display order. */
-export const CATEGORIES = Object.keys(ARTWORK_BY_CATEGORY);
+const CATEGORIES = Object.keys(ARTWORK_BY_CATEGORY);
 
 // A newer server may send a category that this version of the app does not have.
 function resolveCategory(category) {
@@ -36,11 +36,6 @@ function resolveCategory(category) {
 
 export function getCategoryLabel(category) {
   return i18n.t(`categories.${resolveCategory(category)}`);
-}
-
-/** Returns the Lucide icon component of `category`. */
-export function getCategoryIcon(category) {
-  return ARTWORK_BY_CATEGORY[resolveCategory(category)].icon;
 }
 
 /** Returns the bundled image source of `category`. */
@@ -53,6 +48,6 @@ export function listCategoryOptions() {
   return CATEGORIES.map((value) => ({
     value,
     label: getCategoryLabel(value),
-    icon: getCategoryIcon(value),
+    icon: ARTWORK_BY_CATEGORY[value].icon,
   }));
 }

@@ -12,8 +12,9 @@ import { i18n } from '../locales/i18n';
 import { formatWithDateOptions, getDeviceCalendar } from './locale';
 
 const MINUTE_MS = 60_000;
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1440;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
 const REFERENCE_SUNDAY = '2023-01-01';
 
 const DATE_STYLES = {
@@ -38,6 +39,10 @@ export function toLocalDate(instant = new Date()) {
 /** Returns the `localTime` of `instant` (default: now) in the device's zone. */
 export function toLocalTime(instant = new Date()) {
   return lightFormat(new Date(instant), 'HH:mm');
+}
+
+export function getMonthStart(localDate) {
+  return `${localDate.slice(0, 7)}-01`;
 }
 
 export function addDaysToDate(localDate, dayCount) {

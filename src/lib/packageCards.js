@@ -1,7 +1,14 @@
 import { i18n } from '../locales/i18n';
-import { DAYS_PER_WEEK } from './calendar';
-import { countDaysBetween, formatDate, formatDuration, formatTime, toLocalDate } from './dates';
+import {
+  DAYS_PER_WEEK,
+  countDaysBetween,
+  formatDate,
+  formatDuration,
+  formatTime,
+  toLocalDate,
+} from './dates';
 import { formatDistance } from './distance';
+import { joinDetails } from './joinDetails';
 import { formatMoney } from './money';
 
 /** The number of days ahead for which the server keeps slots. */
@@ -28,7 +35,7 @@ export function formatCardSummary(card) {
     ? i18n.t('search:card.nextSlot', { time: formatNextSlot(card.next_slot) })
     : i18n.t('search:card.noSlots');
   const parts = [formatDuration(card.duration_min), availability];
-  return [card.guide_name, ...parts.map((part) => part.replaceAll(' ', '\u00a0'))].join(' · ');
+  return joinDetails(card.guide_name, ...parts.map((part) => part.replaceAll(' ', '\u00a0')));
 }
 
 /** "4.2 km away", or the guide's area when the card has no distance. */

@@ -1,12 +1,7 @@
-import { addDaysToDate, countDaysBetween } from './dates';
+import { DAYS_PER_WEEK, addDaysToDate, countDaysBetween, getMonthStart } from './dates';
 
 const MAX_DAILY_BAR_COUNT = 31;
 const MAX_WEEKLY_BAR_COUNT = 20;
-const DAYS_PER_WEEK = 7;
-
-function getMonthStart(localDate) {
-  return `${localDate.slice(0, 7)}-01`;
-}
 
 /** Returns `{ name, from, to }` for each range that Sales offers with one tap. */
 export function listRangePresets(today) {

@@ -1,5 +1,5 @@
 import { i18n } from '../locales/i18n';
-import { joinDetails } from './bookingText';
+import { joinDetails } from './joinDetails';
 
 /** "Blocked" or "Blocked · Trailer repair". */
 export function formatBlockedLabel(reason) {

@@ -110,6 +110,4 @@ export const layout = {
   row: { flexDirection: 'row', alignItems: 'center' },
   /** Bottom padding that lets a list scroll clear of a FloatingButton. */
   floatingButtonClearance: 88,
-  /** Below this window width, rows of tiles use a denser layout. */
-  narrowWidth: 360,
 };

@@ -3,35 +3,27 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
-import Card from '../Card';
-import Divider from '../Divider';
-import ListRow from '../ListRow';
+import ListCard from '../ListCard';
 
 /** The settings of a signed-in `user`. `onOpen` receives a route name. */
 export default function AccountRows({ user, onOpen }) {
   const { t } = useTranslation('account');
 
-  return (
-    <Card variant="list">
-      <ListRow
-        icon={UserRoundPen}
-        title={t('rows.details')}
-        subtitle={t('rows.detailsHint')}
-        onPress={() => onOpen('EditAccount')}
-      />
-      <Divider />
-      <ListRow
-        icon={KeyRound}
-        title={t('rows.password')}
-        subtitle={t(user.has_password ? 'rows.passwordSet' : 'rows.passwordUnset')}
-        onPress={() => onOpen('SetPassword')}
-      />
-      <Divider />
-      <ListRow
-        icon={UserRoundX}
-        title={t('rows.blockedUsers')}
-        onPress={() => onOpen('BlockedUsers')}
-      />
-    </Card>
-  );
+  const rows = [
+    {
+      icon: UserRoundPen,
+      title: t('rows.details'),
+      subtitle: t('rows.detailsHint'),
+      onPress: () => onOpen('EditAccount'),
+    },
+    {
+      icon: KeyRound,
+      title: t('rows.password'),
+      subtitle: t(user.has_password ? 'rows.passwordSet' : 'rows.passwordUnset'),
+      onPress: () => onOpen('SetPassword'),
+    },
+    { icon: UserRoundX, title: t('rows.blockedUsers'), onPress: () => onOpen('BlockedUsers') },
+  ];
+
+  return <ListCard rows={rows} />;
 }

@@ -1,12 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Card from '../Card';
-import Divider from '../Divider';
-import ListRow from '../ListRow';
+import ListCard from '../ListCard';
 
 const PAGE_ICONS = { support: LifeBuoy, privacy: ShieldCheck, terms: FileText };
 
@@ -14,20 +11,13 @@ const PAGE_ICONS = { support: LifeBuoy, privacy: ShieldCheck, terms: FileText };
 export default function PublicPageRows({ onOpenPage }) {
   const { t } = useTranslation('account');
 
-  return (
-    <Card variant="list">
-      {Object.entries(PAGE_ICONS).map(([pageName, icon], index) => (
-        <Fragment key={pageName}>
-          {index > 0 ? <Divider /> : null}
-          <ListRow
-            icon={icon}
-            tone="neutral"
-            title={t(`pages.${pageName}`)}
-            requiresNetwork
-            onPress={() => onOpenPage(pageName)}
-          />
-        </Fragment>
-      ))}
-    </Card>
-  );
+  const rows = Object.entries(PAGE_ICONS).map(([pageName, icon]) => ({
+    icon,
+    tone: 'neutral',
+    title: t(`pages.${pageName}`),
+    requiresNetwork: true,
+    onPress: () => onOpenPage(pageName),
+  }));
+
+  return <ListCard rows={rows} />;
 }

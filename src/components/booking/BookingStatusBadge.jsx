@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { getWordingValues, joinDetails } from '../../lib/bookingText';
+import { getWordingValues } from '../../lib/bookingText';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
 import Badge from '../Badge';
 

@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import {
-  formatPartySize,
-  formatStartTime,
-  getWordingValues,
-  joinDetails,
-} from '../../lib/bookingText';
+import { formatPartySize, formatStartTime, getWordingValues } from '../../lib/bookingText';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatPhone } from '../../lib/phone';
 import { styles } from '../../styles/components/booking/ClientCard.styles';
 import Avatar from '../Avatar';

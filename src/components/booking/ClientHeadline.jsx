@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { formatPartySize, formatZonedTime, joinDetails } from '../../lib/bookingText';
+import { formatPartySize, formatZonedTime } from '../../lib/bookingText';
+import { joinDetails } from '../../lib/joinDetails';
 import { styles } from '../../styles/components/booking/ClientHeadline.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from '../Text';

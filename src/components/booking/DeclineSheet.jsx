@@ -6,9 +6,9 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { formatStartTime, getWordingValues } from '../../lib/bookingText';
 import Sheet from '../Sheet';
+import SubmitRow from '../SubmitRow';
 import Text from '../Text';
 import MessageField from './MessageField';
-import SubmitRow from './SubmitRow';
 
 function DeclineForm({ booking, draft, onSubmit }) {
   const { t } = useTranslation('booking');

@@ -5,9 +5,9 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { getWordingValues, isClientNotified } from '../../lib/bookingText';
 import Sheet from '../Sheet';
+import SubmitRow from '../SubmitRow';
 import MessageField from './MessageField';
 import RefundFields from './RefundFields';
-import SubmitRow from './SubmitRow';
 
 function CancelForm({ booking, draft, onCancelBooking }) {
   const { t } = useTranslation('booking');

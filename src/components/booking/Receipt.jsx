@@ -1,8 +1,9 @@
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 
-import { formatPriceBreakdown, joinDetails } from '../../lib/bookingText';
+import { formatPriceBreakdown } from '../../lib/bookingText';
 import { formatDate } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
 import { styles } from '../../styles/components/booking/Receipt.styles';
 import Card from '../Card';

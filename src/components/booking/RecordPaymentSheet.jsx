@@ -7,9 +7,9 @@ import { getWordingValues } from '../../lib/bookingText';
 import { formatMoney } from '../../lib/money';
 import Card from '../Card';
 import Sheet from '../Sheet';
+import SubmitRow from '../SubmitRow';
 import SummaryRow from '../SummaryRow';
 import AmountField from './AmountField';
-import SubmitRow from './SubmitRow';
 
 function PaymentForm({ booking, onSubmit }) {
   const { t } = useTranslation('booking');

@@ -6,9 +6,9 @@ import { getWordingValues } from '../../lib/bookingText';
 import { styles } from '../../styles/components/booking/RefundSheet.styles';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
+import SubmitRow from '../SubmitRow';
 import SwitchRow from '../SwitchRow';
 import RefundFields, { getSeatCents } from './RefundFields';
-import SubmitRow from './SubmitRow';
 
 function RefundForm({ booking, onRefund, onCancelBooking }) {
   const { t } = useTranslation('booking');

@@ -2,8 +2,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatPartySize, joinDetails } from '../../lib/bookingText';
+import { formatPartySize } from '../../lib/bookingText';
 import { formatDateTime } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
 import { styles } from '../../styles/components/booking/RequestCard.styles';
 import { colors } from '../../styles/theme';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOpenSheet } from '../../hooks/useOpenSheet';
+import { listPageItems } from '../../lib/pages';
 import { styles } from '../../styles/components/booking/RequestList.styles';
 import { colors } from '../../styles/theme';
 import Button from '../Button';
@@ -14,9 +15,7 @@ import RequestCard from './RequestCard';
 
 // An answered request stays in the cached list until the refetch arrives.
 function listPendingItems(data) {
-  return data.pages
-    .flatMap((page) => page.items)
-    .filter((booking) => booking.lifecycle_status === 'pending');
+  return listPageItems(data).filter((booking) => booking.lifecycle_status === 'pending');
 }
 
 /** Props: the result of `usePendingRequests`, `onOpen(bookingId)`, and `onShareLink`. */

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  formatPartySize,
-  getWordingValues,
-  isClientNotified,
-  joinDetails,
-} from '../../lib/bookingText';
+import { formatPartySize, getWordingValues, isClientNotified } from '../../lib/bookingText';
 import { formatDateTime } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import Avatar from '../Avatar';
 import Banner from '../Banner';
 import FormScrollView from '../FormScrollView';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { formatDuration } from '../../lib/dates';
-import SubmitRow from '../booking/SubmitRow';
 import FormField from '../FormField';
 import QueryState from '../QueryState';
 import SelectField from '../SelectField';
 import Sheet from '../Sheet';
 import SkeletonList from '../SkeletonList';
+import SubmitRow from '../SubmitRow';
 import DateTimeFields from './DateTimeFields';
 
 function AddSlotForm({ packages, date, today, onSubmit }) {

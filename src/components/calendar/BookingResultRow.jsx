@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { formatPartySize, joinDetails } from '../../lib/bookingText';
-import { formatDateRange, formatTime } from '../../lib/dates';
+import { formatPartySize } from '../../lib/bookingText';
+import { formatShortDate, formatTime } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { styles } from '../../styles/components/calendar/BookingResultRow.styles';
 import Avatar from '../Avatar';
 import BookingStatusBadge from '../booking/BookingStatusBadge';
@@ -12,7 +13,7 @@ import Text from '../Text';
 /** A booking outside its day: who, which trip and when. Props: `booking`, `onPress(id)`. */
 function BookingResultRow({ booking, onPress }) {
   const details = joinDetails(
-    formatDateRange(booking.local_date, booking.local_date),
+    formatShortDate(booking.local_date),
     formatTime(booking.local_time),
     formatPartySize(booking.party_size),
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { formatTotals } from '../../lib/calendar';
+import SubmitRow from '../SubmitRow';
 import MessageField from '../booking/MessageField';
-import SubmitRow from '../booking/SubmitRow';
 import Text from '../Text';
 import CancellationSummary from './CancellationSummary';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { joinDetails } from '../../lib/bookingText';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
 import { styles } from '../../styles/components/calendar/GuestRow.styles';
 import { colors, feedback } from '../../styles/theme';

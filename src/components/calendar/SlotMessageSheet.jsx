@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import SubmitRow from '../SubmitRow';
 import NoteField from '../booking/NoteField';
-import SubmitRow from '../booking/SubmitRow';
 import Sheet from '../Sheet';
 import UnreachableGuests from './UnreachableGuests';
 

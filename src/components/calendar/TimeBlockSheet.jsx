@@ -2,9 +2,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import SubmitRow from '../booking/SubmitRow';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
+import SubmitRow from '../SubmitRow';
 import SwitchRow from '../SwitchRow';
 import BlockReasonField from './BlockReasonField';
 import DateTimeFields from './DateTimeFields';

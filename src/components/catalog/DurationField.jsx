@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDuration } from '../../lib/dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
 import { styles } from '../../styles/components/catalog/DurationField.styles';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -10,14 +10,12 @@ import PickerField from '../PickerField';
 import Sheet from '../Sheet';
 import Stepper from '../Stepper';
 
-const HOUR_MIN = 60;
-const DAY_MIN = 24 * HOUR_MIN;
-const MAX_DURATION_MIN = 14 * DAY_MIN;
-const PRESETS_MIN = [1, 1.5, 2, 3, 4, 6, 8].map((hourCount) => hourCount * HOUR_MIN);
+const MAX_DURATION_MIN = 14 * MINUTES_PER_DAY;
+const PRESETS_MIN = [1, 1.5, 2, 3, 4, 6, 8].map((hourCount) => hourCount * MINUTES_PER_HOUR);
 
 const UNITS = [
-  { labelKey: 'editor.durationDays', unitMin: DAY_MIN, modulus: 15, step: 1 },
-  { labelKey: 'editor.durationHours', unitMin: HOUR_MIN, modulus: 24, step: 1 },
+  { labelKey: 'editor.durationDays', unitMin: MINUTES_PER_DAY, modulus: 15, step: 1 },
+  { labelKey: 'editor.durationHours', unitMin: MINUTES_PER_HOUR, modulus: 24, step: 1 },
   { labelKey: 'editor.durationMinutes', unitMin: 1, modulus: 60, step: 15 },
 ];
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePackageUploads } from '../../hooks/photoUploads';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDateTime, formatDuration } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatPackagePrice } from '../../lib/packageCards';
 import { styles } from '../../styles/components/catalog/OwnPackageRow.styles';
 import Badge from '../Badge';
@@ -43,7 +44,7 @@ export default function OwnPackageRow({ tripPackage, onPress }) {
   return (
     <PackageRow
       title={tripPackage.title}
-      subtitle={facts.join(' · ')}
+      subtitle={joinDetails(...facts)}
       photoUrl={tripPackage.photo_url}
       category={tripPackage.category}
       thumbnailSize={isNarrow ? 56 : 88}

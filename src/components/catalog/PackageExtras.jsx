@@ -4,7 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '../../lib/dates';
+import { MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { includeValue } from '../../lib/presets';
 import Card from '../Card';
 import Divider from '../Divider';
@@ -14,13 +15,14 @@ import SelectField from '../SelectField';
 import ExpandableRow from './ExpandableRow';
 import PinField from './PinField';
 
-const HOUR_MIN = 60;
 const PRICING_UNITS = ['person', 'group'];
-const LEAD_TIME_PRESETS_MIN = [0, 1, 2, 4, 12, 24, 48, 168].map((hours) => hours * HOUR_MIN);
+const LEAD_TIME_PRESETS_MIN = [0, 1, 2, 4, 12, 24, 48, 168].map(
+  (hours) => hours * MINUTES_PER_HOUR,
+);
 const CUTOFF_PRESETS_HOURS = [0, 12, 24, 48, 72, 168, 336, 720];
 
 function formatHours(hours) {
-  return formatDuration(hours * HOUR_MIN, { long: true });
+  return formatDuration(hours * MINUTES_PER_HOUR, { long: true });
 }
 
 function PolicyRow({ control }) {
@@ -35,20 +37,16 @@ function PolicyRow({ control }) {
     hours === 0
       ? t('editor.cutoffAtStart')
       : t('editor.cutoffBefore', { duration: formatHours(hours) });
-  const summary = [
+  const summary = joinDetails(
     t(`editor.pricingUnits.${pricingUnit}`),
     leadTimeMin > 0 && t('editor.leadTimeSummary', { duration: formatDuration(leadTimeMin) }),
     t(cutoffHours === 0 ? 'editor.cutoffSummaryAtStart' : 'editor.cutoffSummaryBefore', {
       duration: formatHours(cutoffHours),
     }),
-  ].filter(Boolean);
+  );
 
   return (
-    <ExpandableRow
-      icon={ShieldCheck}
-      title={t('editor.pricingSection')}
-      summary={summary.join(' · ')}
-    >
+    <ExpandableRow icon={ShieldCheck} title={t('editor.pricingSection')} summary={summary}>
       <FormField
         control={control}
         name="pricing_unit"

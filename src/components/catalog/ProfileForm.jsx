@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useScrollToError } from '../../hooks/useScrollToError';
 import { LINK_FIELDS } from '../../lib/profileForm';
+import SubmitBar from '../SubmitBar';
 import NameField from '../account/NameField';
-import BottomBar from '../BottomBar';
-import Button from '../Button';
 import DiscardSheet from '../DiscardSheet';
-import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import FormScrollView from '../FormScrollView';
 import PhoneField from '../PhoneField';
@@ -96,16 +94,7 @@ export default function ProfileForm({ editor, submitLabel, children }) {
         </FormSection>
         {children}
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={control} />
-        <Button
-          variant="accent"
-          label={submitLabel}
-          isLoading={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={editor.submit}
-        />
-      </BottomBar>
+      <SubmitBar control={control} label={submitLabel} onPress={editor.submit} />
       <DiscardSheet {...editor.discardSheetProps} />
     </>
   );

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
 
-import { formatWeekday, getFirstWeekday } from '../../lib/dates';
+import { DAYS_PER_WEEK, formatWeekday, getFirstWeekday } from '../../lib/dates';
 import { styles } from '../../styles/components/catalog/WeekdayPicker.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
-
-const DAYS_PER_WEEK = 7;
 
 /** Seven toggles in the device's week order. `value` lists weekday indexes; 0 is Sunday. */
 export default function WeekdayPicker({ value, onChange }) {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDate, formatDuration } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatPackagePrice } from '../../lib/packageCards';
 import { styles } from '../../styles/components/reviews/GuidePackageRow.styles';
 import PackageRow from '../PackageRow';
@@ -29,7 +30,7 @@ export default function GuidePackageRow({ card, onPress }) {
   return (
     <PackageRow
       title={card.title}
-      subtitle={[formatDuration(card.duration_min), nextDate].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatDuration(card.duration_min), nextDate)}
       photoUrl={card.photo_url}
       category={card.category}
       trailing={isNarrow ? null : price}

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { layout } from '../../styles/theme';
-import Button from '../Button';
 import Card from '../Card';
-import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import Stars from '../Stars';
+import SubmitRow from '../SubmitRow';
 import Text from '../Text';
 
 /** It takes the `sheetProps` of `useReplyEditor`. */
@@ -36,8 +35,7 @@ export default function ReplySheet({ review, control, isLoading, onSubmit, ...sh
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      <FormErrorBanner control={control} />
-      <Button label={t('reply.submit')} requiresNetwork isLoading={isLoading} onPress={onSubmit} />
+      <SubmitRow control={control} label={t('reply.submit')} onPress={onSubmit} />
     </Sheet>
   );
 }

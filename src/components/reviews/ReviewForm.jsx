@@ -2,17 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../lib/dates';
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
-import BottomBar from '../BottomBar';
-import Button from '../Button';
 import Card from '../Card';
-import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import FormScrollView from '../FormScrollView';
 import PackageRow from '../PackageRow';
+import SubmitBar from '../SubmitBar';
 import RatingField from './RatingField';
 
 /** The rating and text of a review, with the bottom bar. `subject` is a ReviewEligibility. */
-export default function ReviewForm({ subject, control, isSignedIn, isSubmitting, onSubmit }) {
+export default function ReviewForm({ subject, control, isSignedIn, onSubmit }) {
   const { t } = useTranslation('reviews');
 
   return (
@@ -43,16 +41,11 @@ export default function ReviewForm({ subject, control, isSignedIn, isSubmitting,
           maxLength={MAX_NOTE_LENGTH}
         />
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={control} />
-        <Button
-          variant="accent"
-          requiresNetwork
-          label={t(isSignedIn ? 'write.submit' : 'write.signIn')}
-          isLoading={isSubmitting}
-          onPress={onSubmit}
-        />
-      </BottomBar>
+      <SubmitBar
+        control={control}
+        label={t(isSignedIn ? 'write.submit' : 'write.signIn')}
+        onPress={onSubmit}
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import ListRow from '../ListRow';
 
 export default function BlockedUserCard({ user, isUnblocking, onUnblock }) {
   const { t } = useTranslation('safety');
-  const date = formatDate(toLocalDate(new Date(user.blocked_at)), 'dayMonth');
+  const date = formatDate(toLocalDate(user.blocked_at), 'dayMonth');
 
   return (
     <Card variant="list">

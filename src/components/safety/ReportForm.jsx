@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/safety/ReportForm.styles';
-import BottomBar from '../BottomBar';
-import Button from '../Button';
-import FormErrorBanner from '../FormErrorBanner';
 import FormField from '../FormField';
 import FormScrollView from '../FormScrollView';
+import SubmitBar from '../SubmitBar';
 import ReportReasonField from './ReportReasonField';
 
 /** The fields `reason` and `details` of `control`, followed by `children` and the Send bar. */
-export default function ReportForm({ control, isSubmitting, onSubmit, children }) {
+export default function ReportForm({ control, onSubmit, children }) {
   const { t } = useTranslation('safety');
 
   function validateDetails(details, { reason }) {
@@ -38,16 +36,7 @@ export default function ReportForm({ control, isSubmitting, onSubmit, children }
         />
         {children}
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={control} />
-        <Button
-          variant="accent"
-          label={t('report.submit')}
-          isLoading={isSubmitting}
-          requiresNetwork
-          onPress={onSubmit}
-        />
-      </BottomBar>
+      <SubmitBar control={control} label={t('report.submit')} onPress={onSubmit} />
     </>
   );
 }

@@ -5,10 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '../../lib/dates';
+import { MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
 import ListCard from '../ListCard';
-
-const MINUTES_PER_HOUR = 60;
 
 /** Each `name` is a key of the `terms` texts. */
 function listTerms(detail) {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getCategoryLabel } from '../../lib/categories';
-import { formatDuration } from '../../lib/dates';
+import { MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
 import { formatCardLocation } from '../../lib/packageCards';
 import { styles } from '../../styles/components/search/PackageOverview.styles';
 import { colors, sizes } from '../../styles/theme';
@@ -29,7 +29,7 @@ function Fact({ icon: Icon, label }) {
 export default function PackageOverview({ card, onOpenReviews }) {
   const { t } = useTranslation('search');
   const isInstant = card.booking_mode === 'instant';
-  const isWholeHours = card.duration_min % 60 === 0;
+  const isWholeHours = card.duration_min % MINUTES_PER_HOUR === 0;
   const reviewCount = t('reviewCount', { count: card.rating_count });
   const details = [getCategoryLabel(card.category), formatCardLocation(card)].filter(Boolean);
 

@@ -29,8 +29,7 @@ import {
 } from '../../hooks/session';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOpenPublicPage } from '../../hooks/useOpenPublicPage';
-import { getErrorMessage } from '../../lib/api/errors';
-import { showToast } from '../../lib/toast';
+import { showErrorToast } from '../../lib/errorToast';
 import { colors, layout, spacing } from '../../styles/theme';
 
 function ModeSwitchRow() {
@@ -59,7 +58,7 @@ function BecomeGuideRow() {
       await updateUser.mutateAsync({ roles: ['client', 'guide'] });
       switchMode('guide');
     } catch (error) {
-      showToast({ type: 'error', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -11,7 +11,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/safety';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { getErrorMessage } from '../../lib/api/errors';
+import { showErrorToast } from '../../lib/errorToast';
 import { showToast } from '../../lib/toast';
 
 export default function BlockedUsersScreen({ navigation }) {
@@ -24,7 +24,7 @@ export default function BlockedUsersScreen({ navigation }) {
   function handleUnblock(user) {
     unblockUser.mutate(user.id, {
       onSuccess: () => showToast({ title: t('blocked.done', { name: user.display_name }) }),
-      onError: (error) => showToast({ type: 'error', title: getErrorMessage(error) }),
+      onError: showErrorToast,
     });
   }
 

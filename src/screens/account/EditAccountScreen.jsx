@@ -1,11 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import SubmitBar from '../../components/SubmitBar';
 import NameField from '../../components/account/NameField';
-import BottomBar from '../../components/BottomBar';
-import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import FormField from '../../components/FormField';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
@@ -63,16 +61,7 @@ export default function EditAccountScreen({ navigation }) {
           disabled
         />
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={form.control} />
-        <Button
-          variant="accent"
-          label={t('common:actions.save')}
-          isLoading={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={submit}
-        />
-      </BottomBar>
+      <SubmitBar control={form.control} label={t('common:actions.save')} onPress={submit} />
       <DiscardSheet {...sheetProps} />
     </Screen>
   );

@@ -19,13 +19,12 @@ import { usePushPrompt } from '../../hooks/pushPermission';
 import { usePendingRequests } from '../../hooks/requests';
 import { useMode } from '../../hooks/session';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { getErrorMessage } from '../../lib/api/errors';
+import { showErrorToast } from '../../lib/errorToast';
 import {
   formatBadgeCount,
   getNotificationRoute,
   getUrgentInboxSection,
 } from '../../lib/notifications';
-import { showToast } from '../../lib/toast';
 
 function RequestSection({ navigation }) {
   const requests = usePendingRequests();
@@ -97,7 +96,7 @@ export default function InboxScreen({ navigation, route }) {
 
   function handleMarkAllRead() {
     markAllRead.mutate(undefined, {
-      onError: (error) => showToast({ type: 'error', title: getErrorMessage(error) }),
+      onError: showErrorToast,
     });
   }
 

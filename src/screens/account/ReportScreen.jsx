@@ -83,11 +83,7 @@ export default function ReportScreen({ navigation, route }) {
           </BottomBar>
         </>
       ) : (
-        <ReportForm
-          control={form.control}
-          isSubmitting={form.formState.isSubmitting}
-          onSubmit={submit}
-        >
+        <ReportForm control={form.control} onSubmit={submit}>
           {blockCard}
         </ReportForm>
       )}

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import SubmitBar from '../../components/SubmitBar';
 import CodeField from '../../components/account/CodeField';
 import Banner from '../../components/Banner';
-import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import FormField from '../../components/FormField';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
@@ -123,16 +122,7 @@ export default function SetPasswordScreen({ navigation }) {
           </>
         ) : null}
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={form.control} />
-        <Button
-          variant="accent"
-          label={t('password.save')}
-          isLoading={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={submit}
-        />
-      </BottomBar>
+      <SubmitBar control={form.control} label={t('password.save')} onPress={submit} />
       <DiscardSheet {...sheetProps} />
     </Screen>
   );

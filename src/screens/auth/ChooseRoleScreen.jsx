@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import SubmitBar from '../../components/SubmitBar';
 import NameField from '../../components/account/NameField';
 import RoleOptions from '../../components/account/RoleOptions';
-import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import FormField from '../../components/FormField';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
@@ -53,15 +52,12 @@ export default function ChooseRoleScreen({ navigation }) {
         />
         <Button variant="link" label={t('role.useOtherEmail')} onPress={signOut} />
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={form.control} />
-        <Button
-          variant="accent"
-          label={t('common:actions.continue')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      </BottomBar>
+      <SubmitBar
+        control={form.control}
+        label={t('common:actions.continue')}
+        requiresNetwork={false}
+        onPress={submit}
+      />
     </Screen>
   );
 }

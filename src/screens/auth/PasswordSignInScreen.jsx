@@ -1,16 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import SubmitRow from '../../components/SubmitRow';
+import AlternativeAction from '../../components/account/AlternativeAction';
 import EmailField from '../../components/account/EmailField';
-import Button from '../../components/Button';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import FormField from '../../components/FormField';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
 import Screen from '../../components/Screen';
-import Text from '../../components/Text';
 import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/signIn';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { applyFormErrors } from '../../lib/api/errors';
@@ -65,24 +63,19 @@ export default function PasswordSignInScreen({ navigation, route }) {
           returnKeyType="go"
           onSubmitEditing={submit}
         />
-        <FormErrorBanner control={form.control} />
-        <Button
+        <SubmitRow
+          control={form.control}
           variant="accent"
           label={t('password.submit')}
-          isLoading={form.formState.isSubmitting}
+          requiresNetwork={false}
           onPress={submit}
         />
-        <View>
-          <Text variant="secondary" align="center">
-            {t('password.forgot')}
-          </Text>
-          <Button
-            variant="link"
-            label={t('password.useCode')}
-            isLoading={requestCode.isPending}
-            onPress={switchToCode}
-          />
-        </View>
+        <AlternativeAction
+          question={t('password.forgot')}
+          label={t('password.useCode')}
+          isLoading={requestCode.isPending}
+          onPress={switchToCode}
+        />
       </FormScrollView>
     </Screen>
   );

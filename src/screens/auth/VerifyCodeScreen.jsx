@@ -2,9 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import SubmitRow from '../../components/SubmitRow';
+import AlternativeAction from '../../components/account/AlternativeAction';
 import CodeField from '../../components/account/CodeField';
-import Button from '../../components/Button';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
 import Screen from '../../components/Screen';
@@ -59,27 +59,21 @@ export default function VerifyCodeScreen({ navigation, route }) {
           onComplete={submit}
           onSubmitEditing={submit}
         />
-        <FormErrorBanner control={form.control} />
-        <Button
+        <SubmitRow
+          control={form.control}
           variant="accent"
           label={t('common:actions.continue')}
-          isLoading={form.formState.isSubmitting}
+          requiresNetwork={false}
           onPress={submit}
         />
-        <View>
-          <Text variant="secondary" align="center">
-            {t('code.notReceived')}
-          </Text>
-          <Button
-            variant={secondsLeft > 0 ? 'plain' : 'link'}
-            label={
-              secondsLeft > 0 ? t('code.resendIn', { seconds: secondsLeft }) : t('code.resend')
-            }
-            disabled={secondsLeft > 0}
-            isLoading={requestCode.isPending}
-            onPress={resendCode}
-          />
-        </View>
+        <AlternativeAction
+          question={t('code.notReceived')}
+          variant={secondsLeft > 0 ? 'plain' : 'link'}
+          label={secondsLeft > 0 ? t('code.resendIn', { seconds: secondsLeft }) : t('code.resend')}
+          disabled={secondsLeft > 0}
+          isLoading={requestCode.isPending}
+          onPress={resendCode}
+        />
       </FormScrollView>
     </Screen>
   );

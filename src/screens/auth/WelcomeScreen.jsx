@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConsentNotice from '../../components/account/ConsentNotice';
@@ -20,12 +20,12 @@ import TextField from '../../components/TextField';
 import { useSignOut, useSwitchMode } from '../../hooks/session';
 import { useRequestSignInCode } from '../../hooks/signIn';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useOpenPublicPage } from '../../hooks/useOpenPublicPage';
 import { useSessionStore } from '../../stores/sessionStore';
 import { styles } from '../../styles/screens/auth/WelcomeScreen.styles';
 import { colors, spacing } from '../../styles/theme';
 
-const COMPACT_HEIGHT = 700;
 // Keeps the submit button and an error banner above the keyboard.
 const KEYBOARD_CLEARANCE = 140;
 
@@ -45,7 +45,7 @@ function getPurpose(navigation) {
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const [purpose] = useState(() => getPurpose(navigation));
   const form = useForm({ defaultValues: { email: useSessionStore.getState().user?.email ?? '' } });
   const requestCode = useRequestSignInCode();
@@ -83,11 +83,7 @@ export default function WelcomeScreen({ navigation }) {
         <WelcomeHero />
         <View style={[styles.form, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
           <Logo size={34} />
-          <Text
-            role="heading"
-            variant={height < COMPACT_HEIGHT ? 'largeTitle' : 'hero'}
-            tone="onHeader"
-          >
+          <Text role="heading" variant={isShortScreen ? 'largeTitle' : 'hero'} tone="onHeader">
             {t(`welcome.${purpose}.title`)}
           </Text>
           <Text tone="onHeaderSecondary">{t(`welcome.${purpose}.message`)}</Text>

@@ -23,8 +23,9 @@ import { useServices } from '../../hooks/services';
 import { useOpenMaps } from '../../hooks/useOpenMaps';
 import { useRoleBooking } from '../../hooks/useRoleBooking';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import { formatZonedTime, hasPublicGuide, joinDetails } from '../../lib/bookingText';
+import { formatZonedTime, hasPublicGuide } from '../../lib/bookingText';
 import { showErrorToast } from '../../lib/errorToast';
+import { joinDetails } from '../../lib/joinDetails';
 
 /** With the param `isNew`, the screen opens with the confirmation of a booking just made. */
 export default function ClientBookingScreen({ navigation, route }) {

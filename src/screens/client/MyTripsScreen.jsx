@@ -12,10 +12,11 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import { useClientBookings } from '../../hooks/bookings';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { listPageItems } from '../../lib/pages';
 
 /** Returns the bookings of all pages, with a heading row before each section that has any. */
 function listRows(data) {
-  const bookings = data.pages.flatMap((page) => page.items);
+  const bookings = listPageItems(data);
   const sections = {
     upcoming: bookings.filter((booking) => booking.is_upcoming),
     past: bookings.filter((booking) => !booking.is_upcoming),

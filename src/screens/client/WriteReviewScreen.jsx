@@ -42,7 +42,6 @@ function WriteReview({ navigation, route }) {
       subject={subject}
       control={form.control}
       isSignedIn={isSignedIn}
-      isSubmitting={creation.isPending}
       onSubmit={() => requireSignIn() && postReview()}
     />
   );

@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
 import DiscardSheet from '../../components/DiscardSheet';
 import EmptyState from '../../components/EmptyState';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import FormField from '../../components/FormField';
 import FormScrollView from '../../components/FormScrollView';
 import GradientHeader from '../../components/GradientHeader';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import PhoneField from '../../components/PhoneField';
+import SubmitBar from '../../components/SubmitBar';
 import PastTripFields from '../../components/reviews/PastTripFields';
 import UnreviewedBookingRow from '../../components/reviews/UnreviewedBookingRow';
 import Screen from '../../components/Screen';
@@ -122,17 +121,13 @@ function PhoneInvite({ form, onCreatePackage }) {
           />
         ) : null}
       </FormScrollView>
-      <BottomBar>
-        <FormErrorBanner control={form.control} />
-        <Button
-          variant="accent"
-          requiresNetwork
-          icon={MessageCircle}
-          label={t('invite.sendText')}
-          isLoading={invitation.isPending}
-          onPress={sendInvite}
-        />
-      </BottomBar>
+      <SubmitBar
+        control={form.control}
+        icon={MessageCircle}
+        label={t('invite.sendText')}
+        isLoading={invitation.isPending}
+        onPress={sendInvite}
+      />
     </>
   );
 }

@@ -142,10 +142,10 @@ export default function OutsideBookingScreen({ navigation, route }) {
   const profileQuery = useOwnGuideProfile();
   const { Content, titleKey } = selectVariant({ bookingId, slotId });
 
-  const { hasNextPage, isError, loadMore } = packagesQuery;
+  const { hasNextPage, isFetching, isError, fetchNextPage } = packagesQuery;
   useEffect(() => {
-    if (hasNextPage && !isError) loadMore();
-  }, [hasNextPage, isError, loadMore]);
+    if (hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
   function renderContent(profile) {
     const editorProps = { navigation, profile, packages: packagesQuery.items };

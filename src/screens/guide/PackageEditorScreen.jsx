@@ -3,14 +3,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import BottomBar from '../../components/BottomBar';
 import Button from '../../components/Button';
+import SubmitBar from '../../components/SubmitBar';
 import FormSkeleton from '../../components/catalog/FormSkeleton';
 import PackageForm from '../../components/catalog/PackageForm';
 import SetupPrompt from '../../components/catalog/SetupPrompt';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import DiscardSheet from '../../components/DiscardSheet';
-import FormErrorBanner from '../../components/FormErrorBanner';
 import GradientHeader from '../../components/GradientHeader';
 import HeaderButton from '../../components/HeaderButton';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -38,7 +37,7 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
   const { t } = useTranslation('catalog');
   const confirmSuccess = useSuccessFeedback();
   const form = usePackageForm({ tripPackage, profile, currencyCodes });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const [isPreviewSheetOpen, setIsPreviewSheetOpen] = useState(false);
   const savePackage = useSavePackage(tripPackage?.id);
   const duplication = useDuplicatePackage();
@@ -120,15 +119,12 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
           />
         ) : null}
       </PackageForm>
-      <BottomBar>
-        <FormErrorBanner control={form.control} />
-        <Button
-          label={t('editor.save')}
-          isLoading={isSubmitting}
-          requiresNetwork
-          onPress={submit}
-        />
-      </BottomBar>
+      <SubmitBar
+        control={form.control}
+        variant="primary"
+        label={t('editor.save')}
+        onPress={submit}
+      />
       <ConfirmSheet
         isOpen={isPreviewSheetOpen}
         onClose={() => setIsPreviewSheetOpen(false)}

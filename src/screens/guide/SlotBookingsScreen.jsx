@@ -29,9 +29,9 @@ import { useCancellationFollowUp } from '../../hooks/useCancellationFollowUp';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
-import { joinDetails } from '../../lib/bookingText';
 import { formatDateTime, formatForeignTimeZone } from '../../lib/dates';
 import { showErrorToast } from '../../lib/errorToast';
+import {joinDetails} from '../../lib/joinDetails';
 
 export default function SlotBookingsScreen({ navigation, route }) {
   const { slotId } = route.params;

@@ -15,5 +15,5 @@ export const styles = StyleSheet.create({
   warning: { backgroundColor: colors.warningSurface, borderColor: colors.warningBorder },
   error: { backgroundColor: colors.dangerSurface, borderColor: colors.dangerBorder },
   text: { flex: 1 },
-  action: { maxWidth: '35%', marginVertical: -spacing.md },
+  action: { maxWidth: '35%' },
 });

@@ -11,5 +11,4 @@ export const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   detail: { flexShrink: 1 },
-  action: { marginVertical: -10 },
 });

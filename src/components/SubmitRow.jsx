@@ -1,9 +1,9 @@
 import { useFormState } from 'react-hook-form';
 
-import Button from '../Button';
-import FormErrorBanner from '../FormErrorBanner';
+import Button from './Button';
+import FormErrorBanner from './FormErrorBanner';
 
-/** The server's error and the submit button of a form in a sheet. Props: `control`, and Button's. */
+/** The server's error and the submit button of a form. Props: `control`, and Button's. */
 export default function SubmitRow({ control, ...buttonProps }) {
   const { isSubmitting } = useFormState({ control });
 

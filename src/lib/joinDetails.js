@@ -1,0 +1,4 @@
+/** "3 h · Up to 6". Empty details are left out. */
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}

@@ -28,6 +28,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores thumbColor while a switch is on. */
       div:has(+ input[role='switch']) {
         background-color: #fff !important;

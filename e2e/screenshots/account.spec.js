@@ -5,7 +5,12 @@ const {
   SEED_CLIENT_EMAIL,
   SEED_GUIDE_EMAIL,
 } = require('../support');
-const { pressButton } = require('../support/steps');
+const {
+  captureSheet,
+  captureWhenVisible,
+  openAccountRow,
+  pressButton,
+} = require('../support/steps');
 
 test('sign-up', async ({ page, api, app }) => {
   const email = createEmail();
@@ -78,4 +83,34 @@ test('guide account', async ({ page, api, app }) => {
   await pressButton(page, 'Sign out');
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'account-sign-out');
+});
+
+test('unsaved edits and an expired session', async ({ page, api, app }) => {
+  const client = await api.createUser();
+  await app.open({ as: client });
+  await openAccountRow(page, app, 'Your details');
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Jo Unsaved');
+  await captureSheet(page, 'Back', 'discard-sheet');
+
+  await pressButton(page, 'Keep editing');
+  await client.delete('/auth/session');
+  await pressButton(page, 'Save');
+  await captureWhenVisible(page, 'Welcome back.', 'welcome-expired');
+});
+
+test('a crash', async ({ page, api, app }) => {
+  await page.route('**/me/bookings?*', (route) =>
+    route.fulfill({ json: { items: [{ id: 'incomplete' }], next_cursor: null } }),
+  );
+  await app.open({ as: await api.createUser() });
+  await app.openTab('My Trips');
+  await captureWhenVisible(page, 'Something went wrong', 'crash');
+});
+
+test('offline without a saved copy', async ({ page, api, app }) => {
+  await app.open({ as: await api.createUser() });
+  await app.openTab('Account');
+  await app.goOffline();
+  await app.openTab('Inbox');
+  await captureScreen(page, 'inbox-offline-empty');
 });

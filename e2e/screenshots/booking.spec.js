@@ -2,6 +2,9 @@ const {
   test,
   captureScreen,
   createBooking,
+  createGuide,
+  createPackage,
+  getDateFromToday,
   SEED_CLIENT_EMAIL,
   SEED_GUIDE_EMAIL,
 } = require('../support');
@@ -172,4 +175,32 @@ test('long title', async ({ page, api, app }) => {
 
   await app.restart('/b/unknown');
   await captureWhenVisible(page, 'We can’t find this booking', 'booking-not-found');
+});
+
+test('rescheduling without a free departure', async ({ page, api, app }) => {
+  const guide = await createGuide(api);
+  const { id: packageId } = await createPackage(guide, { schedule_rules: [] });
+  const booking = await guide.post('/outside-bookings', {
+    package_id: packageId,
+    local_date: getDateFromToday(5),
+    local_time: '09:00',
+    client_name: 'Eli Moss',
+    party_size: 2,
+  });
+  await openBooking(app, guide, booking);
+  await pressButton(page, 'Reschedule');
+  await captureWhenVisible(page, 'no other departure', 'reschedule-no-slots');
+});
+
+test('rescheduling into blocked time', async ({ page, api, app }) => {
+  const { guide, slot, client } = await createOffer(api, KAYAK_PACKAGE);
+  const booking = await createBooking(client, { slot });
+  await guide.post('/time-blocks', {
+    start_date: getDateFromToday(0),
+    end_date: getDateFromToday(10),
+  });
+  await openBooking(app, guide, booking);
+  await pressButton(page, 'Reschedule');
+  await page.getByRole('radio', { name: /^9:00/ }).click();
+  await captureSheet(page, /^Move to/, 'reschedule-conflict');
 });

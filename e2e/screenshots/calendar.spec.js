@@ -18,6 +18,7 @@ const {
   pressButton,
 } = require('../support/steps');
 
+const LISBON = { lat: 38.72, lng: -9.14 };
 const KAYAK_TITLE = 'Hyalite Lake by kayak';
 
 /** A day with card, cash and requested bookings, a closed slot and a time block. */
@@ -76,6 +77,7 @@ test('the seeded calendar and its search', async ({ api, app, page }) => {
   await pressButton(page, 'Search bookings');
   await page.getByRole('searchbox').fill('jo');
   await expect(page.getByRole('button', { name: /Jo Park.*·/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Yuki Tanaka.*·/ })).toHaveCount(0);
   await captureScreen(page, 'booking-search');
   await page.getByRole('searchbox').fill('Xavier');
   await expect(page.getByText('No bookings found')).toBeVisible();
@@ -151,4 +153,26 @@ test('the calendar offline', async ({ api, app, page }) => {
   await openBusyDay({ api, app, page });
   await app.goOffline();
   await captureScreen(page, 'calendar-offline');
+});
+
+test('a guide in another time zone', async ({ api, app, page }) => {
+  const guide = await createGuide(api, LISBON);
+  const schedule_rules = [{ weekday: 6, start_time: '09:00' }];
+  const { id: packageId } = await createPackage(guide, { schedule_rules });
+  const [slot] = await listSlots(api, packageId);
+  await guide.put('/me/guide-profile/link-shared');
+  await app.open({ as: guide });
+  await openCalendarDate(page, slot.local_date);
+  await captureWhenVisible(page, 'Lisbon time', 'calendar-foreign-zone');
+
+  await pressButton(page, /^Morning float/);
+  await captureWhenVisible(page, 'No guests yet', 'guest-list-empty');
+
+  await pressButton(page, 'Back');
+  await openCalendarDate(page, getDateFromToday(120));
+  await captureWhenVisible(page, 'Nothing scheduled', 'calendar-empty-day');
+
+  await app.open({ mode: 'client', path: `/p/${packageId}` });
+  await page.getByRole('radio', { name: /^9:00/ }).scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, 'Lisbon time', 'search-detail-foreign-zone');
 });

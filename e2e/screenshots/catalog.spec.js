@@ -129,6 +129,7 @@ test('Packages and Package Editor', async ({ page, api, app }) => {
   await captureAndCloseSheet(page, 'Photo 2', 'package-editor-photo-menu');
   await captureAndCloseSheet(page, /^Duration,/, 'package-editor-duration');
 
+  await captureAndCloseSheet(page, 'Add a start time', 'package-editor-time');
   await getButton(page, 'Different times on other days').click();
   await getButton(page, /^Season,/)
     .last()

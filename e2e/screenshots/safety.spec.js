@@ -1,5 +1,5 @@
 const { test, captureScreen, SEED_GUIDE_EMAIL } = require('../support');
-const { openAccountRow, pressButton } = require('../support/steps');
+const { captureWhenVisible, openAccountRow, pressButton } = require('../support/steps');
 
 test('report and block', async ({ page, api, app }) => {
   await app.open({ as: await api.createUser(), path: '/g/nora-lind' });
@@ -22,6 +22,9 @@ test('report and block', async ({ page, api, app }) => {
 
   await pressButton(page, 'Block');
   await page.getByText('Nora Lind is blocked').waitFor();
+  await app.restart('/g/nora-lind');
+  await captureWhenVisible(page, 'You blocked Nora Lind', 'guide-profile-blocked');
+
   await app.restart();
   await openAccountRow(page, app, 'Blocked people');
   await page.getByText('Unblock').waitFor();

@@ -64,9 +64,12 @@ test.describe('with location', () => {
     await expect(getFirstCard(page)).toBeVisible();
     await pressButton(page, 'Map');
     await pressButton(page, /^Emerald Lake by kayak, \$/);
+    await expect(getButton(page, /^Emerald Lake by kayak.*per person/)).toBeVisible();
+    await captureScreen(page, 'search-map');
+
     await getButton(page, 'Zoom out').dispatchEvent('click');
     await expect(getButton(page, 'Search this area')).toBeVisible();
-    await captureScreen(page, 'search-map');
+    await captureScreen(page, 'search-map-moved');
 
     await pressButton(page, 'Search this area');
     await page.getByRole('searchbox').fill('fado');

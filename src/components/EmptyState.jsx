@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { styles } from '../styles/components/EmptyState.styles';
@@ -9,7 +9,7 @@ import Text from './Text';
 /**
  * Fills the free space with round artwork and the next step.
  * Props: `title`, `message`, `action` (a Button), `category` (whose cover is drawn) or `icon`,
- * and `isCompact` for a section of a screen.
+ * `isCompact` for a section of a screen, and `isScrollable` where no parent scrolls.
  */
 export default function EmptyState({
   title,
@@ -18,22 +18,25 @@ export default function EmptyState({
   category = 'other',
   icon: Icon,
   isCompact = false,
+  isScrollable = false,
   style,
 }) {
   const isShortScreen = useIsShortScreen();
-  const artworkSize = isCompact || isShortScreen ? 112 : 180;
+  const coverStyle = isCompact ? styles.compactCover : styles.cover;
+  const artworkStyle = [
+    styles.artwork,
+    Icon ? styles.iconCircle : coverStyle,
+    isShortScreen && styles.shortArtwork,
+  ];
 
-  return (
-    <View style={[styles.container, style]}>
+  const content = (
+    <View style={[styles.container, isShortScreen && styles.shortContainer, style]}>
       {Icon ? (
-        <View style={[styles.artwork, styles.iconCircle]}>
+        <View style={artworkStyle}>
           <Icon size={36} color={colors.textSecondary} />
         </View>
       ) : (
-        <CoverImage
-          category={category}
-          style={[styles.artwork, { width: artworkSize, height: artworkSize }]}
-        />
+        <CoverImage category={category} style={artworkStyle} />
       )}
       <Text role="heading" aria-level={2} variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
@@ -45,5 +48,11 @@ export default function EmptyState({
       ) : null}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
+  );
+
+  return isScrollable ? (
+    <ScrollView contentContainerStyle={styles.scrollContent}>{content}</ScrollView>
+  ) : (
+    content
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
-/** A failed load. Props: `message` (the cause), `onRetry`, `isRetrying`, `title`, `isCompact`. */
+/** A failed load. Props: `message` (the cause), `onRetry`, `isRetrying`, and EmptyState's. */
 export default function ErrorState({
   title,
   message,

@@ -33,6 +33,7 @@ export default function QueryState({
         title={t('states.offlineTitle')}
         message={t('states.offlineMessage')}
         isCompact={isCompact}
+        isScrollable={!isCompact}
       />
     );
   }
@@ -43,6 +44,7 @@ export default function QueryState({
         onRetry={query.refetch}
         isRetrying={query.isFetching}
         isCompact={isCompact}
+        isScrollable={!isCompact}
       />
     );
   }

@@ -9,6 +9,9 @@ import { styles } from '../styles/components/ToastHost.styles';
 import { colors, sizes, spacing } from '../styles/theme';
 import Text from './Text';
 
+// A toast appears below the header's title and back button.
+const TITLE_ROW_CLEARANCE = spacing.card + sizes.touchTarget + spacing.xs;
+
 function ToastCard({ icon: Icon, color, toast }) {
   if (!toast.text1) return null;
 
@@ -32,5 +35,5 @@ const TOAST_CONFIG = {
 /** Draws the messages of `showToast`. It is rendered once, as the last child of the app. */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TITLE_ROW_CLEARANCE} />;
 }

@@ -20,7 +20,7 @@ export default function WebPageFrame({ url, returnUrl, onReturn, label, errorMes
   const [status, setStatus] = useState('loading');
 
   if (status === 'failed') {
-    return <ErrorState message={errorMessage} onRetry={() => setStatus('loading')} />;
+    return <ErrorState isScrollable message={errorMessage} onRetry={() => setStatus('loading')} />;
   }
   return (
     // An edge-to-edge Android window is not resized for the keyboard. The iOS web view avoids it.

@@ -17,6 +17,16 @@ function wrapLongitude(lng) {
   return ((lng + 540) % 360) - 180;
 }
 
+/** The degrees per point of a map of `mapSize` points that fits `region`. */
+function getMapScale(region, mapSize) {
+  const latScale = Math.cos((region.lat * Math.PI) / 180);
+  const lngPerPoint = Math.max(
+    region.lngDelta / mapSize.width,
+    region.latDelta / latScale / mapSize.height,
+  );
+  return { latPerPoint: lngPerPoint * latScale, lngPerPoint };
+}
+
 /** A region around the first point and those near it. Search results can span continents. */
 export function getRegionAround(points) {
   if (points.length === 0) return WORLD_REGION;
@@ -45,14 +55,10 @@ export function getRegionEdges({ lat, lng, latDelta, lngDelta }) {
  * `mapSize` points that shows `region` share the first one's, so that each can be reached.
  */
 export function clusterCards(cards, region, mapSize) {
-  const latScale = Math.cos((region.lat * Math.PI) / 180);
-  const lngPerPoint = Math.max(
-    region.lngDelta / mapSize.width,
-    region.latDelta / latScale / mapSize.height,
-  );
+  const { latPerPoint, lngPerPoint } = getMapScale(region, mapSize);
   const isOverlapping = (cluster, card) =>
     Math.abs(cluster.lng - card.lng) < MARKER_SIZE.width * lngPerPoint &&
-    Math.abs(cluster.lat - card.lat) < MARKER_SIZE.height * lngPerPoint * latScale;
+    Math.abs(cluster.lat - card.lat) < MARKER_SIZE.height * latPerPoint;
 
   const clusters = [];
   for (const card of cards) {
@@ -61,4 +67,16 @@ export function clusterCards(cards, region, mapSize) {
     else clusters.push({ lat: card.lat, lng: card.lng, cards: [card] });
   }
   return clusters;
+}
+
+/**
+ * Returns the region, at the zoom of `region`, that centers `marker` above an overlay of
+ * `overlayHeight` points at the bottom of the map. Returns null when the overlay does not cover it.
+ */
+export function getRegionAboveOverlay(marker, region, mapSize, overlayHeight) {
+  const { latPerPoint } = getMapScale(region, mapSize);
+  const distanceFromBottom = mapSize.height / 2 + (marker.lat - region.lat) / latPerPoint;
+  if (distanceFromBottom - MARKER_SIZE.height / 2 >= overlayHeight) return null;
+
+  return { ...region, lat: marker.lat - (overlayHeight / 2) * latPerPoint, lng: marker.lng };
 }

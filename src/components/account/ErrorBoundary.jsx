@@ -14,6 +14,7 @@ function CrashView({ onReset }) {
     <Screen>
       <GradientHeader leading={<Logo />} />
       <EmptyState
+        isScrollable
         title={t('crash.title')}
         message={t('crash.message')}
         action={<Button label={t('crash.action')} onPress={onReset} />}

@@ -12,6 +12,7 @@ export default function SignedOutState({ routeName, isCompact, onSignIn }) {
     <EmptyState
       category={routeName === 'MyTrips' ? 'hiking' : 'other'}
       isCompact={isCompact}
+      isScrollable={!isCompact}
       title={translate('title')}
       message={translate('message')}
       action={<Button variant="accent" label={t('signedOut.action')} onPress={onSignIn} />}

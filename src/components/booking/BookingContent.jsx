@@ -21,6 +21,7 @@ export default function BookingContent({ query, skeleton, onBack, children }) {
   if (!query.data && isNotFoundError(query.error)) {
     return (
       <EmptyState
+        isScrollable
         icon={SearchX}
         title={t('notFound.title')}
         message={t('notFound.message')}

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { formatStartTime, getWordingValues } from '../../lib/bookingText';
 import Sheet from '../Sheet';
 import SubmitRow from '../SubmitRow';
@@ -33,7 +33,7 @@ function DeclineForm({ booking, draft, onSubmit }) {
 /** Props: `booking`, `isOpen`, `onClose`, and `onDecline(booking, message)`, which may reject. */
 export default function DeclineSheet({ booking, isOpen, onClose, onDecline }) {
   const { t } = useTranslation('booking');
-  const draft = useMessageDraft(booking.id);
+  const draft = useTextDraft(booking.id);
   const [isDeclining, setIsDeclining] = useState(false);
 
   async function declineRequest(message) {

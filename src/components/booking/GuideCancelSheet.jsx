@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAmountForm } from '../../hooks/useAmountForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { getWordingValues, isClientNotified } from '../../lib/bookingText';
 import Sheet from '../Sheet';
 import SubmitRow from '../SubmitRow';
@@ -57,7 +57,7 @@ function CancelForm({ booking, draft, onCancelBooking }) {
 export default function GuideCancelSheet({ booking, onCancelBooking, ...sheetProps }) {
   const { t } = useTranslation('booking');
   const values = getWordingValues(booking);
-  const draft = useMessageDraft(booking.id);
+  const draft = useTextDraft(booking.id);
   const effectKey = isClientNotified(booking) ? 'notified' : 'notNotified';
 
   return (

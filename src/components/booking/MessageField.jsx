@@ -4,7 +4,7 @@ import NoteField from './NoteField';
 
 /**
  * The optional `message` field that a guide sends with a change. Other props go to NoteField.
- * Props: `recipientName` (omitted for all guests of a slot), `draft` (from `useMessageDraft`).
+ * Props: `recipientName` (omitted for all guests of a slot), `draft` (from `useTextDraft`).
  */
 export default function MessageField({ recipientName, draft, ...fieldProps }) {
   const { t } = useTranslation('booking');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { formatDate } from '../../lib/dates';
 import QueryState from '../QueryState';
 import Sheet from '../Sheet';
@@ -20,7 +20,7 @@ export default function DayCancellationSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation('calendar');
-  const draft = useMessageDraft(date);
+  const draft = useTextDraft(date);
 
   return (
     <Sheet

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { formatDateTime } from '../../lib/dates';
 import { MAX_CAPACITY } from '../../lib/limits';
 import { countTakenSeats } from '../../lib/slotLabels';
@@ -18,7 +18,7 @@ import BlockReasonField from './BlockReasonField';
 import DateTimeFields from './DateTimeFields';
 import UnreachableGuests from './UnreachableGuests';
 
-function SaleFields({ control, slot }) {
+function SaleFields({ control, slot, reasonDraft }) {
   const { t } = useTranslation('calendar');
   const isBlocked = useWatch({ control, name: 'isBlocked' });
   const takenSeatCount = countTakenSeats(slot);
@@ -43,12 +43,14 @@ function SaleFields({ control, slot }) {
           hint={t('edit.blockHint')}
         />
       ) : null}
-      {isBlocked ? <BlockReasonField control={control} name="block_reason" /> : null}
+      {isBlocked ? (
+        <BlockReasonField control={control} name="block_reason" draft={reasonDraft} />
+      ) : null}
     </>
   );
 }
 
-function EditSlotForm({ slot, today, isMoveOnly, draft, onSubmit }) {
+function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSubmit }) {
   const { t } = useTranslation('calendar');
   const form = useForm({
     defaultValues: {
@@ -56,8 +58,8 @@ function EditSlotForm({ slot, today, isMoveOnly, draft, onSubmit }) {
       local_time: slot.local_time,
       capacity: slot.capacity,
       isBlocked: slot.status === 'blocked',
-      block_reason: slot.block_reason,
-      message: draft.getText(),
+      block_reason: reasonDraft.getText() || slot.block_reason,
+      message: messageDraft.getText(),
     },
   });
   const { control } = form;
@@ -74,7 +76,8 @@ function EditSlotForm({ slot, today, isMoveOnly, draft, onSubmit }) {
     const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
     try {
       await onSubmit({ ...(isMoved && move), ...(!isMoveOnly && sale) });
-      draft.setText('');
+      messageDraft.setText('');
+      reasonDraft.setText('');
     } catch (error) {
       if (error.code !== 'slot_conflict') throw error;
       setOverlap(error.details);
@@ -91,12 +94,12 @@ function EditSlotForm({ slot, today, isMoveOnly, draft, onSubmit }) {
           time={{ name: 'local_time', label: t('fields.startTime'), rules }}
         />
       ) : null}
-      {isMoveOnly ? null : <SaleFields control={control} slot={slot} />}
+      {isMoveOnly ? null : <SaleFields control={control} slot={slot} reasonDraft={reasonDraft} />}
       {notifiesGuests ? (
         <>
           <MessageField
             control={control}
-            draft={draft}
+            draft={messageDraft}
             placeholder={t('move.messagePlaceholder')}
           />
           <Banner message={t('move.effect', { count: slot.bookings.length })} />
@@ -129,7 +132,8 @@ function EditSlotForm({ slot, today, isMoveOnly, draft, onSubmit }) {
  */
 export default function EditSlotSheet({ slot, today, isMoveOnly, onSubmit, ...sheetProps }) {
   const { t } = useTranslation('calendar');
-  const draft = useMessageDraft(slot.id);
+  const messageDraft = useTextDraft(slot.id);
+  const reasonDraft = useTextDraft(slot.id);
 
   return (
     <Sheet
@@ -141,7 +145,8 @@ export default function EditSlotSheet({ slot, today, isMoveOnly, onSubmit, ...sh
         slot={slot}
         today={today}
         isMoveOnly={isMoveOnly}
-        draft={draft}
+        messageDraft={messageDraft}
+        reasonDraft={reasonDraft}
         onSubmit={onSubmit}
       />
     </Sheet>

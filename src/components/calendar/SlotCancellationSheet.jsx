@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import { formatDateTime } from '../../lib/dates';
 import Sheet from '../Sheet';
 import CancellationForm from './CancellationForm';
@@ -8,7 +8,7 @@ import CancellationForm from './CancellationForm';
 /** Props: `slot`, `onSubmit({ message })` (returns a promise), and Sheet's. */
 export default function SlotCancellationSheet({ slot, onSubmit, ...sheetProps }) {
   const { t } = useTranslation('calendar');
-  const draft = useMessageDraft(slot.id);
+  const draft = useTextDraft(slot.id);
 
   return (
     <Sheet

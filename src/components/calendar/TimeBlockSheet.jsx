@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTextDraft } from '../../hooks/useTextDraft';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 import SubmitRow from '../SubmitRow';
@@ -9,7 +10,7 @@ import SwitchRow from '../SwitchRow';
 import BlockReasonField from './BlockReasonField';
 import DateTimeFields from './DateTimeFields';
 
-function TimeBlockForm({ date, today, onSubmit }) {
+function TimeBlockForm({ date, today, reasonDraft, onSubmit }) {
   const { t } = useTranslation('calendar');
   const initialDate = date < today ? today : date;
   const form = useForm({
@@ -19,7 +20,7 @@ function TimeBlockForm({ date, today, onSubmit }) {
       start_time: '09:00',
       end_date: initialDate,
       end_time: '17:00',
-      reason: '',
+      reason: reasonDraft.getText(),
     },
   });
   const { control } = form;
@@ -29,8 +30,12 @@ function TimeBlockForm({ date, today, onSubmit }) {
     if (form.getValues('end_date') < target.value) form.setValue('end_date', target.value);
   }
 
-  const submit = useFormSubmit(form, ({ start_date, start_time, end_date, end_time, reason }) =>
-    onSubmit({ start_date, end_date, reason, ...(!isAllDay && { start_time, end_time }) }),
+  const submit = useFormSubmit(
+    form,
+    async ({ start_date, start_time, end_date, end_time, reason }) => {
+      await onSubmit({ start_date, end_date, reason, ...(!isAllDay && { start_time, end_time }) });
+      reasonDraft.setText('');
+    },
   );
 
   return (
@@ -56,7 +61,7 @@ function TimeBlockForm({ date, today, onSubmit }) {
         date={{ name: 'end_date', label: t('timeBlock.endDate'), minDate: startDate }}
         time={!isAllDay && { name: 'end_time', label: t('timeBlock.endTime') }}
       />
-      <BlockReasonField control={control} name="reason" />
+      <BlockReasonField control={control} name="reason" draft={reasonDraft} />
       <SubmitRow control={control} label={t('timeBlock.submit')} onPress={submit} />
     </>
   );
@@ -65,10 +70,11 @@ function TimeBlockForm({ date, today, onSubmit }) {
 /** Props: `date` (the first suggestion), `today`, `onSubmit` (returns a promise), and Sheet's. */
 export default function TimeBlockSheet({ date, today, onSubmit, ...sheetProps }) {
   const { t } = useTranslation('calendar');
+  const reasonDraft = useTextDraft(date);
 
   return (
     <Sheet title={t('timeBlock.title')} subtitle={t('timeBlock.subtitle')} {...sheetProps}>
-      <TimeBlockForm date={date} today={today} onSubmit={onSubmit} />
+      <TimeBlockForm date={date} today={today} reasonDraft={reasonDraft} onSubmit={onSubmit} />
     </Sheet>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 
-/** Shown in place of content that needs a guide profile. Props: `onStart`. */
-export default function SetupPrompt({ onStart, ...emptyStateProps }) {
+/** Shown in place of content that needs a guide profile. Props: `onStart`, `isCompact`. */
+export default function SetupPrompt({ onStart, isCompact = false }) {
   const { t } = useTranslation('catalog');
   return (
     <EmptyState
@@ -12,7 +12,8 @@ export default function SetupPrompt({ onStart, ...emptyStateProps }) {
       title={t('setup.promptTitle')}
       message={t('setup.promptMessage')}
       action={<Button variant="accent" label={t('setup.promptAction')} onPress={onStart} />}
-      {...emptyStateProps}
+      isCompact={isCompact}
+      isScrollable={!isCompact}
     />
   );
 }

@@ -1,13 +1,18 @@
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { DAYS_PER_WEEK, formatWeekday, getFirstWeekday } from '../../lib/dates';
 import { styles } from '../../styles/components/catalog/WeekdayPicker.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-/** Seven toggles in the device's week order. `value` lists weekday indexes; 0 is Sunday. */
+/**
+ * Seven toggles in the device's week order, in two rows where one would be too narrow for a thumb.
+ * `value` lists weekday indexes; 0 is Sunday.
+ */
 export default function WeekdayPicker({ value, onChange }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const weekdays = Array.from(
     { length: DAYS_PER_WEEK },
     (_, index) => (getFirstWeekday() + index) % DAYS_PER_WEEK,
@@ -19,7 +24,7 @@ export default function WeekdayPicker({ value, onChange }) {
   }
 
   return (
-    <View style={styles.week}>
+    <View style={[styles.week, isNarrowScreen && styles.twoRows]}>
       {weekdays.map((weekday) => {
         const isSelected = value.includes(weekday);
         return (
@@ -29,15 +34,21 @@ export default function WeekdayPicker({ value, onChange }) {
             aria-label={formatWeekday(weekday, 'weekdayLong')}
             aria-checked={isSelected}
             onPress={() => toggleWeekday(weekday)}
-            style={styles.target}
+            style={[styles.target, isNarrowScreen ? styles.quarterWidth : styles.equalWidth]}
           >
-            <View style={[styles.circle, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.toggle,
+                isNarrowScreen ? styles.pill : styles.circle,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="bodyStrong"
                 tone={isSelected ? 'onHeader' : 'default'}
                 maxFontSizeMultiplier={fontScaleLimits.compact}
               >
-                {formatWeekday(weekday, 'weekdayNarrow')}
+                {formatWeekday(weekday, isNarrowScreen ? 'weekday' : 'weekdayNarrow')}
               </Text>
             </View>
           </Touchable>

@@ -18,7 +18,7 @@ export default function ReviewForm({ subject, control, isSignedIn, onSubmit }) {
       <FormScrollView>
         <PackageRow
           title={subject.package_title}
-          subtitle={`${subject.guide_name} · ${formatDate(subject.local_date)}`}
+          subtitle={`${subject.guide_name}\n${formatDate(subject.local_date)}`}
           photoUrl={subject.cover_url}
           category={subject.category}
         />

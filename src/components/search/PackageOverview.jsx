@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { getCategoryLabel } from '../../lib/categories';
 import { MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatCardLocation } from '../../lib/packageCards';
 import { styles } from '../../styles/components/search/PackageOverview.styles';
 import { colors, sizes } from '../../styles/theme';
@@ -31,7 +32,6 @@ export default function PackageOverview({ card, onOpenReviews }) {
   const isInstant = card.booking_mode === 'instant';
   const isWholeHours = card.duration_min % MINUTES_PER_HOUR === 0;
   const reviewCount = t('reviewCount', { count: card.rating_count });
-  const details = [getCategoryLabel(card.category), formatCardLocation(card)].filter(Boolean);
 
   return (
     <>
@@ -51,19 +51,14 @@ export default function PackageOverview({ card, onOpenReviews }) {
               onPress={onOpenReviews}
               style={styles.reviewsLink}
             >
-              <Text variant="secondary">
-                ·{' '}
-                <Text variant="secondary" style={styles.underlined}>
-                  {reviewCount}
-                </Text>
+              <Text variant="secondary" style={styles.underlined}>
+                {reviewCount}
               </Text>
             </Touchable>
           ) : null}
-          {details.map((detail) => (
-            <Text key={detail} variant="secondary" style={styles.detail}>
-              · {detail}
-            </Text>
-          ))}
+          <Text variant="secondary" style={styles.detail}>
+            {joinDetails(getCategoryLabel(card.category), formatCardLocation(card))}
+          </Text>
         </View>
       </View>
       <View style={styles.facts}>

@@ -4,15 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../hooks/services';
-import { clusterCards, getRegionAround, getRegionEdges } from '../../lib/mapRegions';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import {
+  clusterCards,
+  getRegionAboveOverlay,
+  getRegionAround,
+  getRegionEdges,
+} from '../../lib/mapRegions';
 import { formatPackagePrice } from '../../lib/packageCards';
-import { styles } from '../../styles/components/search/ResultMap.styles';
-import { spacing } from '../../styles/theme';
+import { ATTRIBUTION_HEIGHT, styles } from '../../styles/components/search/ResultMap.styles';
 import Button from '../Button';
-import CompactPackageCard from './CompactPackageCard';
 import MapStatus from './MapStatus';
 import PriceMarker from './PriceMarker';
-import ScrollRow from './ScrollRow';
+import SelectedCards from './SelectedCards';
 
 const MAX_MARKED_CARD_COUNT = 100;
 const LOAD_TIMEOUT_MS = 10_000;
@@ -30,25 +34,6 @@ function createMarker({ lat, lng, cards }, isSelected, t) {
   };
 }
 
-function SelectedCards({ cards, onPress }) {
-  const { width } = useWindowDimensions();
-  // The edge of the next card shows that the row scrolls.
-  const cardWidth = width - 2 * spacing.lg - (cards.length > 1 ? spacing.lg : 0);
-
-  return (
-    <ScrollRow snapToInterval={cardWidth + spacing.sm} decelerationRate="fast">
-      {cards.map((card) => (
-        <CompactPackageCard
-          key={card.id}
-          card={card}
-          onPress={onPress}
-          style={[styles.card, { width: cardWidth }]}
-        />
-      ))}
-    </ScrollRow>
-  );
-}
-
 /** `query` is from usePackageSearch. The map follows the results unless they are for a map area. */
 export default function ResultMap({
   query,
@@ -62,15 +47,16 @@ export default function ResultMap({
   const { MapView } = useServices().map;
   const map = useRef(null);
   const [loadState, setLoadState] = useState('loading');
-  const windowSize = useWindowDimensions();
-  const [mapSize, setMapSize] = useState(null);
+  const isShortScreen = useIsShortScreen();
+  const [mapSize, setMapSize] = useState(useWindowDimensions());
   const [camera, setCamera] = useState(null);
   const [selectedCardId, setSelectedCardId] = useState(null);
 
   const cards = query.items.slice(0, MAX_MARKED_CARD_COUNT);
   const cardIds = cards.map((card) => card.id).join();
   const resultsRegion = getRegionAround(cards.length === 0 && position ? [position] : cards);
-  const clusters = clusterCards(cards, camera?.region ?? resultsRegion, mapSize ?? windowSize);
+  const region = camera?.region ?? resultsRegion;
+  const clusters = clusterCards(cards, region, mapSize);
   const selectedCluster = clusters.find((cluster) =>
     cluster.cards.some((card) => card.id === selectedCardId),
   );
@@ -98,6 +84,18 @@ export default function ResultMap({
     setSelectedCardId(cardId);
   }
 
+  function uncoverSelectedMarker({ nativeEvent: { layout } }) {
+    const overlayHeight = layout.height + ATTRIBUTION_HEIGHT;
+    const nextRegion = getRegionAboveOverlay(selectedCluster, region, mapSize, overlayHeight);
+    if (nextRegion) map.current.moveToRegion(nextRegion);
+  }
+
+  function handleRegionChange(nextRegion, { isGesture }) {
+    setCamera({ region: nextRegion, isMovedByUser: isGesture });
+    // The card and the search button together would cover a short map.
+    if (isGesture && isShortScreen) setSelectedCardId(null);
+  }
+
   function searchArea() {
     onSearchArea(getRegionEdges(camera.region));
     setCamera({ ...camera, isMovedByUser: false });
@@ -112,13 +110,11 @@ export default function ResultMap({
         markers={markers}
         onMarkerPress={(markerId) => selectCard(markerId.split('|')[0])}
         onPress={() => selectCard(null)}
-        onRegionChangeComplete={(region, { isGesture }) =>
-          setCamera({ region, isMovedByUser: isGesture })
-        }
+        onRegionChangeComplete={handleRegionChange}
         onLoad={() => setLoadState('loaded')}
         style={styles.map}
       />
-      {camera?.isMovedByUser ? (
+      {camera?.isMovedByUser && !(isShortScreen && selectedCluster) ? (
         <Button
           isSmall
           requiresNetwork
@@ -131,11 +127,9 @@ export default function ResultMap({
       <View style={styles.bottom}>
         <MapStatus query={query} hasMapFailed={loadState === 'failed'} onShowList={onShowList} />
         {selectedCluster ? (
-          <SelectedCards
-            key={selectedCardId}
-            cards={selectedCluster.cards}
-            onPress={onOpenPackage}
-          />
+          <View key={selectedCardId} onLayout={uncoverSelectedMarker}>
+            <SelectedCards cards={selectedCluster.cards} onPress={onOpenPackage} />
+          </View>
         ) : null}
       </View>
     </View>

@@ -16,6 +16,7 @@ import { useCurrentUser } from '../../hooks/session';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import { formatPhone } from '../../lib/phone';
 import { showToast } from '../../lib/toast';
 import { styles } from '../../styles/screens/auth/AccountForm.styles';
 
@@ -23,7 +24,7 @@ export default function EditAccountScreen({ navigation }) {
   const { t } = useTranslation('account');
   const user = useCurrentUser();
   const form = useForm({
-    defaultValues: { display_name: user.display_name, phone: user.phone ?? '' },
+    defaultValues: { display_name: user.display_name, phone: formatPhone(user.phone) },
   });
   const updateUser = useUpdateCurrentUser();
   const { allowLeave, sheetProps } = useDiscardGuard(form.formState.isDirty);

@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -53,6 +54,7 @@ export default function WelcomeScreen({ navigation }) {
   const signOut = useSignOut();
   const openPublicPage = useOpenPublicPage();
   const { errors, isSubmitting } = form.formState;
+  const buttonTop = insets.top + spacing.sm;
   const errorMessage = errors.email?.message ?? errors.root?.server?.message;
 
   const submit = useFormSubmit(form, async (values) => {
@@ -126,12 +128,18 @@ export default function WelcomeScreen({ navigation }) {
           <ConsentNotice onOpenPage={openPublicPage} />
         </View>
       </FormScrollView>
+      <IconButton
+        icon={LifeBuoy}
+        label={t('account:pages.support')}
+        onPress={() => openPublicPage('support')}
+        style={[styles.supportButton, { top: buttonTop }]}
+      />
       {purpose === 'start' ? null : (
         <IconButton
           icon={X}
           label={t('common:actions.close')}
           onPress={navigation.goBack}
-          style={[styles.closeButton, { top: insets.top + spacing.sm }]}
+          style={[styles.closeButton, { top: buttonTop }]}
         />
       )}
     </Screen>

@@ -1,27 +1,19 @@
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import GradientHeader from '../../components/GradientHeader';
-import HeaderButton from '../../components/HeaderButton';
-import Logo from '../../components/Logo';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import CategoryChips from '../../components/search/CategoryChips';
+import ExploreHeader from '../../components/search/ExploreHeader';
 import FilterChips from '../../components/search/FilterChips';
 import LocationBanner from '../../components/search/LocationBanner';
 import ResultList from '../../components/search/ResultList';
 import ResultMap from '../../components/search/ResultMap';
 import SearchField from '../../components/search/SearchField';
 import { usePackageSearch } from '../../hooks/search';
-import { useServices } from '../../hooks/services';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 
 export default function ExploreScreen({ navigation }) {
-  const { t } = useTranslation('search');
-  const { map } = useServices();
   const device = useDevicePosition();
   const [filters, setFilters] = useState({});
   const [isNearMeOff, setIsNearMeOff] = useState(false);
@@ -53,11 +45,11 @@ export default function ExploreScreen({ navigation }) {
     [navigation, date, partySize],
   );
 
-  const viewToggle = (
-    <HeaderButton
-      icon={isMapShown ? List : MapIcon}
-      label={t(isMapShown ? 'views.list' : 'views.map')}
-      onPress={() => setIsMapShown(!isMapShown)}
+  const searchField = (
+    <SearchField
+      key={clearCount}
+      onSearch={(text) => changeFilters({ text })}
+      isSearching={query.isPlaceholderData}
     />
   );
   const locationBanner = device.problem && !filters.area && (
@@ -66,19 +58,18 @@ export default function ExploreScreen({ navigation }) {
 
   return (
     <Screen>
-      <GradientHeader leading={<Logo />} actions={map.isAvailable ? viewToggle : null}>
-        <SearchField
-          key={clearCount}
-          onSearch={(text) => changeFilters({ text })}
-          isSearching={query.isPlaceholderData}
-        />
+      <ExploreHeader
+        searchField={searchField}
+        isMapShown={isMapShown}
+        onToggleMap={() => setIsMapShown(!isMapShown)}
+      >
         <FilterChips
           filters={filters}
           isNearMe={Boolean(position)}
           onChange={changeFilters}
           onToggleNearMe={toggleNearMe}
         />
-      </GradientHeader>
+      </ExploreHeader>
       <OfflineBanner {...offlineStatus} />
       <CategoryChips
         category={filters.category}

@@ -117,6 +117,7 @@ export default function GuideProfileScreen({ navigation, route }) {
 
   const renderBlockedState = () => (
     <EmptyState
+      isScrollable
       icon={Ban}
       title={t('profile.blockedTitle', { name: guide.display_name })}
       message={t('profile.blockedMessage')}
@@ -134,6 +135,7 @@ export default function GuideProfileScreen({ navigation, route }) {
       <GradientHeader title={t('profile.title')} onBack={navigation.goBack} />
       {isMissing ? (
         <EmptyState
+          isScrollable
           category="hiking"
           title={t('profile.missingTitle')}
           message={t('profile.missingMessage')}

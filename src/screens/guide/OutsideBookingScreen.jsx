@@ -71,6 +71,7 @@ function NewBooking({ date, ...editorProps }) {
   if (packages.length === 0) {
     return (
       <EmptyState
+        isScrollable
         category="paddling"
         title={t('form.noPackages.title')}
         message={t('form.noPackages.message')}

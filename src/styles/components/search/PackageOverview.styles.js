@@ -4,7 +4,7 @@ import { colors, layout, radius, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  meta: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.xs },
+  meta: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs },
   // The margin gives the link a full touch target without making the line taller.
   reviewsLink: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -13 },
   underlined: { textDecorationLine: 'underline' },

@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { colors, radius, shadows, spacing } from '../../theme';
 
+/** The strip at the bottom of the map that keeps the provider's attribution visible. */
+export const ATTRIBUTION_HEIGHT = spacing.xxl;
+
 export const styles = StyleSheet.create({
   container: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   map: { flex: 1, zIndex: 0, backgroundColor: colors.muted },
@@ -13,13 +16,11 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,
   },
-  // The offset keeps the map provider's attribution visible.
   bottom: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: spacing.xxl,
+    bottom: ATTRIBUTION_HEIGHT,
     gap: spacing.sm,
   },
-  card: { borderColor: colors.inputBorder },
 });

@@ -9,5 +9,6 @@ export const styles = StyleSheet.create({
   input: { minHeight: sizes.button },
   links: { ...layout.row, flexWrap: 'wrap', justifyContent: 'space-between' },
   browseButton: { flexDirection: 'row-reverse' },
+  supportButton: { position: 'absolute', right: spacing.lg },
   closeButton: { position: 'absolute', left: spacing.lg },
 });

@@ -29,6 +29,7 @@ const CONTENT_COLORS = {
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.requiresNetwork] Disables the button while the device is offline.
+ * @param {object} [props.labelProps] Passed to the label's Text.
  */
 export default function Button({
   label,
@@ -39,6 +40,7 @@ export default function Button({
   isLoading = false,
   disabled = false,
   requiresNetwork = false,
+  labelProps,
   style,
   ...pressableProps
 }) {
@@ -68,6 +70,7 @@ export default function Button({
         variant={isSmall ? 'control' : labelVariant}
         align="center"
         style={[styles.label, variant === 'link' && styles.underlined, { color: contentColor }]}
+        {...labelProps}
       >
         {label}
       </Text>

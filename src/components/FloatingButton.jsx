@@ -1,4 +1,5 @@
 import { styles } from '../styles/components/FloatingButton.styles';
+import { fontScaleLimits } from '../styles/theme';
 import Button from './Button';
 
 /**
@@ -6,5 +7,12 @@ import Button from './Button';
  * The list below it needs `layout.floatingButtonClearance` as bottom padding.
  */
 export default function FloatingButton({ style, ...buttonProps }) {
-  return <Button variant="accent" style={[styles.button, style]} {...buttonProps} />;
+  return (
+    <Button
+      variant="accent"
+      labelProps={{ maxFontSizeMultiplier: fontScaleLimits.compact }}
+      style={[styles.button, style]}
+      {...buttonProps}
+    />
+  );
 }

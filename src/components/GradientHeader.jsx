@@ -72,6 +72,7 @@ export default function GradientHeader({
           <Text
             tone="onHeaderSecondary"
             numberOfLines={2}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             style={onBack ? styles.indentedSubtitle : null}
           >
             {subtitle}

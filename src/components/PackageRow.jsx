@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { styles } from '../styles/components/PackageRow.styles';
 import Card from './Card';
 import CoverImage from './CoverImage';
@@ -24,11 +25,12 @@ export default function PackageRow({
   isBare = false,
   style,
 }) {
+  const isActionBelow = useIsNarrowScreen();
   const Surface = isBare ? View : Card;
   const Content = onPress ? Touchable : View;
 
   return (
-    <Surface style={[styles.surface, style]}>
+    <Surface style={[styles.surface, action && isActionBelow && styles.wrapped, style]}>
       <Content onPress={onPress} style={[styles.content, !isBare && styles.padded]}>
         <CoverImage
           photoUrl={photoUrl}
@@ -44,7 +46,9 @@ export default function PackageRow({
         </View>
         {trailing}
       </Content>
-      {action ? <View style={!isBare && styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={isActionBelow ? styles.actionBelow : styles.action}>{action}</View>
+      ) : null}
     </Surface>
   );
 }

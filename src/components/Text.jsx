@@ -14,6 +14,9 @@ const TONE_COLORS = {
   onHeader: colors.onHeader,
   onHeaderSecondary: colors.onHeaderSecondary,
 };
+// Like the system's own titles, large type grows less than body text does.
+const MAX_SCALED_FONT_SIZE = 40;
+
 const DEFAULT_TONES = {
   body: 'body',
   label: 'secondary',
@@ -34,7 +37,10 @@ export default function Text({ variant = 'body', tone, align, style, ...textProp
     <NativeText
       // React Native translates `aria-live` only on a View.
       accessibilityLiveRegion={textProps['aria-live']}
-      maxFontSizeMultiplier={fontScaleLimits.default}
+      maxFontSizeMultiplier={Math.min(
+        fontScaleLimits.default,
+        MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+      )}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...textProps}
     />

@@ -7,10 +7,8 @@ import {
   formatTimeRange,
   toLocalDate,
 } from './dates';
-import { joinDetails } from './joinDetails';
 import { formatMoney } from './money';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { joinDetails, preventLineBreaks } from './text';
 
 export function getFirstName(displayName) {
   return displayName.trim().split(/\s+/)[0];
@@ -35,7 +33,7 @@ export function getWordingValues(booking) {
 
 /** "3 people", which does not break across lines. */
 export function formatPartySize(partySize) {
-  return i18n.t('people', { count: partySize }).replace(' ', NO_BREAK_SPACE);
+  return preventLineBreaks(i18n.t('people', { count: partySize }));
 }
 
 function appendZone(text, { time_zone_abbreviation: abbreviation }) {

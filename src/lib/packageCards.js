@@ -8,8 +8,8 @@ import {
   toLocalDate,
 } from './dates';
 import { formatDistance } from './distance';
-import { joinDetails } from './joinDetails';
 import { formatMoney } from './money';
+import { joinDetails, preventLineBreaks } from './text';
 
 /** The number of days ahead for which the server keeps slots. */
 export const BOOKING_HORIZON_DAYS = 90;
@@ -29,13 +29,18 @@ function formatNextSlot({ local_date, local_time }) {
     : formatDate(local_date, 'dayMonth');
 }
 
-/** "Nora Lind · 3 h · Next: Sat 9:00 AM". A line break never falls inside the last two parts. */
-export function formatCardSummary(card) {
-  const availability = card.next_slot
-    ? i18n.t('search:card.nextSlot', { time: formatNextSlot(card.next_slot) })
-    : i18n.t('search:card.noSlots');
-  const parts = [formatDuration(card.duration_min), availability];
-  return joinDetails(card.guide_name, ...parts.map((part) => part.replaceAll(' ', '\u00a0')));
+/** "Nora Lind · 3 h · Next: Sat 9:00 AM". With `isTwoLines` the next slot has its own line. */
+export function formatCardSummary(card, { isTwoLines = false } = {}) {
+  const overview = joinDetails(
+    card.guide_name,
+    preventLineBreaks(formatDuration(card.duration_min)),
+  );
+  const availability = preventLineBreaks(
+    card.next_slot
+      ? i18n.t('search:card.nextSlot', { time: formatNextSlot(card.next_slot) })
+      : i18n.t('search:card.noSlots'),
+  );
+  return isTwoLines ? `${overview}\n${availability}` : joinDetails(overview, availability);
 }
 
 /** "4.2 km away", or the guide's area when the card has no distance. */

@@ -1,5 +1,5 @@
 import { i18n } from '../locales/i18n';
-import { joinDetails } from './joinDetails';
+import { joinDetails } from './text';
 
 /** "Blocked" or "Blocked · Trailer repair". */
 export function formatBlockedLabel(reason) {

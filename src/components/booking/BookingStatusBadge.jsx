@@ -3,8 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../lib/bookingText';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
 import Badge from '../Badge';
 
 const APPEARANCES = {

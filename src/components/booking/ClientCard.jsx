@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatPartySize, formatStartTime, getWordingValues } from '../../lib/bookingText';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatPhone } from '../../lib/phone';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/booking/ClientCard.styles';
 import Avatar from '../Avatar';
 import Badge from '../Badge';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatPartySize, formatZonedTime } from '../../lib/bookingText';
-import { joinDetails } from '../../lib/joinDetails';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/booking/ClientHeadline.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from '../Text';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPriceBreakdown } from '../../lib/bookingText';
 import { formatDate } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/booking/Receipt.styles';
 import Card from '../Card';
 import Divider from '../Divider';

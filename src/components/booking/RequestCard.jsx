@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { formatPartySize } from '../../lib/bookingText';
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/booking/RequestCard.styles';
 import { colors } from '../../styles/theme';
 import Avatar from '../Avatar';

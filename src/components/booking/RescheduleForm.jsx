@@ -1,10 +1,12 @@
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { formatPartySize, getWordingValues, isClientNotified } from '../../lib/bookingText';
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
+import { joinDetails } from '../../lib/text';
 import Avatar from '../Avatar';
 import Banner from '../Banner';
+import Button from '../Button';
 import FormScrollView from '../FormScrollView';
 import ListCard from '../ListCard';
 import QueryState from '../QueryState';
@@ -28,6 +30,7 @@ export default function RescheduleForm({
   slotsQuery,
   selectedSlotId,
   onSelectSlot,
+  onOpenCurrentSlot,
 }) {
   const { t } = useTranslation('booking');
   const values = getWordingValues(booking);
@@ -50,22 +53,36 @@ export default function RescheduleForm({
     const targetSlots = listTargetSlots(slots, booking);
     if (targetSlots.length === 0) {
       return (
-        <Banner
-          tone="warning"
-          title={t('reschedule.noSlotsTitle')}
-          message={t('reschedule.noSlotsMessage')}
-        />
+        <>
+          <Banner
+            tone="warning"
+            title={t('reschedule.noSlotsTitle')}
+            message={t('reschedule.noSlotsMessage')}
+          />
+          <Button
+            variant="outline"
+            icon={Users}
+            label={t('guide.slotBookings')}
+            onPress={onOpenCurrentSlot}
+          />
+        </>
       );
     }
     return (
-      <SlotPicker
-        slots={targetSlots}
-        partySize={booking.party_size}
-        initialDate={booking.local_date}
-        selectedSlotId={selectedSlotId}
-        getCaption={getCaption}
-        onSelect={onSelectSlot}
-      />
+      <>
+        <SlotPicker
+          slots={targetSlots}
+          partySize={booking.party_size}
+          initialDate={booking.local_date}
+          selectedSlotId={selectedSlotId}
+          getCaption={getCaption}
+          onSelect={onSelectSlot}
+        />
+        {isNotified ? <MessageField control={control} recipientName={values.client} /> : null}
+        <Banner
+          message={t(isNotified ? 'reschedule.notified' : 'reschedule.notNotified', values)}
+        />
+      </>
     );
   }
 
@@ -76,8 +93,6 @@ export default function RescheduleForm({
       <QueryState isCompact query={slotsQuery} skeleton={<SlotPickerSkeleton />}>
         {renderSlots}
       </QueryState>
-      {isNotified ? <MessageField control={control} recipientName={values.client} /> : null}
-      <Banner message={t(isNotified ? 'reschedule.notified' : 'reschedule.notNotified', values)} />
     </FormScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatPartySize } from '../../lib/bookingText';
 import { formatShortDate, formatTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/calendar/BookingResultRow.styles';
 import Avatar from '../Avatar';
 import BookingStatusBadge from '../booking/BookingStatusBadge';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatMoney } from '../../lib/money';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/calendar/GuestRow.styles';
 import { colors, feedback } from '../../styles/theme';
 import Button from '../Button';

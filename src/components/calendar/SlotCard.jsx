@@ -31,7 +31,7 @@ function BookingRow({ booking, onPress }) {
   return (
     <Touchable onPress={() => onPress(booking.id)} style={styles.booking}>
       <View style={styles.bookingText}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.clientName}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.clientName}>
           {booking.client_name}
         </Text>
         <Text variant="secondary">{detail}</Text>

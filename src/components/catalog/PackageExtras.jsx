@@ -5,8 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
 import { includeValue } from '../../lib/presets';
+import { joinDetails } from '../../lib/text';
 import Card from '../Card';
 import Divider from '../Divider';
 import FormField from '../FormField';

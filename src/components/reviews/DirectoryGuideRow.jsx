@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { styles } from '../../styles/components/reviews/DirectoryGuideRow.styles';
 import Avatar from '../Avatar';
 import Card from '../Card';
@@ -11,9 +12,14 @@ import EndorseButton from './EndorseButton';
 
 /** A guide with the Endorse toggle. Props: `guide`, `isSaving`, `onOpen(guide)`, `onEndorsementChange`. */
 function DirectoryGuideRow({ guide, isSaving, onOpen, onEndorsementChange }) {
+  const isNarrowScreen = useIsNarrowScreen();
+
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => onOpen(guide)} style={styles.guide}>
+      <Touchable
+        onPress={() => onOpen(guide)}
+        style={[styles.guide, isNarrowScreen && styles.fullWidth]}
+      >
         <Avatar name={guide.display_name} photoUrl={guide.photo_url} />
         <View style={styles.text}>
           <Text variant="subheading" numberOfLines={2}>

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDate, formatDuration } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatPackagePrice } from '../../lib/packageCards';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/reviews/GuidePackageRow.styles';
 import PackageRow from '../PackageRow';
 import Text from '../Text';

@@ -8,6 +8,7 @@ import { formatDateTime } from '../../lib/dates';
 import { formatMoney } from '../../lib/money';
 import { createBookingInput } from '../../lib/outsideBookingForm';
 import { styles } from '../../styles/components/sales/OutsideBookingForm.styles';
+import { fontScaleLimits } from '../../styles/theme';
 import BottomBar from '../BottomBar';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
@@ -74,8 +75,14 @@ export default function OutsideBookingForm({
 
   const summary = (
     <>
-      <Text variant="heading">{formatMoney(amountCents ?? 0, terms.currency)}</Text>
-      <Text variant="secondary" tone={start ? 'secondary' : 'accent'}>
+      <Text variant="heading" maxFontSizeMultiplier={fontScaleLimits.compact}>
+        {formatMoney(amountCents ?? 0, terms.currency)}
+      </Text>
+      <Text
+        variant="secondary"
+        tone={start ? 'secondary' : 'accent'}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
         {startText ?? t('fields.selectTime')}
       </Text>
     </>

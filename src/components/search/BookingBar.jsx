@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
+import { fontScaleLimits } from '../../styles/theme';
 import BottomBar from '../BottomBar';
 import Button from '../Button';
 import Text from '../Text';
@@ -18,8 +19,14 @@ export default function BookingBar({ tripPackage, slot, onBook, onEdit }) {
 
   const leading = (
     <>
-      <Price tripPackage={tripPackage} variant="title" />
-      <Text variant="secondary">{getCaption()}</Text>
+      <Price
+        tripPackage={tripPackage}
+        variant="title"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      />
+      <Text variant="secondary" maxFontSizeMultiplier={fontScaleLimits.compact}>
+        {getCaption()}
+      </Text>
     </>
   );
 

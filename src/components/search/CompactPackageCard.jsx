@@ -14,7 +14,7 @@ export default function CompactPackageCard({ card, onPress, style }) {
   return (
     <PackageRow
       title={card.title}
-      subtitle={formatCardSummary(card)}
+      subtitle={formatCardSummary(card, { isTwoLines: isNarrow })}
       photoUrl={card.photo_url}
       category={card.category}
       thumbnailSize={isNarrow ? 48 : 76}

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { getCategoryLabel } from '../../lib/categories';
 import { MINUTES_PER_HOUR, formatDuration } from '../../lib/dates';
-import { joinDetails } from '../../lib/joinDetails';
 import { formatCardLocation } from '../../lib/packageCards';
+import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/search/PackageOverview.styles';
 import { colors, sizes } from '../../styles/theme';
 import Rating from '../Rating';

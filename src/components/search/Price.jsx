@@ -4,17 +4,17 @@ import { formatPackagePrice } from '../../lib/packageCards';
 import { typography } from '../../styles/theme';
 import Text from '../Text';
 
-/** "$85 per person". Props: `tripPackage` (a card or a detail), and the amount's text `variant`. */
-export default function Price({ tripPackage, variant = 'heading' }) {
+/** "$85 per person". Props: `tripPackage` (a card or a detail), the amount's `variant`, and Text's. */
+export default function Price({ tripPackage, variant = 'heading', ...textProps }) {
   const { t } = useTranslation();
   // Android applies the last span's lineHeight to the whole line.
   const unitStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
 
   return (
-    <Text variant={variant} tone="accent">
+    <Text variant={variant} tone="accent" {...textProps}>
       {formatPackagePrice(tripPackage)}
       {tripPackage.price_cents > 0 ? (
-        <Text variant="secondary" style={unitStyle}>
+        <Text variant="secondary" style={unitStyle} {...textProps}>
           {` ${t(`price.${tripPackage.pricing_unit}`)}`}
         </Text>
       ) : null}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { styles } from '../../styles/components/search/SearchField.styles';
 import { colors } from '../../styles/theme';
 import IconButton from '../IconButton';
@@ -16,6 +17,7 @@ const MAX_TEXT_LENGTH = 100;
 /** Holds the typed text itself, so that a keystroke re-renders nothing else. Other props go to TextField. */
 export default function SearchField({ onSearch, isSearching, ...fieldProps }) {
   const { t } = useTranslation('search');
+  const isNarrowScreen = useIsNarrowScreen();
   const [text, setText] = useState('');
   const search = useDebouncedCallback(onSearch, DEBOUNCE_MS);
 
@@ -56,7 +58,7 @@ export default function SearchField({ onSearch, isSearching, ...fieldProps }) {
       isLabelHidden
       role="searchbox"
       label={t('field.label')}
-      placeholder={t('field.placeholder')}
+      placeholder={t(isNarrowScreen ? 'field.shortPlaceholder' : 'field.placeholder')}
       icon={Search}
       value={text}
       onChange={changeText}

@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -129,7 +129,7 @@ export default function WelcomeScreen({ navigation }) {
         </View>
       </FormScrollView>
       <IconButton
-        icon={LifeBuoy}
+        icon={CircleQuestionMark}
         label={t('account:pages.support')}
         onPress={() => openPublicPage('support')}
         style={[styles.supportButton, { top: buttonTop }]}

@@ -25,7 +25,7 @@ import { useRoleBooking } from '../../hooks/useRoleBooking';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { formatZonedTime, hasPublicGuide } from '../../lib/bookingText';
 import { showErrorToast } from '../../lib/errorToast';
-import { joinDetails } from '../../lib/joinDetails';
+import { joinDetails } from '../../lib/text';
 
 /** With the param `isNew`, the screen opens with the confirmation of a booking just made. */
 export default function ClientBookingScreen({ navigation, route }) {

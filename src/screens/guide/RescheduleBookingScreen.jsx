@@ -72,6 +72,9 @@ export default function RescheduleBookingScreen({ navigation, route }) {
           slotsQuery={slotsQuery}
           selectedSlotId={slot?.id ?? null}
           onSelectSlot={selectSlot}
+          onOpenCurrentSlot={() =>
+            navigation.navigate('SlotBookings', { slotId: booking.slot_id }, { pop: true })
+          }
         />
         <BottomBar>
           {refusal ? <Banner tone="error" message={getErrorMessage(refusal)} /> : null}

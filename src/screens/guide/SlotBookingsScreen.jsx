@@ -31,7 +31,7 @@ import { useOfflineStatus } from '../../hooks/useOfflineStatus';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
 import { formatDateTime, formatForeignTimeZone } from '../../lib/dates';
 import { showErrorToast } from '../../lib/errorToast';
-import {joinDetails} from '../../lib/joinDetails';
+import { joinDetails } from '../../lib/text';
 
 export default function SlotBookingsScreen({ navigation, route }) {
   const { slotId } = route.params;

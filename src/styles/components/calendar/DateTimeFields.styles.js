@@ -4,6 +4,6 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  date: { flexGrow: 3, flexBasis: 150 },
-  time: { flexGrow: 2, flexBasis: 124 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 2, flexShrink: 1 },
 });

@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radius.input,
   },
-  link: { flex: 1, paddingVertical: spacing.sm },
+  link: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 });

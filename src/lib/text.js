@@ -2,3 +2,7 @@
 export function joinDetails(...details) {
   return details.filter(Boolean).join(' · ');
 }
+
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}

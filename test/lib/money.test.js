@@ -1,5 +1,5 @@
 import { formatMoney, formatMoneyInput, parseMoney } from '../../src/lib/money';
-import { setDeviceLocale } from './setDeviceLocale';
+import { setDeviceLocale } from '../support/setDeviceLocale';
 
 beforeEach(() => setDeviceLocale('en-US'));
 

@@ -11,7 +11,7 @@ import {
   formatTimeLeft,
   formatWeekday,
 } from '../../src/lib/dates';
-import { setDeviceLocale } from './setDeviceLocale';
+import { setDeviceLocale } from '../support/setDeviceLocale';
 
 const TODAY = '2027-06-10';
 const NOW = '2027-06-10T12:00:00Z';

@@ -1,5 +1,5 @@
 import { formatPhone } from '../../src/lib/phone';
-import { setDeviceLocale } from './setDeviceLocale';
+import { setDeviceLocale } from '../support/setDeviceLocale';
 
 test.each([
   ['en-US', '+14065550142', '(406) 555-0142'],

@@ -1,5 +1,5 @@
 import { formatDistance } from '../../src/lib/distance';
-import { setDeviceLocale } from './setDeviceLocale';
+import { setDeviceLocale } from '../support/setDeviceLocale';
 
 test.each([
   ['en-US', 4.2, '2.6 mi'],

@@ -5,7 +5,8 @@ import { addDaysToDate } from '../../src/lib/dates';
 import CalendarScreen from '../../src/screens/guide/CalendarScreen';
 import { CLIENT_USER, createErrorResponse, renderScreen } from '../support';
 import { createBooking, createSlot, TODAY } from './fixtures';
-import { layOutWeekStrip, renderCalendar, swipeToWeek } from './steps';
+import { renderCalendar } from './renderScreens';
+import { layOutWeekStrip, swipeToWeek } from './weekStrip';
 
 test('a slot opens its guest list', async () => {
   const { getLastNavigation } = await renderCalendar([createSlot()]);

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { createErrorResponse, NETWORK_FAILURE } from '../support';
 import { createBooking, createCancellation, createSlot, TODAY } from './fixtures';
-import { renderSlot } from './steps';
+import { renderSlot } from './renderScreens';
 
 const ATTENDANCE_ROUTE = 'PUT /bookings/booking-1/attendance';
 

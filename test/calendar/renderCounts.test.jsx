@@ -5,7 +5,8 @@ import * as PaymentBadge from '../../src/components/calendar/PaymentBadge';
 import * as WeekStripDay from '../../src/components/calendar/WeekStripDay';
 import { scrollList } from '../support/scrollList';
 import { createBooking, createSlot } from './fixtures';
-import { layOutWeekStrip, renderCalendar, renderSlot } from './steps';
+import { renderCalendar, renderSlot } from './renderScreens';
+import { layOutWeekStrip } from './weekStrip';
 
 const BOOKING_COUNT = 200;
 const SLOT_COUNT = 40;

@@ -2,32 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import WeekStrip from '../../src/components/calendar/WeekStrip';
-import CalendarScreen from '../../src/screens/guide/CalendarScreen';
-import SlotBookingsScreen from '../../src/screens/guide/SlotBookingsScreen';
-import { createPage, GUIDE_USER, renderScreen } from '../support';
-import { createCalendarStub } from './fixtures';
 
 // WeekCalendar starts with this many weeks before the selected one.
 const INITIAL_WEEK_INDEX = 50;
-
-export function renderCalendar(slots, api) {
-  return renderScreen(CalendarScreen, {
-    user: GUIDE_USER,
-    api: {
-      'GET /me/calendar': createCalendarStub(slots),
-      'GET /me/packages': createPage([{ id: 'package-1' }]),
-      ...api,
-    },
-  });
-}
-
-export function renderSlot(slot, api) {
-  return renderScreen(SlotBookingsScreen, {
-    user: GUIDE_USER,
-    params: { slotId: slot.id },
-    api: { 'GET /slots/slot-1': slot, ...api },
-  });
-}
 
 function getWeekScrollView() {
   return screen.UNSAFE_getByType(WeekStrip.type).findByType('RCTScrollView');

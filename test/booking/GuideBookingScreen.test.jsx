@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import GuideBookingScreen from '../../src/screens/guide/GuideBookingScreen';
-import RescheduleBookingScreen from '../../src/screens/guide/RescheduleBookingScreen';
 import {
   createErrorResponse,
-  createPage,
   GUIDE_USER,
   pressButton,
   pressByRole,
@@ -20,8 +18,8 @@ const OUTSIDE_BOOKING = createGuideBooking({
   allowed_actions: ['refund', 'record_payment', 'edit'],
 });
 
-function renderWithBooking(Screen, booking, api) {
-  return renderScreen(Screen, {
+function renderBooking(booking, api) {
+  return renderScreen(GuideBookingScreen, {
     user: GUIDE_USER,
     params: { bookingId: booking.id },
     api: { 'GET /bookings/booking-1': booking, ...api },
@@ -31,59 +29,57 @@ function renderWithBooking(Screen, booking, api) {
 /** Renders the guide's screen, and returns a function that awaits the body sent to `action`. */
 async function renderWithAction(booking, action) {
   const route = `POST /bookings/booking-1/${action}`;
-  const { getRequests, services } = await renderWithBooking(GuideBookingScreen, booking, {
-    [route]: booking,
-  });
-  return async function getSentBody() {
+  const { getRequests, services } = await renderBooking(booking, { [route]: booking });
+  return async function waitForSentBody() {
     await waitFor(() => expect(services.haptics.notifySuccess).toHaveBeenCalled());
     return getRequests(route)[0].body;
   };
 }
 
-describe('the guide’s booking', () => {
+describe('the payment actions', () => {
   test('sends a full refund with "Also cancel the trip" as a cancellation', async () => {
-    const getSentBody = await renderWithAction(createGuideBooking(), 'cancel');
+    const waitForSentBody = await renderWithAction(createGuideBooking(), 'cancel');
 
     await pressButton('Refund');
     await pressByRole('radio', 'Full $100');
     fireEvent(await screen.findByLabelText('Also cancel the trip'), 'valueChange', true);
     await pressButton('Refund $100.00 and cancel');
 
-    expect(await getSentBody()).toEqual({ refund_cents: 10_000 });
+    expect(await waitForSentBody()).toEqual({ refund_cents: 10_000 });
   });
 
   test('cancels with refund_cents 0 when the guide keeps the payment', async () => {
-    const getSentBody = await renderWithAction(createGuideBooking(), 'cancel');
+    const waitForSentBody = await renderWithAction(createGuideBooking(), 'cancel');
 
     await pressButton('Cancel');
     await pressByRole('radio', 'No refund');
     await pressButton('Cancel without a refund');
 
-    expect(await getSentBody()).toMatchObject({ refund_cents: 0 });
+    expect(await waitForSentBody()).toMatchObject({ refund_cents: 0 });
   });
 
   test('sends a payment recorded by mistake with is_correction', async () => {
-    const getSentBody = await renderWithAction(OUTSIDE_BOOKING, 'refund');
+    const waitForSentBody = await renderWithAction(OUTSIDE_BOOKING, 'refund');
 
     await pressButton('Refund');
     fireEvent(await screen.findByLabelText('I recorded this by mistake'), 'valueChange', true);
     await pressButton('Mark $40.00 as unpaid');
 
-    expect(await getSentBody()).toEqual({ amount_cents: 4000, is_correction: true });
+    expect(await waitForSentBody()).toEqual({ amount_cents: 4000, is_correction: true });
   });
 
   test('records the whole amount due by default', async () => {
-    const getSentBody = await renderWithAction(OUTSIDE_BOOKING, 'payments');
+    const waitForSentBody = await renderWithAction(OUTSIDE_BOOKING, 'payments');
 
     await pressButton('Record payment');
     await pressButton('Record $60.00');
 
-    expect(await getSentBody()).toEqual({ amount_cents: 6000 });
+    expect(await waitForSentBody()).toEqual({ amount_cents: 6000 });
   });
 
   test('shows the progress of a capture in place of Approve', async () => {
     const overrides = { lifecycle_status: 'pending', is_capturing: true, allowed_actions: [] };
-    await renderWithBooking(GuideBookingScreen, createGuideBooking(overrides));
+    await renderBooking(createGuideBooking(overrides));
 
     expect(await screen.findByText('Approved. Charging the card')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
@@ -96,7 +92,7 @@ describe('a typed message', () => {
     ['Decline', { lifecycle_status: 'pending', allowed_actions: ['approve', 'decline'] }],
   ])('stays when the %s sheet is closed', async (buttonName, overrides) => {
     const booking = createGuideBooking({ expires_at: SLOT.starts_at, ...overrides });
-    await renderWithBooking(GuideBookingScreen, booking);
+    await renderBooking(booking);
     await pressButton(buttonName);
     fireEvent.changeText(await screen.findByLabelText(/^Message for Jo/), 'The river is too high.');
     await pressButton('Close');
@@ -107,7 +103,7 @@ describe('a typed message', () => {
   });
 });
 
-describe('the rows of the guide’s booking', () => {
+describe('the rows', () => {
   const INVITE_ROUTE = 'POST /bookings/booking-1/review-invites';
   const COMPLETED_BOOKING = createGuideBooking({
     lifecycle_status: 'completed',
@@ -115,7 +111,7 @@ describe('the rows of the guide’s booking', () => {
   });
 
   test('Guest list opens the booking’s slot', async () => {
-    const { getLastNavigation } = await renderWithBooking(GuideBookingScreen, createGuideBooking());
+    const { getLastNavigation } = await renderBooking(createGuideBooking());
 
     await pressButton('Guest list');
 
@@ -123,7 +119,7 @@ describe('the rows of the guide’s booking', () => {
   });
 
   test('Edit booking opens the outside booking’s form', async () => {
-    const { getLastNavigation } = await renderWithBooking(GuideBookingScreen, OUTSIDE_BOOKING);
+    const { getLastNavigation } = await renderBooking(OUTSIDE_BOOKING);
 
     await pressButton('Edit booking');
 
@@ -134,7 +130,7 @@ describe('the rows of the guide’s booking', () => {
   });
 
   test('Invite to review confirms the emailed invite', async () => {
-    await renderWithBooking(GuideBookingScreen, COMPLETED_BOOKING, {
+    await renderBooking(COMPLETED_BOOKING, {
       [INVITE_ROUTE]: { channel: 'email', client_name: 'Jo Park' },
     });
 
@@ -144,7 +140,7 @@ describe('the rows of the guide’s booking', () => {
   });
 
   test('Invite to review names the daily limit', async () => {
-    await renderWithBooking(GuideBookingScreen, COMPLETED_BOOKING, {
+    await renderBooking(COMPLETED_BOOKING, {
       [INVITE_ROUTE]: createErrorResponse(429, 'rate_limited', { details: { limit: 100 } }),
     });
 
@@ -155,7 +151,7 @@ describe('the rows of the guide’s booking', () => {
 
   test('Block blocks the client after a confirmation', async () => {
     const route = 'PUT /me/blocked-users/client-1';
-    const { getRequests } = await renderWithBooking(GuideBookingScreen, createGuideBooking(), {
+    const { getRequests } = await renderBooking(createGuideBooking(), {
       [route]: {},
     });
 
@@ -164,44 +160,5 @@ describe('the rows of the guide’s booking', () => {
 
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Block Jo' })).toBeNull());
     expect(getRequests(route)).toHaveLength(1);
-  });
-});
-
-describe('Reschedule', () => {
-  const ROUTE = 'POST /bookings/booking-1/reschedule';
-
-  function renderReschedule(slotOverrides, api) {
-    const slot = { ...SLOT, id: 'slot-2', local_time: '13:00', ...slotOverrides };
-    return renderWithBooking(RescheduleBookingScreen, createGuideBooking(), {
-      'GET /packages/package-1/slots': createPage([SLOT, slot]),
-      ...api,
-    });
-  }
-
-  test('disables a slot whose held seats leave too few for the party', async () => {
-    await renderReschedule({ seats_left: 3, seats_held: 2 });
-
-    expect(await screen.findByRole('radio', { name: /1 seat left/ })).toBeDisabled();
-  });
-
-  test('says what to do when the package has no other slot', async () => {
-    await renderReschedule({}, { 'GET /packages/package-1/slots': createPage([SLOT]) });
-
-    expect(await screen.findByText(/^Add a departure from your Calendar/)).toBeOnTheScreen();
-  });
-
-  test('sends ignore_conflicts once the guide confirms a slot_conflict', async () => {
-    const conflict = createErrorResponse(409, 'slot_conflict', { details: { reason: 'blocked' } });
-    const { getRequests, hasGoneBack } = await renderReschedule(
-      { seats_available: 0, unavailable_reason: 'blocked' },
-      { [ROUTE]: ({ body }) => (body.ignore_conflicts ? createGuideBooking() : conflict) },
-    );
-
-    await pressByRole('radio', /Blocked/);
-    await pressButton(/^Move to/);
-    await pressButton('Move anyway');
-
-    await waitFor(() => expect(hasGoneBack()).toBe(true));
-    expect(getRequests(ROUTE).map(({ body }) => body.ignore_conflicts)).toEqual([false, true]);
   });
 });

@@ -3,11 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import AccountScreen from '../../src/screens/account/AccountScreen';
 import EditAccountScreen from '../../src/screens/account/EditAccountScreen';
 import SetPasswordScreen from '../../src/screens/account/SetPasswordScreen';
-import { CLIENT_USER, createErrorResponse, GUIDE_USER, renderScreen } from '../support';
-
-function createFieldErrorResponse(field, code) {
-  return createErrorResponse(400, 'invalid_input', { fields: { [field]: { code } } });
-}
+import {
+  CLIENT_USER,
+  createErrorResponse,
+  createFieldErrorResponse,
+  GUIDE_USER,
+  renderScreen,
+} from '../support';
 
 describe('Account', () => {
   test('opens Welcome for a visitor', async () => {

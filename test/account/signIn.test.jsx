@@ -4,12 +4,11 @@ import ChooseRoleScreen from '../../src/screens/auth/ChooseRoleScreen';
 import PasswordSignInScreen from '../../src/screens/auth/PasswordSignInScreen';
 import VerifyCodeScreen from '../../src/screens/auth/VerifyCodeScreen';
 import WelcomeScreen from '../../src/screens/auth/WelcomeScreen';
-import { API_URL, CLIENT_USER, createErrorResponse, renderScreen } from '../support';
+import { API_URL, CLIENT_USER, createErrorResponse, pressButton, renderScreen } from '../support';
 
 const EMAIL = 'jo@example.com';
 const SESSION = { token: 'new-token', user: CLIENT_USER };
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 function renderAsVisitor(Screen, api) {
@@ -22,7 +21,7 @@ describe('Welcome', () => {
     const { getLastNavigation } = await renderAsVisitor(WelcomeScreen, api);
 
     fillField('Your email', ` ${EMAIL} `);
-    pressButton('Email me a code');
+    await pressButton('Email me a code');
 
     await waitFor(() =>
       expect(getLastNavigation()).toEqual({ name: 'VerifyCode', params: { email: EMAIL } }),
@@ -33,7 +32,7 @@ describe('Welcome', () => {
     await renderAsVisitor(WelcomeScreen);
 
     fillField('Your email', 'jo@example');
-    pressButton('Email me a code');
+    await pressButton('Email me a code');
 
     expect(await screen.findByText('Enter an email like name@example.com.')).toBeOnTheScreen();
   });
@@ -95,7 +94,7 @@ describe('PasswordSignIn', () => {
     await renderAsVisitor(PasswordSignInScreen, api);
 
     fillField('Password', 'a password');
-    pressButton('Sign in');
+    await pressButton('Sign in');
 
     expect(await screen.findByText(/^Too many tries/)).toBeOnTheScreen();
   });
@@ -104,7 +103,7 @@ describe('PasswordSignIn', () => {
     const api = { 'POST /auth/code/request': '' };
     const { getLastNavigation } = await renderAsVisitor(PasswordSignInScreen, api);
 
-    pressButton('Email me a code instead');
+    await pressButton('Email me a code instead');
 
     await waitFor(() => expect(getLastNavigation()?.name).toBe('VerifyCode'));
   });
@@ -115,7 +114,7 @@ describe('ChooseRole', () => {
     await renderScreen(ChooseRoleScreen, { user: { ...CLIENT_USER, roles: [] } });
 
     fillField('Your name', '  ');
-    pressButton('Continue');
+    await pressButton('Continue');
 
     expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { apiClient, configureApiClient } from '../../src/lib/api/client';
 import { ApiError, createApiError, getErrorMessage } from '../../src/lib/api/errors';
+import { API_URL } from '../support/fakeServices';
 import { createErrorResponse, stubApi } from '../support/stubApi';
 
 const UNAUTHENTICATED = createErrorResponse(401, 'unauthenticated');
@@ -7,7 +8,7 @@ const UNAUTHENTICATED = createErrorResponse(401, 'unauthenticated');
 function configureClient(stubs) {
   const session = { token: 'first-token', onUnauthorized: jest.fn() };
   configureApiClient({
-    baseUrl: 'https://api.example.com',
+    baseUrl: API_URL,
     getToken: () => session.token,
     onUnauthorized: session.onUnauthorized,
   });

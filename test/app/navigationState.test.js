@@ -1,7 +1,5 @@
 import { getInterruption, getSignInDestination } from '../../src/lib/navigationState';
-import { CLIENT_USER, GUIDE_USER } from '../support/users';
-
-const NEW_GUIDE = { ...GUIDE_USER, has_guide_profile: false };
+import { CLIENT_USER, GUIDE_USER, NEW_GUIDE_USER } from '../support/users';
 
 function listDestinationNames({ routes, user = CLIENT_USER, chosenMode }) {
   const interruption = getInterruption(routes);
@@ -17,7 +15,7 @@ test('leads a returning guide to the guide tabs', () => {
 test('leads a new guide from the client tabs to Guide Setup', () => {
   const routes = [{ name: 'ClientTabs' }, { name: 'ChooseRole' }];
 
-  expect(listDestinationNames({ routes, user: NEW_GUIDE, chosenMode: 'guide' })).toEqual([
+  expect(listDestinationNames({ routes, user: NEW_GUIDE_USER, chosenMode: 'guide' })).toEqual([
     'GuideTabs',
     'GuideSetup',
   ]);

@@ -1,10 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import CheckoutScreen from '../../src/screens/client/CheckoutScreen';
-import { createErrorResponse, NETWORK_FAILURE, pressButton, renderScreen } from '../support';
+import {
+  createErrorResponse,
+  createFieldErrorResponse,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+} from '../support';
 import { createClientBooking, createQuote, SLOT } from './fixtures';
 
-const RETRY_WAIT_OPTIONS = { timeout: 10_000 };
 const CHECKOUT = {
   id: 'checkout-1',
   checkout_url: 'https://pay.example.com/1',
@@ -53,7 +58,7 @@ test('repeats POST /bookings after a lost response', async () => {
 
   await payByCard();
 
-  await waitFor(() => expect(getLastNavigation()).toEqual(NEW_BOOKING_ROUTE), RETRY_WAIT_OPTIONS);
+  await waitFor(() => expect(getLastNavigation()).toEqual(NEW_BOOKING_ROUTE));
 });
 
 test('continues the same checkout after a declined card', async () => {
@@ -96,9 +101,8 @@ test.each([
 });
 
 test('shows a rejected phone number beside its field', async () => {
-  const fields = { client_phone: { code: 'invalid_phone' } };
   await renderCheckout({
-    api: { 'POST /checkouts': createErrorResponse(400, 'invalid_input', { fields }) },
+    api: { 'POST /checkouts': createFieldErrorResponse('client_phone', 'invalid_phone') },
   });
 
   await pressButton('Pay $100.00');

@@ -1,17 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import BookingSearchScreen from '../../src/screens/guide/BookingSearchScreen';
-import { GUIDE_USER, renderScreen } from '../support';
+import { createPage, GUIDE_USER, renderScreen } from '../support';
 import { createBooking } from './fixtures';
 
 function renderSearch() {
   return renderScreen(BookingSearchScreen, {
     user: GUIDE_USER,
     api: {
-      'GET /me/bookings': ({ params }) => ({
-        items: params.q === 'park' ? [createBooking()] : [],
-        next_cursor: null,
-      }),
+      'GET /me/bookings': ({ params }) => createPage(params.q === 'park' ? [createBooking()] : []),
     },
   });
 }

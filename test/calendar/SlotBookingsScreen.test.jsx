@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, NETWORK_FAILURE } from '../support';
+import { createErrorResponse, NETWORK_FAILURE, PENDING_RESPONSE } from '../support';
 import { createBooking, createCancellation, createSlot, TODAY } from './fixtures';
 import { renderSlot } from './renderScreens';
 
@@ -11,7 +11,7 @@ async function pressText(text) {
 }
 
 test('a check-in shows before the server answers', async () => {
-  await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: () => new Promise(() => {}) });
+  await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: PENDING_RESPONSE });
 
   fireEvent.press(await screen.findByLabelText('Check in Jo Park'));
 

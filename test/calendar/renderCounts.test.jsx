@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as AgendaRow from '../../src/components/calendar/AgendaRow';
 import * as PaymentBadge from '../../src/components/calendar/PaymentBadge';
 import * as WeekStripDay from '../../src/components/calendar/WeekStripDay';
+import { PENDING_RESPONSE } from '../support';
 import { scrollList } from '../support/scrollList';
 import { createBooking, createSlot } from './fixtures';
 import { renderCalendar, renderSlot } from './renderScreens';
@@ -84,7 +85,7 @@ describe('a day of 200 bookings in 40 slots', () => {
 describe('a guest list of 200 bookings', () => {
   async function renderLongGuestList() {
     await renderSlot(createSlot({ bookings: createBookings(BOOKING_COUNT) }), {
-      'PUT /bookings/Guest-3/attendance': () => new Promise(() => {}),
+      'PUT /bookings/Guest-3/attendance': PENDING_RESPONSE,
     });
     await screen.findByLabelText('Check in Guest 0');
   }

@@ -3,7 +3,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getEditedPackageKey } from '../../src/hooks/packages';
 import PackageEditorScreen from '../../src/screens/guide/PackageEditorScreen';
 import PackagesScreen from '../../src/screens/guide/PackagesScreen';
-import { createPage, GUIDE_USER, NETWORK_FAILURE, pressButton, renderScreen } from '../support';
+import {
+  createPage,
+  GUIDE_USER,
+  NETWORK_FAILURE,
+  NEW_GUIDE_USER,
+  pressButton,
+  renderScreen,
+} from '../support';
 import { PACKAGE, PROFILE } from './fixtures';
 
 const API = {
@@ -34,8 +41,7 @@ describe('Packages', () => {
   });
 
   test('leads to Guide Setup without a profile', async () => {
-    const user = { ...GUIDE_USER, has_guide_profile: false };
-    const { getLastNavigation } = await renderPackages([], { user });
+    const { getLastNavigation } = await renderPackages([], { user: NEW_GUIDE_USER });
 
     await pressButton('Start guide setup');
 

@@ -6,8 +6,10 @@ import PayoutsScreen from '../../src/screens/guide/PayoutsScreen';
 import ProfileScreen from '../../src/screens/guide/ProfileScreen';
 import {
   createErrorResponse,
+  createFieldErrorResponse,
   createPage,
   GUIDE_USER,
+  NEW_GUIDE_USER,
   pressButton,
   pressByRole,
   renderScreen,
@@ -22,8 +24,7 @@ function renderGuideScreen(Screen, { api, ...options } = {}) {
 
 describe('Guide Setup', () => {
   function renderSetup(services) {
-    const user = { ...GUIDE_USER, has_guide_profile: false };
-    return renderGuideScreen(GuideSetupScreen, { user, services });
+    return renderGuideScreen(GuideSetupScreen, { user: NEW_GUIDE_USER, services });
   }
 
   test('saves typed coordinates when the map is unavailable', async () => {
@@ -53,8 +54,8 @@ describe('Guide Setup', () => {
 
 describe('Edit Profile', () => {
   test("shows the server's link error beside its field", async () => {
-    const fields = { facebook_url: { code: 'facebook_url_wrong_domain' } };
-    const api = { 'PUT /me/guide-profile': createErrorResponse(400, 'invalid_input', { fields }) };
+    const response = createFieldErrorResponse('facebook_url', 'facebook_url_wrong_domain');
+    const api = { 'PUT /me/guide-profile': response };
     await renderGuideScreen(EditProfileScreen, { api });
 
     await pressButton('Save profile');

@@ -9,17 +9,9 @@ import PhoneField from '../../src/components/PhoneField';
 import Stepper from '../../src/components/Stepper';
 import SwitchRow from '../../src/components/SwitchRow';
 import TimeField from '../../src/components/TimeField';
-import { renderScreen } from '../support';
+import { pressButton, pressByRole, renderScreen } from '../support';
 
 const onChange = jest.fn();
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function pressRadio(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
 
 function TitleForm() {
   const { control, handleSubmit } = useForm({ defaultValues: { title: '' } });
@@ -38,7 +30,7 @@ function TitleForm() {
 
 test('FormField shows the validation error beside the field', async () => {
   await renderScreen(TitleForm);
-  pressButton('Save');
+  await pressButton('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter a title.');
 });
 
@@ -66,24 +58,24 @@ test('SwitchRow toggles when its label is pressed', async () => {
 
 test('TimeField returns a 24-hour value from a 12-hour selection', async () => {
   await renderScreen(() => <TimeField label="Start" value="09:00" onChange={onChange} />);
-  pressButton('Start, 9:00 AM');
-  pressRadio('PM');
-  pressRadio('Minute 30');
-  pressButton('Set 9:30 PM');
+  await pressButton('Start, 9:00 AM');
+  await pressByRole('radio', 'PM');
+  await pressByRole('radio', 'Minute 30');
+  await pressButton('Set 9:30 PM');
   expect(onChange).toHaveBeenCalledWith('21:30');
 });
 
 test('DateField returns a day of the next month', async () => {
   await renderScreen(() => <DateField label="Date" value="2027-01-31" onChange={onChange} />);
-  pressButton(/^Date/);
-  pressButton('Next month');
-  pressRadio('Tuesday, February 16');
+  await pressButton(/^Date/);
+  await pressButton('Next month');
+  await pressByRole('radio', 'Tuesday, February 16');
   expect(onChange).toHaveBeenCalledWith('2027-02-16');
 });
 
 test('DateField disables the days before minDate', async () => {
   await renderScreen(() => <DateField label="Date" value="2027-06-12" minDate="2027-06-10" />);
-  pressButton(/^Date/);
+  await pressButton(/^Date/);
   expect(screen.getByRole('radio', { name: 'Wednesday, June 9' })).toBeDisabled();
 });
 
@@ -92,8 +84,8 @@ test('DateRangeSheet returns the two pressed days', async () => {
   await renderScreen(() => (
     <DateRangeSheet isOpen title="Dates" value={range} onClose={jest.fn()} onSelect={onChange} />
   ));
-  pressRadio('Thursday, June 10');
-  pressRadio('Saturday, June 12');
-  pressButton('Apply');
+  await pressByRole('radio', 'Thursday, June 10');
+  await pressByRole('radio', 'Saturday, June 12');
+  await pressButton('Apply');
   expect(onChange).toHaveBeenCalledWith({ from: '2027-06-10', to: '2027-06-12' });
 });

@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { useInboxBadgeCount } from '../../src/hooks/useInboxBadgeCount';
 import InboxScreen from '../../src/screens/account/InboxScreen';
 import { usePushPromptStore } from '../../src/stores/pushPromptStore';
-import { createErrorResponse, GUIDE_USER, renderScreen } from '../support';
+import { createErrorResponse, createPage, GUIDE_USER, renderScreen } from '../support';
 
 const NOTIFICATION = {
   id: 'notification-1',
@@ -23,9 +23,9 @@ const COUNTS = { unread_count: 3, unread_request_count: 1, pending_request_count
 function renderInbox({ items = [NOTIFICATION], api, pushStatus = 'granted', ...options } = {}) {
   return renderScreen(InboxScreen, {
     api: {
-      'GET /me/notifications': { items, next_cursor: null },
+      'GET /me/notifications': createPage(items),
       'GET /me/inbox-counts': COUNTS,
-      'GET /me/bookings': { items: [], next_cursor: null },
+      'GET /me/bookings': createPage([]),
       'POST /me/notifications/notification-1/read': '',
       'POST /me/notifications/read': '',
       ...api,

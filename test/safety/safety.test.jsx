@@ -4,7 +4,7 @@ import BlockedUsersScreen from '../../src/screens/account/BlockedUsersScreen';
 import DeleteAccountScreen from '../../src/screens/account/DeleteAccountScreen';
 import ReportScreen from '../../src/screens/account/ReportScreen';
 import { useSessionStore } from '../../src/stores/sessionStore';
-import { createErrorResponse, NETWORK_FAILURE, renderScreen } from '../support';
+import { createErrorResponse, createPage, NETWORK_FAILURE, renderScreen } from '../support';
 
 describe('Report', () => {
   const params = { targetType: 'review', targetId: 'review-1', userId: 'user-1', userName: 'Tom' };
@@ -67,7 +67,7 @@ describe('Blocked people', () => {
   test('unblocks a user', async () => {
     const user = { id: 'user-1', display_name: 'Tom', blocked_at: '2027-02-01T12:00:00Z' };
     const api = {
-      'GET /me/blocked-users': { items: [user], next_cursor: null },
+      'GET /me/blocked-users': createPage([user]),
       'DELETE /me/blocked-users/user-1': '',
     };
     const { getRequests } = await renderScreen(BlockedUsersScreen, { api });

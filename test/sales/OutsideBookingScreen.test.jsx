@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import OutsideBookingScreen from '../../src/screens/guide/OutsideBookingScreen';
-import { createErrorResponse, createPage, GUIDE_USER, pressButton, renderScreen } from '../support';
+import {
+  createErrorResponse,
+  createPage,
+  GUIDE_USER,
+  NEW_GUIDE_USER,
+  pressButton,
+  renderScreen,
+} from '../support';
 
 const PACKAGE = {
   id: 'package-1',
@@ -144,8 +151,7 @@ describe('a new booking', () => {
   });
 
   test('leads a guide without a profile to Guide Setup', async () => {
-    const user = { ...GUIDE_USER, has_guide_profile: false };
-    const { getLastNavigation } = await renderForm({ user });
+    const { getLastNavigation } = await renderForm({ user: NEW_GUIDE_USER });
 
     await pressButton('Start guide setup');
 

@@ -6,6 +6,7 @@ import {
   createErrorResponse,
   createPage,
   GUIDE_USER,
+  NEW_GUIDE_USER,
   pressButton,
   pressByRole,
   renderScreen,
@@ -135,8 +136,7 @@ describe('SalesScreen', () => {
   });
 
   test('leads a guide without a profile to Guide Setup', async () => {
-    const user = { ...GUIDE_USER, has_guide_profile: false };
-    const { getLastNavigation } = await renderScreen(SalesScreen, { user });
+    const { getLastNavigation } = await renderScreen(SalesScreen, { user: NEW_GUIDE_USER });
 
     await pressButton('Start guide setup');
 

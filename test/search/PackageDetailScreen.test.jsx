@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 
 import PackageDetailScreen from '../../src/screens/client/PackageDetailScreen';
-import { createErrorResponse, renderScreen } from '../support';
+import { createErrorResponse, PENDING_RESPONSE, renderScreen } from '../support';
 import { createCard, createDetail, createSearchPage, createSlot } from './fixtures';
 
 function renderDetail({
@@ -76,7 +76,7 @@ test('labels the button "Request" in request mode', async () => {
 test("shows a search result's data before the detail arrives", async () => {
   const { queryClient } = await renderDetail({
     Screen: DeferredScreen,
-    response: () => new Promise(() => {}),
+    response: PENDING_RESPONSE,
   });
   queryClient.setQueryData(['search', {}], { pages: [createSearchPage()] });
 

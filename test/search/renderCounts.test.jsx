@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as packageCards from '../../src/lib/packageCards';
 import ExploreScreen from '../../src/screens/client/ExploreScreen';
-import { renderScreen } from '../support';
+import { PENDING_RESPONSE, renderScreen } from '../support';
 import { scrollList } from '../support/scrollList';
 import { createCard, createSearchPage } from './fixtures';
 
@@ -14,8 +14,7 @@ async function renderResults() {
   const cards = Array.from({ length: CARD_COUNT }, (_, index) =>
     createCard({ id: `${index}`, title: `Trip ${index}` }),
   );
-  const getResponse = ({ params }) =>
-    params.q ? new Promise(() => {}) : createSearchPage([...cards]);
+  const getResponse = ({ params }) => (params.q ? PENDING_RESPONSE : createSearchPage([...cards]));
   const { queryClient } = await renderScreen(ExploreScreen, {
     api: { 'GET /packages': getResponse },
   });

@@ -1,5 +1,11 @@
 export { API_URL } from './fakeServices';
 export { pressButton, pressByRole } from './press';
 export { renderScreen } from './renderScreen';
-export { createErrorResponse, createPage, NETWORK_FAILURE } from './stubApi';
-export { CLIENT_USER, GUIDE_USER } from './users';
+export {
+  createErrorResponse,
+  createFieldErrorResponse,
+  createPage,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+} from './stubApi';
+export { CLIENT_USER, GUIDE_USER, NEW_GUIDE_USER } from './users';

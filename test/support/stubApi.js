@@ -14,18 +14,26 @@ export function createErrorResponse(status, code, extra = {}) {
   return new StubResponse(status, { error: { code, message: code, ...extra } });
 }
 
+/** A stub value that rejects the input `fieldName` with the error `code`. */
+export function createFieldErrorResponse(fieldName, code) {
+  return createErrorResponse(400, 'invalid_input', { fields: { [fieldName]: { code } } });
+}
+
 /** A stub value for a list that has one page. */
 export function createPage(items) {
   return { items, next_cursor: null };
 }
 
-/** A stub value for a request that gets no response. */
+/** A stub value for a request that fails without a response. */
 export const NETWORK_FAILURE = Symbol('NETWORK_FAILURE');
+
+/** A stub value for a request that stays pending. */
+export const PENDING_RESPONSE = new Promise(() => {});
 
 /**
  * Answers the API client from `stubs`, keyed like `'GET /me/bookings'`. A value is the response
- * body, `createErrorResponse(...)`, `NETWORK_FAILURE`, or a function of the request that returns
- * one of them. A request without a stub gets a 404.
+ * body, one of the stub values above, or a function of the request that returns either. A request
+ * without a stub gets a 404.
  *
  * @returns {{ route: string, params: object, body: object, headers: object }[]} The requests so far.
  */

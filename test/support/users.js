@@ -17,3 +17,6 @@ export const GUIDE_USER = {
   has_password: true,
   has_guide_profile: true,
 };
+
+/** A guide who has not finished Guide Setup. */
+export const NEW_GUIDE_USER = { ...GUIDE_USER, has_guide_profile: false };

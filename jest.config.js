@@ -23,6 +23,7 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     clearMocks: true,
+    restoreMocks: true,
   };
 }
 

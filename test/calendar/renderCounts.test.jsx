@@ -21,8 +21,6 @@ function createBookings(count, prefix = 'Guest') {
 /** Each slot card renders one AgendaRow, and each guest row one PaymentBadge. */
 const spyOnRenders = (componentModule) => jest.spyOn(componentModule, 'default');
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('a day of 200 bookings in 40 slots', () => {
   const createSlots = () =>
     Array.from({ length: SLOT_COUNT }, (_, index) =>

@@ -18,10 +18,7 @@ const findCard = () => screen.findByText('Emerald Lake by kayak');
 const listSearchParams = ({ getRequests }) =>
   getRequests('GET /packages').map(({ params }) => params);
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.useRealTimers());
 
 describe('location', () => {
   test('sends one search, with the position, when permission is granted', async () => {

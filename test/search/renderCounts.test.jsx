@@ -25,8 +25,6 @@ async function renderResults() {
   return { cards, queryClient, getRenderedIds };
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('2,000 search results', () => {
   test('mounts 4 cards at first', async () => {
     await renderResults();

@@ -37,9 +37,11 @@ jest.mock('expo-localization', () => ({
 }));
 
 // A toast's spring would go on updating the tree between a test's `act` scopes.
-jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
-  start: () => value.setValue(toValue),
-}));
+beforeEach(() => {
+  jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({
+    start: () => value.setValue(toValue),
+  }));
+});
 
 // So would a list's timer, which has no cells to add without a layout.
 VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 60_000 };

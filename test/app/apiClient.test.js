@@ -58,7 +58,7 @@ test('gives a proxy error page the code unknown', () => {
   expect(error).toMatchObject({ status: 502, code: 'unknown' });
 });
 
-test('words an unlisted error code without showing it', () => {
+test('returns the generic message for an unlisted error code', () => {
   const error = new ApiError({ status: 409, code: 'unlisted_code' });
 
   expect(getErrorMessage(error)).toBe('Something went wrong on our side. Try again in a moment.');

@@ -5,25 +5,25 @@ import { Text } from 'react-native';
 import ErrorBoundary from '../../src/components/account/ErrorBoundary';
 import { renderScreen } from '../support';
 
-function Content({ isBroken }) {
-  if (isBroken) {
-    throw new Error('isBroken is true');
+function Content({ shouldThrow }) {
+  if (shouldThrow) {
+    throw new Error('shouldThrow is true');
   }
   return <Text>Home</Text>;
 }
 
-function BrokenScreen() {
-  const [isBroken, setIsBroken] = useState(true);
+function ThrowingScreen() {
+  const [shouldThrow, setShouldThrow] = useState(true);
   return (
-    <ErrorBoundary onReset={() => setIsBroken(false)}>
-      <Content isBroken={isBroken} />
+    <ErrorBoundary onReset={() => setShouldThrow(false)}>
+      <Content shouldThrow={shouldThrow} />
     </ErrorBoundary>
   );
 }
 
-test('offers a way back after a render error', async () => {
+test('renders its children again after a reset', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await renderScreen(BrokenScreen);
+  await renderScreen(ThrowingScreen);
 
   fireEvent.press(screen.getByRole('button', { name: 'Back to the start' }));
 

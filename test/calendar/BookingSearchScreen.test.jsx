@@ -33,5 +33,5 @@ test('a name without a match says so', async () => {
 
   searchFor('zoë');
 
-  expect(await screen.findByText(/Nothing matches “zoë”/)).toBeTruthy();
+  expect(await screen.findByText(/Nothing matches “zoë”/)).toBeOnTheScreen();
 });

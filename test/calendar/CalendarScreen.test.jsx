@@ -37,26 +37,26 @@ test('a slot with 200 bookings renders 6 of them', async () => {
 
   await renderCalendar([createSlot({ bookings })]);
 
-  expect(await screen.findByText('See all 200 bookings')).toBeTruthy();
+  expect(await screen.findByText('See all 200 bookings')).toBeOnTheScreen();
   expect(screen.getAllByText('Jo Park')).toHaveLength(6);
 });
 
 test('a slot says why clients cannot book it', async () => {
   await renderCalendar([createSlot({ unavailable_reason: 'payouts_disabled' })]);
 
-  expect(await screen.findByText('Not on sale until payouts are connected')).toBeTruthy();
+  expect(await screen.findByText('Not on sale until payouts are connected')).toBeOnTheScreen();
 });
 
 test('a failed load offers Retry instead of an empty day', async () => {
   await renderCalendar([], { 'GET /me/calendar': createErrorResponse(400, 'unknown') });
 
-  expect(await screen.findByText('Retry')).toBeTruthy();
+  expect(await screen.findByText('Retry')).toBeOnTheScreen();
 });
 
 test('a user without a guide profile gets the checklist and no calendar request', async () => {
   const { getRequests } = await renderScreen(CalendarScreen, { user: CLIENT_USER, mode: 'guide' });
 
-  expect(screen.getByText('0 of 4', { exact: false })).toBeTruthy();
+  expect(screen.getByText('0 of 4', { exact: false })).toBeOnTheScreen();
   expect(getRequests('GET /me/calendar')).toEqual([]);
 });
 

@@ -73,7 +73,7 @@ test('the cancel sheet states the refund before anything is sent', async () => {
 
   await pressText('Cancel and refund everyone');
 
-  expect(await screen.findByText('Cancel and refund $255.00')).toBeTruthy();
+  expect(await screen.findByText('Cancel and refund $255.00')).toBeOnTheScreen();
   expect(getRequests('POST /slots/slot-1/cancel')).toEqual([]);
 });
 

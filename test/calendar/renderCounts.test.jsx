@@ -18,7 +18,7 @@ function createBookings(count, prefix = 'Guest') {
   );
 }
 
-/** Each slot card renders one AgendaRow, and each guest row one PaymentBadge. */
+/** Each slot card renders one AgendaRow, and each booking row one PaymentBadge. */
 const spyOnRenders = (componentModule) => jest.spyOn(componentModule, 'default');
 
 describe('a day of 200 bookings in 40 slots', () => {
@@ -30,7 +30,7 @@ describe('a day of 200 bookings in 40 slots', () => {
       }),
     );
 
-  async function renderBusyDay(slots = createSlots()) {
+  async function renderLargeDay(slots = createSlots()) {
     const result = await renderCalendar(slots);
     await screen.findByText('Slot 0 guest 0');
     await screen.findByText('Add booking');
@@ -38,50 +38,50 @@ describe('a day of 200 bookings in 40 slots', () => {
   }
 
   test('mounts 10 slot cards at first', async () => {
-    await renderBusyDay();
+    await renderLargeDay();
 
     expect(screen.getAllByLabelText(/^Emerald Lake by kayak/)).toHaveLength(10);
   });
 
   test('renders no slot card while the guide types in a sheet', async () => {
-    await renderBusyDay();
-    const renderCard = spyOnRenders(AgendaRow);
+    await renderLargeDay();
+    const cardRenders = spyOnRenders(AgendaRow);
 
     fireEvent.press(screen.getByLabelText('Block time'));
     fireEvent.changeText(await screen.findByLabelText(/^Reason/), 'Dentist');
 
     expect(await screen.findByDisplayValue('Dentist')).toBeOnTheScreen();
-    expect(renderCard).toHaveBeenCalledTimes(0);
+    expect(cardRenders).toHaveBeenCalledTimes(0);
   });
 
   test('renders no day of the week strip when a sheet opens', async () => {
-    const renderDay = spyOnRenders(WeekStripDay);
-    await renderBusyDay();
+    const dayRenders = spyOnRenders(WeekStripDay);
+    await renderLargeDay();
     await layOutWeekStrip();
-    expect(renderDay).toHaveBeenCalled();
-    renderDay.mockClear();
+    expect(dayRenders).toHaveBeenCalled();
+    dayRenders.mockClear();
 
     fireEvent.press(screen.getByLabelText('Block time'));
 
     await screen.findByText('Block this time');
-    expect(renderDay).toHaveBeenCalledTimes(0);
+    expect(dayRenders).toHaveBeenCalledTimes(0);
   });
 
   test('renders 1 slot card when a refetch changes one booking', async () => {
     const slots = createSlots();
-    const { queryClient } = await renderBusyDay(slots);
-    const renderCard = spyOnRenders(AgendaRow);
+    const { queryClient } = await renderLargeDay(slots);
+    const cardRenders = spyOnRenders(AgendaRow);
 
     slots[2] = { ...slots[2], bookings: [createBooking({ client_name: 'Ana Reyes' })] };
     queryClient.invalidateQueries({ queryKey: ['calendar'] });
 
     await screen.findByText('Ana Reyes');
-    expect(renderCard).toHaveBeenCalledTimes(1);
+    expect(cardRenders).toHaveBeenCalledTimes(1);
   });
 });
 
 describe('a guest list of 200 bookings', () => {
-  async function renderLongGuestList() {
+  async function renderSlotBookings() {
     await renderSlot(createSlot({ bookings: createBookings(BOOKING_COUNT) }), {
       'PUT /bookings/Guest-3/attendance': PENDING_RESPONSE,
     });
@@ -89,40 +89,40 @@ describe('a guest list of 200 bookings', () => {
   }
 
   test('mounts 10 rows at first', async () => {
-    await renderLongGuestList();
+    await renderSlotBookings();
 
     expect(screen.getAllByLabelText(/^Check in/)).toHaveLength(10);
   });
 
   test('renders 1 row for a check-in', async () => {
-    await renderLongGuestList();
-    const renderRow = spyOnRenders(PaymentBadge);
+    await renderSlotBookings();
+    const rowRenders = spyOnRenders(PaymentBadge);
 
     fireEvent.press(screen.getByLabelText('Check in Guest 3'));
 
     await waitFor(() => expect(screen.getByLabelText('Check in Guest 3')).toBeChecked());
-    expect(renderRow).toHaveBeenCalledTimes(1);
+    expect(rowRenders).toHaveBeenCalledTimes(1);
   });
 
   test('renders no row while the guide types a message', async () => {
-    await renderLongGuestList();
-    const renderRow = spyOnRenders(PaymentBadge);
+    await renderSlotBookings();
+    const rowRenders = spyOnRenders(PaymentBadge);
 
     fireEvent.press(screen.getByText('Message everyone'));
     fireEvent.changeText(await screen.findByLabelText('Message'), 'Bring a hat');
 
     expect(await screen.findByDisplayValue('Bring a hat')).toBeOnTheScreen();
-    expect(renderRow).toHaveBeenCalledTimes(0);
+    expect(rowRenders).toHaveBeenCalledTimes(0);
   });
 
   test('renders each row once while scrolling', async () => {
-    await renderLongGuestList();
-    const renderRow = spyOnRenders(PaymentBadge);
+    await renderSlotBookings();
+    const rowRenders = spyOnRenders(PaymentBadge);
 
     scrollList({ rowHeight: 70, rowCount: BOOKING_COUNT, offset: 1400 });
 
     await screen.findByLabelText('Check in Guest 25');
-    const renderedIds = renderRow.mock.calls.map(([{ booking }]) => booking.id);
+    const renderedIds = rowRenders.mock.calls.map(([{ booking }]) => booking.id);
     expect(renderedIds).toEqual([...new Set(renderedIds)]);
     expect(renderedIds).not.toContain('Guest-0');
   });

@@ -50,9 +50,10 @@ describe('InviteToReviewScreen', () => {
 
     await pressButton('Text an invite to Ida Berg');
 
-    const expectedPrefix = { ios: 'sms:+14065550142&body=', android: 'sms:+14065550142?body=' }[
-      Platform.OS
-    ];
+    const expectedPrefix = Platform.select({
+      ios: 'sms:+14065550142&body=',
+      android: 'sms:+14065550142?body=',
+    });
     await waitFor(() =>
       expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining(expectedPrefix)),
     );

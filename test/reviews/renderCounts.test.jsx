@@ -19,8 +19,7 @@ const REVIEWS = Array.from({ length: 1000 }, (_, index) => ({
 const listRenderedAuthors = () => Avatar.mock.calls.map(([props]) => props.name);
 
 async function renderReviews() {
-  Avatar.mockClear();
-  const result = await renderScreen(ReviewInvitesScreen, {
+  await renderScreen(ReviewInvitesScreen, {
     user: GUIDE_USER,
     api: {
       'GET /me/reviews': { ...REVIEW_PAGE, items: REVIEWS },
@@ -28,7 +27,6 @@ async function renderReviews() {
     },
   });
   await screen.findByText('Author 0');
-  return result;
 }
 
 async function typeReply(text) {
@@ -49,7 +47,7 @@ describe('with 1,000 reviews', () => {
   test('scrolling renders no card twice', async () => {
     await renderReviews();
 
-    await scrollList({ rowHeight: ROW_HEIGHT, rowCount: REVIEWS.length, offset: 8 * ROW_HEIGHT });
+    scrollList({ rowHeight: ROW_HEIGHT, rowCount: REVIEWS.length, offset: 8 * ROW_HEIGHT });
 
     await screen.findByText('Author 11');
     const authors = listRenderedAuthors();

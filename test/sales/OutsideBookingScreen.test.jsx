@@ -65,7 +65,7 @@ function renderForm({ params = { date: '2027-06-12' }, user = GUIDE_USER, api } 
   });
 }
 
-async function renderNamedForm(options) {
+async function renderFormWithName(options) {
   const result = await renderForm(options);
   await screen.findByText('Room for 3');
   fireEvent.changeText(screen.getByLabelText('Guest name'), 'Eli Moss');
@@ -74,7 +74,7 @@ async function renderNamedForm(options) {
 
 describe('a new booking', () => {
   test("takes the day's slot and the price of the party, even without payouts", async () => {
-    const { getRequests, hasGoneBack } = await renderNamedForm();
+    const { getRequests, hasGoneBack } = await renderFormWithName();
 
     await pressButton('Increase Party size');
     await pressButton('Save');
@@ -93,7 +93,7 @@ describe('a new booking', () => {
   });
 
   test('keeps a typed amount when the party grows', async () => {
-    await renderNamedForm();
+    await renderFormWithName();
 
     fireEvent.changeText(screen.getByLabelText('Amount'), '42,50');
     await pressButton('Increase Party size');
@@ -105,7 +105,7 @@ describe('a new booking', () => {
     ['Guest name', ' ', 'Enter the guest’s name.'],
     ['Amount', 'abc', 'Enter an amount such as 50.00.'],
   ])('shows an error for the %s %j', async (label, text, expectedMessage) => {
-    await renderNamedForm();
+    await renderFormWithName();
 
     fireEvent.changeText(screen.getByLabelText(label), text);
     await pressButton('Save');
@@ -128,7 +128,7 @@ describe('a new booking', () => {
 
   test('sends ignore_conflicts only after the guide accepts the warning', async () => {
     const conflict = createErrorResponse(409, 'slot_conflict', { details: { reason: 'overlap' } });
-    const { getRequests, hasGoneBack } = await renderNamedForm({
+    const { getRequests, hasGoneBack } = await renderFormWithName({
       api: { 'POST /outside-bookings': ({ body }) => (body.ignore_conflicts ? BOOKING : conflict) },
     });
 
@@ -141,8 +141,8 @@ describe('a new booking', () => {
   });
 
   test('says why it was refused and keeps the input', async () => {
-    const refusal = createErrorResponse(409, 'slot_full', { details: { seats_available: 0 } });
-    await renderNamedForm({ api: { 'POST /outside-bookings': refusal } });
+    const response = createErrorResponse(409, 'slot_full', { details: { seats_available: 0 } });
+    await renderFormWithName({ api: { 'POST /outside-bookings': response } });
 
     await pressButton('Save');
 
@@ -169,7 +169,7 @@ describe('a new booking', () => {
 });
 
 test('a booking for a given slot offers no other slot', async () => {
-  await renderNamedForm({ params: { slotId: 'slot-1' } });
+  await renderFormWithName({ params: { slotId: 'slot-1' } });
 
   expect(screen.getByText('Morning float')).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();

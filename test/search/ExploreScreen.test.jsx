@@ -13,33 +13,35 @@ function renderExplore({ response = createSearchPage(), location, map } = {}) {
   });
 }
 
-const withPermission = (status, others) => ({ getPermissionStatus: async () => status, ...others });
+function createLocation(permissionStatus, overrides) {
+  return { getPermissionStatus: async () => permissionStatus, ...overrides };
+}
+
 const findCard = () => screen.findByText('Emerald Lake by kayak');
-const listSearchParams = ({ getRequests }) =>
-  getRequests('GET /packages').map(({ params }) => params);
+const listSearchParams = (getRequests) => getRequests('GET /packages').map(({ params }) => params);
 
 afterEach(() => jest.useRealTimers());
 
 describe('location', () => {
   test('sends one search, with the position, when permission is granted', async () => {
-    const explore = await renderExplore({ location: withPermission('granted') });
+    const { getRequests } = await renderExplore({ location: createLocation('granted') });
 
     await findCard();
 
-    expect(listSearchParams(explore)).toEqual([BOZEMAN]);
+    expect(listSearchParams(getRequests)).toEqual([BOZEMAN]);
   });
 
   test('searches nearby after "Turn on" is accepted', async () => {
-    const explore = await renderExplore();
+    const { getRequests } = await renderExplore();
     await findCard();
 
     fireEvent.press(screen.getByText('Turn on'));
 
-    await waitFor(() => expect(listSearchParams(explore).at(-1)).toEqual(BOZEMAN));
+    await waitFor(() => expect(listSearchParams(getRequests).at(-1)).toEqual(BOZEMAN));
   });
 
   test('opens the settings when permission is blocked', async () => {
-    const { services } = await renderExplore({ location: withPermission('blocked') });
+    const { services } = await renderExplore({ location: createLocation('blocked') });
     await findCard();
 
     fireEvent.press(screen.getByText('Turn on'));
@@ -50,7 +52,7 @@ describe('location', () => {
   test('says so when the position cannot be read', async () => {
     const getPosition = () => Promise.reject(new Error('location services are off'));
 
-    await renderExplore({ location: withPermission('granted', { getPosition }) });
+    await renderExplore({ location: createLocation('granted', { getPosition }) });
 
     await findCard();
     expect(screen.getByText('We can’t find you')).toBeOnTheScreen();
@@ -59,7 +61,7 @@ describe('location', () => {
   test('shows results when the position does not arrive in time', async () => {
     jest.useFakeTimers();
     const getPosition = () => new Promise(() => {});
-    await renderExplore({ location: withPermission('granted', { getPosition }) });
+    await renderExplore({ location: createLocation('granted', { getPosition }) });
 
     await act(() => jest.advanceTimersByTimeAsync(3000));
 
@@ -69,14 +71,14 @@ describe('location', () => {
 
 describe('the result list', () => {
   test('sends one search for several quick keystrokes', async () => {
-    const explore = await renderExplore();
+    const { getRequests } = await renderExplore();
     await findCard();
 
     for (const text of ['k', 'ka', 'kayak ']) {
       fireEvent.changeText(screen.getByLabelText('Search trips'), text);
     }
 
-    await waitFor(() => expect(listSearchParams(explore)).toEqual([{}, { q: 'kayak' }]));
+    await waitFor(() => expect(listSearchParams(getRequests)).toEqual([{}, { q: 'kayak' }]));
   });
 
   test('opens Package Detail from a card', async () => {

@@ -23,20 +23,19 @@ export function createCard(overrides) {
   };
 }
 
-export function createSearchPage(items = [createCard()], overrides) {
+export function createSearchPage(items = [createCard()]) {
   return {
     items,
     guides: [],
     next_cursor: null,
     corrected_q: null,
     is_truncated: false,
-    ...overrides,
   };
 }
 
-export function createSlot(id, local_date, seats_available, overrides) {
+export function createSlot(id, local_date, seats_available) {
   const unavailable_reason = seats_available === 0 ? 'full' : null;
-  return { id, local_date, local_time: '09:00', seats_available, unavailable_reason, ...overrides };
+  return { id, local_date, local_time: '09:00', seats_available, unavailable_reason };
 }
 
 export function createDetail(overrides) {

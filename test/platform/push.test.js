@@ -5,14 +5,17 @@ import { push } from '../../src/platform/push';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'android', data: 'fcm-token' })),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 test.each([
@@ -60,4 +63,21 @@ test('reports a tap while the app is running', () => {
   emitTap({});
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('reports a push that arrives in the foreground', () => {
+  const listener = jest.fn();
+  push.subscribeToMessages(listener);
+  const [emitMessage] = Notifications.addNotificationReceivedListener.mock.lastCall;
+
+  emitMessage({});
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('unregister invalidates the token and removes the delivered notifications', async () => {
+  await push.unregister();
+
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

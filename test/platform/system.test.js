@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
-import { setItemAsync } from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { browser } from '../../src/platform/browser';
@@ -69,4 +69,16 @@ test('secureStore.setItem writes to the keychain', async () => {
   await secureStore.setItem('key', 'token');
 
   expect(setItemAsync).toHaveBeenCalledWith('key', 'token');
+});
+
+test('secureStore.getItem reads from the keychain', async () => {
+  getItemAsync.mockImplementationOnce(async (key) => `value of ${key}`);
+
+  expect(await secureStore.getItem('key')).toBe('value of key');
+});
+
+test('secureStore.removeItem deletes from the keychain', async () => {
+  await secureStore.removeItem('key');
+
+  expect(deleteItemAsync).toHaveBeenCalledWith('key');
 });

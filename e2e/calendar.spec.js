@@ -1,11 +1,10 @@
-const { test, expect, createBooking } = require('./support');
+const { test, expect, createBooking, createOutsideBooking } = require('./support');
 const { createBookedOffer } = require('./support/bookingSteps');
-const { formatDate, openCalendarDate, pickDate } = require('./support/calendar');
+const { openCalendarDate, pickDate } = require('./support/calendar');
+const { addDays, formatDayLabel } = require('./support/dates');
 const { pressButton } = require('./support/steps');
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-async function openGuestList({ app, page }, { guide, slot }) {
+async function openSlotBookings({ app, page }, { guide, slot }) {
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
   await pressButton(page, /^Morning float/);
@@ -57,7 +56,7 @@ test('a one-off slot appears on its day', async ({ api, app, page }) => {
 
 test('editing a slot changes its capacity and blocks it', async ({ api, app, page }) => {
   const offer = await createBookedOffer(api);
-  await openGuestList({ app, page }, offer);
+  await openSlotBookings({ app, page }, offer);
 
   await pressButton(page, 'Edit');
   await pressButton(page, 'Increase Seats');
@@ -72,7 +71,7 @@ test('moving a slot moves its booking', async ({ api, app, page }) => {
   const offer = await createBookedOffer(api);
   const newDate = offer.slots[1].local_date;
   await offer.guide.patch(`/packages/${offer.tripPackage.id}`, { schedule_rules: [] });
-  await openGuestList({ app, page }, offer);
+  await openSlotBookings({ app, page }, offer);
 
   await pressButton(page, /^Move this departure/);
   await pressButton(page, /^Date,/);
@@ -85,7 +84,7 @@ test('moving a slot moves its booking', async ({ api, app, page }) => {
 
 test('the guest list checks a party in', async ({ api, app, page }) => {
   const offer = await createBookedOffer(api);
-  await openGuestList({ app, page }, offer);
+  await openSlotBookings({ app, page }, offer);
 
   await page.getByRole('checkbox', { name: 'Check in Jo Rivera' }).click();
 
@@ -95,14 +94,8 @@ test('the guest list checks a party in', async ({ api, app, page }) => {
 
 test('the guest list records a cash payment', async ({ api, app, page }) => {
   const offer = await createBookedOffer(api);
-  await offer.guide.post('/outside-bookings', {
-    slot_id: offer.slot.id,
-    client_name: 'Eli Moss',
-    party_size: 1,
-    amount_cents: 5000,
-    paid: false,
-  });
-  await openGuestList({ app, page }, offer);
+  await createOutsideBooking(offer.guide, offer.slot, { paid: false });
+  await openSlotBookings({ app, page }, offer);
 
   await pressButton(page, 'Record $50');
   await page
@@ -116,7 +109,7 @@ test('the guest list records a cash payment', async ({ api, app, page }) => {
 
 test('a message to everyone reaches the client by email', async ({ api, app, page }) => {
   const offer = await createBookedOffer(api);
-  await openGuestList({ app, page }, offer);
+  await openSlotBookings({ app, page }, offer);
 
   await pressButton(page, /^Message everyone/);
   await page.getByRole('textbox', { name: 'Message' }).fill('Bring a warm layer.');
@@ -130,8 +123,7 @@ test('a message to everyone reaches the client by email', async ({ api, app, pag
 test('scrolling the week strip leads to a day of the next week', async ({ api, app, page }) => {
   const { guide, slot } = await createBookedOffer(api);
   const getDay = (dayOffset) => {
-    const date = Date.parse(slot.local_date) + dayOffset * DAY_MS;
-    const label = formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
+    const label = formatDayLabel(addDays(slot.local_date, dayOffset));
     return page.getByRole('radio', { name: new RegExp(`^${label}(,|$)`) });
   };
   await app.open({ as: guide });

@@ -1,4 +1,12 @@
-const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+const {
+  test,
+  expect,
+  createBooking,
+  createGuide,
+  createOutsideBooking,
+  createPackage,
+  listSlots,
+} = require('./support');
 const { openCalendarDate } = require('./support/calendar');
 const { pressButton } = require('./support/steps');
 
@@ -15,23 +23,19 @@ function createSaturdayPackage(guide, title, startTime, bookingMode) {
   });
 }
 
+/** Books 1 seat for each of `count` new clients, and returns their emails. */
 async function addCardBookings(api, slot, count) {
-  const clients = [];
+  const emails = [];
   for (let index = 0; index < count; index += 1) {
     const client = await api.createUser();
     await createBooking(client, { slot, partySize: 1 });
-    clients.push(client);
+    emails.push(client.user.email);
   }
-  return clients.map((client) => client.user.email);
-}
-
-function addCashBooking(guide, slot, contact) {
-  const booking = { slot_id: slot.id, party_size: 1, amount_cents: 5000, paid: true };
-  return guide.post('/outside-bookings', { ...booking, ...contact });
+  return emails;
 }
 
 /**
- * Three departures with 15 bookings of $50: 8 paid by card, 1 whose capture is in progress, 3
+ * Three slots with 15 bookings of $50: 8 paid by card, 1 whose capture is in progress, 3
  * requests, and 3 paid in cash, one of them with an email.
  */
 async function createStormSaturday(api) {
@@ -49,9 +53,18 @@ async function createStormSaturday(api) {
     ...(await addCardBookings(api, dusk, 3)),
     'mia@example.com',
   ];
-  await addCashBooking(guide, dawn, { client_name: 'Mia Cole', client_email: 'mia@example.com' });
-  await addCashBooking(guide, noon, { client_name: 'Eli Moss', client_phone: '+14065550142' });
-  await addCashBooking(guide, dusk, { client_name: 'Tom Beck', client_phone: '+14065550143' });
+  await createOutsideBooking(guide, dawn, {
+    client_name: 'Mia Cole',
+    client_email: 'mia@example.com',
+  });
+  await createOutsideBooking(guide, noon, {
+    client_name: 'Eli Moss',
+    client_phone: '+14065550142',
+  });
+  await createOutsideBooking(guide, dusk, {
+    client_name: 'Tom Beck',
+    client_phone: '+14065550143',
+  });
 
   await api.post('/dev/payment-faults', {
     method: 'capturePayment',
@@ -62,7 +75,7 @@ async function createStormSaturday(api) {
   return { guide, date: dawn.local_date, emails };
 }
 
-async function listSubjects(api, email) {
+async function getMailSubjects(api, email) {
   return (await api.listMail(email)).map((mail) => mail.subject).join('\n');
 }
 
@@ -93,7 +106,7 @@ test('cancelling a storm Saturday refunds each card once and tells everyone', as
   expect(capturedPayments.map((payment) => payment.refunded_cents)).toEqual(Array(9).fill(5000));
   expect(payments.filter(({ status }) => status === 'cancelled')).toHaveLength(3);
   for (const email of emails) {
-    await expect.poll(() => listSubjects(api, email)).toMatch(/cancelled|declined/i);
+    await expect.poll(() => getMailSubjects(api, email)).toMatch(/cancelled|declined/i);
   }
 });
 

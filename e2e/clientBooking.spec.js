@@ -1,5 +1,3 @@
-const { readFile } = require('node:fs/promises');
-
 const { test, expect } = require('./support');
 const {
   createBookedOffer,
@@ -9,7 +7,7 @@ const {
   openCheckout,
   submitCard,
 } = require('./support/bookingSteps');
-const { pressButton } = require('./support/steps');
+const { downloadFile, pressButton } = require('./support/steps');
 
 const MEETING_POINT = {
   meeting_point_name: 'North boat ramp',
@@ -44,10 +42,9 @@ test('Add to calendar shares the trip as an iCalendar file', async ({ api, app, 
   const { client, booking } = await createBookedOffer(api);
   await openBooking(app, client, booking);
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Add to calendar');
+  const { content } = await downloadFile(page, 'Add to calendar');
 
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/SUMMARY:.*Morning float/);
+  expect(content).toMatch(/SUMMARY:.*Morning float/);
 });
 
 test.describe('with the phone in Tokyo', () => {

@@ -1,6 +1,13 @@
-const { createGuide, createPackage, expect, test } = require('./support');
+const {
+  test,
+  expect,
+  createGuide,
+  createPackage,
+  createSingleRule,
+  createUniqueWord,
+} = require('./support');
 const { pickDate } = require('./support/calendar');
-const { createSingleRule, createUniqueWord, getDayOfNextMonth } = require('./support/searchSteps');
+const { getDayOfNextMonth } = require('./support/dates');
 const { pressButton } = require('./support/steps');
 
 const QUEENSTOWN = { lat: -45.03, lng: 168.66 };

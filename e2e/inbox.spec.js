@@ -1,19 +1,11 @@
-const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
-
-const DAY_SECONDS = 24 * 60 * 60;
-
-async function createBookedTrip(api, packageFields) {
-  const guide = await createGuide(api);
-  const tripPackage = await createPackage(guide, packageFields);
-  const [slot] = await listSlots(api, tripPackage.id);
-  const client = await api.createUser();
-  return { guide, client, booking: await createBooking(client, { slot }) };
-}
+const { test, expect } = require('./support');
+const { createBookedOffer } = require('./support/bookingSteps');
+const { DAY_SECONDS } = require('./support/dates');
 
 const getInboxTab = (page) => page.getByRole('tab', { name: /^Inbox/ });
 
 test('a notification opens its booking and leaves the badge', async ({ page, api, app }) => {
-  const { client, booking } = await createBookedTrip(api);
+  const { client, booking } = await createBookedOffer(api);
   await app.open({ as: client });
   await expect(getInboxTab(page)).toContainText('1');
   await app.openTab('Inbox');
@@ -26,7 +18,7 @@ test('a notification opens its booking and leaves the badge', async ({ page, api
 });
 
 test('Mark all read clears the badge', async ({ page, api, app }) => {
-  const { guide } = await createBookedTrip(api);
+  const { guide } = await createBookedOffer(api);
   await app.open({ as: guide });
   await expect(getInboxTab(page)).toContainText('1');
   await app.openTab('Inbox');
@@ -38,7 +30,7 @@ test('Mark all read clears the badge', async ({ page, api, app }) => {
 });
 
 test('a guide approves a request in two taps', async ({ page, api, app }) => {
-  const { guide, client, booking } = await createBookedTrip(api, { booking_mode: 'request' });
+  const { guide, client, booking } = await createBookedOffer(api, { booking_mode: 'request' });
   await app.open({ as: guide });
 
   await app.openTab('Inbox');
@@ -50,7 +42,7 @@ test('a guide approves a request in two taps', async ({ page, api, app }) => {
 });
 
 test('a review prompt opens the review form', async ({ page, api, app }) => {
-  const { client } = await createBookedTrip(api);
+  const { client } = await createBookedOffer(api);
   await api.advanceClock(7 * DAY_SECONDS);
   await app.open({ as: client });
   await app.openTab('Inbox');
@@ -73,7 +65,7 @@ test('allowing pushes registers the device', async ({ page, api, app }) => {
 });
 
 test('the list works after the push permission is refused', async ({ page, api, app }) => {
-  const { client } = await createBookedTrip(api);
+  const { client } = await createBookedOffer(api);
   await app.open({ as: client, storage: { 'preview.pushAnswer': 'blocked' } });
   await app.openTab('Inbox');
 
@@ -84,7 +76,7 @@ test('the list works after the push permission is refused', async ({ page, api, 
 });
 
 test('a push tap opens the Inbox from a stack screen', async ({ page, api, app }) => {
-  const { guide } = await createBookedTrip(api);
+  const { guide } = await createBookedOffer(api);
   await app.open({ as: guide, path: `/g/${guide.profile.slug}` });
 
   await page.evaluate(() => window.dispatchEvent(new Event('preview:pushTap')));
@@ -93,7 +85,7 @@ test('a push tap opens the Inbox from a stack screen', async ({ page, api, app }
 });
 
 test('a calendar feed lists bookings until it is turned off', async ({ page, api, app }) => {
-  const { guide } = await createBookedTrip(api);
+  const { guide } = await createBookedOffer(api);
   await app.open({ as: guide });
   await app.openTab('Profile');
   await page.getByRole('button', { name: 'Calendar feed' }).click();

@@ -1,4 +1,11 @@
-const { test, expect, createGuide, createPackage, listSlots } = require('./support');
+const {
+  test,
+  expect,
+  createGuide,
+  createOutsideBooking,
+  createPackage,
+  listSlots,
+} = require('./support');
 const { openCalendarDate, pickDate } = require('./support/calendar');
 
 /** A guide without payouts, whose one package departs daily at 09:00, and one of its slots. */
@@ -93,11 +100,7 @@ test('an overlap is a warning that the guide can accept', async ({ api, app, pag
 
 test('editing the party size updates the amount due', async ({ api, app, page }) => {
   const { guide, slot } = await createGuideWithPackage(api);
-  await guide.post('/outside-bookings', {
-    slot_id: slot.id,
-    client_name: 'Eli Moss',
-    party_size: 3,
-  });
+  await createOutsideBooking(guide, slot, { party_size: 3, paid: false });
   await app.open({ as: guide });
   await app.openTab('Sales');
   await page.getByRole('button', { name: /Eli Moss/ }).click();

@@ -1,6 +1,6 @@
-const { createGuide, createPackage, expect, test } = require('./support');
+const { test, expect, createGuide, createPackage, createSingleRule } = require('./support');
 const { pickDate } = require('./support/calendar');
-const { createSingleRule, getDayOfNextMonth } = require('./support/searchSteps');
+const { getDayOfNextMonth } = require('./support/dates');
 const { getButton, pressButton } = require('./support/steps');
 
 const HONOLULU = { lat: 21.31, lng: -157.86 };
@@ -57,9 +57,9 @@ test('cannot be booked while the guide has no payouts', async ({ api, app, page 
 
 test("offers an endorsed guide's package when no slot is free", async ({ api, app, page }) => {
   const guide = await createGuide(api);
-  const endorsed = await createGuide(api, { name: 'Sam Ortega' });
-  await createPackage(endorsed, { title: 'Evening hatch' });
-  await guide.put(`/guides/${endorsed.profile.slug}/endorsement`);
+  const endorsee = await createGuide(api, { name: 'Sam Ortega' });
+  await createPackage(endorsee, { title: 'Evening hatch' });
+  await guide.put(`/guides/${endorsee.profile.slug}/endorsement`);
   await openPackage(app, await createPackage(guide, { schedule_rules: [] }));
 
   await pressButton(page, /^Evening hatch/);

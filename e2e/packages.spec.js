@@ -7,6 +7,7 @@ const {
   savePackage,
   selectOption,
 } = require('./support/catalog');
+const { addDays } = require('./support/dates');
 const { getButton } = require('./support/steps');
 
 async function readFirstPackage(guide) {
@@ -28,11 +29,10 @@ async function openSavedPackage(page, api, app, fields) {
   return guide;
 }
 
-/** Returns the first Saturday after `today`, whose own departure may have passed. */
+/** Returns the first Saturday after `today`, whose own slot may have passed. */
 function getNextSaturday(today) {
-  const date = new Date(today);
-  date.setUTCDate(date.getUTCDate() + (6 - date.getUTCDay() || 7));
-  return date.toISOString().slice(0, 10);
+  const daysUntilSaturday = 6 - new Date(today).getUTCDay();
+  return addDays(today, daysUntilSaturday || 7);
 }
 
 test('acceptance: a Saturday 09:00 rule puts Saturday slots on the calendar', async ({

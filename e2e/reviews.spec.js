@@ -1,29 +1,17 @@
-const {
-  test,
-  expect,
-  createBooking,
-  createEmail,
-  createGuide,
-  createPackage,
-  listSlots,
-  signUp,
-} = require('./support');
+const { test, expect, createEmail, createGuide, createPackage, signUp } = require('./support');
+const { createBookedOffer } = require('./support/bookingSteps');
+const { DAY_SECONDS } = require('./support/dates');
 const { openProfileRow } = require('./support/guideSteps');
 const { createPhoneInvite } = require('./support/reviewInvites');
 const { pressButton } = require('./support/steps');
 
-const WEEK_SECONDS = 7 * 24 * 60 * 60;
-
 async function createCompletedBooking(api) {
-  const guide = await createGuide(api);
-  const client = await api.createUser();
-  const [slot] = await listSlots(api, (await createPackage(guide)).id);
-  const booking = await createBooking(client, { slot });
-  await api.advanceClock(WEEK_SECONDS);
-  return { guide, client, booking };
+  const offer = await createBookedOffer(api);
+  await api.advanceClock(7 * DAY_SECONDS);
+  return offer;
 }
 
-async function createInvitingGuide(api) {
+async function createGuideWithInvite(api) {
   const guide = await createGuide(api);
   return { guide, invite: await createPhoneInvite(guide, (await createPackage(guide)).id) };
 }
@@ -95,7 +83,7 @@ test('a visitor writes a review from an invite, signs up and posts it', async ({
   api,
   app,
 }) => {
-  const { invite } = await createInvitingGuide(api);
+  const { invite } = await createGuideWithInvite(api);
   await app.open({ path: invite.path });
   await page.getByRole('radio', { name: '5 stars' }).click();
   await page.getByRole('textbox', { name: 'Your review' }).fill('Worth the early start.');
@@ -110,7 +98,7 @@ test('a visitor writes a review from an invite, signs up and posts it', async ({
 });
 
 test('a guide replies to a review', async ({ page, api, app }) => {
-  const { guide, invite } = await createInvitingGuide(api);
+  const { guide, invite } = await createGuideWithInvite(api);
   const client = await api.createUser();
   await client.post(`${invite.path.replace('/r/', '/review-invites/')}/review`, { rating: 5 });
   await openProfileRow(page, app, guide, 'Reviews & invites');

@@ -1,7 +1,6 @@
-const { test, expect } = require('./support');
+const { test, expect, createUniqueWord } = require('./support');
 const { createBookedOffer } = require('./support/bookingSteps');
 const { openCalendarDate } = require('./support/calendar');
-const { createUniqueWord } = require('./support/searchSteps');
 const { getButton, pressButton } = require('./support/steps');
 
 /**

@@ -1,7 +1,8 @@
-const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+const { test, expect, createGuide, createPackage } = require('./support');
+const { createBookedOffer } = require('./support/bookingSteps');
+const { openAccountRow, pressButton } = require('./support/steps');
 
 const OPERATOR_EMAIL = 'operator@trailhand.test';
-const { openAccountRow, pressButton } = require('./support/steps');
 
 test('a report of a package reaches the operator', async ({ page, api, app }) => {
   const tripPackage = await createPackage(await createGuide(api));
@@ -55,10 +56,7 @@ test('deleting the account signs out and ends its sessions', async ({ page, api,
 });
 
 test('an upcoming trip prevents the deletion', async ({ page, api, app }) => {
-  const tripPackage = await createPackage(await createGuide(api));
-  const [slot] = await listSlots(api, tripPackage.id);
-  const client = await api.createUser();
-  await createBooking(client, { slot });
+  const { client } = await createBookedOffer(api);
   await app.open({ as: client });
 
   await openAccountRow(page, app, 'Delete account');

@@ -1,21 +1,18 @@
-const { readFile } = require('node:fs/promises');
-
-const { test, expect, createBooking, createGuide, createPackage, listSlots } = require('./support');
+const {
+  test,
+  expect,
+  createBooking,
+  createGuide,
+  createOutsideBooking,
+  createPackage,
+  listSlots,
+} = require('./support');
 const { openSales } = require('./support/guideSteps');
+const { downloadFile } = require('./support/steps');
 
 async function createSlot(api, guide, packageFields) {
   const [slot] = await listSlots(api, (await createPackage(guide, packageFields)).id);
   return slot;
-}
-
-function createOutsideBooking(guide, slot, fields) {
-  return guide.post('/outside-bookings', {
-    slot_id: slot.id,
-    client_name: 'Eli Moss',
-    party_size: 1,
-    paid: true,
-    ...fields,
-  });
 }
 
 test('shows a refund as a negative amount and takes it off the net', async ({ api, app, page }) => {
@@ -80,13 +77,9 @@ test('Export shares a CSV file with a byte-order mark', async ({ api, app, page 
   await createOutsideBooking(guide, await createSlot(api, guide), { client_name: 'Zoë 山田, "Z"' });
   await openSales(app, guide);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Export' }).click(),
-  ]);
+  const { fileName, content } = await downloadFile(page, 'Export');
 
-  const content = await readFile(await download.path(), 'utf8');
-  expect(download.suggestedFilename()).toMatch(/^trailhand-sales-.+\.csv$/);
+  expect(fileName).toMatch(/^trailhand-sales-.+\.csv$/);
   expect(content).toMatch(/^\uFEFFDate,Time,/);
   expect(content).toContain('Payment,Outside,50,USD,"Zoë 山田, ""Z""",Morning float');
 });

@@ -1,25 +1,19 @@
+const { getDateFromToday } = require('./dates');
 const {
   createBooking,
+  createDailyRules,
   createGuide,
   createPackage,
-  getDateFromToday,
   listSlots,
 } = require('./factories');
 const { pressButton } = require('./steps');
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-
-/** The first slot is days away, so that it is refundable and a request lasts its full 48 hours. */
-function createScheduleRules() {
-  const validFrom = getDateFromToday(4);
-  return WEEKDAYS.map((weekday) => ({ weekday, start_time: '09:00', valid_from: validFrom }));
-}
 
 /** Returns a `guide` with a `tripPackage`, its `slots`, the first `slot`, and a `client`. */
 async function createOffer(api, packageFields, guideFields) {
   const guide = await createGuide(api, guideFields);
   const tripPackage = await createPackage(guide, {
-    schedule_rules: createScheduleRules(),
+    // The first slot is days away, so that it is refundable and a request lasts its full 48 hours.
+    schedule_rules: createDailyRules({ valid_from: getDateFromToday(4) }),
     ...packageFields,
   });
   const slots = await listSlots(api, tripPackage.id);

@@ -1,8 +1,6 @@
 const { expect } = require('@playwright/test');
 
-function formatDate(localDate, options) {
-  return new Date(localDate).toLocaleDateString('en-US', { ...options, timeZone: 'UTC' });
-}
+const { formatDate, formatDayLabel } = require('./dates');
 
 /** Presses a date in the open month grid, paging forward to its month first. */
 async function pickDate(dialog, localDate) {
@@ -12,8 +10,7 @@ async function pickDate(dialog, localDate) {
   while ((await monthTitle.textContent()) !== expectedTitle) {
     await dialog.getByRole('button', { name: 'Next month' }).click();
   }
-  const name = formatDate(localDate, { weekday: 'long', month: 'long', day: 'numeric' });
-  await dialog.getByRole('radio', { name, exact: true }).click();
+  await dialog.getByRole('radio', { name: formatDayLabel(localDate), exact: true }).click();
   await expect(dialog).toBeHidden();
 }
 
@@ -23,4 +20,4 @@ async function openCalendarDate(page, localDate) {
   await pickDate(page.getByRole('dialog', { name: 'Go to a date' }), localDate);
 }
 
-module.exports = { formatDate, openCalendarDate, pickDate };
+module.exports = { openCalendarDate, pickDate };

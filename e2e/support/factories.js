@@ -1,7 +1,8 @@
 const { randomUUID } = require('node:crypto');
 
+const { getDateFromToday } = require('./dates');
+
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const DAY_MS = 24 * 60 * 60 * 1000;
 // In America/Denver, the browser's time zone in playwright.config.js.
 const BOZEMAN = { lat: 45.68, lng: -111.04 };
 
@@ -10,16 +11,26 @@ function postForm(url, fields = {}) {
   return fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' });
 }
 
-/** Returns the UTC date `dayCount` days from now, as `YYYY-MM-DD`. */
-function getDateFromToday(dayCount) {
-  return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
+/** Returns a search term that matches no record of another test. */
+function createUniqueWord() {
+  return randomUUID().slice(0, 8);
+}
+
+/** Returns the schedule rules of a slot at 09:00 every day. */
+function createDailyRules(fields) {
+  return WEEKDAYS.map((weekday) => ({ weekday, start_time: '09:00', ...fields }));
+}
+
+/** Returns the schedule rule of a single slot, on a day from `getDayOfNextMonth`. */
+function createSingleRule({ date, weekday }, startTime) {
+  return { weekday, start_time: startTime, valid_from: date, valid_to: date };
 }
 
 /** Returns an account with a `profile`, and with payouts unless `hasPayouts` is false. */
 async function createGuide(api, { name = 'Nora Lindqvist', hasPayouts = true, ...fields } = {}) {
   const guide = await api.createUser({ name, roles: ['client', 'guide'] });
   await guide.put('/me/guide-profile', {
-    slug: `guide-${randomUUID().slice(0, 8)}`,
+    slug: `guide-${createUniqueWord()}`,
     bio: 'Twelve seasons on the rivers of southwest Montana.',
     radius_km: 80,
     ...BOZEMAN,
@@ -43,7 +54,7 @@ function createPackage(guide, fields = {}) {
     currency: 'USD',
     capacity: 4,
     booking_mode: 'instant',
-    schedule_rules: WEEKDAYS.map((weekday) => ({ weekday, start_time: '09:00' })),
+    schedule_rules: createDailyRules(),
     ...fields,
   });
 }
@@ -67,11 +78,25 @@ async function createBooking(client, { slot, partySize = 2, amountCents = 5000 *
   return client.post('/bookings', { checkout_id: checkout.id });
 }
 
+/** Returns a paid outside booking of 1 seat in `slot`, at the package's price. */
+function createOutsideBooking(guide, slot, fields) {
+  return guide.post('/outside-bookings', {
+    slot_id: slot.id,
+    client_name: 'Eli Moss',
+    party_size: 1,
+    paid: true,
+    ...fields,
+  });
+}
+
 module.exports = {
   BOZEMAN,
   createBooking,
+  createDailyRules,
   createGuide,
+  createOutsideBooking,
   createPackage,
-  getDateFromToday,
+  createSingleRule,
+  createUniqueWord,
   listSlots,
 };

@@ -2,6 +2,7 @@ const { expect } = require('@playwright/test');
 
 const { captureScreen } = require('./captureScreen');
 const { createEmail } = require('./createApi');
+const { getDateFromToday } = require('./dates');
 const factories = require('./factories');
 const { test } = require('./fixtures');
 const { signInWithCode, signUp } = require('./signIn');
@@ -14,6 +15,7 @@ module.exports = {
   expect,
   captureScreen,
   createEmail,
+  getDateFromToday,
   signInWithCode,
   signUp,
   SEED_GUIDE_EMAIL,

@@ -1,6 +1,6 @@
-const { getDateFromToday } = require('./factories');
+const { getDateFromToday } = require('./dates');
 
-/** Invites a guest of a past outside trip, and returns the invite with the `path` of its link. */
+/** Invites the client of a past outside trip, and returns the invite with the `path` of its link. */
 async function createPhoneInvite(guide, packageId, { phone = '+14065550142', daysAgo = 70 } = {}) {
   const invite = await guide.post('/review-invites', {
     phone,

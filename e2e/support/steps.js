@@ -1,3 +1,5 @@
+const { readFile } = require('node:fs/promises');
+
 const { expect } = require('@playwright/test');
 
 const { captureScreen } = require('./captureScreen');
@@ -9,6 +11,15 @@ function getButton(scope, name) {
 
 function pressButton(scope, name) {
   return getButton(scope, name).click();
+}
+
+/** Presses the button `buttonName`, and returns the `fileName` and `content` that it downloads. */
+async function downloadFile(page, buttonName) {
+  const downloadPromise = page.waitForEvent('download');
+  await pressButton(page, buttonName);
+  const download = await downloadPromise;
+  const content = await readFile(await download.path(), 'utf8');
+  return { fileName: download.suggestedFilename(), content };
 }
 
 async function openAccountRow(page, app, name) {
@@ -48,6 +59,7 @@ module.exports = {
   captureSheet,
   captureWhenVisible,
   closeSheet,
+  downloadFile,
   getButton,
   holdResponses,
   openAccountRow,

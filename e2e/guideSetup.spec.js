@@ -55,18 +55,25 @@ test('connects payouts in the web view', async ({ page, api, app }) => {
   await expect(page.getByText('Payouts are connected')).toBeVisible();
 });
 
-test('saves a profile photo and a link without a scheme', async ({ page, api, app }) => {
+test('saves a profile photo', async ({ page, api, app }) => {
   const guide = await createGuide(api);
   await openProfileRow(page, app, guide, 'Edit profile');
-
   await pickPhotos(page, page.getByRole('button', { name: 'Add photo' }), ['hiking']);
   await page.getByRole('button', { name: 'Change photo' }).waitFor();
-  await page.getByRole('textbox', { name: 'Instagram page' }).fill('instagram.com/nora');
+
   await page.getByRole('button', { name: 'Save profile' }).click();
 
   await expect(page.getByText('Profile saved')).toBeVisible();
-  expect(await guide.get('/me/guide-profile')).toMatchObject({
-    photo_url: expect.stringContaining('/photos/'),
-    instagram_url: 'https://instagram.com/nora',
-  });
+  expect((await guide.get('/me/guide-profile')).photo_url).toContain('/photos/');
+});
+
+test('saves a link without a scheme as https', async ({ page, api, app }) => {
+  const guide = await createGuide(api);
+  await openProfileRow(page, app, guide, 'Edit profile');
+  await page.getByRole('textbox', { name: 'Instagram page' }).fill('instagram.com/nora');
+
+  await page.getByRole('button', { name: 'Save profile' }).click();
+
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  expect((await guide.get('/me/guide-profile')).instagram_url).toBe('https://instagram.com/nora');
 });

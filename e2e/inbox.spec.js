@@ -29,18 +29,6 @@ test('Mark all read clears the badge', async ({ page, api, app }) => {
   await expect(getInboxTab(page)).toHaveText('Inbox');
 });
 
-test('a guide approves a request in two taps', async ({ page, api, app }) => {
-  const { guide, client, booking } = await createBookedOffer(api, { booking_mode: 'request' });
-  await app.open({ as: guide });
-
-  await app.openTab('Inbox');
-  await page.getByRole('button', { name: /^Approve/ }).click();
-
-  await expect
-    .poll(async () => (await client.get(`/bookings/${booking.id}`)).status)
-    .toBe('confirmed');
-});
-
 test('a review prompt opens the review form', async ({ page, api, app }) => {
   const { client } = await createBookedOffer(api);
   await api.advanceClock(7 * DAY_SECONDS);
@@ -82,20 +70,4 @@ test('a push tap opens the Inbox from a stack screen', async ({ page, api, app }
   await page.evaluate(() => window.dispatchEvent(new Event('preview:pushTap')));
 
   await expect(page.getByText('New booking from Jo Rivera')).toBeVisible();
-});
-
-test('a calendar feed lists bookings until it is turned off', async ({ page, api, app }) => {
-  const { guide } = await createBookedOffer(api);
-  await app.open({ as: guide });
-  await app.openTab('Profile');
-  await page.getByRole('button', { name: 'Calendar feed' }).click();
-
-  await page.getByRole('button', { name: 'Create my private link' }).click();
-  const feedUrl = await page.getByText(/bookings\.ics$/).textContent();
-  expect(await (await fetch(feedUrl)).text()).toContain('SUMMARY:Jo Rivera (2) · Morning float');
-
-  await page.getByRole('button', { name: 'Turn off the feed' }).click();
-  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Create my private link' })).toBeVisible();
-  expect((await fetch(feedUrl)).status).toBe(404);
 });

@@ -58,13 +58,14 @@ test('a guide approves a request in two taps, which captures the payment', async
   app,
   page,
 }) => {
-  const { guide } = await createBookedOffer(api, REQUEST_PACKAGE);
+  const { guide, client, booking } = await createBookedOffer(api, REQUEST_PACKAGE);
 
   await openRequests(app, guide);
   await pressButton(page, 'Approve');
 
   await expect(page.getByText('No requests waiting')).toBeVisible();
   expect((await getLatestPayment(api)).status).toBe('captured');
+  expect((await client.get(`/bookings/${booking.id}`)).status).toBe('confirmed');
 });
 
 test('a client withdraws a request, which releases the hold', async ({ api, app, page }) => {

@@ -28,29 +28,31 @@ for (const { tab, button, paths, text } of SCREENS) {
     api,
     app,
   }) => {
-    const [guide] = await Promise.all([createGuide(api), createGuide(api)]);
+    const guide = await createGuide(api);
+    // Endorse shows its hint only above a list of other guides.
+    await createGuide(api);
     await createPackage(guide);
     await app.open({ as: guide });
     const content = page.getByText(text).filter({ visible: true });
-    const trigger = button
+    const openControl = button
       ? page.getByRole('button', { name: button })
       : page.getByRole('tab', { name: tab });
-    const exit = button
+    const closeControl = button
       ? page.getByRole('button', { name: 'Back' })
       : page.getByRole('tab', { name: 'Calendar' });
     if (button) await app.openTab(tab);
-    await trigger.waitFor();
+    await openControl.waitFor();
     await page.waitForLoadState('networkidle');
     const routes = await interceptRequests(page, api);
     const isRequested = (path) => routes.some((route) => route.request().url().includes(path));
 
-    await trigger.click();
+    await openControl.click();
     await expect.poll(async () => paths.every(isRequested) || content.isVisible()).toBe(true);
     await Promise.all(routes.map((route) => route.continue()));
     await expect(content).toBeVisible();
 
-    await exit.click();
-    await trigger.click();
+    await closeControl.click();
+    await openControl.click();
     await expect(content).toBeVisible();
   });
 }

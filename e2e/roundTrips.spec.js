@@ -4,17 +4,41 @@ const { openCalendarDate } = require('./support/calendar');
 const { getButton, pressButton } = require('./support/steps');
 
 /**
- * Leaves every API request unanswered. After `answerOnly(pathPattern)` the matching ones go
- * through, so content that appears needed no other response. Without a pattern none goes through.
+ * Leaves every API request pending, except those whose path matches the pattern last passed to
+ * `allowOnly`. Content that appears therefore needed no other response.
  */
 async function filterRequests(page, api) {
-  let answeredPattern;
+  let allowedPattern;
   await page.route(`${api.url}/**`, (route) => {
-    if (answeredPattern?.test(new URL(route.request().url()).pathname)) return route.continue();
+    if (allowedPattern?.test(new URL(route.request().url()).pathname)) return route.continue();
   });
-  return function answerOnly(pathPattern) {
-    answeredPattern = pathPattern;
+  return {
+    allowOnly: (pathPattern) => (allowedPattern = pathPattern),
+    allowNone: () => (allowedPattern = undefined),
   };
+}
+
+async function openPackageDetail(page, card) {
+  await card.click();
+  await expect(page.getByText('Pick a time')).toBeVisible();
+}
+
+/** Opens Checkout from Package Detail, and returns to Explore. */
+async function visitCheckout(page) {
+  await pressButton(page, 'Book now');
+  await expect(getButton(page, 'Pay $50.00')).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.getByText('Party size').waitFor({ state: 'detached' });
+  await pressButton(page, 'Back');
+}
+
+/** Opens the confirmed booking in My Trips, and returns to Explore. */
+async function visitBooking(page, app) {
+  await app.openTab('My Trips');
+  await pressButton(page, /Confirmed/);
+  await expect(page.getByText('Paid $100.00')).toBeVisible();
+  await pressButton(page, 'Back');
+  await app.openTab('Explore');
 }
 
 test('a client’s screens need one request at first, and none on a revisit', async ({
@@ -24,33 +48,25 @@ test('a client’s screens need one request at first, and none on a revisit', as
 }) => {
   const title = createUniqueWord();
   const { client } = await createBookedOffer(api, { title });
-  const answerOnly = await filterRequests(page, api);
+  const requestFilter = await filterRequests(page, api);
   const card = page.getByTestId('package-card').filter({ hasText: title });
 
-  answerOnly(/^\/packages$/);
+  requestFilter.allowOnly(/^\/packages$/);
   await app.open({ as: client });
   await page.getByRole('searchbox').fill(title);
   await card.waitFor();
 
-  for (const isRevisit of [false, true]) {
-    answerOnly(isRevisit ? undefined : /^\/packages\/[\w-]+$/);
-    await card.click();
-    await expect(page.getByText('Pick a time')).toBeVisible();
+  requestFilter.allowOnly(/^\/packages\/[\w-]+$/);
+  await openPackageDetail(page, card);
+  requestFilter.allowOnly(/\/quote$/);
+  await visitCheckout(page);
+  requestFilter.allowOnly(/^\/me\/bookings$/);
+  await visitBooking(page, app);
 
-    answerOnly(isRevisit ? undefined : /\/quote$/);
-    await pressButton(page, 'Book now');
-    await expect(getButton(page, 'Pay $50.00')).toBeVisible();
-    await pressButton(page, 'Back');
-    await page.getByText('Party size').waitFor({ state: 'detached' });
-    await pressButton(page, 'Back');
-
-    answerOnly(isRevisit ? undefined : /^\/me\/bookings$/);
-    await app.openTab('My Trips');
-    await pressButton(page, /Confirmed/);
-    await expect(page.getByText('Paid $100.00')).toBeVisible();
-    await pressButton(page, 'Back');
-    await app.openTab('Explore');
-  }
+  requestFilter.allowNone();
+  await openPackageDetail(page, card);
+  await visitCheckout(page);
+  await visitBooking(page, app);
 });
 
 test('the guest list and a booking need no request after the calendar’s', async ({
@@ -59,13 +75,13 @@ test('the guest list and a booking need no request after the calendar’s', asyn
   page,
 }) => {
   const { guide, slot } = await createBookedOffer(api);
-  const answerOnly = await filterRequests(page, api);
+  const requestFilter = await filterRequests(page, api);
 
-  answerOnly(/^\/me\/calendar$/);
+  requestFilter.allowOnly(/^\/me\/calendar$/);
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
   await getButton(page, /^Morning float/).waitFor();
-  answerOnly(undefined);
+  requestFilter.allowNone();
 
   await pressButton(page, /^Morning float/);
   await expect(page.getByRole('checkbox', { name: 'Check in Jo Rivera' })).toBeVisible();

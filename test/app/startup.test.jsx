@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { API_URL, CLIENT_USER, createErrorResponse, GUIDE_USER } from '../support';
 import { renderApp } from '../support/renderApp';
@@ -6,8 +6,6 @@ import { renderApp } from '../support/renderApp';
 const WELCOME_TITLE = 'Go with someone who knows the way.';
 
 const listRoutes = (requests) => requests.map((request) => request.route);
-
-afterEach(() => jest.useRealTimers());
 
 test('shows Welcome on a fresh install', async () => {
   await renderApp();
@@ -51,11 +49,10 @@ test.each([`${API_URL}/g/nora-lind`, 'trailhand://g/nora-lind'])(
 );
 
 test('opens a launch link that is slow to read', async () => {
-  jest.useFakeTimers();
+  // React Navigation's default getInitialURL drops a link that takes over 150 ms.
   const initialUrl = new Promise((resolve) => setTimeout(resolve, 1000, 'trailhand://g/nora-lind'));
-  const { requests } = await renderApp({ initialUrl });
 
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const { requests } = await renderApp({ initialUrl });
 
   await waitFor(() => expect(listRoutes(requests)).toContain('GET /guides/nora-lind'));
 });

@@ -1,7 +1,8 @@
 import { queryRow, queryRows } from './rows.js';
 
 const NOTIFICATION_COLUMNS = `
-  notifications.*, bookings.client_name, guides.display_name AS guide_name`;
+  notifications.*, bookings.client_name, guides.display_name AS guide_name,
+  (SELECT slug FROM guide_profiles WHERE user_id = bookings.guide_id) AS guide_slug`;
 
 const NOTIFICATION_TABLES = `
   notifications
@@ -18,7 +19,8 @@ const IS_UNREAD = `(read_at IS NULL AND (NOT ${ASKS_FOR_ANSWER} OR lifecycle_sta
  * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. The
  * confirmation of a request starts as read for the guide, who has just approved it.
  */
-export function insertNotification(connection, { type, bookingId, recipient, data }, now) {
+export function insertNotification(connection, event, now) {
+  const { type, bookingId, recipient, userId, data = {} } = event;
   return queryRow(connection, {
     name: 'insert_notification',
     text: `
@@ -39,12 +41,12 @@ export function insertNotification(connection, { type, bookingId, recipient, dat
            AND $1::text = 'booking_confirmed' AND $3::text = 'guide')
       FROM bookings
       JOIN slots ON slots.id = bookings.slot_id
-      LEFT JOIN users
-        ON users.id = CASE $3::text WHEN 'guide' THEN bookings.guide_id ELSE bookings.client_id END
+      LEFT JOIN users ON users.id = coalesce(
+        $6, CASE $3::text WHEN 'guide' THEN bookings.guide_id ELSE bookings.client_id END)
       WHERE bookings.id = $2 AND users.deleted_at IS NULL
         AND coalesce(users.email, bookings.client_email) IS NOT NULL
       RETURNING id, user_id`,
-    values: [type, bookingId, recipient, data, now],
+    values: [type, bookingId, recipient, data, now, userId],
   });
 }
 
@@ -73,8 +75,7 @@ export function listUserNotifications(connection, userId, { beforeSequenceNumber
   return queryRows(
     connection,
     `SELECT ${NOTIFICATION_COLUMNS}, NOT ${IS_UNREAD} AS is_read,
-       EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review,
-       (SELECT slug FROM guide_profiles WHERE user_id = bookings.guide_id) AS guide_slug
+       EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review
      FROM ${NOTIFICATION_TABLES}
      WHERE notifications.user_id = $1 AND ($2::bigint IS NULL OR sequence_number < $2)
      ORDER BY sequence_number DESC LIMIT $3`,

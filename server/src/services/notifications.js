@@ -26,17 +26,14 @@ import { hasNotificationText, renderNotificationText } from '../views/notificati
  * | review_received      | guide     | rating                                  |
  * | review_replied       | client    |                                         |
  *
- * @param {{ type: string, bookingId: string, recipient: 'client' | 'guide', data?: object }} event
+ * @param {{ type: string, bookingId: string, recipient: 'client' | 'guide', userId?: string,
+ *   data?: object }} event `userId` is the account to notify instead of the booking's own party.
  */
 export async function queueNotification({ clock, notifier }, connection, event) {
   if (!hasNotificationText(event.type, event.recipient)) {
     throw new Error(`notification type ${event.type} has no text for recipient ${event.recipient}`);
   }
-  const notification = await insertNotification(
-    connection,
-    { ...event, data: event.data ?? {} },
-    clock.now(),
-  );
+  const notification = await insertNotification(connection, event, clock.now());
   if (!notification) return;
 
   // One job for each channel, so that retrying one does not repeat the other.

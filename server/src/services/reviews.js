@@ -80,14 +80,13 @@ export function replyToReview(context, guide, reviewId, { text }) {
     if (!(await setReplyIfAbsent(connection, reviewId, text, context.clock.now()))) {
       throw createConflictError('already_replied', `review ${reviewId} already has a reply`);
     }
-    // The author of an outside booking's review is not that booking's client, so has no notification.
-    if (review.source === 'app') {
-      await queueNotification(context, connection, {
-        type: 'review_replied',
-        bookingId: review.booking_id,
-        recipient: 'client',
-      });
-    }
+    await queueNotification(context, connection, {
+      type: 'review_replied',
+      bookingId: review.booking_id,
+      recipient: 'client',
+      // An outside booking has no client_id, and its author is whoever redeemed the invite.
+      userId: review.author_id,
+    });
     return serializeReview(await findReview(connection, reviewId));
   });
 }

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { listNotificationsOfType, receiveEmail } from '../notifications/support.js';
 import { createCompletedBooking, createConfirmedBooking } from '../support/bookingFactories.js';
 import { blockUser, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createReview, readRating } from './support.js';
+import { createPhoneInvite, createReview, readRating, redeemInvite } from './support.js';
 
 const server = useTestServer();
 
@@ -106,6 +107,54 @@ describe('replies', () => {
 
     const { body } = await server.api.get(`/guides/${guide.slug}/reviews`);
     expect(body.items[0].reply_text).toBe('Thank you!');
+  });
+
+  async function replyToOutsideReview() {
+    const { guide, client, token, invite } = await createPhoneInvite(server);
+    const { body: review } = await redeemInvite(client, token).expect(201);
+    const { body: booking } = await guide.api
+      .patch(`/outside-bookings/${invite.booking_id}`, { client_email: 'ida@example.com' })
+      .expect(200);
+    await postReply(guide, review).expect(201);
+    return { guide, booking, author: client };
+  }
+
+  test("notifies the author of an app booking's review", async () => {
+    const { guide, client, review } = await createReview(server);
+
+    await postReply(guide, review).expect(201);
+
+    expect(await listNotificationsOfType(client, 'review_replied')).toHaveLength(1);
+  });
+
+  test("points the author of an outside booking's review to the guide's reviews", async () => {
+    const { guide, author } = await replyToOutsideReview();
+
+    expect(await listNotificationsOfType(author, 'review_replied')).toMatchObject([
+      { role: 'client', target: 'reviews', guide_slug: guide.slug },
+    ]);
+  });
+
+  test("emails the author a link to the guide's profile", async () => {
+    const { guide, author } = await replyToOutsideReview();
+
+    const { text } = await receiveEmail(server, author.email);
+
+    expect(text).toContain(`Read the reply: https://trailhand.test/g/${guide.slug}`);
+  });
+
+  test("keeps the outside booking out of the author's email", async () => {
+    const { booking, author } = await replyToOutsideReview();
+
+    const { text } = await receiveEmail(server, author.email);
+
+    expect([booking.id, booking.reference].filter((value) => text.includes(value))).toEqual([]);
+  });
+
+  test("does not email the outside booking's own address", async () => {
+    await replyToOutsideReview();
+
+    expect(await receiveEmail(server, 'ida@example.com')).toBeUndefined();
   });
 
   test('refuses a second reply', async () => {

@@ -4,6 +4,7 @@ import { renderClientCalendar } from '../calendars.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
 import { renderNotificationText } from '../notificationText.js';
 import { renderEmail } from './layout.js';
+import { renderReviewReplyEmail } from './reviewReply.js';
 
 const TYPES_WITH_CALENDAR_FILE = ['booking_confirmed', 'booking_rescheduled'];
 const TYPES_WITH_MEETING_POINT = [...TYPES_WITH_CALENDAR_FILE, 'booking_reminder'];
@@ -71,6 +72,8 @@ function listAttachments(config, notification) {
 
 /** @param notification A row of findNotificationForDelivery. */
 export function renderNotificationEmail(config, notification) {
+  if (notification.type === 'review_replied') return renderReviewReplyEmail(config, notification);
+
   const { title, summary } = renderNotificationText(notification);
   const hasAccount = notification.user_id !== null;
   const email = renderEmail({

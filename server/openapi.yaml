@@ -601,8 +601,8 @@ paths:
       summary: Price a booking and open its payment
       description: >-
         No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`,
-        `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit` (all 409) and
-        `gateway_unavailable` (503).
+        `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired`
+        for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:

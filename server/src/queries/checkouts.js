@@ -16,6 +16,16 @@ export function updateCheckout(connection, checkoutId, values) {
   return updateRow(connection, 'checkouts', { id: checkoutId }, values);
 }
 
+/** Returns undefined when the checkout is no longer open. */
+export function attachPaymentIfOpen(connection, checkoutId, { paymentId, checkoutUrl }) {
+  return queryRow(connection, {
+    name: 'attach_payment_if_open',
+    text: `UPDATE checkouts SET gateway_payment_id = $2, checkout_url = $3
+           WHERE id = $1 AND state = 'open' RETURNING *`,
+    values: [checkoutId, paymentId, checkoutUrl],
+  });
+}
+
 /** Lists the unfinished checkouts, except requests that are still waiting for their guide. */
 export function listCheckoutsToReconcile(connection, now) {
   return queryRows(

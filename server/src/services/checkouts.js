@@ -14,11 +14,11 @@ import { addMilliseconds } from '../domain/time.js';
 import { getPaymentReturnUrl, getPhotoUrl } from '../domain/urls.js';
 import { findBookingByCheckout } from '../queries/bookings.js';
 import {
+  attachPaymentIfOpen,
   disablePayouts,
   findCheckout,
   findSlotOffer,
   insertCheckout,
-  updateCheckout,
 } from '../queries/checkouts.js';
 import { withTransaction } from '../queries/transactions.js';
 import { getBooking } from './bookings.js';
@@ -142,10 +142,10 @@ async function attachPayment(context, checkout) {
       'the payment gateway did not create the payment',
     );
   }
-  return updateCheckout(context.database, checkout.id, {
-    gateway_payment_id: payment.paymentId,
-    checkout_url: payment.checkoutUrl,
-  });
+  // A retry can outlast its checkout. Nothing would void a card that was authorized after that.
+  const updatedCheckout = await attachPaymentIfOpen(context.database, checkout.id, payment);
+  if (!updatedCheckout) throw createRefusalError('checkout_expired');
+  return updatedCheckout;
 }
 
 export async function createCheckout(context, user, input, { idempotency, phoneRegion } = {}) {

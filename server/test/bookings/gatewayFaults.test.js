@@ -52,6 +52,22 @@ describe('createPayment', () => {
     expect(body.error.code).toBe('gateway_unavailable');
   });
 
+  test('gives no card page to a retry whose checkout has expired since the outage', async () => {
+    const { slot } = await createBookableSlot(server);
+    const client = await createClient(server);
+    const input = { slot_id: slot.id, party_size: 1, expected_amount_cents: 5000 };
+    const sendRequest = () => client.api.post('/checkouts', input).set('Idempotency-Key', 'key-1');
+    injectOutage('createPayment');
+    await sendRequest().expect(503);
+    server.gateway.clearFaults();
+    server.clock.advance(30 * MINUTE_MS);
+    await server.runDueJobs();
+
+    const { body } = await sendRequest().expect(409);
+
+    expect(body.error.code).toBe('checkout_expired');
+  });
+
   test("takes the guide's slots off sale when the gateway has restricted the account", async () => {
     const { slot } = await createBookableSlot(server);
     await server.queryRows('UPDATE fake_gateway.accounts SET payouts_enabled = false');

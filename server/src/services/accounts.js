@@ -5,7 +5,7 @@ import { assertPasswordLength, serializeUser } from '../domain/users.js';
 import { deleteUserSessions } from '../queries/sessions.js';
 import { withTransaction } from '../queries/transactions.js';
 import { updateUser } from '../queries/users.js';
-import { PASSWORD_ATTEMPT_LIMIT } from './signIn.js';
+import { verifyPasswordAttempt } from './passwords.js';
 
 const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
 
@@ -31,8 +31,12 @@ async function assertMaySetPassword(context, user, currentPassword) {
     const message = 'current_password is required without a code sign-in in the last 10 minutes';
     throw createFieldError('current_password', 'verification_required', message);
   }
-  await context.rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, user.email);
-  if (!(await context.passwordHasher.verifyPassword(currentPassword, user.password_hash))) {
+  const attempt = {
+    email: user.email,
+    password: currentPassword,
+    passwordHash: user.password_hash,
+  };
+  if (!(await verifyPasswordAttempt(context, attempt))) {
     throw createFieldError('current_password', 'password_incorrect', 'current_password is wrong');
   }
 }

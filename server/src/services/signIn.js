@@ -6,6 +6,7 @@ import { assertPasswordLength } from '../domain/users.js';
 import { countCodeAttempt, deleteSignInCode, replaceSignInCode } from '../queries/signInCodes.js';
 import { findUserByEmail, insertUserIfAbsent } from '../queries/users.js';
 import { renderSignInCodeEmail } from '../views/emails/signInCode.js';
+import { verifyPasswordAttempt } from './passwords.js';
 import { createSession } from './sessions.js';
 
 const CODE_LIFETIME_MIN = 10;
@@ -13,7 +14,6 @@ const MAX_ATTEMPTS_PER_CODE = 5;
 
 const CODE_REQUEST_LIMIT = { name: 'code_requests', limit: 5, windowSeconds: 900 };
 const FAILED_CODE_LIMIT = { name: 'failed_code_attempts', limit: 20, windowSeconds: 86_400 };
-export const PASSWORD_ATTEMPT_LIMIT = { name: 'password_attempts', limit: 10, windowSeconds: 900 };
 
 function consumeIpLimit({ config, rateLimiter }, ipAddress) {
   const rateLimit = { name: 'sign_ins_per_ip', limit: config.signInLimitPerIp, windowSeconds: 900 };
@@ -73,12 +73,11 @@ export async function signInWithPassword(context, input, ipAddress) {
   const email = normalizeEmail('email', input.email);
   assertPasswordLength(input.password);
   await consumeIpLimit(context, ipAddress);
-  await context.rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, email);
 
   const user = await findUserByEmail(context.database, email);
-  if (!(await context.passwordHasher.verifyPassword(input.password, user?.password_hash))) {
+  const attempt = { email, password: input.password, passwordHash: user?.password_hash };
+  if (!(await verifyPasswordAttempt(context, attempt))) {
     throw new ApiError(401, 'credentials_incorrect', 'email and password do not match an account');
   }
-  await context.rateLimiter.release(PASSWORD_ATTEMPT_LIMIT, email);
   return createSession(context, user, 'password');
 }

@@ -134,6 +134,20 @@ describe('PUT /me/password', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  test('does not count a correct current_password against the 10 wrong passwords', async () => {
+    const { api, email } = await createClient(server);
+    const password = 'correct horse';
+    await api.put('/me/password', { password });
+    server.clock.advance(11 * MINUTE_MS);
+    for (let count = 0; count < 9; count += 1) {
+      await server.api.post('/auth/password', { email, password: 'wrong horse' }).expect(401);
+    }
+
+    await api.put('/me/password', { password, current_password: password }).expect(204);
+
+    expect((await server.api.post('/auth/password', { email, password })).status).toBe(200);
+  });
+
   test.each([
     ['7 characters', '1234567', { code: 'too_short', limit: 8 }],
     ['75 bytes', '山'.repeat(25), { code: 'too_long', limit: 72 }],

@@ -58,3 +58,12 @@ export function findOverlappingSlot(connection, slot) {
     [slot.guide_id, slot.id, slot.starts_at, slot.ends_at],
   );
 }
+
+/** Retires a slot that existed only to carry outside bookings, once the last one has left it. */
+export async function retireUnusedOutsideSlot(connection, slotId) {
+  await connection.query(
+    `UPDATE slots SET status = 'retired'
+     WHERE id = $1 AND NOT is_on_sale AND NOT EXISTS (SELECT FROM bookings WHERE slot_id = $1)`,
+    [slotId],
+  );
+}

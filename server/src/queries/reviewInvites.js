@@ -16,3 +16,8 @@ export async function replaceInvite(connection, values) {
 export function markInviteUsed(connection, inviteId) {
   return updateRow(connection, 'review_invites', { id: inviteId }, { used: true });
 }
+
+export async function hasReviewInvite(connection, bookingId) {
+  const query = 'SELECT FROM review_invites WHERE booking_id = $1 LIMIT 1';
+  return Boolean(await queryRow(connection, query, [bookingId]));
+}

@@ -1,12 +1,12 @@
 import { assertActionAllowed } from '../domain/bookingActions.js';
 import { ApiError, createConflictError, createNotFoundError } from '../domain/errors.js';
 import { getClientCancellationRefund, getRefundableCents } from '../domain/pricing.js';
-import { assertGuideMayUseSlot } from '../domain/slots.js';
 import { findBooking, updateBooking } from '../queries/bookings.js';
 import { findRefund } from '../queries/refunds.js';
-import { findSlot, recountSlotSeats } from '../queries/slotAvailability.js';
+import { findSlot } from '../queries/slotAvailability.js';
 import { withGuideLock } from '../queries/transactions.js';
 import { cancelConfirmedBooking, endPendingBooking } from './bookingChanges.js';
+import { moveBooking } from './bookingMoves.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
 import { startCapture } from './checkoutTransitions.js';
 import { runIdempotently } from './idempotency.js';
@@ -130,44 +130,32 @@ export async function setAttendance(context, request) {
   return result.booking;
 }
 
-async function moveBooking(context, connection, booking, input) {
-  const now = context.clock.now();
-  const slot = await findSlot(connection, input.slot_id, now);
-  if (slot?.package_id !== booking.package_id) throw createNotFoundError('slot', input.slot_id);
+async function getRescheduleTarget(connection, booking, slotId, now) {
+  const slot = await findSlot(connection, slotId, now);
+  if (slot?.package_id !== booking.package_id) throw createNotFoundError('slot', slotId);
   if (slot.id === booking.slot_id) {
     throw createConflictError('slot_unchanged', `the booking is already in slot ${slot.id}`);
   }
-  if (slot.starts_at <= now)
+  if (slot.starts_at <= now) {
     throw createConflictError('slot_started', `slot ${slot.id} has started`);
-
-  await updateBooking(connection, booking.id, {
-    slot_id: slot.id,
-    starts_at: slot.starts_at,
-    ends_at: slot.ends_at,
-    rescheduled_at: now,
-    attendance: null,
-    guide_message: input.message ?? '',
-  });
-  // The old slot is released first, so that the booking does not overlap itself.
-  await recountSlotSeats(connection, booking.slot_id);
-  assertGuideMayUseSlot(await findSlot(connection, slot.id, now), {
-    partySize: booking.party_size,
-    pricingUnit: booking.pricing_unit,
-    ignoreConflicts: input.ignore_conflicts,
-  });
-  await recountSlotSeats(connection, slot.id);
+  }
+  return slot;
 }
 
 export async function rescheduleBooking(context, request) {
+  const { slot_id: slotId, ignore_conflicts: ignoreConflicts, message = '' } = request.input;
   const result = await changeBooking(context, request, 'guide', async (change) => {
     const { connection, booking } = change;
     change.assertAllowed('reschedule');
-    await moveBooking(context, connection, booking, request.input);
+    const now = context.clock.now();
+    const slot = await getRescheduleTarget(connection, booking, slotId, now);
+    const values = { guide_message: message };
+    await moveBooking(connection, booking, slot, { values, ignoreConflicts, now });
     await queueNotification(context, connection, {
       type: 'booking_rescheduled',
       bookingId: booking.id,
       recipient: 'client',
-      data: { previous_starts_at: booking.starts_at, message: request.input.message ?? '' },
+      data: { previous_starts_at: booking.starts_at, message },
     });
   });
   return result.booking;

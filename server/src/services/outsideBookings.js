@@ -13,9 +13,10 @@ import { assertGuideMayUseSlot } from '../domain/slots.js';
 import { assertGuide } from '../domain/users.js';
 import { insertBooking, updateBooking } from '../queries/bookings.js';
 import { findSlotAtLocalTime, insertOneOffSlot } from '../queries/oneOffSlots.js';
-import { hasReviewInvite, retireUnusedOutsideSlot } from '../queries/outsideBookings.js';
+import { hasReviewInvite } from '../queries/reviewInvites.js';
 import { findSlot, recountSlotSeats } from '../queries/slotAvailability.js';
 import { withGuideLock } from '../queries/transactions.js';
+import { moveBooking } from './bookingMoves.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
 import { runIdempotently } from './idempotency.js';
 import { recordCharge } from './ledger.js';
@@ -110,26 +111,19 @@ async function getMovedTerms(connection, user, booking, slot) {
   return getPackageTerms(tripPackage);
 }
 
-async function moveBooking(connection, { user, input }, { booking, slot, partySize, now }) {
+async function moveOutsideBooking(connection, { user, input }, { booking, slot, now }) {
   // An invite needs a completed booking, so moving the trip to the future would prevent the review.
   if (slot.ends_at > now && (await hasReviewInvite(connection, booking.id))) {
     const message = `booking ${booking.id} has a review invite and must stay in the past`;
     throw createConflictError('booking_has_review_invite', message);
   }
-  const movedBooking = await updateBooking(connection, booking.id, {
+  const values = {
     ...(await getMovedTerms(connection, user, booking, slot)),
     ...getSlotColumns(slot, now),
-    rescheduled_at: now,
-    attendance: null,
-  });
-  // The old slot is released first, so that the booking does not overlap itself.
-  await recountSlotSeats(connection, booking.slot_id);
-  await retireUnusedOutsideSlot(connection, booking.slot_id);
-  assertGuideMayUseSlot(await findSlot(connection, slot.id, now), {
-    partySize,
-    pricingUnit: movedBooking.pricing_unit,
-    ignoreConflicts: input.ignore_conflicts,
-  });
+    party_size: input.party_size,
+  };
+  const ignoreConflicts = input.ignore_conflicts;
+  await moveBooking(connection, booking, slot, { values, ignoreConflicts, now });
 }
 
 /** The party's own seats count as free, and the guide has already accepted the slot's conflicts. */
@@ -149,7 +143,7 @@ async function editBooking(context, connection, request) {
   const partySize = input.party_size ?? booking.party_size;
   const slot = await resolveEditedSlot(connection, request, booking, now);
   if (slot.id === booking.slot_id) assertPartyFits(booking, slot, partySize);
-  else await moveBooking(connection, request, { booking, slot, partySize, now });
+  else await moveOutsideBooking(connection, request, { booking, slot, now });
 
   const editedBooking = await updateBooking(connection, bookingId, {
     ...clientFields,

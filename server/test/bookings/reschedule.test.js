@@ -4,7 +4,8 @@ import {
   listGatewayStatuses,
   readBooking,
 } from '../support/bookingFactories.js';
-import { createPackage, createSlot, readSlot } from '../support/factories.js';
+import { createBookableSlot, createPackage, createSlot, readSlot } from '../support/factories.js';
+import { createOutsideBooking } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -86,4 +87,14 @@ test('returns 409 for a slot that has started', async () => {
   const { body } = await reschedule(fixture, pastSlot).expect(409);
 
   expect(body.error.code).toBe('slot_started');
+});
+
+test('retires the slot that only carried an outside booking', async () => {
+  const { guide, tripPackage, slot } = await createBookableSlot(server);
+  const localStart = { package_id: tripPackage.id, local_date: '2027-02-10', local_time: '14:00' };
+  const booking = await createOutsideBooking({ guide }, localStart);
+
+  await reschedule({ guide, booking }, slot).expect(200);
+
+  expect((await readSlot(server, { id: booking.slot_id })).status).toBe('retired');
 });

@@ -1,32 +1,14 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createApiClient } from '../support/apiClient.js';
 import { createAuthorizedCheckout, listGatewayStatuses } from '../support/bookingFactories.js';
 import { createBookableSlot, readSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import { findInvariantViolations } from './invariants.js';
+import { startServerProcess } from './serverProcess.js';
 
 const server = useTestServer();
 const CLIENT_COUNT = 200;
 const SEAT_COUNT = 10;
-
-async function startServerProcess(environment) {
-  const child = fork(new URL('serverProcess.js', import.meta.url), {
-    execArgv: [],
-    env: {
-      ...process.env,
-      DATABASE_URL: server.context.config.databaseUrl,
-      SMTP_URL: server.mailbox.url,
-      CLOCK_TIME: server.clock.now().toISOString(),
-      ...environment,
-    },
-  });
-  onTestFinished(() => child.kill('SIGKILL'));
-  const exitPromise = once(child, 'exit');
-  const [{ url }] = await once(child, 'message');
-  return { url, exitPromise };
-}
 
 function postBookingTo({ url }, { client, checkout }) {
   return createApiClient(url, client.token).post('/bookings', { checkout_id: checkout.id });
@@ -39,8 +21,8 @@ test('sells exactly 10 seats, each paid once, to 200 clients while one of two pr
     fixtures.push(await createAuthorizedCheckout(server, { slot, party_size: 1 }));
   }
   const processes = await Promise.all([
-    startServerProcess({ KILL_AT_CAPTURE: 'true' }),
-    startServerProcess(),
+    startServerProcess(server, { killAfter: { methodName: 'capturePayment', callCount: 1 } }),
+    startServerProcess(server),
   ]);
   const [killedProcess] = processes;
   const postBookings = (parity) =>
@@ -48,7 +30,7 @@ test('sells exactly 10 seats, each paid once, to 200 clients while one of two pr
       .filter((fixture, index) => index % 2 === parity)
       .map((fixture) => postBookingTo(processes[parity], fixture));
 
-  // The process that dies starts first, so that it always holds some of the seats.
+  // The process that is killed starts first, so that it always holds some of the seats.
   const firstResponses = Promise.allSettled(postBookings(0));
   await vi.waitUntil(async () => (await readSlot(server, slot)).seats_held > 0, {
     interval: 5,
@@ -58,7 +40,7 @@ test('sells exactly 10 seats, each paid once, to 200 clients while one of two pr
   await server.runDueJobs();
 
   const statuses = await listGatewayStatuses(server);
-  expect(await killedProcess.exitPromise).toEqual([null, 'SIGKILL']);
+  expect(await killedProcess.exitSignal).toBe('SIGKILL');
   expect(await server.queryRows("SELECT FROM bookings WHERE status = 'confirmed'")).toHaveLength(
     10,
   );

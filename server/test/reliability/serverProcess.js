@@ -1,23 +1,30 @@
-// A server process for seatRace.test.js: the production app with the fake gateway, on the
-// test's database and at the test's time. It reports its port to the parent.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { onTestFinished } from 'vitest';
 
-import { createFakeClock } from '../../dev/clock.js';
-import { createDevContext, readDevConfig } from '../../dev/context.js';
-import { createApp } from '../../src/app.js';
+/**
+ * Runs a server with the fake gateway in a child process until the test ends. `exitSignal` resolves
+ * to the signal that ended it.
+ * @param {{ killAfter?: { methodName: string, callCount: number } }} options The gateway call after
+ *   which the process kills itself.
+ */
+export async function startServerProcess(server, { killAfter } = {}) {
+  const options = JSON.stringify({ clockTime: server.clock.now(), killAfter });
+  const child = fork(new URL('serverProcessEntry.js', import.meta.url), [options], {
+    execArgv: [],
+    env: {
+      ...process.env,
+      DATABASE_URL: server.context.config.databaseUrl,
+      SMTP_URL: server.mailbox.url,
+    },
+  });
+  const exitSignal = once(child, 'exit').then(([, signal]) => signal);
+  async function killProcess() {
+    child.kill('SIGKILL');
+    await exitSignal;
+  }
+  onTestFinished(killProcess);
 
-const clock = createFakeClock();
-clock.set(process.env.CLOCK_TIME);
-const context = await createDevContext(readDevConfig(process.env), { clock });
-
-if (process.env.KILL_AT_CAPTURE) {
-  const { capturePayment } = context.paymentGateway;
-  // The worst moment to die: the card is charged, and the database does not know yet.
-  context.paymentGateway.capturePayment = async (reference) => {
-    await capturePayment(reference);
-    process.kill(process.pid, 'SIGKILL');
-  };
+  const [{ url }] = await once(child, 'message');
+  return { url, exitSignal, killProcess };
 }
-
-const httpServer = createApp(context).listen(0, '127.0.0.1', () => {
-  process.send({ url: `http://127.0.0.1:${httpServer.address().port}` });
-});

@@ -9,18 +9,30 @@ import { seedReviews } from './reviews.js';
 
 const HISTORY_MS = 45 * DAY_MS;
 
-/** Keeps only the last two days unread, and drops the mail that the history would have sent. */
-async function settleNotifications({ database, clock }) {
+/** Each step rewinds the clock, so the order of insertion, which the Inbox follows, is not by time. */
+async function renumberNotifications({ database }) {
+  await database.query(
+    `WITH deleted AS (DELETE FROM notifications RETURNING *)
+     INSERT INTO notifications OVERRIDING USER VALUE
+     SELECT * FROM deleted ORDER BY created_at, sequence_number`,
+  );
+}
+
+async function markOldNotificationsRead({ database, clock }) {
   await database.query(
     "UPDATE notifications SET read_at = created_at WHERE created_at < $1::timestamptz - interval '2 days'",
     [clock.now()],
   );
+}
+
+/** Drops the emails and pushes that the history would have sent. */
+async function discardQueuedJobs({ database }) {
   await database.query(
     'SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))',
   );
 }
 
-/** Plays the last weeks of a marketplace through the real services, by turning the clock back. */
+/** Creates the last weeks of a marketplace through the real services, with the clock set back. */
 export async function seedEmptyDatabase(context) {
   const { database, clock } = context;
   if (await queryRow(database, 'SELECT FROM users LIMIT 1')) return;
@@ -35,7 +47,9 @@ export async function seedEmptyDatabase(context) {
   await seedCalendar(context);
   await seedReviews(context);
 
-  await settleNotifications(context);
+  await renumberNotifications(context);
+  await markOldNotificationsRead(context);
+  await discardQueuedJobs(context);
   await runDueJobs(context);
   await database.query('ANALYZE');
 }

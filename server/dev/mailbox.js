@@ -25,7 +25,7 @@ export async function startMailbox() {
       done(mailbox.isFailing && Object.assign(new Error('Try later'), { responseCode: 421 })),
     onData: (stream, session, done) => storeMessage(stream, session).then(() => done(), done),
   });
-  // A sender that dies mid-message is not the mailbox's failure.
+  // A sender that disconnects mid-message is not the mailbox's failure.
   smtpServer.on('error', () => {});
   smtpServer.listen(0, '127.0.0.1');
   await once(smtpServer.server, 'listening');

@@ -20,7 +20,7 @@ async function prepareDatabase(databaseUrl) {
   await migrateDatabase(databaseUrl);
 }
 
-async function listen(app, context) {
+async function startListening(app, context) {
   try {
     return await startServer(app, context);
   } catch (error) {
@@ -40,6 +40,6 @@ await runCommand(async () => {
   const context = await createDevContext(config, { clock: createFakeClock() });
   if (process.env.SEED !== 'false') await seedEmptyDatabase(context);
 
-  stopOnSignal(await listen(createDevApp(context, mailbox), context));
+  stopOnSignal(await startListening(createDevApp(context, mailbox), context));
   console.log(`API listening at ${config.publicUrl}`);
 });

@@ -10,7 +10,7 @@ import { PaymentGatewayError } from '../../src/adapters/paymentGateway.js';
  * @property {number} [callCount] How many calls it affects; 1 by default.
  */
 
-/** Wraps each gateway method so that a test can make its next calls misbehave. */
+/** Wraps each gateway method so that a test can make its next calls slow or fail. */
 export function addFaultInjection(methods) {
   let faults = [];
 
@@ -22,14 +22,14 @@ export function addFaultInjection(methods) {
 
   async function callWithFault(methodName, input) {
     const { kind, delayMs, beforeCall } = takeFault(methodName);
-    const timeoutError = () =>
+    const createTimeoutError = () =>
       new PaymentGatewayError('outcome_unknown', `${methodName} timed out`);
     await beforeCall?.();
     if (delayMs) await setTimeout(delayMs);
     if (kind === 'rejected') throw new PaymentGatewayError('rejected', `${methodName} was refused`);
-    if (kind === 'timeout_before') throw timeoutError();
+    if (kind === 'timeout_before') throw createTimeoutError();
     const result = await methods[methodName](input, { leavePending: kind === 'pending' });
-    if (kind === 'timeout_after') throw timeoutError();
+    if (kind === 'timeout_after') throw createTimeoutError();
     return result;
   }
 

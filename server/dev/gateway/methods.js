@@ -3,7 +3,7 @@ import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { queryRow, queryRows } from '../../src/queries/rows.js';
 import { withTransaction } from '../../src/queries/transactions.js';
 
-// Real processors forget a key after about a day, and then repeat the refund.
+// A real processor's keys expire after about a day, and it then repeats the refund.
 const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
 
 function serializeRefund(row) {

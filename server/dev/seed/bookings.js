@@ -4,9 +4,7 @@ import { queryRows } from '../../src/queries/rows.js';
 import { approveBooking, cancelBooking, refundBooking } from '../../src/services/bookingActions.js';
 import { completeEndedBookings } from '../../src/services/bookings.js';
 import { completeCheckout, createCheckout, getQuote } from '../../src/services/checkouts.js';
-
-const FEATURED_GUIDE_EMAIL = 'nora@trailhand.test';
-const FEATURED_CLIENT_EMAIL = 'jo@trailhand.test';
+import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const NOTES = [
   'One of us has never done this before.',
@@ -26,8 +24,8 @@ function listOffsets(firstDay, lastDay, stepDays) {
 
 /** Each plan books the first free slot that starts `dayOffset` days from today or later. */
 function planBookings(guides, clients) {
-  const featuredGuide = guides.find((guide) => guide.email === FEATURED_GUIDE_EMAIL);
-  const featuredClient = clients.find((client) => client.email === FEATURED_CLIENT_EMAIL);
+  const featuredGuide = guides.find((guide) => guide.email === GUIDE_LOGIN_EMAIL);
+  const featuredClient = clients.find((client) => client.email === CLIENT_LOGIN_EMAIL);
   const otherGuides = guides.filter((guide) => guide !== featuredGuide);
   const otherClients = clients.filter((client) => client !== featuredClient);
 
@@ -83,7 +81,7 @@ async function payForSlot(context, client, slot, { partySize, note }) {
   return completeCheckout(context, client, id);
 }
 
-async function playPlan(context, plan, index) {
+async function executePlan(context, plan, index) {
   const partySize = [2, 3, 2, 1][index % 4];
   const slot = await findFreeSlot(context, plan, plan.startsAfter, partySize);
   if (!slot) return;
@@ -103,7 +101,7 @@ async function playPlan(context, plan, index) {
   }
 }
 
-/** Books trips before and after `today`, moving the clock forward to the time of each booking. */
+/** Books slots before and after `today`, moving the clock forward to the time of each booking. */
 export async function seedBookings(context, today) {
   const users = await queryRows(context.database, 'SELECT * FROM users ORDER BY email');
   const guides = users.filter((user) => user.roles.includes('guide'));
@@ -123,7 +121,7 @@ export async function seedBookings(context, today) {
   for (const [index, plan] of plans.entries()) {
     context.clock.set(plan.bookedAt);
     await completeEndedBookings(context);
-    await playPlan(context, plan, index);
+    await executePlan(context, plan, index);
   }
   context.clock.set(today);
   await completeEndedBookings(context);

@@ -1,21 +1,18 @@
 import { addDays, getLocalDateTime } from '../../src/domain/time.js';
-import { queryRow } from '../../src/queries/rows.js';
+import { getGuideTimeZone } from '../../src/queries/guideProfiles.js';
+import { findUserByEmail } from '../../src/queries/users.js';
 import { getCalendar } from '../../src/services/calendar.js';
 import { updateSlot } from '../../src/services/slotEdits.js';
 import { createTimeBlock } from '../../src/services/timeBlocks.js';
+import { GUIDE_LOGIN_EMAIL } from './logins.js';
 
-const GUIDE_EMAIL = 'nora@trailhand.test';
 const SEARCH_DAY_COUNT = 14;
 
 /** Gives the featured guide a blocked evening tomorrow and a blocked slot, both clear of bookings. */
 export async function seedCalendar(context) {
-  const guide = await queryRow(
-    context.database,
-    `SELECT id, time_zone, true AS has_guide_profile
-     FROM users JOIN guide_profiles ON user_id = id WHERE email = $1`,
-    [GUIDE_EMAIL],
-  );
-  const tomorrow = addDays(getLocalDateTime(context.clock.now(), guide.time_zone).local_date, 1);
+  const guide = await findUserByEmail(context.database, GUIDE_LOGIN_EMAIL);
+  const timeZone = await getGuideTimeZone(context.database, guide.id);
+  const tomorrow = addDays(getLocalDateTime(context.clock.now(), timeZone).local_date, 1);
 
   await createTimeBlock(context, guide, {
     start_date: tomorrow,

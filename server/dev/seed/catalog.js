@@ -6,13 +6,11 @@ import { getOwnGuideProfile, saveGuideProfile } from '../../src/services/guidePr
 import { createPackage } from '../../src/services/packages.js';
 import { startPayoutOnboarding } from '../../src/services/payouts.js';
 import { addPackagePhoto } from '../../src/services/photos.js';
+import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL, LOGIN_PASSWORD } from './logins.js';
 import { renderSeedPhoto } from './photos.js';
 
 const REGION_NAMES = ['montana', 'hawaii', 'portugal'];
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
-const SEED_PASSWORD = 'trailhand-dev';
-const GUIDE_LOGIN_EMAIL = 'nora@trailhand.test';
-const CLIENT_LOGIN_EMAIL = 'jo@trailhand.test';
 
 /** Each client's email is their first name at trailhand.test. */
 const CLIENT_NAMES = [
@@ -87,7 +85,7 @@ async function seedPhotos(context, listings) {
 }
 
 async function setLoginPasswords({ database, passwordHasher }) {
-  const passwordHash = await passwordHasher.hashPassword(SEED_PASSWORD);
+  const passwordHash = await passwordHasher.hashPassword(LOGIN_PASSWORD);
   for (const email of [GUIDE_LOGIN_EMAIL, CLIENT_LOGIN_EMAIL]) {
     const user = await findUserByEmail(database, email);
     await updateUser(database, user.id, { password_hash: passwordHash });

@@ -4,7 +4,7 @@ import { recordPayment } from '../../src/services/bookingActions.js';
 import { completeEndedBookings } from '../../src/services/bookings.js';
 import { createOutsideBooking } from '../../src/services/outsideBookings.js';
 
-/** Each plan takes the guide's first slot with room that starts `dayOffset` days from today or later. */
+/** Each plan takes the guide's first slot with free seats, `dayOffset` days from today or later. */
 const PLANS_BY_SLUG = {
   'nora-lind': [
     { dayOffset: -33, client_name: 'Walt Brennan', party_size: 2, paid: true },
@@ -55,7 +55,7 @@ const PLANS_BY_SLUG = {
   ],
 };
 
-function findSlotWithRoom({ database }, slug, { dayOffset, party_size: partySize }, now) {
+function findSlotWithFreeSeats({ database }, slug, { dayOffset, party_size: partySize }, now) {
   return queryRow(
     database,
     `SELECT slots.* FROM slots
@@ -68,9 +68,9 @@ function findSlotWithRoom({ database }, slug, { dayOffset, party_size: partySize
   );
 }
 
-async function playPlan(context, slug, plan, now) {
+async function executePlan(context, slug, plan, now) {
   const { dayOffset, depositCents, ...input } = plan;
-  const slot = await findSlotWithRoom(context, slug, plan, now);
+  const slot = await findSlotWithFreeSeats(context, slug, plan, now);
   if (!slot) return;
 
   // A past trip was paid on its day, and an upcoming one was booked yesterday.
@@ -89,7 +89,7 @@ async function playPlan(context, slug, plan, now) {
 export async function seedOutsideBookings(context) {
   const now = context.clock.now();
   for (const [slug, plans] of Object.entries(PLANS_BY_SLUG)) {
-    for (const plan of plans) await playPlan(context, slug, plan, now);
+    for (const plan of plans) await executePlan(context, slug, plan, now);
   }
   context.clock.set(Date.now());
   await completeEndedBookings(context);

@@ -8,10 +8,11 @@ import { redeemReviewInvite } from '../../src/services/inviteRedemption.js';
 import { resolveGuide } from '../../src/services/publicGuides.js';
 import { inviteByPhone } from '../../src/services/reviewInvites.js';
 import { replyToReview, reviewBooking } from '../../src/services/reviews.js';
+import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const REVIEW_DELAY_MS = 5 * HOUR_MS;
 
-/** Leaves out Jo's latest trip and Nora's three latest, so that both logins have some to act on. */
+/** Leaves out Jo's latest booking and Nora's three latest, so that both logins have some to act on. */
 function listBookingsToReview(database) {
   return queryRows(
     database,
@@ -24,9 +25,10 @@ function listBookingsToReview(database) {
        JOIN guide_profiles ON guide_profiles.user_id = guide_id
        WHERE lifecycle_status = 'completed'
      ) completed_bookings
-     WHERE NOT (email = 'jo@trailhand.test' AND client_rank = 1)
+     WHERE NOT (email = $1 AND client_rank = 1)
        AND NOT (slug = 'nora-lind' AND guide_rank <= 3)
      ORDER BY slug <> 'nora-lind', slug, ends_at DESC, client_name`,
+    [CLIENT_LOGIN_EMAIL],
   );
 }
 
@@ -47,7 +49,7 @@ async function seedAppReviews(context, samples) {
 }
 
 async function seedOutsideReview(context) {
-  const guide = await findGuideUser(context, 'nora-lind');
+  const guide = await findUserByEmail(context.database, GUIDE_LOGIN_EMAIL);
   const author = await findUserByEmail(context.database, 'ben@trailhand.test');
   const [tripPackage] = await queryRows(
     context.database,

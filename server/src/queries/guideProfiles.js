@@ -56,3 +56,8 @@ export async function listTimeZoneNames(connection) {
   const rows = await queryRows(connection, 'SELECT name FROM pg_timezone_names ORDER BY name');
   return rows.map((row) => row.name);
 }
+
+export async function getGuideTimeZone(connection, guideId) {
+  const query = 'SELECT time_zone FROM guide_profiles WHERE user_id = $1';
+  return (await queryRow(connection, query, [guideId])).time_zone;
+}

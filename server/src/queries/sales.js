@@ -1,9 +1,4 @@
-import { queryRow, queryRows } from './rows.js';
-
-export async function getGuideTimeZone(connection, guideId) {
-  const query = 'SELECT time_zone FROM guide_profiles WHERE user_id = $1';
-  return (await queryRow(connection, query, [guideId])).time_zone;
-}
+import { queryRows } from './rows.js';
 
 /** One row for each day and currency that has payments, oldest first. */
 export function listDailySales(connection, guideId, { from, to }) {

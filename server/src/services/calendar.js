@@ -2,7 +2,7 @@ import { serializeDays, serializeTimeBlock } from '../domain/calendar.js';
 import { serializeGuideSlot } from '../domain/guideSlots.js';
 import { assertDateRange, getLocalDateTime } from '../domain/time.js';
 import { assertGuide } from '../domain/users.js';
-import { findOwnGuideProfile } from '../queries/guideProfiles.js';
+import { getGuideTimeZone } from '../queries/guideProfiles.js';
 import { listOccupiedDates } from '../queries/guideSlots.js';
 import { listTimeBlocks } from '../queries/timeBlocks.js';
 import { listOwnSlots } from './guideSlots.js';
@@ -11,7 +11,7 @@ export async function getCalendar({ config, database, clock }, user, { from, to 
   assertGuide(user);
   assertDateRange(from, to);
   const now = clock.now();
-  const { time_zone: timeZone } = await findOwnGuideProfile(database, user.id);
+  const timeZone = await getGuideTimeZone(database, user.id);
   const slots = await listOwnSlots(database, user, { from, to, now });
   const timeBlockRows = await listTimeBlocks(database, user.id, { from, to, timeZone });
   const timeBlocks = timeBlockRows.map((timeBlock) => serializeTimeBlock(timeBlock, timeZone));

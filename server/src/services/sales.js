@@ -8,8 +8,8 @@ import {
   serializeSalesTotals,
 } from '../domain/sales.js';
 import { assertGuide } from '../domain/users.js';
+import { getGuideTimeZone } from '../queries/guideProfiles.js';
 import {
-  getGuideTimeZone,
   listDailySales,
   listDueBookings,
   listDueTotals,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { seedEmptyDatabase } from '../../dev/seed/index.js';
+import { GUIDE_LOGIN_EMAIL, LOGIN_PASSWORD } from '../../dev/seed/logins.js';
 import { createApiClient } from '../support/apiClient.js';
 import { useTestServer } from '../support/server.js';
 
@@ -8,7 +9,7 @@ const server = useTestServer();
 test("the guide login's notifications are newest first", { timeout: 180_000 }, async () => {
   server.clock.set(Date.now());
   await seedEmptyDatabase(server.context);
-  const credentials = { email: 'nora@trailhand.test', password: 'trailhand-dev' };
+  const credentials = { email: GUIDE_LOGIN_EMAIL, password: LOGIN_PASSWORD };
   const { body: session } = await server.api.post('/auth/password', credentials).expect(200);
 
   const api = createApiClient(server.url, session.token);

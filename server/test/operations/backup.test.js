@@ -7,6 +7,7 @@ import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { seedEmptyDatabase } from '../../dev/seed/index.js';
+import { GUIDE_LOGIN_EMAIL, LOGIN_PASSWORD } from '../../dev/seed/logins.js';
 import { generateDatabaseUrl } from '../support/databases.js';
 import { startProductionServer } from '../support/productionServer.js';
 import { useTestServer } from '../support/server.js';
@@ -49,7 +50,7 @@ async function restoreDatabase(dumpPath) {
 
 /** Signs in, searches by word and distance, and reads the ledger. */
 async function readMarketplace(production) {
-  const credentials = { email: 'nora@trailhand.test', password: 'trailhand-dev' };
+  const credentials = { email: GUIDE_LOGIN_EMAIL, password: LOGIN_PASSWORD };
   const { body: session } = await production.api.post('/auth/password', credentials).expect(200);
   const api = production.createUserApi(session.token);
   const search = await api.get('/packages', { q: 'kayak', lat: 48.41, lng: -114.34 }).expect(200);

@@ -1,5 +1,6 @@
 import { createConflictError } from './errors.js';
 import { getRefundableCents } from './pricing.js';
+import { getReviewStatus } from './reviews.js';
 
 export function isCapturing(booking) {
   return booking.checkout_state === 'capturing';
@@ -19,10 +20,9 @@ export function isBooked(booking) {
   return ['confirmed', 'completed'].includes(booking.lifecycle_status);
 }
 
-function isReviewable(booking) {
-  return (
-    booking.lifecycle_status === 'completed' && !booking.review_id && booking.guide_slug !== null
-  );
+/** A hidden guide has no `guide_slug`, and no public profile on which a review would appear. */
+function shouldOfferReview(booking) {
+  return getReviewStatus(booking) === 'valid' && booking.guide_slug !== null;
 }
 
 /** When each party may take each action. Both `allowed_actions` and the endpoints follow it. */
@@ -36,12 +36,12 @@ const ACTION_RULES = {
     record_payment: (booking) => booking.due_cents > 0,
     edit: (booking) => booking.source === 'outside' && isBooked(booking),
     mark_attendance: isBooked,
-    invite_review: isReviewable,
+    invite_review: shouldOfferReview,
   },
   client: {
     withdraw: isOpenRequest,
     cancel: (booking, now) => isConfirmedUntil(booking.starts_at, booking, now),
-    review: isReviewable,
+    review: shouldOfferReview,
   },
 };
 

@@ -26,13 +26,19 @@ export function serializeReview(review) {
   };
 }
 
-/** @param booking A row of findReviewableBooking. */
+/** A completed booking has one review. `booking` has `lifecycle_status` and `review_id`. */
+export function getReviewStatus(booking) {
+  if (booking.review_id) return 'reviewed';
+  return booking.lifecycle_status === 'completed' ? 'valid' : 'not_completed';
+}
+
 export function assertReviewable(booking) {
-  if (booking.lifecycle_status !== 'completed') {
+  const status = getReviewStatus(booking);
+  if (status === 'not_completed') {
     const message = `booking ${booking.id} is ${booking.lifecycle_status}, not completed`;
     throw createConflictError('booking_not_completed', message);
   }
-  if (booking.has_review) {
+  if (status === 'reviewed') {
     throw createConflictError('already_reviewed', `booking ${booking.id} already has a review`);
   }
 }
@@ -40,7 +46,7 @@ export function assertReviewable(booking) {
 /** `viewer` is undefined for a visitor, who learns only the state of the invite itself. */
 export function getInviteStatus(invite, booking, { viewer, now }) {
   // A review written without the invite uses it up too, since a booking has one review.
-  if (invite.used || booking.has_review) return 'used';
+  if (invite.used || booking.review_id) return 'used';
   if (invite.revoked_at) return 'revoked';
   if (invite.expires_at <= now) return 'expired';
   if (!viewer) return 'valid';

@@ -1,12 +1,12 @@
 import { queryRow, queryRows } from './rows.js';
 
 // A client who deleted their account, or blocked the guide, receives no invite.
-const SELECT_BOOKINGS = `
+const SELECT_REVIEWABLE_BOOKINGS = `
   SELECT bookings.id, bookings.guide_id, bookings.client_id, bookings.client_name,
     bookings.client_phone, bookings.source, bookings.lifecycle_status, bookings.package_id,
     bookings.package_title, bookings.starts_at, slots.local_date,
     coalesce(clients.email, bookings.client_email) AS client_email,
-    reviews.id IS NOT NULL AS has_review,
+    reviews.id AS review_id,
     clients.deleted_at IS NULL AND user_blocks.blocker_id IS NULL AS is_invitable,
     review_invites.created_at AS invited_at
   FROM bookings
@@ -17,12 +17,12 @@ const SELECT_BOOKINGS = `
   LEFT JOIN review_invites ON review_invites.booking_id = bookings.id AND revoked_at IS NULL`;
 
 const SELECT_UNREVIEWED_BOOKINGS = `
-  SELECT * FROM (${SELECT_BOOKINGS}) bookings
-  WHERE guide_id = $1 AND lifecycle_status = 'completed' AND NOT has_review AND is_invitable`;
+  SELECT * FROM (${SELECT_REVIEWABLE_BOOKINGS}) bookings
+  WHERE guide_id = $1 AND lifecycle_status = 'completed' AND review_id IS NULL AND is_invitable`;
 
 /** Returns a booking with what decides whether it can be reviewed, and where its invite goes. */
 export function findReviewableBooking(connection, bookingId) {
-  return queryRow(connection, `${SELECT_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
+  return queryRow(connection, `${SELECT_REVIEWABLE_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
 }
 
 /** Lists a guide's completed bookings without a review, latest trip first. */

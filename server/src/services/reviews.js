@@ -1,5 +1,5 @@
 import { createConflictError, createNotFoundError } from '../domain/errors.js';
-import { assertReviewable, serializeReview } from '../domain/reviews.js';
+import { assertReviewable, getReviewStatus, serializeReview } from '../domain/reviews.js';
 import { getPhotoUrl } from '../domain/urls.js';
 import { assertGuide } from '../domain/users.js';
 import { recomputeGuideRating } from '../queries/guideRatings.js';
@@ -29,15 +29,10 @@ export async function describeReviewSubject({ config, database }, booking) {
   };
 }
 
-function getEligibilityStatus(booking) {
-  if (booking.has_review) return 'reviewed';
-  return booking.lifecycle_status === 'completed' ? 'valid' : 'not_completed';
-}
-
 export async function getReviewEligibility(context, client, bookingId) {
   const booking = await getClientBooking(context.database, client, bookingId);
   return {
-    status: getEligibilityStatus(booking),
+    status: getReviewStatus(booking),
     ...(await describeReviewSubject(context, booking)),
   };
 }

@@ -25,16 +25,30 @@ export function createRateLimiter(database) {
     });
   }
 
-  return {
-    /** Counts one use of a {@link RateLimit} for `key`, and throws a 429 error past the limit. */
-    async consume(rateLimit, key) {
-      try {
-        await createCounter(rateLimit).consume(hashToken(key));
-      } catch (error) {
-        throw error instanceof RateLimiterRes ? createRateLimitError(rateLimit, error) : error;
-      }
-    },
-    /** Takes back one use. */
-    release: (rateLimit, key) => createCounter(rateLimit).reward(hashToken(key)),
-  };
+  /** Counts one use of a {@link RateLimit} for `key`, and throws a 429 error past the limit. */
+  async function consume(rateLimit, key) {
+    try {
+      await createCounter(rateLimit).consume(hashToken(key));
+    } catch (error) {
+      throw error instanceof RateLimiterRes ? createRateLimitError(rateLimit, error) : error;
+    }
+  }
+
+  /** Takes back one use. */
+  function release(rateLimit, key) {
+    return createCounter(rateLimit).reward(hashToken(key));
+  }
+
+  /** Returns the result of `action()`, which counts as one use unless it fails. */
+  async function runWithinLimit(rateLimit, key, action) {
+    await consume(rateLimit, key);
+    try {
+      return await action();
+    } catch (error) {
+      await release(rateLimit, key);
+      throw error;
+    }
+  }
+
+  return { consume, release, runWithinLimit };
 }

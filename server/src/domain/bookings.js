@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { isCapturing, listAllowedActions } from './bookingActions.js';
+import { isBooked, isCapturing, listAllowedActions } from './bookingActions.js';
 import {
   getClientCancellationRefund,
   getFreeCancellationDeadline,
@@ -18,7 +18,7 @@ export function generateBookingReference() {
   return `TH-${Array.from({ length: 6 }, pickCharacter).join('')}`;
 }
 
-/** The `LocalInstant` schema, or null once the free cancellation period is over. */
+/** The `FreeCancellationDeadline` schema, or null once the free cancellation period is over. */
 export function serializeFreeCancellation(booking, now) {
   const deadline = getFreeCancellationDeadline(booking);
   if (now > deadline) return null;
@@ -43,13 +43,12 @@ function serializeAmounts(booking, now) {
 }
 
 function serializeGuide(config, booking) {
-  const maySeePhone = ['confirmed', 'completed'].includes(booking.lifecycle_status);
   return {
     id: booking.guide_id,
     display_name: booking.guide_name,
     slug: booking.guide_slug,
     photo_url: getPhotoUrl(config, booking.guide_photo_storage_key),
-    phone: maySeePhone ? booking.guide_phone : null,
+    phone: isBooked(booking) ? booking.guide_phone : null,
   };
 }
 

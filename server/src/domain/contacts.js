@@ -11,11 +11,18 @@ export function normalizeEmail(field, email) {
   return email.toLowerCase();
 }
 
+/** Returns null for an empty value, and undefined for an absent one. */
+export function normalizeOptionalEmail(field, email) {
+  if (email === undefined) return undefined;
+  return email ? normalizeEmail(field, email) : null;
+}
+
 /**
- * Returns the number in E.164 form, or null for an empty value. A number without a country code
- * is read as one of `region` (ISO 3166).
+ * Returns the number in E.164 form, null for an empty value, and undefined for an absent one. A
+ * number without a country code is read as one of `region` (ISO 3166).
  */
 export function normalizePhone(field, phone, region) {
+  if (phone === undefined) return undefined;
   if (!phone) return null;
   const parsedPhone = parsePhoneNumberFromString(phone, region);
   if (!parsedPhone?.isValid()) {

@@ -1,18 +1,15 @@
-import { normalizeEmail, normalizePhone } from './contacts.js';
+import { normalizeOptionalEmail, normalizePhone } from './contacts.js';
 import { createConflictError, createFieldError } from './errors.js';
 import { calculateTotal, getRefundableCents, MAX_TOTAL_CENTS } from './pricing.js';
 
 /** The client's columns from a request body. An absent field stays undefined; an empty one is null. */
 export function normalizeClientFields(input, phoneRegion) {
-  const columns = { client_name: input.client_name, contact_note: input.contact_note };
-  if (input.client_phone !== undefined) {
-    columns.client_phone = normalizePhone('client_phone', input.client_phone, phoneRegion);
-  }
-  if (input.client_email !== undefined) {
-    const email = input.client_email;
-    columns.client_email = email ? normalizeEmail('client_email', email) : null;
-  }
-  return columns;
+  return {
+    client_name: input.client_name,
+    client_phone: normalizePhone('client_phone', input.client_phone, phoneRegion),
+    client_email: normalizeOptionalEmail('client_email', input.client_email),
+    contact_note: input.contact_note,
+  };
 }
 
 /** The columns that a booking copies from its package. */

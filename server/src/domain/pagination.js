@@ -1,6 +1,6 @@
 import { createFieldError } from './errors.js';
+import { isUuid } from './uuids.js';
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 const VALUE_VALIDATORS = {
@@ -8,7 +8,7 @@ const VALUE_VALIDATORS = {
   number: Number.isFinite,
   string: (value) => typeof value === 'string',
   timestamp: (value) => typeof value === 'string' && TIMESTAMP_PATTERN.test(value),
-  uuid: (value) => typeof value === 'string' && UUID_PATTERN.test(value),
+  uuid: isUuid,
 };
 
 export function encodeCursor(values) {

@@ -1,4 +1,5 @@
 import { generateBookingReference } from '../domain/bookings.js';
+import { COVER_STORAGE_KEY_COLUMN } from './photos.js';
 import { insertRow, queryRow, queryRows, updateRow } from './rows.js';
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
@@ -13,8 +14,7 @@ export const SELECT_BOOKINGS = `
     CASE WHEN guide_profiles.hidden_at IS NULL THEN guide_profiles.slug END AS guide_slug,
     guide_profiles.photo_storage_key AS guide_photo_storage_key,
     reviews.id AS review_id, reviews.rating AS review_rating,
-    (SELECT storage_key FROM photos WHERE package_id = bookings.package_id
-     ORDER BY position LIMIT 1) AS cover_storage_key,
+    ${COVER_STORAGE_KEY_COLUMN},
     coalesce((SELECT CASE status WHEN 'failed' THEN amount_cents END FROM refunds
      WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1), 0) AS failed_refund_cents,
     (SELECT coalesce(json_agg(json_build_object(

@@ -1,3 +1,4 @@
+import { COVER_STORAGE_KEY_COLUMN } from './photos.js';
 import { insertRow, queryRow, queryRows, updateRow } from './rows.js';
 
 export function insertCheckout(connection, values) {
@@ -45,8 +46,7 @@ export function findSlotOffer(connection, slotId, now) {
       SELECT slots.*, packages.title, packages.category, packages.price_cents, packages.currency,
         packages.pricing_unit, packages.booking_mode, packages.cancellation_cutoff_hours,
         guide_profiles.payout_account_id, users.display_name AS guide_name,
-        (SELECT storage_key FROM photos WHERE package_id = packages.id
-         ORDER BY position LIMIT 1) AS cover_storage_key,
+        ${COVER_STORAGE_KEY_COLUMN},
         coalesce(packages.hidden_at, guide_profiles.hidden_at) IS NOT NULL AS is_hidden
       FROM slot_availability($2) slots
       JOIN packages ON packages.id = slots.package_id
@@ -55,8 +55,4 @@ export function findSlotOffer(connection, slotId, now) {
       WHERE slots.id = $1`,
     values: [slotId, now],
   });
-}
-
-export function disablePayouts(connection, guideId) {
-  return updateRow(connection, 'guide_profiles', { user_id: guideId }, { payouts_enabled: false });
 }

@@ -1,4 +1,4 @@
-import { queryRows } from './rows.js';
+import { queryRow, queryRows } from './rows.js';
 
 export async function insertEndorsementIfAbsent(connection, endorserId, endorseeId, now) {
   await connection.query(
@@ -30,4 +30,22 @@ export function listEndorsers(connection, endorseeId, { viewerId, rowLimit }) {
       LIMIT $3`,
     values: [endorseeId, viewerId, rowLimit],
   });
+}
+
+/**
+ * Recomputes endorsement_count from the endorsers who are not hidden, and returns it. Call it under
+ * the guide's lock.
+ */
+export async function recountEndorsements(connection, guideId) {
+  const profile = await queryRow(
+    connection,
+    `UPDATE guide_profiles SET endorsement_count = (
+       SELECT count(*) FROM endorsements
+       JOIN guide_profiles endorsers ON endorsers.user_id = endorser_id
+       WHERE endorsee_id = $1 AND endorsers.hidden_at IS NULL
+     )
+     WHERE user_id = $1 RETURNING endorsement_count`,
+    [guideId],
+  );
+  return profile.endorsement_count;
 }

@@ -33,16 +33,3 @@ export function countReviewsByRating(connection, guideId) {
     values: [guideId],
   });
 }
-
-/** Recomputes endorsement_count from the endorsers who are not hidden. Call it under the guide's lock. */
-export async function recountEndorsements(connection, guideId) {
-  await connection.query(
-    `UPDATE guide_profiles SET endorsement_count = (
-       SELECT count(*) FROM endorsements
-       JOIN guide_profiles endorsers ON endorsers.user_id = endorser_id
-       WHERE endorsee_id = $1 AND endorsers.hidden_at IS NULL
-     )
-     WHERE user_id = $1`,
-    [guideId],
-  );
-}

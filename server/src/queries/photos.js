@@ -1,5 +1,10 @@
 import { insertRow } from './rows.js';
 
+/** The first photo of the enclosing query's `packages` row. */
+export const COVER_STORAGE_KEY_COLUMN = `
+  (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
+    AS cover_storage_key`;
+
 export function insertPhoto(connection, values) {
   return insertRow(connection, 'photos', values);
 }

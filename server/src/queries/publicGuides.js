@@ -14,15 +14,6 @@ export function findPublicGuide(connection, slug, viewerId) {
       JOIN guide_profiles ON guide_profiles.user_id = guide_slugs.guide_id
       JOIN users ON users.id = guide_profiles.user_id
       WHERE guide_slugs.slug = $1 AND (guide_profiles.hidden_at IS NULL OR user_id = $2)`,
-    values: [slug.trim().toLowerCase(), viewerId],
+    values: [slug, viewerId],
   });
-}
-
-export function findGuideById(connection, guideId) {
-  return queryRow(
-    connection,
-    `SELECT guide_profiles.*, users.display_name
-     FROM guide_profiles JOIN users ON users.id = user_id WHERE user_id = $1`,
-    [guideId],
-  );
 }

@@ -1,3 +1,4 @@
+import { COVER_STORAGE_KEY_COLUMN } from './photos.js';
 import { queryRow, queryRows } from './rows.js';
 
 // A client who deleted their account, or blocked the guide, receives no invite.
@@ -52,8 +53,7 @@ export function findReviewSubject(connection, bookingId) {
   return queryRow(
     connection,
     `SELECT guide_profiles.slug, users.display_name, packages.category,
-       (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
-         AS cover_storage_key
+       ${COVER_STORAGE_KEY_COLUMN}
      FROM bookings
      JOIN packages ON packages.id = bookings.package_id
      JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id

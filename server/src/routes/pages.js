@@ -1,5 +1,6 @@
 import express from 'express';
 import { createNotFoundError } from '../domain/errors.js';
+import { isUuid } from '../domain/uuids.js';
 import { getReviewInvite } from '../services/inviteRedemption.js';
 import { getPackageDetail } from '../services/packageDetail.js';
 import { getPublicGuide } from '../services/publicGuides.js';
@@ -14,12 +15,11 @@ import {
 } from '../views/pages/messagePages.js';
 import { ASSET_DIRECTORY } from '../views/pages/render.js';
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const PAGE_PATH_PREFIXES = ['/g', '/p', '/r', '/b'];
 
 function getIdParameter(req) {
   const { id } = req.params;
-  if (!UUID_PATTERN.test(id)) throw createNotFoundError('page', id);
+  if (!isUuid(id)) throw createNotFoundError('page', id);
   return id;
 }
 

@@ -17,7 +17,7 @@ export async function updateAccount({ database }, user, input, phoneRegion) {
   const updatedUser = await updateUser(database, user.id, {
     display_name: input.display_name,
     roles: input.roles,
-    phone: 'phone' in input ? normalizePhone('phone', input.phone, phoneRegion) : undefined,
+    phone: normalizePhone('phone', input.phone, phoneRegion),
   });
   return serializeUser({ ...user, ...updatedUser });
 }

@@ -15,11 +15,11 @@ import { getPaymentReturnUrl, getPhotoUrl } from '../domain/urls.js';
 import { findBookingByCheckout } from '../queries/bookings.js';
 import {
   attachPaymentIfOpen,
-  disablePayouts,
   findCheckout,
   findSlotOffer,
   insertCheckout,
 } from '../queries/checkouts.js';
+import { updateGuideProfile } from '../queries/guideProfiles.js';
 import { withTransaction } from '../queries/transactions.js';
 import { getBooking } from './bookings.js';
 import { createRefusalError, findRefusalReason } from './checkoutEligibility.js';
@@ -131,7 +131,7 @@ async function attachPayment(context, checkout) {
     async (error) => {
       context.logger.warn({ err: error, checkout_id: checkout.id }, 'createPayment failed');
       if (error.kind !== 'account_restricted') return;
-      await disablePayouts(context.database, checkout.guide_id);
+      await updateGuideProfile(context.database, checkout.guide_id, { payouts_enabled: false });
       throw createRefusalError('payouts_disabled');
     },
   );

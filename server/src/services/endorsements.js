@@ -1,8 +1,10 @@
 import { createConflictError } from '../domain/errors.js';
 import { assertGuide } from '../domain/users.js';
-import { deleteEndorsement, insertEndorsementIfAbsent } from '../queries/endorsements.js';
-import { recountEndorsements } from '../queries/guideRatings.js';
-import { findGuideById } from '../queries/publicGuides.js';
+import {
+  deleteEndorsement,
+  insertEndorsementIfAbsent,
+  recountEndorsements,
+} from '../queries/endorsements.js';
 import { withGuideLock } from '../queries/transactions.js';
 import { resolveGuide } from './publicGuides.js';
 
@@ -22,8 +24,7 @@ export async function setEndorsement(context, user, slug, isEndorsed) {
     } else {
       await deleteEndorsement(connection, user.id, endorseeId);
     }
-    await recountEndorsements(connection, endorseeId);
-    const endorsee = await findGuideById(connection, endorseeId);
-    return { is_endorsed: isEndorsed, endorsement_count: endorsee.endorsement_count };
+    const endorsementCount = await recountEndorsements(connection, endorseeId);
+    return { is_endorsed: isEndorsed, endorsement_count: endorsementCount };
   });
 }

@@ -71,7 +71,7 @@ export async function saveGuideProfile(context, user, input, phoneRegion) {
   const slug = normalizeSlug(input.slug);
   const userValues = {
     display_name: input.display_name,
-    phone: 'phone' in input ? normalizePhone('phone', input.phone, phoneRegion) : undefined,
+    phone: normalizePhone('phone', input.phone, phoneRegion),
     roles: [...new Set([...user.roles, 'guide'])],
   };
   const profileValues = {

@@ -1,5 +1,6 @@
 import { createNotFoundError } from '../domain/errors.js';
 import { serializeEndorser, serializePublicGuide } from '../domain/publicGuides.js';
+import { normalizeSlug } from '../domain/slugs.js';
 import { listEndorsers } from '../queries/endorsements.js';
 import { countReviewsByRating } from '../queries/guideRatings.js';
 import { findPublicGuide } from '../queries/publicGuides.js';
@@ -11,7 +12,7 @@ const BLOCKED_CONTENT = { bio: '', rating_breakdown: [], packages: [], reviews: 
 
 /** Resolves a current or former slug. `viewer` is undefined for a visitor. */
 export async function resolveGuide({ database }, viewer, slug) {
-  const guide = await findPublicGuide(database, slug, viewer?.id);
+  const guide = await findPublicGuide(database, normalizeSlug(slug), viewer?.id);
   if (!guide) throw createNotFoundError('guide', slug);
   return guide;
 }

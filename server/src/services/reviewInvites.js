@@ -1,10 +1,5 @@
 import { normalizePhone } from '../domain/contacts.js';
-import {
-  ApiError,
-  createConflictError,
-  createFieldError,
-  createNotFoundError,
-} from '../domain/errors.js';
+import { createConflictError, createFieldError, createNotFoundError } from '../domain/errors.js';
 import { createPage, decodeCursor } from '../domain/pagination.js';
 import {
   assertReviewable,
@@ -24,6 +19,7 @@ import { replaceInvite } from '../queries/reviewInvites.js';
 import { withGuideLock } from '../queries/transactions.js';
 import { renderReviewInviteEmail } from '../views/emails/reviewInvite.js';
 import { insertOutsideBooking } from './outsideBookings.js';
+import { sendSecretEmail } from './secretEmails.js';
 
 const INVITE_LIFETIME_DAYS = 14;
 const INVITE_LIMIT = { name: 'review_invites', limit: 100, windowSeconds: 86_400 };
@@ -40,31 +36,14 @@ export async function listInvitableBookings({ database }, guide, { cursor, limit
   });
 }
 
-/** Counts `createInvite()` against the guide's daily limit, unless it fails. */
-async function withInviteLimit({ rateLimiter }, guide, createInvite) {
-  await rateLimiter.consume(INVITE_LIMIT, guide.id);
-  try {
-    return await createInvite();
-  } catch (error) {
-    await rateLimiter.release(INVITE_LIMIT, guide.id);
-    throw error;
-  }
-}
-
-// Sent in the request and not by a job, because a job's payload would store the token in clear.
-async function sendInviteEmail({ mailer, logger }, guide, booking, url) {
+function sendInviteEmail(context, guide, booking, url) {
   const message = renderReviewInviteEmail({
     guideName: guide.display_name,
     packageTitle: booking.package_title,
     url,
     lifetimeDays: INVITE_LIFETIME_DAYS,
   });
-  try {
-    await mailer.send({ to: booking.client_email, ...message });
-  } catch (error) {
-    logger.error({ err: error }, 'sending the review invite failed');
-    throw new ApiError(503, 'mail_unavailable', 'the SMTP server did not accept the message');
-  }
+  return sendSecretEmail(context, { to: booking.client_email, ...message });
 }
 
 async function issueInvite(context, guide, booking, { channel, sentTo }) {
@@ -103,7 +82,7 @@ export async function inviteBookingClient(context, guide, bookingId) {
     const message = `the client of booking ${bookingId} cannot be invited`;
     throw createConflictError('client_not_invitable', message);
   }
-  return withInviteLimit(context, guide, () =>
+  return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, () =>
     issueInvite(context, guide, booking, getInviteDelivery(booking)),
   );
 }
@@ -142,7 +121,7 @@ export function inviteByPhone(context, guide, input, phoneRegion) {
     (await findUnreviewedBookingByPhone(connection, guide.id, phone)) ??
     recordPastTrip(context, connection, { guide, phone, trip: input.trip });
 
-  return withInviteLimit(context, guide, async () => {
+  return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, async () => {
     const booking = await withGuideLock(context.database, guide.id, findOrRecordBooking);
     return issueInvite(context, guide, booking, { channel: 'sms', sentTo: phone });
   });

@@ -2,8 +2,8 @@ import { createConflictError, createNotFoundError } from '../domain/errors.js';
 import { assertReviewable, getReviewStatus, serializeReview } from '../domain/reviews.js';
 import { getPhotoUrl } from '../domain/urls.js';
 import { assertGuide } from '../domain/users.js';
+import { findOwnGuideProfile } from '../queries/guideProfiles.js';
 import { recomputeGuideRating } from '../queries/guideRatings.js';
-import { findGuideById } from '../queries/publicGuides.js';
 import { findReviewableBooking, findReviewSubject } from '../queries/reviewableBookings.js';
 import { findReview, insertReview, setReplyIfAbsent } from '../queries/reviews.js';
 import { withGuideLock, withTransaction } from '../queries/transactions.js';
@@ -88,5 +88,6 @@ export function replyToReview(context, guide, reviewId, { text }) {
 
 export async function listOwnReviews(context, user, query) {
   assertGuide(user);
-  return getReviewPage(context, user, await findGuideById(context.database, user.id), query);
+  const profile = await findOwnGuideProfile(context.database, user.id);
+  return getReviewPage(context, user, profile, query);
 }

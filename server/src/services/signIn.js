@@ -7,6 +7,7 @@ import { countCodeAttempt, deleteSignInCode, replaceSignInCode } from '../querie
 import { findUserByEmail, insertUserIfAbsent } from '../queries/users.js';
 import { renderSignInCodeEmail } from '../views/emails/signInCode.js';
 import { verifyPasswordAttempt } from './passwords.js';
+import { sendSecretEmail } from './secretEmails.js';
 import { createSession } from './sessions.js';
 
 const CODE_LIFETIME_MIN = 10;
@@ -24,27 +25,23 @@ function hashCode(email, code) {
   return hashToken(`${email}:${code}`);
 }
 
-export async function requestSignInCode(context, input, ipAddress) {
-  const email = normalizeEmail('email', input.email);
-  await consumeIpLimit(context, ipAddress);
-  await context.rateLimiter.consume(CODE_REQUEST_LIMIT, email);
-
+async function sendSignInCode(context, email) {
   const code = generateSignInCode();
   await replaceSignInCode(context.database, {
     email,
     codeHash: hashCode(email, code),
     expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MIN * MINUTE_MS),
   });
-
-  // Sent here and not by a job, because a job's payload would store the code in clear.
   const message = renderSignInCodeEmail({ code, lifetimeMin: CODE_LIFETIME_MIN });
-  try {
-    await context.mailer.send({ to: email, ...message });
-  } catch (error) {
-    context.logger.error({ err: error }, 'sending the sign-in code failed');
-    await context.rateLimiter.release(CODE_REQUEST_LIMIT, email);
-    throw new ApiError(503, 'mail_unavailable', 'the SMTP server did not accept the message');
-  }
+  await sendSecretEmail(context, { to: email, ...message });
+}
+
+export async function requestSignInCode(context, input, ipAddress) {
+  const email = normalizeEmail('email', input.email);
+  await consumeIpLimit(context, ipAddress);
+  await context.rateLimiter.runWithinLimit(CODE_REQUEST_LIMIT, email, () =>
+    sendSignInCode(context, email),
+  );
 }
 
 export async function signInWithCode(context, input, ipAddress) {

@@ -1,4 +1,5 @@
-import { recomputeGuideRating, recountEndorsements } from '../queries/guideRatings.js';
+import { recountEndorsements } from '../queries/endorsements.js';
+import { recomputeGuideRating } from '../queries/guideRatings.js';
 import { lockRelatedGuides, refreshGuideVisibility } from '../queries/moderation.js';
 import { withTransaction } from '../queries/transactions.js';
 

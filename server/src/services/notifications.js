@@ -42,7 +42,7 @@ export async function queueNotification({ clock, notifier }, connection, event) 
   await enqueueJobs(connection, taskNames, { notification_id: notification.id });
 }
 
-/** A retry can come hours later, when a reminder or a prompt may no longer apply. */
+/** A retry can come hours later, when a reminder or a warning may no longer apply. */
 function isApplicable(notification) {
   const { current_lifecycle_status: lifecycleStatus, booking_snapshot: booking } = notification;
   switch (notification.type) {
@@ -53,9 +53,6 @@ function isApplicable(notification) {
       );
     case 'request_expiring':
       return lifecycleStatus === 'pending';
-    case 'review_prompt':
-      // The client of an outside booking can review only through the guide's invite.
-      return booking.source === 'app';
     default:
       return true;
   }

@@ -64,11 +64,9 @@ const CLIENT_TEXTS = {
     `${phrases.isCancelledByClient ? 'You' : phrases.guide} cancelled ${phrases.trip}.`,
     describeClientRefund(phrases),
   ],
-  refund_succeeded: ({ guide, trip, refund, isOutside }) => [
+  refund_succeeded: ({ trip, refund }) => [
     `${refund} refunded`,
-    isOutside
-      ? `${guide} recorded a refund of ${refund} for ${trip}.`
-      : `${refund} for ${trip} is on its way back to your card. Banks can take a few days.`,
+    `${refund} for ${trip} is on its way back to your card. Banks can take a few days.`,
   ],
   guide_message: ({ guide, trip }) => [`Message from ${guide}`, `About ${trip}.`],
   booking_reminder: ({ guide, title, startTime }) => [

@@ -3,7 +3,9 @@ import { findCheckout } from '../../src/queries/checkouts.js';
 import { queryRows } from '../../src/queries/rows.js';
 import { approveBooking, cancelBooking, refundBooking } from '../../src/services/bookingActions.js';
 import { completeEndedBookings } from '../../src/services/bookings.js';
-import { completeCheckout, createCheckout, getQuote } from '../../src/services/checkouts.js';
+import { completeCheckout } from '../../src/services/checkoutCompletion.js';
+import { createCheckout } from '../../src/services/checkoutCreation.js';
+import { getQuote } from '../../src/services/quotes.js';
 import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const NOTES = [

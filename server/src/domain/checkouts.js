@@ -44,3 +44,8 @@ export function getRequestDeadline({ now, startsAt, authorizationExpiresAt }) {
   }
   return new Date(Math.min(...deadlines));
 }
+
+/** The gateway's `PaymentReference`, from a row that has a checkout's gateway columns. */
+export function getPaymentReference(row) {
+  return { accountId: row.payout_account_id, paymentId: row.gateway_payment_id };
+}

@@ -33,3 +33,7 @@ export function getPaymentReturnUrl(config) {
 export function getPayoutReturnUrl(config) {
   return `${config.publicUrl}/payout-return`;
 }
+
+export function getCalendarFeedUrl(config, token) {
+  return `${config.publicUrl}/calendar-feeds/${token}/bookings.ics`;
+}

@@ -1,4 +1,3 @@
-import { deleteAccountPhotos } from '../services/accountDeletion.js';
 import { sendNotificationEmail, sendNotificationPush } from '../services/notifications.js';
 import { queueBookingReminders, queueExpiryWarnings } from '../services/reminders.js';
 import { sendReportEmail } from '../services/reports.js';
@@ -7,7 +6,6 @@ export const notificationTasks = {
   send_notification_email: { run: sendNotificationEmail },
   send_notification_push: { run: sendNotificationPush },
   send_report_email: { run: sendReportEmail },
-  delete_account_photos: { run: deleteAccountPhotos },
   queue_booking_reminders: { schedule: '*/5 * * * *', run: queueBookingReminders },
   queue_expiry_warnings: { schedule: '*/5 * * * *', run: queueExpiryWarnings },
 };

@@ -45,20 +45,6 @@ export function findSlotAtLocalTime(connection, packageId, { localDate, localTim
   );
 }
 
-/** Finds the guide's first occupied slot, other than `slot`, that overlaps it. */
-export function findOverlappingSlot(connection, slot) {
-  return queryRow(
-    connection,
-    `SELECT slots.*, packages.title AS package_title
-    FROM slots JOIN packages ON packages.id = slots.package_id
-    WHERE slots.guide_id = $1 AND slots.is_occupied AND slots.id <> $2
-      AND tstzrange(slots.starts_at, slots.ends_at) && tstzrange($3, $4)
-    ORDER BY slots.starts_at
-    LIMIT 1`,
-    [slot.guide_id, slot.id, slot.starts_at, slot.ends_at],
-  );
-}
-
 /** Retires a slot that existed only to carry outside bookings, once the last one has left it. */
 export async function retireUnusedOutsideSlot(connection, slotId) {
   await connection.query(

@@ -51,3 +51,12 @@ export async function closeTargetReports(connection, targetId, now) {
     [targetId, now],
   );
 }
+
+/** Returns false when no open report has this id. */
+export async function closeReport(connection, reportId, now) {
+  const { rowCount } = await connection.query(
+    'UPDATE reports SET closed_at = $2 WHERE id::text = $1 AND closed_at IS NULL',
+    [reportId, now],
+  );
+  return rowCount === 1;
+}

@@ -29,3 +29,13 @@ export function listUserBlocks(connection, blockerId, { cursorValues, limit }) {
     [blockerId, createdAt, blockedId, limit],
   );
 }
+
+/** True when either user has blocked the other. */
+export async function hasBlockBetween(connection, userId, otherUserId) {
+  const { rowCount } = await connection.query({
+    name: 'has_block_between',
+    text: 'SELECT FROM user_blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1))',
+    values: [userId, otherUserId],
+  });
+  return rowCount > 0;
+}

@@ -25,13 +25,3 @@ export async function insertUserIfAbsent(connection, email, now) {
 export function updateUser(connection, userId, values) {
   return updateRow(connection, 'users', { id: userId }, values);
 }
-
-/** True when either user has blocked the other. */
-export async function hasBlockBetween(connection, userId, otherUserId) {
-  const { rowCount } = await connection.query({
-    name: 'has_block_between',
-    text: 'SELECT FROM user_blocks WHERE (blocker_id, blocked_id) IN (($1, $2), ($2, $1))',
-    values: [userId, otherUserId],
-  });
-  return rowCount > 0;
-}

@@ -1,4 +1,6 @@
-import { completeCheckout, createCheckout, getQuote } from '../services/checkouts.js';
+import { completeCheckout } from '../services/checkoutCompletion.js';
+import { createCheckout } from '../services/checkoutCreation.js';
+import { getQuote } from '../services/quotes.js';
 import { getIdempotency, getPhoneRegion } from './headers.js';
 
 export function addCheckoutRoutes(router, context) {

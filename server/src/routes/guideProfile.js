@@ -1,14 +1,12 @@
 import {
   checkSlug,
-  deleteProfilePhoto,
   getOwnGuideProfile,
-  listTimeZones,
-  lookUpTimeZone,
   markLinkShared,
   saveGuideProfile,
-  setProfilePhoto,
 } from '../services/guideProfiles.js';
 import { startPayoutOnboarding } from '../services/payouts.js';
+import { deleteProfilePhoto, setProfilePhoto } from '../services/profilePhotos.js';
+import { listTimeZones, lookUpTimeZone } from '../services/timeZones.js';
 import { getPhoneRegion } from './headers.js';
 import { getUploadedPhoto } from './uploads.js';
 

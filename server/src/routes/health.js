@@ -1,4 +1,4 @@
-import { isDatabaseUp } from '../services/maintenance.js';
+import { isDatabaseUp } from '../services/health.js';
 
 export function addHealthRoutes(router, context) {
   router.get('/health', async (req, res) => {

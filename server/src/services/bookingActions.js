@@ -5,7 +5,7 @@ import { findBooking, updateBooking } from '../queries/bookings.js';
 import { findRefund } from '../queries/refunds.js';
 import { findSlot } from '../queries/slotAvailability.js';
 import { withGuideLock } from '../queries/transactions.js';
-import { cancelConfirmedBooking, endPendingBooking } from './bookingChanges.js';
+import { cancelConfirmedBooking, endPendingBooking } from './bookingEndings.js';
 import { moveBooking } from './bookingMoves.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
 import { startCapture } from './checkoutTransitions.js';

@@ -1,6 +1,7 @@
 import { createConflictError, createNotFoundError } from '../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../domain/time.js';
 import { generateToken, hashToken } from '../domain/tokens.js';
+import { getCalendarFeedUrl } from '../domain/urls.js';
 import { assertGuide } from '../domain/users.js';
 import {
   deleteCalendarFeed,
@@ -34,8 +35,7 @@ export async function createCalendarFeed({ config, database, clock }, user) {
   assertGuide(user);
   const token = generateToken();
   const feed = await replaceCalendarFeed(database, user.id, hashToken(token), clock.now());
-  const url = `${config.publicUrl}/calendar-feeds/${token}/bookings.ics`;
-  return { ...serializeCalendarFeed(feed), url };
+  return { ...serializeCalendarFeed(feed), url: getCalendarFeedUrl(config, token) };
 }
 
 export async function revokeCalendarFeed({ database }, user) {

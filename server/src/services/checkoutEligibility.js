@@ -1,6 +1,6 @@
 import { createConflictError } from '../domain/errors.js';
 import { listPendingSlotIds } from '../queries/bookings.js';
-import { hasBlockBetween } from '../queries/users.js';
+import { hasBlockBetween } from '../queries/userBlocks.js';
 
 const MAX_PENDING_REQUESTS_PER_GUIDE = 3;
 

@@ -1,15 +1,11 @@
 import { isDefiniteFailure } from '../adapters/paymentGateway.js';
-import { getCheckoutStep, isCheckoutFinished } from '../domain/checkouts.js';
+import { getCheckoutStep, getPaymentReference, isCheckoutFinished } from '../domain/checkouts.js';
 import { findCheckout, updateCheckout } from '../queries/checkouts.js';
 import { withGuideLock } from '../queries/transactions.js';
 import { CHECKOUT_TRANSITIONS } from './checkoutTransitions.js';
 
 // A booking takes three steps. The rest allow a few retries before the job takes over.
 const MAX_STEP_COUNT = 6;
-
-export function getPaymentReference(row) {
-  return { accountId: row.payout_account_id, paymentId: row.gateway_payment_id };
-}
 
 /** A free checkout passes each step at once. A paid one without a payment can only be abandoned. */
 function getStatusWithoutGateway(checkout) {

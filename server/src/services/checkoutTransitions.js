@@ -6,9 +6,10 @@ import { findBookingByCheckout, insertBooking, updateBooking } from '../queries/
 import { updateCheckout } from '../queries/checkouts.js';
 import { findSlot, recountSlotSeats } from '../queries/slotAvailability.js';
 import { findUser } from '../queries/users.js';
-import { cancelConfirmedBooking, endPendingBooking, notifyParties } from './bookingChanges.js';
+import { cancelConfirmedBooking, endPendingBooking } from './bookingEndings.js';
 import { findRefusalReason } from './checkoutEligibility.js';
 import { recordCharge } from './ledger.js';
+import { notifyParties } from './notifications.js';
 
 const BOTH_PARTIES = ['client', 'guide'];
 

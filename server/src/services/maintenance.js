@@ -1,5 +1,4 @@
 import { addMilliseconds, DAY_MS } from '../domain/time.js';
-import { pingDatabase } from '../queries/health.js';
 import { deleteIdempotencyKeysBefore } from '../queries/idempotencyKeys.js';
 import { unlockWorkerJobs } from '../queries/jobs.js';
 import { deleteExpiredRateLimits } from '../queries/rateLimits.js';
@@ -19,14 +18,4 @@ export async function deleteExpiredRecords({ database, clock }) {
 
 export function releaseWorkerJobs({ database }, poolId) {
   return unlockWorkerJobs(database, poolId);
-}
-
-export async function isDatabaseUp({ database, logger }) {
-  try {
-    await pingDatabase(database);
-    return true;
-  } catch (error) {
-    logger.warn({ err: error }, 'the health check cannot reach the database');
-    return false;
-  }
 }

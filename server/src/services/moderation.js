@@ -1,11 +1,15 @@
 import { createNotFoundError } from '../domain/errors.js';
 import {
-  closeReport,
   findModeratedContent,
   findUserByIdOrEmail,
   updateContentVisibility,
 } from '../queries/moderation.js';
-import { closeTargetReports, findReportTarget, listOpenReports } from '../queries/reports.js';
+import {
+  closeReport,
+  closeTargetReports,
+  findReportTarget,
+  listOpenReports,
+} from '../queries/reports.js';
 import { deleteUserSessions } from '../queries/sessions.js';
 import { updateUser } from '../queries/users.js';
 import { withVisibilityChange } from './visibility.js';

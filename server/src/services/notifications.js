@@ -42,6 +42,12 @@ export async function queueNotification({ clock, notifier }, connection, event) 
   await enqueueJobs(connection, taskNames, { notification_id: notification.id });
 }
 
+export async function notifyParties(context, connection, recipients, event) {
+  for (const recipient of recipients) {
+    await queueNotification(context, connection, { ...event, recipient });
+  }
+}
+
 /** A retry can come hours later, when a reminder or a warning may no longer apply. */
 function isApplicable(notification) {
   const { current_lifecycle_status: lifecycleStatus, booking_snapshot: booking } = notification;

@@ -1,9 +1,9 @@
 import { isDefiniteFailure } from '../adapters/paymentGateway.js';
+import { getPaymentReference } from '../domain/checkouts.js';
 import { findBooking } from '../queries/bookings.js';
 import { adjustBookingTotals } from '../queries/payments.js';
 import { findRefund, updateRefund } from '../queries/refunds.js';
 import { withGuideLock } from '../queries/transactions.js';
-import { getPaymentReference } from './checkoutReconciliation.js';
 import { recordRefund } from './ledger.js';
 import { queueNotification } from './notifications.js';
 

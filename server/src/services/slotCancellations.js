@@ -8,7 +8,7 @@ import { isCancellableWithDay, serializeCancellation } from '../domain/slotCance
 import { assertGuide } from '../domain/users.js';
 import { updateSlotRow } from '../queries/guideSlots.js';
 import { withGuideLock } from '../queries/transactions.js';
-import { cancelConfirmedBooking, endPendingBooking } from './bookingChanges.js';
+import { cancelConfirmedBooking, endPendingBooking } from './bookingEndings.js';
 import { getOwnSlot, listOwnSlots } from './guideSlots.js';
 import { startRefund } from './ledger.js';
 import { settleBookings } from './settlement.js';

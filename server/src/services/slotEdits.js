@@ -3,12 +3,13 @@ import { assertSlotNotEnded } from '../domain/guideSlots.js';
 import { getLocalDateTime } from '../domain/time.js';
 import { updateBooking } from '../queries/bookings.js';
 import {
+  findOverlappingSlot,
   hasDuplicateSlot,
   limitRequestDeadlines,
   moveSlotRow,
   updateSlotRow,
 } from '../queries/guideSlots.js';
-import { findOverlappingSlot, insertOneOffSlot } from '../queries/oneOffSlots.js';
+import { insertOneOffSlot } from '../queries/oneOffSlots.js';
 import { refreshSlotConflicts } from '../queries/slotAvailability.js';
 import { withGuideLock } from '../queries/transactions.js';
 import { getGuideSlot, getOwnSlot } from './guideSlots.js';

@@ -1,7 +1,7 @@
 import { recountEndorsements } from '../queries/endorsements.js';
 import { recomputeGuideRating } from '../queries/guideRatings.js';
-import { lockRelatedGuides, refreshGuideVisibility } from '../queries/moderation.js';
 import { withTransaction } from '../queries/transactions.js';
+import { lockRelatedGuides, refreshGuideVisibility } from '../queries/visibility.js';
 
 /**
  * Runs `action(connection)`, which hides, shows or erases a user or their content. The same

@@ -5,7 +5,7 @@ import { updateBooking } from '../queries/bookings.js';
 import { updateCheckout } from '../queries/checkouts.js';
 import { recountSlotSeats } from '../queries/slotAvailability.js';
 import { startRefund } from './ledger.js';
-import { queueNotification } from './notifications.js';
+import { notifyParties } from './notifications.js';
 
 /** How a request ends without a trip, by `end_reason`. */
 const REQUEST_ENDINGS = {
@@ -15,12 +15,6 @@ const REQUEST_ENDINGS = {
   payment_failed: { status: 'declined', type: 'payment_failed', recipients: ['client', 'guide'] },
   withdrawn: { status: 'cancelled', type: 'request_withdrawn', recipients: ['guide'] },
 };
-
-export async function notifyParties(context, connection, recipients, event) {
-  for (const recipient of recipients) {
-    await queueNotification(context, connection, { ...event, recipient });
-  }
-}
 
 /**
  * Ends a pending booking, releases its seats and marks its authorization to be voided. The booking
@@ -58,8 +52,9 @@ export async function cancelConfirmedBooking(context, connection, booking, cance
     end_reason: endReason,
     guide_message: message,
   });
-  if (refundCents > 0)
+  if (refundCents > 0) {
     await startRefund(context, connection, booking, { amountCents: refundCents });
+  }
   await recountSlotSeats(connection, booking.slot_id);
 
   const recipients = endReason === 'cancelled_by_client' ? ['client', 'guide'] : ['client'];

@@ -76,21 +76,23 @@ export function updateBooking(connection, bookingId, values) {
   return updateRow(connection, 'bookings', { id: bookingId }, values);
 }
 
-export function listPendingSlotIds(connection, { guideId, clientId }) {
-  return queryRows(
+export async function listPendingSlotIds(connection, { guideId, clientId }) {
+  const rows = await queryRows(
     connection,
     `SELECT slot_id FROM bookings
      WHERE guide_id = $1 AND client_id = $2 AND lifecycle_status = 'pending'`,
     [guideId, clientId],
-  ).then((rows) => rows.map((row) => row.slot_id));
+  );
+  return rows.map((row) => row.slot_id);
 }
 
-export function listGuidesWithEndedBookings(connection, now) {
-  return queryRows(
+export async function listGuideIdsWithEndedBookings(connection, now) {
+  const rows = await queryRows(
     connection,
     "SELECT DISTINCT guide_id FROM bookings WHERE lifecycle_status = 'confirmed' AND ends_at <= $1",
     [now],
   );
+  return rows.map((row) => row.guide_id);
 }
 
 export function markEndedBookingsCompleted(connection, guideId, now) {

@@ -1,6 +1,16 @@
 import { waitForTurn } from './lockQueue.js';
 import { queryRow } from './rows.js';
 
+async function rollBackAndRelease(connection) {
+  try {
+    await connection.query('ROLLBACK');
+    connection.release();
+  } catch (error) {
+    // Passing the error removes the broken connection from the pool.
+    connection.release(error);
+  }
+}
+
 export async function withTransaction(database, action) {
   const connection = await database.connect();
   try {
@@ -10,8 +20,7 @@ export async function withTransaction(database, action) {
     connection.release();
     return result;
   } catch (error) {
-    // Passing the rollback's error to release() removes a broken connection from the pool.
-    await connection.query('ROLLBACK').then(() => connection.release(), connection.release);
+    await rollBackAndRelease(connection);
     throw error;
   }
 }

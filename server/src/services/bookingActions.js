@@ -16,9 +16,10 @@ import { settleBookings } from './settlement.js';
 
 /**
  * Each action takes a request: `{ user, bookingId, input, idempotency }`. This runs its change under
- * the guide's lock and at most once per key, and then sends what it owes the gateway.
+ * the guide's lock and at most once per key, and then makes the gateway calls that the change needs.
+ * Returns the id that `change` returned, or else the booking's.
  */
-async function changeBooking(context, { user, bookingId, idempotency }, requiredRole, change) {
+async function applyChange(context, { user, bookingId, idempotency }, requiredRole, change) {
   const { database, clock } = context;
   const authorized = await getAuthorizedBooking(database, user, bookingId, requiredRole);
   const { role } = authorized;
@@ -26,41 +27,42 @@ async function changeBooking(context, { user, bookingId, idempotency }, required
   const resourceId = await withGuideLock(database, authorized.booking.guide_id, (connection) =>
     runIdempotently(connection, idempotency, clock.now(), async () => {
       const booking = await findBooking(connection, bookingId);
-      const assertAllowed = (action) =>
-        assertActionAllowed(booking, { role, action, now: clock.now() });
-      return (await change({ connection, booking, role, assertAllowed })) ?? bookingId;
+      return (await change(connection, booking, role)) ?? bookingId;
     }),
   );
   await settleBookings(context, [bookingId]);
-  return { booking: await getBooking(context, user, bookingId), resourceId };
+  return resourceId;
+}
+
+/** Applies one of the guide's `allowed_actions`, and returns the changed booking. */
+async function runGuideAction(context, request, action, change) {
+  await applyChange(context, request, 'guide', async (connection, booking, role) => {
+    assertActionAllowed(booking, { role, action, now: context.clock.now() });
+    await change(connection, booking);
+  });
+  return getBooking(context, request.user, request.bookingId);
 }
 
 export async function approveBooking(context, request) {
-  const result = await changeBooking(context, request, 'guide', async (change) => {
-    change.assertAllowed('approve');
-    await startCapture(context, change.connection, change.booking.checkout_id);
-  });
-  if (result.booking.end_reason === 'payment_failed') {
-    throw new ApiError(
-      402,
-      'capture_failed',
-      `the card of booking ${request.bookingId} was refused`,
-    );
+  const approvedBooking = await runGuideAction(context, request, 'approve', (connection, booking) =>
+    startCapture(context, connection, booking.checkout_id),
+  );
+  if (approvedBooking.end_reason === 'payment_failed') {
+    const message = `the card of booking ${request.bookingId} was refused`;
+    throw new ApiError(402, 'capture_failed', message);
   }
-  return result.booking;
+  return approvedBooking;
 }
 
-export async function declineBooking(context, request) {
-  const result = await changeBooking(context, request, 'guide', async (change) => {
-    change.assertAllowed('decline');
-    const ending = { endReason: 'declined', message: request.input.message };
-    await endPendingBooking(context, change.connection, change.booking, ending);
-  });
-  return result.booking;
+export function declineBooking(context, request) {
+  const ending = { endReason: 'declined', message: request.input.message };
+  return runGuideAction(context, request, 'decline', (connection, booking) =>
+    endPendingBooking(context, connection, booking, ending),
+  );
 }
 
-async function cancelAsGuide(context, { connection, booking, assertAllowed }, input) {
-  assertAllowed('cancel');
+async function cancelAsGuide(context, connection, booking, input) {
+  assertActionAllowed(booking, { role: 'guide', action: 'cancel', now: context.clock.now() });
   await cancelConfirmedBooking(context, connection, booking, {
     endReason: 'cancelled_by_guide',
     refundCents: input.refund_cents ?? getRefundableCents(booking),
@@ -68,12 +70,13 @@ async function cancelAsGuide(context, { connection, booking, assertAllowed }, in
   });
 }
 
-async function cancelAsClient(context, { connection, booking, assertAllowed }, input) {
+async function cancelAsClient(context, connection, booking, input) {
+  const now = context.clock.now();
   const isRequest = booking.lifecycle_status === 'pending';
-  assertAllowed(isRequest ? 'withdraw' : 'cancel');
+  assertActionAllowed(booking, { role: 'client', action: isRequest ? 'withdraw' : 'cancel', now });
 
   // The policy sets the amount. refund_cents only confirms the one that the client was shown.
-  const refundCents = getClientCancellationRefund(booking, context.clock.now());
+  const refundCents = getClientCancellationRefund(booking, now);
   if ((input.refund_cents ?? refundCents) !== refundCents) {
     const message = `refund_cents ${input.refund_cents} is not the policy's refund ${refundCents}`;
     const details = { refund_cents: refundCents, currency: booking.currency };
@@ -89,28 +92,29 @@ async function cancelAsClient(context, { connection, booking, assertAllowed }, i
 }
 
 export async function cancelBooking(context, request) {
-  const result = await changeBooking(context, request, null, (change) => {
-    const cancel = change.role === 'guide' ? cancelAsGuide : cancelAsClient;
-    return cancel(context, change, request.input);
+  await applyChange(context, request, null, (connection, booking, role) => {
+    const cancelAsRole = role === 'guide' ? cancelAsGuide : cancelAsClient;
+    return cancelAsRole(context, connection, booking, request.input);
   });
-  return result.booking;
+  return getBooking(context, request.user, request.bookingId);
 }
 
 export async function refundBooking(context, request) {
   const { amount_cents: amountCents, is_correction: isCorrection } = request.input;
-  const result = await changeBooking(context, request, 'guide', ({ connection, booking }) =>
+  const refundId = await applyChange(context, request, 'guide', (connection, booking) =>
     startRefund(context, connection, booking, { amountCents, isCorrection }),
   );
-  const refund = await findRefund(context.database, result.resourceId);
+  // An outside booking's refund has no row in refunds, and cannot fail.
+  const refund = await findRefund(context.database, refundId);
   if (refund?.status === 'failed') {
     throw new ApiError(402, 'refund_failed', `the gateway refused the refund of ${amountCents}`);
   }
-  return result.booking;
+  return getBooking(context, request.user, request.bookingId);
 }
 
 export async function recordPayment(context, request) {
   const amountCents = request.input.amount_cents;
-  const result = await changeBooking(context, request, 'guide', async ({ connection, booking }) => {
+  await applyChange(context, request, 'guide', async (connection, booking) => {
     if (amountCents > booking.due_cents) {
       const message = `amount_cents ${amountCents} exceeds the amount due ${booking.due_cents}`;
       const details = { due_cents: booking.due_cents, currency: booking.currency };
@@ -118,16 +122,13 @@ export async function recordPayment(context, request) {
     }
     await recordCharge(context, connection, booking, amountCents);
   });
-  return result.booking;
+  return getBooking(context, request.user, request.bookingId);
 }
 
-export async function setAttendance(context, request) {
-  const result = await changeBooking(context, request, 'guide', async (change) => {
-    change.assertAllowed('mark_attendance');
-    const { attendance } = request.input;
-    await updateBooking(change.connection, change.booking.id, { attendance });
-  });
-  return result.booking;
+export function setAttendance(context, request) {
+  return runGuideAction(context, request, 'mark_attendance', (connection, booking) =>
+    updateBooking(connection, booking.id, { attendance: request.input.attendance }),
+  );
 }
 
 async function getRescheduleTarget(connection, booking, slotId, now) {
@@ -142,11 +143,9 @@ async function getRescheduleTarget(connection, booking, slotId, now) {
   return slot;
 }
 
-export async function rescheduleBooking(context, request) {
+export function rescheduleBooking(context, request) {
   const { slot_id: slotId, ignore_conflicts: ignoreConflicts, message = '' } = request.input;
-  const result = await changeBooking(context, request, 'guide', async (change) => {
-    const { connection, booking } = change;
-    change.assertAllowed('reschedule');
+  return runGuideAction(context, request, 'reschedule', async (connection, booking) => {
     const now = context.clock.now();
     const slot = await getRescheduleTarget(connection, booking, slotId, now);
     const values = { guide_message: message };
@@ -158,5 +157,4 @@ export async function rescheduleBooking(context, request) {
       data: { previous_starts_at: booking.starts_at, message },
     });
   });
-  return result.booking;
 }

@@ -6,7 +6,7 @@ import { listBookingSection } from '../queries/bookingLists.js';
 import {
   findBooking,
   listBookingsById,
-  listGuidesWithEndedBookings,
+  listGuideIdsWithEndedBookings,
   markEndedBookingsCompleted,
 } from '../queries/bookings.js';
 import { withGuideLock } from '../queries/transactions.js';
@@ -16,7 +16,8 @@ import { queueNotification } from './notifications.js';
 export async function getAuthorizedBooking(connection, user, bookingId, requiredRole) {
   const booking = await findBooking(connection, bookingId);
   const role = booking && getBookingRole(booking, user.id);
-  if (!role || role !== (requiredRole ?? role)) throw createNotFoundError('booking', bookingId);
+  const isAuthorized = requiredRole ? role === requiredRole : Boolean(role);
+  if (!isAuthorized) throw createNotFoundError('booking', bookingId);
   return { booking, role };
 }
 
@@ -59,7 +60,7 @@ export async function listBookings({ config, database, clock }, user, query) {
 export async function completeEndedBookings(context) {
   const { database, clock } = context;
   const now = clock.now();
-  for (const { guide_id: guideId } of await listGuidesWithEndedBookings(database, now)) {
+  for (const guideId of await listGuideIdsWithEndedBookings(database, now)) {
     await withGuideLock(database, guideId, async (connection) => {
       const bookings = await markEndedBookingsCompleted(connection, guideId, now);
       // The client of an outside booking can review only through an invite.

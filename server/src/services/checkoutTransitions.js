@@ -94,14 +94,19 @@ async function expireRequest(context, connection, checkout) {
   await endPendingBooking(context, connection, booking, { endReason: 'expired' });
 }
 
+/** A request already has its pending booking; an instant checkout gets its booking here. */
+async function saveConfirmedBooking(context, connection, { checkout, slot }) {
+  const values = { lifecycle_status: 'confirmed', expires_at: null };
+  if (checkout.booking_mode === 'instant') {
+    return insertCheckoutBooking(context, connection, { checkout, slot }, values);
+  }
+  const pendingBooking = await findBookingByCheckout(connection, checkout.id);
+  return updateBooking(connection, pendingBooking.id, values);
+}
+
 async function confirmBooking(context, connection, checkout) {
   const slot = await findSlot(connection, checkout.slot_id, context.clock.now());
-  const request =
-    checkout.booking_mode === 'request' && (await findBookingByCheckout(connection, checkout.id));
-  const values = { lifecycle_status: 'confirmed', expires_at: null };
-  const booking = request
-    ? await updateBooking(connection, request.id, values)
-    : await insertCheckoutBooking(context, connection, { checkout, slot }, values);
+  const booking = await saveConfirmedBooking(context, connection, { checkout, slot });
   await updateCheckout(connection, checkout.id, { state: 'captured' });
   await recordCharge(context, connection, booking, checkout.amount_cents);
 

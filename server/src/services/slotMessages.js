@@ -1,11 +1,10 @@
 import { isCurrentBooking, isReachable, serializeRecipients } from '../domain/slotBookings.js';
-import { DAY_MS } from '../domain/time.js';
 import { withTransaction } from '../queries/transactions.js';
 import { getOwnSlot } from './guideSlots.js';
 import { runIdempotently } from './idempotency.js';
 import { queueNotification } from './notifications.js';
 
-const MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: DAY_MS / 1000 };
+const MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: 86_400 };
 
 export async function sendSlotMessage(context, user, slotId, { message }, idempotency) {
   const { database, clock, rateLimiter } = context;

@@ -51,9 +51,10 @@ function listDetails(notification) {
   ];
 }
 
-function getQuote({ type, recipient_role, data, contact_note, client_name, guide_name }) {
-  if (recipient_role === 'client')
+function getQuotedMessage({ type, recipient_role, data, contact_note, client_name, guide_name }) {
+  if (recipient_role === 'client') {
     return data.message && { author: guide_name, text: data.message };
+  }
   const text = TYPES_WITH_CLIENT_NOTE.includes(type) ? contact_note : data.message;
   return text && { author: client_name, text };
 }
@@ -80,7 +81,7 @@ export function renderNotificationEmail(config, notification) {
     subject: `${title} · ${notification.booking_snapshot.package_title}`,
     heading: title,
     paragraphs: [summary],
-    quote: getQuote(notification),
+    quote: getQuotedMessage(notification),
     details: listDetails(notification),
     action: hasAccount && {
       label: ACTION_LABELS[notification.recipient_role][notification.type] ?? 'View booking',

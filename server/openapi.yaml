@@ -1028,7 +1028,7 @@ paths:
       description: |
         Dates and times are in the guide's time zone. Without `start_time` the block starts with
         `start_date`, and without `end_time` it includes all of `end_date`. Existing bookings stand.
-        Errors: `guide_profile_required`, and `end_before_start` on the field `end_time`.
+        Errors: `guide_profile_required`, and `end_before_start` on `end_date` or `end_time`.
       requestBody:
         required: true
         content:
@@ -1312,7 +1312,7 @@ paths:
     post:
       operationId: replyToReview
       tags: [Reviews]
-      summary: Post the guide's one public reply to a review
+      summary: Post the guide's one public reply to a review, and notify its author
       description: |
         Errors: 404 `not_found`; 409 `already_replied`.
       parameters:
@@ -2558,7 +2558,7 @@ components:
         request_count: { type: integer }
         payment_in_progress_count:
           type: integer
-          description: Captures under way. Each is refunded in full when it lands.
+          description: Captures in progress. Each is refunded in full when it completes.
         refund_totals:
           description: What cards would get back or, once cancelled, all that they have got back.
           allOf: [{ $ref: '#/components/schemas/CurrencyTotals' }]

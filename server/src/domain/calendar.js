@@ -1,6 +1,6 @@
 import { isBooked } from './bookingActions.js';
 import { sumByCurrency } from './currencyTotals.js';
-import { countPeople } from './slotBookings.js';
+import { sumPartySizes } from './slotBookings.js';
 import { isCancellableWithDay } from './slotCancellations.js';
 import { serializeSlotTime } from './slots.js';
 import { addDays, getLocalDateTime } from './time.js';
@@ -28,7 +28,7 @@ function coversDate(period, date) {
   return endDate > date || (endDate === date && endTime > '00:00');
 }
 
-function listGuestBookings(slots) {
+function listBookedParties(slots) {
   return slots.flatMap((slot) => slot.bookings).filter(isBooked);
 }
 
@@ -39,9 +39,9 @@ function serializeDay(date, { slots, timeBlocks, now }) {
     date,
     slot_ids: daySlots.map((slot) => slot.id),
     time_block_ids: timeBlocks.filter((block) => coversDate(block, date)).map(({ id }) => id),
-    guest_count: countPeople(listGuestBookings(daySlots)),
+    guest_count: sumPartySizes(listBookedParties(daySlots)),
     booked_totals: sumByCurrency(
-      listGuestBookings(startingSlots),
+      listBookedParties(startingSlots),
       (booking) => booking.amount_cents - booking.refunded_cents,
     ),
     is_cancellable: startingSlots.some((slot) => isCancellableWithDay(slot, date, now)),

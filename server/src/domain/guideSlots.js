@@ -2,7 +2,7 @@ import { isBooked } from './bookingActions.js';
 import { serializeBooking } from './bookings.js';
 import { sumByCurrency } from './currencyTotals.js';
 import { createConflictError } from './errors.js';
-import { countPeople, isCurrentBooking, serializeRecipients } from './slotBookings.js';
+import { sumPartySizes, isCurrentBooking, serializeRecipients } from './slotBookings.js';
 import { serializeCancellation } from './slotCancellations.js';
 import { serializeSlot } from './slots.js';
 
@@ -22,16 +22,16 @@ function listSlotActions(slot, now) {
 
 /** The `GuideSlot` schema, from a slot with its `bookings` and `capturingCheckouts`. */
 export function serializeGuideSlot(config, slot, now) {
-  const guestBookings = slot.bookings.filter(isBooked);
+  const bookedParties = slot.bookings.filter(isBooked);
   return {
     ...serializeSlot(slot),
     package_title: slot.package_title,
     block_reason: slot.block_reason,
     is_on_sale: slot.is_on_sale,
     is_private: slot.is_private,
-    guest_count: countPeople(guestBookings),
-    checked_in_count: countPeople(guestBookings.filter((row) => row.attendance === 'checked_in')),
-    due_totals: sumByCurrency(guestBookings, (booking) => booking.due_cents),
+    guest_count: sumPartySizes(bookedParties),
+    checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
+    due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
     bookings: slot.bookings.map((booking) => serializeBooking(config, booking, 'guide', now)),
     recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
     cancellation: serializeCancellation([slot]),

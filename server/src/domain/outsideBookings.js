@@ -24,7 +24,7 @@ export function getPackageTerms(tripPackage) {
   };
 }
 
-/** The columns that follow from a booking's slot. A trip that has ended is completed at once. */
+/** The columns that follow from a booking's slot. An ended slot completes it at once. */
 export function getSlotColumns(slot, now) {
   return {
     slot_id: slot.id,

@@ -4,13 +4,13 @@ export function isCurrentBooking(booking) {
   return CURRENT_STATUSES.includes(booking.lifecycle_status);
 }
 
-/** Returns true for a booking on the slot's guest list: current, or ended by its cancellation. */
+/** Returns true for a booking that its slot lists: current, or ended by its cancellation. */
 export function isListedBooking(booking) {
   return isCurrentBooking(booking) || booking.end_reason === 'slot_cancelled';
 }
 
-/** Sums `party_size` over bookings or checkouts. */
-export function countPeople(parties) {
+/** `parties` are bookings or checkouts. */
+export function sumPartySizes(parties) {
   return parties.reduce((sum, party) => sum + party.party_size, 0);
 }
 

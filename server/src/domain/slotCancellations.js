@@ -1,9 +1,9 @@
 import { isCapturing } from './bookingActions.js';
 import { sumByCurrency } from './currencyTotals.js';
 import { getRefundableCents } from './pricing.js';
-import { countPeople, serializeRecipients } from './slotBookings.js';
+import { sumPartySizes, serializeRecipients } from './slotBookings.js';
 
-/** Cancelling a day leaves alone a trip that is under way, or that began on an earlier day. */
+/** Cancelling a day skips a slot that has started, or that starts on another date. */
 export function isCancellableWithDay(slot, date, now) {
   return slot.local_date === date && slot.status !== 'cancelled' && slot.starts_at > now;
 }
@@ -53,7 +53,7 @@ export function serializeCancellation(slots) {
   return {
     is_cancelled: isCancelled,
     slot_count: slots.length,
-    people_count: countPeople([...bookings, ...checkouts]),
+    people_count: sumPartySizes([...bookings, ...checkouts]),
     request_count: requests.length,
     payment_in_progress_count: checkouts.length,
     ...(isCancelled

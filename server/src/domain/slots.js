@@ -38,7 +38,7 @@ function getConflictReason(slot, pricingUnit) {
 }
 
 /**
- * Checks a guide's own entry into a slot. Capacity is final; a block, an overlap or a private trip
+ * Checks a guide's own entry into a slot. Capacity is final; a block, an overlap or a private slot
  * is a warning that `ignoreConflicts` overrides.
  */
 export function assertGuideMayUseSlot(slot, { partySize, pricingUnit, ignoreConflicts }) {

@@ -38,7 +38,7 @@ function getFormatter(timeZone) {
 }
 
 // English has abbreviations for the North American zones only, and prints the others as 'GMT+1'.
-function nameTimeZone(shortName, timeZone) {
+function formatTimeZoneName(shortName, timeZone) {
   if (!shortName.startsWith('GMT') || timeZone.startsWith('Etc/')) return shortName;
   return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
 }
@@ -50,7 +50,7 @@ export function getLocalDateTime(instant, timeZone) {
   return {
     local_date: `${values.year}-${values.month}-${values.day}`,
     local_time: `${values.hour}:${values.minute}`,
-    time_zone_abbreviation: nameTimeZone(values.timeZoneName, timeZone),
+    time_zone_abbreviation: formatTimeZoneName(values.timeZoneName, timeZone),
   };
 }
 

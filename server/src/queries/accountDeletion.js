@@ -2,7 +2,7 @@ import { queryRow, queryRows } from './rows.js';
 
 /**
  * A failed refund is unresolved until another is attempted, but only if it failed after
- * `failedRefundsAfter`: one that can never succeed must not block the deletion for good.
+ * `failedRefundsAfter`: one that can never succeed must not block the deletion permanently.
  */
 export function countDeletionBlockers(connection, userId, { now, failedRefundsAfter }) {
   return queryRow(

@@ -14,14 +14,14 @@ const SECTIONS = {
 };
 
 /**
- * Lists the `id`, `section` and `sort_value` of one section of a user's bookings, after the position
+ * Lists the `id`, `section` and `sort_value` of one section of a user's bookings. `after` is
  * `[sort_value, id]`. It is planned for each request, since users differ a thousandfold in rows.
  * @param {keyof typeof SECTIONS} section
  */
 export async function listBookingSection(connection, section, filter) {
-  const { role, userId, status, searchText, now, position = [], limit } = filter;
+  const { role, userId, status, searchText, now, after = [], limit } = filter;
   const { condition, sortColumn, order } = SECTIONS[section];
-  const [sortValue, bookingId] = position;
+  const [sortValue, bookingId] = after;
   const rows = await queryRows(
     connection,
     `SELECT id, ${sortColumn} AS sort_value

@@ -16,7 +16,7 @@ export async function deleteEndorsement(connection, endorserId, endorseeId) {
 }
 
 /** Lists the latest endorsers of a guide, without hidden ones or those whom the viewer blocked. */
-export function listEndorsers(connection, endorseeId, { viewerId, rowLimit }) {
+export function listEndorsers(connection, endorseeId, { viewerId, limit }) {
   return queryRows(connection, {
     name: 'list_endorsers',
     text: `
@@ -28,7 +28,7 @@ export function listEndorsers(connection, endorseeId, { viewerId, rowLimit }) {
         AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = $2 AND blocked_id = endorser_id)
       ORDER BY endorsements.created_at DESC, endorser_id
       LIMIT $3`,
-    values: [endorseeId, viewerId, rowLimit],
+    values: [endorseeId, viewerId, limit],
   });
 }
 

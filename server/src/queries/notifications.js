@@ -9,11 +9,11 @@ const NOTIFICATION_TABLES = `
   JOIN bookings ON bookings.id = notifications.booking_id
   JOIN users guides ON guides.id = bookings.guide_id`;
 
-const ASKS_FOR_ANSWER = `
+const REQUIRES_ACTION = `
   (recipient_role = 'guide' AND type IN ('booking_requested', 'request_expiring'))`;
 
-// A notification that asks for an answer counts as read once its request has ended.
-const IS_UNREAD = `(read_at IS NULL AND (NOT ${ASKS_FOR_ANSWER} OR lifecycle_status = 'pending'))`;
+// A notification that requires an action counts as read once its request has ended.
+const IS_UNREAD = `(read_at IS NULL AND (NOT ${REQUIRES_ACTION} OR lifecycle_status = 'pending'))`;
 
 /**
  * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. The
@@ -88,12 +88,12 @@ export function countInboxItems(connection, userId, now) {
   return queryRow(
     connection,
     `SELECT count(*) AS unread_count,
-       count(*) FILTER (WHERE asks_for_answer) AS unread_request_count,
+       count(*) FILTER (WHERE requires_action) AS unread_request_count,
        (SELECT count(*) FROM bookings
         WHERE guide_id = $1 AND lifecycle_status = 'pending' AND expires_at > $2
        ) AS pending_request_count
      FROM (
-       SELECT ${ASKS_FOR_ANSWER} AS asks_for_answer
+       SELECT ${REQUIRES_ACTION} AS requires_action
        FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
        WHERE user_id = $1 AND ${IS_UNREAD} LIMIT 100
      ) unread_notifications`,

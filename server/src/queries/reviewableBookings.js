@@ -26,16 +26,16 @@ export function findReviewableBooking(connection, bookingId) {
   return queryRow(connection, `${SELECT_REVIEWABLE_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
 }
 
-/** Lists a guide's completed bookings without a review, latest trip first. */
-export function listUnreviewedBookings(connection, guideId, { cursorValues, rowLimit }) {
-  const [beforeStartsAt, beforeId] = cursorValues;
+/** Lists a guide's completed bookings without a review, latest start first. */
+export function listUnreviewedBookings(connection, guideId, { after, limit }) {
+  const [beforeStartsAt, beforeId] = after;
   return queryRows(
     connection,
     `${SELECT_UNREVIEWED_BOOKINGS}
        AND ($2::timestamptz IS NULL OR (starts_at, id) < ($2, $3::uuid))
      ORDER BY starts_at DESC, id DESC
      LIMIT $4`,
-    [guideId, beforeStartsAt, beforeId, rowLimit],
+    [guideId, beforeStartsAt, beforeId, limit],
   );
 }
 
@@ -48,7 +48,7 @@ export function findUnreviewedBookingByPhone(connection, guideId, phone) {
   );
 }
 
-/** Returns what the author of a review is shown about the trip and its guide. */
+/** Returns what the author of a review is shown about the package and its guide. */
 export function findReviewSubject(connection, bookingId) {
   return queryRow(
     connection,

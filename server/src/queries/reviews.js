@@ -12,12 +12,8 @@ export function findReview(connection, reviewId) {
 }
 
 /** Lists a guide's reviews, newest first, without hidden ones or those of users whom the viewer blocked. */
-export function listGuideReviews(
-  connection,
-  guideId,
-  { viewerId, rating, cursorValues, rowLimit },
-) {
-  const [beforeCreatedAt, beforeId] = cursorValues;
+export function listGuideReviews(connection, guideId, { viewerId, rating, after, limit }) {
+  const [beforeCreatedAt, beforeId] = after;
   return queryRows(
     connection,
     `${SELECT_REVIEWS}
@@ -27,7 +23,7 @@ export function listGuideReviews(
        AND ($4::timestamptz IS NULL OR (reviews.created_at, reviews.id) < ($4, $5::uuid))
      ORDER BY reviews.created_at DESC, reviews.id DESC
      LIMIT $6`,
-    [guideId, viewerId, rating, beforeCreatedAt, beforeId, rowLimit],
+    [guideId, viewerId, rating, beforeCreatedAt, beforeId, limit],
   );
 }
 

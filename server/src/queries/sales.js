@@ -51,7 +51,7 @@ export function listDueTotals(connection, guideId) {
   });
 }
 
-/** Lists the bookings that have an amount due, earliest trip first. `after` is [starts_at, id]. */
+/** Lists the bookings that have an amount due, earliest start first. `after` is [starts_at, id]. */
 export function listDueBookings(connection, guideId, { after, limit }) {
   const [startsAt = null, bookingId = null] = after;
   return queryRows(

@@ -1,4 +1,4 @@
-import { waitForTurn } from './lockQueue.js';
+import { acquireMutex } from './keyedMutex.js';
 import { queryRow } from './rows.js';
 
 async function rollBackAndRelease(connection) {
@@ -31,16 +31,16 @@ export async function withTransaction(database, action) {
  * and regeneration for one guide. `action` must not call the gateway or use another connection.
  */
 export async function withGuideLock(database, guideId, action) {
-  // Only one caller at a time waits for the row. The others wait without a connection, so a rush on
-  // one guide cannot exhaust the pool.
-  const endTurn = await waitForTurn(guideId);
+  // Only one caller at a time waits for the row. The others wait without a connection, so a burst of
+  // requests for one guide cannot exhaust the pool.
+  const releaseMutex = await acquireMutex(guideId);
   return withTransaction(database, async (connection) => {
     const guideProfile = await queryRow(connection, {
       name: 'lock_guide',
       text: 'SELECT * FROM guide_profiles WHERE user_id = $1 FOR NO KEY UPDATE',
       values: [guideId],
     });
-    endTurn();
+    releaseMutex();
     return action(connection, guideProfile);
-  }).finally(endTurn);
+  }).finally(releaseMutex);
 }

@@ -16,8 +16,8 @@ export async function deleteUserBlock(connection, blockerId, blockedId) {
 }
 
 /** Newest first. */
-export function listUserBlocks(connection, blockerId, { cursorValues, limit }) {
-  const [createdAt, blockedId] = cursorValues;
+export function listUserBlocks(connection, blockerId, { after, limit }) {
+  const [createdAt, blockedId] = after;
   return queryRows(
     connection,
     `SELECT user_blocks.*, users.display_name

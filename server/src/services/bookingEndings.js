@@ -7,7 +7,7 @@ import { recountSlotSeats } from '../queries/slotAvailability.js';
 import { startRefund } from './ledger.js';
 import { notifyParties } from './notifications.js';
 
-/** How a request ends without a trip, by `end_reason`. */
+/** How a pending booking ends without being confirmed, by `end_reason`. */
 const REQUEST_ENDINGS = {
   declined: { status: 'declined', type: 'request_declined', recipients: ['client'] },
   slot_cancelled: { status: 'declined', type: 'request_declined', recipients: ['client'] },

@@ -33,7 +33,7 @@ export async function listBookings({ config, database, clock }, user, query) {
   const filter = { role, status, now, userId: user.id, searchText: query.q?.trim() || null };
 
   const sections = status === 'pending' ? ['pending'] : ['upcoming', 'past'];
-  const [firstSection = sections[0], ...cursorPosition] = decodeCursor(query.cursor, [
+  const [firstSection = sections[0], ...cursorValues] = decodeCursor(query.cursor, [
     'string',
     'timestamp',
     'uuid',
@@ -45,8 +45,8 @@ export async function listBookings({ config, database, clock }, user, query) {
   const rows = [];
   for (const section of sections.slice(sections.indexOf(firstSection))) {
     if (rows.length > limit) break;
-    const position = section === firstSection ? cursorPosition : [];
-    const sectionFilter = { ...filter, position, limit: limit + 1 - rows.length };
+    const after = section === firstSection ? cursorValues : [];
+    const sectionFilter = { ...filter, after, limit: limit + 1 - rows.length };
     rows.push(...(await listBookingSection(database, section, sectionFilter)));
   }
   const { items: bookingIds, next_cursor } = createPage(rows, limit, {

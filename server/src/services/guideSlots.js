@@ -4,7 +4,7 @@ import { isListedBooking } from '../domain/slotBookings.js';
 import { listSlotBookings } from '../queries/bookings.js';
 import { findGuideSlot, listCapturingCheckouts, listGuideSlots } from '../queries/guideSlots.js';
 
-/** Adds to each slot the `bookings` of its guest list, and its `capturingCheckouts`. */
+/** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
 async function addSlotParties(connection, slots) {
   const slotsById = new Map(
     slots.map((slot) => [slot.id, { ...slot, bookings: [], capturingCheckouts: [] }]),

@@ -112,7 +112,7 @@ async function getMovedTerms(connection, user, booking, slot) {
 }
 
 async function moveOutsideBooking(connection, { user, input }, { booking, slot, now }) {
-  // An invite needs a completed booking, so moving the trip to the future would prevent the review.
+  // An invite needs a completed booking, so a move to the future would prevent the review.
   if (slot.ends_at > now && (await hasReviewInvite(connection, booking.id))) {
     const message = `booking ${booking.id} has a review invite and must stay in the past`;
     throw createConflictError('booking_has_review_invite', message);

@@ -6,7 +6,7 @@ import { serializeSlot } from '../domain/slots.js';
 import { addDays, assertDateRange, getLocalDateTime } from '../domain/time.js';
 import { findVisiblePackage } from '../queries/packages.js';
 import { listPackageSlots } from '../queries/slotAvailability.js';
-import { listFirstReviews } from './reviewLists.js';
+import { listNewestReviews } from './reviewLists.js';
 
 const DETAIL_WINDOW_DAYS = 28;
 
@@ -31,7 +31,7 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
   const lastDate = addDays(date > firstDate ? date : firstDate, DETAIL_WINDOW_DAYS - 1);
   const [slots, reviews] = await Promise.all([
     listPackageSlots(database, packageId, { from: today, to: lastDate, now }),
-    listFirstReviews(context, user, tripPackage.guide_id),
+    listNewestReviews(context, user, tripPackage.guide_id),
   ]);
   const hasOrigin = lat !== undefined && lng !== undefined;
 

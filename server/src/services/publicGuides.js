@@ -5,7 +5,7 @@ import { listEndorsers } from '../queries/endorsements.js';
 import { countReviewsByRating } from '../queries/guideRatings.js';
 import { findPublicGuide } from '../queries/publicGuides.js';
 import { listGuidePackageCards } from './packageCards.js';
-import { getReviewPage, listFirstReviews } from './reviewLists.js';
+import { getReviewPage, listNewestReviews } from './reviewLists.js';
 
 const MAX_ENDORSER_COUNT = 10;
 const BLOCKED_CONTENT = { bio: '', rating_breakdown: [], packages: [], reviews: [], endorsers: [] };
@@ -26,8 +26,8 @@ export async function getPublicGuide(context, viewer, slug) {
   const [ratingBreakdown, packages, reviews, endorsers] = await Promise.all([
     countReviewsByRating(database, guide.user_id),
     listGuidePackageCards(context, guide.user_id),
-    listFirstReviews(context, viewer, guide.user_id),
-    listEndorsers(database, guide.user_id, { viewerId: viewer?.id, rowLimit: MAX_ENDORSER_COUNT }),
+    listNewestReviews(context, viewer, guide.user_id),
+    listEndorsers(database, guide.user_id, { viewerId: viewer?.id, limit: MAX_ENDORSER_COUNT }),
   ]);
   return {
     ...profile,

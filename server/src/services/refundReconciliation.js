@@ -7,7 +7,7 @@ import { withGuideLock } from '../queries/transactions.js';
 import { recordRefund } from './ledger.js';
 import { queueNotification } from './notifications.js';
 
-/** Processors forget idempotency keys, so a refund is sent only after a lookup has missed it. */
+/** Idempotency keys expire at the processor, so a refund is sent only if a lookup finds none. */
 async function findOrSendRefund({ paymentGateway }, refund) {
   const reference = getPaymentReference(refund);
   const { refunds } = await paymentGateway.getPayment(reference);
@@ -25,7 +25,7 @@ async function findOrSendRefund({ paymentGateway }, refund) {
 
 async function recordOutcome(context, connection, refundId, { status, refundId: externalId }) {
   const refund = await findRefund(connection, refundId);
-  // Of two simultaneous attempts, one may fail and the other succeed: success is what counts.
+  // Of two simultaneous attempts, one may fail and the other succeed. The success takes precedence.
   if (refund.status === 'succeeded' || refund.status === status) return;
 
   const { booking_id: bookingId, amount_cents: amountCents } = refund;

@@ -27,8 +27,8 @@ const INVITE_LIMIT = { name: 'review_invites', limit: 100, windowSeconds: 86_400
 export async function listInvitableBookings({ database }, guide, { cursor, limit }) {
   assertGuide(guide);
   const bookings = await listUnreviewedBookings(database, guide.id, {
-    cursorValues: decodeCursor(cursor, ['timestamp', 'uuid']),
-    rowLimit: limit + 1,
+    after: decodeCursor(cursor, ['timestamp', 'uuid']),
+    limit: limit + 1,
   });
   return createPage(bookings, limit, {
     getCursorValues: (booking) => [booking.starts_at, booking.id],
@@ -87,8 +87,8 @@ export async function inviteBookingClient(context, guide, bookingId) {
   );
 }
 
-/** Records a trip that the guide ran without the app, as a completed outside booking with no amount. */
-async function recordPastTrip(context, connection, { guide, phone, trip }) {
+/** Records the request's `trip` as a completed outside booking with no amount. */
+async function insertPastBooking(context, connection, { guide, phone, trip }) {
   if (!trip) {
     const message = 'trip is required: no completed booking without a review has this phone';
     throw createConflictError('trip_required', message);
@@ -117,12 +117,12 @@ async function recordPastTrip(context, connection, { guide, phone, trip }) {
 export function inviteByPhone(context, guide, input, phoneRegion) {
   assertGuide(guide);
   const phone = normalizePhone('phone', input.phone, phoneRegion);
-  const findOrRecordBooking = async (connection) =>
+  const findOrInsertBooking = async (connection) =>
     (await findUnreviewedBookingByPhone(connection, guide.id, phone)) ??
-    recordPastTrip(context, connection, { guide, phone, trip: input.trip });
+    insertPastBooking(context, connection, { guide, phone, trip: input.trip });
 
   return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, async () => {
-    const booking = await withGuideLock(context.database, guide.id, findOrRecordBooking);
+    const booking = await withGuideLock(context.database, guide.id, findOrInsertBooking);
     return issueInvite(context, guide, booking, { channel: 'sms', sentTo: phone });
   });
 }

@@ -3,27 +3,27 @@ import { serializeReview } from '../domain/reviews.js';
 import { countReviewsByRating } from '../queries/guideRatings.js';
 import { listGuideReviews } from '../queries/reviews.js';
 
-const FIRST_REVIEW_COUNT = 3;
+const NEWEST_REVIEW_COUNT = 3;
 
 /** Returns the newest reviews of a guide, for a profile or a package. `viewer` may be undefined. */
-export async function listFirstReviews({ database }, viewer, guideId) {
+export async function listNewestReviews({ database }, viewer, guideId) {
   const reviews = await listGuideReviews(database, guideId, {
     viewerId: viewer?.id,
-    cursorValues: [],
-    rowLimit: FIRST_REVIEW_COUNT,
+    after: [],
+    limit: NEWEST_REVIEW_COUNT,
   });
   return reviews.map(serializeReview);
 }
 
 /** Returns a page of a guide's reviews, with the rating that heads the list. */
 export async function getReviewPage({ database }, viewer, guide, { cursor, limit, rating }) {
-  const cursorValues = decodeCursor(cursor, ['timestamp', 'uuid']);
+  const after = decodeCursor(cursor, ['timestamp', 'uuid']);
   const [reviews, ratingBreakdown] = await Promise.all([
     listGuideReviews(database, guide.user_id, {
       viewerId: viewer?.id,
       rating,
-      cursorValues,
-      rowLimit: limit + 1,
+      after,
+      limit: limit + 1,
     }),
     countReviewsByRating(database, guide.user_id),
   ]);

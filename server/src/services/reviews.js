@@ -16,7 +16,7 @@ async function getClientBooking(connection, client, bookingId) {
   return booking;
 }
 
-/** Describes the trip that a review is about. It names no client, since an invite link can be forwarded. */
+/** Describes the booking to review. It names no client, since an invite link can be forwarded. */
 export async function describeReviewSubject({ config, database }, booking) {
   const subject = await findReviewSubject(database, booking.id);
   return {

@@ -1,5 +1,5 @@
-// Carries committed intents out at the gateway. Whatever fails here stays pending in the database,
-// and the recurring jobs try it again.
+// Sends committed captures, voids and refunds to the gateway. A call that fails stays pending in the
+// database, and the recurring jobs retry it.
 
 import { findBooking } from '../queries/bookings.js';
 import { listCheckoutsToReconcile } from '../queries/checkouts.js';
@@ -12,7 +12,7 @@ const GATEWAY_CONCURRENCY = 8;
 const RESPONSE_TIMEOUT_MS = 8000;
 
 /** Processes several items at a time. One item's error is logged and does not stop the others. */
-async function processEach({ logger }, items, processItem) {
+async function processConcurrently({ logger }, items, processItem) {
   const queue = [...items];
   async function drainQueue() {
     while (queue.length > 0) {
@@ -24,7 +24,7 @@ async function processEach({ logger }, items, processItem) {
   await Promise.all(Array.from({ length: GATEWAY_CONCURRENCY }, drainQueue));
 }
 
-/** Returns the promise's result, or undefined if it takes too long for a response. The work goes on. */
+/** Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled. */
 export function waitForGateway(promise) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
@@ -43,15 +43,17 @@ async function settleBooking(context, bookingId) {
 
 /** Sends the bookings' captures, voids and refunds. Call it after the commit; it never rejects. */
 export function settleBookings(context, bookingIds) {
-  return waitForGateway(processEach(context, bookingIds, (id) => settleBooking(context, id)));
+  return waitForGateway(
+    processConcurrently(context, bookingIds, (id) => settleBooking(context, id)),
+  );
 }
 
 export async function reconcileCheckouts(context) {
   const checkouts = await listCheckoutsToReconcile(context.database, context.clock.now());
-  await processEach(context, checkouts, ({ id }) => reconcileCheckout(context, id));
+  await processConcurrently(context, checkouts, ({ id }) => reconcileCheckout(context, id));
 }
 
 export async function reconcileRefunds(context) {
   const refunds = await listPendingRefunds(context.database);
-  await processEach(context, refunds, (refund) => reconcileRefund(context, refund));
+  await processConcurrently(context, refunds, (refund) => reconcileRefund(context, refund));
 }

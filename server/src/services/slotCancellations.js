@@ -16,7 +16,7 @@ import { settleBookings } from './settlement.js';
 const END_REASON = 'slot_cancelled';
 
 async function endBooking(context, connection, booking, message) {
-  // Cash stays on record as paid until the guide has handed it back.
+  // Cash stays on record as paid until the guide records its refund.
   const refundCents = booking.source === 'app' ? getRefundableCents(booking) : 0;
 
   if (booking.lifecycle_status === 'pending') {
@@ -37,7 +37,7 @@ async function cancelSlots(context, user, message, listSlots) {
     for (const slot of slots) {
       await updateSlotRow(connection, slot.id, { status: 'cancelled' });
     }
-    // A capture under way is refunded when it lands, because its slot is then cancelled.
+    // A capture in progress is refunded when it completes, because its slot is then cancelled.
     const bookings = slots.flatMap((slot) => slot.bookings).filter((row) => !isCapturing(row));
     for (const booking of bookings) {
       await endBooking(context, connection, booking, message);

@@ -12,8 +12,8 @@ function serializeBlockedUser(block) {
 }
 
 export async function listBlockedUsers({ database }, user, { cursor, limit }) {
-  const cursorValues = decodeCursor(cursor, ['timestamp', 'uuid']);
-  const rows = await listUserBlocks(database, user.id, { cursorValues, limit: limit + 1 });
+  const after = decodeCursor(cursor, ['timestamp', 'uuid']);
+  const rows = await listUserBlocks(database, user.id, { after, limit: limit + 1 });
   return createPage(rows, limit, {
     getCursorValues: (row) => [row.created_at, row.blocked_id],
     serializeRow: serializeBlockedUser,

@@ -4,8 +4,8 @@ import {
   createConfirmedBooking,
   readBooking,
 } from '../support/bookingFactories.js';
-import { createBookableSlot, createSlot, readSlot } from '../support/factories.js';
-import { createOutsideBooking } from '../support/outsideBookingFactories.js';
+import { createSlot, readSlot } from '../support/factories.js';
+import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -157,35 +157,33 @@ describe('cancellation by the client', () => {
 });
 
 describe("an outside booking's payments", () => {
-  async function createOutsideFixture({ paid }) {
-    const fixture = await createBookableSlot(server);
-    return { ...fixture, booking: await createOutsideBooking(fixture, { paid }) };
-  }
-
   function recordPayment({ guide, booking }, amountCents) {
     return guide.api.post(`/bookings/${booking.id}/payments`, { amount_cents: amountCents });
   }
 
   test('recording a part leaves the rest due', async () => {
-    const { body } = await recordPayment(await createOutsideFixture({ paid: false }), 4000);
+    const { body } = await recordPayment(await createOutsideFixture(server, { paid: false }), 4000);
 
     expect(body).toMatchObject({ paid_cents: 4000, due_cents: 6000 });
   });
 
   test('recording more than is due returns 409', async () => {
-    const { body } = await recordPayment(await createOutsideFixture({ paid: false }), 10001);
+    const { body } = await recordPayment(
+      await createOutsideFixture(server, { paid: false }),
+      10001,
+    );
 
     expect(body.error.code).toBe('payment_exceeds_due');
   });
 
   test('a refund leaves nothing due', async () => {
-    const { body } = await refund(await createOutsideFixture({ paid: true }), 3000);
+    const { body } = await refund(await createOutsideFixture(server, { paid: true }), 3000);
 
     expect(body).toMatchObject({ status: 'partially_refunded', due_cents: 0 });
   });
 
   test('a correction makes the amount due again', async () => {
-    const fixture = await createOutsideFixture({ paid: true });
+    const fixture = await createOutsideFixture(server, { paid: true });
 
     const { body } = await refund(fixture, 3000, { is_correction: true });
 

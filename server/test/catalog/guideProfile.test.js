@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { buildProfileInput } from '../support/catalogFactories.js';
 import { createClient, createGuide, createPackage } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { buildProfileInput } from './support.js';
 
 const server = useTestServer();
 

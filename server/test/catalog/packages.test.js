@@ -1,7 +1,18 @@
 import { describe, expect, test } from 'vitest';
-import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
+import {
+  buildPackageInput,
+  listSlots,
+  publishPackage,
+  SATURDAY_AT_NINE,
+} from '../support/catalogFactories.js';
+import {
+  blockUser,
+  createClient,
+  createGuide,
+  createPackage,
+  createSlot,
+} from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { buildPackageInput, listSlots, publishPackage, SATURDAY_AT_NINE } from './support.js';
 
 const server = useTestServer();
 
@@ -177,7 +188,7 @@ describe('detail', () => {
   test('returns 404 to a client who blocked the guide', async () => {
     const [guide, client] = await Promise.all([createGuide(server), createClient(server)]);
     const tripPackage = await publishPackage(guide);
-    await server.queryRows('INSERT INTO user_blocks VALUES ($1, $2, now())', [client.id, guide.id]);
+    await blockUser(server, client, guide);
 
     const { status } = await client.api.get(`/packages/${tripPackage.id}`);
 

@@ -2,9 +2,9 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { createImage, uploadPhoto } from '../support/catalogFactories.js';
 import { createGuide, createPackage } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createImage, uploadPhoto } from './support.js';
 
 const server = useTestServer();
 const JPEG_BYTES = await createImage().jpeg().toBuffer();

@@ -3,9 +3,9 @@ import { DAY_MS } from '../../src/domain/time.js';
 import { withGuideLock } from '../../src/queries/transactions.js';
 import { extendSlots } from '../../src/services/slotGeneration.js';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
+import { listSlots, publishPackage, SATURDAY_AT_NINE } from '../support/catalogFactories.js';
 import { createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { listSlots, publishPackage, SATURDAY_AT_NINE } from './support.js';
 
 const server = useTestServer();
 

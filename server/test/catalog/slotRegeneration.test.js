@@ -1,9 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
+import {
+  buildProfileInput,
+  listSlots,
+  publishPackage,
+  SATURDAY_AT_NINE,
+} from '../support/catalogFactories.js';
 import { createGuide, readSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { buildProfileInput, listSlots, publishPackage, SATURDAY_AT_NINE } from './support.js';
 
 const server = useTestServer();
 const SATURDAY_AT_TWO = { weekday: 6, start_time: '14:00' };

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
+import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
 import {
   createCompletedBooking,
   createConfirmedBooking,
@@ -7,7 +8,7 @@ import {
 } from '../support/bookingFactories.js';
 import { createClient, createGuide } from '../support/factories.js';
 import { START_TIME, useTestServer } from '../support/server.js';
-import { cancelAsGuide, parseEvents, rescheduleBooking, SUNDAY_AT_NINE } from './support.js';
+import { parseEvents } from './support.js';
 
 const server = useTestServer();
 

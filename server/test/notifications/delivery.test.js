@@ -1,17 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/domain/time.js';
+import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
 import { createConfirmedBooking, readBooking } from '../support/bookingFactories.js';
 import { createClient } from '../support/factories.js';
+import { listNotifications, receiveEmail } from '../support/notifications.js';
+import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
-import {
-  cancelAsGuide,
-  createOutsideFixture,
-  listNotifications,
-  parseEvents,
-  receiveEmail,
-  rescheduleBooking,
-  SUNDAY_AT_NINE,
-} from './support.js';
+import { parseEvents } from './support.js';
 
 const server = useTestServer();
 

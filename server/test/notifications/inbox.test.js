@@ -1,13 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { listDeviceTokens } from '../../src/queries/deviceTokens.js';
+import { cancelAsGuide } from '../support/bookingActions.js';
 import {
   createCompletedBooking,
   createConfirmedBooking,
   createPendingBooking,
 } from '../support/bookingFactories.js';
 import { createClient } from '../support/factories.js';
+import { listNotifications, listNotificationsOfType } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
-import { cancelAsGuide, listNotifications, listNotificationsOfType } from './support.js';
 
 const server = useTestServer();
 

@@ -1,14 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { queueBookingReminders } from '../../src/services/reminders.js';
+import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
+import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
-import {
-  cancelAsGuide,
-  listNotificationsOfType,
-  receiveEmail,
-  rescheduleBooking,
-  SUNDAY_AT_NINE,
-} from './support.js';
 
 const server = useTestServer();
 

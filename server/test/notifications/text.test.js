@@ -1,19 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
+import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
 import {
   createCompletedBooking,
   createConfirmedBooking,
   createPendingBooking,
 } from '../support/bookingFactories.js';
 import { createBookableSlot, createSlot } from '../support/factories.js';
+import { listNotifications, listNotificationsOfType } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
-import {
-  cancelAsGuide,
-  listNotifications,
-  listNotificationsOfType,
-  rescheduleBooking,
-  SUNDAY_AT_NINE,
-} from './support.js';
 
 const server = useTestServer();
 

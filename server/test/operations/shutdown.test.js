@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { lockTable } from '../support/databaseLocks.js';
 import { createClient } from '../support/factories.js';
+import { waitUntil } from '../support/polling.js';
 import { createProbeJob, PROBE_TABLE } from '../support/probeJob.js';
-import { startProductionServer, waitUntil } from '../support/productionServer.js';
+import { startProductionServer } from '../support/productionServer.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();

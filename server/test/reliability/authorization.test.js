@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
+import { createMarketplace } from './marketplace.js';
 import {
   buildRequest,
-  createMarketplace,
   OPERATIONS,
   OWNED_REQUESTS,
   sendRequest,

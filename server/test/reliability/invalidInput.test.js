@@ -2,13 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { encodeCursor } from '../../src/domain/pagination.js';
 import { createClient } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import {
-  buildRequest,
-  createMarketplace,
-  OPERATIONS,
-  resolveReference,
-  sendRequest,
-} from './operations.js';
+import { createMarketplace } from './marketplace.js';
+import { buildRequest, OPERATIONS, resolveReference, sendRequest } from './operations.js';
 
 const server = useTestServer();
 

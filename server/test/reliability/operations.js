@@ -1,17 +1,5 @@
 import { loadApiSpec } from '../../src/middleware/validation.js';
-import {
-  buildPackageInput,
-  buildProfileInput,
-  createImage,
-  uploadPhoto,
-} from '../catalog/support.js';
-import {
-  createAuthorizedCheckout,
-  createCompletedBooking,
-  createConfirmedBooking,
-  createPendingBooking,
-} from '../support/bookingFactories.js';
-import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
+import { buildPackageInput, buildProfileInput } from '../support/catalogFactories.js';
 
 const spec = loadApiSpec();
 
@@ -30,52 +18,6 @@ export const OPERATIONS = Object.entries(spec.paths).flatMap(([path, pathItem]) 
     isPublic: operation.security?.length === 0,
   })),
 );
-
-const getLastSegment = (url) => url.split('/').at(-1);
-
-/** One guide and one client, with a resource of every kind between them. */
-export async function createMarketplace(server) {
-  const guide = await createGuide(server, { slug: 'nora-lind' });
-  const client = await createClient(server, { phone: '+14065550142' });
-  const tripPackage = await createPackage(server, guide, { capacity: 10 });
-  const requestPackage = await createPackage(server, guide, { booking_mode: 'request' });
-  const createSlotOn = (day, owner = tripPackage) =>
-    createSlot(server, owner, { starts_at: `2027-02-${day}T16:00:00Z` });
-  const bookOn = async (createBooking, day, owner) =>
-    (await createBooking(server, { client, slot: await createSlotOn(day, owner) })).booking;
-  const post = async (user, path, body) => (await user.api.post(path, body).expect(201)).body;
-
-  const reviewed = await bookOn(createCompletedBooking, '02');
-  const completed = await bookOn(createCompletedBooking, '03');
-  const confirmed = await bookOn(createConfirmedBooking, '10');
-  const freeSlot = await createSlotOn('12');
-  const photoBytes = await createImage().jpeg().toBuffer();
-  const invite = await post(guide, `/bookings/${completed.id}/review-invites`);
-  const feed = await post(guide, '/me/calendar-feed');
-  const outsideInput = { slot_id: confirmed.slot_id, client_name: 'Eli Moss', party_size: 1 };
-
-  return {
-    guide,
-    client,
-    tripPackage,
-    completed,
-    confirmed,
-    freeSlot,
-    photoBytes,
-    pending: await bookOn(createPendingBooking, '11', requestPackage),
-    checkout: (await createAuthorizedCheckout(server, { client, slot: freeSlot })).checkout,
-    review: await post(client, `/bookings/${reviewed.id}/review`, { rating: 5 }),
-    photo: (await uploadPhoto(guide, tripPackage, photoBytes)).body,
-    outside: await post(guide, '/outside-bookings', { ...outsideInput, amount_cents: 5000 }),
-    timeBlock: await post(guide, '/time-blocks', {
-      start_date: '2027-03-01',
-      end_date: '2027-03-01',
-    }),
-    notification: (await guide.api.get('/me/notifications')).body.items[0],
-    inviteToken: getLastSegment(invite.url),
-    feedToken: feed.url.split('/').at(-2),
-  };
-}
 
 const RANGE = { from: '2027-02-01', to: '2027-02-28' };
 const POSITION = { lat: 48.4, lng: -114.3 };

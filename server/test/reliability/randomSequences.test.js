@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, HOUR_MS, MINUTE_MS } from '../../src/domain/time.js';
-import { publishPackage } from '../catalog/support.js';
 import { postBooking, postCheckout, submitCard } from '../support/bookingFactories.js';
+import { publishPackage } from '../support/catalogFactories.js';
 import { createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import { findInvariantViolations } from './invariants.js';

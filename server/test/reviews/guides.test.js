@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { blockUser, createClient, createGuide } from '../support/factories.js';
+import { addFormerSlug, createReview } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
-import { addFormerSlug, createReview } from './support.js';
 
 const server = useTestServer();
 

@@ -2,7 +2,6 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
 import { createCompletedBooking, createConfirmedBooking } from '../support/bookingFactories.js';
 import { blockUser, createClient, createGuide } from '../support/factories.js';
-import { useTestServer } from '../support/server.js';
 import {
   createPastTrip,
   createPhoneInvite,
@@ -10,7 +9,8 @@ import {
   getInviteToken,
   readRating,
   redeemInvite,
-} from './support.js';
+} from '../support/reviewFactories.js';
+import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
 

@@ -1,9 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { listNotificationsOfType, receiveEmail } from '../notifications/support.js';
 import { createCompletedBooking, createConfirmedBooking } from '../support/bookingFactories.js';
 import { blockUser, createClient, createGuide } from '../support/factories.js';
+import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
+import {
+  createPhoneInvite,
+  createReview,
+  readRating,
+  redeemInvite,
+} from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
-import { createPhoneInvite, createReview, readRating, redeemInvite } from './support.js';
 
 const server = useTestServer();
 

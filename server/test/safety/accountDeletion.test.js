@@ -1,21 +1,19 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
-import { createImage, uploadPhoto } from '../catalog/support.js';
-import {
-  cancelAsGuide,
-  createOutsideFixture,
-  listNotifications,
-} from '../notifications/support.js';
+import { cancelAsGuide } from '../support/bookingActions.js';
 import {
   createCompletedBooking,
   createConfirmedBooking,
   createOpenCheckout,
   createPendingBooking,
 } from '../support/bookingFactories.js';
+import { createImage, uploadPhoto } from '../support/catalogFactories.js';
 import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
+import { listNotifications } from '../support/notifications.js';
+import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
-import { createReviewedBooking, postReport, readGuideProfile } from './support.js';
+import { createTwoStarReview, postReport, readGuideProfile } from './support.js';
 
 const server = useTestServer();
 
@@ -99,7 +97,7 @@ describe('deleting a client', () => {
 
   test('leaves their personal data in no table', async () => {
     const client = await createClient(server, { phone: '+14065550177' });
-    const { guide } = await createReviewedBooking(server, { client });
+    const { guide } = await createTwoStarReview(server, { client });
     await postReport(client, 'guide', guide.id, { details: 'Call me back.' }).expect(204);
 
     await client.api.delete('/me').expect(204);
@@ -128,7 +126,7 @@ describe('deleting a client', () => {
   });
 
   test('takes their review out of the guide’s rating', async () => {
-    const { client, guide } = await createReviewedBooking(server);
+    const { client, guide } = await createTwoStarReview(server);
 
     await client.api.delete('/me').expect(204);
 
@@ -151,7 +149,10 @@ describe('deleting a client', () => {
 
 describe('deleting a guide', () => {
   test('leaves their personal data and their outside clients’ in no table', async () => {
-    const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
+    const fixture = await createOutsideFixture(server, {
+      client_name: 'Tom Beck',
+      client_email: 'tom@example.com',
+    });
     const { guide, slot } = fixture;
     const appFixture = await createConfirmedBooking(server, { guide, slot });
     await cancelAsGuide(appFixture, { refund_cents: 10000, message: 'I broke my wrist.' });

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createReviewedBooking, postReport, readGuideProfile } from './support.js';
+import { createTwoStarReview, postReport, readGuideProfile } from './support.js';
 
 const server = useTestServer();
 
@@ -58,7 +58,7 @@ describe('reports', () => {
 
 describe('content', () => {
   test('takes a hidden review out of the rating', async () => {
-    const { guide, review } = await createReviewedBooking(server);
+    const { guide, review } = await createTwoStarReview(server);
 
     await runModerate('hide', 'review', review.id);
 
@@ -66,7 +66,7 @@ describe('content', () => {
   });
 
   test('returns an unhidden review to the rating', async () => {
-    const { guide, review } = await createReviewedBooking(server);
+    const { guide, review } = await createTwoStarReview(server);
     await runModerate('hide', 'review', review.id);
 
     await runModerate('unhide', 'review', review.id);

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../src/domain/time.js';
 import { postCheckout } from '../support/bookingFactories.js';
 import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createReviewedBooking, postReport } from './support.js';
+import { createTwoStarReview, postReport } from './support.js';
 
 const server = useTestServer();
 
@@ -15,7 +15,7 @@ async function listOperatorEmails() {
 
 describe('POST /reports', () => {
   test('emails the content, the details and the command to the operator', async () => {
-    const { guide, review } = await createReviewedBooking(server);
+    const { guide, review } = await createTwoStarReview(server);
 
     await postReport(guide, 'review', review.id, { details: 'We own no boat.' }).expect(204);
 

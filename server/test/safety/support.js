@@ -1,12 +1,7 @@
-import { createCompletedBooking } from '../support/bookingFactories.js';
+import { createReview } from '../support/reviewFactories.js';
 
-/** The fixture of createCompletedBooking, with the client's 2-star `review`. */
-export async function createReviewedBooking(server, options) {
-  const fixture = await createCompletedBooking(server, options);
-  const { body: review } = await fixture.client.api
-    .post(`/bookings/${fixture.booking.id}/review`, { rating: 2, text: 'The boat leaked.' })
-    .expect(201);
-  return { ...fixture, review };
+export function createTwoStarReview(server, options) {
+  return createReview(server, { ...options, rating: 2, text: 'The boat leaked.' });
 }
 
 export function postReport(user, targetType, targetId, overrides = {}) {

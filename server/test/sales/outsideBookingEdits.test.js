@@ -1,21 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
-import {
-  createBookableSlot,
-  createGuide,
-  createPackage,
-  createSlot,
-  readSlot,
-} from '../support/factories.js';
-import { createOutsideBooking } from '../support/outsideBookingFactories.js';
+import { createGuide, createPackage, createSlot, readSlot } from '../support/factories.js';
+import { createOutsideBooking, createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
-
-async function createEditableBooking(overrides) {
-  const fixture = await createBookableSlot(server);
-  return { ...fixture, booking: await createOutsideBooking(fixture, overrides) };
-}
 
 function patchBooking({ guide, booking }, changes) {
   return guide.api.patch(`/outside-bookings/${booking.id}`, changes);
@@ -23,7 +12,7 @@ function patchBooking({ guide, booking }, changes) {
 
 describe('details', () => {
   test('keeps the fields that are absent', async () => {
-    const fixture = await createEditableBooking({ client_phone: '+14065550142' });
+    const fixture = await createOutsideFixture(server, { client_phone: '+14065550142' });
 
     const { body } = await patchBooking(fixture, { client_name: 'Eli M.' }).expect(200);
 
@@ -32,7 +21,7 @@ describe('details', () => {
 
   test('clears contact details that are empty or null', async () => {
     const contacts = { client_phone: '+14065550142', client_email: 'eli@example.com' };
-    const fixture = await createEditableBooking(contacts);
+    const fixture = await createOutsideFixture(server, contacts);
 
     const { body } = await patchBooking(fixture, { client_phone: '', client_email: null });
 
@@ -40,7 +29,7 @@ describe('details', () => {
   });
 
   test('a higher amount is due', async () => {
-    const fixture = await createEditableBooking({ paid: true });
+    const fixture = await createOutsideFixture(server, { paid: true });
 
     const { body } = await patchBooking(fixture, { amount_cents: 15000 }).expect(200);
 
@@ -48,7 +37,7 @@ describe('details', () => {
   });
 
   test('refuses an amount below what was paid', async () => {
-    const fixture = await createEditableBooking({ paid: true });
+    const fixture = await createOutsideFixture(server, { paid: true });
 
     const { body } = await patchBooking(fixture, { amount_cents: 9999 }).expect(409);
 
@@ -58,7 +47,7 @@ describe('details', () => {
 
 describe('party_size', () => {
   test('can grow to the capacity', async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
 
     await patchBooking(fixture, { party_size: 4 }).expect(200);
 
@@ -66,7 +55,7 @@ describe('party_size', () => {
   });
 
   test('cannot take the seats of another party', async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
     await createOutsideBooking(fixture, { party_size: 1 });
 
     const { body } = await patchBooking(fixture, { party_size: 4 }).expect(409);
@@ -75,16 +64,15 @@ describe('party_size', () => {
   });
 
   test("does not conflict with the booking's own private trip", async () => {
-    const fixture = await createBookableSlot(server, { pricing_unit: 'group' });
-    const booking = await createOutsideBooking(fixture);
+    const fixture = await createOutsideFixture(server, {}, { pricing_unit: 'group' });
 
-    expect((await patchBooking({ ...fixture, booking }, { party_size: 3 })).status).toBe(200);
+    expect((await patchBooking(fixture, { party_size: 3 })).status).toBe(200);
   });
 });
 
 describe('moving', () => {
   test('releases the old seats and takes the new ones', async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
     const newSlot = await createSlot(server, fixture.tripPackage, {
       starts_at: '2027-02-07T16:00Z',
     });
@@ -96,13 +84,15 @@ describe('moving', () => {
   });
 
   test('by an hour does not overlap the old time', async () => {
-    const { body } = await patchBooking(await createEditableBooking(), { local_time: '10:00' });
+    const { body } = await patchBooking(await createOutsideFixture(server), {
+      local_time: '10:00',
+    });
 
     expect(body).toMatchObject({ local_date: '2027-02-06', local_time: '10:00' });
   });
 
   test('warns about an overlap with another party and changes nothing', async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
     await createOutsideBooking(fixture, { party_size: 1 });
 
     const { body } = await patchBooking(fixture, { local_time: '10:00' }).expect(409);
@@ -112,7 +102,7 @@ describe('moving', () => {
   });
 
   test('retires the slot that only carried the booking', async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
     const { body: moved } = await patchBooking(fixture, { local_time: '14:00' });
 
     await patchBooking(fixture, { local_time: '15:00' }).expect(200);
@@ -121,7 +111,7 @@ describe('moving', () => {
   });
 
   test('to the past completes the booking', async () => {
-    const { body } = await patchBooking(await createEditableBooking(), {
+    const { body } = await patchBooking(await createOutsideFixture(server), {
       local_date: '2027-01-06',
     });
 
@@ -129,7 +119,7 @@ describe('moving', () => {
   });
 
   test('to the future is refused after a review invite', async () => {
-    const fixture = await createEditableBooking({ client_phone: '+14065550142' });
+    const fixture = await createOutsideFixture(server, { client_phone: '+14065550142' });
     await patchBooking(fixture, { local_date: '2027-01-06' });
     await fixture.guide.api.post(`/bookings/${fixture.booking.id}/review-invites`, {}).expect(201);
 
@@ -139,7 +129,7 @@ describe('moving', () => {
   });
 
   test("to another package takes that package's title", async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
     const otherPackage = await createPackage(server, fixture.guide, { title: 'Ridge hike' });
 
     const { body } = await patchBooking(fixture, { package_id: otherPackage.id }).expect(200);
@@ -148,7 +138,7 @@ describe('moving', () => {
   });
 
   test('to another currency is refused after a payment', async () => {
-    const fixture = await createEditableBooking({ paid: true });
+    const fixture = await createOutsideFixture(server, { paid: true });
     const otherPackage = await createPackage(server, fixture.guide, { currency: 'CAD' });
 
     const { body } = await patchBooking(fixture, { package_id: otherPackage.id }).expect(409);
@@ -163,7 +153,7 @@ test.each([
   [{ client_email: 'moss@example.com' }, ['booking_confirmed']],
   [{ contact_note: 'Vegetarian' }, []],
 ])('the edit %j notifies the client of %j', async (changes, expectedTypes) => {
-  const fixture = await createEditableBooking({ client_email: 'eli@example.com' });
+  const fixture = await createOutsideFixture(server, { client_email: 'eli@example.com' });
 
   await patchBooking(fixture, changes).expect(200);
 
@@ -173,7 +163,7 @@ test.each([
 
 describe('access', () => {
   test('refuses a cancelled booking', async () => {
-    const fixture = await createEditableBooking();
+    const fixture = await createOutsideFixture(server);
     await fixture.guide.api.post(`/bookings/${fixture.booking.id}/cancel`, {});
 
     const { body } = await patchBooking(fixture, { party_size: 1 }).expect(409);
@@ -188,7 +178,7 @@ describe('access', () => {
   });
 
   test("returns 404 for another guide's booking", async () => {
-    const { booking } = await createEditableBooking();
+    const { booking } = await createOutsideFixture(server);
 
     const response = await patchBooking({ guide: await createGuide(server), booking }, {});
 

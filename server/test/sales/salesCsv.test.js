@@ -1,8 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { exportSales } from '../../src/services/sales.js';
-import { createBookableSlot, createGuide } from '../support/factories.js';
-import { createOutsideBooking } from '../support/outsideBookingFactories.js';
+import { createGuide } from '../support/factories.js';
+import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -15,9 +15,8 @@ async function readCsvRows(guide) {
   return parse((await downloadCsv(guide)).body, { bom: true, columns: true });
 }
 
-async function createSale(overrides, packageOverrides) {
-  const fixture = await createBookableSlot(server, packageOverrides);
-  return { ...fixture, booking: await createOutsideBooking(fixture, { paid: true, ...overrides }) };
+function createSale(overrides, packageOverrides) {
+  return createOutsideFixture(server, { paid: true, ...overrides }, packageOverrides);
 }
 
 /** Payments of 1 to `paymentCount` cents, all at one instant. */

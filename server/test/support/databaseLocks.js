@@ -1,5 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
-import { waitUntil } from './productionServer.js';
+import { waitUntil } from './polling.js';
 
 const COUNT_WAITING_QUERIES = `
   SELECT count(*) FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))`;

@@ -51,17 +51,21 @@ export async function createGuide(server, overrides = {}) {
   return { ...user, ...profile, has_guide_profile: true };
 }
 
-/** An instant package of 3 hours for 4 people at $50 each, with no schedule rules. */
+export const DEFAULT_PACKAGE = {
+  title: 'Emerald Lake by kayak',
+  category: 'paddling',
+  duration_min: 180,
+  price_cents: 5000,
+  currency: 'USD',
+  capacity: 4,
+  booking_mode: 'instant',
+};
+
+/** DEFAULT_PACKAGE, with no schedule rules. */
 export function createPackage(server, guide, overrides = {}) {
   return insertRow(server.database, 'packages', {
     guide_id: guide.id,
-    title: 'Emerald Lake by kayak',
-    category: 'paddling',
-    duration_min: 180,
-    price_cents: 5000,
-    currency: 'USD',
-    capacity: 4,
-    booking_mode: 'instant',
+    ...DEFAULT_PACKAGE,
     lat: guide.lat,
     lng: guide.lng,
     created_at: server.clock.now(),

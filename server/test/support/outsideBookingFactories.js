@@ -1,3 +1,5 @@
+import { createBookableSlot } from './factories.js';
+
 /** Sends POST /outside-bookings for an unpaid party of 2 at $100. `overrides` replace fields. */
 export function postOutsideBooking({ guide, slot }, overrides = {}) {
   return guide.api.post('/outside-bookings', {
@@ -13,4 +15,10 @@ export function postOutsideBooking({ guide, slot }, overrides = {}) {
 /** Returns the booking as its guide sees it. */
 export async function createOutsideBooking(fixture, overrides) {
   return (await postOutsideBooking(fixture, overrides).expect(201)).body;
+}
+
+/** A new guide, package and slot, with an outside `booking`. */
+export async function createOutsideFixture(server, overrides, packageOverrides) {
+  const fixture = await createBookableSlot(server, packageOverrides);
+  return { ...fixture, booking: await createOutsideBooking(fixture, overrides) };
 }

@@ -4,11 +4,10 @@ import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { createApiClient } from './apiClient.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-const POLL_OPTIONS = { timeout: 20_000, interval: 50 };
 
 /** The child process inherits only PostgreSQL's own variables, such as PGUSER and PGPASSWORD. */
 function createProcessOptions(environment) {
@@ -25,11 +24,6 @@ async function findFreePort() {
   const { port } = listener.address();
   await once(listener.close(), 'close');
   return port;
-}
-
-/** Repeats `assertion` until it stops throwing. Another process has no event to await. */
-export function waitUntil(assertion) {
-  return vi.waitFor(assertion, POLL_OPTIONS);
 }
 
 /** Runs a script of the server to its end, and returns `{ code, stdout, stderr }`. */

@@ -2,8 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
 import { createBookableSlot, createGuide } from '../support/factories.js';
+import {
+  addFormerSlug,
+  createPhoneInvite,
+  createReview,
+  redeemInvite,
+} from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
-import { addFormerSlug, createPhoneInvite, createReview, redeemInvite } from './support.js';
 
 const server = useTestServer({
   OPERATOR_EMAIL: 'help@trailhand.test',

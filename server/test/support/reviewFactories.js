@@ -1,7 +1,7 @@
 import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { insertRow } from '../../src/queries/rows.js';
-import { createCompletedBooking } from '../support/bookingFactories.js';
-import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
+import { createCompletedBooking } from './bookingFactories.js';
+import { createClient, createGuide, createPackage, createSlot } from './factories.js';
 
 /** A completed booking with its review, as `{ review, booking, guide, tripPackage, client }`. */
 export async function createReview(server, { guide, client, rating = 5, text = 'Lovely.' } = {}) {

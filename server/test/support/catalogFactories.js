@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { DEFAULT_PACKAGE } from './factories.js';
 
 export const SATURDAY_AT_NINE = { weekday: 6, start_time: '09:00' };
 
@@ -6,16 +7,10 @@ export function buildProfileInput(overrides = {}) {
   return { slug: 'nora-lind', lat: 48.41, lng: -114.34, radius_km: 50, ...overrides };
 }
 
-/** The body of an instant package of 3 hours for 4 people, on Saturdays at 09:00. */
+/** The request body of DEFAULT_PACKAGE, on Saturdays at 09:00. */
 export function buildPackageInput(overrides = {}) {
   return {
-    title: 'Emerald Lake by kayak',
-    category: 'paddling',
-    duration_min: 180,
-    price_cents: 5000,
-    currency: 'USD',
-    capacity: 4,
-    booking_mode: 'instant',
+    ...DEFAULT_PACKAGE,
     schedule_rules: [SATURDAY_AT_NINE],
     ...overrides,
   };

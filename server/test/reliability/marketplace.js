@@ -1,0 +1,57 @@
+import {
+  createAuthorizedCheckout,
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/bookingFactories.js';
+import { createImage, uploadPhoto } from '../support/catalogFactories.js';
+import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
+import { getInviteToken } from '../support/reviewFactories.js';
+
+/** One guide and one client, with a resource of every kind between them. */
+export async function createMarketplace(server) {
+  const guide = await createGuide(server, { slug: 'nora-lind' });
+  const client = await createClient(server, { phone: '+14065550142' });
+  const tripPackage = await createPackage(server, guide, { capacity: 10 });
+  const requestPackage = await createPackage(server, guide, { booking_mode: 'request' });
+  const createSlotOn = (day, slotPackage = tripPackage) =>
+    createSlot(server, slotPackage, { starts_at: `2027-02-${day}T16:00:00Z` });
+  const createBookingOn = async (createBooking, day, slotPackage) =>
+    (await createBooking(server, { client, slot: await createSlotOn(day, slotPackage) })).booking;
+  const createResource = async (user, path, body) =>
+    (await user.api.post(path, body).expect(201)).body;
+
+  const reviewed = await createBookingOn(createCompletedBooking, '02');
+  const completed = await createBookingOn(createCompletedBooking, '03');
+  const confirmed = await createBookingOn(createConfirmedBooking, '10');
+  const freeSlot = await createSlotOn('12');
+  const photoBytes = await createImage().jpeg().toBuffer();
+  const invite = await createResource(guide, `/bookings/${completed.id}/review-invites`);
+  const feed = await createResource(guide, '/me/calendar-feed');
+  const outsideInput = { slot_id: confirmed.slot_id, client_name: 'Eli Moss', party_size: 1 };
+
+  return {
+    guide,
+    client,
+    tripPackage,
+    completed,
+    confirmed,
+    freeSlot,
+    photoBytes,
+    pending: await createBookingOn(createPendingBooking, '11', requestPackage),
+    checkout: (await createAuthorizedCheckout(server, { client, slot: freeSlot })).checkout,
+    review: await createResource(client, `/bookings/${reviewed.id}/review`, { rating: 5 }),
+    photo: (await uploadPhoto(guide, tripPackage, photoBytes)).body,
+    outside: await createResource(guide, '/outside-bookings', {
+      ...outsideInput,
+      amount_cents: 5000,
+    }),
+    timeBlock: await createResource(guide, '/time-blocks', {
+      start_date: '2027-03-01',
+      end_date: '2027-03-01',
+    }),
+    notification: (await guide.api.get('/me/notifications')).body.items[0],
+    inviteToken: getInviteToken(invite),
+    feedToken: feed.url.split('/').at(-2),
+  };
+}

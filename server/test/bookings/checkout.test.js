@@ -145,13 +145,27 @@ describe('POST /checkouts', () => {
 });
 
 describe('POST /bookings', () => {
-  test('confirms 2 of 4 seats and captures the payment', async () => {
+  test('confirms the booking as paid', async () => {
     const fixture = await createAuthorizedCheckout(server);
 
     const { body } = await postBooking(fixture).expect(201);
 
     expect(body).toMatchObject({ status: 'confirmed', amount_cents: 10000, paid_cents: 10000 });
+  });
+
+  test('takes 2 of 4 seats', async () => {
+    const fixture = await createAuthorizedCheckout(server);
+
+    await postBooking(fixture).expect(201);
+
     expect(await readSlot(server, fixture.slot)).toMatchObject({ seats_left: 2, seats_held: 0 });
+  });
+
+  test('captures the payment', async () => {
+    const fixture = await createAuthorizedCheckout(server);
+
+    await postBooking(fixture).expect(201);
+
     expect(await listGatewayStatuses(server)).toEqual(['captured']);
   });
 
@@ -173,12 +187,19 @@ describe('POST /bookings', () => {
     expect(await listGatewayStatuses(server)).toEqual([]);
   });
 
-  test('charges one price for a group and closes the spare seats', async () => {
+  test('charges one price for a group', async () => {
     const packageOverrides = { pricing_unit: 'group', price_cents: 60000 };
 
-    const { booking, slot } = await createConfirmedBooking(server, { packageOverrides });
+    const { booking } = await createConfirmedBooking(server, { packageOverrides });
 
     expect(booking.amount_cents).toBe(60000);
+  });
+
+  test("closes the spare seats of a group's slot", async () => {
+    const packageOverrides = { pricing_unit: 'group', price_cents: 60000 };
+
+    const { slot } = await createConfirmedBooking(server, { packageOverrides });
+
     expect((await readSlot(server, slot)).seats_available).toBe(0);
   });
 

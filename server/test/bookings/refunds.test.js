@@ -32,12 +32,19 @@ describe('refund', () => {
     });
   });
 
-  test('the whole amount gives refunded and keeps the seats', async () => {
+  test('the whole amount gives refunded', async () => {
     const fixture = await createConfirmedBooking(server);
 
     const { body } = await refund(fixture, 10000);
 
     expect(body.status).toBe('refunded');
+  });
+
+  test('the whole amount keeps the seats', async () => {
+    const fixture = await createConfirmedBooking(server);
+
+    await refund(fixture, 10000).expect(200);
+
     expect((await readSlot(server, fixture.slot)).seats_left).toBe(2);
   });
 

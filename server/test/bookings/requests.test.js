@@ -60,12 +60,19 @@ describe('a request', () => {
 });
 
 describe('approve', () => {
-  test('captures the payment and confirms the seats', async () => {
+  test('confirms the booking as paid', async () => {
     const fixture = await createPendingBooking(server);
 
     const { body } = await approve(fixture).expect(200);
 
     expect(body).toMatchObject({ status: 'confirmed', paid_cents: 10000 });
+  });
+
+  test('turns the held seats into booked ones', async () => {
+    const fixture = await createPendingBooking(server);
+
+    await approve(fixture).expect(200);
+
     expect(await readSlot(server, fixture.slot)).toMatchObject({ seats_left: 2, seats_held: 0 });
   });
 
@@ -101,22 +108,43 @@ describe('approve', () => {
 });
 
 describe('decline and withdraw', () => {
-  test('declining voids the authorization and releases the seats', async () => {
+  test("declining ends the request with the guide's message", async () => {
     const fixture = await createPendingBooking(server);
 
     const { body } = await decline(fixture, { message: 'Sorry' }).expect(200);
 
     expect(body).toMatchObject({ status: 'declined', guide_message: 'Sorry' });
+  });
+
+  test('declining voids the authorization', async () => {
+    const fixture = await createPendingBooking(server);
+
+    await decline(fixture).expect(200);
+
     expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
+  });
+
+  test('declining releases the seats', async () => {
+    const fixture = await createPendingBooking(server);
+
+    await decline(fixture).expect(200);
+
     expect((await readSlot(server, fixture.slot)).seats_available).toBe(4);
   });
 
-  test('withdrawing cancels the request and voids the authorization', async () => {
+  test('withdrawing cancels the request', async () => {
     const { client, booking } = await createPendingBooking(server);
 
     const { body } = await client.api.post(`/bookings/${booking.id}/cancel`).expect(200);
 
     expect(body).toMatchObject({ status: 'cancelled', end_reason: 'withdrawn' });
+  });
+
+  test('withdrawing voids the authorization', async () => {
+    const { client, booking } = await createPendingBooking(server);
+
+    await client.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+
     expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
   });
 });

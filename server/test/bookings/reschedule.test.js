@@ -21,7 +21,7 @@ async function createOverlappedTarget({ guide, tripPackage }) {
   return createSlot(server, tripPackage, SUNDAY);
 }
 
-test('moves the seats of a paid party of 2 without a new charge', async () => {
+test('moves the seats of a party of 2', async () => {
   const fixture = await createConfirmedBooking(server);
   const targetSlot = await createSlot(server, fixture.tripPackage, SUNDAY);
 
@@ -29,6 +29,14 @@ test('moves the seats of a paid party of 2 without a new charge', async () => {
 
   expect((await readSlot(server, fixture.slot)).seats_left).toBe(4);
   expect((await readSlot(server, targetSlot)).seats_left).toBe(2);
+});
+
+test('makes no new charge', async () => {
+  const fixture = await createConfirmedBooking(server);
+  const targetSlot = await createSlot(server, fixture.tripPackage, SUNDAY);
+
+  await reschedule(fixture, targetSlot).expect(200);
+
   expect(await listGatewayStatuses(server)).toEqual(['captured']);
 });
 

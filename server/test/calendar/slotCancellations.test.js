@@ -73,12 +73,19 @@ describe('POST /slots/:id/cancel', () => {
     expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
   });
 
-  test('refunds and notifies once when sent twice at the same time', async () => {
+  test('refunds once when sent twice at the same time', async () => {
     const fixture = await createConfirmedBooking(server);
 
     await Promise.all([1, 2].map(() => cancelSlot(fixture, { message: 'Storm' }).expect(200)));
 
     expect(await listRefundedAmounts(server)).toEqual([10000]);
+  });
+
+  test('notifies once when sent twice at the same time', async () => {
+    const fixture = await createConfirmedBooking(server);
+
+    await Promise.all([1, 2].map(() => cancelSlot(fixture, { message: 'Storm' }).expect(200)));
+
     expect(await listNotificationData(server, 'booking_cancelled')).toMatchObject([
       { refund_cents: 10000, message: 'Storm' },
     ]);
@@ -93,14 +100,22 @@ describe('POST /slots/:id/cancel', () => {
     expect(await listRefundedAmounts(server)).toEqual([0]);
   });
 
-  test('lists cash until its refund is recorded', async () => {
+  test('lists the cash to refund', async () => {
     const fixture = await createBookableSlot(server);
     const booking = await createCashBooking(fixture);
+
     const { body } = await cancelSlot(fixture);
+
+    expect(body.cash_refunds).toMatchObject([{ booking_id: booking.id, amount_cents: 5000 }]);
+  });
+
+  test('stops listing cash once its refund is recorded', async () => {
+    const fixture = await createBookableSlot(server);
+    const booking = await createCashBooking(fixture);
+    await cancelSlot(fixture).expect(200);
 
     await fixture.guide.api.post(`/bookings/${booking.id}/refund`, { amount_cents: 5000 });
 
-    expect(body.cash_refunds).toMatchObject([{ booking_id: booking.id, amount_cents: 5000 }]);
     expect((await readCancellation(fixture)).cash_refunds).toEqual([]);
   });
 

@@ -49,19 +49,27 @@ describe('channels', () => {
     expect((await readBooking(fixture)).status).toBe('confirmed');
   });
 
-  test('emails without a notifier, and leaves no job behind', async () => {
+  test('emails without a notifier', async () => {
     server.context.notifier = null;
     const { client } = await createConfirmedBooking(server);
 
     await server.runQueuedJobs();
 
     expect(server.mailbox.listMessages(client.email)).toHaveLength(1);
+  });
+
+  test('leaves no job in the queue without a notifier', async () => {
+    server.context.notifier = null;
+    await createConfirmedBooking(server);
+
+    await server.runQueuedJobs();
+
     expect(await server.queryRows('SELECT id FROM graphile_worker.jobs')).toEqual([]);
   });
 });
 
 describe('the client of an outside booking', () => {
-  test('gets an email without a link to the app, and no push', async () => {
+  test('gets an email without a link to the app', async () => {
     const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
 
     await cancelAsGuide(fixture, {});
@@ -69,6 +77,14 @@ describe('the client of an outside booking', () => {
     const email = await receiveEmail(server, 'tom@example.com');
     expect(email.subject).toBe('Your trip is cancelled · Emerald Lake by kayak');
     expect(email.text).not.toContain('/b/');
+  });
+
+  test('gets no push', async () => {
+    const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
+    await cancelAsGuide(fixture, {});
+
+    await server.runQueuedJobs();
+
     expect(server.notifier.messages).toEqual([]);
   });
 
@@ -82,13 +98,20 @@ describe('the client of an outside booking', () => {
 });
 
 describe('emails', () => {
-  test('gives the meeting point and the booking’s link in a confirmation', async () => {
+  test('gives the meeting point in a confirmation', async () => {
     const packageOverrides = { meeting_point_name: 'City Beach boat ramp' };
-    const { client, booking } = await createConfirmedBooking(server, { packageOverrides });
+    const { client } = await createConfirmedBooking(server, { packageOverrides });
 
     const { text } = await receiveEmail(server, client.email);
 
     expect(text).toContain('Meeting point: City Beach boat ramp');
+  });
+
+  test("gives the booking's link in a confirmation", async () => {
+    const { client, booking } = await createConfirmedBooking(server);
+
+    const { text } = await receiveEmail(server, client.email);
+
     expect(text).toContain(`View booking: https://trailhand.test/b/${booking.id}`);
   });
 

@@ -25,14 +25,14 @@ async function readPage(path, expectedStatus = 200) {
 }
 
 describe("a guide's page", () => {
-  test('has Open Graph tags, the app link and the store link', async () => {
+  test.each([
+    ['Open Graph tags', '<meta property="og:title" content="Nora Lind">'],
+    ['the app link', 'href="trailhand://g/nora-lind"'],
+    ['the store link', 'href="https://store.trailhand.test/ios"'],
+  ])('has %s', async (description, expectedMarkup) => {
     await createGuide(server, { slug: 'nora-lind' });
 
-    const html = await readPage('/g/nora-lind');
-
-    expect(html).toContain('<meta property="og:title" content="Nora Lind">');
-    expect(html).toContain('href="trailhand://g/nora-lind"');
-    expect(html).toContain('href="https://store.trailhand.test/ios"');
+    expect(await readPage('/g/nora-lind')).toContain(expectedMarkup);
   });
 
   test("escapes users' text", async () => {
@@ -64,6 +64,9 @@ describe("a package's page", () => {
     const { tripPackage } = await createBookableSlot(server);
 
     expect(await readPage(`/p/${tripPackage.id}`)).toContain('/assets/covers/paddling.jpg');
+  });
+
+  test("has a file for the category's cover", async () => {
     await server.api.get('/assets/covers/paddling.jpg').expect(200);
   });
 

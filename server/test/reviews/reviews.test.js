@@ -62,14 +62,25 @@ describe('writing a review', () => {
     await postReview({ client: guide, booking }).expect(404);
   });
 
-  test('accepts a review after a no-show mark, a full refund and a block', async () => {
+  test('accepts a review after a no-show mark', async () => {
     const fixture = await createCompletedBooking(server);
-    const { guide, booking, client } = fixture;
-    await guide.api
-      .put(`/bookings/${booking.id}/attendance`, { attendance: 'no_show' })
-      .expect(200);
-    await guide.api.post(`/bookings/${booking.id}/refund`, { amount_cents: 10000 }).expect(200);
-    await blockUser(server, guide, client);
+    const attendancePath = `/bookings/${fixture.booking.id}/attendance`;
+    await fixture.guide.api.put(attendancePath, { attendance: 'no_show' }).expect(200);
+
+    await postReview(fixture).expect(201);
+  });
+
+  test('accepts a review after a full refund', async () => {
+    const fixture = await createCompletedBooking(server);
+    const refundPath = `/bookings/${fixture.booking.id}/refund`;
+    await fixture.guide.api.post(refundPath, { amount_cents: 10000 }).expect(200);
+
+    await postReview(fixture).expect(201);
+  });
+
+  test('accepts a review by a client whom the guide blocked', async () => {
+    const fixture = await createCompletedBooking(server);
+    await blockUser(server, fixture.guide, fixture.client);
 
     await postReview(fixture).expect(201);
   });

@@ -164,12 +164,19 @@ describe('deleting a guide', () => {
     expect(await listTablesContaining([...guideTexts, 'Tom Beck', 'tom@example.com'])).toEqual([]);
   });
 
-  test('hides the profile and the packages', async () => {
-    const { guide, tripPackage } = await createBookableSlot(server);
+  test('hides the profile', async () => {
+    const guide = await createGuide(server);
 
     await guide.api.delete('/me').expect(204);
 
     expect((await server.api.get(`/guides/${guide.slug}`)).status).toBe(404);
+  });
+
+  test('hides the packages', async () => {
+    const { guide, tripPackage } = await createBookableSlot(server);
+
+    await guide.api.delete('/me').expect(204);
+
     expect((await server.api.get(`/packages/${tripPackage.id}`)).status).toBe(404);
     expect((await server.api.get('/packages')).body.items).toEqual([]);
   });

@@ -92,12 +92,19 @@ describe('content', () => {
 });
 
 describe('accounts', () => {
-  test('signs out and hides a suspended guide', async () => {
+  test('signs out a suspended guide', async () => {
     const guide = await createGuide(server);
 
     await runModerate('suspend', guide.email);
 
     expect((await guide.api.get('/me')).status).toBe(401);
+  });
+
+  test('hides a suspended guide', async () => {
+    const guide = await createGuide(server);
+
+    await runModerate('suspend', guide.email);
+
     expect(await readProfileStatus(guide)).toBe(404);
   });
 

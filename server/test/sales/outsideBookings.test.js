@@ -19,21 +19,33 @@ function postAtLocalTime({ guide, tripPackage }, localDate, localTime, overrides
 }
 
 describe('on an existing slot', () => {
-  test('confirms the booking and takes its seats', async () => {
+  test('confirms the booking', async () => {
     const fixture = await createBookableSlot(server);
 
     const booking = await createOutsideBooking(fixture);
 
     expect(booking).toMatchObject({ source: 'outside', status: 'confirmed', due_cents: 10000 });
+  });
+
+  test('takes its seats', async () => {
+    const fixture = await createBookableSlot(server);
+
+    await createOutsideBooking(fixture);
+
     expect((await readSlot(server, fixture.slot)).seats_left).toBe(2);
   });
 
-  test('paid writes a payment without external_id and does not call the gateway', async () => {
+  test('paid writes a payment without external_id', async () => {
     await createOutsideBooking(await createBookableSlot(server), { paid: true });
 
     expect(await server.queryRows('SELECT kind, amount_cents, external_id FROM payments')).toEqual([
       { kind: 'charge', amount_cents: 10000, external_id: null },
     ]);
+  });
+
+  test('paid does not call the gateway', async () => {
+    await createOutsideBooking(await createBookableSlot(server), { paid: true });
+
     expect(await listGatewayStatuses(server)).toEqual([]);
   });
 

@@ -30,13 +30,18 @@ async function createGuideWithPayments(paymentCount) {
   return guide;
 }
 
-test('is an attachment in UTF-8 that starts with a byte-order mark', async () => {
-  const { headers, body } = await downloadCsv((await createSale()).guide);
+test('is an attachment in UTF-8', async () => {
+  const { headers } = await downloadCsv((await createSale()).guide);
 
   expect(headers).toMatchObject({
     'content-type': 'text/csv; charset=utf-8',
     'content-disposition': 'attachment; filename=trailhand-sales-2027-01-03-to-2027-02-01.csv',
   });
+});
+
+test('starts with a byte-order mark', async () => {
+  const { body } = await downloadCsv((await createSale()).guide);
+
   expect([...body.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 

@@ -229,7 +229,7 @@ describe('POST /bookings', () => {
     expect(body.error.code).toBe('payment_incomplete');
   });
 
-  test('voids the authorization when the last seats go while the card page is open', async () => {
+  test('voids the authorization when the last seats are sold while the card page is open', async () => {
     const fixture = await createAuthorizedCheckout(server);
     await createConfirmedBooking(server, { slot: fixture.slot, party_size: 3 });
 

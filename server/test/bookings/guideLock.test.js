@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { withGuideLock } from '../../src/queries/transactions.js';
 import { createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
@@ -6,7 +6,7 @@ import { useTestServer } from '../support/server.js';
 const server = useTestServer({ DATABASE_POOL_SIZE: '3' });
 
 describe('withGuideLock', () => {
-  it('leaves a connection for other requests while many callers wait for one guide', async () => {
+  test('leaves a connection for other requests while many callers wait for one guide', async () => {
     const guide = await createGuide(server);
     let releaseLock;
     const lockRelease = new Promise((resolve) => (releaseLock = resolve));
@@ -21,7 +21,7 @@ describe('withGuideLock', () => {
     expect(response.status).toBe(200);
   });
 
-  it('serves the next caller after one fails to get a connection', async () => {
+  test('serves the next caller after one fails to get a connection', async () => {
     const guide = await createGuide(server);
     const unavailableDatabase = { connect: () => Promise.reject(new Error('connection refused')) };
 

@@ -10,20 +10,20 @@ import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
 
-function refund({ guide, booking }, amountCents, options) {
+function postRefund({ guide, booking }, amountCents, options) {
   return guide.api.post(`/bookings/${booking.id}/refund`, {
     amount_cents: amountCents,
     ...options,
   });
 }
 
-function cancel(user, booking, body) {
+function postCancellation(user, booking, body) {
   return user.api.post(`/bookings/${booking.id}/cancel`, body);
 }
 
 describe('refund', () => {
-  test('$30 of $100 gives partially_refunded and leaves the trip booked', async () => {
-    const { body } = await refund(await createConfirmedBooking(server), 3000).expect(200);
+  test('$30 of $100 gives partially_refunded and leaves the booking confirmed', async () => {
+    const { body } = await postRefund(await createConfirmedBooking(server), 3000).expect(200);
 
     expect(body).toMatchObject({
       status: 'partially_refunded',
@@ -35,7 +35,7 @@ describe('refund', () => {
   test('the whole amount gives refunded', async () => {
     const fixture = await createConfirmedBooking(server);
 
-    const { body } = await refund(fixture, 10000);
+    const { body } = await postRefund(fixture, 10000);
 
     expect(body.status).toBe('refunded');
   });
@@ -43,14 +43,14 @@ describe('refund', () => {
   test('the whole amount keeps the seats', async () => {
     const fixture = await createConfirmedBooking(server);
 
-    await refund(fixture, 10000).expect(200);
+    await postRefund(fixture, 10000).expect(200);
 
     expect((await readSlot(server, fixture.slot)).seats_left).toBe(2);
   });
 
   test('sent twice with one Idempotency-Key refunds once', async () => {
     const fixture = await createConfirmedBooking(server);
-    const sendRefund = () => refund(fixture, 3000).set('Idempotency-Key', 'key-1').expect(200);
+    const sendRefund = () => postRefund(fixture, 3000).set('Idempotency-Key', 'key-1').expect(200);
 
     await Promise.all([sendRefund(), sendRefund()]);
 
@@ -59,24 +59,24 @@ describe('refund', () => {
 
   test('returns 409 when an Idempotency-Key is reused for another amount', async () => {
     const fixture = await createConfirmedBooking(server);
-    await refund(fixture, 3000).set('Idempotency-Key', 'key-1');
+    await postRefund(fixture, 3000).set('Idempotency-Key', 'key-1');
 
-    const { body } = await refund(fixture, 2000).set('Idempotency-Key', 'key-1').expect(409);
+    const { body } = await postRefund(fixture, 2000).set('Idempotency-Key', 'key-1').expect(409);
 
     expect(body.error.code).toBe('idempotency_key_reused');
   });
 
   test('returns 409 for $71 after $30 of $100', async () => {
     const fixture = await createConfirmedBooking(server);
-    await refund(fixture, 3000);
+    await postRefund(fixture, 3000);
 
-    const { body } = await refund(fixture, 7100).expect(409);
+    const { body } = await postRefund(fixture, 7100).expect(409);
 
     expect(body.error.message).toBe('amount_cents 7100 exceeds the refundable balance 7000');
   });
 
-  test('is possible after the trip', async () => {
-    const { body } = await refund(await createCompletedBooking(server), 3000).expect(200);
+  test('is possible after the slot has ended', async () => {
+    const { body } = await postRefund(await createCompletedBooking(server), 3000).expect(200);
 
     expect(body.lifecycle_status).toBe('completed');
   });
@@ -91,7 +91,9 @@ describe('cancellation by the guide', () => {
   ])('with refund_cents %s gives %s', async (refundCents, expectedStatus) => {
     const { guide, booking } = await createConfirmedBooking(server);
 
-    const { body } = await cancel(guide, booking, { refund_cents: refundCents }).expect(200);
+    const { body } = await postCancellation(guide, booking, { refund_cents: refundCents }).expect(
+      200,
+    );
 
     expect(body).toMatchObject({ status: expectedStatus, lifecycle_status: 'cancelled' });
   });
@@ -100,7 +102,7 @@ describe('cancellation by the guide', () => {
     const { guide, booking, tripPackage } = await createConfirmedBooking(server);
     const slot = await createSlot(server, tripPackage, { starts_at: '2027-02-06T17:00:00Z' });
 
-    await cancel(guide, booking);
+    await postCancellation(guide, booking);
 
     expect((await readSlot(server, slot)).seats_available).toBe(4);
   });
@@ -108,7 +110,7 @@ describe('cancellation by the guide', () => {
   test('changes nothing when the refund exceeds the balance', async () => {
     const fixture = await createConfirmedBooking(server);
 
-    await cancel(fixture.guide, fixture.booking, { refund_cents: 10001 }).expect(409);
+    await postCancellation(fixture.guide, fixture.booking, { refund_cents: 10001 }).expect(409);
 
     expect(await readBooking(fixture)).toEqual(fixture.booking);
   });
@@ -116,7 +118,7 @@ describe('cancellation by the guide', () => {
   test('returns 409 for a completed booking', async () => {
     const { guide, booking } = await createCompletedBooking(server);
 
-    const { body } = await cancel(guide, booking).expect(409);
+    const { body } = await postCancellation(guide, booking).expect(409);
 
     expect(body.error.code).toBe('action_not_allowed');
   });
@@ -130,7 +132,7 @@ describe('cancellation by the client', () => {
     const { client, booking } = await createConfirmedBooking(server);
     server.clock.set(cancelledAt);
 
-    const { body } = await cancel(client, booking).expect(200);
+    const { body } = await postCancellation(client, booking).expect(200);
 
     expect(body.refunded_cents).toBe(expectedRefundCents);
   });
@@ -139,25 +141,25 @@ describe('cancellation by the client', () => {
     const { client, booking } = await createConfirmedBooking(server);
     server.clock.set('2027-02-06T10:00:00Z');
 
-    const { body } = await cancel(client, booking, { refund_cents: 10000 }).expect(409);
+    const { body } = await postCancellation(client, booking, { refund_cents: 10000 }).expect(409);
 
     expect(body.error).toMatchObject({ code: 'refund_changed', details: { refund_cents: 0 } });
   });
 
-  test('returns 409 once the trip has started', async () => {
+  test('returns 409 once the slot has started', async () => {
     const { client, booking } = await createConfirmedBooking(server);
     server.clock.set(booking.starts_at);
 
-    expect((await cancel(client, booking)).status).toBe(409);
+    expect((await postCancellation(client, booking)).status).toBe(409);
   });
 
-  test('refunds in full until the start once the guide has moved the trip', async () => {
+  test('refunds in full until the start once the guide has moved the booking', async () => {
     const { client, guide, booking, tripPackage } = await createConfirmedBooking(server);
     const slot = await createSlot(server, tripPackage, { starts_at: '2027-02-07T16:00:00Z' });
     await guide.api.post(`/bookings/${booking.id}/reschedule`, { slot_id: slot.id });
     server.clock.set('2027-02-07T15:00:00Z');
 
-    const { body } = await cancel(client, booking);
+    const { body } = await postCancellation(client, booking);
 
     expect(body.refunded_cents).toBe(10000);
   });
@@ -184,7 +186,7 @@ describe("an outside booking's payments", () => {
   });
 
   test('a refund leaves nothing due', async () => {
-    const { body } = await refund(await createOutsideFixture(server, { paid: true }), 3000);
+    const { body } = await postRefund(await createOutsideFixture(server, { paid: true }), 3000);
 
     expect(body).toMatchObject({ status: 'partially_refunded', due_cents: 0 });
   });
@@ -192,7 +194,7 @@ describe("an outside booking's payments", () => {
   test('a correction makes the amount due again', async () => {
     const fixture = await createOutsideFixture(server, { paid: true });
 
-    const { body } = await refund(fixture, 3000, { is_correction: true });
+    const { body } = await postRefund(fixture, 3000, { is_correction: true });
 
     expect(body).toMatchObject({ status: 'confirmed', due_cents: 3000 });
   });

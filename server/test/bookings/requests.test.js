@@ -11,11 +11,11 @@ import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
 
-function approve({ guide, booking }) {
+function approveBooking({ guide, booking }) {
   return guide.api.post(`/bookings/${booking.id}/approve`);
 }
 
-function decline({ guide, booking }, body) {
+function declineBooking({ guide, booking }, body) {
   return guide.api.post(`/bookings/${booking.id}/decline`, body);
 }
 
@@ -63,7 +63,7 @@ describe('approve', () => {
   test('confirms the booking as paid', async () => {
     const fixture = await createPendingBooking(server);
 
-    const { body } = await approve(fixture).expect(200);
+    const { body } = await approveBooking(fixture).expect(200);
 
     expect(body).toMatchObject({ status: 'confirmed', paid_cents: 10000 });
   });
@@ -71,7 +71,7 @@ describe('approve', () => {
   test('turns the held seats into booked ones', async () => {
     const fixture = await createPendingBooking(server);
 
-    await approve(fixture).expect(200);
+    await approveBooking(fixture).expect(200);
 
     expect(await readSlot(server, fixture.slot)).toMatchObject({ seats_left: 2, seats_held: 0 });
   });
@@ -79,7 +79,7 @@ describe('approve', () => {
   test("returns 404 to the booking's client", async () => {
     const fixture = await createPendingBooking(server);
 
-    const response = await approve({ ...fixture, guide: fixture.client });
+    const response = await approveBooking({ ...fixture, guide: fixture.client });
 
     expect(response.status).toBe(404);
   });
@@ -88,17 +88,17 @@ describe('approve', () => {
     const fixture = await createPendingBooking(server);
     server.clock.advance(48 * HOUR_MS);
 
-    const { body } = await approve(fixture).expect(409);
+    const { body } = await approveBooking(fixture).expect(409);
 
     expect(body.error.code).toBe('request_expired');
   });
 
   test('captures $120 in total when a second request follows a declined one', async () => {
     const first = await createPendingBooking(server, { packageOverrides: { price_cents: 6000 } });
-    await decline(first);
+    await declineBooking(first);
     const { guide, client, slot } = first;
 
-    await approve(await createPendingBooking(server, { guide, client, slot }));
+    await approveBooking(await createPendingBooking(server, { guide, client, slot }));
 
     expect(await server.gateway.listPayments()).toMatchObject([
       { status: 'cancelled' },
@@ -111,7 +111,7 @@ describe('decline and withdraw', () => {
   test("declining ends the request with the guide's message", async () => {
     const fixture = await createPendingBooking(server);
 
-    const { body } = await decline(fixture, { message: 'Sorry' }).expect(200);
+    const { body } = await declineBooking(fixture, { message: 'Sorry' }).expect(200);
 
     expect(body).toMatchObject({ status: 'declined', guide_message: 'Sorry' });
   });
@@ -119,7 +119,7 @@ describe('decline and withdraw', () => {
   test('declining voids the authorization', async () => {
     const fixture = await createPendingBooking(server);
 
-    await decline(fixture).expect(200);
+    await declineBooking(fixture).expect(200);
 
     expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
   });
@@ -127,7 +127,7 @@ describe('decline and withdraw', () => {
   test('declining releases the seats', async () => {
     const fixture = await createPendingBooking(server);
 
-    await decline(fixture).expect(200);
+    await declineBooking(fixture).expect(200);
 
     expect((await readSlot(server, fixture.slot)).seats_available).toBe(4);
   });

@@ -11,7 +11,7 @@ import { useTestServer } from '../support/server.js';
 const server = useTestServer();
 const SUNDAY = { starts_at: '2027-02-07T16:00:00Z' };
 
-function reschedule({ guide, booking }, slot, options) {
+function postReschedule({ guide, booking }, slot, options) {
   return guide.api.post(`/bookings/${booking.id}/reschedule`, { slot_id: slot.id, ...options });
 }
 
@@ -25,7 +25,7 @@ test('moves the seats of a party of 2', async () => {
   const fixture = await createConfirmedBooking(server);
   const targetSlot = await createSlot(server, fixture.tripPackage, SUNDAY);
 
-  await reschedule(fixture, targetSlot).expect(200);
+  await postReschedule(fixture, targetSlot).expect(200);
 
   expect((await readSlot(server, fixture.slot)).seats_left).toBe(4);
   expect((await readSlot(server, targetSlot)).seats_left).toBe(2);
@@ -35,7 +35,7 @@ test('makes no new charge', async () => {
   const fixture = await createConfirmedBooking(server);
   const targetSlot = await createSlot(server, fixture.tripPackage, SUNDAY);
 
-  await reschedule(fixture, targetSlot).expect(200);
+  await postReschedule(fixture, targetSlot).expect(200);
 
   expect(await listGatewayStatuses(server)).toEqual(['captured']);
 });
@@ -44,7 +44,7 @@ test('changes nothing when the target has too few seats', async () => {
   const fixture = await createConfirmedBooking(server);
   const targetSlot = await createSlot(server, fixture.tripPackage, { ...SUNDAY, capacity: 1 });
 
-  const { body } = await reschedule(fixture, targetSlot).expect(409);
+  const { body } = await postReschedule(fixture, targetSlot).expect(409);
 
   expect(body.error.code).toBe('slot_full');
   expect(await readBooking(fixture)).toEqual(fixture.booking);
@@ -54,7 +54,7 @@ test("accepts a target that overlaps only the booking's own slot", async () => {
   const fixture = await createConfirmedBooking(server);
   const anHourLater = { starts_at: '2027-02-06T17:00:00Z' };
 
-  const { body } = await reschedule(
+  const { body } = await postReschedule(
     fixture,
     await createSlot(server, fixture.tripPackage, anHourLater),
   );
@@ -65,7 +65,7 @@ test("accepts a target that overlaps only the booking's own slot", async () => {
 test('warns when the target overlaps another booked slot', async () => {
   const fixture = await createConfirmedBooking(server);
 
-  const { body } = await reschedule(fixture, await createOverlappedTarget(fixture)).expect(409);
+  const { body } = await postReschedule(fixture, await createOverlappedTarget(fixture)).expect(409);
 
   expect(body.error).toMatchObject({ code: 'slot_conflict', details: { reason: 'overlap' } });
 });
@@ -74,7 +74,7 @@ test('accepts an overlap with ignore_conflicts', async () => {
   const fixture = await createConfirmedBooking(server);
   const targetSlot = await createOverlappedTarget(fixture);
 
-  const { body } = await reschedule(fixture, targetSlot, { ignore_conflicts: true });
+  const { body } = await postReschedule(fixture, targetSlot, { ignore_conflicts: true });
 
   expect(body.local_date).toBe('2027-02-07');
 });
@@ -83,7 +83,7 @@ test('returns 404 for a slot of another package', async () => {
   const fixture = await createConfirmedBooking(server);
   const targetSlot = await createSlot(server, await createPackage(server, fixture.guide), SUNDAY);
 
-  expect((await reschedule(fixture, targetSlot)).status).toBe(404);
+  expect((await postReschedule(fixture, targetSlot)).status).toBe(404);
 });
 
 test('returns 409 for a slot that has started', async () => {
@@ -92,7 +92,7 @@ test('returns 409 for a slot that has started', async () => {
     starts_at: '2027-01-30T16:00Z',
   });
 
-  const { body } = await reschedule(fixture, pastSlot).expect(409);
+  const { body } = await postReschedule(fixture, pastSlot).expect(409);
 
   expect(body.error.code).toBe('slot_started');
 });
@@ -102,7 +102,7 @@ test('retires the slot that only carried an outside booking', async () => {
   const localStart = { package_id: tripPackage.id, local_date: '2027-02-10', local_time: '14:00' };
   const booking = await createOutsideBooking({ guide }, localStart);
 
-  await reschedule({ guide, booking }, slot).expect(200);
+  await postReschedule({ guide, booking }, slot).expect(200);
 
   expect((await readSlot(server, { id: booking.slot_id })).status).toBe('retired');
 });

@@ -118,7 +118,7 @@ describe('GET /me/calendar/booked-dates', () => {
 });
 
 describe('GET /slots/:id', () => {
-  test('counts the guests, the checked-in people and the amount due', async () => {
+  test('totals the party sizes and the amount due', async () => {
     const { guide, slot, booking } = await createConfirmedBooking(server);
     await createCashBooking({ guide, slot }, { paid: false });
     await guide.api.put(`/bookings/${booking.id}/attendance`, { attendance: 'checked_in' });

@@ -169,7 +169,7 @@ describe('cancelling under gateway faults', () => {
     },
   );
 
-  test('refunds a checkout whose capture lands after the cancellation', async () => {
+  test('refunds a checkout whose capture completes after the cancellation', async () => {
     const fixture = await createCapturingCheckout(server);
     await cancelSlot(fixture).expect(200);
 
@@ -180,7 +180,7 @@ describe('cancelling under gateway faults', () => {
     expect((await readCancellation(fixture)).payment_in_progress_count).toBe(0);
   });
 
-  test('refunds an approved request whose capture lands after the cancellation', async () => {
+  test('refunds an approved request whose capture completes after the cancellation', async () => {
     const fixture = await createPendingBooking(server);
     server.gateway.injectFault('capturePayment', { kind: 'pending' });
     await fixture.guide.api.post(`/bookings/${fixture.booking.id}/approve`);
@@ -230,7 +230,7 @@ describe('cancelling a day', () => {
     expect((await readSlot(server, slot)).seats_available).toBe(4);
   });
 
-  test('leaves alone a slot that has started', async () => {
+  test('skips a slot that has started', async () => {
     const fixture = await createBookedDay();
     server.clock.set(fixture.slot.starts_at);
 

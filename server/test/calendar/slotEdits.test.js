@@ -129,7 +129,7 @@ describe('an edited slot and its schedule rule', () => {
     expect(await fixture.listSaturdaySlots()).toMatchObject([{ local_time: '13:00' }]);
   });
 
-  test('a slot with its own capacity outlives its rule', async () => {
+  test('a slot with its own capacity remains after its rule is removed', async () => {
     const fixture = await createRuleSlot();
     await patchSlot(fixture, { capacity: 6 }).expect(200);
 

@@ -11,7 +11,7 @@ function postMessage({ guide, slot }, message = 'Bring a warm layer') {
 }
 
 describe('POST /slots/:id/messages', () => {
-  test('emails app clients and outside guests with an email', async () => {
+  test('emails app clients and outside clients with an email', async () => {
     const fixture = await createConfirmedBooking(server);
     await createCashBooking(fixture, { client_email: 'eli@trailhand.test' });
 
@@ -24,7 +24,7 @@ describe('POST /slots/:id/messages', () => {
     );
   });
 
-  test('returns the guests with only a phone number', async () => {
+  test('returns the clients with only a phone number', async () => {
     const fixture = await createConfirmedBooking(server);
     await createCashBooking(fixture);
 

@@ -81,7 +81,7 @@ describe('POST /time-blocks', () => {
     expect(body.slots[0].unavailable_reason).toBe('blocked');
   });
 
-  test('returns the bookings that stand inside it', async () => {
+  test('returns the bookings inside it', async () => {
     const { guide, booking } = await createConfirmedBooking(server);
 
     const block = await createTimeBlock(guide);

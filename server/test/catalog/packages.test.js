@@ -64,9 +64,10 @@ describe('creating', () => {
 
   test('creates one package for a repeated Idempotency-Key', async () => {
     const guide = await createGuide(server);
-    const send = () => guide.api.post('/packages', buildPackageInput()).set('Idempotency-Key', 'a');
+    const sendRequest = () =>
+      guide.api.post('/packages', buildPackageInput()).set('Idempotency-Key', 'a');
 
-    const [first, second] = await Promise.all([send(), send()]);
+    const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
 
     expect(second.body.id).toBe(first.body.id);
   });

@@ -63,7 +63,7 @@ describe('a rule edit', () => {
     ['blocked', 'instant', ({ editSlot }) => editSlot({ status: 'blocked' })],
     ['edited', 'instant', ({ editSlot }) => editSlot({ capacity: 2 })],
     ['past', 'instant', () => server.clock.advance(7 * DAY_MS)],
-  ])('leaves a %s slot alone', async (state, bookingMode, enterState) => {
+  ])('keeps a %s slot', async (state, bookingMode, enterState) => {
     const schedule = await createSchedule({ booking_mode: bookingMode });
     await enterState(schedule);
 

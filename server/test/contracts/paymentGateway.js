@@ -7,7 +7,7 @@ const RETURN_URL = 'https://trailhand.test/payment-return';
  * Declares the tests that every PaymentGateway must pass; see docs/adapters.md.
  * @param {() => { gateway: object, completeOnboarding: (accountId: string) => Promise<void>,
  *   submitCard: (paymentId: string, card: 'success' | 'declined') => Promise<void> }} getHarness
- *   Gives the adapter, and stands in for the person on the processor's pages.
+ *   Gives the adapter, and simulates the user of the processor's pages.
  */
 export function testPaymentGatewayContract(getHarness) {
   const getGateway = () => getHarness().gateway;

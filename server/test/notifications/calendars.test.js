@@ -64,7 +64,7 @@ describe('the guide’s feed', () => {
   test.each([
     [29, 1],
     [30, 0],
-  ])('%i days after a trip has %i events', async (dayCount, expectedEventCount) => {
+  ])('%i days after a booking has %i events', async (dayCount, expectedEventCount) => {
     const { guide } = await createCompletedBooking(server);
 
     server.clock.advance(dayCount * DAY_MS);

@@ -115,7 +115,7 @@ describe('emails', () => {
     expect(text).toContain(`View booking: https://trailhand.test/b/${booking.id}`);
   });
 
-  test('attaches the trip to a confirmation as an .ics file', async () => {
+  test('attaches the booking to a confirmation as an .ics file', async () => {
     const { client } = await createConfirmedBooking(server);
 
     const { attachments } = await receiveEmail(server, client.email);

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { queueBookingReminders } from '../../src/services/reminders.js';
 import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
-import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
+import { listNotificationsOfType } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -99,14 +99,14 @@ describe('the 24-hour reminder', () => {
     expect(await listReminders(client)).toEqual([]);
   });
 
-  test('is not emailed when the trip is cancelled during an SMTP outage', async () => {
+  test('is not emailed when the booking is cancelled during an SMTP outage', async () => {
     const fixture = await createConfirmedBooking(server);
     server.mailbox.isFailing = true;
     await runJobsAt(DAY_BEFORE_SATURDAY);
     await cancelAsGuide(fixture);
 
     server.mailbox.isFailing = false;
-    await receiveEmail(server, fixture.client.email);
+    await server.runQueuedJobs();
 
     const subjects = server.mailbox.messages.map(({ subject }) => subject);
     expect(subjects).toContain('Your trip is cancelled · Emerald Lake by kayak');

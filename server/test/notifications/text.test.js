@@ -139,7 +139,7 @@ describe('to the guide', () => {
     ]);
   });
 
-  test('mentions no payment for a free trip', async () => {
+  test('mentions no payment for a free package', async () => {
     const { guide } = await createConfirmedBooking(server, {
       packageOverrides: { price_cents: 0 },
     });

@@ -18,7 +18,7 @@ const sharedOperations = Object.keys(SHARED_REQUESTS).map((operationId) =>
   OPERATIONS.find((operation) => operation.operationId === operationId),
 );
 
-const STRANGERS = [
+const UNRELATED_USERS = [
   ['another client', () => createClient(server, { display_name: 'Eve' })],
   ['another guide', () => createGuide(server, { display_name: 'Eve', phone: '+14065550199' })],
 ];
@@ -34,14 +34,20 @@ function listPrivateValues({ guide, client, confirmed, outside, feedToken }) {
   ];
 }
 
-/** Sends each operation in turn, and lists the ids of those whose response matches. */
-async function findOperations(api, operations, marketplace, isMatch) {
-  const operationIds = [];
+/** Sends the operations in order, and returns `{ operationId, response }` for each. */
+async function sendOperations(api, operations, marketplace) {
+  const results = [];
   for (const operation of operations) {
     const response = await sendRequest(api, operation, buildRequest(operation, marketplace));
-    if (isMatch(response)) operationIds.push(operation.operationId);
+    results.push({ operationId: operation.operationId, response });
   }
-  return operationIds;
+  return results;
+}
+
+/** Lists the ids of the operations whose response matches. */
+async function findOperations(api, operations, marketplace, isMatch) {
+  const results = await sendOperations(api, operations, marketplace);
+  return results.filter(({ response }) => isMatch(response)).map(({ operationId }) => operationId);
 }
 
 function findLeakingOperations(api, operations, marketplace) {
@@ -92,10 +98,10 @@ describe('a visitor', () => {
   });
 });
 
-describe.each(STRANGERS)('%s', (description, createStranger) => {
+describe.each(UNRELATED_USERS)('%s', (description, createUnrelatedUser) => {
   test("is refused every operation on someone else's resource", async () => {
     const marketplace = await createMarketplace(server);
-    const { api } = await createStranger();
+    const { api } = await createUnrelatedUser();
 
     const isAccepted = ({ status }) => ![403, 404].includes(status);
 
@@ -104,17 +110,17 @@ describe.each(STRANGERS)('%s', (description, createStranger) => {
 
   test("changes nothing by trying someone else's resources", async () => {
     const marketplace = await createMarketplace(server);
-    const { api } = await createStranger();
+    const { api } = await createUnrelatedUser();
     const expectedData = await readBookingData();
 
-    await findOperations(api, ownedOperations, marketplace, () => false);
+    await sendOperations(api, ownedOperations, marketplace);
 
     expect(await readBookingData()).toEqual(expectedData);
   });
 
   test("reads no one else's private values from the other operations", async () => {
     const marketplace = await createMarketplace(server);
-    const { api } = await createStranger();
+    const { api } = await createUnrelatedUser();
 
     expect(await findLeakingOperations(api, sharedOperations, marketplace)).toEqual([]);
   });
@@ -123,7 +129,7 @@ describe.each(STRANGERS)('%s', (description, createStranger) => {
 test('no log line holds a token, a password or a contact', async () => {
   const marketplace = await createMarketplace(server);
   await server.api.get(`/calendar-feeds/${marketplace.feedToken}/bookings.ics`).expect(200);
-  await findOperations(marketplace.guide.api, sharedOperations, marketplace, () => false);
+  await sendOperations(marketplace.guide.api, sharedOperations, marketplace);
   await server.runDueJobs();
 
   const log = server.logLines.join('');

@@ -16,7 +16,7 @@ function buildRules(startTime) {
 }
 
 /** One guide with three packages whose few, small slots overlap, so that commands collide. */
-async function createWorld() {
+async function createFixture() {
   const guide = await createGuide(server);
   const packages = [
     await publishPackage(guide, { schedule_rules: buildRules('09:00') }),
@@ -63,15 +63,15 @@ function createBookingCommand(action, statuses, buildBody = () => ({})) {
 
 const COMMANDS = {
   async book({ clients }, { index, size }) {
-    const fixture = {
+    const party = {
       client: pickItem(clients, size),
       slot: await pickSlot(index),
       party_size: size,
     };
-    const response = await postCheckout(server, fixture);
+    const response = await postCheckout(server, party);
     if (response.status !== 201) return response;
     await submitCard(server, response.body, 'success');
-    return postBooking({ ...fixture, checkout: response.body });
+    return postBooking({ ...party, checkout: response.body });
   },
   async addOutsideBooking({ guide }, { index, size }) {
     const { id } = await pickSlot(index);
@@ -106,11 +106,11 @@ const COMMANDS = {
     const period = { start_date: date, start_time: '14:00', end_date: date, end_time: '15:00' };
     return guide.api.post('/time-blocks', period);
   },
-  async runJobs(world, { size }) {
+  async runJobs(fixture, { size }) {
     server.clock.advance([0, 20 * MINUTE_MS, 49 * HOUR_MS][size - 1]);
     await server.runRecurringJobs();
   },
-  settleGateway: (world, { size }) => server.gateway.settlePending({ isSuccessful: size > 1 }),
+  settleGateway: (fixture, { size }) => server.gateway.settlePending({ isSuccessful: size > 1 }),
 };
 
 const COMMAND_WEIGHTS = { book: 8, approve: 3, refund: 3, reschedule: 2, cancel: 2 };
@@ -139,13 +139,13 @@ const stepsArbitrary = fc.array(fc.array(commandArbitrary, { minLength: 1, maxLe
   maxLength: 15,
 });
 
-async function runCommand(world, { name, fault, ...parameters }) {
+async function runCommand(fixture, { name, fault, ...parameters }) {
   if (fault) server.gateway.injectFault(fault.methodName, fault);
-  const response = await COMMANDS[name](world, parameters);
+  const response = await COMMANDS[name](fixture, parameters);
   expect(response?.status, name).not.toBe(500);
 }
 
-async function recover() {
+async function settleAllPayments() {
   server.gateway.clearFaults();
   await server.gateway.settlePending();
   // The second pass sends the refunds that the first one's captures caused.
@@ -156,12 +156,12 @@ async function recover() {
 test('seats, ledger and authorizations stay consistent through random commands and faults', async () => {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     await server.reset();
-    const world = await createWorld();
+    const fixture = await createFixture();
     for (const commands of steps) {
-      await Promise.all(commands.map((command) => runCommand(world, command)));
+      await Promise.all(commands.map((command) => runCommand(fixture, command)));
       server.clock.advance(1000);
     }
-    await recover();
+    await settleAllPayments();
 
     expect(await findInvariantViolations(server)).toEqual({});
   });

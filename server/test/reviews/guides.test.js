@@ -5,7 +5,8 @@ import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
 
-const endorse = (endorser, endorsee) => endorser.api.put(`/guides/${endorsee.slug}/endorsement`);
+const endorseGuide = (endorser, endorsee) =>
+  endorser.api.put(`/guides/${endorsee.slug}/endorsement`);
 
 async function readProfile(viewer, guide) {
   return (await viewer.api.get(`/guides/${guide.slug}`).expect(200)).body;
@@ -14,7 +15,7 @@ async function readProfile(viewer, guide) {
 describe('the public profile', () => {
   test('holds the packages, reviews and endorsers', async () => {
     const { guide } = await createReview(server);
-    await endorse(await createGuide(server, { display_name: 'Sam Whitaker' }), guide);
+    await endorseGuide(await createGuide(server, { display_name: 'Sam Whitaker' }), guide);
 
     expect(await readProfile(server, guide)).toMatchObject({
       display_name: 'Nora Lind',
@@ -78,16 +79,16 @@ describe('endorsements', () => {
 
   test('counts a repeated endorsement once', async () => {
     const [endorser, endorsee] = await createGuides(2);
-    await endorse(endorser, endorsee);
+    await endorseGuide(endorser, endorsee);
 
-    const { body } = await endorse(endorser, endorsee).expect(200);
+    const { body } = await endorseGuide(endorser, endorsee).expect(200);
 
     expect(body).toEqual({ is_endorsed: true, endorsement_count: 1 });
   });
 
   test('withdraws an endorsement', async () => {
     const [endorser, endorsee] = await createGuides(2);
-    await endorse(endorser, endorsee);
+    await endorseGuide(endorser, endorsee);
 
     await endorser.api.delete(`/guides/${endorsee.slug}/endorsement`).expect(200);
 
@@ -100,13 +101,13 @@ describe('endorsements', () => {
   test("refuses the guide's own profile", async () => {
     const guide = await createGuide(server);
 
-    const { body } = await endorse(guide, guide).expect(409);
+    const { body } = await endorseGuide(guide, guide).expect(409);
 
     expect(body.error.code).toBe('self_endorsement');
   });
 
   test('refuses a user without a guide profile', async () => {
-    await endorse(await createClient(server), await createGuide(server)).expect(403);
+    await endorseGuide(await createClient(server), await createGuide(server)).expect(403);
   });
 
   test('counts correctly when four guides endorse each other at once', async () => {
@@ -116,7 +117,7 @@ describe('endorsements', () => {
       guides.flatMap((endorser) =>
         guides
           .filter((guide) => guide !== endorser)
-          .map((endorsee) => endorse(endorser, endorsee).expect(200)),
+          .map((endorsee) => endorseGuide(endorser, endorsee).expect(200)),
       ),
     );
 

@@ -36,7 +36,7 @@ async function readRefusalDetails(user) {
 }
 
 describe('refusal', () => {
-  test('names the client’s upcoming trip', async () => {
+  test('names the client’s upcoming booking', async () => {
     const { client } = await createConfirmedBooking(server);
 
     expect(await readRefusalDetails(client)).toEqual({

@@ -63,7 +63,7 @@ describe('party_size', () => {
     expect(body.error).toMatchObject({ code: 'slot_full', details: { seats_available: 3 } });
   });
 
-  test("does not conflict with the booking's own private trip", async () => {
+  test("does not conflict with the booking's own private slot", async () => {
     const fixture = await createOutsideFixture(server, {}, { pricing_unit: 'group' });
 
     expect((await patchBooking(fixture, { party_size: 3 })).status).toBe(200);

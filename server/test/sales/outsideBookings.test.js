@@ -110,7 +110,7 @@ describe('at a local date and time', () => {
     expect((await readSlot(server, { id: body.slot_id })).unavailable_reason).toBe('not_on_sale');
   });
 
-  test('completes a past trip at once', async () => {
+  test('completes a past booking at once', async () => {
     const fixture = await createBookableSlot(server);
 
     const { body } = await postAtLocalTime(fixture, '2026-08-15', '09:00').expect(201);
@@ -118,7 +118,7 @@ describe('at a local date and time', () => {
     expect(body.status).toBe('completed');
   });
 
-  test('leaves no slot behind when it is refused', async () => {
+  test('inserts no slot when it is refused', async () => {
     const fixture = await createBookableSlot(server);
 
     await postAtLocalTime(fixture, '2027-02-10', '14:30', { party_size: 5 }).expect(409);
@@ -235,7 +235,7 @@ describe('contact details', () => {
   test.each([
     ['an upcoming', '2027-02-10', 1],
     ['a past', '2027-01-10', 0],
-  ])('%s trip on %s sends %i confirmations', async (description, localDate, expectedCount) => {
+  ])('%s booking on %s sends %i confirmations', async (description, localDate, expectedCount) => {
     const fixture = await createBookableSlot(server);
     await postAtLocalTime(fixture, localDate, '09:00', { client_email: 'eli@example.com' });
 

@@ -173,7 +173,7 @@ describe('amounts due', () => {
     expect((await readSales(fixture)).due).toEqual({ totals: [], bookings: [] });
   });
 
-  test('are paged, earliest trip first', async () => {
+  test('are paged, earliest start first', async () => {
     const { guide, tripPackage } = await createBookableSlot(server);
     for (const localDate of ['2027-02-10', '2027-01-10', '2027-03-10']) {
       const localStart = { package_id: tripPackage.id, local_date: localDate, local_time: '09:00' };

@@ -6,7 +6,9 @@ import { startWorker } from './jobs/worker.js';
 
 const IDLE_CONNECTION_SWEEP_MS = 100;
 
-/** Serves `app` and runs the jobs. The returned function finishes the work in progress and stops. */
+/**
+ * Serves `app` and runs the jobs. The returned function finishes the work in progress and stops.
+ */
 export async function startServer(app, context) {
   const httpServer = createHttpServer(app).listen(context.config.port, context.config.host);
   await once(httpServer, 'listening');

@@ -8,7 +8,9 @@ import { GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const SEARCH_DAY_COUNT = 14;
 
-/** Gives the featured guide a blocked evening tomorrow and a blocked slot, both clear of bookings. */
+/**
+ * Gives the featured guide a blocked evening tomorrow and a blocked slot, both clear of bookings.
+ */
 export async function seedCalendar(context) {
   const guide = await findUserByEmail(context.database, GUIDE_LOGIN_EMAIL);
   const timeZone = await getGuideTimeZone(context.database, guide.id);

@@ -9,7 +9,9 @@ import { seedReviews } from './reviews.js';
 
 const HISTORY_MS = 45 * DAY_MS;
 
-/** Each step rewinds the clock, so the order of insertion, which the Inbox follows, is not by time. */
+/**
+ * Each step rewinds the clock, so the order of insertion, which the Inbox follows, is not by time.
+ */
 async function renumberNotifications({ database }) {
   await database.query(
     `WITH deleted AS (DELETE FROM notifications RETURNING *)

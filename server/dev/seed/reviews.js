@@ -12,7 +12,9 @@ import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const REVIEW_DELAY_MS = 5 * HOUR_MS;
 
-/** Leaves out Jo's latest booking and Nora's three latest, so that both logins have some to act on. */
+/**
+ * Leaves out Jo's latest booking and Nora's three latest, so that both logins have some to act on.
+ */
 function listBookingsToReview(database) {
   return queryRows(
     database,

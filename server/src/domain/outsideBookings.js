@@ -2,7 +2,9 @@ import { normalizeOptionalEmail, normalizePhone } from './contacts.js';
 import { createConflictError, createFieldError } from './errors.js';
 import { calculateTotal, getRefundableCents, MAX_TOTAL_CENTS } from './pricing.js';
 
-/** The client's columns from a request body. An absent field stays undefined; an empty one is null. */
+/**
+ * The client's columns from a request body. An absent field stays undefined; an empty one is null.
+ */
 export function normalizeClientFields(input, phoneRegion) {
   return {
     client_name: input.client_name,

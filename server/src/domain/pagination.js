@@ -40,7 +40,9 @@ export function decodeCursor(cursor, valueTypes) {
   return values;
 }
 
-/** Builds `{ items, next_cursor }` from up to `limit + 1` rows; the extra row proves a next page. */
+/**
+ * Builds `{ items, next_cursor }` from up to `limit + 1` rows; the extra row proves a next page.
+ */
 export function createPage(rows, limit, { getCursorValues, serializeRow }) {
   const pageRows = rows.slice(0, limit);
   return {

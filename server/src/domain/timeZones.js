@@ -1,6 +1,7 @@
 import findTimeZone from '@photostructure/tz-lookup';
 
-// PostgreSQL reads a bare name such as CET as a fixed offset, and Intl as a zone with clock changes.
+// PostgreSQL reads a bare name such as CET as a fixed offset, and Intl as a zone with clock
+// changes.
 const ZONE_NAME_PATTERN = /^([A-Z][a-z]+\/[\w/+-]+|UTC)$/;
 
 function getTimeZoneAt({ lat, lng }) {

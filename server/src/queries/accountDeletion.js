@@ -92,7 +92,9 @@ const ERASE_ACCOUNT_DATA = [
    WHERE id = $1`,
 ];
 
-/** Bookings, checkouts and payments stay, with amounts and package titles but no person's details. */
+/**
+ * Bookings, checkouts and payments stay, with amounts and package titles but no person's details.
+ */
 export async function erasePersonalData(connection, userId) {
   for (const statement of [...ERASE_BOOKING_DATA, ...ERASE_GUIDE_DATA, ...ERASE_ACCOUNT_DATA]) {
     await connection.query(statement, [userId]);

@@ -11,7 +11,10 @@ export function findReview(connection, reviewId) {
   return queryRow(connection, `${SELECT_REVIEWS} WHERE reviews.id = $1`, [reviewId]);
 }
 
-/** Lists a guide's reviews, newest first, without hidden ones or those of users whom the viewer blocked. */
+/**
+ * Lists a guide's reviews, newest first, without hidden ones or those of users whom the viewer
+ * blocked.
+ */
 export function listGuideReviews(connection, guideId, { viewerId, rating, after, limit }) {
   const [beforeCreatedAt, beforeId] = after;
   return queryRows(

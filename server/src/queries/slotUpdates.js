@@ -45,7 +45,8 @@ export async function listOccupiedSlotIds(connection, packageId, now) {
  * rule_starts_at moves to the same local time there, so that its rule does not generate it again.
  */
 export async function updateSlotTimeZones(connection, guideId, timeZone, now) {
-  // The unique index is checked row by row, so the old values are cleared before any new one is set.
+  // The unique index is checked row by row, so the old values are cleared before any new one is
+  // set.
   const movedSlots = await queryRows(
     connection,
     `UPDATE slots SET time_zone = $2, rule_starts_at = NULL

@@ -1,6 +1,8 @@
 const statementNamesByText = new Map();
 
-/** For SQL that is composed of optional parts: `bind(value, type)` returns the value's placeholder. */
+/**
+ * For SQL that is composed of optional parts: `bind(value, type)` returns the value's placeholder.
+ */
 export function createParameters() {
   const values = [];
   return { values, bind: (value, type) => `$${values.push(value)}::${type}` };

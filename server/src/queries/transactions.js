@@ -31,8 +31,8 @@ export async function withTransaction(database, action) {
  * and regeneration for one guide. `action` must not call the gateway or use another connection.
  */
 export async function withGuideLock(database, guideId, action) {
-  // Only one caller at a time waits for the row. The others wait without a connection, so a burst of
-  // requests for one guide cannot exhaust the pool.
+  // Only one caller at a time waits for the row. The others wait without a connection, so a burst
+  // of requests for one guide cannot exhaust the pool.
   const releaseMutex = await acquireMutex(guideId);
   return withTransaction(database, async (connection) => {
     const guideProfile = await queryRow(connection, {

@@ -15,9 +15,9 @@ import { queueNotification } from './notifications.js';
 import { settleBookings } from './settlement.js';
 
 /**
- * Each action takes a request: `{ user, bookingId, input, idempotency }`. This runs its change under
- * the guide's lock and at most once per key, and then makes the gateway calls that the change needs.
- * Returns the id that `change` returned, or else the booking's.
+ * Each action takes a request: `{ user, bookingId, input, idempotency }`. This runs its change
+ * under the guide's lock and at most once per key, and then makes the gateway calls that the change
+ * needs. Returns the id that `change` returned, or else the booking's.
  */
 async function applyChange(context, { user, bookingId, idempotency }, requiredRole, change) {
   const { database, clock } = context;

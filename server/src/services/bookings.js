@@ -26,7 +26,10 @@ export async function getBooking({ config, database, clock }, user, bookingId) {
   return serializeBooking(config, booking, role, clock.now());
 }
 
-/** Requests come by expiry. Otherwise upcoming bookings come soonest first, then the rest latest first. */
+/**
+ * Requests come by expiry. Otherwise upcoming bookings come soonest first, then the rest latest
+ * first.
+ */
 export async function listBookings({ config, database, clock }, user, query) {
   const { role, status, limit } = query;
   const now = clock.now();

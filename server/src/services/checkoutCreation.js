@@ -61,7 +61,9 @@ async function openCheckout(connection, user, input, now) {
   return (await insertCheckout(connection, checkout)).id;
 }
 
-/** The checkout's id is the idempotency key, so a retry after a timeout creates no second payment. */
+/**
+ * The checkout's id is the idempotency key, so a retry after a timeout creates no second payment.
+ */
 async function createGatewayPayment({ config, paymentGateway }, checkout) {
   const input = {
     idempotencyKey: checkout.id,

@@ -1,4 +1,5 @@
-// The steps that write money records. Each runs in the caller's transaction, under the guide's lock.
+// The steps that write money records. Each runs in the caller's transaction, under the guide's
+// lock.
 
 import { createConflictError } from '../domain/errors.js';
 import { getRefundableCents } from '../domain/pricing.js';
@@ -17,7 +18,10 @@ export async function recordCharge({ clock }, connection, booking, amountCents) 
   await adjustBookingTotals(connection, booking.id, { paidCents: amountCents });
 }
 
-/** Records money returned. A correction takes back a payment that never happened, so it is due again. */
+/**
+ * Records money returned. A correction takes back a payment that never happened, so it is due
+ * again.
+ */
 export async function recordRefund({ clock }, connection, booking, refund) {
   const { amountCents, externalId, isCorrection } = refund;
   const payment = await insertPayment(connection, booking, {

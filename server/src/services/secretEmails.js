@@ -1,8 +1,8 @@
 import { ApiError } from '../domain/errors.js';
 
 /**
- * Sends an email that holds a code or a token, or throws a 503 error. It is sent during the request,
- * because a job's payload would store the secret in clear.
+ * Sends an email that holds a code or a token, or throws a 503 error. It is sent during the
+ * request, because a job's payload would store the secret in clear.
  */
 export async function sendSecretEmail({ mailer, logger }, message) {
   try {

@@ -1,5 +1,5 @@
-// Sends committed captures, voids and refunds to the gateway. A call that fails stays pending in the
-// database, and the recurring jobs retry it.
+// Sends committed captures, voids and refunds to the gateway. A call that fails stays pending in
+// the database, and the recurring jobs retry it.
 
 import { findBooking } from '../queries/bookings.js';
 import { listCheckoutsToReconcile } from '../queries/checkouts.js';
@@ -24,7 +24,9 @@ async function processConcurrently({ logger }, items, processItem) {
   await Promise.all(Array.from({ length: GATEWAY_CONCURRENCY }, drainQueue));
 }
 
-/** Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled. */
+/**
+ * Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled.
+ */
 export function waitForGateway(promise) {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);

@@ -1,5 +1,6 @@
-// Each query returns the rows that break one rule, once the gateway has settled and the jobs have run.
-// They are written from the base tables, independently of the code that maintains the counters.
+// Each query returns the rows that break one rule, once the gateway has settled and the jobs have
+// run. They are written from the base tables, independently of the code that maintains the
+// counters.
 const VIOLATION_QUERIES = {
   oversoldSlots: `
     SELECT slots.id FROM slots JOIN bookings ON bookings.slot_id = slots.id

@@ -5,7 +5,10 @@ import { createDevApp } from '../../dev/app.js';
 import { createFakeClock } from '../../dev/clock.js';
 import { createDevContext, readDevConfig } from '../../dev/context.js';
 
-/** Kills the process when a call has taken effect at the gateway and the database has no record of it. */
+/**
+ * Kills the process when a call has taken effect at the gateway and the database has no record of
+ * it.
+ */
 function killAfterGatewayCall(gateway, { methodName, callCount }) {
   const callMethod = gateway[methodName];
   let completedCallCount = 0;

@@ -1,6 +1,8 @@
 import request from 'supertest';
 
-/** `api.get(path, query)` and `api.post(path, body)` return supertest requests with the token set. */
+/**
+ * `api.get(path, query)` and `api.post(path, body)` return supertest requests with the token set.
+ */
 export function createApiClient(baseUrl, token) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const createRequest = (method, path) => request(baseUrl)[method](path).set(headers);

@@ -2,7 +2,9 @@ import { getProfileUrl } from '../../domain/urls.js';
 import { renderNotificationText } from '../notificationText.js';
 import { renderEmail } from './layout.js';
 
-/** Omits the booking's details and link: the author of an outside booking's review cannot read it. */
+/**
+ * Omits the booking's details and link: the author of an outside booking's review cannot read it.
+ */
 export function renderReviewReplyEmail(config, notification) {
   const { title, summary } = renderNotificationText(notification);
   return renderEmail({

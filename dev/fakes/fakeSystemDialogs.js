@@ -44,7 +44,6 @@ export const fakeShare = {
 
 export const fakeBrowser = {
   openPage: async (url) => window.open(url),
-  getReturnUrl: () => 'trailhand://return',
 
   /** Opens a popup, and resolves when the user closes it. */
   async openFlow(url) {
@@ -52,6 +51,5 @@ export const fakeBrowser = {
     while (popup && !popup.closed) {
       await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_INTERVAL_MS));
     }
-    return { hasReturned: false };
   },
 };

@@ -5,12 +5,8 @@ const {
   SEED_CLIENT_EMAIL,
   SEED_GUIDE_EMAIL,
 } = require('../support');
-const {
-  captureSheet,
-  captureWhenVisible,
-  openAccountRow,
-  pressButton,
-} = require('../support/steps');
+const { openAccountRow, pressButton } = require('../support/steps');
+const { captureSheet, captureWhenVisible } = require('./steps');
 
 test('sign-up', async ({ page, api, app }) => {
   const email = createEmail();

@@ -16,7 +16,8 @@ const {
   openCheckout,
   submitCard,
 } = require('../support/bookingSteps');
-const { captureSheet, captureWhenVisible, closeSheet, pressButton } = require('../support/steps');
+const { pressButton } = require('../support/steps');
+const { captureSheet, captureWhenVisible, closeSheet, LONG_TITLE } = require('./steps');
 
 const KAYAK_PACKAGE = {
   title: 'Hyalite Lake by kayak',
@@ -154,9 +155,11 @@ test('outside booking', async ({ page, api, app }) => {
 });
 
 test('long title', async ({ page, api, app }) => {
-  const title =
-    'A full day on the upper Gallatin by drift boat, with a riverside lunch and an evening caddis hatch';
-  const offer = await createOffer(api, { title, pricing_unit: 'group', price_cents: 125_000 });
+  const offer = await createOffer(api, {
+    title: LONG_TITLE,
+    pricing_unit: 'group',
+    price_cents: 125_000,
+  });
   await openCheckout({ page, app }, offer);
   await captureScreen(page, 'checkout-long-title');
 

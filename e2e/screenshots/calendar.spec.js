@@ -10,13 +10,8 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
-const {
-  captureSheet,
-  captureWhenVisible,
-  closeSheet,
-  holdResponses,
-  pressButton,
-} = require('../support/steps');
+const { pressButton } = require('../support/steps');
+const { captureAndCloseSheet, captureWhenVisible, closeSheet, holdResponses } = require('./steps');
 
 const LISBON = { lat: 38.72, lng: -9.14 };
 const KAYAK_TITLE = 'Hyalite Lake by kayak';
@@ -61,11 +56,6 @@ async function openBusyDay({ api, app, page }) {
   await app.open({ as: guide });
   await openCalendarDate(page, date);
   await expect(page.getByText('Eli Moss')).toBeVisible();
-}
-
-async function captureAndCloseSheet(page, buttonName, name) {
-  await captureSheet(page, buttonName, name);
-  await closeSheet(page);
 }
 
 test('the seeded calendar and its search', async ({ api, app, page }) => {

@@ -7,13 +7,9 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openPackageEditor, pickPhotos } = require('../support/catalog');
-const { captureFrom, openProfileRow } = require('../support/guideSteps');
-const { captureSheet, closeSheet, getButton } = require('../support/steps');
-
-async function captureAndCloseSheet(page, buttonName, name) {
-  await captureSheet(page, buttonName, name);
-  await closeSheet(page);
-}
+const { openProfileRow } = require('../support/guideSteps');
+const { getButton } = require('../support/steps');
+const { captureAndCloseSheet, captureFrom } = require('./steps');
 
 async function openGuideSetup(page, api, app, storage) {
   const user = await api.createUser({ name: 'Robin Ames', roles: ['guide'] });

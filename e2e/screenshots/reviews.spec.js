@@ -1,10 +1,8 @@
 const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = require('../support');
 const { openProfileRow } = require('../support/guideSteps');
 const { createPhoneInvite } = require('../support/reviewInvites');
-const { captureWhenVisible, closeSheet, getButton, pressButton } = require('../support/steps');
-
-const LONG_TITLE =
-  'Full-day backcountry fly fishing float on the Middle Fork of the Flathead, with a riverside barbecue';
+const { getButton, pressButton } = require('../support/steps');
+const { captureWhenVisible, closeSheet, LONG_TITLE } = require('./steps');
 
 async function createInvite(api) {
   const guide = await createGuide(api);

@@ -1,5 +1,6 @@
 const { test, captureScreen, SEED_GUIDE_EMAIL } = require('../support');
-const { captureWhenVisible, openAccountRow, pressButton } = require('../support/steps');
+const { openAccountRow, pressButton } = require('../support/steps');
+const { captureWhenVisible } = require('./steps');
 
 test('report and block', async ({ page, api, app }) => {
   await app.open({ as: await api.createUser(), path: '/g/nora-lind' });

@@ -8,10 +8,8 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
-const { captureFrom, openSales } = require('../support/guideSteps');
-
-const LONG_TITLE =
-  'Full-day backcountry fly fishing float on the Middle Fork of the Flathead, with a riverside lunch';
+const { openSales } = require('../support/guideSteps');
+const { captureFrom, LONG_TITLE } = require('./steps');
 
 /** Two currencies, a long title, and a slot that an unpaid booking overlaps. */
 async function createBusyGuide(api) {

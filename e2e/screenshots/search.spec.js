@@ -7,12 +7,11 @@ const {
   SEED_GUIDE_EMAIL,
   test,
 } = require('../support');
-const { getButton, holdResponses, pressButton } = require('../support/steps');
+const { getButton, pressButton } = require('../support/steps');
+const { holdResponses, LONG_TITLE } = require('./steps');
 
 const WHITEFISH = { latitude: 48.4, longitude: -114.31 };
 const SEARCH_URL_PATTERN = /\/packages(\?|$)/;
-const LONG_TITLE =
-  'Sunrise to sunset on the upper Flathead: rafting, fly fishing and a riverside dinner for the family';
 
 const getFirstCard = (page) => page.getByTestId('package-card').first();
 

@@ -7,7 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { isOutcomeUnknown } from '../lib/api/errors';
 import { listPageItems } from '../lib/pages';
@@ -42,7 +42,8 @@ export function useScreenQuery(options) {
 
 /**
  * `useScreenQuery` for an endpoint that returns `{ items, next_cursor }`. `fetchPage(cursor)`
- * receives undefined for the first page. The result adds `items` from all pages, and `firstPage`.
+ * receives undefined for the first page. The result adds `items` from all pages, `firstPage`, and
+ * `loadMore`, which fetches the next page unless a fetch is running.
  */
 export function usePagedQuery({ fetchPage, ...options }) {
   useRefetchOnFocus(options.queryKey);
@@ -52,10 +53,15 @@ export function usePagedQuery({ fetchPage, ...options }) {
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.next_cursor,
   });
-  const { data } = query;
+  const { data, hasNextPage, isFetching, fetchNextPage } = query;
   const items = useMemo(() => (data ? listPageItems(data) : []), [data]);
+  const loadMore = useCallback(() => {
+    if (hasNextPage && !isFetching) {
+      fetchNextPage();
+    }
+  }, [hasNextPage, isFetching, fetchNextPage]);
 
-  return { ...query, items, firstPage: data?.pages[0] };
+  return { ...query, items, firstPage: data?.pages[0], loadMore };
 }
 
 /**

@@ -1,23 +1,15 @@
 import { makeRedirectUri } from 'expo-auth-session';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 
-const getReturnUrl = () => makeRedirectUri({ scheme: 'trailhand', path: 'return' });
-
 /** The system browser, presented above the app. */
 export const browser = {
   openPage: (url) => openBrowserAsync(url),
 
-  /** Returns the app URL, `trailhand://return`, that ends `openFlow`. */
-  getReturnUrl,
-
   /**
-   * Opens `url` and resolves when the page redirects to `getReturnUrl()` or the user closes it.
-   * Neither result proves what happened on the page: read the state from the API afterwards.
-   *
-   * @returns {Promise<{ hasReturned: boolean }>}
+   * Opens `url` and resolves when the page redirects to `trailhand://return` or the user closes it.
+   * Neither proves what happened on the page: read the state from the API afterwards.
    */
   async openFlow(url) {
-    const result = await openAuthSessionAsync(url, getReturnUrl());
-    return { hasReturned: result.type === 'success' };
+    await openAuthSessionAsync(url, makeRedirectUri({ scheme: 'trailhand', path: 'return' }));
   },
 };

@@ -44,6 +44,14 @@ describe('Welcome', () => {
 
     expect(services.browser.openPage).toHaveBeenCalledWith(`${API_URL}/privacy`);
   });
+
+  test('opens the support page', async () => {
+    const { services } = await renderAsVisitor(WelcomeScreen);
+
+    await pressButton('Help and support');
+
+    expect(services.browser.openPage).toHaveBeenCalledWith(`${API_URL}/support`);
+  });
 });
 
 describe('VerifyCode', () => {

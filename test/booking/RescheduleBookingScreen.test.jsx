@@ -38,6 +38,15 @@ test('says what to do when the package has no other slot', async () => {
   expect(await screen.findByText(/^Add a departure from your Calendar/)).toBeOnTheScreen();
 });
 
+test('leads to the guest list when the package has no other slot', async () => {
+  const api = { 'GET /packages/package-1/slots': createPage([SLOT]) };
+  const { getLastNavigation } = await renderReschedule({}, api);
+
+  await pressButton('Guest list');
+
+  expect(getLastNavigation()).toEqual({ name: 'SlotBookings', params: { slotId: 'slot-1' } });
+});
+
 test('sends ignore_conflicts once the guide confirms a slot_conflict', async () => {
   const conflict = createErrorResponse(409, 'slot_conflict', { details: { reason: 'blocked' } });
   const { getRequests, hasGoneBack } = await renderReschedule(

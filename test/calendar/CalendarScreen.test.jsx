@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getWeekRange } from '../../src/lib/calendar';
 import { addDaysToDate } from '../../src/lib/dates';
 import CalendarScreen from '../../src/screens/guide/CalendarScreen';
-import { CLIENT_USER, createErrorResponse, renderScreen } from '../support';
+import { CLIENT_USER, createErrorResponse, pressButton, renderScreen } from '../support';
 import { createBooking, createSlot, TODAY } from './fixtures';
 import { renderCalendar } from './renderScreens';
 import { layOutWeekStrip, swipeToWeek } from './weekStrip';
@@ -30,6 +30,17 @@ test('Add booking passes the selected date', async () => {
   fireEvent.press(await screen.findByText('Add booking'));
 
   expect(getLastNavigation()).toEqual({ name: 'OutsideBooking', params: { date: TODAY } });
+});
+
+test('a time block keeps its typed reason when its sheet is closed', async () => {
+  await renderCalendar([]);
+  await pressButton('Block time');
+  fireEvent.changeText(await screen.findByLabelText(/^Reason/), 'Dentist');
+
+  await pressButton('Close');
+  await pressButton('Block time');
+
+  expect(await screen.findByLabelText(/^Reason/)).toHaveDisplayValue('Dentist');
 });
 
 test('a slot with 200 bookings renders 6 of them', async () => {

@@ -1,4 +1,9 @@
-import { clusterCards, getRegionAround, getRegionEdges } from '../../src/lib/mapRegions';
+import {
+  clusterCards,
+  getRegionAboveOverlay,
+  getRegionAround,
+  getRegionEdges,
+} from '../../src/lib/mapRegions';
 
 describe('getRegionAround', () => {
   test('ignores points far from the first', () => {
@@ -44,5 +49,25 @@ describe('clusterCards', () => {
     const region = { lat: 48, lng: -114, latDelta: span, lngDelta: span };
 
     expect(clusterCards(cards, region, { width: 390, height: 540 })).toHaveLength(expectedCount);
+  });
+});
+
+describe('getRegionAboveOverlay', () => {
+  const region = { lat: 0, lng: 0, latDelta: 4, lngDelta: 4 };
+  const mapSize = { width: 400, height: 400 };
+
+  test('centers a covered marker in the uncovered part of the map', () => {
+    const marker = { lat: -1, lng: 0.5 };
+
+    expect(getRegionAboveOverlay(marker, region, mapSize, 200)).toEqual({
+      lat: -2,
+      lng: 0.5,
+      latDelta: 4,
+      lngDelta: 4,
+    });
+  });
+
+  test('returns null for a marker above the overlay', () => {
+    expect(getRegionAboveOverlay({ lat: 1, lng: 0.5 }, region, mapSize, 200)).toBeNull();
   });
 });

@@ -143,10 +143,10 @@ export default function OutsideBookingScreen({ navigation, route }) {
   const profileQuery = useOwnGuideProfile();
   const { Content, titleKey } = selectVariant({ bookingId, slotId });
 
-  const { hasNextPage, isFetching, isError, fetchNextPage } = packagesQuery;
+  const { hasNextPage, isError, loadMore } = packagesQuery;
   useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+    if (hasNextPage && !isError) loadMore();
+  }, [hasNextPage, isError, loadMore]);
 
   function renderContent(profile) {
     const editorProps = { navigation, profile, packages: packagesQuery.items };

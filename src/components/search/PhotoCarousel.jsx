@@ -9,8 +9,6 @@ import Badge from '../Badge';
 import CoverImage from '../CoverImage';
 
 const SWIPE_THRESHOLD = 10;
-// The default snap mode returns a slow drag to its first photo. This moves a flick about one photo.
-const SNAP_MOMENTUM = 0.15;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
 /** Leaves vertical drags to the screen's scroll view. */
@@ -86,8 +84,6 @@ export default function PhotoCarousel({
               renderItem={renderPhoto}
               defaultIndex={initialIndex}
               loop={false}
-              snapMode="nearest"
-              snapMomentum={SNAP_MOMENTUM}
               itemSize={size.width}
               renderWindowSize={3}
               onSnapToItem={setPhotoIndex}

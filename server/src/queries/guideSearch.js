@@ -22,7 +22,6 @@ export function listDirectoryGuides(connection, search) {
     condition: `entry.id IS DISTINCT FROM ${viewer}
       AND ${buildNotBlockedCondition(bind, 'entry.id', viewerId)}
       AND ${match}`,
-    position,
     after,
     rowCount: limit + 1,
   };
@@ -32,7 +31,7 @@ export function listDirectoryGuides(connection, search) {
       EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
         AS is_endorsed,
       (SELECT endorsement_count FROM guide_profiles WHERE user_id = entry.id)
-    FROM (${position ? buildNearestQuery(bind, scan) : buildBestRatedQuery(bind, scan)}) entry
+    FROM (${position ? buildNearestQuery(bind, scan, position) : buildBestRatedQuery(bind, scan)}) entry
     ORDER BY sort_value, id`;
   return queryRows(connection, text, values);
 }

@@ -10,14 +10,16 @@ import {
   buildNextSlotQuery,
   buildNotBlockedCondition,
   buildPackageCard,
+  buildTsquery,
   PACKAGE_CARD_COLUMNS,
 } from './searchFragments.js';
+import { buildRelevanceScan, buildRelevanceSort } from './searchRelevance.js';
 import { createParameters, prepareStatement } from './statements.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
 
-/** The index on quality_rank answers this form, and the index on the point answers the candidates'. */
+/** The map area, in the form that the B-tree indexes on quality_rank answer. */
 function buildAreaCondition(bind, { north, south, east, west }) {
   const crossesAntimeridian = west > east;
   return `entry.lat BETWEEN ${bind(south, 'float8')} AND ${bind(north, 'float8')}
@@ -36,108 +38,65 @@ function buildFilterCondition(bind, search) {
   return conditions.filter(Boolean).join(' AND ');
 }
 
-/**
- * Relevance is three tiers, each best rated first: the exact title, a match in the headline (title,
- * keywords and category), and any other match.
- */
-function buildTierConditions(bind, { text, tsquery }) {
-  const title = bind(text, 'text');
-  const query = bind(tsquery, 'tsquery');
-  return [
-    `entry.normalized_title = ${title}`,
-    `entry.headline_vector @@ ${query} AND entry.normalized_title <> ${title}`,
-    `entry.search_vector @@ ${query} AND NOT entry.headline_vector @@ ${query}`,
-  ];
-}
-
-/** Sorts a few candidates by relevance in one pass. */
-function buildRelevanceSort(bind, { columns, source, condition, after, rowCount }, tierConditions) {
-  const tierCases = tierConditions.map(
-    (tierCondition, tier) => `WHEN ${tierCondition} THEN ${tier}`,
-  );
-  const afterCondition = after
-    ? `(tier, sort_value, id) > (${bind(after.tier, 'bigint')},
-        ${bind(after.sortValue, 'float8')}, ${bind(after.id, 'uuid')})`
-    : 'true';
-  return `
-    SELECT * FROM (
-      SELECT ${columns}, CASE ${tierCases.join(' ')} END AS tier, entry.quality_rank AS sort_value
-      FROM ${source} WHERE ${condition}
-    ) candidates
-    WHERE tier IS NOT NULL AND ${afterCondition}
-    ORDER BY tier, sort_value, id LIMIT ${rowCount}`;
-}
-
-/** Scans each tier in result order. A tier runs only if the one before left room. */
-function buildRelevanceScan(bind, scan, tierConditions) {
-  const { after, rowCount } = scan;
-  const tierQueries = tierConditions.map((tierCondition, tier) => {
-    const isServed = tier < after?.tier;
-    const hasRoom = tier === 0 || `(SELECT count(*) FROM tier_${tier - 1}) < ${rowCount}`;
-    const tierQuery = buildBestRatedQuery(bind, {
-      ...scan,
-      tier,
-      condition: `${!isServed} AND ${hasRoom} AND ${scan.condition} AND ${tierCondition}`,
-      after: tier === after?.tier ? after : undefined,
-    });
-    const earlierRows = tier === 0 ? '' : `TABLE tier_${tier - 1} UNION ALL`;
-    return `tier_${tier} AS (${earlierRows} (${tierQuery}))`;
-  });
-  return `WITH ${tierQueries.join(', ')}
-    SELECT * FROM tier_2 ORDER BY tier, sort_value, id LIMIT ${rowCount}`;
+function isNearestFirst({ position, area }) {
+  return Boolean(position) && !area;
 }
 
 /** Whether the best index depends on how common the values are, so that no plan can be reused. */
-function needsCustomPlan({ candidateFilter, position, area, keywords, category, partySize, date }) {
+function needsCustomPlan(search) {
+  const { candidateFilter, keywords, category, partySize, date } = search;
   if (candidateFilter) return false;
-  if (keywords) return Boolean(!position || area || category || partySize);
+  if (keywords) return isNearestFirst(search) && Boolean(category || partySize);
   return Boolean(partySize && !date);
 }
 
 function buildKeywordCondition(bind, search) {
-  if (!search.keywords) return 'true';
-  const query = bind(search.keywords.tsquery, 'tsquery');
-  // The sub-select hides the value from the planner, which then reuses one plan.
-  return `entry.search_vector @@ ${needsCustomPlan(search) ? query : `(SELECT ${query})`}`;
+  const { keywords } = search;
+  if (!keywords) return 'true';
+  const query = needsCustomPlan(search)
+    ? bind(keywords.tsquery, 'tsquery')
+    : buildTsquery(bind, keywords);
+  return `entry.search_vector @@ ${query}`;
 }
 
-function buildMatchQuery(bind, search, availability) {
-  const { position, area, keywords, after, limit } = search;
+function buildSource(bind, search) {
+  if (!search.candidateFilter) return 'package_search entry';
+  const match = CANDIDATE_FILTERS[search.candidateFilter](bind, search);
+  return buildFencedSource('package_search', match);
+}
+
+function buildMatchQuery(bind, search, { columns, join }) {
+  const { position, keywords, candidateFilter, after, limit } = search;
   const scan = {
-    ...availability,
+    columns,
+    source: buildSource(bind, search),
+    join,
     condition: buildFilterCondition(bind, search),
     after,
     // The planner needs a literal to choose an ordered index scan. Rounding bounds the number of
     // prepared statements, and the extra row proves a next page.
     rowCount: Math.ceil(limit / ROW_COUNT_STEP) * ROW_COUNT_STEP + 1,
   };
-  if (position && !area) {
+  if (isNearestFirst(search)) {
     const condition = `${scan.condition} AND ${buildKeywordCondition(bind, search)}`;
-    return buildNearestQuery(bind, { ...scan, condition, position });
+    return buildNearestQuery(bind, { ...scan, condition }, position);
   }
   if (!keywords) return buildBestRatedQuery(bind, scan);
-  const buildRelevanceQuery = search.candidateFilter ? buildRelevanceSort : buildRelevanceScan;
-  return buildRelevanceQuery(bind, scan, buildTierConditions(bind, keywords));
-}
-
-function buildEntries(bind, search) {
-  if (!search.candidateFilter) return 'package_search entry';
-  const match = CANDIDATE_FILTERS[search.candidateFilter](bind, search);
-  return buildFencedSource('package_search', match);
+  const buildRelevanceQuery = candidateFilter ? buildRelevanceSort : buildRelevanceScan;
+  return buildRelevanceQuery(bind, search, scan);
 }
 
 /** A date or party size needs a slot to match. Otherwise slots are read for the page's rows only. */
 function buildAvailability(bind, search) {
-  const entries = buildEntries(bind, search);
   const nextSlotQuery = buildNextSlotQuery(bind, search);
   if (search.date || search.partySize) {
     return {
-      source: `${entries} CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
       columns: `${PACKAGE_CARD_COLUMNS}, slot.next_slot`,
+      join: `CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
       nextSlot: 'entry.next_slot',
     };
   }
-  return { source: entries, columns: PACKAGE_CARD_COLUMNS, nextSlot: `(${nextSlotQuery})` };
+  return { columns: PACKAGE_CARD_COLUMNS, join: '', nextSlot: `(${nextSlotQuery})` };
 }
 
 function buildLocalGuidesQuery(bind, search) {

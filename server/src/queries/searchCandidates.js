@@ -3,29 +3,16 @@
 // guides cluster and words correlate, so the choice is made here.
 
 import { queryRow } from './rows.js';
+import { buildAreaMatch, buildTsquery } from './searchFragments.js';
 import { createParameters, prepareStatement } from './statements.js';
 
-const MAX_CANDIDATE_COUNT = 500;
+const MAX_KEYWORD_MATCH_COUNT = 300;
+const MAX_AREA_PACKAGE_COUNT = 500;
+const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
-// Few of a keyword's matches lie in one region, and intersecting the two indexes reads only those.
-const MAX_REGION_DEGREES = 15;
-const MAX_KEYWORD_MATCHES_FOR_REGION = 10_000;
 
-/**
- * The sub-select hides the value from the planner. Seeing a rare one, it would choose the
- * nearest-first index over the inverted one, and read all of it.
- */
 function buildKeywordMatch(bind, { keywords }) {
-  return keywords ? `search_vector @@ (SELECT ${bind(keywords.tsquery, 'tsquery')})` : 'true';
-}
-
-function buildAreaMatch(bind, { area: { north, south, east, west } }) {
-  const buildCorner = (lng, lat) => `point(${bind(lng, 'float8')}, ${bind(lat, 'float8')})`;
-  const buildBoxMatch = (westLng, eastLng) =>
-    `point(lng, lat) <@ box(${buildCorner(westLng, south)}, ${buildCorner(eastLng, north)})`;
-  return west > east
-    ? `(${buildBoxMatch(west, 180)} OR ${buildBoxMatch(-180, east)})`
-    : buildBoxMatch(west, east);
+  return keywords ? `search_vector @@ ${buildTsquery(bind, keywords)}` : 'true';
 }
 
 function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
@@ -37,23 +24,25 @@ function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
 /** Builders of the condition on package_search that finds a filter's candidates. */
 export const CANDIDATE_FILTERS = {
   keywords: buildKeywordMatch,
-  area: (bind, search) => `${buildAreaMatch(bind, search)} AND ${buildKeywordMatch(bind, search)}`,
+  area: (bind, search) =>
+    `${buildAreaMatch(bind, search.area)} AND ${buildKeywordMatch(bind, search)}`,
   date: (bind, search) => `id = ANY (ARRAY(${buildOpenSlotsQuery(bind, search)}))`,
 };
 
 async function hasAtMostRows(connection, maxCount, buildQuery) {
   const { values, bind } = createParameters();
-  const text = `${buildQuery(bind)} OFFSET ${maxCount} LIMIT 1`;
+  const text = `${buildQuery(bind)} OFFSET (SELECT ${bind(maxCount, 'int')}) LIMIT 1`;
   return !(await queryRow(connection, prepareStatement(text, values)));
 }
 
-async function isAreaSelective(connection, search) {
-  const { area, keywords } = search;
-  const isRegion = area.north - area.south <= MAX_REGION_DEGREES;
-  if (isRegion && keywords?.matchCount <= MAX_KEYWORD_MATCHES_FOR_REGION) return true;
-
-  const buildQuery = (bind) => `SELECT FROM package_search WHERE ${buildAreaMatch(bind, search)}`;
-  return hasAtMostRows(connection, MAX_CANDIDATE_COUNT, buildQuery);
+/** With keywords, only the area's matches are read, so it may hold more packages. */
+function isAreaSelective(connection, search) {
+  const maxCount = search.keywords
+    ? Math.ceil(MAX_AREA_MATCH_COUNT / search.keywords.matchFraction)
+    : MAX_AREA_PACKAGE_COUNT;
+  const buildQuery = (bind) =>
+    `SELECT FROM package_search WHERE ${buildAreaMatch(bind, search.area)}`;
+  return hasAtMostRows(connection, maxCount, buildQuery);
 }
 
 function isDateSelective(connection, search) {
@@ -63,8 +52,12 @@ function isDateSelective(connection, search) {
 
 /** Returns the key in CANDIDATE_FILTERS to start from, or undefined to scan in result order. */
 export async function chooseCandidateFilter(connection, search) {
-  if (search.keywords?.matchCount <= MAX_CANDIDATE_COUNT) return 'keywords';
+  if (search.keywords?.matchCount <= MAX_KEYWORD_MATCH_COUNT) return 'keywords';
   if (search.area && (await isAreaSelective(connection, search))) return 'area';
   if (search.date && (await isDateSelective(connection, search))) return 'date';
   return undefined;
+}
+
+export function hasFewHeadlineMatches({ keywords }) {
+  return keywords.headlineMatchCount <= MAX_KEYWORD_MATCH_COUNT;
 }

@@ -28,6 +28,24 @@ export function buildNotBlockedCondition(bind, guideIdColumn, viewerId) {
   return viewerId ? `${guideIdColumn} <> ALL (${buildBlockedIds(bind, viewerId)})` : 'true';
 }
 
+/**
+ * The sub-select hides the value from the planner, which then reuses one plan. Seeing a rare word, it
+ * would also choose the nearest-first index over the inverted one, and read all of it.
+ */
+export function buildTsquery(bind, { tsquery }) {
+  return `(SELECT ${bind(tsquery, 'tsquery')})`;
+}
+
+/** The map area, in the form that the GiST indexes on the point answer. */
+export function buildAreaMatch(bind, { north, south, east, west }) {
+  const buildCorner = (lng, lat) => `point(${bind(lng, 'float8')}, ${bind(lat, 'float8')})`;
+  const buildBoxMatch = (westLng, eastLng) =>
+    `point(lng, lat) <@ box(${buildCorner(westLng, south)}, ${buildCorner(eastLng, north)})`;
+  return west > east
+    ? `(${buildBoxMatch(west, 180)} OR ${buildBoxMatch(-180, east)})`
+    : buildBoxMatch(west, east);
+}
+
 /** Finds the rows that meet `condition` before any ordering: OFFSET 0 is an optimization fence. */
 export function buildFencedSource(table, condition) {
   return `(SELECT * FROM ${table} WHERE ${condition} OFFSET 0) entry`;
@@ -76,29 +94,46 @@ export function buildGuideCard(bind, { photoUrlTemplate }) {
 }
 
 /**
- * The first `rowCount` rows after the cursor, nearest first. The index orders by distance alone and
- * rows share pins, so every tie is fetched before the id decides.
+ * @typedef {object} Scan Asks for the first `rowCount` rows after the cursor's row, `after`.
+ * @property {string} columns
+ * @property {string} source A table or subquery, aliased `entry`.
+ * @property {string} [join]
+ * @property {string} condition
+ * @property {{ sortValue: number, id: string }} [after]
+ * @property {number} rowCount
+ * @property {number} [tier]
  */
-export function buildNearestQuery(bind, { columns, source, condition, position, after, rowCount }) {
-  const distance = `entry.location <-> ${buildLocation(bind, position)}`;
+
+function buildUnorderedQuery(bind, scan, sortValue) {
+  const { columns, source, join = '', condition, after, tier = 0 } = scan;
   return `
-    SELECT * FROM (
-      SELECT ${columns}, 0 AS tier, ${distance} AS sort_value FROM ${source}
-      WHERE ${condition} AND ${buildAfterCondition(bind, distance, after)}
-      ORDER BY sort_value FETCH FIRST ${rowCount} ROWS WITH TIES
-    ) nearest
-    ORDER BY sort_value, id LIMIT ${rowCount}`;
+    SELECT ${columns}, ${tier} AS tier, ${sortValue} AS sort_value FROM ${source} ${join}
+    WHERE ${condition} AND ${buildAfterCondition(bind, sortValue, after)}`;
 }
 
-/** The first `rowCount` rows after the cursor, best rated first. */
-export function buildBestRatedQuery(
-  bind,
-  { columns, source, condition, after, rowCount, tier = 0 },
-) {
+/**
+ * Reads a GiST index in `indexOrder`. Rows can tie in that order, as those that share a pin do, so
+ * every tie is fetched before the id decides.
+ */
+export function buildGistOrderQuery(bind, { sortValue, indexOrder, ...scan }) {
   return `
-    SELECT ${columns}, ${tier} AS tier, entry.quality_rank AS sort_value FROM ${source}
-    WHERE ${condition} AND ${buildAfterCondition(bind, 'entry.quality_rank', after)}
-    ORDER BY entry.quality_rank, entry.id LIMIT ${rowCount}`;
+    SELECT * FROM (
+      ${buildUnorderedQuery(bind, scan, sortValue)}
+      ORDER BY ${indexOrder} FETCH FIRST ${scan.rowCount} ROWS WITH TIES
+    ) first_rows
+    ORDER BY sort_value, id LIMIT ${scan.rowCount}`;
+}
+
+/** @param {Scan} scan */
+export function buildNearestQuery(bind, scan, position) {
+  const sortValue = `entry.location <-> ${buildLocation(bind, position)}`;
+  return buildGistOrderQuery(bind, { ...scan, sortValue, indexOrder: 'sort_value' });
+}
+
+/** @param {Scan} scan */
+export function buildBestRatedQuery(bind, scan) {
+  return `${buildUnorderedQuery(bind, scan, 'entry.quality_rank')}
+    ORDER BY entry.quality_rank, entry.id LIMIT ${scan.rowCount}`;
 }
 
 function buildAfterCondition(bind, sortExpression, after) {

@@ -4,7 +4,8 @@ import { queryRow, queryRows } from './rows.js';
  * Returns a row for each word of `text`, in order. It has a `correction` when no word of the
  * vocabulary starts with it or, unless `correctsInflections`, shares its stem. `variants` are the
  * completions (at most `maxVariantCount + 1`) and inflections of the word or its correction, and
- * `package_count` is their total. `total_package_count` is PostgreSQL's estimate for all packages.
+ * `package_count` and `headline_count` are their totals. `total_package_count` is PostgreSQL's
+ * estimate for all packages.
  */
 export function lookUpSearchWords(connection, text, { maxVariantCount, correctsInflections }) {
   // The sub-selects hide the values from the planner, which then reuses one plan.
@@ -26,13 +27,14 @@ export function lookUpSearchWords(connection, text, { maxVariantCount, correctsI
       CROSS JOIN coalesce(correction.word, typed.word) searched_word
       CROSS JOIN LATERAL (
         SELECT coalesce(array_agg(word), '{}') AS variants,
-          coalesce(sum(package_count), 0) AS package_count
+          coalesce(sum(package_count), 0) AS package_count,
+          coalesce(sum(headline_count), 0) AS headline_count
         FROM (
-          (SELECT word, package_count FROM search_words
+          (SELECT word, package_count, headline_count FROM search_words
            WHERE word >= searched_word AND word < searched_word || U&'\\+10FFFF'
            ORDER BY word LIMIT (SELECT $2 + 1))
           UNION
-          SELECT word, package_count FROM search_words
+          SELECT word, package_count, headline_count FROM search_words
           WHERE stem = coalesce(correction.stem, typed_stem)
         ) variants
       ) found
@@ -50,12 +52,18 @@ export async function splitSearchWords(connection, text) {
 export async function rebuildSearchWords(connection) {
   await connection.query(`
     WITH used_words AS MATERIALIZED (
-      SELECT word COLLATE "C", ndoc FROM ts_stat('SELECT search_vector FROM package_search')
+      SELECT word COLLATE "C", all_words.ndoc AS package_count,
+        coalesce(headline_words.ndoc, 0) AS headline_count
+      FROM ts_stat('SELECT search_vector FROM package_search') all_words
+      LEFT JOIN ts_stat('SELECT headline_vector FROM package_search') headline_words USING (word)
     ), deleted_words AS (
       DELETE FROM search_words
       WHERE NOT EXISTS (SELECT FROM used_words WHERE used_words.word = search_words.word)
     )
-    INSERT INTO search_words (word, package_count) SELECT word, ndoc FROM used_words ORDER BY word
-    ON CONFLICT (word) DO UPDATE SET package_count = excluded.package_count
-    WHERE search_words.package_count <> excluded.package_count`);
+    INSERT INTO search_words (word, package_count, headline_count)
+    SELECT * FROM used_words ORDER BY word
+    ON CONFLICT (word) DO UPDATE
+    SET package_count = excluded.package_count, headline_count = excluded.headline_count
+    WHERE search_words.package_count <> excluded.package_count
+      OR search_words.headline_count <> excluded.headline_count`);
 }

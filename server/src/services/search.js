@@ -2,7 +2,7 @@ import {
   createKeywordQuery,
   createNextCursor,
   formatPrefixTerm,
-  MAX_WORD_VARIANTS,
+  MAX_COUNTED_VARIANTS,
   readMapArea,
   readPageRequest,
   readPosition,
@@ -16,7 +16,7 @@ const SELECTIVE_PREFIX_LENGTH = 3;
 
 /** Text without a word, such as punctuation alone, does not narrow the search. */
 async function findPageForText(database, search, text, correctsInflections = false) {
-  const lookupOptions = { maxVariantCount: MAX_WORD_VARIANTS, correctsInflections };
+  const lookupOptions = { maxVariantCount: MAX_COUNTED_VARIANTS, correctsInflections };
   const words = text ? await lookUpSearchWords(database, text, lookupOptions) : [];
   const keywords = words.length > 0 ? createKeywordQuery(words) : undefined;
   const page = await findPackageSearchPage(database, { ...search, keywords });

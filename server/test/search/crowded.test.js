@@ -2,13 +2,33 @@
 
 import { beforeEach, describe, expect, it } from 'vitest';
 import { rebuildVocabulary } from '../../src/services/search.js';
+import { createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createPackages, KALISPELL, LISBON, readAllPages, searchTitles } from './support.js';
+import { createPackages, KALISPELL, LISBON, readAllIds, searchTitles } from './support.js';
 
 const server = useTestServer();
 
 const AREA = { north: 49, south: 48, west: -115, east: -114 };
 const COPY_COUNT = 500;
+const TOP_RATED = { app_rating_avg: 5, app_rating_count: 200 };
+
+/**
+ * Returns the ids of the copies in ascending order, which is the reverse of their insertion. They
+ * differ only after the 32 bits that package_search_relevance_index orders by.
+ */
+async function copyPackage(original) {
+  const rows = await server.queryRows(
+    `INSERT INTO packages
+     SELECT copy.* FROM packages, generate_series($2::int, 1, -1) number,
+       jsonb_populate_record(packages, jsonb_build_object(
+         'id', 'ffffffff-ffff-4fff-bfff-' || lpad(number::text, 12, '0'))) copy
+     WHERE packages.id = $1
+     RETURNING id`,
+    [original.id, COPY_COUNT],
+  );
+  await rebuildVocabulary(server.context);
+  return rows.map((row) => row.id).sort();
+}
 
 describe('a search with more than 500 matches', () => {
   beforeEach(async () => {
@@ -17,20 +37,12 @@ describe('a search with more than 500 matches', () => {
       { title: 'Kayak tour', ...KALISPELL },
       { title: 'Kayak', ...LISBON },
     ]);
-    await server.queryRows(
-      `INSERT INTO packages
-       SELECT copy.* FROM packages, generate_series(1, $2) number,
-         jsonb_populate_record(packages, jsonb_build_object('id', md5(number::text))) copy
-       WHERE packages.id = $1`,
-      [original.id, COPY_COUNT],
-    );
-    await rebuildVocabulary(server.context);
+    await copyPackage(original);
   });
 
   it('lists each package inside the map area once', async () => {
-    const pages = await readAllPages(server.api, '/packages', { ...AREA, limit: 100 });
+    const ids = await readAllIds(server.api, '/packages', { ...AREA, limit: 100 });
 
-    const ids = pages.flatMap((page) => page.items.map((item) => item.id));
     expect([ids.length, new Set(ids).size]).toEqual([COPY_COUNT + 2, COPY_COUNT + 2]);
   });
 
@@ -38,5 +50,53 @@ describe('a search with more than 500 matches', () => {
     const titles = await searchTitles(server.api, { q: 'kayak', limit: 3 });
 
     expect(titles).toEqual(['Kayak', 'Kayak tour', 'Tour']);
+  });
+});
+
+describe('a search with more than 500 title matches', () => {
+  let titleMatchIds;
+
+  beforeEach(async () => {
+    const [original] = await createPackages(server, [{ title: 'Kayak tour', ...KALISPELL }]);
+    titleMatchIds = [original.id, ...(await copyPackage(original))];
+  });
+
+  it.each([{}, AREA])('pages by tier, then by rating, then by id for %o', async (area) => {
+    const [exactMatch] = await createPackages(server, [{ title: 'Kayak' }]);
+    const [bestRatedMatch, descriptionMatch] = await createPackages(
+      server,
+      [{ title: 'Kayak lesson' }, { title: 'Tour', description: 'kayak' }],
+      TOP_RATED,
+    );
+
+    const ids = await readAllIds(server.api, '/packages', { ...area, q: 'kayak', limit: 100 });
+
+    expect(ids).toEqual([exactMatch.id, bestRatedMatch.id, ...titleMatchIds, descriptionMatch.id]);
+  });
+
+  it.each([
+    ['a map area', AREA],
+    ['a map area across the antimeridian', { north: 49, south: 38, west: 170, east: -114 }],
+  ])('excludes a better rated match outside %s', async (caseName, area) => {
+    await createPackages(server, [{ title: 'Kayak lesson', ...LISBON }], TOP_RATED);
+
+    const titles = await searchTitles(server.api, { ...area, q: 'kayak', limit: 1 });
+
+    expect(titles).toEqual(['Kayak tour']);
+  });
+
+  it('filters by category', async () => {
+    await createPackages(server, [{ title: 'Kayak fishing', category: 'fishing' }]);
+
+    const titles = await searchTitles(server.api, { q: 'kayak', category: 'fishing' });
+
+    expect(titles).toEqual(['Kayak fishing']);
+  });
+
+  it('filters by party size', async () => {
+    const [tripPackage] = await createPackages(server, [{ title: 'Kayak lesson' }]);
+    await createSlot(server, tripPackage);
+
+    expect(await searchTitles(server.api, { q: 'kayak', party_size: 4 })).toEqual(['Kayak lesson']);
   });
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { blockUser, createClient, createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { endorseGuide, KALISPELL, LISBON, readAllPages } from './support.js';
+import { endorseGuide, KALISPELL, LISBON, readAllIds } from './support.js';
 
 const server = useTestServer();
 
@@ -54,9 +54,8 @@ describe('GET /guides', () => {
   it.each([{}, KALISPELL])('returns each guide once across pages for %o', async (query) => {
     const guides = await Promise.all(Array.from({ length: 7 }, () => createGuide(server)));
 
-    const pages = await readAllPages(server.api, '/guides', { ...query, limit: 2 });
+    const listedIds = await readAllIds(server.api, '/guides', { ...query, limit: 2 });
 
-    const listedIds = pages.flatMap((page) => page.items.map((item) => item.id));
     expect(listedIds).toEqual(guides.map((guide) => guide.id).sort());
   });
 });

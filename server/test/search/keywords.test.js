@@ -121,6 +121,18 @@ describe('relevance', () => {
   });
 });
 
+describe('rebuildVocabulary', () => {
+  it('counts the packages and the headlines that have a word', async () => {
+    await createPackages(server, [{ title: 'Otters' }, { description: 'We look for otters.' }]);
+
+    await rebuildVocabulary(server.context);
+
+    expect(
+      await server.queryRows("SELECT * FROM search_words WHERE word = 'otters'"),
+    ).toMatchObject([{ package_count: 2, headline_count: 1 }]);
+  });
+});
+
 describe('misspellings', () => {
   it.each([
     ['kayacking', 'kayaking'],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { encodeCursor } from '../../src/domain/pagination.js';
 import { useTestServer } from '../support/server.js';
-import { createPackages, KALISPELL, readAllPages, searchPackages } from './support.js';
+import { createPackages, KALISPELL, readAllIds, readAllPages, searchPackages } from './support.js';
 
 const server = useTestServer();
 
@@ -37,9 +37,8 @@ describe('paging through GET /packages', () => {
   ])('%s returns each package once', async (shapeName, query) => {
     const packages = await createTiedPackages(70);
 
-    const pages = await readAllPages(server.api, '/packages', { ...query, limit: 9 });
+    const listedIds = await readAllIds(server.api, '/packages', { ...query, limit: 9 });
 
-    const listedIds = pages.flatMap((page) => page.items.map((item) => item.id));
     expect(listedIds.sort()).toEqual(packages.map((tripPackage) => tripPackage.id).sort());
   });
 

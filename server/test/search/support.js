@@ -35,6 +35,11 @@ export async function readAllPages(api, path, query) {
   return pages;
 }
 
+export async function readAllIds(api, path, query) {
+  const pages = await readAllPages(api, path, query);
+  return pages.flatMap((page) => page.items.map((item) => item.id));
+}
+
 export function endorseGuide(server, endorser, endorsee) {
   return server.queryRows('INSERT INTO endorsements VALUES ($1, $2, $3)', [
     endorser.id,

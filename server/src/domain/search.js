@@ -31,6 +31,10 @@ export function readMapArea(query) {
   return area;
 }
 
+export function crossesAntimeridian({ west, east }) {
+  return west > east;
+}
+
 /**
  * Returns the number of rows already served, the page size that stays within MAX_SEARCH_DEPTH, and
  * the sort key of the last row served.

@@ -1,3 +1,4 @@
+import { crossesAntimeridian } from '../domain/search.js';
 import { queryRow } from './rows.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilter } from './searchCandidates.js';
 import {
@@ -20,10 +21,10 @@ const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
 
 /** The map area, in the form that the B-tree indexes on quality_rank answer. */
-function buildAreaCondition(bind, { north, south, east, west }) {
-  const crossesAntimeridian = west > east;
+function buildAreaCondition(bind, area) {
+  const { north, south, east, west } = area;
   return `entry.lat BETWEEN ${bind(south, 'float8')} AND ${bind(north, 'float8')}
-    AND (entry.lng >= ${bind(west, 'float8')} ${crossesAntimeridian ? 'OR' : 'AND'}
+    AND (entry.lng >= ${bind(west, 'float8')} ${crossesAntimeridian(area) ? 'OR' : 'AND'}
       entry.lng <= ${bind(east, 'float8')})`;
 }
 

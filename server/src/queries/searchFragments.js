@@ -2,6 +2,8 @@
 // Cards leave PostgreSQL as JSON text: most of a card is stored ready, and decoding and encoding
 // its fields in Node would cost more than the rest of the request. `bind` is from createParameters.
 
+import { crossesAntimeridian } from '../domain/search.js';
+
 export const STORAGE_KEY_PLACEHOLDER = '{storage_key}';
 
 /** The columns of package_search that buildPackageCard and buildNextSlotQuery read. */
@@ -37,11 +39,12 @@ export function buildTsquery(bind, { tsquery }) {
 }
 
 /** The map area, in the form that the GiST indexes on the point answer. */
-export function buildAreaMatch(bind, { north, south, east, west }) {
+export function buildAreaMatch(bind, area) {
+  const { north, south, east, west } = area;
   const buildCorner = (lng, lat) => `point(${bind(lng, 'float8')}, ${bind(lat, 'float8')})`;
   const buildBoxMatch = (westLng, eastLng) =>
     `point(lng, lat) <@ box(${buildCorner(westLng, south)}, ${buildCorner(eastLng, north)})`;
-  return west > east
+  return crossesAntimeridian(area)
     ? `(${buildBoxMatch(west, 180)} OR ${buildBoxMatch(-180, east)})`
     : buildBoxMatch(west, east);
 }
@@ -115,7 +118,7 @@ function buildUnorderedQuery(bind, scan, sortValue) {
  * Reads a GiST index in `indexOrder`. Rows can tie in that order, as those that share a pin do, so
  * every tie is fetched before the id decides.
  */
-export function buildGistOrderQuery(bind, { sortValue, indexOrder, ...scan }) {
+export function buildGistOrderQuery(bind, scan, sortValue, indexOrder = 'sort_value') {
   return `
     SELECT * FROM (
       ${buildUnorderedQuery(bind, scan, sortValue)}
@@ -126,8 +129,7 @@ export function buildGistOrderQuery(bind, { sortValue, indexOrder, ...scan }) {
 
 /** @param {Scan} scan */
 export function buildNearestQuery(bind, scan, position) {
-  const sortValue = `entry.location <-> ${buildLocation(bind, position)}`;
-  return buildGistOrderQuery(bind, { ...scan, sortValue, indexOrder: 'sort_value' });
+  return buildGistOrderQuery(bind, scan, `entry.location <-> ${buildLocation(bind, position)}`);
 }
 
 /** @param {Scan} scan */

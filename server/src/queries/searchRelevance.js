@@ -1,6 +1,7 @@
 // Relevance is three tiers, each best rated first: the exact title, a match in the headline (title,
 // keywords and category), and any other match.
 
+import { crossesAntimeridian } from '../domain/search.js';
 import { hasFewHeadlineMatches } from './searchCandidates.js';
 import {
   buildAreaMatch,
@@ -39,15 +40,17 @@ export function buildRelevanceSort(bind, { keywords }, scan) {
     ORDER BY tier, sort_value, id LIMIT ${rowCount}`;
 }
 
+/** One box that contains the area, since an ordered index scan cannot test two. */
+function getBoundingArea(area) {
+  return crossesAntimeridian(area) ? { ...area, west: -180, east: 180 } : area;
+}
+
 /** The rows of buildBestRatedQuery, in the form that package_search_relevance_index answers. */
 function buildRelevanceIndexQuery(bind, { area }, scan) {
-  const areaMatch = area ? buildAreaMatch(bind, area) : 'true';
-  return buildGistOrderQuery(bind, {
-    ...scan,
-    condition: `${scan.condition} AND ${areaMatch} AND entry.quality_rank >= 0`,
-    sortValue: 'entry.quality_rank',
-    indexOrder: 'entry.quality_rank <-> 0, get_id_prefix(entry.id) <-> 0',
-  });
+  const areaMatch = area ? buildAreaMatch(bind, getBoundingArea(area)) : 'true';
+  const condition = `${scan.condition} AND ${areaMatch} AND entry.quality_rank >= 0`;
+  const indexOrder = 'entry.quality_rank <-> 0, get_id_prefix(entry.id) <-> 0';
+  return buildGistOrderQuery(bind, { ...scan, condition }, 'entry.quality_rank', indexOrder);
 }
 
 /** Words that are common in descriptions can be rare in headlines, so that tier may be sorted. */

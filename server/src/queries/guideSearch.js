@@ -1,12 +1,6 @@
 import { queryRows } from './rows.js';
-import {
-  buildBestRatedQuery,
-  buildDistanceKm,
-  buildFencedSource,
-  buildGuideCard,
-  buildNearestQuery,
-  buildNotBlockedCondition,
-} from './searchFragments.js';
+import { buildDistanceKm, buildGuideCard, buildNotBlockedCondition } from './searchFragments.js';
+import { buildBestRatedQuery, buildFencedSource, buildNearestQuery } from './searchScans.js';
 import { createParameters } from './statements.js';
 
 /** Returns up to `search.limit + 1` rows, with `card` as JSON text. */

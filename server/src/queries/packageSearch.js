@@ -2,12 +2,9 @@ import { crossesAntimeridian } from '../domain/search.js';
 import { queryRow } from './rows.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilter } from './searchCandidates.js';
 import {
-  buildBestRatedQuery,
   buildBlockedIds,
-  buildFencedSource,
   buildGuideCard,
   buildLocation,
-  buildNearestQuery,
   buildNextSlotQuery,
   buildNotBlockedCondition,
   buildPackageCard,
@@ -15,6 +12,7 @@ import {
   PACKAGE_CARD_COLUMNS,
 } from './searchFragments.js';
 import { buildRelevanceScan, buildRelevanceSort } from './searchRelevance.js';
+import { buildBestRatedQuery, buildFencedSource, buildNearestQuery } from './searchScans.js';
 import { createParameters, prepareStatement } from './statements.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;

@@ -3,13 +3,8 @@
 
 import { crossesAntimeridian } from '../domain/search.js';
 import { hasFewHeadlineMatches } from './searchCandidates.js';
-import {
-  buildAreaMatch,
-  buildBestRatedQuery,
-  buildFencedSource,
-  buildGistOrderQuery,
-  buildTsquery,
-} from './searchFragments.js';
+import { buildAreaMatch, buildTsquery } from './searchFragments.js';
+import { buildBestRatedQuery, buildFencedSource, buildGistOrderQuery } from './searchScans.js';
 
 function buildTierConditions(bind, keywords) {
   const title = bind(keywords.text, 'text');

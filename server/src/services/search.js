@@ -1,12 +1,9 @@
+import { createNextCursor, readMapArea, readPageRequest, readPosition } from '../domain/search.js';
 import {
   createKeywordQuery,
-  createNextCursor,
   formatPrefixTerm,
   MAX_COUNTED_VARIANTS,
-  readMapArea,
-  readPageRequest,
-  readPosition,
-} from '../domain/search.js';
+} from '../domain/searchKeywords.js';
 import { listDirectoryGuides } from '../queries/guideSearch.js';
 import { findPackageSearchPage } from '../queries/packageSearch.js';
 import { lookUpSearchWords, rebuildSearchWords, splitSearchWords } from '../queries/searchWords.js';

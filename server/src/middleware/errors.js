@@ -3,6 +3,8 @@ import { ApiError } from '../domain/errors.js';
 import { MAX_BODY_BYTES } from './input.js';
 import { MAX_PHOTO_BYTES } from './validation.js';
 
+const MAX_FIELD_ERROR_COUNT = 20;
+
 const CODES_BY_STATUS = { 401: 'unauthenticated', 404: 'not_found', 405: 'method_not_allowed' };
 
 const LIMIT_CODES_BY_KEYWORD = {
@@ -36,7 +38,9 @@ function describeViolation({ path, errorCode = '', message }) {
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof OpenApiValidator.error.BadRequest) {
-    const fields = Object.fromEntries(error.errors.slice(0, 20).map(describeViolation));
+    const fields = Object.fromEntries(
+      error.errors.slice(0, MAX_FIELD_ERROR_COUNT).map(describeViolation),
+    );
     const messages = Object.values(fields).map((field) => field.message);
     return new ApiError(400, 'invalid_input', messages.join('; '), { fields });
   }
@@ -61,8 +65,9 @@ function convertToApiError(error) {
 export function createErrorHandler(logger) {
   return (error, req, res, next) => {
     const { status, code, message, fields, details } = convertToApiError(error);
-    if (status >= 500 && !(error instanceof ApiError))
+    if (status >= 500 && !(error instanceof ApiError)) {
       logger.error({ err: error }, 'request failed');
+    }
     if (res.headersSent) return next(error);
     if (details?.retry_after_seconds) res.set('Retry-After', details.retry_after_seconds);
     res.status(status).json({ error: { code, message, fields, details } });

@@ -9,8 +9,9 @@ export const LISBON = { lat: 38.72, lng: -9.14 };
 export async function createPackages(server, overridesList, guideOverrides) {
   const guide = await createGuide(server, guideOverrides);
   const packages = [];
-  for (const overrides of overridesList)
+  for (const overrides of overridesList) {
     packages.push(await createPackage(server, guide, overrides));
+  }
   return packages;
 }
 

@@ -29,7 +29,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // The first test of a file also transforms React Native's lazily loaded modules, which takes
-  // a minute on a cold cache.
-  testTimeout: 180_000,
+  // The first test of a file also transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
 };

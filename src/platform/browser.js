@@ -1,15 +1,20 @@
 import { makeRedirectUri } from 'expo-auth-session';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 
+const getReturnUrl = () => makeRedirectUri({ scheme: 'trailhand', path: 'return' });
+
 /** The system browser, presented above the app. */
 export const browser = {
   openPage: (url) => openBrowserAsync(url),
 
   /**
    * Opens `url` and resolves when the page redirects to `trailhand://return` or the user closes it.
-   * Neither proves what happened on the page: read the state from the API afterwards.
+   * Neither result proves what happened on the page: read the state from the API afterwards.
+   *
+   * @returns {Promise<{ hasReturned: boolean }>}
    */
   async openFlow(url) {
-    await openAuthSessionAsync(url, makeRedirectUri({ scheme: 'trailhand', path: 'return' }));
+    const result = await openAuthSessionAsync(url, getReturnUrl());
+    return { hasReturned: result.type === 'success' };
   },
 };

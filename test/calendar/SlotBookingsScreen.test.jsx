@@ -43,7 +43,10 @@ test('Add a walk-up passes the slot', async () => {
 
   await pressText('Add a walk-up');
 
-  expect(getLastNavigation()).toEqual({ name: 'OutsideBooking', params: { slotId: 'slot-1' } });
+  expect(getLastNavigation()).toEqual({
+    name: 'OutsideBooking',
+    params: { slotId: 'slot-1', packageId: 'package-1', date: TODAY },
+  });
 });
 
 test('a move that overlaps another trip is sent again with ignore_conflicts', async () => {

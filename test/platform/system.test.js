@@ -24,10 +24,13 @@ jest.mock('expo-linking');
 jest.mock('expo-secure-store');
 jest.mock('expo-web-browser');
 
-test('browser.openFlow ends at the app’s return URL', async () => {
-  await browser.openFlow('https://example.com');
+test.each([
+  ['success', true],
+  ['cancel', false],
+])('browser.openFlow reports the result %s as hasReturned %s', async (type, hasReturned) => {
+  openAuthSessionAsync.mockResolvedValueOnce({ type });
 
-  expect(openAuthSessionAsync).toHaveBeenCalledWith('https://example.com', 'trailhand://return');
+  expect(await browser.openFlow('https://example.com')).toEqual({ hasReturned });
 });
 
 test.each([

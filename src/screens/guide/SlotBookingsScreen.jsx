@@ -77,8 +77,12 @@ export default function SlotBookingsScreen({ navigation, route }) {
   }
 
   function selectAction(action) {
-    if (action === 'add_booking') navigation.navigate('OutsideBooking', { slotId });
-    else openSheet(action);
+    if (action === 'add_booking') {
+      const { package_id: packageId, local_date: date } = slot;
+      navigation.navigate('OutsideBooking', { slotId, packageId, date });
+    } else {
+      openSheet(action);
+    }
   }
 
   async function saveSlot(changes) {

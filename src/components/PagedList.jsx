@@ -55,8 +55,7 @@ export default function PagedList({
   ...listProps
 }) {
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      query.fetchNextPage();
+    if (!query.isFetchNextPageError) query.loadMore();
   }
 
   function renderList(data) {

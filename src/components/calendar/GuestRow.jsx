@@ -11,6 +11,7 @@ import { joinDetails } from '../../lib/text';
 import { styles } from '../../styles/components/calendar/GuestRow.styles';
 import { colors, feedback } from '../../styles/theme';
 import Button from '../Button';
+import CardSegment from '../CardSegment';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import PaymentBadge from './PaymentBadge';
@@ -42,7 +43,7 @@ function CheckInButton({ booking, onSetAttendance }) {
 }
 
 /**
- * A booking in the guest list. `isFirst` and `isLast` round the card that the rows form together.
+ * A booking in the guest list. `isFirst` and `isLast` go to CardSegment.
  * Props: `booking`, `onPress(id)`, `onSetAttendance(id, attendance)`, `onRecordPayment(id)`.
  */
 function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecordPayment }) {
@@ -54,8 +55,8 @@ function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecord
   );
 
   return (
-    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      <View style={[styles.row, !isFirst && styles.divided]}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <View style={styles.row}>
         {booking.lifecycle_status === 'pending' ? (
           <View style={[styles.mark, styles.pending]}>
             <Clock size={20} color={colors.warning} />
@@ -86,7 +87,7 @@ function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecord
           )}
         </View>
       </View>
-    </View>
+    </CardSegment>
   );
 }
 

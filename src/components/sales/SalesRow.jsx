@@ -1,21 +1,14 @@
-import { View } from 'react-native';
-
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { styles } from '../../styles/components/sales/SalesRow.styles';
-import Divider from '../Divider';
+import CardSegment from '../CardSegment';
 import ListRow from '../ListRow';
 import Text from '../Text';
 
-/**
- * A ListRow with an `amount`. Adjacent rows of a virtualized list draw one card between the row
- * with `isFirst` and the row with `isLast`. A narrow screen gives the icon's width to the name.
- */
+/** A ListRow with an `amount`, in a CardSegment. A narrow screen gives the icon's width to the name. */
 export default function SalesRow({ icon, amount, amountTone, isFirst, isLast, ...rowProps }) {
   const isNarrow = useIsNarrowScreen();
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {isFirst ? null : <Divider />}
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         icon={isNarrow ? undefined : icon}
         trailing={
@@ -25,6 +18,6 @@ export default function SalesRow({ icon, amount, amountTone, isFirst, isLast, ..
         }
         {...rowProps}
       />
-    </View>
+    </CardSegment>
   );
 }

@@ -21,7 +21,7 @@ export default function GuideSummary({ guide, onPress }) {
         <Avatar name={guide.display_name} photoUrl={guide.photo_url} />
         <View style={styles.text}>
           <Text variant="bodyStrong">{t('detail.guidedBy', { name: guide.display_name })}</Text>
-          <View style={styles.standing}>
+          <View style={styles.ratingRow}>
             <Rating average={guide.rating_avg} count={guide.rating_count} />
             {guide.endorsement_count > 0 ? (
               <Text variant="secondary">

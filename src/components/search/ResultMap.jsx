@@ -48,7 +48,8 @@ export default function ResultMap({
   const map = useRef(null);
   const [loadState, setLoadState] = useState('loading');
   const isShortScreen = useIsShortScreen();
-  const [mapSize, setMapSize] = useState(useWindowDimensions());
+  const windowSize = useWindowDimensions();
+  const [mapSize, setMapSize] = useState(windowSize);
   const [camera, setCamera] = useState(null);
   const [selectedCardId, setSelectedCardId] = useState(null);
 
@@ -60,6 +61,8 @@ export default function ResultMap({
   const selectedCluster = clusters.find((cluster) =>
     cluster.cards.some((card) => card.id === selectedCardId),
   );
+  // The card and the search button together would cover a short map.
+  const isSearchButtonShown = camera?.isMovedByUser && !(isShortScreen && selectedCluster);
   const markers = clusters.map((cluster) => createMarker(cluster, cluster === selectedCluster, t));
 
   const showResults = useEffectEvent(() => {
@@ -92,7 +95,6 @@ export default function ResultMap({
 
   function handleRegionChange(nextRegion, { isGesture }) {
     setCamera({ region: nextRegion, isMovedByUser: isGesture });
-    // The card and the search button together would cover a short map.
     if (isGesture && isShortScreen) setSelectedCardId(null);
   }
 
@@ -114,7 +116,7 @@ export default function ResultMap({
         onLoad={() => setLoadState('loaded')}
         style={styles.map}
       />
-      {camera?.isMovedByUser && !(isShortScreen && selectedCluster) ? (
+      {isSearchButtonShown ? (
         <Button
           isSmall
           requiresNetwork

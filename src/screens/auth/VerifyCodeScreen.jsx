@@ -14,6 +14,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { applyFormErrors } from '../../lib/api/errors';
 import { showToast } from '../../lib/toast';
+import { styles as formStyles } from '../../styles/screens/auth/AccountForm.styles';
 import { styles } from '../../styles/screens/auth/VerifyCodeScreen.styles';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -44,7 +45,7 @@ export default function VerifyCodeScreen({ navigation, route }) {
   return (
     <Screen>
       <GradientHeader title={t('code.title')} onBack={navigation.goBack} />
-      <FormScrollView contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={formStyles.content}>
         <View>
           <Text align="center">{t('code.sentTo')}</Text>
           <Text variant="heading" align="center">

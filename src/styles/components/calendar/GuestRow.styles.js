@@ -3,21 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, layout, radius, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  segment: {
-    paddingHorizontal: spacing.card,
-    backgroundColor: colors.card,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
   row: { ...layout.row, gap: spacing.md, paddingVertical: spacing.md },
-  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
   mark: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

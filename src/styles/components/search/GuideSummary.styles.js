@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   identity: { ...layout.row, gap: spacing.md, padding: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
-  standing: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
+  ratingRow: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
   links: {
     ...layout.row,
     paddingLeft: spacing.card,

@@ -3,6 +3,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.xl },
   code: { letterSpacing: spacing.md, fontVariant: ['tabular-nums'] },
 });

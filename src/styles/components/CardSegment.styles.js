@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, spacing } from '../theme';
 
 export const styles = StyleSheet.create({
-  row: {
+  segment: {
     paddingHorizontal: spacing.card,
     backgroundColor: colors.card,
     borderColor: colors.border,

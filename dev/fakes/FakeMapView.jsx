@@ -14,6 +14,8 @@ import {
 
 const TAP_TOLERANCE_PX = 4;
 
+const canLoadTiles = () => localStorage.getItem('preview.canLoadMapTiles') !== 'false';
+
 const styles = {
   canvas: { position: 'absolute', touchAction: 'none', cursor: 'grab' },
   circle: {
@@ -92,7 +94,7 @@ export default function FakeMapView({
 
   const drawMap = useEffectEvent(() => drawTerrain(canvas.current, camera));
   useEffect(() => {
-    if (size) {
+    if (size && canLoadTiles()) {
       drawMap();
     }
   }, [size, region, movedCamera]);
@@ -109,7 +111,7 @@ export default function FakeMapView({
     // A screen that another one covers has no size.
     if (layout.width > 0 && layout.height > 0) {
       setSize({ width: Math.ceil(layout.width), height: Math.ceil(layout.height) });
-      onLoad?.();
+      if (canLoadTiles()) onLoad?.();
     }
   }
 

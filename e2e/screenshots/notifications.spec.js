@@ -6,6 +6,7 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { pressButton } = require('../support/steps');
+const { captureAndCloseSheet } = require('./steps');
 
 test('client inbox', async ({ page, api, app }) => {
   const storage = { 'preview.pushAnswer': 'blocked' };
@@ -63,6 +64,7 @@ test('calendar feed', async ({ page, api, app }) => {
   await pressButton(page, /^Calendar feed/);
   await captureScreen(page, 'calendar-feed-on');
 
+  await captureAndCloseSheet(page, /^Get a new link/, 'calendar-feed-replace');
   await pressButton(page, /^Turn off the feed/);
   await page.getByText('Turn off the feed?').waitFor();
   await captureScreen(page, 'calendar-feed-revoke');

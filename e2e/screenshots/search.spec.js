@@ -158,3 +158,10 @@ test("the owner's preview", async ({ api, app, page }) => {
   await expect(getButton(page, 'Edit trip')).toBeVisible();
   await captureScreen(page, 'search-detail-owner');
 });
+
+test('a map whose tiles do not load', async ({ app, page }) => {
+  await app.open({ mode: 'client', storage: { 'preview.canLoadMapTiles': 'false' } });
+  await pressButton(page, 'Map');
+  await expect(getButton(page, 'Show list')).toBeVisible();
+  await captureScreen(page, 'search-map-failed');
+});

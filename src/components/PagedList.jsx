@@ -38,7 +38,7 @@ function PageFooter({ query }) {
  * A FlatList over an infinite query whose pages are `{ items, next_cursor }`, with every state of
  * QueryState, pull to refresh and paging. Other props go to FlatList.
  * @param {object} props
- * @param {import('@tanstack/react-query').UseInfiniteQueryResult} props.query
+ * @param {object} props.query The result of `usePagedQuery`.
  * @param {Function} props.renderItem
  * @param {import('react').ReactElement} [props.emptyState]
  * @param {import('react').ReactElement} [props.skeleton]

@@ -54,7 +54,8 @@ test('a client’s screens need one request at first, and none on a revisit', as
   requestFilter.allowOnly(/^\/packages$/);
   await app.open({ as: client });
   await page.getByRole('searchbox').fill(title);
-  await card.waitFor();
+  // The unfiltered results can hold the card too, and the search would move it during the click.
+  await expect(page.getByTestId('package-card')).toHaveText([new RegExp(title)]);
 
   requestFilter.allowOnly(/^\/packages\/[\w-]+$/);
   await openPackageDetail(page, card);

@@ -4,6 +4,19 @@ function subscribeToWindowEvent(eventName, listener) {
   return () => window.removeEventListener(eventName, handleEvent);
 }
 
+// Like the phone, the fake keeps a tap that arrives while the app is still starting.
+let hasPendingTap = false;
+subscribeToWindowEvent('preview:pushTap', () => (hasPendingTap = true));
+
+function subscribeToTaps(listener) {
+  function handleTap() {
+    hasPendingTap = false;
+    listener();
+  }
+  if (hasPendingTap) handleTap();
+  return subscribeToWindowEvent('preview:pushTap', handleTap);
+}
+
 /**
  * Grants the permission unless `localStorage['preview.pushAnswer']` holds another status. The window
  * events `preview:pushTap` and `preview:pushMessage` simulate a notification.
@@ -19,6 +32,6 @@ export const fakePush = {
 
   getDeviceToken: async () => ({ platform: 'ios', token: 'preview-device-token' }),
   unregister: async () => {},
-  subscribeToTaps: (listener) => subscribeToWindowEvent('preview:pushTap', listener),
+  subscribeToTaps,
   subscribeToMessages: (listener) => subscribeToWindowEvent('preview:pushMessage', listener),
 };

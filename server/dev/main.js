@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../src/adapters/migrations.js';
+import { migrateDatabase } from '../src/database/migrations.js';
 import { runCommand } from '../src/cli/runCommand.js';
 import { startServer, stopOnSignal } from '../src/server.js';
 import { createDevApp } from './app.js';

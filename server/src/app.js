@@ -6,7 +6,7 @@ import { parseJsonBody, rejectNulInUrl } from './middleware/input.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createValidator } from './middleware/validation.js';
 import { addApiRoutes } from './routes/index.js';
-import { addPageRoutes, createUnknownPathHandler } from './routes/pages.js';
+import { addPageRoutes, createUnknownPathHandler } from './web/pages.js';
 
 /** @param {ReturnType<import('./context.js').createContext>} context */
 export function createApp(context, { validateResponses = false } = {}) {

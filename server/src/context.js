@@ -1,4 +1,4 @@
-import { createDatabase } from './adapters/database.js';
+import { createDatabase } from './database/pool.js';
 import { createLogger } from './adapters/logger.js';
 import { createMailer } from './adapters/mailer.js';
 import { createPasswordHasher } from './adapters/passwordHasher.js';

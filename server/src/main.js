@@ -4,7 +4,7 @@ import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import { readConfig } from './config.js';
 import { createContext } from './context.js';
-import { listDeviceTokens } from './queries/deviceTokens.js';
+import { listDeviceTokens } from './queries/notifications/deviceTokens.js';
 import { startServer, stopOnSignal } from './server.js';
 
 /** Calls the default export of the operator's module; see docs/adapters.md. */

@@ -1,5 +1,5 @@
 import express from 'express';
-import { formatMoney } from '../../src/domain/currencies.js';
+import { formatMoney } from '../../src/domain/payments/currencies.js';
 import { renderDevPage } from '../views.js';
 
 /** The pages that a real processor would host: card entry and payout onboarding. */

@@ -1,9 +1,9 @@
 import { addDays, getLocalDateTime } from '../../src/domain/time.js';
-import { getGuideTimeZone } from '../../src/queries/guideProfiles.js';
-import { findUserByEmail } from '../../src/queries/users.js';
-import { getCalendar } from '../../src/services/calendar.js';
-import { updateSlot } from '../../src/services/slotEdits.js';
-import { createTimeBlock } from '../../src/services/timeBlocks.js';
+import { getGuideTimeZone } from '../../src/queries/catalog/guideProfiles.js';
+import { findUserByEmail } from '../../src/queries/accounts/users.js';
+import { getCalendar } from '../../src/services/schedule/calendar.js';
+import { updateSlot } from '../../src/services/schedule/slotEdits.js';
+import { createTimeBlock } from '../../src/services/schedule/timeBlocks.js';
 import { GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const SEARCH_DAY_COUNT = 14;

@@ -1,8 +1,8 @@
 import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
-import { queryRow } from '../../src/queries/rows.js';
-import { recordPayment } from '../../src/services/bookingActions.js';
-import { completeEndedBookings } from '../../src/services/bookings.js';
-import { createOutsideBooking } from '../../src/services/outsideBookings.js';
+import { queryRow } from '../../src/database/rows.js';
+import { recordPayment } from '../../src/services/bookings/bookingActions.js';
+import { completeEndedBookings } from '../../src/services/bookings/bookings.js';
+import { createOutsideBooking } from '../../src/services/bookings/outsideBookings.js';
 
 /** Each plan takes the guide's first slot with free seats, `dayOffset` days from today or later. */
 const PLANS_BY_SLUG = {

@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../adapters/migrations.js';
+import { migrateDatabase } from '../database/migrations.js';
 import { readDatabaseUrl } from '../config.js';
 import { runCommand } from './runCommand.js';
 

@@ -1,4 +1,4 @@
-import { createDatabase } from '../adapters/database.js';
+import { createDatabase } from '../database/pool.js';
 import { createLogger } from '../adapters/logger.js';
 import { readDatabaseUrl } from '../config.js';
 import {
@@ -6,7 +6,7 @@ import {
   listReports,
   setAccountSuspended,
   setContentHidden,
-} from '../services/moderation.js';
+} from '../services/safety/moderation.js';
 import { runCommand } from './runCommand.js';
 
 const USAGE = `Usage: npm run moderate -- <command>

@@ -1,5 +1,5 @@
-import { deleteAccountPhotos } from '../services/accountDeletion.js';
-import { deleteExpiredRecords } from '../services/maintenance.js';
+import { deleteAccountPhotos } from '../services/accounts/accountDeletion.js';
+import { deleteExpiredRecords } from '../services/operations/maintenance.js';
 
 export const accountTasks = {
   delete_account_photos: { run: deleteAccountPhotos },

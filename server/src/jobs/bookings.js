@@ -1,5 +1,5 @@
-import { completeEndedBookings } from '../services/bookings.js';
-import { reconcileCheckouts, reconcileRefunds } from '../services/settlement.js';
+import { completeEndedBookings } from '../services/bookings/bookings.js';
+import { reconcileCheckouts, reconcileRefunds } from '../services/payments/settlement.js';
 
 const EVERY_MINUTE = '* * * * *';
 

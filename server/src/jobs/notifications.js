@@ -1,6 +1,9 @@
-import { sendNotificationEmail, sendNotificationPush } from '../services/notifications.js';
-import { queueBookingReminders, queueExpiryWarnings } from '../services/reminders.js';
-import { sendReportEmail } from '../services/reports.js';
+import {
+  sendNotificationEmail,
+  sendNotificationPush,
+} from '../services/notifications/notifications.js';
+import { queueBookingReminders, queueExpiryWarnings } from '../services/notifications/reminders.js';
+import { sendReportEmail } from '../services/safety/reports.js';
 
 export const notificationTasks = {
   send_notification_email: { run: sendNotificationEmail },

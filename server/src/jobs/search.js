@@ -1,4 +1,4 @@
-import { rebuildVocabulary } from '../services/search.js';
+import { rebuildVocabulary } from '../services/search/search.js';
 
 export const searchTasks = {
   rebuild_search_vocabulary: { schedule: '41 3 * * *', run: rebuildVocabulary },

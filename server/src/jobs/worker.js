@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { run } from 'graphile-worker';
-import { releaseWorkerJobs } from '../services/maintenance.js';
+import { releaseWorkerJobs } from '../services/operations/maintenance.js';
 import { createWorkerOptions, listCronItems } from './index.js';
 
 const RESTART_DELAY_MS = 1000;

@@ -1,4 +1,4 @@
-import { authenticateToken } from '../services/sessions.js';
+import { authenticateToken } from '../services/accounts/sessions.js';
 
 /** Sets `req.user` when a token is sent. openapi.yaml decides which operations require one. */
 export function createAuthenticator(context) {

@@ -1,5 +1,8 @@
 import { createConflictError } from '../domain/errors.js';
-import { claimIdempotencyKey, setIdempotencyResult } from '../queries/idempotencyKeys.js';
+import {
+  claimIdempotencyKey,
+  setIdempotencyResult,
+} from '../queries/operations/idempotencyKeys.js';
 
 /**
  * Runs `action`, which returns the id of the resource that it created or changed, at most once per

@@ -1,5 +1,5 @@
 import ical from 'ical-generator';
-import { formatMoney } from '../domain/currencies.js';
+import { formatMoney } from '../domain/payments/currencies.js';
 import { getBookingUrl } from '../domain/urls.js';
 import { formatPartySize } from './formats.js';
 

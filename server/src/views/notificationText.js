@@ -1,4 +1,4 @@
-import { formatMoney } from '../domain/currencies.js';
+import { formatMoney } from '../domain/payments/currencies.js';
 import { formatLocalTime, formatPartySize } from './formats.js';
 
 function getPhrases({ booking_snapshot: booking, data, client_name, guide_name }) {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time.js';
-import { createSession } from '../../src/services/sessions.js';
+import { createSession } from '../../src/services/accounts/sessions.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createClient } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { listDeviceTokens } from '../../src/queries/deviceTokens.js';
+import { listDeviceTokens } from '../../src/queries/notifications/deviceTokens.js';
 import { cancelAsGuide } from '../support/bookingActions.js';
 import {
   createCompletedBooking,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { queueBookingReminders } from '../../src/services/reminders.js';
+import { queueBookingReminders } from '../../src/services/notifications/reminders.js';
 import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
 import { listNotificationsOfType } from '../support/notifications.js';

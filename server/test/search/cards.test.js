@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { insertRow, updateRow } from '../../src/queries/rows.js';
-import { listGuidePackageCards } from '../../src/services/packageCards.js';
+import { insertRow, updateRow } from '../../src/database/rows.js';
+import { listGuidePackageCards } from '../../src/services/search/packageCards.js';
 import {
   blockUser,
   createBookableSlot,

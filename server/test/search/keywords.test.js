@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { rebuildVocabulary } from '../../src/services/search.js';
+import { rebuildVocabulary } from '../../src/services/search/search.js';
 import { useTestServer } from '../support/server.js';
 import { createPackages, searchPackages, searchTitles, WHITEFISH } from './support.js';
 

@@ -1,7 +1,7 @@
 // With many matches, a search scans in result order instead of sorting its candidates.
 
 import { beforeEach, describe, expect, it } from 'vitest';
-import { rebuildVocabulary } from '../../src/services/search.js';
+import { rebuildVocabulary } from '../../src/services/search/search.js';
 import { createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import { createPackages, KALISPELL, LISBON, readAllIds, searchTitles } from './support.js';

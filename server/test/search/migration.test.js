@@ -2,11 +2,11 @@ import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
-import { createDatabase } from '../../src/adapters/database.js';
+import { createDatabase } from '../../src/database/pool.js';
 import { createLogger } from '../../src/adapters/logger.js';
-import { migrateDatabase } from '../../src/adapters/migrations.js';
-import { queryRows } from '../../src/queries/rows.js';
-import { searchPackages } from '../../src/services/search.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
+import { queryRows } from '../../src/database/rows.js';
+import { searchPackages } from '../../src/services/search/search.js';
 import { generateDatabaseUrl } from '../support/databases.js';
 import { START_TIME } from '../support/server.js';
 

@@ -1,6 +1,6 @@
-import { calculateTotal } from '../../src/domain/pricing.js';
-import { findCheckout, findSlotOffer } from '../../src/queries/checkouts.js';
-import { completeEndedBookings } from '../../src/services/bookings.js';
+import { calculateTotal } from '../../src/domain/bookings/pricing.js';
+import { findCheckout, findSlotOffer } from '../../src/queries/payments/checkouts.js';
+import { completeEndedBookings } from '../../src/services/bookings/bookings.js';
 import { createBookableSlot, createClient } from './factories.js';
 
 // The booking factories take `{ slot, guide, client, party_size, packageOverrides }`, all optional,

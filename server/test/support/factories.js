@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, MINUTE_MS } from '../../src/domain/time.js';
-import { insertRow } from '../../src/queries/rows.js';
-import { findSlot, refreshSlotConflicts } from '../../src/queries/slotAvailability.js';
-import { createSession } from '../../src/services/sessions.js';
+import { insertRow } from '../../src/database/rows.js';
+import { findSlot, refreshSlotConflicts } from '../../src/queries/schedule/slotAvailability.js';
+import { createSession } from '../../src/services/accounts/sessions.js';
 import { createApiClient } from './apiClient.js';
 
 // Each factory takes column values as overrides, and returns the inserted row.

@@ -1,5 +1,5 @@
 import { createDatabaseIfMissing, dropDatabase, getDatabaseName } from '../../dev/databases.js';
-import { migrateDatabase } from '../../src/adapters/migrations.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
 import { generateDatabaseUrl } from './databases.js';
 
 /** Migrates one template database, which each test file then copies. */

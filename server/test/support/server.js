@@ -12,7 +12,7 @@ import { startMailbox } from '../../dev/mailbox.js';
 import { createLogger } from '../../src/adapters/logger.js';
 import { createApp } from '../../src/app.js';
 import { closeContext } from '../../src/context.js';
-import { queryRows } from '../../src/queries/rows.js';
+import { queryRows } from '../../src/database/rows.js';
 import { createApiClient } from './apiClient.js';
 import { generateDatabaseUrl } from './databases.js';
 

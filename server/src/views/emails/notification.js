@@ -1,4 +1,4 @@
-import { formatMoney } from '../../domain/currencies.js';
+import { formatMoney } from '../../domain/payments/currencies.js';
 import { getBookingUrl } from '../../domain/urls.js';
 import { renderClientCalendar } from '../calendars.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';

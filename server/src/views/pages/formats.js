@@ -1,4 +1,4 @@
-import { formatMoney } from '../../domain/currencies.js';
+import { formatMoney } from '../../domain/payments/currencies.js';
 
 // Local dates and times are formatted as UTC, so that no time zone shifts them.
 const createFormatter = (options) =>

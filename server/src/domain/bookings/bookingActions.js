@@ -1,0 +1,72 @@
+import { createConflictError } from '../errors.js';
+import { getRefundableCents } from './pricing.js';
+import { getReviewStatus } from '../reviews/reviews.js';
+
+export function isCapturing(booking) {
+  return booking.checkout_state === 'capturing';
+}
+
+function isOpenRequest(booking, now) {
+  return (
+    booking.lifecycle_status === 'pending' && !isCapturing(booking) && now < booking.expires_at
+  );
+}
+
+function isConfirmedUntil(deadline, booking, now) {
+  return booking.lifecycle_status === 'confirmed' && now < deadline;
+}
+
+export function isBooked(booking) {
+  return ['confirmed', 'completed'].includes(booking.lifecycle_status);
+}
+
+/** A hidden guide has no `guide_slug`, and no public profile on which a review would appear. */
+function shouldOfferReview(booking) {
+  return getReviewStatus(booking) === 'valid' && booking.guide_slug !== null;
+}
+
+/** When each party may take each action. Both `allowed_actions` and the endpoints follow it. */
+const ACTION_RULES = {
+  guide: {
+    approve: isOpenRequest,
+    decline: isOpenRequest,
+    reschedule: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
+    cancel: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
+    refund: (booking) => getRefundableCents(booking) > 0,
+    record_payment: (booking) => booking.due_cents > 0,
+    edit: (booking) => booking.source === 'outside' && isBooked(booking),
+    mark_attendance: isBooked,
+    invite_review: shouldOfferReview,
+  },
+  client: {
+    withdraw: isOpenRequest,
+    cancel: (booking, now) => isConfirmedUntil(booking.starts_at, booking, now),
+    review: shouldOfferReview,
+  },
+};
+
+/** Returns null for a user who is not a party to the booking. */
+export function getBookingRole(booking, userId) {
+  if (booking.guide_id === userId) return 'guide';
+  return booking.client_id === userId ? 'client' : null;
+}
+
+export function listAllowedActions(booking, role, now) {
+  const rules = ACTION_RULES[role];
+  return Object.keys(rules).filter((action) => rules[action](booking, now));
+}
+
+export function assertActionAllowed(booking, { role, action, now }) {
+  if (ACTION_RULES[role][action]?.(booking, now)) return;
+
+  const message = `the ${role} cannot ${action} booking ${booking.id}`;
+  if (isCapturing(booking)) {
+    throw createConflictError('payment_in_progress', `${message} during its capture`);
+  }
+  const isPastExpiry = booking.lifecycle_status === 'pending' && now >= booking.expires_at;
+  if (isPastExpiry || booking.end_reason === 'expired') {
+    throw createConflictError('request_expired', `${message}: the request expired`);
+  }
+  const details = { action, lifecycle_status: booking.lifecycle_status };
+  throw createConflictError('action_not_allowed', `${message} (${booking.status})`, details);
+}

@@ -1,0 +1,71 @@
+import { normalizeOptionalEmail, normalizePhone } from '../accounts/contacts.js';
+import { createConflictError, createFieldError } from '../errors.js';
+import { calculateTotal, getRefundableCents, MAX_TOTAL_CENTS } from './pricing.js';
+
+/**
+ * The client's columns from a request body. An absent field stays undefined; an empty one is null.
+ */
+export function normalizeClientFields(input, phoneRegion) {
+  return {
+    client_name: input.client_name,
+    client_phone: normalizePhone('client_phone', input.client_phone, phoneRegion),
+    client_email: normalizeOptionalEmail('client_email', input.client_email),
+    contact_note: input.contact_note,
+  };
+}
+
+/** The columns that a booking copies from its package. */
+export function getPackageTerms(tripPackage) {
+  return {
+    package_id: tripPackage.id,
+    package_title: tripPackage.title,
+    currency: tripPackage.currency,
+    unit_price_cents: tripPackage.price_cents,
+    pricing_unit: tripPackage.pricing_unit,
+    cancellation_cutoff_hours: tripPackage.cancellation_cutoff_hours,
+  };
+}
+
+/** The columns that follow from a booking's slot. An ended slot completes it at once. */
+export function getSlotColumns(slot, now) {
+  return {
+    slot_id: slot.id,
+    starts_at: slot.starts_at,
+    ends_at: slot.ends_at,
+    lifecycle_status: slot.ends_at <= now ? 'completed' : 'confirmed',
+  };
+}
+
+export function resolveAmount(input, tripPackage) {
+  const amountCents = input.amount_cents ?? calculateTotal(tripPackage, input.party_size);
+  if (amountCents > MAX_TOTAL_CENTS) {
+    const message = `the total ${amountCents} exceeds ${MAX_TOTAL_CENTS}`;
+    throw createFieldError('amount_cents', 'too_large', message, MAX_TOTAL_CENTS);
+  }
+  return amountCents;
+}
+
+export function assertAmountCoversPayments(booking, amountCents) {
+  const paidCents = getRefundableCents(booking);
+  if (amountCents < paidCents) {
+    const message = `amount_cents ${amountCents} is below the ${paidCents} paid; refund first`;
+    const details = { paid_cents: paidCents, currency: booking.currency };
+    throw createConflictError('amount_below_paid', message, details);
+  }
+}
+
+export function assertCurrencyMayChange(booking, currency) {
+  if (currency !== booking.currency && booking.payments.length > 0) {
+    const message = `booking ${booking.id} has payments in ${booking.currency}, not ${currency}`;
+    throw createConflictError('currency_locked', message, { currency: booking.currency });
+  }
+}
+
+/** The type of the notification that tells the client about an edit, or null when none is due. */
+export function getEditNotificationType(previous, current) {
+  if (current.lifecycle_status !== 'confirmed') return null;
+  const hasChanged = (column) => current[column] !== previous[column];
+  if (hasChanged('client_email')) return 'booking_confirmed';
+  if (hasChanged('slot_id')) return 'booking_rescheduled';
+  return hasChanged('party_size') || hasChanged('amount_cents') ? 'booking_confirmed' : null;
+}

@@ -1,0 +1,22 @@
+import { addMilliseconds, HOUR_MS } from '../time.js';
+
+export const MAX_TOTAL_CENTS = 2_000_000_000;
+
+export function calculateTotal({ price_cents: priceCents, pricing_unit: pricingUnit }, partySize) {
+  return pricingUnit === 'group' ? priceCents : priceCents * partySize;
+}
+
+/** A client who cancels by this time gets a full refund. A guide's move extends it to the start. */
+export function getFreeCancellationDeadline(booking) {
+  const cutoffHours = booking.rescheduled_at ? 0 : booking.cancellation_cutoff_hours;
+  return addMilliseconds(booking.starts_at, -cutoffHours * HOUR_MS);
+}
+
+/** Pending refunds count against the balance, since they may still succeed. */
+export function getRefundableCents(booking) {
+  return booking.paid_cents - booking.refunded_cents - booking.refund_pending_cents;
+}
+
+export function getClientCancellationRefund(booking, now) {
+  return now <= getFreeCancellationDeadline(booking) ? getRefundableCents(booking) : 0;
+}

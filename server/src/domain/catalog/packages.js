@@ -1,0 +1,93 @@
+import { CURRENCY_EXPONENTS } from '../payments/currencies.js';
+import { createFieldError } from '../errors.js';
+import { getPackageUrl, getPhotoUrl } from '../urls.js';
+
+/** The columns that a guide edits. Requests and responses use the same names. */
+const EDITABLE_FIELDS = [
+  'title',
+  'category',
+  'keywords',
+  'description',
+  'duration_min',
+  'price_cents',
+  'currency',
+  'pricing_unit',
+  'capacity',
+  'booking_mode',
+  'min_lead_time_min',
+  'cancellation_cutoff_hours',
+  'lat',
+  'lng',
+  'meeting_point_name',
+  'meeting_point_directions',
+  'equipment_notes',
+  'active',
+];
+
+const MAX_TITLE_LENGTH = 100;
+const COPY_SUFFIX = ' (copy)';
+
+export function pickEditableFields(source) {
+  const presentFields = EDITABLE_FIELDS.filter((field) => field in source);
+  return Object.fromEntries(presentFields.map((field) => [field, source[field]]));
+}
+
+/** Returns the column values of a request body. An absent field stays absent. */
+export function normalizePackageInput(input) {
+  const values = pickEditableFields(input);
+  if (values.currency && !Object.hasOwn(CURRENCY_EXPONENTS, values.currency)) {
+    const message = `currency ${values.currency} is not listed by GET /currencies`;
+    throw createFieldError('currency', 'currency_unsupported', message);
+  }
+  if (values.keywords) values.keywords = [...new Set(values.keywords.filter(Boolean))];
+  return values;
+}
+
+/** Removes repeated rules. A missing valid_from or valid_to leaves that end open. */
+export function normalizeScheduleRules(rules) {
+  const rulesByKey = new Map();
+  for (const { weekday, start_time, valid_from = null, valid_to = null } of rules) {
+    if (valid_from && valid_to && valid_to < valid_from) {
+      const message = `schedule_rules has valid_to ${valid_to} before valid_from ${valid_from}`;
+      throw createFieldError('schedule_rules', 'invalid_date_range', message);
+    }
+    const rule = { weekday, start_time, valid_from, valid_to };
+    rulesByKey.set(JSON.stringify(rule), rule);
+  }
+  return [...rulesByKey.values()];
+}
+
+export function createCopyTitle(title) {
+  return [...title].slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
+}
+
+/** Why no client can book the package, or null. The reason to fix first comes first. */
+export function getUnbookableReason(tripPackage, guide, hasAvailableSlot) {
+  if (tripPackage.hidden_at || guide.hidden_at) return 'hidden';
+  if (!tripPackage.active) return 'inactive';
+  if (!guide.payouts_enabled) return 'payouts_disabled';
+  return hasAvailableSlot ? null : 'no_available_slot';
+}
+
+export function serializePhoto(config, photo) {
+  return {
+    id: photo.id,
+    storage_key: photo.storage_key,
+    position: photo.position,
+    card_url: getPhotoUrl(config, photo.storage_key, 'card'),
+    full_url: getPhotoUrl(config, photo.storage_key, 'full'),
+  };
+}
+
+/** The `Package` schema, from a row that has PACKAGE_COLUMNS. */
+export function serializePackage(config, tripPackage) {
+  return {
+    id: tripPackage.id,
+    guide_id: tripPackage.guide_id,
+    ...pickEditableFields(tripPackage),
+    share_url: getPackageUrl(config, tripPackage.id),
+    photo_url: getPhotoUrl(config, tripPackage.photos[0]?.storage_key),
+    photos: tripPackage.photos.map((photo) => serializePhoto(config, photo)),
+    schedule_rules: tripPackage.schedule_rules,
+  };
+}

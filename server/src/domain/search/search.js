@@ -1,0 +1,58 @@
+import { createFieldError } from '../errors.js';
+import { decodeCursor, encodeCursor } from '../pagination.js';
+
+export const MAX_SEARCH_DEPTH = 2000;
+
+/** Returns the named query parameters, which come all together or not at all. */
+function readParameterGroup(query, names) {
+  const missingNames = names.filter((name) => query[name] === undefined);
+  if (missingNames.length === names.length) return undefined;
+  if (missingNames.length > 0) {
+    throw createFieldError(
+      missingNames[0],
+      'required',
+      `${names.join(', ')} must be sent together`,
+    );
+  }
+  return Object.fromEntries(names.map((name) => [name, query[name]]));
+}
+
+export function readPosition(query) {
+  return readParameterGroup(query, ['lat', 'lng']);
+}
+
+export function readMapArea(query) {
+  const area = readParameterGroup(query, ['north', 'south', 'east', 'west']);
+  if (area && area.north < area.south) {
+    throw createFieldError('north', 'invalid', `north ${area.north} is below south ${area.south}`);
+  }
+  return area;
+}
+
+export function crossesAntimeridian({ west, east }) {
+  return west > east;
+}
+
+/**
+ * Returns the number of rows already served, the page size that stays within MAX_SEARCH_DEPTH, and
+ * the sort key of the last row served.
+ */
+export function readPageRequest({ cursor, limit }) {
+  const cursorTypes = ['integer', 'integer', 'number', 'uuid'];
+  const [depth = 0, tier, sortValue, id] = decodeCursor(cursor, cursorTypes);
+  if (depth >= MAX_SEARCH_DEPTH) {
+    const message = `cursor is beyond the search depth of ${MAX_SEARCH_DEPTH} rows`;
+    throw createFieldError('cursor', 'too_large', message, MAX_SEARCH_DEPTH);
+  }
+  return {
+    depth,
+    limit: Math.min(limit, MAX_SEARCH_DEPTH - depth),
+    after: id && { tier, sortValue, id },
+  };
+}
+
+/** The cursor that follows a full page, or null at MAX_SEARCH_DEPTH. */
+export function createNextCursor({ depth, limit }, { tier, sort_value, id }) {
+  const nextDepth = depth + limit;
+  return nextDepth < MAX_SEARCH_DEPTH ? encodeCursor([nextDepth, tier, sort_value, id]) : null;
+}

@@ -1,0 +1,102 @@
+import { queryRow, queryRows } from '../../database/rows.js';
+
+/**
+ * A failed refund is unresolved until another is attempted, but only if it failed after
+ * `failedRefundsAfter`: one that can never succeed must not block the deletion permanently.
+ */
+export function countDeletionBlockers(connection, userId, { now, failedRefundsAfter }) {
+  return queryRow(
+    connection,
+    `SELECT
+       count(*) FILTER (WHERE is_upcoming AND client_id = $1) AS client_booking_count,
+       count(*) FILTER (WHERE is_upcoming AND guide_id = $1) AS guide_booking_count,
+       (SELECT count(*) FROM checkouts
+        WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)) AS checkout_count,
+       count(*) FILTER (WHERE refund_pending_cents > 0 OR has_failed_refund) AS refund_count
+     FROM (
+       SELECT client_id, guide_id, refund_pending_cents,
+         lifecycle_status = 'pending' OR (lifecycle_status = 'confirmed' AND ends_at > $2)
+           AS is_upcoming,
+         (SELECT status = 'failed' AND created_at > $3 FROM refunds
+          WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1) AS has_failed_refund
+       FROM bookings WHERE client_id = $1 OR guide_id = $1
+     ) user_bookings`,
+    [userId, now, failedRefundsAfter],
+  );
+}
+
+/** Makes a concurrent insert that refers to the user, such as a checkout, commit first or wait. */
+export async function lockUser(connection, userId) {
+  await connection.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+}
+
+export async function listGuidePhotoKeys(connection, guideId) {
+  const rows = await queryRows(
+    connection,
+    `SELECT storage_key FROM photos JOIN packages ON packages.id = package_id WHERE guide_id = $1
+     UNION
+     SELECT photo_storage_key FROM guide_profiles
+     WHERE user_id = $1 AND photo_storage_key IS NOT NULL`,
+    [guideId],
+  );
+  return rows.map((row) => row.storage_key);
+}
+
+// In every statement below, $1 is the user's id.
+
+const ERASE_BOOKING_DATA = [
+  `DELETE FROM notifications WHERE user_id = $1 OR (user_id IS NULL
+     AND booking_id IN (SELECT id FROM bookings WHERE guide_id = $1))`,
+  `UPDATE notifications SET data = data - 'message' WHERE data ? 'message'
+     AND booking_id IN (SELECT id FROM bookings WHERE client_id = $1 OR guide_id = $1)`,
+  `DELETE FROM review_invites
+   WHERE booking_id IN (SELECT id FROM bookings WHERE client_id = $1 OR guide_id = $1)`,
+  // The clients of outside bookings have no account through which to erase their own data.
+  `UPDATE bookings
+   SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = ''
+   WHERE client_id = $1 OR (guide_id = $1 AND client_id IS NULL)`,
+  "UPDATE bookings SET guide_message = '' WHERE client_id = $1 OR guide_id = $1",
+  "UPDATE checkouts SET client_phone = NULL, contact_note = '' WHERE client_id = $1",
+];
+
+const ERASE_GUIDE_DATA = [
+  'UPDATE reviews SET reply_text = NULL, replied_at = NULL WHERE guide_id = $1',
+  'DELETE FROM endorsements WHERE endorser_id = $1 OR endorsee_id = $1',
+  'DELETE FROM calendar_feeds WHERE guide_id = $1',
+  'DELETE FROM time_blocks WHERE guide_id = $1',
+  "UPDATE slots SET block_reason = '' WHERE guide_id = $1 AND block_reason <> ''",
+  'DELETE FROM schedule_rules USING packages WHERE packages.id = package_id AND guide_id = $1',
+  'DELETE FROM photos USING packages WHERE packages.id = package_id AND guide_id = $1',
+  `UPDATE packages
+   SET active = false, description = '', keywords = '{}', lat = 0, lng = 0,
+     meeting_point_name = '', meeting_point_directions = '', equipment_notes = ''
+   WHERE guide_id = $1`,
+  'DELETE FROM guide_slugs WHERE guide_id = $1',
+  `UPDATE guide_profiles
+   SET slug = 'deleted-' || left(md5(gen_random_uuid()::text), 22), bio = '', area_name = '',
+     lat = 0, lng = 0, website_url = NULL, facebook_url = NULL, instagram_url = NULL,
+     photo_storage_key = NULL, payout_account_id = NULL, payouts_enabled = false
+   WHERE user_id = $1`,
+];
+
+const ERASE_ACCOUNT_DATA = [
+  'DELETE FROM reviews WHERE author_id = $1',
+  "UPDATE reports SET details = '' WHERE reporter_id = $1",
+  'DELETE FROM user_blocks WHERE blocker_id = $1 OR blocked_id = $1',
+  'DELETE FROM idempotency_keys WHERE user_id = $1',
+  'DELETE FROM sessions WHERE user_id = $1',
+  'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
+  `UPDATE users
+   SET email = NULL, phone = NULL, password_hash = NULL, roles = '{}',
+     display_name = 'Former member'
+   WHERE id = $1`,
+];
+
+/**
+ * Bookings, checkouts and payments stay, with amounts and package titles but no person's details.
+ */
+export async function erasePersonalData(connection, userId) {
+  for (const statement of [...ERASE_BOOKING_DATA, ...ERASE_GUIDE_DATA, ...ERASE_ACCOUNT_DATA]) {
+    await connection.query(statement, [userId]);
+  }
+}

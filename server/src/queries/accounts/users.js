@@ -1,0 +1,27 @@
+import { queryRow, updateRow } from '../../database/rows.js';
+
+export const USER_COLUMNS = `
+  users.*, EXISTS (SELECT FROM guide_profiles WHERE user_id = users.id) AS has_guide_profile`;
+
+export function findUser(connection, userId) {
+  return queryRow(connection, {
+    name: 'find_user',
+    text: `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
+    values: [userId],
+  });
+}
+
+export function findUserByEmail(connection, email) {
+  return queryRow(connection, `SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [email]);
+}
+
+export async function insertUserIfAbsent(connection, email, now) {
+  await connection.query(
+    'INSERT INTO users (email, created_at) VALUES ($1, $2) ON CONFLICT (email) DO NOTHING',
+    [email, now],
+  );
+}
+
+export function updateUser(connection, userId, values) {
+  return updateRow(connection, 'users', { id: userId }, values);
+}

@@ -1,0 +1,106 @@
+import { generateBookingReference } from '../../serializers/bookings.js';
+import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+
+/** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
+export const SELECT_BOOKINGS = `
+  SELECT bookings.*, checkouts.state AS checkout_state, slots.time_zone, slots.local_date,
+    to_char(bookings.starts_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_time,
+    (bookings.ends_at AT TIME ZONE slots.time_zone)::date AS local_end_date,
+    to_char(bookings.ends_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_end_time,
+    packages.category, packages.lat, packages.lng, packages.meeting_point_name,
+    packages.meeting_point_directions, packages.equipment_notes,
+    guides.display_name AS guide_name, guides.phone AS guide_phone,
+    CASE WHEN guide_profiles.hidden_at IS NULL THEN guide_profiles.slug END AS guide_slug,
+    guide_profiles.photo_storage_key AS guide_photo_storage_key,
+    reviews.id AS review_id, reviews.rating AS review_rating,
+    ${COVER_STORAGE_KEY_COLUMN},
+    coalesce((SELECT CASE status WHEN 'failed' THEN amount_cents END FROM refunds
+     WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1), 0) AS failed_refund_cents,
+    (SELECT coalesce(json_agg(json_build_object(
+        'id', id, 'kind', kind, 'amount_cents', amount_cents, 'created_at', created_at,
+        'local_date', (created_at AT TIME ZONE guide_profiles.time_zone)::date
+      ) ORDER BY sequence_number), '[]')
+     FROM payments WHERE booking_id = bookings.id) AS payments
+  FROM bookings
+  JOIN slots ON slots.id = bookings.slot_id
+  JOIN packages ON packages.id = bookings.package_id
+  JOIN users guides ON guides.id = bookings.guide_id
+  JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
+  LEFT JOIN checkouts ON checkouts.id = bookings.checkout_id
+  LEFT JOIN reviews ON reviews.booking_id = bookings.id`;
+
+export function findBooking(connection, bookingId) {
+  return queryRow(connection, {
+    name: 'find_booking',
+    text: `${SELECT_BOOKINGS} WHERE bookings.id = $1`,
+    values: [bookingId],
+  });
+}
+
+/** Lists the bookings in the order of `bookingIds`. */
+export function listBookingsById(connection, bookingIds) {
+  // The sub-select hides the number of ids from the planner, which then reuses one plan.
+  return queryRows(connection, {
+    name: 'list_bookings_by_id',
+    text: `${SELECT_BOOKINGS} WHERE bookings.id = ANY((SELECT $1::uuid[])::uuid[])
+           ORDER BY array_position($1, bookings.id)`,
+    values: [bookingIds],
+  });
+}
+
+/** Lists the slots' bookings in every lifecycle status, oldest first. */
+export function listSlotBookings(connection, slotIds) {
+  return queryRows(connection, {
+    name: 'list_slot_bookings',
+    text: `${SELECT_BOOKINGS} WHERE bookings.slot_id = ANY($1)
+           ORDER BY bookings.created_at, bookings.id`,
+    values: [slotIds],
+  });
+}
+
+/** Returns the table's columns only, without those that findBooking joins. */
+export function findBookingByCheckout(connection, checkoutId) {
+  return queryRow(connection, {
+    name: 'find_booking_by_checkout',
+    text: 'SELECT * FROM bookings WHERE checkout_id = $1',
+    values: [checkoutId],
+  });
+}
+
+export function insertBooking(connection, values) {
+  return insertRow(connection, 'bookings', { reference: generateBookingReference(), ...values });
+}
+
+export function updateBooking(connection, bookingId, values) {
+  return updateRow(connection, 'bookings', { id: bookingId }, values);
+}
+
+export async function listPendingSlotIds(connection, { guideId, clientId }) {
+  const rows = await queryRows(
+    connection,
+    `SELECT slot_id FROM bookings
+     WHERE guide_id = $1 AND client_id = $2 AND lifecycle_status = 'pending'`,
+    [guideId, clientId],
+  );
+  return rows.map((row) => row.slot_id);
+}
+
+export async function listGuideIdsWithEndedBookings(connection, now) {
+  const rows = await queryRows(
+    connection,
+    "SELECT DISTINCT guide_id FROM bookings WHERE lifecycle_status = 'confirmed' AND ends_at <= $1",
+    [now],
+  );
+  return rows.map((row) => row.guide_id);
+}
+
+export function markEndedBookingsCompleted(connection, guideId, now) {
+  return queryRows(
+    connection,
+    `UPDATE bookings SET lifecycle_status = 'completed'
+     WHERE guide_id = $1 AND lifecycle_status = 'confirmed' AND ends_at <= $2
+     RETURNING id, client_id`,
+    [guideId, now],
+  );
+}

@@ -1,0 +1,118 @@
+import { queryRow, queryRows } from '../../database/rows.js';
+
+const NOTIFICATION_COLUMNS = `
+  notifications.*, bookings.client_name, guides.display_name AS guide_name,
+  (SELECT slug FROM guide_profiles WHERE user_id = bookings.guide_id) AS guide_slug`;
+
+const NOTIFICATION_TABLES = `
+  notifications
+  JOIN bookings ON bookings.id = notifications.booking_id
+  JOIN users guides ON guides.id = bookings.guide_id`;
+
+const REQUIRES_ACTION = `
+  (recipient_role = 'guide' AND type IN ('booking_requested', 'request_expiring'))`;
+
+// A notification that requires an action counts as read once its request has ended.
+const IS_UNREAD = `(read_at IS NULL AND (NOT ${REQUIRES_ACTION} OR lifecycle_status = 'pending'))`;
+
+/**
+ * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. The
+ * confirmation of a request starts as read for the guide, who has just approved it.
+ */
+export function insertNotification(connection, event, now) {
+  const { type, bookingId, recipient, userId, data = {} } = event;
+  return queryRow(connection, {
+    name: 'insert_notification',
+    text: `
+      INSERT INTO notifications
+        (user_id, recipient_role, type, booking_id, booking_snapshot, data, created_at, read_at)
+      SELECT users.id, $3, $1, bookings.id,
+        jsonb_build_object(
+          'package_title', bookings.package_title, 'starts_at', bookings.starts_at,
+          'ends_at', bookings.ends_at, 'time_zone', slots.time_zone,
+          'party_size', bookings.party_size, 'amount_cents', bookings.amount_cents,
+          'paid_cents', bookings.paid_cents, 'due_cents', bookings.due_cents,
+          'currency', bookings.currency, 'source', bookings.source,
+          'end_reason', bookings.end_reason, 'expires_at', bookings.expires_at,
+          'rescheduled_at', bookings.rescheduled_at),
+        $4, $5,
+        (SELECT $5::timestamptz FROM checkouts
+         WHERE id = bookings.checkout_id AND booking_mode = 'request'
+           AND $1::text = 'booking_confirmed' AND $3::text = 'guide')
+      FROM bookings
+      JOIN slots ON slots.id = bookings.slot_id
+      LEFT JOIN users ON users.id = coalesce(
+        $6, CASE $3::text WHEN 'guide' THEN bookings.guide_id ELSE bookings.client_id END)
+      WHERE bookings.id = $2 AND users.deleted_at IS NULL
+        AND coalesce(users.email, bookings.client_email) IS NOT NULL
+      RETURNING id, user_id`,
+    values: [type, bookingId, recipient, data, now, userId],
+  });
+}
+
+/** The notification with everything that its push and its email need. */
+export function findNotificationForDelivery(connection, notificationId) {
+  return queryRow(
+    connection,
+    `SELECT ${NOTIFICATION_COLUMNS},
+       CASE WHEN recipients.id IS NULL THEN bookings.client_email ELSE recipients.email END
+         AS recipient_email,
+       bookings.reference, bookings.contact_note, bookings.created_at AS booked_at,
+       bookings.lifecycle_status AS current_lifecycle_status,
+       bookings.starts_at AS current_starts_at,
+       packages.lat, packages.lng, packages.meeting_point_name,
+       packages.meeting_point_directions, packages.equipment_notes
+     FROM ${NOTIFICATION_TABLES}
+     JOIN packages ON packages.id = bookings.package_id
+     LEFT JOIN users recipients ON recipients.id = notifications.user_id
+     WHERE notifications.id = $1`,
+    [notificationId],
+  );
+}
+
+/** Newest first. */
+export function listUserNotifications(connection, userId, { beforeSequenceNumber, limit }) {
+  return queryRows(
+    connection,
+    `SELECT ${NOTIFICATION_COLUMNS}, NOT ${IS_UNREAD} AS is_read,
+       EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review
+     FROM ${NOTIFICATION_TABLES}
+     WHERE notifications.user_id = $1 AND ($2::bigint IS NULL OR sequence_number < $2)
+     ORDER BY sequence_number DESC LIMIT $3`,
+    [userId, beforeSequenceNumber, limit],
+  );
+}
+
+/** Stops counting unread notifications at 100, where the app shows "99+". */
+export function countInboxItems(connection, userId, now) {
+  return queryRow(
+    connection,
+    `SELECT count(*) AS unread_count,
+       count(*) FILTER (WHERE requires_action) AS unread_request_count,
+       (SELECT count(*) FROM bookings
+        WHERE guide_id = $1 AND lifecycle_status = 'pending' AND expires_at > $2
+       ) AS pending_request_count
+     FROM (
+       SELECT ${REQUIRES_ACTION} AS requires_action
+       FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
+       WHERE user_id = $1 AND ${IS_UNREAD} LIMIT 100
+     ) unread_notifications`,
+    [userId, now],
+  );
+}
+
+/** Returns false when the user has no such notification. */
+export async function setNotificationRead(connection, userId, notificationId, now) {
+  const { rowCount } = await connection.query(
+    'UPDATE notifications SET read_at = coalesce(read_at, $3) WHERE user_id = $1 AND id = $2',
+    [userId, notificationId, now],
+  );
+  return rowCount === 1;
+}
+
+export async function setAllNotificationsRead(connection, userId, now) {
+  await connection.query(
+    'UPDATE notifications SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL',
+    [userId, now],
+  );
+}

@@ -1,0 +1,58 @@
+import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+
+export function insertCheckout(connection, values) {
+  return insertRow(connection, 'checkouts', values);
+}
+
+export function findCheckout(connection, checkoutId) {
+  return queryRow(connection, {
+    name: 'find_checkout',
+    text: 'SELECT * FROM checkouts WHERE id = $1',
+    values: [checkoutId],
+  });
+}
+
+export function updateCheckout(connection, checkoutId, values) {
+  return updateRow(connection, 'checkouts', { id: checkoutId }, values);
+}
+
+/** Returns undefined when the checkout is no longer open. */
+export function attachPaymentIfOpen(connection, checkoutId, { paymentId, checkoutUrl }) {
+  return queryRow(connection, {
+    name: 'attach_payment_if_open',
+    text: `UPDATE checkouts SET gateway_payment_id = $2, checkout_url = $3
+           WHERE id = $1 AND state = 'open' RETURNING *`,
+    values: [checkoutId, paymentId, checkoutUrl],
+  });
+}
+
+/** Lists the unfinished checkouts, except requests that are still waiting for their guide. */
+export function listCheckoutsToReconcile(connection, now) {
+  return queryRows(
+    connection,
+    `SELECT id FROM checkouts
+     WHERE state NOT IN ('captured', 'closed') AND (state <> 'awaiting_approval' OR deadline_at <= $1)
+     ORDER BY deadline_at`,
+    [now],
+  );
+}
+
+/** A slot with its availability, and the package's and the guide's terms for booking it. */
+export function findSlotOffer(connection, slotId, now) {
+  return queryRow(connection, {
+    name: 'find_slot_offer',
+    text: `
+      SELECT slots.*, packages.title, packages.category, packages.price_cents, packages.currency,
+        packages.pricing_unit, packages.booking_mode, packages.cancellation_cutoff_hours,
+        guide_profiles.payout_account_id, users.display_name AS guide_name,
+        ${COVER_STORAGE_KEY_COLUMN},
+        coalesce(packages.hidden_at, guide_profiles.hidden_at) IS NOT NULL AS is_hidden
+      FROM slot_availability($2) slots
+      JOIN packages ON packages.id = slots.package_id
+      JOIN guide_profiles ON guide_profiles.user_id = slots.guide_id
+      JOIN users ON users.id = slots.guide_id
+      WHERE slots.id = $1`,
+    values: [slotId, now],
+  });
+}

@@ -1,0 +1,69 @@
+import { queryRows } from '../../database/rows.js';
+
+/** One row for each day and currency that has payments, oldest first. */
+export function listDailySales(connection, guideId, { from, to }) {
+  return queryRows(connection, {
+    name: 'list_daily_sales',
+    text: `
+      SELECT local_date, currency, app_cents, outside_cents, refunded_cents FROM daily_sales
+      WHERE guide_id = $1 AND local_date BETWEEN $2 AND $3
+      ORDER BY local_date, currency`,
+    values: [guideId, from, to],
+  });
+}
+
+/**
+ * Lists the payments between two inclusive local dates, newest first.
+ * @param {{ after: [Date | string, number] | [], limit: number }} page `after` is the created_at
+ *   and sequence_number of the previous page's last row.
+ */
+export function listSalesPayments(connection, guideId, { from, to, timeZone }, { after, limit }) {
+  const [createdAt = 'infinity', sequenceNumber = 0] = after;
+  return queryRows(
+    connection,
+    `SELECT page.*, bookings.reference, bookings.client_name, bookings.package_title,
+       bookings.party_size, slots.local_date AS trip_date
+     FROM (
+       SELECT * FROM payments
+       WHERE guide_id = $1
+         AND created_at >= $2::date::timestamp AT TIME ZONE $4
+         AND created_at < ($3::date + 1)::timestamp AT TIME ZONE $4
+         AND (created_at, sequence_number) < ($5, $6)
+       ORDER BY created_at DESC, sequence_number DESC
+       LIMIT $7
+     ) page
+     JOIN bookings ON bookings.id = page.booking_id
+     JOIN slots ON slots.id = bookings.slot_id
+     ORDER BY page.created_at DESC, page.sequence_number DESC`,
+    [guideId, from, to, timeZone, createdAt, sequenceNumber, limit],
+  );
+}
+
+export function listDueTotals(connection, guideId) {
+  return queryRows(connection, {
+    name: 'list_due_totals',
+    text: `
+      SELECT currency, sum(due_cents) AS due_cents, count(*) AS booking_count FROM bookings
+      WHERE guide_id = $1 AND due_cents > 0
+      GROUP BY currency
+      ORDER BY booking_count DESC, currency`,
+    values: [guideId],
+  });
+}
+
+/** Lists the bookings that have an amount due, earliest start first. `after` is [starts_at, id]. */
+export function listDueBookings(connection, guideId, { after, limit }) {
+  const [startsAt = null, bookingId = null] = after;
+  return queryRows(
+    connection,
+    `SELECT bookings.id, bookings.client_name, bookings.package_title, bookings.due_cents,
+       bookings.currency, bookings.starts_at, slots.local_date
+     FROM bookings
+     JOIN slots ON slots.id = bookings.slot_id
+     WHERE bookings.guide_id = $1 AND bookings.due_cents > 0
+       AND ($2::timestamptz IS NULL OR (bookings.starts_at, bookings.id) > ($2, $3))
+     ORDER BY bookings.starts_at, bookings.id
+     LIMIT $4`,
+    [guideId, startsAt, bookingId, limit],
+  );
+}

@@ -1,0 +1,35 @@
+import { queryRows } from '../../database/rows.js';
+
+/**
+ * Recomputes a guide's rating columns from the reviews that are not hidden. Call it under the
+ * guide's lock, in the transaction that adds, hides or deletes a review.
+ */
+export async function recomputeGuideRating(connection, guideId) {
+  await connection.query(
+    `UPDATE guide_profiles
+     SET (rating_avg, rating_count, app_rating_avg, app_rating_count) = (
+       SELECT avg(rating), count(*),
+         avg(rating) FILTER (WHERE source = 'app'), count(*) FILTER (WHERE source = 'app')
+       FROM reviews JOIN bookings ON bookings.id = reviews.booking_id
+       WHERE reviews.guide_id = $1 AND reviews.hidden_at IS NULL
+     )
+     WHERE user_id = $1`,
+    [guideId],
+  );
+}
+
+/** Returns `[{ rating, review_count }]` for the ratings 5 to 1. */
+export function countReviewsByRating(connection, guideId) {
+  return queryRows(connection, {
+    name: 'count_reviews_by_rating',
+    text: `
+      SELECT rating, coalesce(review_count, 0) AS review_count
+      FROM generate_series(1, 5) rating
+      LEFT JOIN (
+        SELECT rating, count(*) AS review_count FROM reviews
+        WHERE guide_id = $1 AND hidden_at IS NULL GROUP BY rating
+      ) counts USING (rating)
+      ORDER BY rating DESC`,
+    values: [guideId],
+  });
+}

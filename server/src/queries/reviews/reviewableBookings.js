@@ -1,0 +1,64 @@
+import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
+import { queryRow, queryRows } from '../../database/rows.js';
+
+// A client who deleted their account, or blocked the guide, receives no invite.
+const SELECT_REVIEWABLE_BOOKINGS = `
+  SELECT bookings.id, bookings.guide_id, bookings.client_id, bookings.client_name,
+    bookings.client_phone, bookings.source, bookings.lifecycle_status, bookings.package_id,
+    bookings.package_title, bookings.starts_at, slots.local_date,
+    coalesce(clients.email, bookings.client_email) AS client_email,
+    reviews.id AS review_id,
+    clients.deleted_at IS NULL AND user_blocks.blocker_id IS NULL AS is_invitable,
+    review_invites.created_at AS invited_at
+  FROM bookings
+  JOIN slots ON slots.id = bookings.slot_id
+  LEFT JOIN users clients ON clients.id = bookings.client_id
+  LEFT JOIN user_blocks ON blocker_id = bookings.client_id AND blocked_id = bookings.guide_id
+  LEFT JOIN reviews ON reviews.booking_id = bookings.id
+  LEFT JOIN review_invites ON review_invites.booking_id = bookings.id AND revoked_at IS NULL`;
+
+const SELECT_UNREVIEWED_BOOKINGS = `
+  SELECT * FROM (${SELECT_REVIEWABLE_BOOKINGS}) bookings
+  WHERE guide_id = $1 AND lifecycle_status = 'completed' AND review_id IS NULL AND is_invitable`;
+
+/** Returns a booking with what decides whether it can be reviewed, and where its invite goes. */
+export function findReviewableBooking(connection, bookingId) {
+  return queryRow(connection, `${SELECT_REVIEWABLE_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
+}
+
+/** Lists a guide's completed bookings without a review, latest start first. */
+export function listUnreviewedBookings(connection, guideId, { after, limit }) {
+  const [beforeStartsAt, beforeId] = after;
+  return queryRows(
+    connection,
+    `${SELECT_UNREVIEWED_BOOKINGS}
+       AND ($2::timestamptz IS NULL OR (starts_at, id) < ($2, $3::uuid))
+     ORDER BY starts_at DESC, id DESC
+     LIMIT $4`,
+    [guideId, beforeStartsAt, beforeId, limit],
+  );
+}
+
+/** Returns the guide's latest completed booking that has this phone number and no review. */
+export function findUnreviewedBookingByPhone(connection, guideId, phone) {
+  return queryRow(
+    connection,
+    `${SELECT_UNREVIEWED_BOOKINGS} AND client_phone = $2 ORDER BY starts_at DESC, id DESC LIMIT 1`,
+    [guideId, phone],
+  );
+}
+
+/** Returns what the author of a review is shown about the package and its guide. */
+export function findReviewSubject(connection, bookingId) {
+  return queryRow(
+    connection,
+    `SELECT guide_profiles.slug, users.display_name, packages.category,
+       ${COVER_STORAGE_KEY_COLUMN}
+     FROM bookings
+     JOIN packages ON packages.id = bookings.package_id
+     JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
+     JOIN users ON users.id = bookings.guide_id
+     WHERE bookings.id = $1`,
+    [bookingId],
+  );
+}

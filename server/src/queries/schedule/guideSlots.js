@@ -1,0 +1,111 @@
+import { queryRow, queryRows, updateRow } from '../../database/rows.js';
+
+/** Selects what serializeGuideSlot needs, at the time in parameter $1. */
+const SELECT_GUIDE_SLOTS = `
+  SELECT slots.*, packages.title AS package_title
+  FROM slot_availability($1) slots JOIN packages ON packages.id = slots.package_id`;
+
+export function findGuideSlot(connection, guideId, slotId, now) {
+  return queryRow(
+    connection,
+    `${SELECT_GUIDE_SLOTS} WHERE slots.id = $2 AND slots.guide_id = $3 AND status <> 'retired'`,
+    [now, slotId, guideId],
+  );
+}
+
+/**
+ * Lists the guide's slots that touch an inclusive range of local dates. A slot that only carried
+ * outside bookings is left out once it has none.
+ */
+export function listGuideSlots(connection, guideId, { from, to, now }) {
+  // The starts_at bounds let the index narrow the scan: no slot is longer than 14 days, and no
+  // time zone is a day away from UTC.
+  return queryRows(connection, {
+    name: 'list_guide_slots',
+    text: `${SELECT_GUIDE_SLOTS}
+      WHERE slots.guide_id = $2 AND status <> 'retired'
+        AND (is_on_sale OR is_occupied OR status = 'cancelled')
+        AND starts_at > $3::date - 16 AND starts_at < $4::date + 3
+        AND local_date <= $4 AND ends_at > $3::date::timestamp AT TIME ZONE time_zone
+      ORDER BY starts_at, package_title, slots.id`,
+    values: [now, guideId, from, to],
+  });
+}
+
+export async function listOccupiedDates(connection, guideId, { from, to }) {
+  const rows = await queryRows(
+    connection,
+    `SELECT DISTINCT local_date FROM slots
+     WHERE guide_id = $1 AND is_occupied AND status <> 'cancelled'
+       AND starts_at > $2::date - 2 AND starts_at < $3::date + 3 AND local_date BETWEEN $2 AND $3
+     ORDER BY local_date`,
+    [guideId, from, to],
+  );
+  return rows.map((row) => row.local_date);
+}
+
+export function listCapturingCheckouts(connection, slotIds) {
+  return queryRows(connection, {
+    name: 'list_capturing_checkouts',
+    text: `SELECT slot_id, party_size, amount_cents, currency FROM checkouts
+           WHERE slot_id = ANY($1) AND state = 'capturing'`,
+    values: [slotIds],
+  });
+}
+
+export function updateSlotRow(connection, slotId, values) {
+  return updateRow(connection, 'slots', { id: slotId }, values);
+}
+
+/** Moves a slot, keeping its duration, and returns its row. A foreign key moves its bookings. */
+export function moveSlotRow(connection, slotId, { localDate, localTime, timeZone }) {
+  return queryRow(
+    connection,
+    `UPDATE slots SET starts_at = new_starts_at, time_zone = $4, is_edited = true,
+       ends_at = to_timestamp(extract(epoch FROM new_starts_at) + extract(epoch FROM ends_at - starts_at))
+     FROM (SELECT ($2::date + $3::time) AT TIME ZONE $4 AS new_starts_at) target
+     WHERE id = $1
+     RETURNING slots.*`,
+    [slotId, localDate, localTime, timeZone],
+  );
+}
+
+/** Makes the slot's requests, and their checkouts, expire no later than its start. */
+export async function limitRequestDeadlines(connection, slot) {
+  await connection.query(
+    `WITH requests AS (
+       UPDATE bookings SET expires_at = $2
+       WHERE slot_id = $1 AND lifecycle_status = 'pending' AND expires_at > $2
+       RETURNING checkout_id, expires_at
+     )
+     UPDATE checkouts SET deadline_at = requests.expires_at
+     FROM requests WHERE checkouts.id = requests.checkout_id`,
+    [slot.id, slot.starts_at],
+  );
+}
+
+/** Returns true when another listed slot of the package starts at the same time as `slot`. */
+export async function hasDuplicateSlot(connection, slot) {
+  const duplicate = await queryRow(
+    connection,
+    `SELECT FROM slots
+     WHERE package_id = $1 AND starts_at = $2 AND id <> $3 AND status IN ('open', 'blocked')
+       AND (is_on_sale OR is_occupied)`,
+    [slot.package_id, slot.starts_at, slot.id],
+  );
+  return Boolean(duplicate);
+}
+
+/** Finds the guide's first occupied slot, other than `slot`, that overlaps it. */
+export function findOverlappingSlot(connection, slot) {
+  return queryRow(
+    connection,
+    `SELECT slots.*, packages.title AS package_title
+    FROM slots JOIN packages ON packages.id = slots.package_id
+    WHERE slots.guide_id = $1 AND slots.is_occupied AND slots.id <> $2
+      AND tstzrange(slots.starts_at, slots.ends_at) && tstzrange($3, $4)
+    ORDER BY slots.starts_at
+    LIMIT 1`,
+    [slot.guide_id, slot.id, slot.starts_at, slot.ends_at],
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  approveBooking,
+  cancelBooking,
+  declineBooking,
+  recordPayment,
+  refundBooking,
+  rescheduleBooking,
+  setAttendance,
+} from '../../services/bookings/bookingActions.js';
+import { getBooking, listBookings } from '../../services/bookings/bookings.js';
+import { getIdempotency } from '../headers.js';
+
+export function addBookingRoutes(router, context) {
+  function createActionHandler(runAction) {
+    return async (req, res) => {
+      const booking = await runAction(context, {
+        user: req.user,
+        bookingId: req.params.id,
+        input: req.body ?? {},
+        idempotency: getIdempotency(req),
+      });
+      res.status(booking.is_capturing ? 202 : 200).json(booking);
+    };
+  }
+
+  router.get('/me/bookings', async (req, res) => {
+    res.json(await listBookings(context, req.user, req.query));
+  });
+
+  router.get('/bookings/:id', async (req, res) => {
+    res.json(await getBooking(context, req.user, req.params.id));
+  });
+
+  router.post('/bookings/:id/approve', createActionHandler(approveBooking));
+  router.post('/bookings/:id/decline', createActionHandler(declineBooking));
+  router.post('/bookings/:id/reschedule', createActionHandler(rescheduleBooking));
+  router.post('/bookings/:id/cancel', createActionHandler(cancelBooking));
+  router.post('/bookings/:id/refund', createActionHandler(refundBooking));
+  router.post('/bookings/:id/payments', createActionHandler(recordPayment));
+  router.put('/bookings/:id/attendance', createActionHandler(setAttendance));
+}

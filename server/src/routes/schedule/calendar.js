@@ -1,0 +1,20 @@
+import { getCalendar, listBookedDates } from '../../services/schedule/calendar.js';
+import { cancelDay, getDayCancellation } from '../../services/schedule/slotCancellations.js';
+
+export function addCalendarRoutes(router, context) {
+  router.get('/me/calendar', async (req, res) => {
+    res.json(await getCalendar(context, req.user, req.query));
+  });
+
+  router.get('/me/calendar/booked-dates', async (req, res) => {
+    res.json(await listBookedDates(context, req.user, req.query));
+  });
+
+  router.get('/me/calendar/:date/cancellation', async (req, res) => {
+    res.json(await getDayCancellation(context, req.user, req.params.date));
+  });
+
+  router.post('/me/calendar/:date/cancel', async (req, res) => {
+    res.json(await cancelDay(context, req.user, req.params.date, req.body));
+  });
+}

@@ -1,0 +1,16 @@
+import { listAlternatives } from '../../services/search/packageCards.js';
+import { searchGuides, searchPackages } from '../../services/search/search.js';
+
+export function addSearchRoutes(router, context) {
+  router.get('/packages', async (req, res) => {
+    res.type('json').send(await searchPackages(context, req.user, req.query));
+  });
+
+  router.get('/packages/:id/alternatives', async (req, res) => {
+    res.json(await listAlternatives(context, req.user, req.params.id));
+  });
+
+  router.get('/guides', async (req, res) => {
+    res.json(await searchGuides(context, req.user, req.query));
+  });
+}

@@ -1,0 +1,102 @@
+import { randomInt } from 'node:crypto';
+import { isBooked, isCapturing, listAllowedActions } from '../domain/bookings/bookingActions.js';
+import {
+  getClientCancellationRefund,
+  getFreeCancellationDeadline,
+  getRefundableCents,
+} from '../domain/bookings/pricing.js';
+import { serializeSlotTime } from '../domain/schedule/slots.js';
+import { getLocalDateTime } from '../domain/time.js';
+import { getPackageUrl, getPhotoUrl } from '../domain/urls.js';
+
+// Leaves out the characters that are misread over the phone: 0, O, 1, I and L.
+const REFERENCE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+/** A label for people to quote, such as TH-7K2M9Q. It is not a key. */
+export function generateBookingReference() {
+  const pickCharacter = () => REFERENCE_ALPHABET[randomInt(REFERENCE_ALPHABET.length)];
+  return `TH-${Array.from({ length: 6 }, pickCharacter).join('')}`;
+}
+
+/** The `FreeCancellationDeadline` schema, or null once the free cancellation period is over. */
+export function serializeFreeCancellation(booking, now) {
+  const deadline = getFreeCancellationDeadline(booking);
+  if (now > deadline) return null;
+  return { at: deadline, ...getLocalDateTime(deadline, booking.time_zone) };
+}
+
+function serializeAmounts(booking, now) {
+  return {
+    currency: booking.currency,
+    pricing_unit: booking.pricing_unit,
+    unit_price_cents: booking.unit_price_cents,
+    amount_cents: booking.amount_cents,
+    paid_cents: booking.paid_cents,
+    due_cents: booking.due_cents,
+    refunded_cents: booking.refunded_cents,
+    refund_pending_cents: booking.refund_pending_cents,
+    failed_refund_cents: booking.failed_refund_cents,
+    refundable_cents: getRefundableCents(booking),
+    cancellation_refund_cents: getClientCancellationRefund(booking, now),
+    payments: booking.payments,
+  };
+}
+
+function serializeGuide(config, booking) {
+  return {
+    id: booking.guide_id,
+    display_name: booking.guide_name,
+    slug: booking.guide_slug,
+    photo_url: getPhotoUrl(config, booking.guide_photo_storage_key),
+    phone: isBooked(booking) ? booking.guide_phone : null,
+  };
+}
+
+/** The `Booking` schema, from a row of findBooking, as `role` ('client' or 'guide') sees it. */
+export function serializeBooking(config, booking, role, now) {
+  const isActive = ['pending', 'confirmed'].includes(booking.lifecycle_status);
+  return {
+    id: booking.id,
+    reference: booking.reference,
+    role,
+    source: booking.source,
+    status: booking.status,
+    lifecycle_status: booking.lifecycle_status,
+    end_reason: booking.end_reason,
+    is_upcoming: isActive && now < booking.ends_at,
+    is_capturing: isCapturing(booking),
+    allowed_actions: listAllowedActions(booking, role, now),
+    expires_at: booking.expires_at,
+    created_at: booking.created_at,
+
+    slot_id: booking.slot_id,
+    ...serializeSlotTime(booking),
+    free_cancellation_until: serializeFreeCancellation(booking, now),
+
+    package_id: booking.package_id,
+    package_title: booking.package_title,
+    package_url: getPackageUrl(config, booking.package_id),
+    category: booking.category,
+    cover_url: getPhotoUrl(config, booking.cover_storage_key),
+    equipment_notes: booking.equipment_notes,
+    meeting_point: {
+      name: booking.meeting_point_name,
+      directions: booking.meeting_point_directions,
+      lat: booking.lat,
+      lng: booking.lng,
+    },
+    guide: serializeGuide(config, booking),
+    guide_message: booking.guide_message,
+
+    client_id: booking.client_id,
+    client_name: booking.client_name,
+    client_phone: booking.client_phone,
+    client_email: booking.client_email,
+    contact_note: booking.contact_note,
+    party_size: booking.party_size,
+    attendance: booking.attendance,
+    review: booking.review_id && { id: booking.review_id, rating: booking.review_rating },
+
+    ...serializeAmounts(booking, now),
+  };
+}

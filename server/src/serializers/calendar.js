@@ -1,0 +1,58 @@
+import { isBooked } from '../domain/bookings/bookingActions.js';
+import { sumByCurrency } from '../domain/payments/currencyTotals.js';
+import { sumPartySizes } from '../domain/schedule/slotBookings.js';
+import { isCancellableWithDay } from '../domain/schedule/slotCancellations.js';
+import { serializeSlotTime } from '../domain/schedule/slots.js';
+import { addDays, getLocalDateTime } from '../domain/time.js';
+
+/** The `TimeBlock` schema, in the guide's current time zone. */
+export function serializeTimeBlock(timeBlock, timeZone) {
+  const end = getLocalDateTime(timeBlock.ends_at, timeZone);
+  return {
+    id: timeBlock.id,
+    reason: timeBlock.reason,
+    ...serializeSlotTime({
+      ...timeBlock,
+      ...getLocalDateTime(timeBlock.starts_at, timeZone),
+      local_end_date: end.local_date,
+      local_end_time: end.local_time,
+      time_zone: timeZone,
+    }),
+  };
+}
+
+/** A period that ends at midnight does not cover the day that begins then. */
+function coversDate(period, date) {
+  if (period.local_date > date) return false;
+  const { local_end_date: endDate, local_end_time: endTime } = period;
+  return endDate > date || (endDate === date && endTime > '00:00');
+}
+
+function listBookedParties(slots) {
+  return slots.flatMap((slot) => slot.bookings).filter(isBooked);
+}
+
+function serializeDay(date, { slots, timeBlocks, now }) {
+  const daySlots = slots.filter((slot) => coversDate(slot, date));
+  const startingSlots = daySlots.filter((slot) => slot.local_date === date);
+  return {
+    date,
+    slot_ids: daySlots.map((slot) => slot.id),
+    time_block_ids: timeBlocks.filter((block) => coversDate(block, date)).map(({ id }) => id),
+    guest_count: sumPartySizes(listBookedParties(daySlots)),
+    booked_totals: sumByCurrency(
+      listBookedParties(startingSlots),
+      (booking) => booking.amount_cents - booking.refunded_cents,
+    ),
+    is_cancellable: startingSlots.some((slot) => isCancellableWithDay(slot, date, now)),
+  };
+}
+
+/** A `CalendarDay` for each date. `slots` have their bookings, and `timeBlocks` are serialized. */
+export function serializeDays({ from, to }, { slots, timeBlocks, now }) {
+  const days = [];
+  for (let date = from; date <= to; date = addDays(date, 1)) {
+    days.push(serializeDay(date, { slots, timeBlocks, now }));
+  }
+  return days;
+}

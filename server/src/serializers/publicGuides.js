@@ -1,0 +1,26 @@
+import { serializeGuideCard } from './guideProfiles.js';
+import { getPhotoUrl } from '../domain/urls.js';
+
+export function serializeEndorser(config, guide) {
+  return {
+    id: guide.user_id,
+    slug: guide.slug,
+    display_name: guide.display_name,
+    photo_url: getPhotoUrl(config, guide.photo_storage_key),
+    area_name: guide.area_name,
+  };
+}
+
+/** @param guide A row of findPublicGuide. */
+export function serializePublicGuide(config, guide, viewer) {
+  const isOwn = guide.user_id === viewer?.id;
+  return {
+    id: guide.user_id,
+    ...serializeGuideCard(config, guide),
+    bio: guide.bio,
+    is_endorsed: guide.is_endorsed,
+    is_blocked: guide.is_blocked,
+    is_own: isOwn,
+    can_endorse: Boolean(viewer?.has_guide_profile) && !isOwn && !guide.is_blocked,
+  };
+}

@@ -1,0 +1,76 @@
+import { getBookingRole } from '../../domain/bookings/bookingActions.js';
+import { serializeBooking } from '../../serializers/bookings.js';
+import { createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { listBookingSection } from '../../queries/bookings/bookingLists.js';
+import {
+  findBooking,
+  listBookingsById,
+  listGuideIdsWithEndedBookings,
+  markEndedBookingsCompleted,
+} from '../../queries/bookings/bookings.js';
+import { withGuideLock } from '../../database/transactions.js';
+import { queueNotification } from '../notifications/notifications.js';
+
+/** Returns the row and the user's role in it. `requiredRole` hides it from the other party too. */
+export async function getAuthorizedBooking(connection, user, bookingId, requiredRole) {
+  const booking = await findBooking(connection, bookingId);
+  const role = booking && getBookingRole(booking, user.id);
+  const isAuthorized = requiredRole ? role === requiredRole : Boolean(role);
+  if (!isAuthorized) throw createNotFoundError('booking', bookingId);
+  return { booking, role };
+}
+
+export async function getBooking({ config, database, clock }, user, bookingId) {
+  const { booking, role } = await getAuthorizedBooking(database, user, bookingId);
+  return serializeBooking(config, booking, role, clock.now());
+}
+
+/**
+ * Requests come by expiry. Otherwise upcoming bookings come soonest first, then the rest latest
+ * first.
+ */
+export async function listBookings({ config, database, clock }, user, query) {
+  const { role, status, limit } = query;
+  const now = clock.now();
+  const filter = { role, status, now, userId: user.id, searchText: query.q?.trim() || null };
+
+  const sections = status === 'pending' ? ['pending'] : ['upcoming', 'past'];
+  const [firstSection = sections[0], ...cursorValues] = decodeCursor(query.cursor, [
+    'string',
+    'timestamp',
+    'uuid',
+  ]);
+  if (!sections.includes(firstSection)) {
+    throw createFieldError('cursor', 'invalid', `cursor does not belong to status ${status}`);
+  }
+
+  const rows = [];
+  for (const section of sections.slice(sections.indexOf(firstSection))) {
+    if (rows.length > limit) break;
+    const after = section === firstSection ? cursorValues : [];
+    const sectionFilter = { ...filter, after, limit: limit + 1 - rows.length };
+    rows.push(...(await listBookingSection(database, section, sectionFilter)));
+  }
+  const { items: bookingIds, next_cursor } = createPage(rows, limit, {
+    getCursorValues: (row) => [row.section, row.sort_value, row.id],
+    serializeRow: (row) => row.id,
+  });
+  const bookings = await listBookingsById(database, bookingIds);
+  return { items: bookings.map((row) => serializeBooking(config, row, role, now)), next_cursor };
+}
+
+export async function completeEndedBookings(context) {
+  const { database, clock } = context;
+  const now = clock.now();
+  for (const guideId of await listGuideIdsWithEndedBookings(database, now)) {
+    await withGuideLock(database, guideId, async (connection) => {
+      const bookings = await markEndedBookingsCompleted(connection, guideId, now);
+      // The client of an outside booking can review only through an invite.
+      for (const booking of bookings.filter(({ client_id: clientId }) => clientId)) {
+        const event = { type: 'review_prompt', bookingId: booking.id, recipient: 'client' };
+        await queueNotification(context, connection, event);
+      }
+    });
+  }
+}

@@ -1,0 +1,64 @@
+import { getDistanceKm } from '../../domain/search/distance.js';
+import { createNotFoundError } from '../../domain/errors.js';
+import { serializeGuideCard } from '../../serializers/guideProfiles.js';
+import { getUnbookableReason, serializePackage } from '../../domain/catalog/packages.js';
+import { serializeSlot } from '../../domain/schedule/slots.js';
+import { addDays, assertDateRange, getLocalDateTime } from '../../domain/time.js';
+import { findVisiblePackage } from '../../queries/catalog/packages.js';
+import { listPackageSlots } from '../../queries/schedule/slotAvailability.js';
+import { listNewestReviews } from '../reviews/reviewLists.js';
+
+const DETAIL_WINDOW_DAYS = 28;
+
+async function getVisiblePackage(database, user, packageId, now) {
+  const tripPackage = await findVisiblePackage(database, packageId, { viewerId: user?.id, now });
+  if (!tripPackage) throw createNotFoundError('package', packageId);
+  return tripPackage;
+}
+
+/**
+ * Returns the `PackageDetail` schema. Its slots reach four weeks past the first bookable day, or
+ * past `date` if that is later.
+ */
+export async function getPackageDetail(context, user, packageId, { lat, lng, date } = {}) {
+  const { config, database, clock } = context;
+  const now = clock.now();
+  const tripPackage = await getVisiblePackage(database, user, packageId, now);
+  const { guide, next_slot: nextSlot } = tripPackage;
+
+  const today = getLocalDateTime(now, guide.time_zone).local_date;
+  const firstDate = nextSlot?.local_date ?? today;
+  const lastDate = addDays(date > firstDate ? date : firstDate, DETAIL_WINDOW_DAYS - 1);
+  const [slots, reviews] = await Promise.all([
+    listPackageSlots(database, packageId, { from: today, to: lastDate, now }),
+    listNewestReviews(context, user, tripPackage.guide_id),
+  ]);
+  const hasOrigin = lat !== undefined && lng !== undefined;
+
+  return {
+    ...serializePackage(config, tripPackage),
+    guide: serializeGuideCard(config, guide),
+    reviews,
+    is_owner: tripPackage.guide_id === user?.id,
+    distance_km: hasOrigin ? getDistanceKm({ lat, lng }, tripPackage) : null,
+    next_slot: nextSlot,
+    unbookable_reason: getUnbookableReason(tripPackage, guide, nextSlot !== null),
+    time_zone: guide.time_zone,
+    today,
+    slots: slots.filter((slot) => slot.is_on_sale && slot.starts_at > now).map(serializeSlot),
+    slots_through: lastDate,
+  };
+}
+
+/** Slots that exist only to carry an outside booking are listed for the owner alone. */
+export async function listSlots({ database, clock }, user, packageId, { from, to }) {
+  assertDateRange(from, to);
+  const now = clock.now();
+  const tripPackage = await getVisiblePackage(database, user, packageId, now);
+  const isOwner = tripPackage.guide_id === user?.id;
+  const slots = await listPackageSlots(database, packageId, { from, to, now });
+  return {
+    items: slots.filter((slot) => isOwner || slot.is_on_sale).map(serializeSlot),
+    next_cursor: null,
+  };
+}

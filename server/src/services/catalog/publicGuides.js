@@ -1,0 +1,43 @@
+import { createNotFoundError } from '../../domain/errors.js';
+import { serializeEndorser, serializePublicGuide } from '../../serializers/publicGuides.js';
+import { normalizeSlug } from '../../domain/catalog/slugs.js';
+import { listEndorsers } from '../../queries/reviews/endorsements.js';
+import { countReviewsByRating } from '../../queries/reviews/guideRatings.js';
+import { findPublicGuide } from '../../queries/catalog/publicGuides.js';
+import { listGuidePackageCards } from '../search/packageCards.js';
+import { getReviewPage, listNewestReviews } from '../reviews/reviewLists.js';
+
+const MAX_ENDORSER_COUNT = 10;
+const BLOCKED_CONTENT = { bio: '', rating_breakdown: [], packages: [], reviews: [], endorsers: [] };
+
+/** Resolves a current or former slug. `viewer` is undefined for a visitor. */
+export async function resolveGuide({ database }, viewer, slug) {
+  const guide = await findPublicGuide(database, normalizeSlug(slug), viewer?.id);
+  if (!guide) throw createNotFoundError('guide', slug);
+  return guide;
+}
+
+export async function getPublicGuide(context, viewer, slug) {
+  const { config, database } = context;
+  const guide = await resolveGuide(context, viewer, slug);
+  const profile = serializePublicGuide(config, guide, viewer);
+  if (guide.is_blocked) return { ...profile, ...BLOCKED_CONTENT };
+
+  const [ratingBreakdown, packages, reviews, endorsers] = await Promise.all([
+    countReviewsByRating(database, guide.user_id),
+    listGuidePackageCards(context, guide.user_id),
+    listNewestReviews(context, viewer, guide.user_id),
+    listEndorsers(database, guide.user_id, { viewerId: viewer?.id, limit: MAX_ENDORSER_COUNT }),
+  ]);
+  return {
+    ...profile,
+    rating_breakdown: ratingBreakdown,
+    packages,
+    reviews,
+    endorsers: endorsers.map((endorser) => serializeEndorser(config, endorser)),
+  };
+}
+
+export async function listPublicReviews(context, viewer, slug, query) {
+  return getReviewPage(context, viewer, await resolveGuide(context, viewer, slug), query);
+}

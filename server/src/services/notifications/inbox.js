@@ -1,0 +1,61 @@
+import { createNotFoundError } from '../../domain/errors.js';
+import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { replaceDeviceToken } from '../../queries/notifications/deviceTokens.js';
+import {
+  countInboxItems,
+  listUserNotifications,
+  setAllNotificationsRead,
+  setNotificationRead,
+} from '../../queries/notifications/notifications.js';
+import { renderNotificationText } from '../../views/notificationText.js';
+
+function getTarget({ type, has_review: hasReview }) {
+  if (type === 'review_prompt' && !hasReview) return 'review_form';
+  return ['review_received', 'review_replied'].includes(type) ? 'reviews' : 'booking';
+}
+
+function serializeNotification(notification) {
+  const { title, body } = renderNotificationText(notification);
+  return {
+    id: notification.id,
+    type: notification.type,
+    title,
+    body,
+    booking_id: notification.booking_id,
+    role: notification.recipient_role,
+    target: getTarget(notification),
+    guide_slug: notification.guide_slug,
+    is_read: notification.is_read,
+    created_at: notification.created_at,
+  };
+}
+
+export async function listNotifications({ database }, user, { cursor, limit }) {
+  const [beforeSequenceNumber] = decodeCursor(cursor, ['integer']);
+  const rows = await listUserNotifications(database, user.id, {
+    beforeSequenceNumber,
+    limit: limit + 1,
+  });
+  return createPage(rows, limit, {
+    getCursorValues: (row) => [row.sequence_number],
+    serializeRow: serializeNotification,
+  });
+}
+
+export function getInboxCounts({ database, clock }, user) {
+  return countInboxItems(database, user.id, clock.now());
+}
+
+export async function markNotificationRead({ database, clock }, user, notificationId) {
+  const isFound = await setNotificationRead(database, user.id, notificationId, clock.now());
+  if (!isFound) throw createNotFoundError('notification', notificationId);
+}
+
+export function markAllNotificationsRead({ database, clock }, user) {
+  return setAllNotificationsRead(database, user.id, clock.now());
+}
+
+export function registerDeviceToken({ database }, user, { token, platform }) {
+  const sessionTokenHash = user.session_token_hash;
+  return replaceDeviceToken(database, { token, platform, userId: user.id, sessionTokenHash });
+}

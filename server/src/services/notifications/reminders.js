@@ -1,0 +1,41 @@
+import {
+  claimDueExpiryWarnings,
+  claimDueReminders,
+} from '../../queries/notifications/reminders.js';
+import { withTransaction } from '../../database/transactions.js';
+import { queueNotification } from './notifications.js';
+
+const REMINDER_LEAD_TIME_HOURS = 24;
+const EXPIRY_WARNING_LEAD_TIME_HOURS = 12;
+
+// A batch keeps its bookings locked until it commits, so it is small.
+const BATCH_SIZE = 50;
+
+async function queueForDueBookings(context, claimDueBookings, leadTimeHours, event) {
+  let bookingCount;
+  do {
+    bookingCount = await withTransaction(context.database, async (connection) => {
+      const scan = { now: context.clock.now(), leadTimeHours, limit: BATCH_SIZE };
+      const bookings = await claimDueBookings(connection, scan);
+      for (const booking of bookings) {
+        await queueNotification(context, connection, { ...event, bookingId: booking.id });
+      }
+      return bookings.length;
+    });
+  } while (bookingCount === BATCH_SIZE);
+}
+
+export function queueBookingReminders(context) {
+  const event = { type: 'booking_reminder', recipient: 'client' };
+  return queueForDueBookings(context, claimDueReminders, REMINDER_LEAD_TIME_HOURS, event);
+}
+
+export function queueExpiryWarnings(context) {
+  const event = { type: 'request_expiring', recipient: 'guide' };
+  return queueForDueBookings(
+    context,
+    claimDueExpiryWarnings,
+    EXPIRY_WARNING_LEAD_TIME_HOURS,
+    event,
+  );
+}

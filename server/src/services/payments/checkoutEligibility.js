@@ -1,0 +1,42 @@
+import { createConflictError } from '../../domain/errors.js';
+import { listPendingSlotIds } from '../../queries/bookings/bookings.js';
+import { hasBlockBetween } from '../../queries/safety/userBlocks.js';
+
+const MAX_PENDING_REQUESTS_PER_GUIDE = 3;
+
+const REFUSAL_MESSAGES = {
+  own_package: 'a guide cannot book their own package',
+  payouts_disabled: 'the guide has not connected payouts',
+  slot_unavailable: 'No longer available',
+  request_duplicate: 'the client already has a pending request for this slot',
+  request_limit: `the client already has ${MAX_PENDING_REQUESTS_PER_GUIDE} pending requests with this guide`,
+  checkout_expired: 'the checkout was not paid within 30 minutes',
+};
+
+/** @param {keyof typeof REFUSAL_MESSAGES} reason */
+export function createRefusalError(reason, details) {
+  return createConflictError(reason, REFUSAL_MESSAGES[reason], details);
+}
+
+/**
+ * Returns why the client cannot book these seats, or null. It runs when a checkout is created, and
+ * again under the guide's lock once the card is authorized.
+ */
+export async function findRefusalReason(connection, slot, checkout) {
+  const { client_id: clientId } = checkout;
+  if (clientId === slot.guide_id) return 'own_package';
+  if (slot.unavailable_reason === 'payouts_disabled') return 'payouts_disabled';
+
+  const hasSeats = checkout.party_size <= slot.seats_available;
+  const needsEmptySlot = checkout.pricing_unit === 'group' && slot.is_occupied;
+  const hasMoved = checkout.slot_starts_at.getTime() !== slot.starts_at.getTime();
+  if (!hasSeats || needsEmptySlot || hasMoved) return 'slot_unavailable';
+  if (await hasBlockBetween(connection, clientId, slot.guide_id)) return 'slot_unavailable';
+
+  if (checkout.booking_mode === 'request') {
+    const slotIds = await listPendingSlotIds(connection, { guideId: slot.guide_id, clientId });
+    if (slotIds.includes(slot.id)) return 'request_duplicate';
+    if (slotIds.length >= MAX_PENDING_REQUESTS_PER_GUIDE) return 'request_limit';
+  }
+  return null;
+}

@@ -1,0 +1,74 @@
+import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
+import {
+  getCheckoutStep,
+  getPaymentReference,
+  isCheckoutFinished,
+} from '../../domain/payments/checkouts.js';
+import { findCheckout, updateCheckout } from '../../queries/payments/checkouts.js';
+import { withGuideLock } from '../../database/transactions.js';
+import { CHECKOUT_TRANSITIONS } from './steps/checkoutTransitions.js';
+
+// A booking takes three steps. The rest allow a few retries before the job takes over.
+const MAX_STEP_COUNT = 6;
+
+/** A free checkout passes each step at once. A paid one without a payment can only be abandoned. */
+function getStatusWithoutGateway(checkout) {
+  if (checkout.state === 'voiding') return 'cancelled';
+  if (checkout.amount_cents > 0) return 'open';
+  return checkout.state === 'capturing' ? 'captured' : 'authorized';
+}
+
+async function readPayment({ paymentGateway, logger }, checkout) {
+  if (!checkout.gateway_payment_id) return { status: getStatusWithoutGateway(checkout) };
+  try {
+    return await paymentGateway.getPayment(getPaymentReference(checkout));
+  } catch (error) {
+    logger.warn({ err: error, checkout_id: checkout.id }, 'getPayment failed');
+    return { status: 'unknown' };
+  }
+}
+
+/** Captures or voids, and returns the payment's state. An error never counts as an outcome. */
+async function runGatewayStep(context, checkout, step) {
+  const methodName = step === 'capture' ? 'capturePayment' : 'cancelPayment';
+  try {
+    return await context.paymentGateway[methodName](getPaymentReference(checkout));
+  } catch (error) {
+    context.logger.warn({ err: error, checkout_id: checkout.id }, `${methodName} failed`);
+    if (step === 'capture' && isDefiniteFailure(error)) {
+      // Past its deadline, a capturing checkout is voided instead of captured.
+      await updateCheckout(context.database, checkout.id, { deadline_at: context.clock.now() });
+    }
+    return readPayment(context, checkout);
+  }
+}
+
+function runTransition(context, { id, guide_id: guideId }, payment) {
+  return withGuideLock(context.database, guideId, async (connection) => {
+    // Another request or process may have advanced the checkout, so the step is chosen again.
+    const checkout = await findCheckout(connection, id);
+    const step = getCheckoutStep(checkout, payment.status, context.clock.now());
+    await CHECKOUT_TRANSITIONS[step]?.(context, connection, checkout, payment);
+  });
+}
+
+/**
+ * Advances a checkout as far as its payment allows, and returns both. Any number of requests and
+ * processes may call it at once. It holds no lock or connection while it calls the gateway.
+ */
+export async function reconcileCheckout(context, checkoutId) {
+  let checkout = await findCheckout(context.database, checkoutId);
+  if (isCheckoutFinished(checkout)) return { checkout };
+  let payment = await readPayment(context, checkout);
+
+  for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount += 1) {
+    const step = getCheckoutStep(checkout, payment.status, context.clock.now());
+    if (!step) break;
+    if (step in CHECKOUT_TRANSITIONS) await runTransition(context, checkout, payment);
+    else payment = await runGatewayStep(context, checkout, step);
+
+    checkout = await findCheckout(context.database, checkoutId);
+    if (!checkout.gateway_payment_id) payment = await readPayment(context, checkout);
+  }
+  return { checkout, payment };
+}

@@ -1,0 +1,61 @@
+// Sends committed captures, voids and refunds to the gateway. A call that fails stays pending in
+// the database, and the recurring jobs retry it.
+
+import { findBooking } from '../../queries/bookings/bookings.js';
+import { listCheckoutsToReconcile } from '../../queries/payments/checkouts.js';
+import { listPendingRefunds } from '../../queries/payments/refunds.js';
+import { reconcileCheckout } from './checkoutReconciliation.js';
+import { reconcileRefund } from './refundReconciliation.js';
+
+const GATEWAY_CONCURRENCY = 8;
+// Leaves time to answer within 10 seconds.
+const RESPONSE_TIMEOUT_MS = 8000;
+
+/** Processes several items at a time. One item's error is logged and does not stop the others. */
+async function processConcurrently({ logger }, items, processItem) {
+  const queue = [...items];
+  async function drainQueue() {
+    while (queue.length > 0) {
+      await processItem(queue.shift()).catch((error) =>
+        logger.warn({ err: error }, 'settlement failed, and will be retried'),
+      );
+    }
+  }
+  await Promise.all(Array.from({ length: GATEWAY_CONCURRENCY }, drainQueue));
+}
+
+/**
+ * Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled.
+ */
+export function waitForGateway(promise) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+async function settleBooking(context, bookingId) {
+  const { checkout_id: checkoutId } = await findBooking(context.database, bookingId);
+  if (!checkoutId) return;
+  await reconcileCheckout(context, checkoutId);
+  for (const refund of await listPendingRefunds(context.database, bookingId)) {
+    await reconcileRefund(context, refund);
+  }
+}
+
+/** Sends the bookings' captures, voids and refunds. Call it after the commit; it never rejects. */
+export function settleBookings(context, bookingIds) {
+  return waitForGateway(
+    processConcurrently(context, bookingIds, (id) => settleBooking(context, id)),
+  );
+}
+
+export async function reconcileCheckouts(context) {
+  const checkouts = await listCheckoutsToReconcile(context.database, context.clock.now());
+  await processConcurrently(context, checkouts, ({ id }) => reconcileCheckout(context, id));
+}
+
+export async function reconcileRefunds(context) {
+  const refunds = await listPendingRefunds(context.database);
+  await processConcurrently(context, refunds, (refund) => reconcileRefund(context, refund));
+}

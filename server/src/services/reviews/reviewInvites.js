@@ -1,0 +1,128 @@
+import { normalizePhone } from '../../domain/accounts/contacts.js';
+import { createConflictError, createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { createPage, decodeCursor } from '../../domain/pagination.js';
+import {
+  assertReviewable,
+  getInviteDelivery,
+  serializeUnreviewedBooking,
+} from '../../domain/reviews/reviews.js';
+import { addMilliseconds, DAY_MS } from '../../domain/time.js';
+import { generateToken, hashToken } from '../../domain/tokens.js';
+import { getReviewInviteUrl } from '../../domain/urls.js';
+import { assertGuide } from '../../domain/accounts/users.js';
+import {
+  findReviewableBooking,
+  findUnreviewedBookingByPhone,
+  listUnreviewedBookings,
+} from '../../queries/reviews/reviewableBookings.js';
+import { replaceInvite } from '../../queries/reviews/reviewInvites.js';
+import { withGuideLock } from '../../database/transactions.js';
+import { renderReviewInviteEmail } from '../../views/emails/reviewInvite.js';
+import { insertOutsideBooking } from '../bookings/outsideBookings.js';
+import { sendSecretEmail } from '../notifications/secretEmails.js';
+
+const INVITE_LIFETIME_DAYS = 14;
+const INVITE_LIMIT = { name: 'review_invites', limit: 100, windowSeconds: 86_400 };
+
+export async function listInvitableBookings({ database }, guide, { cursor, limit }) {
+  assertGuide(guide);
+  const bookings = await listUnreviewedBookings(database, guide.id, {
+    after: decodeCursor(cursor, ['timestamp', 'uuid']),
+    limit: limit + 1,
+  });
+  return createPage(bookings, limit, {
+    getCursorValues: (booking) => [booking.starts_at, booking.id],
+    serializeRow: serializeUnreviewedBooking,
+  });
+}
+
+function sendInviteEmail(context, guide, booking, url) {
+  const message = renderReviewInviteEmail({
+    guideName: guide.display_name,
+    packageTitle: booking.package_title,
+    url,
+    lifetimeDays: INVITE_LIFETIME_DAYS,
+  });
+  return sendSecretEmail(context, { to: booking.client_email, ...message });
+}
+
+async function issueInvite(context, guide, booking, { channel, sentTo }) {
+  const token = generateToken();
+  const url = getReviewInviteUrl(context.config, token);
+  // The email goes first, so that an SMTP failure leaves the previous invite valid.
+  if (channel === 'email') await sendInviteEmail(context, guide, booking, url);
+
+  const now = context.clock.now();
+  const invite = await withGuideLock(context.database, guide.id, (connection) =>
+    replaceInvite(connection, {
+      booking_id: booking.id,
+      token_hash: hashToken(token),
+      sent_to: sentTo,
+      expires_at: addMilliseconds(now, INVITE_LIFETIME_DAYS * DAY_MS),
+      created_at: now,
+    }),
+  );
+  return {
+    id: invite.id,
+    booking_id: booking.id,
+    client_name: booking.client_name,
+    package_title: booking.package_title,
+    url,
+    channel,
+    sent_to: sentTo,
+    expires_at: invite.expires_at,
+  };
+}
+
+export async function inviteBookingClient(context, guide, bookingId) {
+  const booking = await findReviewableBooking(context.database, bookingId);
+  if (booking?.guide_id !== guide.id) throw createNotFoundError('booking', bookingId);
+  assertReviewable(booking);
+  if (!booking.is_invitable) {
+    const message = `the client of booking ${bookingId} cannot be invited`;
+    throw createConflictError('client_not_invitable', message);
+  }
+  return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, () =>
+    issueInvite(context, guide, booking, getInviteDelivery(booking)),
+  );
+}
+
+/** Records the request's `trip` as a completed outside booking with no amount. */
+async function insertPastBooking(context, connection, { guide, phone, trip }) {
+  if (!trip) {
+    const message = 'trip is required: no completed booking without a review has this phone';
+    throw createConflictError('trip_required', message);
+  }
+  const bookingId = await insertOutsideBooking(context, connection, {
+    user: guide,
+    input: {
+      package_id: trip.package_id,
+      local_date: trip.local_date,
+      local_time: trip.local_time,
+      client_name: trip.client_name,
+      client_phone: phone,
+      party_size: 1,
+      amount_cents: 0,
+      ignore_conflicts: true,
+    },
+  });
+  const booking = await findReviewableBooking(connection, bookingId);
+  if (booking.lifecycle_status !== 'completed') {
+    const message = `a trip that starts on ${trip.local_date} at ${trip.local_time} has not ended`;
+    throw createFieldError('trip.local_date', 'trip_not_ended', message);
+  }
+  return booking;
+}
+
+export function inviteByPhone(context, guide, input, phoneRegion) {
+  assertGuide(guide);
+  const phone = normalizePhone('phone', input.phone, phoneRegion);
+  const findOrInsertBooking = async (connection) =>
+    (await findUnreviewedBookingByPhone(connection, guide.id, phone)) ??
+    insertPastBooking(context, connection, { guide, phone, trip: input.trip });
+
+  return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, async () => {
+    const booking = await withGuideLock(context.database, guide.id, findOrInsertBooking);
+    return issueInvite(context, guide, booking, { channel: 'sms', sentTo: phone });
+  });
+}

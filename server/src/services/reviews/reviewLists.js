@@ -1,0 +1,40 @@
+import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { serializeReview } from '../../domain/reviews/reviews.js';
+import { countReviewsByRating } from '../../queries/reviews/guideRatings.js';
+import { listGuideReviews } from '../../queries/reviews/reviews.js';
+
+const NEWEST_REVIEW_COUNT = 3;
+
+/** Returns the newest reviews of a guide, for a profile or a package. `viewer` may be undefined. */
+export async function listNewestReviews({ database }, viewer, guideId) {
+  const reviews = await listGuideReviews(database, guideId, {
+    viewerId: viewer?.id,
+    after: [],
+    limit: NEWEST_REVIEW_COUNT,
+  });
+  return reviews.map(serializeReview);
+}
+
+/** Returns a page of a guide's reviews, with the rating that heads the list. */
+export async function getReviewPage({ database }, viewer, guide, { cursor, limit, rating }) {
+  const after = decodeCursor(cursor, ['timestamp', 'uuid']);
+  const [reviews, ratingBreakdown] = await Promise.all([
+    listGuideReviews(database, guide.user_id, {
+      viewerId: viewer?.id,
+      rating,
+      after,
+      limit: limit + 1,
+    }),
+    countReviewsByRating(database, guide.user_id),
+  ]);
+  return {
+    guide_name: guide.display_name,
+    rating_avg: guide.rating_avg,
+    rating_count: guide.rating_count,
+    rating_breakdown: ratingBreakdown,
+    ...createPage(reviews, limit, {
+      getCursorValues: (review) => [review.created_at, review.id],
+      serializeRow: serializeReview,
+    }),
+  };
+}

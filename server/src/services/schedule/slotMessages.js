@@ -1,0 +1,33 @@
+import {
+  isCurrentBooking,
+  isReachable,
+  serializeRecipients,
+} from '../../domain/schedule/slotBookings.js';
+import { withTransaction } from '../../database/transactions.js';
+import { getOwnSlot } from './guideSlots.js';
+import { runIdempotently } from '../idempotency.js';
+import { queueNotification } from '../notifications/notifications.js';
+
+const MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: 86_400 };
+
+export async function sendSlotMessage(context, user, slotId, { message }, idempotency) {
+  const { database, clock, rateLimiter } = context;
+  const slot = await getOwnSlot(database, user, slotId, clock.now());
+  const bookings = slot.bookings.filter(isCurrentBooking);
+  await rateLimiter.consume(MESSAGE_LIMIT, user.id);
+
+  await withTransaction(database, (connection) =>
+    runIdempotently(connection, idempotency, clock.now(), async () => {
+      for (const booking of bookings.filter(isReachable)) {
+        await queueNotification(context, connection, {
+          type: 'guide_message',
+          bookingId: booking.id,
+          recipient: 'client',
+          data: { message },
+        });
+      }
+      return slot.id;
+    }),
+  );
+  return serializeRecipients(bookings);
+}

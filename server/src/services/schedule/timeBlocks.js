@@ -1,0 +1,55 @@
+import { serializeBooking } from '../../serializers/bookings.js';
+import { serializeTimeBlock } from '../../serializers/calendar.js';
+import { createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { assertGuide } from '../../domain/accounts/users.js';
+import { refreshSlotConflicts } from '../../queries/schedule/slotAvailability.js';
+import {
+  convertLocalPeriod,
+  deleteTimeBlockRow,
+  insertTimeBlock,
+  listTimeBlockBookings,
+} from '../../queries/schedule/timeBlocks.js';
+import { withGuideLock } from '../../database/transactions.js';
+
+async function resolvePeriod(connection, input, timeZone) {
+  const localPeriod = {
+    startDate: input.start_date,
+    startTime: input.start_time ?? '00:00',
+    endDate: input.end_date,
+    endTime: input.end_time ?? '24:00',
+  };
+  const period = await convertLocalPeriod(connection, localPeriod, timeZone);
+  if (period.ends_at <= period.starts_at) {
+    const field = input.end_date < input.start_date ? 'end_date' : 'end_time';
+    throw createFieldError(field, 'end_before_start', `${field} is not after the block's start`);
+  }
+  return period;
+}
+
+export function createTimeBlock({ config, database, clock }, user, input) {
+  assertGuide(user);
+  return withGuideLock(database, user.id, async (connection, { time_zone: timeZone }) => {
+    const now = clock.now();
+    const timeBlock = await insertTimeBlock(connection, {
+      guide_id: user.id,
+      ...(await resolvePeriod(connection, input, timeZone)),
+      reason: input.reason,
+      created_at: now,
+    });
+    await refreshSlotConflicts(connection, user.id, timeBlock);
+
+    const bookings = await listTimeBlockBookings(connection, timeBlock);
+    return {
+      ...serializeTimeBlock(timeBlock, timeZone),
+      bookings: bookings.map((booking) => serializeBooking(config, booking, 'guide', now)),
+    };
+  });
+}
+
+export function deleteTimeBlock({ database }, user, timeBlockId) {
+  return withGuideLock(database, user.id, async (connection) => {
+    const timeBlock = await deleteTimeBlockRow(connection, user.id, timeBlockId);
+    if (!timeBlock) throw createNotFoundError('time block', timeBlockId);
+    await refreshSlotConflicts(connection, user.id, timeBlock);
+  });
+}

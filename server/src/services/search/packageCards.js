@@ -1,0 +1,32 @@
+import { createNotFoundError } from '../../domain/errors.js';
+import { getPhotoUrl } from '../../domain/urls.js';
+import {
+  findAlternativesOrigin,
+  listEndorsedPackageCards,
+  listPackageCardsByGuide,
+} from '../../queries/search/packageCards.js';
+import { STORAGE_KEY_PLACEHOLDER } from '../../queries/search/searchFragments.js';
+
+const MAX_ALTERNATIVE_COUNT = 6;
+
+/** What every query for cards needs. `user` is undefined for a visitor. */
+export function getCardOptions({ config, clock }, user) {
+  return {
+    now: clock.now(),
+    photoUrlTemplate: getPhotoUrl(config, STORAGE_KEY_PLACEHOLDER),
+    viewerId: user?.id,
+  };
+}
+
+/** The `PackageCard` of each package that the guide has on sale, oldest first. */
+export function listGuidePackageCards(context, guideId) {
+  return listPackageCardsByGuide(context.database, guideId, getCardOptions(context));
+}
+
+export async function listAlternatives(context, user, packageId) {
+  const origin = await findAlternativesOrigin(context.database, packageId, user?.id);
+  if (!origin) throw createNotFoundError('package', packageId);
+  const options = { ...getCardOptions(context, user), limit: MAX_ALTERNATIVE_COUNT };
+  const items = await listEndorsedPackageCards(context.database, origin, options);
+  return { items, next_cursor: null };
+}

@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 
-import ErrorBoundary from './src/components/account/ErrorBoundary';
-import { useAppStartup } from './src/hooks/useAppStartup';
-import { createQueryClient } from './src/lib/queryClient';
+import ErrorBoundary from './src/components/ui/states/ErrorBoundary';
+import { useAppStartup } from './src/hooks/device/useAppStartup';
+import { createQueryClient } from './src/lib/cache/queryClient';
 import AppProviders from './src/navigation/AppProviders';
 import RootNavigator from './src/navigation/RootNavigator';
 import { useSessionStore } from './src/stores/sessionStore';

@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { formatMoney } from '../lib/money';
+import { formatMoney } from '../lib/format/money';
 import account from './en/account.json';
 import auth from './en/auth.json';
 import booking from './en/booking.json';

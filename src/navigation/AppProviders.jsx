@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import ToastHost from '../components/ToastHost';
-import { ServicesContext } from '../hooks/services';
+import ToastHost from '../components/ui/layout/ToastHost';
+import { ServicesContext } from '../hooks/device/services';
 import { i18n } from '../locales/i18n';
 
 /** Every provider that lies outside the navigation container. */

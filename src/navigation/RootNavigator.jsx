@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 
-import SheetProvider from '../components/SheetProvider';
-import { useServices } from '../hooks/services';
-import { useMode } from '../hooks/session';
+import SheetProvider from '../components/sheets/SheetProvider';
+import { useServices } from '../hooks/device/services';
+import { useMode } from '../hooks/queries/accounts/session';
 import { getTabsRouteName } from '../lib/navigationState';
 import { useSessionStore } from '../stores/sessionStore';
 import { colors } from '../styles/theme';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useCurrentUserRefresh } from '../hooks/account';
-import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useCurrentUserRefresh } from '../hooks/queries/accounts/account';
+import { usePushRegistration } from '../hooks/device/usePushRegistration';
 import { useSessionStore } from '../stores/sessionStore';
 
 /** Runs the app-wide effects that need a ready navigation container. Renders nothing. */

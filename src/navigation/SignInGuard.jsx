@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import SignedOutState from '../components/account/SignedOutState';
-import GradientHeader from '../components/GradientHeader';
-import Screen from '../components/Screen';
-import { useIsSignedIn, useRequireSignIn } from '../hooks/session';
+import GradientHeader from '../components/ui/layout/GradientHeader';
+import Screen from '../components/ui/layout/Screen';
+import { useIsSignedIn, useRequireSignIn } from '../hooks/queries/accounts/session';
 
 function SignInGuard({ route, navigation, children }) {
   const { t } = useTranslation('account');

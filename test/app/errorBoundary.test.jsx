@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
 
-import ErrorBoundary from '../../src/components/account/ErrorBoundary';
+import ErrorBoundary from '../../src/components/ui/states/ErrorBoundary';
 import { renderScreen } from '../support';
 
 function Content({ shouldThrow }) {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { restoreOfflineCopy, subscribeOfflineCopy } from '../../src/lib/offlineCopy';
+import { restoreOfflineCopy, subscribeOfflineCopy } from '../../src/lib/cache/offlineCopy';
 import { createTestQueryClient } from '../support/createTestQueryClient';
 
 const PERSISTED = { isPersisted: true };

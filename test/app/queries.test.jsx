@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { useIdempotentMutation, usePagedQuery } from '../../src/hooks/queries';
+import { useIdempotentMutation, usePagedQuery } from '../../src/hooks/queries/queries';
 import { apiClient, createIdempotentConfig } from '../../src/lib/api/client';
 import { createErrorResponse, NETWORK_FAILURE, renderScreen } from '../support';
 

@@ -1,11 +1,11 @@
-import { parsePin } from '../../src/lib/pins';
-import { suggestSlug } from '../../src/lib/profileForm';
+import { parsePin } from '../../src/lib/catalog/pins';
+import { suggestSlug } from '../../src/lib/catalog/profileForm';
 import {
   createScheduleGroup,
   expandScheduleGroups,
   findScheduleViolation,
   groupScheduleRules,
-} from '../../src/lib/scheduleGroups';
+} from '../../src/lib/schedule/scheduleGroups';
 import { createRule } from './fixtures';
 
 describe('schedule groups', () => {

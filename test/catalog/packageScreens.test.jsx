@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getEditedPackageKey } from '../../src/hooks/packages';
-import PackageEditorScreen from '../../src/screens/guide/PackageEditorScreen';
-import PackagesScreen from '../../src/screens/guide/PackagesScreen';
+import { getEditedPackageKey } from '../../src/hooks/queries/catalog/packages';
+import PackageEditorScreen from '../../src/screens/guide/catalog/PackageEditorScreen';
+import PackagesScreen from '../../src/screens/guide/catalog/PackagesScreen';
 import {
   createPage,
   GUIDE_USER,

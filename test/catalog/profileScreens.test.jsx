@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import EditProfileScreen from '../../src/screens/guide/EditProfileScreen';
-import GuideSetupScreen from '../../src/screens/guide/GuideSetupScreen';
-import PayoutsScreen from '../../src/screens/guide/PayoutsScreen';
-import ProfileScreen from '../../src/screens/guide/ProfileScreen';
+import EditProfileScreen from '../../src/screens/guide/catalog/EditProfileScreen';
+import GuideSetupScreen from '../../src/screens/guide/catalog/GuideSetupScreen';
+import PayoutsScreen from '../../src/screens/guide/payments/PayoutsScreen';
+import ProfileScreen from '../../src/screens/guide/catalog/ProfileScreen';
 import {
   createErrorResponse,
   createFieldErrorResponse,

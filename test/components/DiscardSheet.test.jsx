@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import Button from '../../src/components/Button';
-import DiscardSheet from '../../src/components/DiscardSheet';
-import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
+import Button from '../../src/components/ui/Button';
+import DiscardSheet from '../../src/components/sheets/DiscardSheet';
+import { useDiscardGuard } from '../../src/hooks/forms/useDiscardGuard';
 import { renderScreen } from '../support';
 
 function DirtyFormScreen({ navigation }) {

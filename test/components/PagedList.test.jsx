@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import PagedList from '../../src/components/PagedList';
-import Text from '../../src/components/Text';
+import PagedList from '../../src/components/ui/lists/PagedList';
+import Text from '../../src/components/ui/Text';
 import { renderScreen } from '../support';
 
 const LOADED_DATA = { pages: [{ items: [{ id: 1, title: 'Kayak' }], next_cursor: 'next' }] };

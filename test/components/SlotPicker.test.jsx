@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import SlotPicker from '../../src/components/SlotPicker';
+import SlotPicker from '../../src/components/forms/dates/SlotPicker';
 import { renderScreen } from '../support';
 
 const SLOTS = [

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import Banner from '../../src/components/Banner';
-import Sheet from '../../src/components/Sheet';
-import SheetProvider from '../../src/components/SheetProvider';
-import SwitchRow from '../../src/components/SwitchRow';
-import Text from '../../src/components/Text';
-import TextField from '../../src/components/TextField';
+import Banner from '../../src/components/ui/Banner';
+import Sheet from '../../src/components/sheets/Sheet';
+import SheetProvider from '../../src/components/sheets/SheetProvider';
+import SwitchRow from '../../src/components/forms/SwitchRow';
+import Text from '../../src/components/ui/Text';
+import TextField from '../../src/components/forms/TextField';
 import { renderScreen } from '../support';
 
 describe('screen readers', () => {

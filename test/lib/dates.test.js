@@ -10,7 +10,7 @@ import {
   formatTimeAgo,
   formatTimeLeft,
   formatWeekday,
-} from '../../src/lib/dates';
+} from '../../src/lib/format/dates';
 import { setDeviceLocale } from '../support/setDeviceLocale';
 
 const TODAY = '2027-06-10';

@@ -1,4 +1,4 @@
-import { formatDistance } from '../../src/lib/distance';
+import { formatDistance } from '../../src/lib/format/distance';
 import { setDeviceLocale } from '../support/setDeviceLocale';
 
 test.each([

@@ -1,4 +1,4 @@
-import { formatMoney, formatMoneyInput, parseMoney } from '../../src/lib/money';
+import { formatMoney, formatMoneyInput, parseMoney } from '../../src/lib/format/money';
 import { setDeviceLocale } from '../support/setDeviceLocale';
 
 beforeEach(() => setDeviceLocale('en-US'));

@@ -1,4 +1,4 @@
-import { formatPhone } from '../../src/lib/phone';
+import { formatPhone } from '../../src/lib/format/phone';
 import { setDeviceLocale } from '../support/setDeviceLocale';
 
 test.each([

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import CalendarFeedScreen from '../../src/screens/guide/CalendarFeedScreen';
+import CalendarFeedScreen from '../../src/screens/guide/schedule/CalendarFeedScreen';
 import { GUIDE_USER, NETWORK_FAILURE, renderScreen } from '../support';
 
 const FEED_URL = 'https://api.example.com/calendar-feeds/abc/bookings.ics';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { useInboxBadgeCount } from '../../src/hooks/useInboxBadgeCount';
+import { useInboxBadgeCount } from '../../src/hooks/queries/notifications/useInboxBadgeCount';
 import InboxScreen from '../../src/screens/account/InboxScreen';
 import { usePushPromptStore } from '../../src/stores/pushPromptStore';
 import { createErrorResponse, createPage, GUIDE_USER, renderScreen } from '../support';

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { usePushRegistration } from '../../src/hooks/usePushRegistration';
+import { usePushRegistration } from '../../src/hooks/device/usePushRegistration';
 import { renderScreen } from '../support';
 
 const ROUTE = 'PUT /me/device-token';

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import EndorseScreen from '../../src/screens/guide/EndorseScreen';
-import InviteToReviewScreen from '../../src/screens/guide/InviteToReviewScreen';
-import ReviewInvitesScreen from '../../src/screens/guide/ReviewInvitesScreen';
-import ShareLinkScreen from '../../src/screens/guide/ShareLinkScreen';
+import EndorseScreen from '../../src/screens/guide/reviews/EndorseScreen';
+import InviteToReviewScreen from '../../src/screens/guide/reviews/InviteToReviewScreen';
+import ReviewInvitesScreen from '../../src/screens/guide/reviews/ReviewInvitesScreen';
+import ShareLinkScreen from '../../src/screens/guide/catalog/ShareLinkScreen';
 import {
   createErrorResponse,
   createPage,

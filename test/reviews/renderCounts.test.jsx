@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import Avatar from '../../src/components/Avatar';
-import ReviewInvitesScreen from '../../src/screens/guide/ReviewInvitesScreen';
+import Avatar from '../../src/components/ui/Avatar';
+import ReviewInvitesScreen from '../../src/screens/guide/reviews/ReviewInvitesScreen';
 import { GUIDE_USER, pressButton, renderScreen } from '../support';
 import { scrollList } from '../support/scrollList';
 import { REVIEW, REVIEW_PAGE } from './fixtures';
 
 // Each render of a ReviewCard renders one Avatar, which is not memoized.
-jest.mock('../../src/components/Avatar', () => jest.fn(() => null));
+jest.mock('../../src/components/ui/Avatar', () => jest.fn(() => null));
 
 const ROW_HEIGHT = 200;
 const REVIEWS = Array.from({ length: 1000 }, (_, index) => ({

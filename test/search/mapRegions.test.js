@@ -3,7 +3,7 @@ import {
   getRegionAboveOverlay,
   getRegionAround,
   getRegionEdges,
-} from '../../src/lib/mapRegions';
+} from '../../src/lib/search/mapRegions';
 
 describe('getRegionAround', () => {
   test('ignores points far from the first', () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as packageCards from '../../src/lib/packageCards';
+import * as packageCards from '../../src/lib/search/packageCards';
 import ExploreScreen from '../../src/screens/client/ExploreScreen';
 import { PENDING_RESPONSE, renderScreen } from '../support';
 import { scrollList } from '../support/scrollList';

@@ -1,4 +1,4 @@
-import { createQueryClient } from '../../src/lib/queryClient';
+import { createQueryClient } from '../../src/lib/cache/queryClient';
 
 /** The app's query client without retries. */
 export function createTestQueryClient() {

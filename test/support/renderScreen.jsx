@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { connectServices } from '../../src/hooks/useAppStartup';
+import { connectServices } from '../../src/hooks/device/useAppStartup';
 import { createStackState } from '../../src/lib/navigationState';
 import AppProviders from '../../src/navigation/AppProviders';
 import { useSessionStore } from '../../src/stores/sessionStore';

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { clearDeviceSettings } from '../../src/lib/locale';
+import { clearDeviceSettings } from '../../src/lib/format/locale';
 
 const DEVICES = {
   'fa-IR': { regionCode: 'IR', decimalSeparator: '.', measurementSystem: 'metric', is24Hour: true },

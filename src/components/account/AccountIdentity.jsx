@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/account/AccountIdentity.styles';
-import Avatar from '../Avatar';
-import Text from '../Text';
+import Avatar from '../ui/Avatar';
+import Text from '../ui/Text';
 
 /** The user's initials, name and email, inside GradientHeader. */
 export default function AccountIdentity({ user }) {

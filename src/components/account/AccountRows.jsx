@@ -3,7 +3,7 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
-import ListCard from '../ListCard';
+import ListCard from '../ui/lists/ListCard';
 
 /** The settings of a signed-in `user`. `onOpen` receives a route name. */
 export default function AccountRows({ user, onOpen }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NAME_LENGTH } from '../../lib/limits';
-import FormField from '../FormField';
+import FormField from '../forms/FormField';
 
 /** The form field `display_name`. Other props go to FormField. */
 export default function NameField(props) {

@@ -3,7 +3,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import ListCard from '../ListCard';
+import ListCard from '../ui/lists/ListCard';
 
 const PAGE_ICONS = { support: LifeBuoy, privacy: ShieldCheck, terms: FileText };
 

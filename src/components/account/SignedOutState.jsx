@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../Button';
-import EmptyState from '../EmptyState';
+import Button from '../ui/Button';
+import EmptyState from '../ui/states/EmptyState';
 
 /** Invites a visitor to sign in, with the wording for `routeName` when it has its own. */
 export default function SignedOutState({ routeName, isCompact, onSignIn }) {

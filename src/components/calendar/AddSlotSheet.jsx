@@ -1,15 +1,15 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { formatDuration } from '../../lib/dates';
-import FormField from '../FormField';
-import QueryState from '../QueryState';
-import SelectField from '../SelectField';
-import Sheet from '../Sheet';
-import SkeletonList from '../SkeletonList';
-import SubmitRow from '../SubmitRow';
-import DateTimeFields from './DateTimeFields';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { formatDuration } from '../../lib/format/dates';
+import FormField from '../forms/FormField';
+import QueryState from '../ui/states/QueryState';
+import SelectField from '../forms/SelectField';
+import Sheet from '../sheets/Sheet';
+import SkeletonList from '../ui/states/SkeletonList';
+import SubmitRow from '../forms/SubmitRow';
+import DateTimeFields from '../forms/dates/DateTimeFields';
 
 function AddSlotForm({ packages, date, today, onSubmit }) {
   const { t } = useTranslation('calendar');

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
-import { coversWholeDay, getLastDate } from '../../lib/calendar';
-import { formatDate, formatTime } from '../../lib/dates';
+import { coversWholeDay, getLastDate } from '../../lib/schedule/calendar';
+import { formatDate, formatTime } from '../../lib/format/dates';
 import { styles, TIME_COLUMN_WIDTH } from '../../styles/components/calendar/AgendaRow.styles';
 import { fontScaleLimits } from '../../styles/theme';
-import Text from '../Text';
+import Text from '../ui/Text';
 
 function getTimeLabels(period, date, t) {
   const lastDate = getLastDate(period);

@@ -6,8 +6,8 @@ import {
   TIME_COLUMN_WIDTH,
 } from '../../styles/components/calendar/AgendaRow.styles';
 import { layout } from '../../styles/theme';
-import Card from '../Card';
-import Skeleton from '../Skeleton';
+import Card from '../ui/Card';
+import Skeleton from '../ui/states/Skeleton';
 
 const ROW_COUNT = 3;
 

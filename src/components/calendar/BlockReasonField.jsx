@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import FormField from '../FormField';
+import FormField from '../forms/FormField';
 
 const MAX_REASON_LENGTH = 100;
 

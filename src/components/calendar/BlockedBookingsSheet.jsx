@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../Banner';
-import Button from '../Button';
-import Sheet from '../Sheet';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import Sheet from '../sheets/Sheet';
 import BookingResultRow from './BookingResultRow';
 
 const MAX_ROW_COUNT = 20;

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { formatPartySize } from '../../lib/bookingText';
-import { formatShortDate, formatTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/text';
+import { formatPartySize } from '../../lib/bookings/bookingText';
+import { formatShortDate, formatTime } from '../../lib/format/dates';
+import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/calendar/BookingResultRow.styles';
-import Avatar from '../Avatar';
-import BookingStatusBadge from '../booking/BookingStatusBadge';
-import Card from '../Card';
-import Text from '../Text';
+import Avatar from '../ui/Avatar';
+import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
 
 /** A booking outside its day: who, which trip and when. Props: `booking`, `onPress(id)`. */
 function BookingResultRow({ booking, onPress }) {

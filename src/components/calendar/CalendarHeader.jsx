@@ -3,14 +3,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { formatDate } from '../../lib/dates';
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { formatDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/CalendarHeader.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
-import GradientHeader from '../GradientHeader';
-import HeaderButton from '../HeaderButton';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import GradientHeader from '../ui/layout/GradientHeader';
+import HeaderButton from '../ui/layout/HeaderButton';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 import WeekStrip from './WeekStrip';
 
 function formatMonth(localDate, today) {

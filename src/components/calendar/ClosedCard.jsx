@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { styles } from '../../styles/components/calendar/ClosedCard.styles';
 import { colors, sizes } from '../../styles/theme';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 
 /** A dashed card for time that is not on sale. Props: `icon`, `title`, `subtitle`, `badge`, `onPress`. */
 export default function ClosedCard({ icon: Icon, title, subtitle, badge, ...pressableProps }) {

@@ -5,14 +5,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { formatTotals, listDayEntries } from '../../lib/calendar';
-import { formatDate, formatForeignTimeZone } from '../../lib/dates';
+import { formatTotals, listDayEntries } from '../../lib/schedule/calendar';
+import { formatDate, formatForeignTimeZone } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/DayAgenda.styles';
-import Button from '../Button';
-import EmptyState from '../EmptyState';
-import PullToRefresh from '../PullToRefresh';
-import SectionHeader from '../SectionHeader';
-import Text from '../Text';
+import Button from '../ui/Button';
+import EmptyState from '../ui/states/EmptyState';
+import PullToRefresh from '../ui/lists/PullToRefresh';
+import SectionHeader from '../ui/layout/SectionHeader';
+import Text from '../ui/Text';
 import SlotCard from './SlotCard';
 import TimeBlockCard from './TimeBlockCard';
 

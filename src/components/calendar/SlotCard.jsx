@@ -5,17 +5,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatTime } from '../../lib/dates';
-import { formatSeatCount, formatUnavailableReason } from '../../lib/slotLabels';
+import { formatTime } from '../../lib/format/dates';
+import { formatSeatCount, formatUnavailableReason } from '../../lib/schedule/slotLabels';
 import { styles } from '../../styles/components/calendar/SlotCard.styles';
-import Badge from '../Badge';
-import CapacityBar from '../CapacityBar';
-import Card from '../Card';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Badge from '../ui/Badge';
+import CapacityBar from '../ui/CapacityBar';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 import AgendaRow from './AgendaRow';
 import ClosedCard from './ClosedCard';
-import PaymentBadge from './PaymentBadge';
+import PaymentBadge from '../slotBookings/PaymentBadge';
 
 // The guest list shows the rest in a virtualized list.
 const MAX_BOOKING_ROW_COUNT = 6;

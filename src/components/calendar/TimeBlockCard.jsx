@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { memo } from 'react';
 
-import { formatBlockedLabel } from '../../lib/slotLabels';
+import { formatBlockedLabel } from '../../lib/schedule/slotLabels';
 import AgendaRow from './AgendaRow';
 import ClosedCard from './ClosedCard';
 

@@ -1,14 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useTextDraft } from '../../hooks/useTextDraft';
-import FormField from '../FormField';
-import Sheet from '../Sheet';
-import SubmitRow from '../SubmitRow';
-import SwitchRow from '../SwitchRow';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useTextDraft } from '../../hooks/forms/useTextDraft';
+import FormField from '../forms/FormField';
+import Sheet from '../sheets/Sheet';
+import SubmitRow from '../forms/SubmitRow';
+import SwitchRow from '../forms/SwitchRow';
 import BlockReasonField from './BlockReasonField';
-import DateTimeFields from './DateTimeFields';
+import DateTimeFields from '../forms/dates/DateTimeFields';
 
 function TimeBlockForm({ date, today, reasonDraft, onSubmit }) {
   const { t } = useTranslation('calendar');

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { getLastDate } from '../../lib/calendar';
-import { formatDate, formatDateRange, formatDateTime, formatTimeRange } from '../../lib/dates';
-import ConfirmSheet from '../ConfirmSheet';
+import { getLastDate } from '../../lib/schedule/calendar';
+import {
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatTimeRange,
+} from '../../lib/format/dates';
+import ConfirmSheet from '../sheets/ConfirmSheet';
 
 function formatPeriod(timeBlock) {
   const { local_date, local_time, local_end_date, local_end_time } = timeBlock;

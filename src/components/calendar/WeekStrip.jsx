@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
-import { countDaysBetween, getFirstWeekday } from '../../lib/dates';
+import { countDaysBetween, getFirstWeekday } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/WeekStrip.styles';
 import { colors } from '../../styles/theme';
 import WeekStripDay from './WeekStripDay';

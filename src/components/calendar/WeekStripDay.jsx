@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDate } from '../../lib/dates';
+import { formatDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/WeekStripDay.styles';
 import { fontScaleLimits } from '../../styles/theme';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 
 const MAX_DOT_COUNT = 3;
 

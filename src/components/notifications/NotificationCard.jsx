@@ -12,11 +12,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatTimeAgo } from '../../lib/dates';
+import { formatTimeAgo } from '../../lib/format/dates';
 import { styles } from '../../styles/components/notifications/NotificationCard.styles';
-import Card from '../Card';
-import IconTile from '../IconTile';
-import Text from '../Text';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import Text from '../ui/Text';
 
 const ICONS_BY_TYPE = {
   booking_confirmed: { icon: CalendarCheck, tone: 'success' },

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../Button';
-import EmptyState from '../EmptyState';
-import PagedList from '../PagedList';
+import Button from '../ui/Button';
+import EmptyState from '../ui/states/EmptyState';
+import PagedList from '../ui/lists/PagedList';
 import NotificationCard from './NotificationCard';
 import PushDisabledBanner from './PushDisabledBanner';
 import PushPermissionCard from './PushPermissionCard';

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../Banner';
+import Banner from '../ui/Banner';
 
 /** Shown after the user declined pushes. It takes `usePushPrompt()`. */
 export default function PushDisabledBanner({ isDisabled, isBlocked, onEnable }) {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { toLocalDate } from '../../lib/dates';
+import { toLocalDate } from '../../lib/format/dates';
 import { MAX_NAME_LENGTH } from '../../lib/limits';
-import Banner from '../Banner';
-import DateField from '../DateField';
-import FormField from '../FormField';
-import QueryState from '../QueryState';
-import SelectField from '../SelectField';
-import SkeletonList from '../SkeletonList';
-import TimeField from '../TimeField';
+import Banner from '../ui/Banner';
+import DateField from '../forms/dates/DateField';
+import FormField from '../forms/FormField';
+import QueryState from '../ui/states/QueryState';
+import SelectField from '../forms/SelectField';
+import SkeletonList from '../ui/states/SkeletonList';
+import TimeField from '../forms/dates/TimeField';
 
 /** The fields under `trip` that record a past outside booking. */
 export default function PastTripFields({ control, packagesQuery, onCreatePackage }) {

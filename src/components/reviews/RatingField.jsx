@@ -2,11 +2,11 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useServices } from '../../hooks/services';
+import { useServices } from '../../hooks/device/services';
 import { styles } from '../../styles/components/reviews/RatingField.styles';
 import { colors } from '../../styles/theme';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
 

@@ -2,12 +2,12 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatNumber, formatRating } from '../../lib/locale';
+import { formatNumber, formatRating } from '../../lib/format/locale';
 import { styles } from '../../styles/components/reviews/RatingSummary.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
-import Card from '../Card';
-import Stars from '../Stars';
-import Text from '../Text';
+import Card from '../ui/Card';
+import Stars from '../ui/Stars';
+import Text from '../ui/Text';
 
 /** The average beside one bar for each rating. `summary` has the rating fields of a ReviewPage. */
 export default function RatingSummary({ summary }) {

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { layout } from '../../styles/theme';
-import Card from '../Card';
-import FormField from '../FormField';
-import Sheet from '../Sheet';
-import Stars from '../Stars';
-import SubmitRow from '../SubmitRow';
-import Text from '../Text';
+import Card from '../ui/Card';
+import FormField from '../forms/FormField';
+import Sheet from '../sheets/Sheet';
+import Stars from '../ui/Stars';
+import SubmitRow from '../forms/SubmitRow';
+import Text from '../ui/Text';
 
 /** It takes the `sheetProps` of `useReplyEditor`. */
 export default function ReplySheet({ review, control, isLoading, onSubmit, ...sheetProps }) {

@@ -4,15 +4,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDate, toLocalDate } from '../../lib/dates';
+import { formatDate, toLocalDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/reviews/ReviewCard.styles';
 import { colors } from '../../styles/theme';
-import Avatar from '../Avatar';
-import Button from '../Button';
-import Card from '../Card';
-import IconButton from '../IconButton';
-import Stars from '../Stars';
-import Text from '../Text';
+import Avatar from '../ui/Avatar';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import IconButton from '../ui/IconButton';
+import Stars from '../ui/Stars';
+import Text from '../ui/Text';
 
 /** Props: `review`, `guideName` (for the reply), and the optional `onReply(review)` and `onReport(review)`. */
 function ReviewCard({ review, guideName, onReply, onReport }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDate } from '../../lib/dates';
+import { formatDate } from '../../lib/format/dates';
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
-import Card from '../Card';
-import FormField from '../FormField';
-import FormScrollView from '../FormScrollView';
-import PackageRow from '../PackageRow';
-import SubmitBar from '../SubmitBar';
+import Card from '../ui/Card';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
+import PackageRow from '../ui/lists/PackageRow';
+import SubmitBar from '../forms/SubmitBar';
 import RatingField from './RatingField';
 
 /** The rating and text of a review, with the bottom bar. `subject` is a ReviewEligibility. */

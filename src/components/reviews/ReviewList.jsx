@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/reviews/ReviewList.styles';
-import Chip from '../Chip';
-import PagedList from '../PagedList';
-import ScrollRow from '../search/ScrollRow';
+import Chip from '../ui/Chip';
+import PagedList from '../ui/lists/PagedList';
+import ScrollRow from '../ui/lists/ScrollRow';
 import RatingSummary from './RatingSummary';
 import ReviewCard from './ReviewCard';
 

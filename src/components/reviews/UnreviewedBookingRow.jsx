@@ -5,12 +5,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatShortDate, toLocalDate } from '../../lib/dates';
+import { formatShortDate, toLocalDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/reviews/UnreviewedBookingRow.styles';
-import Badge from '../Badge';
-import Button from '../Button';
-import Card from '../Card';
-import Text from '../Text';
+import Badge from '../ui/Badge';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
 
 const CHANNEL_ICONS = { email: Mail, sms: MessageCircle, share: Share };
 

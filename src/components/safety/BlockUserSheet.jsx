@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/api/errors';
-import ConfirmSheet from '../ConfirmSheet';
+import ConfirmSheet from '../sheets/ConfirmSheet';
 
 /** Props: `userName`, `error` (an ApiError), `isOpen`, `isLoading`, `onConfirm`, `onClose`. */
 export default function BlockUserSheet({ userName, error, ...sheetProps }) {

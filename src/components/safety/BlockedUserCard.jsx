@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, toLocalDate } from '../../lib/dates';
-import Avatar from '../Avatar';
-import Button from '../Button';
-import Card from '../Card';
-import ListRow from '../ListRow';
+import { formatDate, toLocalDate } from '../../lib/format/dates';
+import Avatar from '../ui/Avatar';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import ListRow from '../ui/lists/ListRow';
 
 export default function BlockedUserCard({ user, isUnblocking, onUnblock }) {
   const { t } = useTranslation('safety');

@@ -4,8 +4,8 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import ListCard from '../ListCard';
-import SectionHeader from '../SectionHeader';
+import ListCard from '../ui/lists/ListCard';
+import SectionHeader from '../ui/layout/SectionHeader';
 
 const BLOCKER_ICONS = {
   client_booking_count: Ticket,

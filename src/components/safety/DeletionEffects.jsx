@@ -4,8 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import ListCard from '../ListCard';
-import SectionHeader from '../SectionHeader';
+import ListCard from '../ui/lists/ListCard';
+import SectionHeader from '../ui/layout/SectionHeader';
 
 /** What deleting an account removes and keeps. Props: `isGuide`. */
 export default function DeletionEffects({ isGuide }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/safety/ReportForm.styles';
-import FormField from '../FormField';
-import FormScrollView from '../FormScrollView';
-import SubmitBar from '../SubmitBar';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
+import SubmitBar from '../forms/SubmitBar';
 import ReportReasonField from './ReportReasonField';
 
 /** The fields `reason` and `details` of `control`, followed by `children` and the Send bar. */

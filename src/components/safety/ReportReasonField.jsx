@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { colors, sizes } from '../../styles/theme';
-import FieldFrame from '../FieldFrame';
-import ListCard from '../ListCard';
+import FieldFrame from '../forms/FieldFrame';
+import ListCard from '../ui/lists/ListCard';
 
 const REASONS = ['misleading', 'offensive', 'unsafe', 'spam', 'other'];
 

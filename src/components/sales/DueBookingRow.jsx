@@ -2,8 +2,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatShortDate } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
+import { formatShortDate } from '../../lib/format/dates';
+import { formatMoney } from '../../lib/format/money';
 import SalesRow from './SalesRow';
 
 /** A booking with an amount due. Props: `booking`, `onOpen(bookingId)`, `isFirst`, `isLast`. */

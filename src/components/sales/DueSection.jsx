@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatMoney } from '../../lib/money';
+import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/DueSection.styles';
-import SectionHeader from '../SectionHeader';
-import Text from '../Text';
+import SectionHeader from '../ui/layout/SectionHeader';
+import Text from '../ui/Text';
 import DueBookingRow from './DueBookingRow';
 
 /** What outside bookings still owe. Props: `due`, `onOpen(bookingId)`, `onSeeAll`. */

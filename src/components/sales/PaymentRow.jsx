@@ -4,8 +4,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatShortDate } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
+import { formatShortDate } from '../../lib/format/dates';
+import { formatMoney } from '../../lib/format/money';
 import SalesRow from './SalesRow';
 
 const CHARGE_ICONS = { app: CreditCard, outside: Banknote };

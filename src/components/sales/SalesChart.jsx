@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDate, formatDateRange } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
-import { groupSalesDays } from '../../lib/salesRanges';
+import { formatDate, formatDateRange } from '../../lib/format/dates';
+import { formatMoney } from '../../lib/format/money';
+import { groupSalesDays } from '../../lib/payments/salesRanges';
 import { CHART_HEIGHT, styles } from '../../styles/components/sales/SalesChart.styles';
 import { fontScaleLimits } from '../../styles/theme';
-import Card from '../Card';
-import Text from '../Text';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
 import SalesBars from './SalesBars';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

@@ -2,11 +2,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDateRange } from '../../lib/dates';
-import { formatMoney } from '../../lib/money';
+import { formatDateRange } from '../../lib/format/dates';
+import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/SalesHeadline.styles';
-import Chip from '../Chip';
-import Text from '../Text';
+import Chip from '../ui/Chip';
+import Text from '../ui/Text';
 
 // The longest amount that fits a 320-point screen at the display size.
 const MAX_DISPLAY_LENGTH = 11;

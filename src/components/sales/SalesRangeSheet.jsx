@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { listRangePresets } from '../../lib/salesRanges';
+import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
+import { listRangePresets } from '../../lib/payments/salesRanges';
 import { styles } from '../../styles/components/sales/SalesRangeSheet.styles';
-import Chip from '../Chip';
-import DateRangeSheet from '../DateRangeSheet';
+import Chip from '../ui/Chip';
+import DateRangeSheet from '../sheets/DateRangeSheet';
 
 const MAX_RANGE_DAYS = 366;
 

@@ -1,7 +1,7 @@
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import CardSegment from '../CardSegment';
-import ListRow from '../ListRow';
-import Text from '../Text';
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import CardSegment from '../ui/CardSegment';
+import ListRow from '../ui/lists/ListRow';
+import Text from '../ui/Text';
 
 /** A ListRow with an `amount`, in a CardSegment. A narrow screen gives the icon's width to the name. */
 export default function SalesRow({ icon, amount, amountTone, isFirst, isLast, ...rowProps }) {

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { styles } from '../../styles/components/sales/SalesSkeleton.styles';
 import { radius } from '../../styles/theme';
-import Skeleton from '../Skeleton';
-import SkeletonList from '../SkeletonList';
+import Skeleton from '../ui/states/Skeleton';
+import SkeletonList from '../ui/states/SkeletonList';
 
 const TILE_HEIGHT = 68;
 const CHART_CARD_HEIGHT = 180;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatMoney } from '../../lib/money';
+import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/SalesTotals.styles';
-import Chip from '../Chip';
-import StatTile from '../StatTile';
+import Chip from '../ui/Chip';
+import StatTile from '../ui/StatTile';
 
 function formatAmount(amountCents, { currency }) {
   return formatMoney(amountCents, currency, { compact: true });

@@ -1,6 +1,6 @@
 import { create, isCancel } from 'axios';
 
-import { getDeviceLocale } from '../locale';
+import { getDeviceLocale } from '../format/locale';
 import { createApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;

@@ -1,7 +1,7 @@
 import CheckoutScreen from '../../screens/client/CheckoutScreen';
 import ClientBookingScreen from '../../screens/client/ClientBookingScreen';
-import GuideBookingScreen from '../../screens/guide/GuideBookingScreen';
-import RescheduleBookingScreen from '../../screens/guide/RescheduleBookingScreen';
+import GuideBookingScreen from '../../screens/guide/bookings/GuideBookingScreen';
+import RescheduleBookingScreen from '../../screens/guide/bookings/RescheduleBookingScreen';
 
 export const bookingRoutes = [
   // A visitor sees the total and the policy first, and signs in from the screen.

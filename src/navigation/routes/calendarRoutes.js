@@ -1,5 +1,5 @@
-import BookingSearchScreen from '../../screens/guide/BookingSearchScreen';
-import SlotBookingsScreen from '../../screens/guide/SlotBookingsScreen';
+import BookingSearchScreen from '../../screens/guide/bookings/BookingSearchScreen';
+import SlotBookingsScreen from '../../screens/guide/schedule/SlotBookingsScreen';
 
 export const calendarRoutes = [
   { name: 'SlotBookings', component: SlotBookingsScreen, isSignInRequired: true },

@@ -1,7 +1,7 @@
-import EditProfileScreen from '../../screens/guide/EditProfileScreen';
-import GuideSetupScreen from '../../screens/guide/GuideSetupScreen';
-import PackageEditorScreen from '../../screens/guide/PackageEditorScreen';
-import PayoutsScreen from '../../screens/guide/PayoutsScreen';
+import EditProfileScreen from '../../screens/guide/catalog/EditProfileScreen';
+import GuideSetupScreen from '../../screens/guide/catalog/GuideSetupScreen';
+import PackageEditorScreen from '../../screens/guide/catalog/PackageEditorScreen';
+import PayoutsScreen from '../../screens/guide/payments/PayoutsScreen';
 
 export const catalogRoutes = [
   { name: 'GuideSetup', component: GuideSetupScreen, isSignInRequired: true },

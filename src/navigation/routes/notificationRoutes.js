@@ -1,4 +1,4 @@
-import CalendarFeedScreen from '../../screens/guide/CalendarFeedScreen';
+import CalendarFeedScreen from '../../screens/guide/schedule/CalendarFeedScreen';
 
 export const notificationRoutes = [
   { name: 'CalendarFeed', component: CalendarFeedScreen, isSignInRequired: true },

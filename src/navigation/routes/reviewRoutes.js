@@ -1,10 +1,10 @@
 import GuideProfileScreen from '../../screens/client/GuideProfileScreen';
 import GuideReviewsScreen from '../../screens/client/GuideReviewsScreen';
 import WriteReviewScreen from '../../screens/client/WriteReviewScreen';
-import EndorseScreen from '../../screens/guide/EndorseScreen';
-import InviteToReviewScreen from '../../screens/guide/InviteToReviewScreen';
-import ReviewInvitesScreen from '../../screens/guide/ReviewInvitesScreen';
-import ShareLinkScreen from '../../screens/guide/ShareLinkScreen';
+import EndorseScreen from '../../screens/guide/reviews/EndorseScreen';
+import InviteToReviewScreen from '../../screens/guide/reviews/InviteToReviewScreen';
+import ReviewInvitesScreen from '../../screens/guide/reviews/ReviewInvitesScreen';
+import ShareLinkScreen from '../../screens/guide/catalog/ShareLinkScreen';
 
 export const reviewRoutes = [
   { name: 'GuideProfile', component: GuideProfileScreen },

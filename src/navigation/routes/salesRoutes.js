@@ -1,5 +1,5 @@
-import DueBookingsScreen from '../../screens/guide/DueBookingsScreen';
-import OutsideBookingScreen from '../../screens/guide/OutsideBookingScreen';
+import DueBookingsScreen from '../../screens/guide/payments/DueBookingsScreen';
+import OutsideBookingScreen from '../../screens/guide/bookings/OutsideBookingScreen';
 
 export const salesRoutes = [
   { name: 'OutsideBooking', component: OutsideBookingScreen, isSignInRequired: true },

@@ -10,25 +10,25 @@ import AccountIdentity from '../../components/account/AccountIdentity';
 import AccountRows from '../../components/account/AccountRows';
 import PublicPageRows from '../../components/account/PublicPageRows';
 import SignedOutState from '../../components/account/SignedOutState';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import GradientHeader from '../../components/GradientHeader';
-import ListRow from '../../components/ListRow';
-import OfflineBanner from '../../components/OfflineBanner';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
-import { useUpdateCurrentUser } from '../../hooks/account';
-import { useServices } from '../../hooks/services';
+import Button from '../../components/ui/Button';
+import Card from '../../components/ui/Card';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import ListRow from '../../components/ui/lists/ListRow';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import Screen from '../../components/ui/layout/Screen';
+import Text from '../../components/ui/Text';
+import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
+import { useServices } from '../../hooks/device/services';
 import {
   useCurrentUser,
   useMode,
   useRequireSignIn,
   useSignOut,
   useSwitchMode,
-} from '../../hooks/session';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { useOpenPublicPage } from '../../hooks/useOpenPublicPage';
+} from '../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useOpenPublicPage } from '../../hooks/device/useOpenPublicPage';
 import { showErrorToast } from '../../lib/errorToast';
 import { colors, layout, spacing } from '../../styles/theme';
 

@@ -2,15 +2,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import EmptyState from '../../components/EmptyState';
-import GradientHeader from '../../components/GradientHeader';
-import OfflineBanner from '../../components/OfflineBanner';
-import PagedList from '../../components/PagedList';
+import EmptyState from '../../components/ui/states/EmptyState';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import PagedList from '../../components/ui/lists/PagedList';
 import BlockedUserCard from '../../components/safety/BlockedUserCard';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
-import { useBlockedUsers, useUnblockUser } from '../../hooks/safety';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import Screen from '../../components/ui/layout/Screen';
+import Text from '../../components/ui/Text';
+import { useBlockedUsers, useUnblockUser } from '../../hooks/queries/safety/safety';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { showErrorToast } from '../../lib/errorToast';
 import { showToast } from '../../lib/toast';
 

@@ -1,22 +1,22 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import SubmitBar from '../../components/SubmitBar';
+import SubmitBar from '../../components/forms/SubmitBar';
 import NameField from '../../components/account/NameField';
-import DiscardSheet from '../../components/DiscardSheet';
-import FormField from '../../components/FormField';
-import FormScrollView from '../../components/FormScrollView';
-import GradientHeader from '../../components/GradientHeader';
-import OfflineBanner from '../../components/OfflineBanner';
-import PhoneField from '../../components/PhoneField';
-import Screen from '../../components/Screen';
-import TextField from '../../components/TextField';
-import { useUpdateCurrentUser } from '../../hooks/account';
-import { useCurrentUser } from '../../hooks/session';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { formatPhone } from '../../lib/phone';
+import DiscardSheet from '../../components/sheets/DiscardSheet';
+import FormField from '../../components/forms/FormField';
+import FormScrollView from '../../components/forms/FormScrollView';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import PhoneField from '../../components/forms/PhoneField';
+import Screen from '../../components/ui/layout/Screen';
+import TextField from '../../components/forms/TextField';
+import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
+import { useCurrentUser } from '../../hooks/queries/accounts/session';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { formatPhone } from '../../lib/format/phone';
 import { showToast } from '../../lib/toast';
 import { styles } from '../../styles/screens/auth/AccountForm.styles';
 

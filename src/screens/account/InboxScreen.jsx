@@ -2,29 +2,29 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import RequestList from '../../components/booking/RequestList';
-import GradientHeader from '../../components/GradientHeader';
-import HeaderButton from '../../components/HeaderButton';
+import RequestList from '../../components/requests/RequestList';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import HeaderButton from '../../components/ui/layout/HeaderButton';
 import NotificationList from '../../components/notifications/NotificationList';
-import OfflineBanner from '../../components/OfflineBanner';
-import Screen from '../../components/Screen';
-import SegmentedControl from '../../components/SegmentedControl';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import Screen from '../../components/ui/layout/Screen';
+import SegmentedControl from '../../components/ui/SegmentedControl';
 import {
   useInboxCounts,
   useMarkAllNotificationsRead,
   useMarkNotificationRead,
   useNotifications,
-} from '../../hooks/notifications';
-import { usePushPrompt } from '../../hooks/pushPermission';
-import { usePendingRequests } from '../../hooks/requests';
-import { useMode } from '../../hooks/session';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+} from '../../hooks/queries/notifications/notifications';
+import { usePushPrompt } from '../../hooks/device/pushPermission';
+import { usePendingRequests } from '../../hooks/queries/bookings/requests';
+import { useMode } from '../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { showErrorToast } from '../../lib/errorToast';
 import {
   formatBadgeCount,
   getNotificationRoute,
   getUrgentInboxSection,
-} from '../../lib/notifications';
+} from '../../lib/notifications/notifications';
 
 function RequestSection({ navigation }) {
   const requests = usePendingRequests();

@@ -2,15 +2,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import SubmitRow from '../../components/SubmitRow';
-import AlternativeAction from '../../components/account/AlternativeAction';
-import EmailField from '../../components/account/EmailField';
-import FormField from '../../components/FormField';
-import FormScrollView from '../../components/FormScrollView';
-import GradientHeader from '../../components/GradientHeader';
-import Screen from '../../components/Screen';
-import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/signIn';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import SubmitRow from '../../components/forms/SubmitRow';
+import AlternativeAction from '../../components/signIn/AlternativeAction';
+import EmailField from '../../components/signIn/EmailField';
+import FormField from '../../components/forms/FormField';
+import FormScrollView from '../../components/forms/FormScrollView';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import Screen from '../../components/ui/layout/Screen';
+import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/queries/accounts/signIn';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { applyFormErrors } from '../../lib/api/errors';
 import { styles } from '../../styles/screens/auth/AccountForm.styles';
 

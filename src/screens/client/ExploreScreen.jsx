@@ -1,17 +1,17 @@
 import { useCallback, useState } from 'react';
 
-import OfflineBanner from '../../components/OfflineBanner';
-import Screen from '../../components/Screen';
-import CategoryChips from '../../components/search/CategoryChips';
-import ExploreHeader from '../../components/search/ExploreHeader';
-import FilterChips from '../../components/search/FilterChips';
-import LocationBanner from '../../components/search/LocationBanner';
-import ResultList from '../../components/search/ResultList';
-import ResultMap from '../../components/search/ResultMap';
-import SearchField from '../../components/search/SearchField';
-import { usePackageSearch } from '../../hooks/search';
-import { useDevicePosition } from '../../hooks/useDevicePosition';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import Screen from '../../components/ui/layout/Screen';
+import CategoryChips from '../../components/explore/CategoryChips';
+import ExploreHeader from '../../components/explore/ExploreHeader';
+import FilterChips from '../../components/explore/FilterChips';
+import LocationBanner from '../../components/explore/LocationBanner';
+import ResultList from '../../components/explore/ResultList';
+import ResultMap from '../../components/explore/ResultMap';
+import SearchField from '../../components/forms/SearchField';
+import { usePackageSearch } from '../../hooks/queries/search/search';
+import { useDevicePosition } from '../../hooks/device/useDevicePosition';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 
 export default function ExploreScreen({ navigation }) {
   const device = useDevicePosition();

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import EmptyState from '../../components/EmptyState';
-import GradientHeader from '../../components/GradientHeader';
-import OfflineBanner from '../../components/OfflineBanner';
+import EmptyState from '../../components/ui/states/EmptyState';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import ReviewList from '../../components/reviews/ReviewList';
-import Screen from '../../components/Screen';
-import { useGuideReviews, useReportReview } from '../../hooks/reviews';
-import { useCurrentUser } from '../../hooks/session';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import Screen from '../../components/ui/layout/Screen';
+import { useGuideReviews, useReportReview } from '../../hooks/queries/reviews/reviews';
+import { useCurrentUser } from '../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 
 export default function GuideReviewsScreen({ navigation, route }) {
   const { t } = useTranslation('reviews');

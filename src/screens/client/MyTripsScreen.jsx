@@ -1,18 +1,18 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NextTripCard from '../../components/booking/NextTripCard';
-import TripRow from '../../components/booking/TripRow';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import GradientHeader from '../../components/GradientHeader';
-import OfflineBanner from '../../components/OfflineBanner';
-import PagedList from '../../components/PagedList';
-import Screen from '../../components/Screen';
-import SectionHeader from '../../components/SectionHeader';
-import { useClientBookings } from '../../hooks/bookings';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { listPageItems } from '../../lib/pages';
+import NextTripCard from '../../components/myTrips/NextBookingCard';
+import TripRow from '../../components/myTrips/BookingRow';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/states/EmptyState';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import PagedList from '../../components/ui/lists/PagedList';
+import Screen from '../../components/ui/layout/Screen';
+import SectionHeader from '../../components/ui/layout/SectionHeader';
+import { useClientBookings } from '../../hooks/queries/bookings/bookings';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { listPageItems } from '../../lib/cache/pages';
 
 /** Returns the bookings of all pages, with a heading row before each section that has any. */
 function listRows(data) {

@@ -2,31 +2,31 @@ import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import OfflineBanner from '../../components/OfflineBanner';
-import QueryState from '../../components/QueryState';
-import Screen from '../../components/Screen';
-import Alternatives from '../../components/search/Alternatives';
-import BookingBar from '../../components/search/BookingBar';
-import DetailLayout from '../../components/search/DetailLayout';
-import DetailSkeleton from '../../components/search/DetailSkeleton';
-import GuideSummary from '../../components/search/GuideSummary';
-import PackageNotFound from '../../components/search/PackageNotFound';
-import PackageOverview from '../../components/search/PackageOverview';
-import PackageSections from '../../components/search/PackageSections';
-import SlotSection from '../../components/search/SlotSection';
+import Banner from '../../components/ui/Banner';
+import Button from '../../components/ui/Button';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import QueryState from '../../components/ui/states/QueryState';
+import Screen from '../../components/ui/layout/Screen';
+import Alternatives from '../../components/packageDetail/Alternatives';
+import BookingBar from '../../components/packageDetail/BookingBar';
+import DetailLayout from '../../components/packageDetail/DetailLayout';
+import DetailSkeleton from '../../components/packageDetail/DetailSkeleton';
+import GuideSummary from '../../components/packageDetail/GuideSummary';
+import PackageNotFound from '../../components/packageDetail/PackageNotFound';
+import PackageOverview from '../../components/packageDetail/PackageOverview';
+import PackageSections from '../../components/packageDetail/PackageSections';
+import SlotSection from '../../components/packageDetail/SlotSection';
 import {
   useAlternatives,
   useCachedPackageCard,
   useLaterSlots,
   usePackageDetail,
-} from '../../hooks/search';
-import { useServices } from '../../hooks/services';
-import { useRequireSignIn } from '../../hooks/session';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
-import { useOpenMaps } from '../../hooks/useOpenMaps';
-import { useSlotSelection } from '../../hooks/useSlotSelection';
+} from '../../hooks/queries/search/search';
+import { useServices } from '../../hooks/device/services';
+import { useRequireSignIn } from '../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useOpenMaps } from '../../hooks/device/useOpenMaps';
+import { useSlotSelection } from '../../hooks/forms/useSlotSelection';
 import { isNotFoundError } from '../../lib/api/errors';
 import { colors } from '../../styles/theme';
 

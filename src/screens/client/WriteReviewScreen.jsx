@@ -1,20 +1,20 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import DiscardSheet from '../../components/DiscardSheet';
-import GradientHeader from '../../components/GradientHeader';
-import OfflineBanner from '../../components/OfflineBanner';
-import QueryState from '../../components/QueryState';
+import DiscardSheet from '../../components/sheets/DiscardSheet';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import QueryState from '../../components/ui/states/QueryState';
 import ReviewForm from '../../components/reviews/ReviewForm';
 import ReviewOutcome from '../../components/reviews/ReviewOutcome';
-import Screen from '../../components/Screen';
-import SkeletonList from '../../components/SkeletonList';
-import { useCreateReview, useReviewEligibility } from '../../hooks/reviews';
-import { useServices } from '../../hooks/services';
-import { useIsSignedIn, useRequireSignIn } from '../../hooks/session';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useOfflineStatus } from '../../hooks/useOfflineStatus';
+import Screen from '../../components/ui/layout/Screen';
+import SkeletonList from '../../components/ui/states/SkeletonList';
+import { useCreateReview, useReviewEligibility } from '../../hooks/queries/reviews/reviews';
+import { useServices } from '../../hooks/device/services';
+import { useIsSignedIn, useRequireSignIn } from '../../hooks/queries/accounts/session';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 
 function WriteReview({ navigation, route }) {
   const { t } = useTranslation('reviews');

@@ -1,0 +1,130 @@
+const { test, expect, createGuide, createPackage } = require('../support');
+const { openCalendarDate } = require('../support/calendar');
+const {
+  fillNewPackage,
+  openPackageEditor,
+  pickPhotos,
+  savePackage,
+  selectOption,
+} = require('../support/catalog');
+const { addDays } = require('../support/dates');
+const { getButton } = require('../support/steps');
+
+async function readFirstPackage(guide) {
+  return (await guide.get('/me/packages')).items[0];
+}
+
+async function openNewPackage(page, api, app) {
+  const guide = await createGuide(api);
+  await app.open({ as: guide });
+  await openPackageEditor(page, app);
+  return guide;
+}
+
+async function openSavedPackage(page, api, app, fields) {
+  const guide = await createGuide(api);
+  const tripPackage = await createPackage(guide, fields);
+  await app.open({ as: guide });
+  await openPackageEditor(page, app, tripPackage.title);
+  return guide;
+}
+
+/** Returns the first Saturday after `today`, whose own slot may have passed. */
+function getNextSaturday(today) {
+  const daysUntilSaturday = 6 - new Date(today).getUTCDay();
+  return addDays(today, daysUntilSaturday || 7);
+}
+
+test('acceptance: a Saturday 09:00 rule puts Saturday slots on the calendar', async ({
+  page,
+  api,
+  app,
+}) => {
+  const guide = await openNewPackage(page, api, app);
+
+  await fillNewPackage(page, { title: 'Saturday paddle' });
+  await expect(page.getByRole('radio', { name: 'Instant' })).toBeChecked();
+  await savePackage(page);
+
+  await app.openTab('Calendar');
+  await openCalendarDate(page, getNextSaturday(guide.profile.today));
+  await expect(getButton(page, /Saturday paddle/)).toHaveAccessibleName(/9:00/);
+});
+
+test.describe('on a French phone', () => {
+  test.use({ locale: 'fr-FR' });
+
+  test('keeps a price with a decimal comma through two saves', async ({ page, api, app }) => {
+    const guide = await openNewPackage(page, api, app);
+    await page.getByRole('textbox', { name: 'Title' }).fill('Balade en kayak');
+    await selectOption(page, 'Category', 'Paddling');
+    await selectOption(page, 'Currency', 'EUR');
+    await page.getByRole('textbox', { name: 'Price per person' }).fill('42,50');
+    await page.getByRole('checkbox', { name: 'samedi' }).click();
+    await savePackage(page);
+    expect(await readFirstPackage(guide)).toMatchObject({ price_cents: 4250, currency: 'EUR' });
+
+    await getButton(page, /Balade en kayak/).click();
+    await expect(page.getByRole('textbox', { name: 'Price per person' })).toHaveValue('42,50');
+    await savePackage(page);
+
+    expect((await readFirstPackage(guide)).price_cents).toBe(4250);
+  });
+});
+
+test('uploads the photos that were picked before the first save', async ({ page, api, app }) => {
+  const guide = await openNewPackage(page, api, app);
+  await pickPhotos(page, getButton(page, 'Add photos'), ['paddling', 'fishing']);
+  await fillNewPackage(page);
+
+  await savePackage(page);
+
+  await expect.poll(async () => (await readFirstPackage(guide)).photos.length).toBe(2);
+});
+
+test('retries a failed upload after leaving the editor', async ({ page, api, app }) => {
+  const guide = await openSavedPackage(page, api, app);
+  await page.route('**/packages/*/photos', (route) => route.abort());
+  await pickPhotos(page, getButton(page, 'Add photos'), ['fishing']);
+  await getButton(page, /upload failed/).waitFor();
+  await page.unroute('**/packages/*/photos');
+  await savePackage(page);
+
+  await getButton(page, /1 photo to retry/).click();
+  await getButton(page, /upload failed/).click();
+  await getButton(page, 'Retry upload').click();
+
+  await expect(page.getByText('Cover')).toBeVisible();
+  expect((await readFirstPackage(guide)).photos).toHaveLength(1);
+});
+
+test('reorders photos by dragging', async ({ page, api, app }) => {
+  const guide = await openSavedPackage(page, api, app);
+  await pickPhotos(page, getButton(page, 'Add photos'), ['fishing', 'hiking']);
+  await page.getByText('hold to reorder').waitFor();
+  const [firstPhoto, secondPhoto] = (await readFirstPackage(guide)).photos;
+  const targetBox = await getButton(page, 'Photo 1').boundingBox();
+
+  await getButton(page, 'Photo 2').hover();
+  await page.mouse.down();
+  // The held tile grows when the drag starts.
+  await expect
+    .poll(async () => (await getButton(page, 'Photo 2').boundingBox()).width)
+    .toBeGreaterThan(targetBox.width + 4);
+  await page.mouse.move(targetBox.x + 20, targetBox.y + 40, { steps: 10 });
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await readFirstPackage(guide)).photos.map(({ id }) => id))
+    .toEqual([secondPhoto.id, firstPhoto.id]);
+});
+
+test('previews a duplicate before it is active', async ({ page, api, app }) => {
+  await openSavedPackage(page, api, app, { title: 'Morning float' });
+
+  await getButton(page, 'Duplicate package').click();
+  await page.getByText('This package is inactive').waitFor();
+  await getButton(page, 'Preview').click();
+
+  await expect(page.getByRole('heading', { name: 'Morning float (copy)' })).toBeVisible();
+});

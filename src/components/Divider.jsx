@@ -1,8 +1,0 @@
-import { View } from 'react-native';
-
-import { styles } from '../styles/components/Divider.styles';
-
-/** A horizontal rule between the rows of a Card. */
-export default function Divider({ style }) {
-  return <View style={[styles.divider, style]} />;
-}

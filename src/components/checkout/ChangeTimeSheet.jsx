@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSlotSelection } from '../../hooks/forms/useSlotSelection';
+import { formatDateTime } from '../../lib/format/dates';
+import Button from '../ui/Button';
+import QueryState from '../ui/states/QueryState';
+import Sheet from '../sheets/Sheet';
+import SlotPicker from '../forms/dates/SlotPicker';
+import SlotPickerSkeleton from '../forms/dates/SlotPickerSkeleton';
+
+function TimeOptions({ slots, date, partySize, onSelect }) {
+  const { t } = useTranslation('booking');
+  const selection = useSlotSelection(slots, { date, partySize });
+  const { selectedSlot } = selection;
+  const time = selectedSlot && formatDateTime(selectedSlot.local_date, selectedSlot.local_time);
+
+  return (
+    <>
+      <SlotPicker
+        slots={selection.slots}
+        partySize={selection.partySize}
+        selectedSlotId={selectedSlot?.id ?? null}
+        onSelect={selection.selectSlot}
+      />
+      <Button
+        label={time ? t('checkout.chooseTime', { time }) : t('fields.selectTime')}
+        disabled={!selectedSlot}
+        onPress={() => onSelect(selectedSlot)}
+      />
+    </>
+  );
+}
+
+/** Props: `query` (the package's slots), `date`, `partySize`, `onSelect(slot)`, `isOpen`, `onClose`. */
+export default function ChangeTimeSheet({ query, isOpen, onClose, ...optionProps }) {
+  const { t } = useTranslation('booking');
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('checkout.pickAnotherTime')}>
+      <QueryState isCompact query={query} skeleton={<SlotPickerSkeleton />}>
+        {(slots) => <TimeOptions slots={slots} {...optionProps} />}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../lib/api/errors';
+import { getNoticeValues } from '../../lib/bookings/bookingNotices';
+import { formatZonedTime } from '../../lib/bookings/bookingText';
+import { formatMoney } from '../../lib/format/money';
+import Card from '../ui/Card';
+import ConfirmSheet from '../sheets/ConfirmSheet';
+import Divider from '../ui/Divider';
+import SummaryRow from '../ui/SummaryRow';
+
+function getCancellationEffect(booking) {
+  if (booking.refundable_cents === 0) return 'unpaid';
+  return booking.cancellation_refund_cents > 0 ? 'refund' : 'noRefund';
+}
+
+function getWording(booking, t) {
+  const values = { ...getNoticeValues(booking), refundCents: booking.cancellation_refund_cents };
+  // A withdrawn request is 'declined' while the sheet closes.
+  if (['pending', 'declined'].includes(booking.lifecycle_status)) {
+    return {
+      title: t('withdraw.title'),
+      message: t('withdraw.message', values),
+      confirmLabel: t('withdraw.confirm'),
+      cancelLabel: t('withdraw.keep'),
+    };
+  }
+  const effect = getCancellationEffect(booking);
+  return {
+    title: t('clientCancel.title'),
+    message: t(`clientCancel.message.${effect}`, values),
+    confirmLabel: t(`clientCancel.confirm.${effect}`, values),
+    cancelLabel: t('clientCancel.keep'),
+  };
+}
+
+function RefundSummary({ booking }) {
+  const { t } = useTranslation('booking');
+  const formatAmount = (amountCents) => formatMoney(amountCents, booking.currency);
+  const refundedCents = booking.refunded_cents + booking.refund_pending_cents;
+
+  return (
+    <Card variant="inset">
+      <SummaryRow label={t('clientCancel.paid')} value={formatAmount(booking.paid_cents)} />
+      {refundedCents > 0 ? (
+        <SummaryRow label={t('clientCancel.refunded')} value={formatAmount(refundedCents)} />
+      ) : null}
+      <Divider />
+      <SummaryRow
+        isTotal
+        label={t('clientCancel.refund')}
+        value={formatAmount(booking.cancellation_refund_cents)}
+        tone={booking.cancellation_refund_cents > 0 ? 'success' : 'danger'}
+      />
+    </Card>
+  );
+}
+
+/** Confirms a withdrawal, or a cancellation with its refund. `error` is an ApiError or null. */
+export default function ClientCancelSheet({ booking, error, ...sheetProps }) {
+  const { t } = useTranslation('booking');
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      requiresNetwork
+      subtitle={`${booking.package_title}\n${formatZonedTime(booking)}`}
+      {...getWording(booking, t)}
+      error={error && getErrorMessage(error)}
+      {...sheetProps}
+    >
+      {booking.refundable_cents > 0 ? <RefundSummary booking={booking} /> : null}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,38 @@
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+
+import { getWordingValues } from '../../lib/bookings/bookingText';
+import { styles } from '../../styles/components/clientBooking/ReviewPrompt.styles';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import CoverImage from '../ui/CoverImage';
+import ListCard from '../ui/lists/ListCard';
+import Stars from '../ui/Stars';
+import Text from '../ui/Text';
+
+/** Invites the client to review a completed `booking`, or shows the rating that they gave. */
+export default function ReviewPrompt({ booking, onReview }) {
+  const { t } = useTranslation('booking');
+  const values = getWordingValues(booking);
+
+  if (booking.review) {
+    const trailing = <Stars rating={booking.review.rating} size={16} />;
+    return <ListCard rows={[{ icon: Star, title: t('client.reviewed'), trailing }]} />;
+  }
+  if (!booking.allowed_actions.includes('review')) return null;
+
+  return (
+    <Card>
+      <CoverImage photoUrl={booking.cover_url} category={booking.category} style={styles.cover} />
+      <Text variant="heading">{t('client.reviewTitle', values)}</Text>
+      <Text variant="secondary">{t('client.reviewMessage', values)}</Text>
+      <Button
+        requiresNetwork
+        variant="accent"
+        icon={Star}
+        label={t('client.writeReview')}
+        onPress={onReview}
+      />
+    </Card>
+  );
+}

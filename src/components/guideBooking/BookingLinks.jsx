@@ -1,0 +1,56 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { getWordingValues } from '../../lib/bookings/bookingText';
+import ListCard from '../ui/lists/ListCard';
+
+/** The guide's less frequent actions on `booking`. */
+export default function BookingLinks({
+  booking,
+  isInviting,
+  isBlocked,
+  onInvite,
+  onEdit,
+  onOpenSlot,
+  onEmail,
+  onBlock,
+}) {
+  const { t } = useTranslation('booking');
+  const values = getWordingValues(booking);
+  const rows = [
+    booking.allowed_actions.includes('invite_review') && {
+      icon: Star,
+      title: t('guide.invite'),
+      requiresNetwork: true,
+      disabled: isInviting,
+      onPress: onInvite,
+    },
+    booking.allowed_actions.includes('edit') && {
+      icon: Pencil,
+      title: t('guide.edit'),
+      requiresNetwork: true,
+      onPress: onEdit,
+    },
+    { icon: Users, title: t('guide.slotBookings'), onPress: onOpenSlot },
+    booking.client_email && {
+      icon: Mail,
+      title: t('guide.email', values),
+      subtitle: booking.client_email,
+      onPress: onEmail,
+    },
+    booking.client_id &&
+      !isBlocked && {
+        icon: Ban,
+        tone: 'danger',
+        title: t('safety:block.action', { name: values.client }),
+        requiresNetwork: true,
+        onPress: onBlock,
+      },
+  ];
+
+  return <ListCard rows={rows.filter(Boolean)} />;
+}

@@ -1,0 +1,43 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from '../../styles/components/guideBooking/GuideActions.styles';
+import Button from '../ui/Button';
+
+const ROW_ACTIONS = ['reschedule', 'refund', 'cancel'];
+
+/** The buttons for the changes that `booking` allows. `onSelect` receives the action's name. */
+export default function GuideActions({ booking, onSelect }) {
+  const { t } = useTranslation('booking');
+  const rowActions = ROW_ACTIONS.filter((action) => booking.allowed_actions.includes(action));
+
+  return (
+    <>
+      {booking.allowed_actions.includes('record_payment') ? (
+        <Button
+          requiresNetwork
+          variant="accent"
+          icon={Banknote}
+          label={t('guide.actions.record_payment')}
+          onPress={() => onSelect('record_payment')}
+        />
+      ) : null}
+      {rowActions.length > 0 ? (
+        <View style={styles.row}>
+          {rowActions.map((action) => (
+            <Button
+              key={action}
+              isSmall
+              requiresNetwork
+              variant={action === 'cancel' ? 'destructive' : 'outline'}
+              label={t(`guide.actions.${action}`)}
+              onPress={() => onSelect(action)}
+              style={styles.button}
+            />
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { formatTripSummary } from '../../lib/bookings/bookingText';
+import Button from '../ui/Button';
+import PackageRow from '../ui/lists/PackageRow';
+import Stars from '../ui/Stars';
+import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
+
+/** A booking in My Trips. `onOpen` and `onReview` receive its id. */
+function TripRow({ booking, onOpen, onReview }) {
+  const { t } = useTranslation('booking');
+  const isNarrow = useIsNarrowScreen();
+  const reviewButton = (
+    <Button
+      isSmall
+      requiresNetwork
+      label={t('trips.review')}
+      aria-label={t('trips.reviewTrip', { title: booking.package_title })}
+      onPress={() => onReview(booking.id)}
+    />
+  );
+
+  return (
+    <PackageRow
+      title={booking.package_title}
+      subtitle={formatTripSummary(booking)}
+      photoUrl={booking.cover_url}
+      category={booking.category}
+      thumbnailSize={isNarrow ? 48 : 64}
+      action={booking.allowed_actions.includes('review') ? reviewButton : null}
+      onPress={() => onOpen(booking.id)}
+    >
+      <BookingStatusBadge booking={booking} />
+      {booking.review ? <Stars rating={booking.review.rating} /> : null}
+    </PackageRow>
+  );
+}
+
+export default memo(TripRow);

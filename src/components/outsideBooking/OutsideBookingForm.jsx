@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { formatDateTime } from '../../lib/format/dates';
+import { formatMoney } from '../../lib/format/money';
+import { createBookingInput } from '../../lib/bookings/outsideBookingForm';
+import { styles } from '../../styles/components/outsideBooking/OutsideBookingForm.styles';
+import { fontScaleLimits } from '../../styles/theme';
+import BottomBar from '../ui/layout/BottomBar';
+import Button from '../ui/Button';
+import ConfirmSheet from '../sheets/ConfirmSheet';
+import DiscardSheet from '../sheets/DiscardSheet';
+import FormErrorBanner from '../forms/FormErrorBanner';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
+import PackageRow from '../ui/lists/PackageRow';
+import Text from '../ui/Text';
+import ContactFields from './ContactFields';
+import PackageChoice from './PackageChoice';
+import PartyFields from './PartyFields';
+import StartFields from './StartFields';
+
+/**
+ * @param {object} props
+ * @param {object} props.bookingForm The result of useOutsideBookingForm.
+ * @param {object[]} props.packages The packages to choose from.
+ * @param {object} [props.booking] The edited booking.
+ * @param {boolean} props.isSlotFixed Shows the package and the start instead of offering them.
+ * @param {string|null} props.timeZoneName Given when it is not the device's zone.
+ * @param {(input: object) => Promise<object>} props.onSave Resolves to the booking.
+ * @param {(booking: object) => void} props.onSaved
+ */
+export default function OutsideBookingForm({
+  bookingForm,
+  packages,
+  booking,
+  isSlotFixed,
+  timeZoneName,
+  onSave,
+  onSaved,
+}) {
+  const { t } = useTranslation('sales');
+  const { form, tripPackage, start, terms, amountCents } = bookingForm;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const [conflict, setConflict] = useState({ isOpen: false, reason: 'overlap' });
+  const discardGuard = useDiscardGuard(isDirty);
+  const startText = start && formatDateTime(start.local_date, start.local_time);
+
+  async function saveBooking(values, options) {
+    // The keyboard would cover a refusal.
+    Keyboard.dismiss();
+    try {
+      const savedBooking = await onSave({ ...createBookingInput(values, bookingForm), ...options });
+      discardGuard.allowLeave();
+      onSaved(savedBooking);
+    } catch (error) {
+      if (error.code !== 'slot_conflict') throw error;
+      setConflict({ isOpen: true, reason: error.details.reason });
+    }
+  }
+
+  const submit = useFormSubmit(form, (values) => saveBooking(values));
+  const submitDespiteConflict = useFormSubmit(form, (values) =>
+    saveBooking(values, { ignore_conflicts: true }),
+  );
+  const closeConflict = () => setConflict({ ...conflict, isOpen: false });
+
+  function confirmConflict() {
+    closeConflict();
+    submitDespiteConflict();
+  }
+
+  const summary = (
+    <>
+      <Text variant="heading" maxFontSizeMultiplier={fontScaleLimits.compact}>
+        {formatMoney(amountCents ?? 0, terms.currency)}
+      </Text>
+      <Text
+        variant="secondary"
+        tone={start ? 'secondary' : 'accent'}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
+        {startText ?? t('fields.selectTime')}
+      </Text>
+    </>
+  );
+
+  return (
+    <>
+      <FormScrollView>
+        {isSlotFixed ? (
+          <PackageRow
+            title={tripPackage.title}
+            subtitle={startText}
+            photoUrl={tripPackage.photo_url}
+            category={tripPackage.category}
+          />
+        ) : (
+          <>
+            <FormField
+              control={form.control}
+              name="package_id"
+              component={PackageChoice}
+              label={t('form.package')}
+              packages={packages}
+            />
+            <StartFields bookingForm={bookingForm} timeZoneName={timeZoneName} />
+          </>
+        )}
+        <PartyFields bookingForm={bookingForm} booking={booking} />
+        <ContactFields form={form} />
+      </FormScrollView>
+      {errors.root ? (
+        <View style={styles.error}>
+          <FormErrorBanner control={form.control} />
+        </View>
+      ) : null}
+      <BottomBar leading={summary}>
+        <Button
+          variant="accent"
+          label={t('actions.save')}
+          disabled={!start}
+          isLoading={isSubmitting}
+          requiresNetwork
+          onPress={submit}
+        />
+      </BottomBar>
+      <ConfirmSheet
+        isOpen={conflict.isOpen}
+        onClose={closeConflict}
+        title={t(`conflict.${conflict.reason}.title`)}
+        message={t(`conflict.${conflict.reason}.message`, { start: startText })}
+        confirmLabel={t('conflict.confirm')}
+        requiresNetwork
+        onConfirm={confirmConflict}
+      />
+      <DiscardSheet {...discardGuard.sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDate } from '../../lib/format/dates';
+import { radius } from '../../styles/theme';
+import Banner from '../ui/Banner';
+import DateField from '../forms/dates/DateField';
+import FormField from '../forms/FormField';
+import QueryState from '../ui/states/QueryState';
+import SegmentedControl from '../ui/SegmentedControl';
+import Skeleton from '../ui/states/Skeleton';
+import SlotPicker from '../forms/dates/SlotPicker';
+import Text from '../ui/Text';
+import TimeField from '../forms/dates/TimeField';
+
+const SLOT_PICKER_HEIGHT = 142;
+
+function ScheduledStart({ bookingForm }) {
+  const { t } = useTranslation('sales');
+  const { form, tripPackage, slotsQuery, slots, slot, localDate } = bookingForm;
+  const hasSlotOnDate = slots.some(({ local_date: date }) => date === localDate);
+
+  function selectSlot(selectedSlot) {
+    form.setValue('slot_id', selectedSlot?.id ?? null);
+    // A day without a free slot selects nothing, and must not fall back to the previous day.
+    form.setValue('local_date', selectedSlot?.local_date ?? null, { shouldDirty: true });
+  }
+
+  return (
+    <QueryState
+      query={slotsQuery}
+      isCompact
+      skeleton={<Skeleton height={SLOT_PICKER_HEIGHT} borderRadius={radius.button} />}
+    >
+      {() => (
+        <>
+          {localDate && !hasSlotOnDate && !slot ? (
+            <Banner message={t('form.noSlotOnDate', { date: formatDate(localDate) })} />
+          ) : null}
+          <SlotPicker
+            key={tripPackage.id}
+            slots={slots}
+            selectedSlotId={slot?.id ?? null}
+            initialDate={localDate}
+            getCaption={({ conflict }) => conflict && t(`conflict.${conflict}.caption`)}
+            onSelect={selectSlot}
+          />
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+/** Chooses a scheduled slot, or any date and time. `bookingForm` is from useOutsideBookingForm. */
+export default function StartFields({ bookingForm, timeZoneName }) {
+  const { t } = useTranslation('sales');
+  const { form, hasNoSlots, isCustomTime } = bookingForm;
+  const { control } = form;
+
+  return (
+    <>
+      {hasNoSlots ? null : (
+        <FormField
+          control={control}
+          name="isCustomTime"
+          component={SegmentedControl}
+          label={t('form.when')}
+          options={[
+            { value: false, label: t('form.scheduled') },
+            { value: true, label: t('form.customTime') },
+          ]}
+        />
+      )}
+      {isCustomTime ? (
+        <>
+          <FormField
+            control={control}
+            name="local_date"
+            component={DateField}
+            label={t('form.date')}
+          />
+          <FormField
+            control={control}
+            name="local_time"
+            component={TimeField}
+            label={t('form.time')}
+            hint={t('form.customTimeHint')}
+          />
+        </>
+      ) : (
+        <ScheduledStart bookingForm={bookingForm} />
+      )}
+      {timeZoneName ? (
+        <Text variant="secondary">{t('form.timeZone', { timeZoneName })}</Text>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDateTime } from '../../lib/format/dates';
+import { fontScaleLimits } from '../../styles/theme';
+import BottomBar from '../ui/layout/BottomBar';
+import Button from '../ui/Button';
+import Text from '../ui/Text';
+import Price from '../explore/Price';
+
+/** `tripPackage` is the detail, or the package's card while the detail loads. */
+export default function BookingBar({ tripPackage, slot, onBook, onEdit }) {
+  const { t } = useTranslation('search');
+
+  function getCaption() {
+    if (slot) return formatDateTime(slot.local_date, slot.local_time);
+    if (tripPackage.unbookable_reason) return t('detail.unavailable');
+    return tripPackage.slots ? t('detail.noSelection') : t('detail.checkingTimes');
+  }
+
+  const leading = (
+    <>
+      <Price
+        tripPackage={tripPackage}
+        variant="title"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      />
+      <Text variant="secondary" maxFontSizeMultiplier={fontScaleLimits.compact}>
+        {getCaption()}
+      </Text>
+    </>
+  );
+
+  return (
+    <BottomBar leading={leading}>
+      {tripPackage.is_owner ? (
+        <Button label={t('detail.edit')} onPress={onEdit} />
+      ) : (
+        <Button
+          variant="accent"
+          requiresNetwork
+          label={t(`detail.book.${tripPackage.booking_mode}`)}
+          disabled={!slot}
+          onPress={onBook}
+        />
+      )}
+    </BottomBar>
+  );
+}

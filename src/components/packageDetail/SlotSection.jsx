@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatForeignTimeZone } from '../../lib/format/dates';
+import Banner from '../ui/Banner';
+import SectionHeader from '../ui/layout/SectionHeader';
+import SlotPicker from '../forms/dates/SlotPicker';
+
+/** The time picker, or the reason why nothing can be booked. `selection` is from useSlotSelection. */
+export default function SlotSection({ detail, selection }) {
+  const { t } = useTranslation('search');
+  const reason = detail.unbookable_reason;
+
+  if (reason) {
+    const message = detail.is_owner
+      ? t(`unbookable.${reason}.ownerMessage`)
+      : t(`unbookable.${reason}.message`, { name: detail.guide.display_name });
+    return <Banner tone="warning" title={t(`unbookable.${reason}.title`)} message={message} />;
+  }
+
+  function getCaption(slot) {
+    if (slot.unavailable_reason === 'overlap') return t('detail.slotUnavailable');
+    const isOpenToGroup = detail.pricing_unit === 'group' && slot.seats_available > 0;
+    return isOpenToGroup ? t('detail.capacity', { count: slot.seats_available }) : undefined;
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('detail.pickTime')}
+        detail={formatForeignTimeZone(detail.time_zone)}
+      />
+      <SlotPicker
+        slots={selection.slots}
+        selectedSlotId={selection.selectedSlot?.id ?? null}
+        onSelect={selection.selectSlot}
+        partySize={selection.partySize}
+        getCaption={getCaption}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatForeignTimeZone } from '../../lib/format/dates';
+import { createScheduleGroup } from '../../lib/schedule/scheduleGroups';
+import { styles } from '../../styles/components/packageEditor/ScheduleField.styles';
+import Button from '../ui/Button';
+import FieldFrame from '../forms/FieldFrame';
+import ScheduleGroupCard from './ScheduleGroupCard';
+
+/** Edits a list of ScheduleGroups. Props: `value`, `onChange`, `error`, `timeZone`. */
+export default function ScheduleField({ value: groups, onChange, error, timeZone }) {
+  const { t } = useTranslation('catalog');
+  const zone = formatForeignTimeZone(timeZone);
+  const hint = [zone && t('schedule.zoneHint', { zone }), t('schedule.hint')].filter(Boolean);
+
+  function replaceGroup(index, nextGroup) {
+    onChange(groups.map((group, groupIndex) => (groupIndex === index ? nextGroup : group)));
+  }
+
+  function removeGroup(index) {
+    onChange(groups.filter((group, groupIndex) => groupIndex !== index));
+  }
+
+  function addGroup() {
+    const { validFrom, validTo } = groups.at(-1);
+    onChange([...groups, createScheduleGroup({ validFrom, validTo })]);
+  }
+
+  return (
+    <View style={styles.groups}>
+      <FieldFrame hint={hint.join(' ')} error={error}>
+        <View style={styles.groups}>
+          {groups.map((group, index) => (
+            <ScheduleGroupCard
+              key={index}
+              title={t(index === 0 ? 'schedule.title' : 'schedule.extraTitle')}
+              group={group}
+              onChange={(nextGroup) => replaceGroup(index, nextGroup)}
+              onRemove={groups.length > 1 ? () => removeGroup(index) : undefined}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      <Button
+        variant="outline"
+        isSmall
+        icon={Plus}
+        label={t('schedule.addGroup')}
+        onPress={addGroup}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePackageUploads } from '../../hooks/queries/catalog/photoUploads';
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { formatDateTime, formatDuration } from '../../lib/format/dates';
+import { formatPackagePrice } from '../../lib/search/packageCards';
+import { joinDetails } from '../../lib/format/text';
+import { styles } from '../../styles/components/packageList/OwnPackageRow.styles';
+import Badge from '../ui/Badge';
+import PackageRow from '../ui/lists/PackageRow';
+import Text from '../ui/Text';
+
+const TONES_BY_REASON = {
+  hidden: 'danger',
+  inactive: 'neutral',
+  payouts_disabled: 'warning',
+  no_available_slot: 'warning',
+};
+
+function UploadBadge({ packageId }) {
+  const { t } = useTranslation('catalog');
+  const uploads = usePackageUploads(packageId);
+  const failedCount = uploads.filter((upload) => upload.status === 'failed').length;
+
+  if (failedCount > 0) {
+    return <Badge tone="danger" label={t('packages.uploadFailed', { count: failedCount })} />;
+  }
+  if (uploads.length === 0) return null;
+  return <Badge tone="info" label={t('packages.uploading', { count: uploads.length })} />;
+}
+
+/** A package in the guide's own list, with its next departure or why it cannot be booked. */
+export default function OwnPackageRow({ tripPackage, onPress }) {
+  const { t } = useTranslation('catalog');
+  const { price_cents: priceCents, next_slot: nextSlot, unbookable_reason: reason } = tripPackage;
+  const isNarrow = useIsNarrowScreen();
+  const priceUnit = priceCents > 0 ? t(`price.${tripPackage.pricing_unit}`) : '';
+  const facts = [
+    formatDuration(tripPackage.duration_min),
+    t('packages.capacity', { count: tripPackage.capacity }),
+    t(`editor.bookingModes.${tripPackage.booking_mode}`),
+  ];
+
+  return (
+    <PackageRow
+      title={tripPackage.title}
+      subtitle={joinDetails(...facts)}
+      photoUrl={tripPackage.photo_url}
+      category={tripPackage.category}
+      thumbnailSize={isNarrow ? 56 : 88}
+      onPress={onPress}
+    >
+      <Text variant="control" tone="accent" style={styles.price}>
+        {formatPackagePrice(tripPackage)} {priceUnit}
+      </Text>
+      {reason ? (
+        <Badge tone={TONES_BY_REASON[reason]} label={t(`packages.unbookable.${reason}`)} />
+      ) : (
+        <Badge
+          tone="success"
+          label={t('packages.next', {
+            dateTime: formatDateTime(nextSlot.local_date, nextSlot.local_time),
+          })}
+        />
+      )}
+      <UploadBadge packageId={tripPackage.id} />
+    </PackageRow>
+  );
+}

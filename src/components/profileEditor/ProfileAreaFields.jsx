@@ -1,0 +1,54 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { formatDistance, usesMiles } from '../../lib/format/distance';
+import { includeValue } from '../../lib/presets';
+import FormField from '../forms/FormField';
+import SelectField from '../forms/SelectField';
+import PinField from '../forms/PinField';
+import TimeZoneField from './TimeZoneField';
+
+const RADIUS_PRESETS_KM = [5, 10, 25, 50, 80, 120, 200, 500];
+
+/** The profile form's pin, area name, radius and time zone. */
+export default function ProfileAreaFields({ control, timeZoneProps }) {
+  const { t } = useTranslation('catalog');
+  const selectedRadiusKm = useWatch({ control, name: 'radius_km' });
+  const radiusKey = usesMiles() ? 'profileForm.radiusWithMiles' : 'profileForm.radiusKm';
+  const radiusOptions = includeValue(RADIUS_PRESETS_KM, selectedRadiusKm).map((radiusKm) => ({
+    value: radiusKm,
+    label: t(radiusKey, { radiusKm, miles: formatDistance(radiusKm) }),
+  }));
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="pin"
+        rules={{ required: t('profileForm.pinRequired') }}
+        component={PinField}
+        label={t('profileForm.pin')}
+        hint={t('profileForm.pinHint')}
+        radiusKm={selectedRadiusKm}
+      />
+      <FormField
+        control={control}
+        name="radius_km"
+        component={SelectField}
+        options={radiusOptions}
+        label={t('profileForm.radius')}
+        hint={t('profileForm.radiusHint')}
+      />
+      <FormField
+        control={control}
+        name="area_name"
+        label={t('profileForm.areaName')}
+        placeholder={t('profileForm.areaNamePlaceholder')}
+        hint={t('profileForm.areaNameHint')}
+        maxLength={100}
+        autoCapitalize="words"
+      />
+      <FormField control={control} name="time_zone" component={TimeZoneField} {...timeZoneProps} />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useScrollToError } from '../../hooks/forms/useScrollToError';
+import { LINK_FIELDS } from '../../lib/catalog/profileForm';
+import SubmitBar from '../forms/SubmitBar';
+import NameField from '../account/NameField';
+import DiscardSheet from '../sheets/DiscardSheet';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
+import PhoneField from '../forms/PhoneField';
+import FormSection from '../forms/FormSection';
+import ProfileAreaFields from './ProfileAreaFields';
+import ProfilePhotoField from './ProfilePhotoField';
+import SlugField from './SlugField';
+
+function IdentityFields({ control }) {
+  const { t } = useTranslation('catalog');
+  const displayName = useWatch({ control, name: 'display_name' });
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="photo"
+        component={ProfilePhotoField}
+        displayName={displayName}
+      />
+      <NameField control={control} />
+      <FormField
+        control={control}
+        name="bio"
+        label={t('profileForm.bio')}
+        placeholder={t('profileForm.bioPlaceholder')}
+        multiline
+        maxLength={2000}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        component={PhoneField}
+        label={t('profileForm.phone')}
+        hint={t('profileForm.phoneHint')}
+      />
+    </>
+  );
+}
+
+/**
+ * The form of Guide Setup and Edit Profile, with its bottom bar.
+ * Props: `editor` (the result of `useProfileEditor`), `submitLabel`, and `children` for its end.
+ */
+export default function ProfileForm({ editor, submitLabel, children }) {
+  const { t } = useTranslation('catalog');
+  const { form, slugProps, timeZoneProps } = editor;
+  const { control } = form;
+  const { scrollRef, trackSection } = useScrollToError(form);
+
+  return (
+    <>
+      <FormScrollView ref={scrollRef}>
+        <FormSection onLayout={trackSection('photo', 'display_name')}>
+          <IdentityFields control={control} />
+        </FormSection>
+        <FormSection
+          title={t('profileForm.areaSection')}
+          onLayout={trackSection('pin', 'time_zone')}
+        >
+          <ProfileAreaFields control={control} timeZoneProps={timeZoneProps} />
+        </FormSection>
+        <FormSection title={t('profileForm.slugSection')} onLayout={trackSection('slug')}>
+          <FormField
+            control={control}
+            name="slug"
+            rules={{ validate: (slug) => slug.trim() !== '' || t('profileForm.slugRequired') }}
+            component={SlugField}
+            {...slugProps}
+          />
+        </FormSection>
+        <FormSection title={t('profileForm.linksSection')} detail={t('profileForm.optional')}>
+          {LINK_FIELDS.map((name) => (
+            <FormField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`profileForm.${name}.label`)}
+              placeholder={t(`profileForm.${name}.placeholder`)}
+              maxLength={500}
+              inputMode="url"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          ))}
+        </FormSection>
+        {children}
+      </FormScrollView>
+      <SubmitBar control={control} label={submitLabel} onPress={editor.submit} />
+      <DiscardSheet {...editor.discardSheetProps} />
+    </>
+  );
+}

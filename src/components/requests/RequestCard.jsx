@@ -1,0 +1,53 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatPartySize } from '../../lib/bookings/bookingText';
+import { formatDateTime } from '../../lib/format/dates';
+import { formatMoney } from '../../lib/format/money';
+import { joinDetails } from '../../lib/format/text';
+import { styles } from '../../styles/components/requests/RequestCard.styles';
+import { colors } from '../../styles/theme';
+import Avatar from '../ui/Avatar';
+import Card from '../ui/Card';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+import NoteBlock from '../bookingDetail/NoteBlock';
+import RequestButtons from './RequestButtons';
+import TimeLeftBadge from './TimeLeftBadge';
+
+/** Props: `booking`, `onOpen(bookingId)`, and RequestButtons' `onApprove` and `onDecline`. */
+export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
+  const { t } = useTranslation('booking');
+  const amount = formatMoney(booking.amount_cents, booking.currency, { compact: true });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => onOpen(booking.id)} style={styles.summary}>
+        <View style={styles.row}>
+          <Avatar name={booking.client_name} />
+          <View style={styles.titles}>
+            <Text variant="subheading">{booking.client_name}</Text>
+            <Text variant="secondary" numberOfLines={2}>
+              {joinDetails(formatPartySize(booking.party_size), booking.package_title)}
+            </Text>
+          </View>
+          <Text variant="heading" tone="accent">
+            {booking.amount_cents > 0 ? amount : t('price.free')}
+          </Text>
+        </View>
+        <View style={styles.schedule}>
+          <View style={styles.date}>
+            <Calendar size={16} color={colors.text} />
+            <Text variant="bodyStrong" style={styles.dateText}>
+              {formatDateTime(booking.local_date, booking.local_time)}
+            </Text>
+          </View>
+          {booking.is_capturing ? null : <TimeLeftBadge deadline={booking.expires_at} />}
+        </View>
+        <NoteBlock text={booking.contact_note} numberOfLines={4} />
+      </Touchable>
+      <RequestButtons booking={booking} onApprove={onApprove} onDecline={onDecline} />
+    </Card>
+  );
+}

@@ -1,0 +1,154 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useTextDraft } from '../../hooks/forms/useTextDraft';
+import { formatDateTime } from '../../lib/format/dates';
+import { MAX_CAPACITY } from '../../lib/limits';
+import { countTakenSeats } from '../../lib/schedule/slotLabels';
+import Banner from '../ui/Banner';
+import SubmitRow from '../forms/SubmitRow';
+import MessageField from '../forms/MessageField';
+import FormField from '../forms/FormField';
+import Sheet from '../sheets/Sheet';
+import Stepper from '../forms/Stepper';
+import SwitchRow from '../forms/SwitchRow';
+import BlockReasonField from '../calendar/BlockReasonField';
+import DateTimeFields from '../forms/dates/DateTimeFields';
+import UnreachableGuests from './UnreachableClients';
+
+function SaleFields({ control, slot, reasonDraft }) {
+  const { t } = useTranslation('calendar');
+  const isBlocked = useWatch({ control, name: 'isBlocked' });
+  const takenSeatCount = countTakenSeats(slot);
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="capacity"
+        component={Stepper}
+        label={t('guests.seats')}
+        hint={takenSeatCount > 0 ? t('edit.takenSeats', { count: takenSeatCount }) : undefined}
+        min={Math.max(takenSeatCount, 1)}
+        max={MAX_CAPACITY}
+      />
+      {slot.is_on_sale ? (
+        <FormField
+          control={control}
+          name="isBlocked"
+          component={SwitchRow}
+          label={t('edit.block')}
+          hint={t('edit.blockHint')}
+        />
+      ) : null}
+      {isBlocked ? (
+        <BlockReasonField control={control} name="block_reason" draft={reasonDraft} />
+      ) : null}
+    </>
+  );
+}
+
+function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSubmit }) {
+  const { t } = useTranslation('calendar');
+  const form = useForm({
+    defaultValues: {
+      local_date: slot.local_date,
+      local_time: slot.local_time,
+      capacity: slot.capacity,
+      isBlocked: slot.status === 'blocked',
+      block_reason: reasonDraft.getText() || slot.block_reason,
+      message: messageDraft.getText(),
+    },
+  });
+  const { control } = form;
+  // The details of the server's `slot_conflict` warning about the chosen time.
+  const [overlap, setOverlap] = useState(null);
+  const [localDate, localTime] = useWatch({ control, name: ['local_date', 'local_time'] });
+  const isMoved = localDate !== slot.local_date || localTime !== slot.local_time;
+  const notifiesGuests = (isMoveOnly || isMoved) && slot.bookings.length > 0;
+  const rules = { onChange: () => setOverlap(null) };
+  const submitLabel = isMoveOnly ? t('move.submit') : t('actions.save');
+
+  async function save({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
+    const move = { local_date, local_time, message, ignore_conflicts: overlap !== null };
+    const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
+    try {
+      await onSubmit({ ...(isMoved && move), ...(!isMoveOnly && sale) });
+      messageDraft.setText('');
+      reasonDraft.setText('');
+    } catch (error) {
+      if (error.code !== 'slot_conflict') throw error;
+      setOverlap(error.details);
+    }
+  }
+  const submit = useFormSubmit(form, save);
+
+  return (
+    <>
+      {slot.allowed_actions.includes('move') ? (
+        <DateTimeFields
+          control={control}
+          date={{ name: 'local_date', label: t('fields.date'), minDate: today, rules }}
+          time={{ name: 'local_time', label: t('fields.startTime'), rules }}
+        />
+      ) : null}
+      {isMoveOnly ? null : <SaleFields control={control} slot={slot} reasonDraft={reasonDraft} />}
+      {notifiesGuests ? (
+        <>
+          <MessageField
+            control={control}
+            draft={messageDraft}
+            placeholder={t('move.messagePlaceholder')}
+          />
+          <Banner message={t('move.effect', { count: slot.bookings.length })} />
+        </>
+      ) : null}
+      {overlap ? (
+        <Banner
+          tone="warning"
+          title={t('move.overlapTitle')}
+          message={t('move.overlapMessage', {
+            title: overlap.package_title,
+            time: formatDateTime(overlap.local_date, overlap.local_time),
+          })}
+        />
+      ) : null}
+      <SubmitRow
+        control={control}
+        label={overlap ? t('move.submitAnyway') : submitLabel}
+        disabled={isMoveOnly && !isMoved}
+        onPress={submit}
+      />
+      {notifiesGuests ? <UnreachableGuests guests={slot.recipients.unreachable} /> : null}
+    </>
+  );
+}
+
+/**
+ * Changes a slot's time, capacity and block, or only its time with `isMoveOnly`.
+ * Props: `slot`, `today`, `isMoveOnly`, `onSubmit` (returns a promise), and Sheet's.
+ */
+export default function EditSlotSheet({ slot, today, isMoveOnly, onSubmit, ...sheetProps }) {
+  const { t } = useTranslation('calendar');
+  const messageDraft = useTextDraft(slot.id);
+  const reasonDraft = useTextDraft(slot.id);
+
+  return (
+    <Sheet
+      title={t(isMoveOnly ? 'move.title' : 'edit.title')}
+      subtitle={t('edit.subtitle')}
+      {...sheetProps}
+    >
+      <EditSlotForm
+        slot={slot}
+        today={today}
+        isMoveOnly={isMoveOnly}
+        messageDraft={messageDraft}
+        reasonDraft={reasonDraft}
+        onSubmit={onSubmit}
+      />
+    </Sheet>
+  );
+}

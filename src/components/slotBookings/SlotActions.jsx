@@ -1,0 +1,49 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from '../../styles/components/slotBookings/SlotActions.styles';
+import Button from '../ui/Button';
+import ListCard from '../ui/lists/ListCard';
+
+/** The `allowed_actions` of a `slot`. `onSelect` receives the action's name. */
+export default function SlotActions({ slot, onSelect }) {
+  const { t } = useTranslation('calendar');
+  const hasBookings = slot.bookings.length > 0;
+  const rowActions = [
+    {
+      name: 'add_booking',
+      icon: UserPlus,
+      title: t('guests.addWalkUp'),
+      subtitle: t('seatsLeft', { count: slot.seats_left - slot.seats_held }),
+    },
+    { name: 'message', icon: Megaphone, title: t('message.title'), subtitle: t('message.hint') },
+    {
+      name: 'move',
+      icon: CalendarClock,
+      title: t('move.title'),
+      subtitle: t(hasBookings ? 'move.hint' : 'move.hintWithoutGuests'),
+    },
+  ];
+  const rows = rowActions
+    .filter(({ name }) => slot.allowed_actions.includes(name))
+    .map(({ name, ...row }) => ({ ...row, requiresNetwork: true, onPress: () => onSelect(name) }));
+
+  return (
+    <View style={styles.actions}>
+      {rows.length > 0 ? <ListCard rows={rows} /> : null}
+      {slot.allowed_actions.includes('cancel') ? (
+        <Button
+          requiresNetwork
+          variant="destructive"
+          icon={CloudLightning}
+          label={t(hasBookings ? 'cancellation.open' : 'cancellation.openWithoutGuests')}
+          onPress={() => onSelect('cancel')}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { formatTotals } from '../../lib/schedule/calendar';
+import { formatSeatCount, formatUnavailableReason } from '../../lib/schedule/slotLabels';
+import { styles } from '../../styles/components/slotBookings/SlotBookingList.styles';
+import Banner from '../ui/Banner';
+import Card from '../ui/Card';
+import PullToRefresh from '../ui/lists/PullToRefresh';
+import SectionHeader from '../ui/layout/SectionHeader';
+import StatTile from '../ui/StatTile';
+import Text from '../ui/Text';
+import GuestRow from './SlotBookingRow';
+import SlotActions from './SlotActions';
+
+// With more bookings than this, the actions come first so that they need no long scroll.
+const MAX_BOOKINGS_ABOVE_ACTIONS = 12;
+
+function SaleBanner({ slot, onUnblock }) {
+  const { t } = useTranslation('calendar');
+  const isOnline = useIsOnline();
+  const reason = formatUnavailableReason(slot);
+  if (!reason) return null;
+
+  const isBlocked = slot.status === 'blocked';
+  return (
+    <Banner
+      icon={slot.unavailable_reason === 'blocked' ? Ban : undefined}
+      title={reason}
+      message={t('guests.notBookable')}
+      actionLabel={isBlocked && isOnline ? t('unblock.confirm') : undefined}
+      onAction={onUnblock}
+    />
+  );
+}
+
+/**
+ * A slot's figures, guests and actions.
+ * Props: `slot`, `onRefresh`, `onUnblock`, `onSelectAction(name)`, and GuestRow's handlers.
+ */
+export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, ...rowHandlers }) {
+  const { t } = useTranslation('calendar');
+  const { bookings } = slot;
+  const actions = <SlotActions slot={slot} onSelect={onSelectAction} />;
+  const isLongList = bookings.length > MAX_BOOKINGS_ABOVE_ACTIONS;
+
+  return (
+    <FlatList
+      data={bookings}
+      renderItem={({ item, index }) => (
+        <GuestRow
+          booking={item}
+          isFirst={index === 0}
+          isLast={index === bookings.length - 1}
+          {...rowHandlers}
+        />
+      )}
+      contentContainerStyle={styles.content}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <View style={styles.tiles}>
+            <StatTile label={t('guests.seats')} value={formatSeatCount(slot)} />
+            <StatTile label={t('guests.checkedIn')} value={String(slot.checked_in_count)} />
+            <StatTile
+              label={t('guests.stillDue')}
+              value={formatTotals(slot.due_totals, { compact: true }) || t('guests.nothingDue')}
+            />
+          </View>
+          <SaleBanner slot={slot} onUnblock={onUnblock} />
+          {isLongList ? actions : null}
+          <SectionHeader title={t('guests.title')} />
+        </View>
+      }
+      ListEmptyComponent={
+        <Card>
+          <Text variant="bodyStrong">{t('guests.emptyTitle')}</Text>
+          <Text variant="secondary">{t('guests.emptyMessage')}</Text>
+        </Card>
+      }
+      ListFooterComponent={isLongList ? null : actions}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+
+import { getCategoryCover } from '../../lib/catalog/categories';
+import { styles } from '../../styles/components/ui/CoverImage.styles';
+
+/**
+ * A package's photo, or its category's cover when the photo is absent or fails to load.
+ * Props: `photoUrl`, `category`, `label` (omit it when decorative), and `style` for the size.
+ */
+export default function CoverImage({ photoUrl, category, label = '', style, ...imageProps }) {
+  const [failedUrl, setFailedUrl] = useState(null);
+  const hasPhoto = Boolean(photoUrl) && photoUrl !== failedUrl;
+
+  return (
+    <Image
+      source={hasPhoto ? { uri: photoUrl } : getCategoryCover(category)}
+      contentFit="cover"
+      transition={hasPhoto ? 150 : 0}
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      onError={() => setFailedUrl(photoUrl)}
+      style={[styles.image, style]}
+      {...imageProps}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { styles } from '../../styles/components/ui/InlineAction.styles';
+import Button from './Button';
+
+/** A link at the end of a row of text; nothing without `label`. Props: `label`, `onPress`. */
+export default function InlineAction({ label, onPress, style }) {
+  if (!label) return null;
+
+  return (
+    <Button variant="link" isSmall label={label} onPress={onPress} style={[styles.action, style]} />
+  );
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { styles } from '../../styles/components/ui/StatTile.styles';
+import { fontScaleLimits } from '../../styles/theme';
+import Text from './Text';
+
+/**
+ * A figure with its label. Put several in a row with an 8-point gap and `flexWrap: 'wrap'`.
+ * Props: `label`, `value`, `tone` of the value, `isOnHeader`.
+ */
+export default function StatTile({ label, value, tone, isOnHeader = false, style }) {
+  const isNarrow = useIsNarrowScreen();
+
+  return (
+    <View
+      accessible
+      style={[
+        styles.tile,
+        !isNarrow && styles.thirdWidth,
+        isOnHeader ? styles.header : styles.light,
+        style,
+      ]}
+    >
+      <Text
+        variant="caption"
+        tone={isOnHeader ? 'onHeaderSecondary' : 'secondary'}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        style={!isOnHeader && styles.strongLabel}
+      >
+        {label}
+      </Text>
+      <Text
+        variant="heading"
+        tone={isOnHeader ? 'onHeader' : tone}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}

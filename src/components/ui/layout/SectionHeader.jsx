@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { styles } from '../../../styles/components/ui/layout/SectionHeader.styles';
+import InlineAction from '../InlineAction';
+import Text from '../Text';
+
+/** Props: `title`, and on the right either `detail` text or a link (`actionLabel`, `onAction`). */
+export default function SectionHeader({ title, detail, actionLabel, onAction, style }) {
+  return (
+    <View style={[styles.header, style]}>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="secondary" style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
+      <InlineAction label={actionLabel} onPress={onAction} />
+    </View>
+  );
+}

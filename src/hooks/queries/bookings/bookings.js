@@ -1,0 +1,125 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import {
+  approveBooking,
+  cancelBooking,
+  declineBooking,
+  getBooking,
+  getBookingCalendarFile,
+  listBookings,
+  recordPayment,
+  refundBooking,
+  rescheduleBooking,
+} from '../../../lib/api/bookings';
+import { findListedBooking } from '../../../lib/bookings/bookingCache';
+import {
+  useIdempotentMutation,
+  useInvalidateBookingData,
+  usePagedQuery,
+  useScreenQuery,
+} from '../queries';
+import { useServices } from '../../device/services';
+
+const CAPTURE_POLL_INTERVAL_MS = 3000;
+const PENDING_POLL_INTERVAL_MS = 15_000;
+
+export const getBookingKey = (bookingId) => ['bookings', 'detail', bookingId];
+
+/** Returns how often to refetch `bookings` while one of them awaits an outcome, or false. */
+export function getPollInterval(bookings) {
+  if (bookings.some((booking) => booking.is_capturing)) return CAPTURE_POLL_INTERVAL_MS;
+  const isPending = (booking) =>
+    booking.lifecycle_status === 'pending' || booking.refund_pending_cents > 0;
+  return bookings.some(isPending) && PENDING_POLL_INTERVAL_MS;
+}
+
+/** A booking that a loaded list or calendar holds is available at once, also offline. */
+export function useBooking(bookingId) {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+
+  // `initialData` applies only to the first visit; a list may have a newer copy on a later one.
+  useEffect(() => {
+    const queryKey = getBookingKey(bookingId);
+    const listed = findListedBooking(queryClient, bookingId);
+    if (listed && listed.updatedAt > queryClient.getQueryState(queryKey)?.dataUpdatedAt) {
+      queryClient.setQueryData(queryKey, listed.item, { updatedAt: listed.updatedAt });
+    }
+  }, [queryClient, bookingId]);
+
+  return useScreenQuery({
+    queryKey: getBookingKey(bookingId),
+    queryFn: () => getBooking(bookingId),
+    enabled: Boolean(bookingId),
+    initialData: () => findListedBooking(queryClient, bookingId)?.item,
+    initialDataUpdatedAt: () => findListedBooking(queryClient, bookingId)?.updatedAt,
+    refetchInterval: ({ state }) => isFocused && getPollInterval(state.data ? [state.data] : []),
+    meta: { isPersisted: true },
+  });
+}
+
+const CLIENT_BOOKINGS_OPTIONS = {
+  queryKey: ['bookings', 'client'],
+  meta: { isPersisted: true },
+};
+
+const fetchClientPage = (cursor) => listBookings({ role: 'client', cursor });
+
+/** The user's own trips: upcoming ones first, then the rest. */
+export function useClientBookings() {
+  return usePagedQuery({ ...CLIENT_BOOKINGS_OPTIONS, fetchPage: fetchClientPage });
+}
+
+/** Returns a function that loads the first page of `useClientBookings` into the offline copy. */
+export function usePrefetchClientBookings() {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.prefetchInfiniteQuery({
+      ...CLIENT_BOOKINGS_OPTIONS,
+      queryFn: ({ pageParam }) => fetchClientPage(pageParam ?? undefined),
+      initialPageParam: null,
+      getNextPageParam: (lastPage) => lastPage.next_cursor,
+    });
+}
+
+/** The guide's bookings whose client name or reference matches `searchText`; all when it is empty. */
+export function useBookingSearch(searchText) {
+  const q = searchText.trim() || undefined;
+  return usePagedQuery({
+    queryKey: ['bookings', 'guide', { q }],
+    fetchPage: (cursor) => listBookings({ role: 'guide', q, cursor }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Its variable is the booking, whose calendar file goes to the share sheet. */
+export function useBookingCalendarExport() {
+  const { share } = useServices();
+  return useMutation({
+    mutationFn: async ({ id, reference }) =>
+      share.shareFile({
+        fileName: `trailhand-${reference}.ics`,
+        mimeType: 'text/calendar',
+        content: await getBookingCalendarFile(id),
+      }),
+  });
+}
+
+/** The variables of each mutation below are `bookingId` and the fields of its request body. */
+function useBookingMutation(mutationFn) {
+  const queryClient = useQueryClient();
+  return useIdempotentMutation({
+    mutationFn,
+    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
+    onSettled: useInvalidateBookingData(),
+  });
+}
+
+export const useApproveBooking = () => useBookingMutation(approveBooking);
+export const useDeclineBooking = () => useBookingMutation(declineBooking);
+export const useRescheduleBooking = () => useBookingMutation(rescheduleBooking);
+export const useCancelBooking = () => useBookingMutation(cancelBooking);
+export const useRefundBooking = () => useBookingMutation(refundBooking);
+export const useRecordPayment = () => useBookingMutation(recordPayment);

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { listBookings } from '../../../lib/api/bookings';
+import { getWordingValues } from '../../../lib/bookings/bookingText';
+import { showTitledErrorToast } from '../../../lib/errorToast';
+import { replacePageItem } from '../../../lib/cache/pages';
+import { getPollInterval, useApproveBooking, useDeclineBooking } from './bookings';
+import { usePagedQuery } from '../queries';
+import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
+
+const REQUESTS_KEY = ['bookings', 'requests'];
+const IDLE_POLL_INTERVAL_MS = 60_000;
+
+/**
+ * Returns `onApprove(booking)`, which reports its own outcome, and `onDecline(booking, message)`,
+ * which rejects on failure so that its form can show the error.
+ */
+export function useRequestActions() {
+  const { t } = useTranslation('booking');
+  const queryClient = useQueryClient();
+  const confirmSuccess = useSuccessFeedback();
+  const approveBooking = useApproveBooking();
+  const declineBooking = useDeclineBooking();
+
+  function updateRequestList(booking) {
+    queryClient.setQueryData(REQUESTS_KEY, (data) => replacePageItem(data, booking));
+  }
+
+  async function onApprove({ id: bookingId }) {
+    try {
+      const booking = await approveBooking.mutateAsync({ bookingId });
+      updateRequestList(booking);
+      const titleKey = booking.is_capturing ? 'requests.approving' : 'requests.approved';
+      confirmSuccess(t(titleKey, getWordingValues(booking)));
+    } catch (error) {
+      showTitledErrorToast(t('requests.notApproved'), error);
+    }
+  }
+
+  async function onDecline({ id: bookingId }, message) {
+    const booking = await declineBooking.mutateAsync({ bookingId, message });
+    updateRequestList(booking);
+    confirmSuccess(t('requests.declined'));
+  }
+
+  return { onApprove, onDecline };
+}
+
+/** Returns RequestList's `query`, `onApprove` and `onDecline`. The soonest to expire is first. */
+export function usePendingRequests() {
+  const isFocused = useIsFocused();
+  const query = usePagedQuery({
+    queryKey: REQUESTS_KEY,
+    fetchPage: (cursor) => listBookings({ role: 'guide', status: 'pending', cursor }),
+    refetchInterval: ({ state }) =>
+      isFocused && (getPollInterval(state.data?.pages[0].items ?? []) || IDLE_POLL_INTERVAL_MS),
+  });
+  return { query, ...useRequestActions() };
+}

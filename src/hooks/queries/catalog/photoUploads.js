@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { getErrorMessage, getFieldErrorMessage } from '../../../lib/api/errors';
+import { uploadPackagePhoto } from '../../../lib/api/packages';
+import { showToast } from '../../../lib/toast';
+import { usePhotoUploadStore } from '../../../stores/photoUploadStore';
+import { getEditedPackageKey, useInvalidatePackageData } from './packages';
+
+const STARTED_UPLOAD = { status: 'uploading', progress: 0, errorMessage: undefined };
+
+export function getUploadErrorMessage(error) {
+  return error.fields?.photo ? getFieldErrorMessage(error.fields.photo) : getErrorMessage(error);
+}
+
+/** The running and failed uploads of one package. */
+export function usePackageUploads(packageId) {
+  return usePhotoUploadStore(
+    useShallow(({ uploads }) => uploads.filter((upload) => upload.packageId === packageId)),
+  );
+}
+
+/** Returns `startUploads(packageId, pickedPhotos)`, `retryUpload(upload)` and `removeUpload(id)`. */
+export function usePhotoUploader() {
+  const { t } = useTranslation('catalog');
+  const queryClient = useQueryClient();
+  const invalidatePackageData = useInvalidatePackageData();
+  const { addUploads, updateUpload, removeUpload } = usePhotoUploadStore.getState();
+
+  function appendStoredPhoto(packageId, photo) {
+    queryClient.setQueryData(getEditedPackageKey(packageId), (tripPackage) => {
+      if (!tripPackage) return undefined;
+      const otherPhotos = tripPackage.photos.filter(({ id }) => id !== photo.id);
+      return { ...tripPackage, photos: [...otherPhotos, photo] };
+    });
+  }
+
+  async function sendUpload({ id, packageId, file }) {
+    try {
+      const reportProgress = (progress) => updateUpload(id, { progress });
+      appendStoredPhoto(packageId, await uploadPackagePhoto(packageId, file, reportProgress));
+      removeUpload(id);
+      invalidatePackageData();
+    } catch (error) {
+      const errorMessage = getUploadErrorMessage(error);
+      updateUpload(id, { status: 'failed', errorMessage });
+      showToast({ type: 'error', title: t('photos.uploadFailed'), message: errorMessage });
+    }
+  }
+
+  async function startUploads(packageId, pickedPhotos) {
+    const uploads = pickedPhotos.map((photo) => ({ ...photo, ...STARTED_UPLOAD, packageId }));
+    addUploads(uploads);
+    // Sequential, because the server appends each photo in the order of arrival.
+    for (const upload of uploads) await sendUpload(upload);
+  }
+
+  function retryUpload(upload) {
+    updateUpload(upload.id, STARTED_UPLOAD);
+    return sendUpload(upload);
+  }
+
+  return { startUploads, retryUpload, removeUpload };
+}

@@ -1,0 +1,46 @@
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { getPublicGuide, listGuides, setEndorsement } from '../../../lib/api/publicGuides';
+import { showErrorToast } from '../../../lib/errorToast';
+import { useOwnGuideProfile } from './guideProfile';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
+import { useServices } from '../../device/services';
+import { useCurrentUser } from '../accounts/session';
+
+/** Waits while `slug` is undefined. The key holds the viewer, on whom the response depends. */
+export function usePublicGuide(slug) {
+  const viewerId = useCurrentUser()?.id;
+  return useScreenQuery({
+    queryKey: ['guides', 'profile', slug, viewerId],
+    queryFn: () => getPublicGuide(slug),
+    enabled: Boolean(slug),
+  });
+}
+
+/** Lists the other guides, nearest to the signed-in guide's area first. */
+export function useGuideDirectory(searchText) {
+  const { data: profile, isLoading: isProfileLoading } = useOwnGuideProfile();
+  const params = { q: searchText || undefined, lat: profile?.lat, lng: profile?.lng };
+  return usePagedQuery({
+    queryKey: ['guides', 'directory', params],
+    fetchPage: (cursor) => listGuides({ ...params, cursor }),
+    enabled: !isProfileLoading,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Stays pending until the guides are refetched, so that a toggle never shows its old state. */
+export function useSetEndorsement() {
+  const queryClient = useQueryClient();
+  const { haptics } = useServices();
+  const invalidatePackages = useInvalidateResources(['packages']);
+  return useMutation({
+    mutationFn: setEndorsement,
+    onSuccess() {
+      haptics.selectionChanged();
+      invalidatePackages();
+      return queryClient.invalidateQueries({ queryKey: ['guides'] });
+    },
+    onError: showErrorToast,
+  });
+}

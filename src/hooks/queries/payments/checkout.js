@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { completeCheckout, createCheckout, getQuote } from '../../../lib/api/checkouts';
+import { ApiError, isOutcomeUnknown } from '../../../lib/api/errors';
+import { showTitledErrorToast } from '../../../lib/errorToast';
+import { getBookingKey, usePrefetchClientBookings } from '../bookings/bookings';
+import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useServices } from '../../device/services';
+
+const RETRY_DELAY_STEP_MS = 1000;
+const MAX_RETRY_DELAY_MS = 5000;
+const UNRESOLVED_STATUSES = [202, 429];
+/** After these errors the checkout is still open, so the next attempt continues it. */
+const RESUMABLE_ERROR_CODES = ['card_declined', 'payment_incomplete', 'unauthenticated'];
+
+export function useQuote(slotId) {
+  return useScreenQuery({ queryKey: ['slots', 'quote', slotId], queryFn: () => getQuote(slotId) });
+}
+
+async function getCheckoutBooking(checkoutId) {
+  const booking = await completeCheckout(checkoutId);
+  if (booking) return booking;
+  const message = `checkout ${checkoutId} has no outcome yet`;
+  throw new ApiError({ status: 202, code: 'payment_in_progress', message });
+}
+
+/** Repeats the request until the server gives an outcome, also after the user leaves the screen. */
+function useCompleteCheckout() {
+  const { t } = useTranslation('booking');
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const invalidateBookingData = useInvalidateBookingData();
+  const prefetchClientBookings = usePrefetchClientBookings();
+
+  return useMutation({
+    mutationFn: getCheckoutBooking,
+    retry: (failureCount, error) =>
+      isOutcomeUnknown(error) || UNRESOLVED_STATUSES.includes(error.status),
+    retryDelay: (failureCount) =>
+      Math.min((failureCount + 1) * RETRY_DELAY_STEP_MS, MAX_RETRY_DELAY_MS),
+    onError(error) {
+      invalidateBookingData();
+      if (!navigation.isFocused()) showTitledErrorToast(t('confirming.failed'), error);
+    },
+    onSuccess(booking) {
+      queryClient.setQueryData(getBookingKey(booking.id), booking);
+      invalidateBookingData();
+      prefetchClientBookings();
+    },
+  });
+}
+
+/**
+ * Runs a payment. `step` goes from 'form' through 'card' (skipped when free) to 'confirming', which
+ * ends in `onBooked(booking)` or returns to 'form' with `error`.
+ *
+ * - `startPayment(input)` takes the body of POST /checkouts, and rejects when it is refused.
+ * - `leaveCardPage()` asks for the outcome however the page ended: the card may have gone through.
+ */
+export function useCheckoutPayment({ onBooked }) {
+  const { haptics } = useServices();
+  const [cardPage, setCardPage] = useState(null);
+  const openCheckoutRef = useRef(null);
+  const completion = useCompleteCheckout();
+  const creation = useIdempotentMutation({
+    mutationFn: createCheckout,
+    onError: useInvalidateBookingData(),
+  });
+
+  function confirmPayment(checkout) {
+    completion.mutate(checkout.id, {
+      onSuccess(booking) {
+        haptics.notifySuccess();
+        onBooked(booking);
+      },
+      onError(error) {
+        if (!RESUMABLE_ERROR_CODES.includes(error.code)) openCheckoutRef.current = null;
+        if (error.code !== 'payment_incomplete') haptics.notifyError();
+      },
+    });
+  }
+
+  function clearError() {
+    creation.reset();
+    completion.reset();
+  }
+
+  async function startPayment(input) {
+    clearError();
+    const serializedInput = JSON.stringify(input);
+    if (openCheckoutRef.current?.serializedInput !== serializedInput) {
+      openCheckoutRef.current = { serializedInput, checkout: await creation.mutateAsync(input) };
+    }
+    const { checkout } = openCheckoutRef.current;
+    if (checkout.checkout_url) setCardPage(checkout);
+    else confirmPayment(checkout);
+  }
+
+  function leaveCardPage() {
+    setCardPage(null);
+    confirmPayment(cardPage);
+  }
+
+  function getStep() {
+    if (completion.isPending || completion.isSuccess) return 'confirming';
+    return cardPage ? 'card' : 'form';
+  }
+
+  return {
+    step: getStep(),
+    cardPage,
+    isDelayed: completion.failureCount > 0,
+    error: creation.error ?? completion.error,
+    startPayment,
+    leaveCardPage,
+    clearError,
+  };
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getSales, getSalesCsv, listDueBookings } from '../../../lib/api/sales';
+import { usePagedQuery } from '../queries';
+import { useServices } from '../../device/services';
+
+/** A null `range` means the last 30 days in the guide's time zone. */
+export function useSales(range) {
+  return usePagedQuery({
+    queryKey: ['sales', 'payments', range],
+    fetchPage: (cursor) => getSales({ ...range, cursor }),
+  });
+}
+
+export function useDueBookings() {
+  return usePagedQuery({
+    queryKey: ['sales', 'due'],
+    fetchPage: (cursor) => listDueBookings({ cursor }),
+  });
+}
+
+/** Downloads the CSV of `{ from, to }` and opens the share sheet with it. */
+export function useSalesExport() {
+  const { share } = useServices();
+  return useMutation({
+    mutationFn: async ({ from, to }) =>
+      share.shareFile({
+        fileName: `trailhand-sales-${from}-to-${to}.csv`,
+        mimeType: 'text/csv',
+        content: await getSalesCsv({ from, to }),
+      }),
+  });
+}

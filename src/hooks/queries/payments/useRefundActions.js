@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { getWordingValues } from '../../../lib/bookings/bookingText';
+import { showErrorToast } from '../../../lib/errorToast';
+import { showToast } from '../../../lib/toast';
+import { useCancelBooking, useRefundBooking } from '../bookings/bookings';
+import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
+
+function getRefundResultKey(booking, input) {
+  if (input.is_correction) return 'refund.corrected';
+  return booking.refund_pending_cents > 0 ? 'refund.pending' : 'refund.done';
+}
+
+/**
+ * The guide's actions that return money on `booking`. `refund(body)` and `cancel(body)` confirm
+ * their result, and reject on failure so that a form can show the error.
+ */
+export function useRefundActions(booking, { onSuccess }) {
+  const { t } = useTranslation('booking');
+  const confirmSuccess = useSuccessFeedback();
+  const refundBooking = useRefundBooking();
+  const cancelBooking = useCancelBooking();
+
+  async function refund(input) {
+    const result = await refundBooking.mutateAsync({ bookingId: booking.id, ...input });
+    const values = { ...getWordingValues(result), amountCents: input.amount_cents };
+    onSuccess();
+    confirmSuccess(t(getRefundResultKey(result, input), values));
+  }
+
+  async function cancel(input) {
+    const result = await cancelBooking.mutateAsync({ bookingId: booking.id, ...input });
+    onSuccess();
+    if (result.failed_refund_cents > 0) {
+      showToast({ type: 'error', title: t('guideCancel.doneWithFailedRefund') });
+    } else {
+      confirmSuccess(t('guideCancel.done'));
+    }
+  }
+
+  function retryFailedRefund() {
+    refund({ amount_cents: booking.failed_refund_cents }).catch(showErrorToast);
+  }
+
+  return {
+    refund,
+    cancel,
+    retryFailedRefund,
+    isPending: refundBooking.isPending || cancelBooking.isPending,
+  };
+}

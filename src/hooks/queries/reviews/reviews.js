@@ -1,0 +1,78 @@
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import {
+  createReview,
+  getReviewEligibility,
+  listGuideReviews,
+  listOwnReviews,
+  replyToReview,
+} from '../../../lib/api/reviews';
+import { replacePageItem } from '../../../lib/cache/pages';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
+import { useCurrentUser, useRequireSignIn } from '../accounts/session';
+
+const OWN_REVIEWS_KEY = ['reviews', 'own'];
+const REVIEW_RESOURCES = ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'];
+
+/** A null `rating` means every rating. The last list stays visible while another rating loads. */
+export function useGuideReviews(slug, rating) {
+  return usePagedQuery({
+    queryKey: ['reviews', 'guide', slug, rating],
+    fetchPage: (cursor) => listGuideReviews(slug, { rating, cursor }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useOwnReviews(rating) {
+  return usePagedQuery({
+    queryKey: [...OWN_REVIEWS_KEY, rating],
+    fetchPage: (cursor) => listOwnReviews({ rating, cursor }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** `subject` is `{ bookingId }` or `{ inviteToken }`. The status depends on who is signed in. */
+export function useReviewEligibility(subject) {
+  const viewerId = useCurrentUser()?.id;
+  return useScreenQuery({
+    queryKey: ['reviews', 'eligibility', subject, viewerId],
+    queryFn: () => getReviewEligibility(subject),
+  });
+}
+
+export function useCreateReview(subject) {
+  return useMutation({
+    mutationFn: (values) => createReview(subject, values),
+    onSuccess: useInvalidateResources(REVIEW_RESOURCES),
+  });
+}
+
+/** Writes the reply into the loaded pages, since a refetch would request each of them in turn. */
+export function useReplyToReview() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: replyToReview,
+    onSuccess: (review) =>
+      queryClient.setQueriesData({ queryKey: OWN_REVIEWS_KEY }, (data) =>
+        replacePageItem(data, review),
+      ),
+    onError: useInvalidateResources(['reviews']),
+  });
+}
+
+/** Returns `reportReview(review)`, which opens the Report screen, after sign-in when necessary. */
+export function useReportReview() {
+  const { navigateSignedIn } = useRequireSignIn();
+  // A stable function lets the memoized cards of a long list skip rendering.
+  return useCallback(
+    (review) =>
+      navigateSignedIn('Report', {
+        targetType: 'review',
+        targetId: review.id,
+        userId: review.author_id,
+        userName: review.author_name,
+      }),
+    [navigateSignedIn],
+  );
+}

@@ -1,0 +1,113 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { setAttendance } from '../../../lib/api/bookings';
+import {
+  cancelSlot,
+  createSlot,
+  getSlot,
+  sendSlotMessage,
+  updateSlot,
+} from '../../../lib/api/calendar';
+import { isCancellationSettling } from '../../../lib/schedule/calendar';
+import { showErrorToast } from '../../../lib/errorToast';
+import { findCachedItem } from '../../../lib/cache/findCachedItem';
+import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
+import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
+
+const getSlotKey = (slotId) => ['slots', 'guide', slotId];
+
+function findCalendarSlot(queryClient, slotId) {
+  return findCachedItem(queryClient, slotId, {
+    resources: ['calendar'],
+    listItems: (week) => week?.slots,
+  });
+}
+
+/** A slot of a loaded calendar week is available at once, also offline. */
+export function useGuideSlot(slotId) {
+  const queryClient = useQueryClient();
+  return useScreenQuery({
+    queryKey: getSlotKey(slotId),
+    queryFn: () => getSlot(slotId),
+    initialData: () => findCalendarSlot(queryClient, slotId)?.item,
+    initialDataUpdatedAt: () => findCalendarSlot(queryClient, slotId)?.updatedAt,
+    // The next visit starts from the calendar's copy again, which may be newer by then.
+    gcTime: 0,
+    refetchInterval: ({ state }) =>
+      isCancellationSettling(state.data?.cancellation) && SETTLEMENT_POLL_INTERVAL_MS,
+  });
+}
+
+export function useCreateSlot() {
+  return useMutation({ mutationFn: createSlot, onSettled: useInvalidateBookingData() });
+}
+
+export function useUpdateSlot(slotId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes) => updateSlot(slotId, changes),
+    onSuccess: (slot) => queryClient.setQueryData(getSlotKey(slotId), slot),
+    onSettled: useInvalidateBookingData(),
+  });
+}
+
+export function useSendSlotMessage(slotId) {
+  return useIdempotentMutation({
+    mutationFn: (message, idempotencyKey) => sendSlotMessage(slotId, message, idempotencyKey),
+  });
+}
+
+export function useCancelSlot(slotId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => cancelSlot(slotId, input),
+    onSuccess: (cancellation) =>
+      queryClient.setQueryData(
+        getSlotKey(slotId),
+        (slot) => slot && { ...slot, status: 'cancelled', cancellation },
+      ),
+    onSettled: useInvalidateBookingData(),
+  });
+}
+
+/** Marks a booking's attendance on the guest list at once, and reverts it on a failure. */
+export function useSetSlotAttendance(slotId) {
+  const queryClient = useQueryClient();
+  const invalidateBookingData = useInvalidateBookingData();
+  const queryKey = getSlotKey(slotId);
+  const mutationKey = ['attendance', slotId];
+
+  function storeAttendance(bookingId, attendance) {
+    queryClient.setQueryData(
+      queryKey,
+      (slot) =>
+        slot && {
+          ...slot,
+          bookings: slot.bookings.map((booking) =>
+            booking.id === bookingId ? { ...booking, attendance } : booking,
+          ),
+        },
+    );
+  }
+
+  return useMutation({
+    mutationKey,
+    // One scope sends quick taps in order.
+    scope: { id: slotId },
+    mutationFn: (input) => setAttendance(input),
+    async onMutate({ bookingId, attendance }) {
+      await queryClient.cancelQueries({ queryKey });
+      const { bookings } = queryClient.getQueryData(queryKey);
+      storeAttendance(bookingId, attendance);
+      return { previousAttendance: bookings.find(({ id }) => id === bookingId).attendance };
+    },
+    onError(error, { bookingId }, { previousAttendance }) {
+      storeAttendance(bookingId, previousAttendance);
+      showErrorToast(error);
+    },
+    onSettled() {
+      // A refetch during a run of check-ins would overwrite the marks that are not yet saved.
+      if (queryClient.isMutating({ mutationKey }) === 1) invalidateBookingData();
+    },
+  });
+}

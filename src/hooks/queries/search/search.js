@@ -1,0 +1,84 @@
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getPackage } from '../../../lib/api/packages';
+import { listAlternatives, listPackageSlots, searchPackages } from '../../../lib/api/search';
+import { addDaysToDate } from '../../../lib/format/dates';
+import { findCachedItem } from '../../../lib/cache/findCachedItem';
+import { BOOKING_HORIZON_DAYS } from '../../../lib/search/packageCards';
+import { listPageItems } from '../../../lib/cache/pages';
+import { usePagedQuery, useScreenQuery } from '../queries';
+import { useCurrentUser } from '../accounts/session';
+
+const MAX_REFETCHED_PAGE_COUNT = 3;
+const MAP_AREA_PAGE_SIZE = 40;
+
+/** A refetch requests every loaded page in turn, so a long list refreshes only when pulled. */
+function getSearchStaleTime({ state }) {
+  return state.data?.pages.length > MAX_REFETCHED_PAGE_COUNT ? Infinity : 0;
+}
+
+/** The previous results stay visible while a changed search loads. */
+export function usePackageSearch({ text, category, date, partySize, area, position }, { enabled }) {
+  const userId = useCurrentUser()?.id;
+  const params = {
+    q: text || undefined,
+    category,
+    date,
+    party_size: partySize,
+    ...position,
+    ...area,
+    limit: area && MAP_AREA_PAGE_SIZE,
+  };
+  return usePagedQuery({
+    queryKey: ['search', params, userId],
+    fetchPage: (cursor) => searchPackages({ ...params, cursor }),
+    placeholderData: keepPreviousData,
+    staleTime: getSearchStaleTime,
+    enabled,
+  });
+}
+
+export function usePackageDetail(packageId, date) {
+  const userId = useCurrentUser()?.id;
+  return useScreenQuery({
+    queryKey: ['packages', 'detail', packageId, date, userId],
+    queryFn: () => getPackage(packageId, { date }),
+    // Signing in changes the key while the screen stays open.
+    placeholderData: (previous) => (previous?.id === packageId ? previous : undefined),
+  });
+}
+
+/** The slots between the end of `detail.slots` and the booking horizon. */
+export function useLaterSlots(detail) {
+  const from = detail && addDaysToDate(detail.slots_through, 1);
+  const to = detail && addDaysToDate(detail.today, BOOKING_HORIZON_DAYS);
+  return useScreenQuery({
+    queryKey: ['slots', 'package', detail?.id, from, to],
+    queryFn: () => listPackageSlots(detail.id, { from, to }),
+    enabled: Boolean(detail?.next_slot) && from <= to,
+  });
+}
+
+export function useAlternatives(packageId, { enabled }) {
+  return useScreenQuery({
+    queryKey: ['search', 'alternatives', packageId],
+    queryFn: () => listAlternatives(packageId),
+    enabled,
+  });
+}
+
+function listCachedCards(data) {
+  return data?.pages ? listPageItems(data) : (data?.items ?? data?.packages);
+}
+
+const CARD_SOURCES = { resources: ['search', 'guides'], listItems: listCachedCards };
+
+/** The package's card from the newest search or guide profile that holds it, if any. */
+export function useCachedPackageCard(packageId) {
+  const queryClient = useQueryClient();
+  return useMemo(
+    () => findCachedItem(queryClient, packageId, CARD_SOURCES)?.item,
+    [queryClient, packageId],
+  );
+}

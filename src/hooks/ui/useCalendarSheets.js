@@ -1,0 +1,115 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../lib/api/errors';
+import {
+  useBookedDates,
+  useCancelDay,
+  useCreateTimeBlock,
+  useDayCancellation,
+  useDeleteTimeBlock,
+} from '../queries/schedule/calendar';
+import { useCreateSlot } from '../queries/schedule/guideSlots';
+import { useServices } from '../device/services';
+import { useCancellationFollowUp } from './useCancellationFollowUp';
+import { useOpenSheet } from './useOpenSheet';
+
+/**
+ * Runs the Calendar's sheets for the selected `date`. Returns the functions that open them, and
+ * `sheetProps` keyed by sheet name. `onSelectDate` shows the date that a sheet picked or changed.
+ */
+export function useCalendarSheets({ date, today, onSelectDate }) {
+  const { t } = useTranslation('calendar');
+  const { haptics } = useServices();
+  const { openName, subject, openSheet, closeSheet, closeWithSuccess, getSheetProps } =
+    useOpenSheet();
+  const [pickerMonth, setPickerMonth] = useState(date);
+  const bookedDatesQuery = useBookedDates(pickerMonth, { enabled: openName === 'month' });
+  const cancellationQuery = useDayCancellation(date, { enabled: openName === 'cancellation' });
+  const createTimeBlock = useCreateTimeBlock();
+  const deleteTimeBlock = useDeleteTimeBlock();
+  const createSlot = useCreateSlot();
+  const cancelDay = useCancelDay(date);
+  const followUpProps = useCancellationFollowUp(cancelDay);
+
+  const { reset: resetDeletion } = deleteTimeBlock;
+  const openTimeBlock = useCallback(
+    (timeBlock) => {
+      resetDeletion();
+      openSheet('unblock', timeBlock);
+    },
+    [openSheet, resetDeletion],
+  );
+
+  function openMonth() {
+    setPickerMonth(date);
+    openSheet('month');
+  }
+
+  async function submitTimeBlock(input) {
+    const timeBlock = await createTimeBlock.mutateAsync(input);
+    onSelectDate(timeBlock.local_date);
+    if (timeBlock.bookings.length > 0) openSheet('blockedBookings');
+    else closeWithSuccess(t('timeBlock.created'));
+  }
+
+  function submitUnblock() {
+    deleteTimeBlock.mutate(subject.id, { onSuccess: () => closeWithSuccess(t('unblock.done')) });
+  }
+
+  async function submitSlot(input) {
+    const slot = await createSlot.mutateAsync(input);
+    onSelectDate(slot.local_date);
+    closeWithSuccess(t('addSlot.created'));
+  }
+
+  async function submitCancellation(input) {
+    await cancelDay.mutateAsync(input);
+    haptics.notifySuccess();
+  }
+
+  const sheetProps = {
+    month: {
+      ...getSheetProps('month'),
+      value: date,
+      markedDates: bookedDatesQuery.data?.items,
+      onMonthChange: setPickerMonth,
+      onSelect: onSelectDate,
+    },
+    timeBlock: {
+      ...getSheetProps('timeBlock'),
+      date,
+      today,
+      onSubmit: submitTimeBlock,
+      isDismissible: !createTimeBlock.isPending,
+    },
+    blockedBookings: {
+      ...getSheetProps('blockedBookings'),
+      bookings: createTimeBlock.data?.bookings ?? [],
+    },
+    unblock: {
+      ...getSheetProps('unblock'),
+      timeBlock: subject,
+      isLoading: deleteTimeBlock.isPending,
+      error: deleteTimeBlock.error && getErrorMessage(deleteTimeBlock.error),
+      onConfirm: submitUnblock,
+    },
+    addSlot: {
+      ...getSheetProps('addSlot'),
+      date,
+      today,
+      onSubmit: submitSlot,
+      isDismissible: !createSlot.isPending,
+    },
+    cancellation: {
+      ...getSheetProps('cancellation'),
+      date,
+      query: cancellationQuery,
+      onSubmit: submitCancellation,
+      resultProps: followUpProps,
+      isDismissible: !cancelDay.isPending,
+    },
+  };
+
+  return { sheetProps, openSheet, closeSheet, openMonth, openTimeBlock };
+}

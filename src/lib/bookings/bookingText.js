@@ -1,0 +1,88 @@
+import { i18n } from '../../locales/i18n';
+import {
+  formatDate,
+  formatDateTime,
+  formatForeignTimeZone,
+  formatTime,
+  formatTimeRange,
+  toLocalDate,
+} from '../format/dates';
+import { formatMoney } from '../format/money';
+import { joinDetails, preventLineBreaks } from '../format/text';
+
+export function getFirstName(displayName) {
+  return displayName.trim().split(/\s+/)[0];
+}
+
+/** False once the guide's account is deleted or their profile is hidden, along with its packages. */
+export function hasPublicGuide(booking) {
+  return booking.guide.slug !== null;
+}
+
+/** Returns the interpolation values that the wording about `booking` can use. */
+export function getWordingValues(booking) {
+  const guideName = booking.guide.display_name;
+  return {
+    client: getFirstName(booking.client_name),
+    // A deleted account is named "Former member", which has no first name.
+    guide: hasPublicGuide(booking) ? getFirstName(guideName) : guideName,
+    currency: booking.currency,
+    amountCents: booking.amount_cents,
+  };
+}
+
+/** "3 people", which does not break across lines. */
+export function formatPartySize(partySize) {
+  return preventLineBreaks(i18n.t('people', { count: partySize }));
+}
+
+function appendZone(text, { time_zone_abbreviation: abbreviation }) {
+  return abbreviation ? `${text} ${abbreviation}` : text;
+}
+
+/** "Sat, Jun 12 · 9:00 AM MDT", for a slot, a booking or a cancellation deadline. */
+export function formatZonedTime(localInstant) {
+  return appendZone(formatDateTime(localInstant.local_date, localInstant.local_time), localInstant);
+}
+
+/** "Sat, Jun 12 · 9:00 AM – 12:00 PM MDT", with the end date when the slot runs past midnight. */
+export function formatZonedTimeRange(slot) {
+  const { local_date: date, local_time: time } = slot;
+  const { local_end_date: endDate = date, local_end_time: endTime } = slot;
+  const text =
+    endDate === date
+      ? joinDetails(formatDate(date), formatTimeRange(time, endTime))
+      : `${formatDateTime(date, time)} – ${joinDetails(formatDate(endDate), formatTime(endTime))}`;
+  return appendZone(text, slot);
+}
+
+/** "$85 × 3 people" or "Private trip · 3 people", for a quote or a booking. */
+export function formatPriceBreakdown(pricing, partySize) {
+  return i18n.t(`booking:breakdown.${pricing.pricing_unit}`, {
+    price: formatMoney(pricing.unit_price_cents, pricing.currency, { compact: true }),
+    people: formatPartySize(partySize),
+  });
+}
+
+/** "Sat, Jun 12 · 9:00 AM", with the zone when it is not the device's. */
+export function formatStartTime(booking) {
+  return formatForeignTimeZone(booking.time_zone)
+    ? formatZonedTime(booking)
+    : formatDateTime(booking.local_date, booking.local_time);
+}
+
+function formatTripStart(booking) {
+  if (booking.is_upcoming) return formatStartTime(booking);
+  const isCurrentYear = booking.local_date.startsWith(toLocalDate().slice(0, 4));
+  return formatDate(booking.local_date, isCurrentYear ? 'default' : 'dayMonthYear');
+}
+
+/** "Sat, Jun 12 · 9:00 AM · 3 people". A past trip has no time. */
+export function formatTripSummary(booking) {
+  return joinDetails(formatTripStart(booking), formatPartySize(booking.party_size));
+}
+
+/** A client without an account or an email address gets no notification of a change. */
+export function isClientNotified(booking) {
+  return Boolean(booking.client_id ?? booking.client_email);
+}

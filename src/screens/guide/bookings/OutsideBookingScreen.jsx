@@ -1,0 +1,169 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/ui/Button';
+import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
+import EmptyState from '../../../components/ui/states/EmptyState';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import QueryState from '../../../components/ui/states/QueryState';
+import OutsideBookingForm from '../../../components/outsideBooking/OutsideBookingForm';
+import Screen from '../../../components/ui/layout/Screen';
+import SkeletonList from '../../../components/ui/states/SkeletonList';
+import { useBooking } from '../../../hooks/queries/bookings/bookings';
+import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
+import { useGuideSlot } from '../../../hooks/queries/schedule/guideSlots';
+import { useSaveOutsideBooking } from '../../../hooks/queries/bookings/outsideBookings';
+import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { useOutsideBookingForm } from '../../../hooks/forms/useOutsideBookingForm';
+import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
+import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
+import {
+  createEditValues,
+  createNewValues,
+  listPackageChoices,
+} from '../../../lib/bookings/outsideBookingForm';
+
+function LoadedEditor({ navigation, packages, profile, initialValues, booking, fixedSlot }) {
+  const { t } = useTranslation('sales');
+  // A refetch must not replace what the form started with.
+  const [defaultValues] = useState(initialValues);
+  const { today, time_zone: timeZone } = profile;
+  const bookingForm = useOutsideBookingForm({ defaultValues, packages, today, booking, fixedSlot });
+  const saveBooking = useSaveOutsideBooking(booking?.id);
+  const confirmSuccess = useSuccessFeedback();
+
+  function closeEditor(savedBooking) {
+    const startText = formatDateTime(savedBooking.local_date, savedBooking.local_time);
+    confirmSuccess(
+      t(booking ? 'form.saved' : 'form.added'),
+      `${savedBooking.client_name} · ${startText}`,
+    );
+    navigation.goBack();
+  }
+
+  return (
+    <OutsideBookingForm
+      bookingForm={bookingForm}
+      packages={listPackageChoices(packages, defaultValues.package_id)}
+      booking={booking}
+      isSlotFixed={Boolean(fixedSlot)}
+      timeZoneName={formatForeignTimeZone(timeZone)}
+      onSave={saveBooking.mutateAsync}
+      onSaved={closeEditor}
+    />
+  );
+}
+
+/** The booking's package may be on a later page of the list, or newer than its cached copy. */
+function BookingEditor(props) {
+  const hasPackage = props.packages.some(({ id }) => id === props.initialValues.package_id);
+  return hasPackage ? <LoadedEditor {...props} /> : <SkeletonList />;
+}
+
+function NewBooking({ date, ...editorProps }) {
+  const { t } = useTranslation('sales');
+  const { navigation, packages, profile } = editorProps;
+
+  if (packages.length === 0) {
+    return (
+      <EmptyState
+        isScrollable
+        category="paddling"
+        title={t('form.noPackages.title')}
+        message={t('form.noPackages.message')}
+        action={
+          <Button
+            variant="accent"
+            icon={Plus}
+            label={t('form.noPackages.action')}
+            requiresNetwork
+            onPress={() => navigation.navigate('PackageEditor')}
+          />
+        }
+      />
+    );
+  }
+  const [firstPackage] = listPackageChoices(packages);
+  const initialValues = createNewValues({
+    packageId: firstPackage.id,
+    date: date ?? profile.today,
+  });
+  return <BookingEditor initialValues={initialValues} {...editorProps} />;
+}
+
+function FixedSlotBooking({ slotId, ...editorProps }) {
+  return (
+    <QueryState query={useGuideSlot(slotId)}>
+      {(slot) => (
+        <BookingEditor
+          initialValues={createNewValues({
+            packageId: slot.package_id,
+            slotId,
+            date: slot.local_date,
+          })}
+          fixedSlot={slot}
+          {...editorProps}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function ExistingBooking({ bookingId, ...editorProps }) {
+  return (
+    <QueryState query={useBooking(bookingId)}>
+      {(booking) => (
+        <BookingEditor
+          initialValues={createEditValues(booking)}
+          booking={booking}
+          {...editorProps}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function selectVariant({ bookingId, slotId }) {
+  if (bookingId) return { Content: ExistingBooking, titleKey: 'form.editTitle' };
+  if (slotId) return { Content: FixedSlotBooking, titleKey: 'form.fixedSlotTitle' };
+  return { Content: NewBooking, titleKey: 'form.addTitle' };
+}
+
+/** Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` is a new booking's day. */
+export default function OutsideBookingScreen({ navigation, route }) {
+  const { t } = useTranslation('sales');
+  const { bookingId, slotId, date } = route.params ?? {};
+  const hasProfile = useCurrentUser().has_guide_profile;
+  const offlineStatus = useOfflineStatus();
+  const packagesQuery = useOwnPackages();
+  const profileQuery = useOwnGuideProfile();
+  const { Content, titleKey } = selectVariant({ bookingId, slotId });
+
+  const { hasNextPage, isError, loadMore } = packagesQuery;
+  useEffect(() => {
+    if (hasNextPage && !isError) loadMore();
+  }, [hasNextPage, isError, loadMore]);
+
+  function renderContent(profile) {
+    const editorProps = { navigation, profile, packages: packagesQuery.items };
+    return <Content bookingId={bookingId} slotId={slotId} date={date} {...editorProps} />;
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t(titleKey)} onBack={navigation.goBack} />
+      <OfflineBanner {...offlineStatus} />
+      {hasProfile ? (
+        <QueryState query={packagesQuery}>
+          {() => <QueryState query={profileQuery}>{renderContent}</QueryState>}
+        </QueryState>
+      ) : (
+        <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import Banner from '../../../components/ui/Banner';
+import BottomBar from '../../../components/ui/layout/BottomBar';
+import Button from '../../../components/ui/Button';
+import PayoutStatus from '../../../components/payouts/PayoutStatus';
+import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import PullToRefresh from '../../../components/ui/lists/PullToRefresh';
+import QueryState from '../../../components/ui/states/QueryState';
+import Screen from '../../../components/ui/layout/Screen';
+import WebPageFrame from '../../../components/ui/layout/WebPageFrame';
+import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { usePayoutOnboarding } from '../../../hooks/queries/payments/usePayoutOnboarding';
+import { getErrorMessage } from '../../../lib/api/errors';
+import { layout } from '../../../styles/theme';
+
+const CONNECTABLE_STATUSES = ['not_started', 'incomplete'];
+
+function PayoutActions({ status, onboarding, isSetupStep, onClose }) {
+  const { t } = useTranslation('catalog');
+
+  if (!CONNECTABLE_STATUSES.includes(status)) {
+    return <Button label={t('actions.done')} onPress={onClose} />;
+  }
+  return (
+    <>
+      {onboarding.error ? (
+        <Banner tone="error" message={getErrorMessage(onboarding.error)} />
+      ) : null}
+      <Button
+        variant="accent"
+        label={t(`payouts.${status}.action`)}
+        isLoading={onboarding.isPending}
+        requiresNetwork
+        onPress={onboarding.startOnboarding}
+      />
+      {isSetupStep ? (
+        <Button variant="plain" isSmall label={t('payouts.later')} onPress={onClose} />
+      ) : null}
+    </>
+  );
+}
+
+/** With the param `isSetupStep`, this is the second step of Guide Setup. */
+export default function PayoutsScreen({ navigation, route }) {
+  const { t } = useTranslation('catalog');
+  const isSetupStep = Boolean(route.params?.isSetupStep);
+  const hasProfile = useCurrentUser().has_guide_profile;
+  const profileQuery = useOwnGuideProfile();
+  const onboarding = usePayoutOnboarding(profileQuery);
+  const offlineStatus = useOfflineStatus(profileQuery);
+
+  // Going back from the provider's page returns to the status, not to the previous screen.
+  usePreventRemove(onboarding.page !== null, onboarding.finishOnboarding);
+
+  function renderStatus({ payout_status: status }) {
+    return (
+      <>
+        <ScrollView
+          contentContainerStyle={layout.content}
+          refreshControl={<PullToRefresh onRefresh={profileQuery.refetch} />}
+        >
+          <PayoutStatus status={status} />
+        </ScrollView>
+        <BottomBar>
+          <PayoutActions
+            status={status}
+            onboarding={onboarding}
+            isSetupStep={isSetupStep}
+            onClose={() => navigation.goBack()}
+          />
+        </BottomBar>
+      </>
+    );
+  }
+
+  function renderContent() {
+    if (!hasProfile) return <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />;
+    if (!onboarding.page) return <QueryState query={profileQuery}>{renderStatus}</QueryState>;
+    return (
+      <WebPageFrame
+        {...onboarding.page}
+        label={t('payouts.pageLabel')}
+        errorMessage={t('payouts.pageFailed')}
+        onReturn={onboarding.finishOnboarding}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={t(isSetupStep ? 'setup.title' : 'payouts.title')}
+        subtitle={isSetupStep ? t('setup.payoutsSubtitle') : undefined}
+        onBack={navigation.goBack}
+      />
+      <OfflineBanner {...offlineStatus} />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Banner from '../../../components/ui/Banner';
+import BottomBar from '../../../components/ui/layout/BottomBar';
+import Button from '../../../components/ui/Button';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import CalendarFeedIntro from '../../../components/calendarFeed/CalendarFeedIntro';
+import CalendarFeedLink from '../../../components/calendarFeed/CalendarFeedLink';
+import CalendarFeedSettings from '../../../components/calendarFeed/CalendarFeedSettings';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import QueryState from '../../../components/ui/states/QueryState';
+import Screen from '../../../components/ui/layout/Screen';
+import {
+  useCalendarFeed,
+  useCreateCalendarFeed,
+  useRevokeCalendarFeed,
+} from '../../../hooks/queries/schedule/calendarFeed';
+import { useServices } from '../../../hooks/device/services';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { getErrorMessage } from '../../../lib/api/errors';
+import { showToast } from '../../../lib/toast';
+import { layout, spacing } from '../../../styles/theme';
+
+export default function CalendarFeedScreen({ navigation }) {
+  const { t } = useTranslation('notifications');
+  const { clipboard, links } = useServices();
+  const insets = useSafeAreaInsets();
+  const query = useCalendarFeed();
+  const createFeed = useCreateCalendarFeed();
+  const revokeFeed = useRevokeCalendarFeed();
+  const offlineStatus = useOfflineStatus(query);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const url = createFeed.data?.url;
+
+  async function copyUrl() {
+    await clipboard.copyText(url);
+    showToast({ title: t('feed.copied') });
+  }
+
+  function openCalendarApp(subscriptionUrl) {
+    links
+      .openUrl(subscriptionUrl)
+      .catch(() => showToast({ type: 'error', title: t('feed.openFailed') }));
+  }
+
+  function renderSheet(name, mutation) {
+    const closeSheet = () => setOpenSheetName(null);
+    return (
+      <ConfirmSheet
+        isOpen={openSheetName === name}
+        isDestructive={name === 'revoke'}
+        requiresNetwork
+        title={t(`feed.${name}.title`)}
+        message={t(`feed.${name}.message`)}
+        confirmLabel={t(`feed.${name}.confirm`)}
+        isLoading={mutation.isPending}
+        error={mutation.error && getErrorMessage(mutation.error)}
+        onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
+        onClose={closeSheet}
+      />
+    );
+  }
+
+  function renderEnabledFeed(feed) {
+    return (
+      <ScrollView
+        contentContainerStyle={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <CalendarFeedSettings
+          feed={feed}
+          onReplace={() => setOpenSheetName('replace')}
+          onRevoke={() => setOpenSheetName('revoke')}
+        >
+          {url ? <CalendarFeedLink url={url} onCopy={copyUrl} onOpenUrl={openCalendarApp} /> : null}
+        </CalendarFeedSettings>
+      </ScrollView>
+    );
+  }
+
+  function renderIntro() {
+    return (
+      <>
+        <ScrollView contentContainerStyle={layout.content}>
+          <CalendarFeedIntro />
+        </ScrollView>
+        <BottomBar>
+          {createFeed.error ? (
+            <Banner tone="error" message={getErrorMessage(createFeed.error)} />
+          ) : null}
+          <Button
+            variant="accent"
+            label={t('feed.create')}
+            isLoading={createFeed.isPending}
+            requiresNetwork
+            onPress={() => createFeed.mutate()}
+          />
+        </BottomBar>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <GradientHeader title={t('feed.title')} onBack={navigation.goBack} />
+      <OfflineBanner {...offlineStatus} />
+      <QueryState query={query}>
+        {(feed) => (feed.is_enabled ? renderEnabledFeed(feed) : renderIntro())}
+      </QueryState>
+      {renderSheet('replace', createFeed)}
+      {renderSheet('revoke', revokeFeed)}
+    </Screen>
+  );
+}

@@ -1,0 +1,153 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import Banner from '../../../components/ui/Banner';
+import AddSlotSheet from '../../../components/calendar/AddSlotSheet';
+import AgendaSkeleton from '../../../components/calendar/AgendaSkeleton';
+import BlockedBookingsSheet from '../../../components/calendar/BlockedBookingsSheet';
+import CalendarHeader from '../../../components/calendar/CalendarHeader';
+import DayAgenda from '../../../components/calendar/DayAgenda';
+import DayCancellationSheet from '../../../components/slotCancellation/DayCancellationSheet';
+import TimeBlockSheet from '../../../components/calendar/TimeBlockSheet';
+import UnblockSheet from '../../../components/calendar/UnblockSheet';
+import SetupChecklist from '../../../components/guideSetup/SetupChecklist';
+import DateSheet from '../../../components/sheets/DateSheet';
+import FloatingButton from '../../../components/ui/FloatingButton';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import QueryState from '../../../components/ui/states/QueryState';
+import Screen from '../../../components/ui/layout/Screen';
+import {
+  useCalendarWeek,
+  useGuideToday,
+  useNextCalendarWeek,
+} from '../../../hooks/queries/schedule/calendar';
+import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useCalendarSheets } from '../../../hooks/ui/useCalendarSheets';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { useSetupChecklist } from '../../../hooks/queries/catalog/useSetupChecklist';
+import { countBookedSlotsByDate } from '../../../lib/schedule/calendar';
+import { styles } from '../../../styles/screens/guide/schedule/CalendarScreen.styles';
+import { layout } from '../../../styles/theme';
+
+export default function CalendarScreen({ navigation }) {
+  const { t } = useTranslation('calendar');
+  const today = useGuideToday();
+  // Null follows today, which can change while the app is open.
+  const [pickedDate, setPickedDate] = useState(null);
+  if (pickedDate === today) setPickedDate(null);
+  const date = pickedDate ?? today;
+  const { sheetProps, openSheet, closeSheet, openMonth, openTimeBlock } = useCalendarSheets({
+    date,
+    today,
+    onSelectDate: setPickedDate,
+  });
+
+  const weekQuery = useCalendarWeek(date);
+  const { data: nextWeek } = useNextCalendarWeek(date);
+  const offlineStatus = useOfflineStatus(weekQuery);
+  const hasProfile = useCurrentUser()?.has_guide_profile;
+  const checklist = useSetupChecklist();
+  const packagesQuery = useOwnPackages();
+
+  const week = weekQuery.data;
+  const bookedSlotCounts = useMemo(
+    () => ({ ...countBookedSlotsByDate(week), ...countBookedSlotsByDate(nextWeek) }),
+    [week, nextWeek],
+  );
+  const hasPackage = packagesQuery.items.length > 0;
+  const needsPayouts = week?.slots.some((slot) => slot.unavailable_reason === 'payouts_disabled');
+
+  const openSlot = useCallback(
+    (slotId) => navigation.navigate('SlotBookings', { slotId }),
+    [navigation],
+  );
+  const openBooking = useCallback(
+    (bookingId) => {
+      closeSheet();
+      navigation.navigate('GuideBooking', { bookingId });
+    },
+    [closeSheet, navigation],
+  );
+
+  if (!hasProfile) {
+    return (
+      <Screen>
+        <GradientHeader title={t('header.title')} />
+        <ScrollView contentContainerStyle={layout.content}>
+          <SetupChecklist {...checklist} />
+        </ScrollView>
+      </Screen>
+    );
+  }
+
+  const payoutsBanner = (
+    <Banner
+      tone="warning"
+      message={t('agenda.payoutsNeeded')}
+      actionLabel={t('agenda.payoutsAction')}
+      onAction={() => navigation.navigate('Payouts')}
+    />
+  );
+
+  return (
+    <Screen>
+      <CalendarHeader
+        selectedDate={date}
+        today={today}
+        bookedSlotCounts={bookedSlotCounts}
+        onSelect={setPickedDate}
+        onOpenMonth={openMonth}
+        onSearch={() => navigation.navigate('BookingSearch')}
+        onBlockTime={() => openSheet('timeBlock')}
+      />
+      <OfflineBanner {...offlineStatus} />
+      <QueryState query={weekQuery} skeleton={<AgendaSkeleton />}>
+        {(calendar) => (
+          <DayAgenda
+            calendar={calendar}
+            date={date}
+            notice={needsPayouts ? payoutsBanner : null}
+            emptyState={checklist.isVisible ? <SetupChecklist {...checklist} /> : null}
+            canAddSlot={hasPackage && date >= today}
+            onRefresh={weekQuery.refetch}
+            onOpenSlot={openSlot}
+            onOpenBooking={openBooking}
+            onOpenTimeBlock={openTimeBlock}
+            onAddSlot={() => openSheet('addSlot')}
+            onOpenCancellation={() => openSheet('cancellation')}
+          />
+        )}
+      </QueryState>
+      {date === today ? null : (
+        <FloatingButton
+          isSmall
+          variant="outline"
+          icon={CalendarCheck}
+          label={t('dates.today')}
+          onPress={() => setPickedDate(null)}
+          style={styles.todayButton}
+        />
+      )}
+      {hasPackage ? (
+        <FloatingButton
+          requiresNetwork
+          icon={Plus}
+          label={t('agenda.addBooking')}
+          onPress={() => navigation.navigate('OutsideBooking', { date })}
+        />
+      ) : null}
+
+      <DateSheet title={t('header.goToDate')} {...sheetProps.month} />
+      <TimeBlockSheet {...sheetProps.timeBlock} />
+      <BlockedBookingsSheet onOpenBooking={openBooking} {...sheetProps.blockedBookings} />
+      <UnblockSheet {...sheetProps.unblock} />
+      <AddSlotSheet packagesQuery={packagesQuery} {...sheetProps.addSlot} />
+      <DayCancellationSheet {...sheetProps.cancellation} />
+    </Screen>
+  );
+}

@@ -1,0 +1,182 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import RecordPaymentSheet from '../../../components/payments/RecordPaymentSheet';
+import CancelledSlot from '../../../components/slotCancellation/CancelledSlot';
+import EditSlotSheet from '../../../components/slotBookings/EditSlotSheet';
+import GuestList from '../../../components/slotBookings/SlotBookingList';
+import GuestSheet from '../../../components/slotBookings/SlotBookingSheet';
+import SlotCancellationSheet from '../../../components/slotCancellation/SlotCancellationSheet';
+import SlotMessageSheet from '../../../components/slotBookings/SlotMessageSheet';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import HeaderButton from '../../../components/ui/layout/HeaderButton';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import QueryState from '../../../components/ui/states/QueryState';
+import Screen from '../../../components/ui/layout/Screen';
+import { useRecordPayment } from '../../../hooks/queries/bookings/bookings';
+import { useGuideToday } from '../../../hooks/queries/schedule/calendar';
+import {
+  useCancelSlot,
+  useGuideSlot,
+  useSendSlotMessage,
+  useSetSlotAttendance,
+  useUpdateSlot,
+} from '../../../hooks/queries/schedule/guideSlots';
+import { useServices } from '../../../hooks/device/services';
+import { useCancellationFollowUp } from '../../../hooks/ui/useCancellationFollowUp';
+import { useIsNarrowScreen } from '../../../hooks/ui/useIsNarrowScreen';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
+import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
+import { showErrorToast } from '../../../lib/errorToast';
+import { joinDetails } from '../../../lib/format/text';
+
+export default function SlotBookingsScreen({ navigation, route }) {
+  const { slotId } = route.params;
+  const { t } = useTranslation('calendar');
+  const { haptics } = useServices();
+  const insets = useSafeAreaInsets();
+  const isNarrowScreen = useIsNarrowScreen();
+  const {
+    subject: bookingId,
+    openSheet,
+    closeSheet,
+    closeWithSuccess,
+    getSheetProps,
+  } = useOpenSheet();
+  const today = useGuideToday();
+  const slotQuery = useGuideSlot(slotId);
+  const offlineStatus = useOfflineStatus(slotQuery);
+  const updateSlot = useUpdateSlot(slotId);
+  const sendMessage = useSendSlotMessage(slotId);
+  const cancelSlot = useCancelSlot(slotId);
+  const followUpProps = useCancellationFollowUp(cancelSlot);
+  const recordPayment = useRecordPayment();
+  const { mutate: mutateAttendance } = useSetSlotAttendance(slotId);
+
+  const slot = slotQuery.data;
+  const selectedBooking = slot?.bookings.find((booking) => booking.id === bookingId);
+  const startText = slot && formatDateTime(slot.local_date, slot.local_time);
+
+  const openGuest = useCallback((id) => openSheet('guest', id), [openSheet]);
+  const openPayment = useCallback((id) => openSheet('payment', id), [openSheet]);
+  const setAttendance = useCallback(
+    (id, attendance) => {
+      closeSheet();
+      haptics.selectionChanged();
+      mutateAttendance({ bookingId: id, attendance });
+    },
+    [closeSheet, haptics, mutateAttendance],
+  );
+
+  function openBooking(id) {
+    closeSheet();
+    navigation.navigate('GuideBooking', { bookingId: id });
+  }
+
+  function selectAction(action) {
+    if (action === 'add_booking') {
+      const { package_id: packageId, local_date: date } = slot;
+      navigation.navigate('OutsideBooking', { slotId, packageId, date });
+    } else {
+      openSheet(action);
+    }
+  }
+
+  async function saveSlot(changes) {
+    await updateSlot.mutateAsync(changes);
+    closeWithSuccess(t(changes.local_date ? 'move.saved' : 'edit.saved'));
+  }
+
+  async function submitMessage(message) {
+    await sendMessage.mutateAsync(message);
+    closeWithSuccess(t('message.sent'));
+  }
+
+  async function submitCancellation(input) {
+    await cancelSlot.mutateAsync(input);
+    closeSheet();
+    haptics.notifySuccess();
+  }
+
+  function renderSlot() {
+    return slot.status === 'cancelled' ? (
+      <CancelledSlot
+        slot={slot}
+        onRefresh={slotQuery.refetch}
+        onOpenBooking={openBooking}
+        {...followUpProps}
+      />
+    ) : (
+      <GuestList
+        slot={slot}
+        onRefresh={slotQuery.refetch}
+        onUnblock={() => saveSlot({ status: 'open' }).catch(showErrorToast)}
+        onSelectAction={selectAction}
+        onPress={openGuest}
+        onSetAttendance={setAttendance}
+        onRecordPayment={openPayment}
+      />
+    );
+  }
+
+  const editProps = { slot, today, onSubmit: saveSlot, isDismissible: !updateSlot.isPending };
+
+  return (
+    <Screen style={{ paddingBottom: insets.bottom }}>
+      <GradientHeader
+        title={startText ?? t('guests.screenTitle')}
+        subtitle={joinDetails(slot?.package_title, formatForeignTimeZone(slot?.time_zone))}
+        onBack={navigation.goBack}
+        actions={
+          slot?.allowed_actions.includes('edit') ? (
+            <HeaderButton
+              requiresNetwork
+              isIconOnly={isNarrowScreen}
+              icon={Pencil}
+              label={t('actions.edit')}
+              onPress={() => openSheet('edit')}
+            />
+          ) : null
+        }
+      />
+      <OfflineBanner {...offlineStatus} />
+      <QueryState query={slotQuery}>{renderSlot}</QueryState>
+      {slot ? (
+        <>
+          <EditSlotSheet {...editProps} {...getSheetProps('edit')} />
+          <EditSlotSheet isMoveOnly {...editProps} {...getSheetProps('move')} />
+          <SlotMessageSheet
+            recipients={slot.recipients}
+            onSubmit={submitMessage}
+            isDismissible={!sendMessage.isPending}
+            {...getSheetProps('message')}
+          />
+          <SlotCancellationSheet
+            slot={slot}
+            onSubmit={submitCancellation}
+            isDismissible={!cancelSlot.isPending}
+            {...getSheetProps('cancel')}
+          />
+        </>
+      ) : null}
+      {selectedBooking ? (
+        <>
+          <GuestSheet
+            booking={selectedBooking}
+            onOpenBooking={openBooking}
+            onSetAttendance={setAttendance}
+            {...getSheetProps('guest')}
+          />
+          <RecordPaymentSheet
+            booking={selectedBooking}
+            mutation={recordPayment}
+            {...getSheetProps('payment')}
+          />
+        </>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  // The rows join into one card.
+  list: { gap: 0 },
+  hint: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,188 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import OutsideBookingScreen from '../../src/screens/guide/bookings/OutsideBookingScreen';
+import {
+  createErrorResponse,
+  createPage,
+  GUIDE_USER,
+  NEW_GUIDE_USER,
+  pressButton,
+  renderScreen,
+} from '../support';
+
+const PACKAGE = {
+  id: 'package-1',
+  title: 'Morning float',
+  category: 'fishing',
+  price_cents: 5000,
+  currency: 'USD',
+  pricing_unit: 'person',
+  capacity: 6,
+  active: true,
+};
+const SLOT = {
+  id: 'slot-1',
+  package_id: 'package-1',
+  local_date: '2027-06-12',
+  local_time: '09:00',
+  seats_left: 4,
+  seats_held: 1,
+  seats_available: 0,
+  unavailable_reason: 'payouts_disabled',
+};
+const BOOKING = {
+  id: 'booking-1',
+  package_id: 'package-1',
+  slot_id: 'slot-1',
+  local_date: '2027-06-12',
+  local_time: '09:00',
+  client_name: 'Eli Moss',
+  client_phone: null,
+  client_email: null,
+  contact_note: '',
+  party_size: 2,
+  currency: 'USD',
+  pricing_unit: 'person',
+  unit_price_cents: 4000,
+  amount_cents: 8000,
+  refundable_cents: 0,
+};
+
+function renderForm({ params = { date: '2027-06-12' }, user = GUIDE_USER, api } = {}) {
+  return renderScreen(OutsideBookingScreen, {
+    user,
+    params,
+    api: {
+      'GET /me/guide-profile': { today: '2027-06-10', time_zone: 'America/Denver' },
+      'GET /me/packages': createPage([PACKAGE]),
+      'GET /packages/package-1/slots': { items: [SLOT] },
+      'GET /slots/slot-1': SLOT,
+      'GET /bookings/booking-1': BOOKING,
+      'POST /outside-bookings': BOOKING,
+      'PATCH /outside-bookings/booking-1': BOOKING,
+      ...api,
+    },
+  });
+}
+
+async function renderFormWithName(options) {
+  const result = await renderForm(options);
+  await screen.findByText('Room for 3');
+  fireEvent.changeText(screen.getByLabelText('Guest name'), 'Eli Moss');
+  return result;
+}
+
+describe('a new booking', () => {
+  test("takes the day's slot and the price of the party, even without payouts", async () => {
+    const { getRequests, hasGoneBack } = await renderFormWithName();
+
+    await pressButton('Increase Party size');
+    await pressButton('Save');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(getRequests('POST /outside-bookings')[0].body).toEqual({
+      slot_id: 'slot-1',
+      client_name: 'Eli Moss',
+      party_size: 2,
+      amount_cents: 10000,
+      paid: false,
+      client_phone: '',
+      client_email: '',
+      contact_note: '',
+    });
+  });
+
+  test('keeps a typed amount when the party grows', async () => {
+    await renderFormWithName();
+
+    fireEvent.changeText(screen.getByLabelText('Amount'), '42,50');
+    await pressButton('Increase Party size');
+
+    expect(screen.getByText('$42.50')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Guest name', ' ', 'Enter the guest’s name.'],
+    ['Amount', 'abc', 'Enter an amount such as 50.00.'],
+  ])('shows an error for the %s %j', async (label, text, expectedMessage) => {
+    await renderFormWithName();
+
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('does not fall back to another day when the day has no slot', async () => {
+    await renderForm({ params: { date: '2027-06-11' } });
+
+    expect(await screen.findByText(/no departure on Fri, Jun 11/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('asks for a date and time when the package has no slots', async () => {
+    await renderForm({ api: { 'GET /packages/package-1/slots': { items: [] } } });
+
+    expect(await screen.findByRole('button', { name: /^Start time/ })).toBeOnTheScreen();
+  });
+
+  test('sends ignore_conflicts only after the guide accepts the warning', async () => {
+    const conflict = createErrorResponse(409, 'slot_conflict', { details: { reason: 'overlap' } });
+    const { getRequests, hasGoneBack } = await renderFormWithName({
+      api: { 'POST /outside-bookings': ({ body }) => (body.ignore_conflicts ? BOOKING : conflict) },
+    });
+
+    await pressButton('Save');
+    await pressButton('Book anyway');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    const requests = getRequests('POST /outside-bookings');
+    expect(requests.map(({ body }) => body.ignore_conflicts)).toEqual([undefined, true]);
+  });
+
+  test('says why it was refused and keeps the input', async () => {
+    const response = createErrorResponse(409, 'slot_full', { details: { seats_available: 0 } });
+    await renderFormWithName({ api: { 'POST /outside-bookings': response } });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/doesn’t have room/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Eli Moss')).toBeOnTheScreen();
+  });
+
+  test('leads a guide without a profile to Guide Setup', async () => {
+    const { getLastNavigation } = await renderForm({ user: NEW_GUIDE_USER });
+
+    await pressButton('Start guide setup');
+
+    expect(getLastNavigation().name).toBe('GuideSetup');
+  });
+
+  test('leads a guide without packages to the editor', async () => {
+    const api = { 'GET /me/packages': createPage([]) };
+    const { getLastNavigation } = await renderForm({ api });
+
+    await pressButton('Create a package');
+
+    expect(getLastNavigation().name).toBe('PackageEditor');
+  });
+});
+
+test('a booking for a given slot offers no other slot', async () => {
+  await renderFormWithName({ params: { slotId: 'slot-1' } });
+
+  expect(screen.getByText('Morning float')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('an edit prices a larger party at the rate of the booking', async () => {
+  const { getRequests, hasGoneBack } = await renderForm({ params: { bookingId: 'booking-1' } });
+  await screen.findByText('Room for 5');
+
+  await pressButton('Increase Party size');
+  await pressButton('Save');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+  const [{ body }] = getRequests('PATCH /outside-bookings/booking-1');
+  expect(body).toMatchObject({ slot_id: 'slot-1', party_size: 3, amount_cents: 12000 });
+});

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getWeekRange } from '../../src/lib/schedule/calendar';
+import { addDaysToDate } from '../../src/lib/format/dates';
+import CalendarScreen from '../../src/screens/guide/schedule/CalendarScreen';
+import { CLIENT_USER, createErrorResponse, pressButton, renderScreen } from '../support';
+import { createBooking, createSlot, TODAY } from './fixtures';
+import { renderCalendar } from './renderScreens';
+import { layOutWeekStrip, swipeToWeek } from './weekStrip';
+
+test('a slot opens its guest list', async () => {
+  const { getLastNavigation } = await renderCalendar([createSlot()]);
+
+  fireEvent.press(await screen.findByLabelText(/^Emerald Lake by kayak/));
+
+  expect(getLastNavigation()).toEqual({ name: 'SlotBookings', params: { slotId: 'slot-1' } });
+});
+
+test('a booking opens its details', async () => {
+  const { getLastNavigation } = await renderCalendar([createSlot()]);
+
+  fireEvent.press(await screen.findByText('Jo Park'));
+
+  expect(getLastNavigation()).toEqual({ name: 'GuideBooking', params: { bookingId: 'booking-1' } });
+});
+
+test('Add booking passes the selected date', async () => {
+  const { getLastNavigation } = await renderCalendar([]);
+
+  fireEvent.press(await screen.findByText('Add booking'));
+
+  expect(getLastNavigation()).toEqual({ name: 'OutsideBooking', params: { date: TODAY } });
+});
+
+test('a time block keeps its typed reason when its sheet is closed', async () => {
+  await renderCalendar([]);
+  await pressButton('Block time');
+  fireEvent.changeText(await screen.findByLabelText(/^Reason/), 'Dentist');
+
+  await pressButton('Close');
+  await pressButton('Block time');
+
+  expect(await screen.findByLabelText(/^Reason/)).toHaveDisplayValue('Dentist');
+});
+
+test('a slot with 200 bookings renders 6 of them', async () => {
+  const bookings = Array.from({ length: 200 }, (_, index) => createBooking({ id: `${index}` }));
+
+  await renderCalendar([createSlot({ bookings })]);
+
+  expect(await screen.findByText('See all 200 bookings')).toBeOnTheScreen();
+  expect(screen.getAllByText('Jo Park')).toHaveLength(6);
+});
+
+test('a slot says why clients cannot book it', async () => {
+  await renderCalendar([createSlot({ unavailable_reason: 'payouts_disabled' })]);
+
+  expect(await screen.findByText('Not on sale until payouts are connected')).toBeOnTheScreen();
+});
+
+test('a failed load offers Retry instead of an empty day', async () => {
+  await renderCalendar([], { 'GET /me/calendar': createErrorResponse(400, 'unknown') });
+
+  expect(await screen.findByText('Retry')).toBeOnTheScreen();
+});
+
+test('a user without a guide profile gets the checklist and no calendar request', async () => {
+  const { getRequests } = await renderScreen(CalendarScreen, { user: CLIENT_USER, mode: 'guide' });
+
+  expect(screen.getByText('0 of 4', { exact: false })).toBeOnTheScreen();
+  expect(getRequests('GET /me/calendar')).toEqual([]);
+});
+
+describe('the week strip', () => {
+  async function renderWeekStrip() {
+    const result = await renderCalendar([createSlot()]);
+    await screen.findByText('Jo Park');
+    await layOutWeekStrip();
+    return result;
+  }
+
+  test('selects the first day of the week that is swiped to', async () => {
+    const { getLastNavigation } = await renderWeekStrip();
+
+    swipeToWeek(1);
+
+    fireEvent.press(await screen.findByText('Add booking'));
+    expect(getLastNavigation().params.date).toBe(addDaysToDate(getWeekRange(TODAY).to, 1));
+  });
+
+  test('returns to today when it is swiped back', async () => {
+    await renderWeekStrip();
+    swipeToWeek(1);
+    await screen.findByText('Today');
+
+    swipeToWeek(0);
+
+    expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,23 @@
+import CalendarScreen from '../../src/screens/guide/schedule/CalendarScreen';
+import SlotBookingsScreen from '../../src/screens/guide/schedule/SlotBookingsScreen';
+import { createPage, GUIDE_USER, renderScreen } from '../support';
+import { createCalendarStub } from './fixtures';
+
+export function renderCalendar(slots, api) {
+  return renderScreen(CalendarScreen, {
+    user: GUIDE_USER,
+    api: {
+      'GET /me/calendar': createCalendarStub(slots),
+      'GET /me/packages': createPage([{ id: 'package-1' }]),
+      ...api,
+    },
+  });
+}
+
+export function renderSlot(slot, api) {
+  return renderScreen(SlotBookingsScreen, {
+    user: GUIDE_USER,
+    params: { slotId: slot.id },
+    api: { 'GET /slots/slot-1': slot, ...api },
+  });
+}

@@ -1,5 +1,5 @@
-import { migrateDatabase } from '../src/database/migrations.js';
 import { runCommand } from '../src/cli/runCommand.js';
+import { migrateDatabase } from '../src/database/migrations.js';
 import { startServer, stopOnSignal } from '../src/server.js';
 import { createDevApp } from './app.js';
 import { createFakeClock } from './clock.js';

@@ -1,9 +1,9 @@
-import { createDatabase } from './database/pool.js';
 import { createLogger } from './adapters/logger.js';
 import { createMailer } from './adapters/mailer.js';
 import { createPasswordHasher } from './adapters/passwordHasher.js';
 import { createPhotoStorage } from './adapters/photoStorage.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
+import { createDatabase } from './database/pool.js';
 
 /**
  * Builds the dependencies that every service function receives as its first argument. The entry

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createDatabase } from '../../src/database/pool.js';
-import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { queryRow, queryRows } from '../../src/database/rows.js';
+import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { addFaultInjection } from './faults.js';
 import { createGatewayMethods } from './methods.js';
 

@@ -1,7 +1,7 @@
 import { PaymentGatewayError } from '../../src/adapters/paymentGateway.js';
-import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { queryRow, queryRows } from '../../src/database/rows.js';
 import { withTransaction } from '../../src/database/transactions.js';
+import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 
 // A real processor's keys expire after about a day, and it then repeats the refund.
 const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;

@@ -1,6 +1,6 @@
 import { addDays, getLocalDateTime } from '../../src/domain/time.js';
-import { getGuideTimeZone } from '../../src/queries/catalog/guideProfiles.js';
 import { findUserByEmail } from '../../src/queries/accounts/users.js';
+import { getGuideTimeZone } from '../../src/queries/catalog/guideProfiles.js';
 import { getCalendar } from '../../src/services/schedule/calendar.js';
 import { updateSlot } from '../../src/services/schedule/slotEdits.js';
 import { createTimeBlock } from '../../src/services/schedule/timeBlocks.js';

@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'yaml';
-import { findOwnGuideProfile } from '../../src/queries/catalog/guideProfiles.js';
 import {
   findUserByEmail,
   insertUserIfAbsent,
   updateUser,
 } from '../../src/queries/accounts/users.js';
+import { findOwnGuideProfile } from '../../src/queries/catalog/guideProfiles.js';
 import { getOwnGuideProfile, saveGuideProfile } from '../../src/services/catalog/guideProfiles.js';
 import { createPackage } from '../../src/services/catalog/packages.js';
-import { startPayoutOnboarding } from '../../src/services/payments/payouts.js';
 import { addPackagePhoto } from '../../src/services/catalog/photos.js';
+import { startPayoutOnboarding } from '../../src/services/payments/payouts.js';
 import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL, LOGIN_PASSWORD } from './logins.js';
 import { renderSeedPhoto } from './photos.js';
 

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../src/domain/time.js';
 import { queryRow } from '../../src/database/rows.js';
+import { DAY_MS } from '../../src/domain/time.js';
 import { runDueJobs } from '../jobs.js';
 import { seedBookings } from './bookings.js';
 import { seedCalendar } from './calendar.js';

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'yaml';
-import { DAY_MS, HOUR_MS } from '../../src/domain/time.js';
 import { queryRows } from '../../src/database/rows.js';
+import { DAY_MS, HOUR_MS } from '../../src/domain/time.js';
 import { findUser, findUserByEmail } from '../../src/queries/accounts/users.js';
+import { resolveGuide } from '../../src/services/catalog/publicGuides.js';
 import { setEndorsement } from '../../src/services/reviews/endorsements.js';
 import { redeemReviewInvite } from '../../src/services/reviews/inviteRedemption.js';
-import { resolveGuide } from '../../src/services/catalog/publicGuides.js';
 import { inviteByPhone } from '../../src/services/reviews/reviewInvites.js';
 import { replyToReview, reviewBooking } from '../../src/services/reviews/reviews.js';
 import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL } from './logins.js';

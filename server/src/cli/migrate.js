@@ -1,5 +1,5 @@
-import { migrateDatabase } from '../database/migrations.js';
 import { readDatabaseUrl } from '../config.js';
+import { migrateDatabase } from '../database/migrations.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async () => {

@@ -1,6 +1,6 @@
-import { createDatabase } from '../database/pool.js';
 import { createLogger } from '../adapters/logger.js';
 import { readDatabaseUrl } from '../config.js';
+import { createDatabase } from '../database/pool.js';
 import {
   dismissReport,
   listReports,

@@ -1,24 +1,24 @@
 import { addAccountRoutes } from './accounts/account.js';
 import { addAuthRoutes } from './accounts/auth.js';
 import { addBookingRoutes } from './bookings/bookings.js';
-import { addCalendarRoutes } from './schedule/calendar.js';
-import { addCalendarFeedRoutes } from './schedule/calendarFeed.js';
-import { addCheckoutRoutes } from './payments/checkouts.js';
+import { addOutsideBookingRoutes } from './bookings/outsideBookings.js';
 import { addGuideProfileRoutes } from './catalog/guideProfile.js';
 import { addGuideRoutes } from './catalog/guides.js';
-import { addHealthRoutes } from './operations/health.js';
-import { addNotificationRoutes } from './notifications/notifications.js';
-import { addOutsideBookingRoutes } from './bookings/outsideBookings.js';
 import { addPackageDetailRoutes } from './catalog/packageDetail.js';
 import { addPackageRoutes } from './catalog/packages.js';
 import { addPhotoRoutes } from './catalog/photos.js';
+import { addNotificationRoutes } from './notifications/notifications.js';
+import { addHealthRoutes } from './operations/health.js';
+import { addCheckoutRoutes } from './payments/checkouts.js';
+import { addSalesRoutes } from './payments/sales.js';
 import { addReviewInviteRoutes } from './reviews/reviewInvites.js';
 import { addReviewRoutes } from './reviews/reviews.js';
 import { addSafetyRoutes } from './safety/safety.js';
-import { addSalesRoutes } from './payments/sales.js';
-import { addSearchRoutes } from './search/search.js';
+import { addCalendarRoutes } from './schedule/calendar.js';
+import { addCalendarFeedRoutes } from './schedule/calendarFeed.js';
 import { addSlotRoutes } from './schedule/slots.js';
 import { addTimeBlockRoutes } from './schedule/timeBlocks.js';
+import { addSearchRoutes } from './search/search.js';
 
 /** Express tries routes in order, so the most requested come first. */
 export function addApiRoutes(router, context) {

@@ -1,9 +1,9 @@
 import express from 'express';
 import { createNotFoundError } from '../domain/errors.js';
 import { isUuid } from '../domain/uuids.js';
-import { getReviewInvite } from '../services/reviews/inviteRedemption.js';
 import { getPackageDetail } from '../services/catalog/packageDetail.js';
 import { getPublicGuide } from '../services/catalog/publicGuides.js';
+import { getReviewInvite } from '../services/reviews/inviteRedemption.js';
 import { buildAndroidAssociation, buildAppleAssociation } from '../views/appAssociations.js';
 import { renderGuidePage, renderPackagePage } from '../views/pages/catalogPages.js';
 import {

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
+import { createTwoStarReview, postReport, readGuideProfile } from '../safety/support.js';
 import { cancelAsGuide } from '../support/bookingActions.js';
 import {
   createCompletedBooking,
@@ -13,7 +14,6 @@ import { createBookableSlot, createClient, createGuide } from '../support/factor
 import { listNotifications } from '../support/notifications.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
-import { createTwoStarReview, postReport, readGuideProfile } from '../safety/support.js';
 
 const server = useTestServer();
 

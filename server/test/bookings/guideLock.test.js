@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { withGuideLock } from '../../src/database/transactions.js';
+import { withGuideLock } from '../../src/database/locks.js';
 import { createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 

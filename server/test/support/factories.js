@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, MINUTE_MS } from '../../src/domain/time.js';
 import { insertRow } from '../../src/database/rows.js';
+import { addMilliseconds, MINUTE_MS } from '../../src/domain/time.js';
 import { findSlot, refreshSlotConflicts } from '../../src/queries/schedule/slotAvailability.js';
 import { createSession } from '../../src/services/accounts/sessions.js';
 import { createApiClient } from './apiClient.js';

@@ -1,5 +1,5 @@
-import { enqueueJob } from '../../src/queries/operations/jobs.js';
 import { insertRow } from '../../src/database/rows.js';
+import { enqueueJob } from '../../src/queries/operations/jobs.js';
 import { createClient } from './factories.js';
 
 /** The table that the probe job writes. */

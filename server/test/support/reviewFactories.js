@@ -1,5 +1,5 @@
-import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { insertRow } from '../../src/database/rows.js';
+import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 import { createCompletedBooking } from './bookingFactories.js';
 import { createClient, createGuide, createPackage, createSlot } from './factories.js';
 

@@ -3,19 +3,6 @@ import { ApiError, createFieldError } from '../errors.js';
 // bcrypt ignores everything past this length.
 const MAX_PASSWORD_BYTES = 72;
 
-export function serializeUser(user) {
-  return {
-    id: user.id,
-    email: user.email,
-    display_name: user.display_name,
-    phone: user.phone,
-    roles: user.roles,
-    has_password: user.password_hash !== null,
-    has_guide_profile: user.has_guide_profile,
-    created_at: user.created_at,
-  };
-}
-
 export function assertGuide(user) {
   if (!user.has_guide_profile) {
     throw new ApiError(403, 'guide_profile_required', `user ${user.id} has no guide profile`);

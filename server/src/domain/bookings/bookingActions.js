@@ -1,6 +1,6 @@
 import { createConflictError } from '../errors.js';
-import { getRefundableCents } from './pricing.js';
 import { getReviewStatus } from '../reviews/reviews.js';
+import { getRefundableCents } from './pricing.js';
 
 export function isCapturing(booking) {
   return booking.checkout_state === 'capturing';

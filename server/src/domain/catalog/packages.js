@@ -1,6 +1,5 @@
-import { CURRENCY_EXPONENTS } from '../payments/currencies.js';
 import { createFieldError } from '../errors.js';
-import { getPackageUrl, getPhotoUrl } from '../urls.js';
+import { CURRENCY_EXPONENTS } from '../payments/currencies.js';
 
 /** The columns that a guide edits. Requests and responses use the same names. */
 const EDITABLE_FIELDS = [
@@ -67,27 +66,4 @@ export function getUnbookableReason(tripPackage, guide, hasAvailableSlot) {
   if (!tripPackage.active) return 'inactive';
   if (!guide.payouts_enabled) return 'payouts_disabled';
   return hasAvailableSlot ? null : 'no_available_slot';
-}
-
-export function serializePhoto(config, photo) {
-  return {
-    id: photo.id,
-    storage_key: photo.storage_key,
-    position: photo.position,
-    card_url: getPhotoUrl(config, photo.storage_key, 'card'),
-    full_url: getPhotoUrl(config, photo.storage_key, 'full'),
-  };
-}
-
-/** The `Package` schema, from a row that has PACKAGE_COLUMNS. */
-export function serializePackage(config, tripPackage) {
-  return {
-    id: tripPackage.id,
-    guide_id: tripPackage.guide_id,
-    ...pickEditableFields(tripPackage),
-    share_url: getPackageUrl(config, tripPackage.id),
-    photo_url: getPhotoUrl(config, tripPackage.photos[0]?.storage_key),
-    photos: tripPackage.photos.map((photo) => serializePhoto(config, photo)),
-    schedule_rules: tripPackage.schedule_rules,
-  };
 }

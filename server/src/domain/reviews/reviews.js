@@ -1,31 +1,5 @@
 import { createConflictError } from '../errors.js';
 
-const ANONYMOUS_AUTHOR_NAME = 'A guest';
-
-/** Shortens 'Jo Park' to 'Jo P.', since reviews are public. */
-function abbreviateName(displayName) {
-  const [firstName, ...otherNames] = displayName.split(/\s+/).filter(Boolean);
-  if (!firstName) return ANONYMOUS_AUTHOR_NAME;
-  if (otherNames.length === 0) return firstName;
-  const [initial] = otherNames.at(-1);
-  return `${firstName} ${initial.toUpperCase()}.`;
-}
-
-export function serializeReview(review) {
-  return {
-    id: review.id,
-    rating: review.rating,
-    text: review.text,
-    author_id: review.author_id,
-    author_name: abbreviateName(review.author_display_name),
-    source: review.source,
-    package_title: review.package_title,
-    reply_text: review.reply_text,
-    replied_at: review.replied_at,
-    created_at: review.created_at,
-  };
-}
-
 /** A completed booking has one review. `booking` has `lifecycle_status` and `review_id`. */
 export function getReviewStatus(booking) {
   if (booking.review_id) return 'reviewed';
@@ -59,16 +33,4 @@ export function getInviteDelivery(booking) {
   if (booking.client_email) return { channel: 'email', sentTo: booking.client_email };
   if (booking.client_phone) return { channel: 'sms', sentTo: booking.client_phone };
   return { channel: 'share', sentTo: '' };
-}
-
-export function serializeUnreviewedBooking(booking) {
-  return {
-    id: booking.id,
-    client_name: booking.client_name,
-    package_title: booking.package_title,
-    local_date: booking.local_date,
-    source: booking.source,
-    channel: getInviteDelivery(booking).channel,
-    invited_at: booking.invited_at,
-  };
 }

@@ -17,16 +17,3 @@ export function sumPartySizes(parties) {
 export function isReachable(booking) {
   return Boolean(booking.client_id ?? booking.client_email);
 }
-
-/** The `SlotRecipients` schema. */
-export function serializeRecipients(bookings) {
-  const unreachableBookings = bookings.filter((booking) => !isReachable(booking));
-  return {
-    reachable_count: bookings.length - unreachableBookings.length,
-    unreachable: unreachableBookings.map((booking) => ({
-      booking_id: booking.id,
-      client_name: booking.client_name,
-      client_phone: booking.client_phone,
-    })),
-  };
-}

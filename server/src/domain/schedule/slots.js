@@ -1,34 +1,4 @@
 import { createConflictError } from '../errors.js';
-import { getLocalDateTime } from '../time.js';
-
-/** The `SlotTime` schema, from a row that has the time columns of slot_availability. */
-export function serializeSlotTime(row) {
-  return {
-    starts_at: row.starts_at,
-    ends_at: row.ends_at,
-    local_date: row.local_date,
-    local_time: row.local_time,
-    local_end_date: row.local_end_date,
-    local_end_time: row.local_end_time,
-    time_zone: row.time_zone,
-    time_zone_abbreviation: getLocalDateTime(row.starts_at, row.time_zone).time_zone_abbreviation,
-  };
-}
-
-/** The `Slot` schema, from a row of slot_availability. */
-export function serializeSlot(slot) {
-  return {
-    id: slot.id,
-    package_id: slot.package_id,
-    ...serializeSlotTime(slot),
-    status: slot.status,
-    capacity: slot.capacity,
-    seats_left: slot.seats_left,
-    seats_held: slot.seats_held,
-    seats_available: slot.seats_available,
-    unavailable_reason: slot.unavailable_reason,
-  };
-}
 
 function getConflictReason(slot, pricingUnit) {
   if (slot.status === 'blocked' || slot.is_time_blocked) return 'blocked';

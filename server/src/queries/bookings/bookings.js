@@ -1,6 +1,6 @@
-import { generateBookingReference } from '../../serializers/bookings.js';
-import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { generateBookingReference } from '../../domain/bookings/references.js';
+import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
 export const SELECT_BOOKINGS = `

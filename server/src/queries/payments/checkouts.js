@@ -1,5 +1,5 @@
-import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 
 export function insertCheckout(connection, values) {
   return insertRow(connection, 'checkouts', values);

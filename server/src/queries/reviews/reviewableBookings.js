@@ -1,5 +1,5 @@
-import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { queryRow, queryRows } from '../../database/rows.js';
+import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 
 // A client who deleted their account, or blocked the guide, receives no invite.
 const SELECT_REVIEWABLE_BOOKINGS = `

@@ -1,7 +1,7 @@
 import { queryRows } from '../../database/rows.js';
+import { createParameters } from '../../database/statements.js';
 import { buildDistanceKm, buildGuideCard, buildNotBlockedCondition } from './searchFragments.js';
 import { buildBestRatedQuery, buildFencedSource, buildNearestQuery } from './searchScans.js';
-import { createParameters } from '../../database/statements.js';
 
 /** Returns up to `search.limit + 1` rows, with `card` as JSON text. */
 export function listDirectoryGuides(connection, search) {

@@ -1,10 +1,10 @@
 import { queryRow, queryRows } from '../../database/rows.js';
+import { createParameters, prepareStatement } from '../../database/statements.js';
 import {
   buildNextSlotQuery,
   buildNotBlockedCondition,
   buildPackageCard,
 } from './searchFragments.js';
-import { createParameters, prepareStatement } from '../../database/statements.js';
 
 async function queryCards(connection, text, values) {
   const rows = await queryRows(connection, prepareStatement(text, values));

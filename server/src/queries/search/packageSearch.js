@@ -1,5 +1,6 @@
-import { crossesAntimeridian } from '../../domain/search/search.js';
 import { queryRow } from '../../database/rows.js';
+import { createParameters, prepareStatement } from '../../database/statements.js';
+import { crossesAntimeridian } from '../../domain/search/search.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilter } from './searchCandidates.js';
 import {
   buildBlockedIds,
@@ -13,7 +14,6 @@ import {
 } from './searchFragments.js';
 import { buildRelevanceScan, buildRelevanceSort } from './searchRelevance.js';
 import { buildBestRatedQuery, buildFencedSource, buildNearestQuery } from './searchScans.js';
-import { createParameters, prepareStatement } from '../../database/statements.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;

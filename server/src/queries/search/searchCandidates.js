@@ -3,8 +3,8 @@
 // guides cluster and words correlate, so the choice is made here.
 
 import { queryRow } from '../../database/rows.js';
-import { buildAreaMatch, buildTsquery } from './searchFragments.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
+import { buildAreaMatch, buildTsquery } from './searchFragments.js';
 
 const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;

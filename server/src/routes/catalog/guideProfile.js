@@ -4,9 +4,9 @@ import {
   markLinkShared,
   saveGuideProfile,
 } from '../../services/catalog/guideProfiles.js';
-import { startPayoutOnboarding } from '../../services/payments/payouts.js';
 import { deleteProfilePhoto, setProfilePhoto } from '../../services/catalog/profilePhotos.js';
 import { listTimeZones, lookUpTimeZone } from '../../services/catalog/timeZones.js';
+import { startPayoutOnboarding } from '../../services/payments/payouts.js';
 import { getPhoneRegion } from '../headers.js';
 import { getUploadedPhoto } from '../uploads.js';
 

@@ -1,5 +1,5 @@
-import { setEndorsement } from '../../services/reviews/endorsements.js';
 import { getPublicGuide, listPublicReviews } from '../../services/catalog/publicGuides.js';
+import { setEndorsement } from '../../services/reviews/endorsements.js';
 
 export function addGuideRoutes(router, context) {
   router.get('/guides/:slug', async (req, res) => {

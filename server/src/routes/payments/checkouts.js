@@ -1,6 +1,6 @@
+import { getQuote } from '../../services/bookings/quotes.js';
 import { completeCheckout } from '../../services/payments/checkoutCompletion.js';
 import { createCheckout } from '../../services/payments/checkoutCreation.js';
-import { getQuote } from '../../services/bookings/quotes.js';
 import { getIdempotency, getPhoneRegion } from '../headers.js';
 
 export function addCheckoutRoutes(router, context) {

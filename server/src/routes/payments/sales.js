@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
-import { SALES_CSV_COLUMNS } from '../../domain/payments/sales.js';
+import { SALES_CSV_COLUMNS } from '../../serializers/payments/sales.js';
 import { exportSales, getDueBookings, getSales } from '../../services/payments/sales.js';
 
 const CSV_OPTIONS = {

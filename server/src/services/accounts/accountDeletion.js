@@ -6,8 +6,8 @@ import {
   listGuidePhotoKeys,
   lockUser,
 } from '../../queries/accounts/accountDeletion.js';
-import { enqueueJob } from '../../queries/operations/jobs.js';
 import { updateUser } from '../../queries/accounts/users.js';
+import { enqueueJob } from '../../queries/operations/jobs.js';
 import { deletePhotoFiles } from '../catalog/photoFiles.js';
 import { withVisibilityChange } from '../safety/visibility.js';
 

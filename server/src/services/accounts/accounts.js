@@ -1,10 +1,11 @@
+import { withTransaction } from '../../database/transactions.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
+import { assertPasswordLength } from '../../domain/accounts/users.js';
 import { createFieldError } from '../../domain/errors.js';
 import { MINUTE_MS } from '../../domain/time.js';
-import { assertPasswordLength, serializeUser } from '../../domain/accounts/users.js';
 import { deleteUserSessions } from '../../queries/accounts/sessions.js';
-import { withTransaction } from '../../database/transactions.js';
 import { updateUser } from '../../queries/accounts/users.js';
+import { serializeUser } from '../../serializers/accounts/users.js';
 import { verifyPasswordAttempt } from './passwords.js';
 
 const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;

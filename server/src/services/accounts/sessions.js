@@ -1,13 +1,13 @@
 import { ApiError } from '../../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
-import { serializeUser } from '../../domain/accounts/users.js';
 import {
   deleteSession,
   findSessionUser,
   insertSession,
   markSessionUsed,
 } from '../../queries/accounts/sessions.js';
+import { serializeUser } from '../../serializers/accounts/users.js';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 

@@ -1,8 +1,8 @@
 import { normalizeEmail } from '../../domain/accounts/contacts.js';
+import { assertPasswordLength } from '../../domain/accounts/users.js';
 import { ApiError } from '../../domain/errors.js';
 import { addMilliseconds, MINUTE_MS } from '../../domain/time.js';
 import { generateSignInCode, hashToken } from '../../domain/tokens.js';
-import { assertPasswordLength } from '../../domain/accounts/users.js';
 import {
   countCodeAttempt,
   deleteSignInCode,
@@ -10,8 +10,8 @@ import {
 } from '../../queries/accounts/signInCodes.js';
 import { findUserByEmail, insertUserIfAbsent } from '../../queries/accounts/users.js';
 import { renderSignInCodeEmail } from '../../views/emails/signInCode.js';
-import { verifyPasswordAttempt } from './passwords.js';
 import { sendSecretEmail } from '../notifications/secretEmails.js';
+import { verifyPasswordAttempt } from './passwords.js';
 import { createSession } from './sessions.js';
 
 const CODE_LIFETIME_MIN = 10;

@@ -1,18 +1,18 @@
+import { withGuideLock } from '../../database/locks.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
-import { ApiError, createConflictError, createNotFoundError } from '../../domain/errors.js';
 import { getClientCancellationRefund, getRefundableCents } from '../../domain/bookings/pricing.js';
+import { ApiError, createConflictError, createNotFoundError } from '../../domain/errors.js';
 import { findBooking, updateBooking } from '../../queries/bookings/bookings.js';
 import { findRefund } from '../../queries/payments/refunds.js';
 import { findSlot } from '../../queries/schedule/slotAvailability.js';
-import { withGuideLock } from '../../database/transactions.js';
-import { cancelConfirmedBooking, endPendingBooking } from './steps/bookingEndings.js';
-import { moveBooking } from './steps/bookingMoves.js';
-import { getAuthorizedBooking, getBooking } from './bookings.js';
-import { startCapture } from '../payments/steps/checkoutTransitions.js';
 import { runIdempotently } from '../idempotency.js';
-import { recordCharge, startRefund } from '../payments/steps/ledger.js';
 import { queueNotification } from '../notifications/notifications.js';
 import { settleBookings } from '../payments/settlement.js';
+import { startCapture } from '../payments/steps/checkoutTransitions.js';
+import { recordCharge, startRefund } from '../payments/steps/ledger.js';
+import { getAuthorizedBooking, getBooking } from './bookings.js';
+import { cancelConfirmedBooking, endPendingBooking } from './steps/bookingEndings.js';
+import { moveBooking } from './steps/bookingMoves.js';
 
 /**
  * Each action takes a request: `{ user, bookingId, input, idempotency }`. This runs its change

@@ -1,5 +1,5 @@
+import { withGuideLock } from '../../database/locks.js';
 import { getBookingRole } from '../../domain/bookings/bookingActions.js';
-import { serializeBooking } from '../../serializers/bookings.js';
 import { createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { listBookingSection } from '../../queries/bookings/bookingLists.js';
@@ -9,7 +9,7 @@ import {
   listGuideIdsWithEndedBookings,
   markEndedBookingsCompleted,
 } from '../../queries/bookings/bookings.js';
-import { withGuideLock } from '../../database/transactions.js';
+import { serializeBooking } from '../../serializers/bookings/bookings.js';
 import { queueNotification } from '../notifications/notifications.js';
 
 /** Returns the row and the user's role in it. `requiredRole` hides it from the other party too. */

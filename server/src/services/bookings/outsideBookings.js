@@ -1,5 +1,6 @@
+import { withGuideLock } from '../../database/locks.js';
+import { assertGuide } from '../../domain/accounts/users.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
-import { createConflictError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import {
   assertAmountCoversPayments,
   assertCurrencyMayChange,
@@ -9,19 +10,18 @@ import {
   normalizeClientFields,
   resolveAmount,
 } from '../../domain/bookings/outsideBookings.js';
+import { createConflictError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { assertGuideMayUseSlot } from '../../domain/schedule/slots.js';
-import { assertGuide } from '../../domain/accounts/users.js';
 import { insertBooking, updateBooking } from '../../queries/bookings/bookings.js';
-import { findSlotAtLocalTime, insertOneOffSlot } from '../../queries/schedule/oneOffSlots.js';
 import { hasReviewInvite } from '../../queries/reviews/reviewInvites.js';
+import { findSlotAtLocalTime, insertOneOffSlot } from '../../queries/schedule/oneOffSlots.js';
 import { findSlot, recountSlotSeats } from '../../queries/schedule/slotAvailability.js';
-import { withGuideLock } from '../../database/transactions.js';
-import { moveBooking } from './steps/bookingMoves.js';
-import { getAuthorizedBooking, getBooking } from './bookings.js';
-import { runIdempotently } from '../idempotency.js';
-import { recordCharge } from '../payments/steps/ledger.js';
-import { queueNotification } from '../notifications/notifications.js';
 import { getOwnPackage } from '../catalog/packages.js';
+import { runIdempotently } from '../idempotency.js';
+import { queueNotification } from '../notifications/notifications.js';
+import { recordCharge } from '../payments/steps/ledger.js';
+import { getAuthorizedBooking, getBooking } from './bookings.js';
+import { moveBooking } from './steps/bookingMoves.js';
 
 const LOCAL_START_FIELDS = ['package_id', 'local_date', 'local_time'];
 

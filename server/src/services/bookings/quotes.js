@@ -1,9 +1,9 @@
-import { serializeFreeCancellation } from '../../serializers/bookings.js';
-import { createNotFoundError } from '../../domain/errors.js';
 import { calculateTotal, MAX_TOTAL_CENTS } from '../../domain/bookings/pricing.js';
-import { serializeSlot } from '../../domain/schedule/slots.js';
+import { createNotFoundError } from '../../domain/errors.js';
 import { getPhotoUrl } from '../../domain/urls.js';
 import { findSlotOffer } from '../../queries/payments/checkouts.js';
+import { serializeFreeCancellation } from '../../serializers/bookings/bookings.js';
+import { serializeSlot } from '../../serializers/schedule/slots.js';
 
 export async function getSlotOffer(connection, slotId, now) {
   const offer = await findSlotOffer(connection, slotId, now);

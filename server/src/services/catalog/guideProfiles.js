@@ -1,10 +1,11 @@
+import { withGuideLock } from '../../database/locks.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
-import { serializeOwnGuideProfile } from '../../serializers/guideProfiles.js';
+import { assertGuide } from '../../domain/accounts/users.js';
 import { normalizeLink } from '../../domain/catalog/links.js';
 import { createSlugError, findSlugViolation, normalizeSlug } from '../../domain/catalog/slugs.js';
 import { chooseTimeZone } from '../../domain/catalog/timeZones.js';
 import { getProfileUrl } from '../../domain/urls.js';
-import { assertGuide } from '../../domain/accounts/users.js';
+import { updateUser } from '../../queries/accounts/users.js';
 import {
   findOwnGuideProfile,
   findSlugOwnerId,
@@ -13,8 +14,7 @@ import {
   updateGuideProfile,
   upsertGuideProfile,
 } from '../../queries/catalog/guideProfiles.js';
-import { withGuideLock } from '../../database/transactions.js';
-import { updateUser } from '../../queries/accounts/users.js';
+import { serializeOwnGuideProfile } from '../../serializers/catalog/guideProfiles.js';
 import { refreshPayoutStatus } from '../payments/payouts.js';
 import { applyTimeZoneToSlots } from '../schedule/steps/slotGeneration.js';
 import { assertTimeZone } from './timeZones.js';

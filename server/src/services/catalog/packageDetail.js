@@ -1,11 +1,12 @@
-import { getDistanceKm } from '../../domain/search/distance.js';
+import { getUnbookableReason } from '../../domain/catalog/packages.js';
 import { createNotFoundError } from '../../domain/errors.js';
-import { serializeGuideCard } from '../../serializers/guideProfiles.js';
-import { getUnbookableReason, serializePackage } from '../../domain/catalog/packages.js';
-import { serializeSlot } from '../../domain/schedule/slots.js';
+import { getDistanceKm } from '../../domain/search/distance.js';
 import { addDays, assertDateRange, getLocalDateTime } from '../../domain/time.js';
 import { findVisiblePackage } from '../../queries/catalog/packages.js';
 import { listPackageSlots } from '../../queries/schedule/slotAvailability.js';
+import { serializeGuideCard } from '../../serializers/catalog/guideProfiles.js';
+import { serializePackage } from '../../serializers/catalog/packages.js';
+import { serializeSlot } from '../../serializers/schedule/slots.js';
 import { listNewestReviews } from '../reviews/reviewLists.js';
 
 const DETAIL_WINDOW_DAYS = 28;

@@ -1,15 +1,15 @@
-import { CURRENCY_EXPONENTS } from '../../domain/payments/currencies.js';
-import { createNotFoundError } from '../../domain/errors.js';
+import { withGuideLock } from '../../database/locks.js';
+import { assertGuide } from '../../domain/accounts/users.js';
 import {
   createCopyTitle,
   getUnbookableReason,
   normalizePackageInput,
   normalizeScheduleRules,
   pickEditableFields,
-  serializePackage,
 } from '../../domain/catalog/packages.js';
+import { createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
-import { assertGuide } from '../../domain/accounts/users.js';
+import { CURRENCY_EXPONENTS } from '../../domain/payments/currencies.js';
 import { findOwnGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import {
   findOwnPackage,
@@ -19,7 +19,7 @@ import {
   updatePackageRow,
 } from '../../queries/catalog/packages.js';
 import { copyPhotos } from '../../queries/catalog/photos.js';
-import { withGuideLock } from '../../database/transactions.js';
+import { serializePackage } from '../../serializers/catalog/packages.js';
 import { runIdempotently } from '../idempotency.js';
 import { applyPackageEditToSlots, regenerateSlots } from '../schedule/steps/slotGeneration.js';
 

@@ -1,12 +1,12 @@
+import { withGuideLock } from '../../database/locks.js';
 import { createFieldError, createNotFoundError } from '../../domain/errors.js';
-import { serializePhoto } from '../../domain/catalog/packages.js';
 import {
   deletePhotoRow,
   insertPhoto,
   isStorageKeyInUse,
   updatePhotoPositions,
 } from '../../queries/catalog/photos.js';
-import { withGuideLock } from '../../database/transactions.js';
+import { serializePhoto } from '../../serializers/catalog/packages.js';
 import { getOwnPackage } from './packages.js';
 import { deletePhotoFiles, storePhoto } from './photoFiles.js';
 

@@ -1,6 +1,6 @@
+import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
 import { updateGuideProfile } from '../../queries/catalog/guideProfiles.js';
-import { withGuideLock } from '../../database/transactions.js';
 import { getOwnGuideProfile } from './guideProfiles.js';
 import { deletePhotoFiles, storePhoto } from './photoFiles.js';
 

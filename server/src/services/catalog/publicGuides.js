@@ -1,11 +1,11 @@
-import { createNotFoundError } from '../../domain/errors.js';
-import { serializeEndorser, serializePublicGuide } from '../../serializers/publicGuides.js';
 import { normalizeSlug } from '../../domain/catalog/slugs.js';
+import { createNotFoundError } from '../../domain/errors.js';
+import { findPublicGuide } from '../../queries/catalog/publicGuides.js';
 import { listEndorsers } from '../../queries/reviews/endorsements.js';
 import { countReviewsByRating } from '../../queries/reviews/guideRatings.js';
-import { findPublicGuide } from '../../queries/catalog/publicGuides.js';
-import { listGuidePackageCards } from '../search/packageCards.js';
+import { serializeEndorser, serializePublicGuide } from '../../serializers/catalog/publicGuides.js';
 import { getReviewPage, listNewestReviews } from '../reviews/reviewLists.js';
+import { listGuidePackageCards } from '../search/packageCards.js';
 
 const MAX_ENDORSER_COUNT = 10;
 const BLOCKED_CONTENT = { bio: '', rating_breakdown: [], packages: [], reviews: [], endorsers: [] };

@@ -1,8 +1,8 @@
-import { enqueueJobs } from '../../queries/operations/jobs.js';
 import {
   findNotificationForDelivery,
   insertNotification,
 } from '../../queries/notifications/notifications.js';
+import { enqueueJobs } from '../../queries/operations/jobs.js';
 import { renderNotificationEmail } from '../../views/emails/notification.js';
 import { hasNotificationText, renderNotificationText } from '../../views/notificationText.js';
 

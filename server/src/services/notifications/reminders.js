@@ -1,8 +1,8 @@
+import { withTransaction } from '../../database/transactions.js';
 import {
   claimDueExpiryWarnings,
   claimDueReminders,
 } from '../../queries/notifications/reminders.js';
-import { withTransaction } from '../../database/transactions.js';
 import { queueNotification } from './notifications.js';
 
 const REMINDER_LEAD_TIME_HOURS = 24;

@@ -1,9 +1,9 @@
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
+import { deleteUnusedSessions } from '../../queries/accounts/sessions.js';
+import { deleteExpiredSignInCodes } from '../../queries/accounts/signInCodes.js';
 import { deleteIdempotencyKeysBefore } from '../../queries/operations/idempotencyKeys.js';
 import { unlockWorkerJobs } from '../../queries/operations/jobs.js';
 import { deleteExpiredRateLimits } from '../../queries/operations/rateLimits.js';
-import { deleteUnusedSessions } from '../../queries/accounts/sessions.js';
-import { deleteExpiredSignInCodes } from '../../queries/accounts/signInCodes.js';
 import { SESSION_IDLE_TIMEOUT_MS } from '../accounts/sessions.js';
 
 const IDEMPOTENCY_KEY_LIFETIME_MS = 30 * DAY_MS;

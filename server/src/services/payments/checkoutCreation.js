@@ -1,20 +1,20 @@
 import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
-import { CHECKOUT_TIMEOUT_MS } from '../../domain/payments/checkouts.js';
+import { withTransaction } from '../../database/transactions.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
-import { ApiError, createConflictError, createFieldError } from '../../domain/errors.js';
 import { calculateTotal, MAX_TOTAL_CENTS } from '../../domain/bookings/pricing.js';
+import { ApiError, createConflictError, createFieldError } from '../../domain/errors.js';
+import { CHECKOUT_TIMEOUT_MS } from '../../domain/payments/checkouts.js';
 import { addMilliseconds } from '../../domain/time.js';
 import { getPaymentReturnUrl } from '../../domain/urls.js';
+import { updateGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import {
   attachPaymentIfOpen,
   findCheckout,
   insertCheckout,
 } from '../../queries/payments/checkouts.js';
-import { updateGuideProfile } from '../../queries/catalog/guideProfiles.js';
-import { withTransaction } from '../../database/transactions.js';
-import { createRefusalError, findRefusalReason } from './checkoutEligibility.js';
-import { runIdempotently } from '../idempotency.js';
 import { getSlotOffer } from '../bookings/quotes.js';
+import { runIdempotently } from '../idempotency.js';
+import { createRefusalError, findRefusalReason } from './checkoutEligibility.js';
 import { waitForGateway } from './settlement.js';
 
 function calculatePartyTotal(offer, partySize) {

@@ -1,11 +1,11 @@
 import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
+import { withGuideLock } from '../../database/locks.js';
 import {
   getCheckoutStep,
   getPaymentReference,
   isCheckoutFinished,
 } from '../../domain/payments/checkouts.js';
 import { findCheckout, updateCheckout } from '../../queries/payments/checkouts.js';
-import { withGuideLock } from '../../database/transactions.js';
 import { CHECKOUT_TRANSITIONS } from './steps/checkoutTransitions.js';
 
 // A booking takes three steps. The rest allow a few retries before the job takes over.

@@ -1,7 +1,7 @@
 import { PaymentGatewayError } from '../../adapters/paymentGateway.js';
+import { assertGuide } from '../../domain/accounts/users.js';
 import { ApiError, createConflictError } from '../../domain/errors.js';
 import { getPayoutReturnUrl } from '../../domain/urls.js';
-import { assertGuide } from '../../domain/accounts/users.js';
 import {
   findOwnGuideProfile,
   setPayoutAccountIfAbsent,

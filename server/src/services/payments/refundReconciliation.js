@@ -1,11 +1,11 @@
 import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
+import { withGuideLock } from '../../database/locks.js';
 import { getPaymentReference } from '../../domain/payments/checkouts.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { adjustBookingTotals } from '../../queries/payments/payments.js';
 import { findRefund, updateRefund } from '../../queries/payments/refunds.js';
-import { withGuideLock } from '../../database/transactions.js';
-import { recordRefund } from './steps/ledger.js';
 import { queueNotification } from '../notifications/notifications.js';
+import { recordRefund } from './steps/ledger.js';
 
 /** Idempotency keys expire at the processor, so a refund is sent only if a lookup finds none. */
 async function findOrSendRefund({ paymentGateway }, refund) {

@@ -1,13 +1,6 @@
-import { createPage, decodeCursor } from '../../domain/pagination.js';
-import {
-  resolveSalesRange,
-  serializeDueBooking,
-  serializeSalesCsvRow,
-  serializeSalesDay,
-  serializeSalesPayment,
-  serializeSalesTotals,
-} from '../../domain/payments/sales.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { resolveSalesRange } from '../../domain/payments/sales.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
 import {
   listDailySales,
@@ -15,6 +8,13 @@ import {
   listDueTotals,
   listSalesPayments,
 } from '../../queries/payments/sales.js';
+import {
+  serializeDueBooking,
+  serializeSalesCsvRow,
+  serializeSalesDay,
+  serializeSalesPayment,
+  serializeSalesTotals,
+} from '../../serializers/payments/sales.js';
 
 const DUE_PREVIEW_SIZE = 3;
 const EXPORT_BATCH_SIZE = 500;

@@ -1,11 +1,11 @@
-import { createConflictError } from '../../domain/errors.js';
+import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { createConflictError } from '../../domain/errors.js';
 import {
   deleteEndorsement,
   insertEndorsementIfAbsent,
   recountEndorsements,
 } from '../../queries/reviews/endorsements.js';
-import { withGuideLock } from '../../database/transactions.js';
 import { resolveGuide } from '../catalog/publicGuides.js';
 
 /** Makes the endorsement exist or not, and returns the endorsee's new count. */

@@ -1,9 +1,9 @@
+import { withGuideLock } from '../../database/locks.js';
 import { ApiError, createConflictError } from '../../domain/errors.js';
 import { getInviteStatus } from '../../domain/reviews/reviews.js';
 import { hashToken } from '../../domain/tokens.js';
 import { findReviewableBooking } from '../../queries/reviews/reviewableBookings.js';
 import { findInvite, markInviteUsed } from '../../queries/reviews/reviewInvites.js';
-import { withGuideLock } from '../../database/transactions.js';
 import { describeReviewSubject, recordReview } from './reviews.js';
 
 async function loadInvite(connection, token) {

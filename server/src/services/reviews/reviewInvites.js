@@ -1,22 +1,19 @@
+import { withGuideLock } from '../../database/locks.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
+import { assertGuide } from '../../domain/accounts/users.js';
 import { createConflictError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
-import {
-  assertReviewable,
-  getInviteDelivery,
-  serializeUnreviewedBooking,
-} from '../../domain/reviews/reviews.js';
+import { assertReviewable, getInviteDelivery } from '../../domain/reviews/reviews.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
 import { getReviewInviteUrl } from '../../domain/urls.js';
-import { assertGuide } from '../../domain/accounts/users.js';
 import {
   findReviewableBooking,
   findUnreviewedBookingByPhone,
   listUnreviewedBookings,
 } from '../../queries/reviews/reviewableBookings.js';
 import { replaceInvite } from '../../queries/reviews/reviewInvites.js';
-import { withGuideLock } from '../../database/transactions.js';
+import { serializeUnreviewedBooking } from '../../serializers/reviews/reviews.js';
 import { renderReviewInviteEmail } from '../../views/emails/reviewInvite.js';
 import { insertOutsideBooking } from '../bookings/outsideBookings.js';
 import { sendSecretEmail } from '../notifications/secretEmails.js';

@@ -1,7 +1,7 @@
 import { createPage, decodeCursor } from '../../domain/pagination.js';
-import { serializeReview } from '../../domain/reviews/reviews.js';
 import { countReviewsByRating } from '../../queries/reviews/guideRatings.js';
 import { listGuideReviews } from '../../queries/reviews/reviews.js';
+import { serializeReview } from '../../serializers/reviews/reviews.js';
 
 const NEWEST_REVIEW_COUNT = 3;
 

@@ -1,11 +1,9 @@
-import { createConflictError, createNotFoundError } from '../../domain/errors.js';
-import {
-  assertReviewable,
-  getReviewStatus,
-  serializeReview,
-} from '../../domain/reviews/reviews.js';
-import { getPhotoUrl } from '../../domain/urls.js';
+import { withGuideLock } from '../../database/locks.js';
+import { withTransaction } from '../../database/transactions.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { createConflictError, createNotFoundError } from '../../domain/errors.js';
+import { assertReviewable, getReviewStatus } from '../../domain/reviews/reviews.js';
+import { getPhotoUrl } from '../../domain/urls.js';
 import { findOwnGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import { recomputeGuideRating } from '../../queries/reviews/guideRatings.js';
 import {
@@ -13,7 +11,7 @@ import {
   findReviewSubject,
 } from '../../queries/reviews/reviewableBookings.js';
 import { findReview, insertReview, setReplyIfAbsent } from '../../queries/reviews/reviews.js';
-import { withGuideLock, withTransaction } from '../../database/transactions.js';
+import { serializeReview } from '../../serializers/reviews/reviews.js';
 import { queueNotification } from '../notifications/notifications.js';
 import { getReviewPage } from './reviewLists.js';
 

@@ -1,4 +1,6 @@
 import { createNotFoundError } from '../../domain/errors.js';
+import { deleteUserSessions } from '../../queries/accounts/sessions.js';
+import { updateUser } from '../../queries/accounts/users.js';
 import {
   findModeratedContent,
   findUserByIdOrEmail,
@@ -10,8 +12,6 @@ import {
   findReportTarget,
   listOpenReports,
 } from '../../queries/safety/reports.js';
-import { deleteUserSessions } from '../../queries/accounts/sessions.js';
-import { updateUser } from '../../queries/accounts/users.js';
 import { withVisibilityChange } from './visibility.js';
 
 /** Each open report, oldest first, with the reported `content` as text. */

@@ -1,7 +1,7 @@
+import { withTransaction } from '../../database/transactions.js';
 import { createConflictError, createNotFoundError } from '../../domain/errors.js';
 import { enqueueJob } from '../../queries/operations/jobs.js';
 import { findReport, findReportTarget, upsertOpenReport } from '../../queries/safety/reports.js';
-import { withTransaction } from '../../database/transactions.js';
 import { renderReportEmail } from '../../views/emails/report.js';
 
 const REPORT_LIMIT = { name: 'reports', limit: 20, windowSeconds: 86_400 };

@@ -1,11 +1,11 @@
 import { createConflictError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { findUser } from '../../queries/accounts/users.js';
 import {
   deleteUserBlock,
   insertUserBlock,
   listUserBlocks,
 } from '../../queries/safety/userBlocks.js';
-import { findUser } from '../../queries/accounts/users.js';
 
 function serializeBlockedUser(block) {
   return {

@@ -1,6 +1,6 @@
+import { withTransaction } from '../../database/transactions.js';
 import { recountEndorsements } from '../../queries/reviews/endorsements.js';
 import { recomputeGuideRating } from '../../queries/reviews/guideRatings.js';
-import { withTransaction } from '../../database/transactions.js';
 import { lockRelatedGuides, refreshGuideVisibility } from '../../queries/safety/visibility.js';
 
 /**

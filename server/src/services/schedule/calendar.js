@@ -1,10 +1,10 @@
-import { serializeDays, serializeTimeBlock } from '../../serializers/calendar.js';
-import { serializeGuideSlot } from '../../domain/schedule/guideSlots.js';
-import { assertDateRange, getLocalDateTime } from '../../domain/time.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { assertDateRange, getLocalDateTime } from '../../domain/time.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
 import { listOccupiedDates } from '../../queries/schedule/guideSlots.js';
 import { listTimeBlocks } from '../../queries/schedule/timeBlocks.js';
+import { serializeDays, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
+import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 import { listOwnSlots } from './guideSlots.js';
 
 export async function getCalendar({ config, database, clock }, user, { from, to }) {

@@ -1,8 +1,8 @@
+import { assertGuide } from '../../domain/accounts/users.js';
 import { createConflictError, createNotFoundError } from '../../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
 import { getCalendarFeedUrl } from '../../domain/urls.js';
-import { assertGuide } from '../../domain/accounts/users.js';
 import {
   deleteCalendarFeed,
   findCalendarFeed,

@@ -1,5 +1,4 @@
 import { createNotFoundError } from '../../domain/errors.js';
-import { serializeGuideSlot } from '../../domain/schedule/guideSlots.js';
 import { isListedBooking } from '../../domain/schedule/slotBookings.js';
 import { listSlotBookings } from '../../queries/bookings/bookings.js';
 import {
@@ -7,6 +6,7 @@ import {
   listCapturingCheckouts,
   listGuideSlots,
 } from '../../queries/schedule/guideSlots.js';
+import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
 async function addSlotParties(connection, slots) {

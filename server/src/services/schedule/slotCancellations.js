@@ -1,20 +1,18 @@
 // A cancellation commits every decline and refund in one transaction, and only then calls the
 // gateway. Whatever that leaves unfinished, the recurring settlement jobs complete.
 
-import { isCapturing } from '../../domain/bookings/bookingActions.js';
-import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
-import {
-  isCancellableWithDay,
-  serializeCancellation,
-} from '../../domain/schedule/slotCancellations.js';
+import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { isCapturing } from '../../domain/bookings/bookingActions.js';
+import { getRefundableCents } from '../../domain/bookings/pricing.js';
+import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
+import { isCancellableWithDay } from '../../domain/schedule/slotCancellations.js';
 import { updateSlotRow } from '../../queries/schedule/guideSlots.js';
-import { withGuideLock } from '../../database/transactions.js';
+import { serializeCancellation } from '../../serializers/schedule/cancellations.js';
 import { cancelConfirmedBooking, endPendingBooking } from '../bookings/steps/bookingEndings.js';
-import { getOwnSlot, listOwnSlots } from './guideSlots.js';
-import { startRefund } from '../payments/steps/ledger.js';
 import { settleBookings } from '../payments/settlement.js';
+import { startRefund } from '../payments/steps/ledger.js';
+import { getOwnSlot, listOwnSlots } from './guideSlots.js';
 
 const END_REASON = 'slot_cancelled';
 

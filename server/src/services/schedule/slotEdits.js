@@ -1,3 +1,4 @@
+import { withGuideLock } from '../../database/locks.js';
 import { createConflictError, createFieldError } from '../../domain/errors.js';
 import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
 import { getLocalDateTime } from '../../domain/time.js';
@@ -11,10 +12,9 @@ import {
 } from '../../queries/schedule/guideSlots.js';
 import { insertOneOffSlot } from '../../queries/schedule/oneOffSlots.js';
 import { refreshSlotConflicts } from '../../queries/schedule/slotAvailability.js';
-import { withGuideLock } from '../../database/transactions.js';
-import { getGuideSlot, getOwnSlot } from './guideSlots.js';
-import { queueNotification } from '../notifications/notifications.js';
 import { getOwnPackage } from '../catalog/packages.js';
+import { queueNotification } from '../notifications/notifications.js';
+import { getGuideSlot, getOwnSlot } from './guideSlots.js';
 
 /** Checks a slot that was just inserted or moved. An error rolls that change back. */
 async function assertValidStart(connection, slot, now) {

@@ -1,12 +1,9 @@
-import {
-  isCurrentBooking,
-  isReachable,
-  serializeRecipients,
-} from '../../domain/schedule/slotBookings.js';
 import { withTransaction } from '../../database/transactions.js';
-import { getOwnSlot } from './guideSlots.js';
+import { isCurrentBooking, isReachable } from '../../domain/schedule/slotBookings.js';
+import { serializeRecipients } from '../../serializers/schedule/recipients.js';
 import { runIdempotently } from '../idempotency.js';
 import { queueNotification } from '../notifications/notifications.js';
+import { getOwnSlot } from './guideSlots.js';
 
 const MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: 86_400 };
 

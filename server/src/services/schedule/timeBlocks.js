@@ -1,7 +1,6 @@
-import { serializeBooking } from '../../serializers/bookings.js';
-import { serializeTimeBlock } from '../../serializers/calendar.js';
-import { createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { refreshSlotConflicts } from '../../queries/schedule/slotAvailability.js';
 import {
   convertLocalPeriod,
@@ -9,7 +8,8 @@ import {
   insertTimeBlock,
   listTimeBlockBookings,
 } from '../../queries/schedule/timeBlocks.js';
-import { withGuideLock } from '../../database/transactions.js';
+import { serializeBooking } from '../../serializers/bookings/bookings.js';
+import { serializeTimeBlock } from '../../serializers/schedule/calendar.js';
 
 async function resolvePeriod(connection, input, timeZone) {
   const localPeriod = {

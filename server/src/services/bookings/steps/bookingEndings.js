@@ -4,8 +4,8 @@
 import { updateBooking } from '../../../queries/bookings/bookings.js';
 import { updateCheckout } from '../../../queries/payments/checkouts.js';
 import { recountSlotSeats } from '../../../queries/schedule/slotAvailability.js';
-import { startRefund } from '../../payments/steps/ledger.js';
 import { notifyParties } from '../../notifications/notifications.js';
+import { startRefund } from '../../payments/steps/ledger.js';
 
 /** How a pending booking ends without being confirmed, by `end_reason`. */
 const REQUEST_ENDINGS = {

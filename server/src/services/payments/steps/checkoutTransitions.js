@@ -2,6 +2,7 @@
 
 import { CAPTURE_TIMEOUT_MS, getRequestDeadline } from '../../../domain/payments/checkouts.js';
 import { addMilliseconds } from '../../../domain/time.js';
+import { findUser } from '../../../queries/accounts/users.js';
 import {
   findBookingByCheckout,
   insertBooking,
@@ -9,11 +10,10 @@ import {
 } from '../../../queries/bookings/bookings.js';
 import { updateCheckout } from '../../../queries/payments/checkouts.js';
 import { findSlot, recountSlotSeats } from '../../../queries/schedule/slotAvailability.js';
-import { findUser } from '../../../queries/accounts/users.js';
 import { cancelConfirmedBooking, endPendingBooking } from '../../bookings/steps/bookingEndings.js';
+import { notifyParties } from '../../notifications/notifications.js';
 import { findRefusalReason } from '../checkoutEligibility.js';
 import { recordCharge } from './ledger.js';
-import { notifyParties } from '../../notifications/notifications.js';
 
 const BOTH_PARTIES = ['client', 'guide'];
 

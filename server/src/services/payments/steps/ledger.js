@@ -1,8 +1,8 @@
 // The steps that write money records. Each runs in the caller's transaction, under the guide's
 // lock.
 
-import { createConflictError } from '../../../domain/errors.js';
 import { getRefundableCents } from '../../../domain/bookings/pricing.js';
+import { createConflictError } from '../../../domain/errors.js';
 import { adjustBookingTotals, insertPayment } from '../../../queries/payments/payments.js';
 import { insertRefund } from '../../../queries/payments/refunds.js';
 

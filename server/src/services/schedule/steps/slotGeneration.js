@@ -1,3 +1,4 @@
+import { withTransaction } from '../../../database/transactions.js';
 import { listPackageIds } from '../../../queries/catalog/packages.js';
 import {
   recountSlotSeats,
@@ -17,7 +18,6 @@ import {
   updateSlotDurations,
   updateSlotTimeZones,
 } from '../../../queries/schedule/slotUpdates.js';
-import { withTransaction } from '../../../database/transactions.js';
 
 // A batch holds its guides' locks, so its size bounds how long a booking can wait for one.
 const EXTENSION_BATCH_SIZE = 50;

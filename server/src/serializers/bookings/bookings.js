@@ -1,22 +1,12 @@
-import { randomInt } from 'node:crypto';
-import { isBooked, isCapturing, listAllowedActions } from '../domain/bookings/bookingActions.js';
+import { isBooked, isCapturing, listAllowedActions } from '../../domain/bookings/bookingActions.js';
 import {
   getClientCancellationRefund,
   getFreeCancellationDeadline,
   getRefundableCents,
-} from '../domain/bookings/pricing.js';
-import { serializeSlotTime } from '../domain/schedule/slots.js';
-import { getLocalDateTime } from '../domain/time.js';
-import { getPackageUrl, getPhotoUrl } from '../domain/urls.js';
-
-// Leaves out the characters that are misread over the phone: 0, O, 1, I and L.
-const REFERENCE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-/** A label for people to quote, such as TH-7K2M9Q. It is not a key. */
-export function generateBookingReference() {
-  const pickCharacter = () => REFERENCE_ALPHABET[randomInt(REFERENCE_ALPHABET.length)];
-  return `TH-${Array.from({ length: 6 }, pickCharacter).join('')}`;
-}
+} from '../../domain/bookings/pricing.js';
+import { getLocalDateTime } from '../../domain/time.js';
+import { getPackageUrl, getPhotoUrl } from '../../domain/urls.js';
+import { serializeSlotTime } from '../schedule/slots.js';
 
 /** The `FreeCancellationDeadline` schema, or null once the free cancellation period is over. */
 export function serializeFreeCancellation(booking, now) {

@@ -1,9 +1,9 @@
-import { isBooked } from '../domain/bookings/bookingActions.js';
-import { sumByCurrency } from '../domain/payments/currencyTotals.js';
-import { sumPartySizes } from '../domain/schedule/slotBookings.js';
-import { isCancellableWithDay } from '../domain/schedule/slotCancellations.js';
-import { serializeSlotTime } from '../domain/schedule/slots.js';
-import { addDays, getLocalDateTime } from '../domain/time.js';
+import { isBooked } from '../../domain/bookings/bookingActions.js';
+import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
+import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
+import { isCancellableWithDay } from '../../domain/schedule/slotCancellations.js';
+import { addDays, getLocalDateTime } from '../../domain/time.js';
+import { serializeSlotTime } from './slots.js';
 
 /** The `TimeBlock` schema, in the guide's current time zone. */
 export function serializeTimeBlock(timeBlock, timeZone) {

@@ -1,5 +1,5 @@
-import { getLocalDateTime } from '../domain/time.js';
-import { getPhotoUrl, getProfileUrl } from '../domain/urls.js';
+import { getLocalDateTime } from '../../domain/time.js';
+import { getPhotoUrl, getProfileUrl } from '../../domain/urls.js';
 
 /** The `GuideCard` schema: the public fields of a guide_profiles row with `display_name`. */
 export function serializeGuideCard(config, guide) {

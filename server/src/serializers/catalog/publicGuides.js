@@ -1,5 +1,5 @@
+import { getPhotoUrl } from '../../domain/urls.js';
 import { serializeGuideCard } from './guideProfiles.js';
-import { getPhotoUrl } from '../domain/urls.js';
 
 export function serializeEndorser(config, guide) {
   return {

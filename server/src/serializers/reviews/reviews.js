@@ -1,0 +1,39 @@
+import { getInviteDelivery } from '../../domain/reviews/reviews.js';
+
+const ANONYMOUS_AUTHOR_NAME = 'A guest';
+
+/** Shortens 'Jo Park' to 'Jo P.', since reviews are public. */
+function abbreviateName(displayName) {
+  const [firstName, ...otherNames] = displayName.split(/\s+/).filter(Boolean);
+  if (!firstName) return ANONYMOUS_AUTHOR_NAME;
+  if (otherNames.length === 0) return firstName;
+  const [initial] = otherNames.at(-1);
+  return `${firstName} ${initial.toUpperCase()}.`;
+}
+
+export function serializeReview(review) {
+  return {
+    id: review.id,
+    rating: review.rating,
+    text: review.text,
+    author_id: review.author_id,
+    author_name: abbreviateName(review.author_display_name),
+    source: review.source,
+    package_title: review.package_title,
+    reply_text: review.reply_text,
+    replied_at: review.replied_at,
+    created_at: review.created_at,
+  };
+}
+
+export function serializeUnreviewedBooking(booking) {
+  return {
+    id: booking.id,
+    client_name: booking.client_name,
+    package_title: booking.package_title,
+    local_date: booking.local_date,
+    source: booking.source,
+    channel: getInviteDelivery(booking).channel,
+    invited_at: booking.invited_at,
+  };
+}

@@ -1,0 +1,27 @@
+import { isBooked } from '../../domain/bookings/bookingActions.js';
+import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
+import { listSlotActions } from '../../domain/schedule/guideSlots.js';
+import { isCurrentBooking, sumPartySizes } from '../../domain/schedule/slotBookings.js';
+import { serializeBooking } from '../bookings/bookings.js';
+import { serializeCancellation } from './cancellations.js';
+import { serializeRecipients } from './recipients.js';
+import { serializeSlot } from './slots.js';
+
+/** The `GuideSlot` schema, from a slot with its `bookings` and `capturingCheckouts`. */
+export function serializeGuideSlot(config, slot, now) {
+  const bookedParties = slot.bookings.filter(isBooked);
+  return {
+    ...serializeSlot(slot),
+    package_title: slot.package_title,
+    block_reason: slot.block_reason,
+    is_on_sale: slot.is_on_sale,
+    is_private: slot.is_private,
+    guest_count: sumPartySizes(bookedParties),
+    checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
+    due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
+    bookings: slot.bookings.map((booking) => serializeBooking(config, booking, 'guide', now)),
+    recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
+    cancellation: serializeCancellation([slot]),
+    allowed_actions: listSlotActions(slot, now),
+  };
+}

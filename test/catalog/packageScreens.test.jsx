@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getEditedPackageKey } from '../../src/hooks/queries/catalog/packages';
 import PackageEditorScreen from '../../src/screens/guide/catalog/PackageEditorScreen';
 import PackagesScreen from '../../src/screens/guide/catalog/PackagesScreen';
 import {
@@ -12,6 +11,7 @@ import {
   renderScreen,
 } from '../support';
 import { PACKAGE, PROFILE } from './fixtures';
+import { queryKeys } from '../../src/hooks/queries/queryKeys';
 
 const API = {
   'GET /me/guide-profile': PROFILE,
@@ -92,7 +92,7 @@ describe('Package Editor', () => {
     const CHANGED_PACKAGE = { ...PACKAGE, title: 'Dawn paddle', unbookable_reason: 'hidden' };
 
     async function refetchPackage(queryClient) {
-      queryClient.setQueryData(getEditedPackageKey(PACKAGE.id), CHANGED_PACKAGE);
+      queryClient.setQueryData(queryKeys.catalog.editedPackage(PACKAGE.id), CHANGED_PACKAGE);
       await screen.findByText(/^Trailhand has hidden this package/);
     }
 

@@ -3,8 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { usePushPromptStore } from '../../stores/pushPromptStore';
 import { useServices } from './services';
 import { useMode } from '../queries/accounts/session';
-
-const STATUS_QUERY_KEY = ['pushPermission'];
+import { queryKeys } from '../queries/queryKeys';
 
 /**
  * Returns the permission's status, or undefined until it is known. It is read again whenever the
@@ -13,7 +12,7 @@ const STATUS_QUERY_KEY = ['pushPermission'];
 export function usePushPermissionStatus() {
   const { push } = useServices();
   return useQuery({
-    queryKey: STATUS_QUERY_KEY,
+    queryKey: queryKeys.device.pushPermission,
     queryFn: () => push.getPermissionStatus(),
     refetchOnWindowFocus: true,
   }).data;
@@ -29,7 +28,7 @@ export function usePushPrompt() {
   const permissionRequest = useMutation({
     mutationFn: () => push.requestPermission(),
     onSuccess(newStatus) {
-      queryClient.setQueryData(STATUS_QUERY_KEY, newStatus);
+      queryClient.setQueryData(queryKeys.device.pushPermission, newStatus);
       if (newStatus !== 'granted') dismissPrompt();
     },
   });

@@ -2,9 +2,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useServices } from './services';
+import { queryKeys } from '../queries/queryKeys';
 
-const PERMISSION_KEY = ['device', 'locationPermission'];
-const POSITION_KEY = ['device', 'position'];
 const POSITION_STALE_MS = 5 * 60_000;
 const FIRST_POSITION_TIMEOUT_MS = 3000;
 
@@ -23,12 +22,12 @@ export function useDevicePosition() {
   const queryClient = useQueryClient();
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const permission = useQuery({
-    queryKey: PERMISSION_KEY,
+    queryKey: queryKeys.device.locationPermission,
     queryFn: () => location.getPermissionStatus(),
   });
   const isGranted = permission.data === 'granted';
   const position = useQuery({
-    queryKey: POSITION_KEY,
+    queryKey: queryKeys.device.position,
     queryFn: async () => {
       const { lat, lng } = await location.getPosition();
       return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
@@ -50,7 +49,10 @@ export function useDevicePosition() {
     } else if (permission.data === 'blocked') {
       await links.openSettings();
     } else {
-      queryClient.setQueryData(PERMISSION_KEY, await location.requestPermission());
+      queryClient.setQueryData(
+        queryKeys.device.locationPermission,
+        await location.requestPermission(),
+      );
     }
   }
 

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { deletePackagePhoto, reorderPackagePhotos } from '../../lib/api/packages';
 import { showTitledErrorToast } from '../../lib/errorToast';
-import { getEditedPackageKey, useInvalidatePackageData } from '../queries/catalog/packages';
+import { useInvalidatePackageData } from '../queries/catalog/packages';
 import { usePackageUploads, usePhotoUploader } from '../queries/catalog/photoUploads';
 import { usePickPhotos } from '../device/usePickPhotos';
+import { queryKeys } from '../queries/queryKeys';
 
 const MAX_PHOTO_COUNT = 10;
 
@@ -32,7 +33,7 @@ function useStoredPhotos(uploader, tripPackage) {
   const photos = (tripPackage?.photos ?? []).map((photo) => ({ ...photo, uri: photo.card_url }));
 
   async function applyChange(nextPhotos, sendRequest) {
-    const queryKey = getEditedPackageKey(tripPackage.id);
+    const queryKey = queryKeys.catalog.editedPackage(tripPackage.id);
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, { ...tripPackage, photos: nextPhotos });
     try {

@@ -11,16 +11,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { isOutcomeUnknown } from '../../lib/api/errors';
 import { listPageItems } from '../../lib/cache/pages';
-
-const BOOKING_RESOURCES = [
-  'bookings',
-  'calendar',
-  'slots',
-  'sales',
-  'packages',
-  'search',
-  'notifications',
-];
+import { affectedResources } from './queryKeys';
 
 function useRefetchOnFocus(queryKey) {
   const navigation = useNavigation();
@@ -103,5 +94,5 @@ export function useInvalidateResources(resources) {
 
 /** `useInvalidateResources` for everything that a booking or schedule change affects. */
 export function useInvalidateBookingData() {
-  return useInvalidateResources(BOOKING_RESOURCES);
+  return useInvalidateResources(affectedResources.booking);
 }

@@ -4,6 +4,7 @@ import { getCurrentUser, setPassword, updateCurrentUser } from '../../../lib/api
 import { useSessionStore } from '../../../stores/sessionStore';
 import { useInvalidateResources } from '../queries';
 import { useIsSignedIn } from './session';
+import { queryKeys } from '../queryKeys';
 
 function storeUser(user) {
   useSessionStore.getState().updateUser(user);
@@ -14,7 +15,7 @@ function storeUser(user) {
 export function useCurrentUserRefresh() {
   const isSignedIn = useIsSignedIn();
   useQuery({
-    queryKey: ['me'],
+    queryKey: queryKeys.accounts.currentUser,
     queryFn: () => getCurrentUser().then(storeUser),
     enabled: isSignedIn,
   });

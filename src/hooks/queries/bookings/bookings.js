@@ -21,11 +21,10 @@ import {
   useScreenQuery,
 } from '../queries';
 import { useServices } from '../../device/services';
+import { queryKeys } from '../queryKeys';
 
 const CAPTURE_POLL_INTERVAL_MS = 3000;
 const PENDING_POLL_INTERVAL_MS = 15_000;
-
-export const getBookingKey = (bookingId) => ['bookings', 'detail', bookingId];
 
 /** Returns how often to refetch `bookings` while one of them awaits an outcome, or false. */
 export function getPollInterval(bookings) {
@@ -42,7 +41,7 @@ export function useBooking(bookingId) {
 
   // `initialData` applies only to the first visit; a list may have a newer copy on a later one.
   useEffect(() => {
-    const queryKey = getBookingKey(bookingId);
+    const queryKey = queryKeys.bookings.detail(bookingId);
     const listed = findListedBooking(queryClient, bookingId);
     if (listed && listed.updatedAt > queryClient.getQueryState(queryKey)?.dataUpdatedAt) {
       queryClient.setQueryData(queryKey, listed.item, { updatedAt: listed.updatedAt });
@@ -50,7 +49,7 @@ export function useBooking(bookingId) {
   }, [queryClient, bookingId]);
 
   return useScreenQuery({
-    queryKey: getBookingKey(bookingId),
+    queryKey: queryKeys.bookings.detail(bookingId),
     queryFn: () => getBooking(bookingId),
     enabled: Boolean(bookingId),
     initialData: () => findListedBooking(queryClient, bookingId)?.item,
@@ -61,7 +60,7 @@ export function useBooking(bookingId) {
 }
 
 const CLIENT_BOOKINGS_OPTIONS = {
-  queryKey: ['bookings', 'client'],
+  queryKey: queryKeys.bookings.clientList,
   meta: { isPersisted: true },
 };
 
@@ -88,7 +87,7 @@ export function usePrefetchClientBookings() {
 export function useBookingSearch(searchText) {
   const q = searchText.trim() || undefined;
   return usePagedQuery({
-    queryKey: ['bookings', 'guide', { q }],
+    queryKey: queryKeys.bookings.guideSearch(q),
     fetchPage: (cursor) => listBookings({ role: 'guide', q, cursor }),
     placeholderData: keepPreviousData,
   });
@@ -112,7 +111,8 @@ function useBookingMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useIdempotentMutation({
     mutationFn,
-    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
+    onSuccess: (booking) =>
+      queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking),
     onSettled: useInvalidateBookingData(),
   });
 }

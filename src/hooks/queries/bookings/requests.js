@@ -9,8 +9,8 @@ import { replacePageItem } from '../../../lib/cache/pages';
 import { getPollInterval, useApproveBooking, useDeclineBooking } from './bookings';
 import { usePagedQuery } from '../queries';
 import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
+import { queryKeys } from '../queryKeys';
 
-const REQUESTS_KEY = ['bookings', 'requests'];
 const IDLE_POLL_INTERVAL_MS = 60_000;
 
 /**
@@ -25,7 +25,7 @@ export function useRequestActions() {
   const declineBooking = useDeclineBooking();
 
   function updateRequestList(booking) {
-    queryClient.setQueryData(REQUESTS_KEY, (data) => replacePageItem(data, booking));
+    queryClient.setQueryData(queryKeys.bookings.requests, (data) => replacePageItem(data, booking));
   }
 
   async function onApprove({ id: bookingId }) {
@@ -52,7 +52,7 @@ export function useRequestActions() {
 export function usePendingRequests() {
   const isFocused = useIsFocused();
   const query = usePagedQuery({
-    queryKey: REQUESTS_KEY,
+    queryKey: queryKeys.bookings.requests,
     fetchPage: (cursor) => listBookings({ role: 'guide', status: 'pending', cursor }),
     refetchInterval: ({ state }) =>
       isFocused && (getPollInterval(state.data?.pages[0].items ?? []) || IDLE_POLL_INTERVAL_MS),

@@ -14,16 +14,15 @@ import {
 import { useSessionStore } from '../../../stores/sessionStore';
 import { useInvalidateResources, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
+import { affectedResources, queryKeys } from '../queryKeys';
 
-const PROFILE_KEY = ['guideProfile', 'own'];
-const PROFILE_RESOURCES = ['me', 'guideProfile', 'guides', 'packages', 'slots', 'calendar'];
 const SLUG_DEBOUNCE_MS = 400;
 
 /** The signed-in guide's profile. The query is disabled for a user who has none. */
 export function useOwnGuideProfile() {
   const user = useCurrentUser();
   return useScreenQuery({
-    queryKey: PROFILE_KEY,
+    queryKey: queryKeys.catalog.ownProfile,
     queryFn: getOwnGuideProfile,
     enabled: Boolean(user?.has_guide_profile),
     meta: { isPersisted: true },
@@ -31,7 +30,7 @@ export function useOwnGuideProfile() {
 }
 
 export function useInvalidateProfileData() {
-  return useInvalidateResources(PROFILE_RESOURCES);
+  return useInvalidateResources(affectedResources.profile);
 }
 
 export function useSaveGuideProfile() {
@@ -40,7 +39,7 @@ export function useSaveGuideProfile() {
 
   function storeProfile(profile) {
     const { user, updateUser } = useSessionStore.getState();
-    queryClient.setQueryData(PROFILE_KEY, profile);
+    queryClient.setQueryData(queryKeys.catalog.ownProfile, profile);
     // The next screen needs has_guide_profile before the refetch of ['me'] ends.
     updateUser({ ...user, has_guide_profile: true });
     invalidateProfileData();
@@ -68,7 +67,7 @@ export function useMarkLinkShared() {
 export function useSlugCheck(slug) {
   const [debouncedSlug] = useDebounce(slug, SLUG_DEBOUNCE_MS);
   const { data, isLoading } = useQuery({
-    queryKey: ['slugs', debouncedSlug],
+    queryKey: queryKeys.catalog.slugAvailability(debouncedSlug),
     queryFn: () => checkSlug(debouncedSlug),
     enabled: debouncedSlug !== '',
     gcTime: 0,
@@ -80,7 +79,7 @@ export function useSlugCheck(slug) {
 /** Returns the time zone that the profile would get with `pin`, once it is known. */
 export function usePinTimeZone(pin) {
   const { data } = useQuery({
-    queryKey: ['guideProfile', 'timeZone', pin],
+    queryKey: queryKeys.catalog.pinTimeZone(pin),
     queryFn: () => lookUpTimeZone(pin),
     enabled: pin !== null,
   });
@@ -89,7 +88,7 @@ export function usePinTimeZone(pin) {
 
 export function useTimeZones({ enabled }) {
   return useQuery({
-    queryKey: ['timeZones'],
+    queryKey: queryKeys.catalog.timeZones,
     queryFn: listTimeZones,
     enabled,
     staleTime: Infinity,

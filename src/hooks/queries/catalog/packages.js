@@ -10,22 +10,17 @@ import {
 } from '../../../lib/api/packages';
 import { useIdempotentMutation, useInvalidateResources, usePagedQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
-
-const PACKAGE_RESOURCES = ['packages', 'slots', 'calendar', 'search', 'guides', 'guideProfile'];
-
-export function getEditedPackageKey(packageId) {
-  return ['packages', 'editor', packageId];
-}
+import { affectedResources, queryKeys } from '../queryKeys';
 
 export function useInvalidatePackageData() {
-  return useInvalidateResources(PACKAGE_RESOURCES);
+  return useInvalidateResources(affectedResources.package);
 }
 
 /** The signed-in guide's packages. The query is disabled for a user without a guide profile. */
 export function useOwnPackages() {
   const user = useCurrentUser();
   return usePagedQuery({
-    queryKey: ['packages', 'own'],
+    queryKey: queryKeys.catalog.ownPackages,
     fetchPage: listOwnPackages,
     enabled: Boolean(user?.has_guide_profile),
     meta: { isPersisted: true },
@@ -35,13 +30,17 @@ export function useOwnPackages() {
 /** The package in the editor, or null for a new one. */
 export function useEditedPackage(packageId) {
   return useQuery({
-    queryKey: getEditedPackageKey(packageId),
+    queryKey: queryKeys.catalog.editedPackage(packageId),
     queryFn: () => (packageId ? getPackage(packageId) : null),
   });
 }
 
 export function useCurrencies() {
-  return useQuery({ queryKey: ['currencies'], queryFn: listCurrencies, staleTime: Infinity });
+  return useQuery({
+    queryKey: queryKeys.catalog.currencies,
+    queryFn: listCurrencies,
+    staleTime: Infinity,
+  });
 }
 
 /** Creates a package when `packageId` is undefined, and updates it otherwise. */

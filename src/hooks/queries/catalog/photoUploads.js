@@ -6,7 +6,8 @@ import { getErrorMessage, getFieldErrorMessage } from '../../../lib/api/errors';
 import { uploadPackagePhoto } from '../../../lib/api/packages';
 import { showToast } from '../../../lib/toast';
 import { usePhotoUploadStore } from '../../../stores/photoUploadStore';
-import { getEditedPackageKey, useInvalidatePackageData } from './packages';
+import { useInvalidatePackageData } from './packages';
+import { queryKeys } from '../queryKeys';
 
 const STARTED_UPLOAD = { status: 'uploading', progress: 0, errorMessage: undefined };
 
@@ -29,7 +30,7 @@ export function usePhotoUploader() {
   const { addUploads, updateUpload, removeUpload } = usePhotoUploadStore.getState();
 
   function appendStoredPhoto(packageId, photo) {
-    queryClient.setQueryData(getEditedPackageKey(packageId), (tripPackage) => {
+    queryClient.setQueryData(queryKeys.catalog.editedPackage(packageId), (tripPackage) => {
       if (!tripPackage) return undefined;
       const otherPhotos = tripPackage.photos.filter(({ id }) => id !== photo.id);
       return { ...tripPackage, photos: [...otherPhotos, photo] };

@@ -6,12 +6,13 @@ import { useOwnGuideProfile } from './guideProfile';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { useServices } from '../../device/services';
 import { useCurrentUser } from '../accounts/session';
+import { queryKeys } from '../queryKeys';
 
 /** Waits while `slug` is undefined. The key holds the viewer, on whom the response depends. */
 export function usePublicGuide(slug) {
   const viewerId = useCurrentUser()?.id;
   return useScreenQuery({
-    queryKey: ['guides', 'profile', slug, viewerId],
+    queryKey: queryKeys.catalog.publicGuide(slug, viewerId),
     queryFn: () => getPublicGuide(slug),
     enabled: Boolean(slug),
   });
@@ -22,7 +23,7 @@ export function useGuideDirectory(searchText) {
   const { data: profile, isLoading: isProfileLoading } = useOwnGuideProfile();
   const params = { q: searchText || undefined, lat: profile?.lat, lng: profile?.lng };
   return usePagedQuery({
-    queryKey: ['guides', 'directory', params],
+    queryKey: queryKeys.search.guideDirectory(params),
     fetchPage: (cursor) => listGuides({ ...params, cursor }),
     enabled: !isProfileLoading,
     placeholderData: keepPreviousData,
@@ -39,7 +40,7 @@ export function useSetEndorsement() {
     onSuccess() {
       haptics.selectionChanged();
       invalidatePackages();
-      return queryClient.invalidateQueries({ queryKey: ['guides'] });
+      return queryClient.invalidateQueries({ queryKey: queryKeys.catalog.guides });
     },
     onError: showErrorToast,
   });

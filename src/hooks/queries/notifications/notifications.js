@@ -10,8 +10,7 @@ import {
 import { mapPageItems } from '../../../lib/cache/pages';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { useIsSignedIn } from '../accounts/session';
-
-const LIST_QUERY_KEY = ['notifications', 'list'];
+import { queryKeys } from '../queryKeys';
 
 // Without the push permission, polling is the only way to learn of a notification.
 const POLL_INTERVAL_MS = 60_000;
@@ -19,7 +18,7 @@ const POLL_INTERVAL_MS = 60_000;
 export function useNotifications() {
   const isFocused = useIsFocused();
   return usePagedQuery({
-    queryKey: LIST_QUERY_KEY,
+    queryKey: queryKeys.notifications.list,
     fetchPage: listNotifications,
     refetchInterval: isFocused && POLL_INTERVAL_MS,
   });
@@ -29,7 +28,7 @@ export function useNotifications() {
 export function useInboxCounts() {
   const isSignedIn = useIsSignedIn();
   return useScreenQuery({
-    queryKey: ['notifications', 'counts'],
+    queryKey: queryKeys.notifications.inboxCounts,
     queryFn: getInboxCounts,
     enabled: isSignedIn,
     refetchInterval: POLL_INTERVAL_MS,
@@ -43,7 +42,7 @@ function useReadMutation(mutationFn, isAffected) {
   return useMutation({
     mutationFn,
     onMutate(variables) {
-      queryClient.setQueryData(LIST_QUERY_KEY, (data) =>
+      queryClient.setQueryData(queryKeys.notifications.list, (data) =>
         mapPageItems(data, (item) =>
           isAffected(item, variables) ? { ...item, is_read: true } : item,
         ),

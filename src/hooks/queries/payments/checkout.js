@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { completeCheckout, createCheckout, getQuote } from '../../../lib/api/checkouts';
 import { ApiError, isOutcomeUnknown } from '../../../lib/api/errors';
 import { showTitledErrorToast } from '../../../lib/errorToast';
-import { getBookingKey, usePrefetchClientBookings } from '../bookings/bookings';
+import { usePrefetchClientBookings } from '../bookings/bookings';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
 import { useServices } from '../../device/services';
+import { queryKeys } from '../queryKeys';
 
 const RETRY_DELAY_STEP_MS = 1000;
 const MAX_RETRY_DELAY_MS = 5000;
@@ -17,7 +18,10 @@ const UNRESOLVED_STATUSES = [202, 429];
 const RESUMABLE_ERROR_CODES = ['card_declined', 'payment_incomplete', 'unauthenticated'];
 
 export function useQuote(slotId) {
-  return useScreenQuery({ queryKey: ['slots', 'quote', slotId], queryFn: () => getQuote(slotId) });
+  return useScreenQuery({
+    queryKey: queryKeys.bookings.quote(slotId),
+    queryFn: () => getQuote(slotId),
+  });
 }
 
 async function getCheckoutBooking(checkoutId) {
@@ -46,7 +50,7 @@ function useCompleteCheckout() {
       if (!navigation.isFocused()) showTitledErrorToast(t('confirming.failed'), error);
     },
     onSuccess(booking) {
-      queryClient.setQueryData(getBookingKey(booking.id), booking);
+      queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking);
       invalidateBookingData();
       prefetchClientBookings();
     },

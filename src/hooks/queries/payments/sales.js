@@ -3,18 +3,19 @@ import { useMutation } from '@tanstack/react-query';
 import { getSales, getSalesCsv, listDueBookings } from '../../../lib/api/sales';
 import { usePagedQuery } from '../queries';
 import { useServices } from '../../device/services';
+import { queryKeys } from '../queryKeys';
 
 /** A null `range` means the last 30 days in the guide's time zone. */
 export function useSales(range) {
   return usePagedQuery({
-    queryKey: ['sales', 'payments', range],
+    queryKey: queryKeys.payments.sales(range),
     fetchPage: (cursor) => getSales({ ...range, cursor }),
   });
 }
 
 export function useDueBookings() {
   return usePagedQuery({
-    queryKey: ['sales', 'due'],
+    queryKey: queryKeys.payments.dueBookings,
     fetchPage: (cursor) => listDueBookings({ cursor }),
   });
 }

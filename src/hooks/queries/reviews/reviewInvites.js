@@ -12,9 +12,7 @@ import { showToast } from '../../../lib/toast';
 import { i18n } from '../../../locales/i18n';
 import { useInvalidateResources, usePagedQuery } from '../queries';
 import { useServices } from '../../device/services';
-
-// An invite by phone number can create an outside booking.
-const INVITE_RESOURCES = ['reviews', 'bookings', 'calendar', 'sales'];
+import { affectedResources, queryKeys } from '../queryKeys';
 
 export function getInviteErrorMessage(error) {
   return error.code === 'rate_limited'
@@ -36,7 +34,7 @@ function createSmsUrl(phone, body) {
 function useInviteMutation(options) {
   const { t } = useTranslation('reviews');
   const { haptics, links, share } = useServices();
-  const invalidateInviteData = useInvalidateResources(INVITE_RESOURCES);
+  const invalidateInviteData = useInvalidateResources(affectedResources.reviewInvite);
 
   function deliverInvite({ channel, url, sent_to: sentTo, ...invite }) {
     const message = t('invite.message', { title: invite.package_title });
@@ -71,7 +69,7 @@ export function useInviteByPhone() {
 
 export function useUnreviewedBookings() {
   return usePagedQuery({
-    queryKey: ['reviews', 'unreviewedBookings'],
+    queryKey: queryKeys.reviews.unreviewedBookings,
     fetchPage: (cursor) => listUnreviewedBookings({ cursor }),
   });
 }

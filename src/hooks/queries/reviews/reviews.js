@@ -11,14 +11,12 @@ import {
 import { replacePageItem } from '../../../lib/cache/pages';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { useCurrentUser, useRequireSignIn } from '../accounts/session';
-
-const OWN_REVIEWS_KEY = ['reviews', 'own'];
-const REVIEW_RESOURCES = ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'];
+import { affectedResources, queryKeys } from '../queryKeys';
 
 /** A null `rating` means every rating. The last list stays visible while another rating loads. */
 export function useGuideReviews(slug, rating) {
   return usePagedQuery({
-    queryKey: ['reviews', 'guide', slug, rating],
+    queryKey: queryKeys.reviews.guideList(slug, rating),
     fetchPage: (cursor) => listGuideReviews(slug, { rating, cursor }),
     placeholderData: keepPreviousData,
   });
@@ -26,7 +24,7 @@ export function useGuideReviews(slug, rating) {
 
 export function useOwnReviews(rating) {
   return usePagedQuery({
-    queryKey: [...OWN_REVIEWS_KEY, rating],
+    queryKey: queryKeys.reviews.ownList(rating),
     fetchPage: (cursor) => listOwnReviews({ rating, cursor }),
     placeholderData: keepPreviousData,
   });
@@ -36,7 +34,7 @@ export function useOwnReviews(rating) {
 export function useReviewEligibility(subject) {
   const viewerId = useCurrentUser()?.id;
   return useScreenQuery({
-    queryKey: ['reviews', 'eligibility', subject, viewerId],
+    queryKey: queryKeys.reviews.eligibility(subject, viewerId),
     queryFn: () => getReviewEligibility(subject),
   });
 }
@@ -44,7 +42,7 @@ export function useReviewEligibility(subject) {
 export function useCreateReview(subject) {
   return useMutation({
     mutationFn: (values) => createReview(subject, values),
-    onSuccess: useInvalidateResources(REVIEW_RESOURCES),
+    onSuccess: useInvalidateResources(affectedResources.review),
   });
 }
 
@@ -54,7 +52,7 @@ export function useReplyToReview() {
   return useMutation({
     mutationFn: replyToReview,
     onSuccess: (review) =>
-      queryClient.setQueriesData({ queryKey: OWN_REVIEWS_KEY }, (data) =>
+      queryClient.setQueriesData({ queryKey: queryKeys.reviews.ownLists }, (data) =>
         replacePageItem(data, review),
       ),
     onError: useInvalidateResources(['reviews']),

@@ -9,29 +9,31 @@ import {
   unblockUser,
 } from '../../../lib/api/safety';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
-
-const RESOURCES_FILTERED_BY_BLOCKS = ['blockedUsers', 'search', 'packages', 'guides', 'reviews'];
+import { affectedResources, queryKeys } from '../queryKeys';
 
 export function useCreateReport() {
   return useMutation({ mutationFn: createReport });
 }
 
 export function useBlockedUsers() {
-  return usePagedQuery({ queryKey: ['blockedUsers'], fetchPage: listBlockedUsers });
+  return usePagedQuery({ queryKey: queryKeys.safety.blockedUsers, fetchPage: listBlockedUsers });
 }
 
 export function useBlockUser() {
-  const invalidateContent = useInvalidateResources(RESOURCES_FILTERED_BY_BLOCKS);
+  const invalidateContent = useInvalidateResources(affectedResources.userBlock);
   return useMutation({ mutationFn: blockUser, onSuccess: invalidateContent });
 }
 
 export function useUnblockUser() {
-  const invalidateContent = useInvalidateResources(RESOURCES_FILTERED_BY_BLOCKS);
+  const invalidateContent = useInvalidateResources(affectedResources.userBlock);
   return useMutation({ mutationFn: unblockUser, onSuccess: invalidateContent });
 }
 
 export function useDeletionBlockers() {
-  return useScreenQuery({ queryKey: ['deletionBlockers'], queryFn: getDeletionBlockers });
+  return useScreenQuery({
+    queryKey: queryKeys.accounts.deletionBlockers,
+    queryFn: getDeletionBlockers,
+  });
 }
 
 export function useDeleteAccount() {

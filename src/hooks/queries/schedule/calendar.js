@@ -17,6 +17,7 @@ import {
 } from '../../../lib/format/dates';
 import { useInvalidateBookingData, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
+import { queryKeys } from '../queryKeys';
 
 export const SETTLEMENT_POLL_INTERVAL_MS = 5000;
 const LONGEST_MONTH_DAYS = 31;
@@ -25,7 +26,7 @@ const LONGEST_MONTH_DAYS = 31;
 export function useCalendarWeek(localDate) {
   const range = getWeekRange(localDate);
   return useScreenQuery({
-    queryKey: ['calendar', 'week', range.from],
+    queryKey: queryKeys.schedule.week(range.from),
     queryFn: () => getCalendar(range),
     enabled: Boolean(useCurrentUser()?.has_guide_profile),
     meta: { isPersisted: true },
@@ -49,17 +50,15 @@ export function useGuideToday() {
 export function useBookedDates(localDate, { enabled }) {
   const from = getMonthStart(localDate);
   return useQuery({
-    queryKey: ['calendar', 'bookedDates', from],
+    queryKey: queryKeys.schedule.bookedDates(from),
     queryFn: () => listBookedDates({ from, to: addDaysToDate(from, LONGEST_MONTH_DAYS - 1) }),
     enabled,
   });
 }
 
-const getDayCancellationKey = (localDate) => ['calendar', 'cancellation', localDate];
-
 export function useDayCancellation(localDate, { enabled }) {
   return useQuery({
-    queryKey: getDayCancellationKey(localDate),
+    queryKey: queryKeys.schedule.dayCancellation(localDate),
     queryFn: () => getDayCancellation(localDate),
     enabled,
     refetchInterval: ({ state }) =>
@@ -72,7 +71,7 @@ export function useCancelDay(localDate) {
   return useMutation({
     mutationFn: (input) => cancelDay(localDate, input),
     onSuccess: (cancellation) =>
-      queryClient.setQueryData(getDayCancellationKey(localDate), cancellation),
+      queryClient.setQueryData(queryKeys.schedule.dayCancellation(localDate), cancellation),
     onSettled: useInvalidateBookingData(),
   });
 }

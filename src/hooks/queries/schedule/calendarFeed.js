@@ -6,11 +6,10 @@ import {
   revokeCalendarFeed,
 } from '../../../lib/api/calendarFeed';
 import { useScreenQuery } from '../queries';
-
-const QUERY_KEY = ['calendarFeed'];
+import { queryKeys } from '../queryKeys';
 
 export function useCalendarFeed() {
-  return useScreenQuery({ queryKey: QUERY_KEY, queryFn: getCalendarFeed });
+  return useScreenQuery({ queryKey: queryKeys.schedule.calendarFeed, queryFn: getCalendarFeed });
 }
 
 /** The mutation's `data.url` is the only copy of the URL. */
@@ -18,7 +17,8 @@ export function useCreateCalendarFeed() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: createCalendarFeed,
-    onSuccess: ({ url, ...feed }) => queryClient.setQueryData(QUERY_KEY, feed),
+    onSuccess: ({ url, ...feed }) =>
+      queryClient.setQueryData(queryKeys.schedule.calendarFeed, feed),
   });
 }
 
@@ -26,6 +26,6 @@ export function useRevokeCalendarFeed() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: revokeCalendarFeed,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.schedule.calendarFeed }),
   });
 }

@@ -13,8 +13,7 @@ import { showErrorToast } from '../../../lib/errorToast';
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
 import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
-
-const getSlotKey = (slotId) => ['slots', 'guide', slotId];
+import { queryKeys } from '../queryKeys';
 
 function findCalendarSlot(queryClient, slotId) {
   return findCachedItem(queryClient, slotId, {
@@ -27,7 +26,7 @@ function findCalendarSlot(queryClient, slotId) {
 export function useGuideSlot(slotId) {
   const queryClient = useQueryClient();
   return useScreenQuery({
-    queryKey: getSlotKey(slotId),
+    queryKey: queryKeys.schedule.guideSlot(slotId),
     queryFn: () => getSlot(slotId),
     initialData: () => findCalendarSlot(queryClient, slotId)?.item,
     initialDataUpdatedAt: () => findCalendarSlot(queryClient, slotId)?.updatedAt,
@@ -46,7 +45,7 @@ export function useUpdateSlot(slotId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (changes) => updateSlot(slotId, changes),
-    onSuccess: (slot) => queryClient.setQueryData(getSlotKey(slotId), slot),
+    onSuccess: (slot) => queryClient.setQueryData(queryKeys.schedule.guideSlot(slotId), slot),
     onSettled: useInvalidateBookingData(),
   });
 }
@@ -63,7 +62,7 @@ export function useCancelSlot(slotId) {
     mutationFn: (input) => cancelSlot(slotId, input),
     onSuccess: (cancellation) =>
       queryClient.setQueryData(
-        getSlotKey(slotId),
+        queryKeys.schedule.guideSlot(slotId),
         (slot) => slot && { ...slot, status: 'cancelled', cancellation },
       ),
     onSettled: useInvalidateBookingData(),
@@ -74,7 +73,7 @@ export function useCancelSlot(slotId) {
 export function useSetSlotAttendance(slotId) {
   const queryClient = useQueryClient();
   const invalidateBookingData = useInvalidateBookingData();
-  const queryKey = getSlotKey(slotId);
+  const queryKey = queryKeys.schedule.guideSlot(slotId);
   const mutationKey = ['attendance', slotId];
 
   function storeAttendance(bookingId, attendance) {

@@ -9,6 +9,7 @@ import { BOOKING_HORIZON_DAYS } from '../../../lib/search/packageCards';
 import { listPageItems } from '../../../lib/cache/pages';
 import { usePagedQuery, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
+import { queryKeys } from '../queryKeys';
 
 const MAX_REFETCHED_PAGE_COUNT = 3;
 const MAP_AREA_PAGE_SIZE = 40;
@@ -31,7 +32,7 @@ export function usePackageSearch({ text, category, date, partySize, area, positi
     limit: area && MAP_AREA_PAGE_SIZE,
   };
   return usePagedQuery({
-    queryKey: ['search', params, userId],
+    queryKey: queryKeys.search.results(params, userId),
     fetchPage: (cursor) => searchPackages({ ...params, cursor }),
     placeholderData: keepPreviousData,
     staleTime: getSearchStaleTime,
@@ -42,7 +43,7 @@ export function usePackageSearch({ text, category, date, partySize, area, positi
 export function usePackageDetail(packageId, date) {
   const userId = useCurrentUser()?.id;
   return useScreenQuery({
-    queryKey: ['packages', 'detail', packageId, date, userId],
+    queryKey: queryKeys.catalog.packageDetail(packageId, date, userId),
     queryFn: () => getPackage(packageId, { date }),
     // Signing in changes the key while the screen stays open.
     placeholderData: (previous) => (previous?.id === packageId ? previous : undefined),
@@ -54,7 +55,7 @@ export function useLaterSlots(detail) {
   const from = detail && addDaysToDate(detail.slots_through, 1);
   const to = detail && addDaysToDate(detail.today, BOOKING_HORIZON_DAYS);
   return useScreenQuery({
-    queryKey: ['slots', 'package', detail?.id, from, to],
+    queryKey: queryKeys.schedule.packageSlots(detail?.id, from, to),
     queryFn: () => listPackageSlots(detail.id, { from, to }),
     enabled: Boolean(detail?.next_slot) && from <= to,
   });
@@ -62,7 +63,7 @@ export function useLaterSlots(detail) {
 
 export function useAlternatives(packageId, { enabled }) {
   return useScreenQuery({
-    queryKey: ['search', 'alternatives', packageId],
+    queryKey: queryKeys.search.alternatives(packageId),
     queryFn: () => listAlternatives(packageId),
     enabled,
   });

@@ -1,0 +1,76 @@
+/**
+ * The key of every query. A key's first element is its resource, the unit of invalidation. The
+ * offline copy stores keys, so changing a persisted one discards its saved data.
+ */
+export const queryKeys = {
+  accounts: {
+    currentUser: ['me'],
+    deletionBlockers: ['deletionBlockers'],
+  },
+  safety: {
+    blockedUsers: ['blockedUsers'],
+  },
+  catalog: {
+    guides: ['guides'],
+    ownProfile: ['guideProfile', 'own'],
+    slugAvailability: (slug) => ['slugs', slug],
+    pinTimeZone: (pin) => ['guideProfile', 'timeZone', pin],
+    timeZones: ['timeZones'],
+    ownPackages: ['packages', 'own'],
+    currencies: ['currencies'],
+    editedPackage: (packageId) => ['packages', 'editor', packageId],
+    publicGuide: (slug, viewerId) => ['guides', 'profile', slug, viewerId],
+    packageDetail: (packageId, date, userId) => ['packages', 'detail', packageId, date, userId],
+  },
+  search: {
+    guideDirectory: (params) => ['guides', 'directory', params],
+    results: (params, userId) => ['search', params, userId],
+    alternatives: (packageId) => ['search', 'alternatives', packageId],
+  },
+  schedule: {
+    packageSlots: (packageId, from, to) => ['slots', 'package', packageId, from, to],
+    ownPackageSlots: (packageId, range) => ['slots', 'own', packageId, range],
+    guideSlot: (slotId) => ['slots', 'guide', slotId],
+    week: (from) => ['calendar', 'week', from],
+    bookedDates: (from) => ['calendar', 'bookedDates', from],
+    dayCancellation: (localDate) => ['calendar', 'cancellation', localDate],
+    calendarFeed: ['calendarFeed'],
+  },
+  bookings: {
+    detail: (bookingId) => ['bookings', 'detail', bookingId],
+    clientList: ['bookings', 'client'],
+    guideSearch: (q) => ['bookings', 'guide', { q }],
+    requests: ['bookings', 'requests'],
+    quote: (slotId) => ['slots', 'quote', slotId],
+  },
+  payments: {
+    sales: (range) => ['sales', 'payments', range],
+    dueBookings: ['sales', 'due'],
+  },
+  reviews: {
+    unreviewedBookings: ['reviews', 'unreviewedBookings'],
+    guideList: (slug, rating) => ['reviews', 'guide', slug, rating],
+    ownList: (rating) => ['reviews', 'own', rating],
+    ownLists: ['reviews', 'own'],
+    eligibility: (subject, viewerId) => ['reviews', 'eligibility', subject, viewerId],
+  },
+  notifications: {
+    list: ['notifications', 'list'],
+    inboxCounts: ['notifications', 'counts'],
+  },
+  device: {
+    pushPermission: ['pushPermission'],
+    locationPermission: ['device', 'locationPermission'],
+    position: ['device', 'position'],
+  },
+};
+
+/** The resources to refetch after each kind of change. */
+export const affectedResources = {
+  booking: ['bookings', 'calendar', 'slots', 'sales', 'packages', 'search', 'notifications'],
+  profile: ['me', 'guideProfile', 'guides', 'packages', 'slots', 'calendar'],
+  package: ['packages', 'slots', 'calendar', 'search', 'guides', 'guideProfile'],
+  reviewInvite: ['reviews', 'bookings', 'calendar', 'sales'],
+  review: ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'],
+  userBlock: ['blockedUsers', 'search', 'packages', 'guides', 'reviews'],
+};

@@ -23,15 +23,32 @@ const APP_ZONES = [
   forbidImports('./src', 'lib', ['navigation', 'screens', 'components', 'hooks', 'stores']),
 ];
 
+const ENTRY_LAYERS = ['routes', 'web', 'middleware', 'jobs', 'cli'];
+const STATEFUL_LAYERS = ['services', 'queries', 'database', 'adapters'];
+
 const SERVER_ZONES = [
   { target: './server', from: ['./src', './dev'] },
   forbidImports('./server', 'src', ['dev', 'test', 'bench']),
-  forbidImports('./server/src', 'routes', ['queries', 'jobs']),
-  forbidImports('./server/src', 'middleware', ['queries', 'jobs', 'routes']),
-  forbidImports('./server/src', 'jobs', ['queries', 'routes']),
-  forbidImports('./server/src', 'services', ['routes', 'middleware', 'jobs']),
-  forbidImports('./server/src', 'queries', ['routes', 'jobs', 'services']),
-  forbidImports('./server/src', 'domain', ['routes', 'jobs', 'services', 'queries', 'adapters']),
+  forbidImports('./server/src', 'routes', ['queries', 'database', 'jobs', 'web']),
+  forbidImports('./server/src', 'web', ['queries', 'database', 'jobs']),
+  forbidImports('./server/src', 'middleware', ['queries', 'jobs', 'routes', 'web']),
+  forbidImports('./server/src', 'jobs', ['queries', 'routes', 'web']),
+  forbidImports('./server/src', 'services', ENTRY_LAYERS),
+  forbidImports('./server/src', 'serializers', [...ENTRY_LAYERS, ...STATEFUL_LAYERS, 'views']),
+  forbidImports('./server/src', 'views', [...ENTRY_LAYERS, ...STATEFUL_LAYERS]),
+  forbidImports('./server/src', 'queries', [...ENTRY_LAYERS, 'services', 'serializers', 'views']),
+  forbidImports('./server/src', 'database', [...ENTRY_LAYERS, 'services', 'queries']),
+  forbidImports('./server/src', 'domain', [
+    ...ENTRY_LAYERS,
+    ...STATEFUL_LAYERS,
+    'serializers',
+    'views',
+  ]),
+  {
+    target: './server/src/{routes,web,jobs,cli}/**',
+    from: './server/src/services/*/steps/**',
+    message: 'A step takes a locked transaction, which only a service can open.',
+  },
 ];
 
 module.exports = defineConfig([

@@ -1,3 +1,5 @@
+# Generated from openapi/ by `npm run generate:api-types`. Do not edit.
+
 openapi: 3.0.3
 info:
   title: Trailhand API
@@ -10,10 +12,27 @@ info:
 security:
   - sessionToken: []
 paths:
+  /health:
+    get:
+      operationId: getHealth
+      tags: [ Operations ]
+      summary: Report whether the database answers
+      security: []
+      responses:
+        '200':
+          description: The database is up.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        '503':
+          description: The database is down.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
   /auth/code/request:
     post:
       operationId: requestSignInCode
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: Email a six-digit sign-in code
       description: 'Errors: `rate_limited`, `mail_unavailable`.'
       security: []
@@ -23,7 +42,7 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email]
+              required: [ email ]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
       responses:
@@ -32,7 +51,7 @@ paths:
   /auth/code/verify:
     post:
       operationId: signInWithCode
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: Sign in with an emailed code, creating the account if it is new
       description: 'Errors: `code_incorrect`, `code_expired`, `account_suspended`, `rate_limited`.'
       security: []
@@ -42,7 +61,7 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email, code]
+              required: [ email, code ]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
                 code: { type: string, minLength: 1, maxLength: 20 }
@@ -56,7 +75,7 @@ paths:
   /auth/password:
     post:
       operationId: signInWithPassword
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: Sign in with a password
       description: 'Errors: `credentials_incorrect` (401), `account_suspended`, `rate_limited`.'
       security: []
@@ -66,7 +85,7 @@ paths:
           application/json:
             schema:
               type: object
-              required: [email, password]
+              required: [ email, password ]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
                 password: { type: string, minLength: 1 }
@@ -80,7 +99,7 @@ paths:
   /auth/session:
     delete:
       operationId: signOut
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: End the session and its push registration
       responses:
         '204': { description: The token no longer works. }
@@ -88,7 +107,7 @@ paths:
   /me:
     get:
       operationId: getAccount
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: Read the signed-in account
       responses:
         '200':
@@ -99,7 +118,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateAccount
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: Change the name, roles or phone number
       requestBody:
         required: true
@@ -120,7 +139,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteAccount
-      tags: [Safety]
+      tags: [ Safety ]
       summary: Delete the account's personal data, keeping anonymized payment records
       description: 'Errors: `deletion_blocked`, whose `details` are the `DeletionBlockers`.'
       responses:
@@ -129,32 +148,396 @@ paths:
   /me/password:
     put:
       operationId: setPassword
-      tags: [Accounts]
+      tags: [ Accounts ]
       summary: Set the password and end the other sessions
       description: >-
-        Needs `current_password`, or a code sign-in within the last 10 minutes. Field errors on
-        `current_password`: `verification_required`, `password_incorrect`.
+        Needs `current_password`, or a code sign-in within the last 10 minutes. Field errors on `current_password`: `verification_required`, `password_incorrect`.
       requestBody:
         required: true
         content:
           application/json:
             schema:
               type: object
-              required: [password]
+              required: [ password ]
               properties:
                 password: { type: string, minLength: 8, description: At most 72 bytes. }
                 current_password: { type: string, maxLength: 72 }
       responses:
         '204': { description: The password is set. }
         default: { $ref: '#/components/responses/Error' }
+  /me/deletion-blockers:
+    get:
+      operationId: getDeletionBlockers
+      tags: [ Safety ]
+      summary: Count what must be resolved before the account can be deleted
+      responses:
+        '200':
+          description: The account can be deleted when every count is 0.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeletionBlockers' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/bookings:
+    get:
+      operationId: listBookings
+      tags: [ Bookings ]
+      summary: List the user's bookings as a client or as a guide
+      description: >-
+        Upcoming bookings come first, soonest first, and then the rest, latest first. With `status=pending` the order is by expiry.
+      parameters:
+        - name: role
+          in: query
+          schema: { type: string, enum: [ client, guide ], default: client }
+        - name: status
+          in: query
+          schema: { $ref: '#/components/schemas/BookingStatus' }
+        - name: q
+          in: query
+          description: Part of the client's name, or a booking's reference.
+          allowReserved: true
+          allowEmptyValue: true
+          schema: { type: string, maxLength: 100 }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of bookings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BookingPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}:
+    get:
+      operationId: getBooking
+      tags: [ Bookings ]
+      summary: Read a booking as its client or its guide
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/approve:
+    post:
+      operationId: approveBooking
+      tags: [ Bookings ]
+      summary: Approve a request and capture its payment
+      description: >-
+        Guide only. 202 means that the capture is still in progress. Errors: `request_expired`, `payment_in_progress`, `action_not_allowed` (409), and `capture_failed` (402), which declines it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        '202': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/decline:
+    post:
+      operationId: declineBooking
+      tags: [ Bookings ]
+      summary: Decline a request and void its authorization
+      description: >-
+        Guide only. Errors: `request_expired`, `payment_in_progress`, `action_not_allowed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                message: { $ref: '#/components/schemas/Note' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/reschedule:
+    post:
+      operationId: rescheduleBooking
+      tags: [ Bookings ]
+      summary: Move a confirmed booking to a future slot of its package
+      description: >-
+        Guide only. Errors: `slot_full`, `slot_cancelled`, `slot_started`, `slot_unchanged`, `action_not_allowed`, and the warning `slot_conflict`, which `ignore_conflicts` overrides.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ slot_id ]
+              properties:
+                slot_id: { $ref: '#/components/schemas/Uuid' }
+                message: { $ref: '#/components/schemas/Note' }
+                ignore_conflicts: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/cancel:
+    post:
+      operationId: cancelBooking
+      tags: [ Bookings ]
+      summary: Cancel a booking, or withdraw a request
+      description: >-
+        A guide chooses `refund_cents`, which defaults to the whole balance. For a client the policy sets the refund, and a different `refund_cents` gives `refund_changed`. A refund that fails does not undo the cancellation; see `failed_refund_cents`. Other errors: `refund_exceeds_balance`, `payment_in_progress`, `action_not_allowed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refund_cents: { $ref: '#/components/schemas/Amount' }
+                message: { $ref: '#/components/schemas/Note' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/attendance:
+    put:
+      operationId: setAttendance
+      tags: [ Bookings ]
+      summary: Mark a party as checked in or as a no-show
+      description: >-
+        Guide only. Null clears the mark. Error: `action_not_allowed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ attendance ]
+              properties:
+                attendance: { $ref: '#/components/schemas/Attendance' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /currencies:
+    get:
+      operationId: listCurrencies
+      tags: [ Catalog ]
+      summary: List the supported currencies
+      security: []
+      responses:
+        '200':
+          description: Every currency.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CurrencyList' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/packages:
+    get:
+      operationId: listOwnPackages
+      tags: [ Catalog ]
+      summary: List the guide's own packages, active ones first
+      description: >-
+        403 `guide_profile_required` without a guide profile.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: A page of packages.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnPackageList' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}:
+    get:
+      operationId: getPackage
+      tags: [ Catalog ]
+      summary: Read a package with its guide and its next slots
+      description: >-
+        An inactive or hidden package is 404 for everyone but its owner. `slots` reaches four weeks past the first bookable day, or past `date` if that is later.
+      security: []
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: lat, in: query, schema: { $ref: '#/components/schemas/PinLatitude' } }
+        - { name: lng, in: query, schema: { $ref: '#/components/schemas/PinLongitude' } }
+        - { name: date, in: query, schema: { $ref: '#/components/schemas/Date' } }
+      responses:
+        '200':
+          description: The package.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackageDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updatePackage
+      tags: [ Catalog ]
+      summary: Change a package and regenerate its unbooked slots
+      description: >-
+        `schedule_rules` replaces every rule. A new capacity applies to future slots, never below their booked and held seats, and a new duration to unbooked ones. Deactivating retires the unbooked slots. Field errors: `currency_unsupported`, and `invalid_date_range` on `schedule_rules`.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PackageInput' }
+      responses:
+        '200':
+          description: The package.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Package' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/duplicate:
+    post:
+      operationId: duplicatePackage
+      tags: [ Catalog ]
+      summary: Copy a package with its rules and photos
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '201':
+          description: The inactive copy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Package' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/photos:
+    post:
+      operationId: addPackagePhoto
+      tags: [ Catalog ]
+      summary: Add a photo after the existing ones
+      description: >-
+        Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`, `photo_limit_reached` (10 per package).
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/PhotoUpload' }
+      responses:
+        '201':
+          description: The photo.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackagePhoto' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/photos/{photoId}:
+    delete:
+      operationId: deletePackagePhoto
+      tags: [ Catalog ]
+      summary: Delete a photo
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: photoId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+      responses:
+        '204': { description: The photo is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/photo-order:
+    put:
+      operationId: reorderPackagePhotos
+      tags: [ Catalog ]
+      summary: Reorder a package's photos
+      description: >-
+        The first photo is the cover. Photos that are not listed follow the listed ones.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PhotoOrder' }
+      responses:
+        '200':
+          description: The photos in order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackagePhotoList' }
+        default: { $ref: '#/components/responses/Error' }
+  /slots/{id}/quote:
+    get:
+      operationId: getQuote
+      tags: [ Bookings ]
+      summary: Read a slot's totals and terms, as Checkout shows them
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The quote. `totals` is empty when the slot cannot be booked.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Quote' }
+        default: { $ref: '#/components/responses/Error' }
+  /checkouts:
+    post:
+      operationId: createCheckout
+      tags: [ Bookings ]
+      summary: Price a booking and open its payment
+      description: >-
+        No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`, `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired` for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ slot_id, party_size, expected_amount_cents ]
+              properties:
+                slot_id: { $ref: '#/components/schemas/Uuid' }
+                party_size: { $ref: '#/components/schemas/PartySize' }
+                expected_amount_cents: { $ref: '#/components/schemas/Amount' }
+                expected_currency: { $ref: '#/components/schemas/Currency' }
+                contact_note: { $ref: '#/components/schemas/Note' }
+                client_phone: { $ref: '#/components/schemas/Phone' }
+      responses:
+        '201':
+          description: The checkout, which stays open for 30 minutes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Checkout' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings:
+    post:
+      operationId: createBooking
+      tags: [ Bookings ]
+      summary: Turn a checkout into a booking, once its card page has returned
+      description: >-
+        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`, `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`; the authorization is voided.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ checkout_id ]
+              properties:
+                checkout_id: { $ref: '#/components/schemas/Uuid' }
+      responses:
+        '201': { $ref: '#/components/responses/Booking' }
+        '202':
+          description: The gateway has not given its outcome yet. Send the request again.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ checkout_id ]
+                properties:
+                  checkout_id: { $ref: '#/components/schemas/Uuid' }
+        default: { $ref: '#/components/responses/Error' }
   /me/guide-profile:
     get:
       operationId: getOwnGuideProfile
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Read the guide's own profile, payout status and checklist
       description: >-
-        Asks the gateway for `payouts_enabled` while it is false. 403 `guide_profile_required`
-        without a guide profile.
+        Asks the gateway for `payouts_enabled` while it is false. 403 `guide_profile_required` without a guide profile.
       responses:
         '200':
           description: The profile.
@@ -164,13 +547,10 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     put:
       operationId: saveGuideProfile
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Create or change the guide profile, and add the guide role
       description: >-
-        An absent optional field keeps its value. A change of time zone regenerates the unbooked
-        slots; booked ones keep their instant. Field errors: `slug_invalid`, `slug_reserved`,
-        `slug_taken`, `link_invalid`, `link_not_https`, `facebook_url_wrong_domain`,
-        `instagram_url_wrong_domain`, `time_zone_unknown`, `invalid_phone`.
+        An absent optional field keeps its value. A change of time zone regenerates the unbooked slots; booked ones keep their instant. Field errors: `slug_invalid`, `slug_reserved`, `slug_taken`, `link_invalid`, `link_not_https`, `facebook_url_wrong_domain`, `instagram_url_wrong_domain`, `time_zone_unknown`, `invalid_phone`.
       requestBody:
         required: true
         content:
@@ -186,11 +566,10 @@ paths:
   /me/guide-profile/photo:
     post:
       operationId: setProfilePhoto
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Set the profile photo
       description: >-
-        Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`. 403
-        `guide_profile_required` without a guide profile.
+        Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`. 403 `guide_profile_required` without a guide profile.
       requestBody:
         required: true
         content:
@@ -205,7 +584,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteProfilePhoto
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Remove the profile photo
       description: >-
         403 `guide_profile_required` without a guide profile.
@@ -215,7 +594,7 @@ paths:
   /me/guide-profile/link-shared:
     put:
       operationId: markLinkShared
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Record for the checklist that the guide shared their link
       description: >-
         403 `guide_profile_required` without a guide profile.
@@ -225,16 +604,10 @@ paths:
   /slug-availability:
     get:
       operationId: checkSlug
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Check whether the signed-in user can take a slug
       parameters:
-        - {
-            name: slug,
-            in: query,
-            required: true,
-            allowReserved: true,
-            schema: { type: string, maxLength: 100 },
-          }
+        - { name: slug, in: query, required: true, allowReserved: true, schema: { type: string, maxLength: 100 } }
       responses:
         '200':
           description: The result.
@@ -245,7 +618,7 @@ paths:
   /time-zones:
     get:
       operationId: listTimeZones
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: List the IANA time zones that a guide can choose
       responses:
         '200':
@@ -257,21 +630,11 @@ paths:
   /time-zones/lookup:
     get:
       operationId: lookUpTimeZone
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Find the time zone that the profile would get with a pin
       parameters:
-        - {
-            name: lat,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/PinLatitude' },
-          }
-        - {
-            name: lng,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/PinLongitude' },
-          }
+        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/PinLatitude' } }
+        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/PinLongitude' } }
       responses:
         '200':
           description: The zone.
@@ -279,15 +642,209 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/TimeZoneLookup' }
         default: { $ref: '#/components/responses/Error' }
+  /guides/{slug}:
+    get:
+      operationId: getGuide
+      tags: [ Reviews ]
+      summary: Get a guide's public profile, with packages, first reviews and endorsers
+      description: |
+        A former slug, or one with capitals, resolves to the same guide.
+        Errors: 404 `not_found`.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Slug'
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublicGuide' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      tags: [ Notifications ]
+      summary: List the account's notifications, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      tags: [ Notifications ]
+      summary: Mark every notification as read
+      responses:
+        '204': { description: None is unread. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      tags: [ Notifications ]
+      summary: Mark one notification as read
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The notification is read. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/inbox-counts:
+    get:
+      operationId: getInboxCounts
+      tags: [ Notifications ]
+      summary: Count unread notifications and requests that await the guide's answer
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InboxCounts' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/device-token:
+    put:
+      operationId: registerDeviceToken
+      tags: [ Notifications ]
+      summary: Register the device's native push token until this session ends
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceToken' }
+      responses:
+        '204': { description: The device is registered. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/calendar-feed:
+    get:
+      operationId: getCalendarFeed
+      tags: [ Notifications ]
+      summary: Read whether the guide's calendar feed is on
+      description: 'Errors: `guide_profile_required`.'
+      responses:
+        '200':
+          description: The feed, without its URL.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CalendarFeed' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCalendarFeed
+      tags: [ Notifications ]
+      summary: Create the guide's private feed URL, revoking any former one
+      description: 'Errors: `guide_profile_required`.'
+      responses:
+        '201':
+          description: The feed with its URL, which cannot be read again.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CalendarFeed' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: revokeCalendarFeed
+      tags: [ Notifications ]
+      summary: Turn the guide's calendar feed off
+      description: 'Errors: `guide_profile_required`.'
+      responses:
+        '204': { description: The URL no longer works. }
+        default: { $ref: '#/components/responses/Error' }
+  /calendar-feeds/{token}/bookings.ics:
+    get:
+      operationId: exportCalendarFeed
+      tags: [ Notifications ]
+      summary: Read a guide's bookings and requests as an iCalendar feed
+      description: Covers 30 days back and 366 ahead, up to the 2,000 bookings nearest to today.
+      security: []
+      parameters:
+        - { name: token, in: path, required: true, schema: { type: string, maxLength: 100 } }
+      responses:
+        '200':
+          description: One event for each booking.
+          content:
+            text/calendar:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/calendar.ics:
+    get:
+      operationId: exportBookingCalendar
+      tags: [ Notifications ]
+      summary: Read the client's booking as an iCalendar file
+      description: 'Errors: `booking_not_scheduled`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: One event, with the UID of the confirmation email's attachment.
+          content:
+            text/calendar:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /outside-bookings:
+    post:
+      operationId: createOutsideBooking
+      tags: [ Sales ]
+      summary: Record a booking that was made outside the app
+      description: |
+        Send `slot_id`, or `package_id` with any `local_date` and `local_time`. The latter uses the
+        package's slot at that time, or adds one that clients cannot book. A trip that has ended is
+        completed at once. No card is charged, and payouts need not be connected. A client with an
+        email gets the confirmation of an upcoming trip.
+
+        Errors: `guide_profile_required`, `slot_full`, `slot_cancelled`, and `slot_conflict`, a
+        warning whose `details.reason` is `blocked`, `overlap` or `private`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/OutsideBookingInput'
+                - type: object
+                  required: [ client_name, party_size ]
+                  properties:
+                    paid: { type: boolean, description: Records the whole amount as paid today. }
+      responses:
+        '201':
+          description: The new booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /outside-bookings/{id}:
+    patch:
+      operationId: updateOutsideBooking
+      tags: [ Sales ]
+      summary: Edit an outside booking, or move it to another package or time
+      description: |
+        An absent field keeps its value, `amount_cents` included. Money is recorded by the booking's
+        payment and refund operations. Errors: those of `createOutsideBooking`, and
+        `action_not_allowed`, `amount_below_paid`, `currency_locked`, `booking_has_review_invite`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OutsideBookingInput' }
+      responses:
+        '200':
+          description: The edited booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /me/payout-onboarding:
     post:
       operationId: startPayoutOnboarding
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Get the address of the processor's payout onboarding
       description: >-
-        The flow ends at `return_url`; then read `GET /me/guide-profile`. 409 `payouts_unavailable`
-        when the server has no gateway, 502 `payout_onboarding_failed`. 403 `guide_profile_required`
-        without a guide profile.
+        The flow ends at `return_url`; then read `GET /me/guide-profile`. 409 `payouts_unavailable` when the server has no gateway, 502 `payout_onboarding_failed`. 403 `guide_profile_required` without a guide profile.
       responses:
         '200':
           description: The page to open.
@@ -295,45 +852,648 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/PayoutOnboarding' }
         default: { $ref: '#/components/responses/Error' }
-  /currencies:
-    get:
-      operationId: listCurrencies
-      tags: [Catalog]
-      summary: List the supported currencies
-      security: []
-      responses:
-        '200':
-          description: Every currency.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/CurrencyList' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/packages:
-    get:
-      operationId: listOwnPackages
-      tags: [Catalog]
-      summary: List the guide's own packages, active ones first
+  /bookings/{id}/refund:
+    post:
+      operationId: refundBooking
+      tags: [ Bookings ]
+      summary: Refund all or part of a booking, which stays booked
       description: >-
-        403 `guide_profile_required` without a guide profile.
+        Guide only. For an outside booking it is a record, and `is_correction` makes the amount due again. Errors: `refund_exceeds_balance` (409), `refund_failed` (402).
       parameters:
-        - { $ref: '#/components/parameters/Cursor' }
-        - { $ref: '#/components/parameters/Limit' }
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ amount_cents ]
+              properties:
+                amount_cents: { type: integer, minimum: 1, maximum: 2000000000 }
+                is_correction: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/payments:
+    post:
+      operationId: recordPayment
+      tags: [ Bookings ]
+      summary: Record money received for an outside booking
+      description: >-
+        Guide only. Error: `payment_exceeds_due`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ amount_cents ]
+              properties:
+                amount_cents: { type: integer, minimum: 1, maximum: 2000000000 }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /guides/{slug}/reviews:
+    get:
+      operationId: listGuideReviews
+      tags: [ Reviews ]
+      summary: List a guide's reviews, newest first
+      description: |
+        Errors: 404 `not_found`.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Slug'
+        - $ref: '#/components/parameters/RatingFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
         '200':
-          description: A page of packages.
+          description: A page of reviews.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/OwnPackageList' }
+              schema: { $ref: '#/components/schemas/ReviewPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /guides/{slug}/endorsement:
+    put:
+      operationId: endorseGuide
+      tags: [ Reviews ]
+      summary: Endorse another guide
+      description: |
+        Repeating it changes nothing.
+        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `self_endorsement`.
+      parameters:
+        - $ref: '#/components/parameters/Slug'
+      responses:
+        '200':
+          description: The endorsement exists.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EndorsementState' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: withdrawEndorsement
+      tags: [ Reviews ]
+      summary: Withdraw an endorsement
+      description: |
+        Repeating it changes nothing.
+        Errors: 403 `guide_profile_required`; 404 `not_found`.
+      parameters:
+        - $ref: '#/components/parameters/Slug'
+      responses:
+        '200':
+          description: The endorsement does not exist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EndorsementState' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/reviews:
+    get:
+      operationId: listOwnReviews
+      tags: [ Reviews ]
+      summary: List the reviews of the signed-in guide, newest first
+      description: |
+        Errors: 403 `guide_profile_required`.
+      parameters:
+        - $ref: '#/components/parameters/RatingFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of reviews.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/review-eligibility:
+    get:
+      operationId: getReviewEligibility
+      tags: [ Reviews ]
+      summary: Report whether the client can review a booking, and describe its trip
+      description: |
+        Errors: 404 `not_found`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The status is `valid`, `reviewed` or `not_completed`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewEligibility' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/review:
+    post:
+      operationId: reviewBooking
+      tags: [ Reviews ]
+      summary: Review the guide of one's own completed booking
+      description: |
+        Errors: 404 `not_found`; 409 `booking_not_completed`, `already_reviewed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReviewInput' }
+      responses:
+        '201':
+          description: The review.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Review' }
+        default: { $ref: '#/components/responses/Error' }
+  /reviews/{id}/reply:
+    post:
+      operationId: replyToReview
+      tags: [ Reviews ]
+      summary: Post the guide's one public reply to a review, and notify its author
+      description: |
+        Errors: 404 `not_found`; 409 `already_replied`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReviewReplyInput' }
+      responses:
+        '201':
+          description: The review with its reply.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Review' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/unreviewed-bookings:
+    get:
+      operationId: listUnreviewedBookings
+      tags: [ Reviews ]
+      summary: List the guide's completed bookings that have no review, latest first
+      description: |
+        Errors: 403 `guide_profile_required`.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of bookings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreviewedBookingPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/review-invites:
+    post:
+      operationId: inviteBookingClient
+      tags: [ Reviews ]
+      summary: Invite the client of a completed booking to review it
+      description: |
+        The invite lasts 14 days, works once and revokes the booking's previous one. A guide can create
+        100 a day. Errors: 404 `not_found`; 409 `booking_not_completed`, `already_reviewed`,
+        `client_not_invitable`; 429 `rate_limited`; 503 `mail_unavailable`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '201':
+          description: The invite.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewInvite' }
+        default: { $ref: '#/components/responses/Error' }
+  /review-invites:
+    post:
+      operationId: inviteByPhone
+      tags: [ Reviews ]
+      summary: Invite a past client to review by phone number
+      description: |
+        The invite belongs to the guide's latest completed, unreviewed booking with that number. When
+        there is none, `trip` records a past outside booking for it. The channel is always `sms`.
+        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `trip_required`, `slot_full`;
+        429 `rate_limited`; field errors `invalid_phone`, `trip_not_ended`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PhoneInviteInput' }
+      responses:
+        '201':
+          description: The invite.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewInvite' }
+        default: { $ref: '#/components/responses/Error' }
+  /review-invites/{token}:
+    get:
+      operationId: getReviewInvite
+      tags: [ Reviews ]
+      summary: Report whether an invite can be redeemed, and describe its trip
+      description: |
+        Errors: 404 `invite_unknown`.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      responses:
+        '200':
+          description: The status is `valid`, `used`, `expired` or `revoked`, and for a signed-in viewer also `own_trip` or `other_client`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReviewEligibility' }
+        default: { $ref: '#/components/responses/Error' }
+  /review-invites/{token}/review:
+    post:
+      operationId: redeemReviewInvite
+      tags: [ Reviews ]
+      summary: Write the review that an invite asks for
+      description: |
+        Errors: 403 `invite_other_client`; 404 `invite_unknown`; 409 `invite_used`,
+        `invite_expired`, `invite_revoked`, `invite_own_trip`.
+      parameters:
+        - $ref: '#/components/parameters/InviteToken'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReviewInput' }
+      responses:
+        '201':
+          description: The review.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Review' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports:
+    post:
+      operationId: createReport
+      tags: [ Safety ]
+      summary: Report a review, package or guide to the operator
+      description: 'Errors: `own_content`, `rate_limited` (20 a day).'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportInput' }
+      responses:
+        '204': { description: The report is stored. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/blocked-users:
+    get:
+      operationId: listBlockedUsers
+      tags: [ Safety ]
+      summary: List the users whom the account has blocked, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BlockedUserPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/blocked-users/{id}:
+    put:
+      operationId: blockUser
+      tags: [ Safety ]
+      summary: Hide a user's content and stop new bookings between the two accounts
+      description: 'Existing bookings stand. Errors: `self_block`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The user is blocked. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unblockUser
+      tags: [ Safety ]
+      summary: Unblock a user
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The user is not blocked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/sales:
+    get:
+      operationId: getSales
+      tags: [ Sales ]
+      summary: Get the guide's totals, daily figures and payments for a range of dates
+      description: |
+        Amounts are before any fees of the card processor, and currencies are never converted. A
+        payment belongs to the day on which it was made or recorded. Errors:
+        `guide_profile_required`; `invalid_date_range` and `date_range_too_long` on `to`.
+      parameters:
+        - $ref: '#/components/parameters/SalesFrom'
+        - $ref: '#/components/parameters/SalesTo'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The summary of the whole range, with one page of payments, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Sales' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/sales/due:
+    get:
+      operationId: listDueBookings
+      tags: [ Sales ]
+      summary: List the guide's outside bookings that are not paid in full
+      description: 'Errors: `guide_profile_required`.'
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page, earliest trip first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ items, next_cursor ]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/DueBooking' } }
+                  next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/sales.csv:
+    get:
+      operationId: exportSales
+      tags: [ Sales ]
+      summary: Download every payment and refund in a range of dates as CSV
+      description: |
+        UTF-8 with a byte-order mark, newest first. Amounts are in major units and refunds are
+        negative. Text that a spreadsheet would run as a formula starts with an apostrophe. The
+        errors are those of `getSales`.
+      parameters:
+        - $ref: '#/components/parameters/SalesFrom'
+        - $ref: '#/components/parameters/SalesTo'
+      responses:
+        '200':
+          description: The file.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/slots:
+    get:
+      operationId: listPackageSlots
+      tags: [ Catalog ]
+      summary: List a package's open and blocked slots
+      description: >-
+        Field errors on `to`: `invalid_date_range`, `date_range_too_long`.
+      security: []
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/From' }
+        - { $ref: '#/components/parameters/To' }
+      responses:
+        '200':
+          description: Every slot in the range.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackageSlotList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createSlot
+      tags: [ Calendar ]
+      summary: Add a one-off slot to a package
+      description: 'Errors: `slot_exists`, and `start_in_past` on the field `local_time`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ local_date, local_time ]
+              properties:
+                local_date: { $ref: '#/components/schemas/Date' }
+                local_time: { $ref: '#/components/schemas/Time' }
+                capacity: { $ref: '#/components/schemas/PartySize' }
+      responses:
+        '201':
+          description: The slot. Its capacity defaults to the package's.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideSlot' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/calendar:
+    get:
+      operationId: getCalendar
+      tags: [ Calendar ]
+      summary: Read the guide's slots, bookings and time blocks, day by day
+      description: 'The range is at most 366 days. Errors: `guide_profile_required`.'
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The calendar.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Calendar' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/calendar/booked-dates:
+    get:
+      operationId: listBookedDates
+      tags: [ Calendar ]
+      summary: List the dates on which a slot with a booking or a request starts
+      description: 'Errors: `guide_profile_required`.'
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The dates in ascending order.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ items ]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Date' } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/calendar/{date}/cancellation:
+    get:
+      operationId: getDayCancellation
+      tags: [ Calendar ]
+      summary: Preview cancelling a day, or read the result once it is cancelled
+      description: 'Errors: `guide_profile_required`.'
+      parameters:
+        - $ref: '#/components/parameters/CalendarDate'
+      responses:
+        '200':
+          description: The preview while the day has a slot to cancel, and the result afterwards.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cancellation' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/calendar/{date}/cancel:
+    post:
+      operationId: cancelDay
+      tags: [ Calendar ]
+      summary: Cancel every slot that is still to start on a date
+      description: |
+        Each slot is cancelled as by `cancelSlot`, in one transaction. A slot that has started is
+        left alone. Errors: `guide_profile_required`.
+      parameters:
+        - $ref: '#/components/parameters/CalendarDate'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CancellationInput' }
+      responses:
+        '200':
+          description: The result.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cancellation' }
+        default: { $ref: '#/components/responses/Error' }
+  /slots/{id}:
+    get:
+      operationId: getSlot
+      tags: [ Calendar ]
+      summary: Read one of the guide's slots with its bookings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The slot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideSlot' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateSlot
+      tags: [ Calendar ]
+      summary: Move a slot, change its capacity, or block or unblock it
+      description: |
+        A move keeps the duration, takes the bookings along and notifies their clients. Blocking
+        stops new bookings and leaves the existing ones. Errors: `slot_cancelled`, `slot_ended`,
+        `slot_exists`, `slot_payment_in_progress`, `slot_conflict` (repeat with `ignore_conflicts`),
+        `start_in_past` on the field `local_time`, and `capacity_below_booked` on `capacity`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                local_date: { $ref: '#/components/schemas/Date' }
+                local_time: { $ref: '#/components/schemas/Time' }
+                capacity: { $ref: '#/components/schemas/PartySize' }
+                status: { type: string, enum: [ open, blocked ] }
+                block_reason: { type: string, maxLength: 100 }
+                message: { $ref: '#/components/schemas/Note' }
+                ignore_conflicts: { type: boolean }
+      responses:
+        '200':
+          description: The slot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideSlot' }
+        default: { $ref: '#/components/responses/Error' }
+  /slots/{id}/messages:
+    post:
+      operationId: sendSlotMessage
+      tags: [ Calendar ]
+      summary: Send a notification and an email to everyone booked on a slot
+      description: 'A guide may send 100 a day. Errors: `rate_limited`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ message ]
+              properties:
+                message: { type: string, minLength: 1, maxLength: 1000 }
+      responses:
+        '200':
+          description: The message is queued.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SlotRecipients' }
+        default: { $ref: '#/components/responses/Error' }
+  /slots/{id}/cancel:
+    post:
+      operationId: cancelSlot
+      tags: [ Calendar ]
+      summary: Cancel a slot, decline its requests, refund its card payments and notify everyone
+      description: |
+        Safe to repeat: a repeat sends only the refunds that failed. `getSlot` returns the preview
+        beforehand and the result afterwards. Errors: `slot_ended`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CancellationInput' }
+      responses:
+        '200':
+          description: The result.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cancellation' }
+        default: { $ref: '#/components/responses/Error' }
+  /time-blocks:
+    post:
+      operationId: createTimeBlock
+      tags: [ Calendar ]
+      summary: Stop new bookings of all the guide's packages in a period
+      description: |
+        Dates and times are in the guide's time zone. Without `start_time` the block starts with
+        `start_date`, and without `end_time` it includes all of `end_date`. Existing bookings stand.
+        Errors: `guide_profile_required`, and `end_before_start` on `end_date` or `end_time`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ start_date, end_date ]
+              properties:
+                start_date: { $ref: '#/components/schemas/Date' }
+                start_time: { $ref: '#/components/schemas/Time' }
+                end_date: { $ref: '#/components/schemas/Date' }
+                end_time: { $ref: '#/components/schemas/Time' }
+                reason: { type: string, maxLength: 100 }
+      responses:
+        '201':
+          description: The time block, with the pending and confirmed bookings inside it.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - $ref: '#/components/schemas/TimeBlock'
+                  - type: object
+                    required: [ bookings ]
+                    properties:
+                      bookings: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        default: { $ref: '#/components/responses/Error' }
+  /time-blocks/{id}:
+    delete:
+      operationId: deleteTimeBlock
+      tags: [ Calendar ]
+      summary: Reopen a blocked period
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The time block is deleted. }
         default: { $ref: '#/components/responses/Error' }
   /packages:
     post:
       operationId: createPackage
-      tags: [Catalog]
+      tags: [ Catalog ]
       summary: Create a package and generate 90 days of slots
       description: >-
-        The meeting point's pin defaults to the guide's. Field errors: `currency_unsupported`, and
-        `invalid_date_range` on `schedule_rules`. 403 `guide_profile_required` without a guide
-        profile.
+        The meeting point's pin defaults to the guide's. Field errors: `currency_unsupported`, and `invalid_date_range` on `schedule_rules`. 403 `guide_profile_required` without a guide profile.
       parameters:
         - { $ref: '#/components/parameters/IdempotencyKey' }
       requestBody:
@@ -350,7 +1510,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     get:
       operationId: searchPackages
-      tags: [Search]
+      tags: [ Search ]
       summary: Search the packages on sale
       description: |
         With `lat` and `lng`, results are nearest first. Without them, or inside a map area, they
@@ -386,166 +1546,10 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/PackageSearchPage' }
         default: { $ref: '#/components/responses/Error' }
-  /packages/{id}:
-    get:
-      operationId: getPackage
-      tags: [Catalog]
-      summary: Read a package with its guide and its next slots
-      description: >-
-        An inactive or hidden package is 404 for everyone but its owner. `slots` reaches four weeks
-        past the first bookable day, or past `date` if that is later.
-      security: []
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-        - { name: lat, in: query, schema: { $ref: '#/components/schemas/PinLatitude' } }
-        - { name: lng, in: query, schema: { $ref: '#/components/schemas/PinLongitude' } }
-        - { name: date, in: query, schema: { $ref: '#/components/schemas/Date' } }
-      responses:
-        '200':
-          description: The package.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PackageDetail' }
-        default: { $ref: '#/components/responses/Error' }
-    patch:
-      operationId: updatePackage
-      tags: [Catalog]
-      summary: Change a package and regenerate its unbooked slots
-      description: >-
-        `schedule_rules` replaces every rule. A new capacity applies to future slots, never below
-        their booked and held seats, and a new duration to unbooked ones. Deactivating retires the
-        unbooked slots. Field errors: `currency_unsupported`, and `invalid_date_range` on
-        `schedule_rules`.
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PackageInput' }
-      responses:
-        '200':
-          description: The package.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Package' }
-        default: { $ref: '#/components/responses/Error' }
-  /packages/{id}/duplicate:
-    post:
-      operationId: duplicatePackage
-      tags: [Catalog]
-      summary: Copy a package with its rules and photos
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-      responses:
-        '201':
-          description: The inactive copy.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Package' }
-        default: { $ref: '#/components/responses/Error' }
-  /packages/{id}/slots:
-    get:
-      operationId: listPackageSlots
-      tags: [Catalog]
-      summary: List a package's open and blocked slots
-      description: >-
-        Field errors on `to`: `invalid_date_range`, `date_range_too_long`.
-      security: []
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-        - { $ref: '#/components/parameters/From' }
-        - { $ref: '#/components/parameters/To' }
-      responses:
-        '200':
-          description: Every slot in the range.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PackageSlotList' }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: createSlot
-      tags: [Calendar]
-      summary: Add a one-off slot to a package
-      description: 'Errors: `slot_exists`, and `start_in_past` on the field `local_time`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [local_date, local_time]
-              properties:
-                local_date: { $ref: '#/components/schemas/Date' }
-                local_time: { $ref: '#/components/schemas/Time' }
-                capacity: { $ref: '#/components/schemas/PartySize' }
-      responses:
-        '201':
-          description: The slot. Its capacity defaults to the package's.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/GuideSlot' }
-        default: { $ref: '#/components/responses/Error' }
-  /packages/{id}/photos:
-    post:
-      operationId: addPackagePhoto
-      tags: [Catalog]
-      summary: Add a photo after the existing ones
-      description: >-
-        Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`, `photo_limit_reached` (10
-        per package).
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-      requestBody:
-        required: true
-        content:
-          multipart/form-data:
-            schema: { $ref: '#/components/schemas/PhotoUpload' }
-      responses:
-        '201':
-          description: The photo.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PackagePhoto' }
-        default: { $ref: '#/components/responses/Error' }
-  /packages/{id}/photos/{photoId}:
-    delete:
-      operationId: deletePackagePhoto
-      tags: [Catalog]
-      summary: Delete a photo
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-        - { name: photoId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
-      responses:
-        '204': { description: The photo is deleted. }
-        default: { $ref: '#/components/responses/Error' }
-  /packages/{id}/photo-order:
-    put:
-      operationId: reorderPackagePhotos
-      tags: [Catalog]
-      summary: Reorder a package's photos
-      description: >-
-        The first photo is the cover. Photos that are not listed follow the listed ones.
-      parameters:
-        - { $ref: '#/components/parameters/Id' }
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PhotoOrder' }
-      responses:
-        '200':
-          description: The photos in order.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PackagePhotoList' }
-        default: { $ref: '#/components/responses/Error' }
   /packages/{id}/alternatives:
     get:
       operationId: listPackageAlternatives
-      tags: [Search]
+      tags: [ Search ]
       summary: List bookable packages by the guides whom this package's guide endorses
       description: Up to 6 packages, the same category first and then the nearest to this one.
       security: []
@@ -561,7 +1565,7 @@ paths:
   /guides:
     get:
       operationId: searchGuides
-      tags: [Search]
+      tags: [ Search ]
       summary: Search guides by name, link or area
       description: |
         Nearest first with `lat` and `lng`, otherwise by rating. The caller is never listed.
@@ -579,1041 +1583,10 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/GuideDirectoryPage' }
         default: { $ref: '#/components/responses/Error' }
-  /slots/{id}/quote:
-    get:
-      operationId: getQuote
-      tags: [Bookings]
-      summary: Read a slot's totals and terms, as Checkout shows them
-      security: []
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: The quote. `totals` is empty when the slot cannot be booked.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Quote' }
-        default: { $ref: '#/components/responses/Error' }
-  /checkouts:
-    post:
-      operationId: createCheckout
-      tags: [Bookings]
-      summary: Price a booking and open its payment
-      description: >-
-        No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`,
-        `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired`
-        for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
-      parameters:
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [slot_id, party_size, expected_amount_cents]
-              properties:
-                slot_id: { $ref: '#/components/schemas/Uuid' }
-                party_size: { $ref: '#/components/schemas/PartySize' }
-                expected_amount_cents: { $ref: '#/components/schemas/Amount' }
-                expected_currency: { $ref: '#/components/schemas/Currency' }
-                contact_note: { $ref: '#/components/schemas/Note' }
-                client_phone: { $ref: '#/components/schemas/Phone' }
-      responses:
-        '201':
-          description: The checkout, which stays open for 30 minutes.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Checkout' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings:
-    post:
-      operationId: createBooking
-      tags: [Bookings]
-      summary: Turn a checkout into a booking, once its card page has returned
-      description: >-
-        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave
-        the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`,
-        `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`; the
-        authorization is voided.
-      parameters:
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [checkout_id]
-              properties:
-                checkout_id: { $ref: '#/components/schemas/Uuid' }
-      responses:
-        '201': { $ref: '#/components/responses/Booking' }
-        '202':
-          description: The gateway has not given its outcome yet. Send the request again.
-          content:
-            application/json:
-              schema:
-                type: object
-                required: [checkout_id]
-                properties:
-                  checkout_id: { $ref: '#/components/schemas/Uuid' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/bookings:
-    get:
-      operationId: listBookings
-      tags: [Bookings]
-      summary: List the user's bookings as a client or as a guide
-      description: >-
-        Upcoming bookings come first, soonest first, and then the rest, latest first. With
-        `status=pending` the order is by expiry.
-      parameters:
-        - name: role
-          in: query
-          schema: { type: string, enum: [client, guide], default: client }
-        - name: status
-          in: query
-          schema: { $ref: '#/components/schemas/BookingStatus' }
-        - name: q
-          in: query
-          description: Part of the client's name, or a booking's reference.
-          allowReserved: true
-          allowEmptyValue: true
-          schema: { type: string, maxLength: 100 }
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: A page of bookings.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/BookingPage' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}:
-    get:
-      operationId: getBooking
-      tags: [Bookings]
-      summary: Read a booking as its client or its guide
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/approve:
-    post:
-      operationId: approveBooking
-      tags: [Bookings]
-      summary: Approve a request and capture its payment
-      description: >-
-        Guide only. 202 means that the capture is still in progress. Errors: `request_expired`,
-        `payment_in_progress`, `action_not_allowed` (409), and `capture_failed` (402), which
-        declines it.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        '202': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/decline:
-    post:
-      operationId: declineBooking
-      tags: [Bookings]
-      summary: Decline a request and void its authorization
-      description: >-
-        Guide only. Errors: `request_expired`, `payment_in_progress`, `action_not_allowed`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: false
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                message: { $ref: '#/components/schemas/Note' }
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/reschedule:
-    post:
-      operationId: rescheduleBooking
-      tags: [Bookings]
-      summary: Move a confirmed booking to a future slot of its package
-      description: >-
-        Guide only. Errors: `slot_full`, `slot_cancelled`, `slot_started`, `slot_unchanged`,
-        `action_not_allowed`, and the warning `slot_conflict`, which `ignore_conflicts` overrides.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [slot_id]
-              properties:
-                slot_id: { $ref: '#/components/schemas/Uuid' }
-                message: { $ref: '#/components/schemas/Note' }
-                ignore_conflicts: { type: boolean }
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/cancel:
-    post:
-      operationId: cancelBooking
-      tags: [Bookings]
-      summary: Cancel a booking, or withdraw a request
-      description: >-
-        A guide chooses `refund_cents`, which defaults to the whole balance. For a client the policy
-        sets the refund, and a different `refund_cents` gives `refund_changed`. A refund that fails
-        does not undo the cancellation; see `failed_refund_cents`. Other errors:
-        `refund_exceeds_balance`, `payment_in_progress`, `action_not_allowed`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: false
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                refund_cents: { $ref: '#/components/schemas/Amount' }
-                message: { $ref: '#/components/schemas/Note' }
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/refund:
-    post:
-      operationId: refundBooking
-      tags: [Bookings]
-      summary: Refund all or part of a booking, which stays booked
-      description: >-
-        Guide only. For an outside booking it is a record, and `is_correction` makes the amount due
-        again. Errors: `refund_exceeds_balance` (409), `refund_failed` (402).
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [amount_cents]
-              properties:
-                amount_cents: { type: integer, minimum: 1, maximum: 2000000000 }
-                is_correction: { type: boolean }
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/payments:
-    post:
-      operationId: recordPayment
-      tags: [Bookings]
-      summary: Record money received for an outside booking
-      description: >-
-        Guide only. Error: `payment_exceeds_due`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [amount_cents]
-              properties:
-                amount_cents: { type: integer, minimum: 1, maximum: 2000000000 }
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/attendance:
-    put:
-      operationId: setAttendance
-      tags: [Bookings]
-      summary: Mark a party as checked in or as a no-show
-      description: >-
-        Guide only. Null clears the mark. Error: `action_not_allowed`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [attendance]
-              properties:
-                attendance: { $ref: '#/components/schemas/Attendance' }
-      responses:
-        '200': { $ref: '#/components/responses/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/calendar:
-    get:
-      operationId: getCalendar
-      tags: [Calendar]
-      summary: Read the guide's slots, bookings and time blocks, day by day
-      description: 'The range is at most 366 days. Errors: `guide_profile_required`.'
-      parameters:
-        - $ref: '#/components/parameters/From'
-        - $ref: '#/components/parameters/To'
-      responses:
-        '200':
-          description: The calendar.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Calendar' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/calendar/booked-dates:
-    get:
-      operationId: listBookedDates
-      tags: [Calendar]
-      summary: List the dates on which a slot with a booking or a request starts
-      description: 'Errors: `guide_profile_required`.'
-      parameters:
-        - $ref: '#/components/parameters/From'
-        - $ref: '#/components/parameters/To'
-      responses:
-        '200':
-          description: The dates in ascending order.
-          content:
-            application/json:
-              schema:
-                type: object
-                required: [items]
-                properties:
-                  items: { type: array, items: { $ref: '#/components/schemas/Date' } }
-        default: { $ref: '#/components/responses/Error' }
-  /me/calendar/{date}/cancellation:
-    get:
-      operationId: getDayCancellation
-      tags: [Calendar]
-      summary: Preview cancelling a day, or read the result once it is cancelled
-      description: 'Errors: `guide_profile_required`.'
-      parameters:
-        - $ref: '#/components/parameters/CalendarDate'
-      responses:
-        '200':
-          description: The preview while the day has a slot to cancel, and the result afterwards.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Cancellation' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/calendar/{date}/cancel:
-    post:
-      operationId: cancelDay
-      tags: [Calendar]
-      summary: Cancel every slot that is still to start on a date
-      description: |
-        Each slot is cancelled as by `cancelSlot`, in one transaction. A slot that has started is
-        left alone. Errors: `guide_profile_required`.
-      parameters:
-        - $ref: '#/components/parameters/CalendarDate'
-      requestBody:
-        required: false
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/CancellationInput' }
-      responses:
-        '200':
-          description: The result.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Cancellation' }
-        default: { $ref: '#/components/responses/Error' }
-  /slots/{id}:
-    get:
-      operationId: getSlot
-      tags: [Calendar]
-      summary: Read one of the guide's slots with its bookings
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: The slot.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/GuideSlot' }
-        default: { $ref: '#/components/responses/Error' }
-    patch:
-      operationId: updateSlot
-      tags: [Calendar]
-      summary: Move a slot, change its capacity, or block or unblock it
-      description: |
-        A move keeps the duration, takes the bookings along and notifies their clients. Blocking
-        stops new bookings and leaves the existing ones. Errors: `slot_cancelled`, `slot_ended`,
-        `slot_exists`, `slot_payment_in_progress`, `slot_conflict` (repeat with `ignore_conflicts`),
-        `start_in_past` on the field `local_time`, and `capacity_below_booked` on `capacity`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                local_date: { $ref: '#/components/schemas/Date' }
-                local_time: { $ref: '#/components/schemas/Time' }
-                capacity: { $ref: '#/components/schemas/PartySize' }
-                status: { type: string, enum: [open, blocked] }
-                block_reason: { type: string, maxLength: 100 }
-                message: { $ref: '#/components/schemas/Note' }
-                ignore_conflicts: { type: boolean }
-      responses:
-        '200':
-          description: The slot.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/GuideSlot' }
-        default: { $ref: '#/components/responses/Error' }
-  /slots/{id}/messages:
-    post:
-      operationId: sendSlotMessage
-      tags: [Calendar]
-      summary: Send a notification and an email to everyone booked on a slot
-      description: 'A guide may send 100 a day. Errors: `rate_limited`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [message]
-              properties:
-                message: { type: string, minLength: 1, maxLength: 1000 }
-      responses:
-        '200':
-          description: The message is queued.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/SlotRecipients' }
-        default: { $ref: '#/components/responses/Error' }
-  /slots/{id}/cancel:
-    post:
-      operationId: cancelSlot
-      tags: [Calendar]
-      summary: Cancel a slot, decline its requests, refund its card payments and notify everyone
-      description: |
-        Safe to repeat: a repeat sends only the refunds that failed. `getSlot` returns the preview
-        beforehand and the result afterwards. Errors: `slot_ended`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: false
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/CancellationInput' }
-      responses:
-        '200':
-          description: The result.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Cancellation' }
-        default: { $ref: '#/components/responses/Error' }
-  /time-blocks:
-    post:
-      operationId: createTimeBlock
-      tags: [Calendar]
-      summary: Stop new bookings of all the guide's packages in a period
-      description: |
-        Dates and times are in the guide's time zone. Without `start_time` the block starts with
-        `start_date`, and without `end_time` it includes all of `end_date`. Existing bookings stand.
-        Errors: `guide_profile_required`, and `end_before_start` on `end_date` or `end_time`.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              required: [start_date, end_date]
-              properties:
-                start_date: { $ref: '#/components/schemas/Date' }
-                start_time: { $ref: '#/components/schemas/Time' }
-                end_date: { $ref: '#/components/schemas/Date' }
-                end_time: { $ref: '#/components/schemas/Time' }
-                reason: { type: string, maxLength: 100 }
-      responses:
-        '201':
-          description: The time block, with the pending and confirmed bookings inside it.
-          content:
-            application/json:
-              schema:
-                allOf:
-                  - $ref: '#/components/schemas/TimeBlock'
-                  - type: object
-                    required: [bookings]
-                    properties:
-                      bookings: { type: array, items: { $ref: '#/components/schemas/Booking' } }
-        default: { $ref: '#/components/responses/Error' }
-  /time-blocks/{id}:
-    delete:
-      operationId: deleteTimeBlock
-      tags: [Calendar]
-      summary: Reopen a blocked period
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '204': { description: The time block is deleted. }
-        default: { $ref: '#/components/responses/Error' }
-  /outside-bookings:
-    post:
-      operationId: createOutsideBooking
-      tags: [Sales]
-      summary: Record a booking that was made outside the app
-      description: |
-        Send `slot_id`, or `package_id` with any `local_date` and `local_time`. The latter uses the
-        package's slot at that time, or adds one that clients cannot book. A trip that has ended is
-        completed at once. No card is charged, and payouts need not be connected. A client with an
-        email gets the confirmation of an upcoming trip.
-
-        Errors: `guide_profile_required`, `slot_full`, `slot_cancelled`, and `slot_conflict`, a
-        warning whose `details.reason` is `blocked`, `overlap` or `private`.
-      parameters:
-        - $ref: '#/components/parameters/IdempotencyKey'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              allOf:
-                - $ref: '#/components/schemas/OutsideBookingInput'
-                - type: object
-                  required: [client_name, party_size]
-                  properties:
-                    paid: { type: boolean, description: Records the whole amount as paid today. }
-      responses:
-        '201':
-          description: The new booking.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /outside-bookings/{id}:
-    patch:
-      operationId: updateOutsideBooking
-      tags: [Sales]
-      summary: Edit an outside booking, or move it to another package or time
-      description: |
-        An absent field keeps its value, `amount_cents` included. Money is recorded by the booking's
-        payment and refund operations. Errors: those of `createOutsideBooking`, and
-        `action_not_allowed`, `amount_below_paid`, `currency_locked`, `booking_has_review_invite`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/OutsideBookingInput' }
-      responses:
-        '200':
-          description: The edited booking.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Booking' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/sales:
-    get:
-      operationId: getSales
-      tags: [Sales]
-      summary: Get the guide's totals, daily figures and payments for a range of dates
-      description: |
-        Amounts are before any fees of the card processor, and currencies are never converted. A
-        payment belongs to the day on which it was made or recorded. Errors:
-        `guide_profile_required`; `invalid_date_range` and `date_range_too_long` on `to`.
-      parameters:
-        - $ref: '#/components/parameters/SalesFrom'
-        - $ref: '#/components/parameters/SalesTo'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: The summary of the whole range, with one page of payments, newest first.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Sales' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/sales/due:
-    get:
-      operationId: listDueBookings
-      tags: [Sales]
-      summary: List the guide's outside bookings that are not paid in full
-      description: 'Errors: `guide_profile_required`.'
-      parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: One page, earliest trip first.
-          content:
-            application/json:
-              schema:
-                type: object
-                required: [items, next_cursor]
-                properties:
-                  items: { type: array, items: { $ref: '#/components/schemas/DueBooking' } }
-                  next_cursor: { $ref: '#/components/schemas/NextCursor' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/sales.csv:
-    get:
-      operationId: exportSales
-      tags: [Sales]
-      summary: Download every payment and refund in a range of dates as CSV
-      description: |
-        UTF-8 with a byte-order mark, newest first. Amounts are in major units and refunds are
-        negative. Text that a spreadsheet would run as a formula starts with an apostrophe. The
-        errors are those of `getSales`.
-      parameters:
-        - $ref: '#/components/parameters/SalesFrom'
-        - $ref: '#/components/parameters/SalesTo'
-      responses:
-        '200':
-          description: The file.
-          content:
-            text/csv:
-              schema: { type: string }
-        default: { $ref: '#/components/responses/Error' }
-  /guides/{slug}:
-    get:
-      operationId: getGuide
-      tags: [Reviews]
-      summary: Get a guide's public profile, with packages, first reviews and endorsers
-      description: |
-        A former slug, or one with capitals, resolves to the same guide.
-        Errors: 404 `not_found`.
-      security: []
-      parameters:
-        - $ref: '#/components/parameters/Slug'
-      responses:
-        '200':
-          description: The profile.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PublicGuide' }
-        default: { $ref: '#/components/responses/Error' }
-  /guides/{slug}/reviews:
-    get:
-      operationId: listGuideReviews
-      tags: [Reviews]
-      summary: List a guide's reviews, newest first
-      description: |
-        Errors: 404 `not_found`.
-      security: []
-      parameters:
-        - $ref: '#/components/parameters/Slug'
-        - $ref: '#/components/parameters/RatingFilter'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: A page of reviews.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ReviewPage' }
-        default: { $ref: '#/components/responses/Error' }
-  /guides/{slug}/endorsement:
-    put:
-      operationId: endorseGuide
-      tags: [Reviews]
-      summary: Endorse another guide
-      description: |
-        Repeating it changes nothing.
-        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `self_endorsement`.
-      parameters:
-        - $ref: '#/components/parameters/Slug'
-      responses:
-        '200':
-          description: The endorsement exists.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/EndorsementState' }
-        default: { $ref: '#/components/responses/Error' }
-    delete:
-      operationId: withdrawEndorsement
-      tags: [Reviews]
-      summary: Withdraw an endorsement
-      description: |
-        Repeating it changes nothing.
-        Errors: 403 `guide_profile_required`; 404 `not_found`.
-      parameters:
-        - $ref: '#/components/parameters/Slug'
-      responses:
-        '200':
-          description: The endorsement does not exist.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/EndorsementState' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/reviews:
-    get:
-      operationId: listOwnReviews
-      tags: [Reviews]
-      summary: List the reviews of the signed-in guide, newest first
-      description: |
-        Errors: 403 `guide_profile_required`.
-      parameters:
-        - $ref: '#/components/parameters/RatingFilter'
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: A page of reviews.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ReviewPage' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/review-eligibility:
-    get:
-      operationId: getReviewEligibility
-      tags: [Reviews]
-      summary: Report whether the client can review a booking, and describe its trip
-      description: |
-        Errors: 404 `not_found`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: The status is `valid`, `reviewed` or `not_completed`.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ReviewEligibility' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/review:
-    post:
-      operationId: reviewBooking
-      tags: [Reviews]
-      summary: Review the guide of one's own completed booking
-      description: |
-        Errors: 404 `not_found`; 409 `booking_not_completed`, `already_reviewed`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ReviewInput' }
-      responses:
-        '201':
-          description: The review.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Review' }
-        default: { $ref: '#/components/responses/Error' }
-  /reviews/{id}/reply:
-    post:
-      operationId: replyToReview
-      tags: [Reviews]
-      summary: Post the guide's one public reply to a review, and notify its author
-      description: |
-        Errors: 404 `not_found`; 409 `already_replied`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ReviewReplyInput' }
-      responses:
-        '201':
-          description: The review with its reply.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Review' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/unreviewed-bookings:
-    get:
-      operationId: listUnreviewedBookings
-      tags: [Reviews]
-      summary: List the guide's completed bookings that have no review, latest first
-      description: |
-        Errors: 403 `guide_profile_required`.
-      parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: A page of bookings.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/UnreviewedBookingPage' }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/review-invites:
-    post:
-      operationId: inviteBookingClient
-      tags: [Reviews]
-      summary: Invite the client of a completed booking to review it
-      description: |
-        The invite lasts 14 days, works once and revokes the booking's previous one. A guide can create
-        100 a day. Errors: 404 `not_found`; 409 `booking_not_completed`, `already_reviewed`,
-        `client_not_invitable`; 429 `rate_limited`; 503 `mail_unavailable`.
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '201':
-          description: The invite.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ReviewInvite' }
-        default: { $ref: '#/components/responses/Error' }
-  /review-invites:
-    post:
-      operationId: inviteByPhone
-      tags: [Reviews]
-      summary: Invite a past client to review by phone number
-      description: |
-        The invite belongs to the guide's latest completed, unreviewed booking with that number. When
-        there is none, `trip` records a past outside booking for it. The channel is always `sms`.
-        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `trip_required`, `slot_full`;
-        429 `rate_limited`; field errors `invalid_phone`, `trip_not_ended`.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PhoneInviteInput' }
-      responses:
-        '201':
-          description: The invite.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ReviewInvite' }
-        default: { $ref: '#/components/responses/Error' }
-  /review-invites/{token}:
-    get:
-      operationId: getReviewInvite
-      tags: [Reviews]
-      summary: Report whether an invite can be redeemed, and describe its trip
-      description: |
-        Errors: 404 `invite_unknown`.
-      security: []
-      parameters:
-        - $ref: '#/components/parameters/InviteToken'
-      responses:
-        '200':
-          description:
-            The status is `valid`, `used`, `expired` or `revoked`, and for a signed-in viewer also
-            `own_trip` or `other_client`.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ReviewEligibility' }
-        default: { $ref: '#/components/responses/Error' }
-  /review-invites/{token}/review:
-    post:
-      operationId: redeemReviewInvite
-      tags: [Reviews]
-      summary: Write the review that an invite asks for
-      description: |
-        Errors: 403 `invite_other_client`; 404 `invite_unknown`; 409 `invite_used`,
-        `invite_expired`, `invite_revoked`, `invite_own_trip`.
-      parameters:
-        - $ref: '#/components/parameters/InviteToken'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ReviewInput' }
-      responses:
-        '201':
-          description: The review.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Review' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/notifications:
-    get:
-      operationId: listNotifications
-      tags: [Notifications]
-      summary: List the account's notifications, newest first
-      parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: One page.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/NotificationPage' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/notifications/read:
-    post:
-      operationId: markAllNotificationsRead
-      tags: [Notifications]
-      summary: Mark every notification as read
-      responses:
-        '204': { description: None is unread. }
-        default: { $ref: '#/components/responses/Error' }
-  /me/notifications/{id}/read:
-    post:
-      operationId: markNotificationRead
-      tags: [Notifications]
-      summary: Mark one notification as read
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '204': { description: The notification is read. }
-        default: { $ref: '#/components/responses/Error' }
-  /me/inbox-counts:
-    get:
-      operationId: getInboxCounts
-      tags: [Notifications]
-      summary: Count unread notifications and requests that await the guide's answer
-      responses:
-        '200':
-          description: The counts.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/InboxCounts' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/device-token:
-    put:
-      operationId: registerDeviceToken
-      tags: [Notifications]
-      summary: Register the device's native push token until this session ends
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/DeviceToken' }
-      responses:
-        '204': { description: The device is registered. }
-        default: { $ref: '#/components/responses/Error' }
-  /me/calendar-feed:
-    get:
-      operationId: getCalendarFeed
-      tags: [Notifications]
-      summary: Read whether the guide's calendar feed is on
-      description: 'Errors: `guide_profile_required`.'
-      responses:
-        '200':
-          description: The feed, without its URL.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/CalendarFeed' }
-        default: { $ref: '#/components/responses/Error' }
-    post:
-      operationId: createCalendarFeed
-      tags: [Notifications]
-      summary: Create the guide's private feed URL, revoking any former one
-      description: 'Errors: `guide_profile_required`.'
-      responses:
-        '201':
-          description: The feed with its URL, which cannot be read again.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/CalendarFeed' }
-        default: { $ref: '#/components/responses/Error' }
-    delete:
-      operationId: revokeCalendarFeed
-      tags: [Notifications]
-      summary: Turn the guide's calendar feed off
-      description: 'Errors: `guide_profile_required`.'
-      responses:
-        '204': { description: The URL no longer works. }
-        default: { $ref: '#/components/responses/Error' }
-  /calendar-feeds/{token}/bookings.ics:
-    get:
-      operationId: exportCalendarFeed
-      tags: [Notifications]
-      summary: Read a guide's bookings and requests as an iCalendar feed
-      description: Covers 30 days back and 366 ahead, up to the 2,000 bookings nearest to today.
-      security: []
-      parameters:
-        - { name: token, in: path, required: true, schema: { type: string, maxLength: 100 } }
-      responses:
-        '200':
-          description: One event for each booking.
-          content:
-            text/calendar:
-              schema: { type: string }
-        default: { $ref: '#/components/responses/Error' }
-  /bookings/{id}/calendar.ics:
-    get:
-      operationId: exportBookingCalendar
-      tags: [Notifications]
-      summary: Read the client's booking as an iCalendar file
-      description: 'Errors: `booking_not_scheduled`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '200':
-          description: One event, with the UID of the confirmation email's attachment.
-          content:
-            text/calendar:
-              schema: { type: string }
-        default: { $ref: '#/components/responses/Error' }
-  /reports:
-    post:
-      operationId: createReport
-      tags: [Safety]
-      summary: Report a review, package or guide to the operator
-      description: 'Errors: `own_content`, `rate_limited` (20 a day).'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ReportInput' }
-      responses:
-        '204': { description: The report is stored. }
-        default: { $ref: '#/components/responses/Error' }
-  /me/blocked-users:
-    get:
-      operationId: listBlockedUsers
-      tags: [Safety]
-      summary: List the users whom the account has blocked, newest first
-      parameters:
-        - $ref: '#/components/parameters/Cursor'
-        - $ref: '#/components/parameters/Limit'
-      responses:
-        '200':
-          description: One page.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/BlockedUserPage' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/blocked-users/{id}:
-    put:
-      operationId: blockUser
-      tags: [Safety]
-      summary: Hide a user's content and stop new bookings between the two accounts
-      description: 'Existing bookings stand. Errors: `self_block`.'
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '204': { description: The user is blocked. }
-        default: { $ref: '#/components/responses/Error' }
-    delete:
-      operationId: unblockUser
-      tags: [Safety]
-      summary: Unblock a user
-      parameters:
-        - $ref: '#/components/parameters/Id'
-      responses:
-        '204': { description: The user is not blocked. }
-        default: { $ref: '#/components/responses/Error' }
-  /me/deletion-blockers:
-    get:
-      operationId: getDeletionBlockers
-      tags: [Safety]
-      summary: Count what must be resolved before the account can be deleted
-      responses:
-        '200':
-          description: The account can be deleted when every count is 0.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/DeletionBlockers' }
-        default: { $ref: '#/components/responses/Error' }
   /:
     get:
       operationId: getHomePage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show what Trailhand is, with the store links
       security: []
       responses:
@@ -1624,7 +1597,7 @@ paths:
   /g/{slug}:
     get:
       operationId: getGuidePage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show a guide's custom link as a web page
       security: []
       parameters:
@@ -1642,7 +1615,7 @@ paths:
   /p/{id}:
     get:
       operationId: getPackagePage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show a package's photos, price, next times and reviews
       security: []
       parameters:
@@ -1658,7 +1631,7 @@ paths:
   /r/{token}:
     get:
       operationId: getReviewInvitePage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show a review invite, or say that it is used, expired or unknown
       security: []
       parameters:
@@ -1674,7 +1647,7 @@ paths:
   /b/{id}:
     get:
       operationId: getBookingPage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Offer to open a booking in the app, without showing any of its data
       security: []
       parameters:
@@ -1690,7 +1663,7 @@ paths:
   /payment-return:
     get:
       operationId: getPaymentReturnPage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Lead back to the app from the card page
       security: []
       responses:
@@ -1701,7 +1674,7 @@ paths:
   /payout-return:
     get:
       operationId: getPayoutReturnPage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Lead back to the app from payout onboarding
       security: []
       responses:
@@ -1712,7 +1685,7 @@ paths:
   /privacy:
     get:
       operationId: getPrivacyPage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show the privacy policy
       security: []
       responses:
@@ -1723,7 +1696,7 @@ paths:
   /terms:
     get:
       operationId: getTermsPage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show the terms of use
       security: []
       responses:
@@ -1734,7 +1707,7 @@ paths:
   /support:
     get:
       operationId: getSupportPage
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Show common questions and the operator's email address
       security: []
       responses:
@@ -1745,7 +1718,7 @@ paths:
   /.well-known/apple-app-site-association:
     get:
       operationId: getAppleAppSiteAssociation
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Get the paths that iOS opens in the app, from APPLE_APP_ID
       security: []
       responses:
@@ -1758,7 +1731,7 @@ paths:
   /.well-known/assetlinks.json:
     get:
       operationId: getAndroidAssetLinks
-      tags: [Pages]
+      tags: [ Pages ]
       summary: Get the Android app link statement, from ANDROID_PACKAGE and ANDROID_CERT_FINGERPRINTS
       security: []
       responses:
@@ -1768,23 +1741,6 @@ paths:
             application/json:
               schema: { type: array, items: { type: object } }
         default: { $ref: '#/components/responses/Error' }
-  /health:
-    get:
-      operationId: getHealth
-      tags: [Operations]
-      summary: Report whether the database answers
-      security: []
-      responses:
-        '200':
-          description: The database is up.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Health' }
-        '503':
-          description: The database is down.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Health' }
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer }
@@ -1812,8 +1768,7 @@ components:
       schema: { type: string, maxLength: 100 }
     SearchLat: { name: lat, in: query, schema: { type: number, minimum: -90, maximum: 90 } }
     SearchLng: { name: lng, in: query, schema: { type: number, minimum: -180, maximum: 180 } }
-    CalendarDate:
-      { name: date, in: path, required: true, schema: { $ref: '#/components/schemas/Date' } }
+    CalendarDate: { name: date, in: path, required: true, schema: { $ref: '#/components/schemas/Date' } }
     SalesFrom:
       name: from
       in: query
@@ -1840,29 +1795,29 @@ components:
   schemas:
     Error:
       type: object
-      required: [error]
+      required: [ error ]
       properties:
         error:
           type: object
-          required: [code, message]
+          required: [ code, message ]
           properties:
-            code: { type: string }
+            code: { $ref: '#/components/schemas/ErrorCode' }
             message: { type: string }
             details: { type: object, additionalProperties: true }
             fields:
               type: object
               additionalProperties:
                 type: object
-                required: [code, message]
+                required: [ code, message ]
                 properties:
-                  code: { type: string }
+                  code: { $ref: '#/components/schemas/FieldErrorCode' }
                   message: { type: string }
                   limit: { type: number }
     Health:
       type: object
-      required: [database]
+      required: [ database ]
       properties:
-        database: { type: string, enum: [up, down] }
+        database: { type: string, enum: [ up, down ] }
     Uuid: { type: string, format: uuid }
     Timestamp: { type: string, format: date-time }
     Date: { type: string, pattern: '^2[01]\d\d-', format: date, example: '2027-06-12' }
@@ -1875,58 +1830,19 @@ components:
     NextCursor: { type: string, nullable: true }
     Category:
       type: string
-      enum: [fishing, hiking, paddling, climbing, snow, ocean, cycling, wildlife, city, food, other]
-    BookingMode: { type: string, enum: [instant, request] }
-    PricingUnit: { type: string, enum: [person, group] }
-    SlotTime:
-      type: object
-      required: [starts_at, ends_at, local_date, local_time, local_end_time, time_zone]
-      properties:
-        starts_at: { $ref: '#/components/schemas/Timestamp' }
-        ends_at: { $ref: '#/components/schemas/Timestamp' }
-        local_date: { $ref: '#/components/schemas/Date' }
-        local_time: { $ref: '#/components/schemas/Time' }
-        local_end_date: { type: string, format: date }
-        local_end_time: { $ref: '#/components/schemas/Time' }
-        time_zone: { type: string, example: America/Denver }
-        time_zone_abbreviation: { type: string, description: Such as MDT or Lisbon time. }
-    Slot:
-      allOf:
-        - $ref: '#/components/schemas/SlotTime'
-        - type: object
-          required: [id, package_id, status, capacity, seats_left, seats_available]
-          properties:
-            id: { $ref: '#/components/schemas/Uuid' }
-            package_id: { $ref: '#/components/schemas/Uuid' }
-            status: { type: string, enum: [open, blocked, cancelled] }
-            capacity: { type: integer }
-            seats_left: { type: integer, description: Capacity less the confirmed seats. }
-            seats_held: { type: integer, description: Seats of requests and payments in progress. }
-            seats_available: { type: integer, description: Seats that a client can book now. }
-            unavailable_reason:
-              type: string
-              nullable: true
-              enum:
-                - cancelled
-                - started
-                - blocked
-                - not_on_sale
-                - overlap
-                - full
-                - package_inactive
-                - payouts_disabled
-                - lead_time
-                - null
+      enum: [ fishing, hiking, paddling, climbing, snow, ocean, cycling, wildlife, city, food, other ]
+    BookingMode: { type: string, enum: [ instant, request ] }
+    PricingUnit: { type: string, enum: [ person, group ] }
     Email: { type: string, minLength: 1, maxLength: 254 }
     Roles:
       type: array
       uniqueItems: true
       maxItems: 2
-      items: { type: string, enum: [client, guide] }
+      items: { type: string, enum: [ client, guide ] }
     User:
       type: object
       additionalProperties: false
-      required: [id, email, display_name, phone, roles, has_password, has_guide_profile]
+      required: [ id, email, display_name, phone, roles, has_password, has_guide_profile ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         email: { type: string }
@@ -1938,402 +1854,40 @@ components:
         created_at: { $ref: '#/components/schemas/Timestamp' }
     Session:
       type: object
-      required: [token, user]
+      required: [ token, user ]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
-    PinLatitude: { type: number, minimum: -90, maximum: 90 }
-    PinLongitude: { type: number, minimum: -180, maximum: 180 }
-    ProfileLink:
-      type: string
-      nullable: true
-      maxLength: 500
-      description: An https URL. A link without a scheme becomes https; an empty one is removed.
-    GuideProfileInput:
+    DeletionBlockers:
       type: object
-      required: [slug, lat, lng, radius_km]
+      additionalProperties: false
+      required: [ client_booking_count, guide_booking_count, checkout_count, refund_count ]
       properties:
-        slug:
-          { type: string, maxLength: 100, description: '3 to 30 of a-z, 0-9 and -, in any case.' }
-        display_name: { type: string, minLength: 1, maxLength: 100 }
-        phone: { $ref: '#/components/schemas/Phone' }
-        bio: { type: string, maxLength: 2000 }
-        lat: { $ref: '#/components/schemas/PinLatitude' }
-        lng: { $ref: '#/components/schemas/PinLongitude' }
-        radius_km: { type: integer, minimum: 1, maximum: 1000 }
-        area_name: { type: string, maxLength: 100 }
-        time_zone: { type: string, maxLength: 100, description: By default the zone of the pin. }
-        website_url: { $ref: '#/components/schemas/ProfileLink' }
-        facebook_url: { $ref: '#/components/schemas/ProfileLink' }
-        instagram_url: { $ref: '#/components/schemas/ProfileLink' }
-    GuideCard:
-      type: object
-      required: [user_id, display_name, slug, profile_url, rating_count, payouts_enabled]
-      properties:
-        user_id: { $ref: '#/components/schemas/Uuid' }
-        display_name: { type: string }
-        slug: { type: string }
-        profile_url: { type: string }
-        photo_url: { type: string, nullable: true }
-        area_name: { type: string }
-        rating_avg: { type: number, nullable: true }
-        rating_count: { type: integer }
-        endorsement_count: { type: integer }
-        website_url: { type: string, nullable: true }
-        facebook_url: { type: string, nullable: true }
-        instagram_url: { type: string, nullable: true }
-        payouts_enabled: { type: boolean }
-    OwnGuideProfile:
-      allOf:
-        - { $ref: '#/components/schemas/GuideCard' }
-        - type: object
-          required: [bio, lat, lng, radius_km, time_zone, today, payout_status, checklist]
-          properties:
-            phone: { $ref: '#/components/schemas/Phone' }
-            bio: { type: string }
-            lat: { $ref: '#/components/schemas/PinLatitude' }
-            lng: { $ref: '#/components/schemas/PinLongitude' }
-            radius_km: { type: integer }
-            time_zone: { type: string }
-            today: { $ref: '#/components/schemas/Date' }
-            payout_status:
-              type: string
-              enum: [unavailable, not_started, incomplete, connected]
-              description: '`unavailable` means that the server has no payment gateway.'
-            default_currency:
-              type: string
-              nullable: true
-              description: The currency of the guide's newest package.
-            is_hidden: { type: boolean, description: The operator has hidden the guide. }
-            checklist:
-              type: object
-              properties:
-                has_profile: { type: boolean }
-                has_package: { type: boolean }
-                has_payouts: { type: boolean }
-                has_shared_link: { type: boolean }
-    SlugAvailability:
-      type: object
-      required: [slug, is_available, reason, profile_url]
-      properties:
-        slug: { type: string }
-        is_available: { type: boolean }
-        reason:
-          { type: string, nullable: true, enum: [slug_invalid, slug_reserved, slug_taken, null] }
-        profile_url: { type: string, nullable: true }
-    TimeZoneLookup:
-      type: object
-      required: [time_zone]
-      properties:
-        time_zone: { type: string }
-    PayoutOnboarding:
-      type: object
-      required: [url, presentation_mode, return_url]
-      properties:
-        url: { type: string }
-        presentation_mode: { type: string, enum: [webview, browser] }
-        return_url: { type: string }
-    SupportedCurrency:
-      type: object
-      required: [code, exponent]
-      properties:
-        code: { $ref: '#/components/schemas/Currency' }
-        exponent: { type: integer, description: The number of digits in the minor unit. }
-    ScheduleRule:
-      type: object
-      required: [weekday, start_time]
-      properties:
-        weekday: { type: integer, minimum: 0, maximum: 6, description: 0 is Sunday. }
-        start_time: { $ref: '#/components/schemas/Time' }
-        valid_from: { $ref: '#/components/schemas/SeasonDate' }
-        valid_to: { $ref: '#/components/schemas/SeasonDate' }
-    SeasonDate:
-      type: string
-      nullable: true
-      format: date
-      pattern: '^2[01]\d\d-'
-      description: An inclusive date. Null leaves that end of the season open.
-    PackageInput:
-      type: object
-      properties:
-        title: { type: string, minLength: 1, maxLength: 100 }
-        category: { $ref: '#/components/schemas/Category' }
-        keywords: { type: array, maxItems: 20, items: { type: string, maxLength: 50 } }
-        description: { type: string, maxLength: 5000 }
-        duration_min: { type: integer, minimum: 1, maximum: 20160 }
-        price_cents: { $ref: '#/components/schemas/Amount' }
-        currency: { $ref: '#/components/schemas/Currency' }
-        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
-        capacity: { $ref: '#/components/schemas/PartySize' }
-        booking_mode: { $ref: '#/components/schemas/BookingMode' }
-        min_lead_time_min: { type: integer, minimum: 0, maximum: 86400 }
-        cancellation_cutoff_hours: { type: integer, minimum: 0, maximum: 2160 }
-        lat: { $ref: '#/components/schemas/PinLatitude' }
-        lng: { $ref: '#/components/schemas/PinLongitude' }
-        meeting_point_name: { type: string, maxLength: 200 }
-        meeting_point_directions: { $ref: '#/components/schemas/Note' }
-        equipment_notes: { $ref: '#/components/schemas/Note' }
-        active: { type: boolean }
-        schedule_rules:
-          { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ScheduleRule' } }
-    NewPackage:
-      allOf:
-        - { $ref: '#/components/schemas/PackageInput' }
-        - type: object
-          required: [title, category, duration_min, price_cents, currency, capacity, booking_mode]
-    Package:
-      allOf:
-        - { $ref: '#/components/schemas/NewPackage' }
-        - type: object
-          required: [id, guide_id, share_url, photo_url, photos]
-          properties:
-            id: { $ref: '#/components/schemas/Uuid' }
-            guide_id: { $ref: '#/components/schemas/Uuid' }
-            share_url: { type: string }
-            photo_url: { type: string, nullable: true, description: The cover's card image. }
-            photos: { type: array, items: { $ref: '#/components/schemas/PackagePhoto' } }
-    PackageWithAvailability:
-      allOf:
-        - { $ref: '#/components/schemas/Package' }
-        - type: object
-          required: [next_slot, unbookable_reason]
-          properties:
-            next_slot:
-              type: object
-              nullable: true
-              description: The first slot that a client can book.
-              properties:
-                local_date: { $ref: '#/components/schemas/Date' }
-                local_time: { $ref: '#/components/schemas/Time' }
-            unbookable_reason:
-              type: string
-              nullable: true
-              enum: [hidden, inactive, payouts_disabled, no_available_slot, null]
-    PackageDetail:
-      allOf:
-        - { $ref: '#/components/schemas/PackageWithAvailability' }
-        - type: object
-          required: [guide, is_owner, distance_km, time_zone, today, slots, slots_through]
-          properties:
-            guide: { $ref: '#/components/schemas/GuideCard' }
-            reviews:
-              type: array
-              description: The guide's three newest reviews.
-              items: { $ref: '#/components/schemas/Review' }
-            is_owner: { type: boolean }
-            distance_km: { type: number, nullable: true }
-            time_zone: { type: string }
-            today: { $ref: '#/components/schemas/Date' }
-            slots:
-              type: array
-              description: The future slots up to `slots_through`, unavailable ones included.
-              items: { $ref: '#/components/schemas/Slot' }
-            slots_through: { type: string, format: date }
-    PackagePhoto:
-      type: object
-      required: [id, storage_key, position, card_url, full_url]
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        storage_key: { type: string }
-        position: { type: integer }
-        card_url: { type: string }
-        full_url: { type: string }
-    PhotoUpload:
-      type: object
-      required: [photo]
-      properties:
-        photo:
-          type: string
-          format: binary
-          description: A JPEG, PNG, WebP or AVIF image of at most 10 MB and 50 megapixels.
-    PhotoOrder:
-      type: object
-      required: [photo_ids]
-      properties:
-        photo_ids:
-          {
-            type: array,
-            maxItems: 10,
-            uniqueItems: true,
-            items: { $ref: '#/components/schemas/Uuid' },
-          }
-    TimeZoneList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { type: string } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    CurrencyList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/SupportedCurrency' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    OwnPackageList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/PackageWithAvailability' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    PackageSlotList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Slot' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    PackagePhotoList:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/PackagePhoto' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    PackageCard:
-      type: object
-      required:
-        - id
-        - title
-        - category
-        - price_cents
-        - currency
-        - pricing_unit
-        - duration_min
-        - capacity
-        - booking_mode
-        - lat
-        - lng
-        - guide_name
-        - guide_slug
-        - area_name
-        - rating_avg
-        - rating_count
-        - photo_url
-        - distance_km
-        - next_slot
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        title: { type: string }
-        category: { $ref: '#/components/schemas/Category' }
-        price_cents: { $ref: '#/components/schemas/Amount' }
-        currency: { $ref: '#/components/schemas/Currency' }
-        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
-        duration_min: { type: integer }
-        capacity: { type: integer }
-        booking_mode: { $ref: '#/components/schemas/BookingMode' }
-        lat: { type: number }
-        lng: { type: number }
-        guide_name: { type: string }
-        guide_slug: { type: string }
-        area_name: { type: string }
-        rating_avg: { type: number, nullable: true }
-        rating_count: { type: integer }
-        photo_url: { type: string, nullable: true, description: The cover photo in card size. }
-        distance_km: { type: number, nullable: true, description: Null without `lat` and `lng`. }
-        next_slot:
-          type: object
-          nullable: true
-          description: The first bookable slot that meets the search's date and party size.
-          required: [local_date, local_time]
-          properties:
-            local_date: { $ref: '#/components/schemas/Date' }
-            local_time: { $ref: '#/components/schemas/Time' }
-    PackageCardPage:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    PackageSearchPage:
-      allOf:
-        - $ref: '#/components/schemas/PackageCardPage'
-        - type: object
-          required: [guides, corrected_q, is_truncated]
-          properties:
-            guides:
-              type: array
-              description: On the first page, the nearest guides whose area contains the position.
-              items: { $ref: '#/components/schemas/GuideSearchCard' }
-            corrected_q:
-              type: string
-              nullable: true
-              description: The text that was searched instead, when `q` was misspelled.
-            is_truncated:
-              type: boolean
-              description: True on the last page when results remain beyond the 2,000th row.
-    GuideSearchCard:
-      type: object
-      required: [id, slug, display_name, area_name, rating_avg, rating_count, photo_url]
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        slug: { type: string }
-        display_name: { type: string }
-        area_name: { type: string }
-        rating_avg: { type: number, nullable: true }
-        rating_count: { type: integer }
-        photo_url: { type: string, nullable: true }
-    GuideDirectoryEntry:
-      allOf:
-        - $ref: '#/components/schemas/GuideSearchCard'
-        - type: object
-          required: [distance_km, endorsement_count, is_endorsed]
-          properties:
-            distance_km: { type: number, nullable: true }
-            endorsement_count: { type: integer }
-            is_endorsed: { type: boolean, description: Whether the caller endorses this guide. }
-    GuideDirectoryPage:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/GuideDirectoryEntry' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        client_booking_count:
+          type: integer
+          description: The user's own requests, and confirmed trips that have not ended.
+        guide_booking_count:
+          type: integer
+          description: The same, among the bookings that the user guides.
+        checkout_count: { type: integer, description: Payments in progress. }
+        refund_count: { type: integer, description: Bookings with an unresolved refund. }
     BookingStatus:
       type: string
-      enum: [pending, confirmed, declined, cancelled, completed, refunded, partially_refunded]
-    Attendance: { type: string, nullable: true, enum: [checked_in, no_show, null] }
+      enum: [ pending, confirmed, declined, cancelled, completed, refunded, partially_refunded ]
+    Attendance: { type: string, nullable: true, enum: [ checked_in, no_show, null ] }
     FreeCancellationDeadline:
       type: object
       nullable: true
       description: Until when a client who cancels gets a full refund. Null once that has passed.
-      required: [at, local_date, local_time]
+      required: [ at, local_date, local_time ]
       properties:
         at: { $ref: '#/components/schemas/Timestamp' }
         local_date: { type: string, format: date }
         local_time: { $ref: '#/components/schemas/Time' }
         time_zone_abbreviation: { type: string }
-    Quote:
-      type: object
-      required: [slot, package_title, booking_mode, pricing_unit, currency, totals]
-      properties:
-        slot: { $ref: '#/components/schemas/Slot' }
-        package_title: { type: string }
-        category: { $ref: '#/components/schemas/Category' }
-        cover_url: { type: string, nullable: true }
-        guide_id: { $ref: '#/components/schemas/Uuid' }
-        guide_name: { type: string }
-        booking_mode: { $ref: '#/components/schemas/BookingMode' }
-        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
-        unit_price_cents: { $ref: '#/components/schemas/Amount' }
-        currency: { $ref: '#/components/schemas/Currency' }
-        free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
-        totals:
-          type: array
-          items:
-            type: object
-            required: [party_size, amount_cents]
-            properties:
-              party_size: { $ref: '#/components/schemas/PartySize' }
-              amount_cents: { $ref: '#/components/schemas/Amount' }
-    Checkout:
-      type: object
-      required: [id, checkout_url, return_url, amount_cents, currency]
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        checkout_url: { type: string, nullable: true, description: The card page. Null when free. }
-        return_url: { type: string, description: Where the card page goes when it is done. }
-        amount_cents: { $ref: '#/components/schemas/Amount' }
-        currency: { $ref: '#/components/schemas/Currency' }
     BookingPage:
       type: object
-      required: [items, next_cursor]
+      required: [ items, next_cursor ]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
@@ -2341,17 +1895,17 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - type: object
-          required: [id, role, source, status, lifecycle_status, allowed_actions, amount_cents]
+          required: [ id, role, source, status, lifecycle_status, allowed_actions, amount_cents ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             reference: { type: string, example: TH-7K2M9Q }
-            role: { type: string, enum: [client, guide], description: The caller's part in it. }
-            source: { type: string, enum: [app, outside] }
+            role: { type: string, enum: [ client, guide ], description: The caller's part in it. }
+            source: { type: string, enum: [ app, outside ] }
             status: { $ref: '#/components/schemas/BookingStatus' }
             lifecycle_status:
               type: string
               description: Whether the trip takes place, whatever was refunded.
-              enum: [pending, confirmed, declined, cancelled, completed]
+              enum: [ pending, confirmed, declined, cancelled, completed ]
             end_reason:
               type: string
               nullable: true
@@ -2438,25 +1992,642 @@ components:
               type: array
               items:
                 type: object
-                required: [id, kind, amount_cents, created_at, local_date]
+                required: [ id, kind, amount_cents, created_at, local_date ]
                 properties:
                   id: { $ref: '#/components/schemas/Uuid' }
-                  kind: { type: string, enum: [charge, refund] }
+                  kind: { type: string, enum: [ charge, refund ] }
                   amount_cents: { $ref: '#/components/schemas/Amount' }
                   created_at: { $ref: '#/components/schemas/Timestamp' }
                   local_date: { $ref: '#/components/schemas/Date' }
+    SupportedCurrency:
+      type: object
+      required: [ code, exponent ]
+      properties:
+        code: { $ref: '#/components/schemas/Currency' }
+        exponent: { type: integer, description: The number of digits in the minor unit. }
+    ScheduleRule:
+      type: object
+      required: [ weekday, start_time ]
+      properties:
+        weekday: { type: integer, minimum: 0, maximum: 6, description: 0 is Sunday. }
+        start_time: { $ref: '#/components/schemas/Time' }
+        valid_from: { $ref: '#/components/schemas/SeasonDate' }
+        valid_to: { $ref: '#/components/schemas/SeasonDate' }
+    SeasonDate:
+      type: string
+      nullable: true
+      format: date
+      pattern: '^2[01]\d\d-'
+      description: An inclusive date. Null leaves that end of the season open.
+    PackageInput:
+      type: object
+      properties:
+        title: { type: string, minLength: 1, maxLength: 100 }
+        category: { $ref: '#/components/schemas/Category' }
+        keywords: { type: array, maxItems: 20, items: { type: string, maxLength: 50 } }
+        description: { type: string, maxLength: 5000 }
+        duration_min: { type: integer, minimum: 1, maximum: 20160 }
+        price_cents: { $ref: '#/components/schemas/Amount' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+        capacity: { $ref: '#/components/schemas/PartySize' }
+        booking_mode: { $ref: '#/components/schemas/BookingMode' }
+        min_lead_time_min: { type: integer, minimum: 0, maximum: 86400 }
+        cancellation_cutoff_hours: { type: integer, minimum: 0, maximum: 2160 }
+        lat: { $ref: '#/components/schemas/PinLatitude' }
+        lng: { $ref: '#/components/schemas/PinLongitude' }
+        meeting_point_name: { type: string, maxLength: 200 }
+        meeting_point_directions: { $ref: '#/components/schemas/Note' }
+        equipment_notes: { $ref: '#/components/schemas/Note' }
+        active: { type: boolean }
+        schedule_rules: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ScheduleRule' } }
+    NewPackage:
+      allOf:
+        - { $ref: '#/components/schemas/PackageInput' }
+        - type: object
+          required: [ title, category, duration_min, price_cents, currency, capacity, booking_mode ]
+    Package:
+      allOf:
+        - { $ref: '#/components/schemas/NewPackage' }
+        - type: object
+          required: [ id, guide_id, share_url, photo_url, photos ]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            guide_id: { $ref: '#/components/schemas/Uuid' }
+            share_url: { type: string }
+            photo_url: { type: string, nullable: true, description: The cover's card image. }
+            photos: { type: array, items: { $ref: '#/components/schemas/PackagePhoto' } }
+    PackageWithAvailability:
+      allOf:
+        - { $ref: '#/components/schemas/Package' }
+        - type: object
+          required: [ next_slot, unbookable_reason ]
+          properties:
+            next_slot:
+              type: object
+              nullable: true
+              description: The first slot that a client can book.
+              properties:
+                local_date: { $ref: '#/components/schemas/Date' }
+                local_time: { $ref: '#/components/schemas/Time' }
+            unbookable_reason:
+              type: string
+              nullable: true
+              enum: [ hidden, inactive, payouts_disabled, no_available_slot, null ]
+    PackageDetail:
+      allOf:
+        - { $ref: '#/components/schemas/PackageWithAvailability' }
+        - type: object
+          required: [ guide, is_owner, distance_km, time_zone, today, slots, slots_through ]
+          properties:
+            guide: { $ref: '#/components/schemas/GuideCard' }
+            reviews:
+              type: array
+              description: The guide's three newest reviews.
+              items: { $ref: '#/components/schemas/Review' }
+            is_owner: { type: boolean }
+            distance_km: { type: number, nullable: true }
+            time_zone: { type: string }
+            today: { $ref: '#/components/schemas/Date' }
+            slots:
+              type: array
+              description: The future slots up to `slots_through`, unavailable ones included.
+              items: { $ref: '#/components/schemas/Slot' }
+            slots_through: { type: string, format: date }
+    PackagePhoto:
+      type: object
+      required: [ id, storage_key, position, card_url, full_url ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        storage_key: { type: string }
+        position: { type: integer }
+        card_url: { type: string }
+        full_url: { type: string }
+    PhotoUpload:
+      type: object
+      required: [ photo ]
+      properties:
+        photo:
+          type: string
+          format: binary
+          description: A JPEG, PNG, WebP or AVIF image of at most 10 MB and 50 megapixels.
+    PhotoOrder:
+      type: object
+      required: [ photo_ids ]
+      properties:
+        photo_ids: { type: array, maxItems: 10, uniqueItems: true, items: { $ref: '#/components/schemas/Uuid' } }
+    CurrencyList:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SupportedCurrency' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    OwnPackageList:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PackageWithAvailability' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    PackagePhotoList:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PackagePhoto' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Quote:
+      type: object
+      required: [ slot, package_title, booking_mode, pricing_unit, currency, totals ]
+      properties:
+        slot: { $ref: '#/components/schemas/Slot' }
+        package_title: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        cover_url: { type: string, nullable: true }
+        guide_id: { $ref: '#/components/schemas/Uuid' }
+        guide_name: { type: string }
+        booking_mode: { $ref: '#/components/schemas/BookingMode' }
+        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+        unit_price_cents: { $ref: '#/components/schemas/Amount' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
+        totals:
+          type: array
+          items:
+            type: object
+            required: [ party_size, amount_cents ]
+            properties:
+              party_size: { $ref: '#/components/schemas/PartySize' }
+              amount_cents: { $ref: '#/components/schemas/Amount' }
+    Checkout:
+      type: object
+      required: [ id, checkout_url, return_url, amount_cents, currency ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        checkout_url: { type: string, nullable: true, description: The card page. Null when free. }
+        return_url: { type: string, description: Where the card page goes when it is done. }
+        amount_cents: { $ref: '#/components/schemas/Amount' }
+        currency: { $ref: '#/components/schemas/Currency' }
+    PinLatitude: { type: number, minimum: -90, maximum: 90 }
+    PinLongitude: { type: number, minimum: -180, maximum: 180 }
+    ProfileLink:
+      type: string
+      nullable: true
+      maxLength: 500
+      description: An https URL. A link without a scheme becomes https; an empty one is removed.
+    GuideProfileInput:
+      type: object
+      required: [ slug, lat, lng, radius_km ]
+      properties:
+        slug: { type: string, maxLength: 100, description: '3 to 30 of a-z, 0-9 and -, in any case.' }
+        display_name: { type: string, minLength: 1, maxLength: 100 }
+        phone: { $ref: '#/components/schemas/Phone' }
+        bio: { type: string, maxLength: 2000 }
+        lat: { $ref: '#/components/schemas/PinLatitude' }
+        lng: { $ref: '#/components/schemas/PinLongitude' }
+        radius_km: { type: integer, minimum: 1, maximum: 1000 }
+        area_name: { type: string, maxLength: 100 }
+        time_zone: { type: string, maxLength: 100, description: By default the zone of the pin. }
+        website_url: { $ref: '#/components/schemas/ProfileLink' }
+        facebook_url: { $ref: '#/components/schemas/ProfileLink' }
+        instagram_url: { $ref: '#/components/schemas/ProfileLink' }
+    GuideCard:
+      type: object
+      required: [ user_id, display_name, slug, profile_url, rating_count, payouts_enabled ]
+      properties:
+        user_id: { $ref: '#/components/schemas/Uuid' }
+        display_name: { type: string }
+        slug: { type: string }
+        profile_url: { type: string }
+        photo_url: { type: string, nullable: true }
+        area_name: { type: string }
+        rating_avg: { type: number, nullable: true }
+        rating_count: { type: integer }
+        endorsement_count: { type: integer }
+        website_url: { type: string, nullable: true }
+        facebook_url: { type: string, nullable: true }
+        instagram_url: { type: string, nullable: true }
+        payouts_enabled: { type: boolean }
+    OwnGuideProfile:
+      allOf:
+        - { $ref: '#/components/schemas/GuideCard' }
+        - type: object
+          required: [ bio, lat, lng, radius_km, time_zone, today, payout_status, checklist ]
+          properties:
+            phone: { $ref: '#/components/schemas/Phone' }
+            bio: { type: string }
+            lat: { $ref: '#/components/schemas/PinLatitude' }
+            lng: { $ref: '#/components/schemas/PinLongitude' }
+            radius_km: { type: integer }
+            time_zone: { type: string }
+            today: { $ref: '#/components/schemas/Date' }
+            payout_status:
+              type: string
+              enum: [ unavailable, not_started, incomplete, connected ]
+              description: '`unavailable` means that the server has no payment gateway.'
+            default_currency:
+              type: string
+              nullable: true
+              description: The currency of the guide's newest package.
+            is_hidden: { type: boolean, description: The operator has hidden the guide. }
+            checklist:
+              type: object
+              properties:
+                has_profile: { type: boolean }
+                has_package: { type: boolean }
+                has_payouts: { type: boolean }
+                has_shared_link: { type: boolean }
+    SlugAvailability:
+      type: object
+      required: [ slug, is_available, reason, profile_url ]
+      properties:
+        slug: { type: string }
+        is_available: { type: boolean }
+        reason: { type: string, nullable: true, enum: [ slug_invalid, slug_reserved, slug_taken, null ] }
+        profile_url: { type: string, nullable: true }
+    TimeZoneLookup:
+      type: object
+      required: [ time_zone ]
+      properties:
+        time_zone: { type: string }
+    TimeZoneList:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { type: string } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    PublicGuide:
+      allOf:
+        - $ref: '#/components/schemas/GuideCard'
+        - type: object
+          required: [ id, bio, rating_breakdown, packages, reviews, endorsers, is_endorsed, can_endorse, is_own, is_blocked ]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            bio: { type: string }
+            rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
+            packages: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
+            reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }
+            endorsers: { type: array, items: { $ref: '#/components/schemas/Endorser' } }
+            is_endorsed: { type: boolean, description: The viewer endorses this guide. }
+            can_endorse: { type: boolean }
+            is_own: { type: boolean }
+            is_blocked:
+              type: boolean
+              description: The viewer blocked this guide, so `bio` and the lists are empty.
+    Notification:
+      type: object
+      additionalProperties: false
+      required: [ id, type, title, body, booking_id, role, target, guide_slug, is_read, created_at ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        type: { type: string, example: booking_confirmed }
+        title: { type: string }
+        body: { type: string }
+        booking_id: { $ref: '#/components/schemas/Uuid' }
+        role: { type: string, enum: [ client, guide ], description: The user's side of the booking. }
+        target:
+          type: string
+          enum: [ booking, review_form, reviews ]
+          description: What a tap opens.
+        guide_slug: { type: string }
+        is_read: { type: boolean }
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+    NotificationPage:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    InboxCounts:
+      type: object
+      additionalProperties: false
+      required: [ unread_count, unread_request_count, pending_request_count ]
+      properties:
+        unread_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
+        unread_request_count:
+          type: integer
+          description: The part of `unread_count` that announces a request which is still pending.
+        pending_request_count: { type: integer }
+    DeviceToken:
+      type: object
+      required: [ token, platform ]
+      properties:
+        token: { type: string, minLength: 1, maxLength: 512 }
+        platform: { type: string, enum: [ ios, android ] }
+    CalendarFeed:
+      type: object
+      additionalProperties: false
+      required: [ is_enabled, created_at, last_fetched_at ]
+      properties:
+        is_enabled: { type: boolean }
+        created_at: { type: string, format: date-time, nullable: true }
+        last_fetched_at: { type: string, format: date-time, nullable: true }
+        url: { type: string }
+    OutsideBookingInput:
+      type: object
+      description: A new booking without `amount_cents` costs the package's price.
+      properties:
+        slot_id: { $ref: '#/components/schemas/Uuid' }
+        package_id: { $ref: '#/components/schemas/Uuid' }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+        client_name: { type: string, minLength: 1, maxLength: 100 }
+        client_phone: { $ref: '#/components/schemas/Phone' }
+        client_email: { type: string, nullable: true, maxLength: 254 }
+        contact_note: { $ref: '#/components/schemas/Note' }
+        party_size: { $ref: '#/components/schemas/PartySize' }
+        amount_cents: { $ref: '#/components/schemas/Amount' }
+        ignore_conflicts: { type: boolean, description: Overrides `slot_conflict`. }
+    PayoutOnboarding:
+      type: object
+      required: [ url, presentation_mode, return_url ]
+      properties:
+        url: { type: string }
+        presentation_mode: { type: string, enum: [ webview, browser ] }
+        return_url: { type: string }
+    Review:
+      type: object
+      required: [ id, rating, text, author_id, author_name, source, package_title, reply_text, replied_at, created_at ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        rating: { type: integer, minimum: 1, maximum: 5 }
+        text: { type: string }
+        author_id: { $ref: '#/components/schemas/Uuid' }
+        author_name: { type: string, example: Jo P. }
+        source: { type: string, enum: [ app, outside ] }
+        package_title: { type: string }
+        reply_text: { type: string, nullable: true }
+        replied_at: { type: string, format: date-time, nullable: true }
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+    ReviewInput:
+      type: object
+      required: [ rating ]
+      properties:
+        rating: { type: integer, minimum: 1, maximum: 5 }
+        text: { $ref: '#/components/schemas/Note' }
+    ReviewReplyInput:
+      type: object
+      required: [ text ]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 1000 }
+    RatingCount:
+      type: object
+      required: [ rating, review_count ]
+      properties:
+        rating: { type: integer, minimum: 1, maximum: 5 }
+        review_count: { type: integer }
+    ReviewPage:
+      type: object
+      required: [ guide_name, rating_avg, rating_count, rating_breakdown, items, next_cursor ]
+      properties:
+        guide_name: { type: string }
+        rating_avg: { type: number, nullable: true }
+        rating_count: { type: integer }
+        rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Review' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    ReviewEligibility:
+      type: object
+      required: [ status, guide_name, guide_slug, package_title, category, cover_url, local_date ]
+      properties:
+        status: { type: string, enum: [ valid, reviewed, not_completed, used, expired, revoked, own_trip, other_client ] }
+        guide_name: { type: string }
+        guide_slug: { type: string }
+        package_title: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        cover_url: { type: string, nullable: true }
+        local_date: { $ref: '#/components/schemas/Date' }
+    UnreviewedBooking:
+      type: object
+      required: [ id, client_name, package_title, local_date, source, channel, invited_at ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        client_name: { type: string }
+        package_title: { type: string }
+        local_date: { $ref: '#/components/schemas/Date' }
+        source: { type: string, enum: [ app, outside ] }
+        channel: { $ref: '#/components/schemas/InviteChannel' }
+        invited_at: { type: string, format: date-time, nullable: true }
+    UnreviewedBookingPage:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/UnreviewedBooking' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    InviteChannel:
+      type: string
+      enum: [ email, sms, share ]
+      description: The server sends an `email`. The guide's phone sends an `sms` or opens its `share` sheet.
+    ReviewInvite:
+      type: object
+      required: [ id, booking_id, client_name, package_title, url, channel, sent_to, expires_at ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        booking_id: { $ref: '#/components/schemas/Uuid' }
+        client_name: { type: string }
+        package_title: { type: string }
+        url: { type: string }
+        channel: { $ref: '#/components/schemas/InviteChannel' }
+        sent_to: { type: string }
+        expires_at: { $ref: '#/components/schemas/Timestamp' }
+    PhoneInviteInput:
+      type: object
+      required: [ phone ]
+      properties:
+        phone: { type: string, minLength: 1, maxLength: 40 }
+        trip: { $ref: '#/components/schemas/PastTripInput' }
+    PastTripInput:
+      type: object
+      required: [ client_name, package_id, local_date, local_time ]
+      properties:
+        client_name: { type: string, minLength: 1, maxLength: 100 }
+        package_id: { $ref: '#/components/schemas/Uuid' }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+    EndorsementState:
+      type: object
+      required: [ is_endorsed, endorsement_count ]
+      properties:
+        is_endorsed: { type: boolean }
+        endorsement_count: { type: integer }
+    Endorser:
+      type: object
+      required: [ id, slug, display_name, photo_url, area_name ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        slug: { type: string }
+        display_name: { type: string }
+        photo_url: { type: string, nullable: true }
+        area_name: { type: string }
+    ReportInput:
+      type: object
+      required: [ target_type, target_id, reason ]
+      properties:
+        target_type: { type: string, enum: [ review, package, guide ] }
+        target_id:
+          type: string
+          format: uuid
+          description: The review's or package's id, or the guide's user id.
+        reason: { type: string, enum: [ spam, misleading, offensive, unsafe, other ] }
+        details: { $ref: '#/components/schemas/Note' }
+    BlockedUser:
+      type: object
+      additionalProperties: false
+      required: [ id, display_name, blocked_at ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        display_name: { type: string }
+        blocked_at: { $ref: '#/components/schemas/Timestamp' }
+    BlockedUserPage:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BlockedUser' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Sales:
+      type: object
+      required: [ from, to, today, time_zone, totals, days, due, items, next_cursor ]
+      properties:
+        from: { $ref: '#/components/schemas/Date' }
+        to: { $ref: '#/components/schemas/Date' }
+        today: { $ref: '#/components/schemas/Date' }
+        time_zone: { type: string }
+        totals:
+          type: array
+          description: One for each currency, the one with sales on the most days first.
+          items: { $ref: '#/components/schemas/SalesTotal' }
+        days:
+          type: array
+          description: Only the days that have payments, oldest first.
+          items: { $ref: '#/components/schemas/SalesDay' }
+        due: { $ref: '#/components/schemas/SalesDue' }
+        items: { type: array, items: { $ref: '#/components/schemas/SalesPayment' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    SalesTotal:
+      type: object
+      required: [ currency, gross_cents, refunded_cents, net_cents, app_cents, outside_cents ]
+      properties:
+        currency: { $ref: '#/components/schemas/Currency' }
+        gross_cents: { type: integer, description: The sum of app_cents and outside_cents. }
+        refunded_cents: { type: integer }
+        net_cents: { type: integer, description: Negative when refunds exceed the gross. }
+        app_cents: { type: integer }
+        outside_cents: { type: integer }
+    SalesDay:
+      type: object
+      required: [ local_date, currency, net_cents ]
+      properties:
+        local_date: { $ref: '#/components/schemas/Date' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        net_cents: { type: integer }
+    SalesDue:
+      type: object
+      description: What outside bookings still owe, whatever the range. It is not in the totals.
+      required: [ totals, bookings ]
+      properties:
+        totals:
+          type: array
+          items:
+            type: object
+            required: [ currency, due_cents, booking_count ]
+            properties:
+              currency: { $ref: '#/components/schemas/Currency' }
+              due_cents: { type: integer }
+              booking_count: { type: integer }
+        bookings:
+          type: array
+          description: The first three of `listDueBookings`.
+          items: { $ref: '#/components/schemas/DueBooking' }
+    DueBooking:
+      type: object
+      required: [ booking_id, client_name, package_title, due_cents, currency, local_date ]
+      properties:
+        booking_id: { $ref: '#/components/schemas/Uuid' }
+        client_name: { type: string }
+        package_title: { type: string }
+        due_cents: { type: integer }
+        currency: { $ref: '#/components/schemas/Currency' }
+        local_date: { $ref: '#/components/schemas/Date' }
+    SalesPayment:
+      type: object
+      required:
+        - id
+        - booking_id
+        - kind
+        - source
+        - amount_cents
+        - currency
+        - client_name
+        - package_title
+        - created_at
+        - local_date
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        booking_id: { $ref: '#/components/schemas/Uuid' }
+        kind: { type: string, enum: [ charge, refund ] }
+        source: { type: string, enum: [ app, outside ] }
+        amount_cents: { type: integer, description: Positive for both kinds. }
+        currency: { $ref: '#/components/schemas/Currency' }
+        external_id: { type: string, nullable: true }
+        client_name: { type: string }
+        package_title: { type: string }
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+        local_date: { $ref: '#/components/schemas/Date' }
+    SlotTime:
+      type: object
+      required: [ starts_at, ends_at, local_date, local_time, local_end_time, time_zone ]
+      properties:
+        starts_at: { $ref: '#/components/schemas/Timestamp' }
+        ends_at: { $ref: '#/components/schemas/Timestamp' }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+        local_end_date: { type: string, format: date }
+        local_end_time: { $ref: '#/components/schemas/Time' }
+        time_zone: { type: string, example: America/Denver }
+        time_zone_abbreviation: { type: string, description: Such as MDT or Lisbon time. }
+    Slot:
+      allOf:
+        - $ref: '#/components/schemas/SlotTime'
+        - type: object
+          required: [ id, package_id, status, capacity, seats_left, seats_available ]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            package_id: { $ref: '#/components/schemas/Uuid' }
+            status: { type: string, enum: [ open, blocked, cancelled ] }
+            capacity: { type: integer }
+            seats_left: { type: integer, description: Capacity less the confirmed seats. }
+            seats_held: { type: integer, description: Seats of requests and payments in progress. }
+            seats_available: { type: integer, description: Seats that a client can book now. }
+            unavailable_reason:
+              type: string
+              nullable: true
+              enum:
+                - cancelled
+                - started
+                - blocked
+                - not_on_sale
+                - overlap
+                - full
+                - package_inactive
+                - payouts_disabled
+                - lead_time
+                - null
+    PackageSlotList:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Slot' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
     CurrencyTotals:
       type: array
       description: One entry for each currency with an amount above 0.
       items:
         type: object
-        required: [currency, amount_cents]
+        required: [ currency, amount_cents ]
         properties:
           currency: { $ref: '#/components/schemas/Currency' }
           amount_cents: { type: integer }
     Calendar:
       type: object
-      required: [time_zone, today, days, slots, time_blocks]
+      required: [ time_zone, today, days, slots, time_blocks ]
       properties:
         time_zone: { type: string }
         today: { $ref: '#/components/schemas/Date' }
@@ -2468,7 +2639,7 @@ components:
       description: |
         A slot or a time block is listed on each day that it covers. A slot's guests count on each
         of those days, and its amount only on the first.
-      required: [date, slot_ids, time_block_ids, guest_count, booked_totals, is_cancellable]
+      required: [ date, slot_ids, time_block_ids, guest_count, booked_totals, is_cancellable ]
       properties:
         date: { $ref: '#/components/schemas/Date' }
         slot_ids: { type: array, items: { $ref: '#/components/schemas/Uuid' } }
@@ -2480,7 +2651,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - type: object
-          required: [id, reason]
+          required: [ id, reason ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             reason: { type: string }
@@ -2516,10 +2687,10 @@ components:
             cancellation: { $ref: '#/components/schemas/Cancellation' }
             allowed_actions:
               type: array
-              items: { type: string, enum: [edit, move, cancel, message, add_booking] }
+              items: { type: string, enum: [ edit, move, cancel, message, add_booking ] }
     SlotRecipients:
       type: object
-      required: [reachable_count, unreachable]
+      required: [ reachable_count, unreachable ]
       properties:
         reachable_count: { type: integer, description: Bookings with an account or an email. }
         unreachable:
@@ -2527,7 +2698,7 @@ components:
           description: The other bookings, whose clients the guide must tell in person or by phone.
           items:
             type: object
-            required: [booking_id, client_name, client_phone]
+            required: [ booking_id, client_name, client_phone ]
             properties:
               booking_id: { $ref: '#/components/schemas/Uuid' }
               client_name: { type: string }
@@ -2561,7 +2732,7 @@ components:
           description: Captures in progress. Each is refunded in full when it completes.
         refund_totals:
           description: What cards would get back or, once cancelled, all that they have got back.
-          allOf: [{ $ref: '#/components/schemas/CurrencyTotals' }]
+          allOf: [ { $ref: '#/components/schemas/CurrencyTotals' } ]
         cash_totals: { $ref: '#/components/schemas/CurrencyTotals' }
         pending_refunds: { $ref: '#/components/schemas/BookingAmounts' }
         failed_refunds: { $ref: '#/components/schemas/BookingAmounts' }
@@ -2571,360 +2742,209 @@ components:
       type: array
       items:
         type: object
-        required: [booking_id, client_name, amount_cents, currency]
+        required: [ booking_id, client_name, amount_cents, currency ]
         properties:
           booking_id: { $ref: '#/components/schemas/Uuid' }
           client_name: { type: string }
           amount_cents: { $ref: '#/components/schemas/Amount' }
           currency: { $ref: '#/components/schemas/Currency' }
-    OutsideBookingInput:
-      type: object
-      description: A new booking without `amount_cents` costs the package's price.
-      properties:
-        slot_id: { $ref: '#/components/schemas/Uuid' }
-        package_id: { $ref: '#/components/schemas/Uuid' }
-        local_date: { $ref: '#/components/schemas/Date' }
-        local_time: { $ref: '#/components/schemas/Time' }
-        client_name: { type: string, minLength: 1, maxLength: 100 }
-        client_phone: { $ref: '#/components/schemas/Phone' }
-        client_email: { type: string, nullable: true, maxLength: 254 }
-        contact_note: { $ref: '#/components/schemas/Note' }
-        party_size: { $ref: '#/components/schemas/PartySize' }
-        amount_cents: { $ref: '#/components/schemas/Amount' }
-        ignore_conflicts: { type: boolean, description: Overrides `slot_conflict`. }
-    Sales:
-      type: object
-      required: [from, to, today, time_zone, totals, days, due, items, next_cursor]
-      properties:
-        from: { $ref: '#/components/schemas/Date' }
-        to: { $ref: '#/components/schemas/Date' }
-        today: { $ref: '#/components/schemas/Date' }
-        time_zone: { type: string }
-        totals:
-          type: array
-          description: One for each currency, the one with sales on the most days first.
-          items: { $ref: '#/components/schemas/SalesTotal' }
-        days:
-          type: array
-          description: Only the days that have payments, oldest first.
-          items: { $ref: '#/components/schemas/SalesDay' }
-        due: { $ref: '#/components/schemas/SalesDue' }
-        items: { type: array, items: { $ref: '#/components/schemas/SalesPayment' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    SalesTotal:
-      type: object
-      required: [currency, gross_cents, refunded_cents, net_cents, app_cents, outside_cents]
-      properties:
-        currency: { $ref: '#/components/schemas/Currency' }
-        gross_cents: { type: integer, description: The sum of app_cents and outside_cents. }
-        refunded_cents: { type: integer }
-        net_cents: { type: integer, description: Negative when refunds exceed the gross. }
-        app_cents: { type: integer }
-        outside_cents: { type: integer }
-    SalesDay:
-      type: object
-      required: [local_date, currency, net_cents]
-      properties:
-        local_date: { $ref: '#/components/schemas/Date' }
-        currency: { $ref: '#/components/schemas/Currency' }
-        net_cents: { type: integer }
-    SalesDue:
-      type: object
-      description: What outside bookings still owe, whatever the range. It is not in the totals.
-      required: [totals, bookings]
-      properties:
-        totals:
-          type: array
-          items:
-            type: object
-            required: [currency, due_cents, booking_count]
-            properties:
-              currency: { $ref: '#/components/schemas/Currency' }
-              due_cents: { type: integer }
-              booking_count: { type: integer }
-        bookings:
-          type: array
-          description: The first three of `listDueBookings`.
-          items: { $ref: '#/components/schemas/DueBooking' }
-    DueBooking:
-      type: object
-      required: [booking_id, client_name, package_title, due_cents, currency, local_date]
-      properties:
-        booking_id: { $ref: '#/components/schemas/Uuid' }
-        client_name: { type: string }
-        package_title: { type: string }
-        due_cents: { type: integer }
-        currency: { $ref: '#/components/schemas/Currency' }
-        local_date: { $ref: '#/components/schemas/Date' }
-    SalesPayment:
+    PackageCard:
       type: object
       required:
         - id
-        - booking_id
-        - kind
-        - source
-        - amount_cents
+        - title
+        - category
+        - price_cents
         - currency
-        - client_name
-        - package_title
-        - created_at
-        - local_date
+        - pricing_unit
+        - duration_min
+        - capacity
+        - booking_mode
+        - lat
+        - lng
+        - guide_name
+        - guide_slug
+        - area_name
+        - rating_avg
+        - rating_count
+        - photo_url
+        - distance_km
+        - next_slot
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
-        booking_id: { $ref: '#/components/schemas/Uuid' }
-        kind: { type: string, enum: [charge, refund] }
-        source: { type: string, enum: [app, outside] }
-        amount_cents: { type: integer, description: Positive for both kinds. }
+        title: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        price_cents: { $ref: '#/components/schemas/Amount' }
         currency: { $ref: '#/components/schemas/Currency' }
-        external_id: { type: string, nullable: true }
-        client_name: { type: string }
-        package_title: { type: string }
-        created_at: { $ref: '#/components/schemas/Timestamp' }
-        local_date: { $ref: '#/components/schemas/Date' }
-    Review:
-      type: object
-      required:
-        [
-          id,
-          rating,
-          text,
-          author_id,
-          author_name,
-          source,
-          package_title,
-          reply_text,
-          replied_at,
-          created_at,
-        ]
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        rating: { type: integer, minimum: 1, maximum: 5 }
-        text: { type: string }
-        author_id: { $ref: '#/components/schemas/Uuid' }
-        author_name: { type: string, example: Jo P. }
-        source: { type: string, enum: [app, outside] }
-        package_title: { type: string }
-        reply_text: { type: string, nullable: true }
-        replied_at: { type: string, format: date-time, nullable: true }
-        created_at: { $ref: '#/components/schemas/Timestamp' }
-    ReviewInput:
-      type: object
-      required: [rating]
-      properties:
-        rating: { type: integer, minimum: 1, maximum: 5 }
-        text: { $ref: '#/components/schemas/Note' }
-    ReviewReplyInput:
-      type: object
-      required: [text]
-      properties:
-        text: { type: string, minLength: 1, maxLength: 1000 }
-    RatingCount:
-      type: object
-      required: [rating, review_count]
-      properties:
-        rating: { type: integer, minimum: 1, maximum: 5 }
-        review_count: { type: integer }
-    ReviewPage:
-      type: object
-      required: [guide_name, rating_avg, rating_count, rating_breakdown, items, next_cursor]
-      properties:
-        guide_name: { type: string }
-        rating_avg: { type: number, nullable: true }
-        rating_count: { type: integer }
-        rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
-        items: { type: array, items: { $ref: '#/components/schemas/Review' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    ReviewEligibility:
-      type: object
-      required: [status, guide_name, guide_slug, package_title, category, cover_url, local_date]
-      properties:
-        status:
-          {
-            type: string,
-            enum: [valid, reviewed, not_completed, used, expired, revoked, own_trip, other_client],
-          }
+        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+        duration_min: { type: integer }
+        capacity: { type: integer }
+        booking_mode: { $ref: '#/components/schemas/BookingMode' }
+        lat: { type: number }
+        lng: { type: number }
         guide_name: { type: string }
         guide_slug: { type: string }
-        package_title: { type: string }
-        category: { $ref: '#/components/schemas/Category' }
-        cover_url: { type: string, nullable: true }
-        local_date: { $ref: '#/components/schemas/Date' }
-    UnreviewedBooking:
+        area_name: { type: string }
+        rating_avg: { type: number, nullable: true }
+        rating_count: { type: integer }
+        photo_url: { type: string, nullable: true, description: The cover photo in card size. }
+        distance_km: { type: number, nullable: true, description: Null without `lat` and `lng`. }
+        next_slot:
+          type: object
+          nullable: true
+          description: The first bookable slot that meets the search's date and party size.
+          required: [ local_date, local_time ]
+          properties:
+            local_date: { $ref: '#/components/schemas/Date' }
+            local_time: { $ref: '#/components/schemas/Time' }
+    PackageCardPage:
       type: object
-      required: [id, client_name, package_title, local_date, source, channel, invited_at]
+      required: [ items, next_cursor ]
       properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        client_name: { type: string }
-        package_title: { type: string }
-        local_date: { $ref: '#/components/schemas/Date' }
-        source: { type: string, enum: [app, outside] }
-        channel: { $ref: '#/components/schemas/InviteChannel' }
-        invited_at: { type: string, format: date-time, nullable: true }
-    UnreviewedBookingPage:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/UnreviewedBooking' } }
+        items: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    InviteChannel:
-      type: string
-      enum: [email, sms, share]
-      description: The server sends an `email`. The guide's phone sends an `sms` or opens its `share` sheet.
-    ReviewInvite:
+    PackageSearchPage:
+      allOf:
+        - $ref: '#/components/schemas/PackageCardPage'
+        - type: object
+          required: [ guides, corrected_q, is_truncated ]
+          properties:
+            guides:
+              type: array
+              description: On the first page, the nearest guides whose area contains the position.
+              items: { $ref: '#/components/schemas/GuideSearchCard' }
+            corrected_q:
+              type: string
+              nullable: true
+              description: The text that was searched instead, when `q` was misspelled.
+            is_truncated:
+              type: boolean
+              description: True on the last page when results remain beyond the 2,000th row.
+    GuideSearchCard:
       type: object
-      required: [id, booking_id, client_name, package_title, url, channel, sent_to, expires_at]
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        booking_id: { $ref: '#/components/schemas/Uuid' }
-        client_name: { type: string }
-        package_title: { type: string }
-        url: { type: string }
-        channel: { $ref: '#/components/schemas/InviteChannel' }
-        sent_to: { type: string }
-        expires_at: { $ref: '#/components/schemas/Timestamp' }
-    PhoneInviteInput:
-      type: object
-      required: [phone]
-      properties:
-        phone: { type: string, minLength: 1, maxLength: 40 }
-        trip: { $ref: '#/components/schemas/PastTripInput' }
-    PastTripInput:
-      type: object
-      required: [client_name, package_id, local_date, local_time]
-      properties:
-        client_name: { type: string, minLength: 1, maxLength: 100 }
-        package_id: { $ref: '#/components/schemas/Uuid' }
-        local_date: { $ref: '#/components/schemas/Date' }
-        local_time: { $ref: '#/components/schemas/Time' }
-    EndorsementState:
-      type: object
-      required: [is_endorsed, endorsement_count]
-      properties:
-        is_endorsed: { type: boolean }
-        endorsement_count: { type: integer }
-    Endorser:
-      type: object
-      required: [id, slug, display_name, photo_url, area_name]
+      required: [ id, slug, display_name, area_name, rating_avg, rating_count, photo_url ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         slug: { type: string }
         display_name: { type: string }
-        photo_url: { type: string, nullable: true }
         area_name: { type: string }
-    PublicGuide:
+        rating_avg: { type: number, nullable: true }
+        rating_count: { type: integer }
+        photo_url: { type: string, nullable: true }
+    GuideDirectoryEntry:
       allOf:
-        - $ref: '#/components/schemas/GuideCard'
+        - $ref: '#/components/schemas/GuideSearchCard'
         - type: object
-          required:
-            [
-              id,
-              bio,
-              rating_breakdown,
-              packages,
-              reviews,
-              endorsers,
-              is_endorsed,
-              can_endorse,
-              is_own,
-              is_blocked,
-            ]
+          required: [ distance_km, endorsement_count, is_endorsed ]
           properties:
-            id: { $ref: '#/components/schemas/Uuid' }
-            bio: { type: string }
-            rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
-            packages: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
-            reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }
-            endorsers: { type: array, items: { $ref: '#/components/schemas/Endorser' } }
-            is_endorsed: { type: boolean, description: The viewer endorses this guide. }
-            can_endorse: { type: boolean }
-            is_own: { type: boolean }
-            is_blocked:
-              type: boolean
-              description: The viewer blocked this guide, so `bio` and the lists are empty.
-    Notification:
+            distance_km: { type: number, nullable: true }
+            endorsement_count: { type: integer }
+            is_endorsed: { type: boolean, description: Whether the caller endorses this guide. }
+    GuideDirectoryPage:
       type: object
-      additionalProperties: false
-      required: [id, type, title, body, booking_id, role, target, guide_slug, is_read, created_at]
+      required: [ items, next_cursor ]
       properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        type: { type: string, example: booking_confirmed }
-        title: { type: string }
-        body: { type: string }
-        booking_id: { $ref: '#/components/schemas/Uuid' }
-        role: { type: string, enum: [client, guide], description: The user's side of the booking. }
-        target:
-          type: string
-          enum: [booking, review_form, reviews]
-          description: What a tap opens.
-        guide_slug: { type: string }
-        is_read: { type: boolean }
-        created_at: { $ref: '#/components/schemas/Timestamp' }
-    NotificationPage:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        items: { type: array, items: { $ref: '#/components/schemas/GuideDirectoryEntry' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    InboxCounts:
-      type: object
-      additionalProperties: false
-      required: [unread_count, unread_request_count, pending_request_count]
-      properties:
-        unread_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
-        unread_request_count:
-          type: integer
-          description: The part of `unread_count` that announces a request which is still pending.
-        pending_request_count: { type: integer }
-    DeviceToken:
-      type: object
-      required: [token, platform]
-      properties:
-        token: { type: string, minLength: 1, maxLength: 512 }
-        platform: { type: string, enum: [ios, android] }
-    CalendarFeed:
-      type: object
-      additionalProperties: false
-      required: [is_enabled, created_at, last_fetched_at]
-      properties:
-        is_enabled: { type: boolean }
-        created_at: { type: string, format: date-time, nullable: true }
-        last_fetched_at: { type: string, format: date-time, nullable: true }
-        url: { type: string }
-    ReportInput:
-      type: object
-      required: [target_type, target_id, reason]
-      properties:
-        target_type: { type: string, enum: [review, package, guide] }
-        target_id:
-          type: string
-          format: uuid
-          description: The review's or package's id, or the guide's user id.
-        reason: { type: string, enum: [spam, misleading, offensive, unsafe, other] }
-        details: { $ref: '#/components/schemas/Note' }
-    BlockedUser:
-      type: object
-      additionalProperties: false
-      required: [id, display_name, blocked_at]
-      properties:
-        id: { $ref: '#/components/schemas/Uuid' }
-        display_name: { type: string }
-        blocked_at: { $ref: '#/components/schemas/Timestamp' }
-    BlockedUserPage:
-      type: object
-      required: [items, next_cursor]
-      properties:
-        items: { type: array, items: { $ref: '#/components/schemas/BlockedUser' } }
-        next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    DeletionBlockers:
-      type: object
-      additionalProperties: false
-      required: [client_booking_count, guide_booking_count, checkout_count, refund_count]
-      properties:
-        client_booking_count:
-          type: integer
-          description: The user's own requests, and confirmed trips that have not ended.
-        guide_booking_count:
-          type: integer
-          description: The same, among the bookings that the user guides.
-        checkout_count: { type: integer, description: Payments in progress. }
-        refund_count: { type: integer, description: Bookings with an unresolved refund. }
+    ErrorCode:
+      type: string
+      description: A later release may add codes.
+      enum:
+        - invalid_input
+        - unauthenticated
+        - guide_profile_required
+        - not_found
+        - method_not_allowed
+        - idempotency_key_reused
+        - payload_too_large
+        - unsupported_media_type
+        - rate_limited
+        - internal_error
+        - service_unavailable
+        - account_suspended
+        - code_expired
+        - code_incorrect
+        - credentials_incorrect
+        - deletion_blocked
+        - mail_unavailable
+        - slot_cancelled
+        - slot_conflict
+        - slot_ended
+        - slot_exists
+        - slot_full
+        - slot_payment_in_progress
+        - slot_started
+        - slot_unchanged
+        - action_not_allowed
+        - amount_below_paid
+        - booking_has_review_invite
+        - booking_not_scheduled
+        - currency_locked
+        - own_package
+        - price_changed
+        - refund_changed
+        - request_duplicate
+        - request_expired
+        - request_limit
+        - slot_unavailable
+        - capture_failed
+        - card_declined
+        - checkout_expired
+        - gateway_unavailable
+        - payment_exceeds_due
+        - payment_failed
+        - payment_in_progress
+        - payment_incomplete
+        - payout_onboarding_failed
+        - payouts_disabled
+        - payouts_unavailable
+        - refund_exceeds_balance
+        - refund_failed
+        - already_replied
+        - already_reviewed
+        - booking_not_completed
+        - client_not_invitable
+        - invite_expired
+        - invite_other_client
+        - invite_own_trip
+        - invite_revoked
+        - invite_unknown
+        - invite_used
+        - self_endorsement
+        - trip_required
+        - own_content
+        - self_block
+    FieldErrorCode:
+      type: string
+      enum:
+        - capacity_below_booked
+        - currency_unsupported
+        - date_range_too_long
+        - end_before_start
+        - facebook_url_wrong_domain
+        - instagram_url_wrong_domain
+        - invalid
+        - invalid_date_range
+        - invalid_email
+        - invalid_phone
+        - link_invalid
+        - link_not_https
+        - password_incorrect
+        - photo_invalid
+        - photo_limit_reached
+        - photo_too_many_pixels
+        - required
+        - slug_invalid
+        - slug_reserved
+        - slug_taken
+        - start_in_past
+        - time_zone_unknown
+        - too_few
+        - too_large
+        - too_long
+        - too_many
+        - too_short
+        - too_small
+        - total_too_large
+        - trip_not_ended
+        - verification_required

@@ -7,7 +7,7 @@ import { hashToken } from '../domain/tokens.js';
 function createRateLimitError({ name, limit, windowSeconds }, { msBeforeNext }) {
   const message = `${name} is limited to ${limit} per ${windowSeconds} seconds`;
   const details = { limit, retry_after_seconds: Math.ceil(msBeforeNext / 1000) };
-  return new ApiError(429, 'rate_limited', message, { details });
+  return new ApiError('rate_limited', message, details);
 }
 
 /** Counts in PostgreSQL, so that a limit holds across server processes. */

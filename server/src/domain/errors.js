@@ -1,26 +1,150 @@
+// The catalogue of error codes. openapi.yaml lists them, and the app has wording for each.
+
+/** The HTTP status of each value of `error.code`. */
+export const ERROR_STATUSES = {
+  // Any operation
+  invalid_input: 400,
+  unauthenticated: 401,
+  guide_profile_required: 403,
+  not_found: 404,
+  method_not_allowed: 405,
+  idempotency_key_reused: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  // Accounts
+  account_suspended: 403,
+  code_expired: 400,
+  code_incorrect: 400,
+  credentials_incorrect: 401,
+  deletion_blocked: 409,
+  mail_unavailable: 503,
+
+  // Schedule
+  slot_cancelled: 409,
+  slot_conflict: 409,
+  slot_ended: 409,
+  slot_exists: 409,
+  slot_full: 409,
+  slot_payment_in_progress: 409,
+  slot_started: 409,
+  slot_unchanged: 409,
+
+  // Bookings
+  action_not_allowed: 409,
+  amount_below_paid: 409,
+  booking_has_review_invite: 409,
+  booking_not_scheduled: 409,
+  currency_locked: 409,
+  own_package: 409,
+  price_changed: 409,
+  refund_changed: 409,
+  request_duplicate: 409,
+  request_expired: 409,
+  request_limit: 409,
+  slot_unavailable: 409,
+
+  // Payments
+  capture_failed: 402,
+  card_declined: 402,
+  checkout_expired: 409,
+  gateway_unavailable: 503,
+  payment_exceeds_due: 409,
+  payment_failed: 402,
+  payment_in_progress: 409,
+  payment_incomplete: 402,
+  payout_onboarding_failed: 502,
+  payouts_disabled: 409,
+  payouts_unavailable: 409,
+  refund_exceeds_balance: 409,
+  refund_failed: 402,
+
+  // Reviews
+  already_replied: 409,
+  already_reviewed: 409,
+  booking_not_completed: 409,
+  client_not_invitable: 409,
+  invite_expired: 409,
+  invite_other_client: 403,
+  invite_own_trip: 409,
+  invite_revoked: 409,
+  invite_unknown: 404,
+  invite_used: 409,
+  self_endorsement: 409,
+  trip_required: 409,
+
+  // Safety
+  own_content: 409,
+  self_block: 409,
+};
+
+/** The values of `error.fields.*.code`. */
+export const FIELD_ERROR_CODES = [
+  'capacity_below_booked',
+  'currency_unsupported',
+  'date_range_too_long',
+  'end_before_start',
+  'facebook_url_wrong_domain',
+  'instagram_url_wrong_domain',
+  'invalid',
+  'invalid_date_range',
+  'invalid_email',
+  'invalid_phone',
+  'link_invalid',
+  'link_not_https',
+  'password_incorrect',
+  'photo_invalid',
+  'photo_limit_reached',
+  'photo_too_many_pixels',
+  'required',
+  'slug_invalid',
+  'slug_reserved',
+  'slug_taken',
+  'start_in_past',
+  'time_zone_unknown',
+  'too_few',
+  'too_large',
+  'too_long',
+  'too_many',
+  'too_short',
+  'too_small',
+  'total_too_large',
+  'trip_not_ended',
+  'verification_required',
+];
+
 /** An error that is safe to send to the caller. The app words it by `code` and `details`. */
 export class ApiError extends Error {
-  constructor(status, code, message, { fields, details } = {}) {
+  /** @param {keyof typeof ERROR_STATUSES} code */
+  constructor(code, message, details) {
     super(message);
-    this.status = status;
+    if (!Object.hasOwn(ERROR_STATUSES, code)) {
+      throw new TypeError(`error code ${code} is not in ERROR_STATUSES`);
+    }
+    this.status = ERROR_STATUSES[code];
     this.code = code;
-    this.fields = fields;
     this.details = details;
   }
 }
 
-/** 400: one input is invalid. `limit` is the bound that it exceeded, if any. */
+/** @param {Record<string, { code: string, message: string, limit?: number }>} fields */
+export function createInvalidInputError(fields) {
+  const messages = Object.values(fields).map((field) => field.message);
+  return Object.assign(new ApiError('invalid_input', messages.join('; ')), { fields });
+}
+
+/** One input is invalid. `limit` is the bound that it exceeded, if any. */
 export function createFieldError(field, code, message, limit) {
-  const fields = { [field]: { code, message, limit } };
-  return new ApiError(400, 'invalid_input', message, { fields });
+  if (!FIELD_ERROR_CODES.includes(code)) {
+    throw new TypeError(`field error code ${code} is not in FIELD_ERROR_CODES`);
+  }
+  return createInvalidInputError({ [field]: { code, message, limit } });
 }
 
-/** 404: the resource does not exist, or belongs to someone else. */
+/** The resource does not exist, or belongs to someone else. */
 export function createNotFoundError(resourceName, identifier) {
-  return new ApiError(404, 'not_found', `${resourceName} ${identifier} was not found`);
-}
-
-/** 409: the input is valid, but the current state does not allow the request. */
-export function createConflictError(code, message, details) {
-  return new ApiError(409, code, message, { details });
+  return new ApiError('not_found', `${resourceName} ${identifier} was not found`);
 }

@@ -1,4 +1,4 @@
-import { extendSlots } from '../services/schedule/steps/slotGeneration.js';
+import { extendSlots } from '../services/schedule/slotExtension.js';
 
 export const slotTasks = {
   // Each guide is extended once a day, by the first run after their local midnight. A guide who

@@ -1,11 +1,16 @@
 import OpenApiValidator from 'express-openapi-validator';
-import { ApiError } from '../domain/errors.js';
+import { ApiError, createInvalidInputError } from '../domain/errors.js';
 import { MAX_BODY_BYTES } from './input.js';
 import { MAX_PHOTO_BYTES } from './validation.js';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 
-const CODES_BY_STATUS = { 401: 'unauthenticated', 404: 'not_found', 405: 'method_not_allowed' };
+const CODES_BY_STATUS = {
+  401: 'unauthenticated',
+  404: 'not_found',
+  405: 'method_not_allowed',
+  415: 'unsupported_media_type',
+};
 
 const LIMIT_CODES_BY_KEYWORD = {
   minLength: 'too_short',
@@ -38,28 +43,25 @@ function describeViolation({ path, errorCode = '', message }) {
 function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof OpenApiValidator.error.BadRequest) {
-    const fields = Object.fromEntries(
-      error.errors.slice(0, MAX_FIELD_ERROR_COUNT).map(describeViolation),
-    );
-    const messages = Object.values(fields).map((field) => field.message);
-    return new ApiError(400, 'invalid_input', messages.join('; '), { fields });
+    const violations = error.errors.slice(0, MAX_FIELD_ERROR_COUNT).map(describeViolation);
+    return createInvalidInputError(Object.fromEntries(violations));
   }
   if (error.status === 413) {
     const limit = error.type === 'entity.too.large' ? MAX_BODY_BYTES : MAX_PHOTO_BYTES;
     const message = `the request body exceeds ${limit} bytes`;
-    return new ApiError(413, 'payload_too_large', message, { details: { limit } });
+    return new ApiError('payload_too_large', message, { limit });
   }
   if (error.status >= 400 && error.status < 500) {
     const code = CODES_BY_STATUS[error.status] ?? 'invalid_input';
-    return new ApiError(error.status, code, error.message);
+    return new ApiError(code, error.message);
   }
   if (DATA_EXCEPTION_PATTERN.test(error.code)) {
-    return new ApiError(400, 'invalid_input', error.message);
+    return new ApiError('invalid_input', error.message);
   }
   if (CONNECTION_ERROR_PATTERN.test(error.code) || CONNECTION_MESSAGE_PATTERN.test(error.message)) {
-    return new ApiError(503, 'service_unavailable', 'the database is unavailable');
+    return new ApiError('service_unavailable', 'the database is unavailable');
   }
-  return new ApiError(500, 'internal_error', 'the server failed to handle the request');
+  return new ApiError('internal_error', 'the server failed to handle the request');
 }
 
 export function createErrorHandler(logger) {

@@ -14,7 +14,7 @@ export const parseJsonBody = express.json({ limit: MAX_BODY_BYTES, reviver: norm
 
 export function rejectNulInUrl(req, res, next) {
   if (req.url.includes('%00')) {
-    throw new ApiError(400, 'invalid_input', 'the URL contains a NUL character');
+    throw new ApiError('invalid_input', 'the URL contains a NUL character');
   }
   next();
 }

@@ -1,4 +1,4 @@
-import { createConflictError } from '../domain/errors.js';
+import { ApiError } from '../domain/errors.js';
 import {
   claimIdempotencyKey,
   setIdempotencyResult,
@@ -16,7 +16,7 @@ export async function runIdempotently(connection, idempotency, now, action) {
   const claim = await claimIdempotencyKey(connection, idempotency, now);
   if (claim.request_hash !== idempotency.requestHash) {
     const message = `Idempotency-Key ${idempotency.key} was used for a different request`;
-    throw createConflictError('idempotency_key_reused', message);
+    throw new ApiError('idempotency_key_reused', message);
   }
   if (claim.resource_id) return claim.resource_id;
 

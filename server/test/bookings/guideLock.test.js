@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { withGuideLock } from '../../src/database/locks.js';
+import { assertGuideLock, lockGuides, withGuideLock } from '../../src/database/locks.js';
+import { applyBookingTransition } from '../../src/services/bookings/steps/bookingTransitions.js';
 import { createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -32,4 +33,45 @@ describe('withGuideLock', () => {
 
     expect(results.map((result) => result.status)).toEqual(['rejected', 'fulfilled']);
   });
+});
+
+describe('a step that needs the lock', () => {
+  test('refuses the pool', async () => {
+    const guide = await createGuide(server);
+
+    const result = applyBookingTransition(
+      server.context,
+      server.database,
+      { guide_id: guide.id },
+      'confirm',
+    );
+
+    await expect(result).rejects.toThrow(`does not hold the lock of guide ${guide.id}`);
+  });
+
+  test('refuses a transaction that holds the lock of another guide', async () => {
+    const [guide, otherGuide] = [await createGuide(server), await createGuide(server)];
+
+    const result = withGuideLock(server.database, otherGuide.id, (transaction) =>
+      assertGuideLock(transaction, guide.id),
+    );
+
+    await expect(result).rejects.toThrow(`does not hold the lock of guide ${guide.id}`);
+  });
+
+  test('refuses a transaction that has ended', async () => {
+    const guide = await createGuide(server);
+
+    const endedTransaction = await withGuideLock(
+      server.database,
+      guide.id,
+      (transaction) => transaction,
+    );
+
+    expect(() => assertGuideLock(endedTransaction, guide.id)).toThrow('does not hold the lock');
+  });
+});
+
+test('lockGuides refuses to run outside a transaction', async () => {
+  await expect(lockGuides(server.database, [])).rejects.toThrow('requires a transaction');
 });

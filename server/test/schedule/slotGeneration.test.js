@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { withGuideLock } from '../../src/database/locks.js';
 import { DAY_MS } from '../../src/domain/time.js';
-import { extendSlots } from '../../src/services/schedule/steps/slotGeneration.js';
+import { extendSlots } from '../../src/services/schedule/slotExtension.js';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
 import { listSlots, publishPackage, SATURDAY_AT_NINE } from '../support/catalogFactories.js';
 import { createGuide } from '../support/factories.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertRow } from '../../src/database/rows.js';
 import { addMilliseconds, MINUTE_MS } from '../../src/domain/time.js';
+import { withGuideLock } from '../../src/database/locks.js';
 import { findSlot, refreshSlotConflicts } from '../../src/queries/schedule/slotAvailability.js';
 import { createSession } from '../../src/services/accounts/sessions.js';
 import { createApiClient } from './apiClient.js';
@@ -87,7 +88,9 @@ export async function createSlot(server, tripPackage, overrides = {}) {
     seats_left: capacity,
     ...overrides,
   });
-  await refreshSlotConflicts(server.database, slot.guide_id, slot);
+  await withGuideLock(server.database, slot.guide_id, (transaction) =>
+    refreshSlotConflicts(transaction, slot.guide_id, slot),
+  );
   return slot;
 }
 

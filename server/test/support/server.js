@@ -9,6 +9,7 @@ import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { DEFAULT_GATEWAY_SETTINGS } from '../../dev/gateway/index.js';
 import { runDueJobs, runQueuedJobs, runRecurringJobs } from '../../dev/jobs.js';
 import { startMailbox } from '../../dev/mailbox.js';
+import { createHttpServer } from '../../src/adapters/httpServer.js';
 import { createLogger } from '../../src/adapters/logger.js';
 import { createApp } from '../../src/app.js';
 import { closeContext } from '../../src/context.js';
@@ -69,7 +70,8 @@ export function useTestServer(environment = {}) {
     const clock = createFakeClock(() => 0);
     const logger = createTestLogger(server.logLines);
     const context = await createDevContext(config, { clock, logger });
-    httpServer = createApp(context, { validateResponses: true }).listen(0, '127.0.0.1');
+    httpServer = createHttpServer(createApp(context, { validateResponses: true }));
+    httpServer.listen(0, '127.0.0.1');
     await once(httpServer, 'listening');
     const url = `http://127.0.0.1:${httpServer.address().port}`;
 

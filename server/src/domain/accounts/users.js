@@ -5,7 +5,7 @@ const MAX_PASSWORD_BYTES = 72;
 
 export function assertGuide(user) {
   if (!user.has_guide_profile) {
-    throw new ApiError(403, 'guide_profile_required', `user ${user.id} has no guide profile`);
+    throw new ApiError('guide_profile_required', `user ${user.id} has no guide profile`);
   }
 }
 

@@ -1,4 +1,4 @@
-import { createConflictError } from '../errors.js';
+import { ApiError } from '../errors.js';
 import { getReviewStatus } from '../reviews/reviews.js';
 import { getRefundableCents } from './pricing.js';
 
@@ -61,12 +61,12 @@ export function assertActionAllowed(booking, { role, action, now }) {
 
   const message = `the ${role} cannot ${action} booking ${booking.id}`;
   if (isCapturing(booking)) {
-    throw createConflictError('payment_in_progress', `${message} during its capture`);
+    throw new ApiError('payment_in_progress', `${message} during its capture`);
   }
   const isPastExpiry = booking.lifecycle_status === 'pending' && now >= booking.expires_at;
   if (isPastExpiry || booking.end_reason === 'expired') {
-    throw createConflictError('request_expired', `${message}: the request expired`);
+    throw new ApiError('request_expired', `${message}: the request expired`);
   }
   const details = { action, lifecycle_status: booking.lifecycle_status };
-  throw createConflictError('action_not_allowed', `${message} (${booking.status})`, details);
+  throw new ApiError('action_not_allowed', `${message} (${booking.status})`, details);
 }

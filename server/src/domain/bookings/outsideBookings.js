@@ -1,5 +1,5 @@
 import { normalizeOptionalEmail, normalizePhone } from '../accounts/contacts.js';
-import { createConflictError, createFieldError } from '../errors.js';
+import { ApiError, createFieldError } from '../errors.js';
 import { calculateTotal, getRefundableCents, MAX_TOTAL_CENTS } from './pricing.js';
 
 /**
@@ -26,14 +26,9 @@ export function getPackageTerms(tripPackage) {
   };
 }
 
-/** The columns that follow from a booking's slot. An ended slot completes it at once. */
-export function getSlotColumns(slot, now) {
-  return {
-    slot_id: slot.id,
-    starts_at: slot.starts_at,
-    ends_at: slot.ends_at,
-    lifecycle_status: slot.ends_at <= now ? 'completed' : 'confirmed',
-  };
+/** An ended slot completes an outside booking at once. */
+export function getRecordTransition(slot, now) {
+  return slot.ends_at <= now ? 'record_past' : 'record_upcoming';
 }
 
 export function resolveAmount(input, tripPackage) {
@@ -50,21 +45,21 @@ export function assertAmountCoversPayments(booking, amountCents) {
   if (amountCents < paidCents) {
     const message = `amount_cents ${amountCents} is below the ${paidCents} paid; refund first`;
     const details = { paid_cents: paidCents, currency: booking.currency };
-    throw createConflictError('amount_below_paid', message, details);
+    throw new ApiError('amount_below_paid', message, details);
   }
 }
 
 export function assertCurrencyMayChange(booking, currency) {
   if (currency !== booking.currency && booking.payments.length > 0) {
     const message = `booking ${booking.id} has payments in ${booking.currency}, not ${currency}`;
-    throw createConflictError('currency_locked', message, { currency: booking.currency });
+    throw new ApiError('currency_locked', message, { currency: booking.currency });
   }
 }
 
 /** The type of the notification that tells the client about an edit, or null when none is due. */
-export function getEditNotificationType(previous, current) {
-  if (current.lifecycle_status !== 'confirmed') return null;
-  const hasChanged = (column) => current[column] !== previous[column];
+export function getEditNotificationType(booking, changes) {
+  const hasChanged = (column) =>
+    changes[column] !== undefined && changes[column] !== booking[column];
   if (hasChanged('client_email')) return 'booking_confirmed';
   if (hasChanged('slot_id')) return 'booking_rescheduled';
   return hasChanged('party_size') || hasChanged('amount_cents') ? 'booking_confirmed' : null;

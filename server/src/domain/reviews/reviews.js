@@ -1,4 +1,4 @@
-import { createConflictError } from '../errors.js';
+import { ApiError } from '../errors.js';
 
 /** A completed booking has one review. `booking` has `lifecycle_status` and `review_id`. */
 export function getReviewStatus(booking) {
@@ -10,10 +10,10 @@ export function assertReviewable(booking) {
   const status = getReviewStatus(booking);
   if (status === 'not_completed') {
     const message = `booking ${booking.id} is ${booking.lifecycle_status}, not completed`;
-    throw createConflictError('booking_not_completed', message);
+    throw new ApiError('booking_not_completed', message);
   }
   if (status === 'reviewed') {
-    throw createConflictError('already_reviewed', `booking ${booking.id} already has a review`);
+    throw new ApiError('already_reviewed', `booking ${booking.id} already has a review`);
   }
 }
 

@@ -1,7 +1,7 @@
-import { createConflictError } from '../errors.js';
+import { ApiError } from '../errors.js';
 
 export function assertSlotNotEnded(slot, now) {
-  if (slot.ends_at <= now) throw createConflictError('slot_ended', `slot ${slot.id} has ended`);
+  if (slot.ends_at <= now) throw new ApiError('slot_ended', `slot ${slot.id} has ended`);
 }
 
 export function listSlotActions(slot, now) {

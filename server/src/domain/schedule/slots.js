@@ -1,4 +1,4 @@
-import { createConflictError } from '../errors.js';
+import { ApiError } from '../errors.js';
 
 function getConflictReason(slot, pricingUnit) {
   if (slot.status === 'blocked' || slot.is_time_blocked) return 'blocked';
@@ -13,16 +13,16 @@ function getConflictReason(slot, pricingUnit) {
  */
 export function assertGuideMayUseSlot(slot, { partySize, pricingUnit, ignoreConflicts }) {
   if (slot.unavailable_reason === 'cancelled') {
-    throw createConflictError('slot_cancelled', `slot ${slot.id} is cancelled`);
+    throw new ApiError('slot_cancelled', `slot ${slot.id} is cancelled`);
   }
   const freeSeatCount = slot.seats_left - slot.seats_held;
   if (partySize > freeSeatCount) {
     const message = `party_size ${partySize} exceeds the ${freeSeatCount} free seats`;
-    throw createConflictError('slot_full', message, { seats_available: freeSeatCount });
+    throw new ApiError('slot_full', message, { seats_available: freeSeatCount });
   }
   const reason = getConflictReason(slot, pricingUnit);
   if (reason && !ignoreConflicts) {
     const message = `slot ${slot.id} has a conflict (${reason}); ignore_conflicts overrides it`;
-    throw createConflictError('slot_conflict', message, { reason });
+    throw new ApiError('slot_conflict', message, { reason });
   }
 }

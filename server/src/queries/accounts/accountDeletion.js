@@ -14,9 +14,7 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
         WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)) AS checkout_count,
        count(*) FILTER (WHERE refund_pending_cents > 0 OR has_failed_refund) AS refund_count
      FROM (
-       SELECT client_id, guide_id, refund_pending_cents,
-         lifecycle_status = 'pending' OR (lifecycle_status = 'confirmed' AND ends_at > $2)
-           AS is_upcoming,
+       SELECT client_id, guide_id, refund_pending_cents, upcoming_until > $2 AS is_upcoming,
          (SELECT status = 'failed' AND created_at > $3 FROM refunds
           WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1) AS has_failed_refund
        FROM bookings WHERE client_id = $1 OR guide_id = $1

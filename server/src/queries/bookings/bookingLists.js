@@ -1,11 +1,11 @@
 import { queryRows } from '../../database/rows.js';
+import { MAX_SLOT_DURATION } from '../schedule/slotAvailability.js';
 
 const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
 
-// No slot is longer than 14 days, so the starts_at bound only narrows the index scan.
+// The starts_at bound only narrows the index scan.
 const IS_UPCOMING = `
-  lifecycle_status IN ('pending', 'confirmed') AND ends_at > parameters.now
-  AND starts_at > parameters.now - interval '336 hours'`;
+  upcoming_until > parameters.now AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
 
 const SECTIONS = {
   pending: { condition: "lifecycle_status = 'pending'", sortColumn: 'expires_at', order: 'ASC' },

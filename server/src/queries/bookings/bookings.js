@@ -30,6 +30,7 @@ export const SELECT_BOOKINGS = `
   LEFT JOIN checkouts ON checkouts.id = bookings.checkout_id
   LEFT JOIN reviews ON reviews.booking_id = bookings.id`;
 
+/** @returns {Promise<import('../../domain/rowTypes.js').BookingDetailRow | undefined>} */
 export function findBooking(connection, bookingId) {
   return queryRow(connection, {
     name: 'find_booking',
@@ -72,6 +73,7 @@ export function insertBooking(connection, values) {
   return insertRow(connection, 'bookings', { reference: generateBookingReference(), ...values });
 }
 
+/** A change of the status, the slot or the party size goes through applyBookingTransition. */
 export function updateBooking(connection, bookingId, values) {
   return updateRow(connection, 'bookings', { id: bookingId }, values);
 }
@@ -95,12 +97,11 @@ export async function listGuideIdsWithEndedBookings(connection, now) {
   return rows.map((row) => row.guide_id);
 }
 
-export function markEndedBookingsCompleted(connection, guideId, now) {
+export function listEndedBookings(connection, guideId, now) {
   return queryRows(
     connection,
-    `UPDATE bookings SET lifecycle_status = 'completed'
-     WHERE guide_id = $1 AND lifecycle_status = 'confirmed' AND ends_at <= $2
-     RETURNING id, client_id`,
+    `SELECT * FROM bookings
+     WHERE guide_id = $1 AND lifecycle_status = 'confirmed' AND ends_at <= $2`,
     [guideId, now],
   );
 }

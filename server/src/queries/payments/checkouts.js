@@ -5,6 +5,7 @@ export function insertCheckout(connection, values) {
   return insertRow(connection, 'checkouts', values);
 }
 
+/** @returns {Promise<import('../../domain/rowTypes.js').CheckoutRow | undefined>} */
 export function findCheckout(connection, checkoutId) {
   return queryRow(connection, {
     name: 'find_checkout',

@@ -1,10 +1,7 @@
 import { queryRows } from '../../database/rows.js';
 
-/**
- * Takes the lock of the user, if a guide, and of every guide whom the user has booked, reviewed or
- * endorsed. Locking in id order prevents a deadlock between two such calls. Returns the ids.
- */
-export async function lockRelatedGuides(connection, userId) {
+/** The user, if a guide, and every guide whom the user has booked, reviewed or endorsed. */
+export async function listRelatedGuideIds(connection, userId) {
   const rows = await queryRows(
     connection,
     `SELECT user_id FROM guide_profiles
@@ -12,8 +9,7 @@ export async function lockRelatedGuides(connection, userId) {
        SELECT $1::uuid
        UNION SELECT guide_id FROM bookings WHERE client_id = $1
        UNION SELECT guide_id FROM reviews WHERE author_id = $1
-       UNION SELECT endorsee_id FROM endorsements WHERE endorser_id = $1)
-     ORDER BY user_id FOR NO KEY UPDATE`,
+       UNION SELECT endorsee_id FROM endorsements WHERE endorser_id = $1)`,
     [userId],
   );
   return rows.map((row) => row.user_id);

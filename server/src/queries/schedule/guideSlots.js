@@ -1,4 +1,5 @@
 import { queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { MAX_SLOT_DURATION } from './slotAvailability.js';
 
 /** Selects what serializeGuideSlot needs, at the time in parameter $1. */
 const SELECT_GUIDE_SLOTS = `
@@ -18,14 +19,13 @@ export function findGuideSlot(connection, guideId, slotId, now) {
  * outside bookings is left out once it has none.
  */
 export function listGuideSlots(connection, guideId, { from, to, now }) {
-  // The starts_at bounds let the index narrow the scan: no slot is longer than 14 days, and no
-  // time zone is a day away from UTC.
+  // The starts_at bounds let the index narrow the scan; no time zone is a day away from UTC.
   return queryRows(connection, {
     name: 'list_guide_slots',
     text: `${SELECT_GUIDE_SLOTS}
       WHERE slots.guide_id = $2 AND status <> 'retired'
         AND (is_on_sale OR is_occupied OR status = 'cancelled')
-        AND starts_at > $3::date - 16 AND starts_at < $4::date + 3
+        AND starts_at > $3::date - 2 - ${MAX_SLOT_DURATION} AND starts_at < $4::date + 3
         AND local_date <= $4 AND ends_at > $3::date::timestamp AT TIME ZONE time_zone
       ORDER BY starts_at, package_title, slots.id`,
     values: [now, guideId, from, to],

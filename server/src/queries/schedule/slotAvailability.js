@@ -1,5 +1,10 @@
+import { assertGuideLock } from '../../database/locks.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
+/** The longest slot that slots_duration_check allows. It bounds index scans on starts_at. */
+export const MAX_SLOT_DURATION = "interval '336 hours'";
+
+/** @returns {Promise<import('../../domain/rowTypes.js').SlotRow | undefined>} */
 export function findSlot(connection, slotId, now) {
   return queryRow(connection, {
     name: 'find_slot',
@@ -30,6 +35,7 @@ export function listPackageSlots(connection, packageId, { from, to, now }) {
  * @param {{ starts_at: Date, ends_at: Date }} period
  */
 export async function refreshSlotConflicts(connection, guideId, period) {
+  assertGuideLock(connection, guideId);
   await connection.query({
     name: 'refresh_slot_conflicts',
     text: `
@@ -48,8 +54,7 @@ export async function refreshSlotConflicts(connection, guideId, period) {
           ) AS is_time_blocked
         FROM slots
         WHERE slots.guide_id = $1 AND slots.status <> 'retired' AND slots.ends_at > $2
-          -- No slot is longer than 14 days, which bounds the index scan.
-          AND slots.starts_at >= $2::timestamptz - interval '336 hours' AND slots.starts_at < $3
+          AND slots.starts_at >= $2::timestamptz - ${MAX_SLOT_DURATION} AND slots.starts_at < $3
       )
       UPDATE slots
       SET is_overlapped = conflicts.is_overlapped, is_time_blocked = conflicts.is_time_blocked
@@ -60,12 +65,9 @@ export async function refreshSlotConflicts(connection, guideId, period) {
   });
 }
 
-/**
- * Recomputes a slot's seats from its bookings and holds, and opens or closes the slots that overlap
- * it. Call it under the guide's lock after changing the slot's bookings or checkouts.
- */
-export async function recountSlotSeats(connection, slotId) {
-  const slot = await queryRow(connection, {
+/** Recomputes a slot's seats from its bookings and holds. Only syncSlotSeats calls it. */
+export function recountSlotSeats(connection, slotId) {
+  return queryRow(connection, {
     name: 'recount_slot_seats',
     text: `
       WITH parties AS (
@@ -84,11 +86,27 @@ export async function recountSlotSeats(connection, slotId) {
             AND 'group' IN (parties.pricing_unit, packages.pricing_unit)
         )
       WHERE id = $1
-      RETURNING guide_id, starts_at, ends_at, is_occupied,
+      RETURNING id, guide_id, starts_at, ends_at, is_on_sale, is_occupied,
         (SELECT is_occupied FROM slots WHERE id = $1) AS was_occupied`,
     values: [slotId],
   });
-  if (slot.is_occupied !== slot.was_occupied) {
-    await refreshSlotConflicts(connection, slot.guide_id, slot);
+}
+
+/** Returns the slot as it would be without the booking, which cannot conflict with itself. */
+export async function excludeBookingFromSlot(connection, slot, booking) {
+  if (slot.id === booking.slot_id) {
+    return { ...slot, seats_left: slot.seats_left + booking.party_size };
   }
+  if (!slot.is_overlapped) return slot;
+  const overlap = await queryRow(
+    connection,
+    `SELECT EXISTS (
+       SELECT FROM slots
+       WHERE guide_id = $1 AND is_occupied AND id <> $2
+         AND tstzrange(starts_at, ends_at) && tstzrange($3, $4)
+         AND NOT (id = $5 AND capacity - seats_left + seats_held = $6)
+     ) AS is_overlapped`,
+    [slot.guide_id, slot.id, slot.starts_at, slot.ends_at, booking.slot_id, booking.party_size],
+  );
+  return { ...slot, ...overlap };
 }

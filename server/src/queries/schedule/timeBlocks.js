@@ -43,8 +43,7 @@ export function listTimeBlockBookings(connection, timeBlock) {
   return queryRows(
     connection,
     `${SELECT_BOOKINGS}
-     WHERE bookings.guide_id = $1 AND bookings.lifecycle_status IN ('pending', 'confirmed')
-       AND bookings.ends_at > $2 AND bookings.starts_at < $3
+     WHERE bookings.guide_id = $1 AND bookings.upcoming_until > $2 AND bookings.starts_at < $3
      ORDER BY bookings.starts_at, bookings.created_at, bookings.id`,
     [timeBlock.guide_id, timeBlock.starts_at, timeBlock.ends_at],
   );

@@ -1,4 +1,5 @@
 import { isBooked, isCapturing, listAllowedActions } from '../../domain/bookings/bookingActions.js';
+import { isUpcoming } from '../../domain/bookings/bookingTransitions.js';
 import {
   getClientCancellationRefund,
   getFreeCancellationDeadline,
@@ -44,7 +45,6 @@ function serializeGuide(config, booking) {
 
 /** The `Booking` schema, from a row of findBooking, as `role` ('client' or 'guide') sees it. */
 export function serializeBooking(config, booking, role, now) {
-  const isActive = ['pending', 'confirmed'].includes(booking.lifecycle_status);
   return {
     id: booking.id,
     reference: booking.reference,
@@ -53,7 +53,7 @@ export function serializeBooking(config, booking, role, now) {
     status: booking.status,
     lifecycle_status: booking.lifecycle_status,
     end_reason: booking.end_reason,
-    is_upcoming: isActive && now < booking.ends_at,
+    is_upcoming: isUpcoming(booking, now),
     is_capturing: isCapturing(booking),
     allowed_actions: listAllowedActions(booking, role, now),
     expires_at: booking.expires_at,

@@ -1,4 +1,4 @@
-import { createConflictError } from '../../domain/errors.js';
+import { ApiError } from '../../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import {
   countDeletionBlockers,
@@ -29,7 +29,7 @@ export function deleteAccount(context, user) {
     const blockers = await countBlockers(connection, user.id, now);
     if (Object.values(blockers).some((count) => count > 0)) {
       const message = `user ${user.id} has unresolved bookings, checkouts or refunds`;
-      throw createConflictError('deletion_blocked', message, blockers);
+      throw new ApiError('deletion_blocked', message, blockers);
     }
 
     const storageKeys = await listGuidePhotoKeys(connection, user.id);

@@ -14,7 +14,7 @@ export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** @param {'code' | 'password'} signInMethod */
 export async function createSession({ database, clock }, user, signInMethod) {
   if (user.suspended_at) {
-    throw new ApiError(403, 'account_suspended', `user ${user.id} is suspended`);
+    throw new ApiError('account_suspended', `user ${user.id} is suspended`);
   }
   const token = generateToken();
   const now = clock.now();
@@ -32,7 +32,7 @@ export async function authenticateToken({ database, clock }, token) {
   const now = clock.now();
   const usedAfter = addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS);
   const user = await findSessionUser(database, hashToken(token), usedAfter);
-  if (!user) throw new ApiError(401, 'unauthenticated', 'the session token is unknown or expired');
+  if (!user) throw new ApiError('unauthenticated', 'the session token is unknown or expired');
 
   // A day's precision is enough for the idle timeout, and keeps most requests free of writes.
   if (now - user.session_last_used_at > DAY_MS) {

@@ -58,11 +58,11 @@ export async function signInWithCode(context, input, ipAddress) {
   const isUsable =
     storedCode?.expires_at > clock.now() && storedCode.attempt_count <= MAX_ATTEMPTS_PER_CODE;
   if (!isUsable) {
-    throw new ApiError(400, 'code_expired', 'the code is expired, used or out of attempts');
+    throw new ApiError('code_expired', 'the code is expired, used or out of attempts');
   }
   const codeHash = hashCode(email, input.code.replaceAll(/\D/g, ''));
   if (!(await deleteSignInCode(database, email, codeHash))) {
-    throw new ApiError(400, 'code_incorrect', 'code does not match the emailed code');
+    throw new ApiError('code_incorrect', 'code does not match the emailed code');
   }
 
   await rateLimiter.release(FAILED_CODE_LIMIT, email);
@@ -78,7 +78,7 @@ export async function signInWithPassword(context, input, ipAddress) {
   const user = await findUserByEmail(context.database, email);
   const attempt = { email, password: input.password, passwordHash: user?.password_hash };
   if (!(await verifyPasswordAttempt(context, attempt))) {
-    throw new ApiError(401, 'credentials_incorrect', 'email and password do not match an account');
+    throw new ApiError('credentials_incorrect', 'email and password do not match an account');
   }
   return createSession(context, user, 'password');
 }

@@ -1,18 +1,17 @@
 import { withGuideLock } from '../../database/locks.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
 import { getClientCancellationRefund, getRefundableCents } from '../../domain/bookings/pricing.js';
-import { ApiError, createConflictError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { findBooking, updateBooking } from '../../queries/bookings/bookings.js';
 import { findRefund } from '../../queries/payments/refunds.js';
 import { findSlot } from '../../queries/schedule/slotAvailability.js';
 import { runIdempotently } from '../idempotency.js';
-import { queueNotification } from '../notifications/notifications.js';
 import { settleBookings } from '../payments/settlement.js';
 import { startCapture } from '../payments/steps/checkoutTransitions.js';
 import { recordCharge, startRefund } from '../payments/steps/ledger.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
 import { cancelConfirmedBooking, endPendingBooking } from './steps/bookingEndings.js';
-import { moveBooking } from './steps/bookingMoves.js';
+import { assertBookingFits, rescheduleToSlot } from './steps/bookingMoves.js';
 
 /**
  * Each action takes a request: `{ user, bookingId, input, idempotency }`. This runs its change
@@ -49,13 +48,13 @@ export async function approveBooking(context, request) {
   );
   if (approvedBooking.end_reason === 'payment_failed') {
     const message = `the card of booking ${request.bookingId} was refused`;
-    throw new ApiError(402, 'capture_failed', message);
+    throw new ApiError('capture_failed', message);
   }
   return approvedBooking;
 }
 
 export function declineBooking(context, request) {
-  const ending = { endReason: 'declined', message: request.input.message };
+  const ending = { transition: 'decline', message: request.input.message };
   return runGuideAction(context, request, 'decline', (connection, booking) =>
     endPendingBooking(context, connection, booking, ending),
   );
@@ -64,7 +63,7 @@ export function declineBooking(context, request) {
 async function cancelAsGuide(context, connection, booking, input) {
   assertActionAllowed(booking, { role: 'guide', action: 'cancel', now: context.clock.now() });
   await cancelConfirmedBooking(context, connection, booking, {
-    endReason: 'cancelled_by_guide',
+    transition: 'cancel_by_guide',
     refundCents: input.refund_cents ?? getRefundableCents(booking),
     message: input.message,
   });
@@ -80,13 +79,13 @@ async function cancelAsClient(context, connection, booking, input) {
   if ((input.refund_cents ?? refundCents) !== refundCents) {
     const message = `refund_cents ${input.refund_cents} is not the policy's refund ${refundCents}`;
     const details = { refund_cents: refundCents, currency: booking.currency };
-    throw createConflictError('refund_changed', message, details);
+    throw new ApiError('refund_changed', message, details);
   }
 
   if (isRequest) {
-    await endPendingBooking(context, connection, booking, { endReason: 'withdrawn' });
+    await endPendingBooking(context, connection, booking, { transition: 'withdraw' });
   } else {
-    const cancellation = { endReason: 'cancelled_by_client', refundCents };
+    const cancellation = { transition: 'cancel_by_client', refundCents };
     await cancelConfirmedBooking(context, connection, booking, cancellation);
   }
 }
@@ -107,7 +106,7 @@ export async function refundBooking(context, request) {
   // An outside booking's refund has no row in refunds, and cannot fail.
   const refund = await findRefund(context.database, refundId);
   if (refund?.status === 'failed') {
-    throw new ApiError(402, 'refund_failed', `the gateway refused the refund of ${amountCents}`);
+    throw new ApiError('refund_failed', `the gateway refused the refund of ${amountCents}`);
   }
   return getBooking(context, request.user, request.bookingId);
 }
@@ -118,7 +117,7 @@ export async function recordPayment(context, request) {
     if (amountCents > booking.due_cents) {
       const message = `amount_cents ${amountCents} exceeds the amount due ${booking.due_cents}`;
       const details = { due_cents: booking.due_cents, currency: booking.currency };
-      throw createConflictError('payment_exceeds_due', message, details);
+      throw new ApiError('payment_exceeds_due', message, details);
     }
     await recordCharge(context, connection, booking, amountCents);
   });
@@ -135,26 +134,19 @@ async function getRescheduleTarget(connection, booking, slotId, now) {
   const slot = await findSlot(connection, slotId, now);
   if (slot?.package_id !== booking.package_id) throw createNotFoundError('slot', slotId);
   if (slot.id === booking.slot_id) {
-    throw createConflictError('slot_unchanged', `the booking is already in slot ${slot.id}`);
+    throw new ApiError('slot_unchanged', `the booking is already in slot ${slot.id}`);
   }
   if (slot.starts_at <= now) {
-    throw createConflictError('slot_started', `slot ${slot.id} has started`);
+    throw new ApiError('slot_started', `slot ${slot.id} has started`);
   }
   return slot;
 }
 
 export function rescheduleBooking(context, request) {
-  const { slot_id: slotId, ignore_conflicts: ignoreConflicts, message = '' } = request.input;
+  const { slot_id: slotId, ignore_conflicts: ignoreConflicts, message } = request.input;
   return runGuideAction(context, request, 'reschedule', async (connection, booking) => {
-    const now = context.clock.now();
-    const slot = await getRescheduleTarget(connection, booking, slotId, now);
-    const values = { guide_message: message };
-    await moveBooking(connection, booking, slot, { values, ignoreConflicts, now });
-    await queueNotification(context, connection, {
-      type: 'booking_rescheduled',
-      bookingId: booking.id,
-      recipient: 'client',
-      data: { previous_starts_at: booking.starts_at, message },
-    });
+    const slot = await getRescheduleTarget(connection, booking, slotId, context.clock.now());
+    await assertBookingFits(connection, booking, slot, { ignoreConflicts });
+    await rescheduleToSlot(context, connection, booking, slot, message);
   });
 }

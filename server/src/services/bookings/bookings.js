@@ -6,11 +6,11 @@ import { listBookingSection } from '../../queries/bookings/bookingLists.js';
 import {
   findBooking,
   listBookingsById,
+  listEndedBookings,
   listGuideIdsWithEndedBookings,
-  markEndedBookingsCompleted,
 } from '../../queries/bookings/bookings.js';
 import { serializeBooking } from '../../serializers/bookings/bookings.js';
-import { queueNotification } from '../notifications/notifications.js';
+import { applyBookingTransition } from './steps/bookingTransitions.js';
 
 /** Returns the row and the user's role in it. `requiredRole` hides it from the other party too. */
 export async function getAuthorizedBooking(connection, user, bookingId, requiredRole) {
@@ -65,11 +65,10 @@ export async function completeEndedBookings(context) {
   const now = clock.now();
   for (const guideId of await listGuideIdsWithEndedBookings(database, now)) {
     await withGuideLock(database, guideId, async (connection) => {
-      const bookings = await markEndedBookingsCompleted(connection, guideId, now);
-      // The client of an outside booking can review only through an invite.
-      for (const booking of bookings.filter(({ client_id: clientId }) => clientId)) {
-        const event = { type: 'review_prompt', bookingId: booking.id, recipient: 'client' };
-        await queueNotification(context, connection, event);
+      for (const booking of await listEndedBookings(connection, guideId, now)) {
+        // The client of an outside booking can review only through an invite.
+        const options = booking.client_id ? {} : { notificationType: null };
+        await applyBookingTransition(context, connection, booking, 'complete', options);
       }
     });
   }

@@ -6,22 +6,22 @@ import {
   assertCurrencyMayChange,
   getEditNotificationType,
   getPackageTerms,
-  getSlotColumns,
+  getRecordTransition,
   normalizeClientFields,
   resolveAmount,
 } from '../../domain/bookings/outsideBookings.js';
-import { createConflictError, createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { getMoveColumns, getSlotColumns } from '../../domain/bookings/slotColumns.js';
+import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { assertGuideMayUseSlot } from '../../domain/schedule/slots.js';
-import { insertBooking, updateBooking } from '../../queries/bookings/bookings.js';
 import { hasReviewInvite } from '../../queries/reviews/reviewInvites.js';
 import { findSlotAtLocalTime, insertOneOffSlot } from '../../queries/schedule/oneOffSlots.js';
-import { findSlot, recountSlotSeats } from '../../queries/schedule/slotAvailability.js';
+import { findSlot } from '../../queries/schedule/slotAvailability.js';
 import { getOwnPackage } from '../catalog/packages.js';
 import { runIdempotently } from '../idempotency.js';
-import { queueNotification } from '../notifications/notifications.js';
 import { recordCharge } from '../payments/steps/ledger.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
-import { moveBooking } from './steps/bookingMoves.js';
+import { assertBookingFits } from './steps/bookingMoves.js';
+import { applyBookingTransition } from './steps/bookingTransitions.js';
 
 const LOCAL_START_FIELDS = ['package_id', 'local_date', 'local_time'];
 
@@ -61,22 +61,21 @@ export async function insertOutsideBooking(context, connection, { user, input, p
     ignoreConflicts: input.ignore_conflicts,
   });
 
-  const booking = await insertBooking(connection, {
+  const newBooking = {
     ...clientFields,
     ...getPackageTerms(tripPackage),
-    ...getSlotColumns(slot, now),
+    ...getSlotColumns(slot),
     guide_id: user.id,
     source: 'outside',
     party_size: input.party_size,
     amount_cents: resolveAmount(input, tripPackage),
     created_at: now,
+  };
+  const paidCents = input.paid ? newBooking.amount_cents : 0;
+  const transition = getRecordTransition(slot, now);
+  const booking = await applyBookingTransition(context, connection, newBooking, transition, {
+    writeLedger: (savedBooking) => recordCharge(context, connection, savedBooking, paidCents),
   });
-  await recountSlotSeats(connection, slot.id);
-  if (input.paid) await recordCharge(context, connection, booking, booking.amount_cents);
-  if (booking.lifecycle_status === 'confirmed') {
-    const event = { type: 'booking_confirmed', bookingId: booking.id, recipient: 'client' };
-    await queueNotification(context, connection, event);
-  }
   return booking.id;
 }
 
@@ -111,25 +110,17 @@ async function getMovedTerms(connection, user, booking, slot) {
   return getPackageTerms(tripPackage);
 }
 
-async function moveOutsideBooking(connection, { user, input }, { booking, slot, now }) {
+async function getMoveChanges(connection, user, { booking, slot, now }) {
+  if (slot.id === booking.slot_id) return {};
   // An invite needs a completed booking, so a move to the future would prevent the review.
   if (slot.ends_at > now && (await hasReviewInvite(connection, booking.id))) {
     const message = `booking ${booking.id} has a review invite and must stay in the past`;
-    throw createConflictError('booking_has_review_invite', message);
+    throw new ApiError('booking_has_review_invite', message);
   }
-  const values = {
+  return {
     ...(await getMovedTerms(connection, user, booking, slot)),
-    ...getSlotColumns(slot, now),
-    party_size: input.party_size,
+    ...getMoveColumns(slot, now),
   };
-  const ignoreConflicts = input.ignore_conflicts;
-  await moveBooking(connection, booking, slot, { values, ignoreConflicts, now });
-}
-
-/** The party's own seats count as free, and the guide has already accepted the slot's conflicts. */
-function assertPartyFits(booking, slot, partySize) {
-  const slotWithoutParty = { ...slot, seats_left: slot.seats_left + booking.party_size };
-  assertGuideMayUseSlot(slotWithoutParty, { partySize, ignoreConflicts: true });
 }
 
 async function editBooking(context, connection, request) {
@@ -140,23 +131,22 @@ async function editBooking(context, connection, request) {
   assertActionAllowed(booking, { role, action: 'edit', now });
   assertAmountCoversPayments(booking, input.amount_cents ?? booking.amount_cents);
 
-  const partySize = input.party_size ?? booking.party_size;
   const slot = await resolveEditedSlot(connection, request, booking, now);
-  if (slot.id === booking.slot_id) assertPartyFits(booking, slot, partySize);
-  else await moveOutsideBooking(connection, request, { booking, slot, now });
-
-  const editedBooking = await updateBooking(connection, bookingId, {
+  const changes = {
     ...clientFields,
-    party_size: partySize,
+    ...(await getMoveChanges(connection, user, { booking, slot, now })),
+    party_size: input.party_size,
     amount_cents: input.amount_cents,
+  };
+  await assertBookingFits(connection, booking, slot, {
+    changes,
+    ignoreConflicts: input.ignore_conflicts,
   });
-  await recountSlotSeats(connection, slot.id);
-
-  const type = getEditNotificationType(booking, editedBooking);
-  if (type) {
-    const data = { previous_starts_at: booking.starts_at, message: '' };
-    await queueNotification(context, connection, { type, bookingId, recipient: 'client', data });
-  }
+  await applyBookingTransition(context, connection, booking, getRecordTransition(slot, now), {
+    values: changes,
+    notificationType: getEditNotificationType(booking, changes),
+    notificationData: { previous_starts_at: booking.starts_at, message: '' },
+  });
 }
 
 /** @param {{ user: object, bookingId: string, input: object, phoneRegion?: string }} request */

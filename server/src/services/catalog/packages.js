@@ -55,7 +55,7 @@ export async function listGuidePackages({ config, database, clock }, user, { cur
 async function insertScheduledPackage(connection, values, rules, now) {
   const { id } = await insertPackage(connection, { ...values, created_at: now });
   await replaceScheduleRules(connection, id, rules);
-  await regenerateSlots(connection, [id], now);
+  await regenerateSlots(connection, values.guide_id, [id], now);
   return id;
 }
 
@@ -74,7 +74,8 @@ export function createPackage({ config, database, clock }, user, input, idempote
   });
 }
 
-export function updatePackage({ config, database, clock }, user, packageId, input) {
+export function updatePackage(context, user, packageId, input) {
+  const { config, database } = context;
   const values = normalizePackageInput(input);
   const rules = input.schedule_rules && normalizeScheduleRules(input.schedule_rules);
 
@@ -82,7 +83,7 @@ export function updatePackage({ config, database, clock }, user, packageId, inpu
     const previous = await getOwnPackage(connection, user, packageId);
     const current = await updatePackageRow(connection, packageId, values);
     if (rules) await replaceScheduleRules(connection, packageId, rules);
-    await applyPackageEditToSlots(connection, previous, current, clock.now());
+    await applyPackageEditToSlots(context, connection, previous, current);
     return serializePackage(config, await getOwnPackage(connection, user, packageId));
   });
 }

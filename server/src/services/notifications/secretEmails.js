@@ -9,6 +9,6 @@ export async function sendSecretEmail({ mailer, logger }, message) {
     await mailer.send(message);
   } catch (error) {
     logger.error({ err: error }, 'sending an email during a request failed');
-    throw new ApiError(503, 'mail_unavailable', 'the SMTP server did not accept the message');
+    throw new ApiError('mail_unavailable', 'the SMTP server did not accept the message');
   }
 }

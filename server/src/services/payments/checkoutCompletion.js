@@ -8,14 +8,14 @@ import { settleBookings, waitForGateway } from './settlement.js';
 
 function assertCheckoutInProgress(checkout, payment) {
   if (checkout.close_reason === 'payment_failed') {
-    throw new ApiError(402, 'payment_failed', `the payment of checkout ${checkout.id} failed`);
+    throw new ApiError('payment_failed', `the payment of checkout ${checkout.id} failed`);
   }
   if (checkout.close_reason) throw createRefusalError(checkout.close_reason);
   if (checkout.state !== 'open' || payment?.status !== 'open') return;
 
   const reason = payment.declineReason;
-  if (reason) throw new ApiError(402, 'card_declined', reason, { details: { reason } });
-  throw new ApiError(402, 'payment_incomplete', `checkout ${checkout.id} has no authorized card`);
+  if (reason) throw new ApiError('card_declined', reason, { reason });
+  throw new ApiError('payment_incomplete', `checkout ${checkout.id} has no authorized card`);
 }
 
 /** Returns the checkout's booking, or null while the outcome is unknown. It is safe to repeat. */

@@ -2,7 +2,7 @@ import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
 import { withTransaction } from '../../database/transactions.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
 import { calculateTotal, MAX_TOTAL_CENTS } from '../../domain/bookings/pricing.js';
-import { ApiError, createConflictError, createFieldError } from '../../domain/errors.js';
+import { ApiError, createFieldError } from '../../domain/errors.js';
 import { CHECKOUT_TIMEOUT_MS } from '../../domain/payments/checkouts.js';
 import { addMilliseconds } from '../../domain/time.js';
 import { getPaymentReturnUrl } from '../../domain/urls.js';
@@ -60,7 +60,7 @@ async function openCheckout(connection, user, input, now) {
   const hasCurrencyChanged = (input.expected_currency ?? currency) !== currency;
   if (input.expected_amount_cents !== amountCents || hasCurrencyChanged) {
     const message = `expected_amount_cents ${input.expected_amount_cents} is not the total ${amountCents} ${currency}`;
-    throw createConflictError('price_changed', message, { amount_cents: amountCents, currency });
+    throw new ApiError('price_changed', message, { amount_cents: amountCents, currency });
   }
   return (await insertCheckout(connection, checkout)).id;
 }
@@ -103,7 +103,7 @@ async function attachPayment(context, checkout) {
   const payment = await requestPayment(context, checkout);
   if (!payment) {
     const message = 'the payment gateway did not create the payment';
-    throw new ApiError(503, 'gateway_unavailable', message);
+    throw new ApiError('gateway_unavailable', message);
   }
   // A retry can outlast its checkout. Nothing would void a card that was authorized after that.
   const updatedCheckout = await attachPaymentIfOpen(context.database, checkout.id, payment);

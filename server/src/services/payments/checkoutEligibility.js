@@ -1,4 +1,4 @@
-import { createConflictError } from '../../domain/errors.js';
+import { ApiError } from '../../domain/errors.js';
 import { listPendingSlotIds } from '../../queries/bookings/bookings.js';
 import { hasBlockBetween } from '../../queries/safety/userBlocks.js';
 
@@ -15,7 +15,7 @@ const REFUSAL_MESSAGES = {
 
 /** @param {keyof typeof REFUSAL_MESSAGES} reason */
 export function createRefusalError(reason, details) {
-  return createConflictError(reason, REFUSAL_MESSAGES[reason], details);
+  return new ApiError(reason, REFUSAL_MESSAGES[reason], details);
 }
 
 /**

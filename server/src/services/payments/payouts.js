@@ -1,6 +1,6 @@
 import { PaymentGatewayError } from '../../adapters/paymentGateway.js';
 import { assertGuide } from '../../domain/accounts/users.js';
-import { ApiError, createConflictError } from '../../domain/errors.js';
+import { ApiError } from '../../domain/errors.js';
 import { getPayoutReturnUrl } from '../../domain/urls.js';
 import {
   findOwnGuideProfile,
@@ -23,7 +23,7 @@ export async function startPayoutOnboarding(context, user) {
   const { config, logger, paymentGateway } = context;
   assertGuide(user);
   if (!paymentGateway) {
-    throw createConflictError('payouts_unavailable', 'PAYMENT_GATEWAY_MODULE is not configured');
+    throw new ApiError('payouts_unavailable', 'PAYMENT_GATEWAY_MODULE is not configured');
   }
 
   const returnUrl = getPayoutReturnUrl(config);
@@ -34,7 +34,7 @@ export async function startPayoutOnboarding(context, user) {
   } catch (error) {
     if (!(error instanceof PaymentGatewayError)) throw error;
     logger.warn({ err: error }, 'payout onboarding failed');
-    throw new ApiError(502, 'payout_onboarding_failed', `the gateway call was ${error.kind}`);
+    throw new ApiError('payout_onboarding_failed', `the gateway call was ${error.kind}`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
-import { createConflictError } from '../../domain/errors.js';
+import { ApiError } from '../../domain/errors.js';
 import {
   deleteEndorsement,
   insertEndorsementIfAbsent,
@@ -13,7 +13,7 @@ export async function setEndorsement(context, user, slug, isEndorsed) {
   assertGuide(user);
   const { user_id: endorseeId } = await resolveGuide(context, user, slug);
   if (isEndorsed && endorseeId === user.id) {
-    throw createConflictError('self_endorsement', `slug ${slug} is the caller's own`);
+    throw new ApiError('self_endorsement', `slug ${slug} is the caller's own`);
   }
 
   // Only the endorsee is locked. The foreign key's lock on the endorser does not conflict with the

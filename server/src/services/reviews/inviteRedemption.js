@@ -1,5 +1,5 @@
 import { withGuideLock } from '../../database/locks.js';
-import { ApiError, createConflictError } from '../../domain/errors.js';
+import { ApiError } from '../../domain/errors.js';
 import { getInviteStatus } from '../../domain/reviews/reviews.js';
 import { hashToken } from '../../domain/tokens.js';
 import { findReviewableBooking } from '../../queries/reviews/reviewableBookings.js';
@@ -8,7 +8,7 @@ import { describeReviewSubject, recordReview } from './reviews.js';
 
 async function loadInvite(connection, token) {
   const invite = await findInvite(connection, hashToken(token));
-  if (!invite) throw new ApiError(404, 'invite_unknown', 'no review invite has this token');
+  if (!invite) throw new ApiError('invite_unknown', 'no review invite has this token');
   return { invite, booking: await findReviewableBooking(connection, invite.booking_id) };
 }
 
@@ -26,10 +26,10 @@ export async function redeemReviewInvite(context, author, token, input) {
     const { invite, booking } = await loadInvite(connection, token);
     const status = getInviteStatus(invite, booking, { viewer: author, now: context.clock.now() });
     if (status === 'other_client') {
-      throw new ApiError(403, 'invite_other_client', `invite ${invite.id} is for another client`);
+      throw new ApiError('invite_other_client', `invite ${invite.id} is for another client`);
     }
     if (status !== 'valid') {
-      throw createConflictError(`invite_${status}`, `invite ${invite.id} has status ${status}`);
+      throw new ApiError(`invite_${status}`, `invite ${invite.id} has status ${status}`);
     }
     await markInviteUsed(connection, invite.id);
     return recordReview(context, connection, { author, booking, input });

@@ -1,7 +1,7 @@
 import { withGuideLock } from '../../database/locks.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
 import { assertGuide } from '../../domain/accounts/users.js';
-import { createConflictError, createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { assertReviewable, getInviteDelivery } from '../../domain/reviews/reviews.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
@@ -77,7 +77,7 @@ export async function inviteBookingClient(context, guide, bookingId) {
   assertReviewable(booking);
   if (!booking.is_invitable) {
     const message = `the client of booking ${bookingId} cannot be invited`;
-    throw createConflictError('client_not_invitable', message);
+    throw new ApiError('client_not_invitable', message);
   }
   return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, () =>
     issueInvite(context, guide, booking, getInviteDelivery(booking)),
@@ -88,7 +88,7 @@ export async function inviteBookingClient(context, guide, bookingId) {
 async function insertPastBooking(context, connection, { guide, phone, trip }) {
   if (!trip) {
     const message = 'trip is required: no completed booking without a review has this phone';
-    throw createConflictError('trip_required', message);
+    throw new ApiError('trip_required', message);
   }
   const bookingId = await insertOutsideBooking(context, connection, {
     user: guide,

@@ -1,7 +1,7 @@
 import { withGuideLock } from '../../database/locks.js';
 import { withTransaction } from '../../database/transactions.js';
 import { assertGuide } from '../../domain/accounts/users.js';
-import { createConflictError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { assertReviewable, getReviewStatus } from '../../domain/reviews/reviews.js';
 import { getPhotoUrl } from '../../domain/urls.js';
 import { findOwnGuideProfile } from '../../queries/catalog/guideProfiles.js';
@@ -78,7 +78,7 @@ export function replyToReview(context, guide, reviewId, { text }) {
       throw createNotFoundError('review', reviewId);
     }
     if (!(await setReplyIfAbsent(connection, reviewId, text, context.clock.now()))) {
-      throw createConflictError('already_replied', `review ${reviewId} already has a reply`);
+      throw new ApiError('already_replied', `review ${reviewId} already has a reply`);
     }
     await queueNotification(context, connection, {
       type: 'review_replied',

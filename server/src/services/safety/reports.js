@@ -1,5 +1,5 @@
 import { withTransaction } from '../../database/transactions.js';
-import { createConflictError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { enqueueJob } from '../../queries/operations/jobs.js';
 import { findReport, findReportTarget, upsertOpenReport } from '../../queries/safety/reports.js';
 import { renderReportEmail } from '../../views/emails/report.js';
@@ -11,7 +11,7 @@ export async function createReport({ database, clock, rateLimiter }, user, input
   const target = await findReportTarget(database, targetType, targetId);
   if (!target || target.hidden_at) throw createNotFoundError(targetType, targetId);
   if (target.user_id === user.id) {
-    throw createConflictError('own_content', `${targetType} ${targetId} belongs to the reporter`);
+    throw new ApiError('own_content', `${targetType} ${targetId} belongs to the reporter`);
   }
   await rateLimiter.consume(REPORT_LIMIT, user.id);
 

@@ -1,4 +1,4 @@
-import { createConflictError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { findUser } from '../../queries/accounts/users.js';
 import {
@@ -28,7 +28,7 @@ export async function blockUser({ database, clock }, user, blockedId) {
   const blockedUser = await findUser(database, blockedId);
   if (!blockedUser || blockedUser.deleted_at) throw createNotFoundError('user', blockedId);
   if (blockedUser.id === user.id) {
-    throw createConflictError('self_block', `user ${user.id} cannot block their own account`);
+    throw new ApiError('self_block', `user ${user.id} cannot block their own account`);
   }
   await insertUserBlock(database, user.id, blockedId, clock.now());
 }

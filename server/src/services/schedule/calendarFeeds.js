@@ -1,5 +1,5 @@
 import { assertGuide } from '../../domain/accounts/users.js';
-import { createConflictError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
 import { getCalendarFeedUrl } from '../../domain/urls.js';
@@ -62,7 +62,7 @@ export async function exportBookingCalendar({ config, database }, user, bookingI
   if (!booking) throw createNotFoundError('booking', bookingId);
   if (['declined', 'cancelled'].includes(booking.lifecycle_status)) {
     const message = `booking ${bookingId} is ${booking.lifecycle_status}`;
-    throw createConflictError('booking_not_scheduled', message);
+    throw new ApiError('booking_not_scheduled', message);
   }
   return renderClientCalendar(config, booking);
 }

@@ -14,16 +14,17 @@ import { settleBookings } from '../payments/settlement.js';
 import { startRefund } from '../payments/steps/ledger.js';
 import { getOwnSlot, listOwnSlots } from './guideSlots.js';
 
-const END_REASON = 'slot_cancelled';
-
 async function endBooking(context, connection, booking, message) {
   // Cash stays on record as paid until the guide records its refund.
   const refundCents = booking.source === 'app' ? getRefundableCents(booking) : 0;
 
   if (booking.lifecycle_status === 'pending') {
-    await endPendingBooking(context, connection, booking, { endReason: END_REASON, message });
+    await endPendingBooking(context, connection, booking, {
+      transition: 'decline_with_slot',
+      message,
+    });
   } else if (booking.lifecycle_status === 'confirmed') {
-    const cancellation = { endReason: END_REASON, refundCents, message };
+    const cancellation = { transition: 'cancel_with_slot', refundCents, message };
     await cancelConfirmedBooking(context, connection, booking, cancellation);
   } else if (refundCents > 0) {
     // An earlier cancellation ended this booking, and its refund failed.

@@ -1,8 +1,7 @@
 import { withGuideLock } from '../../database/locks.js';
-import { createConflictError, createFieldError } from '../../domain/errors.js';
+import { ApiError, createFieldError } from '../../domain/errors.js';
 import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
 import { getLocalDateTime } from '../../domain/time.js';
-import { updateBooking } from '../../queries/bookings/bookings.js';
 import {
   findOverlappingSlot,
   hasDuplicateSlot,
@@ -12,8 +11,8 @@ import {
 } from '../../queries/schedule/guideSlots.js';
 import { insertOneOffSlot } from '../../queries/schedule/oneOffSlots.js';
 import { refreshSlotConflicts } from '../../queries/schedule/slotAvailability.js';
+import { rescheduleToSlot } from '../bookings/steps/bookingMoves.js';
 import { getOwnPackage } from '../catalog/packages.js';
-import { queueNotification } from '../notifications/notifications.js';
 import { getGuideSlot, getOwnSlot } from './guideSlots.js';
 
 /** Checks a slot that was just inserted or moved. An error rolls that change back. */
@@ -24,7 +23,7 @@ async function assertValidStart(connection, slot, now) {
   }
   if (await hasDuplicateSlot(connection, slot)) {
     const message = `package ${slot.package_id} has a slot at ${slot.starts_at.toISOString()}`;
-    throw createConflictError('slot_exists', message);
+    throw new ApiError('slot_exists', message);
   }
 }
 
@@ -35,7 +34,7 @@ async function assertNoOverlap(connection, slot) {
   const { local_date, local_time } = getLocalDateTime(otherSlot.starts_at, otherSlot.time_zone);
   const message = `slot ${otherSlot.id} is occupied at that time; set ignore_conflicts to proceed`;
   const details = { reason: 'overlap', package_title: otherSlot.package_title };
-  throw createConflictError('slot_conflict', message, { ...details, local_date, local_time });
+  throw new ApiError('slot_conflict', message, { ...details, local_date, local_time });
 }
 
 export async function createSlot(context, user, packageId, input) {
@@ -52,29 +51,13 @@ export async function createSlot(context, user, packageId, input) {
   return getGuideSlot(context, user, slot.id);
 }
 
-async function markBookingsRescheduled(context, connection, slot, message = '') {
-  for (const booking of slot.bookings) {
-    await updateBooking(connection, booking.id, {
-      rescheduled_at: context.clock.now(),
-      attendance: null,
-      guide_message: message,
-    });
-    await queueNotification(context, connection, {
-      type: 'booking_rescheduled',
-      bookingId: booking.id,
-      recipient: 'client',
-      data: { previous_starts_at: slot.starts_at, message },
-    });
-  }
-}
-
 async function moveSlot(context, connection, slot, { input, timeZone }) {
   const { local_date: localDate = slot.local_date, local_time: localTime = slot.local_time } =
     input;
   if (localDate === slot.local_date && localTime === slot.local_time) return;
   if (slot.capturingCheckouts.length > 0) {
     const message = `slot ${slot.id} cannot move while a payment is being captured`;
-    throw createConflictError('slot_payment_in_progress', message);
+    throw new ApiError('slot_payment_in_progress', message);
   }
 
   const movedSlot = await moveSlotRow(connection, slot.id, { localDate, localTime, timeZone });
@@ -84,7 +67,9 @@ async function moveSlot(context, connection, slot, { input, timeZone }) {
   await refreshSlotConflicts(connection, slot.guide_id, slot);
   await refreshSlotConflicts(connection, slot.guide_id, movedSlot);
   await limitRequestDeadlines(connection, movedSlot);
-  await markBookingsRescheduled(context, connection, slot, input.message);
+  for (const booking of slot.bookings) {
+    await rescheduleToSlot(context, connection, booking, movedSlot, input.message);
+  }
 }
 
 async function setCapacity(connection, slot, capacity = slot.capacity) {
@@ -115,7 +100,7 @@ export async function updateSlot(context, user, slotId, input) {
     const now = context.clock.now();
     const slot = await getOwnSlot(connection, user, slotId, now);
     if (slot.status === 'cancelled') {
-      throw createConflictError('slot_cancelled', `slot ${slot.id} is cancelled`);
+      throw new ApiError('slot_cancelled', `slot ${slot.id} is cancelled`);
     }
     assertSlotNotEnded(slot, now);
 

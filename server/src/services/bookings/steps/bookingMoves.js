@@ -1,28 +1,22 @@
 import { assertGuideMayUseSlot } from '../../../domain/schedule/slots.js';
-import { updateBooking } from '../../../queries/bookings/bookings.js';
-import { retireUnusedOutsideSlot } from '../../../queries/schedule/oneOffSlots.js';
-import { findSlot, recountSlotSeats } from '../../../queries/schedule/slotAvailability.js';
+import { getMoveColumns } from '../../../domain/bookings/slotColumns.js';
+import { excludeBookingFromSlot } from '../../../queries/schedule/slotAvailability.js';
+import { applyBookingTransition } from './bookingTransitions.js';
 
-/**
- * Moves a booking and its seats to `slot`, in the caller's transaction, under the guide's lock.
- * `values` are other columns that change with the move. An error rolls the move back.
- */
-export async function moveBooking(connection, booking, slot, { values, ignoreConflicts, now }) {
-  const movedBooking = await updateBooking(connection, booking.id, {
-    ...values,
-    slot_id: slot.id,
-    starts_at: slot.starts_at,
-    ends_at: slot.ends_at,
-    rescheduled_at: now,
-    attendance: null,
+/** Checks that the guide may put the booking, with `changes` applied, into `slot`. */
+export async function assertBookingFits(transaction, booking, slot, { changes, ignoreConflicts }) {
+  assertGuideMayUseSlot(await excludeBookingFromSlot(transaction, slot, booking), {
+    partySize: changes?.party_size ?? booking.party_size,
+    pricingUnit: changes?.pricing_unit ?? booking.pricing_unit,
+    // The guide has already accepted the conflicts of the booking's own slot.
+    ignoreConflicts: ignoreConflicts || slot.id === booking.slot_id,
   });
-  // The old slot is released first, so that the booking does not overlap itself.
-  await recountSlotSeats(connection, booking.slot_id);
-  await retireUnusedOutsideSlot(connection, booking.slot_id);
-  assertGuideMayUseSlot(await findSlot(connection, slot.id, now), {
-    partySize: movedBooking.party_size,
-    pricingUnit: movedBooking.pricing_unit,
-    ignoreConflicts,
+}
+
+/** Moves a booking to `slot`, which may be its own slot at a new time, and tells the client. */
+export function rescheduleToSlot(context, transaction, booking, slot, message = '') {
+  return applyBookingTransition(context, transaction, booking, 'reschedule', {
+    values: { ...getMoveColumns(slot, context.clock.now()), guide_message: message },
+    notificationData: { previous_starts_at: booking.starts_at, message },
   });
-  await recountSlotSeats(connection, slot.id);
 }

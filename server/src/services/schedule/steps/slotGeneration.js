@@ -1,14 +1,9 @@
-import { withTransaction } from '../../../database/transactions.js';
+import { assertGuideLock } from '../../../database/locks.js';
 import { listPackageIds } from '../../../queries/catalog/packages.js';
-import {
-  recountSlotSeats,
-  refreshSlotConflicts,
-} from '../../../queries/schedule/slotAvailability.js';
+import { refreshSlotConflicts } from '../../../queries/schedule/slotAvailability.js';
 import {
   filterPeriodsWithConflicts,
-  insertExtensionSlots,
   insertPackageSlots,
-  lockGuidesToExtend,
   retireSlotsOutsideTimeZone,
   retireStaleSlots,
 } from '../../../queries/schedule/slotGeneration.js';
@@ -18,65 +13,45 @@ import {
   updateSlotDurations,
   updateSlotTimeZones,
 } from '../../../queries/schedule/slotUpdates.js';
-
-// A batch holds its guides' locks, so its size bounds how long a booking can wait for one.
-const EXTENSION_BATCH_SIZE = 50;
+import { syncSlotSeats } from './slotSeats.js';
 
 /** New slots are inserted without conflicts, so only a period that has one needs a refresh. */
-async function markNewSlotConflicts(connection, periods) {
-  for (const period of await filterPeriodsWithConflicts(connection, periods)) {
-    await refreshSlotConflicts(connection, period.guide_id, period);
+export async function markNewSlotConflicts(transaction, periods) {
+  for (const period of await filterPeriodsWithConflicts(transaction, periods)) {
+    await refreshSlotConflicts(transaction, period.guide_id, period);
   }
 }
 
-/** Makes the packages' future slots match their rules. Call it under the guide's lock. */
-export async function regenerateSlots(connection, packageIds, now) {
-  await retireStaleSlots(connection, packageIds, now);
-  await markNewSlotConflicts(connection, await insertPackageSlots(connection, packageIds, now));
+/** Makes the packages' future slots match their rules. */
+export async function regenerateSlots(transaction, guideId, packageIds, now) {
+  assertGuideLock(transaction, guideId);
+  await retireStaleSlots(transaction, packageIds, now);
+  await markNewSlotConflicts(transaction, await insertPackageSlots(transaction, packageIds, now));
 }
 
 /** Carries an edit from the `previous` to the `current` package row over to the future slots. */
-export async function applyPackageEditToSlots(connection, previous, current, now) {
+export async function applyPackageEditToSlots(context, transaction, previous, current) {
+  const now = context.clock.now();
   if (current.capacity !== previous.capacity) {
     const change = { previous: previous.capacity, current: current.capacity, now };
-    await updateSlotCapacities(connection, current.id, change);
+    await updateSlotCapacities(transaction, current.id, change);
   }
   if (current.duration_min !== previous.duration_min) {
     const change = { previous: previous.duration_min, current: current.duration_min, now };
-    const period = await updateSlotDurations(connection, current.id, change);
-    if (period) await refreshSlotConflicts(connection, current.guide_id, period);
+    const period = await updateSlotDurations(transaction, current.id, change);
+    if (period) await refreshSlotConflicts(transaction, current.guide_id, period);
   }
   if (current.pricing_unit !== previous.pricing_unit) {
-    for (const slotId of await listOccupiedSlotIds(connection, current.id, now)) {
-      await recountSlotSeats(connection, slotId);
+    for (const slotId of await listOccupiedSlotIds(transaction, current.id, now)) {
+      await syncSlotSeats(context, transaction, slotId);
     }
   }
-  await regenerateSlots(connection, [current.id], now);
+  await regenerateSlots(transaction, current.guide_id, [current.id], now);
 }
 
-/** Call it under the guide's lock, after storing the new time zone. */
-export async function applyTimeZoneToSlots(connection, guideId, timeZone, now) {
-  await retireSlotsOutsideTimeZone(connection, guideId, timeZone, now);
-  await updateSlotTimeZones(connection, guideId, timeZone, now);
-  await regenerateSlots(connection, await listPackageIds(connection, guideId), now);
-}
-
-/** Returns the id of the batch's last guide, or undefined when no guide is left. */
-function extendSlotBatch({ database, clock }, afterGuideId) {
-  return withTransaction(database, async (connection) => {
-    const now = clock.now();
-    const limit = EXTENSION_BATCH_SIZE;
-    const guideIds = await lockGuidesToExtend(connection, { afterGuideId, limit, now });
-    if (guideIds.length === 0) return undefined;
-    await markNewSlotConflicts(connection, await insertExtensionSlots(connection, guideIds, now));
-    return guideIds.at(-1);
-  });
-}
-
-/** Generates every guide's slots from the last generated date to the horizon. */
-export async function extendSlots(context) {
-  let lastGuideId;
-  do {
-    lastGuideId = await extendSlotBatch(context, lastGuideId);
-  } while (lastGuideId);
+/** Call it after storing the new time zone. */
+export async function applyTimeZoneToSlots(transaction, guideId, timeZone, now) {
+  await retireSlotsOutsideTimeZone(transaction, guideId, timeZone, now);
+  await updateSlotTimeZones(transaction, guideId, timeZone, now);
+  await regenerateSlots(transaction, guideId, await listPackageIds(transaction, guideId), now);
 }

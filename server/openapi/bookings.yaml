@@ -1,0 +1,280 @@
+paths:
+  /me/bookings:
+    get:
+      operationId: listBookings
+      tags: [Bookings]
+      summary: List the user's bookings as a client or as a guide
+      description: >-
+        Upcoming bookings come first, soonest first, and then the rest, latest first. With
+        `status=pending` the order is by expiry.
+      parameters:
+        - name: role
+          in: query
+          schema: { type: string, enum: [client, guide], default: client }
+        - name: status
+          in: query
+          schema: { $ref: '#/components/schemas/BookingStatus' }
+        - name: q
+          in: query
+          description: Part of the client's name, or a booking's reference.
+          allowReserved: true
+          allowEmptyValue: true
+          schema: { type: string, maxLength: 100 }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of bookings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BookingPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}:
+    get:
+      operationId: getBooking
+      tags: [Bookings]
+      summary: Read a booking as its client or its guide
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/approve:
+    post:
+      operationId: approveBooking
+      tags: [Bookings]
+      summary: Approve a request and capture its payment
+      description: >-
+        Guide only. 202 means that the capture is still in progress. Errors: `request_expired`,
+        `payment_in_progress`, `action_not_allowed` (409), and `capture_failed` (402), which
+        declines it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        '202': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/decline:
+    post:
+      operationId: declineBooking
+      tags: [Bookings]
+      summary: Decline a request and void its authorization
+      description: >-
+        Guide only. Errors: `request_expired`, `payment_in_progress`, `action_not_allowed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                message: { $ref: '#/components/schemas/Note' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/reschedule:
+    post:
+      operationId: rescheduleBooking
+      tags: [Bookings]
+      summary: Move a confirmed booking to a future slot of its package
+      description: >-
+        Guide only. Errors: `slot_full`, `slot_cancelled`, `slot_started`, `slot_unchanged`,
+        `action_not_allowed`, and the warning `slot_conflict`, which `ignore_conflicts` overrides.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [slot_id]
+              properties:
+                slot_id: { $ref: '#/components/schemas/Uuid' }
+                message: { $ref: '#/components/schemas/Note' }
+                ignore_conflicts: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/cancel:
+    post:
+      operationId: cancelBooking
+      tags: [Bookings]
+      summary: Cancel a booking, or withdraw a request
+      description: >-
+        A guide chooses `refund_cents`, which defaults to the whole balance. For a client the policy
+        sets the refund, and a different `refund_cents` gives `refund_changed`. A refund that fails
+        does not undo the cancellation; see `failed_refund_cents`. Other errors:
+        `refund_exceeds_balance`, `payment_in_progress`, `action_not_allowed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                refund_cents: { $ref: '#/components/schemas/Amount' }
+                message: { $ref: '#/components/schemas/Note' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/attendance:
+    put:
+      operationId: setAttendance
+      tags: [Bookings]
+      summary: Mark a party as checked in or as a no-show
+      description: >-
+        Guide only. Null clears the mark. Error: `action_not_allowed`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [attendance]
+              properties:
+                attendance: { $ref: '#/components/schemas/Attendance' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    BookingStatus:
+      type: string
+      enum: [pending, confirmed, declined, cancelled, completed, refunded, partially_refunded]
+    Attendance: { type: string, nullable: true, enum: [checked_in, no_show, null] }
+    FreeCancellationDeadline:
+      type: object
+      nullable: true
+      description: Until when a client who cancels gets a full refund. Null once that has passed.
+      required: [at, local_date, local_time]
+      properties:
+        at: { $ref: '#/components/schemas/Timestamp' }
+        local_date: { type: string, format: date }
+        local_time: { $ref: '#/components/schemas/Time' }
+        time_zone_abbreviation: { type: string }
+    BookingPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    Booking:
+      allOf:
+        - $ref: '#/components/schemas/SlotTime'
+        - type: object
+          required: [id, role, source, status, lifecycle_status, allowed_actions, amount_cents]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            reference: { type: string, example: TH-7K2M9Q }
+            role: { type: string, enum: [client, guide], description: The caller's part in it. }
+            source: { type: string, enum: [app, outside] }
+            status: { $ref: '#/components/schemas/BookingStatus' }
+            lifecycle_status:
+              type: string
+              description: Whether the trip takes place, whatever was refunded.
+              enum: [pending, confirmed, declined, cancelled, completed]
+            end_reason:
+              type: string
+              nullable: true
+              enum:
+                - declined
+                - expired
+                - withdrawn
+                - payment_failed
+                - cancelled_by_guide
+                - cancelled_by_client
+                - slot_cancelled
+                - null
+            is_upcoming: { type: boolean }
+            is_capturing: { type: boolean, description: Approved and waiting for the gateway. }
+            allowed_actions:
+              type: array
+              items:
+                type: string
+                enum:
+                  - approve
+                  - decline
+                  - withdraw
+                  - reschedule
+                  - cancel
+                  - refund
+                  - record_payment
+                  - edit
+                  - mark_attendance
+                  - invite_review
+                  - review
+            expires_at: { type: string, format: date-time, nullable: true }
+            created_at: { $ref: '#/components/schemas/Timestamp' }
+            slot_id: { $ref: '#/components/schemas/Uuid' }
+            free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
+            package_id: { $ref: '#/components/schemas/Uuid' }
+            package_title: { type: string }
+            package_url: { type: string }
+            category: { $ref: '#/components/schemas/Category' }
+            cover_url: { type: string, nullable: true }
+            equipment_notes: { type: string }
+            meeting_point:
+              type: object
+              properties:
+                name: { type: string }
+                directions: { type: string }
+                lat: { type: number }
+                lng: { type: number }
+            guide:
+              type: object
+              properties:
+                id: { $ref: '#/components/schemas/Uuid' }
+                display_name: { type: string }
+                slug: { type: string, nullable: true, description: Null once the guide is hidden. }
+                photo_url: { type: string, nullable: true }
+                phone: { type: string, nullable: true, description: Only once confirmed. }
+            guide_message: { type: string, description: Sent with the last change by the guide. }
+            client_id: { type: string, format: uuid, nullable: true }
+            client_name: { type: string }
+            client_phone: { $ref: '#/components/schemas/Phone' }
+            client_email: { type: string, nullable: true }
+            contact_note: { type: string }
+            party_size: { $ref: '#/components/schemas/PartySize' }
+            attendance: { $ref: '#/components/schemas/Attendance' }
+            review:
+              type: object
+              nullable: true
+              properties:
+                id: { $ref: '#/components/schemas/Uuid' }
+                rating: { type: integer }
+            currency: { $ref: '#/components/schemas/Currency' }
+            pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+            unit_price_cents: { $ref: '#/components/schemas/Amount' }
+            amount_cents: { $ref: '#/components/schemas/Amount' }
+            paid_cents: { $ref: '#/components/schemas/Amount' }
+            due_cents: { type: integer, description: What an outside booking still owes. }
+            refunded_cents: { $ref: '#/components/schemas/Amount' }
+            refund_pending_cents: { type: integer, description: Refunds on their way. }
+            failed_refund_cents: { type: integer, description: The latest refund if it failed. }
+            refundable_cents: { type: integer, description: The most that can be refunded now. }
+            cancellation_refund_cents:
+              type: integer
+              description: What the client gets back by cancelling now.
+            payments:
+              type: array
+              items:
+                type: object
+                required: [id, kind, amount_cents, created_at, local_date]
+                properties:
+                  id: { $ref: '#/components/schemas/Uuid' }
+                  kind: { type: string, enum: [charge, refund] }
+                  amount_cents: { $ref: '#/components/schemas/Amount' }
+                  created_at: { $ref: '#/components/schemas/Timestamp' }
+                  local_date: { $ref: '#/components/schemas/Date' }

@@ -1,0 +1,199 @@
+paths:
+  /packages:
+    post:
+      operationId: createPackage
+      tags: [Catalog]
+      summary: Create a package and generate 90 days of slots
+      description: >-
+        The meeting point's pin defaults to the guide's. Field errors: `currency_unsupported`, and
+        `invalid_date_range` on `schedule_rules`. 403 `guide_profile_required` without a guide
+        profile.
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewPackage' }
+      responses:
+        '201':
+          description: The package.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Package' }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: searchPackages
+      tags: [Search]
+      summary: Search the packages on sale
+      description: |
+        With `lat` and `lng`, results are nearest first. Without them, or inside a map area, they
+        are by relevance: an exact title, then matches in the title, keywords or category, then the
+        rest, each group by the guide's rating from app bookings. Paging ends after 2,000 rows.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
+        - $ref: '#/components/parameters/SearchLat'
+        - $ref: '#/components/parameters/SearchLng'
+        - name: date
+          in: query
+          description: Only packages with a bookable slot on this date in the guide's time zone.
+          schema: { $ref: '#/components/schemas/Date' }
+        - name: party_size
+          in: query
+          description: Only packages with a bookable slot that has this many seats.
+          schema: { $ref: '#/components/schemas/PartySize' }
+        - name: north
+          in: query
+          description: A map area needs all four edges. `west` > `east` crosses the antimeridian.
+          schema: { type: number, minimum: -90, maximum: 90 }
+        - { name: south, in: query, schema: { type: number, minimum: -90, maximum: 90 } }
+        - { name: east, in: query, schema: { type: number, minimum: -180, maximum: 180 } }
+        - { name: west, in: query, schema: { type: number, minimum: -180, maximum: 180 } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of results.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackageSearchPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/alternatives:
+    get:
+      operationId: listPackageAlternatives
+      tags: [Search]
+      summary: List bookable packages by the guides whom this package's guide endorses
+      description: Up to 6 packages, the same category first and then the nearest to this one.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The alternatives.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackageCardPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /guides:
+    get:
+      operationId: searchGuides
+      tags: [Search]
+      summary: Search guides by name, link or area
+      description: |
+        Nearest first with `lat` and `lng`, otherwise by rating. The caller is never listed.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/SearchLat'
+        - $ref: '#/components/parameters/SearchLng'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of guides.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideDirectoryPage' }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  schemas:
+    PackageCard:
+      type: object
+      required:
+        - id
+        - title
+        - category
+        - price_cents
+        - currency
+        - pricing_unit
+        - duration_min
+        - capacity
+        - booking_mode
+        - lat
+        - lng
+        - guide_name
+        - guide_slug
+        - area_name
+        - rating_avg
+        - rating_count
+        - photo_url
+        - distance_km
+        - next_slot
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        title: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        price_cents: { $ref: '#/components/schemas/Amount' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+        duration_min: { type: integer }
+        capacity: { type: integer }
+        booking_mode: { $ref: '#/components/schemas/BookingMode' }
+        lat: { type: number }
+        lng: { type: number }
+        guide_name: { type: string }
+        guide_slug: { type: string }
+        area_name: { type: string }
+        rating_avg: { type: number, nullable: true }
+        rating_count: { type: integer }
+        photo_url: { type: string, nullable: true, description: The cover photo in card size. }
+        distance_km: { type: number, nullable: true, description: Null without `lat` and `lng`. }
+        next_slot:
+          type: object
+          nullable: true
+          description: The first bookable slot that meets the search's date and party size.
+          required: [local_date, local_time]
+          properties:
+            local_date: { $ref: '#/components/schemas/Date' }
+            local_time: { $ref: '#/components/schemas/Time' }
+    PackageCardPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    PackageSearchPage:
+      allOf:
+        - $ref: '#/components/schemas/PackageCardPage'
+        - type: object
+          required: [guides, corrected_q, is_truncated]
+          properties:
+            guides:
+              type: array
+              description: On the first page, the nearest guides whose area contains the position.
+              items: { $ref: '#/components/schemas/GuideSearchCard' }
+            corrected_q:
+              type: string
+              nullable: true
+              description: The text that was searched instead, when `q` was misspelled.
+            is_truncated:
+              type: boolean
+              description: True on the last page when results remain beyond the 2,000th row.
+    GuideSearchCard:
+      type: object
+      required: [id, slug, display_name, area_name, rating_avg, rating_count, photo_url]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        slug: { type: string }
+        display_name: { type: string }
+        area_name: { type: string }
+        rating_avg: { type: number, nullable: true }
+        rating_count: { type: integer }
+        photo_url: { type: string, nullable: true }
+    GuideDirectoryEntry:
+      allOf:
+        - $ref: '#/components/schemas/GuideSearchCard'
+        - type: object
+          required: [distance_km, endorsement_count, is_endorsed]
+          properties:
+            distance_km: { type: number, nullable: true }
+            endorsement_count: { type: integer }
+            is_endorsed: { type: boolean, description: Whether the caller endorses this guide. }
+    GuideDirectoryPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GuideDirectoryEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }

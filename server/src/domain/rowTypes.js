@@ -1,0 +1,58 @@
+// Names for the rows that pass between queries, services and serializers. Each lists the columns
+// that rules read; the migrations have the rest.
+
+/**
+ * A row of `bookings`.
+ * @typedef {object} BookingRow
+ * @property {string} id
+ * @property {string} guide_id
+ * @property {string | null} client_id Null when the client has no account.
+ * @property {string} slot_id
+ * @property {Date} starts_at
+ * @property {Date} ends_at
+ * @property {'app' | 'outside'} source The sales channel.
+ * @property {'pending' | 'confirmed' | 'declined' | 'cancelled' | 'completed'} lifecycle_status
+ * @property {string | null} end_reason
+ * @property {Date | number} upcoming_until The end, or -Infinity for a booking that is over.
+ * @property {number} party_size
+ * @property {number} amount_cents The total.
+ * @property {number} paid_cents
+ * @property {number} refunded_cents
+ * @property {number} refund_pending_cents
+ * @property {number} due_cents
+ */
+
+/**
+ * A row of SELECT_BOOKINGS: a booking with its local times, package, guide, review and payments.
+ * @typedef {BookingRow & { checkout_state: string | null, time_zone: string, local_date: string,
+ *   local_time: string, review_id: string | null, payments: object[] }} BookingDetailRow
+ */
+
+/**
+ * A row of `slot_availability`.
+ * @typedef {object} SlotRow
+ * @property {string} id
+ * @property {string} package_id
+ * @property {string} guide_id
+ * @property {Date} starts_at
+ * @property {Date} ends_at
+ * @property {'open' | 'blocked' | 'cancelled' | 'retired'} status
+ * @property {number} capacity
+ * @property {number} seats_left The capacity less the booked seats.
+ * @property {number} seats_held The seats of requests and captures in progress.
+ * @property {number} seats_available What a client can book now.
+ * @property {string | null} unavailable_reason
+ */
+
+/**
+ * A row of `checkouts`.
+ * @typedef {object} CheckoutRow
+ * @property {string} id
+ * @property {string} guide_id
+ * @property {'open' | 'awaiting_approval' | 'capturing' | 'captured' | 'voiding' | 'closed'} state
+ * @property {Date} deadline_at When the current state times out.
+ * @property {number} amount_cents
+ * @property {string | null} gateway_payment_id
+ */
+
+export {};

@@ -1,0 +1,43 @@
+import { assertGuideLock } from '../../../database/locks.js';
+import { getBookingTransition } from '../../../domain/bookings/bookingTransitions.js';
+import { insertBooking, updateBooking } from '../../../queries/bookings/bookings.js';
+import { notifyParties } from '../../notifications/notifications.js';
+import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
+
+/**
+ * The one writer of a booking's status, slot and party size. It saves the row, recounts the slots
+ * and queues the notifications, and returns the saved row.
+ *
+ * @param {import('../../../domain/rowTypes.js').BookingRow} booking A stored row, or the columns of
+ *   a new one, without `id`.
+ * @param {string} name A key of BOOKING_TRANSITIONS.
+ * @param {object} [options]
+ * @param {object} [options.values] Other columns that change.
+ * @param {(savedBooking: object) => Promise} [options.writeLedger] Records the money that the
+ *   notifications describe.
+ * @param {string | null} [options.notificationType] Replaces the transition's. Null notifies no one.
+ * @param {object} [options.notificationData]
+ */
+export async function applyBookingTransition(context, transaction, booking, name, options = {}) {
+  assertGuideLock(transaction, booking.guide_id);
+  const transition = getBookingTransition(booking, name);
+  const { values, writeLedger, notificationType = transition.notificationType } = options;
+
+  const columns = { ...values, lifecycle_status: transition.to, end_reason: transition.endReason };
+  const savedBooking = booking.id
+    ? await updateBooking(transaction, booking.id, columns)
+    : await insertBooking(transaction, { ...booking, ...columns });
+  await writeLedger?.(savedBooking);
+
+  for (const slotId of new Set([booking.slot_id, savedBooking.slot_id])) {
+    await syncSlotSeats(context, transaction, slotId);
+  }
+  if (notificationType) {
+    await notifyParties(context, transaction, transition.recipients, {
+      type: notificationType,
+      bookingId: savedBooking.id,
+      data: options.notificationData,
+    });
+  }
+  return savedBooking;
+}

@@ -374,7 +374,7 @@ paths:
       tags: [ Catalog ]
       summary: Change a package and regenerate its unbooked slots
       description: >-
-        `schedule_rules` replaces every rule. A new capacity applies to future slots, never below their booked and held seats, and a new duration to unbooked ones. Deactivating retires the unbooked slots. Field errors: `currency_unsupported`, and `invalid_date_range` on `schedule_rules`.
+        `schedule_rules` replaces every rule. A new capacity applies to future slots, never below their booked and held seats, and a new duration to unbooked ones. Deactivating retires the unbooked slots. Field errors: `currency_unsupported`, `invalid_date_range` on `schedule_rules`, and `price_name_repeated` or `guest_price_per_group` on `price_options`.
       parameters:
         - { $ref: '#/components/parameters/Id' }
       requestBody:
@@ -2019,6 +2019,26 @@ components:
       format: date
       pattern: '^2[01]\d\d-'
       description: An inclusive date. Null leaves that end of the season open.
+    PriceOptionInput:
+      type: object
+      required: [ name, price_cents, kind ]
+      properties:
+        id: { $ref: '#/components/schemas/PriceOptionId' }
+        name: { type: string, minLength: 1, maxLength: 40 }
+        price_cents: { $ref: '#/components/schemas/Amount' }
+        kind:
+          type: string
+          enum: [ guest, extra ]
+          description: A `guest` takes a seat in place of the base price. An `extra` takes none.
+    PriceOptionId:
+      type: string
+      pattern: '^[A-Za-z0-9_-]{1,40}$'
+      description: >-
+        Unique within a package, and unchanged by edits. An option sent without one keeps the id of the option with its name, or gets a new one.
+    PriceOption:
+      allOf:
+        - { $ref: '#/components/schemas/PriceOptionInput' }
+        - { type: object, required: [ id ] }
     PackageInput:
       type: object
       properties:
@@ -2030,9 +2050,36 @@ components:
         price_cents: { $ref: '#/components/schemas/Amount' }
         currency: { $ref: '#/components/schemas/Currency' }
         pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+        price_name:
+          type: string
+          maxLength: 40
+          description: The name of a base price per person, such as "Adult".
+        price_options: { type: array, maxItems: 8, items: { $ref: '#/components/schemas/PriceOptionInput' } }
+        included_guest_count:
+          type: integer
+          nullable: true
+          minimum: 1
+          maximum: 500
+          description: How many guests a price per group covers. Null means the whole party.
+        extra_guest_cents: { $ref: '#/components/schemas/Amount' }
+        deposit_percent:
+          type: integer
+          minimum: 10
+          maximum: 100
+          description: The part of the total that checkout charges.
         capacity: { $ref: '#/components/schemas/PartySize' }
         booking_mode: { $ref: '#/components/schemas/BookingMode' }
         min_lead_time_min: { type: integer, minimum: 0, maximum: 86400 }
+        booking_window_days:
+          type: integer
+          minimum: 1
+          maximum: 540
+          description: How many days ahead the schedule rules are on sale.
+        buffer_min:
+          type: integer
+          minimum: 0
+          maximum: 1440
+          description: How long the guide's other slots stay closed after a booked trip ends.
         cancellation_cutoff_hours: { type: integer, minimum: 0, maximum: 2160 }
         lat: { $ref: '#/components/schemas/PinLatitude' }
         lng: { $ref: '#/components/schemas/PinLongitude' }
@@ -2050,8 +2097,21 @@ components:
       allOf:
         - { $ref: '#/components/schemas/NewPackage' }
         - type: object
-          required: [ id, guide_id, share_url, photo_url, photos ]
+          required:
+            - id
+            - guide_id
+            - price_name
+            - price_options
+            - included_guest_count
+            - extra_guest_cents
+            - deposit_percent
+            - booking_window_days
+            - buffer_min
+            - share_url
+            - photo_url
+            - photos
           properties:
+            price_options: { type: array, items: { $ref: '#/components/schemas/PriceOption' } }
             id: { $ref: '#/components/schemas/Uuid' }
             guide_id: { $ref: '#/components/schemas/Uuid' }
             share_url: { type: string }
@@ -2922,6 +2982,7 @@ components:
         - date_range_too_long
         - end_before_start
         - facebook_url_wrong_domain
+        - guest_price_per_group
         - instagram_url_wrong_domain
         - invalid
         - invalid_date_range
@@ -2933,6 +2994,7 @@ components:
         - photo_invalid
         - photo_limit_reached
         - photo_too_many_pixels
+        - price_name_repeated
         - required
         - slug_invalid
         - slug_reserved

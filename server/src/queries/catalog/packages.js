@@ -65,12 +65,17 @@ export function listOwnPackages(connection, guideId, { now, after, limit }) {
   );
 }
 
+/** The driver would send a JavaScript array as a PostgreSQL array, not as JSON. */
+function encodeJsonColumns(values) {
+  return { ...values, price_options: JSON.stringify(values.price_options) };
+}
+
 export function insertPackage(connection, values) {
-  return insertRow(connection, 'packages', values);
+  return insertRow(connection, 'packages', encodeJsonColumns(values));
 }
 
 export function updatePackageRow(connection, packageId, values) {
-  return updateRow(connection, 'packages', { id: packageId }, values);
+  return updateRow(connection, 'packages', { id: packageId }, encodeJsonColumns(values));
 }
 
 export async function replaceScheduleRules(connection, packageId, rules) {

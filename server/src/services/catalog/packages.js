@@ -7,6 +7,7 @@ import {
   normalizeScheduleRules,
   pickEditableFields,
 } from '../../domain/catalog/packages.js';
+import { resolvePriceList } from '../../domain/catalog/priceLists.js';
 import { createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { CURRENCY_EXPONENTS } from '../../domain/payments/currencies.js';
@@ -61,7 +62,7 @@ async function insertScheduledPackage(connection, values, rules, now) {
 
 export function createPackage({ config, database, clock }, user, input, idempotency) {
   assertGuide(user);
-  const values = normalizePackageInput(input);
+  const values = { ...normalizePackageInput(input), ...resolvePriceList(input) };
   const rules = normalizeScheduleRules(input.schedule_rules ?? []);
 
   return withGuideLock(database, user.id, async (connection, guide) => {
@@ -81,7 +82,10 @@ export function updatePackage(context, user, packageId, input) {
 
   return withGuideLock(database, user.id, async (connection) => {
     const previous = await getOwnPackage(connection, user, packageId);
-    const current = await updatePackageRow(connection, packageId, values);
+    const current = await updatePackageRow(connection, packageId, {
+      ...values,
+      ...resolvePriceList(values, previous),
+    });
     if (rules) await replaceScheduleRules(connection, packageId, rules);
     await applyPackageEditToSlots(context, connection, previous, current);
     return serializePackage(config, await getOwnPackage(connection, user, packageId));

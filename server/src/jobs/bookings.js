@@ -5,7 +5,7 @@ const EVERY_MINUTE = '* * * * *';
 
 export const bookingTasks = {
   // Also declines the requests that have expired.
-  reconcile_checkouts: { schedule: EVERY_MINUTE, run: reconcileCheckouts },
-  reconcile_refunds: { schedule: EVERY_MINUTE, run: reconcileRefunds },
+  reconcile_checkouts: { workerPool: 'payments', schedule: EVERY_MINUTE, run: reconcileCheckouts },
+  reconcile_refunds: { workerPool: 'payments', schedule: EVERY_MINUTE, run: reconcileRefunds },
   complete_bookings: { schedule: EVERY_MINUTE, run: completeEndedBookings },
 };

@@ -6,9 +6,9 @@ import { queueBookingReminders, queueExpiryWarnings } from '../services/notifica
 import { sendReportEmail } from '../services/safety/reports.js';
 
 export const notificationTasks = {
-  send_notification_email: { run: sendNotificationEmail },
-  send_notification_push: { run: sendNotificationPush },
-  send_report_email: { run: sendReportEmail },
+  send_notification_email: { workerPool: 'mail', run: sendNotificationEmail },
+  send_notification_push: { workerPool: 'push', run: sendNotificationPush },
+  send_report_email: { workerPool: 'mail', run: sendReportEmail },
   queue_booking_reminders: { schedule: '*/5 * * * *', run: queueBookingReminders },
   queue_expiry_warnings: { schedule: '*/5 * * * *', run: queueExpiryWarnings },
 };

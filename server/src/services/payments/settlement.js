@@ -1,6 +1,8 @@
 // Sends committed captures, voids and refunds to the gateway. A call that fails stays pending in
 // the database, and the recurring jobs retry it.
 
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { listCheckoutsToReconcile } from '../../queries/payments/checkouts.js';
 import { listPendingRefunds } from '../../queries/payments/refunds.js';
@@ -13,25 +15,18 @@ const RESPONSE_TIMEOUT_MS = 8000;
 
 /** Processes several items at a time. One item's error is logged and does not stop the others. */
 async function processConcurrently({ logger }, items, processItem) {
-  const queue = [...items];
-  async function drainQueue() {
-    while (queue.length > 0) {
-      await processItem(queue.shift()).catch((error) =>
-        logger.warn({ err: error }, 'settlement failed, and will be retried'),
-      );
-    }
-  }
-  await Promise.all(Array.from({ length: GATEWAY_CONCURRENCY }, drainQueue));
+  await pLimit(GATEWAY_CONCURRENCY).map(items, (item) =>
+    processItem(item).catch((error) =>
+      logger.warn({ err: error }, 'settlement failed, and will be retried'),
+    ),
+  );
 }
 
 /**
  * Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled.
  */
 export function waitForGateway(promise) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  return pTimeout(promise, { milliseconds: RESPONSE_TIMEOUT_MS, message: false });
 }
 
 async function settleBooking(context, bookingId) {

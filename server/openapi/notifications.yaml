@@ -132,12 +132,19 @@ components:
         type: { type: string, example: booking_confirmed }
         title: { type: string }
         body: { type: string }
-        booking_id: { $ref: '#/components/schemas/Uuid' }
-        role: { type: string, enum: [client, guide], description: The user's side of the booking. }
+        booking_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null when the subject is not a booking.
+        role: { type: string, enum: [client, guide], description: The mode that it belongs to. }
         target:
           type: string
-          enum: [booking, review_form, reviews]
-          description: What a tap opens.
+          description: What a tap opens, such as `booking`, `review_form` or `reviews`. More may be added.
+        target_params:
+          type: object
+          additionalProperties: { type: string }
+          description: What identifies a target other than the booking.
         guide_slug: { type: string }
         is_read: { type: boolean }
         created_at: { $ref: '#/components/schemas/Timestamp' }

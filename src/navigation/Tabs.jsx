@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useInboxBadgeCount } from '../hooks/queries/notifications/useInboxBadgeCount';
-import { formatBadgeCount } from '../lib/notifications/notifications';
+import { formatBadgeCount } from '../lib/notifications/inbox';
 import AccountScreen from '../screens/account/AccountScreen';
 import InboxScreen from '../screens/account/InboxScreen';
 import ExploreScreen from '../screens/client/ExploreScreen';

@@ -1,7 +1,4 @@
-import {
-  sendNotificationEmail,
-  sendNotificationPush,
-} from '../services/notifications/notifications.js';
+import { sendNotificationEmail, sendNotificationPush } from '../services/notifications/delivery.js';
 import { queueBookingReminders, queueExpiryWarnings } from '../services/notifications/reminders.js';
 import { sendReportEmail } from '../services/safety/reports.js';
 

@@ -20,11 +20,8 @@ import { usePendingRequests } from '../../hooks/queries/bookings/requests';
 import { useMode } from '../../hooks/queries/accounts/session';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { showErrorToast } from '../../lib/errorToast';
-import {
-  formatBadgeCount,
-  getNotificationRoute,
-  getUrgentInboxSection,
-} from '../../lib/notifications/notifications';
+import { getNotificationRoute } from '../../lib/notifications';
+import { formatBadgeCount, getUrgentInboxSection } from '../../lib/notifications/inbox';
 
 function RequestSection({ navigation }) {
   const requests = usePendingRequests();
@@ -51,8 +48,8 @@ function NotificationSection({ navigation, mode }) {
   const openNotification = useCallback(
     (notification) => {
       if (!notification.is_read) markRead(notification.id);
-      const { name, params } = getNotificationRoute(notification);
-      navigation.navigate(name, params);
+      const route = getNotificationRoute(notification);
+      if (route) navigation.navigate(route.name, route.params);
     },
     [markRead, navigation],
   );

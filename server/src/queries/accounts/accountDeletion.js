@@ -43,7 +43,7 @@ export async function listGuidePhotoKeys(connection, guideId) {
 // In every statement below, $1 is the user's id.
 
 const ERASE_BOOKING_DATA = [
-  `DELETE FROM notifications WHERE user_id = $1 OR (user_id IS NULL
+  `DELETE FROM notifications WHERE user_id = $1 OR guide_id = $1 OR (user_id IS NULL
      AND booking_id IN (SELECT id FROM bookings WHERE guide_id = $1))`,
   `UPDATE notifications SET data = data - 'message' WHERE data ? 'message'
      AND booking_id IN (SELECT id FROM bookings WHERE client_id = $1 OR guide_id = $1)`,

@@ -2,12 +2,12 @@ import { queryRow, queryRows } from '../../database/rows.js';
 
 const NOTIFICATION_COLUMNS = `
   notifications.*, bookings.client_name, guides.display_name AS guide_name,
-  (SELECT slug FROM guide_profiles WHERE user_id = bookings.guide_id) AS guide_slug`;
+  (SELECT slug FROM guide_profiles WHERE user_id = guides.id) AS guide_slug`;
 
 const NOTIFICATION_TABLES = `
   notifications
-  JOIN bookings ON bookings.id = notifications.booking_id
-  JOIN users guides ON guides.id = bookings.guide_id`;
+  LEFT JOIN bookings ON bookings.id = notifications.booking_id
+  JOIN users guides ON guides.id = coalesce(bookings.guide_id, notifications.guide_id)`;
 
 const REQUIRES_ACTION = `
   (recipient_role = 'guide' AND type IN ('booking_requested', 'request_expiring'))`;
@@ -19,10 +19,10 @@ const IS_UNREAD = `(read_at IS NULL AND (NOT ${REQUIRES_ACTION} OR lifecycle_sta
  * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. The
  * confirmation of a request starts as read for the guide, who has just approved it.
  */
-export function insertNotification(connection, event, now) {
+export function insertBookingNotification(connection, event, now) {
   const { type, bookingId, recipient, userId, data = {} } = event;
   return queryRow(connection, {
-    name: 'insert_notification',
+    name: 'insert_booking_notification',
     text: `
       INSERT INTO notifications
         (user_id, recipient_role, type, booking_id, booking_snapshot, data, created_at, read_at)
@@ -50,6 +50,18 @@ export function insertNotification(connection, event, now) {
   });
 }
 
+/** For a subject other than a booking. Returns undefined when the recipient is deleted. */
+export function insertGuideNotification(connection, event, now) {
+  const { type, guideId, recipient, userId = guideId, data = {} } = event;
+  return queryRow(
+    connection,
+    `INSERT INTO notifications (user_id, recipient_role, type, guide_id, data, created_at)
+     SELECT id, $2, $3, $4, $5, $6 FROM users WHERE id = $1 AND deleted_at IS NULL
+     RETURNING id, user_id`,
+    [userId, recipient, type, guideId, data, now],
+  );
+}
+
 /** The notification with everything that its push and its email need. */
 export function findNotificationForDelivery(connection, notificationId) {
   return queryRow(
@@ -57,13 +69,14 @@ export function findNotificationForDelivery(connection, notificationId) {
     `SELECT ${NOTIFICATION_COLUMNS},
        CASE WHEN recipients.id IS NULL THEN bookings.client_email ELSE recipients.email END
          AS recipient_email,
+       guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
        bookings.reference, bookings.contact_note, bookings.created_at AS booked_at,
        bookings.lifecycle_status AS current_lifecycle_status,
        bookings.starts_at AS current_starts_at,
        packages.lat, packages.lng, packages.meeting_point_name,
        packages.meeting_point_directions, packages.equipment_notes
      FROM ${NOTIFICATION_TABLES}
-     JOIN packages ON packages.id = bookings.package_id
+     LEFT JOIN packages ON packages.id = bookings.package_id
      LEFT JOIN users recipients ON recipients.id = notifications.user_id
      WHERE notifications.id = $1`,
     [notificationId],
@@ -94,7 +107,7 @@ export function countInboxItems(connection, userId, now) {
        ) AS pending_request_count
      FROM (
        SELECT ${REQUIRES_ACTION} AS requires_action
-       FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
+       FROM notifications LEFT JOIN bookings ON bookings.id = notifications.booking_id
        WHERE user_id = $1 AND ${IS_UNREAD} LIMIT 100
      ) unread_notifications`,
     [userId, now],

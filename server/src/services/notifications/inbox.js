@@ -7,12 +7,8 @@ import {
   setAllNotificationsRead,
   setNotificationRead,
 } from '../../queries/notifications/notifications.js';
-import { renderNotificationText } from '../../views/notificationText.js';
-
-function getTarget({ type, has_review: hasReview }) {
-  if (type === 'review_prompt' && !hasReview) return 'review_form';
-  return ['review_received', 'review_replied'].includes(type) ? 'reviews' : 'booking';
-}
+import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
+import { renderNotificationText } from '../../views/notifications/text.js';
 
 function serializeNotification(notification) {
   const { title, body } = renderNotificationText(notification);
@@ -23,7 +19,8 @@ function serializeNotification(notification) {
     body,
     booking_id: notification.booking_id,
     role: notification.recipient_role,
-    target: getTarget(notification),
+    target: 'booking',
+    ...NOTIFICATION_TYPES[notification.type].getTarget?.(notification),
     guide_slug: notification.guide_slug,
     is_read: notification.is_read,
     created_at: notification.created_at,

@@ -2,19 +2,9 @@ import { formatMoney } from '../../domain/payments/currencies.js';
 import { getBookingUrl } from '../../domain/urls.js';
 import { renderClientCalendar } from '../calendars.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
-import { renderNotificationText } from '../notificationText.js';
+import { NOTIFICATION_TYPES } from '../notifications/index.js';
+import { renderNotificationText } from '../notifications/text.js';
 import { renderEmail } from './layout.js';
-import { renderReviewReplyEmail } from './reviewReply.js';
-
-const TYPES_WITH_CALENDAR_FILE = ['booking_confirmed', 'booking_rescheduled'];
-const TYPES_WITH_MEETING_POINT = [...TYPES_WITH_CALENDAR_FILE, 'booking_reminder'];
-const TYPES_WITH_CLIENT_NOTE = ['booking_confirmed', 'booking_requested', 'request_expiring'];
-const TYPES_WITH_TOTAL = ['booking_confirmed', 'booking_requested', 'request_expiring'];
-
-const ACTION_LABELS = {
-  client: { review_prompt: 'Write a review' },
-  guide: { booking_requested: 'Answer the request', request_expiring: 'Answer the request' },
-};
 
 function listMeetingDetails(notification) {
   const { lat, lng, booking_snapshot: booking } = notification;
@@ -30,14 +20,14 @@ function listMeetingDetails(notification) {
     },
     { label: 'Directions', value: notification.meeting_point_directions },
     { label: 'What to bring', value: notification.equipment_notes },
+    { label: 'Guide’s phone', value: notification.guide_phone },
   ];
 }
 
-function listDetails(notification) {
-  const { type, booking_snapshot: booking } = notification;
+function listDetails(notification, options) {
+  const booking = notification.booking_snapshot;
   const isForClient = notification.recipient_role === 'client';
-  const hasTotal = TYPES_WITH_TOTAL.includes(type) && booking.amount_cents > 0;
-  const hasMeetingPoint = isForClient && TYPES_WITH_MEETING_POINT.includes(type);
+  const hasTotal = options.hasTotal && booking.amount_cents > 0;
   return [
     { label: 'Trip', value: booking.package_title },
     { label: 'When', value: formatLocalTime(booking.starts_at, booking.time_zone) },
@@ -46,22 +36,23 @@ function listDetails(notification) {
       : { label: 'Guest', value: notification.client_name },
     { label: 'Party', value: formatPartySize(booking.party_size) },
     { label: 'Total', value: hasTotal ? formatMoney(booking.amount_cents, booking.currency) : '' },
-    ...(hasMeetingPoint ? listMeetingDetails(notification) : []),
+    ...(isForClient && options.hasMeetingPoint ? listMeetingDetails(notification) : []),
     { label: 'Reference', value: notification.reference },
   ];
 }
 
-function getQuotedMessage({ type, recipient_role, data, contact_note, client_name, guide_name }) {
+function getQuotedMessage(notification, options) {
+  const { recipient_role, data, contact_note, client_name, guide_name } = notification;
   if (recipient_role === 'client') {
     return data.message && { author: guide_name, text: data.message };
   }
-  const text = TYPES_WITH_CLIENT_NOTE.includes(type) ? contact_note : data.message;
+  const text = options.hasClientNote ? contact_note : data.message;
   return text && { author: client_name, text };
 }
 
-function listAttachments(config, notification) {
-  const { type, recipient_role, booking_id, booking_snapshot } = notification;
-  if (recipient_role !== 'client' || !TYPES_WITH_CALENDAR_FILE.includes(type)) return [];
+function listAttachments(config, notification, options) {
+  const { recipient_role, booking_id, booking_snapshot } = notification;
+  if (recipient_role !== 'client' || !options.hasCalendarFile) return [];
   const content = renderClientCalendar(config, {
     ...notification,
     ...booking_snapshot,
@@ -71,25 +62,47 @@ function listAttachments(config, notification) {
   return [{ filename: 'trip.ics', contentType, content }];
 }
 
-/** @param notification A row of findNotificationForDelivery. */
-export function renderNotificationEmail(config, notification) {
-  if (notification.type === 'review_replied') return renderReviewReplyEmail(config, notification);
+/** The booking's other party, or undefined when they have no email address. */
+function getReplyAddress(notification) {
+  const [name, address] =
+    notification.recipient_role === 'client'
+      ? [notification.guide_name, notification.guide_email]
+      : [notification.client_name, notification.client_email];
+  return address ? { name, address } : undefined;
+}
 
+function renderBookingEmail(config, notification, options) {
   const { title, summary } = renderNotificationText(notification);
   const hasAccount = notification.user_id !== null;
+  const replyTo = getReplyAddress(notification);
+  const reason = hasAccount
+    ? 'You get this email because of a booking on your Trailhand account.'
+    : `${notification.guide_name} keeps bookings in Trailhand.`;
   const email = renderEmail({
     subject: `${title} · ${notification.booking_snapshot.package_title}`,
     heading: title,
     paragraphs: [summary],
-    quote: getQuotedMessage(notification),
-    details: listDetails(notification),
+    quote: getQuotedMessage(notification, options),
+    details: listDetails(notification, options),
     action: hasAccount && {
-      label: ACTION_LABELS[notification.recipient_role][notification.type] ?? 'View booking',
+      label: options.actionLabels?.[notification.recipient_role] ?? 'View booking',
       url: getBookingUrl(config, notification.booking_id),
     },
-    footer: hasAccount
-      ? 'You get this email because of a booking on your Trailhand account.'
-      : `${notification.guide_name} keeps bookings in Trailhand. Contact them directly with any questions.`,
+    footer: replyTo ? `${reason} Reply to this email to reach ${replyTo.name}.` : reason,
   });
-  return { ...email, attachments: listAttachments(config, notification) };
+  return { ...email, replyTo, attachments: listAttachments(config, notification, options) };
+}
+
+/** @param notification A row of findNotificationForDelivery. */
+export function renderNotificationEmail(config, notification) {
+  const options = NOTIFICATION_TYPES[notification.type].email ?? {};
+  if (!options.getContent) return renderBookingEmail(config, notification, options);
+
+  const { title, summary } = renderNotificationText(notification);
+  return renderEmail({
+    subject: title,
+    heading: title,
+    paragraphs: [summary],
+    ...options.getContent(config, notification),
+  });
 }

@@ -1,0 +1,29 @@
+import { findNotificationForDelivery } from '../../queries/notifications/notifications.js';
+import { renderNotificationEmail } from '../../views/emails/notification.js';
+import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
+import { renderNotificationText } from '../../views/notifications/text.js';
+
+/**
+ * Returns undefined when nothing is left to send. A retry can come hours later, when the account is
+ * deleted or a reminder no longer applies.
+ */
+async function findDeliverableNotification(database, payload) {
+  const notification = await findNotificationForDelivery(database, payload.notification_id);
+  if (!notification?.recipient_email) return undefined;
+  const { isApplicable = () => true } = NOTIFICATION_TYPES[notification.type];
+  return isApplicable(notification) ? notification : undefined;
+}
+
+export async function sendNotificationEmail({ config, database, mailer }, payload) {
+  const notification = await findDeliverableNotification(database, payload);
+  if (!notification) return;
+  const email = renderNotificationEmail(config, notification);
+  await mailer.send({ to: notification.recipient_email, ...email });
+}
+
+export async function sendNotificationPush({ database, notifier }, payload) {
+  const notification = await findDeliverableNotification(database, payload);
+  if (!notification || !notifier) return;
+  const { title, body } = renderNotificationText(notification);
+  await notifier.send(notification.user_id, title, body);
+}

@@ -1,0 +1,111 @@
+const REQUEST_EMAIL = {
+  hasTotal: true,
+  hasClientNote: true,
+  actionLabels: { guide: 'Answer the request' },
+};
+
+function describeClientRefund({ booking, data, formatAmount, guide, paid }) {
+  const refund = formatAmount(data.refund_cents);
+  if (!refund) return paid && 'No refund comes with this cancellation.';
+  return booking.source === 'outside'
+    ? `${guide} is returning ${refund} to you.`
+    : `${refund} is being refunded.`;
+}
+
+function describeGuideRefund({ data, formatAmount, paid }) {
+  const refund = formatAmount(data.refund_cents);
+  return refund ? `${refund} is being refunded.` : paid && 'No refund is due.';
+}
+
+/** @type {Record<string, import('./index.js').NotificationType>} */
+export const bookingNotifications = {
+  booking_confirmed: {
+    client: ({ guide, trip, party }) => [
+      'Your trip is confirmed',
+      `${trip}, for ${party}, with ${guide}.`,
+    ],
+    guide: ({ client, trip, party, paid }) => [
+      `New booking from ${client}`,
+      `${trip}, for ${party}.`,
+      paid && `${paid} paid.`,
+    ],
+    email: { hasTotal: true, hasMeetingPoint: true, hasCalendarFile: true, hasClientNote: true },
+  },
+
+  booking_requested: {
+    client: ({ guide, trip, deadline, price }) => [
+      'Request sent',
+      `You asked ${guide} for ${trip}.`,
+      `Expect an answer by ${deadline}.`,
+      price && `You pay ${price} only if it is approved.`,
+    ],
+    guide: ({ client, trip, party, deadline }) => [
+      `New request from ${client}`,
+      `${trip}, for ${party}.`,
+      `Answer by ${deadline}.`,
+    ],
+    email: REQUEST_EMAIL,
+  },
+
+  request_expiring: {
+    guide: ({ client, trip, deadline }) => [
+      `${client} is waiting for your answer`,
+      `${trip}.`,
+      `Answer by ${deadline}, or the request expires.`,
+    ],
+    isApplicable: (notification) => notification.current_lifecycle_status === 'pending',
+    email: REQUEST_EMAIL,
+  },
+
+  // data: message
+  request_declined: {
+    client: ({ guide, trip, price }) => [
+      'Request declined',
+      `${guide} can’t take you on ${trip}.`,
+      price && 'You were not charged.',
+    ],
+  },
+
+  request_expired: {
+    client: ({ guide, trip, price }) => [
+      'Request expired',
+      `${guide} did not answer your request for ${trip} in time.`,
+      price && 'You were not charged.',
+    ],
+    guide: ({ client, trip }) => [
+      'Request expired',
+      `The request from ${client} for ${trip} was not answered in time, so it was declined.`,
+    ],
+  },
+
+  request_withdrawn: {
+    guide: ({ client, trip }) => [
+      `${client} withdrew a request`,
+      `The seats held for ${trip} are free again.`,
+    ],
+  },
+
+  // data: previous_starts_at, message
+  booking_rescheduled: {
+    client: ({ data, formatTime, guide, title, startTime }) => [
+      'Your trip has a new time',
+      `${guide} moved ${title} to ${startTime}.`,
+      data.previous_starts_at && `It was ${formatTime(data.previous_starts_at)}.`,
+    ],
+    email: { hasMeetingPoint: true, hasCalendarFile: true },
+  },
+
+  // data: refund_cents, message
+  booking_cancelled: {
+    client: (phrases) => [
+      'Your trip is cancelled',
+      `${phrases.booking.end_reason === 'cancelled_by_client' ? 'You' : phrases.guide} cancelled ${phrases.trip}.`,
+      describeClientRefund(phrases),
+    ],
+    guide: (phrases) => [
+      `${phrases.client} cancelled`,
+      `${phrases.trip}, for ${phrases.party}.`,
+      describeGuideRefund(phrases),
+    ],
+  },
+};

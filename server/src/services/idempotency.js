@@ -16,7 +16,7 @@ export async function runIdempotently(connection, idempotency, now, action) {
   const claim = await claimIdempotencyKey(connection, idempotency, now);
   if (claim.request_hash !== idempotency.requestHash) {
     const message = `Idempotency-Key ${idempotency.key} was used for a different request`;
-    throw new ApiError('idempotency_key_reused', message);
+    throw new ApiError('idempotency_key_reused', message, { resource_id: claim.resource_id });
   }
   if (claim.resource_id) return claim.resource_id;
 

@@ -132,7 +132,7 @@ describe('decline and withdraw', () => {
     expect((await readSlot(server, fixture.slot)).seats_available).toBe(4);
   });
 
-  test('withdrawing cancels the request', async () => {
+  test('cancelling a request withdraws it', async () => {
     const { client, booking } = await createPendingBooking(server);
 
     const { body } = await client.api.post(`/bookings/${booking.id}/cancel`).expect(200);
@@ -140,10 +140,19 @@ describe('decline and withdraw', () => {
     expect(body).toMatchObject({ status: 'cancelled', end_reason: 'withdrawn' });
   });
 
+  test('withdrawing returns 409 once the guide has approved, and the booking stands', async () => {
+    const fixture = await createPendingBooking(server);
+    await approveBooking(fixture).expect(200);
+
+    await fixture.client.api.post(`/bookings/${fixture.booking.id}/withdraw`).expect(409);
+
+    expect((await readBooking(fixture)).status).toBe('confirmed');
+  });
+
   test('withdrawing voids the authorization', async () => {
     const { client, booking } = await createPendingBooking(server);
 
-    await client.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+    await client.api.post(`/bookings/${booking.id}/withdraw`).expect(200);
 
     expect(await listGatewayStatuses(server)).toEqual(['cancelled']);
   });

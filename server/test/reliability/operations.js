@@ -34,6 +34,7 @@ export const OWNED_REQUESTS = {
   getBooking: (fixture) => ({ id: fixture.confirmed.id }),
   approveBooking: (fixture) => ({ id: fixture.pending.id }),
   declineBooking: (fixture) => ({ id: fixture.pending.id, body: {} }),
+  withdrawBooking: (fixture) => ({ owner: fixture.client, id: fixture.pending.id }),
   rescheduleBooking: (fixture) => ({
     id: fixture.confirmed.id,
     body: { slot_id: fixture.freeSlot.id },

@@ -13,7 +13,7 @@ function getPolicyText(booking, t) {
 }
 
 /** Withdraw, Cancel with its policy, or a way back to the package once the booking is over. */
-export default function ClientActions({ booking, onCancel, onBookAgain }) {
+export default function ClientActions({ booking, onSelect, onBookAgain }) {
   const { t } = useTranslation('booking');
 
   if (!booking.is_upcoming) {
@@ -33,7 +33,7 @@ export default function ClientActions({ booking, onCancel, onBookAgain }) {
         requiresNetwork
         variant="destructive"
         label={t(`client.${action}`)}
-        onPress={onCancel}
+        onPress={() => onSelect(action)}
       />
       {policyText ? (
         <Text variant="secondary" align="center">

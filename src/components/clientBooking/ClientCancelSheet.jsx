@@ -16,15 +16,6 @@ function getCancellationEffect(booking) {
 
 function getWording(booking, t) {
   const values = { ...getNoticeValues(booking), refundCents: booking.cancellation_refund_cents };
-  // A withdrawn request is 'declined' while the sheet closes.
-  if (['pending', 'declined'].includes(booking.lifecycle_status)) {
-    return {
-      title: t('withdraw.title'),
-      message: t('withdraw.message', values),
-      confirmLabel: t('withdraw.confirm'),
-      cancelLabel: t('withdraw.keep'),
-    };
-  }
   const effect = getCancellationEffect(booking);
   return {
     title: t('clientCancel.title'),
@@ -56,7 +47,7 @@ function RefundSummary({ booking }) {
   );
 }
 
-/** Confirms a withdrawal, or a cancellation with its refund. `error` is an ApiError or null. */
+/** Confirms a cancellation with its refund. `error` is an ApiError or null. */
 export default function ClientCancelSheet({ booking, error, ...sheetProps }) {
   const { t } = useTranslation('booking');
 

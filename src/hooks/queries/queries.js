@@ -11,6 +11,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { isOutcomeUnknown } from '../../lib/api/errors';
 import { listPageItems } from '../../lib/cache/pages';
+import { useSheetStore } from '../../stores/sheetStore';
 import { affectedResources } from './queryKeys';
 
 function useRefetchOnFocus(queryKey) {
@@ -55,25 +56,39 @@ export function usePagedQuery({ fetchPage, ...options }) {
   return { ...query, items, firstPage: data?.pages[0], loadMore };
 }
 
+/** True from a mutation's invalidation until everything on screen has been fetched again. */
+function isScreenOutdated(queryClient) {
+  const filters = { type: 'active', predicate: ({ state }) => state.isInvalidated };
+  return queryClient.getQueryCache().findAll(filters).length > 0;
+}
+
 /**
- * `useMutation` whose `mutationFn(variables, idempotencyKey)` receives one key per user intent. The
- * key repeats when the same variables are sent again before an attempt has a known outcome.
+ * `useMutation` whose `mutationFn(variables, idempotencyKey)` receives one key per user intent.
+ *
+ * After an attempt with an unknown outcome, the next one is a retry and repeats the key, also with
+ * corrected values: the server then answers `idempotency_key_reused` if the first one took effect.
+ * It is a new intent once the user has opened the sheet again and sees current data.
+ *
+ * @param {(variables: any) => string} [options.getSubjectId] For a hook that acts on several
+ *   records, which record an attempt is about.
  */
-export function useIdempotentMutation({ mutationFn, ...options }) {
-  const unresolvedKeys = useRef(new Map());
+export function useIdempotentMutation({ mutationFn, getSubjectId, ...options }) {
+  const queryClient = useQueryClient();
+  const unresolvedAttempts = useRef(new Map());
 
   async function sendWithKey(variables) {
-    const intent = JSON.stringify(variables);
-    const idempotencyKey = unresolvedKeys.current.get(intent) ?? randomUUID();
-    unresolvedKeys.current.set(intent, idempotencyKey);
+    const subjectId = getSubjectId?.(variables);
+    const { openingId } = useSheetStore.getState();
+    const previous = unresolvedAttempts.current.get(subjectId);
+    const isRetry = previous && (previous.openingId === openingId || isScreenOutdated(queryClient));
+    const idempotencyKey = isRetry ? previous.idempotencyKey : randomUUID();
+    unresolvedAttempts.current.set(subjectId, { idempotencyKey, openingId });
     try {
       const result = await mutationFn(variables, idempotencyKey);
-      unresolvedKeys.current.delete(intent);
+      unresolvedAttempts.current.delete(subjectId);
       return result;
     } catch (error) {
-      if (!isOutcomeUnknown(error)) {
-        unresolvedKeys.current.delete(intent);
-      }
+      if (!isOutcomeUnknown(error)) unresolvedAttempts.current.delete(subjectId);
       throw error;
     }
   }

@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import { useSheetStore } from '../../stores/sheetStore';
 import { useSuccessFeedback } from './useSuccessFeedback';
 
 /**
@@ -9,6 +10,8 @@ import { useSuccessFeedback } from './useSuccessFeedback';
 export function useOpenSheet() {
   const confirmSuccess = useSuccessFeedback();
   const [{ openName, subject }, setState] = useState({ openName: null, subject: null });
+
+  useEffect(() => (openName ? useSheetStore.getState().registerOpening() : undefined), [openName]);
 
   const openSheet = useCallback(
     (name, nextSubject = null) => setState({ openName: name, subject: nextSubject }),

@@ -38,6 +38,7 @@ function createActionCall(action, method = 'post') {
 export const approveBooking = createActionCall('approve');
 export const declineBooking = createActionCall('decline');
 export const rescheduleBooking = createActionCall('reschedule');
+export const withdrawBooking = createActionCall('withdraw');
 export const cancelBooking = createActionCall('cancel');
 export const refundBooking = createActionCall('refund');
 export const recordPayment = createActionCall('payments');

@@ -1,5 +1,4 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BookingContent from '../../components/bookingDetail/BookingContent';
@@ -12,20 +11,29 @@ import MeetingPointCard from '../../components/clientBooking/MeetingPointCard';
 import Receipt from '../../components/payments/Receipt';
 import ReviewPrompt from '../../components/clientBooking/ReviewPrompt';
 import StatusNotice from '../../components/bookingDetail/StatusNotice';
+import WithdrawSheet from '../../components/clientBooking/WithdrawSheet';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../components/ui/layout/HeaderButton';
 import PushPermissionCard from '../../components/notifications/PushPermissionCard';
 import Screen from '../../components/ui/layout/Screen';
 import SkeletonList from '../../components/ui/states/SkeletonList';
-import { useBookingCalendarExport, useCancelBooking } from '../../hooks/queries/bookings/bookings';
+import {
+  useBookingCalendarExport,
+  useCancelBooking,
+  useWithdrawBooking,
+} from '../../hooks/queries/bookings/bookings';
 import { usePushPrompt } from '../../hooks/device/pushPermission';
 import { useServices } from '../../hooks/device/services';
 import { useOpenMaps } from '../../hooks/device/useOpenMaps';
 import { useRoleBooking } from '../../hooks/queries/bookings/useRoleBooking';
+import { useBookingSheets } from '../../hooks/ui/useBookingSheets';
 import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
-import { formatZonedTime, hasPublicGuide } from '../../lib/bookings/bookingText';
+import { formatZonedTime, getWordingValues, hasPublicGuide } from '../../lib/bookings/bookingText';
 import { showErrorToast } from '../../lib/errorToast';
 import { joinDetails } from '../../lib/format/text';
+import { showToast } from '../../lib/toast';
+
+const OWN_ENDING_KEYS = { withdrawn: 'withdraw.done', cancelled_by_client: 'clientCancel.done' };
 
 /** With the param `isNew`, the screen opens with the confirmation of a booking just made. */
 export default function ClientBookingScreen({ navigation, route }) {
@@ -37,9 +45,10 @@ export default function ClientBookingScreen({ navigation, route }) {
   const pushPrompt = usePushPrompt();
   const query = useRoleBooking(bookingId, 'client');
   const cancelBooking = useCancelBooking();
+  const withdrawBooking = useWithdrawBooking();
   const calendarExport = useBookingCalendarExport();
-  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const booking = query.data;
+  const { openSheet, getSheetProps } = useBookingSheets(booking, reportOutcome);
 
   function shareTrip() {
     const details = booking.is_upcoming
@@ -51,19 +60,25 @@ export default function ClientBookingScreen({ navigation, route }) {
     });
   }
 
-  function openCancelSheet() {
+  function selectAction(action) {
     cancelBooking.reset();
-    setIsCancelSheetOpen(true);
+    withdrawBooking.reset();
+    openSheet(action);
   }
 
-  function handleCancelled({ end_reason: endReason }) {
-    setIsCancelSheetOpen(false);
-    confirmSuccess(t(endReason === 'withdrawn' ? 'withdraw.done' : 'clientCancel.done'));
+  function reportOutcome(action) {
+    const endingKey = OWN_ENDING_KEYS[booking.end_reason];
+    if (endingKey) {
+      confirmSuccess(t(endingKey));
+    } else if (action === 'withdraw' && booking.is_upcoming) {
+      showToast({ type: 'info', title: t('withdraw.approved', getWordingValues(booking)) });
+    } else {
+      showToast({ type: 'error', title: t('errors.action_not_allowed') });
+    }
   }
 
   function submitCancellation() {
-    const input = { bookingId, refund_cents: booking.cancellation_refund_cents };
-    cancelBooking.mutate(input, { onSuccess: handleCancelled });
+    cancelBooking.mutate({ bookingId, refund_cents: booking.cancellation_refund_cents });
   }
 
   function renderBooking() {
@@ -94,7 +109,7 @@ export default function ClientBookingScreen({ navigation, route }) {
         <Receipt booking={booking} />
         <ClientActions
           booking={booking}
-          onCancel={openCancelSheet}
+          onSelect={selectAction}
           onBookAgain={() =>
             navigation.navigate('PackageDetail', { packageId: booking.package_id })
           }
@@ -124,14 +139,22 @@ export default function ClientBookingScreen({ navigation, route }) {
         {renderBooking}
       </BookingContent>
       {booking ? (
-        <ClientCancelSheet
-          booking={booking}
-          isOpen={isCancelSheetOpen}
-          isLoading={cancelBooking.isPending}
-          error={cancelBooking.error}
-          onConfirm={submitCancellation}
-          onClose={() => setIsCancelSheetOpen(false)}
-        />
+        <>
+          <WithdrawSheet
+            booking={booking}
+            isLoading={withdrawBooking.isPending}
+            error={withdrawBooking.error}
+            onConfirm={() => withdrawBooking.mutate({ bookingId })}
+            {...getSheetProps('withdraw')}
+          />
+          <ClientCancelSheet
+            booking={booking}
+            isLoading={cancelBooking.isPending}
+            error={cancelBooking.error}
+            onConfirm={submitCancellation}
+            {...getSheetProps('cancel')}
+          />
+        </>
       ) : null}
     </Screen>
   );

@@ -6,6 +6,7 @@ import {
   refundBooking,
   rescheduleBooking,
   setAttendance,
+  withdrawBooking,
 } from '../../services/bookings/bookingActions.js';
 import { getBooking, listBookings } from '../../services/bookings/bookings.js';
 import { getIdempotency } from '../headers.js';
@@ -33,6 +34,7 @@ export function addBookingRoutes(router, context) {
 
   router.post('/bookings/:id/approve', createActionHandler(approveBooking));
   router.post('/bookings/:id/decline', createActionHandler(declineBooking));
+  router.post('/bookings/:id/withdraw', createActionHandler(withdrawBooking));
   router.post('/bookings/:id/reschedule', createActionHandler(rescheduleBooking));
   router.post('/bookings/:id/cancel', createActionHandler(cancelBooking));
   router.post('/bookings/:id/refund', createActionHandler(refundBooking));

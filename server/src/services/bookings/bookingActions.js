@@ -69,10 +69,23 @@ async function cancelAsGuide(context, connection, booking, input) {
   });
 }
 
+async function withdrawRequest(context, connection, booking) {
+  assertActionAllowed(booking, { role: 'client', action: 'withdraw', now: context.clock.now() });
+  await endPendingBooking(context, connection, booking, { transition: 'withdraw' });
+}
+
+/** Unlike cancelBooking, it never ends a booking that the guide has approved meanwhile. */
+export async function withdrawBooking(context, request) {
+  await applyChange(context, request, 'client', (connection, booking) =>
+    withdrawRequest(context, connection, booking),
+  );
+  return getBooking(context, request.user, request.bookingId);
+}
+
 async function cancelAsClient(context, connection, booking, input) {
+  if (booking.lifecycle_status === 'pending') return withdrawRequest(context, connection, booking);
   const now = context.clock.now();
-  const isRequest = booking.lifecycle_status === 'pending';
-  assertActionAllowed(booking, { role: 'client', action: isRequest ? 'withdraw' : 'cancel', now });
+  assertActionAllowed(booking, { role: 'client', action: 'cancel', now });
 
   // The policy sets the amount. refund_cents only confirms the one that the client was shown.
   const refundCents = getClientCancellationRefund(booking, now);
@@ -82,12 +95,8 @@ async function cancelAsClient(context, connection, booking, input) {
     throw new ApiError('refund_changed', message, details);
   }
 
-  if (isRequest) {
-    await endPendingBooking(context, connection, booking, { transition: 'withdraw' });
-  } else {
-    const cancellation = { transition: 'cancel_by_client', refundCents };
-    await cancelConfirmedBooking(context, connection, booking, cancellation);
-  }
+  const cancellation = { transition: 'cancel_by_client', refundCents };
+  await cancelConfirmedBooking(context, connection, booking, cancellation);
 }
 
 export async function cancelBooking(context, request) {

@@ -12,6 +12,7 @@ import {
   recordPayment,
   refundBooking,
   rescheduleBooking,
+  withdrawBooking,
 } from '../../../lib/api/bookings';
 import { findListedBooking } from '../../../lib/bookings/bookingCache';
 import {
@@ -111,6 +112,7 @@ function useBookingMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useIdempotentMutation({
     mutationFn,
+    getSubjectId: ({ bookingId }) => bookingId,
     onSuccess: (booking) =>
       queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking),
     onSettled: useInvalidateBookingData(),
@@ -120,6 +122,7 @@ function useBookingMutation(mutationFn) {
 export const useApproveBooking = () => useBookingMutation(approveBooking);
 export const useDeclineBooking = () => useBookingMutation(declineBooking);
 export const useRescheduleBooking = () => useBookingMutation(rescheduleBooking);
+export const useWithdrawBooking = () => useBookingMutation(withdrawBooking);
 export const useCancelBooking = () => useBookingMutation(cancelBooking);
 export const useRefundBooking = () => useBookingMutation(refundBooking);
 export const useRecordPayment = () => useBookingMutation(recordPayment);

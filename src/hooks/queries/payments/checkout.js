@@ -71,6 +71,8 @@ export function useCheckoutPayment({ onBooked }) {
   const completion = useCompleteCheckout();
   const creation = useIdempotentMutation({
     mutationFn: createCheckout,
+    // An unpaid checkout has no effect, so other values simply open another.
+    getSubjectId: JSON.stringify,
     onError: useInvalidateBookingData(),
   });
 

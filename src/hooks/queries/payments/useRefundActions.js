@@ -12,8 +12,8 @@ function getRefundResultKey(booking, input) {
 }
 
 /**
- * The guide's actions that return money on `booking`. `refund(body)` and `cancel(body)` confirm
- * their result, and reject on failure so that a form can show the error.
+ * The guide's actions that return money on `booking`. `submitRefund(body)` and
+ * `submitCancellation(body)` confirm their result, and reject so that a form can show an error.
  */
 export function useRefundActions(booking, { onSuccess }) {
   const { t } = useTranslation('booking');
@@ -21,14 +21,14 @@ export function useRefundActions(booking, { onSuccess }) {
   const refundBooking = useRefundBooking();
   const cancelBooking = useCancelBooking();
 
-  async function refund(input) {
+  async function submitRefund(input) {
     const result = await refundBooking.mutateAsync({ bookingId: booking.id, ...input });
     const values = { ...getWordingValues(result), amountCents: input.amount_cents };
     onSuccess();
     confirmSuccess(t(getRefundResultKey(result, input), values));
   }
 
-  async function cancel(input) {
+  async function submitCancellation(input) {
     const result = await cancelBooking.mutateAsync({ bookingId: booking.id, ...input });
     onSuccess();
     if (result.failed_refund_cents > 0) {
@@ -39,12 +39,12 @@ export function useRefundActions(booking, { onSuccess }) {
   }
 
   function retryFailedRefund() {
-    refund({ amount_cents: booking.failed_refund_cents }).catch(showErrorToast);
+    submitRefund({ amount_cents: booking.failed_refund_cents }).catch(showErrorToast);
   }
 
   return {
-    refund,
-    cancel,
+    submitRefund,
+    submitCancellation,
     retryFailedRefund,
     isPending: refundBooking.isPending || cancelBooking.isPending,
   };

@@ -20,7 +20,7 @@ import { useRequestActions } from '../../../hooks/queries/bookings/requests';
 import { useInviteBookingClient } from '../../../hooks/queries/reviews/reviewInvites';
 import { useBlockUser } from '../../../hooks/queries/safety/safety';
 import { useServices } from '../../../hooks/device/services';
-import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
+import { useBookingSheets } from '../../../hooks/ui/useBookingSheets';
 import { useRefundActions } from '../../../hooks/queries/payments/useRefundActions';
 import { useRoleBooking } from '../../../hooks/queries/bookings/useRoleBooking';
 import { showToast } from '../../../lib/toast';
@@ -29,14 +29,14 @@ export default function GuideBookingScreen({ navigation, route }) {
   const { bookingId } = route.params;
   const { t } = useTranslation('booking');
   const { links } = useServices();
-  const { openSheet, closeSheet, closeWithSuccess, getSheetProps } = useOpenSheet();
   const query = useRoleBooking(bookingId, 'guide');
+  const booking = query.data;
+  const { openSheet, closeSheet, closeWithSuccess, getSheetProps } = useBookingSheets(booking);
   const { onApprove, onDecline } = useRequestActions();
-  const refunds = useRefundActions(query.data, { onSuccess: closeSheet });
+  const refunds = useRefundActions(booking, { onSuccess: closeSheet });
   const recordPayment = useRecordPayment();
   const invitation = useInviteBookingClient();
   const blockUser = useBlockUser();
-  const booking = query.data;
 
   function selectAction(action) {
     if (action === 'reschedule') navigation.navigate('RescheduleBooking', { bookingId });
@@ -104,14 +104,14 @@ export default function GuideBookingScreen({ navigation, route }) {
           <RefundSheet
             booking={booking}
             isDismissible={!refunds.isPending}
-            onRefund={refunds.refund}
-            onCancelBooking={refunds.cancel}
+            onRefund={refunds.submitRefund}
+            onCancelBooking={refunds.submitCancellation}
             {...getSheetProps('refund')}
           />
           <GuideCancelSheet
             booking={booking}
             isDismissible={!refunds.isPending}
-            onCancelBooking={refunds.cancel}
+            onCancelBooking={refunds.submitCancellation}
             {...getSheetProps('cancel')}
           />
           <RecordPaymentSheet

@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useOpenSheet } from './useOpenSheet';
+
+/**
+ * `useOpenSheet` for a booking's screen. A sheet that is named after one of `allowed_actions` closes
+ * when the booking no longer allows it: the action succeeded, even if its response was lost, or the
+ * other party acted first. `onActionGone(name)` then runs.
+ */
+export function useBookingSheets(booking, onActionGone) {
+  const sheets = useOpenSheet();
+  const isAllowed = (name) => Boolean(booking?.allowed_actions.includes(name));
+  const isActionGone = sheets.subject?.wasAllowed && !isAllowed(sheets.openName);
+  const shouldClose = Boolean(sheets.openName && isActionGone);
+
+  const closeGoneSheet = useEffectEvent(() => {
+    sheets.closeSheet();
+    onActionGone?.(sheets.openName);
+  });
+  useEffect(() => {
+    if (shouldClose) closeGoneSheet();
+  }, [shouldClose]);
+
+  return {
+    ...sheets,
+    openSheet: (name) => sheets.openSheet(name, { wasAllowed: isAllowed(name) }),
+  };
+}

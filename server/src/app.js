@@ -6,7 +6,8 @@ import { parseJsonBody, rejectNulInUrl } from './middleware/input.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createValidator } from './middleware/validation.js';
 import { addApiRoutes } from './routes/index.js';
-import { addPageRoutes, createUnknownPathHandler } from './web/pages.js';
+import { handleUnknownPath } from './web/errors.js';
+import { addSite } from './web/index.js';
 
 /** @param {ReturnType<import('./context.js').createContext>} context */
 export function createApp(context, { validateResponses = false } = {}) {
@@ -24,16 +25,17 @@ export function createApp(context, { validateResponses = false } = {}) {
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     }),
   );
+  addSite(app, context);
+
   app.use(rejectNulInUrl);
   app.use('/photos', express.static(config.photoDirectory, { immutable: true, maxAge: '1y' }));
-  addPageRoutes(app, context);
 
   app.use(createAuthenticator(context));
   app.use(parseJsonBody);
   app.use(createValidator({ validateResponses }));
   addApiRoutes(app, context);
 
-  app.use(createUnknownPathHandler(context));
+  app.use(handleUnknownPath);
   app.use(createErrorHandler(logger));
   return app;
 }

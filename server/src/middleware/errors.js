@@ -40,7 +40,7 @@ function describeViolation({ path, errorCode = '', message }) {
   return [field, { code, message: `${field} ${message}`, limit }];
 }
 
-function convertToApiError(error) {
+export function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof OpenApiValidator.error.BadRequest) {
     const violations = error.errors.slice(0, MAX_FIELD_ERROR_COUNT).map(describeViolation);

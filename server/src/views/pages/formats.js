@@ -1,5 +1,7 @@
 import { formatMoney } from '../../domain/payments/currencies.js';
 
+export { formatMoney };
+
 // Local dates and times are formatted as UTC, so that no time zone shifts them.
 const createFormatter = (options) =>
   new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', ...options });

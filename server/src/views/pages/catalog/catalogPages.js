@@ -1,15 +1,14 @@
-import { formatCount, formatExcerpt, formatPrice } from './formats.js';
-import { getCoverUrl, renderPage } from './render.js';
+import { formatCount, formatExcerpt, formatPrice } from '../formats.js';
+import { getCoverPath } from '../paths.js';
 
 const MAX_SLOT_COUNT = 6;
 
 /** @param guide The `PublicGuide` schema. */
-export function renderGuidePage(config, guide) {
+export function buildGuidePage(guide) {
   const [firstPackage] = guide.packages;
-  const coverUrl =
-    firstPackage?.photo_url ?? getCoverUrl(config, firstPackage?.category ?? 'other');
+  const coverUrl = firstPackage?.photo_url ?? getCoverPath(firstPackage?.category ?? 'other');
 
-  return renderPage(config, 'guide', {
+  return {
     title: guide.display_name,
     description: formatExcerpt(guide.bio) || `Book a trip with ${guide.display_name}.`,
     imageUrl: guide.photo_url ?? coverUrl,
@@ -21,7 +20,7 @@ export function renderGuidePage(config, guide) {
       { label: 'Instagram', url: guide.instagram_url },
       { label: 'Facebook', url: guide.facebook_url },
     ].filter(({ url }) => url),
-  });
+  };
 }
 
 function describeCancellation(cutoffHours) {
@@ -41,14 +40,14 @@ function listPackageSections(tripPackage) {
 }
 
 /** @param tripPackage The `PackageDetail` schema. */
-export function renderPackagePage(config, tripPackage) {
+export function buildPackagePage(tripPackage) {
   const { guide, photos } = tripPackage;
   const photoUrls =
     photos.length > 0
       ? photos.map((photo) => photo.full_url)
-      : [getCoverUrl(config, tripPackage.category)];
+      : [getCoverPath(tripPackage.category)];
 
-  return renderPage(config, 'package', {
+  return {
     title: tripPackage.title,
     description: formatExcerpt(`With ${guide.display_name}. ${tripPackage.description}`).trim(),
     imageUrl: photoUrls[0],
@@ -61,5 +60,5 @@ export function renderPackagePage(config, tripPackage) {
     slots: tripPackage.slots.filter((slot) => slot.seats_available > 0).slice(0, MAX_SLOT_COUNT),
     sections: listPackageSections(tripPackage),
     reviews: tripPackage.reviews,
-  });
+  };
 }

@@ -1,5 +1,6 @@
-import { formatDate } from './formats.js';
-import { getCoverUrl, renderPage } from './render.js';
+import { getErrorText } from '../errorText.js';
+import { formatDate } from '../formats.js';
+import { getCoverPath } from '../paths.js';
 
 const SUPPORT_LINK = { label: 'Get help', url: '/support' };
 
@@ -23,38 +24,36 @@ export const STATIC_PAGES = {
     appPath: 'return',
   },
   '/privacy': {
-    templateName: 'privacy',
+    templateName: 'info/privacy',
     title: 'Privacy',
     description: 'What Trailhand stores, who sees it and how to delete it.',
     isIndexed: true,
   },
   '/terms': {
-    templateName: 'terms',
+    templateName: 'info/terms',
     title: 'Terms of use',
     description: 'The rules for booking, cancelling and posting on Trailhand.',
     isIndexed: true,
   },
   '/support': {
-    templateName: 'support',
+    templateName: 'info/support',
     title: 'Support',
     description: 'Help with bookings, refunds and your Trailhand account.',
     isIndexed: true,
   },
 };
 
-export function renderStaticPage(config, path) {
-  const { templateName = 'message', isIndexed, ...page } = STATIC_PAGES[path];
-  const canonicalUrl = isIndexed && `${config.publicUrl}${path}`;
-  return renderPage(config, templateName, { ...page, canonicalUrl });
+export function buildStaticPage(config, path) {
+  const { templateName = 'info/message', isIndexed, ...page } = STATIC_PAGES[path];
+  return { ...page, templateName, canonicalUrl: isIndexed && `${config.publicUrl}${path}` };
 }
 
-export function renderBookingPage(config, bookingId) {
-  return renderPage(config, 'message', {
+export function buildBookingPage(bookingId) {
+  return {
     title: 'Your booking is in the app',
     description: 'Open Trailhand on your phone, and sign in with the email that got this link.',
-    imageUrl: getCoverUrl(config, 'hiking'),
     appPath: `b/${bookingId}`,
-  });
+  };
 }
 
 function describeInvite({ status, guide_name: guideName, ...invite }) {
@@ -79,35 +78,30 @@ function describeInvite({ status, guide_name: guideName, ...invite }) {
 }
 
 /** @param invite The `ReviewEligibility` schema, as a visitor gets it. */
-export function renderInvitePage(config, invite, token) {
-  return renderPage(config, 'message', {
+export function buildInvitePage(invite, token) {
+  return {
     ...describeInvite(invite),
-    imageUrl: invite.cover_url ?? getCoverUrl(config, invite.category),
+    imageUrl: invite.cover_url ?? getCoverPath(invite.category),
     appPath: invite.status === 'valid' ? `r/${token}` : undefined,
     link: { label: 'See guide’s profile', url: `/g/${invite.guide_slug}` },
-  });
+  };
 }
 
-const ERROR_PAGES = {
-  not_found: {
-    title: 'We can’t find that page',
-    description: 'Check the link for a typo. The guide or trip may also have been removed.',
-  },
-  invite_unknown: {
-    title: 'We don’t know this link',
-    description: 'Check that you opened the whole link, or ask your guide for a new one.',
-  },
-  internal_error: {
-    title: 'That didn’t load',
-    description: 'Something went wrong on our side. Try again in a moment.',
-  },
+const ERROR_TITLES = {
+  cross_origin_form: 'That form didn’t come from Trailhand',
+  internal_error: 'That didn’t load',
+  invite_unknown: 'We don’t know this link',
+  not_found: 'We can’t find that page',
+  rate_limited: 'Too many tries',
+  service_unavailable: 'That didn’t load',
 };
 
-/** @param {keyof typeof ERROR_PAGES} code */
-export function renderErrorPage(config, code) {
-  return renderPage(config, 'message', {
-    ...ERROR_PAGES[code],
-    imageUrl: getCoverUrl(config, 'hiking'),
-    link: SUPPORT_LINK,
-  });
+/** @param {{ code: string, details?: object }} error */
+export function buildErrorPage(error) {
+  return {
+    title: ERROR_TITLES[error.code] ?? 'That didn’t work',
+    description: getErrorText(error),
+    imageUrl: getCoverPath('hiking'),
+    link: error.code === 'not_found' ? { label: 'Find a trip', url: '/' } : SUPPORT_LINK,
+  };
 }

@@ -1,0 +1,83 @@
+import { formatMoney } from './formats.js';
+
+// The site's wording of the codes in domain/errors.js. A function takes the error's `details`.
+
+const ERROR_TEXT = {
+  // Any page
+  action_not_allowed: 'This booking has changed, so that’s no longer possible.',
+  cross_origin_form: 'Nothing was changed. Open the page on Trailhand and try again.',
+  internal_error: 'Something went wrong on our side. Try again in a moment.',
+  invalid_input: 'Some details need another look.',
+  not_found: 'Check the link for a typo. What it led to may also have been removed.',
+  payload_too_large: 'That’s too large to send.',
+  rate_limited: 'Too many tries. Wait a while, then try again.',
+  service_unavailable: 'Trailhand is unavailable for a moment. Try again shortly.',
+
+  // Accounts
+  account_suspended: 'This account is suspended. Contact support if you think that’s a mistake.',
+  code_expired: 'That code no longer works. Ask for a new one.',
+  code_incorrect: 'That code isn’t right. Check the newest email and try again.',
+  mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
+
+  // Bookings
+  own_package: 'This is your own trip. To put someone on it, add a booking in the app.',
+  price_changed: ({ amount_cents: amountCents, currency }) =>
+    `The total is now ${formatMoney(amountCents, currency)}. Check it before you continue.`,
+  refund_changed: 'Your refund has changed. Check it before you cancel.',
+  request_duplicate: 'You’ve already asked for this time. You’ll find the request in My trips.',
+  request_expired: 'This request ran out of time, and the card wasn’t charged.',
+  request_limit:
+    'You have 3 requests waiting for this guide. Wait for an answer, or withdraw one in My trips.',
+  slot_unavailable: 'This time has just filled up or closed. You haven’t been charged.',
+
+  // Payments
+  card_declined: ({ reason }) => `${reason} You haven’t been charged.`,
+  checkout_expired: 'The payment page timed out, and you haven’t been charged. Please try again.',
+  gateway_unavailable: 'We can’t reach the card processor. Try again in a few minutes.',
+  payment_exceeds_due: 'The amount due has changed, and you haven’t been charged.',
+  payment_failed: 'Your card couldn’t be charged. Try again with another card.',
+  payment_in_progress: 'A payment for this booking is still going through. Try again in a minute.',
+  payment_incomplete: 'The payment wasn’t finished, and you haven’t been charged.',
+  payouts_disabled: 'This guide can’t take payments right now. You haven’t been charged.',
+
+  // Reviews
+  already_reviewed: 'This trip already has a review.',
+  booking_not_completed: 'A trip can be reviewed once it has ended.',
+  invite_unknown: 'Check that you opened the whole link, or ask your guide for a new one.',
+};
+
+const FIELD_ERROR_TEXT = {
+  invalid: 'Check this and try again.',
+  invalid_email: 'Enter an email like name@example.com.',
+  invalid_phone: 'Enter the full number with its country code, like +1 406 555 0123.',
+  required: 'Fill this in.',
+  too_large: ({ limit }) => `Enter ${limit} or less.`,
+  too_long: ({ limit }) => `Use ${limit} characters or fewer.`,
+  too_small: ({ limit }) => `Enter ${limit} or more.`,
+  total_too_large: 'That total is too large for one booking. Choose a smaller party.',
+};
+
+function resolveText(text, details) {
+  return typeof text === 'function' ? text(details) : text;
+}
+
+export function getErrorText({ code, details }) {
+  return resolveText(ERROR_TEXT[code] ?? 'That didn’t work. Please try again.', details);
+}
+
+function getFieldErrorText(fieldError) {
+  return resolveText(FIELD_ERROR_TEXT[fieldError.code] ?? FIELD_ERROR_TEXT.invalid, fieldError);
+}
+
+/** Returns `alert` for the top of a form, and `fieldErrors`, the text for each field by name. */
+export function describeFormError(error) {
+  const fields = Object.entries(error.fields ?? {});
+  return {
+    code: error.code,
+    details: error.details,
+    alert: getErrorText(error),
+    fieldErrors: Object.fromEntries(
+      fields.map(([name, field]) => [name, getFieldErrorText(field)]),
+    ),
+  };
+}

@@ -1,0 +1,65 @@
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import express from 'express';
+import helmet from 'helmet';
+import { rejectNulInUrl } from '../middleware/input.js';
+import { ASSET_DIRECTORY } from '../views/pages/render.js';
+import { addSignInPages } from './accounts/signIn.js';
+import { addCatalogPages } from './catalog/catalog.js';
+import { createPageErrorHandler, rejectUnknownPage } from './errors.js';
+import { parseForm } from './forms.js';
+import { addInfoPages } from './infoPages.js';
+import { createOriginGuard } from './originGuard.js';
+import { createSessionReader } from './session.js';
+
+/**
+ * The first segment of every page's path. Any other request goes straight to the API. An installed
+ * app takes over `/g/`, `/p/`, `/r/` and `/b/`, so no later step of a flow may be under those.
+ */
+const SITE_SEGMENTS = new Set([
+  '',
+  '.well-known',
+  'assets',
+  'b',
+  'g',
+  'p',
+  'payment-return',
+  'payout-return',
+  'privacy',
+  'r',
+  'sign-in',
+  'sign-out',
+  'support',
+  'terms',
+]);
+
+const SECURITY_HEADERS = [
+  // Chromium applies form-action to a form's redirect, and the card page is on the gateway's origin.
+  helmet.contentSecurityPolicy({ directives: { formAction: null, upgradeInsecureRequests: null } }),
+  // Secret URLs stay out of other sites' logs. With no-referrer, forms would send `Origin: null`.
+  helmet.referrerPolicy({ policy: 'same-origin' }),
+];
+
+function createSiteRouter(context) {
+  const router = express.Router();
+  router.use(compression(), SECURITY_HEADERS, rejectNulInUrl);
+  router.use('/assets', express.static(ASSET_DIRECTORY, { maxAge: '30d' }));
+  router.use(createOriginGuard(context), cookieParser(), createSessionReader(context), parseForm);
+
+  addCatalogPages(router, context);
+  addSignInPages(router, context);
+  addInfoPages(router, context);
+
+  router.use(rejectUnknownPage, createPageErrorHandler(context));
+  return router;
+}
+
+/** The public site: server-rendered pages that call the same services as the API. */
+export function addSite(app, context) {
+  const router = createSiteRouter(context);
+  app.locals.config = context.config;
+  app.use((req, res, next) => {
+    const [, firstSegment] = req.path.split('/');
+    return SITE_SEGMENTS.has(firstSegment) ? router(req, res, next) : next();
+  });
+}

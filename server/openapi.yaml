@@ -1855,7 +1855,15 @@ components:
     User:
       type: object
       additionalProperties: false
-      required: [ id, email, display_name, phone, roles, has_password, has_guide_profile ]
+      required:
+        - id
+        - email
+        - display_name
+        - phone
+        - roles
+        - has_password
+        - has_guide_profile
+        - created_at
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         email: { type: string }
@@ -1892,7 +1900,7 @@ components:
       type: object
       nullable: true
       description: Until when a client who cancels gets a full refund. Null once that has passed.
-      required: [ at, local_date, local_time ]
+      required: [ at, local_date, local_time, time_zone_abbreviation ]
       properties:
         at: { $ref: '#/components/schemas/Timestamp' }
         local_date: { type: string, format: date }
@@ -1908,7 +1916,50 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - type: object
-          required: [ id, role, source, status, lifecycle_status, allowed_actions, amount_cents ]
+          required:
+            - id
+            - reference
+            - role
+            - source
+            - status
+            - lifecycle_status
+            - end_reason
+            - is_upcoming
+            - is_capturing
+            - allowed_actions
+            - expires_at
+            - created_at
+            - slot_id
+            - free_cancellation_until
+            - package_id
+            - package_title
+            - package_url
+            - category
+            - cover_url
+            - equipment_notes
+            - meeting_point
+            - guide
+            - guide_message
+            - client_id
+            - client_name
+            - client_phone
+            - client_email
+            - contact_note
+            - party_size
+            - attendance
+            - review
+            - currency
+            - pricing_unit
+            - unit_price_cents
+            - amount_cents
+            - paid_cents
+            - due_cents
+            - refunded_cents
+            - refund_pending_cents
+            - failed_refund_cents
+            - refundable_cents
+            - cancellation_refund_cents
+            - payments
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             reference: { type: string, example: TH-7K2M9Q }
@@ -1961,6 +2012,7 @@ components:
             equipment_notes: { type: string }
             meeting_point:
               type: object
+              required: [ name, directions, lat, lng ]
               properties:
                 name: { type: string }
                 directions: { type: string }
@@ -1968,6 +2020,7 @@ components:
                 lng: { type: number }
             guide:
               type: object
+              required: [ id, display_name, slug, photo_url, phone ]
               properties:
                 id: { $ref: '#/components/schemas/Uuid' }
                 display_name: { type: string }
@@ -1985,6 +2038,7 @@ components:
             review:
               type: object
               nullable: true
+              required: [ id, rating ]
               properties:
                 id: { $ref: '#/components/schemas/Uuid' }
                 rating: { type: integer }
@@ -2209,7 +2263,19 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     Quote:
       type: object
-      required: [ slot, package_title, booking_mode, pricing_unit, currency, totals ]
+      required:
+        - slot
+        - package_title
+        - category
+        - cover_url
+        - guide_id
+        - guide_name
+        - booking_mode
+        - pricing_unit
+        - unit_price_cents
+        - currency
+        - free_cancellation_until
+        - totals
       properties:
         slot: { $ref: '#/components/schemas/Slot' }
         package_title: { type: string }
@@ -2264,7 +2330,20 @@ components:
         instagram_url: { $ref: '#/components/schemas/ProfileLink' }
     GuideCard:
       type: object
-      required: [ user_id, display_name, slug, profile_url, rating_count, payouts_enabled ]
+      required:
+        - user_id
+        - display_name
+        - slug
+        - profile_url
+        - photo_url
+        - area_name
+        - rating_avg
+        - rating_count
+        - endorsement_count
+        - website_url
+        - facebook_url
+        - instagram_url
+        - payouts_enabled
       properties:
         user_id: { $ref: '#/components/schemas/Uuid' }
         display_name: { type: string }
@@ -2283,7 +2362,18 @@ components:
       allOf:
         - { $ref: '#/components/schemas/GuideCard' }
         - type: object
-          required: [ bio, lat, lng, radius_km, time_zone, today, payout_status, checklist ]
+          required:
+            - phone
+            - bio
+            - lat
+            - lng
+            - radius_km
+            - time_zone
+            - today
+            - payout_status
+            - default_currency
+            - is_hidden
+            - checklist
           properties:
             phone: { $ref: '#/components/schemas/Phone' }
             bio: { type: string }
@@ -2303,6 +2393,7 @@ components:
             is_hidden: { type: boolean, description: The operator has hidden the guide. }
             checklist:
               type: object
+              required: [ has_profile, has_package, has_payouts, has_shared_link ]
               properties:
                 has_profile: { type: boolean }
                 has_package: { type: boolean }
@@ -2635,6 +2726,7 @@ components:
         - source
         - amount_cents
         - currency
+        - external_id
         - client_name
         - package_title
         - created_at
@@ -2653,7 +2745,15 @@ components:
         local_date: { $ref: '#/components/schemas/Date' }
     SlotTime:
       type: object
-      required: [ starts_at, ends_at, local_date, local_time, local_end_time, time_zone ]
+      required:
+        - starts_at
+        - ends_at
+        - local_date
+        - local_time
+        - local_end_date
+        - local_end_time
+        - time_zone
+        - time_zone_abbreviation
       properties:
         starts_at: { $ref: '#/components/schemas/Timestamp' }
         ends_at: { $ref: '#/components/schemas/Timestamp' }
@@ -2667,7 +2767,15 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - type: object
-          required: [ id, package_id, status, capacity, seats_left, seats_available ]
+          required:
+            - id
+            - package_id
+            - status
+            - capacity
+            - seats_left
+            - seats_held
+            - seats_available
+            - unavailable_reason
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             package_id: { $ref: '#/components/schemas/Uuid' }

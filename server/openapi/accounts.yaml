@@ -121,8 +121,7 @@ paths:
       tags: [Accounts]
       summary: Set the password and end the other sessions
       description: >-
-        Needs `current_password`, or a code sign-in within the last 10 minutes. Field errors on
-        `current_password`: `verification_required`, `password_incorrect`.
+        Needs `current_password`, or a code sign-in within the last 10 minutes. Field errors on `current_password`: `verification_required`, `password_incorrect`.
       requestBody:
         required: true
         content:
@@ -159,7 +158,15 @@ components:
     User:
       type: object
       additionalProperties: false
-      required: [id, email, display_name, phone, roles, has_password, has_guide_profile]
+      required:
+        - id
+        - email
+        - display_name
+        - phone
+        - roles
+        - has_password
+        - has_guide_profile
+        - created_at
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         email: { type: string }

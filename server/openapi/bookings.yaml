@@ -5,8 +5,7 @@ paths:
       tags: [Bookings]
       summary: List the user's bookings as a client or as a guide
       description: >-
-        Upcoming bookings come first, soonest first, and then the rest, latest first. With
-        `status=pending` the order is by expiry.
+        Upcoming bookings come first, soonest first, and then the rest, latest first. With `status=pending` the order is by expiry.
       parameters:
         - name: role
           in: query
@@ -45,9 +44,7 @@ paths:
       tags: [Bookings]
       summary: Approve a request and capture its payment
       description: >-
-        Guide only. 202 means that the capture is still in progress. Errors: `request_expired`,
-        `payment_in_progress`, `action_not_allowed` (409), and `capture_failed` (402), which
-        declines it.
+        Guide only. 202 means that the capture is still in progress. Errors: `request_expired`, `payment_in_progress`, `action_not_allowed` (409), and `capture_failed` (402), which declines it.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -82,8 +79,7 @@ paths:
       tags: [Bookings]
       summary: Move a confirmed booking to a future slot of its package
       description: >-
-        Guide only. Errors: `slot_full`, `slot_cancelled`, `slot_started`, `slot_unchanged`,
-        `action_not_allowed`, and the warning `slot_conflict`, which `ignore_conflicts` overrides.
+        Guide only. Errors: `slot_full`, `slot_cancelled`, `slot_started`, `slot_unchanged`, `action_not_allowed`, and the warning `slot_conflict`, which `ignore_conflicts` overrides.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -107,10 +103,7 @@ paths:
       tags: [Bookings]
       summary: Cancel a booking, or withdraw a request
       description: >-
-        A guide chooses `refund_cents`, which defaults to the whole balance. For a client the policy
-        sets the refund, and a different `refund_cents` gives `refund_changed`. A refund that fails
-        does not undo the cancellation; see `failed_refund_cents`. Other errors:
-        `refund_exceeds_balance`, `payment_in_progress`, `action_not_allowed`.
+        A guide chooses `refund_cents`, which defaults to the whole balance. For a client the policy sets the refund, and a different `refund_cents` gives `refund_changed`. A refund that fails does not undo the cancellation; see `failed_refund_cents`. Other errors: `refund_exceeds_balance`, `payment_in_progress`, `action_not_allowed`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -158,7 +151,7 @@ components:
       type: object
       nullable: true
       description: Until when a client who cancels gets a full refund. Null once that has passed.
-      required: [at, local_date, local_time]
+      required: [at, local_date, local_time, time_zone_abbreviation]
       properties:
         at: { $ref: '#/components/schemas/Timestamp' }
         local_date: { type: string, format: date }
@@ -174,7 +167,50 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - type: object
-          required: [id, role, source, status, lifecycle_status, allowed_actions, amount_cents]
+          required:
+            - id
+            - reference
+            - role
+            - source
+            - status
+            - lifecycle_status
+            - end_reason
+            - is_upcoming
+            - is_capturing
+            - allowed_actions
+            - expires_at
+            - created_at
+            - slot_id
+            - free_cancellation_until
+            - package_id
+            - package_title
+            - package_url
+            - category
+            - cover_url
+            - equipment_notes
+            - meeting_point
+            - guide
+            - guide_message
+            - client_id
+            - client_name
+            - client_phone
+            - client_email
+            - contact_note
+            - party_size
+            - attendance
+            - review
+            - currency
+            - pricing_unit
+            - unit_price_cents
+            - amount_cents
+            - paid_cents
+            - due_cents
+            - refunded_cents
+            - refund_pending_cents
+            - failed_refund_cents
+            - refundable_cents
+            - cancellation_refund_cents
+            - payments
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             reference: { type: string, example: TH-7K2M9Q }
@@ -227,6 +263,7 @@ components:
             equipment_notes: { type: string }
             meeting_point:
               type: object
+              required: [name, directions, lat, lng]
               properties:
                 name: { type: string }
                 directions: { type: string }
@@ -234,6 +271,7 @@ components:
                 lng: { type: number }
             guide:
               type: object
+              required: [id, display_name, slug, photo_url, phone]
               properties:
                 id: { $ref: '#/components/schemas/Uuid' }
                 display_name: { type: string }
@@ -251,6 +289,7 @@ components:
             review:
               type: object
               nullable: true
+              required: [id, rating]
               properties:
                 id: { $ref: '#/components/schemas/Uuid' }
                 rating: { type: integer }

@@ -20,9 +20,7 @@ paths:
       tags: [Bookings]
       summary: Price a booking and open its payment
       description: >-
-        No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`,
-        `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired`
-        for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
+        No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`, `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired` for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -52,10 +50,7 @@ paths:
       tags: [Bookings]
       summary: Turn a checkout into a booking, once its card page has returned
       description: >-
-        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave
-        the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`,
-        `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`; the
-        authorization is voided.
+        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`, `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`; the authorization is voided.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -83,7 +78,19 @@ components:
   schemas:
     Quote:
       type: object
-      required: [slot, package_title, booking_mode, pricing_unit, currency, totals]
+      required:
+        - slot
+        - package_title
+        - category
+        - cover_url
+        - guide_id
+        - guide_name
+        - booking_mode
+        - pricing_unit
+        - unit_price_cents
+        - currency
+        - free_cancellation_until
+        - totals
       properties:
         slot: { $ref: '#/components/schemas/Slot' }
         package_title: { type: string }

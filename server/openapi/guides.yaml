@@ -5,8 +5,7 @@ paths:
       tags: [Catalog]
       summary: Read the guide's own profile, payout status and checklist
       description: >-
-        Asks the gateway for `payouts_enabled` while it is false. 403 `guide_profile_required`
-        without a guide profile.
+        Asks the gateway for `payouts_enabled` while it is false. 403 `guide_profile_required` without a guide profile.
       responses:
         '200':
           description: The profile.
@@ -19,10 +18,7 @@ paths:
       tags: [Catalog]
       summary: Create or change the guide profile, and add the guide role
       description: >-
-        An absent optional field keeps its value. A change of time zone regenerates the unbooked
-        slots; booked ones keep their instant. Field errors: `slug_invalid`, `slug_reserved`,
-        `slug_taken`, `link_invalid`, `link_not_https`, `facebook_url_wrong_domain`,
-        `instagram_url_wrong_domain`, `time_zone_unknown`, `invalid_phone`.
+        An absent optional field keeps its value. A change of time zone regenerates the unbooked slots; booked ones keep their instant. Field errors: `slug_invalid`, `slug_reserved`, `slug_taken`, `link_invalid`, `link_not_https`, `facebook_url_wrong_domain`, `instagram_url_wrong_domain`, `time_zone_unknown`, `invalid_phone`.
       requestBody:
         required: true
         content:
@@ -41,8 +37,7 @@ paths:
       tags: [Catalog]
       summary: Set the profile photo
       description: >-
-        Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`. 403
-        `guide_profile_required` without a guide profile.
+        Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`. 403 `guide_profile_required` without a guide profile.
       requestBody:
         required: true
         content:
@@ -177,7 +172,20 @@ components:
         instagram_url: { $ref: '#/components/schemas/ProfileLink' }
     GuideCard:
       type: object
-      required: [user_id, display_name, slug, profile_url, rating_count, payouts_enabled]
+      required:
+        - user_id
+        - display_name
+        - slug
+        - profile_url
+        - photo_url
+        - area_name
+        - rating_avg
+        - rating_count
+        - endorsement_count
+        - website_url
+        - facebook_url
+        - instagram_url
+        - payouts_enabled
       properties:
         user_id: { $ref: '#/components/schemas/Uuid' }
         display_name: { type: string }
@@ -196,7 +204,18 @@ components:
       allOf:
         - { $ref: '#/components/schemas/GuideCard' }
         - type: object
-          required: [bio, lat, lng, radius_km, time_zone, today, payout_status, checklist]
+          required:
+            - phone
+            - bio
+            - lat
+            - lng
+            - radius_km
+            - time_zone
+            - today
+            - payout_status
+            - default_currency
+            - is_hidden
+            - checklist
           properties:
             phone: { $ref: '#/components/schemas/Phone' }
             bio: { type: string }
@@ -216,6 +235,7 @@ components:
             is_hidden: { type: boolean, description: The operator has hidden the guide. }
             checklist:
               type: object
+              required: [has_profile, has_package, has_payouts, has_shared_link]
               properties:
                 has_profile: { type: boolean }
                 has_package: { type: boolean }

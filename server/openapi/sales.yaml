@@ -135,6 +135,7 @@ components:
         - source
         - amount_cents
         - currency
+        - external_id
         - client_name
         - package_title
         - created_at

@@ -258,7 +258,15 @@ components:
   schemas:
     SlotTime:
       type: object
-      required: [starts_at, ends_at, local_date, local_time, local_end_time, time_zone]
+      required:
+        - starts_at
+        - ends_at
+        - local_date
+        - local_time
+        - local_end_date
+        - local_end_time
+        - time_zone
+        - time_zone_abbreviation
       properties:
         starts_at: { $ref: '#/components/schemas/Timestamp' }
         ends_at: { $ref: '#/components/schemas/Timestamp' }
@@ -272,7 +280,15 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - type: object
-          required: [id, package_id, status, capacity, seats_left, seats_available]
+          required:
+            - id
+            - package_id
+            - status
+            - capacity
+            - seats_left
+            - seats_held
+            - seats_available
+            - unavailable_reason
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             package_id: { $ref: '#/components/schemas/Uuid' }

@@ -679,6 +679,7 @@ paths:
       tags: [ Notifications ]
       summary: List the account's notifications, newest first
       parameters:
+        - $ref: '#/components/parameters/InboxRole'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -693,6 +694,8 @@ paths:
       operationId: markAllNotificationsRead
       tags: [ Notifications ]
       summary: Mark every notification as read
+      parameters:
+        - $ref: '#/components/parameters/InboxRole'
       responses:
         '204': { description: None is unread. }
         default: { $ref: '#/components/responses/Error' }
@@ -711,6 +714,8 @@ paths:
       operationId: getInboxCounts
       tags: [ Notifications ]
       summary: Count unread notifications and requests that await the guide's answer
+      parameters:
+        - $ref: '#/components/parameters/InboxRole'
       responses:
         '200':
           description: The counts.
@@ -1794,6 +1799,11 @@ components:
       schema: { $ref: '#/components/schemas/Date' }
     InviteToken: { name: token, in: path, required: true, schema: { type: string, maxLength: 100 } }
     RatingFilter: { name: rating, in: query, schema: { type: integer, minimum: 1, maximum: 5 } }
+    InboxRole:
+      name: role
+      in: query
+      description: The mode whose items to include. Without it, both.
+      schema: { type: string, enum: [ client, guide ] }
   responses:
     Booking:
       description: The booking.

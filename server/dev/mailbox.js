@@ -10,9 +10,16 @@ export async function startMailbox() {
   const mailbox = { messages: [], isFailing: false };
 
   async function storeMessage(stream, session) {
-    const { subject, text, html, attachments } = await simpleParser(stream);
+    const { subject, text, html, attachments, replyTo } = await simpleParser(stream);
     for (const { address } of session.envelope.rcptTo) {
-      mailbox.messages.unshift({ to: address, subject, text, html, attachments });
+      mailbox.messages.unshift({
+        to: address,
+        subject,
+        text,
+        html,
+        attachments,
+        replyTo: replyTo?.value[0],
+      });
     }
   }
 

@@ -5,6 +5,7 @@ paths:
       tags: [Notifications]
       summary: List the account's notifications, newest first
       parameters:
+        - $ref: '#/components/parameters/InboxRole'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -19,6 +20,8 @@ paths:
       operationId: markAllNotificationsRead
       tags: [Notifications]
       summary: Mark every notification as read
+      parameters:
+        - $ref: '#/components/parameters/InboxRole'
       responses:
         '204': { description: None is unread. }
         default: { $ref: '#/components/responses/Error' }
@@ -37,6 +40,8 @@ paths:
       operationId: getInboxCounts
       tags: [Notifications]
       summary: Count unread notifications and requests that await the guide's answer
+      parameters:
+        - $ref: '#/components/parameters/InboxRole'
       responses:
         '200':
           description: The counts.
@@ -122,6 +127,12 @@ paths:
               schema: { type: string }
         default: { $ref: '#/components/responses/Error' }
 components:
+  parameters:
+    InboxRole:
+      name: role
+      in: query
+      description: The mode whose items to include. Without it, both.
+      schema: { type: string, enum: [client, guide] }
   schemas:
     Notification:
       type: object

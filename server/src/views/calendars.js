@@ -6,22 +6,26 @@ import { formatPartySize } from './formats.js';
 const PRODUCT_ID = { company: 'Trailhand', product: 'Bookings' };
 const FEED_REFRESH_INTERVAL_SECONDS = 3600;
 
+const EVENT_STATUSES = {
+  pending: 'TENTATIVE',
+  confirmed: 'CONFIRMED',
+  completed: 'CONFIRMED',
+  declined: 'CANCELLED',
+  cancelled: 'CANCELLED',
+};
+
 // ical-generator escapes \n and \r\n, but would leave a lone \r to end the property.
 function normalizeLineBreaks(text) {
   return text.replaceAll(/\r\n?/g, '\n');
 }
 
 function createEvent(booking, { uid, summary, descriptionLines, url }) {
-  const changedAt = new Date(booking.rescheduled_at ?? booking.booked_at);
   const locationName = booking.meeting_point_name || `${booking.lat}, ${booking.lng}`;
   return {
     id: uid,
-    // A calendar replaces its copy of an event when the sequence number is higher.
-    sequence: Math.max(Math.ceil((changedAt - booking.booked_at) / 1000), 0),
-    stamp: changedAt,
-    start: new Date(booking.starts_at),
-    end: new Date(booking.ends_at),
-    status: booking.lifecycle_status === 'pending' ? 'TENTATIVE' : 'CONFIRMED',
+    start: booking.starts_at,
+    end: booking.ends_at,
+    status: EVENT_STATUSES[booking.lifecycle_status],
     summary: normalizeLineBreaks(summary),
     description: normalizeLineBreaks(descriptionLines.filter(Boolean).join('\n')),
     location: normalizeLineBreaks(locationName),
@@ -29,8 +33,7 @@ function createEvent(booking, { uid, summary, descriptionLines, url }) {
   };
 }
 
-/** The .ics file of one booking, for its client. */
-export function renderClientCalendar(config, booking) {
+export function createClientEvent(config, booking) {
   const event = createEvent(booking, {
     uid: `${booking.id}@trailhand`,
     summary: `${booking.package_title} with ${booking.guide_name}`,
@@ -39,12 +42,23 @@ export function renderClientCalendar(config, booking) {
       booking.meeting_point_directions,
       booking.equipment_notes && `What to bring: ${booking.equipment_notes}`,
     ],
-    url: booking.source === 'app' ? getBookingUrl(config, booking.id) : undefined,
+    url: booking.client_id ? getBookingUrl(config, booking.id) : undefined,
   });
-  return ical({ prodId: PRODUCT_ID, method: 'PUBLISH', events: [event] }).toString();
+  // Calendars accept a cancellation only from the event's organizer. A deleted guide has no email.
+  const organizer = {
+    name: booking.guide_name.replaceAll(/\s+/g, ' '),
+    email: booking.guide_email,
+  };
+  return booking.guide_email ? { ...event, organizer } : event;
 }
 
-function createGuideEvent(booking) {
+/** The .ics file of one booking, for its client, as `{ method, content }`. */
+export function renderClientCalendar(event) {
+  const method = event.status === 'CANCELLED' ? 'CANCEL' : 'PUBLISH';
+  return { method, content: ical({ prodId: PRODUCT_ID, method, events: [event] }).toString() };
+}
+
+export function createGuideEvent(booking) {
   const prefix = booking.lifecycle_status === 'pending' ? 'Request: ' : '';
   return createEvent(booking, {
     uid: `${booking.id}-guide@trailhand`,
@@ -59,11 +73,11 @@ function createGuideEvent(booking) {
 }
 
 /** The guide's feed, with one event for each booking. */
-export function renderGuideCalendar(bookings) {
+export function renderGuideCalendar(events) {
   return ical({
     prodId: PRODUCT_ID,
     name: 'Trailhand bookings',
     ttl: FEED_REFRESH_INTERVAL_SECONDS,
-    events: bookings.map(createGuideEvent),
+    events,
   }).toString();
 }

@@ -53,6 +53,37 @@ describe('the guide’s feed', () => {
     expect(await fetchEvents(await createFeedPath(guide))).toMatchObject([{ status: 'TENTATIVE' }]);
   });
 
+  test.each([
+    ['an approval', ({ guide, booking }) => guide.api.post(`/bookings/${booking.id}/approve`)],
+    [
+      'an edit of the package',
+      ({ guide, tripPackage }) =>
+        guide.api.patch(`/packages/${tripPackage.id}`, { meeting_point_name: 'Dock 2' }),
+    ],
+  ])('raises SEQUENCE and DTSTAMP after %s', async (description, changeEvent) => {
+    const fixture = await createPendingBooking(server);
+    const feedPath = await createFeedPath(fixture.guide);
+    await fetchEvents(feedPath);
+
+    await changeEvent(fixture).expect(200);
+
+    expect(await fetchEvents(feedPath)).toMatchObject([
+      { sequence: 1, stamp: '2027-02-01T12:00:01Z' },
+    ]);
+  });
+
+  test('keeps SEQUENCE and DTSTAMP while nothing changes', async () => {
+    const { guide } = await createConfirmedBooking(server);
+    const feedPath = await createFeedPath(guide);
+    await fetchEvents(feedPath);
+
+    server.clock.advance(DAY_MS);
+
+    expect(await fetchEvents(feedPath)).toMatchObject([
+      { sequence: 0, stamp: '2027-02-01T12:00:00Z' },
+    ]);
+  });
+
   test('omits a cancelled booking', async () => {
     const fixture = await createConfirmedBooking(server);
 

@@ -1,7 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/domain/time.js';
 import { cancelAsGuide, rescheduleBooking, SUNDAY_AT_NINE } from '../support/bookingActions.js';
-import { createConfirmedBooking, readBooking } from '../support/bookingFactories.js';
+import {
+  createConfirmedBooking,
+  createPendingBooking,
+  readBooking,
+} from '../support/bookingFactories.js';
 import { createClient } from '../support/factories.js';
 import { listNotifications, receiveEmail } from '../support/notifications.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
@@ -79,6 +83,15 @@ describe('the client of an outside booking', () => {
     expect(email.text).not.toContain('/b/');
   });
 
+  test('is given the guide’s email address and phone number', async () => {
+    const { guide } = await createOutsideFixture(server, { client_email: 'tom@example.com' });
+
+    const { replyTo, text } = await receiveEmail(server, 'tom@example.com');
+
+    expect(replyTo).toEqual({ name: 'Nora Lind', address: guide.email });
+    expect(text).toContain('Guide’s phone: +14065550100');
+  });
+
   test('gets no push', async () => {
     const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
     await cancelAsGuide(fixture, {});
@@ -141,6 +154,46 @@ describe('emails', () => {
     const [event] = parseEvents(attachments[0].content);
     expect(event).toMatchObject({ uid: originalEvent.uid, startsAt: SUNDAY_AT_NINE });
     expect(event.sequence).toBeGreaterThan(originalEvent.sequence);
+  });
+
+  test('attaches the cancellation of the same event to a cancellation', async () => {
+    const fixture = await createConfirmedBooking(server);
+    const confirmation = await receiveEmail(server, fixture.client.email);
+    const [{ uid }] = parseEvents(confirmation.attachments[0].content);
+
+    await cancelAsGuide(fixture, { refund_cents: 0 });
+
+    const [{ content }] = (await receiveEmail(server, fixture.client.email)).attachments;
+    expect(String(content)).toContain('METHOD:CANCEL');
+    expect(parseEvents(content)).toMatchObject([{ uid, status: 'CANCELLED', sequence: 1 }]);
+  });
+
+  test('cancels the event of a declined request that the client had downloaded', async () => {
+    const { client, guide, booking } = await createPendingBooking(server);
+    await client.api.get(`/bookings/${booking.id}/calendar.ics`).expect(200);
+    await server.runQueuedJobs();
+
+    await guide.api.post(`/bookings/${booking.id}/decline`, {}).expect(200);
+
+    const [{ content }] = (await receiveEmail(server, client.email)).attachments;
+    expect(parseEvents(content)).toMatchObject([{ status: 'CANCELLED' }]);
+  });
+
+  test('attaches nothing to the decline of a request that is in no calendar', async () => {
+    const { client, guide, booking } = await createPendingBooking(server);
+    await server.runQueuedJobs();
+
+    await guide.api.post(`/bookings/${booking.id}/decline`, {}).expect(200);
+
+    expect((await receiveEmail(server, client.email)).attachments).toEqual([]);
+  });
+
+  test('sends the guide’s reply to the client', async () => {
+    const { client, guide } = await createConfirmedBooking(server);
+
+    const { replyTo } = await receiveEmail(server, guide.email);
+
+    expect(replyTo).toEqual({ name: 'Jo Park', address: client.email });
   });
 
   test('escapes markup in the HTML part', async () => {

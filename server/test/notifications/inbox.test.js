@@ -149,3 +149,39 @@ describe('PUT /me/device-token', () => {
     expect(await listDeviceTokens(server.database, client.id)).toEqual([]);
   });
 });
+
+describe('the role filter', () => {
+  /** A guide with one request from a client, and one booking of their own with another guide. */
+  async function createGuideWithBothRoles() {
+    const { guide } = await createPendingBooking(server);
+    await createConfirmedBooking(server, { client: guide });
+    return guide;
+  }
+
+  test('lists one mode’s notifications', async () => {
+    const guide = await createGuideWithBothRoles();
+
+    const { body } = await guide.api.get('/me/notifications', { role: 'client' });
+
+    expect(body.items).toMatchObject([{ type: 'booking_confirmed', role: 'client' }]);
+  });
+
+  test('counts one mode’s items', async () => {
+    const guide = await createGuideWithBothRoles();
+
+    const { body } = await guide.api.get('/me/inbox-counts', { role: 'client' });
+
+    expect(body).toMatchObject({ unread_count: 1, pending_request_count: 0 });
+  });
+
+  test('leaves the other mode’s notifications unread', async () => {
+    const guide = await createGuideWithBothRoles();
+
+    await guide.api.post('/me/notifications/read?role=client').expect(204);
+
+    expect(await listNotifications(guide)).toMatchObject([
+      { role: 'client', is_read: true },
+      { role: 'guide', is_read: false },
+    ]);
+  });
+});

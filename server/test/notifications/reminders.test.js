@@ -20,9 +20,42 @@ async function listReminders(client) {
   return (await listNotificationsOfType(client, 'booking_reminder')).map(({ body }) => body);
 }
 
-describe('the 24-hour reminder', () => {
-  test('is not sent earlier', async () => {
+describe('the reminder before free cancellation ends', () => {
+  test('is not sent earlier than 24 hours before', async () => {
     const { client } = await createConfirmedBooking(server);
+
+    await runJobsAt('2027-02-04T15:59:00Z');
+
+    expect(await listReminders(client)).toEqual([]);
+  });
+
+  test('names the deadline, and replaces the 24-hour reminder', async () => {
+    const { client } = await createConfirmedBooking(server);
+
+    await runJobsAt('2027-02-04T16:00:00Z');
+    await runJobsAt('2027-02-04T16:05:00Z');
+    await runJobsAt(DAY_BEFORE_SATURDAY);
+
+    expect(await listReminders(client)).toEqual([
+      'Emerald Lake by kayak with Nora Lind starts Sat, Feb 6 at 9:00 AM MST. You can cancel for free until Fri, Feb 5 at 9:00 AM MST.',
+    ]);
+  });
+
+  test('is followed by the 24-hour reminder when the cutoff is 72 hours', async () => {
+    const packageOverrides = { cancellation_cutoff_hours: 72 };
+    const { client } = await createConfirmedBooking(server, { packageOverrides });
+
+    await runJobsAt('2027-02-02T16:00:00Z');
+    await runJobsAt(DAY_BEFORE_SATURDAY);
+
+    expect(await listReminders(client)).toHaveLength(2);
+  });
+});
+
+describe('the 24-hour reminder', () => {
+  test('is not sent earlier for a free trip', async () => {
+    const packageOverrides = { price_cents: 0 };
+    const { client } = await createConfirmedBooking(server, { packageOverrides });
 
     await runJobsAt('2027-02-05T15:59:00Z');
 

@@ -14,6 +14,7 @@ export function parseEvents(calendarText) {
       description,
       location,
       status: component.getFirstPropertyValue('status'),
+      stamp: component.getFirstPropertyValue('dtstamp').toString(),
       startsAt: startDate.toString(),
       endsAt: endDate.toString(),
     };

@@ -3,6 +3,17 @@ import { ApiError, createFieldError } from '../errors.js';
 // bcrypt ignores everything past this length.
 const MAX_PASSWORD_BYTES = 72;
 
+const ANONYMOUS_NAME = 'A guest';
+
+/** Shortens 'Jo Park' to 'Jo P.', as the public sees a review's author. */
+export function abbreviateName(displayName) {
+  const [firstName, ...otherNames] = displayName.split(/\s+/).filter(Boolean);
+  if (!firstName) return ANONYMOUS_NAME;
+  if (otherNames.length === 0) return firstName;
+  const [initial] = otherNames.at(-1);
+  return `${firstName} ${initial.toUpperCase()}.`;
+}
+
 export function assertGuide(user) {
   if (!user.has_guide_profile) {
     throw new ApiError('guide_profile_required', `user ${user.id} has no guide profile`);

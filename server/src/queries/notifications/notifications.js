@@ -12,6 +12,9 @@ const NOTIFICATION_TABLES = `
 const REQUIRES_ACTION = `
   (recipient_role = 'guide' AND type IN ('booking_requested', 'request_expiring'))`;
 
+// In a query whose $2 is a role, or NULL for both.
+const HAS_ROLE = '($2::text IS NULL OR recipient_role = $2)';
+
 // A notification that requires an action counts as read once its request has ended.
 const IS_UNREAD = `(read_at IS NULL AND (NOT ${REQUIRES_ACTION} OR lifecycle_status = 'pending'))`;
 
@@ -70,7 +73,7 @@ export function findNotificationForDelivery(connection, notificationId) {
        CASE WHEN recipients.id IS NULL THEN bookings.client_email ELSE recipients.email END
          AS recipient_email,
        guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
-       bookings.reference, bookings.contact_note, bookings.created_at AS booked_at,
+       bookings.reference, bookings.contact_note,
        bookings.lifecycle_status AS current_lifecycle_status,
        bookings.starts_at AS current_starts_at,
        packages.lat, packages.lng, packages.meeting_point_name,
@@ -84,33 +87,35 @@ export function findNotificationForDelivery(connection, notificationId) {
 }
 
 /** Newest first. */
-export function listUserNotifications(connection, userId, { beforeSequenceNumber, limit }) {
+export function listUserNotifications(connection, userId, { role, beforeSequenceNumber, limit }) {
   return queryRows(
     connection,
     `SELECT ${NOTIFICATION_COLUMNS}, NOT ${IS_UNREAD} AS is_read,
        EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review
      FROM ${NOTIFICATION_TABLES}
-     WHERE notifications.user_id = $1 AND ($2::bigint IS NULL OR sequence_number < $2)
-     ORDER BY sequence_number DESC LIMIT $3`,
-    [userId, beforeSequenceNumber, limit],
+     WHERE notifications.user_id = $1 AND ${HAS_ROLE}
+       AND ($3::bigint IS NULL OR sequence_number < $3)
+     ORDER BY sequence_number DESC LIMIT $4`,
+    [userId, role, beforeSequenceNumber, limit],
   );
 }
 
 /** Stops counting unread notifications at 100, where the app shows "99+". */
-export function countInboxItems(connection, userId, now) {
+export function countInboxItems(connection, userId, { role, now }) {
   return queryRow(
     connection,
     `SELECT count(*) AS unread_count,
        count(*) FILTER (WHERE requires_action) AS unread_request_count,
        (SELECT count(*) FROM bookings
-        WHERE guide_id = $1 AND lifecycle_status = 'pending' AND expires_at > $2
+        WHERE guide_id = $1 AND lifecycle_status = 'pending' AND expires_at > $3
+          AND $2::text IS DISTINCT FROM 'client'
        ) AS pending_request_count
      FROM (
        SELECT ${REQUIRES_ACTION} AS requires_action
        FROM notifications LEFT JOIN bookings ON bookings.id = notifications.booking_id
-       WHERE user_id = $1 AND ${IS_UNREAD} LIMIT 100
+       WHERE user_id = $1 AND ${HAS_ROLE} AND ${IS_UNREAD} LIMIT 100
      ) unread_notifications`,
-    [userId, now],
+    [userId, role, now],
   );
 }
 
@@ -123,9 +128,9 @@ export async function setNotificationRead(connection, userId, notificationId, no
   return rowCount === 1;
 }
 
-export async function setAllNotificationsRead(connection, userId, now) {
+export async function setAllNotificationsRead(connection, userId, { role, now }) {
   await connection.query(
-    'UPDATE notifications SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL',
-    [userId, now],
+    `UPDATE notifications SET read_at = $3 WHERE user_id = $1 AND ${HAS_ROLE} AND read_at IS NULL`,
+    [userId, role, now],
   );
 }

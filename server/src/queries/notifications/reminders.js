@@ -24,6 +24,35 @@ export function claimDueReminders(connection, { now, leadTimeHours, limit }) {
   );
 }
 
+/**
+ * Claims the paid bookings whose free cancellation ends within `leadTimeHours`, except those made
+ * or approved inside that time. When it ends within two days of the start, this reminder also
+ * replaces that of claimDueReminders.
+ */
+export function claimDueDeadlineReminders(connection, { now, leadTimeHours, limit }) {
+  return queryRows(
+    connection,
+    `WITH due AS (
+       SELECT id FROM bookings,
+         LATERAL (SELECT starts_at - make_interval(hours => cancellation_cutoff_hours) AS deadline)
+           free_cancellation
+       WHERE lifecycle_status = 'confirmed' AND source = 'app'
+         AND deadline_reminded_starts_at IS DISTINCT FROM starts_at
+         AND paid_cents > 0 AND rescheduled_at IS NULL
+         AND starts_at > $1 AND deadline > $1 AND deadline <= $1 + make_interval(hours => $2)
+         AND NOT EXISTS (
+           SELECT FROM notifications
+           WHERE booking_id = bookings.id AND type = 'booking_confirmed'
+             AND created_at >= deadline - make_interval(hours => $2))
+       LIMIT $3 FOR NO KEY UPDATE OF bookings SKIP LOCKED
+     )
+     UPDATE bookings SET deadline_reminded_starts_at = starts_at,
+       reminded_starts_at = CASE WHEN cancellation_cutoff_hours <= 48 THEN starts_at END
+     FROM due WHERE bookings.id = due.id RETURNING bookings.*`,
+    [now, leadTimeHours, limit],
+  );
+}
+
 /** Skips a request that arrived with less than `leadTimeHours` left, or is already approved. */
 export function claimDueExpiryWarnings(connection, { now, leadTimeHours, limit }) {
   return queryRows(

@@ -20,15 +20,16 @@ export function findReportTarget(connection, targetType, targetId) {
 }
 
 /** Returns undefined when the reporter already has the same report open. */
-export function upsertOpenReport(connection, report, now) {
+export function insertReportIfNew(connection, report, now) {
   const { reporterId, targetType, targetId, targetUserId, reason, details } = report;
   return queryRow(
     connection,
     `INSERT INTO reports
        (reporter_id, target_type, target_id, target_user_id, reason, details, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
-     ON CONFLICT (target_id, reporter_id) WHERE closed_at IS NULL
-     DO UPDATE SET reason = $5, details = $6 WHERE (reports.reason, reports.details) <> ($5, $6)
+     SELECT $1, $2, $3, $4, $5, $6, $7
+     WHERE NOT EXISTS (
+       SELECT FROM reports
+       WHERE (target_id, reporter_id, reason, details) = ($3, $1, $5, $6) AND closed_at IS NULL)
      RETURNING id`,
     [reporterId, targetType, targetId, targetUserId, reason, details, now],
   );

@@ -15,12 +15,15 @@ export async function deleteUserBlock(connection, blockerId, blockedId) {
   ]);
 }
 
-/** Newest first. */
+/** Newest first. A name is known when it is a guide's, or that of the blocker's own client. */
 export function listUserBlocks(connection, blockerId, { after, limit }) {
   const [createdAt, blockedId] = after;
   return queryRows(
     connection,
-    `SELECT user_blocks.*, users.display_name
+    `SELECT user_blocks.*, users.display_name,
+       EXISTS (SELECT FROM guide_profiles WHERE user_id = blocked_id)
+         OR EXISTS (SELECT FROM bookings WHERE client_id = blocked_id AND guide_id = blocker_id)
+         AS is_name_known
      FROM user_blocks
      JOIN users ON users.id = blocked_id
      WHERE blocker_id = $1

@@ -1,12 +1,4 @@
-import { queryRow, queryRows } from '../../database/rows.js';
-
-const SELECT_CALENDAR_BOOKINGS = `
-  SELECT bookings.*, bookings.created_at AS booked_at, guides.display_name AS guide_name,
-    packages.lat, packages.lng, packages.meeting_point_name, packages.meeting_point_directions,
-    packages.equipment_notes
-  FROM bookings
-  JOIN packages ON packages.id = bookings.package_id
-  JOIN users guides ON guides.id = bookings.guide_id`;
+import { queryRow } from '../../database/rows.js';
 
 export function findCalendarFeed(connection, guideId) {
   return queryRow(connection, 'SELECT * FROM calendar_feeds WHERE guide_id = $1', [guideId]);
@@ -34,25 +26,5 @@ export function recordCalendarFeedFetch(connection, tokenHash, now) {
      WHERE token_hash = $1 AND users.id = guide_id AND users.suspended_at IS NULL
      RETURNING calendar_feeds.*`,
     [tokenHash, now],
-  );
-}
-
-/** Past `limit`, the bookings furthest from `now` are left out. */
-export function listFeedBookings(connection, guideId, { startsAfter, startsBefore, now, limit }) {
-  return queryRows(
-    connection,
-    `${SELECT_CALENDAR_BOOKINGS}
-     WHERE bookings.guide_id = $1 AND starts_at > $2 AND starts_at < $3
-       AND lifecycle_status IN ('pending', 'confirmed', 'completed')
-     ORDER BY greatest(starts_at - $4, $4 - starts_at), bookings.id LIMIT $5`,
-    [guideId, startsAfter, startsBefore, now, limit],
-  );
-}
-
-export function findClientCalendarBooking(connection, clientId, bookingId) {
-  return queryRow(
-    connection,
-    `${SELECT_CALENDAR_BOOKINGS} WHERE bookings.client_id = $1 AND bookings.id = $2`,
-    [clientId, bookingId],
   );
 }

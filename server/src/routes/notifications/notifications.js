@@ -12,11 +12,11 @@ export function addNotificationRoutes(router, context) {
   });
 
   router.get('/me/inbox-counts', async (req, res) => {
-    res.json(await getInboxCounts(context, req.user));
+    res.json(await getInboxCounts(context, req.user, req.query));
   });
 
   router.post('/me/notifications/read', async (req, res) => {
-    await markAllNotificationsRead(context, req.user);
+    await markAllNotificationsRead(context, req.user, req.query);
     res.status(204).end();
   });
 

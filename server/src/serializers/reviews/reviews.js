@@ -1,15 +1,5 @@
+import { abbreviateName } from '../../domain/accounts/users.js';
 import { getInviteDelivery } from '../../domain/reviews/reviews.js';
-
-const ANONYMOUS_AUTHOR_NAME = 'A guest';
-
-/** Shortens 'Jo Park' to 'Jo P.', since reviews are public. */
-function abbreviateName(displayName) {
-  const [firstName, ...otherNames] = displayName.split(/\s+/).filter(Boolean);
-  if (!firstName) return ANONYMOUS_AUTHOR_NAME;
-  if (otherNames.length === 0) return firstName;
-  const [initial] = otherNames.at(-1);
-  return `${firstName} ${initial.toUpperCase()}.`;
-}
 
 export function serializeReview(review) {
   return {

@@ -2,6 +2,7 @@ import { findNotificationForDelivery } from '../../queries/notifications/notific
 import { renderNotificationEmail } from '../../views/emails/notification.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { renderNotificationText } from '../../views/notifications/text.js';
+import { listCalendarAttachments } from './calendarEvents.js';
 
 /**
  * Returns undefined when nothing is left to send. A retry can come hours later, when the account is
@@ -14,11 +15,20 @@ async function findDeliverableNotification(database, payload) {
   return isApplicable(notification) ? notification : undefined;
 }
 
-export async function sendNotificationEmail({ config, database, mailer }, payload) {
+function listAttachments(context, notification) {
+  const hasCalendarFile = NOTIFICATION_TYPES[notification.type].email?.hasCalendarFile;
+  return hasCalendarFile && notification.recipient_role === 'client'
+    ? listCalendarAttachments(context, notification.booking_id)
+    : [];
+}
+
+export async function sendNotificationEmail(context, payload) {
+  const { config, database, mailer } = context;
   const notification = await findDeliverableNotification(database, payload);
   if (!notification) return;
   const email = renderNotificationEmail(config, notification);
-  await mailer.send({ to: notification.recipient_email, ...email });
+  const attachments = await listAttachments(context, notification);
+  await mailer.send({ to: notification.recipient_email, ...email, attachments });
 }
 
 export async function sendNotificationPush({ database, notifier }, payload) {

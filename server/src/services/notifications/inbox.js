@@ -27,9 +27,10 @@ function serializeNotification(notification) {
   };
 }
 
-export async function listNotifications({ database }, user, { cursor, limit }) {
+export async function listNotifications({ database }, user, { role, cursor, limit }) {
   const [beforeSequenceNumber] = decodeCursor(cursor, ['integer']);
   const rows = await listUserNotifications(database, user.id, {
+    role,
     beforeSequenceNumber,
     limit: limit + 1,
   });
@@ -39,8 +40,8 @@ export async function listNotifications({ database }, user, { cursor, limit }) {
   });
 }
 
-export function getInboxCounts({ database, clock }, user) {
-  return countInboxItems(database, user.id, clock.now());
+export function getInboxCounts({ database, clock }, user, { role }) {
+  return countInboxItems(database, user.id, { role, now: clock.now() });
 }
 
 export async function markNotificationRead({ database, clock }, user, notificationId) {
@@ -48,8 +49,8 @@ export async function markNotificationRead({ database, clock }, user, notificati
   if (!isFound) throw createNotFoundError('notification', notificationId);
 }
 
-export function markAllNotificationsRead({ database, clock }, user) {
-  return setAllNotificationsRead(database, user.id, clock.now());
+export function markAllNotificationsRead({ database, clock }, user, { role }) {
+  return setAllNotificationsRead(database, user.id, { role, now: clock.now() });
 }
 
 export function registerDeviceToken({ database }, user, { token, platform }) {

@@ -1,5 +1,7 @@
 import { withTransaction } from '../../database/transactions.js';
+import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
 import {
+  claimDueDeadlineReminders,
   claimDueExpiryWarnings,
   claimDueReminders,
 } from '../../queries/notifications/reminders.js';
@@ -11,23 +13,36 @@ const EXPIRY_WARNING_LEAD_TIME_HOURS = 12;
 // A batch keeps its bookings locked until it commits, so it is small.
 const BATCH_SIZE = 50;
 
-async function queueForDueBookings(context, claimDueBookings, leadTimeHours, event) {
+async function queueForDueBookings(context, claimDueBookings, leadTimeHours, createEvent) {
   let bookingCount;
   do {
     bookingCount = await withTransaction(context.database, async (connection) => {
       const scan = { now: context.clock.now(), leadTimeHours, limit: BATCH_SIZE };
       const bookings = await claimDueBookings(connection, scan);
       for (const booking of bookings) {
-        await queueNotification(context, connection, { ...event, bookingId: booking.id });
+        await queueNotification(context, connection, {
+          ...createEvent(booking),
+          bookingId: booking.id,
+        });
       }
       return bookings.length;
     });
   } while (bookingCount === BATCH_SIZE);
 }
 
-export function queueBookingReminders(context) {
+export async function queueBookingReminders(context) {
   const event = { type: 'booking_reminder', recipient: 'client' };
-  return queueForDueBookings(context, claimDueReminders, REMINDER_LEAD_TIME_HOURS, event);
+  const createDeadlineEvent = (booking) => ({
+    ...event,
+    data: { free_cancellation_until: getFreeCancellationDeadline(booking) },
+  });
+  await queueForDueBookings(
+    context,
+    claimDueDeadlineReminders,
+    REMINDER_LEAD_TIME_HOURS,
+    createDeadlineEvent,
+  );
+  await queueForDueBookings(context, claimDueReminders, REMINDER_LEAD_TIME_HOURS, () => event);
 }
 
 export function queueExpiryWarnings(context) {
@@ -36,6 +51,6 @@ export function queueExpiryWarnings(context) {
     context,
     claimDueExpiryWarnings,
     EXPIRY_WARNING_LEAD_TIME_HOURS,
-    event,
+    () => event,
   );
 }

@@ -1,7 +1,7 @@
 import { withTransaction } from '../../database/transactions.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { enqueueJob } from '../../queries/operations/jobs.js';
-import { findReport, findReportTarget, upsertOpenReport } from '../../queries/safety/reports.js';
+import { findReport, findReportTarget, insertReportIfNew } from '../../queries/safety/reports.js';
 import { renderReportEmail } from '../../views/emails/report.js';
 
 const REPORT_LIMIT = { name: 'reports', limit: 20, windowSeconds: 86_400 };
@@ -16,7 +16,7 @@ export async function createReport({ database, clock, rateLimiter }, user, input
   await rateLimiter.consume(REPORT_LIMIT, user.id);
 
   await withTransaction(database, async (connection) => {
-    const report = await upsertOpenReport(
+    const report = await insertReportIfNew(
       connection,
       { reporterId: user.id, targetType, targetId, targetUserId: target.user_id, reason, details },
       clock.now(),

@@ -1,3 +1,4 @@
+import { abbreviateName } from '../../domain/accounts/users.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { findUser } from '../../queries/accounts/users.js';
@@ -10,7 +11,7 @@ import {
 function serializeBlockedUser(block) {
   return {
     id: block.blocked_id,
-    display_name: block.display_name,
+    display_name: block.is_name_known ? block.display_name : abbreviateName(block.display_name),
     blocked_at: block.created_at,
   };
 }

@@ -4,14 +4,16 @@ import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
 import { getCalendarFeedUrl } from '../../domain/urls.js';
 import {
+  findCalendarBooking,
+  listFeedBookings,
+} from '../../queries/notifications/calendarEvents.js';
+import {
   deleteCalendarFeed,
   findCalendarFeed,
-  findClientCalendarBooking,
-  listFeedBookings,
   recordCalendarFeedFetch,
   replaceCalendarFeed,
 } from '../../queries/schedule/calendarFeeds.js';
-import { renderClientCalendar, renderGuideCalendar } from '../../views/calendars.js';
+import { exportClientCalendar, exportGuideCalendar } from '../notifications/calendarEvents.js';
 
 const FEED_PAST_MS = 30 * DAY_MS;
 const FEED_FUTURE_MS = 366 * DAY_MS;
@@ -43,7 +45,8 @@ export async function revokeCalendarFeed({ database }, user) {
   await deleteCalendarFeed(database, user.id);
 }
 
-export async function exportCalendarFeed({ database, clock }, token) {
+export async function exportCalendarFeed(context, token) {
+  const { database, clock } = context;
   const now = clock.now();
   const feed = await recordCalendarFeedFetch(database, hashToken(token), now);
   if (!feed) throw createNotFoundError('calendar feed', 'of this token');
@@ -54,15 +57,15 @@ export async function exportCalendarFeed({ database, clock }, token) {
     now,
     limit: MAX_FEED_EVENT_COUNT,
   });
-  return renderGuideCalendar(bookings);
+  return exportGuideCalendar(context, bookings);
 }
 
-export async function exportBookingCalendar({ config, database }, user, bookingId) {
-  const booking = await findClientCalendarBooking(database, user.id, bookingId);
-  if (!booking) throw createNotFoundError('booking', bookingId);
+export async function exportBookingCalendar(context, user, bookingId) {
+  const booking = await findCalendarBooking(context.database, bookingId);
+  if (booking?.client_id !== user.id) throw createNotFoundError('booking', bookingId);
   if (['declined', 'cancelled'].includes(booking.lifecycle_status)) {
     const message = `booking ${bookingId} is ${booking.lifecycle_status}`;
     throw new ApiError('booking_not_scheduled', message);
   }
-  return renderClientCalendar(config, booking);
+  return (await exportClientCalendar(context, booking)).content;
 }

@@ -1,6 +1,5 @@
 import { formatMoney } from '../../domain/payments/currencies.js';
 import { getBookingUrl } from '../../domain/urls.js';
-import { renderClientCalendar } from '../calendars.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
 import { NOTIFICATION_TYPES } from '../notifications/index.js';
 import { renderNotificationText } from '../notifications/text.js';
@@ -50,18 +49,6 @@ function getQuotedMessage(notification, options) {
   return text && { author: client_name, text };
 }
 
-function listAttachments(config, notification, options) {
-  const { recipient_role, booking_id, booking_snapshot } = notification;
-  if (recipient_role !== 'client' || !options.hasCalendarFile) return [];
-  const content = renderClientCalendar(config, {
-    ...notification,
-    ...booking_snapshot,
-    id: booking_id,
-  });
-  const contentType = 'text/calendar; charset=utf-8; method=PUBLISH';
-  return [{ filename: 'trip.ics', contentType, content }];
-}
-
 /** The booking's other party, or undefined when they have no email address. */
 function getReplyAddress(notification) {
   const [name, address] =
@@ -90,7 +77,7 @@ function renderBookingEmail(config, notification, options) {
     },
     footer: replyTo ? `${reason} Reply to this email to reach ${replyTo.name}.` : reason,
   });
-  return { ...email, replyTo, attachments: listAttachments(config, notification, options) };
+  return { ...email, replyTo };
 }
 
 /** @param notification A row of findNotificationForDelivery. */

@@ -64,6 +64,7 @@ export const bookingNotifications = {
       `${guide} can’t take you on ${trip}.`,
       price && 'You were not charged.',
     ],
+    email: { hasCalendarFile: true },
   },
 
   request_expired: {
@@ -76,6 +77,7 @@ export const bookingNotifications = {
       'Request expired',
       `The request from ${client} for ${trip} was not answered in time, so it was declined.`,
     ],
+    email: { hasCalendarFile: true },
   },
 
   request_withdrawn: {
@@ -107,5 +109,6 @@ export const bookingNotifications = {
       `${phrases.trip}, for ${phrases.party}.`,
       describeGuideRefund(phrases),
     ],
+    email: { hasCalendarFile: true },
   },
 };

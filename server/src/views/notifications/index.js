@@ -19,7 +19,7 @@ import { reviewNotifications } from './reviews.js';
  * @typedef {object} NotificationEmail
  * @property {boolean} [hasTotal]
  * @property {boolean} [hasMeetingPoint] For the client.
- * @property {boolean} [hasCalendarFile] For the client.
+ * @property {boolean} [hasCalendarFile] For the client. It cancels the event of an ended booking.
  * @property {boolean} [hasClientNote] For the guide.
  * @property {{ client?: string, guide?: string }} [actionLabels] For the link to the booking.
  * @property {(config: object, notification: object) => object} [getContent] Replaces the booking's

@@ -7,10 +7,13 @@ function isStillScheduled(notification) {
 
 /** @type {Record<string, import('./index.js').NotificationType>} */
 export const reminderNotifications = {
+  // data: free_cancellation_until, while that is ahead
   booking_reminder: {
-    client: ({ guide, title, startTime }) => [
+    client: ({ data, formatTime, guide, title, startTime }) => [
       'Your trip is coming up',
       `${title} with ${guide} starts ${startTime}.`,
+      data.free_cancellation_until &&
+        `You can cancel for free until ${formatTime(data.free_cancellation_until)}.`,
     ],
     isApplicable: isStillScheduled,
     email: { hasMeetingPoint: true },

@@ -1,0 +1,55 @@
+import { queryRow, queryRows } from '../../database/rows.js';
+
+const SELECT_CALENDAR_BOOKINGS = `
+  SELECT bookings.*, guides.display_name AS guide_name, guides.email AS guide_email,
+    packages.lat, packages.lng, packages.meeting_point_name, packages.meeting_point_directions,
+    packages.equipment_notes
+  FROM bookings
+  JOIN packages ON packages.id = bookings.package_id
+  JOIN users guides ON guides.id = bookings.guide_id`;
+
+/** Past `limit`, the bookings furthest from `now` are left out. */
+export function listFeedBookings(connection, guideId, { startsAfter, startsBefore, now, limit }) {
+  return queryRows(
+    connection,
+    `${SELECT_CALENDAR_BOOKINGS}
+     WHERE bookings.guide_id = $1 AND starts_at > $2 AND starts_at < $3
+       AND lifecycle_status IN ('pending', 'confirmed', 'completed')
+     ORDER BY greatest(starts_at - $4, $4 - starts_at), bookings.id LIMIT $5`,
+    [guideId, startsAfter, startsBefore, now, limit],
+  );
+}
+
+export function findCalendarBooking(connection, bookingId) {
+  return queryRow(connection, `${SELECT_CALENDAR_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
+}
+
+export async function hasClientEventVersion(connection, bookingId) {
+  const query = "SELECT FROM calendar_event_versions WHERE booking_id = $1 AND role = 'client'";
+  return Boolean(await queryRow(connection, query, [bookingId]));
+}
+
+/**
+ * Stores the hashes that are new, and returns each booking's `changed_at` by its id. A change
+ * advances it by at least a second, the resolution of DTSTAMP.
+ */
+export async function recordEventVersions(connection, { role, bookingIds, contentHashes, now }) {
+  await connection.query(
+    `INSERT INTO calendar_event_versions AS versions (booking_id, role, content_hash, changed_at)
+     SELECT events.booking_id, $1, events.content_hash, $4
+     FROM unnest($2::uuid[], $3::text[]) events (booking_id, content_hash)
+     WHERE NOT EXISTS (
+       SELECT FROM calendar_event_versions
+       WHERE (booking_id, role, content_hash) = (events.booking_id, $1, events.content_hash))
+     ORDER BY events.booking_id
+     ON CONFLICT (booking_id, role) DO UPDATE SET content_hash = excluded.content_hash,
+       changed_at = greatest($4, versions.changed_at + interval '1 second')`,
+    [role, bookingIds, contentHashes, now],
+  );
+  const versions = await queryRows(
+    connection,
+    'SELECT * FROM calendar_event_versions WHERE role = $1 AND booking_id = ANY($2)',
+    [role, bookingIds],
+  );
+  return new Map(versions.map((version) => [version.booking_id, version.changed_at]));
+}

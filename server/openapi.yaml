@@ -3118,6 +3118,7 @@ components:
         - capacity_below_booked
         - currency_unsupported
         - date_range_too_long
+        - email_undeliverable
         - end_before_start
         - facebook_url_wrong_domain
         - guest_price_per_group

@@ -36,8 +36,9 @@ describe('saving', () => {
   });
 
   test('returns 400 for a bio of 2,001 characters', async () => {
-    const { body } = await saveNewProfile({ bio: 'a'.repeat(2001) });
+    const { status, body } = await saveNewProfile({ bio: 'a'.repeat(2001) });
 
+    expect(status).toBe(400);
     expect(body.error.fields.bio).toMatchObject({ code: 'too_long', limit: 2000 });
   });
 

@@ -43,22 +43,25 @@ describe('creating', () => {
     ['capacity', 501, 500],
     ['duration_min', 20161, 20160],
   ])('returns 400 and names the limit of %s', async (field, value, expectedLimit) => {
-    const { body } = await postPackage({ [field]: value });
+    const { status, body } = await postPackage({ [field]: value });
 
+    expect(status).toBe(400);
     expect(body.error.fields[field].limit).toBe(expectedLimit);
   });
 
   test('returns 400 for an unsupported currency', async () => {
-    const { body } = await postPackage({ currency: 'XXX' });
+    const { status, body } = await postPackage({ currency: 'XXX' });
 
+    expect(status).toBe(400);
     expect(body.error.fields.currency.code).toBe('currency_unsupported');
   });
 
   test('returns 400 when valid_to is before valid_from', async () => {
     const rule = { ...SATURDAY_AT_NINE, valid_from: '2027-06-02', valid_to: '2027-06-01' };
 
-    const { body } = await postPackage({ schedule_rules: [rule] });
+    const { status, body } = await postPackage({ schedule_rules: [rule] });
 
+    expect(status).toBe(400);
     expect(body.error.fields.schedule_rules.code).toBe('invalid_date_range');
   });
 
@@ -207,8 +210,9 @@ describe('detail', () => {
     const tripPackage = await createPackage(server, await createGuide(server));
     const range = { from: '2027-01-01', to: '2028-01-02' };
 
-    const { body } = await server.api.get(`/packages/${tripPackage.id}/slots`, range);
+    const { status, body } = await server.api.get(`/packages/${tripPackage.id}/slots`, range);
 
+    expect(status).toBe(400);
     expect(body.error.fields.to.code).toBe('date_range_too_long');
   });
 });

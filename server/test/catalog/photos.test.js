@@ -63,8 +63,9 @@ describe('uploading', () => {
     ['a truncated JPEG', JPEG_BYTES.subarray(0, 400)],
     ['an empty file', Buffer.alloc(0)],
   ])('returns 400 for %s', async (description, bytes) => {
-    const { body } = await uploadToNewPackage(bytes);
+    const { status, body } = await uploadToNewPackage(bytes);
 
+    expect(status).toBe(400);
     expect(body.error.fields.photo.code).toBe('photo_invalid');
   });
 
@@ -73,8 +74,9 @@ describe('uploading', () => {
       .jpeg({ optimizeCoding: false })
       .toBuffer();
 
-    const { body } = await uploadToNewPackage(bytes);
+    const { status, body } = await uploadToNewPackage(bytes);
 
+    expect(status).toBe(400);
     expect(body.error.fields.photo).toMatchObject({ code: 'photo_too_many_pixels', limit: 50 });
   });
 

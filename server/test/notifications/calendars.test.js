@@ -171,8 +171,11 @@ describe('GET /bookings/:id/calendar.ics', () => {
     const fixture = await createConfirmedBooking(server);
     await cancelAsGuide(fixture);
 
-    const { body } = await fixture.client.api.get(`/bookings/${fixture.booking.id}/calendar.ics`);
+    const { status, body } = await fixture.client.api.get(
+      `/bookings/${fixture.booking.id}/calendar.ics`,
+    );
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('booking_not_scheduled');
   });
 });

@@ -69,30 +69,36 @@ describe('POST /checkouts', () => {
     ['expected_amount_cents', { expected_amount_cents: 9000 }],
     ['expected_currency', { expected_currency: 'EUR' }],
   ])('returns 409 when %s is stale', async (fieldName, overrides) => {
-    const { body } = await postCheckout(server, await createCheckoutFixture(), overrides);
+    const { status, body } = await postCheckout(server, await createCheckoutFixture(), overrides);
 
+    expect(status).toBe(409);
     expect(body.error).toMatchObject({ code: 'price_changed', details: { amount_cents: 10000 } });
   });
 
   test('returns 400 when party_size exceeds the capacity', async () => {
-    const { body } = await postCheckout(server, await createCheckoutFixture(), { party_size: 5 });
+    const { status, body } = await postCheckout(server, await createCheckoutFixture(), {
+      party_size: 5,
+    });
 
+    expect(status).toBe(400);
     expect(body.error.fields.party_size).toMatchObject({ code: 'too_large', limit: 4 });
   });
 
   test('returns 400 when the total exceeds 2,000,000,000 minor units', async () => {
     const fixture = await createCheckoutFixture({ price_cents: 1_500_000_000 });
 
-    const { body } = await postCheckout(server, fixture, { expected_amount_cents: 0 });
+    const { status, body } = await postCheckout(server, fixture, { expected_amount_cents: 0 });
 
+    expect(status).toBe(400);
     expect(body.error.fields.party_size.code).toBe('total_too_large');
   });
 
   test('returns 409 when party_size exceeds seats_available', async () => {
     const fixture = await createConfirmedBooking(server, { party_size: 3 });
 
-    const { body } = await postCheckout(server, { ...fixture, party_size: 2 });
+    const { status, body } = await postCheckout(server, { ...fixture, party_size: 2 });
 
+    expect(status).toBe(409);
     expect(body.error).toMatchObject({ code: 'slot_unavailable', details: { seats_available: 1 } });
   });
 
@@ -100,16 +106,21 @@ describe('POST /checkouts', () => {
     const guide = await createGuide(server, { payouts_enabled: false });
     const slot = await createSlot(server, await createPackage(server, guide));
 
-    const { body } = await postCheckout(server, { slot, client: await createClient(server) });
+    const { status, body } = await postCheckout(server, {
+      slot,
+      client: await createClient(server),
+    });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('payouts_disabled');
   });
 
   test("returns 409 for the guide's own package", async () => {
     const { guide, slot } = await createBookableSlot(server);
 
-    const { body } = await postCheckout(server, { slot, client: guide });
+    const { status, body } = await postCheckout(server, { slot, client: guide });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('own_package');
   });
 
@@ -117,8 +128,9 @@ describe('POST /checkouts', () => {
     const fixture = await createCheckoutFixture({ min_lead_time_min: 120 });
     server.clock.set(fixture.slot.starts_at - HOUR_MS);
 
-    const { body } = await postCheckout(server, fixture);
+    const { status, body } = await postCheckout(server, fixture);
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('slot_unavailable');
   });
 
@@ -127,8 +139,9 @@ describe('POST /checkouts', () => {
     const otherPackage = await createPackage(server, guide);
     const slot = await createSlot(server, otherPackage, { starts_at: '2027-02-06T17:00:00Z' });
 
-    const { body } = await postCheckout(server, { slot, client });
+    const { status, body } = await postCheckout(server, { slot, client });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('slot_unavailable');
   });
 

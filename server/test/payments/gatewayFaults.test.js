@@ -47,8 +47,9 @@ describe('createPayment', () => {
   test('returns 503 during an outage', async () => {
     injectOutage('createPayment');
 
-    const { body } = await postNewCheckout();
+    const { status, body } = await postNewCheckout();
 
+    expect(status).toBe(503);
     expect(body.error.code).toBe('gateway_unavailable');
   });
 

@@ -177,11 +177,12 @@ describe("an outside booking's payments", () => {
   });
 
   test('recording more than is due returns 409', async () => {
-    const { body } = await recordPayment(
+    const { status, body } = await recordPayment(
       await createOutsideFixture(server, { paid: false }),
       10001,
     );
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('payment_exceeds_due');
   });
 

@@ -68,8 +68,11 @@ describe('POST /reports', () => {
     const guide = await createGuide(server);
     const client = await createClient(server);
 
-    const { body } = await postReport(client, 'guide', guide.id, { details: 'a'.repeat(1001) });
+    const { status, body } = await postReport(client, 'guide', guide.id, {
+      details: 'a'.repeat(1001),
+    });
 
+    expect(status).toBe(400);
     expect(body.error.fields.details).toMatchObject({ code: 'too_long', limit: 1000 });
   });
 

@@ -91,8 +91,12 @@ describe('GET /me/calendar', () => {
   test('returns 400 for a range over 366 days', async () => {
     const guide = await createGuide(server);
 
-    const { body } = await guide.api.get('/me/calendar', { from: '2027-01-01', to: '2028-01-02' });
+    const { status, body } = await guide.api.get('/me/calendar', {
+      from: '2027-01-01',
+      to: '2028-01-02',
+    });
 
+    expect(status).toBe(400);
     expect(body.error.fields.to.code).toBe('date_range_too_long');
   });
 

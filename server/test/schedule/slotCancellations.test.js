@@ -123,7 +123,10 @@ describe('POST /slots/:id/cancel', () => {
     const fixture = await createConfirmedBooking(server);
     server.clock.set(fixture.slot.ends_at);
 
-    expect((await cancelSlot(fixture)).body.error.code).toBe('slot_ended');
+    const { status, body } = await cancelSlot(fixture);
+
+    expect(status).toBe(409);
+    expect(body.error.code).toBe('slot_ended');
   });
 
   test("returns 404 for another guide's slot", async () => {

@@ -30,14 +30,20 @@ describe('POST /packages/:id/slots', () => {
   });
 
   test('returns 409 when the package has a slot at that time', async () => {
-    const { body } = await postSlot(await createBookableSlot(server), { local_time: '09:00' });
+    const { status, body } = await postSlot(await createBookableSlot(server), {
+      local_time: '09:00',
+    });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('slot_exists');
   });
 
   test('returns 400 for a start in the past', async () => {
-    const { body } = await postSlot(await createBookableSlot(server), { local_date: '2027-01-31' });
+    const { status, body } = await postSlot(await createBookableSlot(server), {
+      local_date: '2027-01-31',
+    });
 
+    expect(status).toBe(400);
     expect(body.error.fields.local_time.code).toBe('start_in_past');
   });
 
@@ -58,8 +64,9 @@ describe('PATCH /slots/:id', () => {
   });
 
   test('returns 400 for a capacity below the held seats', async () => {
-    const { body } = await patchSlot(await createPendingBooking(server), { capacity: 1 });
+    const { status, body } = await patchSlot(await createPendingBooking(server), { capacity: 1 });
 
+    expect(status).toBe(400);
     expect(body.error.fields.capacity).toMatchObject({ code: 'capacity_below_booked', limit: 2 });
   });
 
@@ -84,8 +91,9 @@ describe('PATCH /slots/:id', () => {
     const { guide, tripPackage } = await createBookableSlot(server);
     const slot = await createSlot(server, tripPackage, { status: 'cancelled' });
 
-    const { body } = await patchSlot({ guide, slot }, { status: 'open' });
+    const { status, body } = await patchSlot({ guide, slot }, { status: 'open' });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('slot_cancelled');
   });
 
@@ -93,8 +101,9 @@ describe('PATCH /slots/:id', () => {
     const fixture = await createBookableSlot(server);
     server.clock.set(fixture.slot.ends_at);
 
-    const { body } = await patchSlot(fixture, { capacity: 6 });
+    const { status, body } = await patchSlot(fixture, { capacity: 6 });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('slot_ended');
   });
 

@@ -119,14 +119,18 @@ describe('moving a slot', () => {
   test('returns 409 while a checkout is capturing', async () => {
     const fixture = await createCapturingCheckout(server);
 
-    const { body } = await moveSlot(fixture, { local_time: '13:00' });
+    const { status, body } = await moveSlot(fixture, { local_time: '13:00' });
 
+    expect(status).toBe(409);
     expect(body.error.code).toBe('slot_payment_in_progress');
   });
 
   test('returns 400 for a start in the past', async () => {
-    const { body } = await moveSlot(await createBookableSlot(server), { local_date: '2027-01-30' });
+    const { status, body } = await moveSlot(await createBookableSlot(server), {
+      local_date: '2027-01-30',
+    });
 
+    expect(status).toBe(400);
     expect(body.error.fields.local_time.code).toBe('start_in_past');
   });
 });

@@ -92,13 +92,14 @@ describe('POST /time-blocks', () => {
   test('returns 400 when end_time is not after start_time', async () => {
     const guide = await createGuide(server);
 
-    const { body } = await guide.api.post('/time-blocks', {
+    const { status, body } = await guide.api.post('/time-blocks', {
       start_date: SATURDAY,
       start_time: '10:00',
       end_date: SATURDAY,
       end_time: '10:00',
     });
 
+    expect(status).toBe(400);
     expect(body.error.fields.end_time.code).toBe('end_before_start');
   });
 });

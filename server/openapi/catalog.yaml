@@ -254,6 +254,18 @@ components:
             - deposit_percent
             - booking_window_days
             - buffer_min
+            - keywords
+            - description
+            - pricing_unit
+            - min_lead_time_min
+            - cancellation_cutoff_hours
+            - lat
+            - lng
+            - meeting_point_name
+            - meeting_point_directions
+            - equipment_notes
+            - active
+            - schedule_rules
             - share_url
             - photo_url
             - photos
@@ -274,6 +286,7 @@ components:
               type: object
               nullable: true
               description: The first slot that a client can book.
+              required: [local_date, local_time]
               properties:
                 local_date: { $ref: '#/components/schemas/Date' }
                 local_time: { $ref: '#/components/schemas/Time' }
@@ -285,7 +298,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/PackageWithAvailability' }
         - type: object
-          required: [guide, is_owner, distance_km, time_zone, today, slots, slots_through]
+          required: [guide, reviews, is_owner, distance_km, time_zone, today, slots, slots_through]
           properties:
             guide: { $ref: '#/components/schemas/GuideCard' }
             reviews:

@@ -2,6 +2,7 @@ import { apiClient, configureApiClient } from '../../src/lib/api/client';
 import { ApiError, createApiError, getErrorMessage } from '../../src/lib/api/errors';
 import { API_URL } from '../support/fakeServices';
 import { createErrorResponse, stubApi } from '../support/stubApi';
+import { CLIENT_USER } from '../support/users';
 
 const UNAUTHENTICATED = createErrorResponse(401, 'unauthenticated');
 
@@ -16,7 +17,7 @@ function configureClient(stubs) {
 }
 
 test('sends the bearer token and the device region', async () => {
-  const { requests } = configureClient({ 'GET /me': {} });
+  const { requests } = configureClient({ 'GET /me': CLIENT_USER });
 
   await apiClient.get('/me');
 

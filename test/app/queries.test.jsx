@@ -4,10 +4,12 @@ import { Text } from 'react-native';
 import { useIdempotentMutation, usePagedQuery } from '../../src/hooks/queries/queries';
 import { apiClient, createIdempotentConfig } from '../../src/lib/api/client';
 import { createErrorResponse, NETWORK_FAILURE, renderScreen } from '../support';
+import { createGuideBooking } from '../bookings/fixtures';
 
 function RefundScreen() {
   const refund = useIdempotentMutation({
-    mutationFn: (body, key) => apiClient.post('/refunds', body, createIdempotentConfig(key)),
+    mutationFn: (body, key) =>
+      apiClient.post('/bookings/booking-1/refund', body, createIdempotentConfig(key)),
   });
   return (
     <Text onPress={() => refund.mutate({ amount_cents: 3000 })}>
@@ -18,14 +20,16 @@ function RefundScreen() {
 
 function ListScreen() {
   const { items, loadMore } = usePagedQuery({
-    queryKey: ['reviews'],
-    fetchPage: (cursor) => apiClient.get('/reviews', { params: { cursor } }),
+    queryKey: ['bookings'],
+    fetchPage: (cursor) => apiClient.get('/me/bookings', { params: { cursor } }),
   });
-  return <Text onPress={loadMore}>{items.join(',')}</Text>;
+  return <Text onPress={loadMore}>{items.map((item) => item.id).join(',')}</Text>;
 }
 
 async function countKeysOfTwoAttempts(response) {
-  const { requests } = await renderScreen(RefundScreen, { api: { 'POST /refunds': response } });
+  const { requests } = await renderScreen(RefundScreen, {
+    api: { 'POST /bookings/booking-1/refund': response },
+  });
   for (const expectedCount of [1, 2]) {
     fireEvent.press(await screen.findByText('Refund'));
     await waitFor(() => expect(requests).toHaveLength(expectedCount));
@@ -44,21 +48,24 @@ describe('useIdempotentMutation', () => {
   });
 
   test('uses a new key after a success', async () => {
-    expect(await countKeysOfTwoAttempts({})).toBe(2);
+    expect(await countKeysOfTwoAttempts(createGuideBooking())).toBe(2);
   });
 
   test('uses a new key after a refusal', async () => {
-    expect(await countKeysOfTwoAttempts(createErrorResponse(409, 'conflict'))).toBe(2);
+    expect(await countKeysOfTwoAttempts(createErrorResponse(409, 'refund_exceeds_balance'))).toBe(
+      2,
+    );
   });
 });
 
 describe('usePagedQuery', () => {
   test('appends the page at next_cursor on loadMore', async () => {
+    const createBookings = (ids) => ids.map((id) => createGuideBooking({ id }));
     const getPage = ({ params }) =>
       params.cursor === 'second'
-        ? { items: ['c'], next_cursor: null }
-        : { items: ['a', 'b'], next_cursor: 'second' };
-    await renderScreen(ListScreen, { api: { 'GET /reviews': getPage } });
+        ? { items: createBookings(['c']), next_cursor: null }
+        : { items: createBookings(['a', 'b']), next_cursor: 'second' };
+    await renderScreen(ListScreen, { api: { 'GET /me/bookings': getPage } });
 
     fireEvent.press(await screen.findByText('a,b'));
 

@@ -9,6 +9,7 @@ import {
   renderScreen,
 } from '../support';
 import { createGuideBooking, SLOT } from './fixtures';
+import { REVIEW_INVITE } from '../reviews/fixtures';
 
 const OUTSIDE_BOOKING = createGuideBooking({
   source: 'outside',
@@ -131,7 +132,7 @@ describe('the rows', () => {
 
   test('Invite to review confirms the emailed invite', async () => {
     await renderBooking(COMPLETED_BOOKING, {
-      [INVITE_ROUTE]: { channel: 'email', client_name: 'Jo Park' },
+      [INVITE_ROUTE]: { ...REVIEW_INVITE, channel: 'email', client_name: 'Jo Park' },
     });
 
     await pressButton('Invite to review');

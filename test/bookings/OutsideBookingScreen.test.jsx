@@ -9,8 +9,12 @@ import {
   pressButton,
   renderScreen,
 } from '../support';
+import { PACKAGE as KAYAK_PACKAGE, PROFILE } from '../catalog/fixtures';
+import { createSlot } from '../schedule/fixtures';
+import { createGuideBooking } from './fixtures';
 
 const PACKAGE = {
+  ...KAYAK_PACKAGE,
   id: 'package-1',
   title: 'Morning float',
   category: 'fishing',
@@ -20,17 +24,18 @@ const PACKAGE = {
   capacity: 6,
   active: true,
 };
-const SLOT = {
+const SLOT = createSlot({
   id: 'slot-1',
   package_id: 'package-1',
   local_date: '2027-06-12',
   local_time: '09:00',
+  local_end_date: '2027-06-12',
   seats_left: 4,
   seats_held: 1,
   seats_available: 0,
   unavailable_reason: 'payouts_disabled',
-};
-const BOOKING = {
+});
+const BOOKING = createGuideBooking({
   id: 'booking-1',
   package_id: 'package-1',
   slot_id: 'slot-1',
@@ -46,16 +51,16 @@ const BOOKING = {
   unit_price_cents: 4000,
   amount_cents: 8000,
   refundable_cents: 0,
-};
+});
 
 function renderForm({ params = { date: '2027-06-12' }, user = GUIDE_USER, api } = {}) {
   return renderScreen(OutsideBookingScreen, {
     user,
     params,
     api: {
-      'GET /me/guide-profile': { today: '2027-06-10', time_zone: 'America/Denver' },
+      'GET /me/guide-profile': PROFILE,
       'GET /me/packages': createPage([PACKAGE]),
-      'GET /packages/package-1/slots': { items: [SLOT] },
+      'GET /packages/package-1/slots': createPage([SLOT]),
       'GET /slots/slot-1': SLOT,
       'GET /bookings/booking-1': BOOKING,
       'POST /outside-bookings': BOOKING,
@@ -121,7 +126,7 @@ describe('a new booking', () => {
   });
 
   test('asks for a date and time when the package has no slots', async () => {
-    await renderForm({ api: { 'GET /packages/package-1/slots': { items: [] } } });
+    await renderForm({ api: { 'GET /packages/package-1/slots': createPage([]) } });
 
     expect(await screen.findByRole('button', { name: /^Start time/ })).toBeOnTheScreen();
   });

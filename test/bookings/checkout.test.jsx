@@ -14,6 +14,8 @@ const CHECKOUT = {
   id: 'checkout-1',
   checkout_url: 'https://pay.example.com/1',
   return_url: 'https://api.example.com/return',
+  amount_cents: 10_000,
+  currency: 'USD',
 };
 const NEW_BOOKING_ROUTE = {
   name: 'ClientBooking',

@@ -36,6 +36,7 @@ export function createQuote(overrides) {
   return {
     ...TERMS,
     slot: SLOT,
+    guide_id: 'guide-1',
     guide_name: 'Nora Lind',
     booking_mode: 'instant',
     totals: [1, 2, 3, 4].map((size) => ({ party_size: size, amount_cents: size * 5000 })),
@@ -60,10 +61,17 @@ export function createClientBooking(overrides) {
     is_capturing: false,
     allowed_actions: ['cancel'],
     expires_at: null,
+    created_at: '2027-06-01T18:00:00.000Z',
     package_url: 'https://api.example.com/p/package-1',
     equipment_notes: 'Water and a sun hat',
     meeting_point: { name: 'North boat ramp', directions: '', lat: 48.4, lng: -114.3 },
-    guide: { id: 'guide-1', display_name: 'Nora Lind', slug: 'nora', phone: '+14065550123' },
+    guide: {
+      id: 'guide-1',
+      display_name: 'Nora Lind',
+      slug: 'nora',
+      photo_url: null,
+      phone: '+14065550123',
+    },
     guide_message: '',
     client_id: 'client-1',
     client_name: 'Jo Park',
@@ -81,7 +89,15 @@ export function createClientBooking(overrides) {
     failed_refund_cents: 0,
     refundable_cents: 10_000,
     cancellation_refund_cents: 10_000,
-    payments: [{ id: 'payment-1', kind: 'charge', amount_cents: 10_000, local_date: '2027-06-01' }],
+    payments: [
+      {
+        id: 'payment-1',
+        created_at: '2027-06-01T18:00:00.000Z',
+        kind: 'charge',
+        amount_cents: 10_000,
+        local_date: '2027-06-01',
+      },
+    ],
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 export const PROFILE = {
+  user_id: 'guide-1',
   display_name: 'Nora Lindqvist',
   slug: 'nora-lind',
   profile_url: 'https://trailhand.test/g/nora-lind',
@@ -15,6 +16,13 @@ export const PROFILE = {
   payouts_enabled: true,
   payout_status: 'connected',
   default_currency: 'EUR',
+  phone: null,
+  website_url: null,
+  facebook_url: null,
+  instagram_url: null,
+  today: '2027-06-10',
+  is_hidden: false,
+  checklist: { has_profile: true, has_package: true, has_payouts: true, has_shared_link: true },
 };
 
 export function createRule(weekday, start_time, season) {
@@ -23,6 +31,8 @@ export function createRule(weekday, start_time, season) {
 
 export const PACKAGE = {
   id: 'package-1',
+  guide_id: 'guide-1',
+  share_url: 'https://api.example.com/p/package-1',
   title: 'Emerald Lake by kayak',
   category: 'paddling',
   keywords: ['kayak', 'lake'],

@@ -12,11 +12,15 @@ import {
 } from '../support';
 import { PACKAGE, PROFILE } from './fixtures';
 import { queryKeys } from '../../src/hooks/queries/queryKeys';
+import { createDetail } from '../search/fixtures';
 
 const API = {
   'GET /me/guide-profile': PROFILE,
-  'GET /currencies': createPage([{ code: 'EUR' }, { code: 'USD' }]),
-  'GET /packages/package-1': PACKAGE,
+  'GET /currencies': createPage([
+    { code: 'EUR', exponent: 2 },
+    { code: 'USD', exponent: 2 },
+  ]),
+  'GET /packages/package-1': createDetail(PACKAGE),
   'PATCH /packages/package-1': PACKAGE,
 };
 

@@ -77,7 +77,9 @@ describe('notifications', () => {
   });
 
   test('offers Retry when the list fails to load', async () => {
-    await renderInbox({ api: { 'GET /me/notifications': createErrorResponse(500, 'unknown') } });
+    await renderInbox({
+      api: { 'GET /me/notifications': createErrorResponse(500, 'internal_error') },
+    });
 
     expect(await screen.findByText('Retry')).toBeOnTheScreen();
   });

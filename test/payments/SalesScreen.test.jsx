@@ -23,6 +23,7 @@ const DUE_BOOKING = {
 const EMPTY_SALES = {
   from: '2027-05-15',
   to: '2027-06-13',
+  time_zone: 'America/Denver',
   today: '2027-06-13',
   totals: [],
   days: [],
@@ -33,7 +34,14 @@ const EMPTY_SALES = {
 const SALES = {
   ...EMPTY_SALES,
   totals: [
-    { currency: 'USD', net_cents: 7000, app_cents: 10000, outside_cents: 0, refunded_cents: 3000 },
+    {
+      currency: 'USD',
+      gross_cents: 10000,
+      net_cents: 7000,
+      app_cents: 10000,
+      outside_cents: 0,
+      refunded_cents: 3000,
+    },
   ],
   days: [
     { local_date: '2027-06-12', currency: 'USD', net_cents: 10000 },
@@ -52,6 +60,9 @@ const SALES = {
       amount_cents: 3000,
       currency: 'USD',
       client_name: 'Jo Park',
+      package_title: 'Morning float',
+      external_id: 'refund-1',
+      created_at: '2027-06-13T18:00:00.000Z',
       local_date: '2027-06-13',
     },
   ],

@@ -1,3 +1,6 @@
+import { PROFILE } from '../catalog/fixtures';
+import { createCard } from '../search/fixtures';
+
 export const REVIEW = {
   id: 'review-1',
   rating: 5,
@@ -21,6 +24,7 @@ export const REVIEW_PAGE = {
 };
 
 export const PUBLIC_GUIDE = {
+  ...PROFILE,
   id: 'guide-1',
   slug: 'nora-lind',
   display_name: 'Nora Lind',
@@ -31,20 +35,12 @@ export const PUBLIC_GUIDE = {
   rating_avg: 4.5,
   rating_count: 2,
   endorsement_count: 1,
-  packages: [
-    {
-      id: 'package-1',
-      title: 'Emerald Lake by kayak',
-      category: 'paddling',
-      duration_min: 180,
-      price_cents: 8500,
-      currency: 'USD',
-      pricing_unit: 'person',
-      next_slot: { local_date: '2027-06-12', local_time: '09:00' },
-    },
-  ],
+  packages: [createCard()],
+  rating_breakdown: REVIEW_PAGE.rating_breakdown,
   reviews: [REVIEW],
-  endorsers: [{ id: 'guide-2', slug: 'sam', display_name: 'Sam Whitaker', area_name: '' }],
+  endorsers: [
+    { id: 'guide-2', slug: 'sam', display_name: 'Sam Whitaker', area_name: '', photo_url: null },
+  ],
   is_endorsed: false,
   can_endorse: false,
   is_own: false,
@@ -59,4 +55,15 @@ export const REVIEW_ELIGIBILITY = {
   category: 'fishing',
   cover_url: null,
   local_date: '2027-05-14',
+};
+
+export const REVIEW_INVITE = {
+  id: 'invite-1',
+  booking_id: 'booking-1',
+  client_name: 'Ida Berg',
+  package_title: 'Morning float',
+  url: 'https://api.example.com/r/token',
+  channel: 'sms',
+  sent_to: '+14065550142',
+  expires_at: '2027-05-28T18:00:00.000Z',
 };

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 
+import { clipboard } from '../../src/platform/clipboard';
 import EndorseScreen from '../../src/screens/guide/reviews/EndorseScreen';
 import InviteToReviewScreen from '../../src/screens/guide/reviews/InviteToReviewScreen';
 import ReviewInvitesScreen from '../../src/screens/guide/reviews/ReviewInvitesScreen';
@@ -13,7 +15,9 @@ import {
   pressByRole,
   renderScreen,
 } from '../support';
-import { PUBLIC_GUIDE, REVIEW_PAGE } from './fixtures';
+import { PUBLIC_GUIDE, REVIEW_INVITE, REVIEW_PAGE } from './fixtures';
+
+jest.mock('expo-clipboard');
 
 const renderAsGuide = (Screen, api, services) =>
   renderScreen(Screen, { user: GUIDE_USER, api, services });
@@ -38,11 +42,12 @@ describe('InviteToReviewScreen', () => {
     package_title: 'Morning float',
     local_date: '2027-05-14',
     channel: 'sms',
+    source: 'outside',
+    invited_at: null,
   };
-  const INVITE = { ...BOOKING, sent_to: '+14065550142', url: 'https://api.example.com/r/token' };
   const API = {
     'GET /me/unreviewed-bookings': createPage([BOOKING]),
-    'POST /bookings/booking-1/review-invites': INVITE,
+    'POST /bookings/booking-1/review-invites': REVIEW_INVITE,
   };
 
   test("opens the platform's SMS composer", async () => {
@@ -67,7 +72,7 @@ describe('InviteToReviewScreen', () => {
 
     await waitFor(() =>
       expect(services.share.shareText).toHaveBeenCalledWith(
-        expect.objectContaining({ url: INVITE.url }),
+        expect.objectContaining({ url: REVIEW_INVITE.url }),
       ),
     );
   });
@@ -89,7 +94,7 @@ describe('InviteToReviewScreen', () => {
 describe('EndorseScreen', () => {
   test('withdraws an endorsement', async () => {
     const { getRequests } = await renderAsGuide(EndorseScreen, {
-      'GET /guides': createPage([{ ...PUBLIC_GUIDE, is_endorsed: true }]),
+      'GET /guides': createPage([{ ...PUBLIC_GUIDE, is_endorsed: true, distance_km: null }]),
       'DELETE /guides/nora-lind/endorsement': { is_endorsed: false, endorsement_count: 0 },
     });
 
@@ -104,15 +109,13 @@ describe('EndorseScreen', () => {
 describe('ShareLinkScreen', () => {
   const API = { 'GET /me/guide-profile': PUBLIC_GUIDE, 'GET /guides/nora-lind': PUBLIC_GUIDE };
 
-  test('copies the whole link', async () => {
-    const { services } = await renderAsGuide(ShareLinkScreen, API);
+  test('copies the whole link to the system clipboard', async () => {
+    await renderAsGuide(ShareLinkScreen, API, { clipboard });
 
     await pressButton('Copy');
 
     await waitFor(() =>
-      expect(services.clipboard.copyText).toHaveBeenCalledWith(
-        'https://api.example.com/g/nora-lind',
-      ),
+      expect(setStringAsync).toHaveBeenCalledWith('https://api.example.com/g/nora-lind'),
     );
   });
 

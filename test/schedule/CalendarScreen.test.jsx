@@ -59,7 +59,7 @@ test('a slot says why clients cannot book it', async () => {
 });
 
 test('a failed load offers Retry instead of an empty day', async () => {
-  await renderCalendar([], { 'GET /me/calendar': createErrorResponse(400, 'unknown') });
+  await renderCalendar([], { 'GET /me/calendar': createErrorResponse(400, 'invalid_input') });
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
 });

@@ -1,28 +1,23 @@
 import { getWeekRange } from '../../src/lib/schedule/calendar';
 import { addDaysToDate, toLocalDate } from '../../src/lib/format/dates';
+import { createGuideBooking } from '../bookings/fixtures';
 
 export const TODAY = toLocalDate();
 
 const MORNING = {
   starts_at: `${TODAY}T16:00:00.000Z`,
+  ends_at: `${TODAY}T19:00:00.000Z`,
   local_date: TODAY,
   local_time: '09:00',
   local_end_date: TODAY,
   local_end_time: '12:00',
   time_zone: 'America/Denver',
+  time_zone_abbreviation: 'MST',
 };
 
 export function createBooking(overrides) {
-  return {
+  return createGuideBooking({
     ...MORNING,
-    id: 'booking-1',
-    role: 'guide',
-    source: 'app',
-    status: 'confirmed',
-    lifecycle_status: 'confirmed',
-    package_title: 'Emerald Lake by kayak',
-    guide: { display_name: 'Nora Lind', slug: 'nora-lind' },
-    client_name: 'Jo Park',
     client_phone: null,
     contact_note: '',
     party_size: 3,
@@ -32,7 +27,7 @@ export function createBooking(overrides) {
     due_cents: 0,
     refunded_cents: 0,
     ...overrides,
-  };
+  });
 }
 
 export function createCancellation(overrides) {
@@ -66,6 +61,7 @@ export function createSlot(overrides) {
     capacity: 6,
     seats_left: 3,
     seats_held: 0,
+    seats_available: 3,
     guest_count: 3,
     checked_in_count: 0,
     due_totals: [],

@@ -2,13 +2,14 @@ import CalendarScreen from '../../src/screens/guide/schedule/CalendarScreen';
 import SlotBookingsScreen from '../../src/screens/guide/schedule/SlotBookingsScreen';
 import { createPage, GUIDE_USER, renderScreen } from '../support';
 import { createCalendarStub } from './fixtures';
+import { PACKAGE } from '../catalog/fixtures';
 
 export function renderCalendar(slots, api) {
   return renderScreen(CalendarScreen, {
     user: GUIDE_USER,
     api: {
       'GET /me/calendar': createCalendarStub(slots),
-      'GET /me/packages': createPage([{ id: 'package-1' }]),
+      'GET /me/packages': createPage([PACKAGE]),
       ...api,
     },
   });

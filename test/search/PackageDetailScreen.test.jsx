@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 
 import PackageDetailScreen from '../../src/screens/client/PackageDetailScreen';
-import { createErrorResponse, PENDING_RESPONSE, renderScreen } from '../support';
+import { createPage, createErrorResponse, PENDING_RESPONSE, renderScreen } from '../support';
 import { createCard, createDetail, createSearchPage, createSlot } from './fixtures';
 
 function renderDetail({
@@ -16,10 +16,10 @@ function renderDetail({
     params: { packageId: 'package-1', ...params },
     api: {
       'GET /packages/package-1': response,
-      'GET /packages/package-1/slots': { items: [] },
-      'GET /packages/package-1/alternatives': {
-        items: [createCard({ title: 'Swan River canoe' })],
-      },
+      'GET /packages/package-1/slots': createPage([]),
+      'GET /packages/package-1/alternatives': createPage([
+        createCard({ title: 'Swan River canoe' }),
+      ]),
     },
     ...options,
   });
@@ -128,6 +128,9 @@ test('asks a visitor to sign in before reporting', async () => {
 
 test('opens a photo full screen', async () => {
   const photos = [1, 2].map((number) => ({
+    id: `photo-${number}`,
+    storage_key: `key-${number}`,
+    position: number,
     card_url: `card-${number}`,
     full_url: `full-${number}`,
   }));

@@ -1,3 +1,6 @@
+import { SLOT } from '../bookings/fixtures';
+import { PACKAGE, PROFILE } from '../catalog/fixtures';
+
 export function createCard(overrides) {
   return {
     id: 'package-1',
@@ -35,11 +38,19 @@ export function createSearchPage(items = [createCard()]) {
 
 export function createSlot(id, local_date, seats_available) {
   const unavailable_reason = seats_available === 0 ? 'full' : null;
-  return { id, local_date, local_time: '09:00', seats_available, unavailable_reason };
+  return {
+    ...SLOT,
+    id,
+    local_date,
+    local_end_date: local_date,
+    seats_available,
+    unavailable_reason,
+  };
 }
 
 export function createDetail(overrides) {
   return {
+    ...PACKAGE,
     ...createCard(),
     description: 'Glide across clear water.',
     equipment_notes: '',
@@ -58,7 +69,7 @@ export function createDetail(overrides) {
     photos: [],
     reviews: [],
     guide: {
-      user_id: 'guide-1',
+      ...PROFILE,
       display_name: 'Nora Lind',
       slug: 'nora-lind',
       area_name: 'Whitefish, Montana',

@@ -6,6 +6,7 @@ export const CLIENT_USER = {
   roles: ['client'],
   has_password: false,
   has_guide_profile: false,
+  created_at: '2027-01-04T18:00:00.000Z',
 };
 
 export const GUIDE_USER = {
@@ -16,6 +17,7 @@ export const GUIDE_USER = {
   roles: ['client', 'guide'],
   has_password: true,
   has_guide_profile: true,
+  created_at: '2027-01-04T18:00:00.000Z',
 };
 
 /** A guide who has not finished Guide Setup. */

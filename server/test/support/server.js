@@ -28,6 +28,8 @@ const RESET_DATABASE = `
       SELECT relid::regclass::text FROM pg_stat_user_tables
       WHERE schemaname IN ('public', 'fake_gateway') AND relname <> 'migrations');
   BEGIN
+    -- complete_jobs skips the jobs that a killed process left locked.
+    PERFORM graphile_worker.force_unlock_workers(array(SELECT locked_by FROM graphile_worker.jobs));
     PERFORM graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs));
     IF EXISTS (SELECT FROM payments) THEN TRUNCATE payments; END IF;
     WHILE cardinality(table_names) > 0 LOOP

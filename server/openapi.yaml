@@ -1531,9 +1531,10 @@ paths:
       tags: [ Search ]
       summary: Search the packages on sale
       description: |
-        With `lat` and `lng`, results are nearest first. Without them, or inside a map area, they
-        are by relevance: an exact title, then matches in the title, keywords or category, then the
-        rest, each group by the guide's rating from app bookings. Paging ends after 2,000 rows.
+        Packages with more of the words in `q` come first. Among those with as many, the nearest is
+        first with `lat` and `lng`. Without them, or inside a map area, the order is relevance: an
+        exact title, then matches in the title, keywords or category, then the rest, each group by
+        the guide's rating from app bookings. Paging ends after 2,000 rows.
       security: []
       parameters:
         - $ref: '#/components/parameters/SearchText'
@@ -1586,7 +1587,8 @@ paths:
       tags: [ Search ]
       summary: Search guides by name, link or area
       description: |
-        Nearest first with `lat` and `lng`, otherwise by rating. The caller is never listed.
+        Guides with more of the words in `q` come first, then the nearest with `lat` and `lng`, and
+        otherwise the best rated. The caller is never listed.
       security: []
       parameters:
         - $ref: '#/components/parameters/SearchText'
@@ -1780,7 +1782,7 @@ components:
     SearchText:
       name: q
       in: query
-      description: Every word must start a word of the result. Case and accents are ignored.
+      description: Words or their starts. Results with more of them come first. Case and accents are ignored.
       allowReserved: true
       allowEmptyValue: true
       schema: { type: string, maxLength: 100 }
@@ -2968,6 +2970,10 @@ components:
         - price_cents
         - currency
         - pricing_unit
+        - price_name
+        - price_options
+        - included_guest_count
+        - extra_guest_cents
         - duration_min
         - capacity
         - booking_mode
@@ -2988,6 +2994,10 @@ components:
         price_cents: { $ref: '#/components/schemas/Amount' }
         currency: { $ref: '#/components/schemas/Currency' }
         pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
+        price_name: { type: string }
+        price_options: { type: array, items: { $ref: '#/components/schemas/PriceOption' } }
+        included_guest_count: { type: integer, nullable: true }
+        extra_guest_cents: { $ref: '#/components/schemas/Amount' }
         duration_min: { type: integer }
         capacity: { type: integer }
         booking_mode: { $ref: '#/components/schemas/BookingMode' }
@@ -3027,7 +3037,7 @@ components:
             corrected_q:
               type: string
               nullable: true
-              description: The text that was searched instead, when `q` was misspelled.
+              description: The text that was searched instead, when a word of `q` was misspelled or unknown.
             is_truncated:
               type: boolean
               description: True on the last page when results remain beyond the 2,000th row.

@@ -48,7 +48,7 @@ components:
     SearchText:
       name: q
       in: query
-      description: Every word must start a word of the result. Case and accents are ignored.
+      description: Words or their starts. Results with more of them come first. Case and accents are ignored.
       allowReserved: true
       allowEmptyValue: true
       schema: { type: string, maxLength: 100 }

@@ -39,6 +39,10 @@ describe('a package card', () => {
         price_cents: 5000,
         currency: 'USD',
         pricing_unit: 'person',
+        price_name: '',
+        price_options: [],
+        included_guest_count: null,
+        extra_guest_cents: 0,
         duration_min: 180,
         capacity: 4,
         booking_mode: 'instant',
@@ -54,6 +58,18 @@ describe('a package card', () => {
         next_slot: { local_date: '2027-02-06', local_time: '09:00' },
       },
     ]);
+  });
+
+  it('is the same in a search and on the profile of its guide', async () => {
+    const price_options = [{ id: 'child', name: 'Child', price_cents: 2500, kind: 'guest' }];
+    const priceList = { price_name: 'Adult', price_options: JSON.stringify(price_options) };
+    const { guide, tripPackage } = await createBookableSlot(server, priceList);
+    await createPhoto(tripPackage, 'cover', 0);
+
+    const { items } = await searchPackages(server.api);
+
+    expect(items).toMatchObject([{ price_name: 'Adult', price_options }]);
+    expect(await listGuidePackageCards(server.context, guide.id)).toEqual(items);
   });
 
   it('shows the next photo after the cover is deleted', async () => {

@@ -29,6 +29,11 @@ export function readMapArea(query) {
   return area;
 }
 
+/** Inside a map area every result is near, so relevance decides. */
+export function chooseOrder({ position, area }) {
+  return position && !area ? 'nearest' : 'relevance';
+}
+
 export function crossesAntimeridian({ west, east }) {
   return west > east;
 }

@@ -1,31 +1,45 @@
 import { queryRows } from '../../database/rows.js';
 import { createParameters } from '../../database/statements.js';
-import { buildDistanceKm, buildGuideCard, buildNotBlockedCondition } from './searchFragments.js';
-import { buildBestRatedQuery, buildFencedSource, buildNearestQuery } from './searchScans.js';
+import { buildDistanceKm, buildGuideCardFields } from './cardFields.js';
+import { buildNotBlockedCondition, buildTierMatch } from './searchConditions.js';
+import {
+  buildBestRatedQuery,
+  buildFencedSource,
+  buildNearestQuery,
+  buildTieredQuery,
+} from './searchScans.js';
 
-/** Returns up to `search.limit + 1` rows, with `card` as JSON text. */
+/** Returns up to `search.limit + 1` rows: the `GuideDirectoryEntry` as `card`, and the sort key. */
 export function listDirectoryGuides(connection, search) {
-  const { tsquery, isSelective, position, viewerId, after, limit } = search;
+  const { tiers, isSelective, position, viewerId, after, limit } = search;
   const { values, bind } = createParameters();
   const viewer = bind(viewerId, 'uuid');
-  const match = tsquery ? `search_vector @@ ${bind(tsquery, 'tsquery')}` : 'true';
   const scan = {
-    columns: 'entry.id, entry.card_members, entry.photo_storage_key, entry.location',
-    // The planner overestimates a rare prefix, and would scan every guide in result order.
-    source: isSelective ? buildFencedSource('guide_search', match) : 'guide_search entry',
+    columns: 'entry.*',
     condition: `entry.id IS DISTINCT FROM ${viewer}
-      AND ${buildNotBlockedCondition(bind, 'entry.id', viewerId)}
-      AND ${match}`,
+      AND ${buildNotBlockedCondition(bind, 'entry.id', viewerId)}`,
     after,
     rowCount: limit + 1,
   };
+  const matchQuery = buildTieredQuery(bind, scan, tiers, (tierScan, tier) => {
+    // The planner overestimates a rare prefix, and would scan every guide in result order.
+    const source =
+      isSelective && tier.tsquery
+        ? buildFencedSource('guide_search', buildTierMatch(bind, tier))
+        : 'guide_search entry';
+    return position
+      ? buildNearestQuery(bind, { ...tierScan, source }, position)
+      : buildBestRatedQuery(bind, { ...tierScan, source });
+  });
   const text = `
-    SELECT id, tier, sort_value, ${buildGuideCard(bind, search)} AS card,
-      ${buildDistanceKm(bind, position)} AS distance_km,
-      EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
-        AS is_endorsed,
-      (SELECT endorsement_count FROM guide_profiles WHERE user_id = entry.id)
-    FROM (${position ? buildNearestQuery(bind, scan, position) : buildBestRatedQuery(bind, scan)}) entry
-    ORDER BY sort_value, id`;
+    SELECT to_json(card) AS card, entry.tier, entry.sort_value, entry.id
+    FROM (${matchQuery}) entry, LATERAL (
+      SELECT ${buildGuideCardFields(bind, search)},
+        ${buildDistanceKm(bind, position)} AS distance_km,
+        (SELECT endorsement_count FROM guide_profiles WHERE user_id = entry.id),
+        EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
+          AS is_endorsed
+    ) card
+    ORDER BY entry.tier, entry.sort_value, entry.id`;
   return queryRows(connection, text, values);
 }

@@ -1,25 +1,17 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import {
-  buildNextSlotQuery,
-  buildNotBlockedCondition,
-  buildPackageCard,
-} from './searchFragments.js';
-
-async function queryCards(connection, text, values) {
-  const rows = await queryRows(connection, prepareStatement(text, values));
-  return rows.map((row) => JSON.parse(row.card));
-}
+import { buildNextSlotQuery, buildPackageCardFields } from './cardFields.js';
+import { buildNotBlockedCondition } from './searchConditions.js';
 
 /** @param {{ now: Date, photoUrlTemplate: string }} options */
 export function listPackageCardsByGuide(connection, guideId, options) {
   const { values, bind } = createParameters();
   const text = `
-    SELECT ${buildPackageCard(bind, options, `(${buildNextSlotQuery(bind, options)})`)} AS card
+    SELECT ${buildPackageCardFields(bind, options, `(${buildNextSlotQuery(bind, options)})`)}
     FROM package_search entry JOIN packages USING (id)
     WHERE entry.guide_id = ${bind(guideId, 'uuid')}
     ORDER BY packages.created_at, entry.normalized_title, id`;
-  return queryCards(connection, text, values);
+  return queryRows(connection, prepareStatement(text, values));
 }
 
 /** Inactive packages are found too: a client who holds their link needs alternatives the most. */
@@ -37,7 +29,7 @@ export function findAlternativesOrigin(connection, packageId, viewerId) {
 export function listEndorsedPackageCards(connection, origin, options) {
   const { values, bind } = createParameters();
   const text = `
-    SELECT ${buildPackageCard(bind, options, 'next_slot')} AS card
+    SELECT ${buildPackageCardFields(bind, options, 'next_slot')}
     FROM endorsements
     JOIN package_search entry ON entry.guide_id = endorsee_id
     CROSS JOIN LATERAL (${buildNextSlotQuery(bind, options)}) slot
@@ -48,5 +40,5 @@ export function listEndorsedPackageCards(connection, origin, options) {
       entry.location <-> to_location(${bind(origin.lat, 'float8')}, ${bind(origin.lng, 'float8')}),
       entry.id
     LIMIT ${bind(options.limit, 'int')}`;
-  return queryCards(connection, text, values);
+  return queryRows(connection, prepareStatement(text, values));
 }

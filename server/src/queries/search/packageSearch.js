@@ -1,88 +1,55 @@
 import { queryRow } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import { crossesAntimeridian } from '../../domain/search/search.js';
-import { CANDIDATE_FILTERS, chooseCandidateFilter } from './searchCandidates.js';
 import {
-  buildBlockedIds,
-  buildGuideCard,
+  buildGuideCardFields,
   buildLocation,
   buildNextSlotQuery,
-  buildNotBlockedCondition,
-  buildPackageCard,
-  buildTsquery,
-  PACKAGE_CARD_COLUMNS,
-} from './searchFragments.js';
-import { buildRelevanceScan, buildRelevanceSort } from './searchRelevance.js';
-import { buildBestRatedQuery, buildFencedSource, buildNearestQuery } from './searchScans.js';
+  buildPackageCardFields,
+  PACKAGE_CARD_INPUTS,
+} from './cardFields.js';
+import { CANDIDATE_FILTERS, chooseCandidateFilters } from './searchCandidates.js';
+import { buildBlockedIds, buildPackageFilters } from './searchConditions.js';
+import {
+  buildBestRatedQuery,
+  buildFencedSource,
+  buildNearestQuery,
+  buildRelevanceIndexQuery,
+  buildTieredQuery,
+} from './searchScans.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
+const MAX_PREPARED_TIER_COUNT = 4;
 
-/** The map area, in the form that the B-tree indexes on quality_rank answer. */
-function buildAreaCondition(bind, area) {
-  const { north, south, east, west } = area;
-  return `entry.lat BETWEEN ${bind(south, 'float8')} AND ${bind(north, 'float8')}
-    AND (entry.lng >= ${bind(west, 'float8')} ${crossesAntimeridian(area) ? 'OR' : 'AND'}
-      entry.lng <= ${bind(east, 'float8')})`;
-}
+/** For each order of results, the builder of one tier's query. */
+const ORDERS = {
+  nearest: (bind, scan, search) => buildNearestQuery(bind, scan, search.position),
+  relevance: (bind, scan, search, tier) =>
+    tier.tsquery && !tier.candidateFilter
+      ? buildRelevanceIndexQuery(bind, scan, search.area)
+      : buildBestRatedQuery(bind, scan),
+};
 
-function buildFilterCondition(bind, search) {
-  const { viewerId, category, area, partySize } = search;
-  const conditions = [
-    buildNotBlockedCondition(bind, 'entry.guide_id', viewerId),
-    category && `entry.category = ${bind(category, 'text')}`,
-    area && buildAreaCondition(bind, area),
-    partySize && `entry.capacity >= ${bind(partySize, 'int')}`,
-  ];
-  return conditions.filter(Boolean).join(' AND ');
-}
-
-function isNearestFirst({ position, area }) {
-  return Boolean(position) && !area;
-}
-
-/** Whether the best index depends on how common the values are, so that no plan can be reused. */
-function needsCustomPlan(search) {
-  const { candidateFilter, keywords, category, partySize, date } = search;
-  if (candidateFilter) return false;
-  if (keywords) return isNearestFirst(search) && Boolean(category || partySize);
-  return Boolean(partySize && !date);
-}
-
-function buildKeywordCondition(bind, search) {
-  const { keywords } = search;
-  if (!keywords) return 'true';
-  const query = needsCustomPlan(search)
-    ? bind(keywords.tsquery, 'tsquery')
-    : buildTsquery(bind, keywords);
-  return `entry.search_vector @@ ${query}`;
-}
-
-function buildSource(bind, search) {
-  if (!search.candidateFilter) return 'package_search entry';
-  const match = CANDIDATE_FILTERS[search.candidateFilter](bind, search);
-  return buildFencedSource('package_search', match);
+function buildSource(bind, search, tier) {
+  if (!tier.candidateFilter) return 'package_search entry';
+  const condition = CANDIDATE_FILTERS[tier.candidateFilter](bind, search, tier);
+  return buildFencedSource('package_search', condition);
 }
 
 function buildMatchQuery(bind, search, { columns, join }) {
-  const { position, keywords, candidateFilter, after, limit } = search;
   const scan = {
     columns,
-    source: buildSource(bind, search),
     join,
-    condition: buildFilterCondition(bind, search),
-    after,
+    condition: buildPackageFilters(bind, search),
+    after: search.after,
     // The planner needs a literal to choose an ordered index scan. Rounding bounds the number of
     // prepared statements, and the extra row proves a next page.
-    rowCount: Math.ceil(limit / ROW_COUNT_STEP) * ROW_COUNT_STEP + 1,
+    rowCount: Math.ceil(search.limit / ROW_COUNT_STEP) * ROW_COUNT_STEP + 1,
   };
-  if (isNearestFirst(search)) {
-    const condition = `${scan.condition} AND ${buildKeywordCondition(bind, search)}`;
-    return buildNearestQuery(bind, { ...scan, condition }, position);
-  }
-  if (!keywords) return buildBestRatedQuery(bind, scan);
-  const buildRelevanceQuery = candidateFilter ? buildRelevanceSort : buildRelevanceScan;
-  return buildRelevanceQuery(bind, search, scan);
+  return buildTieredQuery(bind, scan, search.tiers, (tierScan, tier) => {
+    const source = buildSource(bind, search, tier);
+    return ORDERS[search.order](bind, { ...tierScan, source }, search, tier);
+  });
 }
 
 /** A date or party size needs a slot to match. Otherwise slots are read for the page's rows only. */
@@ -90,44 +57,69 @@ function buildAvailability(bind, search) {
   const nextSlotQuery = buildNextSlotQuery(bind, search);
   if (search.date || search.partySize) {
     return {
-      columns: `${PACKAGE_CARD_COLUMNS}, slot.next_slot`,
+      columns: `${PACKAGE_CARD_INPUTS}, slot.next_slot`,
       join: `CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
       nextSlot: 'entry.next_slot',
     };
   }
-  return { columns: PACKAGE_CARD_COLUMNS, join: '', nextSlot: `(${nextSlotQuery})` };
+  return { columns: PACKAGE_CARD_INPUTS, join: '', nextSlot: `(${nextSlotQuery})` };
 }
 
 function buildLocalGuidesQuery(bind, search) {
   if (!search.position || search.after) return 'NULL';
   const location = buildLocation(bind, search.position);
   const blockedIds = buildBlockedIds(bind, search.viewerId);
-  return `(SELECT string_agg(${buildGuideCard(bind, search)}, ',')
-    FROM list_local_guides(${location}, ${blockedIds}, ${MAX_LOCAL_GUIDE_COUNT}) entry)`;
-}
-
-function buildPackageSearch(search) {
-  const { values, bind } = createParameters();
-  const { nextSlot, ...availability } = buildAvailability(bind, search);
-  const limit = bind(search.limit, 'int');
-  // The aggregates keep the order of the sorted subquery, provided that nothing is joined to it.
-  const text = `
-    SELECT
-      array_to_string((array_agg(${buildPackageCard(bind, search, nextSlot)}))[:${limit}], ',') AS cards,
-      count(*) > ${limit} AS has_more_rows,
-      (array_agg(tier))[${limit}] AS tier,
-      (array_agg(sort_value))[${limit}] AS sort_value,
-      (array_agg(id))[${limit}] AS id,
-      ${buildLocalGuidesQuery(bind, search)} AS guide_cards
-    FROM (${buildMatchQuery(bind, search, availability)}) entry`;
-  return needsCustomPlan(search) ? { text, values } : prepareStatement(text, values);
+  return `(SELECT array_to_json(array_agg(card)) FROM (
+    SELECT ${buildGuideCardFields(bind, search)}
+    FROM list_local_guides(${location}, ${blockedIds}, ${MAX_LOCAL_GUIDE_COUNT}) entry
+  ) card)`;
 }
 
 /**
- * Returns one row: `cards` and `guide_cards` as comma-separated JSON objects (null when there are
- * none), `has_more_rows`, and the sort key of the page's last row.
+ * The best index for a party size depends on how common it is, so that no plan can be reused. Long
+ * texts have too many different statements to keep.
  */
-export async function findPackageSearchPage(connection, search) {
-  const candidateFilter = await chooseCandidateFilter(connection, search);
-  return queryRow(connection, buildPackageSearch({ ...search, candidateFilter }));
+function isPlanReusable({ tiers, partySize, date }) {
+  return tiers.length <= MAX_PREPARED_TIER_COUNT && !(partySize && !date);
+}
+
+function buildPackageSearch(search, cardType) {
+  const { values, bind } = createParameters();
+  const { nextSlot, ...availability } = buildAvailability(bind, search);
+  const limit = bind(search.limit, 'int');
+  // The aggregates keep the order of the subquery, provided that no table is joined to it.
+  const text = `
+    SELECT
+      coalesce(array_to_json((array_agg(card))[:${limit}]), '[]')::${cardType} AS items,
+      coalesce(${buildLocalGuidesQuery(bind, search)}, '[]')::${cardType} AS guides,
+      count(*) AS row_count,
+      (array_agg(entry.tier))[${limit}] AS tier,
+      (array_agg(entry.sort_value))[${limit}] AS sort_value,
+      (array_agg(entry.id))[${limit}] AS id
+    FROM (${buildMatchQuery(bind, search, availability)}) entry,
+      LATERAL (SELECT ${buildPackageCardFields(bind, search, nextSlot)}) card`;
+  return isPlanReusable(search) ? prepareStatement(text, values) : { text, values };
+}
+
+/**
+ * Returns one row: the cards in `items` and `guides`, the sort key of the page's last row, and a
+ * `row_count` that exceeds `search.limit` when there is a next page.
+ * @param {'json' | 'text'} cardType Whether the cards are returned as arrays or as JSON text.
+ */
+export async function findPackageSearchPage(connection, search, cardType) {
+  const tiers = await chooseCandidateFilters(connection, search);
+  return queryRow(connection, buildPackageSearch({ ...search, tiers }, cardType));
+}
+
+/** Whether any package matches the tier. MATERIALIZED keeps the planner on the inverted index. */
+export async function hasTierMatch(connection, { tsquery }) {
+  const row = await queryRow(
+    connection,
+    `WITH matches AS MATERIALIZED (
+       SELECT FROM package_search WHERE search_vector @@ (SELECT $1::tsquery)
+     )
+     SELECT EXISTS (TABLE matches)`,
+    [tsquery],
+  );
+  return row.exists;
 }

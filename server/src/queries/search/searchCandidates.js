@@ -1,19 +1,15 @@
-// A search either scans package_search in result order until its page is full, or finds every row
+// A tier either scans package_search in result order until the page is full, or finds every row
 // that meets a selective filter and sorts them. The planner misjudges which is cheaper, because
 // guides cluster and words correlate, so the choice is made here.
 
 import { queryRow } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import { buildAreaMatch, buildTsquery } from './searchFragments.js';
+import { buildAreaMatch, buildTierMatch } from './searchConditions.js';
 
 const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
-
-function buildKeywordMatch(bind, { keywords }) {
-  return keywords ? `search_vector @@ ${buildTsquery(bind, keywords)}` : 'true';
-}
 
 function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
   return `SELECT package_id FROM slots
@@ -23,41 +19,55 @@ function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
 
 /** Builders of the condition on package_search that finds a filter's candidates. */
 export const CANDIDATE_FILTERS = {
-  keywords: buildKeywordMatch,
-  area: (bind, search) =>
-    `${buildAreaMatch(bind, search.area)} AND ${buildKeywordMatch(bind, search)}`,
+  keywords: (bind, search, tier) => buildTierMatch(bind, tier),
+  area: (bind, search, tier) =>
+    `${buildAreaMatch(bind, search.area)} AND ${buildTierMatch(bind, tier)}`,
   date: (bind, search) => `id = ANY (ARRAY(${buildOpenSlotsQuery(bind, search)}))`,
 };
 
-async function hasAtMostRows(connection, maxCount, buildQuery) {
+/** Stops counting past `maxCount`. The sub-select hides it from the planner. */
+async function countRows(connection, maxCount, buildQuery) {
   const { values, bind } = createParameters();
-  const text = `${buildQuery(bind)} OFFSET (SELECT ${bind(maxCount, 'int')}) LIMIT 1`;
-  return !(await queryRow(connection, prepareStatement(text, values)));
+  const limit = `(SELECT ${bind(maxCount + 1, 'int')})`;
+  const text = `SELECT count(*) FROM (${buildQuery(bind)} LIMIT ${limit}) counted_rows`;
+  return (await queryRow(connection, prepareStatement(text, values))).count;
 }
 
 /** With keywords, only the area's matches are read, so it may hold more packages. */
-function isAreaSelective(connection, search) {
-  const maxCount = search.keywords
-    ? Math.ceil(MAX_AREA_MATCH_COUNT / search.keywords.matchFraction)
-    : MAX_AREA_PACKAGE_COUNT;
-  const buildQuery = (bind) =>
-    `SELECT FROM package_search WHERE ${buildAreaMatch(bind, search.area)}`;
-  return hasAtMostRows(connection, maxCount, buildQuery);
+function getMaxAreaPackageCount(tier) {
+  return tier.tsquery ? Math.ceil(MAX_AREA_MATCH_COUNT / tier.fraction) : MAX_AREA_PACKAGE_COUNT;
 }
 
-function isDateSelective(connection, search) {
+function countAreaPackages(connection, { area }, tiers) {
+  const maxCount = Math.max(...tiers.map(getMaxAreaPackageCount));
+  const buildQuery = (bind) => `SELECT FROM package_search WHERE ${buildAreaMatch(bind, area)}`;
+  return countRows(connection, maxCount, buildQuery);
+}
+
+function countOpenSlots(connection, search) {
   const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)} ORDER BY seats_open`;
-  return hasAtMostRows(connection, MAX_OPEN_SLOT_COUNT, buildQuery);
+  return countRows(connection, MAX_OPEN_SLOT_COUNT, buildQuery);
 }
 
-/** Returns the key in CANDIDATE_FILTERS to start from, or undefined to scan in result order. */
-export async function chooseCandidateFilter(connection, search) {
-  if (search.keywords?.matchCount <= MAX_KEYWORD_MATCH_COUNT) return 'keywords';
-  if (search.area && (await isAreaSelective(connection, search))) return 'area';
-  if (search.date && (await isDateSelective(connection, search))) return 'date';
-  return undefined;
-}
+/**
+ * Returns the search's tiers, each with the `candidateFilter` of CANDIDATE_FILTERS to start from.
+ * A tier without one is scanned in result order.
+ */
+export async function chooseCandidateFilters(connection, search) {
+  const { tiers, totalCount, area, date } = search;
+  const hasFewMatches = (tier) => tier.fraction * totalCount <= MAX_KEYWORD_MATCH_COUNT;
+  // A title has its own index in result order.
+  const broadTiers = tiers.filter((tier) => !tier.title && !hasFewMatches(tier));
+  const hasBroadTier = broadTiers.length > 0;
+  const areaPackageCount =
+    area && hasBroadTier ? await countAreaPackages(connection, search, broadTiers) : Infinity;
+  const openSlotCount = date && hasBroadTier ? await countOpenSlots(connection, search) : Infinity;
 
-export function hasFewHeadlineMatches({ keywords }) {
-  return keywords.headlineMatchCount <= MAX_KEYWORD_MATCH_COUNT;
+  function chooseFilter(tier) {
+    if (tier.title) return undefined;
+    if (hasFewMatches(tier)) return 'keywords';
+    if (areaPackageCount <= getMaxAreaPackageCount(tier)) return 'area';
+    return openSlotCount <= MAX_OPEN_SLOT_COUNT ? 'date' : undefined;
+  }
+  return tiers.map((tier) => ({ ...tier, candidateFilter: chooseFilter(tier) }));
 }

@@ -1,51 +1,91 @@
-import { queryRow, queryRows } from '../../database/rows.js';
+import { queryRows } from '../../database/rows.js';
 
 /**
- * Returns a row for each word of `text`, in order. It has a `correction` when no word of the
- * vocabulary starts with it or, unless `correctsInflections`, shares its stem. `variants` are the
- * completions (at most `maxVariantCount + 1`) and inflections of the word or its correction, and
- * `package_count` and `headline_count` are their totals. `total_package_count` is PostgreSQL's
- * estimate for all packages.
+ * @typedef {object} Spelling One way in which the vocabulary has a typed word.
+ * @property {string} word
+ * @property {string[]} variants The words of the vocabulary that count as `word`.
+ * @property {string} [head] A word that a package must have as well.
+ * @property {number} package_count
+ * @property {number} headline_count
+ */
+
+// The sub-selects around parameters hide their values from the planner, which then reuses one plan.
+const TYPED_WORDS_QUERY = `
+  SELECT word, word_index, (ts_lexize('english_stem', word))[1] AS stem,
+    word || lead(word) OVER (ORDER BY word_index) AS joined_word
+  FROM unnest((SELECT split_search_words($1))) WITH ORDINALITY words (word, word_index)`;
+
+/** The Spelling whose variants are the completions (at most $2 + 1) and inflections of `word`. */
+function buildSpellingQuery(word) {
+  return `
+    SELECT ${word} AS word, coalesce(array_agg(known.word), '{}') AS variants,
+      coalesce(sum(package_count), 0) AS package_count,
+      coalesce(sum(headline_count), 0) AS headline_count
+    FROM (
+      (SELECT * FROM search_words WHERE word >= ${word} AND word < ${word} || U&'\\+10FFFF'
+       ORDER BY word LIMIT (SELECT $2 + 1))
+      UNION
+      SELECT * FROM search_words WHERE stem = (ts_lexize('english_stem', ${word}))[1]
+    ) known`;
+}
+
+// The nearest word, when none starts with the typed one or, unless $3, shares its stem.
+const CORRECTION_QUERY = `
+  SELECT word FROM search_words
+  WHERE length(typed.word) >= 4 AND typed.stem IS NOT NULL
+    AND ((SELECT $3::boolean) OR NOT EXISTS (SELECT FROM search_words WHERE stem = typed.stem))
+    AND NOT coalesce((SELECT min(word) FROM search_words WHERE word >= typed.word) ^@ typed.word, false)
+    AND word COLLATE "default" % typed.word AND levenshtein(word, typed.word) <= 2
+  ORDER BY levenshtein(word, typed.word), package_count DESC, word LIMIT 1`;
+
+// The most even split of the typed word into two words of the vocabulary, neither a stop word.
+const SPLIT_QUERY = `
+  SELECT head.word AS head, tail_word AS word, tail.variants,
+    least(head.package_count, tail.package_count) AS package_count,
+    least(head.headline_count, tail.headline_count) AS headline_count
+  FROM generate_series(2, length(typed.word) - 2) head_length,
+    substr(typed.word, head_length + 1) tail_word,
+    LATERAL (SELECT * FROM search_words WHERE word = left(typed.word, head_length) LIMIT 1) head,
+    LATERAL (
+      SELECT array_agg(word) AS variants, sum(package_count) AS package_count,
+        sum(headline_count) AS headline_count
+      FROM search_words
+      WHERE head.stem IS NOT NULL AND stem = (ts_lexize('english_stem', tail_word))[1]
+    ) tail
+  WHERE tail.variants IS NOT NULL
+  ORDER BY abs(length(typed.word) - 2 * head_length), head_length LIMIT 1`;
+
+const LOOKUP_QUERY = `
+  SELECT typed.word, typed.stem IS NULL AS is_stop_word, correction.word AS correction,
+    (SELECT to_json(found) FROM (${buildSpellingQuery('searched_word')}) found) AS whole,
+    (SELECT to_json(found) FROM (${buildSpellingQuery('typed.joined_word')}) found) AS joined,
+    (SELECT to_json(found) FROM (${SPLIT_QUERY}) found) AS split,
+    (SELECT reltuples FROM pg_class WHERE oid = 'package_search'::regclass) AS total_package_count
+  FROM (${TYPED_WORDS_QUERY}) typed
+  LEFT JOIN LATERAL (${CORRECTION_QUERY}) correction ON true
+  CROSS JOIN coalesce(correction.word, typed.word) searched_word
+  ORDER BY word_index`;
+
+/**
+ * Returns a row for each word of `text`, in order, with its `correction` and three Spellings:
+ * `whole` (the word or its correction), `joined` (with the next word) and `split` (or null).
+ * `total_package_count` is PostgreSQL's estimate for all packages.
  */
 export function lookUpSearchWords(connection, text, { maxVariantCount, correctsInflections }) {
-  // The sub-selects hide the values from the planner, which then reuses one plan.
   return queryRows(connection, {
     name: 'look_up_search_words',
-    text: `
-      SELECT typed.word, typed_stem IS NULL AS is_stop_word, correction.word AS correction, found.*,
-        (SELECT reltuples FROM pg_class WHERE oid = 'package_search'::regclass) AS total_package_count
-      FROM unnest((SELECT split_search_words($1))) WITH ORDINALITY typed (word, word_index)
-      CROSS JOIN LATERAL (SELECT (ts_lexize('english_stem', typed.word))[1] AS typed_stem) stemmed
-      LEFT JOIN LATERAL (
-        SELECT word, stem FROM search_words
-        WHERE length(typed.word) >= 4 AND typed_stem IS NOT NULL
-          AND ((SELECT $3::boolean) OR NOT EXISTS (SELECT FROM search_words WHERE stem = typed_stem))
-          AND NOT coalesce((SELECT min(word) FROM search_words WHERE word >= typed.word) ^@ typed.word, false)
-          AND word COLLATE "default" % typed.word AND levenshtein(word, typed.word) <= 2
-        ORDER BY levenshtein(word, typed.word), package_count DESC, word LIMIT 1
-      ) correction ON true
-      CROSS JOIN coalesce(correction.word, typed.word) searched_word
-      CROSS JOIN LATERAL (
-        SELECT coalesce(array_agg(word), '{}') AS variants,
-          coalesce(sum(package_count), 0) AS package_count,
-          coalesce(sum(headline_count), 0) AS headline_count
-        FROM (
-          (SELECT word, package_count, headline_count FROM search_words
-           WHERE word >= searched_word AND word < searched_word || U&'\\+10FFFF'
-           ORDER BY word LIMIT (SELECT $2 + 1))
-          UNION
-          SELECT word, package_count, headline_count FROM search_words
-          WHERE stem = coalesce(correction.stem, typed_stem)
-        ) variants
-      ) found
-      ORDER BY word_index`,
+    text: LOOKUP_QUERY,
     values: [text, maxVariantCount, correctsInflections],
   });
 }
 
-export async function splitSearchWords(connection, text) {
-  const row = await queryRow(connection, 'SELECT split_search_words($1) AS words', [text]);
-  return row.words;
+/** Returns a row for each word of `text`, in order. */
+export function splitSearchWords(connection, text) {
+  return queryRows(
+    connection,
+    `SELECT word, stem IS NULL AS is_stop_word FROM (${TYPED_WORDS_QUERY}) typed ORDER BY word_index`,
+    [text],
+  );
 }
 
 /** Recounts the vocabulary from package_search, and deletes the words that no package uses. */

@@ -1,9 +1,9 @@
 import { listAlternatives } from '../../services/search/packageCards.js';
-import { searchGuides, searchPackages } from '../../services/search/search.js';
+import { searchGuides, searchPackagesAsJson } from '../../services/search/search.js';
 
 export function addSearchRoutes(router, context) {
   router.get('/packages', async (req, res) => {
-    res.type('json').send(await searchPackages(context, req.user, req.query));
+    res.type('json').send(await searchPackagesAsJson(context, req.user, req.query));
   });
 
   router.get('/packages/:id/alternatives', async (req, res) => {

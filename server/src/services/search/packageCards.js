@@ -1,11 +1,11 @@
 import { createNotFoundError } from '../../domain/errors.js';
 import { getPhotoUrl } from '../../domain/urls.js';
+import { STORAGE_KEY_PLACEHOLDER } from '../../queries/search/cardFields.js';
 import {
   findAlternativesOrigin,
   listEndorsedPackageCards,
   listPackageCardsByGuide,
 } from '../../queries/search/packageCards.js';
-import { STORAGE_KEY_PLACEHOLDER } from '../../queries/search/searchFragments.js';
 
 const MAX_ALTERNATIVE_COUNT = 6;
 

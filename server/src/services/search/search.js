@@ -1,78 +1,78 @@
 import {
+  chooseOrder,
   createNextCursor,
   readMapArea,
   readPageRequest,
   readPosition,
 } from '../../domain/search/search.js';
-import {
-  createKeywordQuery,
-  formatPrefixTerm,
-  MAX_COUNTED_VARIANTS,
-} from '../../domain/search/searchKeywords.js';
+import { createGuideTerms } from '../../domain/search/searchTerms.js';
+import { ALL_ROWS_TIER, createGuideTiers } from '../../domain/search/searchTiers.js';
 import { listDirectoryGuides } from '../../queries/search/guideSearch.js';
 import { findPackageSearchPage } from '../../queries/search/packageSearch.js';
-import {
-  lookUpSearchWords,
-  rebuildSearchWords,
-  splitSearchWords,
-} from '../../queries/search/searchWords.js';
+import { rebuildSearchWords, splitSearchWords } from '../../queries/search/searchWords.js';
+import { resolveKeywords } from './keywords.js';
 import { getCardOptions } from './packageCards.js';
 
 const SELECTIVE_PREFIX_LENGTH = 3;
 
-/** Text without a word, such as punctuation alone, does not narrow the search. */
-async function findPageForText(database, search, text, correctsInflections = false) {
-  const lookupOptions = { maxVariantCount: MAX_COUNTED_VARIANTS, correctsInflections };
-  const words = text ? await lookUpSearchWords(database, text, lookupOptions) : [];
-  const keywords = words.length > 0 ? createKeywordQuery(words) : undefined;
-  const page = await findPackageSearchPage(database, { ...search, keywords });
-
-  // A misspelling can share its stem with another word, as "waling" does with "Wales".
-  if (!page.cards && keywords?.hasInflectionOnlyMatch && !correctsInflections) {
-    return findPageForText(database, search, text, true);
-  }
-  return { page, correctedText: page.cards && keywords?.isCorrected ? keywords.text : null };
-}
-
-/** Returns the `PackageSearchPage` schema as JSON text. */
-export async function searchPackages(context, user, query) {
+async function findPackages(context, user, query, cardType) {
   const pageRequest = readPageRequest(query);
+  const position = readPosition(query);
+  const area = readMapArea(query);
+  const order = chooseOrder({ position, area });
+  const { correctedText, ...keywords } = await resolveKeywords(context.database, query.q, order);
   const search = {
     ...getCardOptions(context, user),
     ...pageRequest,
-    position: readPosition(query),
-    area: readMapArea(query),
+    ...keywords,
+    order,
+    position,
+    area,
     category: query.category,
     date: query.date,
     partySize: query.party_size,
   };
-  const { page, correctedText } = await findPageForText(context.database, search, query.q);
-  const nextCursor = page.has_more_rows ? createNextCursor(pageRequest, page) : null;
-  return (
-    `{"items":[${page.cards ?? ''}],"guides":[${page.guide_cards ?? ''}],` +
-    `"next_cursor":${JSON.stringify(nextCursor)},"corrected_q":${JSON.stringify(correctedText)},` +
-    `"is_truncated":${page.has_more_rows && !nextCursor}}`
-  );
+
+  const page = await findPackageSearchPage(context.database, search, cardType);
+  const hasMoreRows = page.row_count > pageRequest.limit;
+  const nextCursor = hasMoreRows ? createNextCursor(pageRequest, page) : null;
+  return {
+    items: page.items,
+    guides: page.guides,
+    next_cursor: nextCursor,
+    corrected_q: page.row_count > 0 ? correctedText : null,
+    is_truncated: hasMoreRows && !nextCursor,
+  };
 }
 
-function serializeDirectoryEntry({ card, distance_km, endorsement_count, is_endorsed }) {
-  return { ...JSON.parse(card), distance_km, endorsement_count, is_endorsed };
+/** Returns the `PackageSearchPage` schema. */
+export function searchPackages(context, user, query) {
+  return findPackages(context, user, query, 'json');
+}
+
+/**
+ * Returns searchPackages' result as JSON text. The cards pass through as PostgreSQL encoded them,
+ * since decoding and encoding them again would slow the busiest request.
+ */
+export async function searchPackagesAsJson(context, user, query) {
+  const { items, guides, ...otherFields } = await findPackages(context, user, query, 'text');
+  return `{"items":${items},"guides":${guides},${JSON.stringify(otherFields).slice(1)}`;
 }
 
 export async function searchGuides(context, user, query) {
   const pageRequest = readPageRequest(query);
-  const words = query.q ? await splitSearchWords(context.database, query.q) : [];
+  const terms = createGuideTerms(query.q ? await splitSearchWords(context.database, query.q) : []);
   const rows = await listDirectoryGuides(context.database, {
     ...getCardOptions(context, user),
     ...pageRequest,
     position: readPosition(query),
-    tsquery: words.map(formatPrefixTerm).join(' & '),
-    isSelective: words.some((word) => word.length >= SELECTIVE_PREFIX_LENGTH),
+    tiers: terms.length > 0 ? createGuideTiers(terms) : [ALL_ROWS_TIER],
+    isSelective: terms.some((term) => term.word.length >= SELECTIVE_PREFIX_LENGTH),
   });
   const pageRows = rows.slice(0, pageRequest.limit);
   const hasMoreRows = rows.length > pageRows.length;
   return {
-    items: pageRows.map(serializeDirectoryEntry),
+    items: pageRows.map((row) => row.card),
     next_cursor: hasMoreRows ? createNextCursor(pageRequest, pageRows.at(-1)) : null,
   };
 }

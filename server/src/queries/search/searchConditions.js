@@ -1,0 +1,52 @@
+// Conditions on a row of package_search or guide_search, which is always aliased `entry`.
+
+import { crossesAntimeridian } from '../../domain/search/search.js';
+
+export function buildBlockedIds(bind, viewerId) {
+  if (!viewerId) return "'{}'::uuid[]";
+  return `ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = ${bind(viewerId, 'uuid')})`;
+}
+
+export function buildNotBlockedCondition(bind, guideIdColumn, viewerId) {
+  return viewerId ? `${guideIdColumn} <> ALL (${buildBlockedIds(bind, viewerId)})` : 'true';
+}
+
+/**
+ * The sub-select hides the tsquery from the planner, which then reuses one plan. Seeing a rare word,
+ * it would also choose the nearest-first index over the inverted one, and read all of it.
+ * @param {import('../../domain/search/searchTiers.js').Tier} tier
+ */
+export function buildTierMatch(bind, { title, column, tsquery }) {
+  if (title) return `entry.normalized_title = ${bind(title, 'text')}`;
+  return tsquery ? `entry.${column} @@ (SELECT ${bind(tsquery, 'tsquery')})` : 'true';
+}
+
+/** The map area, in the form that the GiST indexes on the point answer. */
+export function buildAreaMatch(bind, area) {
+  const { north, south, east, west } = area;
+  const buildCorner = (lng, lat) => `point(${bind(lng, 'float8')}, ${bind(lat, 'float8')})`;
+  const buildBoxMatch = (westLng, eastLng) =>
+    `point(lng, lat) <@ box(${buildCorner(westLng, south)}, ${buildCorner(eastLng, north)})`;
+  return crossesAntimeridian(area)
+    ? `(${buildBoxMatch(west, 180)} OR ${buildBoxMatch(-180, east)})`
+    : buildBoxMatch(west, east);
+}
+
+/** The map area, in the form that the B-tree indexes on quality_rank answer. */
+function buildAreaCondition(bind, area) {
+  const { north, south, east, west } = area;
+  return `entry.lat BETWEEN ${bind(south, 'float8')} AND ${bind(north, 'float8')}
+    AND (entry.lng >= ${bind(west, 'float8')} ${crossesAntimeridian(area) ? 'OR' : 'AND'}
+      entry.lng <= ${bind(east, 'float8')})`;
+}
+
+/** Every filter on a package's own columns. The date and the free seats are tested on its slots. */
+export function buildPackageFilters(bind, { viewerId, category, area, partySize }) {
+  const conditions = [
+    buildNotBlockedCondition(bind, 'entry.guide_id', viewerId),
+    category && `entry.category = ${bind(category, 'text')}`,
+    area && buildAreaCondition(bind, area),
+    partySize && `entry.capacity >= ${bind(partySize, 'int')}`,
+  ];
+  return conditions.filter(Boolean).join(' AND ');
+}

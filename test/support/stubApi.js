@@ -1,6 +1,18 @@
 import { AxiosError } from 'axios';
 
 import { apiClient } from '../../src/lib/api/client';
+import { listResponseViolations } from './apiSchema';
+
+const stubViolations = new Set();
+
+// The app would catch an error thrown during a request, so violations are reported afterwards.
+afterEach(() => {
+  const violations = [...stubViolations];
+  stubViolations.clear();
+  if (violations.length > 0) {
+    throw new Error(`Stubs differ from openapi.yaml:\n${violations.join('\n')}`);
+  }
+});
 
 class StubResponse {
   constructor(status, body) {
@@ -16,7 +28,9 @@ export function createErrorResponse(status, code, extra = {}) {
 
 /** A stub value that rejects the input `fieldName` with the error `code`. */
 export function createFieldErrorResponse(fieldName, code) {
-  return createErrorResponse(400, 'invalid_input', { fields: { [fieldName]: { code } } });
+  return createErrorResponse(400, 'invalid_input', {
+    fields: { [fieldName]: { code, message: code } },
+  });
 }
 
 /** A stub value for a list that has one page. */
@@ -33,7 +47,7 @@ export const PENDING_RESPONSE = new Promise(() => {});
 /**
  * Answers the API client from `stubs`, keyed like `'GET /me/bookings'`. A value is the response
  * body, one of the stub values above, or a function of the request that returns either. A request
- * without a stub gets a 404.
+ * without a stub gets a 404. A response that openapi.yaml does not allow fails the test.
  *
  * @returns {{ route: string, params: object, body: object, headers: object }[]} The requests so far.
  */
@@ -55,11 +69,16 @@ export function stubApi(stubs) {
     if (result === NETWORK_FAILURE) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    if (result instanceof StubResponse) {
-      const response = { status: result.status, data: result.body };
+    const { status, body } =
+      result instanceof StubResponse ? result : { status: 200, body: result };
+    for (const violation of listResponseViolations(request.route, { status, body })) {
+      stubViolations.add(`${request.route}: ${violation}`);
+    }
+    const response = { status, data: body, headers: {}, config };
+    if (status >= 400) {
       throw new AxiosError(request.route, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
-    return { status: 200, data: result, headers: {}, config };
+    return response;
   };
 
   return requests;

@@ -175,9 +175,12 @@ describe('detail', () => {
   });
 
   test('returns 404 to a visitor for an inactive package', async () => {
-    const detail = await readDetail({ active: false });
+    const tripPackage = await publishPackage(await createGuide(server), { active: false });
 
-    expect(detail.error.code).toBe('not_found');
+    const { status, body } = await server.api.get(`/packages/${tripPackage.id}`);
+
+    expect(status).toBe(404);
+    expect(body.error.code).toBe('not_found');
   });
 
   test('serves an inactive package to its owner', async () => {

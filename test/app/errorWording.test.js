@@ -1,0 +1,16 @@
+import { i18n, NAMESPACES } from '../../src/locales/i18n';
+import { apiSpec } from '../support/apiSchema';
+
+const { ErrorCode, FieldErrorCode } = apiSpec.components.schemas;
+
+function listCodesWithoutWording(section, codes) {
+  return codes.filter((code) => !i18n.exists(`${section}.${code}`, { ns: NAMESPACES, count: 2 }));
+}
+
+test('has wording for every error code of the API', () => {
+  expect(listCodesWithoutWording('errors', ErrorCode.enum)).toEqual([]);
+});
+
+test('has wording for every field error code of the API', () => {
+  expect(listCodesWithoutWording('fieldErrors', FieldErrorCode.enum)).toEqual([]);
+});

@@ -3088,6 +3088,8 @@ components:
         - credentials_incorrect
         - deletion_blocked
         - mail_unavailable
+        - package_has_bookings
+        - package_has_checkout
         - slot_cancelled
         - slot_conflict
         - slot_ended

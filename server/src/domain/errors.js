@@ -23,6 +23,10 @@ export const ERROR_STATUSES = {
   deletion_blocked: 409,
   mail_unavailable: 503,
 
+  // Catalog
+  package_has_bookings: 409,
+  package_has_checkout: 409,
+
   // Schedule
   slot_cancelled: 409,
   slot_conflict: 409,

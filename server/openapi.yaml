@@ -1256,12 +1256,15 @@ paths:
       tags: [ Catalog ]
       summary: List a package's open and blocked slots
       description: >-
-        Field errors on `to`: `invalid_date_range`, `date_range_too_long`.
+        Without `to`, it lists every slot that has not started, however far ahead. Field errors on `to`: `invalid_date_range`, `date_range_too_long`.
       security: []
       parameters:
         - { $ref: '#/components/parameters/Id' }
-        - { $ref: '#/components/parameters/From' }
-        - { $ref: '#/components/parameters/To' }
+        - name: from
+          in: query
+          description: Today by default.
+          schema: { $ref: '#/components/schemas/Date' }
+        - { name: to, in: query, schema: { $ref: '#/components/schemas/Date' } }
       responses:
         '200':
           description: Every slot in the range.
@@ -1273,7 +1276,10 @@ paths:
       operationId: createSlot
       tags: [ Calendar ]
       summary: Add a one-off slot to a package
-      description: 'Errors: `slot_exists`, and `start_in_past` on the field `local_time`.'
+      description: |
+        The booking window does not apply. Errors: `slot_exists`, `slot_limit_reached`,
+        `slot_conflict` inside a time block (repeat with `ignore_conflicts`), and `start_in_past` on
+        the field `local_time`.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -1287,6 +1293,7 @@ paths:
                 local_date: { $ref: '#/components/schemas/Date' }
                 local_time: { $ref: '#/components/schemas/Time' }
                 capacity: { $ref: '#/components/schemas/PartySize' }
+                ignore_conflicts: { type: boolean }
       responses:
         '201':
           description: The slot. Its capacity defaults to the package's.
@@ -1299,7 +1306,9 @@ paths:
       operationId: getCalendar
       tags: [ Calendar ]
       summary: Read the guide's slots, bookings and time blocks, day by day
-      description: 'The range is at most 366 days. Errors: `guide_profile_required`.'
+      description: |
+        The range is at most 366 days and 5,000 slots. Errors: `guide_profile_required`,
+        `calendar_too_large`.
       parameters:
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
@@ -1338,12 +1347,13 @@ paths:
       description: 'Errors: `guide_profile_required`.'
       parameters:
         - $ref: '#/components/parameters/CalendarDate'
+        - { name: include_under_way, in: query, schema: { type: boolean } }
       responses:
         '200':
           description: The preview while the day has a slot to cancel, and the result afterwards.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Cancellation' }
+              schema: { $ref: '#/components/schemas/DayCancellation' }
         default: { $ref: '#/components/responses/Error' }
   /me/calendar/{date}/cancel:
     post:
@@ -1352,20 +1362,26 @@ paths:
       summary: Cancel every slot that is still to start on a date
       description: |
         Each slot is cancelled as by `cancelSlot`, in one transaction. A slot that has started is
-        left alone. Errors: `guide_profile_required`.
+        left alone, unless it is under way and `include_under_way` is set. Schedule rules no longer
+        generate slots on that date. Errors: `guide_profile_required`.
       parameters:
         - $ref: '#/components/parameters/CalendarDate'
       requestBody:
         required: false
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/CancellationInput' }
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/CancellationInput'
+                - type: object
+                  properties:
+                    include_under_way: { type: boolean }
       responses:
         '200':
           description: The result.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Cancellation' }
+              schema: { $ref: '#/components/schemas/DayCancellation' }
         default: { $ref: '#/components/responses/Error' }
   /slots/{id}:
     get:
@@ -1386,8 +1402,9 @@ paths:
       tags: [ Calendar ]
       summary: Move a slot, change its capacity, or block or unblock it
       description: |
-        A move keeps the duration, takes the bookings along and notifies their clients. Blocking
-        stops new bookings and leaves the existing ones. Errors: `slot_cancelled`, `slot_ended`,
+        A move keeps the duration, takes the bookings along and notifies their clients. A slot with
+        bookings replaces an empty one of its package at the new start. Blocking stops new bookings
+        and leaves the existing ones. Errors: `slot_cancelled`, `slot_ended`,
         `slot_exists`, `slot_payment_in_progress`, `slot_conflict` (repeat with `ignore_conflicts`),
         `start_in_past` on the field `local_time`, and `capacity_below_booked` on `capacity`.
       parameters:
@@ -1468,6 +1485,7 @@ paths:
       description: |
         Dates and times are in the guide's time zone. Without `start_time` the block starts with
         `start_date`, and without `end_time` it includes all of `end_date`. Existing bookings stand.
+        Blocking a period again returns its time block.
         Errors: `guide_profile_required`, and `end_before_start` on `end_date` or `end_time`.
       requestBody:
         required: true
@@ -2092,6 +2110,9 @@ components:
         start_time: { $ref: '#/components/schemas/Time' }
         valid_from: { $ref: '#/components/schemas/SeasonDate' }
         valid_to: { $ref: '#/components/schemas/SeasonDate' }
+        repeats_yearly:
+          type: boolean
+          description: The season returns each year. It needs both dates, less than a year apart.
     SeasonDate:
       type: string
       nullable: true
@@ -2852,7 +2873,7 @@ components:
       description: |
         A slot or a time block is listed on each day that it covers. A slot's guests count on each
         of those days, and its amount only on the first.
-      required: [ date, slot_ids, time_block_ids, guest_count, booked_totals, is_cancellable ]
+      required: [ date, slot_ids, time_block_ids, guest_count, booked_totals, is_cancellable, is_cancelled ]
       properties:
         date: { $ref: '#/components/schemas/Date' }
         slot_ids: { type: array, items: { $ref: '#/components/schemas/Uuid' } }
@@ -2860,6 +2881,7 @@ components:
         guest_count: { type: integer, description: People with a confirmed or completed booking. }
         booked_totals: { $ref: '#/components/schemas/CurrencyTotals' }
         is_cancellable: { type: boolean }
+        is_cancelled: { type: boolean, description: Schedule rules generate no slot on this date. }
     TimeBlock:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
@@ -2876,6 +2898,7 @@ components:
             - package_title
             - block_reason
             - is_on_sale
+            - is_outdated
             - is_private
             - guest_count
             - checked_in_count
@@ -2887,7 +2910,12 @@ components:
           properties:
             package_title: { type: string }
             block_reason: { type: string }
-            is_on_sale: { type: boolean, description: False if it only carries outside bookings. }
+            is_on_sale:
+              type: boolean
+              description: False if it only carries outside bookings, or is outdated.
+            is_outdated:
+              type: boolean
+              description: Its bookings kept a duration or time zone that the guide has since changed.
             is_private: { type: boolean, description: One group has taken the whole slot. }
             guest_count: { type: integer }
             checked_in_count: { type: integer }
@@ -2951,6 +2979,16 @@ components:
         failed_refunds: { $ref: '#/components/schemas/BookingAmounts' }
         cash_refunds: { $ref: '#/components/schemas/BookingAmounts' }
         recipients: { $ref: '#/components/schemas/SlotRecipients' }
+    DayCancellation:
+      allOf:
+        - $ref: '#/components/schemas/Cancellation'
+        - type: object
+          required: [ under_way_slot_count, under_way_people_count ]
+          properties:
+            under_way_slot_count:
+              type: integer
+              description: The day's booked slots that have started and not ended.
+            under_way_people_count: { type: integer }
     BookingAmounts:
       type: array
       items:
@@ -3090,11 +3128,14 @@ components:
         - mail_unavailable
         - package_has_bookings
         - package_has_checkout
+        - calendar_too_large
+        - package_limit_reached
         - slot_cancelled
         - slot_conflict
         - slot_ended
         - slot_exists
         - slot_full
+        - slot_limit_reached
         - slot_payment_in_progress
         - slot_started
         - slot_unchanged
@@ -3152,6 +3193,7 @@ components:
         - invalid_date_range
         - invalid_email
         - invalid_phone
+        - invalid_yearly_season
         - link_invalid
         - link_not_https
         - password_incorrect

@@ -157,6 +157,9 @@ components:
         start_time: { $ref: '#/components/schemas/Time' }
         valid_from: { $ref: '#/components/schemas/SeasonDate' }
         valid_to: { $ref: '#/components/schemas/SeasonDate' }
+        repeats_yearly:
+          type: boolean
+          description: The season returns each year. It needs both dates, less than a year apart.
     SeasonDate:
       type: string
       nullable: true

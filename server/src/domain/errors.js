@@ -28,11 +28,14 @@ export const ERROR_STATUSES = {
   package_has_checkout: 409,
 
   // Schedule
+  calendar_too_large: 400,
+  package_limit_reached: 400,
   slot_cancelled: 409,
   slot_conflict: 409,
   slot_ended: 409,
   slot_exists: 409,
   slot_full: 409,
+  slot_limit_reached: 400,
   slot_payment_in_progress: 409,
   slot_started: 409,
   slot_unchanged: 409,
@@ -99,6 +102,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_date_range',
   'invalid_email',
   'invalid_phone',
+  'invalid_yearly_season',
   'link_invalid',
   'link_not_https',
   'password_incorrect',

@@ -142,9 +142,7 @@ describe('the extension job', () => {
 
     await extendSlots(server.context);
 
-    const rows = await server.queryRows(
-      'SELECT DISTINCT slots_generated_through FROM guide_profiles',
-    );
-    expect(rows).toEqual([{ slots_generated_through: '2027-05-02' }]);
+    const rows = await server.queryRows('SELECT DISTINCT slots_extended_on FROM guide_profiles');
+    expect(rows).toEqual([{ slots_extended_on: '2027-02-01' }]);
   });
 });

@@ -6,7 +6,7 @@ import {
 } from '../support/bookingFactories.js';
 import { createBookableSlot, createPackage, createSlot, readSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createCapturingCheckout, listNotificationData } from './support.js';
+import { createCapturingCheckout, createTimeBlock, listNotificationData } from './support.js';
 
 const server = useTestServer();
 
@@ -132,5 +132,69 @@ describe('moving a slot', () => {
 
     expect(status).toBe(400);
     expect(body.error.fields.local_time.code).toBe('start_in_past');
+  });
+});
+
+describe('moving a booked slot', () => {
+  const SUNDAY = '2027-02-07';
+
+  async function createSundayFixture(slotOverrides) {
+    const fixture = await createConfirmedBooking(server);
+    const overrides = { starts_at: `${SUNDAY}T16:00:00Z`, ...slotOverrides };
+    return { ...fixture, sundaySlot: await createSlot(server, fixture.tripPackage, overrides) };
+  }
+
+  async function listSundaySlots({ guide }) {
+    return (await guide.api.get('/me/calendar', { from: SUNDAY, to: SUNDAY })).body.slots;
+  }
+
+  test('replaces the empty slot at the new start', async () => {
+    const fixture = await createSundayFixture();
+
+    await moveSlot(fixture, { local_date: SUNDAY }).expect(200);
+
+    expect(await listSundaySlots(fixture)).toMatchObject([{ guest_count: 2, seats_available: 2 }]);
+  });
+
+  test("keeps the replaced slot's lower capacity", async () => {
+    const fixture = await createSundayFixture({ capacity: 3 });
+
+    await moveSlot(fixture, { local_date: SUNDAY }).expect(200);
+
+    expect(await listSundaySlots(fixture)).toMatchObject([{ capacity: 3, seats_available: 1 }]);
+  });
+
+  test("keeps the replaced slot's block", async () => {
+    const fixture = await createSundayFixture({ status: 'blocked' });
+
+    await moveSlot(fixture, { local_date: SUNDAY, ignore_conflicts: true }).expect(200);
+
+    expect(await listSundaySlots(fixture)).toMatchObject([{ guest_count: 2, status: 'blocked' }]);
+  });
+
+  test('returns 409 when the slot at the new start is booked', async () => {
+    const fixture = await createSundayFixture();
+    await createConfirmedBooking(server, { slot: fixture.sundaySlot });
+
+    const { body } = await moveSlot(fixture, { local_date: SUNDAY }).expect(409);
+
+    expect(body.error.code).toBe('slot_exists');
+  });
+
+  test('returns 409 when the slot at the new start is blocked', async () => {
+    const fixture = await createSundayFixture({ status: 'blocked', block_reason: 'Repair' });
+
+    const { body } = await moveSlot(fixture, { local_date: SUNDAY }).expect(409);
+
+    expect(body.error.details).toEqual({ reason: 'blocked', block_reason: 'Repair' });
+  });
+
+  test('returns 409 inside a time block', async () => {
+    const fixture = await createConfirmedBooking(server);
+    await createTimeBlock(fixture.guide, { start_time: '14:00', reason: 'Dentist' });
+
+    const { body } = await moveSlot(fixture, { local_time: '13:00' }).expect(409);
+
+    expect(body.error.details).toEqual({ reason: 'blocked', block_reason: 'Dentist' });
   });
 });

@@ -1,39 +1,22 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
-import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
+import { cancelAsGuide } from '../support/bookingActions.js';
 import {
-  buildProfileInput,
-  listSlots,
-  publishPackage,
-  SATURDAY_AT_NINE,
-} from '../support/catalogFactories.js';
-import { createGuide, readSlot } from '../support/factories.js';
+  createConfirmedBooking,
+  createPendingBooking,
+  readBooking,
+} from '../support/bookingFactories.js';
+import { SATURDAY_AT_NINE } from '../support/catalogFactories.js';
+import { readSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
+import { createSchedule } from './support.js';
 
 const server = useTestServer();
 const SATURDAY_AT_TWO = { weekday: 6, start_time: '14:00' };
 
-/** A package on Saturdays at 09:00 in Denver, and its first slot, on 6 February. */
-async function createSchedule(overrides) {
-  const guide = await createGuide(server);
-  const tripPackage = await publishPackage(guide, overrides);
-  const listFirstDaySlots = () => listSlots(guide, tripPackage, '2027-02-06', '2027-02-06');
-  const [slot] = await listFirstDaySlots();
-  return {
-    guide,
-    slot,
-    editPackage: (input) => guide.api.patch(`/packages/${tripPackage.id}`, input).expect(200),
-    editSlot: (input) => guide.api.patch(`/slots/${slot.id}`, input).expect(200),
-    setTimeZone: (time_zone) =>
-      guide.api.put('/me/guide-profile', buildProfileInput({ time_zone })).expect(200),
-    listFirstDaySlots,
-    listFirstDayTimes: async () => (await listFirstDaySlots()).map((row) => row.local_time),
-  };
-}
-
 describe('a rule edit', () => {
   test('replaces an unbooked slot', async () => {
-    const { editPackage, listFirstDayTimes } = await createSchedule();
+    const { editPackage, listFirstDayTimes } = await createSchedule(server);
 
     await editPackage({ schedule_rules: [SATURDAY_AT_TWO] });
 
@@ -41,7 +24,7 @@ describe('a rule edit', () => {
   });
 
   test('keeps the id of a slot whose rule remains', async () => {
-    const { slot, editPackage, listFirstDaySlots } = await createSchedule();
+    const { slot, editPackage, listFirstDaySlots } = await createSchedule(server);
 
     await editPackage({ schedule_rules: [SATURDAY_AT_NINE, SATURDAY_AT_TWO] });
 
@@ -49,7 +32,7 @@ describe('a rule edit', () => {
   });
 
   test('restores a slot whose rule is added again', async () => {
-    const { editPackage, listFirstDayTimes } = await createSchedule();
+    const { editPackage, listFirstDayTimes } = await createSchedule(server);
     await editPackage({ schedule_rules: [] });
 
     await editPackage({ schedule_rules: [SATURDAY_AT_NINE] });
@@ -64,7 +47,7 @@ describe('a rule edit', () => {
     ['edited', 'instant', ({ editSlot }) => editSlot({ capacity: 2 })],
     ['past', 'instant', () => server.clock.advance(7 * DAY_MS)],
   ])('keeps a %s slot', async (state, bookingMode, enterState) => {
-    const schedule = await createSchedule({ booking_mode: bookingMode });
+    const schedule = await createSchedule(server, { booking_mode: bookingMode });
     await enterState(schedule);
 
     await schedule.editPackage({ schedule_rules: [] });
@@ -73,7 +56,7 @@ describe('a rule edit', () => {
   });
 
   test('does not recreate a moved slot', async () => {
-    const { editPackage, editSlot, listFirstDayTimes } = await createSchedule();
+    const { editPackage, editSlot, listFirstDayTimes } = await createSchedule(server);
     await editSlot({ local_time: '11:00' });
 
     await editPackage({ schedule_rules: [SATURDAY_AT_NINE] });
@@ -82,7 +65,7 @@ describe('a rule edit', () => {
   });
 
   test('adds no slot at the time to which one was moved', async () => {
-    const { editPackage, editSlot, listFirstDayTimes } = await createSchedule();
+    const { editPackage, editSlot, listFirstDayTimes } = await createSchedule(server);
     await editSlot({ local_time: '14:00' });
 
     await editPackage({ schedule_rules: [SATURDAY_AT_TWO] });
@@ -91,7 +74,7 @@ describe('a rule edit', () => {
   });
 
   test('does not recreate a cancelled slot', async () => {
-    const { guide, slot, editPackage, listFirstDayTimes } = await createSchedule();
+    const { guide, slot, editPackage, listFirstDayTimes } = await createSchedule(server);
     await guide.api.post(`/slots/${slot.id}/cancel`, {}).expect(200);
 
     await editPackage({ schedule_rules: [SATURDAY_AT_NINE] });
@@ -105,7 +88,7 @@ describe('a package edit', () => {
     [6, { capacity: 6, seats_left: 3 }],
     [2, { capacity: 3, seats_left: 0 }],
   ])('to capacity %i changes a slot with 3 booked seats to %o', async (capacity, expected) => {
-    const { slot, editPackage } = await createSchedule();
+    const { slot, editPackage } = await createSchedule(server);
     await createConfirmedBooking(server, { slot, party_size: 3 });
 
     await editPackage({ capacity });
@@ -114,7 +97,7 @@ describe('a package edit', () => {
   });
 
   test('never lowers the capacity below the held seats', async () => {
-    const { slot, editPackage } = await createSchedule({ booking_mode: 'request' });
+    const { slot, editPackage } = await createSchedule(server, { booking_mode: 'request' });
     await createPendingBooking(server, { slot, party_size: 3 });
 
     await editPackage({ capacity: 1 });
@@ -127,8 +110,9 @@ describe('a package edit', () => {
   });
 
   test("keeps a slot's own capacity", async () => {
-    const { slot, editPackage, editSlot } = await createSchedule();
+    const { slot, editPackage, editSlot } = await createSchedule(server);
     await editSlot({ capacity: 2 });
+    await editPackage({ capacity: 2 });
 
     await editPackage({ capacity: 8 });
 
@@ -136,7 +120,7 @@ describe('a package edit', () => {
   });
 
   test('changes the duration of unbooked slots only', async () => {
-    const { slot, editPackage, listFirstDaySlots } = await createSchedule({
+    const { slot, editPackage, listFirstDaySlots } = await createSchedule(server, {
       schedule_rules: [SATURDAY_AT_NINE, SATURDAY_AT_TWO],
     });
     await createConfirmedBooking(server, { slot });
@@ -148,7 +132,7 @@ describe('a package edit', () => {
   });
 
   test('closes a slot whose new duration reaches a booking', async () => {
-    const { slot, editPackage, listFirstDaySlots } = await createSchedule({
+    const { slot, editPackage, listFirstDaySlots } = await createSchedule(server, {
       schedule_rules: [SATURDAY_AT_NINE, SATURDAY_AT_TWO],
     });
     await createConfirmedBooking(server, { slot: (await listFirstDaySlots())[1] });
@@ -159,7 +143,7 @@ describe('a package edit', () => {
   });
 
   test('to group pricing closes the spare seats of a booked slot', async () => {
-    const { slot, editPackage } = await createSchedule();
+    const { slot, editPackage } = await createSchedule(server);
     await createConfirmedBooking(server, { slot });
 
     await editPackage({ pricing_unit: 'group' });
@@ -168,7 +152,7 @@ describe('a package edit', () => {
   });
 
   test('to inactive keeps only the booked slots', async () => {
-    const { slot, editPackage, listFirstDayTimes } = await createSchedule({
+    const { slot, editPackage, listFirstDayTimes } = await createSchedule(server, {
       schedule_rules: [SATURDAY_AT_NINE, SATURDAY_AT_TWO],
     });
     await createConfirmedBooking(server, { slot });
@@ -179,9 +163,72 @@ describe('a package edit', () => {
   });
 });
 
+describe('an edit that left out a booked slot', () => {
+  test('sells none of its seats as the longer trip', async () => {
+    const { slot, editPackage, listSeatsOnSale } = await createSchedule(server);
+    await createConfirmedBooking(server, { slot });
+
+    await editPackage({ duration_min: 360 });
+
+    expect(await listSeatsOnSale()).toEqual({});
+  });
+
+  test('sells its seats again when the edit is undone', async () => {
+    const { slot, editPackage, listSeatsOnSale } = await createSchedule(server);
+    await createConfirmedBooking(server, { slot });
+    await editPackage({ duration_min: 360 });
+
+    await editPackage({ duration_min: 180 });
+
+    expect(await listSeatsOnSale()).toEqual({ '09:00': 2 });
+  });
+
+  test.each([
+    [
+      'rule and capacity',
+      { schedule_rules: [{ weekday: 6, start_time: '10:00' }], capacity: 2 },
+      { local_time: '10:00', seats_available: 2 },
+    ],
+    ['capacity', { capacity: 2 }, { local_time: '09:00', seats_available: 2 }],
+    ['duration', { duration_min: 360 }, { local_end_time: '15:00', seats_available: 6 }],
+  ])('applies the %s once the booking is cancelled', async (name, edit, expectedSlot) => {
+    const schedule = await createSchedule(server, { capacity: 6 });
+    const { guide, slot } = schedule;
+    const fixture = await createConfirmedBooking(server, { guide, slot, party_size: 3 });
+    await schedule.editPackage(edit);
+
+    await cancelAsGuide(fixture);
+
+    expect(await schedule.listFirstDaySlots()).toMatchObject([expectedSlot]);
+  });
+
+  test('applies the time zone once the booking is cancelled', async () => {
+    const { guide, slot, setTimeZone, listFirstDaySlots } = await createSchedule(server);
+    const fixture = await createConfirmedBooking(server, { guide, slot });
+    await setTimeZone('Europe/Lisbon');
+
+    await cancelAsGuide(fixture);
+
+    expect(await listFirstDaySlots()).toMatchObject([
+      { starts_at: '2027-02-06T09:00:00.000Z', seats_available: 4 },
+    ]);
+  });
+
+  test('does not resell a freed seat above the new capacity', async () => {
+    const { guide, slot, editPackage, listSeatsOnSale } = await createSchedule(server);
+    await createConfirmedBooking(server, { slot });
+    const fixture = await createConfirmedBooking(server, { guide, slot });
+    await editPackage({ capacity: 3 });
+
+    await cancelAsGuide(fixture);
+
+    expect(await listSeatsOnSale()).toEqual({ '09:00': 1 });
+  });
+});
+
 describe('a time zone change', () => {
   test('keeps the local time of an unbooked slot', async () => {
-    const { setTimeZone, listFirstDaySlots } = await createSchedule();
+    const { setTimeZone, listFirstDaySlots } = await createSchedule(server);
 
     await setTimeZone('America/Los_Angeles');
 
@@ -189,17 +236,48 @@ describe('a time zone change', () => {
     expect(slots.map((slot) => slot.starts_at)).toEqual(['2027-02-06T17:00:00.000Z']);
   });
 
-  test('keeps the instant of a booked slot and adds no second one', async () => {
-    const { slot, setTimeZone, listFirstDayTimes } = await createSchedule();
+  test('keeps the local time of a booked slot and adds no second one', async () => {
+    const { slot, setTimeZone, listFirstDayTimes } = await createSchedule(server);
     await createConfirmedBooking(server, { slot });
 
     await setTimeZone('America/Los_Angeles');
 
-    expect(await listFirstDayTimes()).toEqual(['08:00']);
+    expect(await listFirstDayTimes()).toEqual(['09:00']);
+  });
+
+  test("keeps a booking's instant and time zone", async () => {
+    const { slot, setTimeZone } = await createSchedule(server);
+    const fixture = await createConfirmedBooking(server, { slot });
+
+    await setTimeZone('Europe/Lisbon');
+
+    expect(await readBooking(fixture)).toMatchObject({
+      starts_at: '2027-02-06T16:00:00.000Z',
+      local_time: '09:00',
+      time_zone: 'America/Denver',
+    });
+  });
+
+  test('sells no more seats of a slot that stays in the former zone', async () => {
+    const { slot, setTimeZone, listSeatsOnSale } = await createSchedule(server);
+    await createConfirmedBooking(server, { slot });
+
+    await setTimeZone('Europe/Lisbon');
+
+    expect(await listSeatsOnSale()).toEqual({});
+  });
+
+  test('keeps the local time of a slot added by hand', async () => {
+    const { addSlot, setTimeZone, listFirstDayTimes } = await createSchedule(server);
+    await addSlot({ local_time: '14:00' }).expect(201);
+
+    await setTimeZone('Europe/Lisbon');
+
+    expect(await listFirstDayTimes()).toEqual(['09:00', '14:00']);
   });
 
   test('does not recreate a cancelled slot', async () => {
-    const { guide, slot, setTimeZone, listFirstDayTimes } = await createSchedule();
+    const { guide, slot, setTimeZone, listFirstDayTimes } = await createSchedule(server);
     await guide.api.post(`/slots/${slot.id}/cancel`, {}).expect(200);
 
     await setTimeZone('America/Los_Angeles');
@@ -208,7 +286,7 @@ describe('a time zone change', () => {
   });
 
   test('keeps the slots when the offset is the same', async () => {
-    const { slot, setTimeZone, listFirstDaySlots } = await createSchedule();
+    const { slot, setTimeZone, listFirstDaySlots } = await createSchedule(server);
 
     await setTimeZone('America/Boise');
 

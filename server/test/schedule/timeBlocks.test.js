@@ -9,14 +9,9 @@ import {
   readSlot,
 } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { SATURDAY } from './support.js';
+import { createTimeBlock, SATURDAY } from './support.js';
 
 const server = useTestServer();
-
-async function createTimeBlock(guide, overrides = {}) {
-  const input = { start_date: SATURDAY, end_date: SATURDAY, ...overrides };
-  return (await guide.api.post('/time-blocks', input).expect(201)).body;
-}
 
 describe('POST /time-blocks', () => {
   test('a block from 10 February 14:00 to 13 February 10:00 closes the 09:00 slots of 11-13 February', async () => {
@@ -79,6 +74,16 @@ describe('POST /time-blocks', () => {
 
     const { body } = await guide.api.get('/me/calendar', { from: SATURDAY, to: SATURDAY });
     expect(body.slots[0].unavailable_reason).toBe('blocked');
+  });
+
+  test('a repeat returns the same time block', async () => {
+    const guide = await createGuide(server);
+    const block = await createTimeBlock(guide);
+
+    await createTimeBlock(guide, { reason: 'Repair' });
+
+    const { body } = await guide.api.get('/me/calendar', { from: SATURDAY, to: SATURDAY });
+    expect(body.time_blocks).toMatchObject([{ id: block.id, reason: 'Repair' }]);
   });
 
   test('returns the bookings inside it', async () => {

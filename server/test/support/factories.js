@@ -86,6 +86,7 @@ export async function createSlot(server, tripPackage, overrides = {}) {
     time_zone: 'America/Denver',
     capacity,
     seats_left: capacity,
+    has_own_capacity: capacity !== tripPackage.capacity,
     ...overrides,
   });
   await withGuideLock(server.database, slot.guide_id, (transaction) =>

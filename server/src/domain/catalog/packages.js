@@ -1,5 +1,6 @@
 import { createFieldError } from '../errors.js';
 import { CURRENCY_EXPONENTS } from '../payments/currencies.js';
+import { assertYearlySeason } from '../schedule/seasons.js';
 
 /** The columns that a guide edits. Requests and responses use the same names. */
 const EDITABLE_FIELDS = [
@@ -52,12 +53,19 @@ export function normalizePackageInput(input) {
 /** Removes repeated rules. A missing valid_from or valid_to leaves that end open. */
 export function normalizeScheduleRules(rules) {
   const rulesByKey = new Map();
-  for (const { weekday, start_time, valid_from = null, valid_to = null } of rules) {
+  for (const {
+    weekday,
+    start_time,
+    valid_from = null,
+    valid_to = null,
+    repeats_yearly = false,
+  } of rules) {
     if (valid_from && valid_to && valid_to < valid_from) {
       const message = `schedule_rules has valid_to ${valid_to} before valid_from ${valid_from}`;
       throw createFieldError('schedule_rules', 'invalid_date_range', message);
     }
-    const rule = { weekday, start_time, valid_from, valid_to };
+    const rule = { weekday, start_time, valid_from, valid_to, repeats_yearly };
+    if (repeats_yearly) assertYearlySeason(rule);
     rulesByKey.set(JSON.stringify(rule), rule);
   }
   return [...rulesByKey.values()];

@@ -1,7 +1,18 @@
-import { ApiError } from '../errors.js';
+import { ApiError, createFieldError } from '../errors.js';
 
 export function assertSlotNotEnded(slot, now) {
   if (slot.ends_at <= now) throw new ApiError('slot_ended', `slot ${slot.id} has ended`);
+}
+
+export function assertFutureStart(slot, now) {
+  if (slot.starts_at > now) return;
+  const message = `the start ${slot.starts_at.toISOString()} is not in the future`;
+  throw createFieldError('local_time', 'start_in_past', message);
+}
+
+export function createSlotExistsError(slot) {
+  const message = `package ${slot.package_id} has a slot at ${slot.starts_at.toISOString()}`;
+  return new ApiError('slot_exists', message);
 }
 
 export function listSlotActions(slot, now) {

@@ -1,4 +1,9 @@
-/** Cancelling a day skips a slot that has started, or that starts on another date. */
-export function isCancellableWithDay(slot, date, now) {
-  return slot.local_date === date && slot.status !== 'cancelled' && slot.starts_at > now;
+export function isStillToStart(slot, now) {
+  return slot.status !== 'cancelled' && slot.starts_at > now;
+}
+
+/** A slot with `bookings` that has started and not ended. */
+export function isUnderWay(slot, now) {
+  const isRunning = slot.starts_at <= now && now < slot.ends_at;
+  return slot.status !== 'cancelled' && isRunning && slot.bookings.length > 0;
 }

@@ -62,6 +62,7 @@ const ERASE_GUIDE_DATA = [
   'DELETE FROM endorsements WHERE endorser_id = $1 OR endorsee_id = $1',
   'DELETE FROM calendar_feeds WHERE guide_id = $1',
   'DELETE FROM time_blocks WHERE guide_id = $1',
+  'DELETE FROM cancelled_days WHERE guide_id = $1',
   "UPDATE slots SET block_reason = '' WHERE guide_id = $1 AND block_reason <> ''",
   'DELETE FROM schedule_rules USING packages WHERE packages.id = package_id AND guide_id = $1',
   'DELETE FROM photos USING packages WHERE packages.id = package_id AND guide_id = $1',

@@ -7,7 +7,8 @@ const PACKAGE_COLUMNS = `
   (SELECT coalesce(json_agg(
      json_build_object(
        'weekday', weekday, 'start_time', to_char(start_time, 'HH24:MI'),
-       'valid_from', nullif(valid_from, '-infinity'), 'valid_to', valid_to
+       'valid_from', nullif(valid_from, '-infinity'), 'valid_to', valid_to,
+       'repeats_yearly', repeats_yearly
      ) ORDER BY weekday, start_time, valid_from), '[]')
    FROM schedule_rules WHERE package_id = packages.id) AS schedule_rules`;
 
@@ -81,8 +82,8 @@ export function updatePackageRow(connection, packageId, values) {
 export async function replaceScheduleRules(connection, packageId, rules) {
   await connection.query('DELETE FROM schedule_rules WHERE package_id = $1', [packageId]);
   await connection.query(
-    `INSERT INTO schedule_rules (package_id, weekday, start_time, valid_from, valid_to)
-     SELECT $1, weekday, start_time, coalesce(valid_from, '-infinity'), valid_to
+    `INSERT INTO schedule_rules (package_id, weekday, start_time, valid_from, valid_to, repeats_yearly)
+     SELECT $1, weekday, start_time, coalesce(valid_from, '-infinity'), valid_to, repeats_yearly
      FROM json_populate_recordset(NULL::schedule_rules, $2)`,
     [packageId, JSON.stringify(rules)],
   );

@@ -1,5 +1,5 @@
 import { queryRow, queryRows, updateRow } from '../../database/rows.js';
-import { MAX_SLOT_DURATION } from './slotAvailability.js';
+import { MAX_SLOT_DURATION, OTHER_SLOT_OVERLAPS } from './slotAvailability.js';
 
 /** Selects what serializeGuideSlot needs, at the time in parameter $1. */
 const SELECT_GUIDE_SLOTS = `
@@ -18,7 +18,7 @@ export function findGuideSlot(connection, guideId, slotId, now) {
  * Lists the guide's slots that touch an inclusive range of local dates. A slot that only carried
  * outside bookings is left out once it has none.
  */
-export function listGuideSlots(connection, guideId, { from, to, now }) {
+export function listGuideSlots(connection, guideId, { from, to, now, limit }) {
   // The starts_at bounds let the index narrow the scan; no time zone is a day away from UTC.
   return queryRows(connection, {
     name: 'list_guide_slots',
@@ -27,8 +27,8 @@ export function listGuideSlots(connection, guideId, { from, to, now }) {
         AND (is_on_sale OR is_occupied OR status = 'cancelled')
         AND starts_at > $3::date - 2 - ${MAX_SLOT_DURATION} AND starts_at < $4::date + 3
         AND local_date <= $4 AND ends_at > $3::date::timestamp AT TIME ZONE time_zone
-      ORDER BY starts_at, package_title, slots.id`,
-    values: [now, guideId, from, to],
+      ORDER BY starts_at, package_title, slots.id LIMIT $5`,
+    values: [now, guideId, from, to, limit],
   });
 }
 
@@ -84,28 +84,26 @@ export async function limitRequestDeadlines(connection, slot) {
   );
 }
 
-/** Returns true when another listed slot of the package starts at the same time as `slot`. */
-export async function hasDuplicateSlot(connection, slot) {
-  const duplicate = await queryRow(
-    connection,
-    `SELECT FROM slots
-     WHERE package_id = $1 AND starts_at = $2 AND id <> $3 AND status IN ('open', 'blocked')
-       AND (is_on_sale OR is_occupied)`,
-    [slot.package_id, slot.starts_at, slot.id],
-  );
-  return Boolean(duplicate);
-}
-
-/** Finds the guide's first occupied slot, other than `slot`, that overlaps it. */
-export function findOverlappingSlot(connection, slot) {
+/** Finds another listed slot of the package that starts at the same time as `slot`. */
+export function findDuplicateSlot(connection, slot) {
   return queryRow(
     connection,
-    `SELECT slots.*, packages.title AS package_title
-    FROM slots JOIN packages ON packages.id = slots.package_id
-    WHERE slots.guide_id = $1 AND slots.is_occupied AND slots.id <> $2
-      AND tstzrange(slots.starts_at, slots.ends_at) && tstzrange($3, $4)
-    ORDER BY slots.starts_at
-    LIMIT 1`,
-    [slot.guide_id, slot.id, slot.starts_at, slot.ends_at],
+    `SELECT * FROM slots
+     WHERE package_id = $1 AND starts_at = $2 AND id <> $3 AND status IN ('open', 'blocked')
+       AND (is_on_sale OR is_occupied)
+     ORDER BY is_occupied DESC LIMIT 1`,
+    [slot.package_id, slot.starts_at, slot.id],
+  );
+}
+
+/** Finds the guide's first occupied slot that overlaps the given one. */
+export function findOverlappingSlot(connection, slotId) {
+  return queryRow(
+    connection,
+    `SELECT other.*, (SELECT title FROM packages WHERE id = other.package_id) AS package_title
+     FROM slots JOIN slots other ON ${OTHER_SLOT_OVERLAPS}
+     WHERE slots.id = $1
+     ORDER BY other.starts_at LIMIT 1`,
+    [slotId],
   );
 }

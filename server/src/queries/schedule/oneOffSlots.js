@@ -14,11 +14,12 @@ export async function insertOneOffSlot(
   const slot = await queryRow(
     connection,
     `INSERT INTO slots (
-      package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left, is_on_sale
+      package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left, has_own_capacity,
+      is_on_sale
     )
     SELECT packages.id, packages.guide_id, starts_at,
       starts_at + make_interval(mins => duration_min), time_zone,
-      coalesce($4, capacity), coalesce($4, capacity), $5
+      coalesce($4, capacity), coalesce($4, capacity), $4 IS NOT NULL, $5
     FROM packages
     JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
     CROSS JOIN LATERAL (SELECT ($2::date + $3::time) AT TIME ZONE time_zone AS starts_at) start
@@ -30,26 +31,27 @@ export async function insertOneOffSlot(
   return slot;
 }
 
-/** Finds the package's open or blocked slot that starts at a local date and time. */
+/** Finds the package's open or blocked slot that starts at a date and time in its own time zone. */
 export function findSlotAtLocalTime(connection, packageId, { localDate, localTime }) {
   return queryRow(
     connection,
-    `SELECT slots.* FROM packages
-    JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
-    JOIN slots ON slots.package_id = packages.id
-      AND slots.starts_at = ($2::date + $3::time) AT TIME ZONE guide_profiles.time_zone
-    WHERE packages.id = $1 AND slots.status IN ('open', 'blocked')
-    ORDER BY slots.is_on_sale DESC, slots.id
+    `SELECT * FROM slots
+    WHERE package_id = $1 AND status IN ('open', 'blocked')
+      AND starts_at > $2::date - 2 AND starts_at < $2::date + 3
+      AND starts_at = ($2::date + $3::time) AT TIME ZONE time_zone
+    ORDER BY is_on_sale DESC, id
     LIMIT 1`,
     [packageId, localDate, localTime],
   );
 }
 
-/** Retires a slot that existed only to carry outside bookings, once the last one has left it. */
+/** Retires a slot that existed only to carry outside bookings, once none of them is current. */
 export async function retireUnusedOutsideSlot(connection, slotId) {
   await connection.query(
     `UPDATE slots SET status = 'retired'
-     WHERE id = $1 AND NOT is_on_sale AND NOT EXISTS (SELECT FROM bookings WHERE slot_id = $1)`,
+     WHERE id = $1 AND status = 'open' AND NOT is_on_sale AND NOT is_outdated AND NOT EXISTS (
+       SELECT FROM bookings
+       WHERE slot_id = $1 AND lifecycle_status IN ('pending', 'confirmed', 'completed'))`,
     [slotId],
   );
 }

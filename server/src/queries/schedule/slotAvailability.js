@@ -4,6 +4,19 @@ import { queryRow, queryRows } from '../../database/rows.js';
 /** The longest slot that slots_duration_check allows. It bounds index scans on starts_at. */
 export const MAX_SLOT_DURATION = "interval '336 hours'";
 
+/** The largest packages.buffer_min, for the same purpose. */
+export const MAX_BUFFER = "interval '24 hours'";
+
+const selectBuffer = (alias) =>
+  `(SELECT make_interval(mins => buffer_min) FROM packages WHERE packages.id = ${alias}.package_id)`;
+
+/** `other` is occupied and overlaps `slots`, with each lengthened by its package's buffer_min. */
+export const OTHER_SLOT_OVERLAPS = `
+  other.guide_id = slots.guide_id AND other.is_occupied AND other.id <> slots.id
+  AND tstzrange(other.starts_at, other.ends_at)
+    && tstzrange(slots.starts_at - ${MAX_BUFFER}, slots.ends_at + ${selectBuffer('slots')})
+  AND other.ends_at + ${selectBuffer('other')} > slots.starts_at`;
+
 /** @returns {Promise<import('../../domain/rowTypes.js').SlotRow | undefined>} */
 export function findSlot(connection, slotId, now) {
   return queryRow(connection, {
@@ -28,8 +41,20 @@ export function listPackageSlots(connection, packageId, { from, to, now }) {
   });
 }
 
+/** Lists a package's open and blocked slots that have not started, from a local date on. */
+export function listUpcomingPackageSlots(connection, packageId, { from = '-infinity', now }) {
+  return queryRows(connection, {
+    name: 'list_upcoming_package_slots',
+    text: `
+      SELECT * FROM slot_availability($3)
+      WHERE package_id = $1 AND status IN ('open', 'blocked') AND starts_at > $3 AND local_date >= $2
+      ORDER BY starts_at, id`,
+    values: [packageId, from, now],
+  });
+}
+
 /**
- * Recomputes is_overlapped and is_time_blocked for the guide's slots that touch a period. Call it
+ * Recomputes is_overlapped and is_time_blocked for the guide's slots in and near a period. Call it
  * under the guide's lock after inserting or moving slots (for the old and the new period), and
  * after changing a time block.
  * @param {{ starts_at: Date, ends_at: Date }} period
@@ -42,19 +67,17 @@ export async function refreshSlotConflicts(connection, guideId, period) {
       WITH conflicts AS MATERIALIZED (
         SELECT slots.id, slots.is_overlapped AS was_overlapped,
           slots.is_time_blocked AS was_time_blocked,
-          EXISTS (
-            SELECT FROM slots other
-            WHERE other.guide_id = $1 AND other.is_occupied AND other.id <> slots.id
-              AND tstzrange(other.starts_at, other.ends_at) && tstzrange(slots.starts_at, slots.ends_at)
-          ) AS is_overlapped,
+          EXISTS (SELECT FROM slots other WHERE ${OTHER_SLOT_OVERLAPS}) AS is_overlapped,
           EXISTS (
             SELECT FROM time_blocks
             WHERE time_blocks.guide_id = $1
               AND time_blocks.ends_at > slots.starts_at AND time_blocks.starts_at < slots.ends_at
           ) AS is_time_blocked
         FROM slots
-        WHERE slots.guide_id = $1 AND slots.status <> 'retired' AND slots.ends_at > $2
-          AND slots.starts_at >= $2::timestamptz - ${MAX_SLOT_DURATION} AND slots.starts_at < $3
+        WHERE slots.guide_id = $1 AND slots.status <> 'retired'
+          AND slots.ends_at > $2::timestamptz - ${MAX_BUFFER}
+          AND slots.starts_at >= $2::timestamptz - ${MAX_BUFFER} - ${MAX_SLOT_DURATION}
+          AND slots.starts_at < $3::timestamptz + ${MAX_BUFFER}
       )
       UPDATE slots
       SET is_overlapped = conflicts.is_overlapped, is_time_blocked = conflicts.is_time_blocked
@@ -86,8 +109,10 @@ export function recountSlotSeats(connection, slotId) {
             AND 'group' IN (parties.pricing_unit, packages.pricing_unit)
         )
       WHERE id = $1
-      RETURNING id, guide_id, starts_at, ends_at, is_on_sale, is_occupied,
-        (SELECT is_occupied FROM slots WHERE id = $1) AS was_occupied`,
+      RETURNING id, package_id, guide_id, starts_at, ends_at, status, is_on_sale, is_occupied,
+        (SELECT is_occupied FROM slots WHERE id = $1) AS was_occupied,
+        seats_left - seats_held > (SELECT seats_left - seats_held FROM slots WHERE id = $1)
+          AS has_freed_seats`,
     values: [slotId],
   });
 }
@@ -101,12 +126,11 @@ export async function excludeBookingFromSlot(connection, slot, booking) {
   const overlap = await queryRow(
     connection,
     `SELECT EXISTS (
-       SELECT FROM slots
-       WHERE guide_id = $1 AND is_occupied AND id <> $2
-         AND tstzrange(starts_at, ends_at) && tstzrange($3, $4)
-         AND NOT (id = $5 AND capacity - seats_left + seats_held = $6)
+       SELECT FROM slots JOIN slots other ON ${OTHER_SLOT_OVERLAPS}
+       WHERE slots.id = $1
+         AND NOT (other.id = $2 AND other.capacity - other.seats_left + other.seats_held = $3)
      ) AS is_overlapped`,
-    [slot.guide_id, slot.id, slot.starts_at, slot.ends_at, booking.slot_id, booking.party_size],
+    [slot.id, booking.slot_id, booking.party_size],
   );
   return { ...slot, ...overlap };
 }

@@ -1,59 +1,93 @@
 import { queryRows } from '../../database/rows.js';
-
-const SLOT_HORIZON_DAYS = 90;
+import { MAX_BUFFER, MAX_SLOT_DURATION } from './slotAvailability.js';
 
 // Every fragment below reads the current time from parameter $1.
 const LOCAL_TODAY = '($1::timestamptz AT TIME ZONE guide_profiles.time_zone)::date';
 
 /** A slot that regeneration may retire: not past, blocked, cancelled, edited, booked or held. */
 const IS_REGENERABLE = `
-  slots.starts_at > $1 AND slots.status = 'open' AND slots.rule_starts_at IS NOT NULL
+  slots.starts_at > $1 AND slots.status = 'open' AND slots.rule_local_start IS NOT NULL
   AND NOT slots.is_edited AND NOT slots.is_occupied`;
+
+/** A yearly season compares month and day only, and may span the turn of the year. */
+const IS_IN_SEASON = `
+  CASE
+    WHEN NOT repeats_yearly THEN true
+    WHEN to_char(valid_from, 'MMDD') <= to_char(valid_to, 'MMDD')
+      THEN to_char(local_date, 'MMDD') BETWEEN to_char(valid_from, 'MMDD') AND to_char(valid_to, 'MMDD')
+    ELSE to_char(local_date, 'MMDD') >= to_char(valid_from, 'MMDD')
+      OR to_char(local_date, 'MMDD') <= to_char(valid_to, 'MMDD')
+  END`;
 
 /**
  * Selects the future starts that the rules of the matching active packages produce, from
- * `firstDate` to the horizon. DISTINCT merges rules that a clock change maps to one instant.
+ * `firstDate` to the end of each package's booking window. DISTINCT merges rules that a clock
+ * change maps to one instant.
  */
 function buildOccurrencesQuery({ condition, firstDate = LOCAL_TODAY }) {
   return `
-    SELECT DISTINCT packages.id AS package_id, packages.guide_id, packages.duration_min,
-      packages.capacity, guide_profiles.time_zone, occurrence.starts_at
+    SELECT DISTINCT packages.id AS package_id, packages.guide_id, packages.capacity,
+      make_interval(mins => packages.duration_min) AS duration, guide_profiles.time_zone,
+      occurrence.starts_at, occurrence.starts_at AT TIME ZONE guide_profiles.time_zone AS local_start
     FROM guide_profiles
     JOIN packages ON packages.guide_id = guide_profiles.user_id
     JOIN schedule_rules ON schedule_rules.package_id = packages.id
     CROSS JOIN LATERAL (
       SELECT greatest(valid_from, ${firstDate}) AS first_date,
-        least(valid_to, ${LOCAL_TODAY} + ${SLOT_HORIZON_DAYS}) AS last_date
+        least(CASE WHEN NOT repeats_yearly THEN valid_to END, ${LOCAL_TODAY} + booking_window_days)
+          AS last_date
     ) bounds
     CROSS JOIN LATERAL (
-      SELECT (first_date + day_offset + start_time) AT TIME ZONE guide_profiles.time_zone
+      SELECT first_date + day_offset,
+        (first_date + day_offset + start_time) AT TIME ZONE guide_profiles.time_zone
       FROM generate_series(
         (weekday - extract(dow FROM first_date)::int + 7) % 7, last_date - first_date, 7
       ) day_offset
-    ) occurrence (starts_at)
-    WHERE ${condition} AND packages.active AND occurrence.starts_at > $1`;
+    ) occurrence (local_date, starts_at)
+    WHERE ${condition} AND packages.active AND occurrence.starts_at > $1 AND ${IS_IN_SEASON}`;
 }
 
+// OFFSET 0 keeps each subquery below an index lookup. The planner overestimates generate_series,
+// and would otherwise scan all slots for each batch.
+
+const HAS_SLOT = `EXISTS (
+  SELECT FROM slots
+  WHERE slots.package_id = occurrences.package_id AND slots.starts_at = occurrences.starts_at
+    AND slots.status <> 'retired' AND (slots.is_on_sale OR slots.is_outdated)
+  OFFSET 0)`;
+
 /**
- * Inserts the occurrences that have no slot. A moved or cancelled slot keeps its rule_starts_at,
- * so the conflict clause skips it. Returns the period of each guide's new slots.
+ * The occurrence is on a cancelled day, or overlaps a blocked or cancelled slot of its package.
+ * Both compare wall-clock times, so a change of time zone does not shift what is closed.
+ */
+const IS_CLOSED = `(
+  EXISTS (
+    SELECT FROM cancelled_days
+    WHERE guide_id = occurrences.guide_id AND local_date = occurrences.local_start::date
+    OFFSET 0)
+  OR EXISTS (
+    SELECT FROM slots
+    WHERE slots.package_id = occurrences.package_id AND slots.status IN ('blocked', 'cancelled')
+      AND slots.starts_at > occurrences.starts_at - ${MAX_SLOT_DURATION} - interval '2 days'
+      AND (slots.starts_at AT TIME ZONE slots.time_zone, slots.ends_at AT TIME ZONE slots.time_zone)
+        OVERLAPS (occurrences.local_start, occurrences.duration)
+      AND occurrences.local_start <> ALL (slots.exempt_local_starts)
+    OFFSET 0))`;
+
+/**
+ * Inserts the occurrences that have no slot and are not closed. A moved slot keeps its
+ * rule_local_start, so the conflict clause skips it. Returns the period of each guide's new slots.
  */
 function buildInsertQuery(occurrencesQuery) {
   return `
     WITH inserted AS (
       INSERT INTO slots
-        (package_id, guide_id, starts_at, ends_at, rule_starts_at, time_zone, capacity, seats_left)
-      SELECT package_id, guide_id, starts_at, starts_at + make_interval(mins => duration_min),
-        starts_at, time_zone, capacity, capacity
+        (package_id, guide_id, starts_at, ends_at, rule_local_start, time_zone, capacity, seats_left)
+      SELECT package_id, guide_id, starts_at, starts_at + duration, local_start, time_zone,
+        capacity, capacity
       FROM (${occurrencesQuery}) occurrences
-      WHERE NOT EXISTS (
-        SELECT FROM slots
-        WHERE slots.package_id = occurrences.package_id AND slots.starts_at = occurrences.starts_at
-          AND slots.status <> 'retired' AND slots.is_on_sale
-        -- OFFSET 0 keeps this an index lookup. The planner overestimates generate_series, and
-        -- would otherwise scan all slots for each batch.
-        OFFSET 0)
-      ON CONFLICT (package_id, rule_starts_at) WHERE status <> 'retired' DO NOTHING
+      WHERE NOT ${HAS_SLOT} AND NOT ${IS_CLOSED}
+      ON CONFLICT (package_id, rule_local_start) WHERE status <> 'retired' OR is_edited DO NOTHING
       RETURNING guide_id, starts_at, ends_at
     )
     SELECT guide_id, min(starts_at) AS starts_at, max(ends_at) AS ends_at
@@ -64,32 +98,39 @@ const PACKAGE_OCCURRENCES = buildOccurrencesQuery({ condition: 'packages.id = AN
 
 const EXTENSION_OCCURRENCES = buildOccurrencesQuery({
   condition: 'guide_profiles.user_id = ANY ($2)',
-  firstDate: `greatest(${LOCAL_TODAY}, guide_profiles.slots_generated_through + 1)`,
+  firstDate: `greatest(${LOCAL_TODAY}, guide_profiles.slots_extended_on + booking_window_days + 1)`,
 });
 
-/** Retires the packages' regenerable slots that no rule produces any more. */
+/** A regenerable slot of the packages in parameter $2 that no rule produces any more. */
+const IS_STALE = `
+  slots.package_id = ANY ($2) AND ${IS_REGENERABLE}
+  AND NOT EXISTS (
+    SELECT FROM (${PACKAGE_OCCURRENCES}) occurrences
+    WHERE occurrences.package_id = slots.package_id
+      AND occurrences.local_start = slots.rule_local_start)`;
+
 export async function retireStaleSlots(connection, packageIds, now) {
-  await connection.query(
-    `UPDATE slots SET status = 'retired'
-     WHERE package_id = ANY ($2) AND ${IS_REGENERABLE}
-       AND NOT EXISTS (
-         SELECT FROM (${PACKAGE_OCCURRENCES}) occurrences
-         WHERE occurrences.package_id = slots.package_id AND occurrences.starts_at = slots.starts_at)`,
-    [now, packageIds],
-  );
+  const query = `UPDATE slots SET status = 'retired' WHERE ${IS_STALE}`;
+  await connection.query(query, [now, packageIds]);
+}
+
+/** Marks the slot as edited if retireStaleSlots would otherwise retire it. */
+export async function keepSlotIfStale(connection, slot, now) {
+  const query = `UPDATE slots SET is_edited = true WHERE slots.id = $3 AND ${IS_STALE}`;
+  await connection.query(query, [now, [slot.package_id], slot.id]);
 }
 
 export function insertPackageSlots(connection, packageIds, now) {
   return queryRows(connection, buildInsertQuery(PACKAGE_OCCURRENCES), [now, packageIds]);
 }
 
-/** Locks the next guides whose slots end before the horizon, skipping any that are locked. */
+/** Locks the next guides who have not been extended on their local date, skipping locked ones. */
 export async function lockGuidesToExtend(connection, { afterGuideId, limit, now }) {
   const rows = await queryRows(
     connection,
     `SELECT user_id FROM guide_profiles
      WHERE ($2::uuid IS NULL OR user_id > $2) AND hidden_at IS NULL
-       AND coalesce(slots_generated_through, '-infinity') < ${LOCAL_TODAY} + ${SLOT_HORIZON_DAYS}
+       AND coalesce(slots_extended_on, '-infinity') < ${LOCAL_TODAY}
      ORDER BY user_id LIMIT $3
      FOR NO KEY UPDATE SKIP LOCKED`,
     [now, afterGuideId, limit],
@@ -97,19 +138,31 @@ export async function lockGuidesToExtend(connection, { afterGuideId, limit, now 
   return rows.map((row) => row.user_id);
 }
 
-/** Inserts the slots of the days after each guide's slots_generated_through, and advances it. */
-export async function insertExtensionSlots(connection, guideIds, now) {
-  const parameters = [now, guideIds];
-  const periods = await queryRows(connection, buildInsertQuery(EXTENSION_OCCURRENCES), parameters);
-  await connection.query(
-    `UPDATE guide_profiles SET slots_generated_through = ${LOCAL_TODAY} + ${SLOT_HORIZON_DAYS}
-     WHERE user_id = ANY ($2)`,
-    parameters,
-  );
-  return periods;
+/** Inserts the slots of the days that entered a booking window after slots_extended_on. */
+export function insertExtensionSlots(connection, guideIds, now) {
+  return queryRows(connection, buildInsertQuery(EXTENSION_OCCURRENCES), [now, guideIds]);
 }
 
-/** Keeps the periods that touch a time block or an occupied slot of their guide. */
+export async function markGuidesExtended(connection, guideIds, now) {
+  await connection.query(
+    `UPDATE guide_profiles SET slots_extended_on = ${LOCAL_TODAY} WHERE user_id = ANY ($2)`,
+    [now, guideIds],
+  );
+}
+
+/** Returns `{ guide_id, slot_count }` for each of the guides. */
+export function countFutureSlots(connection, guideIds, now) {
+  return queryRows(
+    connection,
+    `SELECT guides.id AS guide_id,
+       (SELECT count(*) FROM slots
+        WHERE guide_id = guides.id AND starts_at > $1 AND status <> 'retired') AS slot_count
+     FROM unnest($2::uuid[]) guides (id)`,
+    [now, guideIds],
+  );
+}
+
+/** Keeps the periods that touch a time block, or lie near an occupied slot, of their guide. */
 export function filterPeriodsWithConflicts(connection, periods) {
   return queryRows(
     connection,
@@ -122,17 +175,8 @@ export function filterPeriodsWithConflicts(connection, periods) {
        OR EXISTS (
          SELECT FROM slots
          WHERE guide_id = periods.guide_id AND is_occupied
-           AND tstzrange(starts_at, ends_at) && tstzrange(periods.starts_at, periods.ends_at))`,
+           AND tstzrange(starts_at, ends_at)
+             && tstzrange(periods.starts_at - ${MAX_BUFFER}, periods.ends_at + ${MAX_BUFFER}))`,
     [JSON.stringify(periods)],
-  );
-}
-
-/** Retires the guide's regenerable slots whose local time differs in `timeZone`. */
-export async function retireSlotsOutsideTimeZone(connection, guideId, timeZone, now) {
-  await connection.query(
-    `UPDATE slots SET status = 'retired'
-     WHERE guide_id = $2 AND ${IS_REGENERABLE}
-       AND starts_at AT TIME ZONE time_zone <> starts_at AT TIME ZONE $3`,
-    [now, guideId, timeZone],
   );
 }

@@ -11,7 +11,7 @@ export function addCalendarRoutes(router, context) {
   });
 
   router.get('/me/calendar/:date/cancellation', async (req, res) => {
-    res.json(await getDayCancellation(context, req.user, req.params.date));
+    res.json(await getDayCancellation(context, req.user, req.params.date, req.query));
   });
 
   router.post('/me/calendar/:date/cancel', async (req, res) => {

@@ -1,7 +1,7 @@
 import { isBooked } from '../../domain/bookings/bookingActions.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
 import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
-import { isCancellableWithDay } from '../../domain/schedule/slotCancellations.js';
+import { isStillToStart, isUnderWay } from '../../domain/schedule/slotCancellations.js';
 import { addDays, getLocalDateTime } from '../../domain/time.js';
 import { serializeSlotTime } from './slots.js';
 
@@ -32,7 +32,7 @@ function listBookedParties(slots) {
   return slots.flatMap((slot) => slot.bookings).filter(isBooked);
 }
 
-function serializeDay(date, { slots, timeBlocks, now }) {
+function serializeDay(date, { slots, timeBlocks, cancelledDates, now }) {
   const daySlots = slots.filter((slot) => coversDate(slot, date));
   const startingSlots = daySlots.filter((slot) => slot.local_date === date);
   return {
@@ -44,15 +44,18 @@ function serializeDay(date, { slots, timeBlocks, now }) {
       listBookedParties(startingSlots),
       (booking) => booking.amount_cents - booking.refunded_cents,
     ),
-    is_cancellable: startingSlots.some((slot) => isCancellableWithDay(slot, date, now)),
+    is_cancellable: startingSlots.some(
+      (slot) => isStillToStart(slot, now) || isUnderWay(slot, now),
+    ),
+    is_cancelled: cancelledDates.includes(date),
   };
 }
 
-/** A `CalendarDay` for each date. `slots` have their bookings, and `timeBlocks` are serialized. */
-export function serializeDays({ from, to }, { slots, timeBlocks, now }) {
+/** A `CalendarDay` for each date. The calendar's `slots` have bookings; `timeBlocks` are serialized. */
+export function serializeDays({ from, to }, calendar) {
   const days = [];
   for (let date = from; date <= to; date = addDays(date, 1)) {
-    days.push(serializeDay(date, { slots, timeBlocks, now }));
+    days.push(serializeDay(date, calendar));
   }
   return days;
 }

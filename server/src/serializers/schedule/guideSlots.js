@@ -15,6 +15,7 @@ export function serializeGuideSlot(config, slot, now) {
     package_title: slot.package_title,
     block_reason: slot.block_reason,
     is_on_sale: slot.is_on_sale,
+    is_outdated: slot.is_outdated,
     is_private: slot.is_private,
     guest_count: sumPartySizes(bookedParties),
     checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),

@@ -86,7 +86,7 @@ export async function saveGuideProfile(context, user, input, phoneRegion) {
     });
     await insertSlugIfAbsent(connection, user.id, slug);
     if (storedProfile && isNewTimeZone) {
-      await applyTimeZoneToSlots(connection, user.id, timeZone, now);
+      await applyTimeZoneToSlots(connection, storedProfile, now);
     }
   });
   return readOwnProfile(context, user);

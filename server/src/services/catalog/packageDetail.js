@@ -3,7 +3,10 @@ import { createNotFoundError } from '../../domain/errors.js';
 import { getDistanceKm } from '../../domain/search/distance.js';
 import { addDays, assertDateRange, getLocalDateTime } from '../../domain/time.js';
 import { findVisiblePackage } from '../../queries/catalog/packages.js';
-import { listPackageSlots } from '../../queries/schedule/slotAvailability.js';
+import {
+  listPackageSlots,
+  listUpcomingPackageSlots,
+} from '../../queries/schedule/slotAvailability.js';
 import { serializeGuideCard } from '../../serializers/catalog/guideProfiles.js';
 import { serializePackage } from '../../serializers/catalog/packages.js';
 import { serializeSlot } from '../../serializers/schedule/slots.js';
@@ -51,13 +54,19 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
   };
 }
 
-/** Slots that exist only to carry an outside booking are listed for the owner alone. */
+function listSlotsInRange(database, tripPackage, { from, to, now }) {
+  if (!to) return listUpcomingPackageSlots(database, tripPackage.id, { from, now });
+  const firstDate = from ?? getLocalDateTime(now, tripPackage.guide.time_zone).local_date;
+  assertDateRange(firstDate, to);
+  return listPackageSlots(database, tripPackage.id, { from: firstDate, to, now });
+}
+
+/** Slots that are not on sale are listed for the owner alone. */
 export async function listSlots({ database, clock }, user, packageId, { from, to }) {
-  assertDateRange(from, to);
   const now = clock.now();
   const tripPackage = await getVisiblePackage(database, user, packageId, now);
   const isOwner = tripPackage.guide_id === user?.id;
-  const slots = await listPackageSlots(database, packageId, { from, to, now });
+  const slots = await listSlotsInRange(database, tripPackage, { from, to, now });
   return {
     items: slots.filter((slot) => isOwner || slot.is_on_sale).map(serializeSlot),
     next_cursor: null,

@@ -11,11 +11,13 @@ import { resolvePriceList } from '../../domain/catalog/priceLists.js';
 import { createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { CURRENCY_EXPONENTS } from '../../domain/payments/currencies.js';
+import { assertRoomForPackage } from '../../domain/schedule/limits.js';
 import { findOwnGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import {
   findOwnPackage,
   insertPackage,
   listOwnPackages,
+  listPackageIds,
   replaceScheduleRules,
   updatePackageRow,
 } from '../../queries/catalog/packages.js';
@@ -54,6 +56,7 @@ export async function listGuidePackages({ config, database, clock }, user, { cur
 }
 
 async function insertScheduledPackage(connection, values, rules, now) {
+  assertRoomForPackage((await listPackageIds(connection, values.guide_id)).length);
   const { id } = await insertPackage(connection, { ...values, created_at: now });
   await replaceScheduleRules(connection, id, rules);
   await regenerateSlots(connection, values.guide_id, [id], now);

@@ -9,7 +9,7 @@ import {
 import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
-async function addSlotParties(connection, slots) {
+export async function addSlotParties(connection, slots) {
   const slotsById = new Map(
     slots.map((slot) => [slot.id, { ...slot, bookings: [], capturingCheckouts: [] }]),
   );

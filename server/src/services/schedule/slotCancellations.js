@@ -6,8 +6,9 @@ import { assertGuide } from '../../domain/accounts/users.js';
 import { isCapturing } from '../../domain/bookings/bookingActions.js';
 import { getRefundableCents } from '../../domain/bookings/pricing.js';
 import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
-import { isCancellableWithDay } from '../../domain/schedule/slotCancellations.js';
-import { updateSlotRow } from '../../queries/schedule/guideSlots.js';
+import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
+import { isStillToStart, isUnderWay } from '../../domain/schedule/slotCancellations.js';
+import { closeSlot, insertCancelledDay } from '../../queries/schedule/closures.js';
 import { serializeCancellation } from '../../serializers/schedule/cancellations.js';
 import { cancelConfirmedBooking, endPendingBooking } from '../bookings/steps/bookingEndings.js';
 import { settleBookings } from '../payments/settlement.js';
@@ -37,7 +38,7 @@ async function cancelSlots(context, user, message, listSlots) {
   const bookingIds = await withGuideLock(context.database, user.id, async (connection) => {
     const slots = await listSlots(connection);
     for (const slot of slots) {
-      await updateSlotRow(connection, slot.id, { status: 'cancelled' });
+      await closeSlot(connection, slot.id, { status: 'cancelled' });
     }
     // A capture in progress is refunded when it completes, because its slot is then cancelled.
     const bookings = slots.flatMap((slot) => slot.bookings).filter((row) => !isCapturing(row));
@@ -59,25 +60,36 @@ export async function cancelSlot(context, user, slotId, { message } = {}) {
   return serializeCancellation([await getOwnSlot(database, user, slotId, clock.now())]);
 }
 
-async function groupDaySlots(connection, user, date, now) {
-  const slots = await listOwnSlots(connection, user, { from: date, to: date, now });
+/** Groups the slots that start on `date`. Those under way are cancellable only on request. */
+async function groupDaySlots(connection, user, { date, includeUnderWay, now }) {
+  const daySlots = await listOwnSlots(connection, user, { from: date, to: date, now });
+  const slots = daySlots.filter((slot) => slot.local_date === date);
+  const underWay = slots.filter((slot) => isUnderWay(slot, now));
+  const stillToStart = slots.filter((slot) => isStillToStart(slot, now));
   return {
-    cancellable: slots.filter((slot) => isCancellableWithDay(slot, date, now)),
-    cancelled: slots.filter((slot) => slot.local_date === date && slot.status === 'cancelled'),
+    underWay,
+    cancellable: includeUnderWay ? [...underWay, ...stillToStart] : stillToStart,
+    cancelled: slots.filter((slot) => slot.status === 'cancelled'),
   };
 }
 
-export async function getDayCancellation({ database, clock }, user, date) {
+export async function getDayCancellation({ database, clock }, user, date, input = {}) {
   assertGuide(user);
-  const { cancellable, cancelled } = await groupDaySlots(database, user, date, clock.now());
-  return serializeCancellation(cancellable.length > 0 ? cancellable : cancelled);
+  const day = { date, includeUnderWay: input.include_under_way, now: clock.now() };
+  const { underWay, cancellable, cancelled } = await groupDaySlots(database, user, day);
+  return {
+    ...serializeCancellation(cancellable.length > 0 ? cancellable : cancelled),
+    under_way_slot_count: underWay.length,
+    under_way_people_count: sumPartySizes(underWay.flatMap((slot) => slot.bookings)),
+  };
 }
 
-export async function cancelDay(context, user, date, { message } = {}) {
+export async function cancelDay(context, user, date, input = {}) {
   assertGuide(user);
-  const { clock } = context;
-  await cancelSlots(context, user, message, async (connection) => {
-    const { cancellable, cancelled } = await groupDaySlots(connection, user, date, clock.now());
+  await cancelSlots(context, user, input.message, async (connection) => {
+    await insertCancelledDay(connection, user.id, date);
+    const day = { date, includeUnderWay: input.include_under_way, now: context.clock.now() };
+    const { cancellable, cancelled } = await groupDaySlots(connection, user, day);
     return [...cancellable, ...cancelled];
   });
   return getDayCancellation(context, user, date);

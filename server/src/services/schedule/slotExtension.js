@@ -1,7 +1,13 @@
 import { lockGuides } from '../../database/locks.js';
 import { withTransaction } from '../../database/transactions.js';
-import { insertExtensionSlots, lockGuidesToExtend } from '../../queries/schedule/slotGeneration.js';
-import { markNewSlotConflicts } from './steps/slotGeneration.js';
+import { MAX_FUTURE_SLOT_COUNT } from '../../domain/schedule/limits.js';
+import {
+  countFutureSlots,
+  insertExtensionSlots,
+  lockGuidesToExtend,
+  markGuidesExtended,
+} from '../../queries/schedule/slotGeneration.js';
+import { markNewSlotConflicts } from './steps/slotSync.js';
 
 // A batch holds its guides' locks, so its size bounds how long a booking can wait for one.
 const EXTENSION_BATCH_SIZE = 50;
@@ -14,12 +20,17 @@ function extendSlotBatch({ database, clock }, afterGuideId) {
     const guideIds = await lockGuidesToExtend(connection, { afterGuideId, limit, now });
     if (guideIds.length === 0) return undefined;
     await lockGuides(connection, guideIds);
-    await markNewSlotConflicts(connection, await insertExtensionSlots(connection, guideIds, now));
+    const idsBelowLimit = (await countFutureSlots(connection, guideIds, now))
+      .filter((row) => row.slot_count < MAX_FUTURE_SLOT_COUNT)
+      .map((row) => row.guide_id);
+    const periods = await insertExtensionSlots(connection, idsBelowLimit, now);
+    await markNewSlotConflicts(connection, periods);
+    await markGuidesExtended(connection, guideIds, now);
     return guideIds.at(-1);
   });
 }
 
-/** Generates every guide's slots from the last generated date to the horizon. */
+/** Generates every guide's slots for the days that have entered their booking windows. */
 export async function extendSlots(context) {
   let lastGuideId;
   do {

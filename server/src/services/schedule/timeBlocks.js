@@ -5,8 +5,10 @@ import { refreshSlotConflicts } from '../../queries/schedule/slotAvailability.js
 import {
   convertLocalPeriod,
   deleteTimeBlockRow,
+  findTimeBlockByPeriod,
   insertTimeBlock,
   listTimeBlockBookings,
+  updateTimeBlockRow,
 } from '../../queries/schedule/timeBlocks.js';
 import { serializeBooking } from '../../serializers/bookings/bookings.js';
 import { serializeTimeBlock } from '../../serializers/schedule/calendar.js';
@@ -26,15 +28,23 @@ async function resolvePeriod(connection, input, timeZone) {
   return period;
 }
 
+/** A period is blocked once, so repeating a request returns the same time block. */
+async function saveTimeBlock(connection, guideId, { period, reason, now }) {
+  const timeBlock = await findTimeBlockByPeriod(connection, guideId, period);
+  return timeBlock
+    ? updateTimeBlockRow(connection, timeBlock.id, { reason: reason || undefined })
+    : insertTimeBlock(connection, { guide_id: guideId, ...period, reason, created_at: now });
+}
+
 export function createTimeBlock({ config, database, clock }, user, input) {
   assertGuide(user);
   return withGuideLock(database, user.id, async (connection, { time_zone: timeZone }) => {
     const now = clock.now();
-    const timeBlock = await insertTimeBlock(connection, {
-      guide_id: user.id,
-      ...(await resolvePeriod(connection, input, timeZone)),
+    const period = await resolvePeriod(connection, input, timeZone);
+    const timeBlock = await saveTimeBlock(connection, user.id, {
+      period,
       reason: input.reason,
-      created_at: now,
+      now,
     });
     await refreshSlotConflicts(connection, user.id, timeBlock);
 

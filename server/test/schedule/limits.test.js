@@ -1,0 +1,68 @@
+import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '../../src/domain/time.js';
+import { extendSlots } from '../../src/services/schedule/slotExtension.js';
+import { buildPackageInput } from '../support/catalogFactories.js';
+import { createGuide, createPackage } from '../support/factories.js';
+import { useTestServer } from '../support/server.js';
+import { createSchedule } from './support.js';
+
+const server = useTestServer();
+
+/** A schedule of 13 weekly slots, and one-off slots in 2028 that bring it to `slotCount`. */
+async function createLargeSchedule(slotCount) {
+  const schedule = await createSchedule(server);
+  const { id: packageId } = await createPackage(server, schedule.guide);
+  await server.queryRows(
+    `INSERT INTO slots (package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left)
+     SELECT $1, $2, starts_at, starts_at + interval '3 hours', 'America/Denver', 4, 4
+     FROM generate_series(1, $3::int) number,
+       LATERAL (SELECT timestamptz '2028-01-10' + number * interval '5 minutes') start (starts_at)`,
+    [packageId, schedule.guide.id, slotCount - 13],
+  );
+  return schedule;
+}
+
+test('POST /packages returns 400 for the 101st package', async () => {
+  const guide = await createGuide(server);
+  await Promise.all(Array.from({ length: 100 }, () => createPackage(server, guide)));
+
+  const { body } = await guide.api.post('/packages', buildPackageInput()).expect(400);
+
+  expect(body.error).toMatchObject({ code: 'package_limit_reached', details: { limit: 100 } });
+});
+
+test('GET /me/calendar returns 400 for a range with over 5,000 slots', async () => {
+  const { guide } = await createLargeSchedule(5014);
+
+  const range = { from: '2028-01-01', to: '2028-12-31' };
+  const { body } = await guide.api.get('/me/calendar', range).expect(400);
+
+  expect(body.error).toMatchObject({ code: 'calendar_too_large', details: { limit: 5000 } });
+});
+
+describe('at 20,000 future slots', () => {
+  test('a new package returns 400', async () => {
+    const { guide } = await createLargeSchedule(20_000);
+
+    const { body } = await guide.api.post('/packages', buildPackageInput()).expect(400);
+
+    expect(body.error).toMatchObject({ code: 'slot_limit_reached', details: { limit: 20_000 } });
+  });
+
+  test('a rule may still change its time', async () => {
+    const { editPackage, listFirstDayTimes } = await createLargeSchedule(20_000);
+
+    await editPackage({ schedule_rules: [{ weekday: 6, start_time: '10:00' }] });
+
+    expect(await listFirstDayTimes()).toEqual(['10:00']);
+  });
+
+  test('the extension job adds none', async () => {
+    await createLargeSchedule(20_001);
+    server.clock.advance(7 * DAY_MS);
+
+    await extendSlots(server.context);
+
+    expect(await server.queryRows('SELECT count(*) FROM slots')).toEqual([{ count: 20_001 }]);
+  });
+});

@@ -52,6 +52,37 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/EndorsementState' }
         default: { $ref: '#/components/responses/Error' }
+  /guides/{slug}/endorsers:
+    get:
+      operationId: listGuideEndorsers
+      tags: [Reviews]
+      summary: List the guides who endorse a guide, latest first
+      description: |
+        Errors: 404 `not_found`.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Slug'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of endorsers.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EndorserPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/endorsers/{id}:
+    delete:
+      operationId: removeEndorser
+      tags: [Reviews]
+      summary: Remove another guide's endorsement from one's own profile
+      description: |
+        They can endorse again unless they are blocked. Errors: 403 `guide_profile_required`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The endorsement does not exist. }
+        default: { $ref: '#/components/responses/Error' }
   /me/reviews:
     get:
       operationId: listOwnReviews
@@ -169,9 +200,10 @@ paths:
       tags: [Reviews]
       summary: Invite a past client to review by phone number
       description: |
-        The invite belongs to the guide's latest completed, unreviewed booking with that number. When
-        there is none, `trip` records a past outside booking for it. The channel is always `sms`.
-        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `trip_required`, `slot_full`;
+        Without `trip`, the invite belongs to the latest completed, unreviewed booking with that
+        number. With it, the invite belongs to that number's booking of the package on that day, which
+        is recorded as a past outside booking if there is none. The channel is always `sms`.
+        Errors: 403 `guide_profile_required`; 404 `not_found`; 409 `trip_required`, `already_reviewed`;
         429 `rate_limited`; field errors `invalid_phone`, `trip_not_ended`.
       requestBody:
         required: true
@@ -199,7 +231,7 @@ paths:
         '200':
           description:
             The status is `valid`, `used`, `expired` or `revoked`, and for a signed-in viewer also
-            `own_trip` or `other_client`.
+            `own_trip`, `other_client` or `reviewed`.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ReviewEligibility' }
@@ -211,7 +243,7 @@ paths:
       summary: Write the review that an invite asks for
       description: |
         Errors: 403 `invite_other_client`; 404 `invite_unknown`; 409 `invite_used`,
-        `invite_expired`, `invite_revoked`, `invite_own_trip`.
+        `invite_expired`, `invite_revoked`, `invite_own_trip`, `already_reviewed`.
       parameters:
         - $ref: '#/components/parameters/InviteToken'
       requestBody:
@@ -298,7 +330,8 @@ components:
         local_date: { $ref: '#/components/schemas/Date' }
     UnreviewedBooking:
       type: object
-      required: [id, client_name, package_title, local_date, source, channel, invited_at]
+      required:
+        [id, client_name, package_title, local_date, source, channel, invited_at, is_invite_expired]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         client_name: { type: string }
@@ -307,6 +340,7 @@ components:
         source: { type: string, enum: [app, outside] }
         channel: { $ref: '#/components/schemas/InviteChannel' }
         invited_at: { type: string, format: date-time, nullable: true }
+        is_invite_expired: { type: boolean }
     UnreviewedBookingPage:
       type: object
       required: [items, next_cursor]
@@ -358,3 +392,9 @@ components:
         display_name: { type: string }
         photo_url: { type: string, nullable: true }
         area_name: { type: string }
+    EndorserPage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Endorser' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }

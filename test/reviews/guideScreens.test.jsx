@@ -44,6 +44,7 @@ describe('InviteToReviewScreen', () => {
     channel: 'sms',
     source: 'outside',
     invited_at: null,
+    is_invite_expired: false,
   };
   const API = {
     'GET /me/unreviewed-bookings': createPage([BOOKING]),

@@ -134,6 +134,17 @@ describe('PUT /me/password', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  test('returns 400 for a wrong current_password just after a code sign-in', async () => {
+    const client = await createClient(server);
+    await client.api.put('/me/password', { password: 'correct horse' });
+
+    const { body } = await client.api
+      .put('/me/password', { password: 'another horse', current_password: 'wrong horse' })
+      .expect(400);
+
+    expect(body.error.fields.current_password.code).toBe('password_incorrect');
+  });
+
   test('does not count a correct current_password against the 10 wrong passwords', async () => {
     const { api, email } = await createClient(server);
     const password = 'correct horse';

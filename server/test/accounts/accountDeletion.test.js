@@ -13,6 +13,7 @@ import { createImage, uploadPhoto } from '../support/catalogFactories.js';
 import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
 import { listNotifications } from '../support/notifications.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
+import { createPhoneInvite, redeemInvite } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -93,6 +94,24 @@ describe('deleting a client', () => {
     await client.api.delete('/me').expect(204);
 
     expect((await client.api.get('/me')).status).toBe(401);
+  });
+
+  test('says why the session ended when the deletion is repeated', async () => {
+    const client = await createClient(server);
+    await client.api.delete('/me').expect(204);
+
+    const { body } = await client.api.delete('/me').expect(401);
+
+    expect(body.error.details).toEqual({ reason: 'account_deleted' });
+  });
+
+  test('erases their details from an outside booking that they reviewed', async () => {
+    const { client, token } = await createPhoneInvite(server);
+    await redeemInvite(client, token).expect(201);
+
+    await client.api.delete('/me').expect(204);
+
+    expect(await listTablesContaining(['Ida Berg', '+14065550142'])).toEqual([]);
   });
 
   test('leaves their personal data in no table', async () => {

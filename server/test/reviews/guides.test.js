@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { blockUser, createClient, createGuide } from '../support/factories.js';
+import { blockUser, createBookableSlot, createClient, createGuide } from '../support/factories.js';
 import { addFormerSlug, createReview } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -73,6 +73,27 @@ describe('the public profile', () => {
   });
 });
 
+describe('a viewer whom the guide blocked', () => {
+  async function createBlockedViewer() {
+    const { guide, tripPackage } = await createBookableSlot(server);
+    const viewer = await createGuide(server);
+    await blockUser(server, guide, viewer);
+    return { guide, tripPackage, viewer };
+  }
+
+  test('is offered no trip and no endorsement on the profile', async () => {
+    const { guide, viewer } = await createBlockedViewer();
+
+    expect(await readProfile(viewer, guide)).toMatchObject({ packages: [], can_endorse: false });
+  });
+
+  test('gets 404 for the guide’s package', async () => {
+    const { tripPackage, viewer } = await createBlockedViewer();
+
+    await viewer.api.get(`/packages/${tripPackage.id}`).expect(404);
+  });
+});
+
 describe('endorsements', () => {
   const createGuides = (count) =>
     Promise.all(Array.from({ length: count }, () => createGuide(server)));
@@ -96,6 +117,37 @@ describe('endorsements', () => {
       is_endorsed: false,
       endorsement_count: 0,
     });
+  });
+
+  test('pages the endorsers past the profile’s ten', async () => {
+    const [endorsee, ...endorsers] = await createGuides(12);
+    for (const endorser of endorsers) await endorseGuide(endorser, endorsee);
+    const path = `/guides/${endorsee.slug}/endorsers`;
+
+    const { body: firstPage } = await server.api.get(path, { limit: 10 });
+    const { body: lastPage } = await server.api.get(path, { cursor: firstPage.next_cursor });
+
+    const listedIds = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+    expect(listedIds.sort()).toEqual(endorsers.map(({ id }) => id).sort());
+  });
+
+  test('lets a guide remove an endorsement of their profile', async () => {
+    const [endorser, endorsee] = await createGuides(2);
+    await endorseGuide(endorser, endorsee);
+
+    await endorsee.api.delete(`/me/endorsers/${endorser.id}`).expect(204);
+
+    expect(await readProfile(server, endorsee)).toMatchObject({
+      endorsers: [],
+      endorsement_count: 0,
+    });
+  });
+
+  test('returns 404 to an endorser whom the guide blocked', async () => {
+    const [endorser, endorsee] = await createGuides(2);
+    await blockUser(server, endorsee, endorser);
+
+    await endorseGuide(endorser, endorsee).expect(404);
   });
 
   test("refuses the guide's own profile", async () => {

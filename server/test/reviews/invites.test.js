@@ -242,6 +242,15 @@ describe('unreviewed bookings', () => {
     ]);
   });
 
+  test('marks an invite as expired after 14 days', async () => {
+    const { guide } = await createEmailInvite();
+    server.clock.advance(14 * DAY_MS);
+
+    const { body } = await guide.api.get('/me/unreviewed-bookings').expect(200);
+
+    expect(body.items).toMatchObject([{ is_invite_expired: true }]);
+  });
+
   test('omits a reviewed booking', async () => {
     const { guide } = await createReview(server);
 

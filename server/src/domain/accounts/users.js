@@ -14,6 +14,12 @@ export function abbreviateName(displayName) {
   return `${firstName} ${initial.toUpperCase()}.`;
 }
 
+export function createAccountDeletedError(userId) {
+  return new ApiError('unauthenticated', `user ${userId} is deleted`, {
+    reason: 'account_deleted',
+  });
+}
+
 export function assertGuide(user) {
   if (!user.has_guide_profile) {
     throw new ApiError('guide_profile_required', `user ${user.id} has no guide profile`);

@@ -17,6 +17,14 @@ export function assertReviewable(booking) {
   }
 }
 
+export function assertInvitable(booking) {
+  assertReviewable(booking);
+  if (!booking.is_invitable) {
+    const message = `the client of booking ${booking.id} cannot be invited`;
+    throw new ApiError('client_not_invitable', message);
+  }
+}
+
 /** `viewer` is undefined for a visitor, who learns only the state of the invite itself. */
 export function getInviteStatus(invite, booking, { viewer, now }) {
   // A review written without the invite uses it up too, since a booking has one review.
@@ -25,7 +33,7 @@ export function getInviteStatus(invite, booking, { viewer, now }) {
   if (invite.expires_at <= now) return 'expired';
   if (!viewer) return 'valid';
   if (viewer.id === booking.guide_id) return 'own_trip';
-  return booking.source === 'app' && viewer.id !== booking.client_id ? 'other_client' : 'valid';
+  return booking.client_id && viewer.id !== booking.client_id ? 'other_client' : 'valid';
 }
 
 /** Returns how an invite reaches the booking's client, and the address that it goes to. */

@@ -42,18 +42,26 @@ export async function listGuidePhotoKeys(connection, guideId) {
 
 // In every statement below, $1 is the user's id.
 
+// The outside bookings that the user reviewed are theirs too, though `client_id` does not say so.
+const OWN_BOOKING_IDS = `
+  SELECT id FROM bookings WHERE client_id = $1
+  UNION ALL SELECT booking_id FROM reviews WHERE author_id = $1`;
+
+const RELATED_BOOKING_IDS = `${OWN_BOOKING_IDS}
+  UNION ALL SELECT id FROM bookings WHERE guide_id = $1`;
+
 const ERASE_BOOKING_DATA = [
   `DELETE FROM notifications WHERE user_id = $1 OR guide_id = $1 OR (user_id IS NULL
-     AND booking_id IN (SELECT id FROM bookings WHERE guide_id = $1))`,
+     AND booking_id IN (${RELATED_BOOKING_IDS}))`,
   `UPDATE notifications SET data = data - 'message' WHERE data ? 'message'
-     AND booking_id IN (SELECT id FROM bookings WHERE client_id = $1 OR guide_id = $1)`,
-  `DELETE FROM review_invites
-   WHERE booking_id IN (SELECT id FROM bookings WHERE client_id = $1 OR guide_id = $1)`,
+     AND booking_id IN (${RELATED_BOOKING_IDS})`,
+  `DELETE FROM review_invites WHERE booking_id IN (${RELATED_BOOKING_IDS})`,
   // The clients of outside bookings have no account through which to erase their own data.
   `UPDATE bookings
    SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = ''
-   WHERE client_id = $1 OR (guide_id = $1 AND client_id IS NULL)`,
-  "UPDATE bookings SET guide_message = '' WHERE client_id = $1 OR guide_id = $1",
+   WHERE id IN (
+     ${OWN_BOOKING_IDS} UNION ALL SELECT id FROM bookings WHERE guide_id = $1 AND client_id IS NULL)`,
+  `UPDATE bookings SET guide_message = '' WHERE id IN (${RELATED_BOOKING_IDS})`,
   "UPDATE checkouts SET client_phone = NULL, contact_note = '' WHERE client_id = $1",
 ];
 
@@ -83,7 +91,8 @@ const ERASE_ACCOUNT_DATA = [
   "UPDATE reports SET details = '' WHERE reporter_id = $1",
   'DELETE FROM user_blocks WHERE blocker_id = $1 OR blocked_id = $1',
   'DELETE FROM idempotency_keys WHERE user_id = $1',
-  'DELETE FROM sessions WHERE user_id = $1',
+  // The sessions stay until they expire, so that each device learns why it is signed out.
+  'DELETE FROM device_tokens WHERE user_id = $1',
   'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
   `UPDATE users
    SET email = NULL, phone = NULL, password_hash = NULL, roles = '{}',

@@ -13,7 +13,7 @@ export function findSessionUser(connection, tokenHash, usedAfter) {
         sessions.created_at AS signed_in_at, sessions.last_used_at AS session_last_used_at
       FROM sessions JOIN users ON users.id = sessions.user_id
       WHERE sessions.token_hash = $1 AND sessions.last_used_at > $2
-        AND users.suspended_at IS NULL AND users.deleted_at IS NULL`,
+        AND users.suspended_at IS NULL`,
     values: [tokenHash, usedAfter],
   });
 }

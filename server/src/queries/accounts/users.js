@@ -1,4 +1,5 @@
 import { queryRow, updateRow } from '../../database/rows.js';
+import { createAccountDeletedError } from '../../domain/accounts/users.js';
 
 export const USER_COLUMNS = `
   users.*, EXISTS (SELECT FROM guide_profiles WHERE user_id = users.id) AS has_guide_profile`;
@@ -20,6 +21,15 @@ export async function insertUserIfAbsent(connection, email, now) {
     'INSERT INTO users (email, created_at) VALUES ($1, $2) ON CONFLICT (email) DO NOTHING',
     [email, now],
   );
+}
+
+/**
+ * Throws a 401 error when the account was deleted after its request was authenticated. Otherwise a
+ * deletion waits for `transaction`, and so erases what it writes. Take any guide lock first.
+ */
+export async function lockAgainstDeletion(transaction, userId) {
+  const query = 'SELECT FROM users WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE';
+  if (!(await queryRow(transaction, query, [userId]))) throw createAccountDeletedError(userId);
 }
 
 export function updateUser(connection, userId, values) {

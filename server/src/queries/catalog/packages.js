@@ -1,4 +1,5 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { createBlockCondition } from '../safety/userBlocks.js';
 
 const PACKAGE_COLUMNS = `
   packages.*,
@@ -43,8 +44,7 @@ export function findVisiblePackage(connection, packageId, { viewerId, now }) {
       WHERE packages.id = $1 AND (
         packages.guide_id = $3 OR (
           packages.active AND packages.hidden_at IS NULL AND guide_profiles.hidden_at IS NULL
-          AND NOT EXISTS (
-            SELECT FROM user_blocks WHERE blocker_id = $3 AND blocked_id = packages.guide_id)))`,
+          AND NOT ${createBlockCondition('$3', 'packages.guide_id')}))`,
     values: [packageId, now, viewerId],
   });
 }

@@ -9,7 +9,9 @@ export function findPublicGuide(connection, slug, viewerId) {
         EXISTS (SELECT FROM endorsements WHERE endorser_id = $2 AND endorsee_id = user_id)
           AS is_endorsed,
         EXISTS (SELECT FROM user_blocks WHERE blocker_id = $2 AND blocked_id = user_id)
-          AS is_blocked
+          AS is_blocked,
+        EXISTS (SELECT FROM user_blocks WHERE blocker_id = user_id AND blocked_id = $2)
+          AS is_blocking_viewer
       FROM guide_slugs
       JOIN guide_profiles ON guide_profiles.user_id = guide_slugs.guide_id
       JOIN users ON users.id = guide_profiles.user_id

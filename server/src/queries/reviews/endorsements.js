@@ -16,19 +16,21 @@ export async function deleteEndorsement(connection, endorserId, endorseeId) {
 }
 
 /** Lists the latest endorsers of a guide, without hidden ones or those whom the viewer blocked. */
-export function listEndorsers(connection, endorseeId, { viewerId, limit }) {
+export function listEndorsers(connection, endorseeId, { viewerId, after, limit }) {
+  const [beforeCreatedAt, beforeEndorserId] = after;
   return queryRows(connection, {
     name: 'list_endorsers',
     text: `
-      SELECT guide_profiles.*, users.display_name
+      SELECT guide_profiles.*, users.display_name, endorsements.created_at AS endorsed_at
       FROM endorsements
       JOIN guide_profiles ON guide_profiles.user_id = endorser_id
       JOIN users ON users.id = endorser_id
       WHERE endorsee_id = $1 AND guide_profiles.hidden_at IS NULL
         AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = $2 AND blocked_id = endorser_id)
-      ORDER BY endorsements.created_at DESC, endorser_id
+        AND ($4::timestamptz IS NULL OR (endorsements.created_at, endorser_id) < ($4, $5::uuid))
+      ORDER BY endorsements.created_at DESC, endorser_id DESC
       LIMIT $3`,
-    values: [endorseeId, viewerId, limit],
+    values: [endorseeId, viewerId, limit, beforeCreatedAt, beforeEndorserId],
   });
 }
 

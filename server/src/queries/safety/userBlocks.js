@@ -1,5 +1,11 @@
 import { queryRows } from '../../database/rows.js';
 
+/** An SQL condition that is true when either user, an SQL expression, has blocked the other. */
+export function createBlockCondition(userId, otherUserId) {
+  return `EXISTS (SELECT FROM user_blocks
+    WHERE (blocker_id, blocked_id) IN ((${userId}, ${otherUserId}), (${otherUserId}, ${userId})))`;
+}
+
 export async function insertUserBlock(connection, blockerId, blockedId, now) {
   await connection.query(
     `INSERT INTO user_blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3)

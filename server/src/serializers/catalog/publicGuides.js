@@ -14,6 +14,7 @@ export function serializeEndorser(config, guide) {
 /** @param guide A row of findPublicGuide. */
 export function serializePublicGuide(config, guide, viewer) {
   const isOwn = guide.user_id === viewer?.id;
+  const isContactable = !isOwn && !guide.is_blocked && !guide.is_blocking_viewer;
   return {
     id: guide.user_id,
     ...serializeGuideCard(config, guide),
@@ -21,6 +22,6 @@ export function serializePublicGuide(config, guide, viewer) {
     is_endorsed: guide.is_endorsed,
     is_blocked: guide.is_blocked,
     is_own: isOwn,
-    can_endorse: Boolean(viewer?.has_guide_profile) && !isOwn && !guide.is_blocked,
+    can_endorse: Boolean(viewer?.has_guide_profile) && isContactable,
   };
 }

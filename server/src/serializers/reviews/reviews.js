@@ -16,7 +16,7 @@ export function serializeReview(review) {
   };
 }
 
-export function serializeUnreviewedBooking(booking) {
+export function serializeUnreviewedBooking(booking, now) {
   return {
     id: booking.id,
     client_name: booking.client_name,
@@ -25,5 +25,6 @@ export function serializeUnreviewedBooking(booking) {
     source: booking.source,
     channel: getInviteDelivery(booking).channel,
     invited_at: booking.invited_at,
+    is_invite_expired: booking.invited_at !== null && booking.invite_expires_at <= now,
   };
 }

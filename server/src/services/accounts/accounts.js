@@ -4,7 +4,7 @@ import { assertPasswordLength } from '../../domain/accounts/users.js';
 import { createFieldError } from '../../domain/errors.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { deleteUserSessions } from '../../queries/accounts/sessions.js';
-import { updateUser } from '../../queries/accounts/users.js';
+import { lockAgainstDeletion, updateUser } from '../../queries/accounts/users.js';
 import { serializeUser } from '../../serializers/accounts/users.js';
 import { verifyPasswordAttempt } from './passwords.js';
 
@@ -15,10 +15,14 @@ export function getAccount(user) {
 }
 
 export async function updateAccount({ database }, user, input, phoneRegion) {
-  const updatedUser = await updateUser(database, user.id, {
+  const values = {
     display_name: input.display_name,
     roles: input.roles,
     phone: normalizePhone('phone', input.phone, phoneRegion),
+  };
+  const updatedUser = await withTransaction(database, async (transaction) => {
+    await lockAgainstDeletion(transaction, user.id);
+    return updateUser(transaction, user.id, values);
   });
   return serializeUser({ ...user, ...updatedUser });
 }
@@ -26,9 +30,8 @@ export async function updateAccount({ database }, user, input, phoneRegion) {
 async function assertMaySetPassword(context, user, currentPassword) {
   const hasRecentCodeSignIn =
     user.sign_in_method === 'code' && context.clock.now() - user.signed_in_at <= RECENT_SIGN_IN_MS;
-  if (hasRecentCodeSignIn) return;
-
   if (!currentPassword) {
+    if (hasRecentCodeSignIn) return;
     const message = 'current_password is required without a code sign-in in the last 10 minutes';
     throw createFieldError('current_password', 'verification_required', message);
   }
@@ -48,6 +51,7 @@ export async function setPassword(context, user, input) {
 
   const passwordHash = await context.passwordHasher.hashPassword(input.password);
   await withTransaction(context.database, async (connection) => {
+    await lockAgainstDeletion(connection, user.id);
     await updateUser(connection, user.id, { password_hash: passwordHash });
     await deleteUserSessions(connection, user.id, { exceptTokenHash: user.session_token_hash });
   });

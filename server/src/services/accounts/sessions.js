@@ -1,3 +1,4 @@
+import { createAccountDeletedError } from '../../domain/accounts/users.js';
 import { ApiError } from '../../domain/errors.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
@@ -33,6 +34,7 @@ export async function authenticateToken({ database, clock }, token) {
   const usedAfter = addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS);
   const user = await findSessionUser(database, hashToken(token), usedAfter);
   if (!user) throw new ApiError('unauthenticated', 'the session token is unknown or expired');
+  if (user.deleted_at) throw createAccountDeletedError(user.id);
 
   // A day's precision is enough for the idle timeout, and keeps most requests free of writes.
   if (now - user.session_last_used_at > DAY_MS) {

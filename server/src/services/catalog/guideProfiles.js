@@ -5,7 +5,7 @@ import { normalizeLink } from '../../domain/catalog/links.js';
 import { createSlugError, findSlugViolation, normalizeSlug } from '../../domain/catalog/slugs.js';
 import { chooseTimeZone } from '../../domain/catalog/timeZones.js';
 import { getProfileUrl } from '../../domain/urls.js';
-import { updateUser } from '../../queries/accounts/users.js';
+import { lockAgainstDeletion, updateUser } from '../../queries/accounts/users.js';
 import {
   findOwnGuideProfile,
   findSlugOwnerId,
@@ -68,6 +68,7 @@ export async function saveGuideProfile(context, user, input, phoneRegion) {
 
   await withGuideLock(context.database, user.id, async (connection, storedProfile) => {
     const now = context.clock.now();
+    await lockAgainstDeletion(connection, user.id);
     // A new guide has no profile row to lock, so this update serializes their first saves.
     await updateUser(connection, user.id, userValues);
 

@@ -1,5 +1,6 @@
 import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { lockAgainstDeletion } from '../../queries/accounts/users.js';
 import { updateGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import { getOwnGuideProfile } from './guideProfiles.js';
 import { deletePhotoFiles, storePhoto } from './photoFiles.js';
@@ -7,6 +8,7 @@ import { deletePhotoFiles, storePhoto } from './photoFiles.js';
 /** Stores the new key, which may be null, and returns the previous one. */
 function replacePhotoStorageKey({ database }, user, storageKey) {
   return withGuideLock(database, user.id, async (connection, profile) => {
+    await lockAgainstDeletion(connection, user.id);
     await updateGuideProfile(connection, user.id, { photo_storage_key: storageKey });
     return profile.photo_storage_key;
   });

@@ -25,9 +25,13 @@ export async function getPublicGuide(context, viewer, slug) {
 
   const [ratingBreakdown, packages, reviews, endorsers] = await Promise.all([
     countReviewsByRating(database, guide.user_id),
-    listGuidePackageCards(context, guide.user_id),
+    guide.is_blocking_viewer ? [] : listGuidePackageCards(context, guide.user_id),
     listNewestReviews(context, viewer, guide.user_id),
-    listEndorsers(database, guide.user_id, { viewerId: viewer?.id, limit: MAX_ENDORSER_COUNT }),
+    listEndorsers(database, guide.user_id, {
+      viewerId: viewer?.id,
+      after: [],
+      limit: MAX_ENDORSER_COUNT,
+    }),
   ]);
   return {
     ...profile,

@@ -4,7 +4,7 @@ import { getInviteStatus } from '../../domain/reviews/reviews.js';
 import { hashToken } from '../../domain/tokens.js';
 import { findReviewableBooking } from '../../queries/reviews/reviewableBookings.js';
 import { findInvite, markInviteUsed } from '../../queries/reviews/reviewInvites.js';
-import { describeReviewSubject, recordReview } from './reviews.js';
+import { describeReviewSubject, recordReview, refineReviewStatus } from './reviews.js';
 
 async function loadInvite(connection, token) {
   const invite = await findInvite(connection, hashToken(token));
@@ -14,8 +14,9 @@ async function loadInvite(connection, token) {
 
 export async function getReviewInvite(context, viewer, token) {
   const { invite, booking } = await loadInvite(context.database, token);
+  const status = getInviteStatus(invite, booking, { viewer, now: context.clock.now() });
   return {
-    status: getInviteStatus(invite, booking, { viewer, now: context.clock.now() }),
+    status: await refineReviewStatus(context.database, viewer, booking, status),
     ...(await describeReviewSubject(context, booking)),
   };
 }

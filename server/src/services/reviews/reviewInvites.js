@@ -3,12 +3,13 @@ import { normalizePhone } from '../../domain/accounts/contacts.js';
 import { assertGuide } from '../../domain/accounts/users.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
-import { assertReviewable, getInviteDelivery } from '../../domain/reviews/reviews.js';
+import { assertInvitable, getInviteDelivery } from '../../domain/reviews/reviews.js';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
 import { getReviewInviteUrl } from '../../domain/urls.js';
 import {
   findReviewableBooking,
+  findTripBookingByPhone,
   findUnreviewedBookingByPhone,
   listUnreviewedBookings,
 } from '../../queries/reviews/reviewableBookings.js';
@@ -21,7 +22,7 @@ import { sendSecretEmail } from '../notifications/secretEmails.js';
 const INVITE_LIFETIME_DAYS = 14;
 const INVITE_LIMIT = { name: 'review_invites', limit: 100, windowSeconds: 86_400 };
 
-export async function listInvitableBookings({ database }, guide, { cursor, limit }) {
+export async function listInvitableBookings({ database, clock }, guide, { cursor, limit }) {
   assertGuide(guide);
   const bookings = await listUnreviewedBookings(database, guide.id, {
     after: decodeCursor(cursor, ['timestamp', 'uuid']),
@@ -29,7 +30,7 @@ export async function listInvitableBookings({ database }, guide, { cursor, limit
   });
   return createPage(bookings, limit, {
     getCursorValues: (booking) => [booking.starts_at, booking.id],
-    serializeRow: serializeUnreviewedBooking,
+    serializeRow: (booking) => serializeUnreviewedBooking(booking, clock.now()),
   });
 }
 
@@ -74,11 +75,7 @@ async function issueInvite(context, guide, booking, { channel, sentTo }) {
 export async function inviteBookingClient(context, guide, bookingId) {
   const booking = await findReviewableBooking(context.database, bookingId);
   if (booking?.guide_id !== guide.id) throw createNotFoundError('booking', bookingId);
-  assertReviewable(booking);
-  if (!booking.is_invitable) {
-    const message = `the client of booking ${bookingId} cannot be invited`;
-    throw new ApiError('client_not_invitable', message);
-  }
+  assertInvitable(booking);
   return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, () =>
     issueInvite(context, guide, booking, getInviteDelivery(booking)),
   );
@@ -86,10 +83,6 @@ export async function inviteBookingClient(context, guide, bookingId) {
 
 /** Records the request's `trip` as a completed outside booking with no amount. */
 async function insertPastBooking(context, connection, { guide, phone, trip }) {
-  if (!trip) {
-    const message = 'trip is required: no completed booking without a review has this phone';
-    throw new ApiError('trip_required', message);
-  }
   const bookingId = await insertOutsideBooking(context, connection, {
     user: guide,
     input: {
@@ -111,15 +104,34 @@ async function insertPastBooking(context, connection, { guide, phone, trip }) {
   return booking;
 }
 
+async function getUnreviewedBooking(connection, guide, phone) {
+  const booking = await findUnreviewedBookingByPhone(connection, guide.id, phone);
+  if (booking) return booking;
+  const message = 'trip is required: no completed booking without a review has this phone';
+  throw new ApiError('trip_required', message);
+}
+
+async function findOrInsertTripBooking(context, connection, { guide, phone, trip }) {
+  const booking = await findTripBookingByPhone(connection, guide.id, {
+    phone,
+    packageId: trip.package_id,
+    localDate: trip.local_date,
+  });
+  if (!booking) return insertPastBooking(context, connection, { guide, phone, trip });
+  assertInvitable(booking);
+  return booking;
+}
+
 export function inviteByPhone(context, guide, input, phoneRegion) {
   assertGuide(guide);
   const phone = normalizePhone('phone', input.phone, phoneRegion);
-  const findOrInsertBooking = async (connection) =>
-    (await findUnreviewedBookingByPhone(connection, guide.id, phone)) ??
-    insertPastBooking(context, connection, { guide, phone, trip: input.trip });
+  const resolveBooking = (connection) =>
+    input.trip
+      ? findOrInsertTripBooking(context, connection, { guide, phone, trip: input.trip })
+      : getUnreviewedBooking(connection, guide, phone);
 
   return context.rateLimiter.runWithinLimit(INVITE_LIMIT, guide.id, async () => {
-    const booking = await withGuideLock(context.database, guide.id, findOrInsertBooking);
+    const booking = await withGuideLock(context.database, guide.id, resolveBooking);
     return issueInvite(context, guide, booking, { channel: 'sms', sentTo: phone });
   });
 }

@@ -4,11 +4,13 @@ import { assertGuide } from '../../domain/accounts/users.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { assertReviewable, getReviewStatus } from '../../domain/reviews/reviews.js';
 import { getPhotoUrl } from '../../domain/urls.js';
+import { lockAgainstDeletion } from '../../queries/accounts/users.js';
 import { findOwnGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import { recomputeGuideRating } from '../../queries/reviews/guideRatings.js';
 import {
   findReviewableBooking,
   findReviewSubject,
+  hasReviewedSameTrip,
 } from '../../queries/reviews/reviewableBookings.js';
 import { findReview, insertReview, setReplyIfAbsent } from '../../queries/reviews/reviews.js';
 import { serializeReview } from '../../serializers/reviews/reviews.js';
@@ -34,10 +36,16 @@ export async function describeReviewSubject({ config, database }, booking) {
   };
 }
 
+/** Turns the status `valid` into `reviewed` for a viewer who reviewed the trip already. */
+export async function refineReviewStatus(connection, viewer, booking, status) {
+  if (status !== 'valid' || !viewer) return status;
+  return (await hasReviewedSameTrip(connection, viewer.id, booking)) ? 'reviewed' : status;
+}
+
 export async function getReviewEligibility(context, client, bookingId) {
   const booking = await getClientBooking(context.database, client, bookingId);
   return {
-    status: getReviewStatus(booking),
+    status: await refineReviewStatus(context.database, client, booking, getReviewStatus(booking)),
     ...(await describeReviewSubject(context, booking)),
   };
 }
@@ -45,6 +53,10 @@ export async function getReviewEligibility(context, client, bookingId) {
 /** Adds the review and updates the rating. `booking` must have been read under the guide's lock. */
 export async function recordReview(context, connection, { author, booking, input }) {
   assertReviewable(booking);
+  await lockAgainstDeletion(connection, author.id);
+  if (await hasReviewedSameTrip(connection, author.id, booking)) {
+    throw new ApiError('already_reviewed', `user ${author.id} already reviewed this trip`);
+  }
   const review = await insertReview(connection, {
     guide_id: booking.guide_id,
     booking_id: booking.id,

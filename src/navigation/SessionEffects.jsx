@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useCurrentUserRefresh } from '../hooks/queries/accounts/account';
+import { useClientBookingsSync } from '../hooks/queries/bookings/bookings';
 import { usePushRegistration } from '../hooks/device/usePushRegistration';
 import { useSessionStore } from '../stores/sessionStore';
 
@@ -10,6 +11,7 @@ export default function SessionEffects() {
   const navigation = useNavigation();
   const isExpired = useSessionStore((state) => state.isExpired);
   useCurrentUserRefresh();
+  useClientBookingsSync();
   usePushRegistration();
 
   useEffect(() => {

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Text } from 'react-native';
 
 import SlotPicker from '../../src/components/forms/dates/SlotPicker';
 import { renderScreen } from '../support';
@@ -34,4 +36,23 @@ test('clears the selection when the new day is full', async () => {
   await renderSlotPicker({ selectedSlotId: 'slot-2' });
   fireEvent.press(screen.getByRole('radio', { name: 'Saturday, June 5' }));
   expect(onSelect).toHaveBeenCalledWith(null);
+});
+
+test('stays on the day whose selected slot sells out', async () => {
+  function SellingPicker() {
+    const [isSoldOut, setIsSoldOut] = useState(false);
+    const lateSlot = { ...SLOTS[0], id: 'slot-4', local_date: '2027-06-19' };
+    const slots = [...SLOTS, { ...lateSlot, seats_available: isSoldOut ? 0 : 1 }];
+    return (
+      <>
+        <SlotPicker slots={slots} selectedSlotId={isSoldOut ? null : 'slot-4'} />
+        <Text onPress={() => setIsSoldOut(true)}>Sell out</Text>
+      </>
+    );
+  }
+  await renderScreen(SellingPicker);
+
+  fireEvent.press(screen.getByText('Sell out'));
+
+  expect(screen.getByRole('radio', { name: 'Saturday, June 19' })).toBeChecked();
 });

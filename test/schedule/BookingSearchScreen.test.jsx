@@ -14,7 +14,7 @@ function renderSearch() {
 }
 
 function searchFor(text) {
-  const field = screen.getByLabelText('Guest’s name or reference');
+  const field = screen.getByLabelText('Name, phone, email or reference');
   fireEvent.changeText(field, text);
   fireEvent(field, 'submitEditing');
 }

@@ -49,10 +49,24 @@ describe('GET /me/bookings', () => {
   test.each([
     ['zoe', 1],
     ["O'BRIEN", 1],
+    ['obrien, zoe', 1],
+    ['zoe kayak', 1],
+    ['zoe fishing', 0],
+    ['Z.Brien@Example.com', 1],
+    ['(406) 555-0142', 1],
+    ['0142', 1],
+    ['TH-7K2M9Q', 1],
+    ['7k2 m9q', 1],
+    ['th', 0],
     ['%', 0],
   ])("finds Zoë O'Brien by %j in %i bookings", async (q, expectedCount) => {
-    const client = await createClient(server, { display_name: "Zoë O'Brien" });
+    const client = await createClient(server, {
+      display_name: "Zoë O'Brien",
+      email: 'z.brien@example.com',
+      phone: '+14065550142',
+    });
     const { guide } = await createConfirmedBooking(server, { client });
+    await server.queryRows("UPDATE bookings SET reference = 'TH-7K2M9Q'");
 
     const { body } = await guide.api.get('/me/bookings', { role: 'guide', q });
 

@@ -1,7 +1,9 @@
+import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
 import { formatZonedTime, hasPublicGuide } from '../../lib/bookings/bookingText';
 import Button from '../ui/Button';
+import ListCard from '../ui/lists/ListCard';
 import Text from '../ui/Text';
 
 function getPolicyText(booking, t) {
@@ -12,21 +14,12 @@ function getPolicyText(booking, t) {
     : t('client.noRefund');
 }
 
-/** Withdraw, Cancel with its policy, or a way back to the package once the booking is over. */
-export default function ClientActions({ booking, onSelect, onBookAgain }) {
+function EndingAction({ booking, onSelect }) {
   const { t } = useTranslation('booking');
-
-  if (!booking.is_upcoming) {
-    if (!hasPublicGuide(booking)) return null;
-    const key = booking.lifecycle_status === 'completed' ? 'bookAgain' : 'findAnotherTime';
-    return (
-      <Button requiresNetwork variant="outline" label={t(`client.${key}`)} onPress={onBookAgain} />
-    );
-  }
-
   const action = ['withdraw', 'cancel'].find((name) => booking.allowed_actions.includes(name));
   if (!action) return null;
   const policyText = getPolicyText(booking, t);
+
   return (
     <>
       <Button
@@ -40,6 +33,37 @@ export default function ClientActions({ booking, onSelect, onBookAgain }) {
           {policyText}
         </Text>
       ) : null}
+    </>
+  );
+}
+
+/** The way to the package, and Withdraw or Cancel. `onSelect` receives the action's name. */
+export default function ClientActions({ booking, onSelect, onOpenPackage }) {
+  const { t } = useTranslation('booking');
+
+  if (!booking.is_upcoming) {
+    if (!hasPublicGuide(booking)) return null;
+    const key = booking.lifecycle_status === 'completed' ? 'bookAgain' : 'findAnotherTime';
+    return (
+      <Button
+        requiresNetwork
+        variant="outline"
+        label={t(`client.${key}`)}
+        onPress={onOpenPackage}
+      />
+    );
+  }
+
+  const packageRow = {
+    icon: Compass,
+    title: t('tripPage'),
+    requiresNetwork: true,
+    onPress: onOpenPackage,
+  };
+  return (
+    <>
+      {hasPublicGuide(booking) ? <ListCard rows={[packageRow]} /> : null}
+      <EndingAction booking={booking} onSelect={onSelect} />
     </>
   );
 }

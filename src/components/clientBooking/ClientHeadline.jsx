@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { formatPartySize, formatZonedTime } from '../../lib/bookings/bookingText';
+import { formatPartySize, formatZonedTimeRange } from '../../lib/bookings/bookingText';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/clientBooking/ClientHeadline.styles';
 import { fontScaleLimits } from '../../styles/theme';
@@ -17,7 +17,7 @@ export default function ClientHeadline({ booking }) {
         {booking.package_title}
       </Text>
       <Text tone="onHeaderSecondary" {...textProps}>
-        {joinDetails(formatZonedTime(booking), formatPartySize(booking.party_size))}
+        {joinDetails(formatZonedTimeRange(booking), formatPartySize(booking.party_size))}
       </Text>
     </View>
   );

@@ -20,6 +20,10 @@ export default function ReviewPrompt({ booking, onReview }) {
     return <ListCard rows={[{ icon: Star, title: t('client.reviewed'), trailing }]} />;
   }
   if (!booking.allowed_actions.includes('review')) return null;
+  if (booking.attendance === 'no_show') {
+    const row = { icon: Star, title: t('client.writeReview'), requiresNetwork: true };
+    return <ListCard rows={[{ ...row, onPress: onReview }]} />;
+  }
 
   return (
     <Card>

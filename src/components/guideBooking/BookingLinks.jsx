@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Compass from 'lucide-react-native/icons/compass';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
@@ -16,6 +17,7 @@ export default function BookingLinks({
   onInvite,
   onEdit,
   onOpenSlot,
+  onOpenPackage,
   onEmail,
   onBlock,
 }) {
@@ -36,6 +38,7 @@ export default function BookingLinks({
       onPress: onEdit,
     },
     { icon: Users, title: t('guide.slotBookings'), onPress: onOpenSlot },
+    { icon: Compass, title: t('tripPage'), requiresNetwork: true, onPress: onOpenPackage },
     booking.client_email && {
       icon: Mail,
       title: t('guide.email', values),

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
-import { formatPartySize, formatStartTime, getWordingValues } from '../../lib/bookings/bookingText';
+import {
+  formatPartySize,
+  formatZonedTimeRange,
+  getWordingValues,
+} from '../../lib/bookings/bookingText';
 import { formatPhone } from '../../lib/format/phone';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/guideBooking/ClientCard.styles';
@@ -38,7 +42,7 @@ export default function ClientCard({ booking }) {
       <Divider />
       <ListRow
         icon={Calendar}
-        title={formatStartTime(booking)}
+        title={formatZonedTimeRange(booking)}
         subtitle={joinDetails(formatPartySize(booking.party_size), booking.package_title)}
         style={styles.row}
       />

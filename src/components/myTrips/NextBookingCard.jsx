@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { formatTripSummary } from '../../lib/bookings/bookingText';
-import { formatRelativeDay } from '../../lib/format/dates';
+import { formatCountdown, formatTripSummary } from '../../lib/bookings/bookingText';
 import { styles } from '../../styles/components/myTrips/NextBookingCard.styles';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
@@ -14,7 +13,7 @@ export default function NextTripCard({ booking, onOpen }) {
   return (
     <Card variant="flush" onPress={() => onOpen(booking.id)}>
       <CoverImage photoUrl={booking.cover_url} category={booking.category} style={styles.cover} />
-      <Badge tone="light" label={formatRelativeDay(booking.local_date)} style={styles.countdown} />
+      <Badge tone="light" label={formatCountdown(booking)} style={styles.countdown} />
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <Text variant="subheading" numberOfLines={2} style={styles.title}>

@@ -2,8 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatPartySize } from '../../lib/bookings/bookingText';
-import { formatDateTime } from '../../lib/format/dates';
+import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/requests/RequestCard.styles';
@@ -40,7 +39,7 @@ export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
           <View style={styles.date}>
             <Calendar size={16} color={colors.text} />
             <Text variant="bodyStrong" style={styles.dateText}>
-              {formatDateTime(booking.local_date, booking.local_time)}
+              {formatStartTime(booking)}
             </Text>
           </View>
           {booking.is_capturing ? null : <TimeLeftBadge deadline={booking.expires_at} />}

@@ -5,7 +5,7 @@ const LISTED_UNAVAILABLE_REASONS = ['full', 'overlap'];
 
 /**
  * The slots to offer and the selected one. Until the user chooses, that is the first with enough
- * seats on `date`, or else on any day. A chosen slot that sells out leaves nothing selected.
+ * seats on or after `date`, or else the last before it. A chosen slot that sells out leaves nothing selected.
  */
 export function useSlotSelection(allSlots, { date, partySize: requestedPartySize = 1 }) {
   const [chosenSlotId, setChosenSlotId] = useState(undefined);
@@ -20,7 +20,7 @@ export function useSlotSelection(allSlots, { date, partySize: requestedPartySize
   const bookableSlots = slots.filter((slot) => hasSeats(slot, partySize));
   const selectedSlot =
     chosenSlotId === undefined
-      ? (bookableSlots.find((slot) => slot.local_date === date) ?? bookableSlots[0])
+      ? (bookableSlots.find((slot) => !date || slot.local_date >= date) ?? bookableSlots.at(-1))
       : bookableSlots.find((slot) => slot.id === chosenSlotId);
 
   return {

@@ -1,5 +1,4 @@
-import { getWordingValues } from './bookingText';
-import { formatInstant } from '../format/dates';
+import { formatRequestDeadline, getWordingValues } from './bookingText';
 
 function getWordingContext(booking) {
   if (booking.amount_cents === 0) return 'free';
@@ -10,7 +9,7 @@ function getWordingContext(booking) {
 export function getNoticeValues(booking) {
   return {
     ...getWordingValues(booking),
-    deadline: booking.expires_at && formatInstant(booking.expires_at),
+    deadline: booking.expires_at && formatRequestDeadline(booking),
     pendingCents: booking.refund_pending_cents,
     failedCents: booking.failed_refund_cents,
     refundedCents: booking.refunded_cents,

@@ -3,6 +3,8 @@ import {
   formatDate,
   formatDateTime,
   formatForeignTimeZone,
+  formatInstant,
+  formatRelativeDay,
   formatTime,
   formatTimeRange,
   toLocalDate,
@@ -69,6 +71,22 @@ export function formatStartTime(booking) {
   return formatForeignTimeZone(booking.time_zone)
     ? formatZonedTime(booking)
     : formatDateTime(booking.local_date, booking.local_time);
+}
+
+/** "Fri, Jun 11 · 9:00 AM" on the device's clock, which is named when the trip is in another zone. */
+export function formatRequestDeadline(booking) {
+  const time = formatInstant(booking.expires_at);
+  return formatForeignTimeZone(booking.time_zone) ? i18n.t('booking:yourTime', { time }) : time;
+}
+
+/** "Today", "In 3 days" or "Under way", counted in the days of the trip's own time zone. */
+export function formatCountdown(booking, now = Date.now()) {
+  const remainingMs = Date.parse(booking.starts_at) - now;
+  if (remainingMs <= 0) return i18n.t('booking:trips.underWay');
+  const localNow = new Date(
+    Date.parse(`${booking.local_date}T${booking.local_time}Z`) - remainingMs,
+  );
+  return formatRelativeDay(booking.local_date, localNow.toISOString().slice(0, 10));
 }
 
 function formatTripStart(booking) {

@@ -110,7 +110,7 @@ export default function ClientBookingScreen({ navigation, route }) {
         <ClientActions
           booking={booking}
           onSelect={selectAction}
-          onBookAgain={() =>
+          onOpenPackage={() =>
             navigation.navigate('PackageDetail', { packageId: booking.package_id })
           }
         />

@@ -1,4 +1,5 @@
 import { queryRows } from '../../database/rows.js';
+import { parseBookingSearch } from '../../domain/bookings/bookingSearch.js';
 import { MAX_SLOT_DURATION } from '../schedule/slotAvailability.js';
 
 const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
@@ -6,6 +7,23 @@ const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
 // The starts_at bound only narrows the index scan.
 const IS_UPCOMING = `
   upcoming_until > parameters.now AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
+
+const foldText = (text) => `translate(lower(unaccent(${text})), '''-', '')`;
+
+// $4 is the words, $8 the reference and $9 the phone's digits. A short word would match most emails
+// and titles, so it must be in the name or start the email.
+const MATCHES_SEARCH = `
+  strpos(replace(reference, '-', ''), $8) > 0 OR strpos(client_phone, $9) > 0 OR (
+    SELECT bool_and(
+      strpos(${foldText('client_name')}, folded_word) > 0
+      OR starts_with(coalesce(client_email, ''), word)
+      OR length(word) >= 4 AND (
+        strpos(coalesce(client_email, ''), word) > 0
+        OR strpos(${foldText('package_title')}, folded_word) > 0))
+    FROM unnest(
+      ARRAY(SELECT lower(word) FROM unnest($4) word),
+      ARRAY(SELECT ${foldText('word')} FROM unnest($4) word)
+    ) words (word, folded_word))`;
 
 const SECTIONS = {
   pending: { condition: "lifecycle_status = 'pending'", sortColumn: 'expires_at', order: 'ASC' },
@@ -21,6 +39,7 @@ const SECTIONS = {
 export async function listBookingSection(connection, section, filter) {
   const { role, userId, status, searchText, now, after = [], limit } = filter;
   const { condition, sortColumn, order } = SECTIONS[section];
+  const search = parseBookingSearch(searchText ?? '');
   const [sortValue, bookingId] = after;
   const rows = await queryRows(
     connection,
@@ -28,11 +47,20 @@ export async function listBookingSection(connection, section, filter) {
      FROM bookings, (SELECT $2::timestamptz AS now) parameters
      WHERE ${USER_COLUMNS_BY_ROLE[role]} = $1 AND ${condition}
        AND ($3::text IS NULL OR status = $3)
-       AND ($4::text IS NULL OR reference = upper($4)
-         OR strpos(lower(unaccent(client_name)), lower(unaccent($4))) > 0)
+       AND (cardinality($4::text[]) = 0 OR ${MATCHES_SEARCH})
        AND ($5::timestamptz IS NULL OR (${sortColumn}, id) ${order === 'ASC' ? '>' : '<'} ($5, $6))
      ORDER BY ${sortColumn} ${order}, id ${order} LIMIT $7`,
-    [userId, now, status, searchText, sortValue, bookingId, limit],
+    [
+      userId,
+      now,
+      status,
+      search.words,
+      sortValue,
+      bookingId,
+      limit,
+      search.reference,
+      search.phoneDigits,
+    ],
   );
   return rows.map((row) => ({ ...row, section }));
 }

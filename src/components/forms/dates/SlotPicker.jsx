@@ -65,6 +65,10 @@ export default function SlotPicker({
   const { t } = useTranslation();
   const [viewedDate, setViewedDate] = useState(initialDate);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const selectedSlot = slots.find((slot) => slot.id === selectedSlotId);
+  // The day stays in view when its selected slot sells out.
+  if (selectedSlot && selectedSlot.local_date !== viewedDate)
+    setViewedDate(selectedSlot.local_date);
   if (slots.length === 0) return <Text tone="secondary">{t('slotPicker.noSlots')}</Text>;
 
   const dates = [...new Set(slots.map((slot) => slot.local_date))];
@@ -72,7 +76,7 @@ export default function SlotPicker({
   const defaultDate = dates.includes(viewedDate)
     ? viewedDate
     : (bookableSlots[0] ?? slots[0]).local_date;
-  const selectedDate = slots.find((slot) => slot.id === selectedSlotId)?.local_date ?? defaultDate;
+  const selectedDate = selectedSlot?.local_date ?? defaultDate;
 
   function selectDate(date) {
     if (date === selectedDate && selectedSlotId) return;

@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
@@ -15,6 +20,8 @@ import {
   withdrawBooking,
 } from '../../../lib/api/bookings';
 import { findListedBooking } from '../../../lib/bookings/bookingCache';
+import { replacePageItem } from '../../../lib/cache/pages';
+import { useSessionStore } from '../../../stores/sessionStore';
 import {
   useIdempotentMutation,
   useInvalidateBookingData,
@@ -35,6 +42,16 @@ export function getPollInterval(bookings) {
   return bookings.some(isPending) && PENDING_POLL_INTERVAL_MS;
 }
 
+/** Fetches a booking and puts it into My Trips too, so that the two agree offline. */
+async function fetchBooking(queryClient, bookingId) {
+  const booking = await getBooking(bookingId);
+  const listKey = queryKeys.bookings.clientList;
+  // The rest of the list is no newer than it was.
+  const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt;
+  queryClient.setQueryData(listKey, (data) => replacePageItem(data, booking), { updatedAt });
+  return booking;
+}
+
 /** A booking that a loaded list or calendar holds is available at once, also offline. */
 export function useBooking(bookingId) {
   const queryClient = useQueryClient();
@@ -51,7 +68,7 @@ export function useBooking(bookingId) {
 
   return useScreenQuery({
     queryKey: queryKeys.bookings.detail(bookingId),
-    queryFn: () => getBooking(bookingId),
+    queryFn: () => fetchBooking(queryClient, bookingId),
     enabled: Boolean(bookingId),
     initialData: () => findListedBooking(queryClient, bookingId)?.item,
     initialDataUpdatedAt: () => findListedBooking(queryClient, bookingId)?.updatedAt,
@@ -72,19 +89,19 @@ export function useClientBookings() {
   return usePagedQuery({ ...CLIENT_BOOKINGS_OPTIONS, fetchPage: fetchClientPage });
 }
 
-/** Returns a function that loads the first page of `useClientBookings` into the offline copy. */
-export function usePrefetchClientBookings() {
-  const queryClient = useQueryClient();
-  return () =>
-    queryClient.prefetchInfiniteQuery({
-      ...CLIENT_BOOKINGS_OPTIONS,
-      queryFn: ({ pageParam }) => fetchClientPage(pageParam ?? undefined),
-      initialPageParam: null,
-      getNextPageParam: (lastPage) => lastPage.next_cursor,
-    });
+/** Keeps My Trips in the offline copy, and current in client mode, whichever tab is open. */
+export function useClientBookingsSync() {
+  const isClient = useSessionStore((state) => Boolean(state.user) && state.mode === 'client');
+  useInfiniteQuery({
+    ...CLIENT_BOOKINGS_OPTIONS,
+    queryFn: ({ pageParam }) => fetchClientPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.next_cursor,
+    enabled: isClient,
+  });
 }
 
-/** The guide's bookings whose client name or reference matches `searchText`; all when it is empty. */
+/** The guide's bookings that match `searchText`; all when it is empty. */
 export function useBookingSearch(searchText) {
   const q = searchText.trim() || undefined;
   return usePagedQuery({

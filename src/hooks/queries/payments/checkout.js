@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { completeCheckout, createCheckout, getQuote } from '../../../lib/api/checkouts';
 import { ApiError, isOutcomeUnknown } from '../../../lib/api/errors';
 import { showTitledErrorToast } from '../../../lib/errorToast';
-import { usePrefetchClientBookings } from '../bookings/bookings';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
 import { useServices } from '../../device/services';
 import { queryKeys } from '../queryKeys';
@@ -37,7 +36,6 @@ function useCompleteCheckout() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const invalidateBookingData = useInvalidateBookingData();
-  const prefetchClientBookings = usePrefetchClientBookings();
 
   return useMutation({
     mutationFn: getCheckoutBooking,
@@ -52,7 +50,6 @@ function useCompleteCheckout() {
     onSuccess(booking) {
       queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking);
       invalidateBookingData();
-      prefetchClientBookings();
     },
   });
 }

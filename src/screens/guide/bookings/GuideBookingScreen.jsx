@@ -78,6 +78,9 @@ export default function GuideBookingScreen({ navigation, route }) {
           onOpenSlot={() =>
             navigation.navigate('SlotBookings', { slotId: booking.slot_id }, { pop: true })
           }
+          onOpenPackage={() =>
+            navigation.navigate('PackageDetail', { packageId: booking.package_id })
+          }
           onEmail={emailClient}
           onBlock={() => openSheet('block')}
         />

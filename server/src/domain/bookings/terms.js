@@ -1,0 +1,40 @@
+import { hashToken } from '../tokens.js';
+
+/** What a client agrees to at Checkout: the columns of a slot's offer, under the name of each term. */
+const COLUMNS_BY_TERM = {
+  time: ['starts_at', 'ends_at'],
+  prices: [
+    'currency',
+    'pricing_unit',
+    'price_cents',
+    'price_name',
+    'price_options',
+    'included_guest_count',
+    'extra_guest_cents',
+  ],
+  deposit: ['deposit_percent'],
+  cancellation: ['cancellation_cutoff_hours'],
+  booking_mode: ['booking_mode'],
+  meeting_point: ['lat', 'lng', 'meeting_point_name', 'meeting_point_directions'],
+};
+const DIGEST_LENGTH = 8;
+
+function getTermDigest(offer, columns) {
+  return hashToken(JSON.stringify(columns.map((column) => offer[column]))).slice(0, DIGEST_LENGTH);
+}
+
+/** It has one digest for each term, so that a stale version shows which terms have changed. */
+export function getTermsVersion(offer) {
+  return Object.values(COLUMNS_BY_TERM)
+    .map((columns) => getTermDigest(offer, columns))
+    .join('.');
+}
+
+/** Lists the terms that differ from those of `termsVersion`. Without a version, none does. */
+export function listChangedTerms(offer, termsVersion) {
+  if (!termsVersion) return [];
+  const digests = termsVersion.split('.');
+  return Object.keys(COLUMNS_BY_TERM).filter(
+    (term, index) => digests[index] !== getTermDigest(offer, COLUMNS_BY_TERM[term]),
+  );
+}

@@ -12,6 +12,7 @@ export function readDevConfig(environment) {
     MAIL_FROM: 'Trailhand <hello@trailhand.test>',
     OPERATOR_EMAIL: 'operator@trailhand.test',
     PHOTO_DIRECTORY: fileURLToPath(new URL('../storage', import.meta.url)),
+    DATABASE_TIMEOUT_MS: '60000',
     SIGN_IN_LIMIT_PER_IP: '1000000',
     LOG_LEVEL: 'warn',
     ...environment,

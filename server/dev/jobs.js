@@ -1,9 +1,11 @@
 import { runTaskListOnce } from 'graphile-worker';
-import { createWorkerOptions, TASKS } from '../src/jobs/index.js';
+import { TASKS } from '../src/jobs/index.js';
+import { createTaskList, createWorkerLogger } from '../src/jobs/taskList.js';
 
 /** Runs the jobs in the queue, those waiting for a retry included, and waits for them. */
 export async function runQueuedJobs(context) {
-  const { taskList, logger } = createWorkerOptions(context);
+  const taskList = createTaskList(context, TASKS);
+  const logger = createWorkerLogger(context.logger);
   const connection = await context.database.connect();
   try {
     await connection.query(

@@ -5,8 +5,9 @@ import { SMTPServer } from 'smtp-server';
 /**
  * Starts an SMTP server on an ephemeral loopback port. `messages` holds the mail, newest first.
  * While `isFailing` is true, it refuses mail as a server in an outage would.
+ * `smtpOptions` override those of smtp-server.
  */
-export async function startMailbox() {
+export async function startMailbox(smtpOptions = {}) {
   const mailbox = { messages: [], isFailing: false };
 
   async function storeMessage(stream, session) {
@@ -31,6 +32,7 @@ export async function startMailbox() {
     onConnect: (session, done) =>
       done(mailbox.isFailing && Object.assign(new Error('Try later'), { responseCode: 421 })),
     onData: (stream, session, done) => storeMessage(stream, session).then(() => done(), done),
+    ...smtpOptions,
   });
   // A sender that disconnects mid-message is not the mailbox's failure.
   smtpServer.on('error', () => {});

@@ -13,7 +13,7 @@ import { addSite } from './web/index.js';
 export function createApp(context, { validateResponses = false } = {}) {
   const { config, logger } = context;
   const app = express();
-  app.set('trust proxy', config.trustedProxyCount);
+  app.set('trust proxy', config.trustedProxies);
   // Responses are never cached, so hashing each one for an ETag would be wasted work.
   app.set('etag', false);
 

@@ -3,6 +3,8 @@ import { cleanEnv, email, host, num, port, str, url } from 'envalid';
 const VARIABLES = {
   DATABASE_URL: str({ desc: 'PostgreSQL connection URL' }),
   DATABASE_POOL_SIZE: num({ default: 10 }),
+  DATABASE_TIMEOUT_MS: num({ default: 8000 }),
+  ADAPTER_TIMEOUT_MS: num({ default: 10_000 }),
   HOST: host({ default: '::' }),
   PORT: port({ default: 4000 }),
   PUBLIC_URL: url({ desc: 'https address at which clients reach this server' }),
@@ -10,7 +12,7 @@ const VARIABLES = {
   MAIL_FROM: str({ desc: 'From header of outgoing mail' }),
   OPERATOR_EMAIL: email({ desc: 'address that receives reports and support requests' }),
   PHOTO_DIRECTORY: str({ desc: 'directory that stores uploaded photos' }),
-  TRUSTED_PROXY_COUNT: num({ default: 0 }),
+  TRUSTED_PROXY_COUNT: num({ default: undefined }),
   SIGN_IN_LIMIT_PER_IP: num({ default: 60 }),
   LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
   PAYMENT_GATEWAY_MODULE: str({ default: '' }),
@@ -21,6 +23,9 @@ const VARIABLES = {
   ANDROID_PACKAGE: str({ default: '' }),
   ANDROID_CERT_FINGERPRINTS: str({ default: '' }),
 };
+
+// Express's names for the loopback and private address ranges.
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 
 function throwConfigError({ errors }) {
   const problems = Object.entries(errors).map(([name, error]) => `${name} (${error.message})`);
@@ -41,6 +46,8 @@ export function readConfig(environment = process.env) {
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: values.DATABASE_TIMEOUT_MS,
+    adapterTimeoutMs: values.ADAPTER_TIMEOUT_MS,
     host: values.HOST,
     port: values.PORT,
     publicUrl: new URL(values.PUBLIC_URL).origin,
@@ -48,7 +55,7 @@ export function readConfig(environment = process.env) {
     mailFrom: values.MAIL_FROM,
     operatorEmail: values.OPERATOR_EMAIL,
     photoDirectory: values.PHOTO_DIRECTORY,
-    trustedProxyCount: values.TRUSTED_PROXY_COUNT,
+    trustedProxies: values.TRUSTED_PROXY_COUNT ?? PRIVATE_NETWORKS,
     signInLimitPerIp: values.SIGN_IN_LIMIT_PER_IP,
     logLevel: values.LOG_LEVEL,
     paymentGatewayModule: values.PAYMENT_GATEWAY_MODULE,

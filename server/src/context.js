@@ -4,15 +4,20 @@ import { createPasswordHasher } from './adapters/passwordHasher.js';
 import { createPhotoStorage } from './adapters/photoStorage.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
 import { createDatabase } from './database/pool.js';
+import { MINUTE_MS } from './domain/time.js';
+
+const BATCH_POOL_OPTIONS = { poolSize: 4, minPoolSize: 0, timeoutMs: 5 * MINUTE_MS };
 
 /**
  * Builds the dependencies that every service function receives as its first argument. The entry
  * point adds `paymentGateway` and `notifier`, which stay null when none is configured.
  */
 export function createContext(config, { clock, logger = createLogger(config.logLevel) }) {
+  const { databaseUrl } = config;
   const database = createDatabase({
-    databaseUrl: config.databaseUrl,
+    databaseUrl,
     poolSize: config.databasePoolSize,
+    timeoutMs: config.databaseTimeoutMs,
     logger,
   });
   return {
@@ -20,6 +25,8 @@ export function createContext(config, { clock, logger = createLogger(config.logL
     clock,
     logger,
     database,
+    /** For long statements: maintenance jobs, imports and exports. */
+    batchDatabase: createDatabase({ databaseUrl, ...BATCH_POOL_OPTIONS, logger }),
     mailer: createMailer(config),
     passwordHasher: createPasswordHasher(),
     photoStorage: createPhotoStorage(config.photoDirectory),
@@ -31,5 +38,5 @@ export function createContext(config, { clock, logger = createLogger(config.logL
 
 export async function closeContext(context) {
   await context.passwordHasher.close();
-  await context.database.end();
+  await Promise.all([context.database.end(), context.batchDatabase.end()]);
 }

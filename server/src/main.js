@@ -1,31 +1,26 @@
-import { pathToFileURL } from 'node:url';
-import { PaymentGatewayError } from './adapters/paymentGateway.js';
+import { loadAdapter, loadPaymentGateway } from './adapters/operatorModules.js';
 import { createApp } from './app.js';
 import { runCommand } from './cli/runCommand.js';
 import { readConfig } from './config.js';
 import { createContext } from './context.js';
-import { listDeviceTokens } from './queries/notifications/deviceTokens.js';
+import { deleteDeviceToken, listDeviceTokens } from './queries/notifications/deviceTokens.js';
 import { startServer, stopOnSignal } from './server.js';
-
-/** Calls the default export of the operator's module; see docs/adapters.md. */
-async function loadAdapter(modulePath, dependencies) {
-  if (!modulePath) return null;
-  const { default: createAdapter } = await import(pathToFileURL(modulePath));
-  return createAdapter(dependencies);
-}
+import { runStartupChecks } from './services/operations/startupChecks.js';
 
 await runCommand(async () => {
   const config = readConfig();
   const context = createContext(config, { clock: { now: () => new Date() } });
   const { database, logger } = context;
+  await runStartupChecks(context);
 
-  context.paymentGateway = await loadAdapter(config.paymentGatewayModule, {
-    logger,
-    PaymentGatewayError,
-  });
+  context.paymentGateway = await loadPaymentGateway(context);
+  if (!context.paymentGateway) {
+    logger.warn('PAYMENT_GATEWAY_MODULE is not set: guides cannot connect payouts or be booked');
+  }
   context.notifier = await loadAdapter(config.notifierModule, {
     logger,
     listDeviceTokens: (userId) => listDeviceTokens(database, userId),
+    deleteDeviceToken: (token) => deleteDeviceToken(database, token),
   });
 
   stopOnSignal(await startServer(createApp(context), context));

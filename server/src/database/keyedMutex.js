@@ -1,18 +1,21 @@
-const lastReleasesByKey = new Map();
+import { Mutex } from 'async-mutex';
+
+const mutexesByKey = new Map();
 
 /**
  * Waits until every earlier caller with the same key has released the mutex, within this process.
- * Returns the function that releases it, which is safe to call more than once.
+ * `release` is safe to call more than once. `rejectWaiters` fails the waiting callers with
+ * async-mutex's E_CANCELED.
  */
 export async function acquireMutex(key) {
-  const previousRelease = lastReleasesByKey.get(key);
-  let resolveRelease;
-  const release = new Promise((resolve) => (resolveRelease = resolve));
-  lastReleasesByKey.set(key, release);
-
-  await previousRelease;
-  return function releaseMutex() {
-    if (lastReleasesByKey.get(key) === release) lastReleasesByKey.delete(key);
-    resolveRelease();
+  if (!mutexesByKey.has(key)) mutexesByKey.set(key, new Mutex());
+  const mutex = mutexesByKey.get(key);
+  const releaseMutex = await mutex.acquire();
+  return {
+    release() {
+      releaseMutex();
+      if (!mutexesByKey.get(key)?.isLocked()) mutexesByKey.delete(key);
+    },
+    rejectWaiters: () => mutex.cancel(),
   };
 }

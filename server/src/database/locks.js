@@ -1,6 +1,25 @@
+import pRetry from 'p-retry';
+import { LOCK_NOT_AVAILABLE } from './errors.js';
 import { acquireMutex } from './keyedMutex.js';
-import { queryRows } from './rows.js';
+import { LOCK_TIMEOUT_MS } from './pool.js';
+import { queryRow, queryRows } from './rows.js';
 import { withTransaction } from './transactions.js';
+
+class GuideLockTimeoutError extends Error {
+  code = LOCK_NOT_AVAILABLE;
+
+  constructor(guideId) {
+    super(`another transaction holds the lock of guide ${guideId}`);
+  }
+}
+
+const LOCK_RETRY_OPTIONS = {
+  retries: Infinity,
+  minTimeout: 25,
+  maxTimeout: 800,
+  maxRetryTime: LOCK_TIMEOUT_MS,
+  shouldRetry: ({ error }) => error instanceof GuideLockTimeoutError,
+};
 
 /**
  * Locks the guides' rows until the transaction ends, and returns them. Locking in id order, in one
@@ -26,18 +45,41 @@ export function assertGuideLock(transaction, guideId) {
   }
 }
 
+async function lockGuide(transaction, guideId) {
+  const query = { name: 'lock_guide', text: 'SELECT * FROM lock_guide($1)', values: [guideId] };
+  const guideProfile = await queryRow(transaction, query).catch((error) => {
+    throw error.code === LOCK_NOT_AVAILABLE ? new GuideLockTimeoutError(guideId) : error;
+  });
+  transaction.lockedGuideIds.add(guideId);
+  return guideProfile;
+}
+
 /**
  * Runs `action(transaction, guideProfile)` in a transaction that first locks the guide's row. Every
  * booking or schedule change takes this lock and reads afterwards, which serializes seats, overlaps
  * and regeneration for one guide. `action` must not call the gateway or use another connection.
+ *
+ * Only one caller for each guide waits for the row, and only in short attempts. The others wait
+ * without a connection, so neither a burst of requests nor a lock that is never released can
+ * exhaust the pool. When the row stays locked for LOCK_TIMEOUT_MS, they all fail.
  */
 export async function withGuideLock(database, guideId, action) {
-  // Only one caller at a time waits for the row. The others wait without a connection, so a burst
-  // of requests for one guide cannot exhaust the pool.
-  const releaseMutex = await acquireMutex(guideId);
-  return withTransaction(database, async (transaction) => {
-    const [guideProfile] = await lockGuides(transaction, [guideId]);
-    releaseMutex();
+  const mutex = await acquireMutex(guideId).catch(() => {
+    throw new GuideLockTimeoutError(guideId);
+  });
+
+  async function lockAndRun(transaction) {
+    const guideProfile = await lockGuide(transaction, guideId);
+    mutex.release();
     return action(transaction, guideProfile);
-  }).finally(releaseMutex);
+  }
+
+  try {
+    return await pRetry(() => withTransaction(database, lockAndRun), LOCK_RETRY_OPTIONS);
+  } catch (error) {
+    if (error instanceof GuideLockTimeoutError) mutex.rejectWaiters();
+    throw error;
+  } finally {
+    mutex.release();
+  }
 }

@@ -6,17 +6,47 @@ setTypeParser(builtins.NUMERIC, Number);
 // A date has no time zone, so it stays a 'YYYY-MM-DD' string.
 setTypeParser(builtins.DATE, String);
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const LOCK_TIMEOUT_MS = 5000;
+// Releases the locks of a process that has frozen or lost its network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// PostgreSQL cancels a slow statement itself. The client's later timeout is for a server that
+// does not answer at all.
+const RESPONSE_MARGIN_MS = 1000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export function createDatabase({ databaseUrl, poolSize, logger }) {
+/**
+ * SET, because poolers such as PgBouncer refuse these as connection parameters. Queries here are
+ * short, so compiling one (`jit`) costs more than it saves.
+ */
+function applySessionSettings(connection, timeoutMs) {
+  return connection.query(`
+    SET jit = off;
+    SET statement_timeout = ${timeoutMs};
+    SET lock_timeout = ${LOCK_TIMEOUT_MS};
+    SET idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`);
+}
+
+/**
+ * `timeoutMs` bounds each statement and each wait for a connection; 0 means no limit. The pool
+ * keeps `minPoolSize` idle connections open, since closing one discards its prepared statements.
+ */
+export function createDatabase({
+  databaseUrl,
+  poolSize,
+  minPoolSize = poolSize,
+  timeoutMs = 0,
+  logger,
+}) {
+  const clientTimeoutMs = timeoutMs > 0 ? timeoutMs + RESPONSE_MARGIN_MS : 0;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    // Closing an idle connection would discard its prepared statements.
-    min: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Every query is short, so compiling one costs more than it saves.
-    options: '-c jit=off',
+    min: minPoolSize,
+    connectionTimeoutMillis: clientTimeoutMs,
+    query_timeout: clientTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    onConnect: (connection) => applySessionSettings(connection, timeoutMs),
   });
   // Without these listeners, a connection that PostgreSQL closes would end the process.
   const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');

@@ -1,3 +1,5 @@
+import { isConnectionError } from './errors.js';
+
 async function rollBackAndRelease(connection) {
   try {
     await connection.query('ROLLBACK');
@@ -26,7 +28,9 @@ export async function withTransaction(database, action) {
     connection.release();
     return result;
   } catch (error) {
-    await rollBackAndRelease(connection);
+    // A ROLLBACK would wait for a second timeout. Closing the connection has the same effect.
+    if (isConnectionError(error)) connection.release(error);
+    else await rollBackAndRelease(connection);
     throw error;
   } finally {
     transaction.lockedGuideIds.clear();

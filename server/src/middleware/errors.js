@@ -1,4 +1,5 @@
 import OpenApiValidator from 'express-openapi-validator';
+import { isConnectionError, isStatementTimeout } from '../database/errors.js';
 import { ApiError, createInvalidInputError } from '../domain/errors.js';
 import { MAX_BODY_BYTES } from './input.js';
 import { MAX_PHOTO_BYTES } from './validation.js';
@@ -23,11 +24,6 @@ const LIMIT_CODES_BY_KEYWORD = {
 
 // SQLSTATE class 22: PostgreSQL refused a value, such as a date outside its range.
 const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
-// SQLSTATE classes 08 and 57P, and socket errors: PostgreSQL is down or restarting.
-const CONNECTION_ERROR_PATTERN = /^(08...|57P0.|ECONNREFUSED|ECONNRESET)$/;
-// pg gives no code to the errors for a connection that closed or timed out.
-const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect)/;
 
 /** Turns `{ path: '/body/title', errorCode: 'maxLength.openapi.validation' }` into a field entry. */
 function describeViolation({ path, errorCode = '', message }) {
@@ -58,8 +54,11 @@ export function convertToApiError(error) {
   if (DATA_EXCEPTION_PATTERN.test(error.code)) {
     return new ApiError('invalid_input', error.message);
   }
-  if (CONNECTION_ERROR_PATTERN.test(error.code) || CONNECTION_MESSAGE_PATTERN.test(error.message)) {
+  if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'the database is unavailable');
+  }
+  if (isStatementTimeout(error)) {
+    return new ApiError('service_unavailable', 'the database timed out; try again');
   }
   return new ApiError('internal_error', 'the server failed to handle the request');
 }

@@ -11,9 +11,12 @@ const server = useTestServer();
 
 beforeEach(() => server.clock.set(Date.now()));
 
-async function startBehindProxy() {
+async function startBehindProxy(environment = {}) {
   const proxy = await startDatabaseProxy(server.context.config.databaseUrl);
-  const production = await startProductionServer(server, { DATABASE_URL: proxy.url });
+  const production = await startProductionServer(server, {
+    DATABASE_URL: proxy.url,
+    ...environment,
+  });
   const userApi = production.createUserApi((await createClient(server)).token);
   return { proxy, production, userApi };
 }
@@ -91,4 +94,41 @@ describe('after PostgreSQL returns', () => {
       "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'delete_expired_records'";
     await waitUntil(async () => expect(await server.queryRows(query)).toEqual([]));
   });
+});
+
+describe('when PostgreSQL stops answering without closing its connections', () => {
+  async function startFrozenDeployment() {
+    const deployment = await startBehindProxy({ DATABASE_TIMEOUT_MS: 2000, DATABASE_POOL_SIZE: 2 });
+    deployment.proxy.freeze();
+    return deployment;
+  }
+
+  test('/health and a request get 503', async () => {
+    const { production, userApi } = await startFrozenDeployment();
+
+    const responses = await Promise.all([production.api.get('/health'), userApi.get('/me')]);
+
+    expect(responses.map(({ status }) => status)).toEqual([503, 503]);
+  });
+
+  test('requests and jobs resume after a failover', async () => {
+    const { proxy, userApi } = await startFrozenDeployment();
+    const job = await createProbeJob(server);
+    await job.enqueue();
+
+    proxy.failOver();
+
+    await waitUntil(() => userApi.get('/me').expect(200));
+    await waitUntil(async () => expect(await job.hasRun()).toBe(true));
+  });
+});
+
+test('a request whose statement outlasts the timeout gets 503 and changes nothing', async () => {
+  const { userApi } = await startBehindProxy({ DATABASE_TIMEOUT_MS: 2000 });
+  const lock = await lockTable(server, 'users');
+
+  await userApi.patch('/me', { display_name: 'Jo Moss' }).expect(503);
+
+  await lock.release();
+  expect((await userApi.get('/me')).body.display_name).toBe('Jo Park');
 });

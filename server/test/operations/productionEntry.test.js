@@ -1,10 +1,15 @@
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseName } from '../../dev/databases.js';
+import { createDatabase } from '../../src/database/pool.js';
 import { addDays } from '../../src/domain/time.js';
 import { generateDatabaseUrl } from '../support/databases.js';
 import { createGuide, createPackage, createSlot } from '../support/factories.js';
 import { postOutsideBooking } from '../support/outsideBookingFactories.js';
-import { runScript, startProductionServer } from '../support/productionServer.js';
+import {
+  createEnvironment,
+  runScript,
+  startProductionServer,
+} from '../support/productionServer.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -64,6 +69,47 @@ describe('configuration', () => {
   });
 });
 
+describe('src/main.js refuses to start', () => {
+  function runMain(environment) {
+    return runScript('src/main.js', { ...createEnvironment(server), ...environment });
+  }
+
+  test('on a database that is not migrated', async () => {
+    const result = await runMain({ DATABASE_URL: await createEmptyDatabase() });
+
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('npm run migrate') });
+  });
+
+  test('on a database that lacks only the newest migration', async () => {
+    const environment = { DATABASE_URL: await createEmptyDatabase() };
+    await runScript('src/cli/migrate.js', environment);
+    const database = createDatabase({ databaseUrl: environment.DATABASE_URL, logger: console });
+    await database.query('DELETE FROM migrations WHERE id = (SELECT max(id) FROM migrations)');
+    await database.end();
+
+    const result = await runMain(environment);
+
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('npm run migrate') });
+  });
+
+  test('on a database with the C locale', async () => {
+    const databaseUrl = generateDatabaseUrl();
+    const name = getDatabaseName(databaseUrl);
+    await server.queryRows(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING UTF8 LOCALE 'C'`);
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const result = await runMain({ DATABASE_URL: databaseUrl });
+
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('and locale C,') });
+  });
+
+  test('with a photo directory that it cannot write', async () => {
+    const result = await runMain({ PHOTO_DIRECTORY: 'package.json/photos' });
+
+    expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('PHOTO_DIRECTORY') });
+  });
+});
+
 describe('a new deployment', () => {
   test('has no dev endpoint', async () => {
     const { api } = await startOnMigratedDatabase();
@@ -99,6 +145,12 @@ describe('a new deployment', () => {
 });
 
 describe('without a gateway adapter', () => {
+  test('the log says so at start', async () => {
+    const { startupLogLines } = await startProductionServer(server);
+
+    expect(startupLogLines.join()).toContain('PAYMENT_GATEWAY_MODULE is not set');
+  });
+
   test('search finds a package', async () => {
     const { production } = await startWithGuide();
 

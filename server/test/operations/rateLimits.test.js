@@ -50,8 +50,21 @@ describe('a limit of 1 sign-in per IP address', () => {
     expect(statuses).toEqual([204, 429]);
   });
 
-  test('ignores X-Forwarded-For when no proxy is configured', async () => {
+  test('counts each client of a private proxy separately by default', async () => {
     const production = await startProductionServer(server, { SIGN_IN_LIMIT_PER_IP: 1 });
+
+    const statuses = await requestCodesFrom(production, [
+      '192.0.2.1, 10.0.0.5',
+      '192.0.2.2, 10.0.0.5',
+      '192.0.2.3, 192.0.2.1, 10.0.0.5',
+    ]);
+
+    expect(statuses).toEqual([204, 204, 429]);
+  });
+
+  test('ignores X-Forwarded-For when TRUSTED_PROXY_COUNT is 0', async () => {
+    const environment = { SIGN_IN_LIMIT_PER_IP: 1, TRUSTED_PROXY_COUNT: 0 };
+    const production = await startProductionServer(server, environment);
 
     const statuses = await requestCodesFrom(production, ['192.0.2.1', '192.0.2.2']);
 

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { lockTable } from '../support/databaseLocks.js';
 import { createClient } from '../support/factories.js';
@@ -18,6 +20,30 @@ async function beginShutdown(production) {
 describe('SIGTERM', () => {
   test('ends an idle process with exit code 0', async () => {
     const production = await startProductionServer(server);
+
+    production.sendSignal('SIGTERM');
+
+    expect(await production.exitCode).toBe(0);
+  });
+
+  test('to "npm start" ends the server', async () => {
+    const production = await startProductionServer(server, { PATH: process.env.PATH }, [
+      'npm',
+      'start',
+    ]);
+
+    production.sendSignal('SIGTERM');
+
+    expect(await production.exitCode).toBe(0);
+    await expect(production.api.get('/health')).rejects.toThrow('ECONNREFUSED');
+  });
+
+  test('ends the process at the timeout while a request stalls', async () => {
+    const production = await startProductionServer(server, { ADAPTER_TIMEOUT_MS: 1 });
+    const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+    const stalledRequest = request(`${production.url}/auth/password`, { method: 'POST', headers });
+    stalledRequest.on('error', () => {});
+    await once(stalledRequest, 'continue');
 
     production.sendSignal('SIGTERM');
 

@@ -11,13 +11,15 @@ function connectToPostgres(databaseUrl) {
 /**
  * Forwards a loopback port to PostgreSQL until the test ends. Between `stop()` and `start()`, the
  * clients of `url` see what a restart of PostgreSQL causes: closed, then refused connections.
+ * After `freeze()` no connection answers. `failOver()` then serves new connections only.
  */
 export async function startDatabaseProxy(databaseUrl) {
   const sockets = new Set();
+  let isFrozen = false;
 
   function forwardSocket(source, destination) {
     sockets.add(source);
-    source.pipe(destination);
+    if (!isFrozen) source.pipe(destination);
     source.on('error', () => destination.destroy());
     source.on('close', () => sockets.delete(source));
   }
@@ -38,10 +40,21 @@ export async function startDatabaseProxy(databaseUrl) {
     sockets.forEach((socket) => socket.destroy());
   }
 
+  function freezeProxy() {
+    isFrozen = true;
+    sockets.forEach((socket) => socket.unpipe());
+  }
+
   const port = await listenOnPort(0);
   onTestFinished(stopProxy);
 
   const url = Object.assign(new URL(databaseUrl), { hostname: '127.0.0.1', port });
   url.searchParams.delete('host');
-  return { url: url.href, stop: stopProxy, start: () => listenOnPort(port) };
+  return {
+    url: url.href,
+    stop: stopProxy,
+    start: () => listenOnPort(port),
+    freeze: freezeProxy,
+    failOver: () => (isFrozen = false),
+  };
 }

@@ -8,6 +8,7 @@ import { onTestFinished } from 'vitest';
 import { createApiClient } from './apiClient.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const NODE_COMMAND = [process.execPath, 'src/main.js'];
 
 /** The child process inherits only PostgreSQL's own variables, such as PGUSER and PGPASSWORD. */
 function createProcessOptions(environment) {
@@ -37,30 +38,40 @@ export function runScript(scriptPath, environment) {
 
 function waitForListening(child) {
   return new Promise((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => line.includes('"listening"') && resolve());
+    const lines = [];
+    createInterface(child.stdout).on('line', (line) => {
+      lines.push(line);
+      if (line.includes('"listening"')) resolve([...lines]);
+    });
     child.once('exit', (code) => reject(new Error(`src/main.js exited with code ${code}`)));
   });
+}
+
+/** The variables that run src/main.js on the database and the mailbox of the test server. */
+export function createEnvironment({ context: { config } }) {
+  return {
+    DATABASE_URL: config.databaseUrl,
+    HOST: '127.0.0.1',
+    PUBLIC_URL: config.publicUrl,
+    SMTP_URL: config.smtpUrl,
+    MAIL_FROM: config.mailFrom,
+    OPERATOR_EMAIL: config.operatorEmail,
+    PHOTO_DIRECTORY: config.photoDirectory,
+  };
 }
 
 /**
  * Runs src/main.js in a child process until the test ends, on the database and the mailbox of the
  * test server. The process has no gateway or notifier, and reads the real clock.
  */
-export async function startProductionServer(server, environment = {}) {
-  const { config } = server.context;
+export async function startProductionServer(server, environment = {}, command = NODE_COMMAND) {
   const port = await findFreePort();
   const options = createProcessOptions({
-    DATABASE_URL: config.databaseUrl,
-    HOST: '127.0.0.1',
+    ...createEnvironment(server),
     PORT: port,
-    PUBLIC_URL: config.publicUrl,
-    SMTP_URL: config.smtpUrl,
-    MAIL_FROM: config.mailFrom,
-    OPERATOR_EMAIL: config.operatorEmail,
-    PHOTO_DIRECTORY: config.photoDirectory,
     ...environment,
   });
-  const child = spawn(process.execPath, ['src/main.js'], {
+  const child = spawn(command[0], command.slice(1), {
     ...options,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -69,10 +80,13 @@ export async function startProductionServer(server, environment = {}) {
     child.kill('SIGKILL');
     await exitCode;
   });
-  await waitForListening(child);
+  const startupLogLines = await waitForListening(child);
 
   const url = `http://127.0.0.1:${port}`;
   return {
+    url,
+    /** What the process logged until it was listening. */
+    startupLogLines,
     /** A signed-out visitor's client. */
     api: createApiClient(url),
     createUserApi: (token) => createApiClient(url, token),

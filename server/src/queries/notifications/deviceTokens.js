@@ -21,3 +21,7 @@ export async function replaceDeviceToken(
     [token, platform, userId, sessionTokenHash],
   );
 }
+
+export async function deleteDeviceToken(connection, token) {
+  await connection.query('DELETE FROM device_tokens WHERE token = $1', [token]);
+}

@@ -19,3 +19,28 @@ export async function enqueueJobs(connection, taskNames, payload) {
 export async function unlockWorkerJobs(connection, poolId) {
   await connection.query('SELECT graphile_worker.force_unlock_workers($1)', [[poolId]]);
 }
+
+export async function upsertWorkerHeartbeat(connection, poolId) {
+  await connection.query(
+    `INSERT INTO worker_pools (id, heartbeat_at) VALUES ($1, now())
+     ON CONFLICT (id) DO UPDATE SET heartbeat_at = now()`,
+    [poolId],
+  );
+}
+
+/**
+ * Releases the jobs of every worker pool without a heartbeat in the last `timeoutSeconds`, and
+ * deletes those pools. Heartbeats are in wall-clock time, not business time.
+ */
+export async function unlockAbandonedJobs(connection, timeoutSeconds) {
+  await connection.query(
+    `WITH deleted_pools AS (
+       DELETE FROM worker_pools WHERE heartbeat_at < now() - make_interval(secs => $1)
+     )
+     SELECT graphile_worker.force_unlock_workers(array(
+       SELECT locked_by FROM graphile_worker.jobs
+       LEFT JOIN worker_pools ON worker_pools.id = jobs.locked_by
+       WHERE coalesce(heartbeat_at, locked_at) < now() - make_interval(secs => $1)))`,
+    [timeoutSeconds],
+  );
+}

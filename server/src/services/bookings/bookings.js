@@ -10,6 +10,7 @@ import {
   listGuideIdsWithEndedBookings,
 } from '../../queries/bookings/bookings.js';
 import { serializeBooking } from '../../serializers/bookings/bookings.js';
+import { processConcurrently } from '../operations/concurrency.js';
 import { applyBookingTransition } from './steps/bookingTransitions.js';
 
 /** Returns the row and the user's role in it. `requiredRole` hides it from the other party too. */
@@ -63,13 +64,14 @@ export async function listBookings({ config, database, clock }, user, query) {
 export async function completeEndedBookings(context) {
   const { database, clock } = context;
   const now = clock.now();
-  for (const guideId of await listGuideIdsWithEndedBookings(database, now)) {
-    await withGuideLock(database, guideId, async (connection) => {
+  const guideIds = await listGuideIdsWithEndedBookings(database, now);
+  await processConcurrently(context, guideIds, (guideId) =>
+    withGuideLock(database, guideId, async (connection) => {
       for (const booking of await listEndedBookings(connection, guideId, now)) {
         // The client of an outside booking can review only through an invite.
         const options = booking.client_id ? {} : { notificationType: null };
         await applyBookingTransition(context, connection, booking, 'complete', options);
       }
-    });
-  }
+    }),
+  );
 }

@@ -2,7 +2,6 @@ import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { deleteUnusedSessions } from '../../queries/accounts/sessions.js';
 import { deleteExpiredSignInCodes } from '../../queries/accounts/signInCodes.js';
 import { deleteIdempotencyKeysBefore } from '../../queries/operations/idempotencyKeys.js';
-import { unlockWorkerJobs } from '../../queries/operations/jobs.js';
 import { deleteExpiredRateLimits } from '../../queries/operations/rateLimits.js';
 import { SESSION_IDLE_TIMEOUT_MS } from '../accounts/sessions.js';
 
@@ -14,8 +13,4 @@ export async function deleteExpiredRecords({ database, clock }) {
   await deleteUnusedSessions(database, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
   await deleteIdempotencyKeysBefore(database, addMilliseconds(now, -IDEMPOTENCY_KEY_LIFETIME_MS));
   await deleteExpiredRateLimits(database);
-}
-
-export function releaseWorkerJobs({ database }, poolId) {
-  return unlockWorkerJobs(database, poolId);
 }

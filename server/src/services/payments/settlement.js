@@ -1,26 +1,16 @@
 // Sends committed captures, voids and refunds to the gateway. A call that fails stays pending in
 // the database, and the recurring jobs retry it.
 
-import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { listCheckoutsToReconcile } from '../../queries/payments/checkouts.js';
 import { listPendingRefunds } from '../../queries/payments/refunds.js';
+import { processConcurrently } from '../operations/concurrency.js';
 import { reconcileCheckout } from './checkoutReconciliation.js';
 import { reconcileRefund } from './refundReconciliation.js';
 
-const GATEWAY_CONCURRENCY = 8;
 // Leaves time to answer within 10 seconds.
 const RESPONSE_TIMEOUT_MS = 8000;
-
-/** Processes several items at a time. One item's error is logged and does not stop the others. */
-async function processConcurrently({ logger }, items, processItem) {
-  await pLimit(GATEWAY_CONCURRENCY).map(items, (item) =>
-    processItem(item).catch((error) =>
-      logger.warn({ err: error }, 'settlement failed, and will be retried'),
-    ),
-  );
-}
 
 /**
  * Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled.

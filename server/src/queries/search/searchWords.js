@@ -55,6 +55,7 @@ const SPLIT_QUERY = `
   WHERE tail.variants IS NOT NULL
   ORDER BY abs(length(typed.word) - 2 * head_length), head_length LIMIT 1`;
 
+// In the "C" collation of search_words.word, searched_word could not use the index on stem.
 const LOOKUP_QUERY = `
   SELECT typed.word, typed.stem IS NULL AS is_stop_word, correction.word AS correction,
     (SELECT to_json(found) FROM (${buildSpellingQuery('searched_word')}) found) AS whole,
@@ -63,7 +64,7 @@ const LOOKUP_QUERY = `
     (SELECT reltuples FROM pg_class WHERE oid = 'package_search'::regclass) AS total_package_count
   FROM (${TYPED_WORDS_QUERY}) typed
   LEFT JOIN LATERAL (${CORRECTION_QUERY}) correction ON true
-  CROSS JOIN coalesce(correction.word, typed.word) searched_word
+  CROSS JOIN coalesce(correction.word COLLATE "default", typed.word) searched_word
   ORDER BY word_index`;
 
 /**

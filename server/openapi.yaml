@@ -490,7 +490,7 @@ paths:
       tags: [ Bookings ]
       summary: Price a booking and open its payment
       description: >-
-        No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`, `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired` for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
+        No seat is held and no booking exists yet. `expected_amount_cents` is the whole total, and the card is charged its deposit. A client's sixth open checkout closes the oldest. Errors: `slot_unavailable`, `price_changed`, `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `amount_rejected`, `checkout_expired` for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -518,9 +518,9 @@ paths:
     post:
       operationId: createBooking
       tags: [ Bookings ]
-      summary: Turn a checkout into a booking, once its card page has returned
+      summary: Complete a checkout once its card page has returned, and get its booking
       description: >-
-        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`, `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`; the authorization is voided.
+        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`, `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`, and `payment_exceeds_due` for an existing booking; the authorization is voided.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -825,7 +825,14 @@ paths:
                 - type: object
                   required: [ client_name, party_size ]
                   properties:
-                    paid: { type: boolean, description: Records the whole amount as paid today. }
+                    paid: { type: boolean, description: Records the whole amount as paid. }
+                    paid_cents:
+                      type: integer
+                      minimum: 0
+                      maximum: 2000000000
+                      description: Records this much as paid, instead of `paid`.
+                    method: { $ref: '#/components/schemas/RecordedMethod' }
+                    paid_on: { $ref: '#/components/schemas/Date' }
       responses:
         '201':
           description: The new booking.
@@ -876,7 +883,7 @@ paths:
       tags: [ Bookings ]
       summary: Refund all or part of a booking, which stays booked
       description: >-
-        Guide only. For an outside booking it is a record, and `is_correction` makes the amount due again. Errors: `refund_exceeds_balance` (409), `refund_failed` (402).
+        Guide only. It takes from the purpose's newest card charge first, and records the rest as handed back. With `method`, all of it is recorded as paid back that way, which also settles a failed card refund. `is_correction` instead takes back recorded payments that never happened, so they are due again. Errors: `refund_exceeds_balance`, `correction_exceeds_recorded` (409), `refund_failed` (402).
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -888,7 +895,10 @@ paths:
               type: object
               required: [ amount_cents ]
               properties:
-                amount_cents: { type: integer, minimum: 1, maximum: 2000000000 }
+                amount_cents: { $ref: '#/components/schemas/PositiveAmount' }
+                purpose: { $ref: '#/components/schemas/PaymentPurpose' }
+                method: { $ref: '#/components/schemas/RecordedMethod' }
+                paid_on: { $ref: '#/components/schemas/Date' }
                 is_correction: { type: boolean }
       responses:
         '200': { $ref: '#/components/responses/Booking' }
@@ -897,9 +907,9 @@ paths:
     post:
       operationId: recordPayment
       tags: [ Bookings ]
-      summary: Record money received for an outside booking
+      summary: Record money that the guide received in person or by transfer
       description: >-
-        Guide only. Error: `payment_exceeds_due`.
+        Guide only. `method` defaults to `cash`, and `paid_on` to the day of a past trip or else today. A tip needs a completed booking. Errors: `payment_exceeds_due`, `payment_in_progress`, `action_not_allowed`, and `date_in_future` on `paid_on`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -911,9 +921,88 @@ paths:
               type: object
               required: [ amount_cents ]
               properties:
-                amount_cents: { type: integer, minimum: 1, maximum: 2000000000 }
+                amount_cents: { $ref: '#/components/schemas/PositiveAmount' }
+                purpose: { $ref: '#/components/schemas/PaymentPurpose' }
+                method: { $ref: '#/components/schemas/RecordedMethod' }
+                paid_on: { $ref: '#/components/schemas/Date' }
       responses:
         '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/write-off:
+    post:
+      operationId: writeOffBooking
+      tags: [ Bookings ]
+      summary: Give up all or part of the amount due
+      description: >-
+        Guide only. Errors: `payment_exceeds_due`, `payment_in_progress`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ amount_cents ]
+              properties:
+                amount_cents: { $ref: '#/components/schemas/PositiveAmount' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/checkouts:
+    post:
+      operationId: createBookingCheckout
+      tags: [ Bookings ]
+      summary: Open a card payment for a booking's amount due, or for a tip
+      description: >-
+        Client only. Complete it with `createBooking`; a job does so if no one returns. A payment that exceeds the amount due by then is voided whole. Errors: `payment_exceeds_due` (with `details.due_cents`), `tip_unavailable`, `payouts_disabled`, `amount_rejected` (409), and `gateway_unavailable` (503).
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ amount_cents ]
+              properties:
+                amount_cents: { $ref: '#/components/schemas/PositiveAmount' }
+                purpose: { $ref: '#/components/schemas/PaymentPurpose' }
+      responses:
+        '201':
+          description: The checkout, which stays open for 30 minutes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Checkout' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/payment-requests:
+    post:
+      operationId: createPaymentRequest
+      tags: [ Bookings ]
+      summary: Create a link through which anyone can pay part of a booking by card
+      description: >-
+        Guide only. The link is paid once, and never for more than is due. Errors: `payment_exceeds_due`, `payment_in_progress`, `payouts_disabled`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ amount_cents ]
+              properties:
+                amount_cents: { $ref: '#/components/schemas/PositiveAmount' }
+                should_notify: { type: boolean, description: False sends the client nothing. }
+      responses:
+        '201':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentRequest' }
         default: { $ref: '#/components/responses/Error' }
   /guides/{slug}/reviews:
     get:
@@ -1228,7 +1317,7 @@ paths:
       summary: Get the guide's totals, daily figures and payments for a range of dates
       description: |
         Amounts are before any fees of the card processor, and currencies are never converted. A
-        payment belongs to the day on which it was made or recorded. Errors:
+        payment belongs to the day on which the money moved, and a corrected one counts nowhere. Errors:
         `guide_profile_required`; `invalid_date_range` and `date_range_too_long` on `to`.
       parameters:
         - $ref: '#/components/parameters/SalesFrom'
@@ -1246,7 +1335,7 @@ paths:
     get:
       operationId: listDueBookings
       tags: [ Sales ]
-      summary: List the guide's outside bookings that are not paid in full
+      summary: List the guide's bookings that are not paid in full
       description: 'Errors: `guide_profile_required`.'
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -1983,6 +2072,7 @@ components:
     Booking:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
+        - $ref: '#/components/schemas/BookingBalances'
         - type: object
           required:
             - id
@@ -2020,14 +2110,6 @@ components:
             - pricing_unit
             - unit_price_cents
             - amount_cents
-            - paid_cents
-            - due_cents
-            - refunded_cents
-            - refund_pending_cents
-            - failed_refund_cents
-            - refundable_cents
-            - cancellation_refund_cents
-            - payments
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             reference: { type: string, example: TH-7K2M9Q }
@@ -2063,7 +2145,13 @@ components:
                   - reschedule
                   - cancel
                   - refund
+                  - refund_tip
                   - record_payment
+                  - request_payment
+                  - write_off
+                  - record_tip
+                  - pay
+                  - tip
                   - edit
                   - mark_attendance
                   - invite_review
@@ -2114,26 +2202,6 @@ components:
             pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
             unit_price_cents: { $ref: '#/components/schemas/Amount' }
             amount_cents: { $ref: '#/components/schemas/Amount' }
-            paid_cents: { $ref: '#/components/schemas/Amount' }
-            due_cents: { type: integer, description: What an outside booking still owes. }
-            refunded_cents: { $ref: '#/components/schemas/Amount' }
-            refund_pending_cents: { type: integer, description: Refunds on their way. }
-            failed_refund_cents: { type: integer, description: The latest refund if it failed. }
-            refundable_cents: { type: integer, description: The most that can be refunded now. }
-            cancellation_refund_cents:
-              type: integer
-              description: What the client gets back by cancelling now.
-            payments:
-              type: array
-              items:
-                type: object
-                required: [ id, kind, amount_cents, created_at, local_date ]
-                properties:
-                  id: { $ref: '#/components/schemas/Uuid' }
-                  kind: { type: string, enum: [ charge, refund ] }
-                  amount_cents: { $ref: '#/components/schemas/Amount' }
-                  created_at: { $ref: '#/components/schemas/Timestamp' }
-                  local_date: { $ref: '#/components/schemas/Date' }
     SupportedCurrency:
       type: object
       required: [ code, exponent ]
@@ -2598,6 +2666,73 @@ components:
         url: { type: string }
         presentation_mode: { type: string, enum: [ webview, browser ] }
         return_url: { type: string }
+    PositiveAmount: { type: integer, minimum: 1, maximum: 2000000000 }
+    PaymentPurpose: { type: string, enum: [ trip, tip ] }
+    PaymentMethod:
+      type: string
+      description: '`card` means the gateway. The others are recorded by the guide.'
+      enum: [ card, cash, transfer, other ]
+    RecordedMethod: { type: string, enum: [ cash, transfer, other ] }
+    PaymentRequest:
+      type: object
+      required: [ url, amount_cents, currency, expires_at, is_client_notified ]
+      properties:
+        url: { type: string }
+        amount_cents: { $ref: '#/components/schemas/Amount' }
+        currency: { $ref: '#/components/schemas/Currency' }
+        expires_at: { $ref: '#/components/schemas/Timestamp' }
+        is_client_notified: { type: boolean, description: Whether the client gets it by email. }
+    BookingPayment:
+      type: object
+      required: [ id, kind, method, purpose, is_correction, amount_cents, created_at, local_date ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        kind: { type: string, enum: [ charge, refund ] }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        purpose: { $ref: '#/components/schemas/PaymentPurpose' }
+        is_correction: { type: boolean, description: It takes back a row of the opposite kind. }
+        amount_cents: { $ref: '#/components/schemas/Amount' }
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+        local_date: { $ref: '#/components/schemas/Date' }
+    BookingBalances:
+      type: object
+      description: Tips are in `tip_cents`, `recorded_tip_cents` and `payments` only.
+      required:
+        - deposit_percent
+        - deposit_cents
+        - paid_cents
+        - payment_pending_cents
+        - due_cents
+        - waived_cents
+        - tip_cents
+        - refunded_cents
+        - refund_pending_cents
+        - failed_refund_cents
+        - cash_owed_cents
+        - refundable_cents
+        - recorded_cents
+        - recorded_tip_cents
+        - cancellation_refund_cents
+        - cancellation_cash_cents
+        - payments
+      properties:
+        deposit_percent: { type: integer, description: 100 when the whole total is paid at booking. }
+        deposit_cents: { type: integer, description: That part of the total. }
+        paid_cents: { type: integer, description: Received for the trip before refunds. }
+        payment_pending_cents: { type: integer, description: Card payments that are being captured. }
+        due_cents: { type: integer, description: What the client still owes. }
+        waived_cents: { type: integer, description: Given up by a goodwill refund or a write-off. }
+        tip_cents: { type: integer, description: Tips less their refunds. }
+        refunded_cents: { type: integer, description: Refunds that succeeded or were recorded. }
+        refund_pending_cents: { type: integer, description: Refunds on their way. }
+        failed_refund_cents: { type: integer, description: Still owed after failed card refunds. }
+        cash_owed_cents: { type: integer, description: What the guide has yet to hand back. }
+        refundable_cents: { type: integer, description: The most that can be refunded now. }
+        recorded_cents: { type: integer, description: The part of that which was not paid by card. }
+        recorded_tip_cents: { type: integer, description: The tips that were not paid by card. }
+        cancellation_refund_cents: { type: integer, description: What a client who cancels now gets. }
+        cancellation_cash_cents: { type: integer, description: The part that the guide hands back. }
+        payments: { type: array, items: { $ref: '#/components/schemas/BookingPayment' } }
     SelectedOptions:
       type: array
       description: >-
@@ -2809,7 +2944,7 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     SalesTotal:
       type: object
-      required: [ currency, gross_cents, refunded_cents, net_cents, app_cents, outside_cents ]
+      required: [ currency, gross_cents, refunded_cents, net_cents, app_cents, outside_cents, tip_cents ]
       properties:
         currency: { $ref: '#/components/schemas/Currency' }
         gross_cents: { type: integer, description: The sum of app_cents and outside_cents. }
@@ -2817,6 +2952,7 @@ components:
         net_cents: { type: integer, description: Negative when refunds exceed the gross. }
         app_cents: { type: integer }
         outside_cents: { type: integer }
+        tip_cents: { type: integer, description: Tips less their refunds. It is in no other figure. }
     SalesDay:
       type: object
       required: [ local_date, currency, net_cents ]
@@ -2826,7 +2962,7 @@ components:
         net_cents: { type: integer }
     SalesDue:
       type: object
-      description: What outside bookings still owe, whatever the range. It is not in the totals.
+      description: What bookings still owe, whatever the range. It is not in the totals.
       required: [ totals, bookings ]
       properties:
         totals:
@@ -2859,6 +2995,8 @@ components:
         - booking_id
         - kind
         - source
+        - method
+        - purpose
         - amount_cents
         - currency
         - external_id
@@ -2871,7 +3009,9 @@ components:
         booking_id: { $ref: '#/components/schemas/Uuid' }
         kind: { type: string, enum: [ charge, refund ] }
         source: { type: string, enum: [ app, outside ] }
-        amount_cents: { type: integer, description: Positive for both kinds. }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        purpose: { $ref: '#/components/schemas/PaymentPurpose' }
+        amount_cents: { type: integer, description: 'Positive for both kinds, less any corrections.' }
         currency: { $ref: '#/components/schemas/Currency' }
         external_id: { type: string, nullable: true }
         client_name: { type: string }
@@ -3240,9 +3380,11 @@ components:
         - request_expired
         - request_limit
         - slot_unavailable
+        - amount_rejected
         - capture_failed
         - card_declined
         - checkout_expired
+        - correction_exceeds_recorded
         - gateway_unavailable
         - payment_exceeds_due
         - payment_failed
@@ -3253,6 +3395,7 @@ components:
         - payouts_unavailable
         - refund_exceeds_balance
         - refund_failed
+        - tip_unavailable
         - already_replied
         - already_reviewed
         - booking_not_completed
@@ -3272,6 +3415,7 @@ components:
       enum:
         - capacity_below_booked
         - currency_unsupported
+        - date_in_future
         - date_range_too_long
         - email_undeliverable
         - end_before_start
@@ -3285,6 +3429,7 @@ components:
         - invalid_yearly_season
         - link_invalid
         - link_not_https
+        - paid_exceeds_total
         - password_incorrect
         - photo_invalid
         - photo_limit_reached

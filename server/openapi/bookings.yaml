@@ -166,6 +166,7 @@ components:
     Booking:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
+        - $ref: '#/components/schemas/BookingBalances'
         - type: object
           required:
             - id
@@ -203,14 +204,6 @@ components:
             - pricing_unit
             - unit_price_cents
             - amount_cents
-            - paid_cents
-            - due_cents
-            - refunded_cents
-            - refund_pending_cents
-            - failed_refund_cents
-            - refundable_cents
-            - cancellation_refund_cents
-            - payments
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             reference: { type: string, example: TH-7K2M9Q }
@@ -246,7 +239,13 @@ components:
                   - reschedule
                   - cancel
                   - refund
+                  - refund_tip
                   - record_payment
+                  - request_payment
+                  - write_off
+                  - record_tip
+                  - pay
+                  - tip
                   - edit
                   - mark_attendance
                   - invite_review
@@ -297,23 +296,3 @@ components:
             pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
             unit_price_cents: { $ref: '#/components/schemas/Amount' }
             amount_cents: { $ref: '#/components/schemas/Amount' }
-            paid_cents: { $ref: '#/components/schemas/Amount' }
-            due_cents: { type: integer, description: What an outside booking still owes. }
-            refunded_cents: { $ref: '#/components/schemas/Amount' }
-            refund_pending_cents: { type: integer, description: Refunds on their way. }
-            failed_refund_cents: { type: integer, description: The latest refund if it failed. }
-            refundable_cents: { type: integer, description: The most that can be refunded now. }
-            cancellation_refund_cents:
-              type: integer
-              description: What the client gets back by cancelling now.
-            payments:
-              type: array
-              items:
-                type: object
-                required: [id, kind, amount_cents, created_at, local_date]
-                properties:
-                  id: { $ref: '#/components/schemas/Uuid' }
-                  kind: { type: string, enum: [charge, refund] }
-                  amount_cents: { $ref: '#/components/schemas/Amount' }
-                  created_at: { $ref: '#/components/schemas/Timestamp' }
-                  local_date: { $ref: '#/components/schemas/Date' }

@@ -20,7 +20,7 @@ paths:
       tags: [Bookings]
       summary: Price a booking and open its payment
       description: >-
-        No seat is held and no booking exists yet. Errors: `slot_unavailable`, `price_changed`, `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `checkout_expired` for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
+        No seat is held and no booking exists yet. `expected_amount_cents` is the whole total, and the card is charged its deposit. A client's sixth open checkout closes the oldest. Errors: `slot_unavailable`, `price_changed`, `payouts_disabled`, `own_package`, `request_duplicate`, `request_limit`, `amount_rejected`, `checkout_expired` for a retry after 30 minutes (all 409), and `gateway_unavailable` (503).
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -48,9 +48,9 @@ paths:
     post:
       operationId: createBooking
       tags: [Bookings]
-      summary: Turn a checkout into a booking, once its card page has returned
+      summary: Complete a checkout once its card page has returned, and get its booking
       description: >-
-        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`, `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`; the authorization is voided.
+        Safe to repeat. 402: `card_declined` (with `details.reason`) and `payment_incomplete` leave the checkout open for another card; `payment_failed` ends it. 409: `slot_unavailable`, `checkout_expired`, `payouts_disabled`, `request_duplicate`, `request_limit`, and `payment_exceeds_due` for an existing booking; the authorization is voided.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:

@@ -24,7 +24,14 @@ paths:
                 - type: object
                   required: [client_name, party_size]
                   properties:
-                    paid: { type: boolean, description: Records the whole amount as paid today. }
+                    paid: { type: boolean, description: Records the whole amount as paid. }
+                    paid_cents:
+                      type: integer
+                      minimum: 0
+                      maximum: 2000000000
+                      description: Records this much as paid, instead of `paid`.
+                    method: { $ref: '#/components/schemas/RecordedMethod' }
+                    paid_on: { $ref: '#/components/schemas/Date' }
       responses:
         '201':
           description: The new booking.

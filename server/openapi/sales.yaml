@@ -6,7 +6,7 @@ paths:
       summary: Get the guide's totals, daily figures and payments for a range of dates
       description: |
         Amounts are before any fees of the card processor, and currencies are never converted. A
-        payment belongs to the day on which it was made or recorded. Errors:
+        payment belongs to the day on which the money moved, and a corrected one counts nowhere. Errors:
         `guide_profile_required`; `invalid_date_range` and `date_range_too_long` on `to`.
       parameters:
         - $ref: '#/components/parameters/SalesFrom'
@@ -24,7 +24,7 @@ paths:
     get:
       operationId: listDueBookings
       tags: [Sales]
-      summary: List the guide's outside bookings that are not paid in full
+      summary: List the guide's bookings that are not paid in full
       description: 'Errors: `guide_profile_required`.'
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -83,7 +83,8 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     SalesTotal:
       type: object
-      required: [currency, gross_cents, refunded_cents, net_cents, app_cents, outside_cents]
+      required:
+        [currency, gross_cents, refunded_cents, net_cents, app_cents, outside_cents, tip_cents]
       properties:
         currency: { $ref: '#/components/schemas/Currency' }
         gross_cents: { type: integer, description: The sum of app_cents and outside_cents. }
@@ -91,6 +92,8 @@ components:
         net_cents: { type: integer, description: Negative when refunds exceed the gross. }
         app_cents: { type: integer }
         outside_cents: { type: integer }
+        tip_cents:
+          { type: integer, description: Tips less their refunds. It is in no other figure. }
     SalesDay:
       type: object
       required: [local_date, currency, net_cents]
@@ -100,7 +103,7 @@ components:
         net_cents: { type: integer }
     SalesDue:
       type: object
-      description: What outside bookings still owe, whatever the range. It is not in the totals.
+      description: What bookings still owe, whatever the range. It is not in the totals.
       required: [totals, bookings]
       properties:
         totals:
@@ -133,6 +136,8 @@ components:
         - booking_id
         - kind
         - source
+        - method
+        - purpose
         - amount_cents
         - currency
         - external_id
@@ -145,7 +150,10 @@ components:
         booking_id: { $ref: '#/components/schemas/Uuid' }
         kind: { type: string, enum: [charge, refund] }
         source: { type: string, enum: [app, outside] }
-        amount_cents: { type: integer, description: Positive for both kinds. }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        purpose: { $ref: '#/components/schemas/PaymentPurpose' }
+        amount_cents:
+          { type: integer, description: 'Positive for both kinds, less any corrections.' }
         currency: { $ref: '#/components/schemas/Currency' }
         external_id: { type: string, nullable: true }
         client_name: { type: string }

@@ -10,6 +10,7 @@ import catalog from './en/catalog.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import notifications from './en/notifications.json';
+import payments from './en/payments.json';
 import reviews from './en/reviews.json';
 import safety from './en/safety.json';
 import sales from './en/sales.json';
@@ -28,6 +29,7 @@ const english = {
   safety,
   booking,
   sales,
+  payments,
 };
 
 export const NAMESPACES = Object.keys(english);

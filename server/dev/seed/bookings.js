@@ -1,15 +1,12 @@
 import { queryRows } from '../../src/database/rows.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/domain/time.js';
 import { findCheckout } from '../../src/queries/payments/checkouts.js';
-import {
-  approveBooking,
-  cancelBooking,
-  refundBooking,
-} from '../../src/services/bookings/bookingActions.js';
+import { approveBooking, cancelBooking } from '../../src/services/bookings/bookingActions.js';
 import { completeEndedBookings } from '../../src/services/bookings/bookings.js';
 import { getQuote } from '../../src/services/bookings/quotes.js';
 import { completeCheckout } from '../../src/services/payments/checkoutCompletion.js';
 import { createCheckout } from '../../src/services/payments/checkoutCreation.js';
+import { refundBooking } from '../../src/services/payments/guidePayments.js';
 import { CLIENT_LOGIN_EMAIL, GUIDE_LOGIN_EMAIL } from './logins.js';
 
 const NOTES = [

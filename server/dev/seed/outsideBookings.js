@@ -1,6 +1,6 @@
 import { queryRow } from '../../src/database/rows.js';
 import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
-import { recordPayment } from '../../src/services/bookings/bookingActions.js';
+import { recordPayment } from '../../src/services/payments/guidePayments.js';
 import { completeEndedBookings } from '../../src/services/bookings/bookings.js';
 import { createOutsideBooking } from '../../src/services/bookings/outsideBookings.js';
 

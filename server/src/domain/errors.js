@@ -55,9 +55,11 @@ export const ERROR_STATUSES = {
   slot_unavailable: 409,
 
   // Payments
+  amount_rejected: 409,
   capture_failed: 402,
   card_declined: 402,
   checkout_expired: 409,
+  correction_exceeds_recorded: 409,
   gateway_unavailable: 503,
   payment_exceeds_due: 409,
   payment_failed: 402,
@@ -68,6 +70,7 @@ export const ERROR_STATUSES = {
   payouts_unavailable: 409,
   refund_exceeds_balance: 409,
   refund_failed: 402,
+  tip_unavailable: 409,
 
   // Reviews
   already_replied: 409,
@@ -92,6 +95,7 @@ export const ERROR_STATUSES = {
 export const FIELD_ERROR_CODES = [
   'capacity_below_booked',
   'currency_unsupported',
+  'date_in_future',
   'date_range_too_long',
   'email_undeliverable',
   'end_before_start',
@@ -105,6 +109,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_yearly_season',
   'link_invalid',
   'link_not_https',
+  'paid_exceeds_total',
   'password_incorrect',
   'photo_invalid',
   'photo_limit_reached',

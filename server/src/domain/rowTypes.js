@@ -19,13 +19,17 @@
  * @property {number} paid_cents
  * @property {number} refunded_cents
  * @property {number} refund_pending_cents
+ * @property {number} refund_owed_cents Promised to the client, and not on its way.
+ * @property {number} waived_cents
  * @property {number} due_cents
+ * @property {number} tip_cents Outside every other amount.
  */
 
 /**
  * A row of SELECT_BOOKINGS: a booking with its local times, package, guide, review and payments.
  * @typedef {BookingRow & { checkout_state: string | null, time_zone: string, local_date: string,
- *   local_time: string, review_id: string | null, payments: object[] }} BookingDetailRow
+ *   local_time: string, review_id: string | null, accepts_cards: boolean,
+ *   payment_pending_cents: number, payments: object[] }} BookingDetailRow
  */
 
 /**
@@ -51,7 +55,10 @@
  * @property {string} guide_id
  * @property {'open' | 'awaiting_approval' | 'capturing' | 'captured' | 'voiding' | 'closed'} state
  * @property {Date} deadline_at When the current state times out.
- * @property {number} amount_cents
+ * @property {string | null} booking_id The existing booking that it pays; null for a new one.
+ * @property {'trip' | 'tip'} purpose
+ * @property {number} amount_cents What the card is charged.
+ * @property {number | null} total_cents A new booking's total.
  * @property {string | null} gateway_payment_id
  */
 

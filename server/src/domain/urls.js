@@ -26,6 +26,10 @@ export function getBookingUrl(config, bookingId) {
   return `${config.publicUrl}/b/${bookingId}`;
 }
 
+export function getPaymentLinkUrl(config, token) {
+  return `${config.publicUrl}/pay/${token}`;
+}
+
 export function getPaymentReturnUrl(config) {
   return `${config.publicUrl}/payment-return`;
 }

@@ -1,5 +1,11 @@
 import { completeEndedBookings } from '../services/bookings/bookings.js';
-import { reconcileCheckouts, reconcileRefunds } from '../services/payments/settlement.js';
+import { queueBalanceReminders } from '../services/notifications/reminders.js';
+import { refreshPendingPayouts } from '../services/payments/payouts.js';
+import {
+  recheckRecentRefunds,
+  reconcileCheckouts,
+  reconcileRefunds,
+} from '../services/payments/settlement.js';
 
 const EVERY_MINUTE = '* * * * *';
 
@@ -7,5 +13,8 @@ export const bookingTasks = {
   // Also declines the requests that have expired.
   reconcile_checkouts: { workerPool: 'payments', schedule: EVERY_MINUTE, run: reconcileCheckouts },
   reconcile_refunds: { workerPool: 'payments', schedule: EVERY_MINUTE, run: reconcileRefunds },
+  recheck_refunds: { workerPool: 'payments', schedule: '20 */6 * * *', run: recheckRecentRefunds },
+  refresh_payouts: { workerPool: 'payments', schedule: '*/10 * * * *', run: refreshPendingPayouts },
+  queue_balance_reminders: { schedule: '*/5 * * * *', run: queueBalanceReminders },
   complete_bookings: { schedule: EVERY_MINUTE, run: completeEndedBookings },
 };

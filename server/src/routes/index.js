@@ -10,6 +10,7 @@ import { addPhotoRoutes } from './catalog/photos.js';
 import { addNotificationRoutes } from './notifications/notifications.js';
 import { addHealthRoutes } from './operations/health.js';
 import { addCheckoutRoutes } from './payments/checkouts.js';
+import { addPaymentRoutes } from './payments/payments.js';
 import { addSalesRoutes } from './payments/sales.js';
 import { addReviewInviteRoutes } from './reviews/reviewInvites.js';
 import { addReviewRoutes } from './reviews/reviews.js';
@@ -32,6 +33,7 @@ export function addApiRoutes(router, context) {
   addReviewInviteRoutes(router, context);
   addCheckoutRoutes(router, context);
   addBookingRoutes(router, context);
+  addPaymentRoutes(router, context);
   addOutsideBookingRoutes(router, context);
   addCalendarRoutes(router, context);
   addSlotRoutes(router, context);

@@ -229,15 +229,15 @@ describe('refund', () => {
     expect((await readBooking(fixture)).refundable_cents).toBe(10000);
   });
 
-  test('notifies the guide when a pending refund fails', async () => {
-    const { guide } = await refundWithFault('pending');
+  test('notifies both parties when a pending refund fails', async () => {
+    const { client, guide } = await refundWithFault('pending');
     await server.gateway.settlePending({ isSuccessful: false });
 
     await server.runDueJobs();
 
     expect(
       await server.queryRows("SELECT user_id FROM notifications WHERE type = 'refund_failed'"),
-    ).toEqual([{ user_id: guide.id }]);
+    ).toEqual([{ user_id: client.id }, { user_id: guide.id }]);
   });
 
   test('does not undo a cancellation when it fails', async () => {

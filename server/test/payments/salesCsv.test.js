@@ -23,8 +23,9 @@ function createSale(overrides, packageOverrides) {
 async function createGuideWithPayments(paymentCount) {
   const { guide, booking } = await createSale({ paid: false });
   await server.queryRows(
-    `INSERT INTO payments (booking_id, guide_id, source, kind, amount_cents, currency, created_at)
-     SELECT $1, $2, 'outside', 'charge', generate_series(1, $3), 'USD', $4`,
+    `INSERT INTO payments (booking_id, guide_id, source, kind, amount_cents, currency, method,
+       paid_at, created_at)
+     SELECT $1, $2, 'outside', 'charge', generate_series(1, $3), 'USD', 'cash', $4, $4`,
     [booking.id, guide.id, paymentCount, server.clock.now()],
   );
   return guide;
@@ -62,6 +63,8 @@ test("describes a payment in the guide's time zone", async () => {
       'Party size': '2',
       'Booking reference': booking.reference,
       'Processor reference': '',
+      Method: 'Cash',
+      Tip: '',
     },
   ]);
 });
@@ -94,7 +97,7 @@ test.each([
 test('has the byte-order mark and the headings when there are no payments', async () => {
   const { body } = await downloadCsv(await createGuide(server));
 
-  expect(body.toString()).toMatch(/^\uFEFFDate,Time,.*Processor reference\r\n$/);
+  expect(body.toString()).toMatch(/^\uFEFFDate,Time,.*Processor reference,Method,Tip\r\n$/);
 });
 
 test('has each payment once across batches', async () => {

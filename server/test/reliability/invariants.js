@@ -37,7 +37,7 @@ const VIOLATION_QUERIES = {
       UNION ALL
       SELECT id, 'refund', amount_cents FROM fake_gateway.refunds WHERE status = 'succeeded'
     ), ledger AS (
-      SELECT external_id, kind, amount_cents FROM payments WHERE source = 'app'
+      SELECT external_id, kind, amount_cents FROM net_payments WHERE method = 'card' AND net_cents > 0
     )
     (TABLE gateway EXCEPT ALL TABLE ledger) UNION ALL (TABLE ledger EXCEPT ALL TABLE gateway)`,
 

@@ -42,6 +42,13 @@ export const OWNED_REQUESTS = {
   cancelBooking: (fixture) => ({ id: fixture.confirmed.id, body: {} }),
   refundBooking: (fixture) => ({ id: fixture.confirmed.id, body: { amount_cents: 1 } }),
   recordPayment: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
+  writeOffBooking: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
+  createPaymentRequest: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
+  createBookingCheckout: (fixture) => ({
+    owner: fixture.client,
+    id: fixture.completed.id,
+    body: { amount_cents: 500, purpose: 'tip' },
+  }),
   setAttendance: (fixture) => ({ id: fixture.confirmed.id, body: { attendance: 'checked_in' } }),
   exportBookingCalendar: (fixture) => ({ owner: fixture.client, id: fixture.confirmed.id }),
   createSlot: (fixture) => ({

@@ -31,7 +31,7 @@ const RESET_DATABASE = `
     -- complete_jobs skips the jobs that a killed process left locked.
     PERFORM graphile_worker.force_unlock_workers(array(SELECT locked_by FROM graphile_worker.jobs));
     PERFORM graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs));
-    IF EXISTS (SELECT FROM payments) THEN TRUNCATE payments; END IF;
+    IF EXISTS (SELECT FROM payments) THEN TRUNCATE payments CASCADE; END IF;
     WHILE cardinality(table_names) > 0 LOOP
       BEGIN
         EXECUTE 'DELETE FROM ' || table_names[1];

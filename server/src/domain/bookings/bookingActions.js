@@ -6,6 +6,23 @@ export function isCapturing(booking) {
   return booking.checkout_state === 'capturing';
 }
 
+/** A card payment for a booked trip is being captured, so its amounts must not change. */
+function hasPendingPayment(booking) {
+  return booking.payment_pending_cents > 0;
+}
+
+function canCollect(booking) {
+  return booking.due_cents > 0 && !hasPendingPayment(booking);
+}
+
+function canCollectByCard(booking) {
+  return canCollect(booking) && booking.accepts_cards;
+}
+
+function isCompleted(booking) {
+  return booking.lifecycle_status === 'completed';
+}
+
 function isOpenRequest(booking, now) {
   return (
     booking.lifecycle_status === 'pending' && !isCapturing(booking) && now < booking.expires_at
@@ -13,7 +30,7 @@ function isOpenRequest(booking, now) {
 }
 
 function isConfirmedUntil(deadline, booking, now) {
-  return booking.lifecycle_status === 'confirmed' && now < deadline;
+  return booking.lifecycle_status === 'confirmed' && now < deadline && !hasPendingPayment(booking);
 }
 
 export function isBooked(booking) {
@@ -33,14 +50,21 @@ const ACTION_RULES = {
     reschedule: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
     cancel: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
     refund: (booking) => getRefundableCents(booking) > 0,
-    record_payment: (booking) => booking.due_cents > 0,
-    edit: (booking) => booking.source === 'outside' && isBooked(booking),
+    refund_tip: (booking) => booking.tip_cents > 0,
+    record_payment: canCollect,
+    request_payment: canCollectByCard,
+    write_off: canCollect,
+    record_tip: isCompleted,
+    edit: (booking) =>
+      booking.source === 'outside' && isBooked(booking) && !hasPendingPayment(booking),
     mark_attendance: isBooked,
     invite_review: shouldOfferReview,
   },
   client: {
     withdraw: isOpenRequest,
     cancel: (booking, now) => isConfirmedUntil(booking.starts_at, booking, now),
+    pay: canCollectByCard,
+    tip: (booking) => isCompleted(booking) && booking.accepts_cards,
     review: shouldOfferReview,
   },
 };
@@ -60,7 +84,7 @@ export function assertActionAllowed(booking, { role, action, now }) {
   if (ACTION_RULES[role][action]?.(booking, now)) return;
 
   const message = `the ${role} cannot ${action} booking ${booking.id}`;
-  if (isCapturing(booking)) {
+  if (isCapturing(booking) || hasPendingPayment(booking)) {
     throw new ApiError('payment_in_progress', `${message} during its capture`);
   }
   const isPastExpiry = booking.lifecycle_status === 'pending' && now >= booking.expires_at;

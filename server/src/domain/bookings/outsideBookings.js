@@ -1,6 +1,7 @@
 import { normalizeOptionalEmail, normalizePhone } from '../accounts/contacts.js';
 import { ApiError, createFieldError } from '../errors.js';
-import { calculateTotal, getRefundableCents, MAX_TOTAL_CENTS } from './pricing.js';
+import { getNetPaidCents } from '../payments/balances.js';
+import { calculateTotal, MAX_TOTAL_CENTS } from './pricing.js';
 
 /**
  * The client's columns from a request body. An absent field stays undefined; an empty one is null.
@@ -23,6 +24,7 @@ export function getPackageTerms(tripPackage) {
     unit_price_cents: tripPackage.price_cents,
     pricing_unit: tripPackage.pricing_unit,
     cancellation_cutoff_hours: tripPackage.cancellation_cutoff_hours,
+    deposit_percent: tripPackage.deposit_percent,
   };
 }
 
@@ -40,8 +42,18 @@ export function resolveAmount(input, tripPackage) {
   return amountCents;
 }
 
+/** The payment that a new outside booking starts with: `paid_cents`, or all of it for `paid`. */
+export function resolveFirstPayment(input, totalCents) {
+  const amountCents = input.paid_cents ?? (input.paid ? totalCents : 0);
+  if (amountCents > totalCents) {
+    const message = `paid_cents ${amountCents} exceeds the total ${totalCents}`;
+    throw createFieldError('paid_cents', 'paid_exceeds_total', message);
+  }
+  return { amountCents, method: input.method, paidOn: input.paid_on };
+}
+
 export function assertAmountCoversPayments(booking, amountCents) {
-  const paidCents = getRefundableCents(booking);
+  const paidCents = getNetPaidCents(booking);
   if (amountCents < paidCents) {
     const message = `amount_cents ${amountCents} is below the ${paidCents} paid; refund first`;
     const details = { paid_cents: paidCents, currency: booking.currency };

@@ -16,7 +16,3 @@ export function getFreeCancellationDeadline(booking) {
 export function getRefundableCents(booking) {
   return booking.paid_cents - booking.refunded_cents - booking.refund_pending_cents;
 }
-
-export function getClientCancellationRefund(booking, now) {
-  return now <= getFreeCancellationDeadline(booking) ? getRefundableCents(booking) : 0;
-}

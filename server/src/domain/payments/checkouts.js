@@ -1,6 +1,7 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time.js';
 
 export const CHECKOUT_TIMEOUT_MS = 30 * MINUTE_MS;
+export const MAX_OPEN_CHECKOUT_COUNT = 5;
 export const CAPTURE_TIMEOUT_MS = 15 * MINUTE_MS;
 const REQUEST_TIMEOUT_MS = 48 * HOUR_MS;
 const AUTHORIZATION_MARGIN_MS = HOUR_MS;

@@ -1,7 +1,7 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 
 /**
- * A failed refund is unresolved until another is attempted, but only if it failed after
+ * A failed refund is unresolved while it is owed, but only if it failed after
  * `failedRefundsAfter`: one that can never succeed must not block the deletion permanently.
  */
 export function countDeletionBlockers(connection, userId, { now, failedRefundsAfter }) {
@@ -12,11 +12,13 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
        count(*) FILTER (WHERE is_upcoming AND guide_id = $1) AS guide_booking_count,
        (SELECT count(*) FROM checkouts
         WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)) AS checkout_count,
-       count(*) FILTER (WHERE refund_pending_cents > 0 OR has_failed_refund) AS refund_count
+       count(*) FILTER (WHERE has_unresolved_refund) AS refund_count
      FROM (
-       SELECT client_id, guide_id, refund_pending_cents, upcoming_until > $2 AS is_upcoming,
-         (SELECT status = 'failed' AND created_at > $3 FROM refunds
-          WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1) AS has_failed_refund
+       SELECT client_id, guide_id, upcoming_until > $2 AS is_upcoming,
+         EXISTS (
+           SELECT FROM refunds WHERE booking_id = bookings.id AND (status = 'pending'
+             OR (status IN ('failed', 'reversed') AND refund_owed_cents > 0 AND created_at > $3))
+         ) AS has_unresolved_refund
        FROM bookings WHERE client_id = $1 OR guide_id = $1
      ) user_bookings`,
     [userId, now, failedRefundsAfter],

@@ -1,6 +1,7 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
 import { generateBookingReference } from '../../domain/bookings/references.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
+import { BALANCE_COLUMNS } from '../payments/payments.js';
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
 export const SELECT_BOOKINGS = `
@@ -15,13 +16,7 @@ export const SELECT_BOOKINGS = `
     guide_profiles.photo_storage_key AS guide_photo_storage_key,
     reviews.id AS review_id, reviews.rating AS review_rating,
     ${COVER_STORAGE_KEY_COLUMN},
-    coalesce((SELECT CASE status WHEN 'failed' THEN amount_cents END FROM refunds
-     WHERE booking_id = bookings.id ORDER BY sequence_number DESC LIMIT 1), 0) AS failed_refund_cents,
-    (SELECT coalesce(json_agg(json_build_object(
-        'id', id, 'kind', kind, 'amount_cents', amount_cents, 'created_at', created_at,
-        'local_date', (created_at AT TIME ZONE guide_profiles.time_zone)::date
-      ) ORDER BY sequence_number), '[]')
-     FROM payments WHERE booking_id = bookings.id) AS payments
+    ${BALANCE_COLUMNS}
   FROM bookings
   JOIN slots ON slots.id = bookings.slot_id
   JOIN packages ON packages.id = bookings.package_id

@@ -75,7 +75,7 @@ export function findNotificationForDelivery(connection, notificationId) {
        guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
        bookings.reference, bookings.contact_note,
        bookings.lifecycle_status AS current_lifecycle_status,
-       bookings.starts_at AS current_starts_at,
+       bookings.starts_at AS current_starts_at, bookings.due_cents AS current_due_cents,
        packages.lat, packages.lng, packages.meeting_point_name,
        packages.meeting_point_directions, packages.equipment_notes
      FROM ${NOTIFICATION_TABLES}

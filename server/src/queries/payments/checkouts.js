@@ -28,6 +28,43 @@ export function attachPaymentIfOpen(connection, checkoutId, { paymentId, checkou
   });
 }
 
+/**
+ * Ends the deadline of the client's open checkouts except the newest `keptCount`, and returns them.
+ * reconcileCheckout then voids them under their guides' locks.
+ */
+export function expireOldestOpenCheckouts(connection, clientId, { keptCount, now }) {
+  return queryRows(connection, {
+    name: 'expire_oldest_open_checkouts',
+    text: `UPDATE checkouts SET deadline_at = least(deadline_at, $3)
+           WHERE state = 'open' AND id IN (
+             SELECT id FROM checkouts WHERE client_id = $1 AND state = 'open'
+             ORDER BY sequence_number DESC OFFSET $2)
+           RETURNING id`,
+    values: [clientId, keptCount, now],
+  });
+}
+
+/** Closes an open checkout that has no payment at the gateway. */
+export async function closeRejectedCheckout(connection, checkoutId) {
+  await connection.query(
+    `UPDATE checkouts SET state = 'closed', close_reason = 'amount_rejected'
+     WHERE id = $1 AND state = 'open' AND gateway_payment_id IS NULL`,
+    [checkoutId],
+  );
+}
+
+/** Whether the gateway rejected a trip's payment of the same guide after `instant`. */
+export async function hasRejectionAfter(connection, checkout, instant) {
+  const rows = await queryRows(
+    connection,
+    `SELECT FROM checkouts
+     WHERE close_reason = 'amount_rejected' AND guide_id = $1 AND created_at > $2
+       AND package_title = $3 AND purpose = 'trip' LIMIT 1`,
+    [checkout.guide_id, instant, checkout.package_title],
+  );
+  return rows.length > 0;
+}
+
 /** Lists the unfinished checkouts, except requests that are still waiting for their guide. */
 export function listCheckoutsToReconcile(connection, now) {
   return queryRows(
@@ -46,6 +83,7 @@ export function findSlotOffer(connection, slotId, now) {
     text: `
       SELECT slots.*, packages.title, packages.category, packages.price_cents, packages.currency,
         packages.pricing_unit, packages.booking_mode, packages.cancellation_cutoff_hours,
+        packages.deposit_percent,
         guide_profiles.payout_account_id, users.display_name AS guide_name,
         ${COVER_STORAGE_KEY_COLUMN},
         coalesce(packages.hidden_at, guide_profiles.hidden_at) IS NOT NULL AS is_hidden

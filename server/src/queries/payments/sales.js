@@ -5,37 +5,41 @@ export function listDailySales(connection, guideId, { from, to }) {
   return queryRows(connection, {
     name: 'list_daily_sales',
     text: `
-      SELECT local_date, currency, app_cents, outside_cents, refunded_cents FROM daily_sales
+      SELECT local_date, currency, app_cents, outside_cents, refunded_cents, tip_cents
+      FROM daily_sales
       WHERE guide_id = $1 AND local_date BETWEEN $2 AND $3
+        AND (app_cents, outside_cents, refunded_cents, tip_cents) <> (0, 0, 0, 0)
       ORDER BY local_date, currency`,
     values: [guideId, from, to],
   });
 }
 
 /**
- * Lists the payments between two inclusive local dates, newest first.
- * @param {{ after: [Date | string, number] | [], limit: number }} page `after` is the created_at
- *   and sequence_number of the previous page's last row.
+ * Lists the payments between two inclusive local dates, newest first, less their corrections.
+ * @param {{ after: [Date | string, number] | [], limit: number }} page `after` is the paid_at and
+ *   sequence_number of the previous page's last row.
  */
 export function listSalesPayments(connection, guideId, { from, to, timeZone }, { after, limit }) {
-  const [createdAt = 'infinity', sequenceNumber = 0] = after;
+  const [paidAt = 'infinity', sequenceNumber = 0] = after;
+  // The bounds on paid_at only narrow the index scan. They allow for any change of time zone.
   return queryRows(
     connection,
     `SELECT page.*, bookings.reference, bookings.client_name, bookings.package_title,
        bookings.party_size, slots.local_date AS trip_date
      FROM (
-       SELECT * FROM payments
-       WHERE guide_id = $1
-         AND created_at >= $2::date::timestamp AT TIME ZONE $4
-         AND created_at < ($3::date + 1)::timestamp AT TIME ZONE $4
-         AND (created_at, sequence_number) < ($5, $6)
-       ORDER BY created_at DESC, sequence_number DESC
+       SELECT * FROM net_payments,
+         LATERAL (SELECT coalesce(paid_on, (paid_at AT TIME ZONE $4)::date) AS local_date) dates
+       WHERE guide_id = $1 AND net_cents > 0 AND local_date BETWEEN $2 AND $3
+         AND paid_at >= ($2::date - 1)::timestamp AT TIME ZONE $4
+         AND paid_at < ($3::date + 2)::timestamp AT TIME ZONE $4
+         AND (paid_at, sequence_number) < ($5, $6)
+       ORDER BY paid_at DESC, sequence_number DESC
        LIMIT $7
      ) page
      JOIN bookings ON bookings.id = page.booking_id
      JOIN slots ON slots.id = bookings.slot_id
-     ORDER BY page.created_at DESC, page.sequence_number DESC`,
-    [guideId, from, to, timeZone, createdAt, sequenceNumber, limit],
+     ORDER BY page.paid_at DESC, page.sequence_number DESC`,
+    [guideId, from, to, timeZone, paidAt, sequenceNumber, limit],
   );
 }
 

@@ -2,8 +2,6 @@ import {
   approveBooking,
   cancelBooking,
   declineBooking,
-  recordPayment,
-  refundBooking,
   rescheduleBooking,
   setAttendance,
   withdrawBooking,
@@ -37,7 +35,5 @@ export function addBookingRoutes(router, context) {
   router.post('/bookings/:id/withdraw', createActionHandler(withdrawBooking));
   router.post('/bookings/:id/reschedule', createActionHandler(rescheduleBooking));
   router.post('/bookings/:id/cancel', createActionHandler(cancelBooking));
-  router.post('/bookings/:id/refund', createActionHandler(refundBooking));
-  router.post('/bookings/:id/payments', createActionHandler(recordPayment));
   router.put('/bookings/:id/attendance', createActionHandler(setAttendance));
 }

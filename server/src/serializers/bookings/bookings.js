@@ -1,12 +1,9 @@
 import { isBooked, isCapturing, listAllowedActions } from '../../domain/bookings/bookingActions.js';
 import { isUpcoming } from '../../domain/bookings/bookingTransitions.js';
-import {
-  getClientCancellationRefund,
-  getFreeCancellationDeadline,
-  getRefundableCents,
-} from '../../domain/bookings/pricing.js';
+import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
 import { getLocalDateTime } from '../../domain/time.js';
 import { getPackageUrl, getPhotoUrl } from '../../domain/urls.js';
+import { serializeBalances } from '../payments/balances.js';
 import { serializeSlotTime } from '../schedule/slots.js';
 
 /** The `FreeCancellationDeadline` schema, or null once the free cancellation period is over. */
@@ -22,14 +19,7 @@ function serializeAmounts(booking, now) {
     pricing_unit: booking.pricing_unit,
     unit_price_cents: booking.unit_price_cents,
     amount_cents: booking.amount_cents,
-    paid_cents: booking.paid_cents,
-    due_cents: booking.due_cents,
-    refunded_cents: booking.refunded_cents,
-    refund_pending_cents: booking.refund_pending_cents,
-    failed_refund_cents: booking.failed_refund_cents,
-    refundable_cents: getRefundableCents(booking),
-    cancellation_refund_cents: getClientCancellationRefund(booking, now),
-    payments: booking.payments,
+    ...serializeBalances(booking, now),
   };
 }
 

@@ -16,6 +16,7 @@ function serializeTotal(currency, dailyRows) {
     net_cents: appCents + outsideCents - refundedCents,
     app_cents: appCents,
     outside_cents: outsideCents,
+    tip_cents: sumColumn(dailyRows, 'tip_cents'),
   };
 }
 
@@ -36,19 +37,21 @@ export function serializeSalesDay(row) {
   };
 }
 
-export function serializeSalesPayment(payment, timeZone) {
+export function serializeSalesPayment(payment) {
   return {
     id: payment.id,
     booking_id: payment.booking_id,
     kind: payment.kind,
     source: payment.source,
-    amount_cents: payment.amount_cents,
+    method: payment.method,
+    purpose: payment.purpose,
+    amount_cents: payment.net_cents,
     currency: payment.currency,
     external_id: payment.external_id,
     client_name: payment.client_name,
     package_title: payment.package_title,
     created_at: payment.created_at,
-    local_date: getLocalDateTime(payment.created_at, timeZone).local_date,
+    local_date: payment.local_date,
   };
 }
 
@@ -77,19 +80,27 @@ export const SALES_CSV_COLUMNS = {
   partySize: 'Party size',
   reference: 'Booking reference',
   externalId: 'Processor reference',
+  method: 'Method',
+  tip: 'Tip',
 };
 
+const CSV_TYPES = {
+  trip: { charge: 'Payment', refund: 'Refund' },
+  tip: { charge: 'Tip', refund: 'Tip refund' },
+};
+const CSV_METHODS = { card: 'Card', cash: 'Cash', transfer: 'Transfer', other: 'Other' };
+
 export function serializeSalesCsvRow(payment, timeZone) {
-  const { local_date, local_time } = getLocalDateTime(payment.created_at, timeZone);
-  const isRefund = payment.kind === 'refund';
-  const signedCents = isRefund ? -payment.amount_cents : payment.amount_cents;
+  const signedCents = payment.kind === 'refund' ? -payment.net_cents : payment.net_cents;
+  // A number, because the string '-30' would be escaped as a formula.
+  const amount = convertToMajorUnits(signedCents, payment.currency);
   return {
-    date: local_date,
-    time: local_time,
-    type: isRefund ? 'Refund' : 'Payment',
+    date: payment.local_date,
+    // A payment that the guide dated has no time.
+    time: payment.paid_on ? '' : getLocalDateTime(payment.paid_at, timeZone).local_time,
+    type: CSV_TYPES[payment.purpose][payment.kind],
     source: payment.source === 'app' ? 'In-app' : 'Outside',
-    // A number, because the string '-30' would be escaped as a formula.
-    amount: convertToMajorUnits(signedCents, payment.currency),
+    amount: payment.purpose === 'trip' ? amount : '',
     currency: payment.currency,
     client: payment.client_name,
     trip: payment.package_title,
@@ -97,5 +108,7 @@ export function serializeSalesCsvRow(payment, timeZone) {
     partySize: payment.party_size,
     reference: payment.reference,
     externalId: payment.external_id,
+    method: CSV_METHODS[payment.method],
+    tip: payment.purpose === 'tip' ? amount : '',
   };
 }

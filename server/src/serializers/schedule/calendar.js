@@ -1,4 +1,5 @@
 import { isBooked } from '../../domain/bookings/bookingActions.js';
+import { getExpectedCents } from '../../domain/payments/balances.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
 import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
 import { isStillToStart, isUnderWay } from '../../domain/schedule/slotCancellations.js';
@@ -40,10 +41,7 @@ function serializeDay(date, { slots, timeBlocks, cancelledDates, now }) {
     slot_ids: daySlots.map((slot) => slot.id),
     time_block_ids: timeBlocks.filter((block) => coversDate(block, date)).map(({ id }) => id),
     guest_count: sumPartySizes(listBookedParties(daySlots)),
-    booked_totals: sumByCurrency(
-      listBookedParties(startingSlots),
-      (booking) => booking.amount_cents - booking.refunded_cents,
-    ),
+    booked_totals: sumByCurrency(listBookedParties(startingSlots), getExpectedCents),
     is_cancellable: startingSlots.some(
       (slot) => isStillToStart(slot, now) || isUnderWay(slot, now),
     ),

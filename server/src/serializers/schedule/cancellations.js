@@ -1,5 +1,6 @@
 import { isCapturing } from '../../domain/bookings/bookingActions.js';
 import { getRefundableCents } from '../../domain/bookings/pricing.js';
+import { splitRefund, splitRefundOwed } from '../../domain/payments/balances.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
 import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
 import { serializeRecipients } from './recipients.js';
@@ -15,8 +16,17 @@ function serializeBookingAmounts(bookings, getAmountCents) {
     .filter((entry) => entry.amount_cents > 0);
 }
 
-function serializeRefundPreview(cardBookings, checkouts) {
-  const refunds = [...serializeBookingAmounts(cardBookings, getRefundableCents), ...checkouts];
+function splitBalance(booking) {
+  return splitRefund(booking, getRefundableCents(booking));
+}
+
+/** A payment that is being captured is refunded when it completes. */
+function getCardBalanceCents(booking) {
+  return splitBalance(booking).cardCents + booking.payment_pending_cents;
+}
+
+function serializeRefundPreview(bookings, checkouts) {
+  const refunds = [...serializeBookingAmounts(bookings, getCardBalanceCents), ...checkouts];
   return {
     refund_totals: sumByCurrency(refunds, (refund) => refund.amount_cents),
     pending_refunds: [],
@@ -24,15 +34,13 @@ function serializeRefundPreview(cardBookings, checkouts) {
   };
 }
 
-/** Cancelling reserves each card's whole balance, so a balance that remains is a failed refund. */
-function serializeRefundResult(cardBookings) {
+function serializeRefundResult(bookings) {
+  const getPendingCents = (booking) => booking.refund_pending_cents + booking.payment_pending_cents;
+  const getFailedCents = (booking) => splitRefundOwed(booking).cardCents;
   return {
-    refund_totals: sumByCurrency(cardBookings, (booking) => booking.refunded_cents),
-    pending_refunds: serializeBookingAmounts(
-      cardBookings,
-      (booking) => booking.refund_pending_cents,
-    ),
-    failed_refunds: serializeBookingAmounts(cardBookings, getRefundableCents),
+    refund_totals: sumByCurrency(bookings, (booking) => booking.cancellation_refunded_cents),
+    pending_refunds: serializeBookingAmounts(bookings, getPendingCents),
+    failed_refunds: serializeBookingAmounts(bookings, getFailedCents),
   };
 }
 
@@ -42,8 +50,7 @@ export function serializeCancellation(slots) {
   const checkouts = slots.flatMap((slot) => slot.capturingCheckouts);
   // An approved request that is being captured counts once, as its checkout.
   const bookings = slots.flatMap((slot) => slot.bookings).filter((row) => !isCapturing(row));
-  const cardBookings = bookings.filter((booking) => booking.source === 'app');
-  const outsideBookings = bookings.filter((booking) => booking.source === 'outside');
+  const getCashCents = (booking) => splitBalance(booking).cashCents;
   const requests = bookings.filter((row) => ['pending', 'declined'].includes(row.lifecycle_status));
 
   return {
@@ -53,10 +60,10 @@ export function serializeCancellation(slots) {
     request_count: requests.length,
     payment_in_progress_count: checkouts.length,
     ...(isCancelled
-      ? serializeRefundResult(cardBookings)
-      : serializeRefundPreview(cardBookings, checkouts)),
-    cash_totals: sumByCurrency(outsideBookings, getRefundableCents),
-    cash_refunds: serializeBookingAmounts(outsideBookings, getRefundableCents),
+      ? serializeRefundResult(bookings)
+      : serializeRefundPreview(bookings, checkouts)),
+    cash_totals: sumByCurrency(bookings, getCashCents),
+    cash_refunds: serializeBookingAmounts(bookings, getCashCents),
     recipients: serializeRecipients(bookings),
   };
 }

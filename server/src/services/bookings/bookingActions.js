@@ -1,41 +1,18 @@
-import { withGuideLock } from '../../database/locks.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
-import { getClientCancellationRefund, getRefundableCents } from '../../domain/bookings/pricing.js';
+import { getRefundableCents } from '../../domain/bookings/pricing.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
-import { findBooking, updateBooking } from '../../queries/bookings/bookings.js';
-import { findRefund } from '../../queries/payments/refunds.js';
+import { getClientCancellationRefund } from '../../domain/payments/balances.js';
+import { updateBooking } from '../../queries/bookings/bookings.js';
 import { findSlot } from '../../queries/schedule/slotAvailability.js';
-import { runIdempotently } from '../idempotency.js';
-import { settleBookings } from '../payments/settlement.js';
-import { startCapture } from '../payments/steps/checkoutTransitions.js';
-import { recordCharge, startRefund } from '../payments/steps/ledger.js';
-import { getAuthorizedBooking, getBooking } from './bookings.js';
+import { startCapture } from '../payments/steps/checkoutStates.js';
+import { applyBookingChange } from './applyBookingChange.js';
+import { getBooking } from './bookings.js';
 import { cancelConfirmedBooking, endPendingBooking } from './steps/bookingEndings.js';
 import { assertBookingFits, rescheduleToSlot } from './steps/bookingMoves.js';
 
-/**
- * Each action takes a request: `{ user, bookingId, input, idempotency }`. This runs its change
- * under the guide's lock and at most once per key, and then makes the gateway calls that the change
- * needs. Returns the id that `change` returned, or else the booking's.
- */
-async function applyChange(context, { user, bookingId, idempotency }, requiredRole, change) {
-  const { database, clock } = context;
-  const authorized = await getAuthorizedBooking(database, user, bookingId, requiredRole);
-  const { role } = authorized;
-
-  const resourceId = await withGuideLock(database, authorized.booking.guide_id, (connection) =>
-    runIdempotently(connection, idempotency, clock.now(), async () => {
-      const booking = await findBooking(connection, bookingId);
-      return (await change(connection, booking, role)) ?? bookingId;
-    }),
-  );
-  await settleBookings(context, [bookingId]);
-  return resourceId;
-}
-
 /** Applies one of the guide's `allowed_actions`, and returns the changed booking. */
 async function runGuideAction(context, request, action, change) {
-  await applyChange(context, request, 'guide', async (connection, booking, role) => {
+  await applyBookingChange(context, request, 'guide', async (connection, booking, role) => {
     assertActionAllowed(booking, { role, action, now: context.clock.now() });
     await change(connection, booking);
   });
@@ -76,7 +53,7 @@ async function withdrawRequest(context, connection, booking) {
 
 /** Unlike cancelBooking, it never ends a booking that the guide has approved meanwhile. */
 export async function withdrawBooking(context, request) {
-  await applyChange(context, request, 'client', (connection, booking) =>
+  await applyBookingChange(context, request, 'client', (connection, booking) =>
     withdrawRequest(context, connection, booking),
   );
   return getBooking(context, request.user, request.bookingId);
@@ -100,35 +77,9 @@ async function cancelAsClient(context, connection, booking, input) {
 }
 
 export async function cancelBooking(context, request) {
-  await applyChange(context, request, null, (connection, booking, role) => {
+  await applyBookingChange(context, request, null, (connection, booking, role) => {
     const cancelAsRole = role === 'guide' ? cancelAsGuide : cancelAsClient;
     return cancelAsRole(context, connection, booking, request.input);
-  });
-  return getBooking(context, request.user, request.bookingId);
-}
-
-export async function refundBooking(context, request) {
-  const { amount_cents: amountCents, is_correction: isCorrection } = request.input;
-  const refundId = await applyChange(context, request, 'guide', (connection, booking) =>
-    startRefund(context, connection, booking, { amountCents, isCorrection }),
-  );
-  // An outside booking's refund has no row in refunds, and cannot fail.
-  const refund = await findRefund(context.database, refundId);
-  if (refund?.status === 'failed') {
-    throw new ApiError('refund_failed', `the gateway refused the refund of ${amountCents}`);
-  }
-  return getBooking(context, request.user, request.bookingId);
-}
-
-export async function recordPayment(context, request) {
-  const amountCents = request.input.amount_cents;
-  await applyChange(context, request, 'guide', async (connection, booking) => {
-    if (amountCents > booking.due_cents) {
-      const message = `amount_cents ${amountCents} exceeds the amount due ${booking.due_cents}`;
-      const details = { due_cents: booking.due_cents, currency: booking.currency };
-      throw new ApiError('payment_exceeds_due', message, details);
-    }
-    await recordCharge(context, connection, booking, amountCents);
   });
   return getBooking(context, request.user, request.bookingId);
 }

@@ -9,6 +9,7 @@ import {
   getRecordTransition,
   normalizeClientFields,
   resolveAmount,
+  resolveFirstPayment,
 } from '../../domain/bookings/outsideBookings.js';
 import { getMoveColumns, getSlotColumns } from '../../domain/bookings/slotColumns.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
@@ -71,10 +72,10 @@ export async function insertOutsideBooking(context, connection, { user, input, p
     amount_cents: resolveAmount(input, tripPackage),
     created_at: now,
   };
-  const paidCents = input.paid ? newBooking.amount_cents : 0;
+  const payment = resolveFirstPayment(input, newBooking.amount_cents);
   const transition = getRecordTransition(slot, now);
   const booking = await applyBookingTransition(context, connection, newBooking, transition, {
-    writeLedger: (savedBooking) => recordCharge(context, connection, savedBooking, paidCents),
+    writeLedger: (savedBooking) => recordCharge(context, connection, savedBooking, payment),
   });
   return booking.id;
 }

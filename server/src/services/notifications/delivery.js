@@ -2,6 +2,7 @@ import { findNotificationForDelivery } from '../../queries/notifications/notific
 import { renderNotificationEmail } from '../../views/emails/notification.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { renderNotificationText } from '../../views/notifications/text.js';
+import { createPaymentLink } from '../payments/paymentLinks.js';
 import { listCalendarAttachments } from './calendarEvents.js';
 
 /**
@@ -26,7 +27,9 @@ export async function sendNotificationEmail(context, payload) {
   const { config, database, mailer } = context;
   const notification = await findDeliverableNotification(database, payload);
   if (!notification) return;
-  const email = renderNotificationEmail(config, notification);
+  const requestId = notification.data.payment_request_id;
+  const actionUrl = requestId && (await createPaymentLink(context, requestId));
+  const email = renderNotificationEmail(config, { ...notification, action_url: actionUrl });
   const attachments = await listAttachments(context, notification);
   await mailer.send({ to: notification.recipient_email, ...email, attachments });
 }

@@ -5,9 +5,11 @@ import {
   claimDueExpiryWarnings,
   claimDueReminders,
 } from '../../queries/notifications/reminders.js';
+import { claimDueBalanceReminders } from '../../queries/payments/payments.js';
 import { queueNotification } from './notifications.js';
 
 const REMINDER_LEAD_TIME_HOURS = 24;
+const BALANCE_REMINDER_LEAD_TIME_HOURS = 7 * 24;
 const EXPIRY_WARNING_LEAD_TIME_HOURS = 12;
 
 // A batch keeps its bookings locked until it commits, so it is small.
@@ -43,6 +45,16 @@ export async function queueBookingReminders(context) {
     createDeadlineEvent,
   );
   await queueForDueBookings(context, claimDueReminders, REMINDER_LEAD_TIME_HOURS, () => event);
+}
+
+export function queueBalanceReminders(context) {
+  const event = { type: 'balance_reminder', recipient: 'client' };
+  return queueForDueBookings(
+    context,
+    claimDueBalanceReminders,
+    BALANCE_REMINDER_LEAD_TIME_HOURS,
+    () => event,
+  );
 }
 
 export function queueExpiryWarnings(context) {

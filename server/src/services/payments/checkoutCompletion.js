@@ -2,15 +2,20 @@ import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { findBookingByCheckout } from '../../queries/bookings/bookings.js';
 import { findCheckout } from '../../queries/payments/checkouts.js';
 import { getBooking } from '../bookings/bookings.js';
+import { createPaymentRefusalError } from './bookingCheckouts.js';
 import { createRefusalError } from './checkoutEligibility.js';
 import { reconcileCheckout } from './checkoutReconciliation.js';
 import { settleBookings, waitForGateway } from './settlement.js';
 
-function assertCheckoutInProgress(checkout, payment) {
-  if (checkout.close_reason === 'payment_failed') {
+async function assertCheckoutInProgress(connection, { checkout, payment }) {
+  const closeReason = checkout.close_reason;
+  if (closeReason === 'payment_failed') {
     throw new ApiError('payment_failed', `the payment of checkout ${checkout.id} failed`);
   }
-  if (checkout.close_reason) throw createRefusalError(checkout.close_reason);
+  if (closeReason && checkout.booking_id) {
+    throw await createPaymentRefusalError(connection, checkout, closeReason);
+  }
+  if (closeReason) throw createRefusalError(closeReason);
   if (checkout.state !== 'open' || payment?.status !== 'open') return;
 
   const reason = payment.declineReason;
@@ -18,18 +23,41 @@ function assertCheckoutInProgress(checkout, payment) {
   throw new ApiError('payment_incomplete', `checkout ${checkout.id} has no authorized card`);
 }
 
-/** Returns the checkout's booking, or null while the outcome is unknown. It is safe to repeat. */
-export async function completeCheckout(context, user, checkoutId) {
-  const storedCheckout = await findCheckout(context.database, checkoutId);
-  if (storedCheckout?.client_id !== user.id) throw createNotFoundError('checkout', checkoutId);
-
+async function completeNewBooking(context, checkoutId) {
   const result = await waitForGateway(reconcileCheckout(context, checkoutId));
   const booking = await findBookingByCheckout(context.database, checkoutId);
   if (!booking) {
-    if (result) assertCheckoutInProgress(result.checkout, result.payment);
+    if (result) await assertCheckoutInProgress(context.database, result);
     return null;
   }
   // The slot was cancelled during the capture.
   if (booking.refund_pending_cents > 0) await settleBookings(context, [booking.id]);
-  return getBooking(context, user, booking.id);
+  return booking.id;
+}
+
+/**
+ * Advances a checkout of a booking that the caller has authorized. Returns true once it is paid,
+ * and false while the outcome is unknown. It throws when the payment was refused or voided.
+ */
+export async function completeBookingCheckout(context, bookingId, checkoutId) {
+  const storedCheckout = await findCheckout(context.database, checkoutId);
+  if (storedCheckout?.booking_id !== bookingId) throw createNotFoundError('checkout', checkoutId);
+
+  const result = await waitForGateway(reconcileCheckout(context, checkoutId));
+  if (!result) return false;
+  await assertCheckoutInProgress(context.database, result);
+  return result.checkout.state === 'captured';
+}
+
+/** Returns the checkout's booking, or null while the outcome is unknown. It is safe to repeat. */
+export async function completeCheckout(context, user, checkoutId) {
+  const checkout = await findCheckout(context.database, checkoutId);
+  if (checkout?.client_id !== user.id) throw createNotFoundError('checkout', checkoutId);
+
+  if (checkout.booking_id) {
+    const isPaid = await completeBookingCheckout(context, checkout.booking_id, checkoutId);
+    return isPaid ? getBooking(context, user, checkout.booking_id) : null;
+  }
+  const bookingId = await completeNewBooking(context, checkoutId);
+  return bookingId && getBooking(context, user, bookingId);
 }

@@ -11,6 +11,9 @@ const REFUSAL_MESSAGES = {
   request_duplicate: 'the client already has a pending request for this slot',
   request_limit: `the client already has ${MAX_PENDING_REQUESTS_PER_GUIDE} pending requests with this guide`,
   checkout_expired: 'the checkout was not paid within 30 minutes',
+  amount_rejected: 'the payment gateway rejected the amount or its currency',
+  payment_exceeds_due: 'amount_cents exceeds what can be paid now',
+  tip_unavailable: 'only a completed booking takes a tip',
 };
 
 /** @param {keyof typeof REFUSAL_MESSAGES} reason */

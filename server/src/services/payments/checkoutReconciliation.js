@@ -6,7 +6,7 @@ import {
   isCheckoutFinished,
 } from '../../domain/payments/checkouts.js';
 import { findCheckout, updateCheckout } from '../../queries/payments/checkouts.js';
-import { CHECKOUT_TRANSITIONS } from './steps/checkoutTransitions.js';
+import { getCheckoutTransition } from './steps/checkoutTransitions.js';
 
 // A booking takes three steps. The rest allow a few retries before the job takes over.
 const MAX_STEP_COUNT = 6;
@@ -48,7 +48,7 @@ function runTransition(context, { id, guide_id: guideId }, payment) {
     // Another request or process may have advanced the checkout, so the step is chosen again.
     const checkout = await findCheckout(connection, id);
     const step = getCheckoutStep(checkout, payment.status, context.clock.now());
-    await CHECKOUT_TRANSITIONS[step]?.(context, connection, checkout, payment);
+    await getCheckoutTransition(checkout, step)?.(context, connection, checkout, payment);
   });
 }
 
@@ -61,14 +61,15 @@ export async function reconcileCheckout(context, checkoutId) {
   if (isCheckoutFinished(checkout)) return { checkout };
   let payment = await readPayment(context, checkout);
 
-  for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount += 1) {
-    const step = getCheckoutStep(checkout, payment.status, context.clock.now());
-    if (!step) break;
-    if (step in CHECKOUT_TRANSITIONS) await runTransition(context, checkout, payment);
-    else payment = await runGatewayStep(context, checkout, step);
-
+  for (let stepCount = 0; ; stepCount += 1) {
+    // The checkout is read after its payment. One that is older than the payment would miss the
+    // steps that another request took meanwhile, and find nothing to do.
     checkout = await findCheckout(context.database, checkoutId);
     if (!checkout.gateway_payment_id) payment = await readPayment(context, checkout);
+
+    const step = getCheckoutStep(checkout, payment.status, context.clock.now());
+    if (!step || stepCount === MAX_STEP_COUNT) return { checkout, payment };
+    if (getCheckoutTransition(checkout, step)) await runTransition(context, checkout, payment);
+    else payment = await runGatewayStep(context, checkout, step);
   }
-  return { checkout, payment };
 }

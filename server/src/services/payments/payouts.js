@@ -1,12 +1,15 @@
 import { PaymentGatewayError } from '../../adapters/paymentGateway.js';
+import { withTransaction } from '../../database/transactions.js';
 import { assertGuide } from '../../domain/accounts/users.js';
 import { ApiError } from '../../domain/errors.js';
 import { getPayoutReturnUrl } from '../../domain/urls.js';
 import {
   findOwnGuideProfile,
   setPayoutAccountIfAbsent,
-  updateGuideProfile,
 } from '../../queries/catalog/guideProfiles.js';
+import { enablePayouts, listGuidesAwaitingPayouts } from '../../queries/payments/payouts.js';
+import { queueNotification } from '../notifications/notifications.js';
+import { processConcurrently } from '../operations/concurrency.js';
 
 async function ensurePayoutAccount({ database, paymentGateway }, user) {
   const profile = await findOwnGuideProfile(database, user.id);
@@ -38,18 +41,34 @@ export async function startPayoutOnboarding(context, user) {
   }
 }
 
-/** Asks the gateway whether a started onboarding is complete, and returns the updated profile. */
-export async function refreshPayoutStatus({ database, logger, paymentGateway }, profile) {
-  if (profile.payouts_enabled || !profile.payout_account_id || !paymentGateway) return profile;
-
+async function isAccountApproved({ logger, paymentGateway }, profile) {
+  if (profile.payouts_enabled || !profile.payout_account_id || !paymentGateway) return false;
   try {
     const account = await paymentGateway.getPayoutAccount({ accountId: profile.payout_account_id });
-    if (!account.payoutsEnabled) return profile;
+    return account.payoutsEnabled;
   } catch (error) {
     // The profile stays readable while the gateway is down; the next read asks again.
     logger.warn({ err: error }, 'payout account lookup failed');
-    return profile;
+    return false;
   }
-  await updateGuideProfile(database, profile.user_id, { payouts_enabled: true });
+}
+
+/** Asks the gateway whether a started onboarding is complete, and returns the updated profile. */
+export async function refreshPayoutStatus(context, profile) {
+  if (!(await isAccountApproved(context, profile))) return profile;
+  await enablePayouts(context.database, profile);
   return { ...profile, payouts_enabled: true };
+}
+
+/** Finds the accounts that were approved while their guides were away, and tells those guides. */
+export async function refreshPendingPayouts(context) {
+  const profiles = await listGuidesAwaitingPayouts(context.database);
+  await processConcurrently(context, profiles, async (profile) => {
+    if (!(await isAccountApproved(context, profile))) return;
+    await withTransaction(context.database, async (transaction) => {
+      if (!(await enablePayouts(transaction, profile))) return;
+      const event = { type: 'payouts_enabled', recipient: 'guide', guideId: profile.user_id };
+      await queueNotification(context, transaction, event);
+    });
+  });
 }

@@ -2,54 +2,116 @@ import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
 import { withGuideLock } from '../../database/locks.js';
 import { getPaymentReference } from '../../domain/payments/checkouts.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
-import { adjustBookingTotals } from '../../queries/payments/payments.js';
+import { adjustBookingTotals, findPaymentByExternalId } from '../../queries/payments/payments.js';
 import { findRefund, updateRefund } from '../../queries/payments/refunds.js';
-import { queueNotification } from '../notifications/notifications.js';
-import { recordRefund } from './steps/ledger.js';
+import { notifyParties } from '../notifications/notifications.js';
+import { appendCorrection, appendLedgerRow } from './steps/ledger.js';
+
+async function findSentRefund({ paymentGateway }, refund) {
+  const { refunds } = await paymentGateway.getPayment(getPaymentReference(refund));
+  return refunds.find(({ idempotencyKey }) => idempotencyKey === refund.id);
+}
 
 /** Idempotency keys expire at the processor, so a refund is sent only if a lookup finds none. */
-async function findOrSendRefund({ paymentGateway }, refund) {
-  const reference = getPaymentReference(refund);
-  const { refunds } = await paymentGateway.getPayment(reference);
-  const sentRefund = refunds.find(({ idempotencyKey }) => idempotencyKey === refund.id);
+async function findOrSendRefund(context, refund) {
+  const sentRefund = await findSentRefund(context, refund);
   if (sentRefund) return sentRefund;
 
   try {
-    const input = { ...reference, idempotencyKey: refund.id, amountCents: refund.amount_cents };
-    return await paymentGateway.createRefund(input);
+    return await context.paymentGateway.createRefund({
+      ...getPaymentReference(refund),
+      idempotencyKey: refund.id,
+      amountCents: refund.amount_cents,
+    });
   } catch (error) {
     if (isDefiniteFailure(error)) return { status: 'failed' };
     throw error;
   }
 }
 
-async function recordOutcome(context, connection, refundId, { status, refundId: externalId }) {
-  const refund = await findRefund(connection, refundId);
-  // Of two simultaneous attempts, one may fail and the other succeed. The success takes precedence.
-  if (refund.status === 'succeeded' || refund.status === status) return;
+/** Tips are outside the totals that `changes` names. */
+async function adjustTripTotals(transaction, refund, changes) {
+  if (refund.purpose === 'trip') await adjustBookingTotals(transaction, refund.booking_id, changes);
+}
 
+async function recordSuccess(context, transaction, refund, externalId) {
   const { booking_id: bookingId, amount_cents: amountCents } = refund;
-  await updateRefund(connection, refundId, { status });
-  if (refund.status === 'pending') {
-    await adjustBookingTotals(connection, bookingId, { refundPendingCents: -amountCents });
-  }
-  if (status === 'succeeded') {
-    const booking = await findBooking(connection, bookingId);
-    await recordRefund(context, connection, booking, { amountCents, externalId });
-  }
-  await queueNotification(context, connection, {
-    type: `refund_${status}`,
-    recipient: status === 'succeeded' ? 'client' : 'guide',
+  const booking = await findBooking(transaction, bookingId);
+  const changes =
+    refund.status === 'pending'
+      ? { refundPendingCents: -amountCents }
+      : { refundOwedCents: -Math.min(amountCents, booking.refund_owed_cents) };
+  await adjustTripTotals(transaction, refund, changes);
+  await updateRefund(transaction, refund.id, {
+    status: 'succeeded',
+    succeeded_at: context.clock.now(),
+  });
+  await appendLedgerRow(context, transaction, booking, {
+    kind: 'refund',
+    method: 'card',
+    purpose: refund.purpose,
+    amount_cents: amountCents,
+    charge_id: refund.charge_id,
+    external_id: externalId,
+  });
+  await notifyParties(context, transaction, ['client'], {
+    type: 'refund_succeeded',
     bookingId,
-    data: { amount_cents: amountCents },
+    data: { amount_cents: amountCents, owed_cents: await getOwedCents(transaction, refund) },
   });
 }
 
+async function getOwedCents(transaction, refund) {
+  return (await findBooking(transaction, refund.booking_id)).refund_owed_cents;
+}
+
+async function notifyOfFailure(context, transaction, refund) {
+  await notifyParties(context, transaction, ['client', 'guide'], {
+    type: 'refund_failed',
+    bookingId: refund.booking_id,
+    data: {
+      amount_cents: refund.amount_cents,
+      owed_cents: await getOwedCents(transaction, refund),
+    },
+  });
+}
+
+async function recordFailure(context, transaction, refund) {
+  const { amount_cents: amountCents } = refund;
+  await updateRefund(transaction, refund.id, { status: 'failed' });
+  const changes = { refundPendingCents: -amountCents, refundOwedCents: amountCents };
+  await adjustTripTotals(transaction, refund, changes);
+  await notifyOfFailure(context, transaction, refund);
+}
+
 /** Sends a pending refund, and records its outcome. It rejects while the outcome is unknown. */
-export async function reconcileRefund(context, refund) {
-  const gatewayRefund = await findOrSendRefund(context, refund);
-  if (gatewayRefund.status === 'pending') return;
-  await withGuideLock(context.database, refund.guide_id, (connection) =>
-    recordOutcome(context, connection, refund.id, gatewayRefund),
-  );
+export async function reconcileRefund(context, pendingRefund) {
+  const { status, refundId } = await findOrSendRefund(context, pendingRefund);
+  if (status === 'pending') return;
+  await withGuideLock(context.database, pendingRefund.guide_id, async (transaction) => {
+    const refund = await findRefund(transaction, pendingRefund.id);
+    // Of two simultaneous attempts, one may fail and the other succeed. The success takes precedence.
+    if (status === 'succeeded' && ['pending', 'failed'].includes(refund.status)) {
+      await recordSuccess(context, transaction, refund, refundId);
+    } else if (status === 'failed' && refund.status === 'pending') {
+      await recordFailure(context, transaction, refund);
+    }
+  });
+}
+
+/** Reads a refund that succeeded again. If it has failed since, its amount is owed again. */
+export async function recheckRefund(context, succeededRefund) {
+  const gatewayRefund = await findSentRefund(context, succeededRefund);
+  if (gatewayRefund?.status !== 'failed') return;
+  await withGuideLock(context.database, succeededRefund.guide_id, async (transaction) => {
+    const refund = await findRefund(transaction, succeededRefund.id);
+    if (refund.status !== 'succeeded') return;
+
+    const booking = await findBooking(transaction, refund.booking_id);
+    const payment = await findPaymentByExternalId(transaction, gatewayRefund.refundId);
+    await updateRefund(transaction, refund.id, { status: 'reversed' });
+    await appendCorrection(context, transaction, booking, payment, refund.amount_cents);
+    await adjustTripTotals(transaction, refund, { refundOwedCents: refund.amount_cents });
+    await notifyOfFailure(context, transaction, refund);
+  });
 }

@@ -20,7 +20,7 @@ const DUE_PREVIEW_SIZE = 3;
 const EXPORT_BATCH_SIZE = 500;
 
 function getPaymentCursorValues(payment) {
-  return [payment.created_at, payment.sequence_number];
+  return [payment.paid_at, payment.sequence_number];
 }
 
 async function readSalesRange({ database, clock }, user, query) {
@@ -49,7 +49,7 @@ export async function getSales(context, user, query) {
     due: { totals: dueTotals, bookings: dueBookings.map(serializeDueBooking) },
     ...createPage(payments, query.limit, {
       getCursorValues: getPaymentCursorValues,
-      serializeRow: (payment) => serializeSalesPayment(payment, range.timeZone),
+      serializeRow: serializeSalesPayment,
     }),
   };
 }

@@ -2,15 +2,18 @@
 // the database, and the recurring jobs retry it.
 
 import pTimeout from 'p-timeout';
+import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { listCheckoutsToReconcile } from '../../queries/payments/checkouts.js';
-import { listPendingRefunds } from '../../queries/payments/refunds.js';
+import { listPendingRefunds, listRefundsSucceededAfter } from '../../queries/payments/refunds.js';
 import { processConcurrently } from '../operations/concurrency.js';
 import { reconcileCheckout } from './checkoutReconciliation.js';
-import { reconcileRefund } from './refundReconciliation.js';
+import { recheckRefund, reconcileRefund } from './refundReconciliation.js';
 
 // Leaves time to answer within 10 seconds.
 const RESPONSE_TIMEOUT_MS = 8000;
+// A bank can return a refund for about a month.
+const REFUND_RECHECK_PERIOD_MS = 35 * DAY_MS;
 
 /**
  * Returns the promise's result, or undefined after RESPONSE_TIMEOUT_MS. The work is not cancelled.
@@ -21,8 +24,7 @@ export function waitForGateway(promise) {
 
 async function settleBooking(context, bookingId) {
   const { checkout_id: checkoutId } = await findBooking(context.database, bookingId);
-  if (!checkoutId) return;
-  await reconcileCheckout(context, checkoutId);
+  if (checkoutId) await reconcileCheckout(context, checkoutId);
   for (const refund of await listPendingRefunds(context.database, bookingId)) {
     await reconcileRefund(context, refund);
   }
@@ -35,6 +37,13 @@ export function settleBookings(context, bookingIds) {
   );
 }
 
+/** Like settleBookings, for rows of `checkouts`. */
+export function settleCheckouts(context, checkouts) {
+  return waitForGateway(
+    processConcurrently(context, checkouts, ({ id }) => reconcileCheckout(context, id)),
+  );
+}
+
 export async function reconcileCheckouts(context) {
   const checkouts = await listCheckoutsToReconcile(context.database, context.clock.now());
   await processConcurrently(context, checkouts, ({ id }) => reconcileCheckout(context, id));
@@ -43,4 +52,10 @@ export async function reconcileCheckouts(context) {
 export async function reconcileRefunds(context) {
   const refunds = await listPendingRefunds(context.database);
   await processConcurrently(context, refunds, (refund) => reconcileRefund(context, refund));
+}
+
+export async function recheckRecentRefunds(context) {
+  const periodStart = addMilliseconds(context.clock.now(), -REFUND_RECHECK_PERIOD_MS);
+  const refunds = await listRefundsSucceededAfter(context.database, periodStart);
+  await processConcurrently(context, refunds, (refund) => recheckRefund(context, refund));
 }

@@ -12,24 +12,22 @@ import { closeSlot, insertCancelledDay } from '../../queries/schedule/closures.j
 import { serializeCancellation } from '../../serializers/schedule/cancellations.js';
 import { cancelConfirmedBooking, endPendingBooking } from '../bookings/steps/bookingEndings.js';
 import { settleBookings } from '../payments/settlement.js';
-import { startRefund } from '../payments/steps/ledger.js';
+import { resendFailedRefunds } from '../payments/steps/refunds.js';
 import { getOwnSlot, listOwnSlots } from './guideSlots.js';
 
 async function endBooking(context, connection, booking, message) {
-  // Cash stays on record as paid until the guide records its refund.
-  const refundCents = booking.source === 'app' ? getRefundableCents(booking) : 0;
-
   if (booking.lifecycle_status === 'pending') {
     await endPendingBooking(context, connection, booking, {
       transition: 'decline_with_slot',
       message,
     });
   } else if (booking.lifecycle_status === 'confirmed') {
+    const refundCents = getRefundableCents(booking);
     const cancellation = { transition: 'cancel_with_slot', refundCents, message };
     await cancelConfirmedBooking(context, connection, booking, cancellation);
-  } else if (refundCents > 0) {
-    // An earlier cancellation ended this booking, and its refund failed.
-    await startRefund(context, connection, booking, { amountCents: refundCents });
+  } else {
+    // An earlier cancellation ended this booking.
+    await resendFailedRefunds(context, connection, booking);
   }
 }
 

@@ -9,7 +9,7 @@ function listMeetingDetails(notification) {
   const { lat, lng, booking_snapshot: booking } = notification;
   return [
     {
-      label: 'Pay your guide',
+      label: 'Left to pay',
       value: booking.due_cents > 0 ? formatMoney(booking.due_cents, booking.currency) : '',
     },
     {
@@ -71,16 +71,16 @@ function renderBookingEmail(config, notification, options) {
     paragraphs: [summary],
     quote: getQuotedMessage(notification, options),
     details: listDetails(notification, options),
-    action: hasAccount && {
+    action: (hasAccount || notification.action_url) && {
       label: options.actionLabels?.[notification.recipient_role] ?? 'View booking',
-      url: getBookingUrl(config, notification.booking_id),
+      url: notification.action_url ?? getBookingUrl(config, notification.booking_id),
     },
     footer: replyTo ? `${reason} Reply to this email to reach ${replyTo.name}.` : reason,
   });
   return { ...email, replyTo };
 }
 
-/** @param notification A row of findNotificationForDelivery. */
+/** @param notification A row of findNotificationForDelivery. `action_url` replaces its link. */
 export function renderNotificationEmail(config, notification) {
   const options = NOTIFICATION_TYPES[notification.type].email ?? {};
   if (!options.getContent) return renderBookingEmail(config, notification, options);

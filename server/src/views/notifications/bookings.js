@@ -1,21 +1,10 @@
+import { describeClientRefund, describeGuideRefund } from './payments.js';
+
 const REQUEST_EMAIL = {
   hasTotal: true,
   hasClientNote: true,
   actionLabels: { guide: 'Answer the request' },
 };
-
-function describeClientRefund({ booking, data, formatAmount, guide, paid }) {
-  const refund = formatAmount(data.refund_cents);
-  if (!refund) return paid && 'No refund comes with this cancellation.';
-  return booking.source === 'outside'
-    ? `${guide} is returning ${refund} to you.`
-    : `${refund} is being refunded.`;
-}
-
-function describeGuideRefund({ data, formatAmount, paid }) {
-  const refund = formatAmount(data.refund_cents);
-  return refund ? `${refund} is being refunded.` : paid && 'No refund is due.';
-}
 
 /** @type {Record<string, import('./index.js').NotificationType>} */
 export const bookingNotifications = {
@@ -24,20 +13,22 @@ export const bookingNotifications = {
       'Your trip is confirmed',
       `${trip}, for ${party}, with ${guide}.`,
     ],
-    guide: ({ client, trip, party, paid }) => [
+    guide: ({ booking, formatAmount, client, trip, party, paid }) => [
       `New booking from ${client}`,
       `${trip}, for ${party}.`,
       paid && `${paid} paid.`,
+      booking.due_cents > 0 && `${formatAmount(booking.due_cents)} is due by the start.`,
     ],
     email: { hasTotal: true, hasMeetingPoint: true, hasCalendarFile: true, hasClientNote: true },
   },
 
+  // data: charge_cents
   booking_requested: {
-    client: ({ guide, trip, deadline, price }) => [
+    client: ({ data, formatAmount, guide, trip, deadline, price }) => [
       'Request sent',
       `You asked ${guide} for ${trip}.`,
       `Expect an answer by ${deadline}.`,
-      price && `You pay ${price} only if it is approved.`,
+      price && `You pay ${formatAmount(data.charge_cents) || price} only if it is approved.`,
     ],
     guide: ({ client, trip, party, deadline }) => [
       `New request from ${client}`,
@@ -97,17 +88,17 @@ export const bookingNotifications = {
     email: { hasMeetingPoint: true, hasCalendarFile: true },
   },
 
-  // data: refund_cents, message
+  // data: refund_cents, cash_cents, message
   booking_cancelled: {
     client: (phrases) => [
       'Your trip is cancelled',
       `${phrases.booking.end_reason === 'cancelled_by_client' ? 'You' : phrases.guide} cancelled ${phrases.trip}.`,
-      describeClientRefund(phrases),
+      describeClientRefund(phrases) || (phrases.paid && 'No refund comes with this cancellation.'),
     ],
     guide: (phrases) => [
       `${phrases.client} cancelled`,
       `${phrases.trip}, for ${phrases.party}.`,
-      describeGuideRefund(phrases),
+      describeGuideRefund(phrases) || (phrases.paid && 'No refund is due.'),
     ],
     email: { hasCalendarFile: true },
   },

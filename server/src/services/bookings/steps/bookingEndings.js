@@ -1,8 +1,8 @@
 // The steps that end a booking. They leave the gateway calls to settleBookings, after the commit.
 
 import { getBookingTransition } from '../../../domain/bookings/bookingTransitions.js';
-import { updateCheckout } from '../../../queries/payments/checkouts.js';
-import { startRefund } from '../../payments/steps/ledger.js';
+import { startVoid } from '../../payments/steps/checkoutStates.js';
+import { startRefund } from '../../payments/steps/refunds.js';
 import { applyBookingTransition } from './bookingTransitions.js';
 
 /**
@@ -16,10 +16,8 @@ export async function endPendingBooking(
   booking,
   { transition, message = '' },
 ) {
-  await updateCheckout(transaction, booking.checkout_id, {
-    state: 'voiding',
-    close_reason: getBookingTransition(booking, transition).endReason,
-  });
+  const { endReason } = getBookingTransition(booking, transition);
+  await startVoid(transaction, booking.checkout_id, endReason);
   await applyBookingTransition(context, transaction, booking, transition, {
     values: { guide_message: message },
     notificationData: { message },
@@ -27,16 +25,19 @@ export async function endPendingBooking(
 }
 
 /**
- * Cancels a confirmed booking, releases its seats and starts its refund.
+ * Cancels a confirmed booking, releases its seats and starts its refund. A guide who cancels one
+ * booking hands its cash back with that; after any other cancellation, the cash stays owed.
  * @param {{ transition: string, refundCents: number, message?: string }} cancellation
  */
 export async function cancelConfirmedBooking(context, transaction, booking, cancellation) {
   const { transition, refundCents, message = '' } = cancellation;
-  if (refundCents > 0) {
-    await startRefund(context, transaction, booking, { amountCents: refundCents });
-  }
+  const { cashCents } = await startRefund(context, transaction, booking.id, {
+    amountCents: refundCents,
+    reason: 'cancellation',
+    isCashHandedBack: transition === 'cancel_by_guide',
+  });
   await applyBookingTransition(context, transaction, booking, transition, {
     values: { guide_message: message },
-    notificationData: { refund_cents: refundCents, message },
+    notificationData: { refund_cents: refundCents, cash_cents: cashCents, message },
   });
 }

@@ -1,11 +1,12 @@
 import { assertGuideLock } from '../../../database/locks.js';
 import { getBookingTransition } from '../../../domain/bookings/bookingTransitions.js';
+import { getRepricedBalances } from '../../../domain/payments/balances.js';
 import { insertBooking, updateBooking } from '../../../queries/bookings/bookings.js';
 import { notifyParties } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 
 /**
- * The one writer of a booking's status, slot and party size. It saves the row, recounts the slots
+ * The one writer of a booking's status, slot, party and total. It saves the row, recounts the slots
  * and queues the notifications, and returns the saved row.
  *
  * @param {import('../../../domain/rowTypes.js').BookingRow} booking A stored row, or the columns of
@@ -23,7 +24,13 @@ export async function applyBookingTransition(context, transaction, booking, name
   const transition = getBookingTransition(booking, name);
   const { values, writeLedger, notificationType = transition.notificationType } = options;
 
-  const columns = { ...values, lifecycle_status: transition.to, end_reason: transition.endReason };
+  const isRepriced = booking.id && values?.amount_cents !== undefined;
+  const columns = {
+    ...values,
+    ...(isRepriced && getRepricedBalances(booking, values.amount_cents)),
+    lifecycle_status: transition.to,
+    end_reason: transition.endReason,
+  };
   const savedBooking = booking.id
     ? await updateBooking(transaction, booking.id, columns)
     : await insertBooking(transaction, { ...booking, ...columns });

@@ -1,8 +1,7 @@
 // The steps of getCheckoutStep that change the database. Each runs under the guide's lock.
 
 import { getSlotColumns } from '../../../domain/bookings/slotColumns.js';
-import { CAPTURE_TIMEOUT_MS, getRequestDeadline } from '../../../domain/payments/checkouts.js';
-import { addMilliseconds } from '../../../domain/time.js';
+import { getRequestDeadline } from '../../../domain/payments/checkouts.js';
 import { findUser } from '../../../queries/accounts/users.js';
 import { findBookingByCheckout } from '../../../queries/bookings/bookings.js';
 import { updateCheckout } from '../../../queries/payments/checkouts.js';
@@ -11,7 +10,9 @@ import { cancelConfirmedBooking, endPendingBooking } from '../../bookings/steps/
 import { applyBookingTransition } from '../../bookings/steps/bookingTransitions.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 import { findRefusalReason } from '../checkoutEligibility.js';
-import { recordCharge } from './ledger.js';
+import { confirmPayment, reservePayment } from './bookingPayments.js';
+import { startCapture, startVoid } from './checkoutStates.js';
+import { recordCardCharge } from './ledger.js';
 
 async function buildBooking({ clock }, transaction, { checkout, slot }) {
   const client = await findUser(transaction, checkout.client_id);
@@ -29,18 +30,14 @@ async function buildBooking({ clock }, transaction, { checkout, slot }) {
     contact_note: checkout.contact_note,
     package_title: checkout.package_title,
     party_size: checkout.party_size,
-    amount_cents: checkout.amount_cents,
+    amount_cents: checkout.total_cents,
+    deposit_percent: checkout.deposit_percent,
     currency: checkout.currency,
     unit_price_cents: checkout.unit_price_cents,
     pricing_unit: checkout.pricing_unit,
     cancellation_cutoff_hours: checkout.cancellation_cutoff_hours,
     created_at: clock.now(),
   };
-}
-
-export function startCapture({ clock }, transaction, checkoutId) {
-  const deadline = addMilliseconds(clock.now(), CAPTURE_TIMEOUT_MS);
-  return updateCheckout(transaction, checkoutId, { state: 'capturing', deadline_at: deadline });
 }
 
 async function openRequest(context, transaction, { checkout, slot }, payment) {
@@ -56,6 +53,7 @@ async function openRequest(context, transaction, { checkout, slot }, payment) {
   const booking = await buildBooking(context, transaction, { checkout, slot });
   await applyBookingTransition(context, transaction, booking, 'request', {
     values: { expires_at: deadline },
+    notificationData: { charge_cents: checkout.amount_cents },
   });
 }
 
@@ -63,10 +61,7 @@ async function holdSeats(context, transaction, checkout, payment) {
   const slot = await findSlot(transaction, checkout.slot_id, context.clock.now());
   const refusalReason = await findRefusalReason(transaction, slot, checkout);
   if (refusalReason) {
-    await updateCheckout(transaction, checkout.id, {
-      state: 'voiding',
-      close_reason: refusalReason,
-    });
+    await startVoid(transaction, checkout.id, refusalReason);
     return;
   }
 
@@ -79,10 +74,7 @@ async function holdSeats(context, transaction, checkout, payment) {
 }
 
 async function abandonCheckout(context, transaction, checkout) {
-  await updateCheckout(transaction, checkout.id, {
-    state: 'voiding',
-    close_reason: 'checkout_expired',
-  });
+  await startVoid(transaction, checkout.id, 'checkout_expired');
 }
 
 async function expireRequest(context, transaction, checkout) {
@@ -101,8 +93,7 @@ async function confirmBooking(context, transaction, checkout) {
   await updateCheckout(transaction, checkout.id, { state: 'captured' });
   await applyBookingTransition(context, transaction, booking, 'confirm', {
     values: { expires_at: null },
-    writeLedger: (savedBooking) =>
-      recordCharge(context, transaction, savedBooking, checkout.amount_cents),
+    writeLedger: (savedBooking) => recordCardCharge(context, transaction, savedBooking, checkout),
     notificationType: isSlotCancelled ? null : 'booking_confirmed',
   });
 
@@ -116,6 +107,13 @@ async function confirmBooking(context, transaction, checkout) {
 }
 
 async function closeCheckout(context, transaction, checkout) {
+  await updateCheckout(transaction, checkout.id, {
+    state: 'closed',
+    close_reason: checkout.close_reason ?? 'payment_failed',
+  });
+}
+
+async function closeNewBookingCheckout(context, transaction, checkout) {
   const booking = await findBookingByCheckout(transaction, checkout.id);
   if (booking?.lifecycle_status === 'pending') {
     // After a long outage, a request and its authorization may both have expired.
@@ -124,17 +122,26 @@ async function closeCheckout(context, transaction, checkout) {
     const transition = hasExpired ? 'expire' : 'fail_payment';
     await endPendingBooking(context, transaction, booking, { transition });
   }
-  await updateCheckout(transaction, checkout.id, {
-    state: 'closed',
-    close_reason: checkout.close_reason ?? 'payment_failed',
-  });
+  await closeCheckout(context, transaction, checkout);
   if (checkout.state === 'capturing') await syncSlotSeats(context, transaction, checkout.slot_id);
 }
 
-export const CHECKOUT_TRANSITIONS = {
+const NEW_BOOKING_TRANSITIONS = {
   hold: holdSeats,
   abandon: abandonCheckout,
   expire: expireRequest,
   confirm: confirmBooking,
+  close: closeNewBookingCheckout,
+};
+
+const EXISTING_BOOKING_TRANSITIONS = {
+  hold: reservePayment,
+  abandon: abandonCheckout,
+  confirm: confirmPayment,
   close: closeCheckout,
 };
+
+/** Returns undefined for a step that calls the gateway instead. */
+export function getCheckoutTransition(checkout, step) {
+  return (checkout.booking_id ? EXISTING_BOOKING_TRANSITIONS : NEW_BOOKING_TRANSITIONS)[step];
+}

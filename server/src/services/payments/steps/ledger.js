@@ -1,65 +1,116 @@
-// The steps that write money records.
+// The steps that write the ledger. Each also updates the booking's running totals.
 
 import { assertGuideLock } from '../../../database/locks.js';
-import { getRefundableCents } from '../../../domain/bookings/pricing.js';
 import { ApiError } from '../../../domain/errors.js';
-import { adjustBookingTotals, insertPayment } from '../../../queries/payments/payments.js';
-import { insertRefund } from '../../../queries/payments/refunds.js';
+import {
+  allocateToCharges,
+  getRecordedCents,
+  splitRefundOwed,
+} from '../../../domain/payments/balances.js';
+import { resolvePaidOn } from '../../../domain/payments/paymentDates.js';
+import { findBooking } from '../../../queries/bookings/bookings.js';
+import { getGuideTimeZone } from '../../../queries/catalog/guideProfiles.js';
+import {
+  adjustBookingTotals,
+  getLocalNoon,
+  insertPayment,
+  listCharges,
+} from '../../../queries/payments/payments.js';
 
-/** Records money received. An amount of 0 writes nothing. */
-export async function recordCharge({ clock }, transaction, booking, amountCents) {
+/** A correction is subtracted from the total that holds the row which it takes back. */
+function getTotalChanges({ kind, purpose, is_correction: isCorrection, amount_cents: cents }) {
+  const receivedCents = kind === 'charge' ? cents : -cents;
+  if (purpose === 'tip') return { tipCents: receivedCents };
+  const isAboutCharge = isCorrection ? kind === 'refund' : kind === 'charge';
+  return isAboutCharge ? { paidCents: receivedCents } : { refundedCents: -receivedCents };
+}
+
+/** @param {object} values Columns of `payments`. The money moved now, unless they have `paid_at`. */
+export async function appendLedgerRow({ clock }, transaction, booking, values) {
   assertGuideLock(transaction, booking.guide_id);
-  if (amountCents === 0) return;
-  await insertPayment(transaction, booking, {
+  const now = clock.now();
+  const row = await insertPayment(transaction, booking, {
+    paid_at: now,
+    created_at: now,
+    ...values,
+  });
+  await adjustBookingTotals(transaction, booking.id, getTotalChanges(row));
+}
+
+/** Takes back `amountCents` of a ledger row, on that row's date. */
+export function appendCorrection(context, transaction, booking, payment, amountCents) {
+  return appendLedgerRow(context, transaction, booking, {
+    kind: payment.kind === 'charge' ? 'refund' : 'charge',
+    corrected_payment_id: payment.id,
+    method: payment.method,
+    purpose: payment.purpose,
+    amount_cents: amountCents,
+    paid_at: payment.paid_at,
+    paid_on: payment.paid_on,
+  });
+}
+
+/** Records a captured checkout. An amount of 0 writes nothing. */
+export async function recordCardCharge(context, transaction, booking, checkout) {
+  if (checkout.amount_cents === 0) return;
+  await appendLedgerRow(context, transaction, booking, {
     kind: 'charge',
-    amount_cents: amountCents,
-    external_id: booking.payment_intent_id,
-    created_at: clock.now(),
+    method: 'card',
+    purpose: checkout.purpose,
+    amount_cents: checkout.amount_cents,
+    checkout_id: checkout.id,
+    external_id: checkout.gateway_payment_id,
   });
-  await adjustBookingTotals(transaction, booking.id, { paidCents: amountCents });
+}
+
+/** The date columns of a row that the guide records. resolvePaidOn has the rule. */
+export async function getDateColumns({ clock }, transaction, booking, { paidOn, defaultInstant }) {
+  const timeZone = await getGuideTimeZone(transaction, booking.guide_id);
+  const localDate = resolvePaidOn(paidOn, { defaultInstant, timeZone, now: clock.now() });
+  if (!localDate) return {};
+  return { paid_on: localDate, paid_at: await getLocalNoon(transaction, localDate, timeZone) };
 }
 
 /**
- * Records money returned. A correction takes back a payment that never happened, so it is due
- * again.
+ * Records money that the guide received outside the gateway. An amount of 0 writes nothing.
+ * @param {{ amountCents: number, method?: 'cash' | 'transfer' | 'other', purpose?: 'trip' | 'tip',
+ *   paidOn?: string }} payment `paidOn` defaults to the day of a past trip, and else to today.
  */
-export async function recordRefund({ clock }, transaction, booking, refund) {
-  assertGuideLock(transaction, booking.guide_id);
-  const { amountCents, externalId, isCorrection } = refund;
-  const payment = await insertPayment(transaction, booking, {
-    kind: 'refund',
+export async function recordCharge(context, transaction, booking, payment) {
+  const { amountCents, method = 'cash', purpose = 'trip', paidOn } = payment;
+  if (amountCents === 0) return;
+  const date = { paidOn, defaultInstant: booking.starts_at };
+  await appendLedgerRow(context, transaction, booking, {
+    kind: 'charge',
+    method,
+    purpose,
     amount_cents: amountCents,
-    external_id: externalId,
-    created_at: clock.now(),
+    ...(await getDateColumns(context, transaction, booking, date)),
   });
-  const changes = isCorrection ? { paidCents: -amountCents } : { refundedCents: amountCents };
-  await adjustBookingTotals(transaction, booking.id, changes);
-  return payment;
 }
 
 /**
- * Starts a refund and returns its id. A card refund only reserves its amount here: call
- * settleBookings after the commit. An outside booking's refund is a record, complete at once.
+ * Takes back recorded payments that never happened, newest first, so that they are due again.
+ * @param {{ amountCents: number, purpose?: 'trip' | 'tip' }} correction
  */
-export async function startRefund(context, transaction, booking, { amountCents, isCorrection }) {
-  assertGuideLock(transaction, booking.guide_id);
-  const refundableCents = getRefundableCents(booking);
-  if (amountCents > refundableCents) {
-    throw new ApiError(
-      'refund_exceeds_balance',
-      `amount_cents ${amountCents} exceeds the refundable balance ${refundableCents}`,
-      { refundable_cents: refundableCents, currency: booking.currency },
-    );
-  }
-  if (booking.source === 'outside') {
-    return (await recordRefund(context, transaction, booking, { amountCents, isCorrection })).id;
+export async function correctCharges(context, transaction, bookingId, correction) {
+  const { amountCents, purpose = 'trip' } = correction;
+  const booking = await findBooking(transaction, bookingId);
+  const recordedCents = getRecordedCents(booking, purpose);
+  if (amountCents > recordedCents) {
+    const message = `amount_cents ${amountCents} exceeds the recorded payments ${recordedCents}`;
+    const details = { recorded_cents: recordedCents, currency: booking.currency };
+    throw new ApiError('correction_exceeds_recorded', message, details);
   }
 
-  await adjustBookingTotals(transaction, booking.id, { refundPendingCents: amountCents });
-  const refund = await insertRefund(transaction, {
-    booking_id: booking.id,
-    amount_cents: amountCents,
-    created_at: context.clock.now(),
-  });
-  return refund.id;
+  if (purpose === 'trip') {
+    // Cash that was never received is not handed back.
+    const refundOwedCents = -Math.min(amountCents, splitRefundOwed(booking).cashCents);
+    await adjustBookingTotals(transaction, bookingId, { refundOwedCents });
+  }
+  const charges = await listCharges(transaction, bookingId, purpose);
+  const recordedCharges = charges.filter((charge) => charge.method !== 'card');
+  for (const { charge, partCents } of allocateToCharges(recordedCharges, amountCents)) {
+    await appendCorrection(context, transaction, booking, charge, partCents);
+  }
 }

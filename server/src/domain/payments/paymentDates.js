@@ -1,0 +1,15 @@
+import { createFieldError } from '../errors.js';
+import { getLocalDateTime } from '../time.js';
+
+/**
+ * The local date of a recorded payment, or null for today, when the row keeps its time. Without
+ * `paidOn`, it is the date of `defaultInstant` if that is past.
+ */
+export function resolvePaidOn(paidOn, { defaultInstant, timeZone, now }) {
+  const today = getLocalDateTime(now, timeZone).local_date;
+  if (paidOn > today) {
+    throw createFieldError('paid_on', 'date_in_future', `paid_on ${paidOn} is after ${today}`);
+  }
+  const localDate = paidOn ?? getLocalDateTime(defaultInstant, timeZone).local_date;
+  return localDate < today ? localDate : null;
+}

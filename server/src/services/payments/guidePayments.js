@@ -1,0 +1,69 @@
+// What a guide does with a booking's money. Each function takes the request of applyBookingChange.
+
+import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
+import { ApiError } from '../../domain/errors.js';
+import { adjustBookingTotals } from '../../queries/payments/payments.js';
+import { sumFailedRefunds } from '../../queries/payments/refunds.js';
+import { applyBookingChange } from '../bookings/applyBookingChange.js';
+import { getBooking } from '../bookings/bookings.js';
+import { correctCharges, recordCharge } from './steps/ledger.js';
+import { startRefund } from './steps/refunds.js';
+
+export function assertAmountIsDue(booking, amountCents) {
+  if (amountCents <= booking.due_cents) return;
+  const message = `amount_cents ${amountCents} exceeds the amount due ${booking.due_cents}`;
+  const details = { due_cents: booking.due_cents, currency: booking.currency };
+  throw new ApiError('payment_exceeds_due', message, details);
+}
+
+export async function recordPayment(context, request) {
+  const { amount_cents: amountCents, method, purpose, paid_on: paidOn } = request.input;
+  await applyBookingChange(context, request, 'guide', async (transaction, booking, role) => {
+    if (purpose !== 'tip') assertAmountIsDue(booking, amountCents);
+    const action = purpose === 'tip' ? 'record_tip' : 'record_payment';
+    assertActionAllowed(booking, { role, action, now: context.clock.now() });
+    await recordCharge(context, transaction, booking, { amountCents, method, purpose, paidOn });
+  });
+  return getBooking(context, request.user, request.bookingId);
+}
+
+export async function writeOffBooking(context, request) {
+  const amountCents = request.input.amount_cents;
+  await applyBookingChange(context, request, 'guide', async (transaction, booking, role) => {
+    assertAmountIsDue(booking, amountCents);
+    assertActionAllowed(booking, { role, action: 'write_off', now: context.clock.now() });
+    await adjustBookingTotals(transaction, booking.id, { waivedCents: amountCents });
+  });
+  return getBooking(context, request.user, request.bookingId);
+}
+
+async function sendRefund(context, request) {
+  const { amount_cents: amountCents, purpose, method, paid_on: paidOn } = request.input;
+  const groupId = await applyBookingChange(
+    context,
+    request,
+    'guide',
+    async (transaction, booking) => {
+      const reason = booking.lifecycle_status === 'cancelled' ? 'cancellation' : 'goodwill';
+      const refund = { amountCents, reason, purpose, method, paidOn, isCashHandedBack: true };
+      return (await startRefund(context, transaction, booking.id, refund)).groupId;
+    },
+  );
+  const failedCents = await sumFailedRefunds(context.database, request.bookingId, groupId);
+  if (failedCents > 0) {
+    throw new ApiError('refund_failed', `the gateway refused the refund of ${failedCents}`);
+  }
+}
+
+async function correctPayments(context, request) {
+  const { amount_cents: amountCents, purpose } = request.input;
+  await applyBookingChange(context, request, 'guide', (transaction, booking) =>
+    correctCharges(context, transaction, booking.id, { amountCents, purpose }),
+  );
+}
+
+export async function refundBooking(context, request) {
+  if (request.input.is_correction) await correctPayments(context, request);
+  else await sendRefund(context, request);
+  return getBooking(context, request.user, request.bookingId);
+}

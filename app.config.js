@@ -6,6 +6,16 @@ const ORANGE = '#f97316';
 const LINK_PATH_PREFIXES = ['/g/', '/p/', '/r/', '/b/'];
 const LOCATION_PURPOSE = 'Trailhand uses your location to show the trips nearest to you.';
 const PHOTOS_PURPOSE = 'Trailhand adds the photos you choose to your trips and your profile.';
+const CAMERA_PURPOSE = 'Trailhand uses the camera to photograph your ID when you set up payouts.';
+// App Store Connect requires this text because expo-location links the motion API.
+const MOTION_PURPOSE = 'Trailhand does not read your motion or fitness activity.';
+const BUILD_NUMBER_EPOCH_MS = Date.UTC(2026, 0, 1);
+
+/** Both stores require each upload's number to exceed the last, so the default counts minutes. */
+function getBuildNumber() {
+  const minuteCount = Math.floor((Date.now() - BUILD_NUMBER_EPOCH_MS) / 60_000);
+  return Number(process.env.BUILD_NUMBER ?? minuteCount);
+}
 
 // docs/phone.md lists the environment variables.
 function createAppConfig() {
@@ -13,6 +23,7 @@ function createAppConfig() {
   const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).host : undefined;
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+  const buildNumber = getBuildNumber();
 
   return {
     name: 'Trailhand',
@@ -25,6 +36,7 @@ function createAppConfig() {
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -34,6 +46,7 @@ function createAppConfig() {
     },
     android: {
       package: APP_ID,
+      versionCode: buildNumber,
       allowBackup: false,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: {
@@ -42,6 +55,8 @@ function createAppConfig() {
         backgroundColor: NAVY,
       },
       blockedPermissions: [
+        // The web view offers the system's camera app only while this permission is undeclared.
+        'android.permission.CAMERA',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
@@ -60,6 +75,8 @@ function createAppConfig() {
       ],
     },
     plugins: [
+      // The iOS 27 SDK requires the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-splash-screen',
         { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },
@@ -70,12 +87,16 @@ function createAppConfig() {
           locationWhenInUsePermission: LOCATION_PURPOSE,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PURPOSE,
         },
       ],
       [
         'expo-image-picker',
-        { photosPermission: PHOTOS_PURPOSE, cameraPermission: false, microphonePermission: false },
+        {
+          photosPermission: PHOTOS_PURPOSE,
+          cameraPermission: CAMERA_PURPOSE,
+          microphonePermission: false,
+        },
       ],
       [
         'expo-notifications',

@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
 import NativeMapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 const MARKER_RENDER_MS = 500;
@@ -53,7 +54,8 @@ function ViewMarker({ marker, onPress }) {
       onPress={() => onPress?.(marker.id)}
       stopPropagation
     >
-      {marker.view}
+      {/* The map measures its direct child, which React Native must not flatten away. */}
+      <View collapsable={false}>{marker.view}</View>
     </Marker>
   );
 }

@@ -26,3 +26,14 @@ test('enables the map only on the platform that has a key', () => {
 
   expect(config.extra.hasMapsKey).toEqual({ ios: true, android: false });
 });
+
+test('gives a later build a higher number', () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-02-01T12:00:00Z'));
+  const earlierConfig = createConfigWith({});
+  now.mockReturnValue(Date.parse('2027-02-01T12:01:00Z'));
+
+  const laterConfig = createConfigWith({});
+
+  now.mockRestore();
+  expect(laterConfig.android.versionCode).toBe(earlierConfig.android.versionCode + 1);
+});

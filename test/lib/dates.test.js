@@ -30,6 +30,12 @@ test('formatTime formats midnight on a 12-hour clock', () => {
   expect(formatTime('00:05')).toBe('12:05 AM');
 });
 
+test('formatTime formats noon as 12 in a 24-hour locale on a 12-hour clock', () => {
+  setDeviceLocale('en-GB');
+
+  expect(formatTime('12:30')).toBe('12:30 pm');
+});
+
 test('formatWeekday treats index 0 as Sunday', () => {
   expect(formatWeekday(0)).toBe('Sun');
 });

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import WebPageView from '../../src/platform/WebPageView';
 
@@ -50,3 +51,35 @@ test('ignores the error of the cancelled return navigation', () => {
 
   expect(onError).not.toHaveBeenCalled();
 });
+
+test('loads an about:srcdoc frame', () => {
+  const { webView } = renderWebPage();
+
+  expect(webView.originWhitelist).toEqual(['*']);
+  expect(webView.onShouldStartLoadWithRequest({ url: 'about:srcdoc' })).toBe(true);
+});
+
+test.each([
+  ['bankid:///?token=1', [['bankid:///?token=1']]],
+  ['intent://pay?id=1#Intent;package=com.bank;scheme=bank;end', [['bank://pay?id=1']]],
+  ['file:///etc/hosts', []],
+])('does not load %s, and opens only an app link', (url, expectedCalls) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue();
+  const { webView } = renderWebPage();
+
+  const isLoaded = webView.onShouldStartLoadWithRequest({ url });
+
+  expect(isLoaded).toBe(false);
+  expect(openUrl.mock.calls).toEqual(expectedCalls);
+});
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'reports %s as an error',
+  (eventName) => {
+    const { webView, onError } = renderWebPage();
+
+    webView[eventName]();
+
+    expect(onError).toHaveBeenCalled();
+  },
+);

@@ -5,6 +5,7 @@ import { clearDeviceSettings } from '../../src/lib/format/locale';
 const DEVICES = {
   'fa-IR': { regionCode: 'IR', decimalSeparator: '.', measurementSystem: 'metric', is24Hour: true },
   'en-US': { regionCode: 'US', decimalSeparator: '.', measurementSystem: 'us', is24Hour: false },
+  'en-GB': { regionCode: 'GB', decimalSeparator: '.', measurementSystem: 'uk', is24Hour: false },
   'fr-FR': { regionCode: 'FR', decimalSeparator: ',', measurementSystem: 'metric', is24Hour: true },
 };
 

@@ -84,7 +84,7 @@ export function formatTime(localTime) {
   const time = localTime.slice(0, 5);
   if (uses24HourClock()) return time;
   const date = new Date(`${REFERENCE_SUNDAY}T${time}:00Z`);
-  const options = { hour: 'numeric', minute: '2-digit', hour12: true, timeZone: 'UTC' };
+  const options = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12', timeZone: 'UTC' };
   return formatWithDateOptions(date, options);
 }
 

@@ -27,3 +27,6 @@ CREATE INDEX bookings_deadline_reminder_index ON bookings (starts_at)
 -- A reporter may have several open reports on one target.
 DROP INDEX reports_open_key;
 CREATE INDEX reports_open_index ON reports (target_id, reporter_id) WHERE closed_at IS NULL;
+
+-- Recorded by a review invite for a guest who came with another party, whose booking has the seat.
+ALTER TABLE bookings ADD is_review_only boolean NOT NULL DEFAULT false;

@@ -38,6 +38,15 @@ describe('to the client', () => {
     expect((await readNewestText(client))[1]).toContain('Sat, Feb 6 at 1:00 PM Sao Paulo time');
   });
 
+  test('names the year of a trip in another year', async () => {
+    const { tripPackage } = await createBookableSlot(server);
+    const slot = await createSlot(server, tripPackage, { starts_at: '2028-02-05T16:00:00Z' });
+
+    const { client } = await createConfirmedBooking(server, { slot });
+
+    expect((await readNewestText(client))[1]).toContain('Sat, Feb 5, 2028 at 9:00 AM MST');
+  });
+
   test('gives a request’s deadline and price', async () => {
     const { client } = await createPendingBooking(server);
 

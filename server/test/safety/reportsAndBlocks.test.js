@@ -135,6 +135,15 @@ describe('blocked users', () => {
     expect((await client.api.get('/packages')).body.items).toEqual([]);
   });
 
+  test('removes the guide’s packages from the search of a client whom the guide blocked', async () => {
+    const { guide } = await createBookableSlot(server);
+    const client = await createClient(server);
+
+    await guide.api.put(`/me/blocked-users/${client.id}`).expect(204);
+
+    expect((await client.api.get('/packages')).body.items).toEqual([]);
+  });
+
   test('refuses a checkout by a client whom the guide blocked', async () => {
     const { guide, slot } = await createBookableSlot(server);
     const client = await createClient(server);

@@ -6,6 +6,7 @@ export function isCurrentBooking(booking) {
 
 /** Returns true for a booking that its slot lists: current, or ended by its cancellation. */
 export function isListedBooking(booking) {
+  if (booking.is_review_only) return false;
   return isCurrentBooking(booking) || booking.end_reason === 'slot_cancelled';
 }
 

@@ -95,7 +95,7 @@ export function recountSlotSeats(connection, slotId) {
     text: `
       WITH parties AS (
         SELECT party_size, pricing_unit, false AS is_held FROM bookings
-        WHERE slot_id = $1 AND lifecycle_status IN ('confirmed', 'completed')
+        WHERE slot_id = $1 AND lifecycle_status IN ('confirmed', 'completed') AND NOT is_review_only
         UNION ALL
         SELECT party_size, pricing_unit, true FROM checkouts
         WHERE slot_id = $1 AND state IN ('awaiting_approval', 'capturing')

@@ -4,7 +4,9 @@ import { crossesAntimeridian } from '../../domain/search/search.js';
 
 export function buildBlockedIds(bind, viewerId) {
   if (!viewerId) return "'{}'::uuid[]";
-  return `ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = ${bind(viewerId, 'uuid')})`;
+  const viewer = bind(viewerId, 'uuid');
+  return `ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = ${viewer}
+    UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = ${viewer})`;
 }
 
 export function buildNotBlockedCondition(bind, guideIdColumn, viewerId) {

@@ -3,8 +3,13 @@ import { formatLocalTime, formatPartySize } from '../formats.js';
 import { NOTIFICATION_TYPES } from './index.js';
 
 /** `formatAmount` returns '' for 0, so that `amount && sentence` omits the sentence. */
-function getBookingPhrases({ booking_snapshot: booking, client_name: clientName }) {
-  const formatTime = (instant) => instant && formatLocalTime(instant, booking.time_zone);
+function getBookingPhrases(notification) {
+  const {
+    booking_snapshot: booking,
+    client_name: clientName,
+    created_at: createdAt,
+  } = notification;
+  const formatTime = (instant) => instant && formatLocalTime(instant, booking.time_zone, createdAt);
   const formatAmount = (cents) => (cents > 0 ? formatMoney(cents, booking.currency) : '');
   return {
     booking,

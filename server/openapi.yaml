@@ -402,6 +402,16 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Package' }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePackage
+      tags: [ Catalog ]
+      summary: Delete a package that was never booked, with its slots and photos
+      description: 409 `package_has_bookings`, or `package_has_checkout` while a client is paying.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: The package is deleted. }
+        default: { $ref: '#/components/responses/Error' }
   /packages/{id}/duplicate:
     post:
       operationId: duplicatePackage
@@ -409,6 +419,7 @@ paths:
       summary: Copy a package with its rules and photos
       parameters:
         - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/IdempotencyKey' }
       responses:
         '201':
           description: The inactive copy.
@@ -420,11 +431,19 @@ paths:
     post:
       operationId: addPackagePhoto
       tags: [ Catalog ]
-      summary: Add a photo after the existing ones
+      summary: Add a photo
       description: >-
         Field errors on `photo`: `photo_invalid`, `photo_too_many_pixels`, `photo_limit_reached` (10 per package).
       parameters:
         - { $ref: '#/components/parameters/Id' }
+        - name: photo_id
+          in: query
+          description: The new photo's id. Repeating an upload with it adds no second photo.
+          schema: { $ref: '#/components/schemas/Uuid' }
+        - name: position
+          in: query
+          description: The index at which to insert the photo. By default it comes last.
+          schema: { type: integer, minimum: 0, maximum: 100 }
       requestBody:
         required: true
         content:
@@ -2339,8 +2358,13 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Package' }
         - type: object
-          required: [ next_slot, unbookable_reason ]
+          required: [ next_slot, unbookable_reason, upcoming_booking_count ]
           properties:
+            upcoming_booking_count:
+              type: integer
+              nullable: true
+              description: >-
+                The bookings whose clients are told of a new meeting point. Null for anyone but the owner.
             next_slot:
               type: object
               nullable: true
@@ -2357,7 +2381,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/PackageWithAvailability' }
         - type: object
-          required: [ guide, reviews, is_owner, distance_km, time_zone, today, slots, slots_through ]
+          required: [ guide, reviews, is_owner, is_deletable, distance_km, time_zone, today, slots, slots_through ]
           properties:
             guide: { $ref: '#/components/schemas/GuideCard' }
             reviews:
@@ -2365,6 +2389,7 @@ components:
               description: The guide's three newest reviews.
               items: { $ref: '#/components/schemas/Review' }
             is_owner: { type: boolean }
+            is_deletable: { type: boolean, description: True for the owner until it is booked. }
             distance_km: { type: number, nullable: true }
             time_zone: { type: string }
             today: { $ref: '#/components/schemas/Date' }
@@ -2566,9 +2591,21 @@ components:
         time_zone: { type: string }
     TimeZoneList:
       type: object
-      required: [ items, next_cursor ]
+      required: [ items, descriptions, next_cursor ]
       properties:
         items: { type: array, items: { type: string } }
+        descriptions:
+          type: object
+          description: By zone, for the main zones of each country.
+          additionalProperties:
+            type: object
+            required: [ label, keywords ]
+            properties:
+              label: { type: string, example: Brazil · Brasilia Time }
+              keywords:
+                type: array
+                description: Its largest cities and its other names.
+                items: { type: string }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     PublicGuide:
       allOf:

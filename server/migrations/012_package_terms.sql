@@ -13,3 +13,7 @@ ALTER TABLE packages
     CHECK (booking_window_days BETWEEN 1 AND 540),
   -- The turnaround time that the guide needs after a booked trip.
   ADD COLUMN buffer_min int NOT NULL DEFAULT 0 CHECK (buffer_min BETWEEN 0 AND 1440);
+
+-- For the bookings that an edit of a package affects, and for deleting a package with its slots.
+CREATE INDEX bookings_package_index ON bookings (package_id, upcoming_until);
+CREATE INDEX checkouts_slot_index ON checkouts (slot_id);

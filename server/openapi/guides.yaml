@@ -257,9 +257,21 @@ components:
         time_zone: { type: string }
     TimeZoneList:
       type: object
-      required: [items, next_cursor]
+      required: [items, descriptions, next_cursor]
       properties:
         items: { type: array, items: { type: string } }
+        descriptions:
+          type: object
+          description: By zone, for the main zones of each country.
+          additionalProperties:
+            type: object
+            required: [label, keywords]
+            properties:
+              label: { type: string, example: Brazil · Brasilia Time }
+              keywords:
+                type: array
+                description: Its largest cities and its other names.
+                items: { type: string }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     PublicGuide:
       allOf:

@@ -26,7 +26,14 @@ export const PROFILE = {
 };
 
 export function createRule(weekday, start_time, season) {
-  return { weekday, start_time, valid_from: null, valid_to: null, ...season };
+  return {
+    weekday,
+    start_time,
+    valid_from: null,
+    valid_to: null,
+    repeats_yearly: false,
+    ...season,
+  };
 }
 
 export const PACKAGE = {
@@ -63,4 +70,5 @@ export const PACKAGE = {
   photos: [],
   next_slot: { local_date: '2027-06-12', local_time: '09:00' },
   unbookable_reason: null,
+  upcoming_booking_count: 0,
 };

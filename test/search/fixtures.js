@@ -78,6 +78,7 @@ export function createDetail(overrides) {
       endorsement_count: 7,
     },
     is_owner: false,
+    is_deletable: false,
     unbookable_reason: null,
     time_zone: 'America/Denver',
     today: '2027-06-10',

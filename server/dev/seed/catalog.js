@@ -58,7 +58,7 @@ async function seedGuide(context, { email, profile }) {
 }
 
 function buildPackageInput({ terms, schedule, meeting_point, ...text }, currency) {
-  const { weekdays = EVERY_WEEKDAY, times } = schedule;
+  const { weekdays = EVERY_WEEKDAY, times, season } = schedule;
   const [meetingPointName, lat, lng] = meeting_point;
   return {
     ...text,
@@ -69,7 +69,7 @@ function buildPackageInput({ terms, schedule, meeting_point, ...text }, currency
     lat,
     lng,
     schedule_rules: weekdays.flatMap((weekday) =>
-      times.map((time) => ({ weekday, start_time: time })),
+      times.map((time) => ({ weekday, start_time: time, ...season })),
     ),
   };
 }

@@ -162,3 +162,40 @@ describe('profile photo', () => {
     expect((await guide.api.get('/me/guide-profile')).body.photo_url).toBeNull();
   });
 });
+
+describe('an upload with options', () => {
+  const PHOTO_ID = '7b0c2d6e-3a51-4f0e-9d55-0c6f1f1c9a10';
+
+  function uploadWithQuery({ guide, tripPackage }, query) {
+    return uploadPhoto(guide, tripPackage, JPEG_BYTES).query(query);
+  }
+
+  async function listStoredPhotoIds({ guide, packagePath }) {
+    return (await guide.api.get(packagePath)).body.photos.map((photo) => photo.id);
+  }
+
+  test('adds one photo when it is repeated with its photo_id', async () => {
+    const gallery = await createGallery();
+    await uploadWithQuery(gallery, { photo_id: PHOTO_ID }).expect(201);
+
+    await uploadWithQuery(gallery, { photo_id: PHOTO_ID }).expect(201);
+
+    expect(await listStoredPhotoIds(gallery)).toEqual([PHOTO_ID]);
+  });
+
+  test("returns 409 for the id of another package's photo", async () => {
+    const { photos } = await createGallery(1);
+
+    const response = await uploadWithQuery(await createGallery(), { photo_id: photos[0].id });
+
+    expect(response.status).toBe(409);
+  });
+
+  test('becomes the cover with position 0', async () => {
+    const gallery = await createGallery(1);
+
+    await uploadWithQuery(gallery, { photo_id: PHOTO_ID, position: 0 }).expect(201);
+
+    expect(await listStoredPhotoIds(gallery)).toEqual([PHOTO_ID, gallery.photos[0].id]);
+  });
+});

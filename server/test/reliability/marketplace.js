@@ -38,6 +38,7 @@ export async function createMarketplace(server) {
     confirmed,
     freeSlot,
     photoBytes,
+    unbookedPackage: await createPackage(server, guide),
     pending: await createBookingOn(createPendingBooking, '11', requestPackage),
     checkout: (await createAuthorizedCheckout(server, { client, slot: freeSlot })).checkout,
     review: await createResource(client, `/bookings/${reviewed.id}/review`, { rating: 5 }),

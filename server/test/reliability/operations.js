@@ -64,6 +64,7 @@ export const OWNED_REQUESTS = {
   cancelSlot: (fixture) => ({ id: fixture.confirmed.slot_id, body: {} }),
   deleteTimeBlock: (fixture) => ({ id: fixture.timeBlock.id }),
   updatePackage: (fixture) => ({ id: fixture.tripPackage.id, body: { title: 'Renamed' } }),
+  deletePackage: (fixture) => ({ id: fixture.unbookedPackage.id }),
   duplicatePackage: (fixture) => ({ id: fixture.tripPackage.id }),
   addPackagePhoto: (fixture) => ({ id: fixture.tripPackage.id, photo: fixture.photoBytes }),
   deletePackagePhoto: (fixture) => ({ id: fixture.tripPackage.id, photoId: fixture.photo.id }),

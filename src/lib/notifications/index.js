@@ -1,12 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 
 import { bookingNotifications } from './bookings';
+import { catalogNotifications } from './catalog';
 import { messageNotifications } from './messages';
 import { paymentNotifications } from './payments';
 import { reviewNotifications } from './reviews';
 
 const FEATURES = [
   bookingNotifications,
+  catalogNotifications,
   messageNotifications,
   paymentNotifications,
   reviewNotifications,

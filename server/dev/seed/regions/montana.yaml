@@ -19,6 +19,10 @@ guides:
         keywords: [kayak, lake, beginner, family]
         description: Glide across water so clear that you can count the stones ten feet down. We start with a short lesson, follow the shoreline to a waterfall that only boats can reach, and stop on a pebble beach for coffee and huckleberry scones. Stable boats, no experience needed.
         terms: { duration_min: 180, price_cents: 8500, capacity: 6 }
+        price_name: Adult
+        price_options:
+          - { id: child, name: Child, price_cents: 4500, kind: guest }
+          - { id: lunch, name: Packed lunch, price_cents: 1400, kind: extra }
         schedule: { times: ['09:00', '13:00'] }
         meeting_point: [North shore boat ramp, 48.431, -114.357]
         meeting_point_directions: Park in the gravel lot and look for the green trailer. Please arrive 15 minutes early.
@@ -64,7 +68,7 @@ guides:
         category: fishing
         keywords: [fly fishing, lesson, beginner, wading]
         description: An hour of casting on the grass, then three in a gentle side channel of the Swan River. You'll learn to read water, tie on a fly and release a trout safely.
-        terms: { duration_min: 240, price_cents: 14000, capacity: 4 }
+        terms: { duration_min: 240, price_cents: 14000, capacity: 4, buffer_min: 60 }
         schedule: { weekdays: [0, 2, 4, 5, 6], times: ['08:00'] }
         meeting_point: [Sliter Park footbridge, 48.06, -114.071]
         equipment_notes: A fishing license, a hat and sunglasses. Waders and rods are provided.
@@ -76,6 +80,10 @@ guides:
           {
             duration_min: 300,
             price_cents: 62000,
+            included_guest_count: 2,
+            extra_guest_cents: 10000,
+            deposit_percent: 50,
+            booking_window_days: 365,
             capacity: 5,
             pricing_unit: group,
             min_lead_time_min: 720,
@@ -86,8 +94,11 @@ guides:
         category: paddling
         keywords: [canoe, sunset, beavers, family]
         description: Two quiet hours on flat water while the beavers start their shift. Cedar canoes, wool blankets and hot cider on the way home.
-        terms: { duration_min: 120, price_cents: 5500, capacity: 8 }
-        schedule: { weekdays: [0, 2, 4], times: ['17:00'] }
+        terms: { duration_min: 120, price_cents: 5500, capacity: 8, booking_window_days: 365 }
+        schedule:
+          weekdays: [0, 2, 4]
+          times: ['17:00']
+          season: { valid_from: '2026-05-01', valid_to: '2026-10-31', repeats_yearly: true }
         meeting_point: [Swan River bridge, 48.076, -114.004]
   - email: maya@trailhand.test
     profile:

@@ -31,6 +31,10 @@ guides:
         keywords: [azulejos, architecture, walking tour]
         description: Five centuries of painted tiles and the four best views in the city, on a route that somehow goes mostly downhill. A warm pastel de nata is included.
         terms: { duration_min: 150, price_cents: 2800, capacity: 12 }
+        price_name: Adult
+        price_options:
+          - { id: child, name: Child, price_cents: 1200, kind: guest }
+          - { id: student, name: Student, price_cents: 2000, kind: guest }
         schedule: { weekdays: [1, 2, 3, 4, 6], times: ['10:00'] }
         meeting_point: [Miradouro da Graça, 38.716, -9.131]
   - email: tiago@trailhand.test

@@ -1,8 +1,17 @@
 import findTimeZone from '@photostructure/tz-lookup';
+import { rawTimeZones } from '@vvo/tzdb';
 
 // PostgreSQL reads a bare name such as CET as a fixed offset, and Intl as a zone with clock
 // changes.
 const ZONE_NAME_PATTERN = /^([A-Z][a-z]+\/[\w/+-]+|UTC)$/;
+
+/** What people call each main zone, such as "Hawaii" for Pacific/Honolulu. */
+export const TIME_ZONE_DESCRIPTIONS = Object.fromEntries(
+  rawTimeZones.map(({ name, countryName, alternativeName, mainCities, group }) => [
+    name,
+    { label: `${countryName} · ${alternativeName}`, keywords: [...mainCities, ...group] },
+  ]),
+);
 
 function getTimeZoneAt({ lat, lng }) {
   return findTimeZone(lat, lng);

@@ -1,5 +1,6 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
 import { createBlockCondition } from '../safety/userBlocks.js';
+import { UPCOMING_BOOKING_COUNT_COLUMN } from './packageUsage.js';
 
 const PACKAGE_COLUMNS = `
   packages.*,
@@ -54,7 +55,7 @@ export function listOwnPackages(connection, guideId, { now, after, limit }) {
   const [inactiveRank, title, packageId] = after;
   return queryRows(
     connection,
-    `SELECT ${PACKAGE_COLUMNS}, ${NEXT_SLOT_COLUMN}
+    `SELECT ${PACKAGE_COLUMNS}, ${NEXT_SLOT_COLUMN}, ${UPCOMING_BOOKING_COUNT_COLUMN}
      FROM (
        SELECT *, (NOT active)::int AS inactive_rank FROM packages
        WHERE guide_id = $1
@@ -77,6 +78,16 @@ export function insertPackage(connection, values) {
 
 export function updatePackageRow(connection, packageId, values) {
   return updateRow(connection, 'packages', { id: packageId }, encodeJsonColumns(values));
+}
+
+/** Moves the guide's packages whose pin is that of `profile` to `pin`, and returns them. */
+export function movePackagePins(connection, profile, pin) {
+  return queryRows(
+    connection,
+    `UPDATE packages SET lat = $4, lng = $5
+     WHERE guide_id = $1 AND lat = $2 AND lng = $3 RETURNING *`,
+    [profile.user_id, profile.lat, profile.lng, pin.lat, pin.lng],
+  );
 }
 
 export async function replaceScheduleRules(connection, packageId, rules) {

@@ -1,12 +1,18 @@
-import { insertRow } from '../../database/rows.js';
+import { queryRow } from '../../database/rows.js';
 
 /** The first photo of the enclosing query's `packages` row. */
 export const COVER_STORAGE_KEY_COLUMN = `
   (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
     AS cover_storage_key`;
 
-export function insertPhoto(connection, values) {
-  return insertRow(connection, 'photos', values);
+/** Returns undefined when the id is in use. */
+export function insertPhoto(connection, { id, package_id, storage_key, position }) {
+  return queryRow(
+    connection,
+    `INSERT INTO photos (id, package_id, storage_key, position) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (id) DO NOTHING RETURNING *`,
+    [id, package_id, storage_key, position],
+  );
 }
 
 export async function copyPhotos(connection, sourcePackageId, targetPackageId) {

@@ -1,3 +1,4 @@
+import { deletePackage } from '../../services/catalog/packageDeletion.js';
 import {
   createPackage,
   duplicatePackage,
@@ -20,8 +21,14 @@ export function addPackageRoutes(router, context) {
     res.json(await updatePackage(context, req.user, req.params.id, req.body));
   });
 
+  router.delete('/packages/:id', async (req, res) => {
+    await deletePackage(context, req.user, req.params.id);
+    res.status(204).end();
+  });
+
   router.post('/packages/:id/duplicate', async (req, res) => {
-    res.status(201).json(await duplicatePackage(context, req.user, req.params.id));
+    const copy = await duplicatePackage(context, req.user, req.params.id, getIdempotency(req));
+    res.status(201).json(copy);
   });
 
   router.get('/currencies', (req, res) => {

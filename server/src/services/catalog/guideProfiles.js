@@ -17,6 +17,7 @@ import {
 import { serializeOwnGuideProfile } from '../../serializers/catalog/guideProfiles.js';
 import { refreshPayoutStatus } from '../payments/payouts.js';
 import { applyTimeZoneToSlots } from '../schedule/steps/slotGeneration.js';
+import { movePackagesWithAreaPin } from './steps/meetingPoints.js';
 import { assertTimeZone } from './timeZones.js';
 
 async function readOwnProfile(context, user) {
@@ -86,6 +87,7 @@ export async function saveGuideProfile(context, user, input, phoneRegion) {
       created_at: now,
     });
     await insertSlugIfAbsent(connection, user.id, slug);
+    if (storedProfile) await movePackagesWithAreaPin(context, connection, storedProfile, input);
     if (storedProfile && isNewTimeZone) {
       await applyTimeZoneToSlots(connection, storedProfile, now);
     }

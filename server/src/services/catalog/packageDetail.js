@@ -3,6 +3,7 @@ import { createNotFoundError } from '../../domain/errors.js';
 import { getDistanceKm } from '../../domain/search/distance.js';
 import { addDays, assertDateRange, getLocalDateTime } from '../../domain/time.js';
 import { findVisiblePackage } from '../../queries/catalog/packages.js';
+import { getPackageUsage } from '../../queries/catalog/packageUsage.js';
 import {
   listPackageSlots,
   listUpcomingPackageSlots,
@@ -33,9 +34,11 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
   const today = getLocalDateTime(now, guide.time_zone).local_date;
   const firstDate = nextSlot?.local_date ?? today;
   const lastDate = addDays(date > firstDate ? date : firstDate, DETAIL_WINDOW_DAYS - 1);
-  const [slots, reviews] = await Promise.all([
+  const isOwner = tripPackage.guide_id === user?.id;
+  const [slots, reviews, usage] = await Promise.all([
     listPackageSlots(database, packageId, { from: today, to: lastDate, now }),
     listNewestReviews(context, user, tripPackage.guide_id),
+    isOwner ? getPackageUsage(database, packageId, now) : null,
   ]);
   const hasOrigin = lat !== undefined && lng !== undefined;
 
@@ -43,7 +46,9 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
     ...serializePackage(config, tripPackage),
     guide: serializeGuideCard(config, guide),
     reviews,
-    is_owner: tripPackage.guide_id === user?.id,
+    is_owner: isOwner,
+    is_deletable: isOwner && !usage.has_bookings,
+    upcoming_booking_count: isOwner ? usage.upcoming_booking_count : null,
     distance_km: hasOrigin ? getDistanceKm({ lat, lng }, tripPackage) : null,
     next_slot: nextSlot,
     unbookable_reason: getUnbookableReason(tripPackage, guide, nextSlot !== null),

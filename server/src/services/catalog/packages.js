@@ -25,6 +25,7 @@ import { copyPhotos } from '../../queries/catalog/photos.js';
 import { serializePackage } from '../../serializers/catalog/packages.js';
 import { runIdempotently } from '../idempotency.js';
 import { applyPackageEditToSlots, regenerateSlots } from '../schedule/steps/slotGeneration.js';
+import { announceMeetingPointChange } from './steps/meetingPoints.js';
 
 /** Returns the user's package with its photos and rules. Anyone else's is a 404 error. */
 export async function getOwnPackage(connection, user, packageId) {
@@ -50,6 +51,7 @@ export async function listGuidePackages({ config, database, clock }, user, { cur
     serializeRow: (row) => ({
       ...serializePackage(config, row),
       next_slot: row.next_slot,
+      upcoming_booking_count: row.upcoming_booking_count,
       unbookable_reason: getUnbookableReason(row, guide, row.next_slot !== null),
     }),
   });
@@ -91,12 +93,13 @@ export function updatePackage(context, user, packageId, input) {
     });
     if (rules) await replaceScheduleRules(connection, packageId, rules);
     await applyPackageEditToSlots(context, connection, previous, current);
+    await announceMeetingPointChange(context, connection, previous, current);
     return serializePackage(config, await getOwnPackage(connection, user, packageId));
   });
 }
 
 /** The copy starts inactive, so that clients do not see it before the guide has edited it. */
-export function duplicatePackage({ config, database, clock }, user, packageId) {
+export function duplicatePackage({ config, database, clock }, user, packageId, idempotency) {
   return withGuideLock(database, user.id, async (connection) => {
     const source = await getOwnPackage(connection, user, packageId);
     const values = {
@@ -107,9 +110,12 @@ export function duplicatePackage({ config, database, clock }, user, packageId) {
       // Duplicating must not undo the operator's decision to hide the content.
       hidden_at: source.hidden_at,
     };
-    const rules = source.schedule_rules;
-    const copyId = await insertScheduledPackage(connection, values, rules, clock.now());
-    await copyPhotos(connection, packageId, copyId);
+    const now = clock.now();
+    const copyId = await runIdempotently(connection, idempotency, now, async () => {
+      const id = await insertScheduledPackage(connection, values, source.schedule_rules, now);
+      await copyPhotos(connection, packageId, id);
+      return id;
+    });
     return serializePackage(config, await getOwnPackage(connection, user, copyId));
   });
 }

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { withGuideLock } from '../../database/locks.js';
-import { createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import {
   deletePhotoRow,
   insertPhoto,
@@ -12,25 +13,48 @@ import { deletePhotoFiles, storePhoto } from './photoFiles.js';
 
 const MAX_PHOTO_COUNT = 10;
 
-/** Returns the position of the package's next photo, or throws at the limit. */
-async function getNextPosition(connection, user, packageId) {
-  const { photos } = await getOwnPackage(connection, user, packageId);
+function assertRoomForPhoto({ id, photos }) {
   if (photos.length >= MAX_PHOTO_COUNT) {
-    const message = `package ${packageId} has the maximum of ${MAX_PHOTO_COUNT} photos`;
+    const message = `package ${id} has the maximum of ${MAX_PHOTO_COUNT} photos`;
     throw createFieldError('photo', 'photo_limit_reached', message, MAX_PHOTO_COUNT);
   }
-  return (photos.at(-1)?.position ?? -1) + 1;
 }
 
-export async function addPackagePhoto(context, user, packageId, bytes) {
+/** Inserts the photo at the index `position`, or last. */
+async function insertPackagePhoto(transaction, tripPackage, { id, storageKey, position }) {
+  assertRoomForPhoto(tripPackage);
+  const { photos } = tripPackage;
+  const photo = await insertPhoto(transaction, {
+    id,
+    package_id: tripPackage.id,
+    storage_key: storageKey,
+    position: (photos.at(-1)?.position ?? -1) + 1,
+  });
+  if (!photo) throw new ApiError('idempotency_key_reused', `photo_id ${id} is in use`);
+
+  const index = Math.min(position ?? photos.length, photos.length);
+  const orderedPhotos = photos.toSpliced(index, 0, photo);
+  await updatePhotoPositions(
+    transaction,
+    orderedPhotos.map((orderedPhoto) => orderedPhoto.id),
+  );
+  return { ...photo, position: index };
+}
+
+/** An upload that is repeated with its `photo_id` returns the photo of the first attempt. */
+export async function addPackagePhoto(context, user, packageId, bytes, options = {}) {
   const { config, database } = context;
+  const { photo_id: id = randomUUID(), position } = options;
+  const tripPackage = await getOwnPackage(database, user, packageId);
+  const storedPhoto = tripPackage.photos.find((photo) => photo.id === id);
+  if (storedPhoto) return serializePhoto(config, storedPhoto);
   // This check only saves decoding the image. The one under the lock enforces the limit.
-  await getNextPosition(database, user, packageId);
+  assertRoomForPhoto(tripPackage);
 
   const photo = await storePhoto(context, bytes, (storageKey) =>
-    withGuideLock(database, user.id, async (connection) => {
-      const position = await getNextPosition(connection, user, packageId);
-      return insertPhoto(connection, { package_id: packageId, storage_key: storageKey, position });
+    withGuideLock(database, user.id, async (transaction) => {
+      const lockedPackage = await getOwnPackage(transaction, user, packageId);
+      return insertPackagePhoto(transaction, lockedPackage, { id, storageKey, position });
     }),
   );
   return serializePhoto(config, photo);

@@ -1,4 +1,5 @@
 import { bookingNotifications } from './bookings.js';
+import { catalogNotifications } from './catalog.js';
 import { messageNotifications } from './messages.js';
 import { paymentNotifications } from './payments.js';
 import { reminderNotifications } from './reminders.js';
@@ -29,6 +30,7 @@ import { reviewNotifications } from './reviews.js';
 /** @type {Record<string, NotificationType>} */
 export const NOTIFICATION_TYPES = {
   ...bookingNotifications,
+  ...catalogNotifications,
   ...messageNotifications,
   ...paymentNotifications,
   ...reminderNotifications,

@@ -5,11 +5,14 @@ import helmet from 'helmet';
 import { rejectNulInUrl } from '../middleware/input.js';
 import { ASSET_DIRECTORY } from '../views/pages/render.js';
 import { addSignInPages } from './accounts/signIn.js';
-import { addCatalogPages } from './catalog/catalog.js';
+import { addGuidePages } from './catalog/guides.js';
+import { addPackagePage } from './catalog/packages.js';
 import { createPageErrorHandler, rejectUnknownPage } from './errors.js';
 import { parseForm } from './forms.js';
 import { addInfoPages } from './infoPages.js';
 import { createOriginGuard } from './originGuard.js';
+import { addHomePage } from './search/home.js';
+import { addSitemap } from './search/sitemap.js';
 import { createSessionReader } from './session.js';
 
 /**
@@ -27,8 +30,10 @@ const SITE_SEGMENTS = new Set([
   'payout-return',
   'privacy',
   'r',
+  'robots.txt',
   'sign-in',
   'sign-out',
+  'sitemap.xml',
   'support',
   'terms',
 ]);
@@ -46,7 +51,10 @@ function createSiteRouter(context) {
   router.use('/assets', express.static(ASSET_DIRECTORY, { maxAge: '30d' }));
   router.use(createOriginGuard(context), cookieParser(), createSessionReader(context), parseForm);
 
-  addCatalogPages(router, context);
+  addHomePage(router, context);
+  addSitemap(router, context);
+  addPackagePage(router, context);
+  addGuidePages(router, context);
   addSignInPages(router, context);
   addInfoPages(router, context);
 
@@ -57,7 +65,7 @@ function createSiteRouter(context) {
 /** The public site: server-rendered pages that call the same services as the API. */
 export function addSite(app, context) {
   const router = createSiteRouter(context);
-  app.locals.config = context.config;
+  app.locals.context = context;
   app.use((req, res, next) => {
     const [, firstSegment] = req.path.split('/');
     return SITE_SEGMENTS.has(firstSegment) ? router(req, res, next) : next();

@@ -1,16 +1,23 @@
 import { renderPage } from '../views/pages/render.js';
 
 /**
- * Sends a template of views/pages, which also gets `user`, `form` and `currentPath`.
+ * Sends a template of views/pages, which also gets `user`, `form`, `currentPath` and `today`.
  * @param {import('../views/pages/render.js').Page} page
  */
 export function sendPage(res, templateName, page) {
   const { req, app, locals } = res;
   // Back can show a refused form again only if the browser has stored it.
   const isStorable = Boolean(page.canonicalUrl) || req.method === 'POST';
-  const data = { user: req.user, form: locals.form, currentPath: req.originalUrl, ...page };
+  const { config, clock } = app.locals.context;
+  const data = {
+    user: req.user,
+    form: locals.form,
+    currentPath: req.originalUrl,
+    today: clock.now().toISOString().slice(0, 10),
+    ...page,
+  };
   res.set('Cache-Control', isStorable ? 'private, no-cache' : 'no-store');
-  res.send(renderPage(app.locals.config, templateName, data));
+  res.send(renderPage(config, templateName, data));
 }
 
 /** Answers a form, so that a reload repeats a GET and not the form. */

@@ -8,9 +8,9 @@ const SESSION_COOKIE = 'trailhand_session';
 const SESSION_COOKIE_LIFETIME_MS = 365 * DAY_MS;
 
 /** Every cookie of the site is hidden from scripts, and is not sent with other sites' forms. */
-export function setCookie(res, name, value, lifetimeMs) {
-  const secure = res.app.locals.config.publicUrl.startsWith('https:');
-  res.cookie(name, value, { httpOnly: true, sameSite: 'lax', secure, maxAge: lifetimeMs });
+export function setCookie(res, name, value, lifetimeMs, path = '/') {
+  const secure = res.app.locals.context.config.publicUrl.startsWith('https:');
+  res.cookie(name, value, { httpOnly: true, sameSite: 'lax', secure, path, maxAge: lifetimeMs });
 }
 
 /** Returns undefined unless the cookie is text: cookie-parser decodes a `j:` prefix as JSON. */

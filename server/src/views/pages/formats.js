@@ -9,8 +9,27 @@ const DATE_FORMATTER = createFormatter({ weekday: 'short', month: 'short', day: 
 const MONTH_FORMATTER = createFormatter({ month: 'long', year: 'numeric' });
 const TIME_FORMATTER = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
-export function formatDate(localDate) {
-  return DATE_FORMATTER.format(new Date(localDate));
+/** Returns text such as 'Sat, Feb 6', with the year when it is not that of `today`. */
+export function formatDate(localDate, today = localDate) {
+  const text = DATE_FORMATTER.format(new Date(localDate));
+  const year = localDate.slice(0, 4);
+  return today.startsWith(year) ? text : `${text}, ${year}`;
+}
+
+/** @param {{ local_date: string, local_time: string }} moment */
+export function formatDateTime(moment, today) {
+  return `${formatDate(moment.local_date, today)} · ${formatTime(moment.local_time)}`;
+}
+
+/** Returns text such as 'Sat, Feb 6 · 9:00 AM – 12:00 PM MST' for the `SlotTime` schema. */
+export function formatSlotTime(slot, today) {
+  const endDate = slot.local_end_date !== slot.local_date && formatDate(slot.local_end_date, today);
+  const end = [endDate, formatTime(slot.local_end_time)].filter(Boolean).join(' · ');
+  return `${formatDateTime(slot, today)} – ${end} ${slot.time_zone_abbreviation}`;
+}
+
+export function formatCategory(category) {
+  return category[0].toUpperCase() + category.slice(1);
 }
 
 export function formatMonth(instant) {
@@ -29,21 +48,46 @@ export function formatCount(count, noun) {
   return `${count} ${pluralizeNoun(count, noun)}`;
 }
 
-/** Returns text such as '3 h 30 min' or '2 days'. */
+/** Returns text such as '3 hours', '3 h 30 min' or '2 days'. */
 export function formatDuration(durationMin) {
   const dayCount = Math.floor(durationMin / 1440);
   const hourCount = Math.floor((durationMin % 1440) / 60);
   const minuteCount = durationMin % 60;
   const parts = [
     dayCount && formatCount(dayCount, 'day'),
-    hourCount && `${hourCount} h`,
+    hourCount && (minuteCount ? `${hourCount} h` : formatCount(hourCount, 'hour')),
     minuteCount && `${minuteCount} min`,
   ];
   return parts.filter(Boolean).join(' ');
 }
 
-export function formatPrice({ price_cents: priceCents, currency }) {
+/** A list price, without zero cents. */
+export function formatPrice(priceCents, currency) {
   return priceCents === 0 ? 'Free' : formatMoney(priceCents, currency).replace(/\.00$/, '');
+}
+
+/** Turns 'Adult' into 'adult' for the middle of a line, and leaves 'VIP' alone. */
+function lowercaseName(name) {
+  return name.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) => initial.toLowerCase());
+}
+
+/** What the base price of a package or a card buys: 'per person', 'adult' or 'for 2'. */
+export function formatPriceUnit(priceList) {
+  if (priceList.price_name) return lowercaseName(priceList.price_name);
+  if (priceList.included_guest_count) return `for ${priceList.included_guest_count}`;
+  return priceList.price_cents === 0 ? '' : `per ${priceList.pricing_unit}`;
+}
+
+/** Follows the base price with the next one: 'adult · $45 child' or 'for 2 · $100 each extra'. */
+export function formatPriceDetail(priceList) {
+  const { currency, extra_guest_cents: extraGuestCents } = priceList;
+  const option = priceList.price_options.find(({ kind }) => kind === 'guest');
+  const parts = [
+    formatPriceUnit(priceList),
+    option && `${formatPrice(option.price_cents, currency)} ${lowercaseName(option.name)}`,
+    extraGuestCents > 0 && `${formatPrice(extraGuestCents, currency)} each extra`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** Shortens text to one line, for a link preview. */

@@ -7,3 +7,12 @@ export function buildPath(path, query) {
 export function getCoverPath(category) {
   return `/assets/covers/${category}.jpg`;
 }
+
+export function getCheckoutPath(slotId, query = {}) {
+  return buildPath(`/book/${slotId}`, query);
+}
+
+/** Unlike `/b/:id`, an installed app does not take this path over. */
+export function getBookingPath(bookingId, action) {
+  return action ? `/trips/${bookingId}/${action}` : `/trips/${bookingId}`;
+}

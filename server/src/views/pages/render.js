@@ -58,7 +58,7 @@ function formatStructuredData(structuredData) {
 }
 
 /**
- * @param {string} templateName A feature's directory and a template in it, as in 'catalog/guide'.
+ * @param {string} templateName A feature's directory and a template in it, as in 'guides/guide'.
  * @param {Page} page
  */
 export function renderPage(config, templateName, page) {

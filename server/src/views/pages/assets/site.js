@@ -17,3 +17,8 @@ function clearSubmitting() {
 
 document.addEventListener('submit', markSubmitting);
 window.addEventListener('pageshow', clearSubmitting);
+
+for (const button of document.querySelectorAll('[data-print]')) {
+  button.hidden = false;
+  button.addEventListener('click', () => window.print());
+}

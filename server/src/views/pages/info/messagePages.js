@@ -6,13 +6,6 @@ const SUPPORT_LINK = { label: 'Get help', url: '/support' };
 
 /** The pages whose content depends on the configuration alone, by path. */
 export const STATIC_PAGES = {
-  '/': {
-    title: 'Guided trips, booked direct',
-    description:
-      'Find a local guide, read real reviews and book in minutes. Trailhand is free for guides and guests.',
-    appPath: '',
-    isIndexed: true,
-  },
   '/payment-return': {
     title: 'Return to the app',
     description: 'Go back to Trailhand to finish your booking and see its status.',

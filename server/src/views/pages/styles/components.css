@@ -118,11 +118,51 @@
   object-fit: cover;
 }
 .stars {
-  display: inline-flex;
+  flex: none;
+}
+.star {
   color: var(--accent);
 }
-.stars .empty {
-  color: var(--on-header);
+.star.empty {
+  color: var(--input-border);
+}
+.star .icon {
+  width: 1em;
+  height: 1em;
+  vertical-align: -0.12em;
+}
+.star path {
+  fill: currentColor;
+}
+.reply {
+  padding: 10px 12px;
+  border-radius: 12px;
+  background: #f1f5f9;
+}
+.card-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(250px, 1fr));
+  gap: 16px;
+}
+.package-card {
+  display: flex;
+  flex-direction: column;
+  gap: 6px;
+  overflow: hidden;
+}
+.package-card img {
+  width: calc(100% + 28px);
+  margin: -14px -14px 6px;
+  background: var(--border);
+  aspect-ratio: 16 / 9;
+  object-fit: cover;
+}
+.package-card h3 {
+  font-size: 1rem;
+  font-weight: 800;
+}
+a.card:hover {
+  border-color: var(--muted);
 }
 .assurance > .icon {
   width: 20px;

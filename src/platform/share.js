@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 const IOS_TYPE_IDENTIFIERS = {
+  'image/png': 'public.png',
   'text/calendar': 'com.apple.ical.ics',
   'text/csv': 'public.comma-separated-values-text',
 };
@@ -17,7 +18,7 @@ export const share = {
       : Share.share({ message, url });
   },
 
-  /** @param {{ fileName: string, mimeType: 'text/calendar' | 'text/csv', content: string }} file */
+  /** @param {{ fileName: string, mimeType: string, content: string | Uint8Array }} file */
   async shareFile({ fileName, mimeType, content }) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });

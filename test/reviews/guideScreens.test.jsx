@@ -120,6 +120,27 @@ describe('ShareLinkScreen', () => {
     );
   });
 
+  test('opens the poster in the browser', async () => {
+    const { services } = await renderAsGuide(ShareLinkScreen, API);
+
+    await pressButton(/^Print a poster/);
+
+    expect(services.browser.openPage).toHaveBeenCalledWith(
+      'https://api.example.com/g/nora-lind/poster',
+    );
+  });
+
+  test('copies a Book now link for a website', async () => {
+    const { services } = await renderAsGuide(ShareLinkScreen, API);
+    await pressButton(/^Add a button to your website/);
+
+    await pressButton('Copy the code');
+
+    expect(services.clipboard.copyText.mock.calls[0][0]).toMatch(
+      /^<a href="https:\/\/api.example.com\/g\/nora-lind" style="[^"]+">Book now<\/a>$/,
+    );
+  });
+
   test('marks the link as shared', async () => {
     const { getRequests } = await renderAsGuide(ShareLinkScreen, API);
 

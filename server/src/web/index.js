@@ -5,12 +5,17 @@ import helmet from 'helmet';
 import { rejectNulInUrl } from '../middleware/input.js';
 import { ASSET_DIRECTORY } from '../views/pages/render.js';
 import { addSignInPages } from './accounts/signIn.js';
+import { addBookingPage } from './bookings/booking.js';
+import { addCancellationPage } from './bookings/cancellation.js';
+import { addRequestAnswers } from './bookings/requests.js';
+import { addTripsPage } from './bookings/trips.js';
 import { addGuidePages } from './catalog/guides.js';
 import { addPackagePage } from './catalog/packages.js';
 import { createPageErrorHandler, rejectUnknownPage } from './errors.js';
 import { parseForm } from './forms.js';
 import { addInfoPages } from './infoPages.js';
 import { createOriginGuard } from './originGuard.js';
+import { addReviewPages } from './reviews/reviews.js';
 import { addHomePage } from './search/home.js';
 import { addSitemap } from './search/sitemap.js';
 import { createSessionReader } from './session.js';
@@ -36,6 +41,7 @@ const SITE_SEGMENTS = new Set([
   'sitemap.xml',
   'support',
   'terms',
+  'trips',
 ]);
 
 const SECURITY_HEADERS = [
@@ -55,6 +61,11 @@ function createSiteRouter(context) {
   addSitemap(router, context);
   addPackagePage(router, context);
   addGuidePages(router, context);
+  addTripsPage(router, context);
+  addBookingPage(router, context);
+  addCancellationPage(router, context);
+  addRequestAnswers(router, context);
+  addReviewPages(router, context);
   addSignInPages(router, context);
   addInfoPages(router, context);
 

@@ -17,3 +17,9 @@ export function setEndorsement({ slug, isEndorsed }) {
   const path = `${getGuidePath(slug)}/endorsement`;
   return isEndorsed ? apiClient.put(path) : apiClient.delete(path);
 }
+
+/** @returns {Promise<Uint8Array>} A PNG of the QR code of the guide's link. */
+export async function getGuideQrImage(slug) {
+  const path = `/g/${encodeURIComponent(slug)}/qr.png`;
+  return new Uint8Array(await apiClient.get(path, { responseType: 'arraybuffer' }));
+}

@@ -1,7 +1,9 @@
+import { getBookingUrl } from '../../domain/urls.js';
 import { findNotificationForDelivery } from '../../queries/notifications/notifications.js';
 import { renderNotificationEmail } from '../../views/emails/notification.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { renderNotificationText } from '../../views/notifications/text.js';
+import { createBookingLink } from '../bookings/bookingLinks.js';
 import { createPaymentLink } from '../payments/paymentLinks.js';
 import { listCalendarAttachments } from './calendarEvents.js';
 
@@ -23,12 +25,24 @@ function listAttachments(context, notification) {
     : [];
 }
 
+/**
+ * The link of the email's button. A client gets a secret one, and anyone else with an account the
+ * one that needs sign-in.
+ */
+async function createActionUrl(context, notification) {
+  const { booking_id: bookingId, recipient_email: email, data } = notification;
+  if (data.payment_request_id) return createPaymentLink(context, data.payment_request_id);
+  if (!bookingId) return null;
+  const isClient = notification.recipient_role === 'client' && email === notification.client_email;
+  const secretUrl = isClient ? await createBookingLink(context, bookingId, email) : null;
+  return secretUrl ?? (notification.user_id && getBookingUrl(context.config, bookingId));
+}
+
 export async function sendNotificationEmail(context, payload) {
   const { config, database, mailer } = context;
   const notification = await findDeliverableNotification(database, payload);
   if (!notification) return;
-  const requestId = notification.data.payment_request_id;
-  const actionUrl = requestId && (await createPaymentLink(context, requestId));
+  const actionUrl = await createActionUrl(context, notification);
   const email = renderNotificationEmail(config, { ...notification, action_url: actionUrl });
   const attachments = await listAttachments(context, notification);
   await mailer.send({ to: notification.recipient_email, ...email, attachments });

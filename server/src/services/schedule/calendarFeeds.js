@@ -13,6 +13,7 @@ import {
   recordCalendarFeedFetch,
   replaceCalendarFeed,
 } from '../../queries/schedule/calendarFeeds.js';
+import { getAuthorizedBooking } from '../bookings/bookings.js';
 import { exportClientCalendar, exportGuideCalendar } from '../notifications/calendarEvents.js';
 
 const FEED_PAST_MS = 30 * DAY_MS;
@@ -60,12 +61,17 @@ export async function exportCalendarFeed(context, token) {
   return exportGuideCalendar(context, bookings);
 }
 
-export async function exportBookingCalendar(context, user, bookingId) {
+/** The client's calendar file. The caller has checked the right to see the booking. */
+export async function exportAuthorizedBookingCalendar(context, bookingId) {
   const booking = await findCalendarBooking(context.database, bookingId);
-  if (booking?.client_id !== user.id) throw createNotFoundError('booking', bookingId);
   if (['declined', 'cancelled'].includes(booking.lifecycle_status)) {
     const message = `booking ${bookingId} is ${booking.lifecycle_status}`;
     throw new ApiError('booking_not_scheduled', message);
   }
   return (await exportClientCalendar(context, booking)).content;
+}
+
+export async function exportBookingCalendar(context, user, bookingId) {
+  await getAuthorizedBooking(context.database, user, bookingId, 'client');
+  return exportAuthorizedBookingCalendar(context, bookingId);
 }

@@ -1,5 +1,4 @@
 import { formatMoney } from '../../domain/payments/currencies.js';
-import { getBookingUrl } from '../../domain/urls.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
 import { NOTIFICATION_TYPES } from '../notifications/index.js';
 import { renderNotificationText } from '../notifications/text.js';
@@ -58,7 +57,7 @@ function getReplyAddress(notification) {
   return address ? { name, address } : undefined;
 }
 
-function renderBookingEmail(config, notification, options) {
+function renderBookingEmail(notification, options) {
   const { title, summary } = renderNotificationText(notification);
   const hasAccount = notification.user_id !== null;
   const replyTo = getReplyAddress(notification);
@@ -71,19 +70,19 @@ function renderBookingEmail(config, notification, options) {
     paragraphs: [summary],
     quote: getQuotedMessage(notification, options),
     details: listDetails(notification, options),
-    action: (hasAccount || notification.action_url) && {
+    action: notification.action_url && {
       label: options.actionLabels?.[notification.recipient_role] ?? 'View booking',
-      url: notification.action_url ?? getBookingUrl(config, notification.booking_id),
+      url: notification.action_url,
     },
     footer: replyTo ? `${reason} Reply to this email to reach ${replyTo.name}.` : reason,
   });
   return { ...email, replyTo };
 }
 
-/** @param notification A row of findNotificationForDelivery. `action_url` replaces its link. */
+/** @param notification A row of findNotificationForDelivery, with its `action_url`. */
 export function renderNotificationEmail(config, notification) {
   const options = NOTIFICATION_TYPES[notification.type].email ?? {};
-  if (!options.getContent) return renderBookingEmail(config, notification, options);
+  if (!options.getContent) return renderBookingEmail(notification, options);
 
   const { title, summary } = renderNotificationText(notification);
   return renderEmail({

@@ -20,6 +20,7 @@ const ERROR_TEXT = {
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
 
   // Bookings
+  booking_not_scheduled: 'This trip is no longer booked, so there’s nothing to add.',
   own_package: 'This is your own trip. To put someone on it, add a booking in the app.',
   price_changed: ({ amount_cents: amountCents, currency }) =>
     `The total is now ${formatMoney(amountCents, currency)}. Check it before you continue.`,
@@ -31,6 +32,7 @@ const ERROR_TEXT = {
   slot_unavailable: 'This time has just filled up or closed. You haven’t been charged.',
 
   // Payments
+  capture_failed: 'The card couldn’t be charged, so the request was declined.',
   card_declined: ({ reason }) => `${reason} You haven’t been charged.`,
   checkout_expired: 'The payment page timed out, and you haven’t been charged. Please try again.',
   gateway_unavailable: 'We can’t reach the card processor. Try again in a few minutes.',

@@ -1,6 +1,8 @@
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { formatMoney } from '../../domain/payments/currencies.js';
+import { formatPartySize } from '../formats.js';
 
-export { formatMoney };
+export { formatMoney, formatPartySize };
 
 // Local dates and times are formatted as UTC, so that no time zone shifts them.
 const createFormatter = (options) =>
@@ -101,4 +103,9 @@ export function getInitials(name) {
   const words = name.split(/\s+/).filter(Boolean);
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords.map(([initial]) => initial.toUpperCase()).join('');
+}
+
+/** @param {string} phone In E.164 form. */
+export function formatPhone(phone) {
+  return parsePhoneNumberWithError(phone).formatInternational();
 }

@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getPublicGuide, listGuides, setEndorsement } from '../../../lib/api/publicGuides';
+import { getGuideQrImage, getPublicGuide, listGuides, setEndorsement } from '../../../lib/api/publicGuides';
 import { showErrorToast } from '../../../lib/errorToast';
 import { useOwnGuideProfile } from './guideProfile';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
@@ -43,5 +43,18 @@ export function useSetEndorsement() {
       return queryClient.invalidateQueries({ queryKey: queryKeys.catalog.guides });
     },
     onError: showErrorToast,
+  });
+}
+
+/** Its variable is a guide's slug, whose QR code goes to the share sheet as an image. */
+export function useQrImageExport() {
+  const { share } = useServices();
+  return useMutation({
+    mutationFn: async (slug) =>
+      share.shareFile({
+        fileName: `trailhand-${slug}-qr.png`,
+        mimeType: 'image/png',
+        content: await getGuideQrImage(slug),
+      }),
   });
 }

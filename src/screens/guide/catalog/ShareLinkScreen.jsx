@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,23 +11,28 @@ import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import QueryState from '../../../components/ui/states/QueryState';
 import ProfileQrCard from '../../../components/shareLink/ProfileQrCard';
+import ShareTools from '../../../components/shareLink/ShareTools';
+import SnippetSheet from '../../../components/shareLink/SnippetSheet';
 import Screen from '../../../components/ui/layout/Screen';
 import SkeletonList from '../../../components/ui/states/SkeletonList';
 import Text from '../../../components/ui/Text';
 import { useOwnGuideProfile, useMarkLinkShared } from '../../../hooks/queries/catalog/guideProfile';
-import { usePublicGuide } from '../../../hooks/queries/catalog/publicGuides';
+import { usePublicGuide, useQrImageExport } from '../../../hooks/queries/catalog/publicGuides';
 import { useServices } from '../../../hooks/device/services';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
 import { formatProfileUrl } from '../../../lib/catalog/profileForm';
+import { showTitledErrorToast } from '../../../lib/errorToast';
 import { styles } from '../../../styles/screens/guide/catalog/ShareLinkScreen.styles';
 import { colors, layout } from '../../../styles/theme';
 
 function ProfileLink({ profile }) {
   const { t } = useTranslation('reviews');
-  const { clipboard, share } = useServices();
+  const { browser, clipboard, share } = useServices();
   const confirmSuccess = useSuccessFeedback();
   const publicGuide = usePublicGuide(profile.slug).data;
   const markLinkShared = useMarkLinkShared();
+  const qrImageExport = useQrImageExport();
+  const [isSnippetOpen, setIsSnippetOpen] = useState(false);
   const url = profile.profile_url;
 
   async function copyLink() {
@@ -37,6 +43,25 @@ function ProfileLink({ profile }) {
 
   async function shareLink() {
     await share.shareText({ message: t('share.message'), url });
+    markLinkShared.mutate();
+  }
+
+  async function openPoster() {
+    markLinkShared.mutate();
+    await browser.openPage(`${url}/poster`);
+  }
+
+  function saveQrImage() {
+    qrImageExport.mutate(profile.slug, {
+      onSuccess: () => markLinkShared.mutate(),
+      onError: (error) => showTitledErrorToast(t('share.qrImageFailed'), error),
+    });
+  }
+
+  async function copySnippet(snippet) {
+    await clipboard.copyText(snippet);
+    setIsSnippetOpen(false);
+    confirmSuccess(t('share.snippetCopied'));
     markLinkShared.mutate();
   }
 
@@ -59,10 +84,22 @@ function ProfileLink({ profile }) {
         <Text variant="secondary" align="center">
           {t('share.hint')}
         </Text>
+        <ShareTools
+          isSavingQrImage={qrImageExport.isPending}
+          onOpenPoster={openPoster}
+          onSaveQrImage={saveQrImage}
+          onOpenSnippet={() => setIsSnippetOpen(true)}
+        />
       </ScrollView>
       <BottomBar>
         <Button variant="accent" icon={Share} label={t('share.action')} onPress={shareLink} />
       </BottomBar>
+      <SnippetSheet
+        isOpen={isSnippetOpen}
+        url={url}
+        onCopy={copySnippet}
+        onClose={() => setIsSnippetOpen(false)}
+      />
     </>
   );
 }

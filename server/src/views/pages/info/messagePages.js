@@ -1,5 +1,4 @@
 import { getErrorText } from '../errorText.js';
-import { formatDate } from '../formats.js';
 import { getCoverPath } from '../paths.js';
 
 const SUPPORT_LINK = { label: 'Get help', url: '/support' };
@@ -39,45 +38,6 @@ export const STATIC_PAGES = {
 export function buildStaticPage(config, path) {
   const { templateName = 'info/message', isIndexed, ...page } = STATIC_PAGES[path];
   return { ...page, templateName, canonicalUrl: isIndexed && `${config.publicUrl}${path}` };
-}
-
-export function buildBookingPage(bookingId) {
-  return {
-    title: 'Your booking is in the app',
-    description: 'Open Trailhand on your phone, and sign in with the email that got this link.',
-    appPath: `b/${bookingId}`,
-  };
-}
-
-function describeInvite({ status, guide_name: guideName, ...invite }) {
-  return {
-    valid: {
-      title: `How was your trip with ${guideName}?`,
-      description: `${invite.package_title}, ${formatDate(invite.local_date)}. Write your review in the Trailhand app. If you need to install it first, tap this link again afterwards.`,
-    },
-    used: {
-      title: 'This link has been used',
-      description: 'This trip already has its review. Thank you!',
-    },
-    expired: {
-      title: 'This link has expired',
-      description: `Review links last 14 days. Ask ${guideName} to send you a new one.`,
-    },
-    revoked: {
-      title: 'There’s a newer link',
-      description: `${guideName} sent another invite, which replaced this one. Use the latest link.`,
-    },
-  }[status];
-}
-
-/** @param invite The `ReviewEligibility` schema, as a visitor gets it. */
-export function buildInvitePage(invite, token) {
-  return {
-    ...describeInvite(invite),
-    imageUrl: invite.cover_url ?? getCoverPath(invite.category),
-    appPath: invite.status === 'valid' ? `r/${token}` : undefined,
-    link: { label: 'See guide’s profile', url: `/g/${invite.guide_slug}` },
-  };
 }
 
 const ERROR_TITLES = {

@@ -5,6 +5,7 @@ const NAVY = '#0f172a';
 const ORANGE = '#f97316';
 const LINK_PATH_PREFIXES = ['/g/', '/p/', '/r/', '/b/'];
 const LOCATION_PURPOSE = 'Trailhand uses your location to show the trips nearest to you.';
+const SAVE_IMAGE_PURPOSE = 'Trailhand saves the QR code of your link to your photos.';
 const PHOTOS_PURPOSE = 'Trailhand adds the photos you choose to your trips and your profile.';
 const CAMERA_PURPOSE = 'Trailhand uses the camera to photograph your ID when you set up payouts.';
 // App Store Connect requires this text because expo-location links the motion API.
@@ -40,6 +41,8 @@ function createAppConfig() {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        // The share sheet offers Save Image only to an app that states this purpose.
+        NSPhotoLibraryAddUsageDescription: SAVE_IMAGE_PURPOSE,
         UIStatusBarStyle: 'UIStatusBarStyleLightContent',
       },
       associatedDomains: linkHost && [`applinks:${linkHost}`],

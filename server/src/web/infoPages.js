@@ -1,8 +1,5 @@
 import { buildAndroidAssociation, buildAppleAssociation } from '../views/appAssociations.js';
-import {
-  buildStaticPage,
-  STATIC_PAGES,
-} from '../views/pages/info/messagePages.js';
+import { buildStaticPage, STATIC_PAGES } from '../views/pages/info/messagePages.js';
 import { sendPage } from './responses.js';
 
 export function addInfoPages(router, context) {

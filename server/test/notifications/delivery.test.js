@@ -73,14 +73,14 @@ describe('channels', () => {
 });
 
 describe('the client of an outside booking', () => {
-  test('gets an email without a link to the app', async () => {
+  test('gets a link that the app does not take over', async () => {
     const fixture = await createOutsideFixture(server, { client_email: 'tom@example.com' });
 
     await cancelAsGuide(fixture, {});
 
     const email = await receiveEmail(server, 'tom@example.com');
     expect(email.subject).toBe('Your trip is cancelled · Emerald Lake by kayak');
-    expect(email.text).not.toContain('/b/');
+    expect(email.text).toContain(`https://trailhand.test/trips/${fixture.booking.id}?key=`);
   });
 
   test('is given the guide’s email address and phone number', async () => {

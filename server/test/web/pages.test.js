@@ -57,7 +57,9 @@ describe("a package's page", () => {
   test("shows the price and the next time in the guide's zone", async () => {
     const { tripPackage } = await createBookableSlot(server);
 
-    expect(await readPage(`/p/${tripPackage.id}`)).toMatch(/Sat, Feb 6.*9:00\sAM MST.*\$50/s);
+    expect(await readPage(`/p/${tripPackage.id}`)).toMatch(
+      /9:00\sAM.*Mountain Time.*\$50.*Sat, Feb 6/s,
+    );
   });
 
   test("shows the category's cover when there is no photo", async () => {

@@ -8,7 +8,12 @@ import { colors } from '../../styles/theme';
 import ListSection from '../ui/lists/ListSection';
 
 /** The ways to put a guide's link on paper or on their own website. */
-export default function ShareTools({ isSavingQrImage, onOpenPoster, onSaveQrImage, onOpenSnippet }) {
+export default function ShareTools({
+  isSavingQrImage,
+  onOpenPoster,
+  onSaveQrImage,
+  onOpenSnippet,
+}) {
   const { t } = useTranslation('reviews');
   const rows = [
     {

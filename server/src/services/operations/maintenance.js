@@ -4,13 +4,16 @@ import { deleteExpiredSignInCodes } from '../../queries/accounts/signInCodes.js'
 import { deleteIdempotencyKeysBefore } from '../../queries/operations/idempotencyKeys.js';
 import { deleteExpiredRateLimits } from '../../queries/operations/rateLimits.js';
 import { SESSION_IDLE_TIMEOUT_MS } from '../accounts/sessions.js';
+import { deleteExpiredBookingLinks } from '../bookings/bookingLinks.js';
 
 const IDEMPOTENCY_KEY_LIFETIME_MS = 30 * DAY_MS;
 
-export async function deleteExpiredRecords({ database, clock }) {
+export async function deleteExpiredRecords(context) {
+  const { database, clock } = context;
   const now = clock.now();
   await deleteExpiredSignInCodes(database, now);
   await deleteUnusedSessions(database, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
   await deleteIdempotencyKeysBefore(database, addMilliseconds(now, -IDEMPOTENCY_KEY_LIFETIME_MS));
   await deleteExpiredRateLimits(database);
+  await deleteExpiredBookingLinks(context);
 }

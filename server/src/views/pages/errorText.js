@@ -32,6 +32,7 @@ const ERROR_TEXT = {
   slot_unavailable: 'This time has just filled up or closed. You haven’t been charged.',
 
   // Payments
+  amount_rejected: 'The card processor can’t take this amount. You haven’t been charged.',
   capture_failed: 'The card couldn’t be charged, so the request was declined.',
   card_declined: ({ reason }) => `${reason} You haven’t been charged.`,
   checkout_expired: 'The payment page timed out, and you haven’t been charged. Please try again.',
@@ -41,6 +42,7 @@ const ERROR_TEXT = {
   payment_in_progress: 'A payment for this booking is still going through. Try again in a minute.',
   payment_incomplete: 'The payment wasn’t finished, and you haven’t been charged.',
   payouts_disabled: 'This guide can’t take payments right now. You haven’t been charged.',
+  tip_unavailable: 'You can tip once the trip has ended.',
 
   // Reviews
   already_reviewed: 'This trip already has a review.',

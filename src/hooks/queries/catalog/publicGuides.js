@@ -1,6 +1,11 @@
 import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { getGuideQrImage, getPublicGuide, listGuides, setEndorsement } from '../../../lib/api/publicGuides';
+import {
+  getGuideQrImage,
+  getPublicGuide,
+  listGuides,
+  setEndorsement,
+} from '../../../lib/api/publicGuides';
 import { showErrorToast } from '../../../lib/errorToast';
 import { useOwnGuideProfile } from './guideProfile';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';

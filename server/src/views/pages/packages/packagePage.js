@@ -1,7 +1,7 @@
 import { convertToMajorUnits } from '../../../domain/payments/currencies.js';
 import { formatCount, formatDuration, formatExcerpt, formatPrice } from '../formats.js';
 import { buildGuideEntity } from '../guides/guidePage.js';
-import { buildPath, getCheckoutPath, getCoverPath } from '../paths.js';
+import { buildPath, getCoverPath } from '../paths.js';
 
 const UNBOOKABLE_TEXT = {
   hidden: () => 'This trip is hidden from guests.',
@@ -13,7 +13,9 @@ const UNBOOKABLE_TEXT = {
 function formatCutoff(cutoffHours) {
   if (cutoffHours === 0) return 'the start';
   const isWholeDays = cutoffHours > 24 && cutoffHours % 24 === 0;
-  const period = isWholeDays ? formatCount(cutoffHours / 24, 'day') : formatCount(cutoffHours, 'hour');
+  const period = isWholeDays
+    ? formatCount(cutoffHours / 24, 'day')
+    : formatCount(cutoffHours, 'hour');
   return `${period} before`;
 }
 
@@ -52,7 +54,9 @@ function listPrices(tripPackage) {
   ].filter(Boolean);
   if (prices.length === 0) return [];
 
-  const unitName = includedCount ? `Group of up to ${includedCount}` : `Per ${tripPackage.pricing_unit}`;
+  const unitName = includedCount
+    ? `Group of up to ${includedCount}`
+    : `Per ${tripPackage.pricing_unit}`;
   return [[tripPackage.price_name || unitName, tripPackage.price_cents], ...prices].map(
     ([name, priceCents]) => ({ name, amount: formatPrice(priceCents, currency) }),
   );
@@ -106,7 +110,7 @@ export function buildPackagePage(tripPackage, picker, partySize) {
     picker,
     selectedSlot: picker.slots.find(fitsParty),
     getPickerPath: (query) => buildPath(`/p/${id}`, { ...query, ...party }),
-    getSlotPath: (slot) => getCheckoutPath(slot.id, party),
+    getSlotPath: () => `trailhand://p/${id}`,
     unbookableText: UNBOOKABLE_TEXT[tripPackage.unbookable_reason]?.(guide.display_name),
     timeZoneName: getTimeZoneName(tripPackage.time_zone),
     cancellationCutoff: formatCutoff(tripPackage.cancellation_cutoff_hours),

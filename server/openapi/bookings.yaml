@@ -15,7 +15,9 @@ paths:
           schema: { $ref: '#/components/schemas/BookingStatus' }
         - name: q
           in: query
-          description: Part of the client's name, or a booking's reference.
+          description: >-
+            Words of the client's name or email and of the trip's title, in any order; or part of a
+            phone number or a reference.
           allowReserved: true
           allowEmptyValue: true
           schema: { type: string, maxLength: 100 }
@@ -196,6 +198,7 @@ components:
             - client_name
             - client_phone
             - client_email
+            - is_client_reachable
             - contact_note
             - party_size
             - attendance
@@ -203,6 +206,7 @@ components:
             - currency
             - pricing_unit
             - unit_price_cents
+            - items
             - amount_cents
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
@@ -237,6 +241,7 @@ components:
                   - decline
                   - withdraw
                   - reschedule
+                  - change_party
                   - cancel
                   - refund
                   - refund_tip
@@ -282,6 +287,9 @@ components:
             client_name: { type: string }
             client_phone: { $ref: '#/components/schemas/Phone' }
             client_email: { type: string, nullable: true }
+            is_client_reachable:
+              type: boolean
+              description: Whether notifications reach the client, through an account or an email.
             contact_note: { type: string }
             party_size: { $ref: '#/components/schemas/PartySize' }
             attendance: { $ref: '#/components/schemas/Attendance' }
@@ -295,4 +303,5 @@ components:
             currency: { $ref: '#/components/schemas/Currency' }
             pricing_unit: { $ref: '#/components/schemas/PricingUnit' }
             unit_price_cents: { $ref: '#/components/schemas/Amount' }
+            items: { $ref: '#/components/schemas/PriceItems' }
             amount_cents: { $ref: '#/components/schemas/Amount' }

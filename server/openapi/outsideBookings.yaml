@@ -66,7 +66,9 @@ components:
   schemas:
     OutsideBookingInput:
       type: object
-      description: A new booking without `amount_cents` costs the package's price.
+      description: >-
+        A new booking without `amount_cents` costs the price of its selection. Any other total adds
+        an `adjustment` item.
       properties:
         slot_id: { $ref: '#/components/schemas/Uuid' }
         package_id: { $ref: '#/components/schemas/Uuid' }
@@ -77,5 +79,6 @@ components:
         client_email: { type: string, nullable: true, maxLength: 254 }
         contact_note: { $ref: '#/components/schemas/Note' }
         party_size: { $ref: '#/components/schemas/PartySize' }
+        options: { $ref: '#/components/schemas/SelectedOptions' }
         amount_cents: { $ref: '#/components/schemas/Amount' }
         ignore_conflicts: { type: boolean, description: Overrides `slot_conflict`. }

@@ -1,6 +1,7 @@
 paths: {}
 components:
   parameters:
+    PartySize: { name: party_size, in: query, schema: { $ref: '#/components/schemas/PartySize' } }
     SelectedOptions:
       name: options
       in: query

@@ -32,13 +32,43 @@ const TERMS = {
   },
 };
 
+/** The items of a party at $50 each. */
+export function createItems(partySize) {
+  const item = { kind: 'base', option_id: null, name: '', unit_price_cents: 5000 };
+  return [{ ...item, quantity: partySize, amount_cents: partySize * 5000 }];
+}
+
+export const PRICE_LIST = {
+  pricing_unit: 'person',
+  unit_price_cents: 5000,
+  price_name: '',
+  price_options: [],
+  included_guest_count: null,
+  extra_guest_cents: 0,
+};
+
+/** The quote of 2 people for $100. */
 export function createQuote(overrides) {
   return {
     ...TERMS,
     slot: SLOT,
     guide_id: 'guide-1',
     guide_name: 'Nora Lind',
+    meeting_point_name: 'North boat ramp',
     booking_mode: 'instant',
+    ...PRICE_LIST,
+    deposit_percent: 100,
+    terms_version: 'version-1',
+    changed_terms: [],
+    booked_seat_count: 0,
+    selection: {
+      party_size: 2,
+      options: [],
+      items: createItems(2),
+      amount_cents: 10_000,
+      deposit_cents: 10_000,
+    },
+    selection_error: null,
     totals: [1, 2, 3, 4].map((size) => ({ party_size: size, amount_cents: size * 5000 })),
     ...overrides,
   };
@@ -77,10 +107,12 @@ export function createClientBooking(overrides) {
     client_name: 'Jo Park',
     client_phone: '+14065550142',
     client_email: 'jo@example.com',
+    is_client_reachable: true,
     contact_note: '',
     party_size: 2,
     attendance: null,
     review: null,
+    items: createItems(2),
     amount_cents: 10_000,
     deposit_percent: 100,
     deposit_cents: 10_000,

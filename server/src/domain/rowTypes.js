@@ -15,6 +15,7 @@
  * @property {string | null} end_reason
  * @property {Date | number} upcoming_until The end, or -Infinity for a booking that is over.
  * @property {number} party_size
+ * @property {import('./bookings/priceItems.js').PriceItem[]} items They sum to the total.
  * @property {number} amount_cents The total.
  * @property {number} paid_cents
  * @property {number} refunded_cents

@@ -1,10 +1,11 @@
-import { calculateTotal } from '../../src/domain/bookings/pricing.js';
-import { findCheckout, findSlotOffer } from '../../src/queries/payments/checkouts.js';
+import { priceSelection, sumItems } from '../../src/domain/bookings/priceItems.js';
+import { findSlotOffer } from '../../src/queries/bookings/offers.js';
+import { findCheckout } from '../../src/queries/payments/checkouts.js';
 import { completeEndedBookings } from '../../src/services/bookings/bookings.js';
 import { createBookableSlot, createClient } from './factories.js';
 
-// The booking factories take `{ slot, guide, client, party_size, packageOverrides }`, all optional,
-// and create what is missing. They return `{ booking, guide, tripPackage, slot, client }`, where
+// The booking factories take `{ slot, guide, client, party_size, options, terms_version,
+// packageOverrides }`, all optional, and create what is missing. They return `{ booking, guide, tripPackage, slot, client }`, where
 // `booking` is the client's API response. The default is 2 seats for $100.
 
 async function resolveFixture(server, options, defaultPackage) {
@@ -15,12 +16,15 @@ async function resolveFixture(server, options, defaultPackage) {
 }
 
 /** Sends POST /checkouts with the right total. `overrides` replace fields of the body. */
-export async function postCheckout(server, { client, slot, party_size = 2 }, overrides = {}) {
+export async function postCheckout(server, fixture, overrides = {}) {
+  const { client, slot, party_size = 2, options, terms_version } = fixture;
   const offer = await findSlotOffer(server.database, slot.id, server.clock.now());
   return client.api.post('/checkouts', {
     slot_id: slot.id,
     party_size,
-    expected_amount_cents: calculateTotal(offer, party_size),
+    options,
+    terms_version,
+    expected_amount_cents: sumItems(priceSelection(offer, { party_size, options })),
     ...overrides,
   });
 }

@@ -11,6 +11,8 @@ export const bookingNotifications = {
     booking_rescheduled: { icon: CalendarClock, tone: 'warning' },
     booking_cancelled: { icon: CalendarX, tone: 'danger' },
     booking_reminder: { icon: AlarmClock, tone: 'success' },
+    checkout_voided: { icon: CalendarX, tone: 'danger' },
+    booking_changed: { icon: CalendarClock, tone: 'warning' },
     request_declined: { icon: CalendarX, tone: 'danger' },
     request_expired: { icon: Hourglass, tone: 'neutral' },
     request_expiring: { icon: AlarmClock, tone: 'warning' },
@@ -20,6 +22,10 @@ export const bookingNotifications = {
     booking: ({ role, booking_id: bookingId }) => ({
       name: role === 'guide' ? 'GuideBooking' : 'ClientBooking',
       params: { bookingId },
+    }),
+    package: ({ target_params: { package_id: packageId } }) => ({
+      name: 'PackageDetail',
+      params: { packageId },
     }),
   },
 };

@@ -1,7 +1,7 @@
 import { normalizeOptionalEmail, normalizePhone } from '../accounts/contacts.js';
 import { ApiError, createFieldError } from '../errors.js';
 import { getNetPaidCents } from '../payments/balances.js';
-import { calculateTotal, MAX_TOTAL_CENTS } from './pricing.js';
+import { adjustItems, MAX_TOTAL_CENTS, priceSelection, sumItems } from './priceItems.js';
 
 /**
  * The client's columns from a request body. An absent field stays undefined; an empty one is null.
@@ -33,13 +33,19 @@ export function getRecordTransition(slot, now) {
   return slot.ends_at <= now ? 'record_past' : 'record_upcoming';
 }
 
-export function resolveAmount(input, tripPackage) {
-  const amountCents = input.amount_cents ?? calculateTotal(tripPackage, input.party_size);
+/** The party's columns. An `amount_cents` that differs from its price adds an adjustment. */
+export function priceOutsideBooking(priceList, selection) {
+  const items = priceSelection(priceList, selection);
+  const amountCents = selection.amount_cents ?? sumItems(items);
   if (amountCents > MAX_TOTAL_CENTS) {
     const message = `the total ${amountCents} exceeds ${MAX_TOTAL_CENTS}`;
     throw createFieldError('amount_cents', 'too_large', message, MAX_TOTAL_CENTS);
   }
-  return amountCents;
+  return {
+    party_size: selection.party_size,
+    items: adjustItems(items, amountCents),
+    amount_cents: amountCents,
+  };
 }
 
 /** The payment that a new outside booking starts with: `paid_cents`, or all of it for `paid`. */

@@ -1,11 +1,5 @@
 import { addMilliseconds, HOUR_MS } from '../time.js';
 
-export const MAX_TOTAL_CENTS = 2_000_000_000;
-
-export function calculateTotal({ price_cents: priceCents, pricing_unit: pricingUnit }, partySize) {
-  return pricingUnit === 'group' ? priceCents : priceCents * partySize;
-}
-
 /** A client who cancels by this time gets a full refund. A guide's move extends it to the start. */
 export function getFreeCancellationDeadline(booking) {
   const cutoffHours = booking.rescheduled_at ? 0 : booking.cancellation_cutoff_hours;

@@ -5,7 +5,9 @@ import { BALANCE_COLUMNS } from '../payments/payments.js';
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
 export const SELECT_BOOKINGS = `
-  SELECT bookings.*, checkouts.state AS checkout_state, slots.time_zone, slots.local_date,
+  SELECT bookings.*, checkouts.state AS checkout_state,
+    checkouts.booking_mode = 'instant' AND packages.booking_mode = 'instant' AS is_instant,
+    slots.time_zone, slots.local_date,
     to_char(bookings.starts_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_time,
     (bookings.ends_at AT TIME ZONE slots.time_zone)::date AS local_end_date,
     to_char(bookings.ends_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_end_time,
@@ -64,13 +66,36 @@ export function findBookingByCheckout(connection, checkoutId) {
   });
 }
 
+// node-postgres would send an array as a PostgreSQL array instead of JSON.
+const encodeItems = (values) => ({ ...values, items: JSON.stringify(values.items) });
+
 export function insertBooking(connection, values) {
-  return insertRow(connection, 'bookings', { reference: generateBookingReference(), ...values });
+  return insertRow(connection, 'bookings', {
+    reference: generateBookingReference(),
+    ...encodeItems(values),
+  });
 }
 
 /** A change of the status, the slot or the party size goes through applyBookingTransition. */
 export function updateBooking(connection, bookingId, values) {
-  return updateRow(connection, 'bookings', { id: bookingId }, values);
+  return updateRow(connection, 'bookings', { id: bookingId }, encodeItems(values));
+}
+
+/**
+ * Copies a client's new name or phone to their upcoming bookings. A removed phone leaves alone a
+ * booking that has a number of its own.
+ */
+export async function updateUpcomingContacts(connection, previousUser, user, now) {
+  const newName = user.display_name === previousUser.display_name ? '' : user.display_name;
+  const hasNewPhone = user.phone !== previousUser.phone;
+  if (!newName && !hasNewPhone) return;
+  await connection.query(
+    `UPDATE bookings SET
+       client_name = coalesce(nullif($2, ''), client_name),
+       client_phone = CASE WHEN $3 THEN coalesce($4, nullif(client_phone, $5)) ELSE client_phone END
+     WHERE client_id = $1 AND upcoming_until > $6`,
+    [user.id, newName, hasNewPhone, user.phone, previousUser.phone, now],
+  );
 }
 
 export async function listPendingSlotIds(connection, { guideId, clientId }) {

@@ -1,8 +1,7 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
-import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 
 export function insertCheckout(connection, values) {
-  return insertRow(connection, 'checkouts', values);
+  return insertRow(connection, 'checkouts', { ...values, items: JSON.stringify(values.items) });
 }
 
 /** @returns {Promise<import('../../domain/rowTypes.js').CheckoutRow | undefined>} */
@@ -74,24 +73,4 @@ export function listCheckoutsToReconcile(connection, now) {
      ORDER BY deadline_at`,
     [now],
   );
-}
-
-/** A slot with its availability, and the package's and the guide's terms for booking it. */
-export function findSlotOffer(connection, slotId, now) {
-  return queryRow(connection, {
-    name: 'find_slot_offer',
-    text: `
-      SELECT slots.*, packages.title, packages.category, packages.price_cents, packages.currency,
-        packages.pricing_unit, packages.booking_mode, packages.cancellation_cutoff_hours,
-        packages.deposit_percent,
-        guide_profiles.payout_account_id, users.display_name AS guide_name,
-        ${COVER_STORAGE_KEY_COLUMN},
-        coalesce(packages.hidden_at, guide_profiles.hidden_at) IS NOT NULL AS is_hidden
-      FROM slot_availability($2) slots
-      JOIN packages ON packages.id = slots.package_id
-      JOIN guide_profiles ON guide_profiles.user_id = slots.guide_id
-      JOIN users ON users.id = slots.guide_id
-      WHERE slots.id = $1`,
-    values: [slotId, now],
-  });
 }

@@ -1,11 +1,16 @@
 import { getQuote } from '../../services/bookings/quotes.js';
 import { completeCheckout } from '../../services/payments/checkoutCompletion.js';
 import { createCheckout } from '../../services/payments/checkoutCreation.js';
+import { listCheckoutsInProgress } from '../../services/payments/checkoutsInProgress.js';
 import { getIdempotency, getPhoneRegion } from '../headers.js';
 
 export function addCheckoutRoutes(router, context) {
   router.get('/slots/:id/quote', async (req, res) => {
-    res.json(await getQuote(context, req.params.id));
+    res.json(await getQuote(context, req.params.id, req.query, req.user));
+  });
+
+  router.get('/me/checkouts', async (req, res) => {
+    res.json(await listCheckoutsInProgress(context, req.user));
   });
 
   router.post('/checkouts', async (req, res) => {

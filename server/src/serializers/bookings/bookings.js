@@ -1,10 +1,12 @@
 import { isBooked, isCapturing, listAllowedActions } from '../../domain/bookings/bookingActions.js';
 import { isUpcoming } from '../../domain/bookings/bookingTransitions.js';
 import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
+import { isReachable } from '../../domain/schedule/slotBookings.js';
 import { getLocalDateTime } from '../../domain/time.js';
 import { getPackageUrl, getPhotoUrl } from '../../domain/urls.js';
 import { serializeBalances } from '../payments/balances.js';
 import { serializeSlotTime } from '../schedule/slots.js';
+import { serializeItems } from './prices.js';
 
 /** The `FreeCancellationDeadline` schema, or null once the free cancellation period is over. */
 export function serializeFreeCancellation(booking, now) {
@@ -18,6 +20,7 @@ function serializeAmounts(booking, now) {
     currency: booking.currency,
     pricing_unit: booking.pricing_unit,
     unit_price_cents: booking.unit_price_cents,
+    items: serializeItems(booking.items),
     amount_cents: booking.amount_cents,
     ...serializeBalances(booking, now),
   };
@@ -72,6 +75,7 @@ export function serializeBooking(config, booking, role, now) {
     client_name: booking.client_name,
     client_phone: booking.client_phone,
     client_email: booking.client_email,
+    is_client_reachable: isReachable(booking),
     contact_note: booking.contact_note,
     party_size: booking.party_size,
     attendance: booking.attendance,

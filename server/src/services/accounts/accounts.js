@@ -5,6 +5,7 @@ import { createFieldError } from '../../domain/errors.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { deleteUserSessions } from '../../queries/accounts/sessions.js';
 import { lockAgainstDeletion, updateUser } from '../../queries/accounts/users.js';
+import { updateUpcomingContacts } from '../../queries/bookings/bookings.js';
 import { serializeUser } from '../../serializers/accounts/users.js';
 import { verifyPasswordAttempt } from './passwords.js';
 
@@ -14,7 +15,7 @@ export function getAccount(user) {
   return serializeUser(user);
 }
 
-export async function updateAccount({ database }, user, input, phoneRegion) {
+export async function updateAccount({ database, clock }, user, input, phoneRegion) {
   const values = {
     display_name: input.display_name,
     roles: input.roles,
@@ -22,7 +23,9 @@ export async function updateAccount({ database }, user, input, phoneRegion) {
   };
   const updatedUser = await withTransaction(database, async (transaction) => {
     await lockAgainstDeletion(transaction, user.id);
-    return updateUser(transaction, user.id, values);
+    const savedUser = await updateUser(transaction, user.id, values);
+    await updateUpcomingContacts(transaction, user, savedUser, clock.now());
+    return savedUser;
   });
   return serializeUser({ ...user, ...updatedUser });
 }

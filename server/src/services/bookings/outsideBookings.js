@@ -8,9 +8,10 @@ import {
   getPackageTerms,
   getRecordTransition,
   normalizeClientFields,
-  resolveAmount,
+  priceOutsideBooking,
   resolveFirstPayment,
 } from '../../domain/bookings/outsideBookings.js';
+import { getBookedPriceList, listSelectedOptions } from '../../domain/bookings/priceItems.js';
 import { getMoveColumns, getSlotColumns } from '../../domain/bookings/slotColumns.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { assertGuideMayUseSlot } from '../../domain/schedule/slots.js';
@@ -68,8 +69,7 @@ export async function insertOutsideBooking(context, connection, { user, input, p
     ...getSlotColumns(slot),
     guide_id: user.id,
     source: 'outside',
-    party_size: input.party_size,
-    amount_cents: resolveAmount(input, tripPackage),
+    ...priceOutsideBooking(tripPackage, input),
     created_at: now,
   };
   const payment = resolveFirstPayment(input, newBooking.amount_cents);
@@ -124,6 +124,18 @@ async function getMoveChanges(connection, user, { booking, slot, now }) {
   };
 }
 
+/** A move to another package takes that package's prices, and none of the former options. */
+async function repriceBooking(connection, { user, input }, booking, slot) {
+  const tripPackage = await getOwnPackage(connection, user, slot.package_id);
+  const isSamePackage = tripPackage.id === booking.package_id;
+  const priceList = isSamePackage ? getBookedPriceList(booking, tripPackage) : tripPackage;
+  return priceOutsideBooking(priceList, {
+    party_size: input.party_size ?? booking.party_size,
+    options: input.options ?? (isSamePackage ? listSelectedOptions(booking.items) : []),
+    amount_cents: input.amount_cents ?? booking.amount_cents,
+  });
+}
+
 async function editBooking(context, connection, request) {
   const { user, bookingId, input, phoneRegion } = request;
   const now = context.clock.now();
@@ -136,8 +148,7 @@ async function editBooking(context, connection, request) {
   const changes = {
     ...clientFields,
     ...(await getMoveChanges(connection, user, { booking, slot, now })),
-    party_size: input.party_size,
-    amount_cents: input.amount_cents,
+    ...(await repriceBooking(connection, request, booking, slot)),
   };
   await assertBookingFits(connection, booking, slot, {
     changes,

@@ -1,8 +1,17 @@
-import { calculateTotal, MAX_TOTAL_CENTS } from '../../domain/bookings/pricing.js';
+import {
+  listSelectedOptions,
+  MAX_TOTAL_CENTS,
+  priceClientSelection,
+  priceSelection,
+  sumItems,
+} from '../../domain/bookings/priceItems.js';
+import { getTermsVersion, listChangedTerms } from '../../domain/bookings/terms.js';
 import { createNotFoundError } from '../../domain/errors.js';
+import { calculateDeposit } from '../../domain/payments/balances.js';
 import { getPhotoUrl } from '../../domain/urls.js';
-import { findSlotOffer } from '../../queries/payments/checkouts.js';
+import { countClientSeats, findSlotOffer } from '../../queries/bookings/offers.js';
 import { serializeFreeCancellation } from '../../serializers/bookings/bookings.js';
+import { serializeItems, serializePriceList } from '../../serializers/bookings/prices.js';
 import { serializeSlot } from '../../serializers/schedule/slots.js';
 
 export async function getSlotOffer(connection, slotId, now) {
@@ -11,10 +20,39 @@ export async function getSlotOffer(connection, slotId, now) {
   return offer;
 }
 
-/** Everything that Checkout shows before payment, with the total for each possible party size. */
-export async function getQuote({ config, database, clock }, slotId) {
+function listPlainTotals(offer) {
+  return Array.from({ length: offer.seats_available }, (value, index) => ({
+    party_size: index + 1,
+  }))
+    .map((party) => ({ ...party, amount_cents: sumItems(priceSelection(offer, party)) }))
+    .filter((total) => total.amount_cents <= MAX_TOTAL_CENTS);
+}
+
+/** A selection that cannot be priced still gets the price list, which the client needs to fix it. */
+function quoteSelection(offer, { party_size: partySize = 1, options }) {
+  try {
+    const items = priceClientSelection(offer, { party_size: partySize, options });
+    const selection = {
+      party_size: partySize,
+      options: listSelectedOptions(items),
+      items: serializeItems(items),
+      amount_cents: sumItems(items),
+      deposit_cents: calculateDeposit(sumItems(items), offer.deposit_percent),
+    };
+    return { selection, selection_error: null };
+  } catch (error) {
+    if (!error.fields) throw error;
+    return { selection: null, selection_error: Object.values(error.fields)[0].code };
+  }
+}
+
+/**
+ * Everything that Checkout shows before payment.
+ * @param {{ party_size?: number, options?: object[], terms_version?: string }} [query]
+ * @param {object} [user] The client, when signed in.
+ */
+export async function getQuote({ config, database, clock }, slotId, query = {}, user) {
   const offer = await getSlotOffer(database, slotId, clock.now());
-  const partySizes = Array.from({ length: offer.seats_available }, (value, index) => index + 1);
   // The API has no `retired` status.
   const status = offer.status === 'retired' ? 'cancelled' : offer.status;
   return {
@@ -24,16 +62,16 @@ export async function getQuote({ config, database, clock }, slotId) {
     cover_url: getPhotoUrl(config, offer.cover_storage_key),
     guide_id: offer.guide_id,
     guide_name: offer.guide_name,
+    meeting_point_name: offer.meeting_point_name,
     booking_mode: offer.booking_mode,
-    pricing_unit: offer.pricing_unit,
-    unit_price_cents: offer.price_cents,
     currency: offer.currency,
+    ...serializePriceList(offer),
+    deposit_percent: offer.deposit_percent,
     free_cancellation_until: serializeFreeCancellation(offer, clock.now()),
-    totals: partySizes
-      .map((partySize) => ({
-        party_size: partySize,
-        amount_cents: calculateTotal(offer, partySize),
-      }))
-      .filter((total) => total.amount_cents <= MAX_TOTAL_CENTS),
+    terms_version: getTermsVersion(offer),
+    changed_terms: listChangedTerms(offer, query.terms_version),
+    booked_seat_count: user ? await countClientSeats(database, slotId, user.id) : 0,
+    ...quoteSelection(offer, query),
+    totals: listPlainTotals(offer),
   };
 }

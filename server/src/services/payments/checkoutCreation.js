@@ -1,6 +1,7 @@
 import { withTransaction } from '../../database/transactions.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
-import { calculateTotal, MAX_TOTAL_CENTS } from '../../domain/bookings/pricing.js';
+import { priceClientSelection, sumItems } from '../../domain/bookings/priceItems.js';
+import { listChangedTerms } from '../../domain/bookings/terms.js';
 import { ApiError, createFieldError } from '../../domain/errors.js';
 import { calculateDeposit } from '../../domain/payments/balances.js';
 import { CHECKOUT_TIMEOUT_MS } from '../../domain/payments/checkouts.js';
@@ -11,28 +12,34 @@ import { runIdempotently } from '../idempotency.js';
 import { createRefusalError, findRefusalReason } from './checkoutEligibility.js';
 import { openCardPayment } from './checkoutPayments.js';
 
-function calculatePartyTotal(offer, partySize) {
-  if (partySize > offer.capacity) {
-    const message = `party_size ${partySize} exceeds the capacity ${offer.capacity}`;
+function assertTermsUnchanged(offer, termsVersion) {
+  const changedTerms = listChangedTerms(offer, termsVersion);
+  if (changedTerms.length > 0) {
+    throw createRefusalError('terms_changed', { changed_terms: changedTerms });
+  }
+}
+
+function priceParty(offer, selection) {
+  if (selection.party_size > offer.capacity) {
+    const message = `party_size ${selection.party_size} exceeds the capacity ${offer.capacity}`;
     throw createFieldError('party_size', 'too_large', message, offer.capacity);
   }
-  const amountCents = calculateTotal(offer, partySize);
-  if (amountCents > MAX_TOTAL_CENTS) {
-    const message = `the total ${amountCents} exceeds ${MAX_TOTAL_CENTS} minor units`;
-    throw createFieldError('party_size', 'total_too_large', message, MAX_TOTAL_CENTS);
-  }
-  return amountCents;
+  return priceClientSelection(offer, selection);
 }
 
 async function openCheckout(connection, user, input, now) {
   const offer = await getSlotOffer(connection, input.slot_id, now);
-  const totalCents = calculatePartyTotal(offer, input.party_size);
+  assertTermsUnchanged(offer, input.terms_version);
+  const items = priceParty(offer, input);
+  const totalCents = sumItems(items);
   const checkout = {
     client_id: user.id,
     guide_id: offer.guide_id,
     slot_id: offer.id,
     slot_starts_at: offer.starts_at,
     party_size: input.party_size,
+    items,
+    terms_version: input.terms_version,
     total_cents: totalCents,
     deposit_percent: offer.deposit_percent,
     amount_cents: calculateDeposit(totalCents, offer.deposit_percent),

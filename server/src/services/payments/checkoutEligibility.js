@@ -1,3 +1,4 @@
+import { listChangedTerms } from '../../domain/bookings/terms.js';
 import { ApiError } from '../../domain/errors.js';
 import { listPendingSlotIds } from '../../queries/bookings/bookings.js';
 import { hasBlockBetween } from '../../queries/safety/userBlocks.js';
@@ -8,6 +9,7 @@ const REFUSAL_MESSAGES = {
   own_package: 'a guide cannot book their own package',
   payouts_disabled: 'the guide has not connected payouts',
   slot_unavailable: 'No longer available',
+  terms_changed: 'the terms have changed since terms_version',
   request_duplicate: 'the client already has a pending request for this slot',
   request_limit: `the client already has ${MAX_PENDING_REQUESTS_PER_GUIDE} pending requests with this guide`,
   checkout_expired: 'the checkout was not paid within 30 minutes',
@@ -23,12 +25,13 @@ export function createRefusalError(reason, details) {
 
 /**
  * Returns why the client cannot book these seats, or null. It runs when a checkout is created, and
- * again under the guide's lock once the card is authorized.
+ * again under the guide's lock once the card is authorized. `slot` is a row of findSlotOffer.
  */
 export async function findRefusalReason(connection, slot, checkout) {
   const { client_id: clientId } = checkout;
   if (clientId === slot.guide_id) return 'own_package';
   if (slot.unavailable_reason === 'payouts_disabled') return 'payouts_disabled';
+  if (listChangedTerms(slot, checkout.terms_version).length > 0) return 'terms_changed';
 
   const hasSeats = checkout.party_size <= slot.seats_available;
   const needsEmptySlot = checkout.pricing_unit === 'group' && slot.is_occupied;

@@ -18,7 +18,7 @@ function getStatusWithoutGateway(checkout) {
   return checkout.state === 'capturing' ? 'captured' : 'authorized';
 }
 
-async function readPayment({ paymentGateway, logger }, checkout) {
+export async function readPayment({ paymentGateway, logger }, checkout) {
   if (!checkout.gateway_payment_id) return { status: getStatusWithoutGateway(checkout) };
   try {
     return await paymentGateway.getPayment(getPaymentReference(checkout));

@@ -1,5 +1,6 @@
 import { bookingNotifications } from './bookings.js';
 import { catalogNotifications } from './catalog.js';
+import { checkoutNotifications } from './checkouts.js';
 import { messageNotifications } from './messages.js';
 import { paymentNotifications } from './payments.js';
 import { reminderNotifications } from './reminders.js';
@@ -30,6 +31,7 @@ import { reviewNotifications } from './reviews.js';
 /** @type {Record<string, NotificationType>} */
 export const NOTIFICATION_TYPES = {
   ...bookingNotifications,
+  ...checkoutNotifications,
   ...catalogNotifications,
   ...messageNotifications,
   ...paymentNotifications,

@@ -4,10 +4,12 @@ import { getSlotColumns } from '../../../domain/bookings/slotColumns.js';
 import { getRequestDeadline } from '../../../domain/payments/checkouts.js';
 import { findUser } from '../../../queries/accounts/users.js';
 import { findBookingByCheckout } from '../../../queries/bookings/bookings.js';
+import { findSlotOffer } from '../../../queries/bookings/offers.js';
 import { updateCheckout } from '../../../queries/payments/checkouts.js';
 import { findSlot } from '../../../queries/schedule/slotAvailability.js';
 import { cancelConfirmedBooking, endPendingBooking } from '../../bookings/steps/bookingEndings.js';
 import { applyBookingTransition } from '../../bookings/steps/bookingTransitions.js';
+import { queueNotification } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 import { findRefusalReason } from '../checkoutEligibility.js';
 import { confirmPayment, reservePayment } from './bookingPayments.js';
@@ -30,6 +32,7 @@ async function buildBooking({ clock }, transaction, { checkout, slot }) {
     contact_note: checkout.contact_note,
     package_title: checkout.package_title,
     party_size: checkout.party_size,
+    items: checkout.items,
     amount_cents: checkout.total_cents,
     deposit_percent: checkout.deposit_percent,
     currency: checkout.currency,
@@ -57,11 +60,33 @@ async function openRequest(context, transaction, { checkout, slot }, payment) {
   });
 }
 
-async function holdSeats(context, transaction, checkout, payment) {
+/** Tells a client whose card was accepted that no booking came of it. They may have left the app. */
+async function notifyVoided(context, transaction, checkout, reason) {
   const slot = await findSlot(transaction, checkout.slot_id, context.clock.now());
+  const { package_title, slot_starts_at: startsAt, amount_cents, currency } = checkout;
+  await queueNotification(context, transaction, {
+    type: 'checkout_voided',
+    recipient: 'client',
+    guideId: checkout.guide_id,
+    userId: checkout.client_id,
+    data: {
+      reason,
+      package_id: slot.package_id,
+      package_title,
+      starts_at: startsAt,
+      time_zone: slot.time_zone,
+      amount_cents,
+      currency,
+    },
+  });
+}
+
+async function holdSeats(context, transaction, checkout, payment) {
+  const slot = await findSlotOffer(transaction, checkout.slot_id, context.clock.now());
   const refusalReason = await findRefusalReason(transaction, slot, checkout);
   if (refusalReason) {
     await startVoid(transaction, checkout.id, refusalReason);
+    await notifyVoided(context, transaction, checkout, refusalReason);
     return;
   }
 
@@ -75,6 +100,13 @@ async function holdSeats(context, transaction, checkout, payment) {
 
 async function abandonCheckout(context, transaction, checkout) {
   await startVoid(transaction, checkout.id, 'checkout_expired');
+}
+
+async function abandonNewBookingCheckout(context, transaction, checkout, payment) {
+  await abandonCheckout(context, transaction, checkout);
+  if (payment.status === 'authorized' && checkout.amount_cents > 0) {
+    await notifyVoided(context, transaction, checkout, 'checkout_expired');
+  }
 }
 
 async function expireRequest(context, transaction, checkout) {
@@ -123,12 +155,14 @@ async function closeNewBookingCheckout(context, transaction, checkout) {
     await endPendingBooking(context, transaction, booking, { transition });
   }
   await closeCheckout(context, transaction, checkout);
-  if (checkout.state === 'capturing') await syncSlotSeats(context, transaction, checkout.slot_id);
+  if (checkout.state !== 'capturing') return;
+  await syncSlotSeats(context, transaction, checkout.slot_id);
+  if (!booking) await notifyVoided(context, transaction, checkout, 'payment_failed');
 }
 
 const NEW_BOOKING_TRANSITIONS = {
   hold: holdSeats,
-  abandon: abandonCheckout,
+  abandon: abandonNewBookingCheckout,
   expire: expireRequest,
   confirm: confirmBooking,
   close: closeNewBookingCheckout,

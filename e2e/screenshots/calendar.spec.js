@@ -62,7 +62,7 @@ test('the seeded calendar and its search', async ({ api, app, page }) => {
   await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
   await expect(page.getByRole('button', { name: 'Add a departure' })).toBeVisible();
   await captureScreen(page, 'calendar-today');
-  await captureAndCloseSheet(page, /go to a date/, 'calendar-month');
+  await captureAndCloseSheet(page, /go to a date/, 'calendar-date-picker');
 
   await pressButton(page, 'Search bookings');
   await page.getByRole('searchbox').fill('jo');

@@ -15,9 +15,15 @@ function formatDate(localDate, options) {
   return new Date(localDate).toLocaleDateString('en-US', { ...options, timeZone: 'UTC' });
 }
 
+/** The app adds the year to a date outside the current one. */
+function getYearOption(localDate) {
+  return localDate.startsWith(String(new Date().getFullYear())) ? undefined : 'numeric';
+}
+
 /** Returns the label of a day in the app's calendars, such as "Saturday, June 12". */
 function formatDayLabel(localDate) {
-  return formatDate(localDate, { weekday: 'long', month: 'long', day: 'numeric' });
+  const year = getYearOption(localDate);
+  return formatDate(localDate, { weekday: 'long', month: 'long', day: 'numeric', year });
 }
 
 /** A day of next month, as `date` (YYYY-MM-DD), `weekday` and the app's `shortText`. */
@@ -25,7 +31,8 @@ function getDayOfNextMonth(dayOfMonth) {
   const now = new Date();
   const day = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1, dayOfMonth));
   const date = day.toISOString().slice(0, 10);
-  const shortText = formatDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
+  const year = getYearOption(date);
+  const shortText = formatDate(date, { weekday: 'short', month: 'short', day: 'numeric', year });
   return { date, weekday: day.getUTCDay(), shortText };
 }
 

@@ -26,8 +26,8 @@ ALTER TABLE slots
   -- True for an occupied slot whose duration or time zone is no longer its package's. Such a slot
   -- is not on sale.
   ADD COLUMN is_outdated boolean NOT NULL DEFAULT false,
-  -- For a blocked or cancelled slot, the rule_local_start of the slots that overlapped it when it
-  -- was closed. It stops every other overlapping slot of its package from being generated.
+  -- For a blocked or cancelled slot, the rule_local_start of its package's nearby slots when it
+  -- was closed. It stops every other overlapping slot of that package from being generated.
   ADD COLUMN exempt_local_starts timestamp[] NOT NULL DEFAULT '{}';
 
 -- After a change of time zone, two slots can share a wall-clock start. The later one keeps it.
@@ -61,7 +61,7 @@ UPDATE slots SET exempt_local_starts = ARRAY(
   SELECT other.rule_local_start FROM slots other
   WHERE other.package_id = slots.package_id AND other.id <> slots.id
     AND other.status <> 'retired' AND other.rule_local_start IS NOT NULL
-    AND other.starts_at < slots.ends_at AND other.ends_at > slots.starts_at)
+    AND other.starts_at < slots.ends_at AND other.starts_at > slots.starts_at - interval '14 days')
 WHERE status IN ('blocked', 'cancelled');
 
 UPDATE slots SET status = 'retired'

@@ -16,7 +16,16 @@ import { setDeviceLocale } from '../support/setDeviceLocale';
 const TODAY = '2027-06-10';
 const NOW = '2027-06-10T12:00:00Z';
 
-beforeEach(() => setDeviceLocale('en-US'));
+beforeEach(() => {
+  setDeviceLocale('en-US');
+  jest.useFakeTimers({ now: new Date(NOW) });
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('formatDate shows the year of a date in another year', () => {
+  expect(formatDate('2028-06-12')).toBe('Mon, Jun 12, 2028');
+});
 
 test.each([
   ['en-US', 'Sat, Jun 12 · 6:00 PM'],

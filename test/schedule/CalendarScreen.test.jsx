@@ -4,6 +4,7 @@ import { getWeekRange } from '../../src/lib/schedule/calendar';
 import { addDaysToDate } from '../../src/lib/format/dates';
 import CalendarScreen from '../../src/screens/guide/schedule/CalendarScreen';
 import { CLIENT_USER, createErrorResponse, pressButton, renderScreen } from '../support';
+import { PROFILE } from '../catalog/fixtures';
 import { createBooking, createSlot, TODAY } from './fixtures';
 import { renderCalendar } from './renderScreens';
 import { layOutWeekStrip, swipeToWeek } from './weekStrip';
@@ -69,6 +70,40 @@ test('a user without a guide profile gets the checklist and no calendar request'
 
   expect(screen.getByText('0 of 4', { exact: false })).toBeOnTheScreen();
   expect(getRequests('GET /me/calendar')).toEqual([]);
+});
+
+describe('a day with one booked and two empty slots', () => {
+  const createEmptySlot = (id, overrides) =>
+    createSlot({ id, package_title: 'Ridge hike', bookings: [], ...overrides });
+  const slots = [
+    createEmptySlot('slot-2'),
+    createEmptySlot('slot-3', { unavailable_reason: 'overlap' }),
+    createSlot(),
+  ];
+
+  test('folds the empty ones', async () => {
+    await renderCalendar(slots);
+
+    expect(await screen.findByText('1 empty · 1 closed')).toBeOnTheScreen();
+    expect(screen.queryByText('Ridge hike')).not.toBeOnTheScreen();
+  });
+
+  test('shows them after a press on the fold', async () => {
+    await renderCalendar(slots);
+
+    fireEvent.press(await screen.findByText('2 departures without guests'));
+
+    expect(screen.getAllByText('Ridge hike')).toHaveLength(2);
+  });
+});
+
+test('the checklist shows on a day with a booking', async () => {
+  const checklist = { ...PROFILE.checklist, has_shared_link: false };
+
+  await renderCalendar([createSlot()], { 'GET /me/guide-profile': { ...PROFILE, checklist } });
+
+  await screen.findByText('Jo Park');
+  expect(await screen.findByText(/\d of 4/)).toBeOnTheScreen();
 });
 
 describe('the week strip', () => {

@@ -113,6 +113,7 @@ export const SHARED_REQUESTS = {
   }),
   listBookings: () => ({ query: { role: 'guide' } }),
   getCalendar: () => ({ query: RANGE }),
+  getCalendarMonth: () => ({ query: { month: '2027-02' } }),
   listBookedDates: () => ({ query: RANGE }),
   getDayCancellation: () => ({ date: '2027-02-10' }),
   cancelDay: () => ({ date: '2027-02-10', body: {} }),

@@ -82,6 +82,16 @@ describe('a blocked slot', () => {
     expect(await schedule.listSeatsOnSale()).toEqual({ '10:00': 4 });
   });
 
+  test('closes a new start once a longer duration reaches it', async () => {
+    const { editSlot, editPackage, listSeatsOnSale } = await createSchedule(server);
+    await editSlot({ status: 'blocked' });
+    await editPackage({ schedule_rules: buildRules('06:00') });
+
+    await editPackage({ duration_min: 240 });
+
+    expect(await listSeatsOnSale()).toEqual({});
+  });
+
   test('releases the start that it closed when it is unblocked', async () => {
     const { editSlot, editPackage, listSeatsOnSale } = await createSchedule(server);
     await editSlot({ status: 'blocked' });

@@ -2,12 +2,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useSlotConflict } from '../../hooks/forms/useSlotConflict';
 import { formatDuration } from '../../lib/format/dates';
 import FormField from '../forms/FormField';
 import QueryState from '../ui/states/QueryState';
 import SelectField from '../forms/SelectField';
 import Sheet from '../sheets/Sheet';
 import SkeletonList from '../ui/states/SkeletonList';
+import SlotConflictBanner from '../slotBookings/SlotConflictBanner';
 import SubmitRow from '../forms/SubmitRow';
 import DateTimeFields from '../forms/dates/DateTimeFields';
 
@@ -29,7 +31,12 @@ function AddSlotForm({ packages, date, today, onSubmit }) {
     }),
   }));
 
-  const submit = useFormSubmit(form, onSubmit);
+  const { conflict, saveUnlessWarned, timeRules: rules } = useSlotConflict();
+  const submit = useFormSubmit(form, (values) =>
+    saveUnlessWarned((ignoreConflicts) =>
+      onSubmit({ ...values, ignore_conflicts: ignoreConflicts }),
+    ),
+  );
 
   return (
     <>
@@ -43,10 +50,15 @@ function AddSlotForm({ packages, date, today, onSubmit }) {
       />
       <DateTimeFields
         control={form.control}
-        date={{ name: 'local_date', label: t('fields.date'), minDate: today }}
-        time={{ name: 'local_time', label: t('fields.startTime') }}
+        date={{ name: 'local_date', label: t('fields.date'), minDate: today, rules }}
+        time={{ name: 'local_time', label: t('fields.startTime'), rules }}
       />
-      <SubmitRow control={form.control} label={t('addSlot.submit')} onPress={submit} />
+      <SlotConflictBanner conflict={conflict} />
+      <SubmitRow
+        control={form.control}
+        label={t(conflict ? 'addSlot.submitAnyway' : 'addSlot.submit')}
+        onPress={submit}
+      />
     </>
   );
 }

@@ -9,9 +9,12 @@ import { styles } from '../../styles/components/calendar/CalendarHeader.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
 import GradientHeader from '../ui/layout/GradientHeader';
 import HeaderButton from '../ui/layout/HeaderButton';
+import SegmentedControl from '../ui/SegmentedControl';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import WeekStrip from './WeekStrip';
+
+const VIEWS = ['day', 'month'];
 
 function formatMonth(localDate, today) {
   const year = localDate.slice(0, 4);
@@ -20,19 +23,29 @@ function formatMonth(localDate, today) {
     : `${formatDate(localDate, 'monthShort')} ${year}`;
 }
 
-/** Props: `onOpenMonth`, `onSearch`, `onBlockTime`, and WeekStrip's. */
-export default function CalendarHeader({ onOpenMonth, onSearch, onBlockTime, ...weekProps }) {
+/**
+ * Props: `view` ('day' or 'month'), `onChangeView`, `onOpenPicker` (of a date or a month),
+ * `onSearch`, `onBlockTime`, and WeekStrip's.
+ */
+export default function CalendarHeader({
+  view,
+  onChangeView,
+  onOpenPicker,
+  onSearch,
+  onBlockTime,
+  ...weekProps
+}) {
   const { t } = useTranslation('calendar');
   const isNarrowScreen = useIsNarrowScreen();
   const month = formatMonth(weekProps.selectedDate, weekProps.today);
 
   return (
     <GradientHeader
-      style={styles.header}
+      style={styles[view]}
       leading={
         <Touchable
-          aria-label={t('header.openMonth', { month })}
-          onPress={onOpenMonth}
+          aria-label={t(`header.openPicker.${view}`, { month })}
+          onPress={onOpenPicker}
           style={styles.monthButton}
         >
           <Text
@@ -40,7 +53,7 @@ export default function CalendarHeader({ onOpenMonth, onSearch, onBlockTime, ...
             tone="onHeader"
             numberOfLines={1}
             maxFontSizeMultiplier={fontScaleLimits.compact}
-            style={styles.month}
+            style={styles.monthName}
           >
             {month}
           </Text>
@@ -60,7 +73,14 @@ export default function CalendarHeader({ onOpenMonth, onSearch, onBlockTime, ...
         </>
       }
     >
-      <WeekStrip {...weekProps} />
+      <SegmentedControl
+        isOnHeader
+        label={t('header.title')}
+        value={view}
+        options={VIEWS.map((name) => ({ value: name, label: t(`header.views.${name}`) }))}
+        onChange={onChangeView}
+      />
+      {view === 'day' ? <WeekStrip {...weekProps} /> : null}
     </GradientHeader>
   );
 }

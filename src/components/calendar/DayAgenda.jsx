@@ -1,20 +1,30 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { formatTotals, listDayEntries } from '../../lib/schedule/calendar';
-import { formatDate, formatForeignTimeZone } from '../../lib/format/dates';
+import {
+  foldDayEntries,
+  formatDayTitle,
+  formatTotals,
+  isBookedEntry,
+  listDayEntries,
+} from '../../lib/schedule/calendar';
+import { formatForeignTimeZone } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/DayAgenda.styles';
+import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import EmptyState from '../ui/states/EmptyState';
 import PullToRefresh from '../ui/lists/PullToRefresh';
 import SectionHeader from '../ui/layout/SectionHeader';
 import Text from '../ui/Text';
+import FoldedSlotsRow from './FoldedSlotsRow';
 import SlotCard from './SlotCard';
 import TimeBlockCard from './TimeBlockCard';
+
+const FOLD_ROW = { id: 'fold' };
 
 function formatDaySummary(day, t) {
   if (day.guest_count === 0) return undefined;
@@ -71,14 +81,14 @@ function DayActions({ day, entries, canAddSlot, onAddSlot, onOpenCancellation })
  * @param {object} props.calendar
  * @param {string} props.date
  * @param {import('react').ReactNode} [props.notice] Shown above the day.
- * @param {import('react').ReactElement} [props.emptyState] Replaces the default empty state.
+ * @param {import('react').ReactElement} [props.checklist] Leads a day without bookings, and follows any other.
  * @param {boolean} props.canAddSlot
  */
 export default function DayAgenda({
   calendar,
   date,
   notice,
-  emptyState,
+  checklist,
   onRefresh,
   onOpenSlot,
   onOpenBooking,
@@ -89,10 +99,31 @@ export default function DayAgenda({
   const day = calendar.days.find((calendarDay) => calendarDay.date === date);
   const entries = useMemo(() => listDayEntries(calendar, day), [calendar, day]);
   const foreignTimeZone = formatForeignTimeZone(calendar.time_zone);
+  const [expandedDate, setExpandedDate] = useState(null);
+  const isExpanded = expandedDate === date;
+  const { leading, folded } = foldDayEntries(entries);
+  const rows = folded.length > 0 ? [...leading, FOLD_ROW, ...(isExpanded ? folded : [])] : leading;
+  const hasBookings = entries.some(isBookedEntry);
 
-  function renderEntry({ item: { slot, timeBlock } }) {
+  function renderRow({ item }) {
+    const { slot, timeBlock } = item;
+    if (item === FOLD_ROW) {
+      return (
+        <FoldedSlotsRow
+          slots={folded.map((entry) => entry.slot)}
+          isExpanded={isExpanded}
+          onToggle={() => setExpandedDate(isExpanded ? null : date)}
+        />
+      );
+    }
     return slot ? (
-      <SlotCard slot={slot} date={date} onOpenSlot={onOpenSlot} onOpenBooking={onOpenBooking} />
+      <SlotCard
+        slot={slot}
+        date={date}
+        timeZone={calendar.time_zone}
+        onOpenSlot={onOpenSlot}
+        onOpenBooking={onOpenBooking}
+      />
     ) : (
       <TimeBlockCard timeBlock={timeBlock} date={date} onPress={onOpenTimeBlock} />
     );
@@ -101,24 +132,25 @@ export default function DayAgenda({
   return (
     <FlatList
       key={date}
-      data={entries}
-      renderItem={renderEntry}
+      data={rows}
+      renderItem={renderRow}
       contentContainerStyle={styles.content}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={styles.section}>
           {notice}
-          <SectionHeader
-            title={`${formatDate(date, 'weekdayLong')} ${Number(date.slice(8))}`}
-            detail={formatDaySummary(day, t)}
-          />
+          {hasBookings ? null : checklist}
+          <SectionHeader title={formatDayTitle(date)} detail={formatDaySummary(day, t)} />
           {foreignTimeZone ? (
             <Text variant="secondary">{t('agenda.timeZone', { zone: foreignTimeZone })}</Text>
+          ) : null}
+          {day.is_cancelled ? (
+            <Banner icon={CloudLightning} message={t('agenda.dayCancelled')} />
           ) : null}
         </View>
       }
       ListEmptyComponent={
-        emptyState ?? (
+        checklist || day.is_cancelled ? null : (
           <EmptyState
             isCompact
             title={t('agenda.emptyTitle')}
@@ -127,7 +159,12 @@ export default function DayAgenda({
           />
         )
       }
-      ListFooterComponent={<DayActions day={day} entries={entries} {...actionProps} />}
+      ListFooterComponent={
+        <View style={styles.section}>
+          <DayActions day={day} entries={entries} {...actionProps} />
+          {hasBookings ? checklist : null}
+        </View>
+      }
     />
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatTime } from '../../lib/format/dates';
+import { isClosedSlot } from '../../lib/schedule/calendar';
 import { formatSeatCount, formatUnavailableReason } from '../../lib/schedule/slotLabels';
 import { styles } from '../../styles/components/calendar/SlotCard.styles';
 import Badge from '../ui/Badge';
@@ -62,14 +63,15 @@ function ClosedSlotCard({ slot, label, onPress }) {
   );
 }
 
-/** Props: `slot` (a GuideSlot), `date` (the day on show), `onOpenSlot(id)`, `onOpenBooking(id)`. */
-function SlotCard({ slot, date, onOpenSlot, onOpenBooking }) {
+/**
+ * Props: `slot` (a GuideSlot), `date` (the day on show), `timeZone` (the calendar's),
+ * `onOpenSlot(id)`, `onOpenBooking(id)`.
+ */
+function SlotCard({ slot, date, timeZone, onOpenSlot, onOpenBooking }) {
   const { t } = useTranslation('calendar');
   const reason = formatUnavailableReason(slot);
   const seatCount = formatSeatCount(slot);
-  const isClosed =
-    slot.status === 'cancelled' ||
-    (slot.bookings.length === 0 && slot.unavailable_reason in CLOSED_ICONS);
+  const isClosed = isClosedSlot(slot);
   const label = [slot.package_title, formatTime(slot.local_time), !isClosed && seatCount, reason]
     .filter(Boolean)
     .join(', ');
@@ -93,6 +95,11 @@ function SlotCard({ slot, date, onOpenSlot, onOpenBooking }) {
               confirmedCount={slot.guest_count}
               heldCount={slot.seats_held}
             />
+            {slot.time_zone === timeZone ? null : (
+              <Text variant="secondary">
+                {t('agenda.timeZone', { zone: slot.time_zone_abbreviation })}
+              </Text>
+            )}
             {reason ? <Text variant="secondary">{reason}</Text> : null}
           </Touchable>
           {slot.bookings.slice(0, MAX_BOOKING_ROW_COUNT).map((booking) => (

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useSlotConflict } from '../../hooks/forms/useSlotConflict';
 import { useTextDraft } from '../../hooks/forms/useTextDraft';
-import { formatDateTime } from '../../lib/format/dates';
 import { MAX_CAPACITY } from '../../lib/limits';
 import { countTakenSeats } from '../../lib/schedule/slotLabels';
 import Banner from '../ui/Banner';
@@ -16,6 +15,7 @@ import Stepper from '../forms/Stepper';
 import SwitchRow from '../forms/SwitchRow';
 import BlockReasonField from '../calendar/BlockReasonField';
 import DateTimeFields from '../forms/dates/DateTimeFields';
+import SlotConflictBanner from './SlotConflictBanner';
 import UnreachableGuests from './UnreachableClients';
 
 function SaleFields({ control, slot, reasonDraft }) {
@@ -34,7 +34,7 @@ function SaleFields({ control, slot, reasonDraft }) {
         min={Math.max(takenSeatCount, 1)}
         max={MAX_CAPACITY}
       />
-      {slot.is_on_sale ? (
+      {slot.is_on_sale || slot.is_outdated ? (
         <FormField
           control={control}
           name="isBlocked"
@@ -63,25 +63,20 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
     },
   });
   const { control } = form;
-  // The details of the server's `slot_conflict` warning about the chosen time.
-  const [overlap, setOverlap] = useState(null);
+  const { conflict, saveUnlessWarned, timeRules: rules } = useSlotConflict();
   const [localDate, localTime] = useWatch({ control, name: ['local_date', 'local_time'] });
   const isMoved = localDate !== slot.local_date || localTime !== slot.local_time;
   const notifiesGuests = (isMoveOnly || isMoved) && slot.bookings.length > 0;
-  const rules = { onChange: () => setOverlap(null) };
   const submitLabel = isMoveOnly ? t('move.submit') : t('actions.save');
 
-  async function save({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
-    const move = { local_date, local_time, message, ignore_conflicts: overlap !== null };
+  function save({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
     const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
-    try {
+    return saveUnlessWarned(async (ignoreConflicts) => {
+      const move = { local_date, local_time, message, ignore_conflicts: ignoreConflicts };
       await onSubmit({ ...(isMoved && move), ...(!isMoveOnly && sale) });
       messageDraft.setText('');
       reasonDraft.setText('');
-    } catch (error) {
-      if (error.code !== 'slot_conflict') throw error;
-      setOverlap(error.details);
-    }
+    });
   }
   const submit = useFormSubmit(form, save);
 
@@ -105,19 +100,10 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
           <Banner message={t('move.effect', { count: slot.bookings.length })} />
         </>
       ) : null}
-      {overlap ? (
-        <Banner
-          tone="warning"
-          title={t('move.overlapTitle')}
-          message={t('move.overlapMessage', {
-            title: overlap.package_title,
-            time: formatDateTime(overlap.local_date, overlap.local_time),
-          })}
-        />
-      ) : null}
+      <SlotConflictBanner conflict={conflict} />
       <SubmitRow
         control={control}
-        label={overlap ? t('move.submitAnyway') : submitLabel}
+        label={conflict ? t('move.submitAnyway') : submitLabel}
         disabled={isMoveOnly && !isMoved}
         onPress={submit}
       />

@@ -2,25 +2,38 @@ import { useTranslation } from 'react-i18next';
 
 import { useTextDraft } from '../../hooks/forms/useTextDraft';
 import { formatDate } from '../../lib/format/dates';
+import SwitchRow from '../forms/SwitchRow';
 import QueryState from '../ui/states/QueryState';
 import Sheet from '../sheets/Sheet';
 import SkeletonList from '../ui/states/SkeletonList';
+import Text from '../ui/Text';
 import CancellationForm from './CancellationForm';
 import CancellationResult from './CancellationResult';
 
 /**
  * The preview of cancelling a day, which turns into the result.
- * Props: `date`, `query` (of the cancellation), `onSubmit`, `resultProps`, and Sheet's.
+ * Props: `date`, `query` (of the cancellation), `includeUnderWay`, `onIncludeUnderWay`,
+ * `onSubmit`, `resultProps`, and Sheet's.
  */
 export default function DayCancellationSheet({
   date,
   query,
+  includeUnderWay,
+  onIncludeUnderWay,
   onSubmit,
   resultProps,
   ...sheetProps
 }) {
   const { t } = useTranslation('calendar');
   const draft = useTextDraft(date);
+
+  function renderCancellation(cancellation) {
+    if (cancellation.is_cancelled) {
+      return <CancellationResult cancellation={cancellation} {...resultProps} />;
+    }
+    if (cancellation.slot_count === 0) return <Text>{t('cancellation.nothingToStart')}</Text>;
+    return <CancellationForm cancellation={cancellation} draft={draft} onSubmit={onSubmit} />;
+  }
 
   return (
     <Sheet
@@ -29,13 +42,24 @@ export default function DayCancellationSheet({
       {...sheetProps}
     >
       <QueryState isCompact query={query} skeleton={<SkeletonList count={2} />}>
-        {(cancellation) =>
-          cancellation.is_cancelled ? (
-            <CancellationResult cancellation={cancellation} {...resultProps} />
-          ) : (
-            <CancellationForm cancellation={cancellation} draft={draft} onSubmit={onSubmit} />
-          )
-        }
+        {(cancellation) => (
+          <>
+            {cancellation.under_way_slot_count > 0 ? (
+              <SwitchRow
+                label={t('cancellation.includeUnderWay', {
+                  count: cancellation.under_way_slot_count,
+                })}
+                hint={t(
+                  includeUnderWay ? 'cancellation.underWayIncluded' : 'cancellation.underWayKept',
+                  { count: cancellation.under_way_people_count },
+                )}
+                value={includeUnderWay}
+                onChange={onIncludeUnderWay}
+              />
+            ) : null}
+            {renderCancellation(cancellation)}
+          </>
+        )}
       </QueryState>
     </Sheet>
   );

@@ -28,12 +28,18 @@ export const queryKeys = {
     alternatives: (packageId) => ['search', 'alternatives', packageId],
   },
   schedule: {
-    packageSlots: (packageId, from, to) => ['slots', 'package', packageId, from, to],
+    packageSlots: (packageId, from) => ['slots', 'package', packageId, from],
     ownPackageSlots: (packageId, range) => ['slots', 'own', packageId, range],
     guideSlot: (slotId) => ['slots', 'guide', slotId],
     week: (from) => ['calendar', 'week', from],
+    month: (month) => ['calendar', 'month', month],
     bookedDates: (from) => ['calendar', 'bookedDates', from],
-    dayCancellation: (localDate) => ['calendar', 'cancellation', localDate],
+    dayCancellation: (localDate, includeUnderWay) => [
+      'calendar',
+      'cancellation',
+      localDate,
+      includeUnderWay,
+    ],
     calendarFeed: ['calendarFeed'],
   },
   bookings: {

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/api/errors';
+import { getMonthStart } from '../../lib/format/dates';
 import {
   useBookedDates,
   useCancelDay,
@@ -24,26 +25,30 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
   const { openName, subject, openSheet, closeSheet, closeWithSuccess, getSheetProps } =
     useOpenSheet();
   const [pickerMonth, setPickerMonth] = useState(date);
-  const bookedDatesQuery = useBookedDates(pickerMonth, { enabled: openName === 'month' });
-  const cancellationQuery = useDayCancellation(date, { enabled: openName === 'cancellation' });
+  const bookedDatesQuery = useBookedDates(pickerMonth, { enabled: openName === 'date' });
+  const includeUnderWay = subject?.includeUnderWay ?? false;
+  const cancellationQuery = useDayCancellation(date, {
+    includeUnderWay,
+    enabled: openName === 'cancellation',
+  });
   const createTimeBlock = useCreateTimeBlock();
   const deleteTimeBlock = useDeleteTimeBlock();
   const createSlot = useCreateSlot();
-  const cancelDay = useCancelDay(date);
+  const cancelDay = useCancelDay(date, { includeUnderWay });
   const followUpProps = useCancellationFollowUp(cancelDay);
 
   const { reset: resetDeletion } = deleteTimeBlock;
   const openTimeBlock = useCallback(
     (timeBlock) => {
       resetDeletion();
-      openSheet('unblock', timeBlock);
+      openSheet('unblock', { timeBlock });
     },
     [openSheet, resetDeletion],
   );
 
-  function openMonth() {
+  function openDatePicker() {
     setPickerMonth(date);
-    openSheet('month');
+    openSheet('date');
   }
 
   async function submitTimeBlock(input) {
@@ -54,7 +59,9 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
   }
 
   function submitUnblock() {
-    deleteTimeBlock.mutate(subject.id, { onSuccess: () => closeWithSuccess(t('unblock.done')) });
+    deleteTimeBlock.mutate(subject.timeBlock.id, {
+      onSuccess: () => closeWithSuccess(t('unblock.done')),
+    });
   }
 
   async function submitSlot(input) {
@@ -69,8 +76,9 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
   }
 
   const sheetProps = {
-    month: {
-      ...getSheetProps('month'),
+    month: { ...getSheetProps('month'), selectedMonth: getMonthStart(date), today },
+    date: {
+      ...getSheetProps('date'),
       value: date,
       markedDates: bookedDatesQuery.data?.items,
       onMonthChange: setPickerMonth,
@@ -89,7 +97,7 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
     },
     unblock: {
       ...getSheetProps('unblock'),
-      timeBlock: subject,
+      timeBlock: subject?.timeBlock,
       isLoading: deleteTimeBlock.isPending,
       error: deleteTimeBlock.error && getErrorMessage(deleteTimeBlock.error),
       onConfirm: submitUnblock,
@@ -105,11 +113,13 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
       ...getSheetProps('cancellation'),
       date,
       query: cancellationQuery,
+      includeUnderWay,
+      onIncludeUnderWay: (isIncluded) => openSheet('cancellation', { includeUnderWay: isIncluded }),
       onSubmit: submitCancellation,
       resultProps: followUpProps,
       isDismissible: !cancelDay.isPending,
     },
   };
 
-  return { sheetProps, openSheet, closeSheet, openMonth, openTimeBlock };
+  return { sheetProps, openSheet, closeSheet, openDatePicker, openTimeBlock };
 }

@@ -1,7 +1,9 @@
 import { apiClient, createIdempotentConfig } from './client';
 
 /** @typedef {import('./types').components['schemas']['Calendar']} Calendar */
+/** @typedef {import('./types').components['schemas']['CalendarMonth']} CalendarMonth */
 /** @typedef {import('./types').components['schemas']['Cancellation']} Cancellation */
+/** @typedef {import('./types').components['schemas']['DayCancellation']} DayCancellation */
 /** @typedef {import('./types').components['schemas']['GuideSlot']} GuideSlot */
 /** @typedef {import('./types').components['schemas']['SlotRecipients']} SlotRecipients */
 /** @typedef {import('./types').components['schemas']['TimeBlock']} TimeBlock */
@@ -11,19 +13,26 @@ export function getCalendar({ from, to }) {
   return apiClient.get('/me/calendar', { params: { from, to } });
 }
 
+/** @returns {Promise<CalendarMonth>} */
+export function getCalendarMonth(month) {
+  return apiClient.get('/me/calendar/month', { params: { month } });
+}
+
 /** @returns {Promise<{ items: string[] }>} */
 export function listBookedDates({ from, to }) {
   return apiClient.get('/me/calendar/booked-dates', { params: { from, to } });
 }
 
-/** @returns {Promise<Cancellation>} */
-export function getDayCancellation(date) {
-  return apiClient.get(`/me/calendar/${date}/cancellation`);
+/** @returns {Promise<DayCancellation>} */
+export function getDayCancellation(date, { includeUnderWay }) {
+  const params = { include_under_way: includeUnderWay };
+  return apiClient.get(`/me/calendar/${date}/cancellation`, { params });
 }
 
-/** @returns {Promise<Cancellation>} */
-export function cancelDay(date, { message }) {
-  return apiClient.post(`/me/calendar/${date}/cancel`, { message });
+/** @returns {Promise<DayCancellation>} */
+export function cancelDay(date, { message, includeUnderWay }) {
+  const body = { message, include_under_way: includeUnderWay };
+  return apiClient.post(`/me/calendar/${date}/cancel`, body);
 }
 
 /** @returns {Promise<TimeBlock & { bookings: GuideSlot['bookings'] }>} */

@@ -1,6 +1,5 @@
 import { addDaysToDate } from '../format/dates';
 import { formatMoneyInput } from '../format/money';
-import { BOOKING_HORIZON_DAYS } from '../search/packageCards';
 import { formatPhone } from '../format/phone';
 
 /** The key of each conflict's caption, by the slot's `unavailable_reason`. */
@@ -62,11 +61,11 @@ export function createEditValues(booking) {
   };
 }
 
-/** The range of slots to offer: from today, unless `date` lies outside the scheduled days. */
+const PAST_RANGE_DAYS = 90;
+
+/** The range of slots to offer: all from today on, or those that follow a past `date`. */
 export function getSlotRange(date, today) {
-  const isScheduled = date >= today && date <= addDaysToDate(today, BOOKING_HORIZON_DAYS);
-  const from = isScheduled ? today : date;
-  return { from, to: addDaysToDate(from, BOOKING_HORIZON_DAYS) };
+  return date < today ? { from: date, to: addDaysToDate(date, PAST_RANGE_DAYS) } : { from: today };
 }
 
 /**

@@ -4,6 +4,7 @@
  * An `instant` is a Date, an ISO timestamp or epoch milliseconds.
  */
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -21,6 +22,7 @@ const DATE_STYLES = {
   default: { weekday: 'short', day: 'numeric', month: 'short' },
   withYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
+  longWithYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long' },
@@ -30,6 +32,8 @@ const DATE_STYLES = {
   weekdayLong: { weekday: 'long' },
   weekdayNarrow: { weekday: 'narrow' },
 };
+
+const OTHER_YEAR_STYLES = { default: 'withYear', long: 'longWithYear' };
 
 /** Returns the `localDate` of `instant` (default: now) in the device's zone. */
 export function toLocalDate(instant = new Date()) {
@@ -47,6 +51,14 @@ export function getMonthStart(localDate) {
 
 export function addDaysToDate(localDate, dayCount) {
   return toLocalDate(addDays(parseISO(localDate), dayCount));
+}
+
+export function addMonthsToDate(localDate, monthCount) {
+  return toLocalDate(addMonths(parseISO(localDate), monthCount));
+}
+
+export function isInCurrentYear(localDate) {
+  return Number(localDate.slice(0, 4)) === new Date().getFullYear();
 }
 
 /** Returns the number of days from `fromDate` to `toDate`; negative when `toDate` is earlier. */
@@ -68,10 +80,11 @@ export function uses24HourClock() {
   );
 }
 
-/** "Sat, Jun 12". `style` is a key of DATE_STYLES. */
+/** "Sat, Jun 12". `style` is a key of DATE_STYLES; 'default' and 'long' add another year. */
 export function formatDate(localDate, style = 'default') {
   const date = new Date(`${localDate}T12:00:00Z`);
-  return formatWithDateOptions(date, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  const styleName = isInCurrentYear(localDate) ? style : (OTHER_YEAR_STYLES[style] ?? style);
+  return formatWithDateOptions(date, { ...DATE_STYLES[styleName], timeZone: 'UTC' });
 }
 
 /** Names a weekday index (0 is Sunday). `style`: 'weekday', 'weekdayLong' or 'weekdayNarrow'. */

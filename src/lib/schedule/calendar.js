@@ -1,15 +1,37 @@
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import { DAYS_PER_WEEK, addDaysToDate, getFirstWeekday, toLocalDate } from '../format/dates';
+import {
+  DAYS_PER_WEEK,
+  addDaysToDate,
+  formatDate,
+  getFirstWeekday,
+  toLocalDate,
+} from '../format/dates';
 import { formatMoney } from '../format/money';
 
 const MIDNIGHT = '00:00';
+const CLOSED_REASONS = ['cancelled', 'blocked', 'overlap'];
+// Folding a single slot would save no room.
+const MIN_FOLDED_COUNT = 2;
 
 /** Returns the first and the last date of the device's week that contains `localDate`. */
 export function getWeekRange(localDate) {
   const from = toLocalDate(startOfWeek(parseISO(localDate), { weekStartsOn: getFirstWeekday() }));
   return { from, to: addDaysToDate(from, DAYS_PER_WEEK - 1) };
+}
+
+/** "Saturday 12". */
+export function formatDayTitle(localDate) {
+  return `${formatDate(localDate, 'weekdayLong')} ${Number(localDate.slice(8))}`;
+}
+
+/** True for a cancelled slot, and for a blocked or overlapped one without bookings. */
+export function isClosedSlot(slot) {
+  const isEmpty = slot.bookings.length === 0;
+  return (
+    slot.status === 'cancelled' || (isEmpty && CLOSED_REASONS.includes(slot.unavailable_reason))
+  );
 }
 
 /** Lists a day's slots and time blocks in order of start, as `{ id, slot }` or `{ id, timeBlock }`. */
@@ -23,6 +45,21 @@ export function listDayEntries(calendar, day) {
   return [...timeBlockEntries, ...slotEntries].sort(
     (first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt),
   );
+}
+
+export const isBookedEntry = ({ slot }) => slot?.bookings.length > 0;
+
+/**
+ * Divides a day's entries into `leading` and `folded`. A day with bookings folds every slot without
+ * any, and another day folds only its closed slots.
+ */
+export function foldDayEntries(entries) {
+  const hasBookings = entries.some(isBookedEntry);
+  const folded = entries.filter(
+    ({ slot }) => slot?.bookings.length === 0 && (hasBookings || isClosedSlot(slot)),
+  );
+  if (folded.length < MIN_FOLDED_COUNT) return { leading: entries, folded: [] };
+  return { leading: entries.filter((entry) => !folded.includes(entry)), folded };
 }
 
 /** Returns the number of slots with a booking or a request, keyed by date. */

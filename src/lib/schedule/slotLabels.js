@@ -11,6 +11,7 @@ export function formatUnavailableReason(slot) {
   const reason = slot.unavailable_reason;
   if (!reason || reason === 'started') return null;
   if (slot.status === 'blocked') return formatBlockedLabel(slot.block_reason);
+  if (slot.is_outdated) return i18n.t('calendar:unavailable.outdated');
   if (reason === 'full') return slot.is_private ? i18n.t('calendar:unavailable.private') : null;
   return i18n.t(`calendar:unavailable.${reason}`);
 }

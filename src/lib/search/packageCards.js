@@ -11,8 +11,8 @@ import { formatDistance } from '../format/distance';
 import { formatMoney } from '../format/money';
 import { joinDetails, preventLineBreaks } from '../format/text';
 
-/** The number of days ahead for which the server keeps slots. */
-export const BOOKING_HORIZON_DAYS = 90;
+/** The longest booking window that a package can have. */
+export const BOOKING_HORIZON_DAYS = 540;
 
 /** "$85" or "Free". */
 export function formatPackagePrice({ price_cents, currency }) {

@@ -2,8 +2,8 @@ import { queryRows } from '../../database/rows.js';
 import { MAX_SLOT_DURATION } from './slotAvailability.js';
 
 /**
- * Blocks or cancels a slot. The slots that already overlap it stay on sale, and are recorded so
- * that regeneration may create them again.
+ * Blocks or cancels a slot. The scheduled starts that could overlap it are recorded as exempt, so
+ * that it closes only those that a later edit adds.
  * @param {{ status: 'blocked' | 'cancelled', blockReason?: string }} closure
  */
 export async function closeSlot(connection, slotId, { status, blockReason }) {
@@ -15,7 +15,7 @@ export async function closeSlot(connection, slotId, { status, blockReason }) {
            AND other.status <> 'retired' AND other.rule_local_start <> ALL (slots.exempt_local_starts)
            AND other.rule_local_start IS NOT NULL
            AND other.starts_at > slots.starts_at - ${MAX_SLOT_DURATION}
-           AND other.starts_at < slots.ends_at AND other.ends_at > slots.starts_at)
+           AND other.starts_at < slots.ends_at)
      WHERE id = $1`,
     [slotId, status, blockReason],
   );

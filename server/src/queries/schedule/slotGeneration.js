@@ -66,12 +66,13 @@ const IS_CLOSED = `(
     WHERE guide_id = occurrences.guide_id AND local_date = occurrences.local_start::date
     OFFSET 0)
   OR EXISTS (
-    SELECT FROM slots
-    WHERE slots.package_id = occurrences.package_id AND slots.status IN ('blocked', 'cancelled')
-      AND slots.starts_at > occurrences.starts_at - ${MAX_SLOT_DURATION} - interval '2 days'
-      AND (slots.starts_at AT TIME ZONE slots.time_zone, slots.ends_at AT TIME ZONE slots.time_zone)
+    SELECT FROM slots closed
+    WHERE closed.package_id = occurrences.package_id AND closed.status IN ('blocked', 'cancelled')
+      AND closed.starts_at > occurrences.starts_at - ${MAX_SLOT_DURATION} - interval '2 days'
+      AND closed.starts_at < occurrences.starts_at + occurrences.duration + interval '2 days'
+      AND (closed.starts_at AT TIME ZONE closed.time_zone, closed.ends_at AT TIME ZONE closed.time_zone)
         OVERLAPS (occurrences.local_start, occurrences.duration)
-      AND occurrences.local_start <> ALL (slots.exempt_local_starts)
+      AND occurrences.local_start <> ALL (closed.exempt_local_starts)
     OFFSET 0))`;
 
 /**
@@ -101,13 +102,13 @@ const EXTENSION_OCCURRENCES = buildOccurrencesQuery({
   firstDate: `greatest(${LOCAL_TODAY}, guide_profiles.slots_extended_on + booking_window_days + 1)`,
 });
 
-/** A regenerable slot of the packages in parameter $2 that no rule produces any more. */
+/** A regenerable slot of the packages in parameter $2 that no rule produces, or that is closed. */
 const IS_STALE = `
   slots.package_id = ANY ($2) AND ${IS_REGENERABLE}
   AND NOT EXISTS (
     SELECT FROM (${PACKAGE_OCCURRENCES}) occurrences
     WHERE occurrences.package_id = slots.package_id
-      AND occurrences.local_start = slots.rule_local_start)`;
+      AND occurrences.local_start = slots.rule_local_start AND NOT ${IS_CLOSED})`;
 
 export async function retireStaleSlots(connection, packageIds, now) {
   const query = `UPDATE slots SET status = 'retired' WHERE ${IS_STALE}`;

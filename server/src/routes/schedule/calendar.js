@@ -1,9 +1,17 @@
-import { getCalendar, listBookedDates } from '../../services/schedule/calendar.js';
+import {
+  getCalendar,
+  getCalendarMonth,
+  listBookedDates,
+} from '../../services/schedule/calendar.js';
 import { cancelDay, getDayCancellation } from '../../services/schedule/slotCancellations.js';
 
 export function addCalendarRoutes(router, context) {
   router.get('/me/calendar', async (req, res) => {
     res.json(await getCalendar(context, req.user, req.query));
+  });
+
+  router.get('/me/calendar/month', async (req, res) => {
+    res.json(await getCalendarMonth(context, req.user, req.query));
   });
 
   router.get('/me/calendar/booked-dates', async (req, res) => {

@@ -1,13 +1,25 @@
 import { assertGuide } from '../../domain/accounts/users.js';
 import { assertCalendarSlotCount, MAX_CALENDAR_SLOT_COUNT } from '../../domain/schedule/limits.js';
+import { getMonthRange } from '../../domain/schedule/periods.js';
 import { assertDateRange, getLocalDateTime } from '../../domain/time.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
+import { listBookedSlotTotals } from '../../queries/schedule/calendarMonth.js';
 import { listCancelledDates } from '../../queries/schedule/closures.js';
 import { listGuideSlots, listOccupiedDates } from '../../queries/schedule/guideSlots.js';
 import { listTimeBlocks } from '../../queries/schedule/timeBlocks.js';
 import { serializeDays, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
+import { serializeCalendarMonth } from '../../serializers/schedule/calendarMonth.js';
 import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 import { addSlotParties } from './guideSlots.js';
+
+/** Returns the serialized `timeBlocks` and the `cancelledDates` of a range of local dates. */
+async function listClosures(database, guideId, { from, to, timeZone }) {
+  const [timeBlocks, cancelledDates] = await Promise.all([
+    listTimeBlocks(database, guideId, { from, to, timeZone }),
+    listCancelledDates(database, guideId, { from, to }),
+  ]);
+  return { timeBlocks: timeBlocks.map((row) => serializeTimeBlock(row, timeZone)), cancelledDates };
+}
 
 export async function getCalendar({ config, database, clock }, user, { from, to }) {
   assertGuide(user);
@@ -17,10 +29,10 @@ export async function getCalendar({ config, database, clock }, user, { from, to 
   const limit = MAX_CALENDAR_SLOT_COUNT + 1;
   const slotRows = await listGuideSlots(database, user.id, { from, to, now, limit });
   assertCalendarSlotCount(slotRows.length);
-  const slots = await addSlotParties(database, slotRows);
-  const cancelledDates = await listCancelledDates(database, user.id, { from, to });
-  const timeBlockRows = await listTimeBlocks(database, user.id, { from, to, timeZone });
-  const timeBlocks = timeBlockRows.map((timeBlock) => serializeTimeBlock(timeBlock, timeZone));
+  const [slots, { timeBlocks, cancelledDates }] = await Promise.all([
+    addSlotParties(database, slotRows),
+    listClosures(database, user.id, { from, to, timeZone }),
+  ]);
 
   return {
     time_zone: timeZone,
@@ -29,6 +41,17 @@ export async function getCalendar({ config, database, clock }, user, { from, to 
     slots: slots.map((slot) => serializeGuideSlot(config, slot, now)),
     time_blocks: timeBlocks,
   };
+}
+
+export async function getCalendarMonth({ database }, user, { month }) {
+  assertGuide(user);
+  const range = getMonthRange(month);
+  const timeZone = await getGuideTimeZone(database, user.id);
+  const [totals, closures] = await Promise.all([
+    listBookedSlotTotals(database, user.id, range),
+    listClosures(database, user.id, { ...range, timeZone }),
+  ]);
+  return serializeCalendarMonth(range, totals, closures);
 }
 
 export async function listBookedDates({ database }, user, { from, to }) {

@@ -1,6 +1,6 @@
-import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -10,19 +10,21 @@ import { Calendar } from 'react-native-calendars';
 
 import {
   addDaysToDate,
+  addMonthsToDate,
   formatDate,
-  formatWeekday,
   getFirstWeekday,
   getMonthStart,
   toLocalDate,
 } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/forms/dates/MonthCalendar.styles';
-import { colors, fontScaleLimits } from '../../../styles/theme';
+import { colors, sizes } from '../../../styles/theme';
 import CalendarDay from './CalendarDay';
 import IconButton from '../../ui/IconButton';
+import MonthPicker from './MonthPicker';
 import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
+import WeekdayHeader from './WeekdayHeader';
 
-const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const CALENDAR_THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 0 };
 
 function createMarkings(
@@ -52,24 +54,6 @@ function createMarkings(
   );
 }
 
-function WeekdayHeader() {
-  return (
-    <View aria-hidden style={styles.weekdays}>
-      {WEEKDAY_OFFSETS.map((offset) => (
-        <Text
-          key={offset}
-          variant="caption"
-          align="center"
-          maxFontSizeMultiplier={fontScaleLimits.compact}
-          style={styles.weekday}
-        >
-          {formatWeekday(getFirstWeekday() + offset)}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 /**
  * A month grid in the device's locale. Every date is a 'yyyy-MM-dd' string.
  * Props: `startDate` (the selection), `endDate` (the end of a range), `onSelect`, `minDate`,
@@ -83,11 +67,24 @@ export default function MonthCalendar({ onSelect, onMonthChange, ...markingOptio
     const today = toLocalDate();
     return getMonthStart(startDate || (minDate > today ? minDate : today));
   });
+  const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 
-  function changeMonth(monthCount) {
-    const nextMonthStart = toLocalDate(addMonths(parseISO(monthStart), monthCount));
+  function showMonth(nextMonthStart) {
+    setIsChoosingMonth(false);
     setMonthStart(nextMonthStart);
     onMonthChange?.(nextMonthStart);
+  }
+
+  if (isChoosingMonth) {
+    return (
+      <MonthPicker
+        selectedMonth={monthStart}
+        today={toLocalDate()}
+        minDate={minDate}
+        maxDate={maxDate}
+        onSelect={showMonth}
+      />
+    );
   }
 
   return (
@@ -97,16 +94,19 @@ export default function MonthCalendar({ onSelect, onMonthChange, ...markingOptio
           icon={ChevronLeft}
           label={t('datePicker.previousMonth')}
           disabled={Boolean(minDate) && monthStart <= minDate}
-          onPress={() => changeMonth(-1)}
+          onPress={() => showMonth(addMonthsToDate(monthStart, -1))}
         />
-        <Text aria-live="polite" variant="subheading" align="center" style={styles.month}>
-          {formatDate(monthStart, 'monthYear')}
-        </Text>
+        <Touchable onPress={() => setIsChoosingMonth(true)} style={styles.month}>
+          <Text aria-live="polite" variant="subheading" align="center" style={styles.monthName}>
+            {formatDate(monthStart, 'monthYear')}
+          </Text>
+          <ChevronDown size={sizes.icon} color={colors.text} />
+        </Touchable>
         <IconButton
           icon={ChevronRight}
           label={t('datePicker.nextMonth')}
           disabled={Boolean(maxDate) && monthStart >= getMonthStart(maxDate)}
-          onPress={() => changeMonth(1)}
+          onPress={() => showMonth(addMonthsToDate(monthStart, 1))}
         />
       </View>
       <Calendar

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatTime } from '../../../lib/format/dates';
+import { formatDate, formatTime, isInCurrentYear } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/forms/dates/SlotPicker.styles';
 import { feedback, fontScaleLimits } from '../../../styles/theme';
 import DateSheet from '../../sheets/DateSheet';
@@ -90,6 +90,9 @@ export default function SlotPicker({
 
   return (
     <View style={styles.picker}>
+      {isInCurrentYear(selectedDate) ? null : (
+        <Text variant="label">{formatDate(selectedDate, 'monthYear')}</Text>
+      )}
       <DayStrip
         dates={dates}
         selectedDate={selectedDate}

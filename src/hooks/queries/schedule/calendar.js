@@ -5,6 +5,7 @@ import {
   createTimeBlock,
   deleteTimeBlock,
   getCalendar,
+  getCalendarMonth,
   getDayCancellation,
   listBookedDates,
 } from '../../../lib/api/calendar';
@@ -38,6 +39,17 @@ export function useNextCalendarWeek(localDate) {
   return useCalendarWeek(addDaysToDate(localDate, DAYS_PER_WEEK));
 }
 
+/** The month that contains `localDate`. */
+export function useCalendarMonth(localDate, { enabled }) {
+  const month = localDate.slice(0, 7);
+  return useScreenQuery({
+    queryKey: queryKeys.schedule.month(month),
+    queryFn: () => getCalendarMonth(month),
+    enabled,
+    meta: { isPersisted: true },
+  });
+}
+
 /** Returns today's date in the guide's time zone, or the device's until the server has sent it. */
 export function useGuideToday() {
   const deviceToday = toLocalDate();
@@ -56,22 +68,25 @@ export function useBookedDates(localDate, { enabled }) {
   });
 }
 
-export function useDayCancellation(localDate, { enabled }) {
+export function useDayCancellation(localDate, { includeUnderWay, enabled }) {
   return useQuery({
-    queryKey: queryKeys.schedule.dayCancellation(localDate),
-    queryFn: () => getDayCancellation(localDate),
+    queryKey: queryKeys.schedule.dayCancellation(localDate, includeUnderWay),
+    queryFn: () => getDayCancellation(localDate, { includeUnderWay }),
     enabled,
     refetchInterval: ({ state }) =>
       isCancellationSettling(state.data) && SETTLEMENT_POLL_INTERVAL_MS,
   });
 }
 
-export function useCancelDay(localDate) {
+export function useCancelDay(localDate, { includeUnderWay }) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (input) => cancelDay(localDate, input),
+    mutationFn: (input) => cancelDay(localDate, { ...input, includeUnderWay }),
     onSuccess: (cancellation) =>
-      queryClient.setQueryData(queryKeys.schedule.dayCancellation(localDate), cancellation),
+      queryClient.setQueryData(
+        queryKeys.schedule.dayCancellation(localDate, includeUnderWay),
+        cancellation,
+      ),
     onSettled: useInvalidateBookingData(),
   });
 }
@@ -80,6 +95,13 @@ export function useCreateTimeBlock() {
   return useMutation({ mutationFn: createTimeBlock, onSettled: useInvalidateBookingData() });
 }
 
+/** A time block that is already gone, as after a lost response, counts as deleted. */
 export function useDeleteTimeBlock() {
-  return useMutation({ mutationFn: deleteTimeBlock, onSettled: useInvalidateBookingData() });
+  return useMutation({
+    mutationFn: (timeBlockId) =>
+      deleteTimeBlock(timeBlockId).catch((error) => {
+        if (error.code !== 'not_found') throw error;
+      }),
+    onSettled: useInvalidateBookingData(),
+  });
 }

@@ -1,6 +1,4 @@
 import { listPackageSlots } from '../../../lib/api/search';
-import { addDaysToDate, toLocalDate } from '../../../lib/format/dates';
-import { BOOKING_HORIZON_DAYS } from '../../../lib/search/packageCards';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
@@ -9,12 +7,9 @@ const selectUpcomingSlots = (data) =>
 
 /** The package's slots that have not started. */
 export function useUpcomingSlots(packageId, { enabled }) {
-  // The guide's date can be a day before or after the device's.
-  const from = addDaysToDate(toLocalDate(), -1);
-  const to = addDaysToDate(toLocalDate(), BOOKING_HORIZON_DAYS + 1);
   return useScreenQuery({
-    queryKey: queryKeys.schedule.packageSlots(packageId, from, to),
-    queryFn: () => listPackageSlots(packageId, { from, to }),
+    queryKey: queryKeys.schedule.packageSlots(packageId, 'today'),
+    queryFn: () => listPackageSlots(packageId, {}),
     select: selectUpcomingSlots,
     enabled,
   });

@@ -5,7 +5,6 @@ import { getPackage } from '../../../lib/api/packages';
 import { listAlternatives, listPackageSlots, searchPackages } from '../../../lib/api/search';
 import { addDaysToDate } from '../../../lib/format/dates';
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
-import { BOOKING_HORIZON_DAYS } from '../../../lib/search/packageCards';
 import { listPageItems } from '../../../lib/cache/pages';
 import { usePagedQuery, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
@@ -50,14 +49,13 @@ export function usePackageDetail(packageId, date) {
   });
 }
 
-/** The slots between the end of `detail.slots` and the booking horizon. */
+/** The slots after the end of `detail.slots`. */
 export function useLaterSlots(detail) {
   const from = detail && addDaysToDate(detail.slots_through, 1);
-  const to = detail && addDaysToDate(detail.today, BOOKING_HORIZON_DAYS);
   return useScreenQuery({
-    queryKey: queryKeys.schedule.packageSlots(detail?.id, from, to),
-    queryFn: () => listPackageSlots(detail.id, { from, to }),
-    enabled: Boolean(detail?.next_slot) && from <= to,
+    queryKey: queryKeys.schedule.packageSlots(detail?.id, from),
+    queryFn: () => listPackageSlots(detail.id, { from }),
+    enabled: Boolean(detail?.next_slot),
   });
 }
 

@@ -10,6 +10,8 @@ import AgendaSkeleton from '../../../components/calendar/AgendaSkeleton';
 import BlockedBookingsSheet from '../../../components/calendar/BlockedBookingsSheet';
 import CalendarHeader from '../../../components/calendar/CalendarHeader';
 import DayAgenda from '../../../components/calendar/DayAgenda';
+import MonthSheet from '../../../components/calendarMonth/MonthSheet';
+import MonthView from '../../../components/calendarMonth/MonthView';
 import DayCancellationSheet from '../../../components/slotCancellation/DayCancellationSheet';
 import TimeBlockSheet from '../../../components/calendar/TimeBlockSheet';
 import UnblockSheet from '../../../components/calendar/UnblockSheet';
@@ -21,6 +23,7 @@ import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import Screen from '../../../components/ui/layout/Screen';
 import {
+  useCalendarMonth,
   useCalendarWeek,
   useGuideToday,
   useNextCalendarWeek,
@@ -30,6 +33,7 @@ import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useCalendarSheets } from '../../../hooks/ui/useCalendarSheets';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useSetupChecklist } from '../../../hooks/queries/catalog/useSetupChecklist';
+import { addMonthsToDate, getMonthStart } from '../../../lib/format/dates';
 import { countBookedSlotsByDate } from '../../../lib/schedule/calendar';
 import { styles } from '../../../styles/screens/guide/schedule/CalendarScreen.styles';
 import { layout } from '../../../styles/theme';
@@ -41,7 +45,9 @@ export default function CalendarScreen({ navigation }) {
   const [pickedDate, setPickedDate] = useState(null);
   if (pickedDate === today) setPickedDate(null);
   const date = pickedDate ?? today;
-  const { sheetProps, openSheet, closeSheet, openMonth, openTimeBlock } = useCalendarSheets({
+  const [view, setView] = useState('day');
+  const isDayView = view === 'day';
+  const { sheetProps, openSheet, closeSheet, openDatePicker, openTimeBlock } = useCalendarSheets({
     date,
     today,
     onSelectDate: setPickedDate,
@@ -49,7 +55,8 @@ export default function CalendarScreen({ navigation }) {
 
   const weekQuery = useCalendarWeek(date);
   const { data: nextWeek } = useNextCalendarWeek(date);
-  const offlineStatus = useOfflineStatus(weekQuery);
+  const monthQuery = useCalendarMonth(date, { enabled: !isDayView });
+  const offlineStatus = useOfflineStatus(isDayView ? weekQuery : monthQuery);
   const hasProfile = useCurrentUser()?.has_guide_profile;
   const checklist = useSetupChecklist();
   const packagesQuery = useOwnPackages();
@@ -73,6 +80,9 @@ export default function CalendarScreen({ navigation }) {
     },
     [closeSheet, navigation],
   );
+
+  const addBooking = () => navigation.navigate('OutsideBooking', { date });
+  const showMonth = (month) => setPickedDate(month === getMonthStart(today) ? null : month);
 
   if (!hasProfile) {
     return (
@@ -101,29 +111,43 @@ export default function CalendarScreen({ navigation }) {
         today={today}
         bookedSlotCounts={bookedSlotCounts}
         onSelect={setPickedDate}
-        onOpenMonth={openMonth}
+        view={view}
+        onChangeView={setView}
+        onOpenPicker={isDayView ? openDatePicker : () => openSheet('month')}
         onSearch={() => navigation.navigate('BookingSearch')}
         onBlockTime={() => openSheet('timeBlock')}
       />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={weekQuery} skeleton={<AgendaSkeleton />}>
-        {(calendar) => (
-          <DayAgenda
-            calendar={calendar}
-            date={date}
-            notice={needsPayouts ? payoutsBanner : null}
-            emptyState={checklist.isVisible ? <SetupChecklist {...checklist} /> : null}
-            canAddSlot={hasPackage && date >= today}
-            onRefresh={weekQuery.refetch}
-            onOpenSlot={openSlot}
-            onOpenBooking={openBooking}
-            onOpenTimeBlock={openTimeBlock}
-            onAddSlot={() => openSheet('addSlot')}
-            onOpenCancellation={() => openSheet('cancellation')}
-          />
-        )}
-      </QueryState>
-      {date === today ? null : (
+      {isDayView ? (
+        <QueryState query={weekQuery} skeleton={<AgendaSkeleton />}>
+          {(calendar) => (
+            <DayAgenda
+              calendar={calendar}
+              date={date}
+              notice={needsPayouts ? payoutsBanner : null}
+              checklist={checklist.isVisible ? <SetupChecklist {...checklist} /> : null}
+              canAddSlot={hasPackage && date >= today}
+              onRefresh={weekQuery.refetch}
+              onOpenSlot={openSlot}
+              onOpenBooking={openBooking}
+              onOpenTimeBlock={openTimeBlock}
+              onAddSlot={() => openSheet('addSlot')}
+              onOpenCancellation={() => openSheet('cancellation')}
+            />
+          )}
+        </QueryState>
+      ) : (
+        <MonthView
+          query={monthQuery}
+          date={date}
+          today={today}
+          onSelectDate={setPickedDate}
+          onShiftMonth={(count) => showMonth(addMonthsToDate(getMonthStart(date), count))}
+          onOpenDay={() => setView('day')}
+          onAddBooking={hasPackage ? addBooking : undefined}
+        />
+      )}
+      {isDayView && date !== today ? (
         <FloatingButton
           isSmall
           variant="outline"
@@ -132,17 +156,18 @@ export default function CalendarScreen({ navigation }) {
           onPress={() => setPickedDate(null)}
           style={styles.todayButton}
         />
-      )}
-      {hasPackage ? (
+      ) : null}
+      {isDayView && hasPackage ? (
         <FloatingButton
           requiresNetwork
           icon={Plus}
           label={t('agenda.addBooking')}
-          onPress={() => navigation.navigate('OutsideBooking', { date })}
+          onPress={addBooking}
         />
       ) : null}
 
-      <DateSheet title={t('header.goToDate')} {...sheetProps.month} />
+      <DateSheet title={t('header.goToDate')} {...sheetProps.date} />
+      <MonthSheet onSelect={showMonth} {...sheetProps.month} />
       <TimeBlockSheet {...sheetProps.timeBlock} />
       <BlockedBookingsSheet onOpenBooking={openBooking} {...sheetProps.blockedBookings} />
       <UnblockSheet {...sheetProps.unblock} />

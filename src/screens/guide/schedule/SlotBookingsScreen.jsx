@@ -1,3 +1,4 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,8 @@ import GuestList from '../../../components/slotBookings/SlotBookingList';
 import GuestSheet from '../../../components/slotBookings/SlotBookingSheet';
 import SlotCancellationSheet from '../../../components/slotCancellation/SlotCancellationSheet';
 import SlotMessageSheet from '../../../components/slotBookings/SlotMessageSheet';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/states/EmptyState';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
@@ -119,6 +122,22 @@ export default function SlotBookingsScreen({ navigation, route }) {
         onSetAttendance={setAttendance}
         onRecordPayment={openPayment}
       />
+    );
+  }
+
+  // A slot that only its bookings kept on the schedule leaves it with the last of them.
+  if (slotQuery.error?.code === 'not_found') {
+    return (
+      <Screen>
+        <GradientHeader title={t('guests.screenTitle')} onBack={navigation.goBack} />
+        <EmptyState
+          isScrollable
+          icon={CalendarX}
+          title={t('guests.removedTitle')}
+          message={t('guests.removedMessage')}
+          action={<Button label={t('guests.backToCalendar')} onPress={() => navigation.goBack()} />}
+        />
+      </Screen>
     );
   }
 

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { layout, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
+  day: { gap: spacing.sm, paddingBottom: spacing.xs },
+  month: { gap: spacing.sm, paddingBottom: spacing.md },
   monthButton: { ...layout.row, maxWidth: '100%', minHeight: sizes.touchTarget, gap: spacing.xs },
-  month: { flexShrink: 1 },
+  monthName: { flexShrink: 1 },
 });

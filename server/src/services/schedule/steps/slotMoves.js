@@ -69,6 +69,8 @@ export async function moveSlot(context, transaction, slot, move) {
 
   const movedSlot = await moveSlotRow(transaction, slot.id, move);
   assertFutureStart(movedSlot, context.clock.now());
+  // A blocked slot must not close the slots that are already scheduled around its new start.
+  if (movedSlot.status === 'blocked') await closeSlot(transaction, slot.id, { status: 'blocked' });
   await replaceDuplicateSlot(transaction, movedSlot, move);
   if (!move.ignoreConflicts) {
     await assertNoOverlap(transaction, movedSlot);

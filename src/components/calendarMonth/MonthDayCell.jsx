@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { formatDate } from '../../lib/format/dates';
+import { describeMonthDay, listDayChips } from '../../lib/schedule/calendarMonth';
+import { styles } from '../../styles/components/calendarMonth/MonthDayCell.styles';
+import { badgeColors, fontScaleLimits } from '../../styles/theme';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** Props: `day` (a CalendarMonthDay), `today`, `isSelected`, `onPress(date)`. */
+function MonthDayCell({ day, today, isSelected, onPress }) {
+  const isPast = day.date < today;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${formatDate(day.date, 'long')}: ${describeMonthDay(day, today)}`}
+      aria-checked={isSelected}
+      onPress={() => onPress(day.date)}
+      style={styles.target}
+    >
+      <View style={[styles.cell, isPast && styles.past, isSelected && styles.selected]}>
+        <View style={[styles.number, day.date === today && styles.today]}>
+          <Text
+            variant="label"
+            tone={isPast ? 'secondary' : 'default'}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
+            {Number(day.date.slice(8))}
+          </Text>
+        </View>
+        {listDayChips(day).map(({ label, tone }, index) => (
+          <View
+            key={index}
+            style={[styles.chip, { backgroundColor: badgeColors[tone].background }]}
+          >
+            <Text
+              variant="captionStrong"
+              align="center"
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              allowFontScaling={false}
+              style={[styles.chipText, { color: badgeColors[tone].text }]}
+            >
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(MonthDayCell);

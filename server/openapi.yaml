@@ -1423,7 +1423,7 @@ paths:
       tags: [ Catalog ]
       summary: List a package's open and blocked slots
       description: >-
-        Without `to`, it lists every slot that has not started, however far ahead. Field errors on `to`: `invalid_date_range`, `date_range_too_long`.
+        Without `to`, the range has no end, and starts at most a day ago. Field errors on `to`: `invalid_date_range`, `date_range_too_long`.
       security: []
       parameters:
         - { $ref: '#/components/parameters/Id' }
@@ -1485,6 +1485,24 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Calendar' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/calendar/month:
+    get:
+      operationId: getCalendarMonth
+      tags: [ Calendar ]
+      summary: Summarize a month's booked trips and closed days
+      description: 'Errors: `guide_profile_required`.'
+      parameters:
+        - name: month
+          in: query
+          required: true
+          schema: { type: string, pattern: '^2[01]\d\d-(0[1-9]|1[0-2])$', example: 2027-07 }
+      responses:
+        '200':
+          description: The month.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CalendarMonth' }
         default: { $ref: '#/components/responses/Error' }
   /me/calendar/booked-dates:
     get:
@@ -3246,6 +3264,47 @@ components:
         booked_totals: { $ref: '#/components/schemas/CurrencyTotals' }
         is_cancellable: { type: boolean }
         is_cancelled: { type: boolean, description: Schedule rules generate no slot on this date. }
+    CalendarMonth:
+      type: object
+      description: The counts and totals cover the trips that start in the month.
+      required: [ trip_count, guest_count, booked_totals, due_totals, days ]
+      properties:
+        trip_count: { type: integer, description: Slots with a booking or a request. }
+        guest_count: { type: integer }
+        booked_totals: { $ref: '#/components/schemas/CurrencyTotals' }
+        due_totals: { $ref: '#/components/schemas/CurrencyTotals' }
+        days: { type: array, items: { $ref: '#/components/schemas/CalendarMonthDay' } }
+    CalendarMonthDay:
+      type: object
+      required: [ date, closure, trips ]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        closure: { type: string, nullable: true, enum: [ cancelled, blocked, partly_blocked, null ] }
+        trips:
+          type: array
+          description: The slots with a booking or a request that cover the date.
+          items:
+            type: object
+            required:
+              - slot_id
+              - package_title
+              - local_date
+              - local_time
+              - last_date
+              - client_name
+              - seats_taken
+              - capacity
+              - is_settled
+            properties:
+              slot_id: { $ref: '#/components/schemas/Uuid' }
+              package_title: { type: string }
+              local_date: { $ref: '#/components/schemas/Date' }
+              local_time: { $ref: '#/components/schemas/Time' }
+              last_date: { $ref: '#/components/schemas/Date' }
+              client_name: { type: string, nullable: true, description: Null with several bookings. }
+              seats_taken: { type: integer }
+              capacity: { type: integer }
+              is_settled: { type: boolean, description: Nothing is due and no request waits. }
     TimeBlock:
       allOf:
         - $ref: '#/components/schemas/SlotTime'

@@ -18,7 +18,7 @@ export function listBookedSlotTotals(connection, guideId, { from, to }) {
           sum(party_size) AS seats_taken, sum(due_cents) AS due_cents,
           bool_or(lifecycle_status = 'pending') AS has_request,
           coalesce(sum(party_size) FILTER (WHERE lifecycle_status <> 'pending'), 0) AS guest_count,
-          coalesce(sum(amount_cents - refunded_cents) FILTER (WHERE lifecycle_status <> 'pending'), 0)
+          coalesce(sum(amount_cents - waived_cents) FILTER (WHERE lifecycle_status <> 'pending'), 0)
             AS booked_cents
         FROM bookings
         WHERE guide_id = $1 AND lifecycle_status IN ('pending', 'confirmed', 'completed')

@@ -719,6 +719,128 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/PublicGuide' }
         default: { $ref: '#/components/responses/Error' }
+  /me/conversations:
+    get:
+      operationId: listConversations
+      tags: [ Messages ]
+      summary: List the account's conversations, latest activity first
+      parameters:
+        - $ref: '#/components/parameters/InboxRole'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ConversationPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations:
+    post:
+      operationId: startConversation
+      tags: [ Messages ]
+      summary: Send a message to a guide, or to the other party to a booking
+      description: |
+        A client and a guide have one conversation, which this creates or continues. An account may
+        start 10 a day. Errors: 404 `not_found`; 409 `conversation_closed`, `self_conversation`;
+        429 `rate_limited`.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ConversationInput' }
+      responses:
+        '201':
+          description: The conversation that has the message.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ id ]
+                properties:
+                  id: { $ref: '#/components/schemas/Uuid' }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/lookup:
+    get:
+      operationId: lookUpConversation
+      tags: [ Messages ]
+      summary: Read the conversation that `POST /conversations` would write to
+      description: |
+        It takes `guide_slug` or `booking_id`, and marks the messages as read.
+        Errors: 404 `not_found`; 409 `self_conversation`.
+      parameters:
+        - { name: guide_slug, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: package_id, in: query, schema: { type: string, format: uuid } }
+        - { name: booking_id, in: query, schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page, which is empty before the first message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{id}/messages:
+    get:
+      operationId: listMessages
+      tags: [ Messages ]
+      summary: List a conversation's messages, newest first, and mark them as read
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: sendMessage
+      tags: [ Messages ]
+      summary: Send a message
+      description: |
+        An account may send 60 an hour.
+        Errors: 404 `not_found`; 409 `conversation_closed`; 429 `rate_limited`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ConversationMessageInput' }
+      responses:
+        '201':
+          description: The message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{id}/bookings:
+    post:
+      operationId: addConversationBooking
+      tags: [ Messages ]
+      summary: Add an outside booking that belongs to the account of the conversation's client
+      description: |
+        Like `POST /outside-bookings`, but the account gives the name and the email address, and the
+        trip must not have started. Further errors: 409 `conversation_closed`; 429 `rate_limited`;
+        field error `start_in_past`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewOutsideBookingInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /me/notifications:
     get:
       operationId: listNotifications
@@ -759,7 +881,7 @@ paths:
     get:
       operationId: getInboxCounts
       tags: [ Notifications ]
-      summary: Count unread notifications and requests that await the guide's answer
+      summary: Count unread notifications, unread messages and requests that await the guide's answer
       parameters:
         - $ref: '#/components/parameters/InboxRole'
       responses:
@@ -865,20 +987,7 @@ paths:
         required: true
         content:
           application/json:
-            schema:
-              allOf:
-                - $ref: '#/components/schemas/OutsideBookingInput'
-                - type: object
-                  required: [ client_name, party_size ]
-                  properties:
-                    paid: { type: boolean, description: Records the whole amount as paid. }
-                    paid_cents:
-                      type: integer
-                      minimum: 0
-                      maximum: 2000000000
-                      description: Records this much as paid, instead of `paid`.
-                    method: { $ref: '#/components/schemas/RecordedMethod' }
-                    paid_on: { $ref: '#/components/schemas/Date' }
+            schema: { $ref: '#/components/schemas/NewOutsideBookingInput' }
       responses:
         '201':
           description: The new booking.
@@ -1311,7 +1420,7 @@ paths:
     post:
       operationId: createReport
       tags: [ Safety ]
-      summary: Report a review, package or guide to the operator
+      summary: Report a review, package, guide or received message to the operator
       description: 'Errors: `own_content`, `rate_limited` (20 a day).'
       requestBody:
         required: true
@@ -1340,7 +1449,7 @@ paths:
     put:
       operationId: blockUser
       tags: [ Safety ]
-      summary: Hide a user's content and stop new bookings between the two accounts
+      summary: Hide a user's content and stop messages and new bookings between the two accounts
       description: 'Existing bookings stand. Errors: `self_block`.'
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -2148,6 +2257,7 @@ components:
             - lifecycle_status
             - end_reason
             - is_upcoming
+            - can_message
             - is_capturing
             - allowed_actions
             - expires_at
@@ -2200,6 +2310,7 @@ components:
                 - slot_cancelled
                 - null
             is_upcoming: { type: boolean }
+            can_message: { type: boolean }
             is_capturing: { type: boolean, description: Approved and waiting for the gateway. }
             allowed_actions:
               type: array
@@ -2725,7 +2836,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/GuideCard'
         - type: object
-          required: [ id, bio, rating_breakdown, packages, reviews, endorsers, is_endorsed, can_endorse, is_own, is_blocked ]
+          required: [ id, bio, rating_breakdown, packages, reviews, endorsers, is_endorsed, can_message, can_endorse, is_own, is_blocked ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             bio: { type: string }
@@ -2734,11 +2845,117 @@ components:
             reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }
             endorsers: { type: array, items: { $ref: '#/components/schemas/Endorser' } }
             is_endorsed: { type: boolean, description: The viewer endorses this guide. }
+            can_message: { type: boolean }
             can_endorse: { type: boolean }
             is_own: { type: boolean }
             is_blocked:
               type: boolean
               description: The viewer blocked this guide, so `bio` and the lists are empty.
+    MessageText: { type: string, minLength: 1, maxLength: 2000 }
+    ConversationMessageInput:
+      type: object
+      required: [ text ]
+      properties:
+        text: { $ref: '#/components/schemas/MessageText' }
+    ConversationInput:
+      type: object
+      required: [ text ]
+      properties:
+        text: { $ref: '#/components/schemas/MessageText' }
+        guide_slug: { type: string, maxLength: 100, description: Required without `booking_id`. }
+        package_id: { type: string, format: uuid, description: The guide's package in question. }
+        booking_id:
+          type: string
+          format: uuid
+          description: The caller's booking, whose client has an account. A guide needs it.
+    Conversation:
+      type: object
+      required: [ id, role, other_party, package_id, package_title, closed_reason ]
+      properties:
+        id: { type: string, format: uuid, nullable: true, description: Null before any message. }
+        role: { type: string, enum: [ client, guide ], description: The caller's side. }
+        other_party:
+          type: object
+          required: [ id, display_name, slug, photo_url ]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            display_name: { type: string }
+            slug: { type: string, nullable: true, description: That of a guide who is public. }
+            photo_url: { type: string, nullable: true }
+        package_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The package that the client last asked about.
+        package_title: { type: string, nullable: true }
+        closed_reason:
+          type: string
+          nullable: true
+          enum: [ blocked, unavailable, null ]
+          description: Why no message can be sent. `blocked` means that the caller blocked them.
+    ListedConversation:
+      allOf:
+        - $ref: '#/components/schemas/Conversation'
+        - type: object
+          required: [ unread_count, last_message ]
+          properties:
+            unread_count: { type: integer }
+            last_message:
+              type: object
+              required: [ text, is_own, created_at ]
+              properties:
+                text: { type: string, description: Empty for a booking. }
+                is_own: { type: boolean }
+                created_at: { $ref: '#/components/schemas/Timestamp' }
+    ConversationPage:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ListedConversation' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    MessageBooking:
+      type: object
+      nullable: true
+      description: A booking that the guide added from the conversation, in its current state.
+      required: [ id, package_title, category, cover_url, local_date, local_time, party_size, lifecycle_status, currency, amount_cents, paid_cents, due_cents ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        package_title: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        cover_url: { type: string, nullable: true }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+        party_size: { type: integer }
+        lifecycle_status: { type: string, enum: [ confirmed, cancelled, completed ] }
+        currency: { $ref: '#/components/schemas/Currency' }
+        amount_cents: { type: integer }
+        paid_cents: { type: integer, description: After refunds. }
+        due_cents: { type: integer }
+    Message:
+      type: object
+      required: [ id, is_own, text, booking, idempotency_key, created_at ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        is_own: { type: boolean }
+        text: { type: string, description: Empty when it has a `booking`. }
+        booking: { $ref: '#/components/schemas/MessageBooking' }
+        idempotency_key:
+          type: string
+          nullable: true
+          description: The `Idempotency-Key` with which the caller sent it.
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+    MessagePage:
+      type: object
+      required: [ conversation, payable_booking_id, items, next_cursor ]
+      properties:
+        conversation: { $ref: '#/components/schemas/Conversation' }
+        payable_booking_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: For the guide, this client's newest booking whose payment can be requested.
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
     Notification:
       type: object
       additionalProperties: false
@@ -2773,13 +2990,14 @@ components:
     InboxCounts:
       type: object
       additionalProperties: false
-      required: [ unread_count, unread_request_count, pending_request_count ]
+      required: [ unread_count, unread_request_count, pending_request_count, unread_message_count ]
       properties:
         unread_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
         unread_request_count:
           type: integer
           description: The part of `unread_count` that announces a request which is still pending.
         pending_request_count: { type: integer }
+        unread_message_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
     DeviceToken:
       type: object
       required: [ token, platform ]
@@ -2812,6 +3030,20 @@ components:
         options: { $ref: '#/components/schemas/SelectedOptions' }
         amount_cents: { $ref: '#/components/schemas/Amount' }
         ignore_conflicts: { type: boolean, description: Overrides `slot_conflict`. }
+    NewOutsideBookingInput:
+      allOf:
+        - $ref: '#/components/schemas/OutsideBookingInput'
+        - type: object
+          required: [ client_name, party_size ]
+          properties:
+            paid: { type: boolean, description: Records the whole amount as paid. }
+            paid_cents:
+              type: integer
+              minimum: 0
+              maximum: 2000000000
+              description: Records this much as paid, instead of `paid`.
+            method: { $ref: '#/components/schemas/RecordedMethod' }
+            paid_on: { $ref: '#/components/schemas/Date' }
     PayoutOnboarding:
       type: object
       required: [ url, presentation_mode, return_url ]
@@ -3055,11 +3287,11 @@ components:
       type: object
       required: [ target_type, target_id, reason ]
       properties:
-        target_type: { type: string, enum: [ review, package, guide ] }
+        target_type: { type: string, enum: [ review, package, guide, message ] }
         target_id:
           type: string
           format: uuid
-          description: The review's or package's id, or the guide's user id.
+          description: The review's, package's or message's id, or the guide's user id.
         reason: { type: string, enum: [ spam, misleading, offensive, unsafe, other ] }
         details: { $ref: '#/components/schemas/Note' }
     BlockedUser:
@@ -3605,6 +3837,8 @@ components:
         - invite_used
         - self_endorsement
         - trip_required
+        - conversation_closed
+        - self_conversation
         - own_content
         - self_block
     FieldErrorCode:

@@ -179,6 +179,7 @@ components:
             - lifecycle_status
             - end_reason
             - is_upcoming
+            - can_message
             - is_capturing
             - allowed_actions
             - expires_at
@@ -231,6 +232,7 @@ components:
                 - slot_cancelled
                 - null
             is_upcoming: { type: boolean }
+            can_message: { type: boolean }
             is_capturing: { type: boolean, description: Approved and waiting for the gateway. }
             allowed_actions:
               type: array

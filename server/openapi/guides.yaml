@@ -286,6 +286,7 @@ components:
               reviews,
               endorsers,
               is_endorsed,
+              can_message,
               can_endorse,
               is_own,
               is_blocked,
@@ -298,6 +299,7 @@ components:
             reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }
             endorsers: { type: array, items: { $ref: '#/components/schemas/Endorser' } }
             is_endorsed: { type: boolean, description: The viewer endorses this guide. }
+            can_message: { type: boolean }
             can_endorse: { type: boolean }
             is_own: { type: boolean }
             is_blocked:

@@ -39,7 +39,7 @@ paths:
     get:
       operationId: getInboxCounts
       tags: [Notifications]
-      summary: Count unread notifications and requests that await the guide's answer
+      summary: Count unread notifications, unread messages and requests that await the guide's answer
       parameters:
         - $ref: '#/components/parameters/InboxRole'
       responses:
@@ -168,13 +168,14 @@ components:
     InboxCounts:
       type: object
       additionalProperties: false
-      required: [unread_count, unread_request_count, pending_request_count]
+      required: [unread_count, unread_request_count, pending_request_count, unread_message_count]
       properties:
         unread_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
         unread_request_count:
           type: integer
           description: The part of `unread_count` that announces a request which is still pending.
         pending_request_count: { type: integer }
+        unread_message_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
     DeviceToken:
       type: object
       required: [token, platform]

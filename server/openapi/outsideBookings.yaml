@@ -18,20 +18,7 @@ paths:
         required: true
         content:
           application/json:
-            schema:
-              allOf:
-                - $ref: '#/components/schemas/OutsideBookingInput'
-                - type: object
-                  required: [client_name, party_size]
-                  properties:
-                    paid: { type: boolean, description: Records the whole amount as paid. }
-                    paid_cents:
-                      type: integer
-                      minimum: 0
-                      maximum: 2000000000
-                      description: Records this much as paid, instead of `paid`.
-                    method: { $ref: '#/components/schemas/RecordedMethod' }
-                    paid_on: { $ref: '#/components/schemas/Date' }
+            schema: { $ref: '#/components/schemas/NewOutsideBookingInput' }
       responses:
         '201':
           description: The new booking.
@@ -82,3 +69,17 @@ components:
         options: { $ref: '#/components/schemas/SelectedOptions' }
         amount_cents: { $ref: '#/components/schemas/Amount' }
         ignore_conflicts: { type: boolean, description: Overrides `slot_conflict`. }
+    NewOutsideBookingInput:
+      allOf:
+        - $ref: '#/components/schemas/OutsideBookingInput'
+        - type: object
+          required: [client_name, party_size]
+          properties:
+            paid: { type: boolean, description: Records the whole amount as paid. }
+            paid_cents:
+              type: integer
+              minimum: 0
+              maximum: 2000000000
+              description: Records this much as paid, instead of `paid`.
+            method: { $ref: '#/components/schemas/RecordedMethod' }
+            paid_on: { $ref: '#/components/schemas/Date' }

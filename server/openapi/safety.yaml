@@ -3,7 +3,7 @@ paths:
     post:
       operationId: createReport
       tags: [Safety]
-      summary: Report a review, package or guide to the operator
+      summary: Report a review, package, guide or received message to the operator
       description: 'Errors: `own_content`, `rate_limited` (20 a day).'
       requestBody:
         required: true
@@ -32,7 +32,7 @@ paths:
     put:
       operationId: blockUser
       tags: [Safety]
-      summary: Hide a user's content and stop new bookings between the two accounts
+      summary: Hide a user's content and stop messages and new bookings between the two accounts
       description: 'Existing bookings stand. Errors: `self_block`.'
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -54,11 +54,11 @@ components:
       type: object
       required: [target_type, target_id, reason]
       properties:
-        target_type: { type: string, enum: [review, package, guide] }
+        target_type: { type: string, enum: [review, package, guide, message] }
         target_id:
           type: string
           format: uuid
-          description: The review's or package's id, or the guide's user id.
+          description: The review's, package's or message's id, or the guide's user id.
         reason: { type: string, enum: [spam, misleading, offensive, unsafe, other] }
         details: { $ref: '#/components/schemas/Note' }
     BlockedUser:

@@ -9,6 +9,7 @@ import calendar from './en/calendar.json';
 import catalog from './en/catalog.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
+import messages from './en/messages.json';
 import notifications from './en/notifications.json';
 import payments from './en/payments.json';
 import reviews from './en/reviews.json';
@@ -26,6 +27,7 @@ const english = {
   calendar,
   reviews,
   notifications,
+  messages,
   safety,
   booking,
   sales,

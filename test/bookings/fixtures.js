@@ -88,6 +88,7 @@ export function createClientBooking(overrides) {
     lifecycle_status: 'confirmed',
     end_reason: null,
     is_upcoming: true,
+    can_message: true,
     is_capturing: false,
     allowed_actions: ['cancel'],
     expires_at: null,

@@ -18,7 +18,12 @@ const NOTIFICATION = {
   is_read: false,
   created_at: '2027-02-01T12:00:00.000Z',
 };
-const COUNTS = { unread_count: 3, unread_request_count: 1, pending_request_count: 2 };
+const COUNTS = {
+  unread_count: 3,
+  unread_request_count: 1,
+  pending_request_count: 2,
+  unread_message_count: 0,
+};
 
 function renderInbox({ items = [NOTIFICATION], api, pushStatus = 'granted', ...options } = {}) {
   return renderScreen(InboxScreen, {

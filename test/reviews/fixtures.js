@@ -42,6 +42,7 @@ export const PUBLIC_GUIDE = {
     { id: 'guide-2', slug: 'sam', display_name: 'Sam Whitaker', area_name: '', photo_url: null },
   ],
   is_endorsed: false,
+  can_message: true,
   can_endorse: false,
   is_own: false,
   is_blocked: false,

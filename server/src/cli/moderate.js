@@ -13,10 +13,11 @@ const USAGE = `Usage: npm run moderate -- <command>
   reports                              list the open reports
   dismiss <report id>                  close a report and change nothing
   hide|unhide review|package <id>      hiding also closes the content's reports
+  hide|unhide message <id>
   hide|unhide guide <id or slug>
   suspend|restore <user id or email>   a suspended guide is also hidden`;
 
-const CONTENT_TYPES = ['review', 'package', 'guide'];
+const CONTENT_TYPES = ['review', 'package', 'guide', 'message'];
 
 // Users wrote this text. JSON quoting keeps its control characters away from the terminal.
 function formatReport(report) {

@@ -89,6 +89,10 @@ export const ERROR_STATUSES = {
   self_endorsement: 409,
   trip_required: 409,
 
+  // Messages
+  conversation_closed: 409,
+  self_conversation: 409,
+
   // Safety
   own_content: 409,
   self_block: 409,

@@ -30,6 +30,10 @@ export function getPaymentLinkUrl(config, token) {
   return `${config.publicUrl}/pay/${token}`;
 }
 
+export function getConversationUrl(config, conversationId) {
+  return `${config.publicUrl}/messages/${conversationId}`;
+}
+
 export function getPaymentReturnUrl(config) {
   return `${config.publicUrl}/payment-return`;
 }

@@ -1,5 +1,6 @@
 import { accountTasks } from './accounts.js';
 import { bookingTasks } from './bookings.js';
+import { messageTasks } from './messages.js';
 import { notificationTasks } from './notifications.js';
 import { searchTasks } from './search.js';
 import { slotTasks } from './slots.js';
@@ -21,5 +22,6 @@ export const TASKS = {
   ...slotTasks,
   ...searchTasks,
   ...notificationTasks,
+  ...messageTasks,
   ...accountTasks,
 };

@@ -7,6 +7,7 @@ import { addGuideRoutes } from './catalog/guides.js';
 import { addPackageDetailRoutes } from './catalog/packageDetail.js';
 import { addPackageRoutes } from './catalog/packages.js';
 import { addPhotoRoutes } from './catalog/photos.js';
+import { addConversationRoutes } from './messages/conversations.js';
 import { addNotificationRoutes } from './notifications/notifications.js';
 import { addHealthRoutes } from './operations/health.js';
 import { addCheckoutRoutes } from './payments/checkouts.js';
@@ -40,6 +41,7 @@ export function addApiRoutes(router, context) {
   addTimeBlockRoutes(router, context);
   addSalesRoutes(router, context);
   addNotificationRoutes(router, context);
+  addConversationRoutes(router, context);
   addCalendarFeedRoutes(router, context);
   addSafetyRoutes(router, context);
   addAuthRoutes(router, context);

@@ -68,6 +68,7 @@ describe('read state', () => {
       unread_count: 1,
       unread_request_count: 1,
       pending_request_count: 1,
+      unread_message_count: 0,
     });
   });
 
@@ -80,6 +81,7 @@ describe('read state', () => {
       unread_count: 0,
       unread_request_count: 0,
       pending_request_count: 0,
+      unread_message_count: 0,
     });
   });
 

@@ -47,6 +47,10 @@ export async function createMarketplace(server) {
       ...outsideInput,
       amount_cents: 5000,
     }),
+    conversation: await createResource(client, '/conversations', {
+      guide_slug: guide.slug,
+      text: 'Is there parking?',
+    }),
     timeBlock: await createResource(guide, '/time-blocks', {
       start_date: '2027-03-01',
       end_date: '2027-03-01',

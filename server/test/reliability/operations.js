@@ -73,6 +73,14 @@ export const OWNED_REQUESTS = {
     body: { photo_ids: [fixture.photo.id] },
   }),
   markNotificationRead: (fixture) => ({ id: fixture.notification.id }),
+  listMessages: (fixture) => ({ id: fixture.conversation.id }),
+  sendMessage: (fixture) => ({ id: fixture.conversation.id, body: { text: 'By the ramp' } }),
+  startConversation: (fixture) => ({ body: { booking_id: fixture.confirmed.id, text: 'Hello' } }),
+  lookUpConversation: (fixture) => ({ query: { booking_id: fixture.confirmed.id } }),
+  addConversationBooking: (fixture) => ({
+    id: fixture.conversation.id,
+    body: { slot_id: fixture.freeSlot.id, client_name: 'Jo', party_size: 1, amount_cents: 100 },
+  }),
   getReviewEligibility: (fixture) => ({ owner: fixture.client, id: fixture.completed.id }),
   reviewBooking: (fixture) => ({
     owner: fixture.client,
@@ -137,6 +145,7 @@ export const SHARED_REQUESTS = {
   listPackageAlternatives: (fixture) => ({ id: fixture.tripPackage.id }),
   listNotifications: () => ({}),
   markAllNotificationsRead: () => ({}),
+  listConversations: () => ({}),
   getInboxCounts: () => ({}),
   registerDeviceToken: () => ({ body: { token: 'device-1', platform: 'ios' } }),
   getCalendarFeed: () => ({}),

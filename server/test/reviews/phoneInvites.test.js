@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createCompletedBooking } from '../support/bookingFactories.js';
-import { createClient } from '../support/factories.js';
+import { blockUser, createClient } from '../support/factories.js';
 import { createPastTrip, getInviteToken, redeemInvite } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -51,6 +51,39 @@ describe('the typed trip', () => {
 
     expect(body.error.code).toBe('already_reviewed');
   });
+});
+
+describe('a guest of another party', () => {
+  test.each([
+    ['full', { party_size: 4 }],
+    ['private', { packageOverrides: { pricing_unit: 'group' } }],
+  ])('is invited with 201 for a %s trip', async (description, options) => {
+    const { guide, trip } = await createTakenTrip(options);
+
+    await postPhoneInvite(guide, trip).expect(201);
+  });
+
+  test('takes no seat and is not on the guest list', async () => {
+    const { guide, slot, trip } = await createTakenTrip();
+
+    await postPhoneInvite(guide, trip).expect(201);
+
+    const { body } = await guide.api.get(`/slots/${slot.id}`);
+    expect(body).toMatchObject({ seats_left: 2, bookings: [{ client_name: 'Jo Park' }] });
+  });
+});
+
+test.each([
+  ['deleted their account', ({ client }) => client.api.delete('/me').expect(204)],
+  ['blocked the guide', ({ client, guide }) => blockUser(server, client, guide)],
+])('offers no invite and no message for a client who %s', async (description, endContact) => {
+  const fixture = await createCompletedBooking(server);
+
+  await endContact(fixture);
+
+  const { body } = await fixture.guide.api.get(`/bookings/${fixture.booking.id}`);
+  expect(body.allowed_actions).not.toContain('invite_review');
+  expect(body.can_message).toBe(false);
 });
 
 describe('one guest’s second review of a trip', () => {

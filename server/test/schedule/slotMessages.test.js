@@ -51,12 +51,12 @@ describe('POST /slots/:id/messages', () => {
     expect(status).toBe(400);
   });
 
-  test('returns 429 for the 101st message of a day', async () => {
+  test('returns 429 for the 61st message of an hour', async () => {
     const fixture = await createBookableSlot(server);
-    await Promise.all(Array.from({ length: 100 }, () => postMessage(fixture).expect(200)));
+    await Promise.all(Array.from({ length: 60 }, () => postMessage(fixture).expect(200)));
 
     const { body } = await postMessage(fixture).expect(429);
 
-    expect(body.error.details.limit).toBe(100);
+    expect(body.error.details.limit).toBe(60);
   });
 });

@@ -5,6 +5,11 @@ const MAX_PASSWORD_BYTES = 72;
 
 const ANONYMOUS_NAME = 'A guest';
 
+/** An account has no name until it finishes signing up. */
+export function getDisplayName(displayName) {
+  return displayName || ANONYMOUS_NAME;
+}
+
 /** Shortens 'Jo Park' to 'Jo P.', as the public sees a review's author. */
 export function abbreviateName(displayName) {
   const [firstName, ...otherNames] = displayName.split(/\s+/).filter(Boolean);

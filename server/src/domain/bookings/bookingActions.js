@@ -56,9 +56,12 @@ const ACTION_RULES = {
     write_off: canCollect,
     record_tip: isCompleted,
     edit: (booking) =>
-      booking.source === 'outside' && isBooked(booking) && !hasPendingPayment(booking),
+      booking.source === 'outside' &&
+      !booking.is_review_only &&
+      isBooked(booking) &&
+      !hasPendingPayment(booking),
     mark_attendance: isBooked,
-    invite_review: shouldOfferReview,
+    invite_review: (booking) => shouldOfferReview(booking) && booking.allows_contact,
   },
   client: {
     withdraw: isOpenRequest,

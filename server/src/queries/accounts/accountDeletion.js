@@ -1,5 +1,10 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 
+// A guide can add such a booking without the client's consent, so it never blocks their deletion.
+const IS_UNPAID_OUTSIDE_BOOKING = `
+  (source = 'outside' AND paid_cents = refunded_cents
+   AND NOT EXISTS (SELECT FROM checkouts WHERE booking_id = bookings.id AND state = 'capturing'))`;
+
 /**
  * A failed refund is unresolved while it is owed, but only if it failed after
  * `failedRefundsAfter`: one that can never succeed must not block the deletion permanently.
@@ -8,13 +13,15 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
   return queryRow(
     connection,
     `SELECT
-       count(*) FILTER (WHERE is_upcoming AND client_id = $1) AS client_booking_count,
+       count(*) FILTER (WHERE is_upcoming AND client_id = $1 AND NOT is_declinable)
+         AS client_booking_count,
        count(*) FILTER (WHERE is_upcoming AND guide_id = $1) AS guide_booking_count,
        (SELECT count(*) FROM checkouts
         WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)) AS checkout_count,
        count(*) FILTER (WHERE has_unresolved_refund) AS refund_count
      FROM (
        SELECT client_id, guide_id, upcoming_until > $2 AS is_upcoming,
+         ${IS_UNPAID_OUTSIDE_BOOKING} AS is_declinable,
          EXISTS (
            SELECT FROM refunds WHERE booking_id = bookings.id AND (status = 'pending'
              OR (status IN ('failed', 'reversed') AND refund_owed_cents > 0 AND created_at > $3))
@@ -22,6 +29,15 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
        FROM bookings WHERE client_id = $1 OR guide_id = $1
      ) user_bookings`,
     [userId, now, failedRefundsAfter],
+  );
+}
+
+export function listDeclinableBookings(connection, clientId) {
+  return queryRows(
+    connection,
+    `SELECT * FROM bookings
+     WHERE client_id = $1 AND lifecycle_status = 'confirmed' AND ${IS_UNPAID_OUTSIDE_BOOKING}`,
+    [clientId],
   );
 }
 
@@ -89,6 +105,7 @@ const ERASE_GUIDE_DATA = [
 ];
 
 const ERASE_ACCOUNT_DATA = [
+  'DELETE FROM conversations WHERE client_id = $1 OR guide_id = $1',
   'DELETE FROM reviews WHERE author_id = $1',
   "UPDATE reports SET details = '' WHERE reporter_id = $1",
   'DELETE FROM user_blocks WHERE blocker_id = $1 OR blocked_id = $1',

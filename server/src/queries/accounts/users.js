@@ -24,12 +24,17 @@ export async function insertUserIfAbsent(connection, email, now) {
 }
 
 /**
- * Throws a 401 error when the account was deleted after its request was authenticated. Otherwise a
- * deletion waits for `transaction`, and so erases what it writes. Take any guide lock first.
+ * Returns false when the account is deleted. Otherwise a deletion waits for `transaction`, and so
+ * erases what it writes. Take any guide lock first.
  */
-export async function lockAgainstDeletion(transaction, userId) {
+export async function lockExistingUser(transaction, userId) {
   const query = 'SELECT FROM users WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE';
-  if (!(await queryRow(transaction, query, [userId]))) throw createAccountDeletedError(userId);
+  return Boolean(await queryRow(transaction, query, [userId]));
+}
+
+/** lockExistingUser for the caller, who gets a 401 error if deleted since being authenticated. */
+export async function lockAgainstDeletion(transaction, userId) {
+  if (!(await lockExistingUser(transaction, userId))) throw createAccountDeletedError(userId);
 }
 
 export function updateUser(connection, userId, values) {

@@ -2,6 +2,7 @@ import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.j
 import { generateBookingReference } from '../../domain/bookings/references.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { BALANCE_COLUMNS } from '../payments/payments.js';
+import { createBlockCondition } from '../safety/userBlocks.js';
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
 export const SELECT_BOOKINGS = `
@@ -16,6 +17,8 @@ export const SELECT_BOOKINGS = `
     guides.display_name AS guide_name, guides.phone AS guide_phone,
     CASE WHEN guide_profiles.hidden_at IS NULL THEN guide_profiles.slug END AS guide_slug,
     guide_profiles.photo_storage_key AS guide_photo_storage_key,
+    num_nonnulls(guides.deleted_at, guides.suspended_at, clients.deleted_at, clients.suspended_at) = 0
+      AND NOT ${createBlockCondition('bookings.client_id', 'bookings.guide_id')} AS allows_contact,
     reviews.id AS review_id, reviews.rating AS review_rating,
     ${COVER_STORAGE_KEY_COLUMN},
     ${BALANCE_COLUMNS}
@@ -24,6 +27,7 @@ export const SELECT_BOOKINGS = `
   JOIN packages ON packages.id = bookings.package_id
   JOIN users guides ON guides.id = bookings.guide_id
   JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
+  LEFT JOIN users clients ON clients.id = bookings.client_id
   LEFT JOIN checkouts ON checkouts.id = bookings.checkout_id
   LEFT JOIN reviews ON reviews.booking_id = bookings.id`;
 

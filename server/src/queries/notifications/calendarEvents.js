@@ -14,7 +14,7 @@ export function listFeedBookings(connection, guideId, { startsAfter, startsBefor
     connection,
     `${SELECT_CALENDAR_BOOKINGS}
      WHERE bookings.guide_id = $1 AND starts_at > $2 AND starts_at < $3
-       AND lifecycle_status IN ('pending', 'confirmed', 'completed')
+       AND lifecycle_status IN ('pending', 'confirmed', 'completed') AND NOT is_review_only
      ORDER BY greatest(starts_at - $4, $4 - starts_at), bookings.id LIMIT $5`,
     [guideId, startsAfter, startsBefore, now, limit],
   );

@@ -23,7 +23,7 @@ const IS_UNREAD = `(read_at IS NULL AND (NOT ${REQUIRES_ACTION} OR lifecycle_sta
  * confirmation of a request starts as read for the guide, who has just approved it.
  */
 export function insertBookingNotification(connection, event, now) {
-  const { type, bookingId, recipient, userId, data = {} } = event;
+  const { type, bookingId, recipient, userId, data = {}, isRead = false } = event;
   return queryRow(connection, {
     name: 'insert_booking_notification',
     text: `
@@ -39,9 +39,10 @@ export function insertBookingNotification(connection, event, now) {
           'end_reason', bookings.end_reason, 'expires_at', bookings.expires_at,
           'rescheduled_at', bookings.rescheduled_at),
         $4, $5,
-        (SELECT $5::timestamptz FROM checkouts
-         WHERE id = bookings.checkout_id AND booking_mode = 'request'
-           AND $1::text = 'booking_confirmed' AND $3::text = 'guide')
+        CASE WHEN $7 OR EXISTS (
+          SELECT FROM checkouts
+          WHERE id = bookings.checkout_id AND booking_mode = 'request'
+            AND $1::text = 'booking_confirmed' AND $3::text = 'guide') THEN $5::timestamptz END
       FROM bookings
       JOIN slots ON slots.id = bookings.slot_id
       LEFT JOIN users ON users.id = coalesce(
@@ -49,7 +50,7 @@ export function insertBookingNotification(connection, event, now) {
       WHERE bookings.id = $2 AND users.deleted_at IS NULL
         AND coalesce(users.email, bookings.client_email) IS NOT NULL
       RETURNING id, user_id`,
-    values: [type, bookingId, recipient, data, now, userId],
+    values: [type, bookingId, recipient, data, now, userId, isRead],
   });
 }
 

@@ -4,6 +4,8 @@ import { queryRow } from '../../database/rows.js';
 const CONTENT_QUERIES = {
   review: 'SELECT id, guide_id FROM reviews WHERE id::text = $1',
   package: 'SELECT id, guide_id FROM packages WHERE id::text = $1',
+  message: `SELECT messages.id, guide_id FROM messages
+    JOIN conversations ON conversations.id = conversation_id WHERE messages.id::text = $1`,
   guide: `SELECT user_id AS id, user_id AS guide_id FROM guide_profiles
     WHERE $1 IN (user_id::text, slug)`,
 };
@@ -25,6 +27,7 @@ export function updateContentVisibility(connection, contentType, contentId, hidd
   const updates = {
     review: 'UPDATE reviews SET hidden_at = $2 WHERE id = $1',
     package: 'UPDATE packages SET hidden_at = $2 WHERE id = $1',
+    message: 'UPDATE messages SET hidden_at = $2 WHERE id = $1',
     guide: `UPDATE guide_profiles SET is_hidden_by_operator = $2::timestamptz IS NOT NULL
       WHERE user_id = $1`,
   };

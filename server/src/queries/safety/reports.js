@@ -6,6 +6,14 @@ const TARGET_QUERIES = {
   package: 'SELECT guide_id AS user_id, title AS content, hidden_at FROM packages WHERE id = $1',
   guide: `SELECT user_id, slug || ': ' || bio AS content, hidden_at
     FROM guide_profiles WHERE user_id = $1`,
+  // The sender's previous messages give the operator its context.
+  message: `SELECT sender_id AS user_id, recipient_id, hidden_at,
+      (SELECT string_agg(text, E'\\n' ORDER BY sequence_number) FROM (
+         SELECT text, sequence_number FROM messages
+         WHERE conversation_id = reported.conversation_id AND sender_id = reported.sender_id
+           AND sequence_number <= reported.sequence_number
+         ORDER BY sequence_number DESC LIMIT 5) latest_messages) AS content
+    FROM messages reported WHERE id = $1`,
 };
 
 const SELECT_REPORTS = `
@@ -14,7 +22,10 @@ const SELECT_REPORTS = `
   JOIN users reporters ON reporters.id = reporter_id
   JOIN users target_users ON target_users.id = target_user_id`;
 
-/** Returns `{ user_id, content, hidden_at }`, where `user_id` wrote the content. */
+/**
+ * Returns `{ user_id, content, hidden_at }`, where `user_id` wrote the content. Private content also
+ * has its `recipient_id`.
+ */
 export function findReportTarget(connection, targetType, targetId) {
   return queryRow(connection, TARGET_QUERIES[targetType], [targetId]);
 }

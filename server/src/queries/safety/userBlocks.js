@@ -29,6 +29,7 @@ export function listUserBlocks(connection, blockerId, { after, limit }) {
     `SELECT user_blocks.*, users.display_name,
        EXISTS (SELECT FROM guide_profiles WHERE user_id = blocked_id)
          OR EXISTS (SELECT FROM bookings WHERE client_id = blocked_id AND guide_id = blocker_id)
+         OR EXISTS (SELECT FROM conversations WHERE client_id = blocked_id AND guide_id = blocker_id)
          AS is_name_known
      FROM user_blocks
      JOIN users ON users.id = blocked_id

@@ -48,6 +48,7 @@ export function serializeBooking(config, booking, role, now) {
     end_reason: booking.end_reason,
     is_upcoming: isUpcoming(booking, now),
     is_capturing: isCapturing(booking),
+    can_message: booking.client_id !== null && booking.allows_contact,
     allowed_actions: listAllowedActions(booking, role, now),
     expires_at: booking.expires_at,
     created_at: booking.created_at,

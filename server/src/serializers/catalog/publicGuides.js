@@ -22,6 +22,7 @@ export function serializePublicGuide(config, guide, viewer) {
     is_endorsed: guide.is_endorsed,
     is_blocked: guide.is_blocked,
     is_own: isOwn,
+    can_message: isContactable,
     can_endorse: Boolean(viewer?.has_guide_profile) && isContactable,
   };
 }

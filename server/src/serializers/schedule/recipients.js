@@ -1,8 +1,8 @@
 import { isReachable } from '../../domain/schedule/slotBookings.js';
 
 /** The `SlotRecipients` schema. */
-export function serializeRecipients(bookings) {
-  const unreachableBookings = bookings.filter((booking) => !isReachable(booking));
+export function serializeRecipients(bookings, isReached = isReachable) {
+  const unreachableBookings = bookings.filter((booking) => !isReached(booking));
   return {
     reachable_count: bookings.length - unreachableBookings.length,
     unreachable: unreachableBookings.map((booking) => ({

@@ -3,11 +3,13 @@ import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import {
   countDeletionBlockers,
   erasePersonalData,
+  listDeclinableBookings,
   listGuidePhotoKeys,
   lockUser,
 } from '../../queries/accounts/accountDeletion.js';
 import { updateUser } from '../../queries/accounts/users.js';
 import { enqueueJob } from '../../queries/operations/jobs.js';
+import { cancelConfirmedBooking } from '../bookings/steps/bookingEndings.js';
 import { deletePhotoFiles } from '../catalog/photoFiles.js';
 import { withVisibilityChange } from '../safety/visibility.js';
 
@@ -30,6 +32,11 @@ export function deleteAccount(context, user) {
     if (Object.values(blockers).some((count) => count > 0)) {
       const message = `user ${user.id} has unresolved bookings, checkouts or refunds`;
       throw new ApiError('deletion_blocked', message, blockers);
+    }
+
+    for (const booking of await listDeclinableBookings(connection, user.id)) {
+      const cancellation = { transition: 'cancel_by_client', refundCents: 0 };
+      await cancelConfirmedBooking(context, connection, booking, cancellation);
     }
 
     const storageKeys = await listGuidePhotoKeys(connection, user.id);

@@ -50,18 +50,21 @@ async function resolveSlot(connection, user, input, now) {
 
 /**
  * Creates an outside booking in the caller's transaction, under the guide's lock, and returns its
- * id. `input` is the body of POST /outside-bookings.
+ * id. `input` is the body of POST /outside-bookings, and `columns` replace those that it gives.
  */
-export async function insertOutsideBooking(context, connection, { user, input, phoneRegion }) {
+export async function insertOutsideBooking(context, connection, request) {
+  const { user, input, phoneRegion, columns = {} } = request;
   const now = context.clock.now();
   const clientFields = normalizeClientFields(input, phoneRegion);
   const slot = await resolveSlot(connection, user, input, now);
   const tripPackage = await getOwnPackage(connection, user, slot.package_id);
-  assertGuideMayUseSlot(slot, {
-    partySize: input.party_size,
-    pricingUnit: tripPackage.pricing_unit,
-    ignoreConflicts: input.ignore_conflicts,
-  });
+  if (!columns.is_review_only) {
+    assertGuideMayUseSlot(slot, {
+      partySize: input.party_size,
+      pricingUnit: tripPackage.pricing_unit,
+      ignoreConflicts: input.ignore_conflicts,
+    });
+  }
 
   const newBooking = {
     ...clientFields,
@@ -71,6 +74,7 @@ export async function insertOutsideBooking(context, connection, { user, input, p
     source: 'outside',
     ...priceOutsideBooking(tripPackage, input),
     created_at: now,
+    ...columns,
   };
   const payment = resolveFirstPayment(input, newBooking.amount_cents);
   const transition = getRecordTransition(slot, now);

@@ -1,5 +1,6 @@
 import { createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { countUnreadMessages } from '../../queries/messages/messages.js';
 import { replaceDeviceToken } from '../../queries/notifications/deviceTokens.js';
 import {
   countInboxItems,
@@ -40,8 +41,11 @@ export async function listNotifications({ database }, user, { role, cursor, limi
   });
 }
 
-export function getInboxCounts({ database, clock }, user, { role }) {
-  return countInboxItems(database, user.id, { role, now: clock.now() });
+export async function getInboxCounts({ database, clock }, user, { role }) {
+  return {
+    ...(await countInboxItems(database, user.id, { role, now: clock.now() })),
+    unread_message_count: await countUnreadMessages(database, user.id, role),
+  };
 }
 
 export async function markNotificationRead({ database, clock }, user, notificationId) {

@@ -16,6 +16,7 @@ import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
  * @param {string} [event.guideId] For any other subject: the guide to whom it belongs.
  * @param {string} [event.userId] The account to notify. The default is the booking's party, or the
  *   guide of `guideId`.
+ * @param {boolean} [event.isRead] For a booking's event that the Inbox already counts elsewhere.
  * @param {object} [event.data] What the type's text needs. Account deletion erases only `message`,
  *   so put no other personal data here.
  */

@@ -14,6 +14,7 @@ import {
   listUnreviewedBookings,
 } from '../../queries/reviews/reviewableBookings.js';
 import { replaceInvite } from '../../queries/reviews/reviewInvites.js';
+import { findSlotAtLocalTime } from '../../queries/schedule/oneOffSlots.js';
 import { serializeUnreviewedBooking } from '../../serializers/reviews/reviews.js';
 import { renderReviewInviteEmail } from '../../views/emails/reviewInvite.js';
 import { insertOutsideBooking } from '../bookings/outsideBookings.js';
@@ -81,10 +82,16 @@ export async function inviteBookingClient(context, guide, bookingId) {
   );
 }
 
-/** Records the request's `trip` as a completed outside booking with no amount. */
+/**
+ * Records the request's `trip` as a completed outside booking with no amount. On a slot that had
+ * bookings it takes no seat, since the guest came with one of those parties.
+ */
 async function insertPastBooking(context, connection, { guide, phone, trip }) {
+  const localStart = { localDate: trip.local_date, localTime: trip.local_time };
+  const slot = await findSlotAtLocalTime(connection, trip.package_id, localStart);
   const bookingId = await insertOutsideBooking(context, connection, {
     user: guide,
+    columns: { is_review_only: Boolean(slot?.is_occupied) },
     input: {
       package_id: trip.package_id,
       local_date: trip.local_date,

@@ -29,7 +29,7 @@ export async function dismissReport({ database, clock }, reportId) {
   if (!isClosed) throw createNotFoundError('open report', reportId);
 }
 
-/** @param {'review' | 'package' | 'guide'} contentType */
+/** @param {'review' | 'package' | 'guide' | 'message'} contentType */
 export async function setContentHidden(context, contentType, identifier, isHidden) {
   const content = await findModeratedContent(context.database, contentType, identifier);
   if (!content) throw createNotFoundError(contentType, identifier);

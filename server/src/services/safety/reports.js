@@ -9,7 +9,9 @@ const REPORT_LIMIT = { name: 'reports', limit: 20, windowSeconds: 86_400 };
 export async function createReport({ database, clock, rateLimiter }, user, input) {
   const { target_type: targetType, target_id: targetId, reason, details = '' } = input;
   const target = await findReportTarget(database, targetType, targetId);
-  if (!target || target.hidden_at) throw createNotFoundError(targetType, targetId);
+  const isPrivateToOthers = target?.recipient_id && target.recipient_id !== user.id;
+  if (!target || target.hidden_at || isPrivateToOthers)
+    throw createNotFoundError(targetType, targetId);
   if (target.user_id === user.id) {
     throw new ApiError('own_content', `${targetType} ${targetId} belongs to the reporter`);
   }

@@ -2,6 +2,7 @@ import { abbreviateName } from '../../domain/accounts/users.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { findUser } from '../../queries/accounts/users.js';
+import { setSenderMessagesRead } from '../../queries/messages/messages.js';
 import {
   deleteUserBlock,
   insertUserBlock,
@@ -32,6 +33,7 @@ export async function blockUser({ database, clock }, user, blockedId) {
     throw new ApiError('self_block', `user ${user.id} cannot block their own account`);
   }
   await insertUserBlock(database, user.id, blockedId, clock.now());
+  await setSenderMessagesRead(database, { recipientId: user.id, senderId: blockedId }, clock.now());
 }
 
 export function unblockUser({ database }, user, blockedId) {

@@ -1,30 +1,60 @@
-import { withTransaction } from '../../database/transactions.js';
+import { withGuideLock } from '../../database/locks.js';
+import { MESSAGE_LIMIT } from '../../domain/messages/conversations.js';
 import { isCurrentBooking, isReachable } from '../../domain/schedule/slotBookings.js';
+import { listConversationsWithClients } from '../../queries/messages/conversations.js';
 import { serializeRecipients } from '../../serializers/schedule/recipients.js';
 import { runIdempotently } from '../idempotency.js';
+import { appendAnnouncedMessage } from '../messages/steps/messages.js';
 import { queueNotification } from '../notifications/notifications.js';
 import { getOwnSlot } from './guideSlots.js';
 
-const MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: 86_400 };
+const SLOT_MESSAGE_LIMIT = { name: 'slot_messages', limit: 100, windowSeconds: 86_400 };
 
-export async function sendSlotMessage(context, user, slotId, { message }, idempotency) {
+function queueMessageNotification(context, transaction, booking, message) {
+  return queueNotification(context, transaction, {
+    type: 'guide_message',
+    bookingId: booking.id,
+    recipient: 'client',
+    data: { message },
+    // The Inbox counts it in the conversation.
+    isRead: true,
+  });
+}
+
+/** Unlike a message to one client, it is emailed at once: it is about a trip that may be near. */
+async function deliverMessage(context, transaction, { guide, bookings, conversations, message }) {
+  for (const booking of bookings.filter(({ client_id: clientId }) => !clientId)) {
+    await queueMessageNotification(context, transaction, booking, message);
+  }
+  for (const conversation of conversations) {
+    const booking = bookings.find(({ client_id: clientId }) => clientId === conversation.client_id);
+    await appendAnnouncedMessage(context, transaction, guide, conversation, { text: message });
+    await queueMessageNotification(context, transaction, booking, message);
+  }
+}
+
+export async function sendSlotMessage(context, guide, slotId, { message }, idempotency) {
   const { database, clock, rateLimiter } = context;
-  const slot = await getOwnSlot(database, user, slotId, clock.now());
-  const bookings = slot.bookings.filter(isCurrentBooking);
-  await rateLimiter.consume(MESSAGE_LIMIT, user.id);
+  await getOwnSlot(database, guide, slotId, clock.now());
+  await rateLimiter.consume(MESSAGE_LIMIT, guide.id);
+  await rateLimiter.consume(SLOT_MESSAGE_LIMIT, guide.id);
 
-  await withTransaction(database, (connection) =>
-    runIdempotently(connection, idempotency, clock.now(), async () => {
-      for (const booking of bookings.filter(isReachable)) {
-        await queueNotification(context, connection, {
-          type: 'guide_message',
-          bookingId: booking.id,
-          recipient: 'client',
-          data: { message },
-        });
-      }
+  return withGuideLock(database, guide.id, async (transaction) => {
+    const slot = await getOwnSlot(transaction, guide, slotId, clock.now());
+    const bookings = slot.bookings.filter(isCurrentBooking);
+    const clientIds = bookings.map((booking) => booking.client_id);
+    const conversations = (
+      await listConversationsWithClients(transaction, guide.id, clientIds)
+    ).filter((conversation) => conversation.is_open);
+
+    await runIdempotently(transaction, idempotency, clock.now(), async () => {
+      await deliverMessage(context, transaction, { guide, bookings, conversations, message });
       return slot.id;
-    }),
-  );
-  return serializeRecipients(bookings);
+    });
+
+    const reachedClientIds = new Set(conversations.map((conversation) => conversation.client_id));
+    return serializeRecipients(bookings, (booking) =>
+      booking.client_id ? reachedClientIds.has(booking.client_id) : isReachable(booking),
+    );
+  });
 }

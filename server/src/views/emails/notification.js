@@ -28,7 +28,10 @@ function listDetails(notification, options) {
   const hasTotal = options.hasTotal && booking.amount_cents > 0;
   return [
     { label: 'Trip', value: booking.package_title },
-    { label: 'When', value: formatLocalTime(booking.starts_at, booking.time_zone) },
+    {
+      label: 'When',
+      value: formatLocalTime(booking.starts_at, booking.time_zone, notification.created_at),
+    },
     isForClient
       ? { label: 'Guide', value: notification.guide_name }
       : { label: 'Guest', value: notification.client_name },

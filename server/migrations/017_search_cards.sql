@@ -1,7 +1,6 @@
 -- Up Migration
 
--- The search tables hold a card's fields as ordinary columns. They are copies, so they are
--- created again.
+-- The search tables are copies, so they are created again around the two card views.
 DROP FUNCTION list_local_guides;
 DROP TABLE package_search, guide_search;
 DROP VIEW package_search_source, guide_search_source;
@@ -20,19 +19,18 @@ BEGIN
 END
 $$;
 
--- The two views define what is searchable. Triggers copy them into tables of the same columns, so
--- that a search reads one indexed row for each result. Availability is not copied.
-CREATE VIEW package_search_source AS
+-- The two card views define the fields of the schemas PackageCard and GuideSearchCard, except those
+-- that depend on the request.
+CREATE VIEW package_cards AS
 SELECT
   packages.id,
-  packages.guide_id,
   packages.title,
   packages.category,
   packages.price_cents,
   packages.currency,
   packages.pricing_unit,
   packages.price_name,
-  packages.price_options::json,
+  packages.price_options,
   packages.included_guest_count,
   packages.extra_guest_cents,
   packages.duration_min,
@@ -40,17 +38,47 @@ SELECT
   packages.booking_mode,
   packages.lat,
   packages.lng,
-  to_location(packages.lat, packages.lng) AS location,
-  make_interval(mins => packages.min_lead_time_min) AS min_lead_time,
-  (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
-    AS photo_storage_key,
   users.display_name AS guide_name,
   guide_profiles.slug AS guide_slug,
   guide_profiles.area_name,
   guide_profiles.rating_avg,
-  guide_profiles.rating_count,
-  guide_profiles.payouts_enabled,
+  guide_profiles.rating_count
+FROM packages
+JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
+JOIN users ON users.id = packages.guide_id;
+
+CREATE VIEW guide_cards AS
+SELECT users.id, slug, display_name, area_name, rating_avg, rating_count
+FROM guide_profiles
+JOIN users ON users.id = guide_profiles.user_id;
+
+-- The JSON text of one object with the members of two, which must each have some and share no key.
+-- It replaces the "}{" between them with a comma. Merging as jsonb, counting characters instead of
+-- bytes, or validating the result as json would each slow a nearest-first search measurably.
+CREATE FUNCTION merge_json_objects(first_object json, second_object json) RETURNS text
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN convert_from(
+  overlay(convert_to(first_object::text || second_object::text, 'UTF8')
+    PLACING ',' FROM octet_length(first_object::text) FOR 2),
+  'UTF8');
+
+-- The two source views define what is searchable. Triggers copy them into tables of the same
+-- columns, so that a search reads one indexed row for each result. Availability is not copied.
+CREATE VIEW package_search_source AS
+SELECT
+  packages.id,
+  packages.guide_id,
+  packages.category,
+  packages.capacity,
+  packages.lat,
+  packages.lng,
+  to_location(packages.lat, packages.lng) AS location,
   get_quality_rank(guide_profiles) AS quality_rank,
+  guide_profiles.payouts_enabled,
+  make_interval(mins => packages.min_lead_time_min) AS min_lead_time,
+  (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
+    AS photo_storage_key,
+  (SELECT to_json(package_cards) FROM package_cards WHERE id = packages.id) AS card,
   array_to_string(split_search_words(packages.title), ' ') AS normalized_title,
   to_search_vector(headline) AS headline_vector,
   to_search_vector(
@@ -66,17 +94,13 @@ WHERE packages.active AND packages.hidden_at IS NULL AND guide_profiles.hidden_a
 CREATE VIEW guide_search_source AS
 SELECT
   users.id,
-  users.display_name,
-  slug,
-  area_name,
-  rating_avg,
-  rating_count,
-  photo_storage_key,
   to_location(lat, lng) AS location,
   radius_km,
   -- A box around the guide's circle. A chord is never longer than its arc.
   cube_enlarge(to_location(lat, lng), radius_km / 6371.0, 3) AS area_box,
   get_quality_rank(guide_profiles) AS quality_rank,
+  photo_storage_key,
+  (SELECT to_json(guide_cards) FROM guide_cards WHERE id = users.id) AS card,
   to_search_vector(concat_ws(' ', display_name, slug, area_name)) AS search_vector
 FROM guide_profiles
 JOIN users ON users.id = guide_profiles.user_id
@@ -85,7 +109,7 @@ WHERE hidden_at IS NULL;
 CREATE TABLE package_search (LIKE package_search_source, PRIMARY KEY (id));
 CREATE TABLE guide_search (LIKE guide_search_source, PRIMARY KEY (id));
 
--- Copies both views again. A migration calls this after it changes one of them.
+-- Fills both tables again. A migration calls this after it changes one of the views.
 CREATE PROCEDURE rebuild_search_tables() LANGUAGE plpgsql AS $$
 BEGIN
   TRUNCATE package_search, guide_search;
@@ -101,20 +125,28 @@ $$;
 CALL rebuild_search_tables();
 
 CREATE INDEX ON package_search (guide_id);
-CREATE INDEX ON package_search USING gist (location);
+
+-- Nearest first.
+CREATE INDEX ON package_search USING gist (location, capacity);
 CREATE INDEX ON package_search USING gist (category, location);
 CREATE INDEX ON package_search USING gist (location, search_vector tsvector_ops (siglen = 256));
-CREATE INDEX ON package_search (quality_rank, id, lat, lng);
+
+-- Best rated first. With the position, a scan for a crowded map area skips the other packages within
+-- the index.
+CREATE INDEX ON package_search (quality_rank, id, lat, lng, capacity);
 CREATE INDEX ON package_search (category, quality_rank, id, lat, lng);
 CREATE INDEX ON package_search (normalized_title, quality_rank, id);
-CREATE INDEX ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng);
-CREATE INDEX ON package_search (capacity);
-CREATE INDEX ON package_search USING gin (headline_vector) WITH (fastupdate = off);
-CREATE INDEX ON package_search USING gin (search_vector) WITH (fastupdate = off);
+-- Orders by the distance of the rank from 0, and tests a search's words and filters without reading
+-- the table. Every rank meets the predicate, which keeps other queries from choosing this index.
 CREATE INDEX package_search_relevance_index ON package_search USING gist (
   quality_rank, category, point(lng, lat), get_id_prefix(id), capacity, headline_vector,
   search_vector
 ) WHERE quality_rank >= 0;
+
+-- The candidates of a selective map area or of rare words.
+CREATE INDEX ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng);
+CREATE INDEX ON package_search USING gin (headline_vector) WITH (fastupdate = off);
+CREATE INDEX ON package_search USING gin (search_vector) WITH (fastupdate = off);
 
 CREATE INDEX ON guide_search USING gist (location, area_box);
 CREATE INDEX ON guide_search (quality_rank, id);

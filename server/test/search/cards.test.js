@@ -72,6 +72,12 @@ describe('a package card', () => {
     expect(await listGuidePackageCards(server.context, guide.id)).toEqual(items);
   });
 
+  it('keeps a title with braces and multibyte characters', async () => {
+    await createBookableSlot(server, { title: 'Oʻahu }{ 京都 🛶' });
+
+    expect(await searchTitles(server.api)).toEqual(['Oʻahu }{ 京都 🛶']);
+  });
+
   it('shows the next photo after the cover is deleted', async () => {
     const { tripPackage } = await createBookableSlot(server);
     const cover = await createPhoto(tripPackage, 'first', 0);

@@ -1,52 +1,12 @@
-// The fields of the `PackageCard` and `GuideSearchCard` schemas, as select lists over a row of
-// package_search or guide_search, which is always aliased `entry`. `bind` is from createParameters.
+// A card is the stored row of the view package_cards or guide_cards, plus the fields here, which
+// depend on the request. The row of package_search or guide_search is always aliased `entry`, and
+// `bind` is from createParameters.
 
 export const STORAGE_KEY_PLACEHOLDER = '{storage_key}';
 
-/** The columns of package_search that a card shows as they are. */
-const PACKAGE_CARD_COLUMNS = [
-  'id',
-  'title',
-  'category',
-  'price_cents',
-  'currency',
-  'pricing_unit',
-  'price_name',
-  'price_options',
-  'included_guest_count',
-  'extra_guest_cents',
-  'duration_min',
-  'capacity',
-  'booking_mode',
-  'lat',
-  'lng',
-  'guide_name',
-  'guide_slug',
-  'area_name',
-  'rating_avg',
-  'rating_count',
-];
-
-/** The columns of guide_search that a card shows as they are. */
-const GUIDE_CARD_COLUMNS = [
-  'id',
-  'slug',
-  'display_name',
-  'area_name',
-  'rating_avg',
-  'rating_count',
-];
-
-function qualifyColumns(columns) {
-  return columns.map((column) => `entry.${column}`).join(', ');
-}
-
-const PACKAGE_CARD_SELECT_LIST = qualifyColumns(PACKAGE_CARD_COLUMNS);
-const GUIDE_CARD_SELECT_LIST = qualifyColumns(GUIDE_CARD_COLUMNS);
-
-/** What a scan must select for buildPackageCardFields and buildNextSlotQuery. */
-export const PACKAGE_CARD_INPUTS = `${PACKAGE_CARD_SELECT_LIST},
-  entry.photo_storage_key, entry.location, entry.payouts_enabled, entry.min_lead_time`;
+/** What a scan must select for buildPackageCard and buildNextSlotQuery. */
+export const PACKAGE_CARD_INPUTS = `entry.id, entry.card, entry.photo_storage_key, entry.location,
+  entry.payouts_enabled, entry.min_lead_time`;
 
 /** The sub-select makes a prepared statement compute the position once instead of for each row. */
 export function buildLocation(bind, { lat, lng }) {
@@ -72,15 +32,14 @@ export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
   const localDate = date && bind(date, 'date');
   // The starts_at bounds narrow the index scan; no time zone is a day away from UTC.
   const dateCondition = date
-    ? `local_date = ${localDate} AND starts_at > ${localDate} - 2 AND starts_at < ${localDate} + 3`
+    ? `slots.local_date = ${localDate} AND starts_at > ${localDate} - 2 AND starts_at < ${localDate} + 3`
     : 'true';
   const currentTime = bind(now, 'timestamptz');
   return `
-    SELECT json_build_object(
-      'local_date', local_date,
-      'local_time', to_char(starts_at AT TIME ZONE time_zone, 'HH24:MI')
-    ) AS next_slot
-    FROM slots
+    SELECT next_slot
+    FROM slots, LATERAL (
+      SELECT local_date, to_char(starts_at AT TIME ZONE time_zone, 'HH24:MI') AS local_time
+    ) next_slot
     WHERE package_id = entry.id AND entry.payouts_enabled
       AND seats_open > 0 AND seats_open >= ${bind(partySize, 'int')}
       AND starts_at > ${currentTime} AND starts_at >= ${currentTime} + entry.min_lead_time
@@ -88,14 +47,20 @@ export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
     ORDER BY starts_at LIMIT 1`;
 }
 
-/** `nextSlot` is an SQL expression for the result of buildNextSlotQuery. */
-export function buildPackageCardFields(bind, { photoUrlTemplate, position }, nextSlot) {
-  return `${PACKAGE_CARD_SELECT_LIST},
-    ${buildPhotoUrl(bind, photoUrlTemplate)} AS photo_url,
-    ${buildDistanceKm(bind, position)} AS distance_km,
-    ${nextSlot} AS next_slot`;
+function buildCard(fields) {
+  return `merge_json_objects(entry.card, (SELECT row_to_json(fields) FROM (SELECT ${fields.join(', ')}) fields))`;
 }
 
-export function buildGuideCardFields(bind, { photoUrlTemplate }) {
-  return `${GUIDE_CARD_SELECT_LIST}, ${buildPhotoUrl(bind, photoUrlTemplate)} AS photo_url`;
+/** The `PackageCard` as JSON text. `nextSlot` is an SQL expression for buildNextSlotQuery's column. */
+export function buildPackageCard(bind, { photoUrlTemplate, position }, nextSlot) {
+  return buildCard([
+    `${buildPhotoUrl(bind, photoUrlTemplate)} AS photo_url`,
+    `${buildDistanceKm(bind, position)} AS distance_km`,
+    `${nextSlot} AS next_slot`,
+  ]);
+}
+
+/** The `GuideSearchCard` as JSON text, extended by the select list items in `otherFields`. */
+export function buildGuideCard(bind, { photoUrlTemplate }, otherFields = []) {
+  return buildCard([`${buildPhotoUrl(bind, photoUrlTemplate)} AS photo_url`, ...otherFields]);
 }

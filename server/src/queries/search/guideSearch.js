@@ -1,6 +1,6 @@
 import { queryRows } from '../../database/rows.js';
 import { createParameters } from '../../database/statements.js';
-import { buildDistanceKm, buildGuideCardFields } from './cardFields.js';
+import { buildDistanceKm, buildGuideCard } from './cardFields.js';
 import { buildNotBlockedCondition, buildTierMatch } from './searchConditions.js';
 import {
   buildBestRatedQuery,
@@ -31,15 +31,13 @@ export function listDirectoryGuides(connection, search) {
       ? buildNearestQuery(bind, { ...tierScan, source }, position)
       : buildBestRatedQuery(bind, { ...tierScan, source });
   });
-  const text = `
-    SELECT to_json(card) AS card, entry.tier, entry.sort_value, entry.id
-    FROM (${matchQuery}) entry, LATERAL (
-      SELECT ${buildGuideCardFields(bind, search)},
-        ${buildDistanceKm(bind, position)} AS distance_km,
-        (SELECT endorsement_count FROM guide_profiles WHERE user_id = entry.id),
-        EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
-          AS is_endorsed
-    ) card
-    ORDER BY entry.tier, entry.sort_value, entry.id`;
+  const card = buildGuideCard(bind, search, [
+    `${buildDistanceKm(bind, position)} AS distance_km`,
+    '(SELECT endorsement_count FROM guide_profiles WHERE user_id = entry.id)',
+    `EXISTS (SELECT FROM endorsements WHERE endorser_id = ${viewer} AND endorsee_id = entry.id)
+      AS is_endorsed`,
+  ]);
+  const text = `SELECT ${card}::json AS card, tier, sort_value, id FROM (${matchQuery}) entry
+    ORDER BY tier, sort_value, id`;
   return queryRows(connection, text, values);
 }

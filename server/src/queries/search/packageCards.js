@@ -1,17 +1,22 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import { buildNextSlotQuery, buildPackageCardFields } from './cardFields.js';
+import { buildNextSlotQuery, buildPackageCard } from './cardFields.js';
 import { buildNotBlockedCondition } from './searchConditions.js';
+
+async function queryCards(connection, text, values) {
+  const rows = await queryRows(connection, prepareStatement(text, values));
+  return rows.map((row) => row.card);
+}
 
 /** @param {{ now: Date, photoUrlTemplate: string }} options */
 export function listPackageCardsByGuide(connection, guideId, options) {
   const { values, bind } = createParameters();
   const text = `
-    SELECT ${buildPackageCardFields(bind, options, `(${buildNextSlotQuery(bind, options)})`)}
+    SELECT ${buildPackageCard(bind, options, `(${buildNextSlotQuery(bind, options)})`)}::json AS card
     FROM package_search entry JOIN packages USING (id)
     WHERE entry.guide_id = ${bind(guideId, 'uuid')}
     ORDER BY packages.created_at, entry.normalized_title, id`;
-  return queryRows(connection, prepareStatement(text, values));
+  return queryCards(connection, text, values);
 }
 
 /** Inactive packages are found too: a client who holds their link needs alternatives the most. */
@@ -29,7 +34,7 @@ export function findAlternativesOrigin(connection, packageId, viewerId) {
 export function listEndorsedPackageCards(connection, origin, options) {
   const { values, bind } = createParameters();
   const text = `
-    SELECT ${buildPackageCardFields(bind, options, 'next_slot')}
+    SELECT ${buildPackageCard(bind, options, 'next_slot')}::json AS card
     FROM endorsements
     JOIN package_search entry ON entry.guide_id = endorsee_id
     CROSS JOIN LATERAL (${buildNextSlotQuery(bind, options)}) slot
@@ -40,5 +45,5 @@ export function listEndorsedPackageCards(connection, origin, options) {
       entry.location <-> to_location(${bind(origin.lat, 'float8')}, ${bind(origin.lng, 'float8')}),
       entry.id
     LIMIT ${bind(options.limit, 'int')}`;
-  return queryRows(connection, prepareStatement(text, values));
+  return queryCards(connection, text, values);
 }

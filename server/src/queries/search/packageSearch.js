@@ -1,10 +1,10 @@
 import { queryRow } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
 import {
-  buildGuideCardFields,
+  buildGuideCard,
   buildLocation,
   buildNextSlotQuery,
-  buildPackageCardFields,
+  buildPackageCard,
   PACKAGE_CARD_INPUTS,
 } from './cardFields.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilters } from './searchCandidates.js';
@@ -19,7 +19,7 @@ import {
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
-const MAX_PREPARED_TIER_COUNT = 4;
+const MAX_PREPARED_TIER_COUNT = 5;
 
 /** For each order of results, the builder of one tier's query. */
 const ORDERS = {
@@ -66,39 +66,37 @@ function buildAvailability(bind, search) {
 }
 
 function buildLocalGuidesQuery(bind, search) {
-  if (!search.position || search.after) return 'NULL';
+  if (!search.position || search.after) return 'NULL::text[]';
   const location = buildLocation(bind, search.position);
   const blockedIds = buildBlockedIds(bind, search.viewerId);
-  return `(SELECT array_to_json(array_agg(card)) FROM (
-    SELECT ${buildGuideCardFields(bind, search)}
-    FROM list_local_guides(${location}, ${blockedIds}, ${MAX_LOCAL_GUIDE_COUNT}) entry
-  ) card)`;
+  return `(SELECT array_agg(${buildGuideCard(bind, search)})
+    FROM list_local_guides(${location}, ${blockedIds}, ${MAX_LOCAL_GUIDE_COUNT}) entry)`;
 }
 
-/**
- * The best index for a party size depends on how common it is, so that no plan can be reused. Long
- * texts have too many different statements to keep.
- */
-function isPlanReusable({ tiers, partySize, date }) {
-  return tiers.length <= MAX_PREPARED_TIER_COUNT && !(partySize && !date);
+/** `cards` is an SQL array of JSON texts, or null for none. */
+function buildJsonArray(cards) {
+  return `concat('[', array_to_string(${cards}, ','), ']')`;
 }
 
 function buildPackageSearch(search, cardType) {
   const { values, bind } = createParameters();
   const { nextSlot, ...availability } = buildAvailability(bind, search);
+  const card = buildPackageCard(bind, search, nextSlot);
   const limit = bind(search.limit, 'int');
-  // The aggregates keep the order of the subquery, provided that no table is joined to it.
+  // The aggregates keep the order of the subquery, provided that nothing is joined to it.
   const text = `
     SELECT
-      coalesce(array_to_json((array_agg(card))[:${limit}]), '[]')::${cardType} AS items,
-      coalesce(${buildLocalGuidesQuery(bind, search)}, '[]')::${cardType} AS guides,
+      ${buildJsonArray(`(array_agg(${card}))[:${limit}]`)}::${cardType} AS items,
+      ${buildJsonArray(buildLocalGuidesQuery(bind, search))}::${cardType} AS guides,
       count(*) AS row_count,
-      (array_agg(entry.tier))[${limit}] AS tier,
-      (array_agg(entry.sort_value))[${limit}] AS sort_value,
-      (array_agg(entry.id))[${limit}] AS id
-    FROM (${buildMatchQuery(bind, search, availability)}) entry,
-      LATERAL (SELECT ${buildPackageCardFields(bind, search, nextSlot)}) card`;
-  return isPlanReusable(search) ? prepareStatement(text, values) : { text, values };
+      (array_agg(tier))[${limit}] AS tier,
+      (array_agg(sort_value))[${limit}] AS sort_value,
+      (array_agg(id))[${limit}] AS id
+    FROM (${buildMatchQuery(bind, search, availability)}) entry`;
+  // Long texts have too many different statements to keep.
+  return search.tiers.length <= MAX_PREPARED_TIER_COUNT
+    ? prepareStatement(text, values)
+    : { text, values };
 }
 
 /**

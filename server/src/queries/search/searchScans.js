@@ -85,5 +85,6 @@ export function buildTieredQuery(bind, scan, tiers, buildTierQuery) {
     const condition = [scan.condition, matches[tierIndex], ...exclusions].join(' AND ');
     return `(${buildTierQuery({ ...scan, condition, tierIndex }, tier)})`;
   });
+  if (queries.length === 1) return queries[0];
   return `SELECT * FROM (${queries.join(' UNION ALL ')}) tiers LIMIT ${scan.rowCount}`;
 }

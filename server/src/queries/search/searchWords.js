@@ -82,11 +82,11 @@ export function lookUpSearchWords(connection, text, { maxVariantCount, correctsI
 
 /** Returns a row for each word of `text`, in order. */
 export function splitSearchWords(connection, text) {
-  return queryRows(
-    connection,
-    `SELECT word, stem IS NULL AS is_stop_word FROM (${TYPED_WORDS_QUERY}) typed ORDER BY word_index`,
-    [text],
-  );
+  return queryRows(connection, {
+    name: 'split_search_words',
+    text: `SELECT word, stem IS NULL AS is_stop_word FROM (${TYPED_WORDS_QUERY}) typed ORDER BY word_index`,
+    values: [text],
+  });
 }
 
 /** Recounts the vocabulary from package_search, and deletes the words that no package uses. */

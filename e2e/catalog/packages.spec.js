@@ -1,8 +1,10 @@
 const { test, expect, createGuide, createPackage } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
 const {
+  closeSection,
   fillNewPackage,
   openPackageEditor,
+  openSection,
   pickPhotos,
   savePackage,
   selectOption,
@@ -65,7 +67,9 @@ test.describe('on a French phone', () => {
     expect(await readFirstPackage(guide)).toMatchObject({ price_cents: 4250, currency: 'EUR' });
 
     await getButton(page, /Balade en kayak/).click();
+    await openSection(page, /^Prices/);
     await expect(page.getByRole('textbox', { name: 'Price per person' })).toHaveValue('42,50');
+    await closeSection(page);
     await savePackage(page);
 
     expect((await readFirstPackage(guide)).price_cents).toBe(4250);
@@ -84,13 +88,17 @@ test('uploads the photos that were picked before the first save', async ({ page,
 
 test('retries a failed upload after leaving the editor', async ({ page, api, app }) => {
   const guide = await openSavedPackage(page, api, app);
-  await page.route('**/packages/*/photos', (route) => route.abort());
+  await page.route('**/packages/*/photos?*', (route) => route.abort());
+  await openSection(page, /No photos/);
   await pickPhotos(page, getButton(page, 'Add photos'), ['fishing']);
-  await getButton(page, /upload failed/).waitFor();
-  await page.unroute('**/packages/*/photos');
+  await getButton(page, 'Photo 1').waitFor();
+  await closeSection(page);
   await savePackage(page);
+  await getButton(page, /1 photo to retry/).waitFor();
+  await page.unroute('**/packages/*/photos?*');
 
   await getButton(page, /1 photo to retry/).click();
+  await openSection(page, /No photos/);
   await getButton(page, /upload failed/).click();
   await getButton(page, 'Retry upload').click();
 
@@ -100,8 +108,14 @@ test('retries a failed upload after leaving the editor', async ({ page, api, app
 
 test('reorders photos by dragging', async ({ page, api, app }) => {
   const guide = await openSavedPackage(page, api, app);
+  await openSection(page, /No photos/);
   await pickPhotos(page, getButton(page, 'Add photos'), ['fishing', 'hiking']);
   await page.getByText('hold to reorder').waitFor();
+  await closeSection(page);
+  await savePackage(page);
+  await expect.poll(async () => (await readFirstPackage(guide)).photos.length).toBe(2);
+  await getButton(page, (await readFirstPackage(guide)).title).click();
+  await openSection(page, /2 photos/);
   const [firstPhoto, secondPhoto] = (await readFirstPackage(guide)).photos;
   const targetBox = await getButton(page, 'Photo 1').boundingBox();
 
@@ -113,10 +127,43 @@ test('reorders photos by dragging', async ({ page, api, app }) => {
     .toBeGreaterThan(targetBox.width + 4);
   await page.mouse.move(targetBox.x + 20, targetBox.y + 40, { steps: 10 });
   await page.mouse.up();
+  await closeSection(page);
+  await savePackage(page);
 
   await expect
     .poll(async () => (await readFirstPackage(guide)).photos.map(({ id }) => id))
     .toEqual([secondPhoto.id, firstPhoto.id]);
+});
+
+test('publishes a private trip with extra guests and a deposit', async ({ page, api, app }) => {
+  const guide = await openNewPackage(page, api, app);
+  await fillNewPackage(page, { price: '650' });
+  await selectOption(page, 'Per', 'Group');
+
+  await openSection(page, /^Prices/);
+  await page.getByRole('switch', { name: 'Charge for extra guests' }).click();
+  await page.getByRole('textbox', { name: 'Price of each extra guest' }).fill('100');
+  await closeSection(page);
+  await openSection(page, /^Booking and cancellation/);
+  await selectOption(page, 'Paid when booking', '50% deposit');
+  await closeSection(page);
+  await savePackage(page);
+
+  expect(await readFirstPackage(guide)).toMatchObject({
+    price_cents: 65000,
+    included_guest_count: 2,
+    extra_guest_cents: 10000,
+    deposit_percent: 50,
+  });
+});
+
+test('deletes a package that was never booked', async ({ page, api, app }) => {
+  await openSavedPackage(page, api, app);
+
+  await getButton(page, 'Delete package').click();
+  await getButton(page, 'Delete for good').click();
+
+  await expect(page.getByText('Give it a title, a price')).toBeVisible();
 });
 
 test('previews a duplicate before it is active', async ({ page, api, app }) => {

@@ -1,15 +1,7 @@
-const {
-  test,
-  expect,
-  captureScreen,
-  createGuide,
-  createPackage,
-  SEED_GUIDE_EMAIL,
-} = require('../support');
-const { openPackageEditor, pickPhotos } = require('../support/catalog');
+const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = require('../support');
 const { openProfileRow } = require('../support/guideSteps');
 const { getButton } = require('../support/steps');
-const { captureAndCloseSheet, captureFrom } = require('./steps');
+const { captureAndCloseSheet, captureFrom, closeSheet } = require('./steps');
 
 async function openGuideSetup(page, api, app, storage) {
   const user = await api.createUser({ name: 'Robin Ames', roles: ['guide'] });
@@ -80,6 +72,18 @@ test('Profile and Edit Profile', async ({ page, api, app }) => {
   await captureScreen(page, 'edit-profile');
   await captureFrom(page, page.getByText('Where you guide'), 'edit-profile-area');
   await captureFrom(page, page.getByRole('heading', { name: 'Your link' }), 'edit-profile-links');
+
+  await getButton(page, /^Time zone,/).click();
+  await page.getByLabel('Search by city or region').fill('Hawaii');
+  await page.getByRole('radio', { name: /Honolulu/ }).waitFor();
+  await captureScreen(page, 'edit-profile-time-zone-search');
+  await closeSheet(page);
+
+  await getButton(page, 'Enter coordinates').click();
+  await page.getByLabel('Latitude and longitude').fill('21.31, -157.86');
+  await getButton(page, 'Set pin').click();
+  await getButton(page, /^Time zone, Honolulu/).waitFor();
+  await captureAndCloseSheet(page, 'Save profile', 'edit-profile-area-move');
 });
 
 test('Packages of a new guide', async ({ page, api, app }) => {
@@ -111,36 +115,4 @@ test('Packages of a new guide', async ({ page, api, app }) => {
 
   await app.goOffline();
   await captureScreen(page, 'packages-offline');
-});
-
-test('Packages and Package Editor', async ({ page, api, app }) => {
-  await app.open({ as: await api.signIn(SEED_GUIDE_EMAIL) });
-  await app.openTab('Packages');
-  await getButton(page, /Sunrise ridge hike/).waitFor();
-  await captureScreen(page, 'packages');
-
-  await openPackageEditor(page, app, 'Emerald Lake by kayak');
-  await getButton(page, 'Photo 2').waitFor();
-  await captureScreen(page, 'package-editor');
-  await captureAndCloseSheet(page, 'Photo 2', 'package-editor-photo-menu');
-  await captureAndCloseSheet(page, /^Duration,/, 'package-editor-duration');
-
-  await captureAndCloseSheet(page, 'Add a start time', 'package-editor-time');
-  await getButton(page, 'Different times on other days').click();
-  await getButton(page, /^Season,/)
-    .last()
-    .click();
-  await captureFrom(page, page.getByText('Booking mode'), 'package-editor-schedule');
-  await captureFrom(page, page.getByText('About the trip'), 'package-editor-more');
-
-  await getButton(page, /Pricing and policies/).click();
-  await getButton(page, /Meeting point/).click();
-  await captureFrom(page, page.getByText('More options'), 'package-editor-policies');
-  await captureFrom(page, page.getByText('Place name'), 'package-editor-meeting-point');
-  await captureAndCloseSheet(page, 'Preview', 'package-editor-preview-unsaved');
-
-  await page.route('**/packages/*/photos', (route) => route.abort());
-  await pickPhotos(page, getButton(page, 'Add photos'), ['wildlife']);
-  await expect(getButton(page, /upload failed/)).toBeVisible();
-  await captureAndCloseSheet(page, /upload failed/, 'package-editor-upload-failed');
 });

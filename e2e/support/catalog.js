@@ -31,7 +31,26 @@ async function fillNewPackage(page, { title = 'Saturday paddle', price = '85' } 
 
 async function savePackage(page) {
   await page.getByRole('button', { name: 'Save package' }).click();
-  await page.getByRole('textbox', { name: 'Title' }).waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: 'Save package' }).waitFor({ state: 'detached' });
 }
 
-module.exports = { fillNewPackage, openPackageEditor, pickPhotos, savePackage, selectOption };
+/** Opens the editor's page whose row matches `name`. The cover's row starts with the title. */
+async function openSection(page, name) {
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('button', { name: 'Done' }).waitFor();
+}
+
+async function closeSection(page) {
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Save package' }).waitFor();
+}
+
+module.exports = {
+  closeSection,
+  fillNewPackage,
+  openPackageEditor,
+  openSection,
+  pickPhotos,
+  savePackage,
+  selectOption,
+};

@@ -5,15 +5,15 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSessionStore } from './sessionStore';
 
 /** A restart ends every request, so an upload is always restored as failed. */
-function createStoredUpload({ id, packageId, uri, file }) {
-  return { id, packageId, uri, file, status: 'failed', progress: 0 };
+function createStoredUpload({ id, packageId, position, uri, file }) {
+  return { id, packageId, position, uri, file, status: 'failed', progress: 0 };
 }
 
 /**
  * The package photos that the server does not have yet. They persist in AsyncStorage, so that a
  * failed upload can be retried after the guide has left the editor or restarted the app.
  *
- * @typedef {{ id: string, packageId: string, uri: string, file: object,
+ * @typedef {{ id: string, packageId: string, position?: number, uri: string, file: object,
  *   status: 'uploading' | 'failed', progress: number, errorMessage?: string }} PhotoUpload
  */
 export const usePhotoUploadStore = create(

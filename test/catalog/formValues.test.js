@@ -1,9 +1,11 @@
 import { parsePin } from '../../src/lib/catalog/pins';
 import { suggestSlug } from '../../src/lib/catalog/profileForm';
+import { filterTimeZones } from '../../src/lib/catalog/timeZones';
 import {
   createScheduleGroup,
   expandScheduleGroups,
   findScheduleViolation,
+  getCurrentSeason,
   groupScheduleRules,
 } from '../../src/lib/schedule/scheduleGroups';
 import { createRule } from './fixtures';
@@ -32,10 +34,37 @@ describe('schedule groups', () => {
     ['weekdaysRequired', { times: ['09:00'] }],
     ['timesRequired', { weekdays: [1] }],
     ['seasonInvalid', { validFrom: '2027-06-02', validTo: '2027-06-01' }],
+    ['yearlyInvalid', { validFrom: '2027-06-01', validTo: '2028-06-01', repeatsYearly: true }],
     ['tooManyRules', { weekdays: [0, 1, 2, 3, 4, 5, 6], times: Array(15).fill('09:00') }],
   ])('report %s', (expectedCode, overrides) => {
     expect(findScheduleViolation([createScheduleGroup(overrides)]).code).toBe(expectedCode);
   });
+});
+
+test('a yearly season that has ended comes again the next year', () => {
+  const group = { validFrom: '2026-05-01', validTo: '2026-10-31', repeatsYearly: true };
+
+  expect(getCurrentSeason(group, '2027-01-10')).toEqual({
+    validFrom: '2027-05-01',
+    validTo: '2027-10-31',
+  });
+});
+
+test.each([
+  ['Hawaii', 'Pacific/Honolulu'],
+  ['São Paulo', 'America/Sao_Paulo'],
+  ['sao paulo, brazil', 'America/Sao_Paulo'],
+  ['Rio de Janeiro', 'America/Sao_Paulo'],
+  ['Brazil', 'America/Sao_Paulo'],
+])('the time zone search for "%s" lists %s first', (searchText, expectedTimeZone) => {
+  const descriptions = {
+    'America/Adak': { label: 'United States · Hawaii-Aleutian Time', keywords: ['Adak'] },
+    'America/Sao_Paulo': { label: 'Brazil · Brasilia Time', keywords: ['Rio de Janeiro'] },
+    'Pacific/Honolulu': { label: 'United States · Hawaii-Aleutian Time', keywords: ['US/Hawaii'] },
+  };
+  const timeZoneList = { items: Object.keys(descriptions), descriptions };
+
+  expect(filterTimeZones(timeZoneList, searchText)[0]).toBe(expectedTimeZone);
 });
 
 test.each([

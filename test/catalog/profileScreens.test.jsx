@@ -11,10 +11,11 @@ import {
   GUIDE_USER,
   NEW_GUIDE_USER,
   pressButton,
+  pressButtonWithoutWaiting,
   pressByRole,
   renderScreen,
 } from '../support';
-import { PROFILE } from './fixtures';
+import { PACKAGE, PROFILE } from './fixtures';
 
 const API = { 'GET /me/guide-profile': PROFILE, 'PUT /me/guide-profile': PROFILE };
 
@@ -64,7 +65,8 @@ describe('Edit Profile', () => {
   });
 
   test('sends the time zone that the guide searched for', async () => {
-    const api = { 'GET /time-zones': createPage(['America/Denver', 'America/Los_Angeles']) };
+    const timeZones = createPage(['America/Denver', 'America/Los_Angeles']);
+    const api = { 'GET /time-zones': { ...timeZones, descriptions: {} } };
     const { getRequests, hasGoneBack } = await renderGuideScreen(EditProfileScreen, { api });
     await pressButton(/^Time zone, Denver/);
     fireEvent.changeText(await screen.findByLabelText('Search by city or region'), 'los ang');
@@ -85,6 +87,39 @@ describe('Edit Profile', () => {
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     const [{ body }] = getRequests('PUT /me/guide-profile');
     expect(body.instagram_url).toBe('instagram.com/nora.lind');
+  });
+
+  test('keeps a bio that was changed elsewhere', async () => {
+    let storedProfile = PROFILE;
+    const api = { 'GET /me/guide-profile': () => storedProfile };
+    const { getRequests, hasGoneBack } = await renderGuideScreen(EditProfileScreen, { api });
+    fireEvent.changeText(await screen.findByLabelText('Area name'), 'Kalispell');
+    storedProfile = { ...PROFILE, bio: 'Thirteen seasons.' };
+
+    await pressButton('Save profile');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    const [{ body }] = getRequests('PUT /me/guide-profile');
+    expect(body).toMatchObject({ area_name: 'Kalispell', bio: 'Thirteen seasons.' });
+  });
+
+  test('says which trips move before saving a new pin', async () => {
+    const tripPackage = {
+      ...PACKAGE,
+      lat: PROFILE.lat,
+      lng: PROFILE.lng,
+      upcoming_booking_count: 2,
+    };
+    const api = { 'GET /me/packages': createPage([tripPackage]) };
+    const { getRequests } = await renderGuideScreen(EditProfileScreen, { api });
+    await pressButton('Enter coordinates');
+    fireEvent.changeText(await screen.findByLabelText('Latitude and longitude'), '46.87, -113.99');
+    await pressButton('Set pin');
+
+    await pressButtonWithoutWaiting('Save profile');
+
+    expect(await screen.findByText(/new meeting point to 2 upcoming bookings/)).toBeOnTheScreen();
+    expect(getRequests('PUT /me/guide-profile')).toEqual([]);
   });
 
   test('stays open when the photo upload fails', async () => {

@@ -35,6 +35,31 @@ function DeferredScreen(props) {
   );
 }
 
+describe('the price list', () => {
+  test('names each guest price and extra', async () => {
+    const price_options = [
+      { id: 'child', name: 'Child', price_cents: 4500, kind: 'guest' },
+      { id: 'lunch', name: 'Lunch', price_cents: 1400, kind: 'extra' },
+    ];
+
+    await renderDetail({ response: createDetail({ price_name: 'Adult', price_options }) });
+
+    for (const text of ['Adult', 'Child', '$45', 'Lunch', '$14']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('gives the extra guest price and the deposit of a private trip', async () => {
+    const terms = { included_guest_count: 2, extra_guest_cents: 10000, deposit_percent: 50 };
+
+    await renderDetail({ response: createDetail({ pricing_unit: 'group', ...terms }) });
+
+    for (const text of ['Up to 2 guests', '$100', '50% deposit']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+  });
+});
+
 describe('the preselected slot', () => {
   test.each([
     ['the first free one', {}, 'one-seat'],

@@ -1,5 +1,5 @@
 export { API_URL } from './fakeServices';
-export { pressButton, pressByRole } from './press';
+export { pressButton, pressButtonWithoutWaiting, pressByRole } from './press';
 export { renderScreen } from './renderScreen';
 export {
   createErrorResponse,

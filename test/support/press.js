@@ -9,3 +9,11 @@ export async function pressByRole(role, name) {
 export function pressButton(name) {
   return pressByRole('button', name);
 }
+
+/** For a handler that stays pending until the test has answered the sheet that it opens. */
+export async function pressButtonWithoutWaiting(name) {
+  const element = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}

@@ -7,6 +7,7 @@ import SectionHeader from '../ui/layout/SectionHeader';
 import Text from '../ui/Text';
 import BookingTerms from './BookingTerms';
 import MeetingPointCard from './MeetingPointCard';
+import PriceList, { hasPriceList } from './PriceList';
 
 function Section({ children, ...headerProps }) {
   return (
@@ -24,6 +25,11 @@ export default function PackageSections({ detail, onOpenMaps, onOpenReviews }) {
 
   return (
     <>
+      {hasPriceList(detail) ? (
+        <Section title={t('catalog:priceList.title')}>
+          <PriceList detail={detail} />
+        </Section>
+      ) : null}
       {description ? (
         <Section title={t('detail.about')}>
           <Text>{description}</Text>

@@ -5,7 +5,10 @@ import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import { LINK_FIELDS } from '../../lib/catalog/profileForm';
 import SubmitBar from '../forms/SubmitBar';
 import NameField from '../account/NameField';
+import ConfirmSheet from '../sheets/ConfirmSheet';
 import DiscardSheet from '../sheets/DiscardSheet';
+import EditConflictSheet from '../sheets/EditConflictSheet';
+import Text from '../ui/Text';
 import FormField from '../forms/FormField';
 import FormScrollView from '../forms/FormScrollView';
 import PhoneField from '../forms/PhoneField';
@@ -43,6 +46,25 @@ function IdentityFields({ control }) {
         hint={t('profileForm.phoneHint')}
       />
     </>
+  );
+}
+
+function AreaMoveSheet({ isOpen, onClose, onAnswer, effects = [] }) {
+  const { t } = useTranslation('catalog');
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('areaMove.title')}
+      confirmLabel={t('areaMove.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onConfirm={() => onAnswer(true)}
+    >
+      {effects.map((effect) => (
+        <Text key={effect}>{effect}</Text>
+      ))}
+    </ConfirmSheet>
   );
 }
 
@@ -95,6 +117,11 @@ export default function ProfileForm({ editor, submitLabel, children }) {
         {children}
       </FormScrollView>
       <SubmitBar control={control} label={submitLabel} onPress={editor.submit} />
+      <EditConflictSheet
+        {...editor.conflictSheetProps}
+        getFieldLabel={(name) => t(`conflict.profileFields.${name}`)}
+      />
+      <AreaMoveSheet {...editor.areaMoveSheetProps} />
       <DiscardSheet {...editor.discardSheetProps} />
     </>
   );

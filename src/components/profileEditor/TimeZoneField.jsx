@@ -16,10 +16,10 @@ import Text from '../ui/Text';
 
 const MAX_VISIBLE_ZONE_COUNT = 4;
 
-function TimeZoneSearch({ timeZones, selectedTimeZone, onSelect }) {
+function TimeZoneSearch({ timeZoneList, selectedTimeZone, onSelect }) {
   const { t } = useTranslation('catalog');
   const [searchText, setSearchText] = useState('');
-  const matches = filterTimeZones(timeZones, searchText, selectedTimeZone);
+  const matches = filterTimeZones(timeZoneList, searchText, selectedTimeZone);
   const isComplete = searchText !== '' && matches.length <= MAX_VISIBLE_ZONE_COUNT;
 
   return (
@@ -36,6 +36,7 @@ function TimeZoneSearch({ timeZones, selectedTimeZone, onSelect }) {
             role="radio"
             aria-checked={timeZone === selectedTimeZone}
             title={formatTimeZone(timeZone)}
+            subtitle={timeZoneList.descriptions[timeZone]?.label}
             hasChevron={false}
             trailing={
               timeZone === selectedTimeZone ? <Check size={20} color={colors.success} /> : null
@@ -88,9 +89,9 @@ export default function TimeZoneField({
       />
       <Sheet isOpen={isOpen} onClose={() => onOpenChange(false)} title={t('timeZone.label')}>
         <QueryState query={query} isCompact skeleton={<Skeleton height={260} />}>
-          {({ items }) => (
+          {(timeZoneList) => (
             <TimeZoneSearch
-              timeZones={items}
+              timeZoneList={timeZoneList}
               selectedTimeZone={timeZone}
               onSelect={selectTimeZone}
             />

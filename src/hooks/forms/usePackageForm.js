@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { createNewPackageValues, createPackageValues } from '../../lib/catalog/packageForm';
+import { resolvePackageForm } from '../../lib/catalog/packageValidation';
 
 /**
  * The form of the Package Editor. `tripPackage` is null for a new package. It may be a cached copy,
@@ -12,6 +13,10 @@ export function usePackageForm({ tripPackage, profile, currencyCodes }) {
     defaultValues: tripPackage
       ? createPackageValues(tripPackage)
       : createNewPackageValues(profile, currencyCodes),
+    resolver: resolvePackageForm,
+    mode: 'onChange',
+    // The invalid field may be on a page that is not open.
+    shouldFocusError: false,
   });
   const { isDirty } = form.formState;
 

@@ -1,89 +1,76 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { deletePackagePhoto, reorderPackagePhotos } from '../../lib/api/packages';
-import { showTitledErrorToast } from '../../lib/errorToast';
-import { useInvalidatePackageData } from '../queries/catalog/packages';
-import { usePackageUploads, usePhotoUploader } from '../queries/catalog/photoUploads';
 import { usePickPhotos } from '../device/usePickPhotos';
-import { queryKeys } from '../queries/queryKeys';
+import {
+  usePackageUploads,
+  usePhotoUploader,
+  useSavePhotoEdits,
+} from '../queries/catalog/photoUploads';
 
 const MAX_PHOTO_COUNT = 10;
 
-/** A new package keeps its photos on the device until `uploadDrafts` receives its id. */
-function useDraftPhotos(uploader) {
-  const [drafts, setDrafts] = useState([]);
-  return {
-    photos: drafts,
-    hasDrafts: drafts.length > 0,
-    appendPhotos: (pickedPhotos) => setDrafts((current) => [...current, ...pickedPhotos]),
-    reorderPhotos: setDrafts,
-    deletePhoto: (photo) => setDrafts(drafts.filter(({ id }) => id !== photo.id)),
-    uploadDrafts: (packageId) => uploader.startUploads(packageId, drafts),
-  };
+/** `drafts` are picked photos that are still on the device only. */
+const NO_EDITS = { drafts: [], deletedIds: [], orderedIds: [] };
+
+/** The photos that `orderedIds` does not list follow the listed ones. */
+function applyEdits(storedPhotos, { drafts, deletedIds, orderedIds }) {
+  const photos = [...storedPhotos.map((photo) => ({ ...photo, uri: photo.card_url })), ...drafts];
+  const getRank = ({ id }) => (orderedIds.includes(id) ? orderedIds.indexOf(id) : photos.length);
+  return photos
+    .filter(({ id }) => !deletedIds.includes(id))
+    .sort((first, second) => getRank(first) - getRank(second));
 }
 
-/** A saved package sends each change at once, and shows it before the server answers. */
-function useStoredPhotos(uploader, tripPackage) {
-  const { t } = useTranslation('catalog');
-  const queryClient = useQueryClient();
-  const invalidatePackageData = useInvalidatePackageData();
-  const photos = (tripPackage?.photos ?? []).map((photo) => ({ ...photo, uri: photo.card_url }));
-
-  async function applyChange(nextPhotos, sendRequest) {
-    const queryKey = queryKeys.catalog.editedPackage(tripPackage.id);
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, { ...tripPackage, photos: nextPhotos });
-    try {
-      await sendRequest();
-    } catch (error) {
-      queryClient.setQueryData(queryKey, tripPackage);
-      showTitledErrorToast(t('photos.changeFailed'), error);
-    }
-    invalidatePackageData();
-  }
-
-  function reorderPhotos(orderedPhotos) {
-    const photoIds = orderedPhotos.map(({ id }) => id);
-    applyChange(orderedPhotos, () => reorderPackagePhotos(tripPackage.id, photoIds));
-  }
-
-  function deletePhoto(photo) {
-    const remainingPhotos = photos.filter(({ id }) => id !== photo.id);
-    applyChange(remainingPhotos, () => deletePackagePhoto(tripPackage.id, photo.id));
-  }
-
-  const appendPhotos = (pickedPhotos) => uploader.startUploads(tripPackage.id, pickedPhotos);
-  return { photos, hasDrafts: false, appendPhotos, reorderPhotos, deletePhoto };
-}
-
-/** Returns the props of PhotoGrid, `hasDrafts` and `uploadDrafts`. `tripPackage` may be null. */
+/**
+ * Holds additions, deletions and moves until `savePhotos(packageId)`, so that discarding the edits
+ * also discards these. `tripPackage` is null for a new package. `gridProps` go to PhotoGrid.
+ */
 export function usePackagePhotos(tripPackage) {
+  const [edits, setEdits] = useState(NO_EDITS);
   const uploader = usePhotoUploader();
-  const draftPhotos = useDraftPhotos(uploader);
-  const storedPhotos = useStoredPhotos(uploader, tripPackage);
-  const uploads = usePackageUploads(tripPackage?.id);
+  const savePhotoEdits = useSavePhotoEdits();
   const { pickPhotos, isPicking } = usePickPhotos();
-  const source = tripPackage ? storedPhotos : draftPhotos;
+  const storedPhotos = tripPackage?.photos ?? [];
+  const isStored = (photoId) => storedPhotos.some(({ id }) => id === photoId);
+  // An upload whose response was lost is stored all the same.
+  const uploads = usePackageUploads(tripPackage?.id).filter(({ id }) => !isStored(id));
+  const photos = applyEdits(storedPhotos, edits);
 
   async function addPhotos() {
-    const pickedPhotos = await pickPhotos(MAX_PHOTO_COUNT - source.photos.length - uploads.length);
-    source.appendPhotos(pickedPhotos.map((photo) => ({ ...photo, id: randomUUID() })));
+    const pickedPhotos = await pickPhotos(MAX_PHOTO_COUNT - photos.length - uploads.length);
+    const newDrafts = pickedPhotos.map((photo) => ({ ...photo, id: randomUUID() }));
+    if (newDrafts.length === 0) return;
+    setEdits((current) => ({ ...current, drafts: [...current.drafts, ...newDrafts] }));
+  }
+
+  async function savePhotos(packageId) {
+    if (edits === NO_EDITS) return;
+    await savePhotoEdits.mutateAsync({
+      packageId,
+      deletedIds: edits.deletedIds.filter(isStored),
+      orderedIds: photos.map(({ id }) => id).filter(isStored),
+    });
+    const positionedPhotos = photos.map((photo, position) => ({ ...photo, position }));
+    // The uploads go on after the editor closes.
+    uploader.startUploads(
+      packageId,
+      positionedPhotos.filter(({ id }) => !isStored(id)),
+    );
+    setEdits(NO_EDITS);
   }
 
   return {
-    hasDrafts: source.hasDrafts,
-    uploadDrafts: draftPhotos.uploadDrafts,
+    hasEdits: edits !== NO_EDITS,
+    savePhotos,
     gridProps: {
-      photos: source.photos,
+      photos,
       uploads,
       maxCount: MAX_PHOTO_COUNT,
       isPicking,
       onAdd: addPhotos,
-      onReorder: source.reorderPhotos,
-      onDelete: source.deletePhoto,
+      onReorder: (ordered) => setEdits({ ...edits, orderedIds: ordered.map(({ id }) => id) }),
+      onDelete: ({ id }) => setEdits({ ...edits, deletedIds: [...edits.deletedIds, id] }),
       onRetryUpload: uploader.retryUpload,
       onRemoveUpload: (upload) => uploader.removeUpload(upload.id),
     },

@@ -2,6 +2,10 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getOwnGuideProfile } from '../../lib/api/guideProfile';
+import { listOwnPackages } from '../../lib/api/packages';
+import { describeAreaMove } from '../../lib/catalog/areaMoves';
+import { isSamePin } from '../../lib/catalog/pins';
 import {
   createProfileInput,
   createProfileValues,
@@ -16,7 +20,9 @@ import {
 } from '../queries/catalog/guideProfile';
 import { getUploadErrorMessage } from '../queries/catalog/photoUploads';
 import { useCurrentUser } from '../queries/accounts/session';
+import { usePrompt } from '../ui/usePrompt';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useEditMerge } from './useEditMerge';
 import { useFormSubmit } from './useFormSubmit';
 
 /** The state behind ProfileForm. `profile` is undefined for a new guide. */
@@ -31,6 +37,8 @@ export function useProfileEditor({ profile, onSaved }) {
   const timeZonesQuery = useTimeZones({ enabled: isTimeZoneSheetOpen });
   const saveProfile = useSaveGuideProfile();
   const savePhoto = useSaveProfilePhoto();
+  const editMerge = useEditMerge();
+  const areaMovePrompt = usePrompt();
   const { allowLeave, sheetProps } = useDiscardGuard(form.formState.isDirty);
 
   /** Returns false after showing a failure beside the photo. */
@@ -46,8 +54,30 @@ export function useProfileEditor({ profile, onSaved }) {
     }
   }
 
+  async function confirmAreaMove(storedProfile, input) {
+    if (isSamePin(input, storedProfile)) return true;
+    const { items: packages } = await listOwnPackages();
+    const effects = describeAreaMove(storedProfile, packages, input.time_zone ?? pinTimeZone);
+    return effects.length === 0 || areaMovePrompt.askUser({ effects });
+  }
+
+  /** Returns the latest profile with the guide's changes, or null when the guide backs out. */
+  async function mergeWithLatestProfile(values) {
+    const latestProfile = await getOwnGuideProfile();
+    const latest = createProfileInput(createProfileValues(latestProfile, latestProfile));
+    const changes = await editMerge.selectChanges({
+      base: createProfileInput(form.formState.defaultValues),
+      edited: createProfileInput(values),
+      latest,
+    });
+    const input = changes && { ...latest, ...changes };
+    return input && (await confirmAreaMove(latestProfile, input)) ? input : null;
+  }
+
   async function saveValues(values) {
-    await saveProfile.mutateAsync(createProfileInput(values));
+    const input = profile ? await mergeWithLatestProfile(values) : createProfileInput(values);
+    if (!input) return;
+    await saveProfile.mutateAsync(input);
     if (await saveChangedPhoto(values.photo)) {
       allowLeave();
       onSaved();
@@ -58,6 +88,8 @@ export function useProfileEditor({ profile, onSaved }) {
     form,
     submit: useFormSubmit(form, saveValues, PROFILE_FIELD_NAMES),
     discardSheetProps: sheetProps,
+    conflictSheetProps: editMerge.sheetProps,
+    areaMoveSheetProps: areaMovePrompt.sheetProps,
     slugProps: { ...slugCheck, storedSlug: profile?.slug },
     timeZoneProps: {
       pinTimeZone,

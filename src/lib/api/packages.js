@@ -32,8 +32,18 @@ export function updatePackage(packageId, input) {
 }
 
 /** @returns {Promise<Schemas['Package']>} */
-export function duplicatePackage(packageId) {
-  return apiClient.post(`/packages/${packageId}/duplicate`);
+export function duplicatePackage(packageId, idempotencyKey) {
+  const config = createIdempotentConfig(idempotencyKey);
+  return apiClient.post(`/packages/${packageId}/duplicate`, undefined, config);
+}
+
+/** A repeated deletion, whose first response was lost, finds nothing and has the same effect. */
+function ignoreNotFound(error) {
+  if (error.status !== 404) throw error;
+}
+
+export function deletePackage(packageId) {
+  return apiClient.delete(`/packages/${packageId}`).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<Schemas['CurrencyList']>} */
@@ -42,8 +52,9 @@ export function listCurrencies() {
 }
 
 /** @returns {Promise<Schemas['PackagePhoto']>} */
-export function uploadPackagePhoto(packageId, file, onProgress) {
-  return postPhoto(`/packages/${packageId}/photos`, file, onProgress);
+export function uploadPackagePhoto({ packageId, id, position, file }, onProgress) {
+  const params = { photo_id: id, position };
+  return postPhoto(`/packages/${packageId}/photos`, file, { params, onProgress });
 }
 
 /** @returns {Promise<Schemas['PackagePhotoList']>} */
@@ -52,5 +63,5 @@ export function reorderPackagePhotos(packageId, photoIds) {
 }
 
 export function deletePackagePhoto(packageId, photoId) {
-  return apiClient.delete(`/packages/${packageId}/photos/${photoId}`);
+  return apiClient.delete(`/packages/${packageId}/photos/${photoId}`).catch(ignoreNotFound);
 }

@@ -13,6 +13,10 @@ export function roundPin({ lat, lng }) {
   };
 }
 
+export function isSamePin(first, second) {
+  return first.lat === second.lat && first.lng === second.lng;
+}
+
 export function formatPin({ lat, lng }) {
   return `${lat}, ${lng}`;
 }

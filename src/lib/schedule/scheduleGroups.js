@@ -1,14 +1,46 @@
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
+
+import { toLocalDate } from '../format/dates';
+
 /**
  * The editor shows a package's schedule rules as groups. A group stands for one rule for each
  * combination of its weekdays and times, so converting in either direction loses no rule.
  *
- * @typedef {{ weekdays: number[], times: string[], validFrom: ?string, validTo: ?string }} ScheduleGroup
+ * @typedef {{ weekdays: number[], times: string[], validFrom: ?string, validTo: ?string,
+ *   repeatsYearly: boolean }} ScheduleGroup
  */
 const MAX_RULE_COUNT = 100;
 
 /** @returns {ScheduleGroup} */
 export function createScheduleGroup(overrides) {
-  return { weekdays: [], times: [], validFrom: null, validTo: null, ...overrides };
+  return {
+    weekdays: [],
+    times: [],
+    validFrom: null,
+    validTo: null,
+    repeatsYearly: false,
+    ...overrides,
+  };
+}
+
+function getSeason(rule) {
+  return { validFrom: rule.valid_from, validTo: rule.valid_to, repeatsYearly: rule.repeats_yearly };
+}
+
+function addYearsToDate(localDate, yearCount) {
+  return toLocalDate(addYears(parseISO(localDate), yearCount));
+}
+
+/** Returns the dates of the season that is running on `today` or comes next, else of the last one. */
+export function getCurrentSeason({ validFrom, validTo, repeatsYearly }, today) {
+  if (!repeatsYearly || !validFrom || !validTo) return { validFrom, validTo };
+  let yearCount = 0;
+  while (addYearsToDate(validTo, yearCount) < today) yearCount += 1;
+  return {
+    validFrom: addYearsToDate(validFrom, yearCount),
+    validTo: addYearsToDate(validTo, yearCount),
+  };
 }
 
 function groupItems(items, getKey) {
@@ -22,27 +54,27 @@ function groupItems(items, getKey) {
 
 /** Puts the weekdays that share a season and the same times into one group. */
 export function groupScheduleRules(rules) {
-  const rulesByDay = groupItems(rules, (rule) => [rule.weekday, rule.valid_from, rule.valid_to]);
+  const rulesByDay = groupItems(rules, (rule) => [rule.weekday, getSeason(rule)]);
   const days = rulesByDay.map((dayRules) => ({
     weekday: dayRules[0].weekday,
     times: dayRules.map((rule) => rule.start_time).sort(),
-    validFrom: dayRules[0].valid_from,
-    validTo: dayRules[0].valid_to,
+    season: getSeason(dayRules[0]),
   }));
-  return groupItems(days, (day) => [day.times, day.validFrom, day.validTo]).map((sameDays) => {
-    const { times, validFrom, validTo } = sameDays[0];
-    return { weekdays: sameDays.map((day) => day.weekday), times, validFrom, validTo };
+  return groupItems(days, (day) => [day.times, day.season]).map((sameDays) => {
+    const { times, season } = sameDays[0];
+    return { weekdays: sameDays.map((day) => day.weekday), times, ...season };
   });
 }
 
 export function expandScheduleGroups(groups) {
-  return groups.flatMap(({ weekdays, times, validFrom, validTo }) =>
+  return groups.flatMap(({ weekdays, times, validFrom, validTo, repeatsYearly }) =>
     weekdays.flatMap((weekday) =>
       times.map((time) => ({
         weekday,
         start_time: time,
         valid_from: validFrom,
         valid_to: validTo,
+        repeats_yearly: repeatsYearly,
       })),
     ),
   );
@@ -50,10 +82,12 @@ export function expandScheduleGroups(groups) {
 
 /** Returns `{ code, limit? }` for the first problem, or null. An entirely empty group is valid. */
 export function findScheduleViolation(groups) {
-  for (const { weekdays, times, validFrom, validTo } of groups) {
+  for (const { weekdays, times, validFrom, validTo, repeatsYearly } of groups) {
     if (times.length > 0 && weekdays.length === 0) return { code: 'weekdaysRequired' };
     if (weekdays.length > 0 && times.length === 0) return { code: 'timesRequired' };
     if (validFrom && validTo && validTo < validFrom) return { code: 'seasonInvalid' };
+    const isWithinYear = validFrom && validTo && validTo < addYearsToDate(validFrom, 1);
+    if (repeatsYearly && !isWithinYear) return { code: 'yearlyInvalid' };
   }
   const hasTooManyRules = expandScheduleGroups(groups).length > MAX_RULE_COUNT;
   return hasTooManyRules ? { code: 'tooManyRules', limit: MAX_RULE_COUNT } : null;

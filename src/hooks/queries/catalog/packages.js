@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   createPackage,
+  deletePackage,
   duplicatePackage,
   getPackage,
   listCurrencies,
@@ -43,15 +44,38 @@ export function useCurrencies() {
   });
 }
 
-/** Creates a package when `packageId` is undefined, and updates it otherwise. */
-export function useSavePackage(packageId) {
+/** When an attempt whose response was lost did create the package, the retry corrects it. */
+async function createOrCorrectPackage(input, idempotencyKey) {
+  try {
+    return await createPackage(input, idempotencyKey);
+  } catch (error) {
+    if (error.code !== 'idempotency_key_reused') throw error;
+    return updatePackage(error.details.resource_id, input);
+  }
+}
+
+export function useCreatePackage() {
   return useIdempotentMutation({
-    mutationFn: (input, idempotencyKey) =>
-      packageId ? updatePackage(packageId, input) : createPackage(input, idempotencyKey),
+    mutationFn: createOrCorrectPackage,
+    onSettled: useInvalidatePackageData(),
+  });
+}
+
+/** The mutation takes `{ packageId, changes }`. */
+export function useUpdatePackage() {
+  return useMutation({
+    mutationFn: ({ packageId, changes }) => updatePackage(packageId, changes),
     onSuccess: useInvalidatePackageData(),
   });
 }
 
 export function useDuplicatePackage() {
-  return useMutation({ mutationFn: duplicatePackage, onSuccess: useInvalidatePackageData() });
+  return useIdempotentMutation({
+    mutationFn: duplicatePackage,
+    onSettled: useInvalidatePackageData(),
+  });
+}
+
+export function useDeletePackage() {
+  return useMutation({ mutationFn: deletePackage, onSuccess: useInvalidatePackageData() });
 }

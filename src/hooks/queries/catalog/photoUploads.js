@@ -1,9 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getErrorMessage, getFieldErrorMessage } from '../../../lib/api/errors';
-import { uploadPackagePhoto } from '../../../lib/api/packages';
+import {
+  deletePackagePhoto,
+  reorderPackagePhotos,
+  uploadPackagePhoto,
+} from '../../../lib/api/packages';
 import { showToast } from '../../../lib/toast';
 import { usePhotoUploadStore } from '../../../stores/photoUploadStore';
 import { useInvalidatePackageData } from './packages';
@@ -22,6 +26,16 @@ export function usePackageUploads(packageId) {
   );
 }
 
+/** The mutation takes `{ packageId, deletedIds, orderedIds }`, both lists of stored photos. */
+export function useSavePhotoEdits() {
+  async function savePhotoEdits({ packageId, deletedIds, orderedIds }) {
+    for (const photoId of deletedIds) await deletePackagePhoto(packageId, photoId);
+    if (orderedIds.length > 1) await reorderPackagePhotos(packageId, orderedIds);
+  }
+
+  return useMutation({ mutationFn: savePhotoEdits, onSettled: useInvalidatePackageData() });
+}
+
 /** Returns `startUploads(packageId, pickedPhotos)`, `retryUpload(upload)` and `removeUpload(id)`. */
 export function usePhotoUploader() {
   const { t } = useTranslation('catalog');
@@ -29,18 +43,20 @@ export function usePhotoUploader() {
   const invalidatePackageData = useInvalidatePackageData();
   const { addUploads, updateUpload, removeUpload } = usePhotoUploadStore.getState();
 
-  function appendStoredPhoto(packageId, photo) {
+  function insertStoredPhoto(packageId, photo) {
     queryClient.setQueryData(queryKeys.catalog.editedPackage(packageId), (tripPackage) => {
       if (!tripPackage) return undefined;
-      const otherPhotos = tripPackage.photos.filter(({ id }) => id !== photo.id);
-      return { ...tripPackage, photos: [...otherPhotos, photo] };
+      const photos = tripPackage.photos.filter(({ id }) => id !== photo.id);
+      photos.splice(photo.position, 0, photo);
+      return { ...tripPackage, photos };
     });
   }
 
-  async function sendUpload({ id, packageId, file }) {
+  async function sendUpload(upload) {
+    const { id, packageId } = upload;
     try {
       const reportProgress = (progress) => updateUpload(id, { progress });
-      appendStoredPhoto(packageId, await uploadPackagePhoto(packageId, file, reportProgress));
+      insertStoredPhoto(packageId, await uploadPackagePhoto(upload, reportProgress));
       removeUpload(id);
       invalidatePackageData();
     } catch (error) {
@@ -53,7 +69,7 @@ export function usePhotoUploader() {
   async function startUploads(packageId, pickedPhotos) {
     const uploads = pickedPhotos.map((photo) => ({ ...photo, ...STARTED_UPLOAD, packageId }));
     addUploads(uploads);
-    // Sequential, because the server appends each photo in the order of arrival.
+    // Sequential, because each photo's position counts the ones before it.
     for (const upload of uploads) await sendUpload(upload);
   }
 

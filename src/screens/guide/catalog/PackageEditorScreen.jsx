@@ -1,64 +1,56 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/ui/Button';
-import SubmitBar from '../../../components/forms/SubmitBar';
 import FormSkeleton from '../../../components/forms/FormSkeleton';
-import PackageForm from '../../../components/packageEditor/PackageForm';
+import SubmitBar from '../../../components/forms/SubmitBar';
 import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
+import PackageActions from '../../../components/packageEditor/PackageActions';
+import PackageEditorPages from '../../../components/packageEditor/PackageEditorPages';
+import PackageOverviewForm from '../../../components/packageEditor/PackageOverviewForm';
+import PackageSaveSheets from '../../../components/packageEditor/PackageSaveSheets';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import DiscardSheet from '../../../components/sheets/DiscardSheet';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
+import Screen from '../../../components/ui/layout/Screen';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import Screen from '../../../components/ui/layout/Screen';
-import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
-import {
-  useCurrencies,
-  useDuplicatePackage,
-  useEditedPackage,
-  useSavePackage,
-} from '../../../hooks/queries/catalog/packages';
-import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
-import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
-import { usePackageForm } from '../../../hooks/forms/usePackageForm';
-import { usePackagePhotos } from '../../../hooks/forms/usePackagePhotos';
+import { usePackageEditor } from '../../../hooks/forms/usePackageEditor';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
+import { useCurrencies, useEditedPackage } from '../../../hooks/queries/catalog/packages';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
-import { showTitledErrorToast } from '../../../lib/errorToast';
-import { createPackageInput, PACKAGE_FIELD_NAMES } from '../../../lib/catalog/packageForm';
+import { PACKAGE_FIELD_NAMES } from '../../../lib/catalog/packageForm';
 
 /** `tripPackage` is null for a new package. */
 function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes }) {
   const { t } = useTranslation('catalog');
   const confirmSuccess = useSuccessFeedback();
-  const form = usePackageForm({ tripPackage, profile, currencyCodes });
-  const { isDirty } = form.formState;
+  const editor = usePackageEditor({ tripPackage, profile, currencyCodes });
+  const { form, hasEdits, photoGridProps } = editor;
   const [isPreviewSheetOpen, setIsPreviewSheetOpen] = useState(false);
-  const savePackage = useSavePackage(tripPackage?.id);
-  const duplication = useDuplicatePackage();
-  const photos = usePackagePhotos(tripPackage);
-  const { allowLeave, sheetProps } = useDiscardGuard(isDirty || photos.hasDrafts);
+  const { allowLeave, sheetProps } = useDiscardGuard(hasEdits);
   const offlineStatus = useOfflineStatus();
+  const fieldsProps = { form, tripPackage, profile, currencyCodes, photoGridProps };
 
   const openPreview = () => navigation.navigate('PackageDetail', { packageId: tripPackage.id });
 
-  async function saveAndClose(values) {
-    const savedPackage = await savePackage.mutateAsync(createPackageInput(values));
-    photos.uploadDrafts(savedPackage.id);
-    confirmSuccess(t('editor.saved'));
+  function closeEditor(message, leave) {
+    confirmSuccess(message);
     allowLeave();
-    navigation.goBack();
+    leave();
+  }
+
+  async function saveAndClose(values) {
+    if (await editor.savePackage(values)) closeEditor(t('editor.saved'), navigation.pop);
   }
 
   async function saveAndPreview(values) {
-    await savePackage.mutateAsync(createPackageInput(values));
-    form.reset(values);
-    openPreview();
+    if (await editor.savePackage(values)) openPreview();
   }
 
   const submit = useFormSubmit(form, saveAndClose, PACKAGE_FIELD_NAMES);
@@ -72,15 +64,8 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
   function openCopy({ id: packageId }) {
     confirmSuccess(t('editor.duplicated'), t('editor.duplicatedMessage'));
     // Unsaved edits stay in this editor, underneath the copy's.
-    if (isDirty) navigation.push('PackageEditor', { packageId });
+    if (hasEdits) navigation.push('PackageEditor', { packageId });
     else navigation.replace('PackageEditor', { packageId });
-  }
-
-  function duplicatePackage() {
-    duplication.mutate(tripPackage.id, {
-      onSuccess: openCopy,
-      onError: (error) => showTitledErrorToast(t('editor.duplicateFailed'), error),
-    });
   }
 
   const previewButton = (
@@ -88,11 +73,11 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
       icon={Eye}
       label={t('editor.preview')}
       requiresNetwork
-      onPress={isDirty ? () => setIsPreviewSheetOpen(true) : openPreview}
+      onPress={hasEdits ? () => setIsPreviewSheetOpen(true) : openPreview}
     />
   );
 
-  return (
+  const renderOverview = (openSection) => (
     <Screen>
       <GradientHeader
         title={title}
@@ -100,31 +85,32 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
         actions={tripPackage ? previewButton : null}
       />
       <OfflineBanner {...offlineStatus} />
-      <PackageForm
-        form={form}
-        profile={profile}
-        currencyCodes={currencyCodes}
-        photoGridProps={photos.gridProps}
-        unbookableReason={tripPackage?.unbookable_reason}
+      <PackageOverviewForm
+        {...fieldsProps}
+        onOpenSection={openSection}
         onOpenPayouts={() => navigation.navigate('Payouts')}
       >
         {tripPackage ? (
-          <Button
-            variant="outline"
-            icon={Copy}
-            label={t('editor.duplicate')}
-            isLoading={duplication.isPending}
-            requiresNetwork
-            onPress={duplicatePackage}
+          <PackageActions
+            tripPackage={tripPackage}
+            onDuplicated={openCopy}
+            // The screen underneath may be the deleted package's own page.
+            onDeleted={() => closeEditor(t('editor.deleted'), navigation.popToTop)}
           />
         ) : null}
-      </PackageForm>
+      </PackageOverviewForm>
       <SubmitBar
         control={form.control}
         variant="primary"
         label={t('editor.save')}
         onPress={submit}
       />
+    </Screen>
+  );
+
+  return (
+    <>
+      <PackageEditorPages renderOverview={renderOverview} fieldsProps={fieldsProps} />
       <ConfirmSheet
         isOpen={isPreviewSheetOpen}
         onClose={() => setIsPreviewSheetOpen(false)}
@@ -134,8 +120,9 @@ function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes 
         cancelLabel={t('discard.cancel')}
         onConfirm={confirmPreview}
       />
+      <PackageSaveSheets editor={editor} />
       <DiscardSheet {...sheetProps} />
-    </Screen>
+    </>
   );
 }
 

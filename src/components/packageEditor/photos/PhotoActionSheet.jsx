@@ -5,7 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import OptionSheet from '../sheets/OptionSheet';
+import OptionSheet from '../../sheets/OptionSheet';
 
 /** The menu of one photo or failed upload. It also lets a guide reorder without dragging. */
 export default function PhotoActionSheet({

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { styles } from '../../styles/components/packageEditor/PhotoGrid.styles';
-import { colors, spacing } from '../../styles/theme';
-import SectionHeader from '../ui/layout/SectionHeader';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { styles } from '../../../styles/components/packageEditor/photos/PhotoGrid.styles';
+import { colors, spacing } from '../../../styles/theme';
+import SectionHeader from '../../ui/layout/SectionHeader';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 import PhotoActionSheet from './PhotoActionSheet';
 import PhotoTile, { DRAG_DELAY_MS } from './PhotoTile';
 

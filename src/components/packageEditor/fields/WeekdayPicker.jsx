@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
-import { DAYS_PER_WEEK, formatWeekday, getFirstWeekday } from '../../lib/format/dates';
-import { styles } from '../../styles/components/packageEditor/WeekdayPicker.styles';
-import { fontScaleLimits } from '../../styles/theme';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { useIsNarrowScreen } from '../../../hooks/ui/useIsNarrowScreen';
+import { DAYS_PER_WEEK, formatWeekday, getFirstWeekday } from '../../../lib/format/dates';
+import { styles } from '../../../styles/components/packageEditor/fields/WeekdayPicker.styles';
+import { fontScaleLimits } from '../../../styles/theme';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 /**
  * Seven toggles in the device's week order, in two rows where one would be too narrow for a thumb.

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  wideField: { flex: 3 },
-  narrowField: { flex: 2 },
+  cover: { height: 120 },
+  coverRow: { paddingHorizontal: spacing.card },
 });

@@ -3,12 +3,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatNumber } from '../../lib/format/locale';
-import { styles } from '../../styles/components/packageEditor/PhotoTile.styles';
-import { colors, fontScaleLimits } from '../../styles/theme';
-import Badge from '../ui/Badge';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import { formatNumber } from '../../../lib/format/locale';
+import { styles } from '../../../styles/components/packageEditor/photos/PhotoTile.styles';
+import { colors, fontScaleLimits } from '../../../styles/theme';
+import Badge from '../../ui/Badge';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 export const DRAG_DELAY_MS = 250;
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   groups: { gap: spacing.sm },

@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatForeignTimeZone } from '../../lib/format/dates';
-import { createScheduleGroup } from '../../lib/schedule/scheduleGroups';
-import { styles } from '../../styles/components/packageEditor/ScheduleField.styles';
-import Button from '../ui/Button';
-import FieldFrame from '../forms/FieldFrame';
+import { formatForeignTimeZone } from '../../../lib/format/dates';
+import { createScheduleGroup } from '../../../lib/schedule/scheduleGroups';
+import { styles } from '../../../styles/components/packageEditor/fields/ScheduleField.styles';
+import Button from '../../ui/Button';
+import FieldFrame from '../../forms/FieldFrame';
 import ScheduleGroupCard from './ScheduleGroupCard';
 
 /** Edits a list of ScheduleGroups. Props: `value`, `onChange`, `error`, `timeZone`. */
@@ -24,8 +24,8 @@ export default function ScheduleField({ value: groups, onChange, error, timeZone
   }
 
   function addGroup() {
-    const { validFrom, validTo } = groups.at(-1);
-    onChange([...groups, createScheduleGroup({ validFrom, validTo })]);
+    const { validFrom, validTo, repeatsYearly } = groups.at(-1);
+    onChange([...groups, createScheduleGroup({ validFrom, validTo, repeatsYearly })]);
   }
 
   return (

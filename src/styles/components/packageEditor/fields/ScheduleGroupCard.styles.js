@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { layout, spacing } from '../../theme';
+import { layout, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   header: {
@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
   },
   season: { ...layout.row, flexWrap: 'wrap', gap: spacing.sm },
   seasonDate: { flexGrow: 1, flexBasis: 140 },
+  yearlySwitch: { width: '100%' },
   times: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
   removeButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });

@@ -4,18 +4,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDateRange, formatShortDate, formatTime } from '../../lib/format/dates';
-import { styles } from '../../styles/components/packageEditor/ScheduleGroupCard.styles';
-import { colors } from '../../styles/theme';
-import Button from '../ui/Button';
-import Card from '../ui/Card';
-import Chip from '../ui/Chip';
-import DateField from '../forms/dates/DateField';
-import Text from '../ui/Text';
-import TimeSheet from '../sheets/TimeSheet';
+import {
+  formatDate,
+  formatDateRange,
+  formatShortDate,
+  formatTime,
+} from '../../../lib/format/dates';
+import { styles } from '../../../styles/components/packageEditor/fields/ScheduleGroupCard.styles';
+import { colors } from '../../../styles/theme';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import Chip from '../../ui/Chip';
+import DateField from '../../forms/dates/DateField';
+import SwitchRow from '../../forms/SwitchRow';
+import Text from '../../ui/Text';
+import TimeSheet from '../../sheets/TimeSheet';
 import WeekdayPicker from './WeekdayPicker';
 
-function formatSeason({ validFrom, validTo }, t) {
+function formatSeason({ validFrom, validTo, repeatsYearly }, t) {
+  if (validFrom && validTo && repeatsYearly) {
+    const range = [validFrom, validTo].map((date) => formatDate(date, 'dayMonth')).join(' – ');
+    return t('schedule.yearlyRange', { range });
+  }
   if (validFrom && validTo) return formatDateRange(validFrom, validTo);
   if (validFrom) return t('schedule.from', { date: formatShortDate(validFrom) });
   if (validTo) return t('schedule.until', { date: formatShortDate(validTo) });
@@ -42,6 +52,12 @@ function SeasonFields({ group, onChange }) {
         minDate={group.validFrom ?? undefined}
         onChange={(validTo) => onChange({ ...group, validTo })}
         style={styles.seasonDate}
+      />
+      <SwitchRow
+        label={t('schedule.yearly')}
+        value={group.repeatsYearly}
+        onChange={(repeatsYearly) => onChange({ ...group, repeatsYearly })}
+        style={styles.yearlySwitch}
       />
     </View>
   );

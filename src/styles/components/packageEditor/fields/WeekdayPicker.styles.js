@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, layout, radius, sizes, spacing } from '../../theme';
+import { colors, layout, radius, sizes, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   week: { ...layout.row, marginHorizontal: -spacing.xxs },

@@ -100,5 +100,5 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['test/**'], languageOptions: { globals: { ...globals.jest, __dirname: 'readonly' } } },
 ]);

@@ -53,6 +53,10 @@ test.describe('with location', () => {
     await expect(page.getByText('Showing results for')).toBeVisible();
     await captureScreen(page, 'search-corrected');
 
+    await page.getByRole('searchbox').fill('charter zeppelin');
+    await expect(getFirstCard(page)).toContainText('for 2');
+    await captureScreen(page, 'search-group-price');
+
     await page.getByRole('searchbox').fill('zeppelin');
     await expect(getButton(page, 'Show all trips')).toBeVisible();
     await captureScreen(page, 'search-empty');
@@ -63,7 +67,7 @@ test.describe('with location', () => {
     await expect(getFirstCard(page)).toBeVisible();
     await pressButton(page, 'Map');
     await pressButton(page, /^Emerald Lake by kayak, \$/);
-    await expect(getButton(page, /^Emerald Lake by kayak.*per person/)).toBeVisible();
+    await expect(getButton(page, /^Emerald Lake by kayak.*\$45\schild/)).toBeVisible();
     await captureScreen(page, 'search-map');
 
     await getButton(page, 'Zoom out').dispatchEvent('click');

@@ -22,7 +22,7 @@ export default function CompactPackageCard({ card, onPress, style }) {
       style={style}
     >
       <View style={styles.footer}>
-        <Price tripPackage={card} variant="subheading" />
+        <Price tripPackage={card} variant="subheading" style={styles.price} />
         <Rating average={card.rating_avg} count={isNarrow ? undefined : card.rating_count} />
       </View>
     </PackageRow>

@@ -38,7 +38,7 @@ function PackageCard({ card, onPress }) {
               {locationText}
             </Text>
           </View>
-          <Price tripPackage={card} />
+          <Price tripPackage={card} style={styles.price} />
         </View>
       </View>
       <Badge

@@ -1,21 +1,26 @@
-import { useTranslation } from 'react-i18next';
-
-import { formatPackagePrice } from '../../lib/search/packageCards';
+import {
+  formatPackagePrice,
+  formatPriceDetail,
+  formatPriceUnit,
+} from '../../lib/search/packageCards';
 import { typography } from '../../styles/theme';
 import Text from '../ui/Text';
 
-/** "$85 per person". Props: `tripPackage` (a card or a detail), the amount's `variant`, and Text's. */
-export default function Price({ tripPackage, variant = 'heading', ...textProps }) {
-  const { t } = useTranslation();
+/**
+ * "$85 adult · $45 child", or "$85 adult" with `isBaseOnly`. Props: `tripPackage` (a card or a
+ * detail), the amount's `variant`, and Text's.
+ */
+export default function Price({ tripPackage, variant = 'heading', isBaseOnly, ...textProps }) {
+  const detail = isBaseOnly ? formatPriceUnit(tripPackage) : formatPriceDetail(tripPackage);
   // Android applies the last span's lineHeight to the whole line.
-  const unitStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
+  const detailStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
 
   return (
     <Text variant={variant} tone="accent" {...textProps}>
       {formatPackagePrice(tripPackage)}
-      {tripPackage.price_cents > 0 ? (
-        <Text variant="secondary" style={unitStyle} {...textProps}>
-          {` ${t(`price.${tripPackage.pricing_unit}`)}`}
+      {detail ? (
+        <Text variant="secondary" {...textProps} style={detailStyle}>
+          {` ${detail}`}
         </Text>
       ) : null}
     </Text>

@@ -3,27 +3,31 @@ import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatDate, formatDuration } from '../../lib/format/dates';
-import { formatPackagePrice } from '../../lib/search/packageCards';
+import { formatPackagePrice, formatPriceDetail } from '../../lib/search/packageCards';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/guideProfile/GuidePackageRow.styles';
+import Price from '../explore/Price';
 import PackageRow from '../ui/lists/PackageRow';
 import Text from '../ui/Text';
 
-/** A package on a public profile. On a narrow screen its price moves below the title. */
+const MAX_TRAILING_DETAIL_LENGTH = 12;
+
+/** A package on a public profile. Its price moves below the title when it does not fit beside it. */
 export default function GuidePackageRow({ card, onPress }) {
   const { t } = useTranslation('search');
   const isNarrow = useIsNarrowScreen();
   const nextDate =
     card.next_slot && t('card.nextSlot', { time: formatDate(card.next_slot.local_date) });
 
-  const price = (
-    <View style={isNarrow ? styles.inlinePrice : styles.stackedPrice}>
+  const priceDetail = formatPriceDetail(card);
+  const isPriceBelow = isNarrow || priceDetail.length > MAX_TRAILING_DETAIL_LENGTH;
+
+  const trailingPrice = (
+    <View style={styles.trailingPrice}>
       <Text variant="subheading" tone="accent">
         {formatPackagePrice(card)}
       </Text>
-      {card.price_cents > 0 ? (
-        <Text variant="caption">{t(`price.${card.pricing_unit}`)}</Text>
-      ) : null}
+      {priceDetail ? <Text variant="caption">{priceDetail}</Text> : null}
     </View>
   );
 
@@ -33,10 +37,10 @@ export default function GuidePackageRow({ card, onPress }) {
       subtitle={joinDetails(formatDuration(card.duration_min), nextDate)}
       photoUrl={card.photo_url}
       category={card.category}
-      trailing={isNarrow ? null : price}
+      trailing={isPriceBelow ? null : trailingPrice}
       onPress={onPress}
     >
-      {isNarrow ? price : null}
+      {isPriceBelow ? <Price tripPackage={card} variant="subheading" style={styles.price} /> : null}
     </PackageRow>
   );
 }

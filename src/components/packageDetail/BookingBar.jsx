@@ -22,6 +22,8 @@ export default function BookingBar({ tripPackage, slot, onBook, onEdit }) {
       <Price
         tripPackage={tripPackage}
         variant="title"
+        isBaseOnly
+        numberOfLines={2}
         maxFontSizeMultiplier={fontScaleLimits.compact}
       />
       <Text variant="secondary" maxFontSizeMultiplier={fontScaleLimits.compact}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePackageUploads } from '../../hooks/queries/catalog/photoUploads';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatDateTime, formatDuration } from '../../lib/format/dates';
-import { formatPackagePrice } from '../../lib/search/packageCards';
+import { formatPackagePrice, formatPriceDetail } from '../../lib/search/packageCards';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/packageList/OwnPackageRow.styles';
 import Badge from '../ui/Badge';
@@ -32,9 +32,8 @@ function UploadBadge({ packageId }) {
 /** A package in the guide's own list, with its next departure or why it cannot be booked. */
 export default function OwnPackageRow({ tripPackage, onPress }) {
   const { t } = useTranslation('catalog');
-  const { price_cents: priceCents, next_slot: nextSlot, unbookable_reason: reason } = tripPackage;
+  const { next_slot: nextSlot, unbookable_reason: reason } = tripPackage;
   const isNarrow = useIsNarrowScreen();
-  const priceUnit = priceCents > 0 ? t(`price.${tripPackage.pricing_unit}`) : '';
   const facts = [
     formatDuration(tripPackage.duration_min),
     t('packages.capacity', { count: tripPackage.capacity }),
@@ -51,7 +50,7 @@ export default function OwnPackageRow({ tripPackage, onPress }) {
       onPress={onPress}
     >
       <Text variant="control" tone="accent" style={styles.price}>
-        {formatPackagePrice(tripPackage)} {priceUnit}
+        {formatPackagePrice(tripPackage)} {formatPriceDetail(tripPackage)}
       </Text>
       {reason ? (
         <Badge tone={TONES_BY_REASON[reason]} label={t(`packages.unbookable.${reason}`)} />

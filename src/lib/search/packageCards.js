@@ -21,6 +21,39 @@ export function formatPackagePrice({ price_cents, currency }) {
     : formatMoney(price_cents, currency, { compact: true });
 }
 
+/** "Adult" becomes "adult" for the middle of a line, and "VIP" stays. */
+function lowercaseName(name) {
+  return name.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) => initial.toLowerCase());
+}
+
+/** What the base price buys: "per person", "adult" or "for 2". Empty for a plain free package. */
+export function formatPriceUnit(tripPackage) {
+  const { price_name, included_guest_count, price_cents, pricing_unit } = tripPackage;
+  if (price_name) return lowercaseName(price_name);
+  if (included_guest_count) return i18n.t('price.includedGuests', { count: included_guest_count });
+  return price_cents > 0 ? i18n.t(`price.${pricing_unit}`) : '';
+}
+
+/** The next price for a guest: "$45 child" or "$100 each extra". Empty when there is none. */
+function formatSecondPrice({ price_options, extra_guest_cents, currency }) {
+  const formatPrice = (price_cents) => formatPackagePrice({ price_cents, currency });
+  const option = price_options.find(({ kind }) => kind === 'guest');
+  if (option) {
+    const name = lowercaseName(option.name);
+    return i18n.t('price.option', { price: formatPrice(option.price_cents), name });
+  }
+  return extra_guest_cents > 0
+    ? i18n.t('price.extraGuest', { price: formatPrice(extra_guest_cents) })
+    : '';
+}
+
+/** What follows the base price: "per person", "adult · $45 child" or "for 2 · $100 each extra". */
+export function formatPriceDetail(tripPackage) {
+  // A line does not break between the second price and its first word.
+  const secondPrice = formatSecondPrice(tripPackage).replace(' ', '\u00a0');
+  return joinDetails(formatPriceUnit(tripPackage), secondPrice);
+}
+
 /** "Sat 9:00 AM" within a week, and "Feb 20" after it. */
 function formatNextSlot({ local_date, local_time }) {
   const isThisWeek = countDaysBetween(toLocalDate(), local_date) < DAYS_PER_WEEK;

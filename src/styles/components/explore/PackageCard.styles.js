@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
   title: { flex: 1 },
   rating: { marginTop: spacing.xxs },
   footer: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.md },
+  price: { flexShrink: 1 },
   location: { ...layout.row, flexGrow: 1, flexBasis: 96, gap: spacing.xs },
 });

@@ -551,6 +551,7 @@ paths:
                 terms_version: { $ref: '#/components/schemas/TermsVersion' }
                 expected_amount_cents: { $ref: '#/components/schemas/Amount' }
                 expected_currency: { $ref: '#/components/schemas/Currency' }
+                answers: { $ref: '#/components/schemas/AnswerInputs' }
                 contact_note: { $ref: '#/components/schemas/Note' }
                 client_phone: { $ref: '#/components/schemas/Phone' }
       responses:
@@ -2475,6 +2476,11 @@ components:
         meeting_point_name: { type: string, maxLength: 200 }
         meeting_point_directions: { $ref: '#/components/schemas/Note' }
         equipment_notes: { $ref: '#/components/schemas/Note' }
+        questions: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/QuestionInput' } }
+        waiver_text:
+          type: string
+          maxLength: 20000
+          description: What each guest signs on the guest form. Empty for no waiver.
         active: { type: boolean }
         schedule_rules: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ScheduleRule' } }
     NewPackage:
@@ -2508,11 +2514,14 @@ components:
             - equipment_notes
             - active
             - schedule_rules
+            - questions
+            - waiver_text
             - share_url
             - photo_url
             - photos
           properties:
             price_options: { type: array, items: { $ref: '#/components/schemas/PriceOption' } }
+            questions: { type: array, items: { $ref: '#/components/schemas/Question' } }
             id: { $ref: '#/components/schemas/Uuid' }
             guide_id: { $ref: '#/components/schemas/Uuid' }
             share_url: { type: string }
@@ -2545,7 +2554,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/PackageWithAvailability' }
         - type: object
-          required: [ guide, reviews, is_owner, is_deletable, distance_km, time_zone, today, slots, slots_through ]
+          required: [ guide, reviews, is_owner, is_deletable, has_signed_waivers, distance_km, time_zone, today, slots, slots_through ]
           properties:
             guide: { $ref: '#/components/schemas/GuideCard' }
             reviews:
@@ -2553,6 +2562,7 @@ components:
               description: The guide's three newest reviews.
               items: { $ref: '#/components/schemas/Review' }
             is_owner: { type: boolean }
+            has_signed_waivers: { type: boolean, description: False for anyone but the owner. }
             is_deletable: { type: boolean, description: True for the owner until it is booked. }
             distance_km: { type: number, nullable: true }
             time_zone: { type: string }
@@ -2623,6 +2633,7 @@ components:
             - currency
             - deposit_percent
             - free_cancellation_until
+            - questions
             - terms_version
             - changed_terms
             - booked_seat_count
@@ -2641,6 +2652,10 @@ components:
             currency: { $ref: '#/components/schemas/Currency' }
             deposit_percent: { type: integer }
             free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
+            questions:
+              type: array
+              description: What Checkout asks for the whole booking.
+              items: { $ref: '#/components/schemas/Question' }
             terms_version: { $ref: '#/components/schemas/TermsVersion' }
             changed_terms:
               type: array
@@ -3760,6 +3775,87 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/GuideDirectoryEntry' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    QuestionId: { type: string, pattern: '^[A-Za-z0-9_-]{1,40}$' }
+    QuestionInput:
+      type: object
+      required: [ label ]
+      properties:
+        id: { $ref: '#/components/schemas/QuestionId' }
+        label: { type: string, minLength: 1, maxLength: 200 }
+        kind: { type: string, enum: [ text, choice ], description: '`text` by default.' }
+        choices:
+          type: array
+          maxItems: 10
+          description: At least two for the kind `choice`.
+          items: { type: string, maxLength: 60 }
+        is_required: { type: boolean }
+        scope:
+          type: string
+          enum: [ booking, guest ]
+          description: Asked once at checkout (the default), or of each guest on the guest form.
+    Question:
+      allOf:
+        - { $ref: '#/components/schemas/QuestionInput' }
+        - { type: object, required: [ id, kind, choices, is_required, scope ] }
+    AnswerInputs:
+      type: array
+      maxItems: 10
+      description: >-
+        A missing required answer, or one that is not a choice, is a field error on `answers.<question_id>`. A checkout without this field leaves its questions to the guest form.
+      items:
+        type: object
+        required: [ question_id, value ]
+        properties:
+          question_id: { $ref: '#/components/schemas/QuestionId' }
+          value: { type: string, maxLength: 500 }
+    Answers:
+      type: array
+      items:
+        type: object
+        required: [ question_id, label, value ]
+        properties:
+          question_id: { $ref: '#/components/schemas/QuestionId' }
+          label: { type: string, description: The question as it was asked. }
+          value: { type: string }
+    GuestFormInput:
+      type: object
+      description: The guest form on the public site.
+      required: [ answers ]
+      properties:
+        guest_name: { type: string, maxLength: 100 }
+        is_minor: { type: boolean }
+        guardian_name: { type: string, maxLength: 100 }
+        has_agreed: { type: boolean }
+        waiver_version: { type: string }
+        answers: { $ref: '#/components/schemas/AnswerInputs' }
+    GuestFormStatus:
+      type: object
+      nullable: true
+      description: Null when the booking needs no guest form.
+      required: [ kind, url, completed_count, is_complete ]
+      properties:
+        kind: { type: string, enum: [ waiver, guest_questions, booking_questions ] }
+        url: { type: string, nullable: true, description: Null once the trip has ended. }
+        completed_count: { type: integer, description: At most `party_size`. }
+        is_complete: { type: boolean }
+    BookingAnswers:
+      type: object
+      required: [ answers, guest_form, guests ]
+      properties:
+        answers: { $ref: '#/components/schemas/Answers' }
+        guest_form: { $ref: '#/components/schemas/GuestFormStatus' }
+        guests:
+          type: array
+          description: What each guest sent on the guest form. Empty for the client.
+          items:
+            type: object
+            required: [ id, guest_name, guardian_name, answers, is_signed ]
+            properties:
+              id: { $ref: '#/components/schemas/Uuid' }
+              guest_name: { type: string }
+              guardian_name: { type: string, nullable: true }
+              answers: { $ref: '#/components/schemas/Answers' }
+              is_signed: { type: boolean }
     ErrorCode:
       type: string
       description: A later release may add codes.
@@ -3839,6 +3935,8 @@ components:
         - trip_required
         - conversation_closed
         - self_conversation
+        - guest_forms_complete
+        - waiver_changed
         - own_content
         - self_block
     FieldErrorCode:

@@ -254,6 +254,12 @@ components:
         meeting_point_name: { type: string, maxLength: 200 }
         meeting_point_directions: { $ref: '#/components/schemas/Note' }
         equipment_notes: { $ref: '#/components/schemas/Note' }
+        questions:
+          { type: array, maxItems: 10, items: { $ref: '#/components/schemas/QuestionInput' } }
+        waiver_text:
+          type: string
+          maxLength: 20000
+          description: What each guest signs on the guest form. Empty for no waiver.
         active: { type: boolean }
         schedule_rules:
           { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ScheduleRule' } }
@@ -288,11 +294,14 @@ components:
             - equipment_notes
             - active
             - schedule_rules
+            - questions
+            - waiver_text
             - share_url
             - photo_url
             - photos
           properties:
             price_options: { type: array, items: { $ref: '#/components/schemas/PriceOption' } }
+            questions: { type: array, items: { $ref: '#/components/schemas/Question' } }
             id: { $ref: '#/components/schemas/Uuid' }
             guide_id: { $ref: '#/components/schemas/Uuid' }
             share_url: { type: string }
@@ -332,6 +341,7 @@ components:
               reviews,
               is_owner,
               is_deletable,
+              has_signed_waivers,
               distance_km,
               time_zone,
               today,
@@ -345,6 +355,7 @@ components:
               description: The guide's three newest reviews.
               items: { $ref: '#/components/schemas/Review' }
             is_owner: { type: boolean }
+            has_signed_waivers: { type: boolean, description: False for anyone but the owner. }
             is_deletable: { type: boolean, description: True for the owner until it is booked. }
             distance_km: { type: number, nullable: true }
             time_zone: { type: string }

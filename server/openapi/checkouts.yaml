@@ -61,6 +61,7 @@ paths:
                 terms_version: { $ref: '#/components/schemas/TermsVersion' }
                 expected_amount_cents: { $ref: '#/components/schemas/Amount' }
                 expected_currency: { $ref: '#/components/schemas/Currency' }
+                answers: { $ref: '#/components/schemas/AnswerInputs' }
                 contact_note: { $ref: '#/components/schemas/Note' }
                 client_phone: { $ref: '#/components/schemas/Phone' }
       responses:
@@ -124,6 +125,7 @@ components:
             - currency
             - deposit_percent
             - free_cancellation_until
+            - questions
             - terms_version
             - changed_terms
             - booked_seat_count
@@ -142,6 +144,10 @@ components:
             currency: { $ref: '#/components/schemas/Currency' }
             deposit_percent: { type: integer }
             free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
+            questions:
+              type: array
+              description: What Checkout asks for the whole booking.
+              items: { $ref: '#/components/schemas/Question' }
             terms_version: { $ref: '#/components/schemas/TermsVersion' }
             changed_terms:
               type: array

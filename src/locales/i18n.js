@@ -16,6 +16,7 @@ import reviews from './en/reviews.json';
 import safety from './en/safety.json';
 import sales from './en/sales.json';
 import search from './en/search.json';
+import waivers from './en/waivers.json';
 
 const english = {
   common,
@@ -31,6 +32,7 @@ const english = {
   safety,
   booking,
   sales,
+  waivers,
   payments,
 };
 

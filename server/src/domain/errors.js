@@ -93,6 +93,10 @@ export const ERROR_STATUSES = {
   conversation_closed: 409,
   self_conversation: 409,
 
+  // Waivers
+  guest_forms_complete: 409,
+  waiver_changed: 409,
+
   // Safety
   own_content: 409,
   self_block: 409,

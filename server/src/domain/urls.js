@@ -34,6 +34,10 @@ export function getConversationUrl(config, conversationId) {
   return `${config.publicUrl}/messages/${conversationId}`;
 }
 
+export function getGuestFormUrl(config, token) {
+  return `${config.publicUrl}/guests/${token}`;
+}
+
 export function getPaymentReturnUrl(config) {
   return `${config.publicUrl}/payment-return`;
 }

@@ -21,6 +21,7 @@ import { addCalendarFeedRoutes } from './schedule/calendarFeed.js';
 import { addSlotRoutes } from './schedule/slots.js';
 import { addTimeBlockRoutes } from './schedule/timeBlocks.js';
 import { addSearchRoutes } from './search/search.js';
+import { addWaiverRoutes } from './waivers/waivers.js';
 
 /** Express tries routes in order, so the most requested come first. */
 export function addApiRoutes(router, context) {
@@ -43,6 +44,7 @@ export function addApiRoutes(router, context) {
   addNotificationRoutes(router, context);
   addConversationRoutes(router, context);
   addCalendarFeedRoutes(router, context);
+  addWaiverRoutes(router, context);
   addSafetyRoutes(router, context);
   addAuthRoutes(router, context);
   addAccountRoutes(router, context);

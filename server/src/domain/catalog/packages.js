@@ -1,5 +1,6 @@
 import { createFieldError } from '../errors.js';
 import { CURRENCY_EXPONENTS } from '../payments/currencies.js';
+import { normalizeQuestions } from '../waivers/questions.js';
 import { assertYearlySeason } from '../schedule/seasons.js';
 
 /** The columns that a guide edits. Requests and responses use the same names. */
@@ -28,6 +29,8 @@ const EDITABLE_FIELDS = [
   'meeting_point_name',
   'meeting_point_directions',
   'equipment_notes',
+  'questions',
+  'waiver_text',
   'active',
 ];
 
@@ -47,6 +50,7 @@ export function normalizePackageInput(input) {
     throw createFieldError('currency', 'currency_unsupported', message);
   }
   if (values.keywords) values.keywords = [...new Set(values.keywords.filter(Boolean))];
+  if (values.questions) values.questions = normalizeQuestions(values.questions);
   return values;
 }
 

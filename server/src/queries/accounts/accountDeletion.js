@@ -76,16 +76,21 @@ const ERASE_BOOKING_DATA = [
   `DELETE FROM review_invites WHERE booking_id IN (${RELATED_BOOKING_IDS})`,
   // The clients of outside bookings have no account through which to erase their own data.
   `UPDATE bookings
-   SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = ''
+   SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = '',
+     answers = '[]'
    WHERE id IN (
      ${OWN_BOOKING_IDS} UNION ALL SELECT id FROM bookings WHERE guide_id = $1 AND client_id IS NULL)`,
   `UPDATE bookings SET guide_message = '' WHERE id IN (${RELATED_BOOKING_IDS})`,
-  "UPDATE checkouts SET client_phone = NULL, contact_note = '' WHERE client_id = $1",
+  "UPDATE checkouts SET client_phone = NULL, contact_note = '', answers = '[]' WHERE client_id = $1",
+  // A signature is the guide's record, so it outlives the signer's account. The answers do not.
+  `DELETE FROM guest_forms WHERE waiver_text IS NULL AND booking_id IN (${OWN_BOOKING_IDS})`,
+  `UPDATE guest_forms SET answers = '[]' WHERE booking_id IN (${OWN_BOOKING_IDS})`,
 ];
 
 const ERASE_GUIDE_DATA = [
   'UPDATE reviews SET reply_text = NULL, replied_at = NULL WHERE guide_id = $1',
   'DELETE FROM endorsements WHERE endorser_id = $1 OR endorsee_id = $1',
+  'DELETE FROM guest_forms WHERE guide_id = $1',
   'DELETE FROM calendar_feeds WHERE guide_id = $1',
   'DELETE FROM time_blocks WHERE guide_id = $1',
   'DELETE FROM cancelled_days WHERE guide_id = $1',
@@ -94,7 +99,8 @@ const ERASE_GUIDE_DATA = [
   'DELETE FROM photos USING packages WHERE packages.id = package_id AND guide_id = $1',
   `UPDATE packages
    SET active = false, description = '', keywords = '{}', lat = 0, lng = 0,
-     meeting_point_name = '', meeting_point_directions = '', equipment_notes = ''
+     meeting_point_name = '', meeting_point_directions = '', equipment_notes = '',
+     questions = '[]', waiver_text = ''
    WHERE guide_id = $1`,
   'DELETE FROM guide_slugs WHERE guide_id = $1',
   `UPDATE guide_profiles

@@ -3,6 +3,7 @@ import { generateBookingReference } from '../../domain/bookings/references.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { BALANCE_COLUMNS } from '../payments/payments.js';
 import { createBlockCondition } from '../safety/userBlocks.js';
+import { GUEST_FORM_COLUMNS } from '../waivers/guestForms.js';
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
 export const SELECT_BOOKINGS = `
@@ -21,6 +22,7 @@ export const SELECT_BOOKINGS = `
       AND NOT ${createBlockCondition('bookings.client_id', 'bookings.guide_id')} AS allows_contact,
     reviews.id AS review_id, reviews.rating AS review_rating,
     ${COVER_STORAGE_KEY_COLUMN},
+    ${GUEST_FORM_COLUMNS},
     ${BALANCE_COLUMNS}
   FROM bookings
   JOIN slots ON slots.id = bookings.slot_id
@@ -71,18 +73,24 @@ export function findBookingByCheckout(connection, checkoutId) {
 }
 
 // node-postgres would send an array as a PostgreSQL array instead of JSON.
-const encodeItems = (values) => ({ ...values, items: JSON.stringify(values.items) });
+function encodeJsonColumns(values) {
+  return {
+    ...values,
+    items: JSON.stringify(values.items),
+    answers: JSON.stringify(values.answers),
+  };
+}
 
 export function insertBooking(connection, values) {
   return insertRow(connection, 'bookings', {
     reference: generateBookingReference(),
-    ...encodeItems(values),
+    ...encodeJsonColumns(values),
   });
 }
 
 /** A change of the status, the slot or the party size goes through applyBookingTransition. */
 export function updateBooking(connection, bookingId, values) {
-  return updateRow(connection, 'bookings', { id: bookingId }, encodeItems(values));
+  return updateRow(connection, 'bookings', { id: bookingId }, encodeJsonColumns(values));
 }
 
 /**

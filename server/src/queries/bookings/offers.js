@@ -9,7 +9,7 @@ export function findSlotOffer(connection, slotId, now) {
       SELECT slots.*, packages.title, packages.category, packages.currency, packages.pricing_unit,
         packages.price_cents, packages.price_name, packages.price_options,
         packages.included_guest_count, packages.extra_guest_cents, packages.deposit_percent,
-        packages.booking_mode, packages.cancellation_cutoff_hours,
+        packages.booking_mode, packages.cancellation_cutoff_hours, packages.questions,
         packages.lat, packages.lng, packages.meeting_point_name, packages.meeting_point_directions,
         guide_profiles.payout_account_id, users.display_name AS guide_name,
         ${COVER_STORAGE_KEY_COLUMN},

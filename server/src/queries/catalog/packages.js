@@ -69,7 +69,11 @@ export function listOwnPackages(connection, guideId, { now, after, limit }) {
 
 /** The driver would send a JavaScript array as a PostgreSQL array, not as JSON. */
 function encodeJsonColumns(values) {
-  return { ...values, price_options: JSON.stringify(values.price_options) };
+  return {
+    ...values,
+    price_options: JSON.stringify(values.price_options),
+    questions: JSON.stringify(values.questions),
+  };
 }
 
 export function insertPackage(connection, values) {

@@ -1,7 +1,11 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
 
 export function insertCheckout(connection, values) {
-  return insertRow(connection, 'checkouts', { ...values, items: JSON.stringify(values.items) });
+  return insertRow(connection, 'checkouts', {
+    ...values,
+    items: JSON.stringify(values.items),
+    answers: JSON.stringify(values.answers),
+  });
 }
 
 /** @returns {Promise<import('../../domain/rowTypes.js').CheckoutRow | undefined>} */

@@ -6,6 +6,7 @@ import { getLocalDateTime } from '../../domain/time.js';
 import { getPackageUrl, getPhotoUrl } from '../../domain/urls.js';
 import { serializeBalances } from '../payments/balances.js';
 import { serializeSlotTime } from '../schedule/slots.js';
+import { serializeBookingAnswers } from '../waivers/guestForms.js';
 import { serializeItems } from './prices.js';
 
 /** The `FreeCancellationDeadline` schema, or null once the free cancellation period is over. */
@@ -82,6 +83,7 @@ export function serializeBooking(config, booking, role, now) {
     attendance: booking.attendance,
     review: booking.review_id && { id: booking.review_id, rating: booking.review_rating },
 
+    ...serializeBookingAnswers(config, booking, role, now),
     ...serializeAmounts(booking, now),
   };
 }

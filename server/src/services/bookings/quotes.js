@@ -9,6 +9,7 @@ import { getTermsVersion, listChangedTerms } from '../../domain/bookings/terms.j
 import { createNotFoundError } from '../../domain/errors.js';
 import { calculateDeposit } from '../../domain/payments/balances.js';
 import { getPhotoUrl } from '../../domain/urls.js';
+import { filterQuestions } from '../../domain/waivers/questions.js';
 import { countClientSeats, findSlotOffer } from '../../queries/bookings/offers.js';
 import { serializeFreeCancellation } from '../../serializers/bookings/bookings.js';
 import { serializeItems, serializePriceList } from '../../serializers/bookings/prices.js';
@@ -68,6 +69,7 @@ export async function getQuote({ config, database, clock }, slotId, query = {}, 
     ...serializePriceList(offer),
     deposit_percent: offer.deposit_percent,
     free_cancellation_until: serializeFreeCancellation(offer, clock.now()),
+    questions: filterQuestions(offer.questions, 'booking'),
     terms_version: getTermsVersion(offer),
     changed_terms: listChangedTerms(offer, query.terms_version),
     booked_seat_count: user ? await countClientSeats(database, slotId, user.id) : 0,

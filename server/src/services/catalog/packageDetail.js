@@ -48,6 +48,7 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
     reviews,
     is_owner: isOwner,
     is_deletable: isOwner && !usage.has_bookings,
+    has_signed_waivers: isOwner && usage.has_signed_waivers,
     upcoming_booking_count: isOwner ? usage.upcoming_booking_count : null,
     distance_km: hasOrigin ? getDistanceKm({ lat, lng }, tripPackage) : null,
     next_slot: nextSlot,

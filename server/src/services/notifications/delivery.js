@@ -5,6 +5,7 @@ import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { renderNotificationText } from '../../views/notifications/text.js';
 import { createBookingLink } from '../bookings/bookingLinks.js';
 import { createPaymentLink } from '../payments/paymentLinks.js';
+import { findPendingGuestForm } from '../waivers/guestForms.js';
 import { listCalendarAttachments } from './calendarEvents.js';
 
 /**
@@ -38,12 +39,22 @@ async function createActionUrl(context, notification) {
   return secretUrl ?? (notification.user_id && getBookingUrl(context.config, bookingId));
 }
 
+/** Returns the email's `action_url`, and its `guest_form` while guests have yet to fill that in. */
+async function createLinks(context, notification) {
+  const { hasMeetingPoint, opensGuestForm } = NOTIFICATION_TYPES[notification.type].email ?? {};
+  const mentionsForm =
+    notification.recipient_role === 'client' && (hasMeetingPoint || opensGuestForm);
+  const guestForm = mentionsForm && (await findPendingGuestForm(context, notification.booking_id));
+  const actionUrl = opensGuestForm ? guestForm?.url : await createActionUrl(context, notification);
+  return { action_url: actionUrl, guest_form: guestForm };
+}
+
 export async function sendNotificationEmail(context, payload) {
   const { config, database, mailer } = context;
   const notification = await findDeliverableNotification(database, payload);
   if (!notification) return;
-  const actionUrl = await createActionUrl(context, notification);
-  const email = renderNotificationEmail(config, { ...notification, action_url: actionUrl });
+  const links = await createLinks(context, notification);
+  const email = renderNotificationEmail(config, { ...notification, ...links });
   const attachments = await listAttachments(context, notification);
   await mailer.send({ to: notification.recipient_email, ...email, attachments });
 }

@@ -6,10 +6,12 @@ import {
   claimDueReminders,
 } from '../../queries/notifications/reminders.js';
 import { claimDueBalanceReminders } from '../../queries/payments/payments.js';
+import { claimDueGuestFormReminders } from '../../queries/waivers/guestForms.js';
 import { queueNotification } from './notifications.js';
 
 const REMINDER_LEAD_TIME_HOURS = 24;
 const BALANCE_REMINDER_LEAD_TIME_HOURS = 7 * 24;
+const GUEST_FORM_REMINDER_LEAD_TIME_HOURS = 3 * 24;
 const EXPIRY_WARNING_LEAD_TIME_HOURS = 12;
 
 // A batch keeps its bookings locked until it commits, so it is small.
@@ -54,6 +56,19 @@ export function queueBalanceReminders(context) {
     claimDueBalanceReminders,
     BALANCE_REMINDER_LEAD_TIME_HOURS,
     () => event,
+  );
+}
+
+export function queueGuestFormReminders(context) {
+  return queueForDueBookings(
+    context,
+    claimDueGuestFormReminders,
+    GUEST_FORM_REMINDER_LEAD_TIME_HOURS,
+    ({ has_waiver }) => ({
+      type: 'guest_form_reminder',
+      recipient: 'client',
+      data: { has_waiver },
+    }),
   );
 }
 

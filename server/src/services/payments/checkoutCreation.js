@@ -6,6 +6,7 @@ import { ApiError, createFieldError } from '../../domain/errors.js';
 import { calculateDeposit } from '../../domain/payments/balances.js';
 import { CHECKOUT_TIMEOUT_MS } from '../../domain/payments/checkouts.js';
 import { addMilliseconds } from '../../domain/time.js';
+import { resolveCheckoutAnswers } from '../../domain/waivers/questions.js';
 import { insertCheckout } from '../../queries/payments/checkouts.js';
 import { getSlotOffer } from '../bookings/quotes.js';
 import { runIdempotently } from '../idempotency.js';
@@ -50,6 +51,7 @@ async function openCheckout(connection, user, input, now) {
     booking_mode: offer.booking_mode,
     cancellation_cutoff_hours: offer.cancellation_cutoff_hours,
     contact_note: input.contact_note,
+    answers: resolveCheckoutAnswers(offer.questions, input.answers),
     client_phone: input.client_phone,
     payout_account_id: offer.payout_account_id,
     deadline_at: addMilliseconds(now, CHECKOUT_TIMEOUT_MS),

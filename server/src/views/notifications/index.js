@@ -5,6 +5,7 @@ import { messageNotifications } from './messages.js';
 import { paymentNotifications } from './payments.js';
 import { reminderNotifications } from './reminders.js';
 import { reviewNotifications } from './reviews.js';
+import { waiverNotifications } from './waivers.js';
 
 /**
  * @typedef {object} NotificationType `client` and `guide` are the texts for each recipient. They
@@ -22,6 +23,7 @@ import { reviewNotifications } from './reviews.js';
  * @property {boolean} [hasTotal]
  * @property {boolean} [hasMeetingPoint] For the client.
  * @property {boolean} [hasCalendarFile] For the client. It cancels the event of an ended booking.
+ * @property {boolean} [opensGuestForm] The button opens the guest form instead of the booking.
  * @property {boolean} [hasClientNote] For the guide.
  * @property {{ client?: string, guide?: string }} [actionLabels] For the link to the booking.
  * @property {(config: object, notification: object) => object} [getContent] Replaces the booking's
@@ -37,4 +39,5 @@ export const NOTIFICATION_TYPES = {
   ...paymentNotifications,
   ...reminderNotifications,
   ...reviewNotifications,
+  ...waiverNotifications,
 };

@@ -30,6 +30,7 @@ async function buildBooking({ clock }, transaction, { checkout, slot }) {
     client_email: client.email,
     client_phone: checkout.client_phone,
     contact_note: checkout.contact_note,
+    answers: checkout.answers,
     package_title: checkout.package_title,
     party_size: checkout.party_size,
     items: checkout.items,

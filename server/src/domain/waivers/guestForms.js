@@ -1,0 +1,53 @@
+// Each `booking` here is a row of SELECT_BOOKINGS.
+
+import { hashToken } from '../tokens.js';
+import { filterQuestions } from './questions.js';
+
+/** The booking questions that were never asked: an outside booking has no checkout. */
+export function listUnaskedQuestions(booking) {
+  const askedIds = booking.answers.map((answer) => answer.question_id);
+  return filterQuestions(booking.questions, 'booking').filter(({ id }) => !askedIds.includes(id));
+}
+
+/**
+ * What the guest form is for: each guest's signature, each guest's answers, or one set of answers
+ * for the whole booking. Null when it has nothing to ask.
+ */
+export function getGuestFormKind(booking) {
+  if (booking.has_waiver) return 'waiver';
+  if (filterQuestions(booking.questions, 'guest').length > 0) return 'guest_questions';
+  const hasRequiredQuestion = listUnaskedQuestions(booking).some(({ is_required }) => is_required);
+  return hasRequiredQuestion ? 'booking_questions' : null;
+}
+
+/** A form that was sent before the package had its waiver leaves the guest still to sign. */
+export function listCompletedForms(booking) {
+  return booking.guest_forms.filter((form) => form.is_signed || !booking.has_waiver);
+}
+
+export function isGuestFormComplete(booking) {
+  const kind = getGuestFormKind(booking);
+  if (kind === 'booking_questions') return false;
+  return kind === null || listCompletedForms(booking).length >= booking.party_size;
+}
+
+export function isGuestFormOpen(booking, now) {
+  return booking.lifecycle_status === 'confirmed' && booking.ends_at > now;
+}
+
+/** Identifies the text that a guest read, which must be the text that is stored. */
+export function getWaiverVersion(waiverText) {
+  return hashToken(waiverText);
+}
+
+function normalizeName(name) {
+  return name.normalize('NFKC').toLowerCase().replaceAll(/\s+/g, ' ');
+}
+
+/** A parent and their child may have one name, so being a minor is part of who a guest is. */
+export function isSameGuest(form, otherForm) {
+  return (
+    normalizeName(form.guest_name) === normalizeName(otherForm.guest_name) &&
+    (form.guardian_name === null) === (otherForm.guardian_name === null)
+  );
+}

@@ -1,0 +1,84 @@
+import { describe, expect, test } from 'vitest';
+import { postCheckout } from '../support/bookingFactories.js';
+import { useTestServer } from '../support/server.js';
+import { bookOffer, createOffer, editPackage, EXPERIENCE, readAsGuide, WEIGHT } from './support.js';
+
+const server = useTestServer();
+
+const BEGINNER = [{ question_id: 'experience', value: 'Beginner' }];
+const STORED_ANSWERS = [{ ...BEGINNER[0], label: 'Have you paddled before?' }];
+
+const createQuestionOffer = () => createOffer(server, { questions: [EXPERIENCE, WEIGHT] });
+
+describe('a package', () => {
+  test('gives a question an id and its defaults', async () => {
+    const offer = await createOffer(server, {});
+
+    const { body } = await editPackage(offer, { questions: [{ label: 'Any allergies?' }] });
+
+    expect(body.questions).toEqual([
+      {
+        id: expect.any(String),
+        label: 'Any allergies?',
+        kind: 'text',
+        choices: [],
+        is_required: false,
+        scope: 'booking',
+      },
+    ]);
+  });
+
+  test.each([
+    ['questions', 'too_many', { questions: Array(11).fill({ label: 'Why?' }) }],
+    ['questions', 'too_few', { questions: [{ ...EXPERIENCE, choices: ['Yes', 'Yes'] }] }],
+    ['waiver_text', 'too_long', { waiver_text: 'a'.repeat(20001) }],
+  ])('returns 400 with %s %s', async (field, expectedCode, changes) => {
+    const { body } = await editPackage(await createOffer(server, {}), changes).expect(400);
+
+    expect(body.error.fields[field].code).toBe(expectedCode);
+  });
+});
+
+describe('checkout', () => {
+  test("asks the booking's questions and not the guests'", async () => {
+    const { slot } = await createQuestionOffer();
+
+    const { body } = await server.api.get(`/slots/${slot.id}/quote`);
+
+    expect(body.questions.map(({ id }) => id)).toEqual(['experience']);
+  });
+
+  test.each([
+    ['required', []],
+    ['invalid', [{ question_id: 'experience', value: 'Olympian' }]],
+  ])('returns 400 for an answer that is %s', async (expectedCode, answers) => {
+    const { status, body } = await postCheckout(server, await createQuestionOffer(), { answers });
+
+    expect(status).toBe(400);
+    expect(body.error.fields['answers.experience'].code).toBe(expectedCode);
+  });
+
+  test('shows the guide the answer under the label that was asked', async () => {
+    const fixture = await bookOffer(server, await createQuestionOffer(), { answers: BEGINNER });
+
+    await editPackage(fixture, { questions: [{ ...EXPERIENCE, label: 'Can you swim?' }] });
+
+    expect((await readAsGuide(fixture)).answers).toEqual(STORED_ANSWERS);
+  });
+
+  test('leaves the questions to the guest form for an app that sends no answers', async () => {
+    const offer = await createOffer(server, { questions: [EXPERIENCE] });
+
+    const { booking } = await bookOffer(server, offer);
+
+    expect(booking.guest_form).toMatchObject({ kind: 'booking_questions', is_complete: false });
+  });
+
+  test('needs no guest form once every question is answered', async () => {
+    const offer = await createOffer(server, { questions: [EXPERIENCE] });
+
+    const { booking } = await bookOffer(server, offer, { answers: BEGINNER });
+
+    expect(booking.guest_form).toBeNull();
+  });
+});

@@ -27,6 +27,7 @@ test.each([
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMotionUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ])('iOS explains %s in the words of the app', (key) => {
   expect(infoPlist[key]).toMatch(/^Trailhand /);

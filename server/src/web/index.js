@@ -7,10 +7,12 @@ import { ASSET_DIRECTORY } from '../views/pages/render.js';
 import { addSignInPages } from './accounts/signIn.js';
 import { addBookingPage } from './bookings/booking.js';
 import { addCancellationPage } from './bookings/cancellation.js';
+import { addBookingPaymentPages } from './bookings/payments.js';
 import { addRequestAnswers } from './bookings/requests.js';
 import { addTripsPage } from './bookings/trips.js';
 import { addGuidePages } from './catalog/guides.js';
 import { addPackagePage } from './catalog/packages.js';
+import { addCheckoutPages } from './checkout/checkout.js';
 import { createPageErrorHandler, rejectUnknownPage } from './errors.js';
 import { parseForm } from './forms.js';
 import { addInfoPages } from './infoPages.js';
@@ -29,6 +31,7 @@ const SITE_SEGMENTS = new Set([
   '.well-known',
   'assets',
   'b',
+  'book',
   'g',
   'p',
   'payment-return',
@@ -61,8 +64,10 @@ function createSiteRouter(context) {
   addSitemap(router, context);
   addPackagePage(router, context);
   addGuidePages(router, context);
+  addCheckoutPages(router, context);
   addTripsPage(router, context);
   addBookingPage(router, context);
+  addBookingPaymentPages(router, context);
   addCancellationPage(router, context);
   addRequestAnswers(router, context);
   addReviewPages(router, context);

@@ -24,3 +24,9 @@ export function sendPage(res, templateName, page) {
 export function redirectTo(res, url) {
   res.set('Cache-Control', 'no-store').redirect(303, url);
 }
+
+/** For a payment whose outcome the gateway has yet to give. The browser asks `returnPath` again. */
+export function sendConfirmingPage(res, returnPath) {
+  res.set('Refresh', `3; url=${returnPath}`);
+  sendPage(res, 'info/confirming', { title: 'Confirming your payment', returnPath });
+}

@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { deleteUnusedSessions } from '../../queries/accounts/sessions.js';
 import { deleteExpiredSignInCodes } from '../../queries/accounts/signInCodes.js';
+import { deleteExpiredDrafts } from '../../queries/bookings/checkoutDrafts.js';
 import { deleteIdempotencyKeysBefore } from '../../queries/operations/idempotencyKeys.js';
 import { deleteExpiredRateLimits } from '../../queries/operations/rateLimits.js';
 import { SESSION_IDLE_TIMEOUT_MS } from '../accounts/sessions.js';
@@ -15,5 +16,6 @@ export async function deleteExpiredRecords(context) {
   await deleteUnusedSessions(database, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
   await deleteIdempotencyKeysBefore(database, addMilliseconds(now, -IDEMPOTENCY_KEY_LIFETIME_MS));
   await deleteExpiredRateLimits(database);
+  await deleteExpiredDrafts(database, now);
   await deleteExpiredBookingLinks(context);
 }

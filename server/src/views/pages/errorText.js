@@ -1,6 +1,27 @@
-import { formatMoney } from './formats.js';
+import { formatCount, formatMoney } from './formats.js';
 
 // The site's wording of the codes in domain/errors.js. A function takes the error's `details`.
+
+const TERM_NAMES = {
+  time: 'the time',
+  prices: 'the prices',
+  deposit: 'the deposit',
+  cancellation: 'the cancellation terms',
+  booking_mode: 'how it is booked',
+  meeting_point: 'the meeting point',
+};
+
+function describeChangedTerms({ changed_terms: terms = [] } = {}) {
+  const names = new Intl.ListFormat('en').format(
+    terms.map((term) => TERM_NAMES[term] ?? 'its terms'),
+  );
+  return `Your guide changed ${names || 'this trip'} while you were booking. You haven’t been charged. Check the details, then continue.`;
+}
+
+function describeShortage({ seats_available: seatCount } = {}) {
+  if (!seatCount) return 'These seats are no longer available. You haven’t been charged.';
+  return `This time has only ${formatCount(seatCount, 'seat')} left, and you haven’t been charged. Make your party smaller, or pick another time.`;
+}
 
 const ERROR_TEXT = {
   // Any page
@@ -29,7 +50,8 @@ const ERROR_TEXT = {
   request_expired: 'This request ran out of time, and the card wasn’t charged.',
   request_limit:
     'You have 3 requests waiting for this guide. Wait for an answer, or withdraw one in My trips.',
-  slot_unavailable: 'This time has just filled up or closed. You haven’t been charged.',
+  slot_unavailable: describeShortage,
+  terms_changed: describeChangedTerms,
 
   // Payments
   amount_rejected: 'The card processor can’t take this amount. You haven’t been charged.',
@@ -54,7 +76,9 @@ const FIELD_ERROR_TEXT = {
   invalid: 'Check this and try again.',
   invalid_email: 'Enter an email like name@example.com.',
   invalid_phone: 'Enter the full number with its country code, like +1 406 555 0123.',
+  paying_guest_required: 'Include at least one paying guest.',
   required: 'Fill this in.',
+  too_few: ({ limit }) => `Add at least ${limit}.`,
   too_large: ({ limit }) => `Enter ${limit} or less.`,
   too_long: ({ limit }) => `Use ${limit} characters or fewer.`,
   too_small: ({ limit }) => `Enter ${limit} or more.`,

@@ -22,7 +22,16 @@ const PAGE_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 export const ASSET_DIRECTORY = path.join(PAGE_DIRECTORY, 'assets');
 
 const EMPTY_FORM = { values: {}, fieldErrors: {} };
-const SCRIPT_VERSION = hashToken(readFileSync(path.join(ASSET_DIRECTORY, 'site.js'))).slice(0, 8);
+
+// Assets are cached for a month, so a script's URL changes with its content.
+const SCRIPT_PATHS = Object.fromEntries(
+  readdirSync(ASSET_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.js'))
+    .map((fileName) => {
+      const version = hashToken(readFileSync(path.join(ASSET_DIRECTORY, fileName))).slice(0, 8);
+      return [fileName, `/assets/${fileName}?v=${version}`];
+    }),
+);
 
 const eta = new Eta({ views: PAGE_DIRECTORY, cache: true });
 
@@ -76,7 +85,7 @@ export function renderPage(config, templateName, page) {
     previewImageUrl: new URL(imageUrl, config.publicUrl).href,
     structuredDataJson: structuredData && formatStructuredData(structuredData),
     styles: STYLES_BY_DIRECTORY.styles + STYLES_BY_DIRECTORY[path.dirname(templateName)],
-    scriptPath: `/assets/site.js?v=${SCRIPT_VERSION}`,
+    getScriptPath: (fileName) => SCRIPT_PATHS[fileName],
     operatorEmail: config.operatorEmail,
     appUrl: appPath !== undefined && `trailhand://${appPath}`,
     storeLinks: listStoreLinks(config),

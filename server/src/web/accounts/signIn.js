@@ -1,40 +1,16 @@
-import { createFieldError } from '../../domain/errors.js';
 import { HOUR_MS } from '../../domain/time.js';
-import { updateAccount } from '../../services/accounts/accounts.js';
 import { signOut } from '../../services/accounts/sessions.js';
-import { requestSignInCode, signInWithCode } from '../../services/accounts/signIn.js';
 import { buildPath } from '../../views/pages/paths.js';
+import { clearDraftCookie } from '../checkout/drafts.js';
 import { handleForm, readQuery } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
-import { clearSessionCookie, readCookie, setCookie, setSessionCookie } from '../session.js';
-import { createBodyValidator } from '../validation.js';
+import { clearSessionCookie, readCookie, setCookie } from '../session.js';
+import { sendCode, startSession } from './codes.js';
+import { saveClientName } from './names.js';
 
 const EMAIL_COOKIE = 'trailhand_sign_in_email';
 // Browsers read `//host` and `/\host` as another site, and skip tabs and line breaks.
 const LOCAL_PATH_PATTERN = /^\/(?![/\\])[!-~]*$/;
-
-const validateCodeRequest = createBodyValidator('requestSignInCode');
-const validateCode = createBodyValidator('signInWithCode');
-const validateAccount = createBodyValidator('updateAccount');
-
-export function sendCode(context, req, email) {
-  return requestSignInCode(context, validateCodeRequest({ email }), req.ip);
-}
-
-/** Checks the form's `code`, sets the session cookie, and returns the session's token. */
-export async function startSession(context, req, res, email) {
-  const input = validateCode({ email, code: req.body.code });
-  const { token } = await signInWithCode(context, input, req.ip);
-  setSessionCookie(res, token);
-  return token;
-}
-
-/** Does for the site what the app's role step does: names the account and makes it a client. */
-export function saveClientName(context, user, displayName) {
-  if (!displayName) throw createFieldError('display_name', 'required', 'display_name is empty');
-  const roles = [...new Set([...user.roles, 'client'])];
-  return updateAccount(context, user, validateAccount({ display_name: displayName, roles }));
-}
 
 function readNextPath(req) {
   const { next = '' } = readQuery(req);
@@ -121,6 +97,7 @@ export function addSignInPages(router, context) {
   router.post('/sign-out', async (req, res) => {
     if (req.user) await signOut(context, req.user);
     clearSessionCookie(res);
+    clearDraftCookie(res);
     redirectTo(res, req.query.next ? readNextPath(req) : '/');
   });
 }

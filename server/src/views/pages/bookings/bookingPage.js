@@ -1,5 +1,18 @@
+import { CURRENCY_EXPONENTS } from '../../../domain/payments/currencies.js';
+import { describeItems } from '../partials/party.js';
 import { buildPath, getBookingPath } from '../paths.js';
-import { describeEvent, describeState, describeStatus } from './bookingText.js';
+import { describeEvent, describePayment, describeState, describeStatus } from './bookingText.js';
+
+const TIP_PERCENTS = [10, 15, 20];
+
+/** Shares of the total, rounded to whole units. A free trip has none. */
+function listTipPresets(booking) {
+  const unitCents = 10 ** CURRENCY_EXPONENTS[booking.currency];
+  return TIP_PERCENTS.map((percent) => ({
+    percent,
+    amountCents: Math.round((booking.amount_cents * percent) / 100 / unitCents) * unitCents,
+  })).filter(({ amountCents }) => amountCents > 0);
+}
 
 /** @param booking The `Booking` schema. */
 export function buildBookingPage(booking, { isLinkHolder, eventName }) {
@@ -16,6 +29,9 @@ export function buildBookingPage(booking, { isLinkHolder, eventName }) {
     bookingBanner: describeEvent(booking, eventName) ?? describeState(booking),
     isAllowed: (action) => booking.allowed_actions.includes(action),
     hasAccount,
+    items: describeItems(booking.items, booking.currency),
+    describePayment,
+    tipPresets: listTipPresets(booking),
     mapUrl: `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`,
   };
 }

@@ -54,7 +54,13 @@ export function describeState(booking) {
     return { tone: 'warning', heading: `Waiting for ${guide}`, text };
   }
   if (!booking.end_reason) return undefined;
-  const sentences = [TEXT_BY_END_REASON[booking.end_reason]?.(guide), describeRefund(booking)];
+  const cashOwed = formatMoney(booking.cash_owed_cents, booking.currency);
+  const sentences = [
+    TEXT_BY_END_REASON[booking.end_reason]?.(guide),
+    describeRefund(booking),
+    booking.cash_owed_cents > 0 &&
+      `${guide} will hand back the ${cashOwed} that you paid directly.`,
+  ];
   return { tone: 'error', text: sentences.filter(Boolean).join(' ') || 'This trip is cancelled.' };
 }
 
@@ -66,8 +72,23 @@ export function describeEvent(booking, eventName) {
     const text = `${guide} is expecting you. Your confirmation is on its way by email.`;
     return { tone: 'success', heading: 'You’re booked!', text };
   }
+  if (eventName === 'paid' && booking.paid_cents > 0 && !booking.end_reason) {
+    return { tone: 'success', heading: 'Payment received', text: 'It’s on your receipt below.' };
+  }
+  if (eventName === 'tipped' && booking.tip_cents > 0) {
+    return { tone: 'success', heading: 'Thank you!', text: `Your tip is on its way to ${guide}.` };
+  }
   if (eventName === 'reviewed' && booking.review) {
     return { tone: 'success', heading: 'Thank you!', text: `Your review is on ${guide}’s page.` };
   }
   return undefined;
+}
+
+const METHOD_TEXT = { card: ' by card', cash: ' in cash', transfer: ' by transfer', other: '' };
+
+/** A receipt's line for the `BookingPayment` schema, such as 'Paid by card'. */
+export function describePayment({ kind, method, purpose, is_correction: isCorrection }) {
+  if (isCorrection) return 'Correction';
+  const verbs = purpose === 'tip' ? ['Tipped', 'Tip refunded'] : ['Paid', 'Refunded'];
+  return verbs[kind === 'charge' ? 0 : 1] + METHOD_TEXT[method];
 }

@@ -15,10 +15,18 @@ function describeWithdrawal(booking) {
 function describeCancellation(booking) {
   const guide = booking.guide.display_name;
   const refundCents = booking.cancellation_refund_cents;
+  const formatAmount = (amountCents) => formatMoney(amountCents, booking.currency);
   if (refundCents > 0) {
+    const cashCents = booking.cancellation_cash_cents;
+    const sentences = [
+      !booking.free_cancellation_until &&
+        `Free cancellation has ended, so ${guide} keeps the deposit.`,
+      refundCents > cashCents && `${formatAmount(refundCents - cashCents)} goes back to your card.`,
+      cashCents > 0 && `${guide} hands back the ${formatAmount(cashCents)} that you paid directly.`,
+    ];
     return {
-      effect: `The refund goes back the way you paid, and we’ll tell ${guide}.`,
-      confirmLabel: `Cancel and get ${formatMoney(refundCents, booking.currency)} back`,
+      effect: sentences.filter(Boolean).join(' '),
+      confirmLabel: `Cancel and get ${formatAmount(refundCents)} back`,
     };
   }
   if (booking.refundable_cents > 0) {

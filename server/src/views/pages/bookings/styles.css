@@ -9,3 +9,23 @@
   background: var(--green);
   color: #fff;
 }
+.tip-presets {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.tip-presets .button {
+  flex: 1;
+  flex-direction: column;
+  gap: 0;
+}
+.tip-amount {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: start;
+  gap: 8px;
+}
+.tip-amount .button {
+  min-height: 46px;
+  margin-top: 25px;
+}

@@ -1,7 +1,7 @@
 import { convertToMajorUnits } from '../../../domain/payments/currencies.js';
 import { formatCount, formatDuration, formatExcerpt, formatPrice } from '../formats.js';
 import { buildGuideEntity } from '../guides/guidePage.js';
-import { buildPath, getCoverPath } from '../paths.js';
+import { buildPath, getCheckoutPath, getCoverPath } from '../paths.js';
 
 const UNBOOKABLE_TEXT = {
   hidden: () => 'This trip is hidden from guests.',
@@ -110,7 +110,7 @@ export function buildPackagePage(tripPackage, picker, partySize) {
     picker,
     selectedSlot: picker.slots.find(fitsParty),
     getPickerPath: (query) => buildPath(`/p/${id}`, { ...query, ...party }),
-    getSlotPath: () => `trailhand://p/${id}`,
+    getSlotPath: (slot) => getCheckoutPath(slot.id, party),
     unbookableText: UNBOOKABLE_TEXT[tripPackage.unbookable_reason]?.(guide.display_name),
     timeZoneName: getTimeZoneName(tripPackage.time_zone),
     cancellationCutoff: formatCutoff(tripPackage.cancellation_cutoff_hours),

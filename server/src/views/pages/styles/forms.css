@@ -150,3 +150,41 @@ legend {
   font-weight: 700;
   text-decoration: underline;
 }
+
+.field-error:empty {
+  margin-top: -12px;
+}
+.list > .stepper {
+  gap: 2px;
+  padding-block: 9px;
+}
+.stepper button {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  padding: 0;
+  border: 1px solid var(--input-border);
+  border-radius: 50%;
+  background: #fff;
+  touch-action: manipulation;
+}
+.stepper button:disabled {
+  border-color: var(--border);
+  color: var(--input-border);
+  cursor: default;
+}
+.stepper input {
+  width: 2.5em;
+  height: 44px;
+  padding: 0;
+  border: 0;
+  font-size: 1rem;
+  font-weight: 800;
+  text-align: center;
+  appearance: textfield;
+}
+.stepper ::-webkit-inner-spin-button {
+  display: none;
+}

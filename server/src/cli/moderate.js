@@ -1,12 +1,14 @@
 import { createLogger } from '../adapters/logger.js';
 import { readDatabaseUrl } from '../config.js';
 import { createDatabase } from '../database/pool.js';
+import { cancelUpcomingBookings, lookUpBookings } from '../services/operations/operatorBookings.js';
 import {
   dismissReport,
   listReports,
   setAccountSuspended,
   setContentHidden,
 } from '../services/safety/moderation.js';
+import { formatBooking, formatCancellations } from './bookingText.js';
 import { runCommand } from './runCommand.js';
 
 const USAGE = `Usage: npm run moderate -- <command>
@@ -15,9 +17,13 @@ const USAGE = `Usage: npm run moderate -- <command>
   hide|unhide review|package <id>      hiding also closes the content's reports
   hide|unhide message <id>
   hide|unhide guide <id or slug>
-  suspend|restore <user id or email>   a suspended guide is also hidden`;
+  suspend|restore <user id or email>   a suspended guide is also hidden
+  booking <reference>                  show a booking's people and payments
+  cancel-bookings <id, email or slug>  cancel and refund a suspended guide's upcoming bookings`;
 
 const CONTENT_TYPES = ['review', 'package', 'guide', 'message'];
+// Makes a command queue its pushes. The server sends them, if it has a notifier.
+const SERVER_NOTIFIER = {};
 
 // Users wrote this text. JSON quoting keeps its control characters away from the terminal.
 function formatReport(report) {
@@ -42,7 +48,15 @@ async function executeCommand(context, [command, ...operands]) {
   if (['suspend', 'restore'].includes(command) && operands.length === 1) {
     const isSuspended = command === 'suspend';
     await setAccountSuspended(context, operands[0], isSuspended);
-    return `Account ${operands[0]} is ${isSuspended ? 'suspended' : 'restored'}.`;
+    return isSuspended
+      ? `Account ${operands[0]} is suspended. A guide's bookings stand until cancel-bookings is run.`
+      : `Account ${operands[0]} is restored.`;
+  }
+  if (command === 'booking' && operands.length > 0) {
+    return (await lookUpBookings(context, operands.join(''))).map(formatBooking).join('\n\n');
+  }
+  if (command === 'cancel-bookings' && operands.length === 1) {
+    return formatCancellations(await cancelUpcomingBookings(context, operands[0]));
   }
   const [contentType, identifier] = operands;
   if (['hide', 'unhide'].includes(command) && CONTENT_TYPES.includes(contentType) && identifier) {
@@ -56,7 +70,7 @@ async function executeCommand(context, [command, ...operands]) {
 await runCommand(async () => {
   const logger = createLogger('warn');
   const database = createDatabase({ databaseUrl: readDatabaseUrl(), poolSize: 1, logger });
-  const context = { database, clock: { now: () => new Date() } };
+  const context = { database, logger, clock: { now: () => new Date() }, notifier: SERVER_NOTIFIER };
   console.log(await executeCommand(context, process.argv.slice(2)));
   await database.end();
 });

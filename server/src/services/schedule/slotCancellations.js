@@ -31,9 +31,12 @@ async function endBooking(context, connection, booking, message) {
   }
 }
 
-/** Cancels the slots that `listSlots(connection)` returns under the guide's lock. */
-async function cancelSlots(context, user, message, listSlots) {
-  const bookingIds = await withGuideLock(context.database, user.id, async (connection) => {
+/**
+ * Cancels the slots that `listSlots(connection)` returns under the guide's lock, and returns the ids
+ * of the bookings to settle.
+ */
+export function commitSlotCancellations(context, user, message, listSlots) {
+  return withGuideLock(context.database, user.id, async (connection) => {
     const slots = await listSlots(connection);
     for (const slot of slots) {
       await closeSlot(connection, slot.id, { status: 'cancelled' });
@@ -45,7 +48,10 @@ async function cancelSlots(context, user, message, listSlots) {
     }
     return bookings.map((booking) => booking.id);
   });
-  await settleBookings(context, bookingIds);
+}
+
+async function cancelSlots(context, user, message, listSlots) {
+  await settleBookings(context, await commitSlotCancellations(context, user, message, listSlots));
 }
 
 export async function cancelSlot(context, user, slotId, { message } = {}) {

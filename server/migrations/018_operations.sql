@@ -12,3 +12,9 @@ CREATE TABLE worker_pools (
   id text PRIMARY KEY,
   heartbeat_at timestamptz NOT NULL
 );
+
+-- Photos whose files are kept until every backup in progress has copied them.
+CREATE TABLE deleted_photos (
+  storage_key text PRIMARY KEY,
+  deleted_at timestamptz NOT NULL
+);

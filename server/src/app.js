@@ -6,6 +6,7 @@ import { parseJsonBody, rejectNulInUrl } from './middleware/input.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createValidator } from './middleware/validation.js';
 import { addApiRoutes } from './routes/index.js';
+import { addUploadGuards } from './routes/uploads.js';
 import { handleUnknownPath } from './web/errors.js';
 import { addSite } from './web/index.js';
 
@@ -31,6 +32,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   app.use('/photos', express.static(config.photoDirectory, { immutable: true, maxAge: '1y' }));
 
   app.use(createAuthenticator(context));
+  addUploadGuards(app, context);
   app.use(parseJsonBody);
   app.use(createValidator({ validateResponses }));
   addApiRoutes(app, context);

@@ -1,7 +1,11 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError, createFieldError } from '../domain/errors.js';
 
 const MAX_MEGAPIXELS = 50;
+// These decoders hold the whole image in memory. The others shrink it as they read.
+const MAX_PROGRESSIVE_MEGAPIXELS = 16;
+const MAX_AVIF_MEGAPIXELS = 5;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
 const FULL_EDGE_PX = 1600;
 const FULL_QUALITY = 80;
@@ -18,6 +22,9 @@ const CARD_ENCODINGS = [
 // No image is read twice, so libvips's cache would only hold memory.
 sharp.cache(false);
 
+// One image at a time bounds the memory, and leaves libuv's other threads free to serve files.
+const limitProcessing = pLimit(1);
+
 function createUndecodableError() {
   const message = 'photo is not a complete JPEG, PNG, WebP or AVIF image';
   return createFieldError('photo', 'photo_invalid', message);
@@ -27,15 +34,22 @@ function resizeToFit(image, edgePx) {
   return image.resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });
 }
 
-async function decodeImage(bytes) {
+function getMaxMegapixels({ format, isProgressive }) {
+  if (format === 'heif') return MAX_AVIF_MEGAPIXELS;
+  return isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS;
+}
+
+async function decodeImage(input) {
   // metadata() reads only the header, so the pixel limit is checked before any decoding.
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+  const metadata = await sharp(input, { limitInputPixels: false }).metadata();
+  const { format, width, height } = metadata;
+  const maxMegapixels = getMaxMegapixels(metadata);
   if (!ACCEPTED_FORMATS.includes(format)) throw createUndecodableError();
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    const message = `photo is ${width}x${height} pixels, which exceeds ${MAX_MEGAPIXELS} megapixels`;
-    throw createFieldError('photo', 'photo_too_many_pixels', message, MAX_MEGAPIXELS);
+  if (width * height > maxMegapixels * 1e6) {
+    const message = `photo is ${width}x${height} pixels, which exceeds ${maxMegapixels} megapixels`;
+    throw createFieldError('photo', 'photo_too_many_pixels', message, maxMegapixels);
   }
-  const uprightImage = sharp(bytes, { failOn: 'error' }).autoOrient();
+  const uprightImage = sharp(input, { failOn: 'error' }).autoOrient();
   return resizeToFit(uprightImage, FULL_EDGE_PX)
     .flatten({ background: 'white' })
     .raw()
@@ -51,9 +65,8 @@ async function encodeCard(image) {
   return bytes;
 }
 
-/** Returns the `card` and `full` files of an uploaded image: upright and without metadata. */
-export async function createPhotoFiles(bytes) {
-  const { data, info } = await decodeImage(bytes).catch((error) => {
+async function convertImage(input) {
+  const { data, info } = await decodeImage(input).catch((error) => {
     throw error instanceof ApiError ? error : createUndecodableError();
   });
   const { width, height, channels } = info;
@@ -63,4 +76,12 @@ export async function createPhotoFiles(bytes) {
     image.clone().jpeg({ quality: FULL_QUALITY }).toBuffer(),
   ]);
   return { card, full };
+}
+
+/**
+ * Returns the `card` and `full` files of an image: upright and without metadata.
+ * @param {Buffer | string} input The image's bytes, or the path of its file.
+ */
+export function createPhotoFiles(input) {
+  return limitProcessing(convertImage, input);
 }

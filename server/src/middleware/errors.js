@@ -2,7 +2,7 @@ import OpenApiValidator from 'express-openapi-validator';
 import { isConnectionError, isStatementTimeout } from '../database/errors.js';
 import { ApiError, createInvalidInputError } from '../domain/errors.js';
 import { MAX_BODY_BYTES } from './input.js';
-import { MAX_PHOTO_BYTES } from './validation.js';
+import { MAX_UPLOAD_BYTES } from './uploads.js';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 
@@ -43,7 +43,7 @@ export function convertToApiError(error) {
     return createInvalidInputError(Object.fromEntries(violations));
   }
   if (error.status === 413) {
-    const limit = error.type === 'entity.too.large' ? MAX_BODY_BYTES : MAX_PHOTO_BYTES;
+    const limit = error.type === 'entity.too.large' ? MAX_BODY_BYTES : MAX_UPLOAD_BYTES;
     const message = `the request body exceeds ${limit} bytes`;
     return new ApiError('payload_too_large', message, { limit });
   }
@@ -66,7 +66,8 @@ export function convertToApiError(error) {
 export function createErrorHandler(logger) {
   return (error, req, res, next) => {
     const { status, code, message, fields, details } = convertToApiError(error);
-    if (status >= 500 && !(error instanceof ApiError)) {
+    // The validator reports an upload that its sender abandoned as a 500 error.
+    if (status >= 500 && !(error instanceof ApiError) && !req.readableAborted) {
       logger.error({ err: error }, 'request failed');
     }
     if (res.headersSent) return next(error);

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import OpenApiValidator from 'express-openapi-validator';
 import { parse } from 'yaml';
-
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+import { FILE_UPLOADER_OPTIONS } from './uploads.js';
 
 export function loadApiSpec() {
   return parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
@@ -17,6 +16,6 @@ export function createValidator({ validateResponses }) {
     validateResponses,
     validateSecurity: { handlers: { sessionToken: (req) => Boolean(req.user) } },
     ajvFormats: { mode: 'full' },
-    fileUploader: { limits: { fileSize: MAX_PHOTO_BYTES, files: 1 } },
+    fileUploader: FILE_UPLOADER_OPTIONS,
   });
 }

@@ -9,7 +9,7 @@ import {
   createOpenCheckout,
   createPendingBooking,
 } from '../support/bookingFactories.js';
-import { createImage, uploadPhoto } from '../support/catalogFactories.js';
+import { createImage, purgePhotosNextDay, uploadPhoto } from '../support/catalogFactories.js';
 import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
 import { listNotifications } from '../support/notifications.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
@@ -206,6 +206,7 @@ describe('deleting a guide', () => {
 
     await guide.api.delete('/me').expect(204);
     await server.runQueuedJobs();
+    await purgePhotosNextDay(server);
 
     expect(await readdir(server.context.config.photoDirectory)).toEqual([]);
   });

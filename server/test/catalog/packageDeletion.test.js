@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
 import { cancelAsGuide } from '../support/bookingActions.js';
 import { createConfirmedBooking, createOpenCheckout } from '../support/bookingFactories.js';
-import { createImage, publishPackage, uploadPhoto } from '../support/catalogFactories.js';
+import {
+  createImage,
+  purgePhotosNextDay,
+  publishPackage,
+  uploadPhoto,
+} from '../support/catalogFactories.js';
 import { createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -19,6 +24,7 @@ async function publishPackageWithPhoto() {
 }
 
 async function countPhotoFiles(photo) {
+  await purgePhotosNextDay(server);
   const fileNames = await readdir(server.context.config.photoDirectory);
   return fileNames.filter((fileName) => fileName.includes(photo.storage_key)).length;
 }

@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { createImage, uploadPhoto } from '../support/catalogFactories.js';
+import { createImage, purgePhotosNextDay, uploadPhoto } from '../support/catalogFactories.js';
 import { createGuide, createPackage } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -80,6 +80,17 @@ describe('uploading', () => {
     expect(body.error.fields.photo).toMatchObject({ code: 'photo_too_many_pixels', limit: 50 });
   });
 
+  test('returns 400 for a progressive JPEG above 16 megapixels', async () => {
+    const image = createImage({ width: 4000, height: 4001 });
+
+    const { status, body } = await uploadToNewPackage(
+      await image.jpeg({ progressive: true }).toBuffer(),
+    );
+
+    expect(status).toBe(400);
+    expect(body.error.fields.photo).toMatchObject({ code: 'photo_too_many_pixels', limit: 16 });
+  });
+
   test('returns 413 above 10 MB', async () => {
     const { status } = await uploadToNewPackage(Buffer.alloc(10 * 1024 * 1024 + 1));
 
@@ -120,11 +131,21 @@ describe('managing', () => {
     expect(response.status).toBe(404);
   });
 
-  test("deletes a photo's files", async () => {
+  test("keeps a deleted photo's files for a backup in progress", async () => {
     const { guide, packagePath, photos } = await createGallery(1);
 
     await guide.api.delete(`${packagePath}/photos/${photos[0].id}`).expect(204);
 
+    await server.runDueJobs();
+    expect(await isStored(photos[0].full_url)).toBe(true);
+  });
+
+  test("deletes a photo's files a day later", async () => {
+    const { guide, packagePath, photos } = await createGallery(1);
+
+    await guide.api.delete(`${packagePath}/photos/${photos[0].id}`).expect(204);
+
+    await purgePhotosNextDay(server);
     expect(await isStored(photos[0].full_url)).toBe(false);
   });
 
@@ -134,6 +155,7 @@ describe('managing', () => {
 
     await guide.api.delete(`${packagePath}/photos/${photos[0].id}`).expect(204);
 
+    await purgePhotosNextDay(server);
     expect(await isStored(copy.photos[0].full_url)).toBe(true);
   });
 });
@@ -150,6 +172,7 @@ describe('profile photo', () => {
 
     const currentUrl = await uploadProfilePhoto(guide);
 
+    await purgePhotosNextDay(server);
     expect([await isStored(previousUrl), await isStored(currentUrl)]).toEqual([false, true]);
   });
 

@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { DAY_MS } from '../../src/domain/time.js';
+import { purgeDeletedPhotos } from '../../src/services/catalog/photoFiles.js';
 import { DEFAULT_PACKAGE } from './factories.js';
 
 export const SATURDAY_AT_NINE = { weekday: 6, start_time: '09:00' };
@@ -32,4 +34,10 @@ export function createImage({ width = 400, height = 300, ...options } = {}) {
 
 export function uploadPhoto(guide, tripPackage, bytes) {
   return guide.api.post(`/packages/${tripPackage.id}/photos`).attach('photo', bytes, 'photo.jpg');
+}
+
+/** Moves the clock past the retention of deleted photos, and runs the job that removes their files. */
+export function purgePhotosNextDay(server) {
+  server.clock.advance(DAY_MS);
+  return purgeDeletedPhotos(server.context);
 }

@@ -10,7 +10,7 @@ import {
 import { updateUser } from '../../queries/accounts/users.js';
 import { enqueueJob } from '../../queries/operations/jobs.js';
 import { cancelConfirmedBooking } from '../bookings/steps/bookingEndings.js';
-import { deletePhotoFiles } from '../catalog/photoFiles.js';
+import { schedulePhotoDeletion } from '../catalog/photoFiles.js';
 import { withVisibilityChange } from '../safety/visibility.js';
 
 const FAILED_REFUND_BLOCK_MS = 30 * DAY_MS;
@@ -50,6 +50,6 @@ export function deleteAccount(context, user) {
 
 export async function deleteAccountPhotos(context, payload) {
   for (const storageKey of payload.storage_keys) {
-    await deletePhotoFiles(context, storageKey);
+    await schedulePhotoDeletion(context, storageKey);
   }
 }

@@ -3,7 +3,7 @@ import { ApiError } from '../../domain/errors.js';
 import { deletePackageRows, getPackageUsage } from '../../queries/catalog/packageUsage.js';
 import { isStorageKeyInUse } from '../../queries/catalog/photos.js';
 import { getOwnPackage } from './packages.js';
-import { deletePhotoFiles } from './photoFiles.js';
+import { schedulePhotoDeletion } from './photoFiles.js';
 
 function assertDeletable(packageId, usage) {
   if (usage.has_bookings) {
@@ -28,5 +28,7 @@ export async function deletePackage(context, user, packageId) {
     }
     return storageKeys;
   });
-  await Promise.all(unusedStorageKeys.map((storageKey) => deletePhotoFiles(context, storageKey)));
+  await Promise.all(
+    unusedStorageKeys.map((storageKey) => schedulePhotoDeletion(context, storageKey)),
+  );
 }

@@ -9,7 +9,7 @@ import {
 } from '../../queries/catalog/photos.js';
 import { serializePhoto } from '../../serializers/catalog/packages.js';
 import { getOwnPackage } from './packages.js';
-import { deletePhotoFiles, storePhoto } from './photoFiles.js';
+import { schedulePhotoDeletion, storePhoto } from './photoFiles.js';
 
 const MAX_PHOTO_COUNT = 10;
 
@@ -85,5 +85,5 @@ export async function deletePackagePhoto(context, user, packageId, photoId) {
     const isShared = await isStorageKeyInUse(connection, user.id, photo.storage_key);
     return isShared ? null : photo.storage_key;
   });
-  if (unusedStorageKey) await deletePhotoFiles(context, unusedStorageKey);
+  if (unusedStorageKey) await schedulePhotoDeletion(context, unusedStorageKey);
 }

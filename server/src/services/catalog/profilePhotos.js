@@ -3,7 +3,7 @@ import { assertGuide } from '../../domain/accounts/users.js';
 import { lockAgainstDeletion } from '../../queries/accounts/users.js';
 import { updateGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import { getOwnGuideProfile } from './guideProfiles.js';
-import { deletePhotoFiles, storePhoto } from './photoFiles.js';
+import { schedulePhotoDeletion, storePhoto } from './photoFiles.js';
 
 /** Stores the new key, which may be null, and returns the previous one. */
 function replacePhotoStorageKey({ database }, user, storageKey) {
@@ -19,12 +19,12 @@ export async function setProfilePhoto(context, user, bytes) {
   const previousKey = await storePhoto(context, bytes, (storageKey) =>
     replacePhotoStorageKey(context, user, storageKey),
   );
-  if (previousKey) await deletePhotoFiles(context, previousKey);
+  if (previousKey) await schedulePhotoDeletion(context, previousKey);
   return getOwnGuideProfile(context, user);
 }
 
 export async function deleteProfilePhoto(context, user) {
   assertGuide(user);
   const previousKey = await replacePhotoStorageKey(context, user, null);
-  if (previousKey) await deletePhotoFiles(context, previousKey);
+  if (previousKey) await schedulePhotoDeletion(context, previousKey);
 }

@@ -15,8 +15,11 @@ export function createStackState(routes) {
 }
 
 /** Returns the stack that `mode` starts with. A guide without a profile starts in Guide Setup. */
-export function getHomeRoutes(mode, user) {
-  const tabsRoute = { name: getTabsRouteName(mode) };
+export function getHomeRoutes(mode, user, tabName) {
+  const tabsRoute = {
+    name: getTabsRouteName(mode),
+    ...(tabName && { params: { screen: tabName } }),
+  };
   return mode === 'guide' && !user.has_guide_profile
     ? [tabsRoute, { name: 'GuideSetup' }]
     : [tabsRoute];

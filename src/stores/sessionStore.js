@@ -11,6 +11,8 @@ const SIGNED_OUT_STATE = {
   mode: null,
   /** True after a 401. `user` stays set, so that the screens under Welcome keep their state. */
   isExpired: false,
+  /** True when that 401 said that the account is deleted. */
+  isAccountDeleted: false,
 };
 
 /** `user` and `mode` persist in AsyncStorage. `token` persists only in the secure store. */
@@ -22,7 +24,8 @@ export const useSessionStore = create(
       navigatorKey: 0,
       restartNavigator: () => set((state) => ({ navigatorKey: state.navigatorKey + 1 })),
       startSession: ({ token, user }) => set({ token, user, isExpired: false }),
-      expireSession: () => set({ isExpired: true }),
+      expireSession: (reason) =>
+        set({ isExpired: true, isAccountDeleted: reason === 'account_deleted' }),
       endSession: () => set(SIGNED_OUT_STATE),
       setMode: (mode) => set({ mode }),
       // A response can arrive after its user has signed out.

@@ -39,6 +39,23 @@ test('asks for sign-in when the stored token has expired', async () => {
   expect(await screen.findByText('Welcome back.')).toBeOnTheScreen();
 });
 
+test('signs out of an account that was deleted', async () => {
+  const details = { reason: 'account_deleted' };
+  const api = { 'GET /me': createErrorResponse(401, 'unauthenticated', { details }) };
+
+  await renderApp({ user: CLIENT_USER, mode: 'client', api });
+
+  expect(await screen.findByText(WELCOME_TITLE)).toBeOnTheScreen();
+});
+
+test('asks an unfinished account for its name before a linked screen', async () => {
+  const user = { ...CLIENT_USER, display_name: '', roles: [] };
+
+  await renderApp({ user, initialUrl: 'trailhand://g/nora-lind' });
+
+  expect(await screen.findByLabelText('Your name')).toBeVisible();
+});
+
 test.each([`${API_URL}/g/nora-lind`, 'trailhand://g/nora-lind'])(
   'loads the guide of the launch link %s',
   async (initialUrl) => {

@@ -5,6 +5,7 @@ import { useInboxBadgeCount } from '../../src/hooks/queries/notifications/useInb
 import InboxScreen from '../../src/screens/account/InboxScreen';
 import { usePushPromptStore } from '../../src/stores/pushPromptStore';
 import { createErrorResponse, createPage, GUIDE_USER, renderScreen } from '../support';
+import { LISTED_CONVERSATION } from '../messages/fixtures';
 
 const NOTIFICATION = {
   id: 'notification-1',
@@ -25,11 +26,21 @@ const COUNTS = {
   unread_message_count: 0,
 };
 
+const CLIENT_COUNTS = {
+  unread_count: 2,
+  unread_request_count: 0,
+  pending_request_count: 0,
+  unread_message_count: 1,
+};
+
+const getModeCounts = ({ params }) => (params.role === 'guide' ? COUNTS : CLIENT_COUNTS);
+
 function renderInbox({ items = [NOTIFICATION], api, pushStatus = 'granted', ...options } = {}) {
   return renderScreen(InboxScreen, {
     api: {
       'GET /me/notifications': createPage(items),
       'GET /me/inbox-counts': COUNTS,
+      'GET /me/conversations': createPage([LISTED_CONVERSATION]),
       'GET /me/bookings': createPage([]),
       'POST /me/notifications/notification-1/read': '',
       'POST /me/notifications/read': '',
@@ -97,6 +108,40 @@ describe('notifications', () => {
   });
 });
 
+describe('modes', () => {
+  test('marks only the current mode’s notifications as read', async () => {
+    const { getRequests } = await renderInbox({ user: GUIDE_USER, mode: 'client' });
+
+    fireEvent.press(await screen.findByText('Mark all read'));
+
+    await waitFor(() =>
+      expect(getRequests('POST /me/notifications/read')).toMatchObject([
+        { params: { role: 'client' } },
+      ]),
+    );
+  });
+
+  test('points to the other mode’s new items', async () => {
+    const api = { 'GET /me/inbox-counts': getModeCounts };
+
+    await renderInbox({ user: GUIDE_USER, mode: 'client', api });
+
+    expect(await screen.findByText('4 new in guide mode')).toBeOnTheScreen();
+  });
+});
+
+test('opens on an unread conversation', async () => {
+  const api = { 'GET /me/inbox-counts': { ...COUNTS, unread_message_count: 2 } };
+  const { getLastNavigation } = await renderInbox({ api });
+
+  fireEvent.press(await screen.findByLabelText(/^Nora Lind, 2 unread/));
+
+  expect(getLastNavigation()).toEqual({
+    name: 'Conversation',
+    params: { conversationId: 'conversation-1' },
+  });
+});
+
 describe('push permission', () => {
   test('is not requested before the user asks for it', async () => {
     const { services } = await renderInbox({ pushStatus: 'undetermined' });
@@ -140,7 +185,7 @@ describe('useInboxBadgeCount', () => {
     ['client', '3'],
     ['guide', '4'],
   ])('in %s mode is %s', async (mode, expectedCount) => {
-    const api = { 'GET /me/inbox-counts': COUNTS };
+    const api = { 'GET /me/inbox-counts': getModeCounts };
 
     await renderScreen(BadgeCount, { user: GUIDE_USER, mode, api });
 

@@ -48,7 +48,7 @@ test('opens the Inbox for the tap that launched the app', async () => {
 
   expect(getLastNavigation()).toEqual({
     name: 'ClientTabs',
-    params: { screen: 'Inbox', params: { section: 'notifications' } },
+    params: { screen: 'Inbox', params: { section: 'pushed' } },
   });
 });
 

@@ -53,6 +53,18 @@ describe('Report', () => {
     expect(screen.getByDisplayValue('An advert.')).toBeOnTheScreen();
   });
 
+  test('sends the report too when a reason is chosen before Block', async () => {
+    const api = { 'POST /reports': '', 'PUT /me/blocked-users/user-1': '' };
+    const { requests, hasGoneBack } = await renderReport(api);
+    fireEvent.press(screen.getByText('Spam or a scam'));
+    fireEvent.press(screen.getByText('Block Tom'));
+
+    fireEvent.press(await screen.findByText('Send report and block'));
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(requests.map(({ route }) => route)).toEqual(Object.keys(api));
+  });
+
   test('goes back after blocking a review’s author', async () => {
     const { hasGoneBack } = await renderReport({ 'PUT /me/blocked-users/user-1': '' });
     fireEvent.press(screen.getByText('Block Tom'));

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '../../App';
-import { useSessionStore } from '../../src/stores/sessionStore';
+import { TOKEN_STORAGE_KEY, useSessionStore } from '../../src/stores/sessionStore';
 import { createTestQueryClient } from './createTestQueryClient';
 import { createFakeServices } from './fakeServices';
 import { renderWithTextCheck } from './renderWithTextCheck';
@@ -20,7 +20,9 @@ import { stubApi } from './stubApi';
  */
 export async function renderApp(options = {}) {
   const { user = null, mode = null, token = user && 'session-token', initialUrl = null } = options;
-  const secureStore = { getItem: jest.fn(async () => token) };
+  const secureStore = {
+    getItem: jest.fn(async (key) => (key === TOKEN_STORAGE_KEY ? token : null)),
+  };
   const services = createFakeServices({ overrides: { secureStore } });
   const requests = stubApi({ 'GET /me': user, ...options.api });
 

@@ -40,6 +40,14 @@ describe('a booking from a conversation', () => {
     expect(message.booking).toMatchObject({ id: booking.id, paid_cents: 3000, due_cents: 7000 });
   });
 
+  test('keeps the guide’s note from the client', async () => {
+    const { client, booking } = await createConversationBooking({ contact_note: 'Haggles.' });
+
+    const { body } = await client.api.get(`/bookings/${booking.id}`).expect(200);
+
+    expect(body.contact_note).toBe('');
+  });
+
   test('is confirmed by email to the client’s account', async () => {
     const { client } = await createConversationBooking();
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/api/errors';
 import { getNoticeValues } from '../../lib/bookings/bookingNotices';
-import { formatZonedTime } from '../../lib/bookings/bookingText';
+import { formatZonedTime, isDeclinable } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
 import Card from '../ui/Card';
 import ConfirmSheet from '../sheets/ConfirmSheet';
@@ -10,6 +10,7 @@ import Divider from '../ui/Divider';
 import SummaryRow from '../ui/SummaryRow';
 
 function getCancellationEffect(booking) {
+  if (isDeclinable(booking)) return 'decline';
   if (booking.refundable_cents === 0) return 'unpaid';
   return booking.cancellation_refund_cents > 0 ? 'refund' : 'noRefund';
 }
@@ -18,7 +19,7 @@ function getWording(booking, t) {
   const values = { ...getNoticeValues(booking), refundCents: booking.cancellation_refund_cents };
   const effect = getCancellationEffect(booking);
   return {
-    title: t('clientCancel.title'),
+    title: t('clientCancel.title', { context: effect }),
     message: t(`clientCancel.message.${effect}`, values),
     confirmLabel: t(`clientCancel.confirm.${effect}`, values),
     cancelLabel: t('clientCancel.keep'),

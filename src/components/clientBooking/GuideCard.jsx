@@ -7,10 +7,11 @@ import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import ContactButtons from '../ui/ContactButtons';
 import ListRow from '../ui/lists/ListRow';
+import MessageButton from '../messages/MessageButton';
 import NoteBlock from '../bookingDetail/NoteBlock';
 
 /** The guide of `booking`, their latest message, and the client's own note. */
-export default function GuideCard({ booking, onOpenProfile }) {
+export default function GuideCard({ booking, onOpenProfile, onMessage }) {
   const { t } = useTranslation('booking');
   const { guide } = booking;
   const hasProfile = hasPublicGuide(booking);
@@ -33,6 +34,7 @@ export default function GuideCard({ booking, onOpenProfile }) {
         text={booking.guide_message}
       />
       <NoteBlock label={t('client.ownNote')} text={booking.is_upcoming && booking.contact_note} />
+      {booking.can_message ? <MessageButton name={guide.display_name} onPress={onMessage} /> : null}
     </Card>
   );
 }

@@ -13,7 +13,6 @@ import ListCard from '../ui/lists/ListCard';
 export default function BookingLinks({
   booking,
   isInviting,
-  isBlocked,
   onInvite,
   onEdit,
   onOpenSlot,
@@ -45,14 +44,13 @@ export default function BookingLinks({
       subtitle: booking.client_email,
       onPress: onEmail,
     },
-    booking.client_id &&
-      !isBlocked && {
-        icon: Ban,
-        tone: 'danger',
-        title: t('safety:block.action', { name: values.client }),
-        requiresNetwork: true,
-        onPress: onBlock,
-      },
+    booking.can_message && {
+      icon: Ban,
+      tone: 'danger',
+      title: t('safety:block.action', { name: values.client }),
+      requiresNetwork: true,
+      onPress: onBlock,
+    },
   ];
 
   return <ListCard rows={rows.filter(Boolean)} />;

@@ -20,12 +20,13 @@ import ListRow from '../ui/lists/ListRow';
 import Stars from '../ui/Stars';
 import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
 import NoteBlock from '../bookingDetail/NoteBlock';
+import MessageButton from '../messages/MessageButton';
 import TimeLeftBadge from '../requests/TimeLeftBadge';
 
 const ATTENDANCE_TONES = { checked_in: 'success', no_show: 'danger' };
 
-/** Who booked what, as the guide sees it. Props: `booking`. */
-export default function ClientCard({ booking }) {
+/** Who booked what, as the guide sees it. Props: `booking`, `onMessage`. */
+export default function ClientCard({ booking, onMessage }) {
   const { t } = useTranslation('booking');
   const isNarrow = useIsNarrowScreen();
   const { client_name: name, client_phone: phone, attendance } = booking;
@@ -61,6 +62,7 @@ export default function ClientCard({ booking }) {
         text={booking.contact_note}
       />
       <NoteBlock label={t('guide.ownMessage')} text={booking.guide_message} />
+      {booking.can_message ? <MessageButton name={name} onPress={onMessage} /> : null}
     </Card>
   );
 }

@@ -17,9 +17,17 @@ function EmptySection({ message }) {
 }
 
 /** The trips, first reviews and endorsers of a public profile. */
-export default function GuideProfileSections({ guide, onOpenPackage, onOpenReviews, onOpenGuide }) {
+export default function GuideProfileSections({
+  guide,
+  onOpenPackage,
+  onOpenReviews,
+  onOpenEndorsers,
+  onOpenGuide,
+}) {
   const { t } = useTranslation('reviews');
   const { packages, reviews, endorsers, display_name: name } = guide;
+  const hasMoreEndorsers = guide.endorsement_count > endorsers.length;
+  const endorserActionKey = guide.is_own ? 'endorsers.manage' : 'actions.seeAll';
   const endorserRows = endorsers.map((endorser) => ({
     title: endorser.display_name,
     subtitle: endorser.area_name,
@@ -47,7 +55,11 @@ export default function GuideProfileSections({ guide, onOpenPackage, onOpenRevie
 
       {endorsers.length > 0 ? (
         <>
-          <SectionHeader title={t('profile.endorsedBy', { count: guide.endorsement_count })} />
+          <SectionHeader
+            title={t('profile.endorsedBy', { count: guide.endorsement_count })}
+            actionLabel={guide.is_own || hasMoreEndorsers ? t(endorserActionKey) : undefined}
+            onAction={onOpenEndorsers}
+          />
           <ListCard rows={endorserRows} />
         </>
       ) : null}

@@ -6,7 +6,7 @@ import PhoneField from '../forms/PhoneField';
 import SectionHeader from '../ui/layout/SectionHeader';
 
 /** The optional fields of an outside booking. Autofill is off, since it would offer the guide's own. */
-export default function ContactFields({ form }) {
+export default function ContactFields({ form, hasClientAccount }) {
   const { t } = useTranslation('sales');
   const { control } = form;
 
@@ -20,19 +20,21 @@ export default function ContactFields({ form }) {
         label={t('form.phone')}
         autoComplete="off"
       />
-      <FormField
-        control={control}
-        name="client_email"
-        label={t('form.email')}
-        hint={t('form.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('contact_note')}
-      />
+      {hasClientAccount ? null : (
+        <FormField
+          control={control}
+          name="client_email"
+          label={t('form.email')}
+          hint={t('form.emailHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('contact_note')}
+        />
+      )}
       <FormField
         control={control}
         name="contact_note"

@@ -28,6 +28,7 @@ import StartFields from './StartFields';
  * @param {object} props.bookingForm The result of useOutsideBookingForm.
  * @param {object[]} props.packages The packages to choose from.
  * @param {object} [props.booking] The edited booking.
+ * @param {boolean} props.hasClientAccount The account gives the name and the email address.
  * @param {boolean} props.isSlotFixed Shows the package and the start instead of offering them.
  * @param {string|null} props.timeZoneName Given when it is not the device's zone.
  * @param {(input: object) => Promise<object>} props.onSave Resolves to the booking.
@@ -37,6 +38,7 @@ export default function OutsideBookingForm({
   bookingForm,
   packages,
   booking,
+  hasClientAccount,
   isSlotFixed,
   timeZoneName,
   onSave,
@@ -110,8 +112,12 @@ export default function OutsideBookingForm({
             <StartFields bookingForm={bookingForm} timeZoneName={timeZoneName} />
           </>
         )}
-        <PartyFields bookingForm={bookingForm} booking={booking} />
-        <ContactFields form={form} />
+        <PartyFields
+          bookingForm={bookingForm}
+          booking={booking}
+          hasClientAccount={hasClientAccount}
+        />
+        <ContactFields form={form} hasClientAccount={hasClientAccount} />
       </FormScrollView>
       {errors.root ? (
         <View style={styles.error}>

@@ -11,7 +11,7 @@ import SummaryRow from '../ui/SummaryRow';
 import SwitchRow from '../forms/SwitchRow';
 
 /** The name, the party size and the money. `booking` is the edited booking, if any. */
-export default function PartyFields({ bookingForm, booking }) {
+export default function PartyFields({ bookingForm, booking, hasClientAccount }) {
   const { t } = useTranslation('sales');
   const { form, tripPackage, slot, terms, suggestedCents, amountText } = bookingForm;
   const { control } = form;
@@ -33,6 +33,8 @@ export default function PartyFields({ bookingForm, booking }) {
         name="client_name"
         rules={{ validate: (name) => name.trim() !== '' || t('form.nameRequired') }}
         label={t('form.name')}
+        hint={hasClientAccount ? t('messages:booking.accountHint') : undefined}
+        disabled={hasClientAccount}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="off"

@@ -8,10 +8,12 @@ import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Rating from '../ui/Rating';
 import GuideLinks from '../guideProfile/GuideLinks';
+import MessageButton from '../messages/MessageButton';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-export default function GuideSummary({ guide, onPress }) {
+/** Props: `guide`, `onPress`, and `onAsk`, which is absent for the guide's own package. */
+export default function GuideSummary({ guide, onPress, onAsk }) {
   const { t } = useTranslation('search');
   const hasLinks = Boolean(guide.website_url || guide.instagram_url || guide.facebook_url);
 
@@ -32,11 +34,21 @@ export default function GuideSummary({ guide, onPress }) {
         </View>
         <ChevronRight size={20} color={colors.placeholder} />
       </Touchable>
-      {hasLinks ? (
+      {onAsk || hasLinks ? (
         <View style={styles.links}>
-          <Text variant="secondary" numberOfLines={1} style={styles.text}>
-            {guide.area_name}
-          </Text>
+          {onAsk ? (
+            <MessageButton
+              isQuestion
+              variant="plain"
+              name={guide.display_name}
+              onPress={onAsk}
+              style={styles.ask}
+            />
+          ) : (
+            <Text variant="secondary" numberOfLines={1} style={styles.text}>
+              {guide.area_name}
+            </Text>
+          )}
           <GuideLinks guide={guide} isCompact />
         </View>
       ) : null}

@@ -17,7 +17,12 @@ const CHANNEL_ICONS = { email: Mail, sms: MessageCircle, share: Share };
 /** A completed booking with its invite button. Props: `booking`, `isInviting`, `onInvite(bookingId)`. */
 function UnreviewedBookingRow({ booking, isInviting, onInvite }) {
   const { t } = useTranslation('reviews');
-  const { channel, client_name: name, invited_at: invitedAt } = booking;
+  const {
+    channel,
+    client_name: name,
+    invited_at: invitedAt,
+    is_invite_expired: isExpired,
+  } = booking;
 
   return (
     <Card style={styles.card}>
@@ -30,8 +35,12 @@ function UnreviewedBookingRow({ booking, isInviting, onInvite }) {
         </Text>
         {invitedAt ? (
           <Badge
-            tone="success"
-            label={t('invite.invitedOn', { date: formatShortDate(toLocalDate(invitedAt)) })}
+            tone={isExpired ? 'warning' : 'success'}
+            label={
+              isExpired
+                ? t('invite.expired')
+                : t('invite.invitedOn', { date: formatShortDate(toLocalDate(invitedAt)) })
+            }
             style={styles.badge}
           />
         ) : null}
@@ -39,7 +48,7 @@ function UnreviewedBookingRow({ booking, isInviting, onInvite }) {
       <Button
         isSmall
         requiresNetwork
-        variant={invitedAt ? 'outline' : 'primary'}
+        variant={invitedAt && !isExpired ? 'outline' : 'primary'}
         icon={CHANNEL_ICONS[channel]}
         label={t(invitedAt ? 'invite.resend' : `invite.channels.${channel}`)}
         aria-label={t(invitedAt ? 'invite.resendLabel' : `invite.channelLabels.${channel}`, {

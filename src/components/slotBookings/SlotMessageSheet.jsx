@@ -18,13 +18,8 @@ export default function SlotMessageSheet({ recipients, onSubmit, ...sheetProps }
   const { reachable_count: reachableCount, unreachable } = recipients;
 
   const submit = useFormSubmit(form, async ({ message }) => {
-    try {
-      await onSubmit(message);
-      form.resetField('message');
-    } catch (error) {
-      if (error.code !== 'rate_limited') throw error;
-      form.setError('message', { message: t('message.limitReached', error.details) });
-    }
+    await onSubmit(message);
+    form.resetField('message');
   });
 
   return (

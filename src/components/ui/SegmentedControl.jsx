@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { styles } from '../../styles/components/ui/SegmentedControl.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import FieldFrame from '../forms/FieldFrame';
+import CountBadge from './CountBadge';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /**
  * @param {object} props
- * @param {{ value: any, label: string }[]} props.options
+ * @param {{ value: any, label: string, count?: number, accessibleName?: string }[]} props.options
+ *   `count` is drawn on the segment's corner.
  * @param {any} props.value
  * @param {(value: any) => void} props.onChange
  * @param {string} [props.label] Shown above the control; on a header it is only the accessible name.
@@ -42,6 +44,7 @@ export default function SegmentedControl({
             <Touchable
               key={String(option.value)}
               {...roleProps}
+              aria-label={option.accessibleName}
               onPress={() => onChange(option.value)}
               style={styles.target}
             >
@@ -55,6 +58,7 @@ export default function SegmentedControl({
                   {option.label}
                 </Text>
               </View>
+              <CountBadge count={option.count} style={styles.count} />
             </Touchable>
           );
         })}

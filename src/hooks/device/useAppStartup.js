@@ -19,7 +19,7 @@ export function connectServices(services) {
   configureApiClient({
     baseUrl: services.config.apiUrl,
     getToken: () => useSessionStore.getState().token,
-    onUnauthorized: () => useSessionStore.getState().expireSession(),
+    onUnauthorized: (error) => useSessionStore.getState().expireSession(error.details.reason),
   });
   onlineManager.setEventListener(services.network.subscribe);
   focusManager.setEventListener(subscribeToAppFocus);

@@ -34,12 +34,11 @@ function usePushListeners() {
 
   const handleMessage = useEffectEvent(() => invalidateBookingData());
 
-  // A push carries only a title and a body, so a tap opens the list that has the same item.
   const handleTap = useEffectEvent(() => {
     const { user, mode, isExpired } = useSessionStore.getState();
     if (user && !isExpired) {
       invalidateBookingData();
-      const inboxRoute = { screen: 'Inbox', params: { section: 'notifications' } };
+      const inboxRoute = { screen: 'Inbox', params: { section: 'pushed' } };
       navigation.navigate(getTabsRouteName(mode), inboxRoute, { pop: true });
     }
   });

@@ -30,8 +30,14 @@ export function useReplyEditor() {
   }
 
   const postReply = useFormSubmit(form, async ({ text }) => {
-    await reply.mutateAsync({ reviewId: review.id, text });
-    confirmSuccess(t('reply.posted'));
+    try {
+      await reply.mutateAsync({ reviewId: review.id, text });
+      confirmSuccess(t('reply.posted'));
+    } catch (error) {
+      // An earlier attempt lost its response.
+      if (error.code !== 'already_replied') throw error;
+      confirmSuccess(t('errors.already_replied'));
+    }
     closeSheet();
   });
 

@@ -57,12 +57,20 @@ export const queryKeys = {
     unreviewedBookings: ['reviews', 'unreviewedBookings'],
     guideList: (slug, rating) => ['reviews', 'guide', slug, rating],
     ownList: (rating) => ['reviews', 'own', rating],
+    endorsers: (slug) => ['guides', 'endorsers', slug],
     ownLists: ['reviews', 'own'],
     eligibility: (subject, viewerId) => ['reviews', 'eligibility', subject, viewerId],
   },
   notifications: {
-    list: ['notifications', 'list'],
-    inboxCounts: ['notifications', 'counts'],
+    list: (role) => ['notifications', 'list', role],
+    inboxCounts: (role) => ['notifications', 'counts', role],
+    allInboxCounts: ['notifications', 'counts'],
+  },
+  messages: {
+    all: ['messages'],
+    conversations: (role) => ['messages', 'conversations', role],
+    conversationLists: ['messages', 'conversations'],
+    conversation: (subject) => ['messages', 'conversation', subject],
   },
   device: {
     pushPermission: ['pushPermission'],
@@ -73,10 +81,28 @@ export const queryKeys = {
 
 /** The resources to refetch after each kind of change. */
 export const affectedResources = {
-  booking: ['bookings', 'calendar', 'slots', 'sales', 'packages', 'search', 'notifications'],
+  booking: [
+    'bookings',
+    'calendar',
+    'slots',
+    'sales',
+    'packages',
+    'search',
+    'notifications',
+    'messages',
+  ],
   profile: ['me', 'guideProfile', 'guides', 'packages', 'slots', 'calendar'],
   package: ['packages', 'slots', 'calendar', 'search', 'guides', 'guideProfile'],
   reviewInvite: ['reviews', 'bookings', 'calendar', 'sales'],
   review: ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'],
-  userBlock: ['blockedUsers', 'search', 'packages', 'guides', 'reviews'],
+  userBlock: [
+    'blockedUsers',
+    'search',
+    'packages',
+    'guides',
+    'reviews',
+    'bookings',
+    'messages',
+    'notifications',
+  ],
 };

@@ -1,4 +1,4 @@
-import { apiClient } from './client';
+import { apiClient, createTokenConfig } from './client';
 
 /** @typedef {import('./types').components['schemas']['User']} User */
 /** @typedef {import('./types').components['schemas']['Session']} Session */
@@ -20,8 +20,8 @@ export function verifyPassword({ email, password }) {
   return apiClient.post('/auth/password', { email, password }, ANONYMOUS);
 }
 
-export function deleteSession() {
-  return apiClient.delete('/auth/session');
+export function deleteSession(token) {
+  return apiClient.delete('/auth/session', createTokenConfig(token));
 }
 
 /** @returns {Promise<User>} */

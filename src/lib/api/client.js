@@ -18,8 +18,8 @@ function getLanguageTag() {
 }
 
 /**
- * Connects `apiClient` to the server and the session. `onUnauthorized` runs when the server rejects
- * the current token.
+ * Connects `apiClient` to the server and the session. `onUnauthorized(error)` runs when the server
+ * rejects the current token.
  */
 export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
   apiClient.defaults.baseURL = baseUrl;
@@ -41,14 +41,20 @@ export function configureApiClient({ baseUrl, getToken, onUnauthorized }) {
     }
     // A late 401 for an earlier token says nothing about the current session.
     const hasCurrentToken = error.config?.headers.Authorization === formatAuthorization(getToken());
-    if (error.response?.status === 401 && hasCurrentToken) {
-      onUnauthorized();
+    const apiError = createApiError(error);
+    if (apiError.status === 401 && hasCurrentToken) {
+      onUnauthorized(apiError);
     }
-    throw createApiError(error);
+    throw apiError;
   }
 
   apiClient.interceptors.request.use(addToken, null, { synchronous: true });
   apiClient.interceptors.response.use((response) => response.data, rejectWithApiError);
+}
+
+/** Returns the request config that sends `token` in place of the current session's. */
+export function createTokenConfig(token) {
+  return { isAnonymous: true, headers: { Authorization: formatAuthorization(token) } };
 }
 
 /** Returns the request config that sends `idempotencyKey`. */

@@ -39,11 +39,22 @@ export function isOutcomeUnknown(error) {
   return isConnectionError(error) || error.status >= 500;
 }
 
+/** A lockout lasts from seconds to a day. It is rounded up to minutes, and past an hour to hours. */
+function getRateLimitMessage(retryAfterSeconds) {
+  const minuteCount = Math.ceil(retryAfterSeconds / 60);
+  const [unit, count] =
+    minuteCount > 60 ? ['hours', Math.ceil(minuteCount / 60)] : ['minutes', minuteCount];
+  return i18n.t('errors:rateLimit', { wait: i18n.t(`duration.long.${unit}`, { count }) });
+}
+
 /**
  * Returns the user-facing text under `errors.<code>`, searching every namespace. The text can
  * interpolate `error.details`; `{{name_cents, money}}` formats an amount in `details.currency`.
  */
 export function getErrorMessage(error) {
+  if (error?.code === 'rate_limited' && error.details.retry_after_seconds) {
+    return getRateLimitMessage(error.details.retry_after_seconds);
+  }
   return i18n.t([`errors.${error?.code}`, 'errors.unknown'], { ...error?.details, ns: NAMESPACES });
 }
 

@@ -5,21 +5,21 @@ import { apiClient } from './client';
 /** @typedef {import('./types').components['schemas']['DeviceToken']} DeviceToken */
 
 /** @returns {Promise<NotificationPage>} */
-export function listNotifications(cursor) {
-  return apiClient.get('/me/notifications', { params: { cursor } });
+export function listNotifications(params) {
+  return apiClient.get('/me/notifications', { params });
 }
 
 /** @returns {Promise<InboxCounts>} */
-export function getInboxCounts() {
-  return apiClient.get('/me/inbox-counts');
+export function getInboxCounts(role) {
+  return apiClient.get('/me/inbox-counts', { params: { role } });
 }
 
 export function markNotificationRead(notificationId) {
   return apiClient.post(`/me/notifications/${notificationId}/read`);
 }
 
-export function markAllNotificationsRead() {
-  return apiClient.post('/me/notifications/read');
+export function markAllNotificationsRead(role) {
+  return apiClient.post('/me/notifications/read', undefined, { params: { role } });
 }
 
 /** @param {DeviceToken} deviceToken */

@@ -23,3 +23,12 @@ export async function getGuideQrImage(slug) {
   const path = `/g/${encodeURIComponent(slug)}/qr.png`;
   return new Uint8Array(await apiClient.get(path, { responseType: 'arraybuffer' }));
 }
+
+/** @returns {Promise<import('./types').components['schemas']['EndorserPage']>} */
+export function listEndorsers(slug, params) {
+  return apiClient.get(`${getGuidePath(slug)}/endorsers`, { params });
+}
+
+export function removeEndorser(endorserId) {
+  return apiClient.delete(`/me/endorsers/${endorserId}`);
+}

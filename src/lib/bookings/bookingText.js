@@ -104,3 +104,8 @@ export function formatTripSummary(booking) {
 export function isClientNotified(booking) {
   return Boolean(booking.client_id ?? booking.client_email);
 }
+
+/** The client declines, rather than cancels, a booking that the guide added and that is unpaid. */
+export function isDeclinable(booking) {
+  return booking.source === 'outside' && booking.paid_cents === 0;
+}

@@ -1,10 +1,40 @@
 const MAX_BADGE_COUNT = 99;
 
-/** Returns the section of a guide's Inbox that needs attention first. */
-export function getUrgentInboxSection(counts) {
-  return counts?.pending_request_count === 0 && counts.unread_count > 0
-    ? 'notifications'
-    : 'requests';
+export const INBOX_SECTIONS = {
+  client: ['messages', 'notifications'],
+  guide: ['requests', 'messages', 'notifications'],
+};
+
+const COUNT_NAMES_BY_SECTION = {
+  requests: 'pending_request_count',
+  messages: 'unread_message_count',
+  notifications: 'unread_count',
+};
+
+const DEFAULT_SECTIONS = { client: 'notifications', guide: 'requests' };
+
+// `counts` is one mode's InboxCounts, or undefined until they load.
+
+export function getSectionCount(counts, section) {
+  return counts?.[COUNT_NAMES_BY_SECTION[section]] ?? 0;
+}
+
+/** A request and the unread notifications that announce it count as one. */
+export function countInboxItems(counts) {
+  if (!counts) return 0;
+  const notificationCount = counts.unread_count - counts.unread_request_count;
+  return counts.pending_request_count + counts.unread_message_count + notificationCount;
+}
+
+/** Returns the section that needs attention first. */
+export function getUrgentInboxSection(counts, mode) {
+  const hasItems = (section) => getSectionCount(counts, section) > 0;
+  return INBOX_SECTIONS[mode].find(hasItems) ?? DEFAULT_SECTIONS[mode];
+}
+
+/** A push carries only a title and a body, so the counts tell which section has its item. */
+export function getPushedInboxSection(counts) {
+  return getSectionCount(counts, 'messages') > 0 ? 'messages' : 'notifications';
 }
 
 export function formatBadgeCount(count) {

@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes';
 import { bookingRoutes } from './bookingRoutes';
 import { calendarRoutes } from './calendarRoutes';
 import { catalogRoutes } from './catalogRoutes';
+import { messageRoutes } from './messageRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { reviewRoutes } from './reviewRoutes';
 import { safetyRoutes } from './safetyRoutes';
@@ -19,6 +20,7 @@ export const stackRoutes = [
   ...bookingRoutes,
   ...calendarRoutes,
   ...catalogRoutes,
+  ...messageRoutes,
   ...notificationRoutes,
   ...reviewRoutes,
   ...safetyRoutes,

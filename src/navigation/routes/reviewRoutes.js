@@ -1,3 +1,4 @@
+import EndorsersScreen from '../../screens/client/EndorsersScreen';
 import GuideProfileScreen from '../../screens/client/GuideProfileScreen';
 import GuideReviewsScreen from '../../screens/client/GuideReviewsScreen';
 import WriteReviewScreen from '../../screens/client/WriteReviewScreen';
@@ -9,6 +10,7 @@ import ShareLinkScreen from '../../screens/guide/catalog/ShareLinkScreen';
 export const reviewRoutes = [
   { name: 'GuideProfile', component: GuideProfileScreen },
   { name: 'GuideReviews', component: GuideReviewsScreen },
+  { name: 'Endorsers', component: EndorsersScreen },
   { name: 'WriteReview', component: WriteReviewScreen },
   { name: 'ReviewInvites', component: ReviewInvitesScreen, isSignInRequired: true },
   { name: 'InviteToReview', component: InviteToReviewScreen, isSignInRequired: true },

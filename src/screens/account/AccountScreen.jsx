@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Backpack from 'lucide-react-native/icons/backpack';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AccountIdentity from '../../components/account/AccountIdentity';
 import AccountRows from '../../components/account/AccountRows';
+import ModeSwitchRow from '../../components/account/ModeSwitchRow';
 import PublicPageRows from '../../components/account/PublicPageRows';
 import SignedOutState from '../../components/account/SignedOutState';
 import Button from '../../components/ui/Button';
@@ -22,31 +22,15 @@ import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
 import { useServices } from '../../hooks/device/services';
 import {
   useCurrentUser,
-  useMode,
   useRequireSignIn,
   useSignOut,
   useSwitchMode,
 } from '../../hooks/queries/accounts/session';
+import { useOtherModeInbox } from '../../hooks/queries/notifications/useInboxBadgeCount';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useOpenPublicPage } from '../../hooks/device/useOpenPublicPage';
 import { showErrorToast } from '../../lib/errorToast';
 import { colors, layout, spacing } from '../../styles/theme';
-
-function ModeSwitchRow() {
-  const { t } = useTranslation('account');
-  const otherMode = useMode() === 'guide' ? 'client' : 'guide';
-  const switchMode = useSwitchMode();
-
-  return (
-    <ListRow
-      icon={ArrowLeftRight}
-      tone="warning"
-      title={t(`mode.${otherMode}.title`)}
-      subtitle={t(`mode.${otherMode}.hint`)}
-      onPress={() => switchMode(otherMode)}
-    />
-  );
-}
 
 function BecomeGuideRow() {
   const { t } = useTranslation('account');
@@ -87,6 +71,8 @@ export default function AccountScreen({ navigation, route }) {
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const { requireSignIn } = useRequireSignIn();
   const signOut = useSignOut();
+  const switchMode = useSwitchMode();
+  const otherModeInbox = useOtherModeInbox();
   const openPublicPage = useOpenPublicPage();
   const offlineStatus = useOfflineStatus();
   const isTab = route.name === 'Account';
@@ -102,7 +88,11 @@ export default function AccountScreen({ navigation, route }) {
         {user ? (
           <>
             <Card variant="list">
-              {user.roles.includes('guide') ? <ModeSwitchRow /> : <BecomeGuideRow />}
+              {user.roles.includes('guide') ? (
+                <ModeSwitchRow {...otherModeInbox} onSwitch={switchMode} />
+              ) : (
+                <BecomeGuideRow />
+              )}
             </Card>
             <AccountRows user={user} onOpen={navigation.navigate} />
           </>

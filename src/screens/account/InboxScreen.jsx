@@ -1,7 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ConversationList from '../../components/messages/ConversationList';
+import OtherModeBanner from '../../components/notifications/OtherModeBanner';
 import RequestList from '../../components/requests/RequestList';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../components/ui/layout/HeaderButton';
@@ -15,13 +17,19 @@ import {
   useMarkNotificationRead,
   useNotifications,
 } from '../../hooks/queries/notifications/notifications';
+import { useOtherModeInbox } from '../../hooks/queries/notifications/useInboxBadgeCount';
+import { useConversations } from '../../hooks/queries/messages/conversations';
+import { useInboxSection } from '../../hooks/ui/useInboxSection';
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { usePushPrompt } from '../../hooks/device/pushPermission';
 import { usePendingRequests } from '../../hooks/queries/bookings/requests';
-import { useMode } from '../../hooks/queries/accounts/session';
+import { useMode, useSwitchMode } from '../../hooks/queries/accounts/session';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { showErrorToast } from '../../lib/errorToast';
 import { getNotificationRoute } from '../../lib/notifications';
-import { formatBadgeCount, getUrgentInboxSection } from '../../lib/notifications/inbox';
+import { formatBadgeCount, getSectionCount, INBOX_SECTIONS } from '../../lib/notifications/inbox';
+
+const EMPTY_ACTION_ROUTES = { client: 'Explore', guide: 'ShareLink' };
 
 function RequestSection({ navigation }) {
   const requests = usePendingRequests();
@@ -34,6 +42,28 @@ function RequestSection({ navigation }) {
         {...requests}
         onOpen={(bookingId) => navigation.navigate('GuideBooking', { bookingId })}
         onShareLink={() => navigation.navigate('ShareLink')}
+      />
+    </>
+  );
+}
+
+function MessageSection({ navigation, mode }) {
+  const query = useConversations(mode);
+  const offlineStatus = useOfflineStatus(query);
+
+  const openConversation = useCallback(
+    ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
+    [navigation],
+  );
+
+  return (
+    <>
+      <OfflineBanner {...offlineStatus} />
+      <ConversationList
+        query={query}
+        mode={mode}
+        onOpen={openConversation}
+        onEmptyAction={() => navigation.navigate(EMPTY_ACTION_ROUTES[mode])}
       />
     </>
   );
@@ -62,39 +92,41 @@ function NotificationSection({ navigation, mode }) {
         pushPrompt={pushPrompt}
         mode={mode}
         onOpen={openNotification}
-        onEmptyAction={() => navigation.navigate(mode === 'guide' ? 'ShareLink' : 'Explore')}
+        onEmptyAction={() => navigation.navigate(EMPTY_ACTION_ROUTES[mode])}
       />
     </>
   );
 }
 
-/** `route.params.section` is 'requests' or 'notifications'. Client mode has only the latter. */
-export default function InboxScreen({ navigation, route }) {
+const SECTION_COMPONENTS = {
+  requests: RequestSection,
+  messages: MessageSection,
+  notifications: NotificationSection,
+};
+
+export default function InboxScreen({ navigation }) {
   const { t } = useTranslation('notifications');
   const mode = useMode();
-  const counts = useInboxCounts();
+  const switchMode = useSwitchMode();
+  const isNarrowScreen = useIsNarrowScreen();
+  const countsQuery = useInboxCounts(mode);
+  const otherModeInbox = useOtherModeInbox();
   const markAllRead = useMarkAllNotificationsRead();
-  const [initialSection] = useState(() => getUrgentInboxSection(counts));
-  const section = mode === 'guide' ? (route.params?.section ?? initialSection) : 'notifications';
+  const { section, selectSection } = useInboxSection(mode, countsQuery);
+  const counts = countsQuery.data;
+  const Section = SECTION_COMPONENTS[section];
 
-  useEffect(
-    () =>
-      navigation.addListener('tabPress', () =>
-        navigation.setParams({ section: getUrgentInboxSection(counts) }),
-      ),
-    [navigation, counts],
-  );
-
-  function createSectionOption(value, count) {
-    const title = t(`inbox.sections.${value}`);
-    const labelWithCount = t('inbox.sectionWithCount', { title, badge: formatBadgeCount(count) });
-    return { value, label: count > 0 ? labelWithCount : title };
-  }
-
-  function handleMarkAllRead() {
-    markAllRead.mutate(undefined, {
-      onError: showErrorToast,
+  function createSectionOption(value) {
+    const label = t(`inbox.sections.${value}`);
+    const count = getSectionCount(counts, value);
+    if (count === 0) return { value, label };
+    const labelWithCount = t('inbox.sectionWithCount', {
+      title: label,
+      badge: formatBadgeCount(count),
     });
+    return isNarrowScreen
+      ? { value, label, count, accessibleName: labelWithCount }
+      : { value, label: labelWithCount };
   }
 
   return (
@@ -107,29 +139,24 @@ export default function InboxScreen({ navigation, route }) {
               icon={CheckCheck}
               label={t('inbox.markAllRead')}
               requiresNetwork
-              onPress={handleMarkAllRead}
+              onPress={() => markAllRead.mutate(mode, { onError: showErrorToast })}
             />
           ) : null
         }
       >
-        {mode === 'guide' ? (
-          <SegmentedControl
-            isOnHeader
-            label={t('inbox.title')}
-            value={section}
-            options={[
-              createSectionOption('requests', counts?.pending_request_count),
-              createSectionOption('notifications', counts?.unread_count),
-            ]}
-            onChange={(value) => navigation.setParams({ section: value })}
-          />
-        ) : null}
+        <SegmentedControl
+          isOnHeader
+          label={t('inbox.title')}
+          value={section}
+          options={INBOX_SECTIONS[mode].map(createSectionOption)}
+          onChange={selectSection}
+        />
       </GradientHeader>
-      {section === 'notifications' ? (
-        <NotificationSection navigation={navigation} mode={mode} />
-      ) : (
-        <RequestSection navigation={navigation} />
-      )}
+      <OtherModeBanner
+        {...otherModeInbox}
+        onSwitch={() => switchMode(otherModeInbox.mode, 'Inbox')}
+      />
+      <Section navigation={navigation} mode={mode} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -33,21 +34,42 @@ export default function ReportScreen({ navigation, route }) {
   const offlineStatus = useOfflineStatus();
   const [isBlockSheetOpen, setIsBlockSheetOpen] = useState(false);
   const isSent = createReport.isSuccess;
+  const hasUnsentReason = Boolean(useWatch({ control: form.control, name: 'reason' })) && !isSent;
   const hasUnsentDetails = !isSent && Boolean(form.formState.dirtyFields.details);
-  const { sheetProps } = useDiscardGuard(hasUnsentDetails);
+  const { allowLeave, sheetProps } = useDiscardGuard(hasUnsentDetails);
+
+  const sendReport = (values) =>
+    createReport.mutateAsync({ ...values, target_type: targetType, target_id: targetId });
 
   const submit = useFormSubmit(form, async (values) => {
-    await createReport.mutateAsync({ ...values, target_type: targetType, target_id: targetId });
+    await sendReport(values);
     haptics.notifySuccess();
   });
 
-  function handleBlocked() {
+  // Blocking leaves the screen, so it first sends a report whose reason is chosen.
+  const reportAndBlock = useMutation({
+    async mutationFn() {
+      if (hasUnsentReason) await sendReport(form.getValues());
+      await blockUser.mutateAsync(userId);
+      return { isReportSent: hasUnsentReason };
+    },
+  });
+
+  async function openBlockSheet() {
+    if (!hasUnsentReason || (await form.trigger())) setIsBlockSheetOpen(true);
+  }
+
+  function handleBlocked({ isReportSent }) {
     setIsBlockSheetOpen(false);
-    showToast({ title: t('block.done', { name: userName }) });
-    if (hasUnsentDetails) return;
-    // The screens under this one show the blocked guide, unless a review was reported.
-    if (targetType === 'review') navigation.goBack();
-    else navigation.popToTop();
+    showToast({
+      title: t('block.done', { name: userName }),
+      message: isReportSent ? t('block.reportSent') : undefined,
+    });
+    if (hasUnsentDetails && !isReportSent) return;
+    allowLeave();
+    // The screens under a reported guide or package show the blocked guide.
+    if (['guide', 'package'].includes(targetType)) navigation.popToTop();
+    else navigation.goBack();
   }
 
   const blockRow = {
@@ -56,7 +78,7 @@ export default function ReportScreen({ navigation, route }) {
     title: t('block.action', { name: userName }),
     subtitle: t('block.hint'),
     requiresNetwork: true,
-    onPress: () => setIsBlockSheetOpen(true),
+    onPress: openBlockSheet,
   };
   const blockCard = blockUser.isSuccess ? null : <ListCard rows={[blockRow]} />;
 
@@ -90,9 +112,10 @@ export default function ReportScreen({ navigation, route }) {
       <BlockUserSheet
         isOpen={isBlockSheetOpen}
         userName={userName}
-        isLoading={blockUser.isPending}
-        error={blockUser.error}
-        onConfirm={() => blockUser.mutate(userId, { onSuccess: handleBlocked })}
+        confirmLabel={t(hasUnsentReason ? 'block.confirmWithReport' : 'block.confirm')}
+        isLoading={reportAndBlock.isPending}
+        error={reportAndBlock.error}
+        onConfirm={() => reportAndBlock.mutate(undefined, { onSuccess: handleBlocked })}
         onClose={() => setIsBlockSheetOpen(false)}
       />
       <DiscardSheet {...sheetProps} />

@@ -104,6 +104,7 @@ export default function ClientBookingScreen({ navigation, route }) {
         <GuideCard
           booking={booking}
           onOpenProfile={() => navigation.navigate('GuideProfile', { slug: booking.guide.slug })}
+          onMessage={() => navigation.navigate('Conversation', { bookingId })}
         />
         {booking.is_upcoming ? <PushPermissionCard {...pushPrompt} mode="client" /> : null}
         <Receipt booking={booking} />

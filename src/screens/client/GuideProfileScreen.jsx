@@ -17,6 +17,7 @@ import EndorseButton from '../../components/endorsements/EndorseButton';
 import GuideHero from '../../components/guideProfile/GuideHero';
 import GuideLinks from '../../components/guideProfile/GuideLinks';
 import GuideProfileSections from '../../components/guideProfile/GuideProfileSections';
+import MessageButton from '../../components/messages/MessageButton';
 import Screen from '../../components/ui/layout/Screen';
 import Text from '../../components/ui/Text';
 import { usePublicGuide, useSetEndorsement } from '../../hooks/queries/catalog/publicGuides';
@@ -78,6 +79,13 @@ function GuideProfile({ guide, query, navigation }) {
         <View style={layout.content}>
           {guide.bio ? <Text>{guide.bio}</Text> : null}
           <GuideLinks guide={guide} />
+          {guide.can_message ? (
+            <MessageButton
+              isQuestion
+              name={name}
+              onPress={() => navigateSignedIn('Conversation', { guideSlug: guide.slug })}
+            />
+          ) : null}
           {guide.can_endorse ? (
             <EndorseButton
               guide={guide}
@@ -89,6 +97,9 @@ function GuideProfile({ guide, query, navigation }) {
             guide={guide}
             onOpenPackage={({ id }) => navigation.push('PackageDetail', { packageId: id })}
             onOpenReviews={() => navigation.push('GuideReviews', { slug: guide.slug })}
+            onOpenEndorsers={() =>
+              navigation.push('Endorsers', { slug: guide.slug, name, isOwn: guide.is_own })
+            }
             onOpenGuide={({ slug }) => navigation.push('GuideProfile', { slug })}
           />
         </View>

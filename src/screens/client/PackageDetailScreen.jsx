@@ -70,6 +70,10 @@ export default function PackageDetailScreen({ navigation, route }) {
     });
   }
 
+  function askGuide() {
+    navigateSignedIn('Conversation', { guideSlug: detail.guide.slug, packageId });
+  }
+
   function openReport() {
     const { user_id: userId, display_name: userName } = detail.guide;
     navigateSignedIn('Report', { targetType: 'package', targetId: packageId, userId, userName });
@@ -96,6 +100,7 @@ export default function PackageDetailScreen({ navigation, route }) {
         <GuideSummary
           guide={detail.guide}
           onPress={() => navigation.push('GuideProfile', { slug: detail.guide.slug })}
+          onAsk={detail.is_owner ? undefined : askGuide}
         />
         <SlotSection detail={detail} selection={selection} />
         {alternatives}

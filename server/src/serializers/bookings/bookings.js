@@ -78,7 +78,8 @@ export function serializeBooking(config, booking, role, now) {
     client_phone: booking.client_phone,
     client_email: booking.client_email,
     is_client_reachable: isReachable(booking),
-    contact_note: booking.contact_note,
+    // The note of an outside booking is the guide's own.
+    contact_note: role === 'client' && booking.source === 'outside' ? '' : booking.contact_note,
     party_size: booking.party_size,
     attendance: booking.attendance,
     review: booking.review_id && { id: booking.review_id, rating: booking.review_rating },

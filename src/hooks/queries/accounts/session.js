@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { deleteSession } from '../../../lib/api/account';
 import { createStackState, getHomeRoutes } from '../../../lib/navigationState';
 import { deleteOfflineCopy } from '../../../lib/cache/offlineCopy';
+import { revokeSession } from '../../../lib/sessionRevocation';
+import { useOutboxStore } from '../../../stores/outboxStore';
 import { TOKEN_STORAGE_KEY, useSessionStore } from '../../../stores/sessionStore';
 import { useServices } from '../../device/services';
 
@@ -22,13 +23,13 @@ export function useMode() {
   return useSessionStore((state) => state.mode ?? 'client');
 }
 
-/** Returns `switchMode(mode)`, which remembers `mode` and replaces the stack with its tabs. */
+/** Returns `switchMode(mode, tabName?)`, which remembers `mode` and replaces the stack with its tabs. */
 export function useSwitchMode() {
   const navigation = useNavigation();
-  return function switchMode(mode) {
+  return function switchMode(mode, tabName) {
     const { user, setMode } = useSessionStore.getState();
     setMode(mode);
-    navigation.reset(createStackState(getHomeRoutes(mode, user)));
+    navigation.reset(createStackState(getHomeRoutes(mode, user, tabName)));
   };
 }
 
@@ -65,21 +66,21 @@ export function useRequireSignIn() {
 }
 
 /**
- * Returns `signOut()`, which removes the token, the push registration and the offline copy, and
- * shows Welcome. It does not wait for the server, so it also works offline.
+ * Returns `signOut()`, which removes the token, the push registration, the offline copy and unsent
+ * messages, and shows Welcome. It does not wait for the server, so it also works offline.
  */
 export function useSignOut() {
   const { secureStore, push } = useServices();
   const queryClient = useQueryClient();
 
   return function signOut() {
-    const revocation = deleteSession();
-    const { endSession, restartNavigator } = useSessionStore.getState();
+    const { token, endSession, restartNavigator } = useSessionStore.getState();
     endSession();
     restartNavigator();
     queryClient.clear();
+    useOutboxStore.getState().clearOutbox();
     Promise.allSettled([
-      revocation,
+      revokeSession(secureStore, token),
       secureStore.removeItem(TOKEN_STORAGE_KEY),
       push.unregister(),
       deleteOfflineCopy(),

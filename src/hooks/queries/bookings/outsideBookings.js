@@ -1,17 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { addConversationBooking } from '../../../lib/api/messages';
 import { createOutsideBooking, updateOutsideBooking } from '../../../lib/api/outsideBookings';
 import { listPackageSlots } from '../../../lib/api/search';
 import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { queryKeys } from '../queryKeys';
 
-/** Creates an outside booking when `bookingId` is undefined, and updates it otherwise. */
-export function useSaveOutsideBooking(bookingId) {
+/** Updates `bookingId`, or else creates a booking, for the client of `conversationId` if given. */
+export function useSaveOutsideBooking({ bookingId, conversationId }) {
   return useIdempotentMutation({
-    mutationFn: (input, idempotencyKey) =>
-      bookingId
-        ? updateOutsideBooking(bookingId, input)
-        : createOutsideBooking(input, idempotencyKey),
+    mutationFn(input, idempotencyKey) {
+      if (bookingId) return updateOutsideBooking(bookingId, input);
+      return conversationId
+        ? addConversationBooking(conversationId, input, idempotencyKey)
+        : createOutsideBooking(input, idempotencyKey);
+    },
     onSettled: useInvalidateBookingData(),
   });
 }

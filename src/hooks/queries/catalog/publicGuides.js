@@ -3,7 +3,9 @@ import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-q
 import {
   getGuideQrImage,
   getPublicGuide,
+  listEndorsers,
   listGuides,
+  removeEndorser,
   setEndorsement,
 } from '../../../lib/api/publicGuides';
 import { showErrorToast } from '../../../lib/errorToast';
@@ -61,5 +63,19 @@ export function useQrImageExport() {
         mimeType: 'image/png',
         content: await getGuideQrImage(slug),
       }),
+  });
+}
+
+export function useEndorsers(slug) {
+  return usePagedQuery({
+    queryKey: queryKeys.reviews.endorsers(slug),
+    fetchPage: (cursor) => listEndorsers(slug, { cursor }),
+  });
+}
+
+export function useRemoveEndorser() {
+  return useMutation({
+    mutationFn: removeEndorser,
+    onSettled: useInvalidateResources(['guides', 'guideProfile', 'packages']),
   });
 }

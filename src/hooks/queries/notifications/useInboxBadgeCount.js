@@ -1,15 +1,15 @@
+import { countInboxItems } from '../../../lib/notifications/inbox';
+import { useCurrentUser, useMode } from '../accounts/session';
 import { useInboxCounts } from './notifications';
-import { useMode } from '../accounts/session';
 
 /** Returns the number on the Inbox tab. Zero hides the badge. */
 export function useInboxBadgeCount() {
-  const counts = useInboxCounts();
-  const mode = useMode();
-  if (!counts) {
-    return 0;
-  }
-  // A request and the unread notifications that announce it count as one.
-  return mode === 'guide'
-    ? counts.pending_request_count + counts.unread_count - counts.unread_request_count
-    : counts.unread_count;
+  return countInboxItems(useInboxCounts(useMode()).data);
+}
+
+/** Returns the `mode` that the user is not in, and the `count` on its Inbox tab. */
+export function useOtherModeInbox() {
+  const mode = useMode() === 'guide' ? 'client' : 'guide';
+  const isGuide = Boolean(useCurrentUser()?.roles.includes('guide'));
+  return { mode, count: countInboxItems(useInboxCounts(mode, { enabled: isGuide }).data) };
 }

@@ -39,10 +39,11 @@ export function useReviewEligibility(subject) {
   });
 }
 
+/** After a lost response, the refetched eligibility shows whether the review was posted. */
 export function useCreateReview(subject) {
   return useMutation({
     mutationFn: (values) => createReview(subject, values),
-    onSuccess: useInvalidateResources(affectedResources.review),
+    onSettled: useInvalidateResources(affectedResources.review),
   });
 }
 

@@ -56,7 +56,10 @@ export default function GuideBookingScreen({ navigation, route }) {
   function renderBooking() {
     return (
       <>
-        <ClientCard booking={booking} />
+        <ClientCard
+          booking={booking}
+          onMessage={() => navigation.navigate('Conversation', { bookingId })}
+        />
         <StatusNotice
           booking={booking}
           isRetryingRefund={refunds.isPending}
@@ -72,7 +75,6 @@ export default function GuideBookingScreen({ navigation, route }) {
         <BookingLinks
           booking={booking}
           isInviting={invitation.isPending}
-          isBlocked={blockUser.isSuccess}
           onInvite={() => invitation.mutate(bookingId)}
           onEdit={() => navigation.navigate('OutsideBooking', { bookingId })}
           onOpenSlot={() =>

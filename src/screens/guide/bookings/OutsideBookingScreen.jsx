@@ -27,13 +27,24 @@ import {
   listPackageChoices,
 } from '../../../lib/bookings/outsideBookingForm';
 
-function LoadedEditor({ navigation, packages, profile, initialValues, booking, fixedSlot }) {
+function LoadedEditor({
+  navigation,
+  packages,
+  profile,
+  initialValues,
+  booking,
+  fixedSlot,
+  conversation,
+}) {
   const { t } = useTranslation('sales');
   // A refetch must not replace what the form started with.
   const [defaultValues] = useState(initialValues);
   const { today, time_zone: timeZone } = profile;
   const bookingForm = useOutsideBookingForm({ defaultValues, packages, today, booking, fixedSlot });
-  const saveBooking = useSaveOutsideBooking(booking?.id);
+  const saveBooking = useSaveOutsideBooking({
+    bookingId: booking?.id,
+    conversationId: conversation?.id,
+  });
   const confirmSuccess = useSuccessFeedback();
 
   function closeEditor(savedBooking) {
@@ -50,6 +61,7 @@ function LoadedEditor({ navigation, packages, profile, initialValues, booking, f
       bookingForm={bookingForm}
       packages={listPackageChoices(packages, defaultValues.package_id)}
       booking={booking}
+      hasClientAccount={Boolean(conversation ?? booking?.client_id)}
       isSlotFixed={Boolean(fixedSlot)}
       timeZoneName={formatForeignTimeZone(timeZone)}
       onSave={saveBooking.mutateAsync}
@@ -66,7 +78,7 @@ function BookingEditor(props) {
 
 function NewBooking({ date, ...editorProps }) {
   const { t } = useTranslation('sales');
-  const { navigation, packages, profile } = editorProps;
+  const { navigation, packages, profile, conversation } = editorProps;
 
   if (packages.length === 0) {
     return (
@@ -87,11 +99,12 @@ function NewBooking({ date, ...editorProps }) {
       />
     );
   }
-  const [firstPackage] = listPackageChoices(packages);
-  const initialValues = createNewValues({
-    packageId: firstPackage.id,
-    date: date ?? profile.today,
-  });
+  const choices = listPackageChoices(packages);
+  const tripPackage = choices.find(({ id }) => id === conversation?.packageId) ?? choices[0];
+  const initialValues = {
+    ...createNewValues({ packageId: tripPackage.id, date: date ?? profile.today }),
+    client_name: conversation?.clientName ?? '',
+  };
   return <BookingEditor initialValues={initialValues} {...editorProps} />;
 }
 
@@ -133,10 +146,13 @@ function selectVariant({ bookingId, slotId }) {
   return { Content: NewBooking, titleKey: 'form.addTitle' };
 }
 
-/** Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` is a new booking's day. */
+/**
+ * Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` is a new booking's
+ * day. With `conversation` (`id`, `clientName`, `packageId`), it belongs to that client's account.
+ */
 export default function OutsideBookingScreen({ navigation, route }) {
   const { t } = useTranslation('sales');
-  const { bookingId, slotId, date } = route.params ?? {};
+  const { bookingId, slotId, date, conversation } = route.params ?? {};
   const hasProfile = useCurrentUser().has_guide_profile;
   const offlineStatus = useOfflineStatus();
   const packagesQuery = useOwnPackages();
@@ -149,7 +165,7 @@ export default function OutsideBookingScreen({ navigation, route }) {
   }, [hasNextPage, isError, loadMore]);
 
   function renderContent(profile) {
-    const editorProps = { navigation, profile, packages: packagesQuery.items };
+    const editorProps = { navigation, profile, conversation, packages: packagesQuery.items };
     return <Content bookingId={bookingId} slotId={slotId} date={date} {...editorProps} />;
   }
 

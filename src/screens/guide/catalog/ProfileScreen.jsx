@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Award from 'lucide-react-native/icons/award';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Eye from 'lucide-react-native/icons/eye';
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import AccountIdentity from '../../../components/account/AccountIdentity';
+import ModeSwitchRow from '../../../components/account/ModeSwitchRow';
 import Banner from '../../../components/ui/Banner';
 import Card from '../../../components/ui/Card';
 import PayoutsRow from '../../../components/payouts/PayoutsRow';
@@ -27,6 +27,7 @@ import Screen from '../../../components/ui/layout/Screen';
 import Skeleton from '../../../components/ui/states/Skeleton';
 import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
 import { useCurrentUser, useSwitchMode } from '../../../hooks/queries/accounts/session';
+import { useOtherModeInbox } from '../../../hooks/queries/notifications/useInboxBadgeCount';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { layout, radius } from '../../../styles/theme';
 
@@ -53,6 +54,7 @@ export default function ProfileScreen({ navigation }) {
   const profile = profileQuery.data;
   const offlineStatus = useOfflineStatus(profileQuery);
   const switchMode = useSwitchMode();
+  const otherModeInbox = useOtherModeInbox();
 
   const createRow = (routeName) => ({
     icon: ICONS_BY_ROUTE[routeName],
@@ -60,13 +62,6 @@ export default function ProfileScreen({ navigation }) {
     subtitle: t(`profile.rows.${routeName}.hint`),
     onPress: () => navigation.navigate(routeName),
   });
-  const clientModeRow = {
-    icon: ArrowLeftRight,
-    tone: 'warning',
-    title: t('account:mode.client.title'),
-    subtitle: t('account:mode.client.hint'),
-    onPress: () => switchMode('client'),
-  };
 
   function renderGuideRows() {
     return (
@@ -110,7 +105,11 @@ export default function ProfileScreen({ navigation }) {
         ) : (
           <SetupPrompt isCompact onStart={() => navigation.navigate('GuideSetup')} />
         )}
-        <ListCard rows={[{ ...createRow('AccountSettings'), tone: 'neutral' }, clientModeRow]} />
+        <Card variant="list">
+          <ListRow {...createRow('AccountSettings')} tone="neutral" />
+          <Divider />
+          <ModeSwitchRow {...otherModeInbox} onSwitch={switchMode} />
+        </Card>
       </ScrollView>
     </Screen>
   );

@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   identity: { ...layout.row, gap: spacing.md, padding: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
   ratingRow: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
+  ask: { flex: 1, justifyContent: 'flex-start' },
   links: {
     ...layout.row,
     paddingLeft: spacing.card,

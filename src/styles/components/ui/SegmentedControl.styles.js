@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radius.button - 3,
   },
+  count: { position: 'absolute', top: -spacing.sm, right: spacing.xxs },
   selected: { backgroundColor: colors.card },
 });

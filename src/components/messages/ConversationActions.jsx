@@ -1,0 +1,34 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../ui/Button';
+import ScrollRow from '../ui/lists/ScrollRow';
+
+/** The guide's shortcuts above the field. Props: `onAddBooking`, the optional `onRequestPayment`. */
+export default function ConversationActions({ onAddBooking, onRequestPayment }) {
+  const { t } = useTranslation('messages');
+
+  return (
+    <ScrollRow>
+      <Button
+        isSmall
+        requiresNetwork
+        variant="outline"
+        icon={CalendarPlus}
+        label={t('actions.addBooking')}
+        onPress={onAddBooking}
+      />
+      {onRequestPayment ? (
+        <Button
+          isSmall
+          requiresNetwork
+          variant="outline"
+          icon={CreditCard}
+          label={t('actions.requestPayment')}
+          onPress={onRequestPayment}
+        />
+      ) : null}
+    </ScrollRow>
+  );
+}

@@ -1,0 +1,20 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../ui/Button';
+
+/** Opens a conversation. Props: `name`, `isQuestion` ("Ask" for "Message"), and Button's. */
+export default function MessageButton({ name, isQuestion = false, ...buttonProps }) {
+  const { t } = useTranslation('messages');
+  const [firstName] = name.split(' ');
+
+  return (
+    <Button
+      isSmall
+      variant="outline"
+      icon={MessagesSquare}
+      label={t(isQuestion ? 'actions.ask' : 'actions.message', { name: firstName })}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { styles } from '../../styles/components/messages/MessageComposer.styles';
+import { colors, fontScaleLimits } from '../../styles/theme';
+import IconButton from '../ui/IconButton';
+import Text from '../ui/Text';
+
+const MAX_MESSAGE_LENGTH = 2000;
+
+/** The field and Send. Props: `recipientName`, `text`, `autoFocus`, `onChangeText`, `onSend`. */
+export default function MessageComposer({ recipientName, text, autoFocus, onChangeText, onSend }) {
+  const { t } = useTranslation('messages');
+  const isOnline = useIsOnline();
+  const [firstName] = recipientName.split(' ');
+  const label = t('actions.message', { name: firstName });
+  // `maxLength` would cut pasted text without a word.
+  const excessLength = [...text.trim()].length - MAX_MESSAGE_LENGTH;
+
+  return (
+    <>
+      {excessLength > 0 ? (
+        <Text role="alert" variant="secondary" tone="danger">
+          {t('message.tooLong', { count: excessLength })}
+        </Text>
+      ) : null}
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          rows={text ? undefined : 1}
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors.placeholder}
+          autoFocus={autoFocus}
+          maxFontSizeMultiplier={fontScaleLimits.default}
+          value={text}
+          onChangeText={onChangeText}
+          style={styles.input}
+        />
+        <IconButton
+          icon={Send}
+          label={t('actions.send')}
+          disabled={!isOnline || text.trim() === '' || excessLength > 0}
+          onPress={onSend}
+          style={styles.send}
+        />
+      </View>
+    </>
+  );
+}

@@ -190,6 +190,72 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/change-preview:
+    get:
+      operationId: previewBookingChange
+      tags: [ Bookings ]
+      summary: Read the total, the refund and the amount due that a change would give
+      description: Its errors are those of `changeBooking`, except for the guide's seats and conflicts.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: slot_id, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+        - $ref: '#/components/parameters/PartySize'
+        - $ref: '#/components/parameters/SelectedOptions'
+      responses:
+        '200':
+          description: The booking's prices, and the result.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BookingChangePreview' }
+        default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/slots:
+    get:
+      operationId: listBookingSlots
+      tags: [ Bookings ]
+      summary: List the upcoming slots to which the caller may move a booking
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The slots in order. `seats_available` is what the caller may use.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SlotChoicePage' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/entry-slots:
+    get:
+      operationId: listEntrySlots
+      tags: [ Bookings ]
+      summary: List the slots in which the guide may enter an outside booking
+      description: The upcoming slots from `from` on, and the started ones of the 90 days from it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/EditedBookingId'
+      responses:
+        '200':
+          description: The slots in order. `seats_available` is what the caller may use.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SlotChoicePage' }
+        default: { $ref: '#/components/responses/Error' }
+  /packages/{id}/entry-price:
+    get:
+      operationId: getEntryPrice
+      tags: [ Bookings ]
+      summary: Price the party of an outside booking, for the package's guide
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/PartySize'
+        - $ref: '#/components/parameters/SelectedOptions'
+        - $ref: '#/components/parameters/EditedBookingId'
+      responses:
+        '200':
+          description: The prices, and the total before any adjustment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EntryPrice' }
+        default: { $ref: '#/components/responses/Error' }
   /me/bookings:
     get:
       operationId: listBookings
@@ -227,6 +293,30 @@ paths:
       summary: Read a booking as its client or its guide
       parameters:
         - $ref: '#/components/parameters/Id'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: changeBooking
+      tags: [ Bookings ]
+      summary: Change the time or the party of a confirmed booking
+      description: |
+        An absent field keeps its value, and booked items keep their unit prices. What was paid above
+        the new total is refunded. The guide may send `local_date` and `local_time` in place of
+        `slot_id`. Inside the free cancellation period, the client of an app booking may lower any
+        quantity, and move an instant booking to an open slot.
+
+        Errors: `price_changed`, `action_not_allowed`, `payment_in_progress`. For the client:
+        `change_period_ended`, `change_needs_guide`, `slot_unavailable`. For the guide: `slot_full`,
+        `slot_cancelled`, `slot_ended`, and the warning `slot_conflict`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingChange' }
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
@@ -317,7 +407,7 @@ paths:
       tags: [ Bookings ]
       summary: Mark a party as checked in or as a no-show
       description: >-
-        Guide only. Null clears the mark. Error: `action_not_allowed`.
+        Guide only. Null clears the mark. The guide may give a no-show's seats to another party, after which changing the mark is `slot_full`. Other error: `action_not_allowed`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -2114,6 +2204,11 @@ components:
       schema: { $ref: '#/components/schemas/Date' }
     InviteToken: { name: token, in: path, required: true, schema: { type: string, maxLength: 100 } }
     RatingFilter: { name: rating, in: query, schema: { type: integer, minimum: 1, maximum: 5 } }
+    EditedBookingId:
+      name: booking_id
+      in: query
+      description: The booking being edited. It keeps its prices, and its seats count as free.
+      schema: { $ref: '#/components/schemas/Uuid' }
     InboxRole:
       name: role
       in: query
@@ -2224,6 +2319,68 @@ components:
           description: The same, among the bookings that the user guides.
         checkout_count: { type: integer, description: Payments in progress. }
         refund_count: { type: integer, description: Bookings with an unresolved refund. }
+    SlotChoicePage:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SlotChoice' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    SlotChoice:
+      allOf:
+        - $ref: '#/components/schemas/Slot'
+        - type: object
+          required: [ conflict ]
+          properties:
+            conflict:
+              type: string
+              nullable: true
+              description: The `slot_conflict` that the guide would be warned of.
+              enum: [ blocked, overlap, private, null ]
+    EntryPrice:
+      allOf:
+        - $ref: '#/components/schemas/PriceList'
+        - type: object
+          required: [ currency, items, amount_cents ]
+          properties:
+            currency: { $ref: '#/components/schemas/Currency' }
+            items: { $ref: '#/components/schemas/PriceItems' }
+            amount_cents: { type: integer }
+    BookingChange:
+      type: object
+      required: [ expected_amount_cents ]
+      properties:
+        slot_id: { $ref: '#/components/schemas/Uuid' }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+        party_size: { $ref: '#/components/schemas/PartySize' }
+        options: { $ref: '#/components/schemas/SelectedOptions' }
+        expected_amount_cents: { $ref: '#/components/schemas/Amount' }
+        message: { $ref: '#/components/schemas/Note' }
+        ignore_conflicts: { type: boolean }
+    BookingChangePreview:
+      allOf:
+        - $ref: '#/components/schemas/EntryPrice'
+        - type: object
+          required:
+            - is_changed
+            - max_party_size
+            - party_size
+            - options
+            - due_cents
+            - refund_cents
+            - refund_cash_cents
+            - free_cancellation_until
+          properties:
+            is_changed: { type: boolean }
+            max_party_size: { type: integer }
+            party_size: { $ref: '#/components/schemas/PartySize' }
+            options: { $ref: '#/components/schemas/SelectedOptions' }
+            due_cents: { $ref: '#/components/schemas/Amount' }
+            refund_cents: { $ref: '#/components/schemas/Amount' }
+            refund_cash_cents:
+              type: integer
+              description: The part of `refund_cents` that the guide hands back.
+            free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
     BookingStatus:
       type: string
       enum: [ pending, confirmed, declined, cancelled, completed, refunded, partially_refunded ]
@@ -3571,6 +3728,7 @@ components:
             - is_outdated
             - is_private
             - guest_count
+            - free_seat_count
             - checked_in_count
             - due_totals
             - bookings
@@ -3588,6 +3746,9 @@ components:
               description: Its bookings kept a duration or time zone that the guide has since changed.
             is_private: { type: boolean, description: One group has taken the whole slot. }
             guest_count: { type: integer }
+            free_seat_count:
+              type: integer
+              description: The seats that the guide may fill, those of no-shows included.
             checked_in_count: { type: integer }
             due_totals: { $ref: '#/components/schemas/CurrencyTotals' }
             bookings:

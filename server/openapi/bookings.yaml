@@ -40,6 +40,30 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: changeBooking
+      tags: [Bookings]
+      summary: Change the time or the party of a confirmed booking
+      description: |
+        An absent field keeps its value, and booked items keep their unit prices. What was paid above
+        the new total is refunded. The guide may send `local_date` and `local_time` in place of
+        `slot_id`. Inside the free cancellation period, the client of an app booking may lower any
+        quantity, and move an instant booking to an open slot.
+
+        Errors: `price_changed`, `action_not_allowed`, `payment_in_progress`. For the client:
+        `change_period_ended`, `change_needs_guide`, `slot_unavailable`. For the guide: `slot_full`,
+        `slot_cancelled`, `slot_ended`, and the warning `slot_conflict`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingChange' }
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /bookings/{id}/approve:
     post:
       operationId: approveBooking
@@ -127,7 +151,8 @@ paths:
       tags: [Bookings]
       summary: Mark a party as checked in or as a no-show
       description: >-
-        Guide only. Null clears the mark. Error: `action_not_allowed`.
+        Guide only. Null clears the mark. The guide may give a no-show's seats to another party, after
+        which changing the mark is `slot_full`. Other error: `action_not_allowed`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'

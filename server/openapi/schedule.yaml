@@ -448,6 +448,7 @@ components:
             - is_outdated
             - is_private
             - guest_count
+            - free_seat_count
             - checked_in_count
             - due_totals
             - bookings
@@ -465,6 +466,9 @@ components:
               description: Its bookings kept a duration or time zone that the guide has since changed.
             is_private: { type: boolean, description: One group has taken the whole slot. }
             guest_count: { type: integer }
+            free_seat_count:
+              type: integer
+              description: The seats that the guide may fill, those of no-shows included.
             checked_in_count: { type: integer }
             due_totals: { $ref: '#/components/schemas/CurrencyTotals' }
             bookings:

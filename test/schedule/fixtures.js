@@ -64,6 +64,7 @@ export function createSlot(overrides) {
     seats_held: 0,
     seats_available: 3,
     guest_count: 3,
+    free_seat_count: 3,
     checked_in_count: 0,
     due_totals: [],
     bookings: [createBooking()],

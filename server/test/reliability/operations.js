@@ -32,6 +32,14 @@ export const OWNED_REQUESTS = {
     body: { checkout_id: fixture.checkout.id },
   }),
   getBooking: (fixture) => ({ id: fixture.confirmed.id }),
+  changeBooking: (fixture) => ({
+    id: fixture.confirmed.id,
+    body: { party_size: 1, expected_amount_cents: 5000 },
+  }),
+  previewBookingChange: (fixture) => ({ id: fixture.confirmed.id, query: { party_size: 1 } }),
+  listBookingSlots: (fixture) => ({ id: fixture.confirmed.id }),
+  listEntrySlots: (fixture) => ({ id: fixture.tripPackage.id, query: { from: RANGE.from } }),
+  getEntryPrice: (fixture) => ({ id: fixture.tripPackage.id, query: { party_size: 2 } }),
   approveBooking: (fixture) => ({ id: fixture.pending.id }),
   declineBooking: (fixture) => ({ id: fixture.pending.id, body: {} }),
   withdrawBooking: (fixture) => ({ owner: fixture.client, id: fixture.pending.id }),
@@ -115,6 +123,7 @@ export const SHARED_REQUESTS = {
   updateAccount: () => ({ body: { display_name: 'Eve' } }),
   setPassword: () => ({ body: { password: 'correct horse' } }),
   getQuote: (fixture) => ({ id: fixture.freeSlot.id }),
+  listCheckoutsInProgress: () => ({}),
   createCheckout: (fixture) => ({
     owner: fixture.client,
     body: { slot_id: fixture.freeSlot.id, party_size: 1, expected_amount_cents: 5000 },

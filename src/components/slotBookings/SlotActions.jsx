@@ -18,7 +18,7 @@ export default function SlotActions({ slot, onSelect }) {
       name: 'add_booking',
       icon: UserPlus,
       title: t('guests.addWalkUp'),
-      subtitle: t('seatsLeft', { count: slot.seats_left - slot.seats_held }),
+      subtitle: t('seatsLeft', { count: slot.free_seat_count }),
     },
     { name: 'message', icon: Megaphone, title: t('message.title'), subtitle: t('message.hint') },
     {

@@ -1,6 +1,6 @@
 import { ApiError } from '../errors.js';
 import { getReviewStatus } from '../reviews/reviews.js';
-import { getRefundableCents } from './pricing.js';
+import { getFreeCancellationDeadline, getRefundableCents } from './pricing.js';
 
 export function isCapturing(booking) {
   return booking.checkout_state === 'capturing';
@@ -42,12 +42,26 @@ function shouldOfferReview(booking) {
   return getReviewStatus(booking) === 'valid' && booking.guide_slug !== null;
 }
 
+export function isPastFreePeriod(booking, now) {
+  return now > getFreeCancellationDeadline(booking);
+}
+
+function canClientChange(booking, now) {
+  const isChangeable = booking.source === 'app' && !isPastFreePeriod(booking, now);
+  return isChangeable && isConfirmedUntil(booking.starts_at, booking, now);
+}
+
+function hasQuantityToLower(booking) {
+  return booking.party_size > 1 || booking.items.some((item) => item.kind === 'extra');
+}
+
 /** When each party may take each action. Both `allowed_actions` and the endpoints follow it. */
 const ACTION_RULES = {
   guide: {
     approve: isOpenRequest,
     decline: isOpenRequest,
     reschedule: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
+    change_party: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
     cancel: (booking, now) => isConfirmedUntil(booking.ends_at, booking, now),
     refund: (booking) => getRefundableCents(booking) > 0,
     refund_tip: (booking) => booking.tip_cents > 0,
@@ -65,6 +79,8 @@ const ACTION_RULES = {
   },
   client: {
     withdraw: isOpenRequest,
+    reschedule: (booking, now) => canClientChange(booking, now) && booking.is_instant,
+    change_party: (booking, now) => canClientChange(booking, now) && hasQuantityToLower(booking),
     cancel: (booking, now) => isConfirmedUntil(booking.starts_at, booking, now),
     pay: canCollectByCard,
     tip: (booking) => isCompleted(booking) && booking.accepts_cards,

@@ -36,6 +36,8 @@ export const BOOKING_TRANSITIONS = {
     notificationType: 'booking_rescheduled',
     recipients: CLIENT,
   },
+  change_by_guide: { from: ['confirmed'], notificationType: 'booking_changed', recipients: CLIENT },
+  change_by_client: { from: ['confirmed'], notificationType: 'booking_changed', recipients: BOTH },
   complete: {
     from: ['confirmed'],
     to: 'completed',

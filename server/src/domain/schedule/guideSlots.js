@@ -1,4 +1,6 @@
+import { isBooked } from '../bookings/bookingActions.js';
 import { ApiError, createFieldError } from '../errors.js';
+import { sumPartySizes } from './slotBookings.js';
 
 export function assertSlotNotEnded(slot, now) {
   if (slot.ends_at <= now) throw new ApiError('slot_ended', `slot ${slot.id} has ended`);
@@ -15,9 +17,15 @@ export function createSlotExistsError(slot) {
   return new ApiError('slot_exists', message);
 }
 
+/** The seats that the guide may fill: those of no-shows too. `slot` has its `bookings`. */
+export function countWalkUpSeats(slot) {
+  const parties = slot.bookings.filter((row) => isBooked(row) && row.attendance !== 'no_show');
+  return Math.max(slot.capacity - slot.seats_held - sumPartySizes(parties), 0);
+}
+
 export function listSlotActions(slot, now) {
   if (slot.status === 'cancelled') return [];
-  const hasFreeSeat = slot.seats_left > slot.seats_held && !slot.is_private;
+  const hasFreeSeat = countWalkUpSeats(slot) > 0 && !slot.is_private;
   return [
     ...(now < slot.ends_at ? ['edit', 'move', 'cancel'] : []),
     ...(slot.bookings.length > 0 ? ['message'] : []),

@@ -1,6 +1,10 @@
 import { ApiError } from '../errors.js';
 
-function getConflictReason(slot, pricingUnit) {
+export function countFreeSeats(slot) {
+  return Math.max(slot.seats_left - slot.seats_held, 0);
+}
+
+export function getConflictReason(slot, pricingUnit) {
   if (slot.status === 'blocked' || slot.is_time_blocked) return 'blocked';
   if (slot.is_overlapped) return 'overlap';
   if (slot.is_private || (pricingUnit === 'group' && slot.is_occupied)) return 'private';
@@ -15,7 +19,7 @@ export function assertGuideMayUseSlot(slot, { partySize, pricingUnit, ignoreConf
   if (slot.unavailable_reason === 'cancelled') {
     throw new ApiError('slot_cancelled', `slot ${slot.id} is cancelled`);
   }
-  const freeSeatCount = slot.seats_left - slot.seats_held;
+  const freeSeatCount = countFreeSeats(slot);
   if (partySize > freeSeatCount) {
     const message = `party_size ${partySize} exceeds the ${freeSeatCount} free seats`;
     throw new ApiError('slot_full', message, { seats_available: freeSeatCount });

@@ -34,7 +34,7 @@ export function insertBookingNotification(connection, event, now) {
           'package_title', bookings.package_title, 'starts_at', bookings.starts_at,
           'ends_at', bookings.ends_at, 'time_zone', slots.time_zone,
           'party_size', bookings.party_size, 'amount_cents', bookings.amount_cents,
-          'paid_cents', bookings.paid_cents, 'due_cents', bookings.due_cents,
+          'items', bookings.items, 'paid_cents', bookings.paid_cents, 'due_cents', bookings.due_cents,
           'currency', bookings.currency, 'source', bookings.source,
           'end_reason', bookings.end_reason, 'expires_at', bookings.expires_at,
           'rescheduled_at', bookings.rescheduled_at),

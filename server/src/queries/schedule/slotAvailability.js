@@ -90,26 +90,38 @@ export async function refreshSlotConflicts(connection, guideId, period) {
   });
 }
 
-/** Recomputes a slot's seats from its bookings and holds. Only syncSlotSeats calls it. */
+/**
+ * Recomputes a slot's seats from its bookings and holds. Only syncSlotSeats calls it. A no-show's
+ * seats stay off sale, and the guide may fill them again, so only their
+ * seats can exceed the capacity without violating slots_seats_check.
+ */
 export function recountSlotSeats(connection, slotId) {
   return queryRow(connection, {
     name: 'recount_slot_seats',
     text: `
       WITH parties AS (
-        SELECT party_size, pricing_unit, false AS is_held FROM bookings
+        SELECT party_size, pricing_unit, false AS is_held,
+          attendance IS NOT DISTINCT FROM 'no_show' AS is_no_show
+        FROM bookings
         WHERE slot_id = $1 AND lifecycle_status IN ('confirmed', 'completed') AND NOT is_review_only
         UNION ALL
-        SELECT party_size, pricing_unit, true FROM checkouts
+        SELECT party_size, pricing_unit, true, false FROM checkouts
         WHERE slot_id = $1 AND state IN ('awaiting_approval', 'capturing')
+      ), seats AS (
+        SELECT coalesce(sum(party_size) FILTER (WHERE NOT is_held), 0) AS booked,
+          coalesce(sum(party_size) FILTER (WHERE is_held), 0) AS held,
+          coalesce(sum(party_size) FILTER (WHERE is_no_show), 0) AS no_show
+        FROM parties
       )
       UPDATE slots SET
-        seats_left = capacity - (SELECT coalesce(sum(party_size), 0) FROM parties WHERE NOT is_held),
-        seats_held = (SELECT coalesce(sum(party_size), 0) FROM parties WHERE is_held),
+        seats_left = greatest(capacity - booked, least(capacity - booked + no_show, held)),
+        seats_held = held,
         is_private = EXISTS (
           SELECT FROM parties, packages
           WHERE packages.id = slots.package_id
             AND 'group' IN (parties.pricing_unit, packages.pricing_unit)
         )
+      FROM seats
       WHERE id = $1
       RETURNING id, package_id, guide_id, starts_at, ends_at, status, is_on_sale, is_occupied,
         (SELECT is_occupied FROM slots WHERE id = $1) AS was_occupied,
@@ -117,22 +129,4 @@ export function recountSlotSeats(connection, slotId) {
           AS has_freed_seats`,
     values: [slotId],
   });
-}
-
-/** Returns the slot as it would be without the booking, which cannot conflict with itself. */
-export async function excludeBookingFromSlot(connection, slot, booking) {
-  if (slot.id === booking.slot_id) {
-    return { ...slot, seats_left: slot.seats_left + booking.party_size };
-  }
-  if (!slot.is_overlapped) return slot;
-  const overlap = await queryRow(
-    connection,
-    `SELECT EXISTS (
-       SELECT FROM slots JOIN slots other ON ${OTHER_SLOT_OVERLAPS}
-       WHERE slots.id = $1
-         AND NOT (other.id = $2 AND other.capacity - other.seats_left + other.seats_held = $3)
-     ) AS is_overlapped`,
-    [slot.id, booking.slot_id, booking.party_size],
-  );
-  return { ...slot, ...overlap };
 }

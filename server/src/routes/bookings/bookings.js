@@ -6,6 +6,8 @@ import {
   setAttendance,
   withdrawBooking,
 } from '../../services/bookings/bookingActions.js';
+import { changeBooking, previewBookingChange } from '../../services/bookings/bookingChanges.js';
+import { listBookingSlots } from '../../services/bookings/bookingChoices.js';
 import { getBooking, listBookings } from '../../services/bookings/bookings.js';
 import { getIdempotency } from '../headers.js';
 
@@ -30,6 +32,15 @@ export function addBookingRoutes(router, context) {
     res.json(await getBooking(context, req.user, req.params.id));
   });
 
+  router.get('/bookings/:id/slots', async (req, res) => {
+    res.json(await listBookingSlots(context, req.user, req.params.id));
+  });
+
+  router.get('/bookings/:id/change-preview', async (req, res) => {
+    res.json(await previewBookingChange(context, req.user, req.params.id, req.query));
+  });
+
+  router.patch('/bookings/:id', createActionHandler(changeBooking));
   router.post('/bookings/:id/approve', createActionHandler(approveBooking));
   router.post('/bookings/:id/decline', createActionHandler(declineBooking));
   router.post('/bookings/:id/withdraw', createActionHandler(withdrawBooking));

@@ -1,3 +1,4 @@
+import { getEntryPrice, listEntrySlots } from '../../services/bookings/bookingChoices.js';
 import {
   createOutsideBooking,
   updateOutsideBooking,
@@ -9,6 +10,14 @@ function readRequest(req) {
 }
 
 export function addOutsideBookingRoutes(router, context) {
+  router.get('/packages/:id/entry-slots', async (req, res) => {
+    res.json(await listEntrySlots(context, req.user, req.params.id, req.query));
+  });
+
+  router.get('/packages/:id/entry-price', async (req, res) => {
+    res.json(await getEntryPrice(context, req.user, req.params.id, req.query));
+  });
+
   router.post('/outside-bookings', async (req, res) => {
     const request = { ...readRequest(req), idempotency: getIdempotency(req) };
     res.status(201).json(await createOutsideBooking(context, request));

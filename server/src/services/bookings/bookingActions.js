@@ -85,9 +85,13 @@ export async function cancelBooking(context, request) {
 }
 
 export function setAttendance(context, request) {
-  return runGuideAction(context, request, 'mark_attendance', (connection, booking) =>
-    updateBooking(connection, booking.id, { attendance: request.input.attendance }),
-  );
+  const changes = { attendance: request.input.attendance };
+  return runGuideAction(context, request, 'mark_attendance', async (connection, booking) => {
+    // A walk-up may have taken the seats of a no-show who now turns up.
+    const slot = await findSlot(connection, booking.slot_id, context.clock.now());
+    await assertBookingFits(connection, booking, slot, { changes });
+    await updateBooking(connection, booking.id, changes);
+  });
 }
 
 async function getRescheduleTarget(connection, booking, slotId, now) {

@@ -69,7 +69,8 @@ export async function completeEndedBookings(context) {
     withGuideLock(database, guideId, async (connection) => {
       for (const booking of await listEndedBookings(connection, guideId, now)) {
         // The client of an outside booking can review only through an invite.
-        const options = booking.client_id ? {} : { notificationType: null };
+        const isPrompted = booking.client_id && booking.attendance !== 'no_show';
+        const options = isPrompted ? {} : { notificationType: null };
         await applyBookingTransition(context, connection, booking, 'complete', options);
       }
     }),

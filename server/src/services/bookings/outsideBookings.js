@@ -13,40 +13,17 @@ import {
 } from '../../domain/bookings/outsideBookings.js';
 import { getBookedPriceList, listSelectedOptions } from '../../domain/bookings/priceItems.js';
 import { getMoveColumns, getSlotColumns } from '../../domain/bookings/slotColumns.js';
-import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError } from '../../domain/errors.js';
 import { assertGuideMayUseSlot } from '../../domain/schedule/slots.js';
+import { restateSlotForEntry } from '../../queries/bookings/slotChoices.js';
 import { hasReviewInvite } from '../../queries/reviews/reviewInvites.js';
-import { findSlotAtLocalTime, insertOneOffSlot } from '../../queries/schedule/oneOffSlots.js';
-import { findSlot } from '../../queries/schedule/slotAvailability.js';
 import { getOwnPackage } from '../catalog/packages.js';
 import { runIdempotently } from '../idempotency.js';
 import { recordCharge } from '../payments/steps/ledger.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
 import { assertBookingFits } from './steps/bookingMoves.js';
 import { applyBookingTransition } from './steps/bookingTransitions.js';
-
-const LOCAL_START_FIELDS = ['package_id', 'local_date', 'local_time'];
-
-async function findOrInsertSlot(connection, user, input) {
-  const missingField = LOCAL_START_FIELDS.find((field) => !input[field]);
-  if (missingField) {
-    throw createFieldError(missingField, 'required', `${missingField} is required without slot_id`);
-  }
-  const { id: packageId } = await getOwnPackage(connection, user, input.package_id);
-  const localStart = { localDate: input.local_date, localTime: input.local_time };
-  return (
-    (await findSlotAtLocalTime(connection, packageId, localStart)) ??
-    insertOneOffSlot(connection, packageId, { ...localStart, isOnSale: false })
-  );
-}
-
-/** Returns the row of slot_availability that `input` names by its id or by its local start. */
-async function resolveSlot(connection, user, input, now) {
-  const slotId = input.slot_id ?? (await findOrInsertSlot(connection, user, input)).id;
-  const slot = await findSlot(connection, slotId, now);
-  if (slot?.guide_id !== user.id) throw createNotFoundError('slot', slotId);
-  return slot;
-}
+import { resolveEditedSlot, resolveSlot } from './steps/guideSlotEntry.js';
 
 /**
  * Creates an outside booking in the caller's transaction, under the guide's lock, and returns its
@@ -59,7 +36,7 @@ export async function insertOutsideBooking(context, connection, request) {
   const slot = await resolveSlot(connection, user, input, now);
   const tripPackage = await getOwnPackage(connection, user, slot.package_id);
   if (!columns.is_review_only) {
-    assertGuideMayUseSlot(slot, {
+    assertGuideMayUseSlot(await restateSlotForEntry(connection, slot), {
       partySize: input.party_size,
       pricingUnit: tripPackage.pricing_unit,
       ignoreConflicts: input.ignore_conflicts,
@@ -94,18 +71,6 @@ export async function createOutsideBooking(context, request) {
     ),
   );
   return getBooking(context, user, bookingId);
-}
-
-function resolveEditedSlot(connection, { user, input }, booking, now) {
-  const hasLocalStart = LOCAL_START_FIELDS.some((field) => input[field]);
-  const currentStart = hasLocalStart
-    ? {
-        package_id: booking.package_id,
-        local_date: booking.local_date,
-        local_time: booking.local_time,
-      }
-    : { slot_id: booking.slot_id };
-  return resolveSlot(connection, user, { ...currentStart, ...input }, now);
 }
 
 async function getMovedTerms(connection, user, booking, slot) {

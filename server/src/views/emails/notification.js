@@ -2,6 +2,7 @@ import { formatMoney } from '../../domain/payments/currencies.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
 import { NOTIFICATION_TYPES } from '../notifications/index.js';
 import { renderNotificationText } from '../notifications/text.js';
+import { formatParty, listItemLines } from '../priceItems.js';
 import { renderEmail } from './layout.js';
 
 function listMeetingDetails(notification) {
@@ -35,7 +36,11 @@ function listDetails(notification, options) {
     isForClient
       ? { label: 'Guide', value: notification.guide_name }
       : { label: 'Guest', value: notification.client_name },
-    { label: 'Party', value: formatPartySize(booking.party_size) },
+    {
+      label: 'Party',
+      value: hasTotal ? formatPartySize(booking.party_size) : formatParty(booking),
+    },
+    ...(hasTotal ? listItemLines(booking) : []),
     { label: 'Total', value: hasTotal ? formatMoney(booking.amount_cents, booking.currency) : '' },
     ...(isForClient && options.hasMeetingPoint ? listMeetingDetails(notification) : []),
     { label: 'Reference', value: notification.reference },

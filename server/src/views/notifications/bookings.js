@@ -6,6 +6,21 @@ const REQUEST_EMAIL = {
   actionLabels: { guide: 'Answer the request' },
 };
 
+function describeNewParty({ booking, data, formatAmount, party, price }) {
+  if (!data.is_party_changed) return [];
+  return [
+    `It is now for ${party}.`,
+    price && `The total is ${price}.`,
+    booking.due_cents > 0 && `${formatAmount(booking.due_cents)} is due by the start.`,
+  ];
+}
+
+function describePreviousStart({ data, formatTime }) {
+  return data.previous_starts_at && `It was ${formatTime(data.previous_starts_at)}.`;
+}
+
+const getChangerName = ({ data, guide }) => (data.changed_by === 'client' ? 'You' : guide);
+
 /** @type {Record<string, import('./index.js').NotificationType>} */
 export const bookingNotifications = {
   booking_confirmed: {
@@ -78,14 +93,40 @@ export const bookingNotifications = {
     ],
   },
 
-  // data: previous_starts_at, message
+  // data: previous_starts_at, message, and optionally that of booking_changed
   booking_rescheduled: {
-    client: ({ data, formatTime, guide, title, startTime }) => [
+    client: (phrases) => [
       'Your trip has a new time',
-      `${guide} moved ${title} to ${startTime}.`,
-      data.previous_starts_at && `It was ${formatTime(data.previous_starts_at)}.`,
+      `${getChangerName(phrases)} moved ${phrases.title} to ${phrases.startTime}.`,
+      describePreviousStart(phrases),
+      ...describeNewParty(phrases),
+      describeClientRefund(phrases),
+    ],
+    guide: (phrases) => [
+      `${phrases.client} moved to another time`,
+      `${phrases.trip}.`,
+      describePreviousStart(phrases),
+      ...describeNewParty(phrases),
+      describeGuideRefund(phrases),
     ],
     email: { hasMeetingPoint: true, hasCalendarFile: true },
+  },
+
+  // data: changed_by, is_party_changed, refund_cents, cash_cents, message
+  booking_changed: {
+    client: (phrases) => [
+      'Your booking has changed',
+      `${getChangerName(phrases)} changed ${phrases.trip}.`,
+      ...describeNewParty(phrases),
+      describeClientRefund(phrases),
+    ],
+    guide: (phrases) => [
+      `${phrases.client} changed a booking`,
+      `${phrases.trip}.`,
+      ...describeNewParty(phrases),
+      describeGuideRefund(phrases),
+    ],
+    email: { hasTotal: true, hasCalendarFile: true },
   },
 
   // data: refund_cents, cash_cents, message

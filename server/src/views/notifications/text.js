@@ -1,5 +1,6 @@
 import { formatMoney } from '../../domain/payments/currencies.js';
-import { formatLocalTime, formatPartySize } from '../formats.js';
+import { formatLocalTime } from '../formats.js';
+import { formatParty } from '../priceItems.js';
 import { NOTIFICATION_TYPES } from './index.js';
 
 /** `formatAmount` returns '' for 0, so that `amount && sentence` omits the sentence. */
@@ -18,7 +19,7 @@ function getBookingPhrases(notification) {
     client: clientName,
     title: booking.package_title,
     trip: `${booking.package_title} on ${formatTime(booking.starts_at)}`,
-    party: formatPartySize(booking.party_size),
+    party: formatParty(booking),
     startTime: formatTime(booking.starts_at),
     deadline: formatTime(booking.expires_at),
     price: formatAmount(booking.amount_cents),

@@ -1,12 +1,13 @@
 import { assertGuideMayUseSlot } from '../../../domain/schedule/slots.js';
 import { getMoveColumns } from '../../../domain/bookings/slotColumns.js';
-import { excludeBookingFromSlot } from '../../../queries/schedule/slotAvailability.js';
+import { restateSlotForEntry } from '../../../queries/bookings/slotChoices.js';
 import { applyBookingTransition } from './bookingTransitions.js';
 
 /** Checks that the guide may put the booking, with `changes` applied, into `slot`. */
 export async function assertBookingFits(transaction, booking, slot, { changes, ignoreConflicts }) {
-  assertGuideMayUseSlot(await excludeBookingFromSlot(transaction, slot, booking), {
-    partySize: changes?.party_size ?? booking.party_size,
+  const { party_size: partySize, attendance } = { ...booking, ...changes };
+  assertGuideMayUseSlot(await restateSlotForEntry(transaction, slot, booking), {
+    partySize: attendance === 'no_show' && slot.id === booking.slot_id ? 0 : partySize,
     pricingUnit: changes?.pricing_unit ?? booking.pricing_unit,
     // The guide has already accepted the conflicts of the booking's own slot.
     ignoreConflicts: ignoreConflicts || slot.id === booking.slot_id,

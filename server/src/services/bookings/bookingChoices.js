@@ -1,0 +1,108 @@
+// What the forms that place a party offer: the slots, and the price of a selection.
+
+import {
+  assertChangeable,
+  assertClientMayMove,
+  countSeatsForClientMove,
+} from '../../domain/bookings/bookingChanges.js';
+import { getBookedPriceList, priceSelection, sumItems } from '../../domain/bookings/priceItems.js';
+import { countFreeSeats, getConflictReason } from '../../domain/schedule/slots.js';
+import { addDays } from '../../domain/time.js';
+import { restateSlotsForEntry } from '../../queries/bookings/slotChoices.js';
+import { findOwnPackage } from '../../queries/catalog/packages.js';
+import {
+  listPackageSlots,
+  listUpcomingPackageSlots,
+} from '../../queries/schedule/slotAvailability.js';
+import { serializeItems, serializePriceList } from '../../serializers/bookings/prices.js';
+import { serializeSlot } from '../../serializers/schedule/slots.js';
+import { getOwnPackage } from '../catalog/packages.js';
+import { getAuthorizedBooking } from './bookings.js';
+
+const STARTED_SLOT_DAYS = 90;
+
+function serializeGuideChoice(slot, { booking, pricingUnit }) {
+  const seatCount = countFreeSeats(slot);
+  // The guide has already accepted the conflicts of the booking's own slot.
+  const mayConflict = seatCount > 0 && slot.id !== booking?.slot_id;
+  const conflict = mayConflict ? getConflictReason(slot, pricingUnit) : null;
+  return { ...serializeSlot(slot), seats_available: seatCount, conflict };
+}
+
+function serializeClientChoice(slot, move) {
+  const seatCount = countSeatsForClientMove(slot, move);
+  return { ...serializeSlot(slot), seats_available: seatCount, conflict: null };
+}
+
+/** Lists the other slots that have not started, with the seats that the caller may move to. */
+export async function listBookingSlots({ database, clock }, user, bookingId) {
+  const now = clock.now();
+  const { booking, role } = await getAuthorizedBooking(database, user, bookingId);
+  assertChangeable(booking, role, now);
+  if (role === 'client') assertClientMayMove(booking, now);
+
+  const upcomingSlots = await listUpcomingPackageSlots(database, booking.package_id, { now });
+  const otherSlots = upcomingSlots.filter((slot) => slot.id !== booking.slot_id);
+  const slots = await restateSlotsForEntry(database, otherSlots, booking);
+  if (role === 'guide') {
+    const entry = { booking, pricingUnit: booking.pricing_unit };
+    return { items: slots.map((slot) => serializeGuideChoice(slot, entry)), next_cursor: null };
+  }
+  const tripPackage = await findOwnPackage(database, booking.guide_id, booking.package_id);
+  const items = slots
+    .map((slot) => serializeClientChoice(slot, { booking, tripPackage, now }))
+    .filter((slot) => slot.seats_available > 0);
+  return { items, next_cursor: null };
+}
+
+async function getEntrySubjects(database, user, packageId, bookingId) {
+  const tripPackage = await getOwnPackage(database, user, packageId);
+  const edited = bookingId && (await getAuthorizedBooking(database, user, bookingId, 'guide'));
+  const booking = edited?.booking;
+  const isBookedPackage = booking?.package_id === packageId;
+  return {
+    booking,
+    currency: (isBookedPackage ? booking : tripPackage).currency,
+    priceList: isBookedPackage ? getBookedPriceList(booking, tripPackage) : tripPackage,
+  };
+}
+
+/** Lists the slots for an outside booking: the upcoming ones, and those of 90 days from `from`. */
+export async function listEntrySlots({ database, clock }, user, packageId, query) {
+  const now = clock.now();
+  const { from } = query;
+  const { booking, priceList } = await getEntrySubjects(
+    database,
+    user,
+    packageId,
+    query.booking_id,
+  );
+  const firstDays = { from, to: addDays(from, STARTED_SLOT_DAYS), now };
+  const firstSlots = await listPackageSlots(database, packageId, firstDays);
+  const upcomingSlots = await listUpcomingPackageSlots(database, packageId, { from, now });
+
+  const slots = [...firstSlots.filter((slot) => slot.starts_at <= now), ...upcomingSlots];
+  const entry = { booking, pricingUnit: priceList.pricing_unit };
+  const restatedSlots = await restateSlotsForEntry(database, slots, booking);
+  return {
+    items: restatedSlots.map((slot) => serializeGuideChoice(slot, entry)),
+    next_cursor: null,
+  };
+}
+
+/** The `EntryPrice` schema. An edited booking keeps its own prices while its package stays. */
+export async function getEntryPrice({ database }, user, packageId, query) {
+  const { priceList, currency } = await getEntrySubjects(
+    database,
+    user,
+    packageId,
+    query.booking_id,
+  );
+  const items = priceSelection(priceList, { party_size: 1, ...query });
+  return {
+    ...serializePriceList(priceList),
+    currency,
+    items: serializeItems(items),
+    amount_cents: sumItems(items),
+  };
+}

@@ -279,7 +279,7 @@ test('one of the page and the API gets the last seats', async () => {
   await Promise.all([browser.open(returnUrl), postBooking(apiCheckout)]);
 
   expect(await listBookingRows(server)).toEqual([PAID_BOOKING]);
-  expect((await listGatewayStatuses(server)).sort()).toEqual(['captured', 'voided']);
+  expect((await listGatewayStatuses(server)).sort()).toEqual(['cancelled', 'captured']);
 });
 
 test('returns 403 and opens no payment for a form from another origin', async () => {

@@ -1840,6 +1840,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SlotRecipients' }
         default: { $ref: '#/components/responses/Error' }
+  /slots/{id}/run:
+    post:
+      operationId: runSlot
+      tags: [ Calendar ]
+      summary: Decide to run a slot below its minimum, and tell its clients
+      description: 'Safe to repeat. Errors: `slot_cancelled`, `slot_ended`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The slot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideSlot' }
+        default: { $ref: '#/components/responses/Error' }
   /slots/{id}/cancel:
     post:
       operationId: cancelSlot
@@ -1977,6 +1992,11 @@ paths:
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'
+        - name: date
+          in: query
+          description: Only packages with a bookable slot on this date.
+          schema: { $ref: '#/components/schemas/Date' }
+        - { name: party_size, in: query, schema: { $ref: '#/components/schemas/PartySize' } }
       responses:
         '200':
           description: The alternatives.
@@ -2005,6 +2025,50 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/GuideDirectoryPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/waitlist:
+    get:
+      operationId: listWaitlistEntries
+      tags: [ Bookings ]
+      summary: List the slots that the client is waiting for, soonest first
+      responses:
+        '200':
+          description: Every entry, of at most 20.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WaitlistEntryList' }
+        default: { $ref: '#/components/responses/Error' }
+  /slots/{id}/waitlist:
+    put:
+      operationId: joinWaitlist
+      tags: [ Bookings ]
+      summary: Wait for seats in a slot that has too few
+      description: |
+        The client is notified when the party fits, at most once a day. No seat is held, and booking
+        the slot ends the wait. Errors: `seats_available`, `slot_unavailable`, `own_package`,
+        `waitlist_limit_reached`, and `too_large` on `party_size`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ party_size ]
+              properties:
+                party_size: { $ref: '#/components/schemas/PartySize' }
+      responses:
+        '204': { description: The client is on the waitlist. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: leaveWaitlist
+      tags: [ Bookings ]
+      summary: Stop waiting for a slot
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The client is not on the waitlist. }
         default: { $ref: '#/components/responses/Error' }
   /:
     get:
@@ -2617,6 +2681,11 @@ components:
         capacity: { $ref: '#/components/schemas/PartySize' }
         booking_mode: { $ref: '#/components/schemas/BookingMode' }
         min_lead_time_min: { type: integer, minimum: 0, maximum: 86400 }
+        min_guest_count:
+          type: integer
+          minimum: 1
+          maximum: 500
+          description: The guests that a slot needs to run, up to its capacity. Not for group pricing.
         booking_window_days:
           type: integer
           minimum: 1
@@ -2657,6 +2726,7 @@ components:
             - included_guest_count
             - extra_guest_cents
             - deposit_percent
+            - min_guest_count
             - booking_window_days
             - buffer_min
             - keywords
@@ -3608,6 +3678,7 @@ components:
             - seats_held
             - seats_available
             - unavailable_reason
+            - minimum
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             package_id: { $ref: '#/components/schemas/Uuid' }
@@ -3630,6 +3701,16 @@ components:
                 - payouts_disabled
                 - lead_time
                 - null
+            minimum:
+              type: object
+              nullable: true
+              description: Null when the slot runs with any number of guests.
+              required: [ guest_count, needed_count ]
+              properties:
+                guest_count: { type: integer }
+                needed_count:
+                  type: integer
+                  description: The guests still missing; 0 once the guide has decided to run.
     PackageSlotList:
       type: object
       required: [ items, next_cursor ]
@@ -3732,6 +3813,7 @@ components:
             - checked_in_count
             - due_totals
             - bookings
+            - waitlist_party_sizes
             - recipients
             - cancellation
             - allowed_actions
@@ -3755,11 +3837,12 @@ components:
               type: array
               description: The current bookings and requests, or those cancelled with the slot.
               items: { $ref: '#/components/schemas/Booking' }
+            waitlist_party_sizes: { type: array, items: { type: integer } }
             recipients: { $ref: '#/components/schemas/SlotRecipients' }
             cancellation: { $ref: '#/components/schemas/Cancellation' }
             allowed_actions:
               type: array
-              items: { type: string, enum: [ edit, move, cancel, message, add_booking ] }
+              items: { type: string, enum: [ edit, move, cancel, run, message, add_booking ] }
     SlotRecipients:
       type: object
       required: [ reachable_count, unreachable ]
@@ -3936,6 +4019,22 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/GuideDirectoryEntry' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
+    WaitlistEntry:
+      type: object
+      required: [ slot, party_size, has_seats, package_title, category, cover_url ]
+      properties:
+        slot: { $ref: '#/components/schemas/Slot' }
+        party_size: { type: integer }
+        has_seats: { type: boolean, description: The party can book now. }
+        package_title: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        cover_url: { type: string, nullable: true }
+    WaitlistEntryList:
+      type: object
+      required: [ items, next_cursor ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/WaitlistEntry' } }
+        next_cursor: { $ref: '#/components/schemas/NextCursor' }
     QuestionId: { type: string, pattern: '^[A-Za-z0-9_-]{1,40}$' }
     QuestionInput:
       type: object
@@ -4042,6 +4141,7 @@ components:
         - package_has_checkout
         - calendar_too_large
         - package_limit_reached
+        - seats_available
         - slot_cancelled
         - slot_conflict
         - slot_ended
@@ -4051,6 +4151,7 @@ components:
         - slot_payment_in_progress
         - slot_started
         - slot_unchanged
+        - waitlist_limit_reached
         - action_not_allowed
         - amount_below_paid
         - booking_has_review_invite

@@ -67,6 +67,30 @@ WHERE status IN ('blocked', 'cancelled');
 UPDATE slots SET status = 'retired'
 WHERE status = 'open' AND NOT is_on_sale AND NOT is_occupied;
 
+ALTER TABLE packages
+  ADD COLUMN min_guest_count int NOT NULL DEFAULT 1 CHECK (min_guest_count BETWEEN 1 AND 500);
+CREATE INDEX packages_minimum_index ON packages (id) WHERE min_guest_count > 1;
+
+ALTER TABLE slots
+  -- True once the guide has decided to run the slot below its minimum.
+  ADD COLUMN is_minimum_waived boolean NOT NULL DEFAULT false,
+  -- The starts_at about which the guide was asked to decide, so that a moved slot asks again.
+  ADD COLUMN minimum_asked_starts_at timestamptz;
+
+CREATE TABLE waitlist_entries (
+  slot_id uuid NOT NULL REFERENCES slots ON DELETE CASCADE,
+  client_id uuid NOT NULL REFERENCES users,
+  guide_id uuid NOT NULL REFERENCES guide_profiles,
+  party_size int NOT NULL CHECK (party_size > 0),
+  -- True from a notification until the party no longer fits.
+  is_notified boolean NOT NULL DEFAULT false,
+  notified_at timestamptz,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (slot_id, client_id)
+);
+CREATE INDEX ON waitlist_entries (client_id);
+CREATE INDEX ON waitlist_entries (guide_id);
+
 DROP FUNCTION slot_availability;
 
 -- Every slot with its availability to clients at the given time. PostgreSQL inlines the function,
@@ -77,7 +101,8 @@ RETURNS TABLE (
   time_zone text, local_date date, local_time text, local_end_date date, local_end_time text,
   status text, block_reason text, is_on_sale boolean, is_private boolean, is_overlapped boolean,
   is_time_blocked boolean, is_occupied boolean, is_outdated boolean, capacity int, seats_left int,
-  seats_held int, seats_available int, unavailable_reason text
+  seats_held int, seats_available int, unavailable_reason text, min_guest_count int,
+  needed_guest_count int
 )
 LANGUAGE sql STABLE AS $$
   SELECT slots.id, slots.package_id, slots.guide_id, slots.starts_at, slots.ends_at,
@@ -89,10 +114,21 @@ LANGUAGE sql STABLE AS $$
     slots.is_time_blocked, slots.is_occupied, slots.is_outdated, slots.capacity, slots.seats_left,
     slots.seats_held,
     CASE WHEN availability.reason IS NULL THEN slots.seats_open ELSE 0 END,
-    availability.reason
+    availability.reason,
+    minimum.guest_count,
+    CASE
+      WHEN slots.is_minimum_waived OR minimum.guest_count = 1 THEN 0
+      ELSE greatest(minimum.guest_count - (slots.capacity - slots.seats_left), 0)
+    END
   FROM slots
   JOIN packages ON packages.id = slots.package_id
   JOIN guide_profiles ON guide_profiles.user_id = slots.guide_id
+  JOIN LATERAL (
+    SELECT CASE packages.pricing_unit
+      WHEN 'group' THEN 1
+      ELSE least(packages.min_guest_count, slots.capacity)
+    END AS guest_count
+  ) minimum ON true
   CROSS JOIN LATERAL (
     SELECT CASE
       WHEN slots.status IN ('cancelled', 'retired') THEN 'cancelled'

@@ -238,6 +238,11 @@ components:
         capacity: { $ref: '#/components/schemas/PartySize' }
         booking_mode: { $ref: '#/components/schemas/BookingMode' }
         min_lead_time_min: { type: integer, minimum: 0, maximum: 86400 }
+        min_guest_count:
+          type: integer
+          minimum: 1
+          maximum: 500
+          description: The guests that a slot needs to run, up to its capacity. Not for group pricing.
         booking_window_days:
           type: integer
           minimum: 1
@@ -280,6 +285,7 @@ components:
             - included_guest_count
             - extra_guest_cents
             - deposit_percent
+            - min_guest_count
             - booking_window_days
             - buffer_min
             - keywords

@@ -223,6 +223,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SlotRecipients' }
         default: { $ref: '#/components/responses/Error' }
+  /slots/{id}/run:
+    post:
+      operationId: runSlot
+      tags: [Calendar]
+      summary: Decide to run a slot below its minimum, and tell its clients
+      description: 'Safe to repeat. Errors: `slot_cancelled`, `slot_ended`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The slot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideSlot' }
+        default: { $ref: '#/components/responses/Error' }
   /slots/{id}/cancel:
     post:
       operationId: cancelSlot
@@ -326,6 +341,7 @@ components:
             - seats_held
             - seats_available
             - unavailable_reason
+            - minimum
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             package_id: { $ref: '#/components/schemas/Uuid' }
@@ -348,6 +364,16 @@ components:
                 - payouts_disabled
                 - lead_time
                 - null
+            minimum:
+              type: object
+              nullable: true
+              description: Null when the slot runs with any number of guests.
+              required: [guest_count, needed_count]
+              properties:
+                guest_count: { type: integer }
+                needed_count:
+                  type: integer
+                  description: The guests still missing; 0 once the guide has decided to run.
     PackageSlotList:
       type: object
       required: [items, next_cursor]
@@ -452,6 +478,7 @@ components:
             - checked_in_count
             - due_totals
             - bookings
+            - waitlist_party_sizes
             - recipients
             - cancellation
             - allowed_actions
@@ -475,11 +502,12 @@ components:
               type: array
               description: The current bookings and requests, or those cancelled with the slot.
               items: { $ref: '#/components/schemas/Booking' }
+            waitlist_party_sizes: { type: array, items: { type: integer } }
             recipients: { $ref: '#/components/schemas/SlotRecipients' }
             cancellation: { $ref: '#/components/schemas/Cancellation' }
             allowed_actions:
               type: array
-              items: { type: string, enum: [edit, move, cancel, message, add_booking] }
+              items: { type: string, enum: [edit, move, cancel, run, message, add_booking] }
     SlotRecipients:
       type: object
       required: [reachable_count, unreachable]

@@ -70,6 +70,11 @@ paths:
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'
+        - name: date
+          in: query
+          description: Only packages with a bookable slot on this date.
+          schema: { $ref: '#/components/schemas/Date' }
+        - { name: party_size, in: query, schema: { $ref: '#/components/schemas/PartySize' } }
       responses:
         '200':
           description: The alternatives.

@@ -16,6 +16,7 @@ import reviews from './en/reviews.json';
 import safety from './en/safety.json';
 import sales from './en/sales.json';
 import search from './en/search.json';
+import waitlist from './en/waitlist.json';
 import waivers from './en/waivers.json';
 
 const english = {
@@ -26,6 +27,7 @@ const english = {
   catalog,
   search,
   calendar,
+  waitlist,
   reviews,
   notifications,
   messages,

@@ -15,6 +15,7 @@ export const SLOT = {
   seats_held: 0,
   seats_available: 4,
   unavailable_reason: null,
+  minimum: null,
 };
 
 const TERMS = {

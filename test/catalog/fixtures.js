@@ -55,6 +55,7 @@ export const PACKAGE = {
   deposit_percent: 100,
   booking_window_days: 90,
   buffer_min: 0,
+  min_guest_count: 1,
   capacity: 6,
   booking_mode: 'instant',
   min_lead_time_min: 45,

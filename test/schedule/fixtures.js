@@ -57,6 +57,8 @@ export function createSlot(overrides) {
     block_reason: '',
     is_on_sale: true,
     is_outdated: false,
+    minimum: null,
+    waitlist_party_sizes: [],
     is_private: false,
     unavailable_reason: null,
     capacity: 6,

@@ -49,6 +49,7 @@ export function createSlot(id, local_date, seats_available) {
     local_end_date: local_date,
     seats_available,
     unavailable_reason,
+    minimum: null,
   };
 }
 
@@ -65,6 +66,7 @@ export function createDetail(overrides) {
     deposit_percent: 100,
     booking_window_days: 90,
     buffer_min: 0,
+    min_guest_count: 1,
     share_url: 'https://api.example.com/p/package-1',
     photos: [],
     reviews: [],

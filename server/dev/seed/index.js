@@ -6,6 +6,7 @@ import { seedCalendar } from './calendar.js';
 import { seedCatalog } from './catalog.js';
 import { seedOutsideBookings } from './outsideBookings.js';
 import { seedReviews } from './reviews.js';
+import { seedWaitlist } from './waitlists.js';
 
 const HISTORY_MS = 45 * DAY_MS;
 
@@ -47,6 +48,7 @@ export async function seedEmptyDatabase(context) {
   clock.set(Date.now());
   await seedOutsideBookings(context);
   await seedCalendar(context);
+  await seedWaitlist(context);
   await seedReviews(context);
 
   await renumberNotifications(context);

@@ -30,6 +30,7 @@ export const ERROR_STATUSES = {
   // Schedule
   calendar_too_large: 400,
   package_limit_reached: 400,
+  seats_available: 409,
   slot_cancelled: 409,
   slot_conflict: 409,
   slot_ended: 409,
@@ -39,6 +40,7 @@ export const ERROR_STATUSES = {
   slot_payment_in_progress: 409,
   slot_started: 409,
   slot_unchanged: 409,
+  waitlist_limit_reached: 400,
 
   // Bookings
   action_not_allowed: 409,

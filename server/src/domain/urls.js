@@ -18,6 +18,10 @@ export function getPackageUrl(config, packageId) {
   return `${config.publicUrl}/p/${packageId}`;
 }
 
+export function getWaitlistUrl(config, slotId) {
+  return `${config.publicUrl}/waitlist/${slotId}`;
+}
+
 export function getReviewInviteUrl(config, token) {
   return `${config.publicUrl}/r/${token}`;
 }

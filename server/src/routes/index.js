@@ -20,6 +20,7 @@ import { addCalendarRoutes } from './schedule/calendar.js';
 import { addCalendarFeedRoutes } from './schedule/calendarFeed.js';
 import { addSlotRoutes } from './schedule/slots.js';
 import { addTimeBlockRoutes } from './schedule/timeBlocks.js';
+import { addWaitlistRoutes } from './schedule/waitlists.js';
 import { addSearchRoutes } from './search/search.js';
 import { addWaiverRoutes } from './waivers/waivers.js';
 
@@ -39,6 +40,7 @@ export function addApiRoutes(router, context) {
   addOutsideBookingRoutes(router, context);
   addCalendarRoutes(router, context);
   addSlotRoutes(router, context);
+  addWaitlistRoutes(router, context);
   addTimeBlockRoutes(router, context);
   addSalesRoutes(router, context);
   addNotificationRoutes(router, context);

@@ -18,6 +18,7 @@ import { parseForm } from './forms.js';
 import { addInfoPages } from './infoPages.js';
 import { createOriginGuard } from './originGuard.js';
 import { addReviewPages } from './reviews/reviews.js';
+import { addWaitlistPage } from './schedule/waitlists.js';
 import { addHomePage } from './search/home.js';
 import { addSitemap } from './search/sitemap.js';
 import { createSessionReader } from './session.js';
@@ -45,6 +46,7 @@ const SITE_SEGMENTS = new Set([
   'support',
   'terms',
   'trips',
+  'waitlist',
 ]);
 
 const SECURITY_HEADERS = [
@@ -70,6 +72,7 @@ function createSiteRouter(context) {
   addBookingPaymentPages(router, context);
   addCancellationPage(router, context);
   addRequestAnswers(router, context);
+  addWaitlistPage(router, context);
   addReviewPages(router, context);
   addSignInPages(router, context);
   addInfoPages(router, context);

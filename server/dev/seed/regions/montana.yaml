@@ -31,7 +31,14 @@ guides:
         category: hiking
         keywords: [sunrise, summit, photography]
         description: Climb through dark larch forest by headlamp and reach the ridge as the first light hits the peaks of Glacier. Five miles and 1,400 feet of gain, with breakfast at the top. I confirm each request after checking the forecast.
-        terms: { duration_min: 180, price_cents: 6000, capacity: 8, booking_mode: request }
+        terms:
+          {
+            duration_min: 180,
+            price_cents: 6000,
+            capacity: 8,
+            min_guest_count: 3,
+            booking_mode: request,
+          }
         schedule: { weekdays: [0, 2, 4, 6], times: ['05:30'] }
         meeting_point: [Danny On trailhead, 48.481, -114.354]
         meeting_point_directions: Meet at the map board beside the upper parking lot.

@@ -13,7 +13,7 @@ const COLUMNS_BY_TERM = {
     'extra_guest_cents',
   ],
   deposit: ['deposit_percent'],
-  cancellation: ['cancellation_cutoff_hours'],
+  cancellation: ['cancellation_cutoff_hours', 'min_guest_count'],
   booking_mode: ['booking_mode'],
   meeting_point: ['lat', 'lng', 'meeting_point_name', 'meeting_point_directions'],
 };

@@ -19,6 +19,7 @@ const EDITABLE_FIELDS = [
   'extra_guest_cents',
   'deposit_percent',
   'capacity',
+  'min_guest_count',
   'booking_mode',
   'min_lead_time_min',
   'booking_window_days',

@@ -26,8 +26,10 @@ export function countWalkUpSeats(slot) {
 export function listSlotActions(slot, now) {
   if (slot.status === 'cancelled') return [];
   const hasFreeSeat = countWalkUpSeats(slot) > 0 && !slot.is_private;
+  const isBelowMinimum = slot.needed_guest_count > 0 && slot.bookings.length > 0;
   return [
     ...(now < slot.ends_at ? ['edit', 'move', 'cancel'] : []),
+    ...(isBelowMinimum && now < slot.starts_at ? ['run'] : []),
     ...(slot.bookings.length > 0 ? ['message'] : []),
     ...(hasFreeSeat ? ['add_booking'] : []),
   ];

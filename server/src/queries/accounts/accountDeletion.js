@@ -115,6 +115,7 @@ const ERASE_ACCOUNT_DATA = [
   'DELETE FROM reviews WHERE author_id = $1',
   "UPDATE reports SET details = '' WHERE reporter_id = $1",
   'DELETE FROM user_blocks WHERE blocker_id = $1 OR blocked_id = $1',
+  'DELETE FROM waitlist_entries WHERE client_id = $1 OR guide_id = $1',
   'DELETE FROM idempotency_keys WHERE user_id = $1',
   // The sessions stay until they expire, so that each device learns why it is signed out.
   'DELETE FROM device_tokens WHERE user_id = $1',

@@ -3,7 +3,9 @@ import { MAX_SLOT_DURATION, OTHER_SLOT_OVERLAPS } from './slotAvailability.js';
 
 /** Selects what serializeGuideSlot needs, at the time in parameter $1. */
 const SELECT_GUIDE_SLOTS = `
-  SELECT slots.*, packages.title AS package_title
+  SELECT slots.*, packages.title AS package_title,
+    ARRAY(SELECT party_size FROM waitlist_entries WHERE slot_id = slots.id ORDER BY party_size)
+      AS waitlist_party_sizes
   FROM slot_availability($1) slots JOIN packages ON packages.id = slots.package_id`;
 
 export function findGuideSlot(connection, guideId, slotId, now) {

@@ -1,4 +1,5 @@
 import { getGuideSlot } from '../../services/schedule/guideSlots.js';
+import { runSlot } from '../../services/schedule/minimums.js';
 import { cancelSlot } from '../../services/schedule/slotCancellations.js';
 import { createSlot, updateSlot } from '../../services/schedule/slotEdits.js';
 import { sendSlotMessage } from '../../services/schedule/slotMessages.js';
@@ -20,6 +21,10 @@ export function addSlotRoutes(router, context) {
   router.post('/slots/:id/messages', async (req, res) => {
     const idempotency = getIdempotency(req);
     res.json(await sendSlotMessage(context, req.user, req.params.id, req.body, idempotency));
+  });
+
+  router.post('/slots/:id/run', async (req, res) => {
+    res.json(await runSlot(context, req.user, req.params.id));
   });
 
   router.post('/slots/:id/cancel', async (req, res) => {

@@ -7,7 +7,7 @@ export function addSearchRoutes(router, context) {
   });
 
   router.get('/packages/:id/alternatives', async (req, res) => {
-    res.json(await listAlternatives(context, req.user, req.params.id));
+    res.json(await listAlternatives(context, req.user, req.params.id, req.query));
   });
 
   router.get('/guides', async (req, res) => {

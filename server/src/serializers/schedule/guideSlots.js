@@ -22,6 +22,7 @@ export function serializeGuideSlot(config, slot, now) {
     checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
     due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
     bookings: slot.bookings.map((booking) => serializeBooking(config, booking, 'guide', now)),
+    waitlist_party_sizes: slot.waitlist_party_sizes,
     recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
     cancellation: serializeCancellation([slot]),
     allowed_actions: listSlotActions(slot, now),

@@ -26,5 +26,9 @@ export function serializeSlot(slot) {
     seats_held: slot.seats_held,
     seats_available: slot.seats_available,
     unavailable_reason: slot.unavailable_reason,
+    minimum:
+      slot.min_guest_count > 1
+        ? { guest_count: slot.min_guest_count, needed_count: slot.needed_guest_count }
+        : null,
   };
 }

@@ -12,6 +12,7 @@ import {
 } from '../../queries/schedule/timeBlocks.js';
 import { serializeBooking } from '../../serializers/bookings/bookings.js';
 import { serializeTimeBlock } from '../../serializers/schedule/calendar.js';
+import { queueWaitlistCheck } from './steps/waitlistChecks.js';
 
 async function resolvePeriod(connection, input, timeZone) {
   const localPeriod = {
@@ -61,5 +62,6 @@ export function deleteTimeBlock({ database }, user, timeBlockId) {
     const timeBlock = await deleteTimeBlockRow(connection, user.id, timeBlockId);
     if (!timeBlock) throw createNotFoundError('time block', timeBlockId);
     await refreshSlotConflicts(connection, user.id, timeBlock);
+    await queueWaitlistCheck(connection, user.id);
   });
 }

@@ -23,10 +23,15 @@ export function listGuidePackageCards(context, guideId) {
   return listPackageCardsByGuide(context.database, guideId, getCardOptions(context));
 }
 
-export async function listAlternatives(context, user, packageId) {
+export async function listAlternatives(context, user, packageId, query = {}) {
   const origin = await findAlternativesOrigin(context.database, packageId, user?.id);
   if (!origin) throw createNotFoundError('package', packageId);
-  const options = { ...getCardOptions(context, user), limit: MAX_ALTERNATIVE_COUNT };
+  const options = {
+    ...getCardOptions(context, user),
+    date: query.date,
+    partySize: query.party_size,
+    limit: MAX_ALTERNATIVE_COUNT,
+  };
   const items = await listEndorsedPackageCards(context.database, origin, options);
   return { items, next_cursor: null };
 }

@@ -5,6 +5,7 @@ import { messageNotifications } from './messages.js';
 import { paymentNotifications } from './payments.js';
 import { reminderNotifications } from './reminders.js';
 import { reviewNotifications } from './reviews.js';
+import { scheduleNotifications } from './schedule.js';
 import { waiverNotifications } from './waivers.js';
 
 /**
@@ -39,5 +40,6 @@ export const NOTIFICATION_TYPES = {
   ...paymentNotifications,
   ...reminderNotifications,
   ...reviewNotifications,
+  ...scheduleNotifications,
   ...waiverNotifications,
 };

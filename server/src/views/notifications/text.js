@@ -30,6 +30,7 @@ function getBookingPhrases(notification) {
 function getPhrases(notification) {
   return {
     data: notification.data,
+    createdAt: notification.created_at,
     guide: notification.guide_name,
     ...(notification.booking_id && getBookingPhrases(notification)),
   };

@@ -40,6 +40,11 @@ const ERROR_TEXT = {
   code_incorrect: 'That code isn’t right. Check the newest email and try again.',
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
 
+  // Waitlists
+  seats_available: 'There’s room for your party now, so you can book straight away.',
+  waitlist_limit_reached: ({ limit }) =>
+    `You can be on up to ${limit} waitlists. Leave one in My trips first.`,
+
   // Bookings
   booking_not_scheduled: 'This trip is no longer booked, so there’s nothing to add.',
   own_package: 'This is your own trip. To put someone on it, add a booking in the app.',

@@ -1,4 +1,5 @@
 import { listBookings } from '../../services/bookings/bookings.js';
+import { listWaitlistEntries } from '../../services/schedule/waitlists.js';
 import { describeStatus } from '../../views/pages/bookings/bookingText.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
@@ -15,6 +16,13 @@ export function addTripsPage(router, context) {
       { heading: 'Upcoming', bookings: items.filter((booking) => booking.is_upcoming) },
       { heading: 'Past', bookings: items.filter((booking) => !booking.is_upcoming) },
     ].filter(({ bookings }) => bookings.length > 0);
-    sendPage(res, 'bookings/trips', { title: 'My trips', sections, nextCursor, describeStatus });
+    const { items: waitlistEntries } = await listWaitlistEntries(context, req.user);
+    sendPage(res, 'bookings/trips', {
+      title: 'My trips',
+      sections,
+      waitlistEntries,
+      nextCursor,
+      describeStatus,
+    });
   });
 }

@@ -1,4 +1,5 @@
 import { getPackageDetail, listSlots } from '../../services/catalog/packageDetail.js';
+import { listAlternatives } from '../../services/search/packageCards.js';
 import { buildMonthPicker, getMonthRange } from '../../views/pages/packages/monthPicker.js';
 import { buildPackagePage } from '../../views/pages/packages/packagePage.js';
 import { readQuery } from '../forms.js';
@@ -25,12 +26,23 @@ export async function loadMonthPicker(context, req, tripPackage, defaultDate) {
   return buildMonthPicker({ range, slots, chosenDate, today });
 }
 
+/** The trips of endorsed guides on the picker's day, when that day has no room for the party. */
+async function listDayAlternatives(context, req, picker, partySize = 1) {
+  const isFull =
+    picker.slots.length > 0 && picker.slots.every((slot) => slot.seats_available < partySize);
+  if (!isFull) return [];
+  const query = { date: picker.selectedDate, party_size: partySize };
+  return (await listAlternatives(context, req.user, req.params.id, query)).items;
+}
+
 export function addPackagePage(router, context) {
   router.get('/p/:id', async (req, res) => {
     const tripPackage = await getPackageDetail(context, req.user, readIdParameter(req));
     const { party_size: partySize } = validateChoice({ party_size: readQuery(req).party_size });
     const firstDate = tripPackage.next_slot?.local_date ?? tripPackage.today;
     const picker = await loadMonthPicker(context, req, tripPackage, firstDate);
-    sendPage(res, 'packages/package', buildPackagePage(tripPackage, picker, partySize));
+    const alternatives = await listDayAlternatives(context, req, picker, partySize);
+    const page = buildPackagePage(tripPackage, picker, partySize);
+    sendPage(res, 'packages/package', { ...page, partySize, alternatives });
   });
 }

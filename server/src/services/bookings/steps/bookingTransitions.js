@@ -2,6 +2,7 @@ import { assertGuideLock } from '../../../database/locks.js';
 import { getBookingTransition } from '../../../domain/bookings/bookingTransitions.js';
 import { getRepricedBalances } from '../../../domain/payments/balances.js';
 import { insertBooking, updateBooking } from '../../../queries/bookings/bookings.js';
+import { deleteWaitlistEntry } from '../../../queries/schedule/waitlists.js';
 import { notifyParties } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 
@@ -36,6 +37,10 @@ export async function applyBookingTransition(context, transaction, booking, name
     : await insertBooking(transaction, { ...booking, ...columns });
   await writeLedger?.(savedBooking);
 
+  const hasJoinedSlot = !booking.id || savedBooking.slot_id !== booking.slot_id;
+  if (hasJoinedSlot && savedBooking.client_id) {
+    await deleteWaitlistEntry(transaction, savedBooking.slot_id, savedBooking.client_id);
+  }
   for (const slotId of new Set([booking.slot_id, savedBooking.slot_id])) {
     await syncSlotSeats(context, transaction, slotId);
   }

@@ -11,6 +11,7 @@ import {
   updateSlotDurations,
   updateSlotTimeZones,
 } from '../../../queries/schedule/slotUpdates.js';
+import { queueWaitlistCheck } from './waitlistChecks.js';
 
 /** New slots are inserted without conflicts, so only a period that has one needs a refresh. */
 export async function markNewSlotConflicts(transaction, periods) {
@@ -35,4 +36,5 @@ export async function syncPackageSlots(transaction, guideId, packageIds, now) {
   }
   await updateOutdatedSlots(transaction, packageIds, now);
   await markNewSlotConflicts(transaction, await insertPackageSlots(transaction, packageIds, now));
+  await queueWaitlistCheck(transaction, guideId);
 }

@@ -1,0 +1,41 @@
+import { getQuote } from '../../services/bookings/quotes.js';
+import {
+  joinWaitlist,
+  leaveWaitlist,
+  listWaitlistEntries,
+} from '../../services/schedule/waitlists.js';
+import { buildWaitlistPage } from '../../views/pages/waitlists/waitlistPage.js';
+import { handleForm, readQuery } from '../forms.js';
+import { redirectTo, sendPage } from '../responses.js';
+import { requireUser } from '../session.js';
+import { createBodyValidator, readIdParameter } from '../validation.js';
+
+const validateEntry = createBodyValidator('joinWaitlist');
+
+export function addWaitlistPage(router, context) {
+  async function showPage(req, res) {
+    const quote = await getQuote(context, readIdParameter(req));
+    const { items } = await listWaitlistEntries(context, req.user);
+    const entry = items.find(({ slot }) => slot.id === quote.slot.id);
+    const { party_size: partySize, left } = readQuery(req);
+    const page = buildWaitlistPage(quote, { entry, partySize, hasLeft: Boolean(left) });
+    sendPage(res, 'waitlists/waitlist', page);
+  }
+
+  async function submit(req, res) {
+    const slotId = readIdParameter(req);
+    if (req.body.intent === 'leave') {
+      await leaveWaitlist(context, req.user, slotId);
+      return redirectTo(res, `/waitlist/${slotId}?left=1`);
+    }
+    await joinWaitlist(
+      context,
+      req.user,
+      slotId,
+      validateEntry({ party_size: req.body.party_size }),
+    );
+    redirectTo(res, `/waitlist/${slotId}`);
+  }
+
+  router.route('/waitlist/:id').all(requireUser).get(showPage).post(handleForm(submit, showPage));
+}

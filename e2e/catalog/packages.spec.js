@@ -114,7 +114,7 @@ test('reorders photos by dragging', async ({ page, api, app }) => {
   await closeSection(page);
   await savePackage(page);
   await expect.poll(async () => (await readFirstPackage(guide)).photos.length).toBe(2);
-  await getButton(page, (await readFirstPackage(guide)).title).click();
+  await getButton(page, /Morning float/).click();
   await openSection(page, /2 photos/);
   const [firstPhoto, secondPhoto] = (await readFirstPackage(guide)).photos;
   const targetBox = await getButton(page, 'Photo 1').boundingBox();

@@ -194,6 +194,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/SlotTime'
         - $ref: '#/components/schemas/BookingBalances'
+        - $ref: '#/components/schemas/BookingAnswers'
         - type: object
           required:
             - id

@@ -1,3 +1,36 @@
+paths:
+  /bookings/{id}/guests/{guestId}:
+    delete:
+      operationId: removeBookingGuest
+      tags: [Bookings]
+      summary: Take a guest's form off the party's list, so that another guest can send one
+      description: For the guide. A signed waiver stays in the export.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: guestId, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/waivers.csv:
+    get:
+      operationId: exportWaivers
+      tags: [Bookings]
+      summary: Export the guide's signed waivers, each with the text that was signed
+      description: 403 `guide_profile_required` without a guide profile.
+      parameters:
+        - { name: package_id, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+        - { name: slot_id, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+      responses:
+        '200':
+          description: One row for each signature, oldest first.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     QuestionId: { type: string, pattern: '^[A-Za-z0-9_-]{1,40}$' }

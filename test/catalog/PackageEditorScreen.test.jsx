@@ -15,6 +15,16 @@ import {
 } from '../support';
 import { PACKAGE, PROFILE } from './fixtures';
 
+// Dragging needs Reanimated's native runtime. The end-to-end tests cover it.
+jest.mock('react-native-sortables', () => {
+  const { Fragment } = require('react');
+  return {
+    Handle: ({ children }) => children,
+    Grid: ({ data, renderItem }) =>
+      data.map((item, index) => <Fragment key={item.id}>{renderItem({ item, index })}</Fragment>),
+  };
+});
+
 const UPDATE_ROUTE = 'PATCH /packages/package-1';
 const API = {
   'GET /me/guide-profile': PROFILE,

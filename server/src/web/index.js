@@ -22,6 +22,7 @@ import { addWaitlistPage } from './schedule/waitlists.js';
 import { addHomePage } from './search/home.js';
 import { addSitemap } from './search/sitemap.js';
 import { createSessionReader } from './session.js';
+import { addGuestFormPage } from './waivers/guestForm.js';
 
 /**
  * The first segment of every page's path. Any other request goes straight to the API. An installed
@@ -34,6 +35,7 @@ const SITE_SEGMENTS = new Set([
   'b',
   'book',
   'g',
+  'guests',
   'p',
   'payment-return',
   'payout-return',
@@ -74,6 +76,7 @@ function createSiteRouter(context) {
   addRequestAnswers(router, context);
   addWaitlistPage(router, context);
   addReviewPages(router, context);
+  addGuestFormPage(router, context);
   addSignInPages(router, context);
   addInfoPages(router, context);
 

@@ -1,3 +1,4 @@
+import { insertGuestForm } from '../../src/queries/waivers/guestForms.js';
 import {
   createAuthorizedCheckout,
   createCompletedBooking,
@@ -38,6 +39,16 @@ export async function createMarketplace(server) {
     confirmed,
     freeSlot,
     photoBytes,
+    guestForm: await insertGuestForm(server.database, {
+      booking_id: confirmed.id,
+      guide_id: guide.id,
+      package_id: tripPackage.id,
+      package_title: tripPackage.title,
+      guest_name: 'Eli Moss',
+      answers: [],
+      waiver_text: 'I can swim.',
+      created_at: server.clock.now(),
+    }),
     unbookedPackage: await createPackage(server, guide),
     pending: await createBookingOn(createPendingBooking, '11', requestPackage),
     checkout: (await createAuthorizedCheckout(server, { client, slot: freeSlot })).checkout,

@@ -58,6 +58,7 @@ export const OWNED_REQUESTS = {
     body: { amount_cents: 500, purpose: 'tip' },
   }),
   setAttendance: (fixture) => ({ id: fixture.confirmed.id, body: { attendance: 'checked_in' } }),
+  removeBookingGuest: (fixture) => ({ id: fixture.confirmed.id, guestId: fixture.guestForm.id }),
   exportBookingCalendar: (fixture) => ({ owner: fixture.client, id: fixture.confirmed.id }),
   createSlot: (fixture) => ({
     id: fixture.tripPackage.id,
@@ -189,6 +190,7 @@ export const SHARED_REQUESTS = {
   unblockUser: (fixture) => ({ id: fixture.client.id }),
   getSales: () => ({ query: RANGE }),
   listDueBookings: () => ({}),
+  exportWaivers: (fixture) => ({ query: { package_id: fixture.tripPackage.id } }),
   exportSales: () => ({ query: RANGE }),
   getHomePage: () => ({}),
   getGuidePage: (fixture) => ({ slug: fixture.guide.slug }),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import {
   formatPriceBreakdown,
   formatZonedTimeRange,
@@ -12,11 +13,13 @@ import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import FormField from '../forms/FormField';
 import FormScrollView from '../forms/FormScrollView';
+import FormSection from '../forms/FormSection';
 import PackageRow from '../ui/lists/PackageRow';
 import PhoneField from '../forms/PhoneField';
 import Stepper from '../forms/Stepper';
 import SummaryRow from '../ui/SummaryRow';
 import Text from '../ui/Text';
+import QuestionFields from '../waivers/QuestionFields';
 import CheckoutTerms from './CheckoutTerms';
 import NoteField from '../forms/NoteField';
 
@@ -40,7 +43,7 @@ function PriceSummary({ quote, partySize, amountCents }) {
 
 /** `amountCents` is the total for `partySize`, or undefined when the party does not fit. */
 export default function CheckoutForm({
-  control,
+  form,
   quote,
   partySize,
   amountCents,
@@ -48,13 +51,15 @@ export default function CheckoutForm({
   onChangePartySize,
 }) {
   const { t } = useTranslation('booking');
+  const { control } = form;
+  const { scrollRef, trackSection } = useScrollToError(form);
   const guide = getFirstName(quote.guide_name);
   const seatCount = quote.slot.seats_available;
   const isBookable = amountCents !== undefined;
   const seatsKey = quote.pricing_unit === 'group' ? 'checkout.groupSeats' : 'seatsLeft';
 
   return (
-    <FormScrollView>
+    <FormScrollView ref={scrollRef}>
       <Card>
         <PackageRow
           isBare
@@ -89,6 +94,11 @@ export default function CheckoutForm({
         />
       </Card>
       {isBookable ? <CheckoutTerms quote={quote} amountCents={amountCents} /> : null}
+      {quote.questions.length > 0 ? (
+        <FormSection onLayout={trackSection('answers')}>
+          <QuestionFields control={control} questions={quote.questions} />
+        </FormSection>
+      ) : null}
       <FormField
         control={control}
         name="client_phone"

@@ -5,6 +5,7 @@ import { styles } from '../../styles/components/packageDetail/PackageSections.st
 import ReviewCard from '../reviews/ReviewCard';
 import SectionHeader from '../ui/layout/SectionHeader';
 import Text from '../ui/Text';
+import WaiverNotice from '../waivers/WaiverNotice';
 import BookingTerms from './BookingTerms';
 import MeetingPointCard from './MeetingPointCard';
 import PriceList, { hasPriceList } from './PriceList';
@@ -46,6 +47,7 @@ export default function PackageSections({ detail, onOpenMaps, onOpenReviews }) {
       ) : null}
       <Section title={t('detail.terms')}>
         <BookingTerms detail={detail} />
+        <WaiverNotice waiverText={detail.waiver_text} />
       </Section>
       {reviews.length > 0 ? (
         <Section

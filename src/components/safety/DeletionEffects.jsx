@@ -1,5 +1,6 @@
 import Backpack from 'lucide-react-native/icons/backpack';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Signature from 'lucide-react-native/icons/signature';
 import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,12 @@ export default function DeletionEffects({ isGuide }) {
       <SectionHeader title={t('deletion.removedTitle')} />
       <ListCard rows={removedRows} />
       <SectionHeader title={t('deletion.keptTitle')} />
-      <ListCard rows={[createRow('payments', ReceiptText, 'neutral')]} />
+      <ListCard
+        rows={[
+          createRow('payments', ReceiptText, 'neutral'),
+          createRow('waivers', Signature, 'neutral'),
+        ]}
+      />
     </>
   );
 }

@@ -14,6 +14,7 @@ import Button from '../ui/Button';
 import CardSegment from '../ui/CardSegment';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import PartyBadges from '../waivers/PartyBadges';
 import PaymentBadge from './PaymentBadge';
 
 const MARKS = {
@@ -85,6 +86,7 @@ function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecord
           ) : (
             <PaymentBadge booking={booking} />
           )}
+          <PartyBadges booking={booking} />
         </View>
       </View>
     </CardSegment>

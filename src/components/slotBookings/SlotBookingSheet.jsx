@@ -9,6 +9,7 @@ import ContactButtons from '../ui/ContactButtons';
 import ListCard from '../ui/lists/ListCard';
 import Sheet from '../sheets/Sheet';
 import Text from '../ui/Text';
+import PartyAnswers from '../waivers/PartyAnswers';
 
 /**
  * One guest's note, phone number and actions.
@@ -52,6 +53,7 @@ export default function GuestSheet({ booking, onOpenBooking, onSetAttendance, ..
           <Text>{t('guests.note', { note: booking.contact_note })}</Text>
         </Card>
       ) : null}
+      <PartyAnswers booking={booking} />
       <ListCard rows={rows.filter(Boolean)} />
     </Sheet>
   );

@@ -1,11 +1,18 @@
 import { styles } from '../../styles/components/ui/InlineAction.styles';
 import Button from './Button';
 
-/** A link at the end of a row of text; nothing without `label`. Props: `label`, `onPress`. */
-export default function InlineAction({ label, onPress, style }) {
+/** A link at the end of a row of text; nothing without `label`. Props: `label`, `icon`, `onPress`. */
+export default function InlineAction({ icon, label, onPress, style }) {
   if (!label) return null;
 
   return (
-    <Button variant="link" isSmall label={label} onPress={onPress} style={[styles.action, style]} />
+    <Button
+      variant="link"
+      isSmall
+      icon={icon}
+      label={label}
+      onPress={onPress}
+      style={[styles.action, style]}
+    />
   );
 }

@@ -1,9 +1,8 @@
 import { apiClient } from './client';
+import { getCsv } from './csv';
 
 /** @typedef {import('./types').components['schemas']['Sales']} Sales */
 /** @typedef {import('./types').components['schemas']['DueBooking']} DueBooking */
-
-const BYTE_ORDER_MARK = '\uFEFF';
 
 /** @returns {Promise<Sales>} */
 export function getSales({ from, to, cursor }) {
@@ -16,8 +15,6 @@ export function listDueBookings({ cursor }) {
 }
 
 /** @returns {Promise<string>} */
-export async function getSalesCsv({ from, to }) {
-  const text = await apiClient.get('/me/sales.csv', { params: { from, to }, responseType: 'text' });
-  // Some network stacks drop the mark while decoding, and Excel needs it to read UTF-8.
-  return text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
+export function getSalesCsv({ from, to }) {
+  return getCsv('/me/sales.csv', { from, to });
 }

@@ -22,6 +22,7 @@ import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useUpcomingSlots } from '../../hooks/queries/schedule/useUpcomingSlots';
 import { createStackState, getTabsRouteName } from '../../lib/navigationState';
 import { formatPhone } from '../../lib/format/phone';
+import { createAnswerInputs } from '../../lib/waivers/guestForms';
 import { useSessionStore } from '../../stores/sessionStore';
 
 /** Returns the client's tabs with My Trips selected. A guide who books a trip is a client now. */
@@ -45,6 +46,7 @@ export default function CheckoutScreen({ navigation, route }) {
       party_size: initialPartySize,
       client_phone: formatPhone(user?.phone),
       contact_note: '',
+      answers: {},
     },
     resetOptions: { keepDirtyValues: true },
   });
@@ -58,8 +60,9 @@ export default function CheckoutScreen({ navigation, route }) {
     onBooked: ({ id }) =>
       openMyTrips({ name: 'ClientBooking', params: { bookingId: id, isNew: true } }),
   });
-  const hasNote = Boolean(form.formState.dirtyFields.contact_note);
-  const discardGuard = useDiscardGuard(hasNote && payment.step === 'form');
+  const { dirtyFields } = form.formState;
+  const hasTypedText = Boolean(dirtyFields.contact_note || dirtyFields.answers);
+  const discardGuard = useDiscardGuard(hasTypedText && payment.step === 'form');
 
   // Back never returns to the package while a payment may be under way.
   usePreventRemove(payment.step !== 'form', ({ data: { action } }) => {
@@ -71,6 +74,7 @@ export default function CheckoutScreen({ navigation, route }) {
   const submit = useFormSubmit(form, (values) =>
     payment.startPayment({
       ...values,
+      answers: createAnswerInputs(quote.questions, values.answers),
       slot_id: slotId,
       expected_amount_cents: amountCents,
       expected_currency: quote.currency,
@@ -87,7 +91,7 @@ export default function CheckoutScreen({ navigation, route }) {
     return (
       <>
         <CheckoutForm
-          control={form.control}
+          form={form}
           quote={quote}
           partySize={partySize}
           amountCents={amountCents}

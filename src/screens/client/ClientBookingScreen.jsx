@@ -11,6 +11,7 @@ import MeetingPointCard from '../../components/clientBooking/MeetingPointCard';
 import Receipt from '../../components/payments/Receipt';
 import ReviewPrompt from '../../components/clientBooking/ReviewPrompt';
 import StatusNotice from '../../components/bookingDetail/StatusNotice';
+import GuestFormCard from '../../components/waivers/GuestFormCard';
 import WithdrawSheet from '../../components/clientBooking/WithdrawSheet';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../components/ui/layout/HeaderButton';
@@ -89,6 +90,7 @@ export default function ClientBookingScreen({ navigation, route }) {
         ) : (
           <StatusNotice booking={booking} />
         )}
+        <GuestFormCard booking={booking} onReturn={query.refetch} />
         <ReviewPrompt
           booking={booking}
           onReview={() => navigation.navigate('WriteReview', { bookingId })}

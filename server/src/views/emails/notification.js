@@ -5,9 +5,16 @@ import { renderNotificationText } from '../notifications/text.js';
 import { formatParty, listItemLines } from '../priceItems.js';
 import { renderEmail } from './layout.js';
 
+function describeGuestForm(guestForm) {
+  const isWaiver = guestForm?.kind === 'waiver';
+  const request = isWaiver ? 'Each guest signs here' : 'Fill in the guest form';
+  return { label: 'Before you go', value: guestForm ? request : '', url: guestForm?.url };
+}
+
 function listMeetingDetails(notification) {
   const { lat, lng, booking_snapshot: booking } = notification;
   return [
+    describeGuestForm(notification.guest_form),
     {
       label: 'Left to pay',
       value: booking.due_cents > 0 ? formatMoney(booking.due_cents, booking.currency) : '',

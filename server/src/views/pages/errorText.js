@@ -71,6 +71,11 @@ const ERROR_TEXT = {
   payouts_disabled: 'This guide can’t take payments right now. You haven’t been charged.',
   tip_unavailable: 'You can tip once the trip has ended.',
 
+  // Waivers
+  guest_forms_complete:
+    'Your form wasn’t saved, because everyone in this party has already sent one.',
+  waiver_changed: 'Your guide has just changed the waiver. Read the new text before you sign.',
+
   // Reviews
   already_reviewed: 'This trip already has a review.',
   booking_not_completed: 'A trip can be reviewed once it has ended.',

@@ -1,5 +1,6 @@
 import { normalizePhone } from '../../domain/accounts/contacts.js';
 import { ApiError, createFieldError } from '../../domain/errors.js';
+import { resolveCheckoutAnswers } from '../../domain/waivers/questions.js';
 import { getPhoneRegion } from '../../routes/headers.js';
 import { getQuote } from '../../services/bookings/quotes.js';
 import {
@@ -12,6 +13,7 @@ import { readSelection } from '../bookings/party.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
 import { createBodyValidator } from '../validation.js';
+import { readAnswers } from '../waivers/answers.js';
 
 const validateCheckout = createBodyValidator('createCheckout');
 
@@ -39,7 +41,7 @@ async function quoteParty(context, req, fields) {
 /** The draft as the input of createCheckout. It throws before any code is sent for a bad form. */
 export async function readCheckoutInput(context, req) {
   const { fields } = req.draft;
-  const { slot, selection } = await quoteParty(context, req, fields);
+  const { slot, selection, questions } = await quoteParty(context, req, fields);
   if (selection.party_size > slot.seats_available) {
     const message = `party_size ${selection.party_size} exceeds seats_available`;
     throw new ApiError('slot_unavailable', message, { seats_available: slot.seats_available });
@@ -52,9 +54,11 @@ export async function readCheckoutInput(context, req) {
     terms_version: fields.terms_version,
     // A page whose party had no price showed no total, so the client has yet to see this one.
     expected_amount_cents: fields.expected_amount_cents || 0,
+    answers: readAnswers(fields),
     contact_note: fields.contact_note,
     client_phone: fields.client_phone,
   });
+  resolveCheckoutAnswers(questions, input.answers);
   const phone = normalizePhone('client_phone', input.client_phone, getPhoneRegion(req));
   // An absent number would mean the account's, which the client has just removed from the form.
   return { ...input, client_phone: phone ?? '' };

@@ -4,8 +4,11 @@ import { styles } from '../../../styles/components/ui/layout/SectionHeader.style
 import InlineAction from '../InlineAction';
 import Text from '../Text';
 
-/** Props: `title`, and on the right either `detail` text or a link (`actionLabel`, `onAction`). */
-export default function SectionHeader({ title, detail, actionLabel, onAction, style }) {
+/**
+ * Props: `title`, and on the right either `detail` text or a link (`actionLabel`, `actionIcon`,
+ * `onAction`).
+ */
+export default function SectionHeader({ title, detail, actionIcon, actionLabel, onAction, style }) {
   return (
     <View style={[styles.header, style]}>
       <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
@@ -16,7 +19,7 @@ export default function SectionHeader({ title, detail, actionLabel, onAction, st
           {detail}
         </Text>
       ) : null}
-      <InlineAction label={actionLabel} onPress={onAction} />
+      <InlineAction icon={actionIcon} label={actionLabel} onPress={onAction} />
     </View>
   );
 }

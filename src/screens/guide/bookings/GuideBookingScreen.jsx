@@ -11,6 +11,7 @@ import RecordPaymentSheet from '../../../components/payments/RecordPaymentSheet'
 import RefundSheet from '../../../components/payments/RefundSheet';
 import RequestButtons from '../../../components/requests/RequestButtons';
 import StatusNotice from '../../../components/bookingDetail/StatusNotice';
+import PartySection from '../../../components/waivers/PartySection';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import Screen from '../../../components/ui/layout/Screen';
@@ -72,6 +73,7 @@ export default function GuideBookingScreen({ navigation, route }) {
         />
         <GuideActions booking={booking} onSelect={selectAction} />
         <Receipt booking={booking} />
+        <PartySection booking={booking} />
         <BookingLinks
           booking={booking}
           isInviting={invitation.isPending}

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  row: { marginVertical: -spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 140 },
+});

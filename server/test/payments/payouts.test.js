@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createGuide } from '../support/factories.js';
+import { createGuide, createPackage, createSlot, readSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -87,4 +87,17 @@ test('reports payouts as unavailable without a gateway', async () => {
   server.context.paymentGateway = null;
 
   expect(await readPayoutStatus(guide)).toBe('unavailable');
+});
+
+test('puts the trips on sale and tells the guide when approval comes with the app closed', async () => {
+  const guide = await createGuideWithoutPayouts();
+  const slot = await createSlot(server, await createPackage(server, guide));
+  await server.gateway.completeOnboarding((await startOnboarding(guide)).accountId);
+
+  await server.runDueJobs();
+
+  expect((await readSlot(server, slot)).seats_available).toBe(4);
+  expect(server.mailbox.listMessages(guide.email)).toMatchObject([
+    { subject: 'Payouts are connected' },
+  ]);
 });

@@ -1,27 +1,38 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatShortDate } from '../../lib/format/dates';
 import { formatMoney } from '../../lib/format/money';
+import { joinDetails } from '../../lib/format/text';
 import SalesRow from './SalesRow';
 
-const CHARGE_ICONS = { app: CreditCard, outside: Banknote };
+const ICONS_BY_METHOD = { card: CreditCard, cash: Banknote, transfer: Landmark, other: Banknote };
+
+function getIcon({ kind, purpose, method }) {
+  if (kind === 'refund') return Undo2;
+  return purpose === 'tip' ? HandCoins : ICONS_BY_METHOD[method];
+}
 
 /** A payment or a refund. Props: `payment`, `onOpen(bookingId)`, `isFirst`, `isLast`. */
 function PaymentRow({ payment, onOpen, ...rowProps }) {
   const { t } = useTranslation('sales');
-  const { kind, source, amount_cents: amountCents, local_date: localDate } = payment;
+  const { kind, purpose, source, amount_cents: amountCents, local_date: localDate } = payment;
   const isRefund = kind === 'refund';
+  const type = t(`payments.types.${purpose}.${kind}`, {
+    method: t(`payments:methods.${payment.method}`),
+  });
 
   return (
     <SalesRow
-      icon={isRefund ? Undo2 : CHARGE_ICONS[source]}
+      icon={getIcon(payment)}
       tone={isRefund ? 'danger' : 'success'}
       title={payment.client_name}
-      subtitle={t(`payments.${kind}.${source}`, { date: formatShortDate(localDate) })}
+      subtitle={joinDetails(type, t(`totals.${source}`), formatShortDate(localDate))}
       amount={formatMoney(isRefund ? -amountCents : amountCents, payment.currency)}
       amountTone={isRefund ? 'danger' : 'default'}
       onPress={() => onOpen(payment.booking_id)}

@@ -1,21 +1,30 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/SalesTotals.styles';
 import Chip from '../ui/Chip';
+import ListCard from '../ui/lists/ListCard';
 import StatTile from '../ui/StatTile';
+import Text from '../ui/Text';
 
 function formatAmount(amountCents, { currency }) {
   return formatMoney(amountCents, currency, { compact: true });
 }
 
 /**
- * The three figures that add up to the net of `total`, below a choice of currency when `totals`
+ * The three figures that add up to the net of `total`, and its tips, below a choice of currency when `totals`
  * has several. `onSelectCurrency` receives the currency's code.
  */
 export default function SalesTotals({ totals, total, onSelectCurrency }) {
   const { t } = useTranslation('sales');
+  const tipRow = {
+    icon: HandCoins,
+    title: t('totals.tips'),
+    subtitle: t('totals.tipsHint'),
+    trailing: <Text variant="heading">{formatAmount(total.tip_cents, total)}</Text>,
+  };
 
   return (
     <>
@@ -36,6 +45,7 @@ export default function SalesTotals({ totals, total, onSelectCurrency }) {
         <StatTile label={t('totals.outside')} value={formatAmount(total.outside_cents, total)} />
         <StatTile label={t('totals.refunds')} value={formatAmount(-total.refunded_cents, total)} />
       </View>
+      {total.tip_cents === 0 ? null : <ListCard rows={[tipRow]} />}
     </>
   );
 }

@@ -14,6 +14,7 @@ export const CURRENCY_EXPONENTS = {
   ISK: 0,
   JPY: 0,
   KRW: 0,
+  KWD: 3,
   MXN: 2,
   NOK: 2,
   NZD: 2,

@@ -1,0 +1,86 @@
+-- Data at the schema of release 2047c8b (migrations 001 to 010), as that release wrote it on
+-- 1 February 2027. Each booking is named for its history. Add rows for what a new migration changes.
+
+INSERT INTO users (email, display_name, roles, created_at) VALUES
+  ('nora@trailhand.test', 'Nora Lind', '{guide}', '2027-01-01'),
+  ('jo@trailhand.test', 'Jo Park', '{client}', '2027-01-01');
+
+INSERT INTO guide_profiles (user_id, slug, bio, lat, lng, radius_km, time_zone, payout_account_id,
+  payouts_enabled, created_at)
+SELECT id, 'nora', '', 48.41, -114.34, 50, 'America/Denver', 'acct_release', true, '2027-01-01'
+FROM users WHERE email = 'nora@trailhand.test';
+INSERT INTO guide_slugs (slug, guide_id) SELECT slug, user_id FROM guide_profiles;
+
+INSERT INTO packages (guide_id, title, description, category, duration_min, price_cents, currency,
+  capacity, booking_mode, lat, lng, created_at)
+SELECT user_id, 'Emerald Lake by kayak', '', 'paddling', 180, 5000, 'USD', 30, 'instant', 48.41,
+  -114.34, '2027-01-01'
+FROM guide_profiles;
+
+INSERT INTO slots (package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left, seats_held)
+SELECT id, guide_id, '2027-02-06T16:00Z', '2027-02-06T19:00Z', 'America/Denver', 30, 14, 2
+FROM packages;
+
+CREATE TEMP TABLE release_bookings AS
+SELECT gen_random_uuid() AS id, * FROM (VALUES
+  ('card', 'app', 'confirmed', 10000, 10000, 0),
+  ('partial refund', 'app', 'confirmed', 10000, 10000, 3000),
+  ('failed refund', 'app', 'confirmed', 10000, 10000, 0),
+  ('pending request', 'app', 'pending', 10000, 0, 0),
+  ('cash', 'outside', 'confirmed', 10000, 4000, 0),
+  ('correction', 'outside', 'confirmed', 20000, 0, 0),
+  ('correction and refund', 'outside', 'confirmed', 10000, 6000, 1000),
+  ('correction of two payments', 'outside', 'confirmed', 10000, 2000, 0),
+  ('refund and lower price', 'outside', 'confirmed', 5000, 10000, 5000)
+) plans (name, source, lifecycle_status, amount_cents, paid_cents, refunded_cents);
+
+INSERT INTO checkouts (id, client_id, guide_id, slot_id, slot_starts_at, party_size, amount_cents,
+  currency, unit_price_cents, pricing_unit, package_title, booking_mode, cancellation_cutoff_hours,
+  state, deadline_at, payout_account_id, gateway_payment_id, created_at)
+SELECT plans.id, users.id, slots.guide_id, slots.id, slots.starts_at, 2, amount_cents, 'USD', 5000,
+  'person', 'Emerald Lake by kayak',
+  CASE lifecycle_status WHEN 'pending' THEN 'request' ELSE 'instant' END, 24,
+  CASE lifecycle_status WHEN 'pending' THEN 'awaiting_approval' ELSE 'captured' END,
+  '2027-02-03T10:00Z', 'acct_release', 'pay_' || name, '2027-02-01T10:00Z'
+FROM release_bookings plans, slots, users
+WHERE source = 'app' AND users.email = 'jo@trailhand.test';
+
+INSERT INTO bookings (id, reference, guide_id, package_id, slot_id, starts_at, ends_at, source,
+  checkout_id, payment_intent_id, client_id, client_name, package_title, party_size, amount_cents,
+  currency, unit_price_cents, pricing_unit, cancellation_cutoff_hours, paid_cents, refunded_cents,
+  lifecycle_status, expires_at, created_at)
+SELECT plans.id, 'TH-' || upper(left(plans.id::text, 6)), slots.guide_id, package_id, slots.id,
+  starts_at, ends_at, source, checkouts.id, gateway_payment_id, client_id, name,
+  'Emerald Lake by kayak', 2, plans.amount_cents, 'USD', 5000, 'person', 24, paid_cents,
+  refunded_cents, lifecycle_status, CASE lifecycle_status WHEN 'pending' THEN deadline_at END,
+  '2027-02-01T10:00Z'
+FROM release_bookings plans CROSS JOIN slots LEFT JOIN checkouts ON checkouts.id = plans.id;
+
+-- A correction was a refund row that lowered paid_cents instead of raising refunded_cents.
+INSERT INTO payments (booking_id, guide_id, source, kind, amount_cents, currency, external_id, created_at)
+SELECT bookings.id, guide_id, source, kind, cents, 'USD', external_id, paid_at::timestamptz
+FROM (VALUES
+  ('card', 'charge', 10000, 'pay_card', '2027-01-20T18:00Z'),
+  ('partial refund', 'charge', 10000, 'pay_partial refund', '2027-01-20T18:01Z'),
+  ('partial refund', 'refund', 3000, 're_partial refund', '2027-01-21T18:00Z'),
+  ('failed refund', 'charge', 10000, 'pay_failed refund', '2027-01-20T18:02Z'),
+  ('cash', 'charge', 4000, NULL, '2027-01-20T18:03Z'),
+  ('correction', 'charge', 20000, NULL, '2027-01-20T18:04Z'),
+  ('correction', 'refund', 20000, NULL, '2027-01-22T18:00Z'),
+  ('correction and refund', 'charge', 10000, NULL, '2027-01-20T18:05Z'),
+  ('correction and refund', 'refund', 1000, NULL, '2027-01-21T18:01Z'),
+  ('correction and refund', 'refund', 4000, NULL, '2027-01-22T18:01Z'),
+  ('correction of two payments', 'charge', 5000, NULL, '2027-01-20T18:06Z'),
+  ('correction of two payments', 'charge', 5000, NULL, '2027-01-21T18:02Z'),
+  ('correction of two payments', 'refund', 8000, NULL, '2027-01-22T18:02Z'),
+  ('refund and lower price', 'charge', 10000, NULL, '2027-01-20T18:07Z'),
+  ('refund and lower price', 'refund', 5000, NULL, '2027-01-21T18:03Z')
+) entries (name, kind, cents, external_id, paid_at)
+JOIN bookings ON client_name = name
+ORDER BY paid_at;
+
+INSERT INTO refunds (booking_id, amount_cents, status, created_at)
+SELECT bookings.id, cents, refund_status, '2027-01-21T18:00Z'
+FROM (VALUES ('partial refund', 3000, 'succeeded'), ('failed refund', 8000, 'failed'))
+  entries (name, cents, refund_status)
+JOIN bookings ON client_name = name;

@@ -1,0 +1,141 @@
+// Upgrades the data of release 2047c8b, and uses it through today's services. A migration that
+// transforms data adds its rows to releaseData.sql and a test here. The tests share the database,
+// so one that changes a booking uses a booking that no other reads afterwards.
+
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createFakeClock } from '../../dev/clock.js';
+import { createDevContext, readDevConfig } from '../../dev/context.js';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
+import { createLogger } from '../../src/adapters/logger.js';
+import { closeContext } from '../../src/context.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
+import { queryRow } from '../../src/database/rows.js';
+import { approveBooking } from '../../src/services/bookings/bookingActions.js';
+import { listBookings } from '../../src/services/bookings/bookings.js';
+import { refundBooking } from '../../src/services/payments/guidePayments.js';
+import { getSales } from '../../src/services/payments/sales.js';
+import { generateDatabaseUrl } from '../support/databases.js';
+import { START_TIME } from '../support/server.js';
+
+const RELEASE_MIGRATION_COUNT = 10;
+
+const COPY_PAYMENTS_TO_GATEWAY = `
+  INSERT INTO fake_gateway.accounts (id, idempotency_key, email, payouts_enabled)
+  VALUES ('acct_release', 'release', 'nora@trailhand.test', true);
+  INSERT INTO fake_gateway.payments
+    (id, idempotency_key, account_id, amount_cents, currency, description, return_url, status,
+     authorization_expires_at)
+  SELECT gateway_payment_id, id, payout_account_id, amount_cents, currency, '', '',
+    CASE state WHEN 'captured' THEN 'captured' ELSE 'authorized' END, '2027-02-08'
+  FROM checkouts`;
+
+const databaseUrl = generateDatabaseUrl();
+let context;
+let guide;
+/** What the guide reads right after the upgrade. `bookings` is keyed by `client_name`. */
+let upgraded;
+
+async function createReleaseDatabase() {
+  await createDatabaseIfMissing(databaseUrl);
+  const dir = fileURLToPath(new URL('../../migrations', import.meta.url));
+  const options = { databaseUrl, dir, migrationsTable: 'migrations', log: () => {} };
+  await runner({ ...options, direction: 'up', count: RELEASE_MIGRATION_COUNT });
+
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  const statements = await readFile(new URL('releaseData.sql', import.meta.url), 'utf8');
+  await client.query(statements).finally(() => client.end());
+}
+
+async function readGuideData() {
+  const { items } = await listBookings(context, guide, { role: 'guide', limit: 100 });
+  return {
+    bookings: Object.fromEntries(items.map((booking) => [booking.client_name, booking])),
+    sales: await getSales(context, guide, { limit: 100 }),
+  };
+}
+
+function createRequest(clientName, input) {
+  return { user: guide, bookingId: upgraded.bookings[clientName].id, input };
+}
+
+beforeAll(async () => {
+  await createReleaseDatabase();
+  await migrateDatabase(databaseUrl);
+
+  const clock = createFakeClock(() => 0);
+  clock.set(START_TIME);
+  const config = readDevConfig({ DATABASE_URL: databaseUrl, SMTP_URL: 'smtp://127.0.0.1' });
+  context = await createDevContext(config, { clock, logger: createLogger('silent') });
+  await context.database.query(COPY_PAYMENTS_TO_GATEWAY);
+  const guideQuery = "SELECT *, true AS has_guide_profile FROM users WHERE 'guide' = ANY(roles)";
+  guide = await queryRow(context.database, guideQuery);
+  upgraded = await readGuideData();
+});
+
+afterAll(async () => {
+  await Promise.all([context.paymentGateway.close(), closeContext(context)]);
+  await dropDatabase(databaseUrl);
+});
+
+test.each([
+  ['card', 'confirmed', 10000, 0, 0],
+  ['partial refund', 'partially_refunded', 10000, 3000, 0],
+  ['failed refund', 'confirmed', 10000, 0, 0],
+  ['pending request', 'pending', 0, 0, 0],
+  ['cash', 'confirmed', 4000, 0, 6000],
+  ['correction', 'confirmed', 0, 0, 20000],
+  ['correction and refund', 'partially_refunded', 6000, 1000, 4000],
+  ['correction of two payments', 'confirmed', 2000, 0, 8000],
+  ['refund and lower price', 'partially_refunded', 10000, 5000, 0],
+])('the booking "%s" stays %s with %i paid, %i refunded and %i due', (name, status, ...cents) => {
+  const [paid_cents, refunded_cents, due_cents] = cents;
+
+  expect(upgraded.bookings[name]).toMatchObject({ status, paid_cents, refunded_cents, due_cents });
+});
+
+test('the net sales are unchanged, and corrections count as neither payment nor refund', () => {
+  expect(upgraded.sales.totals).toMatchObject([
+    { net_cents: 43000, app_cents: 30000, outside_cents: 22000, refunded_cents: 9000 },
+  ]);
+});
+
+test('the listed payments sum to the net sales', () => {
+  const amounts = upgraded.sales.items.map((payment) =>
+    payment.kind === 'charge' ? payment.amount_cents : -payment.amount_cents,
+  );
+
+  expect(amounts.reduce((sum, amountCents) => sum + amountCents)).toBe(43000);
+});
+
+test('a correction is told from a refund by its amount, and dated like its payment', () => {
+  expect(upgraded.bookings['correction and refund'].payments).toMatchObject([
+    { kind: 'charge', method: 'cash', is_correction: false, local_date: '2027-01-20' },
+    { amount_cents: 1000, is_correction: false, local_date: '2027-01-21' },
+    { amount_cents: 4000, is_correction: true, local_date: '2027-01-20' },
+  ]);
+});
+
+test('a failed refund stays owed', () => {
+  expect(upgraded.bookings['failed refund'].failed_refund_cents).toBe(8000);
+});
+
+test('a lower price has absorbed the refund before it', () => {
+  expect(upgraded.bookings['refund and lower price'].waived_cents).toBe(0);
+});
+
+test('the rest of a partly refunded card payment can be refunded', async () => {
+  const request = createRequest('partial refund', { amount_cents: 7000 });
+
+  expect(await refundBooking(context, request)).toMatchObject({ status: 'refunded' });
+});
+
+test('a pending request can be approved and captured', async () => {
+  const booking = await approveBooking(context, createRequest('pending request', {}));
+
+  expect(booking).toMatchObject({ status: 'confirmed', paid_cents: 10000, due_cents: 0 });
+});

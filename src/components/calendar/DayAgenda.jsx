@@ -9,7 +9,6 @@ import {
   foldDayEntries,
   formatDayTitle,
   formatTotals,
-  isBookedEntry,
   listDayEntries,
 } from '../../lib/schedule/calendar';
 import { formatForeignTimeZone } from '../../lib/format/dates';
@@ -81,7 +80,7 @@ function DayActions({ day, entries, canAddSlot, onAddSlot, onOpenCancellation })
  * @param {object} props.calendar
  * @param {string} props.date
  * @param {import('react').ReactNode} [props.notice] Shown above the day.
- * @param {import('react').ReactElement} [props.checklist] Leads a day without bookings, and follows any other.
+ * @param {import('react').ReactElement} [props.checklist] Follows the day, or replaces an empty one.
  * @param {boolean} props.canAddSlot
  */
 export default function DayAgenda({
@@ -103,7 +102,6 @@ export default function DayAgenda({
   const isExpanded = expandedDate === date;
   const { leading, folded } = foldDayEntries(entries);
   const rows = folded.length > 0 ? [...leading, FOLD_ROW, ...(isExpanded ? folded : [])] : leading;
-  const hasBookings = entries.some(isBookedEntry);
 
   function renderRow({ item }) {
     const { slot, timeBlock } = item;
@@ -139,7 +137,6 @@ export default function DayAgenda({
       ListHeaderComponent={
         <View style={styles.section}>
           {notice}
-          {hasBookings ? null : checklist}
           <SectionHeader title={formatDayTitle(date)} detail={formatDaySummary(day, t)} />
           {foreignTimeZone ? (
             <Text variant="secondary">{t('agenda.timeZone', { zone: foreignTimeZone })}</Text>
@@ -150,7 +147,7 @@ export default function DayAgenda({
         </View>
       }
       ListEmptyComponent={
-        checklist || day.is_cancelled ? null : (
+        checklist ?? (
           <EmptyState
             isCompact
             title={t('agenda.emptyTitle')}
@@ -162,7 +159,7 @@ export default function DayAgenda({
       ListFooterComponent={
         <View style={styles.section}>
           <DayActions day={day} entries={entries} {...actionProps} />
-          {hasBookings ? checklist : null}
+          {entries.length > 0 ? checklist : null}
         </View>
       }
     />

@@ -100,6 +100,14 @@ function SlotCard({ slot, date, timeZone, onOpenSlot, onOpenBooking }) {
                 {t('agenda.timeZone', { zone: slot.time_zone_abbreviation })}
               </Text>
             )}
+            {slot.allowed_actions.includes('run') ? (
+              <Text variant="secondary" tone="accent">
+                {t('minimum.needed', {
+                  min: slot.minimum.guest_count,
+                  count: slot.minimum.needed_count,
+                })}
+              </Text>
+            ) : null}
             {reason ? <Text variant="secondary">{reason}</Text> : null}
           </Touchable>
           {slot.bookings.slice(0, MAX_BOOKING_ROW_COUNT).map((booking) => (

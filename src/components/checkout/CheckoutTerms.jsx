@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { formatZonedTime, getFirstName } from '../../lib/bookings/bookingText';
+import MinimumBanner from '../packageDetail/MinimumBanner';
 import Banner from '../ui/Banner';
 
 function getPolicy({ free_cancellation_until: deadline }, isFree) {
@@ -11,7 +12,7 @@ function getPolicy({ free_cancellation_until: deadline }, isFree) {
   return { key: 'until', tone: 'success', icon: ShieldCheck, time: formatZonedTime(deadline) };
 }
 
-/** The cancellation policy, and how a request works. */
+/** The minimum, the cancellation policy, and how a request works. */
 export default function CheckoutTerms({ quote, amountCents }) {
   const { t } = useTranslation('booking');
   const isFree = amountCents === 0;
@@ -26,6 +27,7 @@ export default function CheckoutTerms({ quote, amountCents }) {
 
   return (
     <>
+      <MinimumBanner minimum={quote.slot.minimum} />
       <Banner
         tone={policy.tone}
         icon={policy.icon}

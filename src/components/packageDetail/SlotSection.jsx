@@ -4,13 +4,15 @@ import { formatForeignTimeZone } from '../../lib/format/dates';
 import Banner from '../ui/Banner';
 import SectionHeader from '../ui/layout/SectionHeader';
 import SlotPicker from '../forms/dates/SlotPicker';
+import MinimumBanner from './MinimumBanner';
 
 /** The time picker, or the reason why nothing can be booked. `selection` is from useSlotSelection. */
 export default function SlotSection({ detail, selection }) {
   const { t } = useTranslation('search');
   const reason = detail.unbookable_reason;
+  const isSoldOut = reason === 'no_available_slot' && selection.slots.length > 0;
 
-  if (reason) {
+  if (reason && !isSoldOut) {
     const message = detail.is_owner
       ? t(`unbookable.${reason}.ownerMessage`)
       : t(`unbookable.${reason}.message`, { name: detail.guide.display_name });
@@ -36,6 +38,7 @@ export default function SlotSection({ detail, selection }) {
         partySize={selection.partySize}
         getCaption={getCaption}
       />
+      <MinimumBanner minimum={selection.selectedSlot?.minimum} />
     </>
   );
 }

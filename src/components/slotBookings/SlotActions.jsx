@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +10,19 @@ import { styles } from '../../styles/components/slotBookings/SlotActions.styles'
 import Button from '../ui/Button';
 import ListCard from '../ui/lists/ListCard';
 
-/** The `allowed_actions` of a `slot`. `onSelect` receives the action's name. */
+/** The `allowed_actions` of a `slot`, and its waitlist. `onSelect` receives the action's name. */
 export default function SlotActions({ slot, onSelect }) {
   const { t } = useTranslation('calendar');
   const hasBookings = slot.bookings.length > 0;
+  const waitingCount = slot.waitlist_party_sizes.length;
+  const actionNames = [...slot.allowed_actions, waitingCount > 0 && 'waitlist'];
   const rowActions = [
+    {
+      name: 'waitlist',
+      icon: Hourglass,
+      title: t('waitlist:guide.title', { count: waitingCount }),
+      subtitle: t('waitlist:guide.hint'),
+    },
     {
       name: 'add_booking',
       icon: UserPlus,
@@ -29,7 +38,7 @@ export default function SlotActions({ slot, onSelect }) {
     },
   ];
   const rows = rowActions
-    .filter(({ name }) => slot.allowed_actions.includes(name))
+    .filter(({ name }) => actionNames.includes(name))
     .map(({ name, ...row }) => ({ ...row, requiresNetwork: true, onPress: () => onSelect(name) }));
 
   return (

@@ -12,6 +12,7 @@ import PullToRefresh from '../ui/lists/PullToRefresh';
 import SectionHeader from '../ui/layout/SectionHeader';
 import StatTile from '../ui/StatTile';
 import Text from '../ui/Text';
+import RunDecisionCard from './RunDecisionCard';
 import GuestRow from './SlotBookingRow';
 import SlotActions from './SlotActions';
 
@@ -70,6 +71,9 @@ export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, 
             />
           </View>
           <SaleBanner slot={slot} onUnblock={onUnblock} />
+          {slot.allowed_actions.includes('run') ? (
+            <RunDecisionCard slot={slot} onSelect={onSelectAction} />
+          ) : null}
           {isLongList ? actions : null}
           <SectionHeader title={t('guests.title')} />
         </View>

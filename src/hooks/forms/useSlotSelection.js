@@ -9,6 +9,7 @@ const LISTED_UNAVAILABLE_REASONS = ['full', 'overlap'];
  */
 export function useSlotSelection(allSlots, { date, partySize: requestedPartySize = 1 }) {
   const [chosenSlotId, setChosenSlotId] = useState(undefined);
+  const [chosenDate, setChosenDate] = useState(undefined);
   const slots = allSlots.filter(
     (slot) =>
       slot.seats_available > 0 || LISTED_UNAVAILABLE_REASONS.includes(slot.unavailable_reason),
@@ -27,6 +28,10 @@ export function useSlotSelection(allSlots, { date, partySize: requestedPartySize
     slots,
     partySize,
     selectedSlot,
-    selectSlot: (slot) => setChosenSlotId(slot?.id ?? null),
+    viewedDate: selectedSlot?.local_date ?? chosenDate ?? slots[0]?.local_date,
+    selectSlot(slot, slotDate = slot?.local_date) {
+      setChosenSlotId(slot?.id ?? null);
+      setChosenDate(slotDate);
+    },
   };
 }

@@ -25,11 +25,12 @@ export const queryKeys = {
   search: {
     guideDirectory: (params) => ['guides', 'directory', params],
     results: (params, userId) => ['search', params, userId],
-    alternatives: (packageId) => ['search', 'alternatives', packageId],
+    alternatives: (packageId, filters) => ['search', 'alternatives', packageId, filters],
   },
   schedule: {
     packageSlots: (packageId, from) => ['slots', 'package', packageId, from],
     ownPackageSlots: (packageId, range) => ['slots', 'own', packageId, range],
+    waitlist: ['slots', 'waitlist'],
     guideSlot: (slotId) => ['slots', 'guide', slotId],
     week: (from) => ['calendar', 'week', from],
     month: (month) => ['calendar', 'month', month],

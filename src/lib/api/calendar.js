@@ -59,6 +59,11 @@ export function updateSlot(slotId, changes) {
   return apiClient.patch(`/slots/${slotId}`, changes);
 }
 
+/** @returns {Promise<GuideSlot>} */
+export function runSlot(slotId) {
+  return apiClient.post(`/slots/${slotId}/run`);
+}
+
 /** @returns {Promise<SlotRecipients>} */
 export function sendSlotMessage(slotId, message, idempotencyKey) {
   const config = createIdempotentConfig(idempotencyKey);

@@ -15,6 +15,7 @@ export function listPackageSlots(packageId, { from, to }) {
 }
 
 /** @returns {Promise<PackageCardPage>} */
-export function listAlternatives(packageId) {
-  return apiClient.get(`/packages/${packageId}/alternatives`);
+export function listAlternatives(packageId, { date, partySize }) {
+  const params = { date, party_size: partySize };
+  return apiClient.get(`/packages/${packageId}/alternatives`, { params });
 }

@@ -33,6 +33,7 @@ const PLAIN_FIELD_DEFAULTS = {
   min_lead_time_min: 0,
   booking_window_days: 90,
   buffer_min: 0,
+  min_guest_count: 1,
   cancellation_cutoff_hours: 24,
   meeting_point_name: '',
   meeting_point_directions: '',

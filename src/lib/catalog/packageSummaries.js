@@ -100,6 +100,9 @@ export function summarizeBookingTerms(values) {
     t(cutoffHours === 0 ? 'editor.summaries.cutoffAtStart' : 'editor.summaries.cutoffBefore', {
       duration: formatHours(cutoffHours),
     }),
+    values.pricing_unit === 'person' &&
+      values.min_guest_count > 1 &&
+      t('calendar:minimum.summary', { min: values.min_guest_count }),
   );
 }
 

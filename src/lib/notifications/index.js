@@ -5,6 +5,7 @@ import { catalogNotifications } from './catalog';
 import { messageNotifications } from './messages';
 import { paymentNotifications } from './payments';
 import { reviewNotifications } from './reviews';
+import { scheduleNotifications } from './schedule';
 
 const FEATURES = [
   bookingNotifications,
@@ -12,6 +13,7 @@ const FEATURES = [
   messageNotifications,
   paymentNotifications,
   reviewNotifications,
+  scheduleNotifications,
 ];
 
 const ICONS_BY_TYPE = Object.assign({}, ...FEATURES.map((feature) => feature.iconsByType));

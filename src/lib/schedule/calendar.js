@@ -47,14 +47,12 @@ export function listDayEntries(calendar, day) {
   );
 }
 
-export const isBookedEntry = ({ slot }) => slot?.bookings.length > 0;
-
 /**
  * Divides a day's entries into `leading` and `folded`. A day with bookings folds every slot without
  * any, and another day folds only its closed slots.
  */
 export function foldDayEntries(entries) {
-  const hasBookings = entries.some(isBookedEntry);
+  const hasBookings = entries.some(({ slot }) => slot?.bookings.length > 0);
   const folded = entries.filter(
     ({ slot }) => slot?.bookings.length === 0 && (hasBookings || isClosedSlot(slot)),
   );

@@ -1,6 +1,9 @@
 import { i18n } from '../../locales/i18n';
 import { joinDetails } from '../format/text';
 
+/** A slot with this many seats or fewer is nearly full. */
+export const LOW_SEAT_COUNT = 2;
+
 /** "Blocked" or "Blocked · Trailer repair". */
 export function formatBlockedLabel(reason) {
   return joinDetails(i18n.t('calendar:slot.blocked'), reason);

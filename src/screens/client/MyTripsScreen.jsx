@@ -10,6 +10,10 @@ import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import PagedList from '../../components/ui/lists/PagedList';
 import Screen from '../../components/ui/layout/Screen';
 import SectionHeader from '../../components/ui/layout/SectionHeader';
+import WaitlistEntries from '../../components/waitlist/WaitlistEntries';
+import WaitlistSheet from '../../components/waitlist/WaitlistSheet';
+import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
+import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { useClientBookings } from '../../hooks/queries/bookings/bookings';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { listPageItems } from '../../lib/cache/pages';
@@ -30,6 +34,8 @@ export default function MyTripsScreen({ navigation }) {
   const { t } = useTranslation('booking');
   const query = useClientBookings();
   const offlineStatus = useOfflineStatus(query);
+  const waitlistEntries = useWaitlistEntries();
+  const waitlist = useWaitlistSheet(waitlistEntries);
   const nextBookingId = query.items.find((booking) => booking.is_upcoming)?.id;
 
   const openBooking = useCallback(
@@ -40,6 +46,10 @@ export default function MyTripsScreen({ navigation }) {
     (bookingId) => navigation.navigate('WriteReview', { bookingId }),
     [navigation],
   );
+
+  function bookEntry({ slot, party_size: partySize }) {
+    navigation.navigate('Checkout', { packageId: slot.package_id, slotId: slot.id, partySize });
+  }
 
   function renderRow({ item }) {
     if (item.isHeading) return <SectionHeader title={t(`trips.${item.id}`)} />;
@@ -55,6 +65,15 @@ export default function MyTripsScreen({ navigation }) {
         query={query}
         getItems={listRows}
         renderItem={renderRow}
+        ListHeaderComponent={
+          waitlistEntries.length > 0 ? (
+            <WaitlistEntries
+              entries={waitlistEntries}
+              onOpen={({ slot, package_title: title }) => waitlist.openWaitlist({ slot, title })}
+              onBook={bookEntry}
+            />
+          ) : null
+        }
         emptyState={
           <EmptyState
             category="hiking"
@@ -70,6 +89,7 @@ export default function MyTripsScreen({ navigation }) {
           />
         }
       />
+      <WaitlistSheet {...waitlist.sheetProps} />
     </Screen>
   );
 }

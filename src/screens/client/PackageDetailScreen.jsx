@@ -16,6 +16,9 @@ import PackageNotFound from '../../components/packageDetail/PackageNotFound';
 import PackageOverview from '../../components/packageDetail/PackageOverview';
 import PackageSections from '../../components/packageDetail/PackageSections';
 import SlotSection from '../../components/packageDetail/SlotSection';
+import WaitlistOffers from '../../components/waitlist/WaitlistOffers';
+import WaitlistSheet from '../../components/waitlist/WaitlistSheet';
+import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
 import {
   useAlternatives,
   useCachedPackageCard,
@@ -27,7 +30,9 @@ import { useRequireSignIn } from '../../hooks/queries/accounts/session';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useOpenMaps } from '../../hooks/device/useOpenMaps';
 import { useSlotSelection } from '../../hooks/forms/useSlotSelection';
+import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { isNotFoundError } from '../../lib/api/errors';
+import { listWaitlistSlots } from '../../lib/schedule/waitlists';
 import { colors } from '../../styles/theme';
 
 /** The detail in the shape of a card. Only the search that led here knows the distance. */
@@ -52,8 +57,20 @@ export default function PackageDetailScreen({ navigation, route }) {
   const selection = useSlotSelection(slots, { date, partySize });
 
   const isNotFound = isNotFoundError(query.error);
-  const needsAlternatives = isNotFound || (Boolean(detail?.unbookable_reason) && !detail.is_owner);
-  const alternativesQuery = useAlternatives(packageId, { enabled: needsAlternatives });
+  const isClient = detail?.is_owner === false;
+  const fullDate = selection.selectedSlot ? undefined : selection.viewedDate;
+  const needsAlternatives =
+    isNotFound || (isClient && Boolean(detail.unbookable_reason ?? fullDate));
+  const alternativesQuery = useAlternatives(packageId, {
+    date: fullDate,
+    partySize,
+    enabled: needsAlternatives,
+  });
+  const waitlistSlots = isClient
+    ? listWaitlistSlots(selection.slots, { date: selection.viewedDate, partySize })
+    : [];
+  const waitlistEntries = useWaitlistEntries({ enabled: waitlistSlots.length > 0 });
+  const waitlist = useWaitlistSheet(waitlistEntries);
   const card = detail ? createCard(detail, cachedCard) : cachedCard;
   const cardPhotos = card?.photo_url ? [{ card_url: card.photo_url }] : [];
 
@@ -88,8 +105,9 @@ export default function PackageDetailScreen({ navigation, route }) {
     <Alternatives
       cards={alternativesQuery.data?.items}
       guideName={detail?.guide.display_name}
+      date={fullDate}
       onOpenPackage={({ id }) =>
-        navigation.push('PackageDetail', { packageId: id, date, partySize })
+        navigation.push('PackageDetail', { packageId: id, date: fullDate ?? date, partySize })
       }
     />
   ) : null;
@@ -103,6 +121,11 @@ export default function PackageDetailScreen({ navigation, route }) {
           onAsk={detail.is_owner ? undefined : askGuide}
         />
         <SlotSection detail={detail} selection={selection} />
+        <WaitlistOffers
+          slots={waitlistSlots}
+          entries={waitlistEntries}
+          onPress={(slot) => waitlist.openWaitlist({ slot, title: detail.title, partySize })}
+        />
         {alternatives}
         <PackageSections
           detail={detail}
@@ -153,6 +176,7 @@ export default function PackageDetailScreen({ navigation, route }) {
           onEdit={() => navigation.navigate('PackageEditor', { packageId }, { pop: true })}
         />
       ) : null}
+      <WaitlistSheet {...waitlist.sheetProps} />
     </Screen>
   );
 }

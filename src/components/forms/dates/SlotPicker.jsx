@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate, formatTime, isInCurrentYear } from '../../../lib/format/dates';
+import { LOW_SEAT_COUNT } from '../../../lib/schedule/slotLabels';
 import { styles } from '../../../styles/components/forms/dates/SlotPicker.styles';
 import { feedback, fontScaleLimits } from '../../../styles/theme';
 import DateSheet from '../../sheets/DateSheet';
 import DayStrip from './DayStrip';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
-
-const LOW_SEAT_COUNT = 2;
 
 function TimeTile({ slot, caption, isSelected, isDisabled, isScarce, onPress }) {
   const time = formatTime(slot.local_time);
@@ -48,8 +47,8 @@ function TimeTile({ slot, caption, isSelected, isDisabled, isScarce, onPress }) 
  * @param {{ id: string, local_date: string, local_time: string, seats_available: number }[]} props.slots
  *   In chronological order.
  * @param {string|null} props.selectedSlotId
- * @param {(slot: object|null) => void} props.onSelect A change of day selects that day's first
- *   slot with enough seats, or null when it has none.
+ * @param {(slot: object|null, date?: string) => void} props.onSelect A change of day selects that
+ *   day's first slot with enough seats, or null when it has none, and gives its date.
  * @param {number} [props.partySize] Slots with fewer available seats are disabled.
  * @param {string} [props.initialDate] The day to show while no slot is selected.
  * @param {(slot: object) => string|undefined} [props.getCaption] Overrides "4 seats left".
@@ -81,7 +80,7 @@ export default function SlotPicker({
   function selectDate(date) {
     if (date === selectedDate && selectedSlotId) return;
     setViewedDate(date);
-    onSelect(bookableSlots.find((slot) => slot.local_date === date) ?? null);
+    onSelect(bookableSlots.find((slot) => slot.local_date === date) ?? null, date);
   }
 
   function describeSeats({ seats_available: count }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatHours } from '../../../lib/catalog/packageSummaries';
 import FormField from '../../forms/FormField';
+import Stepper from '../../forms/Stepper';
 import { BookingModeField } from '../fields/BasicFields';
 import PresetField from '../fields/PresetField';
 
@@ -12,6 +13,7 @@ const CUTOFF_PRESETS_HOURS = [0, 12, 24, 48, 72, 168, 336, 720];
 export default function BookingFields({ form: { control } }) {
   const { t } = useTranslation('catalog');
   const context = useWatch({ control, name: 'deposit_percent' }) < 100 ? 'deposit' : undefined;
+  const [pricingUnit, capacity] = useWatch({ control, name: ['pricing_unit', 'capacity'] });
   const formatDeposit = (percent) =>
     t(percent < 100 ? 'editor.deposit.part' : 'editor.deposit.whole', { percent });
   const formatCutoff = (hourCount) =>
@@ -40,6 +42,16 @@ export default function BookingFields({ form: { control } }) {
         label={t('editor.cutoff')}
         hint={t('editor.cutoffHint', { context })}
       />
+      {pricingUnit === 'person' ? (
+        <FormField
+          control={control}
+          name="min_guest_count"
+          component={Stepper}
+          max={Number(capacity) || 1}
+          label={t('calendar:minimum.field')}
+          hint={t('calendar:minimum.fieldHint')}
+        />
+      ) : null}
     </>
   );
 }

@@ -72,7 +72,7 @@ export const PACKAGE_SECTIONS = [
     group: 'main',
     icon: ShieldCheck,
     Fields: BookingFields,
-    fieldNames: ['booking_mode', 'deposit_percent', 'cancellation_cutoff_hours'],
+    fieldNames: ['booking_mode', 'deposit_percent', 'cancellation_cutoff_hours', 'min_guest_count'],
     summarize: summarizeBookingTerms,
   },
   {

@@ -5,6 +5,7 @@ import {
   cancelSlot,
   createSlot,
   getSlot,
+  runSlot,
   sendSlotMessage,
   updateSlot,
 } from '../../../lib/api/calendar';
@@ -45,6 +46,15 @@ export function useUpdateSlot(slotId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (changes) => updateSlot(slotId, changes),
+    onSuccess: (slot) => queryClient.setQueryData(queryKeys.schedule.guideSlot(slotId), slot),
+    onSettled: useInvalidateBookingData(),
+  });
+}
+
+export function useRunSlot(slotId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => runSlot(slotId),
     onSuccess: (slot) => queryClient.setQueryData(queryKeys.schedule.guideSlot(slotId), slot),
     onSettled: useInvalidateBookingData(),
   });

@@ -55,14 +55,14 @@ export function useLaterSlots(detail) {
   return useScreenQuery({
     queryKey: queryKeys.schedule.packageSlots(detail?.id, from),
     queryFn: () => listPackageSlots(detail.id, { from }),
-    enabled: Boolean(detail?.next_slot),
+    enabled: [null, 'no_available_slot'].includes(detail?.unbookable_reason),
   });
 }
 
-export function useAlternatives(packageId, { enabled }) {
+export function useAlternatives(packageId, { date, partySize, enabled }) {
   return useScreenQuery({
-    queryKey: queryKeys.search.alternatives(packageId),
-    queryFn: () => listAlternatives(packageId),
+    queryKey: queryKeys.search.alternatives(packageId, { date, partySize }),
+    queryFn: () => listAlternatives(packageId, { date, partySize }),
     enabled,
   });
 }

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RecordPaymentSheet from '../../../components/payments/RecordPaymentSheet';
 import CancelledSlot from '../../../components/slotCancellation/CancelledSlot';
 import EditSlotSheet from '../../../components/slotBookings/EditSlotSheet';
+import RunSlotSheet from '../../../components/slotBookings/RunSlotSheet';
+import WaitingPartiesSheet from '../../../components/waitlist/WaitingPartiesSheet';
 import GuestList from '../../../components/slotBookings/SlotBookingList';
 import GuestSheet from '../../../components/slotBookings/SlotBookingSheet';
 import SlotCancellationSheet from '../../../components/slotCancellation/SlotCancellationSheet';
@@ -23,6 +25,7 @@ import { useGuideToday } from '../../../hooks/queries/schedule/calendar';
 import {
   useCancelSlot,
   useGuideSlot,
+  useRunSlot,
   useSendSlotMessage,
   useSetSlotAttendance,
   useUpdateSlot,
@@ -53,6 +56,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const slotQuery = useGuideSlot(slotId);
   const offlineStatus = useOfflineStatus(slotQuery);
   const updateSlot = useUpdateSlot(slotId);
+  const runSlot = useRunSlot(slotId);
   const sendMessage = useSendSlotMessage(slotId);
   const cancelSlot = useCancelSlot(slotId);
   const followUpProps = useCancellationFollowUp(cancelSlot);
@@ -167,6 +171,12 @@ export default function SlotBookingsScreen({ navigation, route }) {
         <>
           <EditSlotSheet {...editProps} {...getSheetProps('edit')} />
           <EditSlotSheet isMoveOnly {...editProps} {...getSheetProps('move')} />
+          <RunSlotSheet mutation={runSlot} onDone={closeWithSuccess} {...getSheetProps('run')} />
+          <WaitingPartiesSheet
+            partySizes={slot.waitlist_party_sizes}
+            onAddSeats={() => openSheet('edit')}
+            {...getSheetProps('waitlist')}
+          />
           <SlotMessageSheet
             recipients={slot.recipients}
             onSubmit={submitMessage}

@@ -5,9 +5,9 @@ import { colors, layout, sizes, spacing } from '../../theme';
 export const styles = StyleSheet.create({
   summary: { ...layout.row, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   figures: { flex: 1, alignItems: 'center' },
-  content: { paddingHorizontal: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
   skeleton: { gap: spacing.xs, paddingHorizontal: spacing.xs },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', flexGrow: 1 },
   emptyCell: { flex: 1, padding: 1 },
   legend: {
     flexDirection: 'row',

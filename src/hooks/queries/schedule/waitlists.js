@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { joinWaitlist, leaveWaitlist, listWaitlistEntries } from '../../../lib/api/waitlists';
+import { useIsSignedIn } from '../accounts/session';
+import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { queryKeys } from '../queryKeys';
+
+/** The client's waitlist entries; none for a visitor, and until they have loaded. */
+export function useWaitlistEntries({ enabled = true } = {}) {
+  const { data } = useScreenQuery({
+    queryKey: queryKeys.schedule.waitlist,
+    queryFn: listWaitlistEntries,
+    enabled: useIsSignedIn() && enabled,
+    meta: { isPersisted: true },
+  });
+  return data?.items ?? [];
+}
+
+export function useJoinWaitlist() {
+  return useMutation({ mutationFn: joinWaitlist, onSettled: useInvalidateBookingData() });
+}
+
+export function useLeaveWaitlist() {
+  return useMutation({ mutationFn: leaveWaitlist, onSettled: useInvalidateBookingData() });
+}

@@ -38,5 +38,7 @@ module.exports = defineConfig({
     { name: 'flows', testIgnore: SCREENSHOT_SPECS },
     createScreenshotProject(390, 844),
     createScreenshotProject(320, 568),
+    // Only the public site runs on a desktop.
+    { ...createScreenshotProject(1280, 800), testMatch: '**/e2e/screenshots/site*.spec.js' },
   ],
 });

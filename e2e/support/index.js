@@ -1,6 +1,6 @@
 const { expect } = require('@playwright/test');
 
-const { captureScreen } = require('./captureScreen');
+const { capturePage, captureScreen } = require('./captureScreen');
 const { createEmail } = require('./createApi');
 const { getDateFromToday } = require('./dates');
 const factories = require('./factories');
@@ -13,6 +13,7 @@ const SEED_CLIENT_EMAIL = 'jo@trailhand.test';
 module.exports = {
   test,
   expect,
+  capturePage,
   captureScreen,
   createEmail,
   getDateFromToday,

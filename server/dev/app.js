@@ -6,8 +6,9 @@ import { createDevRouter } from './routes.js';
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** A phone reaches this computer by its network address, so URLs must name that, not localhost. */
-function createUrlRewriter(publicUrl) {
+function createUrlRewriter({ config: { publicUrl }, paymentGateway }) {
   return (req, res, next) => {
+    if (`http://${req.host}` === paymentGateway.settings.cardPageOrigin) return next();
     const rewriteUrls = (value) =>
       typeof value === 'string' ? value.replaceAll(publicUrl, `http://${req.host}`) : value;
     const { send, location } = res;
@@ -27,7 +28,7 @@ function reportReturnToPreview(req, res, next) {
 export function createDevApp(context, mailbox) {
   const app = express();
   app.use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 3600 }));
-  app.use(createUrlRewriter(context.config.publicUrl));
+  app.use(createUrlRewriter(context));
   app.use('/dev', createDevRouter(context, mailbox));
   app.get(['/payment-return', '/payout-return'], reportReturnToPreview);
   app.use(createApp(context));

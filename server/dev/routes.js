@@ -47,6 +47,11 @@ export function createDevRouter(context, mailbox) {
     res.status(204).end();
   });
 
+  router.put('/card-page-origin', (req, res) => {
+    paymentGateway.settings.cardPageOrigin = req.body.origin;
+    res.status(204).end();
+  });
+
   router.get('/pushes', (req, res) => {
     res.json({ items: notifier.messages });
   });

@@ -12,6 +12,8 @@ const DECLINE_REASONS = {
 
 export const DEFAULT_GATEWAY_SETTINGS = {
   presentationMode: 'webview',
+  // A real processor hosts the card page on its own origin. Null keeps it on this server's.
+  cardPageOrigin: null,
   authorizationLifetimeMs: 7 * DAY_MS,
 };
 

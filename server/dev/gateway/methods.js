@@ -145,7 +145,10 @@ export function createGatewayMethods({ database, clock, publicUrl, settings }) {
          ON CONFLICT (idempotency_key) DO UPDATE SET idempotency_key = $1 RETURNING id`,
         [idempotencyKey, accountId, amountCents, currency, description, returnUrl],
       );
-      return { paymentId: id, checkoutUrl: `${publicUrl}/dev/card/${id}` };
+      return {
+        paymentId: id,
+        checkoutUrl: `${settings.cardPageOrigin ?? publicUrl}/dev/card/${id}`,
+      };
     },
 
     getPayment,

@@ -7,6 +7,7 @@ import { ASSET_DIRECTORY } from '../views/pages/render.js';
 import { addSignInPages } from './accounts/signIn.js';
 import { addBookingPage } from './bookings/booking.js';
 import { addCancellationPage } from './bookings/cancellation.js';
+import { addChangePages } from './bookings/changes.js';
 import { addBookingPaymentPages } from './bookings/payments.js';
 import { addRequestAnswers } from './bookings/requests.js';
 import { addTripsPage } from './bookings/trips.js';
@@ -72,6 +73,7 @@ function createSiteRouter(context) {
   addTripsPage(router, context);
   addBookingPage(router, context);
   addBookingPaymentPages(router, context);
+  addChangePages(router, context);
   addCancellationPage(router, context);
   addRequestAnswers(router, context);
   addWaitlistPage(router, context);

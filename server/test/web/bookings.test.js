@@ -7,7 +7,7 @@ import {
   readBooking,
 } from '../support/bookingFactories.js';
 import { createBrowser, readHiddenFields, readText } from '../support/browser.js';
-import { createClient } from '../support/factories.js';
+import { createClient, createSlot } from '../support/factories.js';
 import { createPhoneInvite } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -160,5 +160,48 @@ describe('reviewing', () => {
     const page = await createBrowser(server).submit(`/r/${token}`, { rating: '5' });
 
     expect(page.path).toBe(`/sign-in?next=%2Fr%2F${token}`);
+  });
+});
+
+describe('changing', () => {
+  test('shows the refund for a smaller party, and changes nothing yet', async () => {
+    const fixture = await createConfirmedBooking(server);
+    const fields = { base_count: '2', step: '-base_count' };
+    const browser = createBrowser(server, fixture.client);
+
+    const page = await browser.submit(`/trips/${fixture.booking.id}/change`, fields);
+
+    expect(readText(page)).toContain('Save and get $50.00 back');
+    expect((await readBooking(fixture)).party_size).toBe(2);
+  });
+
+  test('refunds once when a smaller party is submitted twice', async () => {
+    const fixture = await createConfirmedBooking(server);
+    const path = `/trips/${fixture.booking.id}/change`;
+    const { browser, page } = await openAs(fixture.client, `${path}?base_count=1`);
+    const submit = () => browser.submit(path, { ...readHiddenFields(page), base_count: '1' });
+
+    await Promise.all([submit(), submit()]);
+
+    expect(await readBooking(fixture)).toMatchObject({ party_size: 1, refunded_cents: 5000 });
+  });
+
+  test('leaves a larger party to the guide', async () => {
+    const { booking, client } = await createConfirmedBooking(server);
+
+    const { page } = await openAs(client, `/trips/${booking.id}/change?base_count=3`);
+
+    expect(readText(page)).toContain('Only your guide can make that change');
+  });
+
+  test('moves to the picked time', async () => {
+    const fixture = await createConfirmedBooking(server);
+    const slot = await createSlot(server, fixture.tripPackage, { starts_at: '2027-03-02T16:00Z' });
+    const path = `/trips/${fixture.booking.id}/move?slot_id=${slot.id}`;
+    const { browser, page } = await openAs(fixture.client, path);
+
+    await browser.submit(path, readHiddenFields(page));
+
+    expect((await readBooking(fixture)).local_date).toBe('2027-03-02');
   });
 });

@@ -47,6 +47,8 @@ const ERROR_TEXT = {
 
   // Bookings
   booking_not_scheduled: 'This trip is no longer booked, so there’s nothing to add.',
+  change_needs_guide: 'Only your guide can make that change. Get in touch with them.',
+  change_period_ended: 'Free cancellation has ended, so only your guide can change this booking.',
   own_package: 'This is your own trip. To put someone on it, add a booking in the app.',
   price_changed: ({ amount_cents: amountCents, currency }) =>
     `The total is now ${formatMoney(amountCents, currency)}. Check it before you continue.`,

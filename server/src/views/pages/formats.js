@@ -1,8 +1,9 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { formatMoney } from '../../domain/payments/currencies.js';
 import { formatPartySize } from '../formats.js';
+import { formatParty } from '../priceItems.js';
 
-export { formatMoney, formatPartySize };
+export { formatMoney, formatParty, formatPartySize };
 
 // Local dates and times are formatted as UTC, so that no time zone shifts them.
 const createFormatter = (options) =>

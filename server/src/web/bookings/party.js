@@ -33,3 +33,15 @@ export function readSelection(priceOptions, fields) {
     options: options.map(({ id, quantity }) => ({ id, quantity })),
   };
 }
+
+/** The fields whose selection is that of `booking`. */
+export function listPartyFields({ party_size: partySize, items }) {
+  const optionItems = items.filter((item) => item.option_id);
+  const optionGuestCount = optionItems
+    .filter(({ kind }) => kind === 'guest')
+    .reduce((count, { quantity }) => count + quantity, 0);
+  return Object.fromEntries([
+    ['base_count', String(partySize - optionGuestCount)],
+    ...optionItems.map((item) => [getOptionField(item.option_id), String(item.quantity)]),
+  ]);
+}

@@ -1,46 +1,22 @@
 import { getPackageDetail, listSlots } from '../../services/catalog/packageDetail.js';
 import { listAlternatives } from '../../services/search/packageCards.js';
-import { buildMonthPicker, getMonthRange } from '../../views/pages/packages/monthPicker.js';
+import { buildMonthPicker } from '../../views/pages/packages/monthPicker.js';
 import { buildPackagePage } from '../../views/pages/packages/packagePage.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
 import { createQueryValidator, readIdParameter } from '../validation.js';
+import { readPickerChoice } from './monthPicker.js';
 
-const validateChoice = createQueryValidator('searchPackages');
-
-/**
- * The month picker for the request's `date` or `month`, or else for `defaultDate`. A date in the
- * past, as in an old link, counts as no choice.
- */
-export async function loadMonthPicker(context, req, tripPackage, defaultDate) {
-  const { today } = tripPackage;
-  const query = readQuery(req);
-  const { date } = validateChoice({ date: query.date });
-  const { date: monthStart } = validateChoice({ date: query.month && `${query.month}-01` });
-  const chosenDate = date >= today ? date : undefined;
-  const currentMonthStart = getMonthRange(today).from;
-  const shownDate = chosenDate ?? (monthStart >= currentMonthStart ? monthStart : defaultDate);
-
-  const range = getMonthRange(shownDate);
-  const { items: slots } = await listSlots(context, req.user, tripPackage.id, range);
-  return buildMonthPicker({ range, slots, chosenDate, today });
-}
-
-/** The trips of endorsed guides on the picker's day, when that day has no room for the party. */
-async function listDayAlternatives(context, req, picker, partySize = 1) {
-  const isFull =
-    picker.slots.length > 0 && picker.slots.every((slot) => slot.seats_available < partySize);
-  if (!isFull) return [];
-  const query = { date: picker.selectedDate, party_size: partySize };
-  return (await listAlternatives(context, req.user, req.params.id, query)).items;
-}
+const validateSearch = createQueryValidator('searchPackages');
 
 export function addPackagePage(router, context) {
   router.get('/p/:id', async (req, res) => {
     const tripPackage = await getPackageDetail(context, req.user, readIdParameter(req));
-    const { party_size: partySize } = validateChoice({ party_size: readQuery(req).party_size });
+    const { party_size: partySize } = validateSearch({ party_size: readQuery(req).party_size });
     const firstDate = tripPackage.next_slot?.local_date ?? tripPackage.today;
-    const picker = await loadMonthPicker(context, req, tripPackage, firstDate);
+    const choice = readPickerChoice(req, tripPackage.today, firstDate);
+    const { items: slots } = await listSlots(context, req.user, tripPackage.id, choice.range);
+    const picker = buildMonthPicker({ ...choice, slots });
     const alternatives = await listDayAlternatives(context, req, picker, partySize);
     const page = buildPackagePage(tripPackage, picker, partySize);
     sendPage(res, 'packages/package', { ...page, partySize, alternatives });

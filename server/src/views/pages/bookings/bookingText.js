@@ -72,6 +72,9 @@ export function describeEvent(booking, eventName) {
     const text = `${guide} is expecting you. Your confirmation is on its way by email.`;
     return { tone: 'success', heading: 'You’re booked!', text };
   }
+  if (eventName === 'changed' && isConfirmed) {
+    return { tone: 'success', heading: 'Your booking is updated', text: `We’ve told ${guide}.` };
+  }
   if (eventName === 'paid' && booking.paid_cents > 0 && !booking.end_reason) {
     return { tone: 'success', heading: 'Payment received', text: 'It’s on your receipt below.' };
   }

@@ -16,14 +16,13 @@ function getSubmitLabel({ selection, booking_mode: bookingMode, currency }) {
 
 /** @param quote The `Quote` schema. Its `selection` is null when the party has no price. */
 export function buildCheckoutPage(quote, fields, partyError) {
-  const priceList = { ...quote, price_cents: quote.unit_price_cents };
   return {
     title: `Book ${quote.package_title}`,
     description: `Book ${quote.package_title} with ${quote.guide_name}. No booking fee.`,
     quote,
     tripPath: getTripPath(quote),
     party: {
-      rows: listPartyRows(priceList, fields),
+      rows: listPartyRows(quote, fields),
       seatLimit: quote.slot.seats_available,
       error: partyError,
     },

@@ -22,13 +22,13 @@ function listDays({ from, to }, slots) {
  * A month's days, and the times of `chosenDate` or else of its first open day.
  * @param {object[]} month.slots The month's slots, of the `Slot` schema.
  */
-export function buildMonthPicker({ range, slots, chosenDate, today }) {
+export function buildMonthPicker({ range, slots, chosenDate, minDate }) {
   const days = listDays(range, slots.filter(isListed));
   const selectedDay = days.find((day) => (chosenDate ? day.date === chosenDate : day.isOpen));
   return {
     firstDate: range.from,
     firstWeekday: new Date(range.from).getUTCDay(),
-    previousMonth: range.from > today ? addDays(range.from, -1).slice(0, 7) : null,
+    previousMonth: range.from > minDate ? addDays(range.from, -1).slice(0, 7) : null,
     nextMonth: addDays(range.to, 1).slice(0, 7),
     days,
     selectedDate: selectedDay?.date,

@@ -1,4 +1,5 @@
-import { formatCount, formatMoney, formatPartySize, formatPrice } from '../formats.js';
+import { formatItemLabel } from '../../priceItems.js';
+import { formatMoney, formatPartySize, formatPrice } from '../formats.js';
 
 export function getOptionField(optionId) {
   return `option_${optionId}`;
@@ -6,7 +7,7 @@ export function getOptionField(optionId) {
 
 function describeBasePrice(priceList) {
   const { currency, included_guest_count: includedCount } = priceList;
-  const price = formatPrice(priceList.price_cents, currency);
+  const price = formatPrice(priceList.unit_price_cents, currency);
   if (priceList.pricing_unit === 'person') return price;
   if (!includedCount) return `${price} for the group`;
   return `${price} for ${includedCount}, ${formatPrice(priceList.extra_guest_cents, currency)} each extra`;
@@ -14,7 +15,7 @@ function describeBasePrice(priceList) {
 
 /**
  * The rows of `/partials/party`.
- * @param priceList A `PriceList` with its `currency`.
+ * @param priceList The `PriceList` schema with its `currency`.
  */
 export function listPartyRows(priceList, fields) {
   const baseRow = {
@@ -32,17 +33,11 @@ export function listPartyRows(priceList, fields) {
   return [baseRow, ...optionRows].map((row) => ({ ...row, count: fields[row.name] || '0' }));
 }
 
-function getItemLabel({ kind, name, quantity }) {
-  if (kind === 'group') return 'Private trip';
-  if (kind === 'adjustment') return 'Adjustment';
-  if (kind === 'extra_guest') return formatCount(quantity, 'extra guest');
-  return name ? `${quantity} × ${name}` : formatPartySize(quantity);
-}
-
 /** Returns `{ label, amount }` for each of a booking's or a quote's `items`. */
 export function describeItems(items, currency) {
   return items.map((item) => ({
-    label: getItemLabel(item),
+    label:
+      item.kind === 'base' && !item.name ? formatPartySize(item.quantity) : formatItemLabel(item),
     amount: formatMoney(item.amount_cents, currency),
   }));
 }

@@ -1,0 +1,157 @@
+const {
+  test,
+  capturePage,
+  createBooking,
+  createGuide,
+  createPackage,
+  SEED_CLIENT_EMAIL,
+} = require('../support');
+const { createBookedOffer, createOffer } = require('../support/bookingSteps');
+const { createPhoneInvite } = require('../support/reviewInvites');
+const { fillCode, fillVisitorDetails, payOnCardPage, signInToSite } = require('../support/site');
+const { getButton, pressButton } = require('../support/steps');
+const { LONG_TITLE } = require('./steps');
+
+const FAMILY_TRIP = {
+  title: 'Emerald Lake by kayak',
+  category: 'paddling',
+  capacity: 8,
+  price_name: 'Adult',
+  price_cents: 8500,
+  price_options: [
+    { name: 'Child (6–12)', price_cents: 4500, kind: 'guest' },
+    { name: 'Packed lunch', price_cents: 1200, kind: 'extra' },
+  ],
+  deposit_percent: 30,
+  meeting_point_name: 'North shore boat ramp',
+  meeting_point_directions: 'Look for the green trailer.',
+  equipment_notes: 'A hat, water, and shoes that can get wet.',
+};
+
+async function capturePaths(page, api, pathsByName) {
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await page.goto(`${api.url}${path}`);
+    await capturePage(page, name);
+  }
+}
+
+async function captureAfter(page, text, name) {
+  await page.getByText(text).first().waitFor();
+  await capturePage(page, name);
+}
+
+const pressLink = (page, name) => page.getByRole('link', { name }).click();
+
+test('site: catalog', async ({ page, api }) => {
+  const guide = await api.get('/guides/nora-lind');
+  await capturePaths(page, api, {
+    home: '/',
+    'home-no-match': '/?q=zzzz&category=snow',
+    guide: '/g/nora-lind',
+    'guide-reviews': '/g/nora-lind/reviews',
+    poster: '/g/nora-lind/poster',
+    package: `/p/${guide.packages[0].id}`,
+  });
+});
+
+test('site: long text, and a guide without payouts', async ({ page, api }) => {
+  const name = 'Maximiliane Featherstonehaugh-Oyelaran';
+  const guide = await createGuide(api, { name, hasPayouts: false });
+  const tripPackage = await createPackage(guide, { title: LONG_TITLE, price_cents: 1_250_050 });
+  const invite = await createPhoneInvite(guide, tripPackage.id);
+  await capturePaths(page, api, {
+    'guide-paused': `/g/${guide.profile.slug}`,
+    'package-paused': `/p/${tripPackage.id}`,
+    invite: invite.path,
+  });
+});
+
+test('site: information', async ({ page, api }) => {
+  await capturePaths(page, api, {
+    'sign-in': '/sign-in',
+    'booking-signed-out': '/b/00000000-0000-4000-8000-000000000000',
+    'payment-return': '/payment-return',
+    privacy: '/privacy',
+    terms: '/terms',
+    support: '/support',
+    'not-found': '/g/nobody',
+  });
+});
+
+test('site: from checkout to cancelling', async ({ page, api }) => {
+  const { tripPackage } = await createOffer(api, FAMILY_TRIP);
+  await capturePaths(page, api, { 'package-options': `/p/${tripPackage.id}` });
+
+  await pressLink(page, 'Book now');
+  for (const name of ['Adult', 'Child (6–12)', 'Child (6–12)']) {
+    await pressButton(page, `More: ${name}`);
+  }
+  const email = await fillVisitorDetails(page);
+  await captureAfter(page, 'Continue to pay $78.00', 'checkout');
+
+  await page.getByLabel('Mobile').fill('555');
+  await pressButton(page, /^Continue/);
+  await captureAfter(page, 'Enter the full number', 'checkout-invalid');
+
+  await page.getByLabel('Mobile').fill('406 555 0123');
+  await pressButton(page, /^Continue/);
+  await page.getByLabel('Code').fill('000');
+  await pressButton(page, /^Continue/);
+  await captureAfter(page, 'That code isn’t right', 'checkout-wrong-code');
+
+  await fillCode(page, api, email);
+  await pressButton(page, /^Continue/);
+  await payOnCardPage(page, 'Is declined');
+  await page.getByRole('alert').waitFor();
+  await page.goto(`${api.url}/p/${tripPackage.id}`);
+  await pressLink(page, 'Book now');
+  await captureAfter(page, 'You haven’t been charged', 'checkout-declined');
+
+  await pressButton(page, /^Continue/);
+  await payOnCardPage(page);
+  await captureAfter(page, 'You’re booked!', 'booking');
+
+  await pressLink(page, 'Change or cancel');
+  await pressButton(page, 'Fewer: Child (6–12)');
+  await captureAfter(page, 'New total', 'change');
+
+  await pressLink(page, 'Pick another time');
+  await pressLink(page, '9:00 AM');
+  await getButton(page, /^Move to/).waitFor();
+  await capturePage(page, 'move');
+
+  await pressButton(page, /^Move to/);
+  await pressLink(page, 'Change or cancel');
+  await pressLink(page, 'Cancel trip');
+  await captureAfter(page, 'Cancel this trip?', 'cancel');
+
+  await pressButton(page, /^Cancel and get/);
+  await captureAfter(page, 'You cancelled this trip', 'booking-cancelled');
+});
+
+test('site: a request, and a time that sold out', async ({ page, api }) => {
+  const offer = await createBookedOffer(api, { booking_mode: 'request', title: LONG_TITLE });
+  const { booking, client, guide, slots } = offer;
+  await createBooking(await api.createUser(), { slot: slots[1], partySize: 4 });
+  await signInToSite(page, api, client);
+  await capturePaths(page, api, {
+    'checkout-request': `/book/${slots[2].id}`,
+    'checkout-sold-out': `/book/${slots[1].id}`,
+    'booking-requested': `/b/${booking.id}`,
+  });
+
+  await signInToSite(page, api, guide);
+  await capturePaths(page, api, { 'booking-guide': `/b/${booking.id}`, 'trips-empty': '/trips' });
+});
+
+test('site: after a trip', async ({ page, api }) => {
+  const client = await api.signIn(SEED_CLIENT_EMAIL);
+  const { items } = await client.get('/me/bookings');
+  const { id } = items.find((booking) => booking.allowed_actions.includes('review'));
+  await signInToSite(page, api, client);
+  await capturePaths(page, api, { trips: '/trips', 'booking-completed': `/b/${id}` });
+
+  await pressLink(page, 'Write a review');
+  await page.getByRole('radio', { name: '4 stars' }).check();
+  await capturePage(page, 'review');
+});

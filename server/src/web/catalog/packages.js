@@ -9,6 +9,15 @@ import { readPickerChoice } from './monthPicker.js';
 
 const validateSearch = createQueryValidator('searchPackages');
 
+/** The trips of endorsed guides on the picker's day, when that day has no room for the party. */
+async function listDayAlternatives(context, req, picker, partySize = 1) {
+  const isFull =
+    picker.slots.length > 0 && picker.slots.every((slot) => slot.seats_available < partySize);
+  if (!isFull) return [];
+  const query = { date: picker.selectedDate, party_size: partySize };
+  return (await listAlternatives(context, req.user, req.params.id, query)).items;
+}
+
 export function addPackagePage(router, context) {
   router.get('/p/:id', async (req, res) => {
     const tripPackage = await getPackageDetail(context, req.user, readIdParameter(req));

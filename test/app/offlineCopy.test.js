@@ -41,6 +41,14 @@ test('restores nothing for another user', async () => {
   expect((await restoreQueries('other')).getQueryData(['bookings'])).toBeUndefined();
 });
 
+test('restores nothing from the format of version 1.0.0', async () => {
+  await storeQueries(fetchBookings);
+  const copy = JSON.parse(await AsyncStorage.getItem('trailhand.offlineCopy'));
+  await AsyncStorage.setItem('trailhand.offlineCopy', JSON.stringify({ ...copy, buster: 'owner' }));
+
+  expect((await restoreQueries('owner')).getQueryData(['bookings'])).toBeUndefined();
+});
+
 test('leaves out a query without isPersisted', async () => {
   await storeQueries((queryClient) => fetchBookings(queryClient, { meta: undefined }));
 

@@ -5,6 +5,9 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
+// Raise this when a persisted response gains a field that a screen requires. A copy of another
+// version is deleted, and fetched again.
+const FORMAT_VERSION = 2;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value above 2 MB.
 const MAX_SERIALIZED_LENGTH = 1_500_000;
@@ -35,9 +38,18 @@ const persister = createAsyncStoragePersister({
   serialize: serializeClient,
 });
 
-/** Loads the stored queries into `queryClient`, or deletes them when another user stored them. */
+function getCopyId(userId) {
+  return `${FORMAT_VERSION}:${userId}`;
+}
+
+/** Loads the stored queries into `queryClient`, or deletes those of another user or version. */
 export function restoreOfflineCopy(queryClient, userId) {
-  return persistQueryClientRestore({ queryClient, persister, buster: userId, maxAge: MAX_AGE_MS });
+  return persistQueryClientRestore({
+    queryClient,
+    persister,
+    buster: getCopyId(userId),
+    maxAge: MAX_AGE_MS,
+  });
 }
 
 /** Stores each query that has `meta: { isPersisted: true }` until the returned function is called. */
@@ -45,7 +57,7 @@ export function subscribeOfflineCopy(queryClient, userId) {
   return persistQueryClientSubscribe({
     queryClient,
     persister,
-    buster: userId,
+    buster: getCopyId(userId),
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         Boolean(query.meta?.isPersisted) && query.state.data !== undefined,

@@ -2533,6 +2533,7 @@ components:
             - client_phone
             - client_email
             - is_client_reachable
+            - is_email_withheld
             - contact_note
             - party_size
             - attendance
@@ -2625,6 +2626,10 @@ components:
             is_client_reachable:
               type: boolean
               description: Whether notifications reach the client, through an account or an email.
+            is_email_withheld:
+              type: boolean
+              description: >-
+                The latest email to the client was not sent, because the guide had reached the daily limit on new addresses.
             contact_note: { type: string }
             party_size: { $ref: '#/components/schemas/PartySize' }
             attendance: { $ref: '#/components/schemas/Attendance' }
@@ -3513,7 +3518,7 @@ components:
       description: The server sends an `email`. The guide's phone sends an `sms` or opens its `share` sheet.
     ReviewInvite:
       type: object
-      required: [ id, booking_id, client_name, package_title, url, channel, sent_to, expires_at ]
+      required: [ id, booking_id, client_name, package_title, url, channel, sent_to, email_failure, expires_at ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         booking_id: { $ref: '#/components/schemas/Uuid' }
@@ -3522,6 +3527,11 @@ components:
         url: { type: string }
         channel: { $ref: '#/components/schemas/InviteChannel' }
         sent_to: { type: string }
+        email_failure:
+          type: string
+          enum: [ limit_reached, undeliverable, null ]
+          nullable: true
+          description: Why the client was not emailed. `channel` is then how the guide can send the link.
         expires_at: { $ref: '#/components/schemas/Timestamp' }
     PhoneInviteInput:
       type: object

@@ -18,3 +18,24 @@ CREATE TABLE deleted_photos (
   storage_key text PRIMARY KEY,
   deleted_at timestamptz NOT NULL
 );
+
+CREATE FUNCTION hash_email(email text) RETURNS bytea LANGUAGE sql STABLE
+RETURN sha256(convert_to(email, 'UTF8'));
+
+-- The addresses without an account that each guide has emailed, for the daily limit on new ones.
+CREATE TABLE emailed_addresses (
+  guide_id uuid NOT NULL REFERENCES guide_profiles,
+  email_hash bytea NOT NULL,
+  first_emailed_at timestamptz NOT NULL,
+  PRIMARY KEY (guide_id, email_hash)
+);
+CREATE INDEX ON emailed_addresses (guide_id, first_emailed_at);
+
+INSERT INTO emailed_addresses
+SELECT bookings.guide_id, hash_email(client_email), min(notifications.created_at)
+FROM notifications JOIN bookings ON bookings.id = notifications.booking_id
+WHERE notifications.user_id IS NULL AND client_email IS NOT NULL
+GROUP BY bookings.guide_id, client_email;
+
+-- True while the latest email to the booking's client was stopped by that limit.
+ALTER TABLE bookings ADD COLUMN is_email_withheld boolean NOT NULL DEFAULT false;

@@ -226,6 +226,7 @@ components:
             - client_phone
             - client_email
             - is_client_reachable
+            - is_email_withheld
             - contact_note
             - party_size
             - attendance
@@ -318,6 +319,11 @@ components:
             is_client_reachable:
               type: boolean
               description: Whether notifications reach the client, through an account or an email.
+            is_email_withheld:
+              type: boolean
+              description: >-
+                The latest email to the client was not sent, because the guide had reached the daily
+                limit on new addresses.
             contact_note: { type: string }
             party_size: { $ref: '#/components/schemas/PartySize' }
             attendance: { $ref: '#/components/schemas/Attendance' }

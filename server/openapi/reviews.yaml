@@ -353,7 +353,18 @@ components:
       description: The server sends an `email`. The guide's phone sends an `sms` or opens its `share` sheet.
     ReviewInvite:
       type: object
-      required: [id, booking_id, client_name, package_title, url, channel, sent_to, expires_at]
+      required:
+        [
+          id,
+          booking_id,
+          client_name,
+          package_title,
+          url,
+          channel,
+          sent_to,
+          email_failure,
+          expires_at,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         booking_id: { $ref: '#/components/schemas/Uuid' }
@@ -362,6 +373,11 @@ components:
         url: { type: string }
         channel: { $ref: '#/components/schemas/InviteChannel' }
         sent_to: { type: string }
+        email_failure:
+          type: string
+          enum: [limit_reached, undeliverable, null]
+          nullable: true
+          description: Why the client was not emailed. `channel` is then how the guide can send the link.
         expires_at: { $ref: '#/components/schemas/Timestamp' }
     PhoneInviteInput:
       type: object

@@ -111,6 +111,7 @@ export function createClientBooking(overrides) {
     client_phone: '+14065550142',
     client_email: 'jo@example.com',
     is_client_reachable: true,
+    is_email_withheld: false,
     answers: [],
     guest_form: null,
     guests: [],

@@ -66,5 +66,6 @@ export const REVIEW_INVITE = {
   url: 'https://api.example.com/r/token',
   channel: 'sms',
   sent_to: '+14065550142',
+  email_failure: null,
   expires_at: '2027-05-28T18:00:00.000Z',
 };

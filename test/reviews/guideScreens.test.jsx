@@ -65,6 +65,18 @@ describe('InviteToReviewScreen', () => {
     );
   });
 
+  test('says why the guest was not emailed', async () => {
+    const invite = { ...REVIEW_INVITE, client_name: 'Ida Berg', email_failure: 'undeliverable' };
+    await renderAsGuide(InviteToReviewScreen, {
+      'GET /me/unreviewed-bookings': createPage([{ ...BOOKING, channel: 'email' }]),
+      'POST /bookings/booking-1/review-invites': invite,
+    });
+
+    await pressButton('Email an invite to Ida Berg');
+
+    expect(await screen.findByText('Ida Berg wasn’t emailed')).toBeOnTheScreen();
+  });
+
   test('opens the share sheet on a device without SMS', async () => {
     const links = { openUrl: () => Promise.reject(new Error('no app handles sms:')) };
     const { services } = await renderAsGuide(InviteToReviewScreen, API, { links });

@@ -37,5 +37,7 @@ export function listNotices(booking) {
     getStatusNotice(booking),
     booking.refund_pending_cents > 0 && { key: 'refundPending', tone: 'info' },
     booking.failed_refund_cents > 0 && { key: 'refundFailed', tone: 'error' },
+    booking.role === 'guide' &&
+      booking.is_email_withheld && { key: 'emailWithheld', tone: 'warning' },
   ].filter(Boolean);
 }

@@ -15,6 +15,11 @@ export function sumPartySizes(parties) {
   return parties.reduce((sum, party) => sum + party.party_size, 0);
 }
 
+/** True when the latest email to the client was stopped by the limit on new addresses. */
+export function isEmailWithheld(booking) {
+  return booking.is_email_withheld && !booking.client_id && Boolean(booking.client_email);
+}
+
 export function isReachable(booking) {
-  return Boolean(booking.client_id ?? booking.client_email);
+  return Boolean(booking.client_id ?? booking.client_email) && !isEmailWithheld(booking);
 }

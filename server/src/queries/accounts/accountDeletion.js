@@ -91,6 +91,7 @@ const ERASE_GUIDE_DATA = [
   'UPDATE reviews SET reply_text = NULL, replied_at = NULL WHERE guide_id = $1',
   'DELETE FROM endorsements WHERE endorser_id = $1 OR endorsee_id = $1',
   'DELETE FROM guest_forms WHERE guide_id = $1',
+  'DELETE FROM emailed_addresses WHERE guide_id = $1',
   'DELETE FROM calendar_feeds WHERE guide_id = $1',
   'DELETE FROM time_blocks WHERE guide_id = $1',
   'DELETE FROM cancelled_days WHERE guide_id = $1',

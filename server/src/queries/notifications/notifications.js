@@ -71,8 +71,8 @@ export function findNotificationForDelivery(connection, notificationId) {
   return queryRow(
     connection,
     `SELECT ${NOTIFICATION_COLUMNS},
-       CASE WHEN recipients.id IS NULL THEN bookings.client_email ELSE recipients.email END
-         AS recipient_email,
+       CASE WHEN recipients.id IS NOT NULL THEN recipients.email
+         WHEN NOT bookings.is_email_withheld THEN bookings.client_email END AS recipient_email,
        guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
        bookings.reference, bookings.contact_note,
        bookings.lifecycle_status AS current_lifecycle_status,
@@ -134,4 +134,8 @@ export async function setAllNotificationsRead(connection, userId, { role, now })
     `UPDATE notifications SET read_at = $3 WHERE user_id = $1 AND ${HAS_ROLE} AND read_at IS NULL`,
     [userId, role, now],
   );
+}
+
+export async function deleteNotification(connection, notificationId) {
+  await connection.query('DELETE FROM notifications WHERE id = $1', [notificationId]);
 }

@@ -1,7 +1,7 @@
 import { isBooked, isCapturing, listAllowedActions } from '../../domain/bookings/bookingActions.js';
 import { isUpcoming } from '../../domain/bookings/bookingTransitions.js';
 import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
-import { isReachable } from '../../domain/schedule/slotBookings.js';
+import { isEmailWithheld, isReachable } from '../../domain/schedule/slotBookings.js';
 import { getLocalDateTime } from '../../domain/time.js';
 import { getPackageUrl, getPhotoUrl } from '../../domain/urls.js';
 import { serializeBalances } from '../payments/balances.js';
@@ -78,6 +78,7 @@ export function serializeBooking(config, booking, role, now) {
     client_phone: booking.client_phone,
     client_email: booking.client_email,
     is_client_reachable: isReachable(booking),
+    is_email_withheld: isEmailWithheld(booking),
     // The note of an outside booking is the guide's own.
     contact_note: role === 'client' && booking.source === 'outside' ? '' : booking.contact_note,
     party_size: booking.party_size,

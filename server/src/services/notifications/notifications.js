@@ -1,9 +1,11 @@
 import {
+  deleteNotification,
   insertBookingNotification,
   insertGuideNotification,
 } from '../../queries/notifications/notifications.js';
 import { enqueueJobs } from '../../queries/operations/jobs.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
+import { admitGuestEmail } from './guestEmails.js';
 
 /**
  * Notifies one person in the Inbox, by email and by push. Call it in the transaction that made the
@@ -20,13 +22,18 @@ import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
  * @param {object} [event.data] What the type's text needs. Account deletion erases only `message`,
  *   so put no other personal data here.
  */
-export async function queueNotification({ clock, notifier }, connection, event) {
+export async function queueNotification(context, connection, event) {
+  const { clock, notifier } = context;
   if (!NOTIFICATION_TYPES[event.type]?.[event.recipient]) {
     throw new Error(`notification type ${event.type} has no text for recipient ${event.recipient}`);
   }
   const insertNotification = event.bookingId ? insertBookingNotification : insertGuideNotification;
   const notification = await insertNotification(connection, event, clock.now());
   if (!notification) return;
+  if (!notification.user_id && !(await admitGuestEmail(context, connection, event.bookingId))) {
+    await deleteNotification(connection, notification.id);
+    return;
+  }
 
   // One job for each channel, so that retrying one does not repeat the other.
   const taskNames = ['send_notification_email'];

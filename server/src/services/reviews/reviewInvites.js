@@ -18,6 +18,7 @@ import { findSlotAtLocalTime } from '../../queries/schedule/oneOffSlots.js';
 import { serializeUnreviewedBooking } from '../../serializers/reviews/reviews.js';
 import { renderReviewInviteEmail } from '../../views/emails/reviewInvite.js';
 import { insertOutsideBooking } from '../bookings/outsideBookings.js';
+import { admitGuestEmail } from '../notifications/guestEmails.js';
 import { sendSecretEmail } from '../notifications/secretEmails.js';
 
 const INVITE_LIFETIME_DAYS = 14;
@@ -35,21 +36,37 @@ export async function listInvitableBookings({ database, clock }, guide, { cursor
   });
 }
 
-function sendInviteEmail(context, guide, booking, url) {
+/** Returns the invite's `email_failure`: null once the email is sent. */
+async function sendInviteEmail(context, guide, booking, url) {
+  const isAdmitted = await withGuideLock(context.database, guide.id, (transaction) =>
+    admitGuestEmail(context, transaction, booking.id),
+  );
+  if (!isAdmitted) return 'limit_reached';
+
   const message = renderReviewInviteEmail({
     guideName: guide.display_name,
     packageTitle: booking.package_title,
     url,
     lifetimeDays: INVITE_LIFETIME_DAYS,
   });
-  return sendSecretEmail(context, { to: booking.client_email, ...message });
+  try {
+    await sendSecretEmail(context, { to: booking.client_email, ...message });
+    return null;
+  } catch (error) {
+    if (error.fields?.email) return 'undeliverable';
+    throw error;
+  }
 }
 
-async function issueInvite(context, guide, booking, { channel, sentTo }) {
+async function issueInvite(context, guide, booking, delivery) {
   const token = generateToken();
   const url = getReviewInviteUrl(context.config, token);
   // The email goes first, so that an SMTP failure leaves the previous invite valid.
-  if (channel === 'email') await sendInviteEmail(context, guide, booking, url);
+  const emailFailure =
+    delivery.channel === 'email' ? await sendInviteEmail(context, guide, booking, url) : null;
+  const { channel, sentTo } = emailFailure
+    ? getInviteDelivery({ client_phone: booking.client_phone })
+    : delivery;
 
   const now = context.clock.now();
   const invite = await withGuideLock(context.database, guide.id, (connection) =>
@@ -69,6 +86,7 @@ async function issueInvite(context, guide, booking, { channel, sentTo }) {
     url,
     channel,
     sent_to: sentTo,
+    email_failure: emailFailure,
     expires_at: invite.expires_at,
   };
 }

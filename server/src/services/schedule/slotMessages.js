@@ -40,8 +40,9 @@ export async function sendSlotMessage(context, guide, slotId, { message }, idemp
   await rateLimiter.consume(SLOT_MESSAGE_LIMIT, guide.id);
 
   return withGuideLock(database, guide.id, async (transaction) => {
-    const slot = await getOwnSlot(transaction, guide, slotId, clock.now());
-    const bookings = slot.bookings.filter(isCurrentBooking);
+    const listBookings = async () =>
+      (await getOwnSlot(transaction, guide, slotId, clock.now())).bookings.filter(isCurrentBooking);
+    const bookings = await listBookings();
     const clientIds = bookings.map((booking) => booking.client_id);
     const conversations = (
       await listConversationsWithClients(transaction, guide.id, clientIds)
@@ -49,11 +50,12 @@ export async function sendSlotMessage(context, guide, slotId, { message }, idemp
 
     await runIdempotently(transaction, idempotency, clock.now(), async () => {
       await deliverMessage(context, transaction, { guide, bookings, conversations, message });
-      return slot.id;
+      return slotId;
     });
 
     const reachedClientIds = new Set(conversations.map((conversation) => conversation.client_id));
-    return serializeRecipients(bookings, (booking) =>
+    // Read again, because delivery records whose email was withheld.
+    return serializeRecipients(await listBookings(), (booking) =>
       booking.client_id ? reachedClientIds.has(booking.client_id) : isReachable(booking),
     );
   });

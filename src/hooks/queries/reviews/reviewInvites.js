@@ -41,6 +41,13 @@ function useInviteMutation(options) {
     const shareInvite = () => share.shareText({ message, url });
 
     haptics.notifySuccess();
+    if (invite.email_failure) {
+      showToast({
+        type: 'info',
+        title: t('invite.notEmailed', { name: invite.client_name }),
+        message: t(`invite.emailFailures.${invite.email_failure}`),
+      });
+    }
     if (channel === 'email') {
       showToast({ title: t('invite.emailed', { name: invite.client_name }) });
     } else if (channel === 'sms') {

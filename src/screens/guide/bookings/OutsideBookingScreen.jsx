@@ -26,6 +26,7 @@ import {
   createNewValues,
   listPackageChoices,
 } from '../../../lib/bookings/outsideBookingForm';
+import { showToast } from '../../../lib/toast';
 
 function LoadedEditor({
   navigation,
@@ -49,10 +50,13 @@ function LoadedEditor({
 
   function closeEditor(savedBooking) {
     const startText = formatDateTime(savedBooking.local_date, savedBooking.local_time);
-    confirmSuccess(
-      t(booking ? 'form.saved' : 'form.added'),
-      `${savedBooking.client_name} · ${startText}`,
-    );
+    const title = t(booking ? 'form.saved' : 'form.added');
+    if (savedBooking.is_email_withheld) {
+      const message = t('booking:guide.emailWithheld', { client: savedBooking.client_name });
+      showToast({ type: 'info', title, message });
+    } else {
+      confirmSuccess(title, `${savedBooking.client_name} · ${startText}`);
+    }
     navigation.goBack();
   }
 

@@ -7,11 +7,11 @@ const { startApiServer } = require('./startApiServer');
 const SERVER_START_TIMEOUT_MS = 180_000;
 
 /** Holds a worker's API server. After `discardServer()`, the next test starts a new one. */
-function createServerHolder(isSeeded) {
+function createServerHolder(serverOptions) {
   let server = null;
   return {
     async getServerUrl() {
-      server ??= await startApiServer({ isSeeded });
+      server ??= await startApiServer(serverOptions);
       return server.url;
     },
     async discardServer() {
@@ -23,14 +23,15 @@ function createServerHolder(isSeeded) {
 
 const test = baseTest.extend({
   isSeeded: [false, { option: true, scope: 'worker' }],
+  hasGateway: [true, { option: true, scope: 'worker' }],
   /** True for a test that must not see the records of earlier tests. */
   hasOwnDatabase: [false, { option: true }],
 
   baseURL: ({}, use) => use(process.env.E2E_PREVIEW_URL),
 
   serverHolder: [
-    async ({ isSeeded }, use) => {
-      const serverHolder = createServerHolder(isSeeded);
+    async ({ isSeeded, hasGateway }, use) => {
+      const serverHolder = createServerHolder({ isSeeded, hasGateway });
       await use(serverHolder);
       await serverHolder.discardServer();
     },

@@ -12,7 +12,7 @@ const POSTGRES_URL =
   process.env.TEST_DATABASE_URL ?? process.env.DATABASE_URL ?? 'postgres://localhost:5432/postgres';
 
 /** Starts the dev server on a free port and a new database. `stop()` removes both. */
-async function startApiServer({ isSeeded }) {
+async function startApiServer({ isSeeded, hasGateway = true }) {
   const { dropDatabase, replaceDatabaseName } = await import('../../server/dev/databases.js');
   const databaseName = `trailhand_e2e_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(POSTGRES_URL, databaseName);
@@ -28,6 +28,7 @@ async function startApiServer({ isSeeded }) {
       DATABASE_URL: databaseUrl,
       PHOTO_DIRECTORY: photoDirectory,
       SEED: isSeeded,
+      GATEWAY: hasGateway,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -40,6 +40,9 @@ await runCommand(async () => {
   const context = await createDevContext(config, { clock: createFakeClock() });
   if (process.env.SEED !== 'false') await seedEmptyDatabase(context);
 
-  stopOnSignal(await startListening(createDevApp(context, mailbox), context));
+  const app = createDevApp(context, mailbox);
+  if (process.env.GATEWAY === 'false') context.paymentGateway = null;
+
+  stopOnSignal(await startListening(app, context));
   console.log(`API listening at ${config.publicUrl}`);
 });

@@ -4,6 +4,7 @@ import { runDueJobs } from '../jobs.js';
 import { seedBookings } from './bookings.js';
 import { seedCalendar } from './calendar.js';
 import { seedCatalog } from './catalog.js';
+import { seedMessages } from './messages.js';
 import { seedOutsideBookings } from './outsideBookings.js';
 import { seedReviews } from './reviews.js';
 import { seedWaitlist } from './waitlists.js';
@@ -50,6 +51,7 @@ export async function seedEmptyDatabase(context) {
   await seedCalendar(context);
   await seedWaitlist(context);
   await seedReviews(context);
+  await seedMessages(context);
 
   await renumberNotifications(context);
   await markOldNotificationsRead(context);

@@ -17,6 +17,8 @@ import { addCheckoutPages } from './checkout/checkout.js';
 import { createPageErrorHandler, rejectUnknownPage } from './errors.js';
 import { parseForm } from './forms.js';
 import { addInfoPages } from './infoPages.js';
+import { addConversationPages } from './messages/conversations.js';
+import { addConversationSafetyPages } from './messages/safety.js';
 import { createOriginGuard } from './originGuard.js';
 import { addReviewPages } from './reviews/reviews.js';
 import { addWaitlistPage } from './schedule/waitlists.js';
@@ -32,11 +34,13 @@ import { addGuestFormPage } from './waivers/guestForm.js';
 const SITE_SEGMENTS = new Set([
   '',
   '.well-known',
+  'ask',
   'assets',
   'b',
   'book',
   'g',
   'guests',
+  'messages',
   'p',
   'payment-return',
   'payout-return',
@@ -79,6 +83,8 @@ function createSiteRouter(context) {
   addWaitlistPage(router, context);
   addReviewPages(router, context);
   addGuestFormPage(router, context);
+  addConversationPages(router, context);
+  addConversationSafetyPages(router, context);
   addSignInPages(router, context);
   addInfoPages(router, context);
 

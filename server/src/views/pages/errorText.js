@@ -23,6 +23,17 @@ function describeShortage({ seats_available: seatCount } = {}) {
   return `This time has only ${formatCount(seatCount, 'seat')} left, and you haven’t been charged. Make your party smaller, or pick another time.`;
 }
 
+/** A lockout lasts from seconds to a day. */
+function describeRateLimit({ retry_after_seconds: seconds } = {}) {
+  if (!seconds) return 'Too many tries. Try again later.';
+  const minuteCount = Math.ceil(seconds / 60);
+  const wait =
+    minuteCount > 60
+      ? formatCount(Math.ceil(minuteCount / 60), 'hour')
+      : formatCount(minuteCount, 'minute');
+  return `Too many tries for now. Try again in ${wait}.`;
+}
+
 const ERROR_TEXT = {
   // Any page
   action_not_allowed: 'This booking has changed, so that’s no longer possible.',
@@ -31,7 +42,7 @@ const ERROR_TEXT = {
   invalid_input: 'Some details need another look.',
   not_found: 'Check the link for a typo. What it led to may also have been removed.',
   payload_too_large: 'That’s too large to send.',
-  rate_limited: 'Too many tries. Wait a while, then try again.',
+  rate_limited: describeRateLimit,
   service_unavailable: 'Trailhand is unavailable for a moment. Try again shortly.',
 
   // Accounts
@@ -77,6 +88,10 @@ const ERROR_TEXT = {
   guest_forms_complete:
     'Your form wasn’t saved, because everyone in this party has already sent one.',
   waiver_changed: 'Your guide has just changed the waiver. Read the new text before you sign.',
+
+  // Messages
+  conversation_closed: 'You can’t message this person anymore.',
+  self_conversation: 'This is your own profile. Your guests ask their questions here.',
 
   // Reviews
   already_reviewed: 'This trip already has a review.',

@@ -43,6 +43,15 @@ export function formatTime(localTime) {
   return TIME_FORMATTER.format(new Date(`2000-01-01T${localTime}Z`));
 }
 
+/** Returns text such as '5 min ago' or '3 days ago', which is right in any time zone. */
+export function formatAge(instant, now) {
+  const minuteCount = Math.floor((now - instant) / 60_000);
+  if (minuteCount < 1) return 'Just now';
+  if (minuteCount < 60) return `${minuteCount} min ago`;
+  if (minuteCount < 1440) return `${Math.floor(minuteCount / 60)} h ago`;
+  return `${formatCount(Math.floor(minuteCount / 1440), 'day')} ago`;
+}
+
 export function pluralizeNoun(count, noun) {
   return count === 1 ? noun : `${noun}s`;
 }

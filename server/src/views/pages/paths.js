@@ -16,3 +16,11 @@ export function getCheckoutPath(slotId, query = {}) {
 export function getBookingPath(bookingId, action) {
   return action ? `/trips/${bookingId}/${action}` : `/trips/${bookingId}`;
 }
+
+export function getConversationPath(conversationId) {
+  return `/messages/${conversationId}`;
+}
+
+export function getQuestionPath(guideSlug, packageId) {
+  return buildPath(`/ask/${guideSlug}`, { package_id: packageId });
+}

@@ -1,5 +1,10 @@
 import { formatMoney } from '../formats.js';
 
+/** The client declines, rather than cancels, a booking that the guide added and that is unpaid. */
+function isDeclinable(booking) {
+  return booking.source === 'outside' && booking.paid_cents === 0;
+}
+
 function describeWithdrawal(booking) {
   return {
     title: 'Withdraw your request?',
@@ -27,6 +32,13 @@ function describeCancellation(booking) {
     return {
       effect: sentences.filter(Boolean).join(' '),
       confirmLabel: `Cancel and get ${formatAmount(refundCents)} back`,
+    };
+  }
+  if (isDeclinable(booking)) {
+    return {
+      title: 'Decline this booking?',
+      effect: `${guide} added it for you. You owe nothing, and we’ll tell them.`,
+      confirmLabel: 'Yes, decline it',
     };
   }
   if (booking.refundable_cents > 0) {

@@ -18,6 +18,10 @@ function describeInvite(invite, path) {
       title: 'This link has been used',
       description: 'This trip already has its review. Thank you!',
     },
+    reviewed: {
+      title: 'You’ve reviewed this trip',
+      description: `Your review is on ${guideName}’s page. Thank you!`,
+    },
     expired: {
       title: 'This link has expired',
       description: `Review links last 14 days. Ask ${guideName} to send you a new one.`,

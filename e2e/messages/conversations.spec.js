@@ -1,0 +1,47 @@
+const { test, expect, createGuide, createPackage, createUniqueWord } = require('../support');
+const { getButton, pressButton } = require('../support/steps');
+
+const QUESTION = 'Do you have waders for a child?';
+
+async function listMessageTexts(guide) {
+  const [conversation] = (await guide.get('/me/conversations')).items;
+  const { items } = await guide.get(`/conversations/${conversation.id}/messages`);
+  return items.map((message) => message.text);
+}
+
+test('a question takes 3 taps from Explore', async ({ api, app, page }) => {
+  const guide = await createGuide(api);
+  const title = createUniqueWord();
+  await createPackage(guide, { title });
+  await app.open({ as: await api.createUser() });
+  await page.getByRole('searchbox').fill(title);
+  await expect(page.getByTestId('package-card')).toHaveText([new RegExp(title)]);
+
+  await page.getByTestId('package-card').click();
+  await pressButton(page, 'Ask Nora');
+  await expect(page.getByPlaceholder('Message Nora')).toBeFocused();
+  await page.keyboard.insertText(QUESTION);
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(async () => (await guide.get('/me/conversations')).items)
+    .toMatchObject([{ package_title: title, last_message: { text: QUESTION } }]);
+});
+
+test('a failed message survives a restart, and Retry sends it once', async ({ api, app, page }) => {
+  const guide = await createGuide(api);
+  const path = `/g/${guide.profile.slug}`;
+  await app.open({ as: await api.createUser(), path });
+  await page.route(`${api.url}/conversations`, (route) => route.abort(), { times: 1 });
+  await pressButton(page, 'Ask Nora');
+  await page.getByPlaceholder('Message Nora').fill(QUESTION);
+  await pressButton(page, 'Send');
+  await getButton(page, 'Retry').waitFor();
+
+  await app.restart(path);
+  await pressButton(page, 'Ask Nora');
+  await pressButton(page, 'Retry');
+
+  await expect(page.getByText(/^(Not sent|Sending)/)).toBeHidden();
+  expect(await listMessageTexts(guide)).toEqual([QUESTION]);
+});

@@ -1,0 +1,24 @@
+// Shows new messages without a reload. The server renders them, and marks them as read, so a
+// hidden tab does not ask.
+
+const POLL_INTERVAL_MS = 5000;
+
+const thread = document.getElementById('thread');
+
+async function updateThread() {
+  if (document.hidden) return;
+  const response = await fetch(thread.dataset.path);
+  const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+  for (const entry of page.querySelectorAll('#thread > .entry')) {
+    const shownEntry = document.getElementById(entry.id);
+    if (!shownEntry) thread.append(entry);
+    else if (shownEntry.innerHTML !== entry.innerHTML) shownEntry.replaceWith(entry);
+  }
+}
+
+async function pollThread() {
+  await updateThread().catch(console.warn);
+  setTimeout(pollThread, POLL_INTERVAL_MS);
+}
+
+setTimeout(pollThread, POLL_INTERVAL_MS);

@@ -1,0 +1,87 @@
+import {
+  listConversations,
+  lookUpConversation,
+  readConversation,
+} from '../../services/messages/conversations.js';
+import { sendMessage, startConversation } from '../../services/messages/messages.js';
+import { buildConversationPage } from '../../views/pages/messages/conversationPage.js';
+import { getConversationPath } from '../../views/pages/paths.js';
+import { getFormIdempotency, handleForm, readQuery } from '../forms.js';
+import { redirectTo, sendPage } from '../responses.js';
+import { requireUser } from '../session.js';
+import { createBodyValidator, createQueryValidator, readIdParameter } from '../validation.js';
+
+const validateListQuery = createQueryValidator('listConversations');
+const validatePageQuery = createQueryValidator('listMessages');
+const validateLookup = createQueryValidator('lookUpConversation');
+const validateMessage = createBodyValidator('sendMessage');
+
+function createMessageRequest(req, subject) {
+  const input = { ...subject, ...validateMessage({ text: req.body.text }) };
+  return { user: req.user, input, idempotency: getFormIdempotency(req, input) };
+}
+
+function sendConversationPage(context, req, res, messagePage) {
+  const page = buildConversationPage(messagePage, {
+    now: context.clock.now(),
+    isLatestPage: !req.query.cursor,
+    isReported: 'reported' in req.query,
+  });
+  sendPage(res, 'messages/conversation', page);
+}
+
+function redirectToLatestMessage(res, conversationId) {
+  redirectTo(res, `${getConversationPath(conversationId)}#answer`);
+}
+
+/** A page that writes to whomever `readSubject(req)` names, whether or not they have talked. */
+function addStartPage(router, context, path, readSubject) {
+  async function showPage(req, res) {
+    const query = validateLookup(readSubject(req));
+    sendConversationPage(context, req, res, await lookUpConversation(context, req.user, query));
+  }
+
+  async function submit(req, res) {
+    const request = createMessageRequest(req, validateLookup(readSubject(req)));
+    redirectToLatestMessage(res, (await startConversation(context, request)).id);
+  }
+
+  router.route(path).all(requireUser).get(showPage).post(handleForm(submit, showPage));
+}
+
+function addConversationPage(router, context) {
+  async function showPage(req, res) {
+    const query = validatePageQuery(readQuery(req));
+    const messagePage = await readConversation(context, req.user, readIdParameter(req), query);
+    sendConversationPage(context, req, res, messagePage);
+  }
+
+  async function submit(req, res) {
+    const conversationId = readIdParameter(req);
+    await sendMessage(context, { ...createMessageRequest(req), conversationId });
+    redirectToLatestMessage(res, conversationId);
+  }
+
+  router.route('/messages/:id').all(requireUser).get(showPage).post(handleForm(submit, showPage));
+}
+
+export function addConversationPages(router, context) {
+  router.get('/messages', requireUser, async (req, res) => {
+    const page = await listConversations(context, req.user, validateListQuery(readQuery(req)));
+    sendPage(res, 'messages/conversations', {
+      title: 'Messages',
+      conversations: page.items,
+      nextCursor: page.next_cursor,
+      now: context.clock.now(),
+    });
+  });
+
+  addConversationPage(router, context);
+  addStartPage(router, context, '/ask/:slug', (req) => ({
+    guide_slug: req.params.slug,
+    package_id: readQuery(req).package_id ?? '',
+  }));
+  addStartPage(router, context, '/trips/:id/message', (req) => ({
+    booking_id: readIdParameter(req),
+  }));
+}

@@ -5,6 +5,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const MAX_RANGE_DAYS = 366;
+const MAX_CACHED_INSTANT_COUNT = 10_000;
 
 export function addMilliseconds(instant, milliseconds) {
   return new Date(instant.getTime() + milliseconds);
@@ -43,8 +44,7 @@ function formatTimeZoneName(shortName, timeZone) {
   return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
 }
 
-/** Returns `{ local_date: '2027-06-12', local_time: '09:00', time_zone_abbreviation: 'MDT' }`. */
-export function getLocalDateTime(instant, timeZone) {
+function formatLocalDateTime(instant, timeZone) {
   const parts = getFormatter(timeZone).formatToParts(instant);
   const values = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
   return {
@@ -52,6 +52,19 @@ export function getLocalDateTime(instant, timeZone) {
     local_time: `${values.hour}:${values.minute}`,
     time_zone_abbreviation: formatTimeZoneName(values.timeZoneName, timeZone),
   };
+}
+
+// The bookings of a slot share its instants, and formatting one costs as much as a database row.
+const localDateTimes = new Map();
+
+/** Returns `{ local_date: '2027-06-12', local_time: '09:00', time_zone_abbreviation: 'MDT' }`. */
+export function getLocalDateTime(instant, timeZone) {
+  const key = `${timeZone} ${Math.floor(instant / MINUTE_MS)}`;
+  if (!localDateTimes.has(key)) {
+    if (localDateTimes.size >= MAX_CACHED_INSTANT_COUNT) localDateTimes.clear();
+    localDateTimes.set(key, Object.freeze(formatLocalDateTime(instant, timeZone)));
+  }
+  return localDateTimes.get(key);
 }
 
 /** Checks an inclusive range of 'YYYY-MM-DD' dates. */

@@ -18,10 +18,12 @@ const VIOLATION_QUERIES = {
     SELECT id FROM slots
     WHERE status <> 'retired' AND (
       is_overlapped <> EXISTS (
-        SELECT FROM bookings
-        WHERE guide_id = slots.guide_id AND slot_id <> slots.id
+        SELECT FROM bookings, packages booked, packages own
+        WHERE bookings.guide_id = slots.guide_id AND slot_id <> slots.id
+          AND booked.id = bookings.package_id AND own.id = slots.package_id
           AND lifecycle_status IN ('pending', 'confirmed', 'completed')
-          AND (starts_at, ends_at) OVERLAPS (slots.starts_at, slots.ends_at))
+          AND (starts_at, ends_at + booked.buffer_min * interval '1 minute')
+            OVERLAPS (slots.starts_at, slots.ends_at + own.buffer_min * interval '1 minute'))
       OR is_time_blocked <> EXISTS (
         SELECT FROM time_blocks
         WHERE guide_id = slots.guide_id

@@ -36,6 +36,8 @@ export function createScheduleCommands(server, pickSlot) {
     editCapacity: (fixture, { index, size }) => editPackage(fixture, index, { capacity: size + 1 }),
     editDuration: (fixture, { index, size }) =>
       editPackage(fixture, index, { duration_min: size * 90 }),
+    editTurnaround: (fixture, { index, size }) =>
+      editPackage(fixture, index, { buffer_min: (size - 1) * 60 }),
     async pauseAndResume(fixture, { index }) {
       await editPackage(fixture, index, { active: false });
       return editPackage(fixture, index, { active: true });

@@ -53,12 +53,13 @@ export function listBookingsById(connection, bookingIds) {
   });
 }
 
-/** Lists the slots' bookings in every lifecycle status, oldest first. */
+/** Lists the slots' bookings in every lifecycle status, each slot's oldest first. */
 export function listSlotBookings(connection, slotIds) {
+  // As above, the sub-select lets one plan of index lookups be reused.
   return queryRows(connection, {
     name: 'list_slot_bookings',
-    text: `${SELECT_BOOKINGS} WHERE bookings.slot_id = ANY($1)
-           ORDER BY bookings.created_at, bookings.id`,
+    text: `${SELECT_BOOKINGS} WHERE bookings.slot_id = ANY((SELECT $1::uuid[])::uuid[])
+           ORDER BY bookings.slot_id, bookings.created_at, bookings.id`,
     values: [slotIds],
   });
 }

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { getPackageDetail, listSlots } from '../../services/catalog/packageDetail.js';
 
 export function addPackageDetailRoutes(router, context) {
@@ -5,7 +6,8 @@ export function addPackageDetailRoutes(router, context) {
     res.json(await getPackageDetail(context, req.user, req.params.id, req.query));
   });
 
-  router.get('/packages/:id/slots', async (req, res) => {
+  // A whole booking window can hold thousands of slots.
+  router.get('/packages/:id/slots', compression(), async (req, res) => {
     res.json(await listSlots(context, req.user, req.params.id, req.query));
   });
 }

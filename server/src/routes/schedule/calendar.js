@@ -1,3 +1,4 @@
+import compression from 'compression';
 import {
   getCalendar,
   getCalendarMonth,
@@ -6,7 +7,8 @@ import {
 import { cancelDay, getDayCancellation } from '../../services/schedule/slotCancellations.js';
 
 export function addCalendarRoutes(router, context) {
-  router.get('/me/calendar', async (req, res) => {
+  // A busy week repeats most of its text in each booking, and guides load it on a weak signal.
+  router.get('/me/calendar', compression(), async (req, res) => {
     res.json(await getCalendar(context, req.user, req.query));
   });
 

@@ -55,7 +55,6 @@ export function serializeBooking(config, booking, role, now) {
     created_at: booking.created_at,
 
     slot_id: booking.slot_id,
-    ...serializeSlotTime(booking),
     free_cancellation_until: serializeFreeCancellation(booking, now),
 
     package_id: booking.package_id,
@@ -85,6 +84,8 @@ export function serializeBooking(config, booking, role, now) {
     attendance: booking.attendance,
     review: booking.review_id && { id: booking.review_id, rating: booking.review_rating },
 
+    // V8 builds the properties that follow a spread several times slower, so spreads come last.
+    ...serializeSlotTime(booking),
     ...serializeBookingAnswers(config, booking, role, now),
     ...serializeAmounts(booking, now),
   };

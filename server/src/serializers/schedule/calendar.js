@@ -1,9 +1,10 @@
 import { isBooked } from '../../domain/bookings/bookingActions.js';
 import { getExpectedCents } from '../../domain/payments/balances.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
+import { coversDate, listDates } from '../../domain/schedule/periods.js';
 import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
 import { isStillToStart, isUnderWay } from '../../domain/schedule/slotCancellations.js';
-import { addDays, getLocalDateTime } from '../../domain/time.js';
+import { getLocalDateTime } from '../../domain/time.js';
 import { serializeSlotTime } from './slots.js';
 
 /** The `TimeBlock` schema, in the guide's current time zone. */
@@ -20,13 +21,6 @@ export function serializeTimeBlock(timeBlock, timeZone) {
       time_zone: timeZone,
     }),
   };
-}
-
-/** A period that ends at midnight does not cover the day that begins then. */
-function coversDate(period, date) {
-  if (period.local_date > date) return false;
-  const { local_end_date: endDate, local_end_time: endTime } = period;
-  return endDate > date || (endDate === date && endTime > '00:00');
 }
 
 function listBookedParties(slots) {
@@ -50,10 +44,6 @@ function serializeDay(date, { slots, timeBlocks, cancelledDates, now }) {
 }
 
 /** A `CalendarDay` for each date. The calendar's `slots` have bookings; `timeBlocks` are serialized. */
-export function serializeDays({ from, to }, calendar) {
-  const days = [];
-  for (let date = from; date <= to; date = addDays(date, 1)) {
-    days.push(serializeDay(date, calendar));
-  }
-  return days;
+export function serializeDays(range, calendar) {
+  return listDates(range).map((date) => serializeDay(date, calendar));
 }

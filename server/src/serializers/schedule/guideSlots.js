@@ -11,7 +11,6 @@ import { serializeSlot } from './slots.js';
 export function serializeGuideSlot(config, slot, now) {
   const bookedParties = slot.bookings.filter(isBooked);
   return {
-    ...serializeSlot(slot),
     package_title: slot.package_title,
     block_reason: slot.block_reason,
     is_on_sale: slot.is_on_sale,
@@ -26,5 +25,6 @@ export function serializeGuideSlot(config, slot, now) {
     recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
     cancellation: serializeCancellation([slot]),
     allowed_actions: listSlotActions(slot, now),
+    ...serializeSlot(slot),
   };
 }

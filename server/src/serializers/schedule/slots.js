@@ -19,7 +19,6 @@ export function serializeSlot(slot) {
   return {
     id: slot.id,
     package_id: slot.package_id,
-    ...serializeSlotTime(slot),
     status: slot.status,
     capacity: slot.capacity,
     seats_left: slot.seats_left,
@@ -30,5 +29,6 @@ export function serializeSlot(slot) {
       slot.min_guest_count > 1
         ? { guest_count: slot.min_guest_count, needed_count: slot.needed_guest_count }
         : null,
+    ...serializeSlotTime(slot),
   };
 }

@@ -11,10 +11,11 @@ import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
 export async function addSlotParties(connection, slots) {
   const slotsById = new Map(
-    slots.map((slot) => [slot.id, { ...slot, bookings: [], capturingCheckouts: [] }]),
+    slots.map((slot) => [slot.id, { bookings: [], capturingCheckouts: [], ...slot }]),
   );
   const slotIds = [...slotsById.keys()];
-  for (const checkout of await listCapturingCheckouts(connection, slotIds)) {
+  const hasHolds = slots.some((slot) => slot.seats_held > 0);
+  for (const checkout of hasHolds ? await listCapturingCheckouts(connection, slotIds) : []) {
     slotsById.get(checkout.slot_id).capturingCheckouts.push(checkout);
   }
   for (const booking of (await listSlotBookings(connection, slotIds)).filter(isListedBooking)) {

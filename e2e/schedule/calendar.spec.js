@@ -97,13 +97,13 @@ test('the guest list records a cash payment', async ({ api, app, page }) => {
   await createOutsideBooking(offer.guide, offer.slot, { paid: false });
   await openSlotBookings({ app, page }, offer);
 
-  await pressButton(page, 'Record $50');
+  await pressButton(page, 'Collect $50');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Record/ })
     .click();
 
-  await expect(page.getByRole('button', { name: /^Record/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^(Collect|Record)/ })).toHaveCount(0);
   expect((await readSlot(offer)).due_totals).toEqual([]);
 });
 

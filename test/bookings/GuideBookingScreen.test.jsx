@@ -15,6 +15,7 @@ const OUTSIDE_BOOKING = createGuideBooking({
   source: 'outside',
   paid_cents: 4000,
   refundable_cents: 4000,
+  recorded_cents: 4000,
   due_cents: 6000,
   allowed_actions: ['refund', 'record_payment', 'edit'],
 });
@@ -75,7 +76,7 @@ describe('the payment actions', () => {
     await pressButton('Record payment');
     await pressButton('Record $60.00');
 
-    expect(await waitForSentBody()).toEqual({ amount_cents: 6000 });
+    expect(await waitForSentBody()).toEqual({ amount_cents: 6000, method: 'cash' });
   });
 
   test('shows the progress of a capture in place of Approve', async () => {

@@ -20,6 +20,7 @@ import { addInfoPages } from './infoPages.js';
 import { addConversationPages } from './messages/conversations.js';
 import { addConversationSafetyPages } from './messages/safety.js';
 import { createOriginGuard } from './originGuard.js';
+import { addPaymentLinkPages } from './payments/paymentLinks.js';
 import { addReviewPages } from './reviews/reviews.js';
 import { addWaitlistPage } from './schedule/waitlists.js';
 import { addHomePage } from './search/home.js';
@@ -42,6 +43,7 @@ const SITE_SEGMENTS = new Set([
   'guests',
   'messages',
   'p',
+  'pay',
   'payment-return',
   'payout-return',
   'privacy',
@@ -77,6 +79,7 @@ function createSiteRouter(context) {
   addTripsPage(router, context);
   addBookingPage(router, context);
   addBookingPaymentPages(router, context);
+  addPaymentLinkPages(router, context);
   addChangePages(router, context);
   addCancellationPage(router, context);
   addRequestAnswers(router, context);

@@ -44,15 +44,40 @@ const VIOLATION_QUERIES = {
     (TABLE gateway EXCEPT ALL TABLE ledger) UNION ALL (TABLE ledger EXCEPT ALL TABLE gateway)`,
 
   wrongBookingTotals: `
-    SELECT bookings.id FROM bookings LEFT JOIN payments ON payments.booking_id = bookings.id
-    GROUP BY bookings.id
-    HAVING refund_pending_cents <> 0 OR paid_cents - refunded_cents <> coalesce(
-      sum(CASE kind WHEN 'charge' THEN payments.amount_cents ELSE -payments.amount_cents END), 0)`,
+    WITH entries AS (
+      SELECT booking_id, purpose, CASE kind WHEN 'charge' THEN 1 ELSE -1 END * amount_cents AS cents
+      FROM payments
+    )
+    SELECT id FROM bookings LEFT JOIN entries ON booking_id = id
+    GROUP BY id
+    HAVING refund_pending_cents <> 0
+      OR paid_cents - refunded_cents <> coalesce(sum(cents) FILTER (WHERE purpose = 'trip'), 0)
+      OR tip_cents <> coalesce(sum(cents) FILTER (WHERE purpose = 'tip'), 0)`,
 
-  unpaidConfirmedBookings: `
+  wrongSales: `
+    SELECT FROM (
+      SELECT sum(app_cents + outside_cents - refunded_cents + tip_cents) AS cents FROM daily_sales
+    ) sales
+    WHERE cents <> (SELECT sum(paid_cents - refunded_cents + tip_cents) FROM bookings)`,
+
+  overRefundedCharges: `
+    SELECT charges.id FROM payments charges JOIN net_payments refunds ON refunds.charge_id = charges.id
+    GROUP BY charges.id HAVING sum(refunds.net_cents) > charges.amount_cents`,
+
+  overpaidBookings: `
     SELECT id FROM bookings
-    WHERE source = 'app' AND lifecycle_status IN ('confirmed', 'completed')
-      AND paid_cents <> amount_cents`,
+    WHERE paid_cents - refunded_cents - refund_owed_cents + waived_cents > amount_cents`,
+
+  wrongItems: `
+    SELECT id FROM bookings
+    WHERE amount_cents <> (
+      SELECT sum(quantity * unit_price_cents)
+      FROM jsonb_to_recordset(items) AS items (quantity bigint, unit_price_cents bigint))`,
+
+  uncapturedBookings: `
+    SELECT bookings.id FROM bookings JOIN checkouts ON checkouts.id = checkout_id
+    WHERE lifecycle_status IN ('confirmed', 'completed') AND checkouts.amount_cents > 0
+      AND NOT EXISTS (SELECT FROM payments WHERE payments.checkout_id = checkouts.id)`,
 
   orphanedAuthorizations: `
     SELECT id FROM fake_gateway.payments

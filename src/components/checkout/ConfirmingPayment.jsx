@@ -7,9 +7,9 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 /** Shown until a payment has an outcome. With `isDelayed` it says where that will appear. */
-export default function ConfirmingPayment({ isDelayed, onOpenMyTrips }) {
+export default function ConfirmingPayment({ isDelayed, wordingKey = 'confirming', onOpenMyTrips }) {
   const { t } = useTranslation('booking');
-  const key = isDelayed ? 'confirming.delayed' : 'confirming.initial';
+  const key = `${wordingKey}.${isDelayed ? 'delayed' : 'initial'}`;
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -28,7 +28,11 @@ export default function ConfirmingPayment({ isDelayed, onOpenMyTrips }) {
         <Text align="center">{t(`${key}.message`)}</Text>
       </View>
       {isDelayed ? (
-        <Button label={t('confirming.openMyTrips')} onPress={onOpenMyTrips} style={styles.button} />
+        <Button
+          label={t(`${wordingKey}.openMyTrips`)}
+          onPress={onOpenMyTrips}
+          style={styles.button}
+        />
       ) : null}
     </ScrollView>
   );

@@ -9,9 +9,9 @@ import Text from '../ui/Text';
 function getPolicyText(booking, t) {
   if (booking.paid_cents === 0) return null;
   const deadline = booking.free_cancellation_until;
-  return deadline
-    ? t('client.refundUntil', { time: formatZonedTime(deadline) })
-    : t('client.noRefund');
+  if (deadline) return t('client.refundUntil', { time: formatZonedTime(deadline) });
+  const hasRefund = booking.cancellation_refund_cents > 0;
+  return t(hasRefund ? 'payments:lateCancellation.policy' : 'client.noRefund');
 }
 
 function EndingAction({ booking, onSelect }) {

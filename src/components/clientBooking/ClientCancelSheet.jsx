@@ -15,12 +15,19 @@ function getCancellationEffect(booking) {
   return booking.cancellation_refund_cents > 0 ? 'refund' : 'noRefund';
 }
 
+function getMessageKey(booking, effect) {
+  if (effect !== 'refund') return `clientCancel.message.${effect}`;
+  if (!booking.free_cancellation_until) return 'payments:lateCancellation.message';
+  const hasCash = booking.cancellation_cash_cents > 0;
+  return hasCash ? 'payments:cashRefund.message' : 'clientCancel.message.refund';
+}
+
 function getWording(booking, t) {
   const values = { ...getNoticeValues(booking), refundCents: booking.cancellation_refund_cents };
   const effect = getCancellationEffect(booking);
   return {
     title: t('clientCancel.title', { context: effect }),
-    message: t(`clientCancel.message.${effect}`, values),
+    message: t(getMessageKey(booking, effect), values),
     confirmLabel: t(`clientCancel.confirm.${effect}`, values),
     cancelLabel: t('clientCancel.keep'),
   };
@@ -44,6 +51,12 @@ function RefundSummary({ booking }) {
         value={formatAmount(booking.cancellation_refund_cents)}
         tone={booking.cancellation_refund_cents > 0 ? 'success' : 'danger'}
       />
+      {booking.cancellation_cash_cents > 0 ? (
+        <SummaryRow
+          label={t('payments:cashRefund.row', getNoticeValues(booking))}
+          value={formatAmount(booking.cancellation_cash_cents)}
+        />
+      ) : null}
     </Card>
   );
 }

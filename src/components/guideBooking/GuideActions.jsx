@@ -1,4 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,6 +22,14 @@ export default function GuideActions({ booking, onSelect }) {
           icon={Banknote}
           label={t('guide.actions.record_payment')}
           onPress={() => onSelect('record_payment')}
+        />
+      ) : null}
+      {booking.allowed_actions.includes('request_payment') ? (
+        <Button
+          requiresNetwork
+          icon={Link}
+          label={t('payments:actions.request_payment')}
+          onPress={() => onSelect('request_payment')}
         />
       ) : null}
       {rowActions.length > 0 ? (

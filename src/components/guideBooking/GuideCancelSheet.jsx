@@ -29,12 +29,7 @@ function CancelForm({ booking, draft, onCancelBooking }) {
   return (
     <>
       {refundableCents > 0 ? (
-        <RefundFields
-          form={form}
-          booking={booking}
-          amountCents={amountCents}
-          purpose="cancellation"
-        />
+        <RefundFields form={form} booking={booking} amountCents={amountCents} kind="cancellation" />
       ) : null}
       {isClientNotified(booking) ? (
         <MessageField

@@ -16,6 +16,7 @@ import MoneyField from '../forms/MoneyField';
  * @param {string} props.currency
  * @param {number} [props.minCents]
  * @param {number} props.maxCents
+ * @param {number} [props.exampleCents] Shown in the error for text that is not an amount.
  * @param {string} props.maxMessage The error for an amount above `maxCents`.
  * @param {{ label: string, amountCents: number }[]} props.presets Those out of range are omitted,
  *   and the last of those with the same amount is kept.
@@ -26,10 +27,11 @@ export default function AmountField({
   currency,
   minCents = 1,
   maxCents,
+  exampleCents = maxCents,
   maxMessage,
   presets,
 }) {
-  const { t } = useTranslation('booking');
+  const { t } = useTranslation('payments');
   const { haptics } = useServices();
   const enteredCents = parseMoney(useWatch({ control: form.control, name: 'amount' }), currency);
   const visiblePresets = presets.filter(
@@ -42,7 +44,7 @@ export default function AmountField({
   function validateAmount(text) {
     const amountCents = parseMoney(text, currency);
     if (amountCents === null || amountCents < minCents) {
-      return t('fields.invalidAmount', { example: formatMoneyInput(maxCents, currency) });
+      return t('fields.invalidAmount', { example: formatMoneyInput(exampleCents, currency) });
     }
     return amountCents <= maxCents || maxMessage;
   }
@@ -64,16 +66,18 @@ export default function AmountField({
         isLarge
         isLabelHidden
       />
-      <View role="radiogroup" aria-label={t('amountPresets')} style={styles.presets}>
-        {visiblePresets.map((preset) => (
-          <Chip
-            key={preset.label}
-            label={preset.label}
-            isSelected={preset.amountCents === enteredCents}
-            onPress={() => selectPreset(preset.amountCents)}
-          />
-        ))}
-      </View>
+      {visiblePresets.length > 0 ? (
+        <View role="radiogroup" aria-label={t('presets.label')} style={styles.presets}>
+          {visiblePresets.map((preset) => (
+            <Chip
+              key={preset.label}
+              label={preset.label}
+              isSelected={preset.amountCents === enteredCents}
+              onPress={() => selectPreset(preset.amountCents)}
+            />
+          ))}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 
 import { formatPriceBreakdown } from '../../lib/bookings/bookingText';
-import { formatDate } from '../../lib/format/dates';
+import { formatForeignTimeZone, formatShortDate } from '../../lib/format/dates';
 import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/payments/Receipt.styles';
@@ -10,6 +10,7 @@ import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import ListRow from '../ui/lists/ListRow';
 import SummaryRow from '../ui/SummaryRow';
+import Text from '../ui/Text';
 
 function getHeadline(booking) {
   if (booking.due_cents > 0) return { key: 'due', amountCents: booking.due_cents, tone: 'warning' };
@@ -17,55 +18,89 @@ function getHeadline(booking) {
     return { key: 'refunded', amountCents: booking.refunded_cents, tone: 'neutral' };
   }
   if (booking.paid_cents > 0) return { key: 'paid', amountCents: booking.paid_cents };
+  if (booking.waived_cents > 0) {
+    return { key: 'waived', amountCents: booking.waived_cents, tone: 'neutral' };
+  }
   if (booking.amount_cents === 0) return { key: 'free' };
   return booking.lifecycle_status === 'pending'
-    ? { key: 'held', amountCents: booking.amount_cents, tone: 'warning' }
+    ? { key: 'held', amountCents: booking.deposit_cents, tone: 'warning' }
     : { key: 'notCharged', tone: 'neutral' };
 }
 
+function getPaymentKey({ kind, method, purpose, is_correction: isCorrection }) {
+  if (isCorrection) return `correction.${kind}`;
+  return purpose === 'tip' ? `tip.${kind}` : `${kind}.${method}`;
+}
+
+/** The lines below the payments, each with a `key` under `receipt`. Those of 0 are left out. */
+function listBalances(booking) {
+  const hasPayments = booking.paid_cents > 0;
+  const hasRefunds = booking.refunded_cents > 0;
+  const owedCents = booking.failed_refund_cents + booking.cash_owed_cents;
+  // A goodwill refund waives its own amount, which its row already shows.
+  const writtenOffCents =
+    booking.waived_cents - booking.refunded_cents - booking.refund_pending_cents - owedCents;
+  return [
+    { key: 'refundPending', amountCents: booking.refund_pending_cents, tone: 'warning' },
+    { key: 'refundOwed', amountCents: owedCents, tone: 'danger' },
+    { key: 'waived', amountCents: hasPayments ? writtenOffCents : 0 },
+    {
+      key: 'afterRefunds',
+      amountCents: hasRefunds ? booking.paid_cents - booking.refunded_cents : 0,
+    },
+    { key: 'due', amountCents: hasPayments ? booking.due_cents : 0 },
+  ].filter(({ amountCents }) => amountCents > 0);
+}
+
 function PaymentRows({ booking }) {
-  const { t } = useTranslation('booking');
+  const { t } = useTranslation('payments');
   const formatAmount = (amountCents) => formatMoney(amountCents, booking.currency);
   const priceLabel =
-    booking.source === 'app' ? formatPriceBreakdown(booking, booking.party_size) : t('total');
+    booking.source === 'app'
+      ? formatPriceBreakdown(booking, booking.party_size)
+      : t('booking:total');
+  const balances = listBalances(booking);
+  const timeZoneName = booking.payments.length > 0 && formatForeignTimeZone(booking.time_zone);
 
   return (
     <>
       <Divider />
       <SummaryRow label={priceLabel} value={formatAmount(booking.amount_cents)} />
-      {booking.payments.map(({ id, kind, local_date: date, amount_cents: amountCents }) => (
+      {booking.payments.map((payment) => (
         <SummaryRow
-          key={id}
-          label={joinDetails(t(`receipt.${kind}.${booking.source}`), formatDate(date, 'dayMonth'))}
-          value={formatAmount(kind === 'refund' ? -amountCents : amountCents)}
-          tone={kind === 'refund' && booking.role === 'guide' ? 'danger' : undefined}
+          key={payment.id}
+          label={joinDetails(
+            t(`receipt.${getPaymentKey(payment)}`),
+            formatShortDate(payment.local_date),
+          )}
+          value={formatAmount(
+            payment.kind === 'refund' ? -payment.amount_cents : payment.amount_cents,
+          )}
+          tone={payment.kind === 'refund' && booking.role === 'guide' ? 'danger' : undefined}
         />
       ))}
-      {booking.refund_pending_cents > 0 ? (
+      {balances.length > 0 ? <Divider /> : null}
+      {balances.map(({ key, amountCents, tone }) => (
         <SummaryRow
-          label={t('status.refundPending')}
-          value={formatAmount(-booking.refund_pending_cents)}
-          tone="warning"
+          key={key}
+          isStrong
+          label={t(`receipt.${key}`)}
+          value={formatAmount(amountCents)}
+          tone={tone}
         />
-      ) : null}
-      {booking.refunded_cents > 0 ? (
-        <>
-          <Divider />
-          <SummaryRow
-            isStrong
-            label={t('receipt.afterRefunds')}
-            value={formatAmount(booking.paid_cents - booking.refunded_cents)}
-          />
-        </>
+      ))}
+      {timeZoneName ? (
+        <Text variant="secondary">{t('receipt.timeZone', { timeZoneName })}</Text>
       ) : null}
     </>
   );
 }
 
-/** What `booking` costs, and its payments and refunds in order. */
+/** What `booking` costs, and its payments, refunds and tips in order. */
 export default function Receipt({ booking }) {
-  const { t } = useTranslation('booking');
+  const { t } = useTranslation('payments');
   const { key, amountCents, tone } = getHeadline(booking);
+  const hasRows = booking.payments.length > 0 || !['free', 'notCharged'].includes(key);
 
   return (
     <Card>
@@ -76,7 +111,7 @@ export default function Receipt({ booking }) {
         subtitle={t(`receipt.reference.${booking.source}`, { reference: booking.reference })}
         style={styles.headline}
       />
-      {key === 'free' || key === 'notCharged' ? null : <PaymentRows booking={booking} />}
+      {hasRows ? <PaymentRows booking={booking} /> : null}
     </Card>
   );
 }

@@ -1,75 +1,102 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
-import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
-import Card from '../ui/Card';
+import { getTripToday } from '../../lib/payments/bookingMoney';
+import FormErrorBanner from '../forms/FormErrorBanner';
 import Sheet from '../sheets/Sheet';
-import SubmitRow from '../forms/SubmitRow';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
 import SummaryRow from '../ui/SummaryRow';
-import AmountField from './AmountField';
+import DueAmountField from './DueAmountField';
+import PaymentDetailFields, {
+  DEFAULT_PAYMENT_DETAILS,
+  getPaymentDetails,
+} from './PaymentDetailFields';
 
-function PaymentForm({ booking, onSubmit }) {
-  const { t } = useTranslation('booking');
+function PaymentForm({ booking, onSubmit, onRequestPayment }) {
+  const { t } = useTranslation('payments');
   const { currency, due_cents: dueCents } = booking;
-  const { form, amountCents } = useAmountForm({ currency, initialCents: dueCents });
-  const submit = useFormSubmit(form, () => onSubmit(amountCents), { amount_cents: 'amount' });
+  const [pressedButton, setPressedButton] = useState(null);
+  const { form, amountCents } = useAmountForm({
+    currency,
+    initialCents: dueCents,
+    otherDefaults: DEFAULT_PAYMENT_DETAILS,
+  });
+  const record = useFormSubmit(
+    form,
+    (values) => onSubmit({ amount_cents: amountCents, ...getPaymentDetails(values) }),
+    { amount_cents: 'amount' },
+  );
+  const showQrCode = useFormSubmit(form, () =>
+    onRequestPayment({ amount_cents: amountCents, should_notify: false }),
+  );
+
+  function getButtonProps(name, submit) {
+    return {
+      requiresNetwork: true,
+      isLoading: form.formState.isSubmitting && pressedButton === name,
+      disabled: form.formState.isSubmitting,
+      onPress() {
+        setPressedButton(name);
+        submit();
+      },
+    };
+  }
 
   return (
     <>
-      <AmountField
-        form={form}
-        label={t('payment.amount')}
-        currency={currency}
-        maxCents={dueCents}
-        maxMessage={t('errors.payment_exceeds_due', { due_cents: dueCents, currency })}
-        presets={[
-          { label: t('presets.half'), amountCents: Math.round(dueCents / 2) },
-          { label: t('presets.allDue'), amountCents: dueCents },
-        ]}
-      />
-      <Card variant="inset">
-        <SummaryRow
-          isStrong
-          label={t('payment.dueAfter')}
-          value={formatMoney(Math.max(dueCents - amountCents, 0), currency)}
-        />
-      </Card>
-      <SubmitRow
+      <DueAmountField form={form} booking={booking} label={t('record.trip.amount')} />
+      <PaymentDetailFields
         control={form.control}
-        label={t('payment.submit', { amountCents, currency })}
-        onPress={submit}
+        tripDate={booking.local_date}
+        today={getTripToday(booking)}
       />
+      {amountCents < dueCents ? (
+        <Card variant="inset">
+          <SummaryRow
+            isStrong
+            label={t('dueAfter')}
+            value={formatMoney(dueCents - amountCents, currency)}
+          />
+        </Card>
+      ) : null}
+      <FormErrorBanner control={form.control} />
+      <Button
+        label={t('record.trip.submit', { amountCents, currency })}
+        {...getButtonProps('record', record)}
+      />
+      {booking.allowed_actions.includes('request_payment') ? (
+        <Button
+          variant="outline"
+          icon={QrCode}
+          label={t('record.trip.showQrCode')}
+          {...getButtonProps('qrCode', showQrCode)}
+        />
+      ) : null}
     </>
   );
 }
 
 /**
- * Records money received for an outside booking, confirms it and closes.
- * Props: `booking`, `mutation` (from `useRecordPayment`), `isOpen`, `onClose`.
+ * Records money that the guide received, or has it paid by card through a QR code. `onSubmit` and
+ * `onRequestPayment` take a request body and may reject. Other props go to Sheet.
  */
-export default function RecordPaymentSheet({ booking, mutation, isOpen, onClose }) {
-  const { t } = useTranslation('booking');
-  const confirmSuccess = useSuccessFeedback();
-  const values = getWordingValues(booking);
-
-  async function savePayment(amountCents) {
-    await mutation.mutateAsync({ bookingId: booking.id, amount_cents: amountCents });
-    onClose();
-    confirmSuccess(t('payment.saved', { ...values, amountCents }));
-  }
+export default function RecordPaymentSheet({ booking, onSubmit, onRequestPayment, ...sheetProps }) {
+  const { t } = useTranslation('payments');
+  const values = { ...getWordingValues(booking), dueCents: booking.due_cents };
 
   return (
     <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      isDismissible={!mutation.isPending}
-      title={t('payment.title')}
-      subtitle={t('payment.subtitle', values)}
+      title={t('record.trip.title', values)}
+      subtitle={t('record.trip.subtitle', values)}
+      {...sheetProps}
     >
-      <PaymentForm booking={booking} onSubmit={savePayment} />
+      <PaymentForm booking={booking} onSubmit={onSubmit} onRequestPayment={onRequestPayment} />
     </Sheet>
   );
 }

@@ -11,6 +11,9 @@ function getBadgeProps(booking, t) {
   if (booking.lifecycle_status === 'pending') {
     return { tone: 'warning', icon: Clock, label: t('payment.request') };
   }
+  if (booking.payment_pending_cents > 0) {
+    return { tone: 'warning', icon: Clock, label: t('payments:badges.paying') };
+  }
   if (booking.due_cents > 0) {
     return {
       tone: 'warning',
@@ -20,6 +23,7 @@ function getBadgeProps(booking, t) {
   if (booking.status === 'refunded') return { label: t('payment.refunded') };
   if (booking.status === 'partially_refunded') return { label: t('payment.partlyRefunded') };
   if (booking.amount_cents === 0) return { label: t('price.free') };
+  if (booking.paid_cents === 0) return { label: t('payments:badges.waived') };
   return { tone: 'success', label: t('payment.paid') };
 }
 

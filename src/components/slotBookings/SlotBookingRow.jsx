@@ -75,12 +75,12 @@ function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecord
               </Text>
             ) : null}
           </Touchable>
-          {booking.due_cents > 0 ? (
+          {booking.allowed_actions.includes('record_payment') ? (
             <Button
               isSmall
               requiresNetwork
               variant="outline"
-              label={t('guests.recordAmount', { amount: dueAmount })}
+              label={t('payments:actions.collect', { amount: dueAmount })}
               onPress={() => onRecordPayment(booking.id)}
             />
           ) : (

@@ -10,6 +10,9 @@ export function useCancellationFollowUp(cancelMutation) {
     onRetry: () => cancelMutation.mutate({}, { onError: showErrorToast }),
     recordingBookingId: refundBooking.isPending ? refundBooking.variables.bookingId : null,
     onRecordCashRefund: ({ booking_id, amount_cents }) =>
-      refundBooking.mutate({ bookingId: booking_id, amount_cents }, { onError: showErrorToast }),
+      refundBooking.mutate(
+        { bookingId: booking_id, amount_cents, method: 'cash' },
+        { onError: showErrorToast },
+      ),
   };
 }

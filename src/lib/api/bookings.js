@@ -42,4 +42,5 @@ export const withdrawBooking = createActionCall('withdraw');
 export const cancelBooking = createActionCall('cancel');
 export const refundBooking = createActionCall('refund');
 export const recordPayment = createActionCall('payments');
+export const writeOffBooking = createActionCall('write-off');
 export const setAttendance = createActionCall('attendance', 'put');

@@ -2,7 +2,10 @@ import { formatRequestDeadline, getWordingValues } from './bookingText';
 
 function getWordingContext(booking) {
   if (booking.amount_cents === 0) return 'free';
-  return booking.refunded_cents > 0 ? 'refunded' : undefined;
+  const hasCardRefund = booking.payments.some(
+    ({ kind, method }) => kind === 'refund' && method === 'card',
+  );
+  return hasCardRefund && booking.refunded_cents > 0 ? 'refunded' : undefined;
 }
 
 /** Returns the interpolation values of the texts under `notices`. */

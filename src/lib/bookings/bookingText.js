@@ -30,6 +30,7 @@ export function getWordingValues(booking) {
     guide: hasPublicGuide(booking) ? getFirstName(guideName) : guideName,
     currency: booking.currency,
     amountCents: booking.amount_cents,
+    depositCents: booking.deposit_cents,
   };
 }
 

@@ -17,6 +17,10 @@ export const paymentNotifications = {
     refund_failed: { icon: CircleAlert, tone: 'danger' },
   },
   routesByTarget: {
+    booking_payment: ({ booking_id: bookingId, target_params: params }) => ({
+      name: 'BookingPayment',
+      params: { bookingId, purpose: 'trip', amountCents: Number(params.amount_cents) },
+    }),
     packages: () => ({ name: 'GuideTabs', params: { screen: 'Packages' } }),
   },
 };

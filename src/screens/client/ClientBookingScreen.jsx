@@ -8,6 +8,7 @@ import ClientCancelSheet from '../../components/clientBooking/ClientCancelSheet'
 import ClientHeadline from '../../components/clientBooking/ClientHeadline';
 import GuideCard from '../../components/clientBooking/GuideCard';
 import MeetingPointCard from '../../components/clientBooking/MeetingPointCard';
+import ClientPaymentCard from '../../components/payments/ClientPaymentCard';
 import Receipt from '../../components/payments/Receipt';
 import ReviewPrompt from '../../components/clientBooking/ReviewPrompt';
 import StatusNotice from '../../components/bookingDetail/StatusNotice';
@@ -90,6 +91,10 @@ export default function ClientBookingScreen({ navigation, route }) {
         ) : (
           <StatusNotice booking={booking} />
         )}
+        <ClientPaymentCard
+          booking={booking}
+          onPay={(purpose) => navigation.navigate('BookingPayment', { bookingId, purpose })}
+        />
         <GuestFormCard booking={booking} onReturn={query.refetch} />
         <ReviewPrompt
           booking={booking}

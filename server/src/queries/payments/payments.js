@@ -1,10 +1,6 @@
 import { insertRow, queryRow, queryRows } from '../../database/rows.js';
 
-/** A row's date in its guide's time zone. The query must join `guide_profiles`. */
-export const PAYMENT_LOCAL_DATE = `
-  coalesce(paid_on, (paid_at AT TIME ZONE guide_profiles.time_zone)::date)`;
-
-/** The columns that domain/payments/balances.js reads, for a query on `bookings` and its guide. */
+/** The columns that domain/payments/balances.js reads, for a query on `bookings`, its slot and its guide. */
 export const BALANCE_COLUMNS = `
   guide_profiles.payout_account_id,
   guide_profiles.payouts_enabled AND guide_profiles.hidden_at IS NULL AS accepts_cards,
@@ -17,7 +13,8 @@ export const BALANCE_COLUMNS = `
   ) ELSE 0 END AS cancellation_refunded_cents,
   (SELECT coalesce(json_agg(json_build_object(
       'id', id, 'kind', kind, 'method', method, 'purpose', purpose, 'is_correction', is_correction,
-      'amount_cents', amount_cents, 'created_at', created_at, 'local_date', ${PAYMENT_LOCAL_DATE}
+      'amount_cents', amount_cents, 'created_at', created_at,
+      'local_date', coalesce(paid_on, (paid_at AT TIME ZONE slots.time_zone)::date)
     ) ORDER BY sequence_number), '[]')
    FROM payments WHERE booking_id = bookings.id) AS payments`;
 

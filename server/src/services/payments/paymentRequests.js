@@ -1,10 +1,11 @@
 // "Request payment": a link through which anyone can pay a part of a booking by card, once.
 
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
-import { createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import {
   getPaymentRequestExpiry,
   getPaymentRequestStatus,
+  getRequestedCents,
 } from '../../domain/payments/paymentRequests.js';
 import { hashToken } from '../../domain/tokens.js';
 import { getPaymentLinkUrl } from '../../domain/urls.js';
@@ -83,6 +84,12 @@ export async function getPaymentLink(context, token) {
 /** @param {number} amountCents The amount that the payer saw. */
 export async function createLinkCheckout(context, token, amountCents) {
   const { paymentRequest, booking } = await resolveToken(context, token);
+  const requestedCents = getRequestedCents(paymentRequest, booking);
+  if (amountCents !== requestedCents) {
+    const message = `amount_cents ${amountCents} is not the requested ${requestedCents}`;
+    const details = { due_cents: requestedCents, currency: booking.currency };
+    throw new ApiError('payment_exceeds_due', message, details);
+  }
   const subject = { bookingId: booking.id, paymentRequestId: paymentRequest.id };
   const getReturnUrl = (checkoutId) =>
     `${getPaymentLinkUrl(context.config, token)}?checkout=${checkoutId}`;

@@ -57,6 +57,10 @@ export const paymentNotifications = {
       `Pay ${formatAmount(data.amount_cents)} by card for ${trip}.`,
     ],
     isApplicable: hasAmountDue,
+    getTarget: ({ data }) => ({
+      target: 'booking_payment',
+      target_params: { amount_cents: String(data.amount_cents) },
+    }),
     email: { hasTotal: true, actionLabels: { client: 'Pay by card' } },
   },
 

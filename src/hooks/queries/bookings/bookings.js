@@ -18,6 +18,7 @@ import {
   refundBooking,
   rescheduleBooking,
   withdrawBooking,
+  writeOffBooking,
 } from '../../../lib/api/bookings';
 import { findListedBooking } from '../../../lib/bookings/bookingCache';
 import { replacePageItem } from '../../../lib/cache/pages';
@@ -36,7 +37,8 @@ const PENDING_POLL_INTERVAL_MS = 15_000;
 
 /** Returns how often to refetch `bookings` while one of them awaits an outcome, or false. */
 export function getPollInterval(bookings) {
-  if (bookings.some((booking) => booking.is_capturing)) return CAPTURE_POLL_INTERVAL_MS;
+  const isCapturing = (booking) => booking.is_capturing || booking.payment_pending_cents > 0;
+  if (bookings.some(isCapturing)) return CAPTURE_POLL_INTERVAL_MS;
   const isPending = (booking) =>
     booking.lifecycle_status === 'pending' || booking.refund_pending_cents > 0;
   return bookings.some(isPending) && PENDING_POLL_INTERVAL_MS;
@@ -143,3 +145,4 @@ export const useWithdrawBooking = () => useBookingMutation(withdrawBooking);
 export const useCancelBooking = () => useBookingMutation(cancelBooking);
 export const useRefundBooking = () => useBookingMutation(refundBooking);
 export const useRecordPayment = () => useBookingMutation(recordPayment);
+export const useWriteOffBooking = () => useBookingMutation(writeOffBooking);

@@ -31,7 +31,7 @@ async function getCheckoutBooking(checkoutId) {
 }
 
 /** Repeats the request until the server gives an outcome, also after the user leaves the screen. */
-function useCompleteCheckout() {
+function useCompleteCheckout(failureTitle) {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -45,7 +45,8 @@ function useCompleteCheckout() {
       Math.min((failureCount + 1) * RETRY_DELAY_STEP_MS, MAX_RETRY_DELAY_MS),
     onError(error) {
       invalidateBookingData();
-      if (!navigation.isFocused()) showTitledErrorToast(t('confirming.failed'), error);
+      if (!navigation.isFocused())
+        showTitledErrorToast(failureTitle ?? t('confirming.failed'), error);
     },
     onSuccess(booking) {
       queryClient.setQueryData(queryKeys.bookings.detail(booking.id), booking);
@@ -58,16 +59,16 @@ function useCompleteCheckout() {
  * Runs a payment. `step` goes from 'form' through 'card' (skipped when free) to 'confirming', which
  * ends in `onBooked(booking)` or returns to 'form' with `error`.
  *
- * - `startPayment(input)` takes the body of POST /checkouts, and rejects when it is refused.
+ * - `startPayment(input)` takes the input of `openCheckout`, and rejects when it is refused.
  * - `leaveCardPage()` asks for the outcome however the page ended: the card may have gone through.
  */
-export function useCheckoutPayment({ onBooked }) {
+export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, failureTitle }) {
   const { haptics } = useServices();
   const [cardPage, setCardPage] = useState(null);
   const openCheckoutRef = useRef(null);
-  const completion = useCompleteCheckout();
+  const completion = useCompleteCheckout(failureTitle);
   const creation = useIdempotentMutation({
-    mutationFn: createCheckout,
+    mutationFn: openCheckout,
     // An unpaid checkout has no effect, so other values simply open another.
     getSubjectId: JSON.stringify,
     onError: useInvalidateBookingData(),

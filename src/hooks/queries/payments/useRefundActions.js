@@ -7,8 +7,8 @@ import { useCancelBooking, useRefundBooking } from '../bookings/bookings';
 import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
 
 function getRefundResultKey(booking, input) {
-  if (input.is_correction) return 'refund.corrected';
-  return booking.refund_pending_cents > 0 ? 'refund.pending' : 'refund.done';
+  if (input.is_correction) return 'payments:refund.corrected';
+  return booking.refund_pending_cents > 0 ? 'payments:refund.pending' : 'payments:refund.done';
 }
 
 /**
@@ -23,7 +23,11 @@ export function useRefundActions(booking, { onSuccess }) {
 
   async function submitRefund(input) {
     const result = await refundBooking.mutateAsync({ bookingId: booking.id, ...input });
-    const values = { ...getWordingValues(result), amountCents: input.amount_cents };
+    const values = {
+      ...getWordingValues(result),
+      amountCents: input.amount_cents,
+      context: input.purpose,
+    };
     onSuccess();
     confirmSuccess(t(getRefundResultKey(result, input), values));
   }

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BookingContent from '../../../components/bookingDetail/BookingContent';
@@ -6,9 +7,10 @@ import ClientCard from '../../../components/guideBooking/ClientCard';
 import DeclineSheet from '../../../components/requests/DeclineSheet';
 import GuideActions from '../../../components/guideBooking/GuideActions';
 import GuideCancelSheet from '../../../components/guideBooking/GuideCancelSheet';
+import CollectSheets from '../../../components/payments/CollectSheets';
+import GuideMoneyLinks from '../../../components/payments/GuideMoneyLinks';
 import Receipt from '../../../components/payments/Receipt';
-import RecordPaymentSheet from '../../../components/payments/RecordPaymentSheet';
-import RefundSheet from '../../../components/payments/RefundSheet';
+import RefundSheets from '../../../components/payments/RefundSheets';
 import RequestButtons from '../../../components/requests/RequestButtons';
 import StatusNotice from '../../../components/bookingDetail/StatusNotice';
 import PartySection from '../../../components/waivers/PartySection';
@@ -16,28 +18,39 @@ import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import Screen from '../../../components/ui/layout/Screen';
 import SkeletonList from '../../../components/ui/states/SkeletonList';
-import { useRecordPayment } from '../../../hooks/queries/bookings/bookings';
 import { useRequestActions } from '../../../hooks/queries/bookings/requests';
 import { useInviteBookingClient } from '../../../hooks/queries/reviews/reviewInvites';
 import { useBlockUser } from '../../../hooks/queries/safety/safety';
 import { useServices } from '../../../hooks/device/services';
 import { useBookingSheets } from '../../../hooks/ui/useBookingSheets';
+import { useCollectActions } from '../../../hooks/queries/payments/useCollectActions';
 import { useRefundActions } from '../../../hooks/queries/payments/useRefundActions';
 import { useRoleBooking } from '../../../hooks/queries/bookings/useRoleBooking';
 import { showToast } from '../../../lib/toast';
 
+/** With the param `firstAction`, the screen opens with the sheet of that allowed action. */
 export default function GuideBookingScreen({ navigation, route }) {
-  const { bookingId } = route.params;
+  const { bookingId, firstAction } = route.params;
   const { t } = useTranslation('booking');
   const { links } = useServices();
   const query = useRoleBooking(bookingId, 'guide');
   const booking = query.data;
-  const { openSheet, closeSheet, closeWithSuccess, getSheetProps } = useBookingSheets(booking);
+  const sheets = useBookingSheets(booking);
+  const { openSheet, closeSheet, closeWithSuccess, getSheetProps } = sheets;
   const { onApprove, onDecline } = useRequestActions();
   const refunds = useRefundActions(booking, { onSuccess: closeSheet });
-  const recordPayment = useRecordPayment();
+  const collection = useCollectActions(booking, sheets);
   const invitation = useInviteBookingClient();
   const blockUser = useBlockUser();
+
+  const isFirstActionAllowed = Boolean(booking?.allowed_actions.includes(firstAction));
+  const openFirstAction = useEffectEvent(() => {
+    openSheet(firstAction);
+    navigation.setParams({ firstAction: undefined });
+  });
+  useEffect(() => {
+    if (isFirstActionAllowed) openFirstAction();
+  }, [isFirstActionAllowed]);
 
   function selectAction(action) {
     if (action === 'reschedule') navigation.navigate('RescheduleBooking', { bookingId });
@@ -65,6 +78,7 @@ export default function GuideBookingScreen({ navigation, route }) {
           booking={booking}
           isRetryingRefund={refunds.isPending}
           onRetryRefund={refunds.retryFailedRefund}
+          onSettleRefund={() => openSheet('settle_refund')}
         />
         <RequestButtons
           booking={booking}
@@ -73,6 +87,7 @@ export default function GuideBookingScreen({ navigation, route }) {
         />
         <GuideActions booking={booking} onSelect={selectAction} />
         <Receipt booking={booking} />
+        <GuideMoneyLinks booking={booking} onSelect={openSheet} />
         <PartySection booking={booking} />
         <BookingLinks
           booking={booking}
@@ -108,24 +123,14 @@ export default function GuideBookingScreen({ navigation, route }) {
       {booking ? (
         <>
           <DeclineSheet booking={booking} onDecline={onDecline} {...getSheetProps('decline')} />
-          <RefundSheet
-            booking={booking}
-            isDismissible={!refunds.isPending}
-            onRefund={refunds.submitRefund}
-            onCancelBooking={refunds.submitCancellation}
-            {...getSheetProps('refund')}
-          />
+          <RefundSheets booking={booking} actions={refunds} getSheetProps={getSheetProps} />
           <GuideCancelSheet
             booking={booking}
             isDismissible={!refunds.isPending}
             onCancelBooking={refunds.submitCancellation}
             {...getSheetProps('cancel')}
           />
-          <RecordPaymentSheet
-            booking={booking}
-            mutation={recordPayment}
-            {...getSheetProps('record_payment')}
-          />
+          <CollectSheets booking={booking} actions={collection} getSheetProps={getSheetProps} />
           <BlockUserSheet
             userName={booking.client_name}
             isLoading={blockUser.isPending}

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import RecordPaymentSheet from '../../../components/payments/RecordPaymentSheet';
+import CollectSheets from '../../../components/payments/CollectSheets';
 import CancelledSlot from '../../../components/slotCancellation/CancelledSlot';
 import EditSlotSheet from '../../../components/slotBookings/EditSlotSheet';
 import RunSlotSheet from '../../../components/slotBookings/RunSlotSheet';
@@ -20,7 +20,7 @@ import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import Screen from '../../../components/ui/layout/Screen';
-import { useRecordPayment } from '../../../hooks/queries/bookings/bookings';
+import { useCollectActions } from '../../../hooks/queries/payments/useCollectActions';
 import { useGuideToday } from '../../../hooks/queries/schedule/calendar';
 import {
   useCancelSlot,
@@ -45,13 +45,8 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const isNarrowScreen = useIsNarrowScreen();
-  const {
-    subject: bookingId,
-    openSheet,
-    closeSheet,
-    closeWithSuccess,
-    getSheetProps,
-  } = useOpenSheet();
+  const sheets = useOpenSheet();
+  const { subject: bookingId, openSheet, closeSheet, closeWithSuccess, getSheetProps } = sheets;
   const today = useGuideToday();
   const slotQuery = useGuideSlot(slotId);
   const offlineStatus = useOfflineStatus(slotQuery);
@@ -60,15 +55,15 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const sendMessage = useSendSlotMessage(slotId);
   const cancelSlot = useCancelSlot(slotId);
   const followUpProps = useCancellationFollowUp(cancelSlot);
-  const recordPayment = useRecordPayment();
   const { mutate: mutateAttendance } = useSetSlotAttendance(slotId);
 
   const slot = slotQuery.data;
   const selectedBooking = slot?.bookings.find((booking) => booking.id === bookingId);
+  const collection = useCollectActions(selectedBooking, sheets);
   const startText = slot && formatDateTime(slot.local_date, slot.local_time);
 
   const openGuest = useCallback((id) => openSheet('guest', id), [openSheet]);
-  const openPayment = useCallback((id) => openSheet('payment', id), [openSheet]);
+  const openPayment = useCallback((id) => openSheet('record_payment', id), [openSheet]);
   const setAttendance = useCallback(
     (id, attendance) => {
       closeSheet();
@@ -199,10 +194,10 @@ export default function SlotBookingsScreen({ navigation, route }) {
             onSetAttendance={setAttendance}
             {...getSheetProps('guest')}
           />
-          <RecordPaymentSheet
+          <CollectSheets
             booking={selectedBooking}
-            mutation={recordPayment}
-            {...getSheetProps('payment')}
+            actions={collection}
+            getSheetProps={getSheetProps}
           />
         </>
       ) : null}

@@ -1,0 +1,37 @@
+/** What can be refunded of a booking's `purpose`, and the part of it that was not paid by card. */
+export function getRefundBalance(booking, purpose) {
+  return purpose === 'tip'
+    ? { refundableCents: booking.tip_cents, recordedCents: booking.recorded_tip_cents }
+    : { refundableCents: booking.refundable_cents, recordedCents: booking.recorded_cents };
+}
+
+/** Where a typed refund would go. The server takes from the cards first. */
+export function splitRefund({ refundableCents, recordedCents }, amountCents) {
+  const cardCents = Math.min(amountCents, refundableCents - recordedCents);
+  return { cardCents, cashCents: amountCents - cardCents };
+}
+
+/** The price of one seat, or null when the seats have no single price of their own. */
+export function getSeatCents(booking) {
+  const hasOnePrice = booking.items.every(({ kind }) => kind === 'base' || kind === 'adjustment');
+  const isPerSeat = booking.pricing_unit === 'person' && booking.party_size > 1 && hasOnePrice;
+  return isPerSeat ? Math.round(booking.amount_cents / booking.party_size) : null;
+}
+
+/** What is left to pay of the deposit; 0 when it is paid, or the booking has none. */
+export function getUnpaidDepositCents(booking) {
+  if (booking.deposit_percent === 100) return 0;
+  return Math.min(Math.max(booking.deposit_cents - booking.paid_cents, 0), booking.due_cents);
+}
+
+/** Today's date where the trip takes place. */
+export function getTripToday(booking, now = Date.now()) {
+  const localStart = Date.parse(`${booking.local_date}T${booking.local_time}Z`);
+  const offsetMs = localStart - Date.parse(booking.starts_at);
+  return new Date(now + offsetMs).toISOString().slice(0, 10);
+}
+
+/** The date that the server gives an undated payment: the day of a past trip, or else today. */
+export function getDefaultPaidOn(tripDate, today) {
+  return tripDate < today ? tripDate : today;
+}

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: getHomePage
       tags: [Pages]
-      summary: Show what Trailhand is, with the store links
+      summary: Search the packages as a web page
       security: []
       responses:
         '200':
@@ -32,7 +32,7 @@ paths:
     get:
       operationId: getPackagePage
       tags: [Pages]
-      summary: Show a package's photos, price, next times and reviews
+      summary: Show a package's photos, price, month picker and reviews
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -64,7 +64,7 @@ paths:
     get:
       operationId: getBookingPage
       tags: [Pages]
-      summary: Offer to open a booking in the app, without showing any of its data
+      summary: Show a booking to the site's session or to a secret link, and otherwise offer sign-in
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'

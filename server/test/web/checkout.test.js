@@ -6,7 +6,7 @@ import {
   listGatewayStatuses,
   postBooking,
 } from '../support/bookingFactories.js';
-import { readHiddenFields, readText } from '../support/browser.js';
+import { readHiddenFields, readSignInCode, readText } from '../support/browser.js';
 import { createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import { listBookingRows, openCheckout, payOnCardPage } from './support.js';
@@ -206,6 +206,18 @@ describe('one booking and one charge result from', () => {
 
     await checkout.submitCode();
     await payAndReturn(checkout, await checkout.submitCode());
+
+    await expectOneBookingAndCharge();
+  });
+
+  test('a double submit of the code, both of which reach the card page', async () => {
+    const checkout = await openCheckout(server);
+    const codePage = await checkout.submit();
+    const fields = { ...readHiddenFields(codePage), code: readSignInCode(server) };
+    const submitCode = () => checkout.browser.submit(codePage.path, fields);
+
+    const redirects = await Promise.all([submitCode(), submitCode()]);
+    for (const redirect of redirects) await payAndReturn(checkout, redirect);
 
     await expectOneBookingAndCharge();
   });

@@ -120,6 +120,8 @@ const ERASE_ACCOUNT_DATA = [
   'DELETE FROM idempotency_keys WHERE user_id = $1',
   // The sessions stay until they expire, so that each device learns why it is signed out.
   'DELETE FROM device_tokens WHERE user_id = $1',
+  `DELETE FROM checkout_drafts WHERE code_email = (SELECT email FROM users WHERE id = $1)
+     OR checkout_id IN (SELECT id FROM checkouts WHERE client_id = $1)`,
   'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
   `UPDATE users
    SET email = NULL, phone = NULL, password_hash = NULL, roles = '{}',

@@ -18,8 +18,9 @@ function describeChangedTerms({ changed_terms: terms = [] } = {}) {
   return `Your guide changed ${names || 'this trip'} while you were booking. You haven’t been charged. Check the details, then continue.`;
 }
 
-function describeShortage({ seats_available: seatCount } = {}) {
-  if (!seatCount) return 'These seats are no longer available. You haven’t been charged.';
+function describeShortage({ seats_available: seatCount, party_size: partySize } = {}) {
+  const isPartyTooLarge = seatCount > 0 && partySize > seatCount;
+  if (!isPartyTooLarge) return 'These seats are no longer available. You haven’t been charged.';
   return `This time has only ${formatCount(seatCount, 'seat')} left, and you haven’t been charged. Make your party smaller, or pick another time.`;
 }
 

@@ -44,7 +44,8 @@ export async function readCheckoutInput(context, req) {
   const { slot, selection, questions } = await quoteParty(context, req, fields);
   if (selection.party_size > slot.seats_available) {
     const message = `party_size ${selection.party_size} exceeds seats_available`;
-    throw new ApiError('slot_unavailable', message, { seats_available: slot.seats_available });
+    const details = { party_size: selection.party_size, seats_available: slot.seats_available };
+    throw new ApiError('slot_unavailable', message, details);
   }
   if (!req.user?.display_name) validateName(fields.display_name);
   const input = validateCheckout({

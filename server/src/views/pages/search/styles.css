@@ -54,7 +54,9 @@
     gap: 6px;
   }
   .categories .chip {
-    padding-inline: 11px;
+    gap: 5px;
+    padding-inline: 9px;
+    font-size: 0.8125rem;
   }
   .pitch {
     grid-template-columns: 1fr 1fr;

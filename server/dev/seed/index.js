@@ -8,6 +8,7 @@ import { seedMessages } from './messages.js';
 import { seedOutsideBookings } from './outsideBookings.js';
 import { seedReviews } from './reviews.js';
 import { seedWaitlist } from './waitlists.js';
+import { seedGuestForms } from './waivers.js';
 
 const HISTORY_MS = 45 * DAY_MS;
 
@@ -52,6 +53,7 @@ export async function seedEmptyDatabase(context) {
   await seedWaitlist(context);
   await seedReviews(context);
   await seedMessages(context);
+  await seedGuestForms(context);
 
   await renumberNotifications(context);
   await markOldNotificationsRead(context);

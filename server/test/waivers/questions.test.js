@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { postCheckout } from '../support/bookingFactories.js';
+import { readText } from '../support/browser.js';
 import { useTestServer } from '../support/server.js';
+import { openCheckout } from '../web/support.js';
 import { bookOffer, createOffer, editPackage, EXPERIENCE, readAsGuide, WEIGHT } from './support.js';
 
 const server = useTestServer();
@@ -80,5 +82,33 @@ describe('checkout', () => {
     const { booking } = await bookOffer(server, offer, { answers: BEGINNER });
 
     expect(booking.guest_form).toBeNull();
+  });
+});
+
+describe("the site's checkout", () => {
+  const openFreeCheckout = () =>
+    openCheckout(server, {
+      price_cents: 0,
+      questions: JSON.stringify([{ ...EXPERIENCE, scope: 'booking' }]),
+    });
+
+  test('stores the answer', async () => {
+    const checkout = await openFreeCheckout();
+    await checkout.submit({ 'answers.experience': 'Beginner' });
+
+    await checkout.submitCode();
+
+    expect(await server.queryRows('SELECT answers FROM bookings')).toEqual([
+      { answers: STORED_ANSWERS },
+    ]);
+  });
+
+  test('marks a missing answer before it sends a code', async () => {
+    const { submit } = await openFreeCheckout();
+
+    const page = await submit({ 'answers.experience': '' });
+
+    expect(readText(page)).toMatch(/Have you paddled before\?.*Fill this in\./);
+    expect(server.mailbox.messages).toEqual([]);
   });
 });

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { styles } from '../../styles/components/slotBookings/SlotActions.styles';
 import Button from '../ui/Button';
 import ListCard from '../ui/lists/ListCard';
+import WaiverExportButton from '../waivers/WaiverExportButton';
 
 /** The `allowed_actions` of a `slot`, and its waitlist. `onSelect` receives the action's name. */
 export default function SlotActions({ slot, onSelect }) {
@@ -16,6 +17,7 @@ export default function SlotActions({ slot, onSelect }) {
   const hasBookings = slot.bookings.length > 0;
   const waitingCount = slot.waitlist_party_sizes.length;
   const actionNames = [...slot.allowed_actions, waitingCount > 0 && 'waitlist'];
+  const hasSignatures = slot.bookings.some(({ guests }) => guests.some((guest) => guest.is_signed));
   const rowActions = [
     {
       name: 'waitlist',
@@ -44,6 +46,7 @@ export default function SlotActions({ slot, onSelect }) {
   return (
     <View style={styles.actions}>
       {rows.length > 0 ? <ListCard rows={rows} /> : null}
+      {hasSignatures ? <WaiverExportButton filter={{ slot_id: slot.id }} /> : null}
       {slot.allowed_actions.includes('cancel') ? (
         <Button
           requiresNetwork

@@ -5,13 +5,14 @@ import { FlatList, View } from 'react-native';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { formatTotals } from '../../lib/schedule/calendar';
 import { formatSeatCount, formatUnavailableReason } from '../../lib/schedule/slotLabels';
+import { getGuestFormTile } from '../../lib/waivers/guestForms';
 import { styles } from '../../styles/components/slotBookings/SlotBookingList.styles';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
 import PullToRefresh from '../ui/lists/PullToRefresh';
-import SectionHeader from '../ui/layout/SectionHeader';
 import StatTile from '../ui/StatTile';
 import Text from '../ui/Text';
+import GuestFormHeader from '../waivers/GuestFormHeader';
 import RunDecisionCard from './RunDecisionCard';
 import GuestRow from './SlotBookingRow';
 import SlotActions from './SlotActions';
@@ -45,6 +46,7 @@ export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, 
   const { t } = useTranslation('calendar');
   const { bookings } = slot;
   const actions = <SlotActions slot={slot} onSelect={onSelectAction} />;
+  const checkInTile = { label: t('guests.checkedIn'), value: String(slot.checked_in_count) };
   const isLongList = bookings.length > MAX_BOOKINGS_ABOVE_ACTIONS;
 
   return (
@@ -64,7 +66,7 @@ export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, 
         <View style={styles.header}>
           <View style={styles.tiles}>
             <StatTile label={t('guests.seats')} value={formatSeatCount(slot)} />
-            <StatTile label={t('guests.checkedIn')} value={String(slot.checked_in_count)} />
+            <StatTile {...(getGuestFormTile(bookings) ?? checkInTile)} />
             <StatTile
               label={t('guests.stillDue')}
               value={formatTotals(slot.due_totals, { compact: true }) || t('guests.nothingDue')}
@@ -75,7 +77,7 @@ export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, 
             <RunDecisionCard slot={slot} onSelect={onSelectAction} />
           ) : null}
           {isLongList ? actions : null}
-          <SectionHeader title={t('guests.title')} />
+          <GuestFormHeader title={t('guests.title')} bookings={bookings} />
         </View>
       }
       ListEmptyComponent={

@@ -7,6 +7,7 @@ import {
   expandScheduleGroups,
   groupScheduleRules,
 } from '../schedule/scheduleGroups';
+import { createQuestionInputs, createQuestionRow } from '../waivers/questionForm';
 
 const FALLBACK_CURRENCY = 'USD';
 
@@ -38,6 +39,7 @@ const PLAIN_FIELD_DEFAULTS = {
   meeting_point_name: '',
   meeting_point_directions: '',
   equipment_notes: '',
+  waiver_text: '',
   active: true,
 };
 
@@ -66,6 +68,7 @@ export function createNewPackageValues(profile, currencyCodes) {
     extra_guest_price: '',
     capacity: '6',
     keywords: '',
+    questions: [],
     pin: { lat: profile.lat, lng: profile.lng },
     schedule: [createScheduleGroup({ times: ['09:00'] })],
   };
@@ -100,6 +103,7 @@ export function createPackageValues(tripPackage) {
     ...createPriceValues(tripPackage),
     capacity: String(tripPackage.capacity),
     keywords: tripPackage.keywords.join(', '),
+    questions: tripPackage.questions.map((question) => createQuestionRow(question)),
     pin: { lat: tripPackage.lat, lng: tripPackage.lng },
     schedule: groups.length > 0 ? groups : [createScheduleGroup()],
   };
@@ -151,6 +155,7 @@ export function createPackageInput(values) {
     ...values.pin,
     capacity: Number(values.capacity),
     keywords: parseKeywords(values.keywords),
+    questions: createQuestionInputs(values.questions),
     schedule_rules: expandScheduleGroups(values.schedule),
   };
 }

@@ -4,6 +4,7 @@ import { i18n } from '../../locales/i18n';
 import { formatMoneyInput, parseMoney } from '../format/money';
 import { MAX_AMOUNT_CENTS, MAX_CAPACITY } from '../limits';
 import { findScheduleViolation } from '../schedule/scheduleGroups';
+import { findQuestionErrors } from '../waivers/questionForm';
 import { hasExtraGuestPrice, isBlankOptionRow, parseKeywords } from './packageForm';
 
 export const MAX_PRICE_OPTION_COUNT = 8;
@@ -71,6 +72,7 @@ function findErrors(values) {
       hasExtraGuestPrice(values) && findPriceError(values.extra_guest_price, values.currency),
     ...findOptionErrors(values),
     schedule: findScheduleError(values.schedule),
+    ...findQuestionErrors(values),
   };
 }
 

@@ -6,6 +6,7 @@ import { messageNotifications } from './messages';
 import { paymentNotifications } from './payments';
 import { reviewNotifications } from './reviews';
 import { scheduleNotifications } from './schedule';
+import { waiverNotifications } from './waivers';
 
 const FEATURES = [
   bookingNotifications,
@@ -14,6 +15,7 @@ const FEATURES = [
   paymentNotifications,
   reviewNotifications,
   scheduleNotifications,
+  waiverNotifications,
 ];
 
 const ICONS_BY_TYPE = Object.assign({}, ...FEATURES.map((feature) => feature.iconsByType));

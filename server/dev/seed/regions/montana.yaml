@@ -23,6 +23,16 @@ guides:
         price_options:
           - { id: child, name: Child, price_cents: 4500, kind: guest }
           - { id: lunch, name: Packed lunch, price_cents: 1400, kind: extra }
+        questions:
+          - id: experience
+            label: Has your party paddled before?
+            kind: choice
+            choices: [Beginner, Has paddled before]
+          - { id: weight, label: Weight for the life jacket, scope: guest, is_required: true }
+        waiver_text: |-
+          Sample text, not a legal document. A guide pastes their own waiver here.
+
+          I can swim, I will wear my life jacket on the water, and I have told Nora about anything that could affect my safety.
         schedule: { times: ['09:00', '13:00'] }
         meeting_point: [North shore boat ramp, 48.431, -114.357]
         meeting_point_directions: Park in the gravel lot and look for the green trailer. Please arrive 15 minutes early.

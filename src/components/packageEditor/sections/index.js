@@ -2,6 +2,7 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Signature from 'lucide-react-native/icons/signature';
 import Tag from 'lucide-react-native/icons/tag';
 
 import {
@@ -12,12 +13,14 @@ import {
   summarizePrices,
   summarizeSchedule,
 } from '../../../lib/catalog/packageSummaries';
+import { summarizeQuestions } from '../../../lib/waivers/questionForm';
 import BookingFields from './BookingFields';
 import DetailsFields from './DetailsFields';
 import GoodToKnowFields from './GoodToKnowFields';
 import MeetingPointFields from './MeetingPointFields';
 import PriceFields from './PriceFields';
 import ScheduleFields from './ScheduleFields';
+import WaiverFields from './WaiverFields';
 
 /**
  * The pages of the Package Editor. A field's value is declared in lib/catalog/packageForm.js, and
@@ -90,6 +93,14 @@ export const PACKAGE_SECTIONS = [
     Fields: GoodToKnowFields,
     fieldNames: ['equipment_notes'],
     summarize: summarizeGoodToKnow,
+  },
+  {
+    name: 'waivers',
+    group: 'optional',
+    icon: Signature,
+    Fields: WaiverFields,
+    fieldNames: ['questions', 'waiver_text'],
+    summarize: summarizeQuestions,
   },
 ];
 

@@ -1,0 +1,73 @@
+const { test, expect, captureScreen, createBooking, createOutsideBooking } = require('../support');
+const { createOffer, openBooking, openCheckout } = require('../support/bookingSteps');
+const { capturePage } = require('../support/captureScreen');
+const { openCalendarDate } = require('../support/calendar');
+const { openPackageEditor, openSection } = require('../support/catalog');
+const { fillGuestForm, signGuestForm } = require('../support/guestForms');
+const { getButton, pressButton } = require('../support/steps');
+const { captureAndCloseSheet, captureFrom, captureSheet, captureWhenVisible } = require('./steps');
+
+const TERMS = {
+  capacity: 8,
+  waiver_text:
+    'Sample text, not a legal document.\n\nI can swim, I will wear my life jacket on the water, and I have told my guide about anything that could affect my safety.',
+  questions: [
+    {
+      id: 'experience',
+      label: 'Has your party paddled before?',
+      kind: 'choice',
+      choices: ['Beginner', 'Has paddled before'],
+      is_required: true,
+    },
+    { id: 'weight', label: 'Weight for the life jacket', scope: 'guest', is_required: true },
+  ],
+};
+
+test('the guest form, and the guest list', async ({ page, api, app }) => {
+  const { guide, client, slot } = await createOffer(api, TERMS);
+  const { guest_form: guestForm } = await createBooking(client, { slot, partySize: 3 });
+  await createOutsideBooking(guide, slot, { party_size: 2, paid: false });
+
+  await page.goto(guestForm.url);
+  await capturePage(page, 'guest-form');
+  await page.getByLabel('paddled before').selectOption('Beginner');
+  await fillGuestForm(page, { name: 'Mia Rivera', weight: '60 lb', guardianName: 'Jo Rivera' });
+  await capturePage(page, 'guest-form-minor');
+  await pressButton(page, 'Sign and send');
+  await page.getByText('Add another guest').waitFor();
+  await capturePage(page, 'guest-form-sent');
+  await signGuestForm(page, guestForm.url, { name: 'Jo Rivera', weight: '150 lb' });
+
+  await app.open({ as: guide });
+  await openCalendarDate(page, slot.local_date);
+  await getButton(page, /Morning float/).click();
+  await captureWhenVisible(page, '2 of 3 signed', 'guest-list-waivers');
+  await app.goOffline();
+  await captureAndCloseSheet(page, 'Waiver code', 'guest-list-waiver-code-offline');
+  await app.goOnline();
+  await captureSheet(page, /^Jo Rivera · 3/, 'guest-list-party-answers');
+
+  await pressButton(page, /^Open booking/);
+  await captureFrom(page, page.getByRole('heading', { name: 'Waiver' }), 'guide-booking-waiver');
+  await captureAndCloseSheet(page, 'Remove Mia Rivera', 'guide-booking-remove-guest');
+});
+
+test("the client's questions and waiver", async ({ page, api, app }) => {
+  const offer = await createOffer(api, TERMS);
+  await openCheckout({ page, app }, offer);
+  await pressButton(page, /^Pay/);
+  await expect(page.getByText('Your guide needs this answer.')).toBeInViewport();
+  await captureScreen(page, 'checkout-questions');
+
+  await openBooking(app, offer.client, await createBooking(offer.client, offer));
+  await captureWhenVisible(page, '0 of 2 signed', 'client-booking-waiver');
+});
+
+test('the editor of questions and the waiver', async ({ page, api, app }) => {
+  const { guide, tripPackage } = await createOffer(api, TERMS);
+  await app.open({ as: guide });
+  await openPackageEditor(page, app, tripPackage.title);
+  await openSection(page, /^Questions and waiver/);
+  await captureScreen(page, 'package-editor-questions');
+  await captureFrom(page, getButton(page, 'Add a question'), 'package-editor-waiver');
+});

@@ -1,0 +1,21 @@
+const { pressButton } = require('./steps');
+
+/** Fills in the open guest form. With `guardianName`, the guest is a minor. */
+async function fillGuestForm(page, { name, weight, guardianName }) {
+  await page.getByLabel('Guest’s full name').fill(name);
+  await page.getByLabel('Weight').fill(weight);
+  if (guardianName) {
+    await page.getByLabel('This guest is a minor').check();
+    await page.getByLabel('parent or guardian').fill(guardianName);
+  }
+  await page.getByLabel('I have read this waiver').check();
+}
+
+async function signGuestForm(page, url, guest) {
+  await page.goto(url);
+  await fillGuestForm(page, guest);
+  await pressButton(page, 'Sign and send');
+  await page.getByRole('heading', { name: /^Thanks/ }).waitFor();
+}
+
+module.exports = { fillGuestForm, signGuestForm };

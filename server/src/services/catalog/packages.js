@@ -12,6 +12,7 @@ import { createNotFoundError } from '../../domain/errors.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { CURRENCY_EXPONENTS } from '../../domain/payments/currencies.js';
 import { assertRoomForPackage } from '../../domain/schedule/limits.js';
+import { lockAgainstDeletion } from '../../queries/accounts/users.js';
 import { findOwnGuideProfile } from '../../queries/catalog/guideProfiles.js';
 import {
   findOwnPackage,
@@ -71,6 +72,7 @@ export function createPackage({ config, database, clock }, user, input, idempote
   const rules = normalizeScheduleRules(input.schedule_rules ?? []);
 
   return withGuideLock(database, user.id, async (connection, guide) => {
+    await lockAgainstDeletion(connection, user.id);
     const now = clock.now();
     const defaults = { guide_id: user.id, lat: guide.lat, lng: guide.lng };
     const packageId = await runIdempotently(connection, idempotency, now, () =>
@@ -86,6 +88,7 @@ export function updatePackage(context, user, packageId, input) {
   const rules = input.schedule_rules && normalizeScheduleRules(input.schedule_rules);
 
   return withGuideLock(database, user.id, async (connection) => {
+    await lockAgainstDeletion(connection, user.id);
     const previous = await getOwnPackage(connection, user, packageId);
     const current = await updatePackageRow(connection, packageId, {
       ...values,

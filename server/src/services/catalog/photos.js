@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { withGuideLock } from '../../database/locks.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { lockAgainstDeletion } from '../../queries/accounts/users.js';
 import {
   deletePhotoRow,
   insertPhoto,
@@ -53,6 +54,7 @@ export async function addPackagePhoto(context, user, packageId, bytes, options =
 
   const photo = await storePhoto(context, bytes, (storageKey) =>
     withGuideLock(database, user.id, async (transaction) => {
+      await lockAgainstDeletion(transaction, user.id);
       const lockedPackage = await getOwnPackage(transaction, user, packageId);
       return insertPackagePhoto(transaction, lockedPackage, { id, storageKey, position });
     }),

@@ -192,7 +192,7 @@ test('rescheduling without a free departure', async ({ page, api, app }) => {
   });
   await openBooking(app, guide, booking);
   await pressButton(page, 'Reschedule');
-  await captureWhenVisible(page, 'no other departure', 'reschedule-no-slots');
+  await captureWhenVisible(page, 'Other clients can’t book this time', 'reschedule-no-slots');
 });
 
 test('rescheduling into blocked time', async ({ page, api, app }) => {

@@ -6,7 +6,17 @@ const {
   createPackage,
   listSlots,
 } = require('./factories');
-const { pressButton } = require('./steps');
+const { getButton, pressButton } = require('./steps');
+
+/** Package fields: Adult $50, Child $25 and a $12 lunch, for up to 6. */
+const FAMILY_PRICES = {
+  capacity: 6,
+  price_name: 'Adult',
+  price_options: [
+    { name: 'Child', price_cents: 2500, kind: 'guest' },
+    { name: 'Packed lunch', price_cents: 1200, kind: 'extra' },
+  ],
+};
 
 /** Returns a `guide` with a `tripPackage`, its `slots`, the first `slot`, and a `client`. */
 async function createOffer(api, packageFields, guideFields) {
@@ -30,7 +40,7 @@ async function createBookedOffer(api, packageFields) {
 async function openCheckout({ page, app }, { client, tripPackage }) {
   await app.open({ as: client, mode: 'client', path: `/p/${tripPackage.id}` });
   await pressButton(page, /^(Book now|Request)$/);
-  await page.getByText('Party size').waitFor();
+  await getButton(page, 'Change time').waitFor();
 }
 
 function addSeat(page) {
@@ -57,6 +67,7 @@ module.exports = {
   addSeat,
   createBookedOffer,
   createOffer,
+  FAMILY_PRICES,
   getLatestPayment,
   openBooking,
   openCheckout,

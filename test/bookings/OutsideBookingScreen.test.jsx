@@ -11,7 +11,7 @@ import {
 } from '../support';
 import { PACKAGE as KAYAK_PACKAGE, PROFILE } from '../catalog/fixtures';
 import { createSlot } from '../schedule/fixtures';
-import { createGuideBooking } from './fixtures';
+import { createGuideBooking, createItems, PRICE_LIST } from './fixtures';
 
 const PACKAGE = {
   ...KAYAK_PACKAGE,
@@ -33,6 +33,7 @@ const SLOT = createSlot({
   seats_left: 4,
   seats_held: 1,
   seats_available: 0,
+  free_seat_count: 3,
   unavailable_reason: 'payouts_disabled',
 });
 const BOOKING = createGuideBooking({
@@ -53,6 +54,28 @@ const BOOKING = createGuideBooking({
   refundable_cents: 0,
 });
 
+const SLOTS_ROUTE = 'GET /packages/package-1/entry-slots';
+
+function listSlotChoices({ params }) {
+  return createPage([{ ...SLOT, seats_available: params.booking_id ? 5 : 3, conflict: null }]);
+}
+
+function getEntryPrice({ params }) {
+  const unitPriceCents = params.booking_id ? 4000 : 5000;
+  return {
+    ...PRICE_LIST,
+    unit_price_cents: unitPriceCents,
+    currency: 'USD',
+    items: createItems(params.party_size),
+    amount_cents: params.party_size * unitPriceCents,
+  };
+}
+
+async function addGuest(expectedTotal) {
+  await pressButton('Increase Party size');
+  await screen.findByText(expectedTotal);
+}
+
 function renderForm({ params = { date: '2027-06-12' }, user = GUIDE_USER, api } = {}) {
   return renderScreen(OutsideBookingScreen, {
     user,
@@ -60,7 +83,8 @@ function renderForm({ params = { date: '2027-06-12' }, user = GUIDE_USER, api } 
     api: {
       'GET /me/guide-profile': PROFILE,
       'GET /me/packages': createPage([PACKAGE]),
-      'GET /packages/package-1/slots': createPage([SLOT]),
+      [SLOTS_ROUTE]: listSlotChoices,
+      'GET /packages/package-1/entry-price': getEntryPrice,
       'GET /slots/slot-1': SLOT,
       'GET /bookings/booking-1': BOOKING,
       'POST /outside-bookings': BOOKING,
@@ -81,7 +105,7 @@ describe('a new booking', () => {
   test("takes the day's slot and the price of the party, even without payouts", async () => {
     const { getRequests, hasGoneBack } = await renderFormWithName();
 
-    await pressButton('Increase Party size');
+    await addGuest('$100.00');
     await pressButton('Save');
 
     await waitFor(() => expect(hasGoneBack()).toBe(true));
@@ -89,6 +113,7 @@ describe('a new booking', () => {
       slot_id: 'slot-1',
       client_name: 'Eli Moss',
       party_size: 2,
+      options: [],
       amount_cents: 10000,
       paid: false,
       client_phone: '',
@@ -126,7 +151,7 @@ describe('a new booking', () => {
   });
 
   test('asks for a date and time when the package has no slots', async () => {
-    await renderForm({ api: { 'GET /packages/package-1/slots': createPage([]) } });
+    await renderForm({ api: { [SLOTS_ROUTE]: createPage([]) } });
 
     expect(await screen.findByRole('button', { name: /^Start time/ })).toBeOnTheScreen();
   });
@@ -184,7 +209,7 @@ test('an edit prices a larger party at the rate of the booking', async () => {
   const { getRequests, hasGoneBack } = await renderForm({ params: { bookingId: 'booking-1' } });
   await screen.findByText('Room for 5');
 
-  await pressButton('Increase Party size');
+  await addGuest('$120.00');
   await pressButton('Save');
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));

@@ -4,11 +4,12 @@ import CheckoutScreen from '../../src/screens/client/CheckoutScreen';
 import {
   createErrorResponse,
   createFieldErrorResponse,
+  createPage,
   NETWORK_FAILURE,
   pressButton,
   renderScreen,
 } from '../support';
-import { createClientBooking, createQuote, SLOT } from './fixtures';
+import { CHECKOUT_IN_PROGRESS, createClientBooking, createQuote, SLOT } from './fixtures';
 
 const CHECKOUT = {
   id: 'checkout-1',
@@ -45,6 +46,7 @@ test('sends the displayed total as expected_amount_cents', async () => {
     party_size: 2,
     expected_amount_cents: 10_000,
     expected_currency: 'USD',
+    terms_version: 'version-1',
   });
 });
 
@@ -118,4 +120,54 @@ test('offers no payment when the guide has not connected payouts', async () => {
 
   expect(await screen.findByText(/can’t take bookings in the app yet/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+});
+
+test('counts a child as one more seat of the party', async () => {
+  const child = { id: 'child', name: 'Child', price_cents: 2500, kind: 'guest' };
+  const { getRequests } = await renderCheckout({ quote: { price_options: [child] } });
+
+  await pressButton('Increase Child');
+
+  await waitFor(() =>
+    expect(getRequests('GET /slots/slot-1/quote').at(-1).params).toEqual({
+      party_size: 3,
+      options: '[{"id":"child","quantity":1}]',
+      terms_version: 'version-1',
+    }),
+  );
+});
+
+test('charges the deposit, and shows the balance', async () => {
+  const selection = { ...createQuote().selection, deposit_cents: 3000 };
+  await renderCheckout({ quote: { deposit_percent: 30, selection } });
+
+  expect(await screen.findByRole('button', { name: 'Pay $30.00 deposit' })).toBeOnTheScreen();
+  expect(screen.getByText('$70.00')).toBeOnTheScreen();
+});
+
+test('shows what changed after a terms_changed', async () => {
+  const changes = { booking_mode: 'request', changed_terms: ['booking_mode'] };
+  await renderCheckout({
+    api: {
+      'GET /slots/slot-1/quote': ({ params }) => createQuote(params.terms_version && changes),
+      'POST /checkouts': createErrorResponse(409, 'terms_changed'),
+    },
+  });
+
+  await pressButton('Pay $100.00');
+
+  expect(await screen.findByText('Bookings now need Nora’s approval.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['booked', { quote: { booked_seat_count: 2 } }],
+  ['being paid for', { api: { 'GET /me/checkouts': createPage([CHECKOUT_IN_PROGRESS]) } }],
+])('asks before a second booking of a slot that is %s', async (description, options) => {
+  const { getRequests } = await renderCheckout(options);
+  await screen.findByRole('button', { name: 'My Trips' });
+
+  await pressButton('Pay $100.00');
+
+  expect(await screen.findByText('Book this time again?')).toBeOnTheScreen();
+  expect(getRequests('POST /checkouts')).toEqual([]);
 });

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
 import MyTripsScreen from '../../src/screens/client/MyTripsScreen';
-import { createPage, renderScreen } from '../support';
-import { createClientBooking, createGuideBooking } from './fixtures';
+import { createPage, PENDING_RESPONSE, renderScreen } from '../support';
+import { CHECKOUT_IN_PROGRESS, createClientBooking, createGuideBooking } from './fixtures';
 
 function renderMyTrips(bookings) {
   return renderScreen(MyTripsScreen, { api: { 'GET /me/bookings': createPage(bookings) } });
@@ -23,6 +23,19 @@ describe('My Trips', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Explore trips' }));
 
     expect(getLastNavigation().name).toBe('Explore');
+  });
+
+  test('shows a payment that has no booking yet, and asks for its outcome', async () => {
+    const { getRequests } = await renderScreen(MyTripsScreen, {
+      api: {
+        'GET /me/bookings': createPage([]),
+        'GET /me/checkouts': createPage([CHECKOUT_IN_PROGRESS]),
+        'POST /bookings': PENDING_RESPONSE,
+      },
+    });
+
+    expect(await screen.findByText('Confirming your $100.00 payment')).toBeOnTheScreen();
+    await waitFor(() => expect(getRequests('POST /bookings')).toHaveLength(1));
   });
 
   test('opens Write Review for a booking that allows it', async () => {

@@ -160,3 +160,35 @@ export function createGuideBooking(overrides) {
     ...overrides,
   });
 }
+
+export const CHECKOUT_IN_PROGRESS = {
+  id: 'checkout-0',
+  slot_id: SLOT.id,
+  package_title: TERMS.package_title,
+  party_size: 2,
+  amount_cents: 10_000,
+  currency: 'USD',
+  local_date: SLOT.local_date,
+  local_time: SLOT.local_time,
+  time_zone: SLOT.time_zone,
+  time_zone_abbreviation: SLOT.time_zone_abbreviation,
+};
+
+/** The preview of no change to createClientBooking. */
+export function createChangePreview(overrides) {
+  return {
+    ...PRICE_LIST,
+    currency: 'USD',
+    is_changed: false,
+    max_party_size: 2,
+    party_size: 2,
+    options: [],
+    items: createItems(2),
+    amount_cents: 10_000,
+    due_cents: 0,
+    refund_cents: 0,
+    refund_cash_cents: 0,
+    free_cancellation_until: TERMS.free_cancellation_until,
+    ...overrides,
+  };
+}

@@ -1,12 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
+import { getErrorMessage, getFieldErrorMessage } from '../../lib/api/errors';
+import { describeChangedTerms, getCheckoutValues } from '../../lib/bookings/checkoutText';
 import Banner from '../ui/Banner';
 import BottomBar from '../ui/layout/BottomBar';
 import Button from '../ui/Button';
 
-const ERROR_TONES = { payment_incomplete: 'info', price_changed: 'warning' };
+const ERROR_TONES = {
+  payment_incomplete: 'info',
+  price_changed: 'warning',
+  terms_changed: 'warning',
+};
 
 /** Returns the props of the Banner that says why the quote cannot be booked. */
 function getUnavailableNotice({ slot }, t) {
@@ -25,7 +30,7 @@ function getUnavailableNotice({ slot }, t) {
 
 function getErrorNotice(error, t) {
   // A field's error shows beside the field.
-  if (!error || error.fields.client_phone || error.fields.party_size) return null;
+  if (!error || Object.keys(error.fields).length > 0) return null;
   return {
     tone: ERROR_TONES[error.code] ?? 'error',
     title: t(`checkout.errorTitles.${error.code}`, { defaultValue: '' }),
@@ -33,18 +38,40 @@ function getErrorNotice(error, t) {
   };
 }
 
+function getChangeNotice(quote, error, t) {
+  const changedTerms =
+    quote.changed_terms.length > 0 ? quote.changed_terms : error?.details.changed_terms;
+  if (!changedTerms) return null;
+  const isRefused = error?.code === 'terms_changed';
+  return {
+    tone: 'warning',
+    title: t(`checkout.changes.${isRefused ? 'refusedTitle' : 'title'}`, getCheckoutValues(quote)),
+    message: describeChangedTerms(quote, changedTerms),
+  };
+}
+
+function getNotice(quote, error, t) {
+  if (quote.selection_error) {
+    return { tone: 'warning', message: getFieldErrorMessage({ code: quote.selection_error }) };
+  }
+  const errorNotice = getErrorNotice(error, t);
+  if (errorNotice && error.code !== 'terms_changed') return errorNotice;
+  return getChangeNotice(quote, error, t) ?? errorNotice;
+}
+
 function getSubmitKey({ quote, error, isSignedIn }) {
+  if (!quote.selection) return 'unpriced';
   if (!isSignedIn) return 'signIn';
   return error?.code === 'card_declined' ? 'anotherCard' : quote.booking_mode;
 }
 
 /**
  * The pay button, below the reason that the last attempt failed or that none is possible.
- * `amountCents` is undefined when the party does not fit, and `error` is an ApiError or null.
+ * `error` is an ApiError or null. `isRepricing` is true while `quote` is of an earlier selection.
  */
 export default function CheckoutBar({
   quote,
-  amountCents,
+  isRepricing,
   error,
   isSignedIn,
   isSubmitting,
@@ -53,7 +80,7 @@ export default function CheckoutBar({
 }) {
   const { t } = useTranslation('booking');
 
-  if (amountCents === undefined) {
+  if (quote.slot.seats_available < (quote.selection?.party_size ?? 1)) {
     return (
       <BottomBar>
         <Banner {...getUnavailableNotice(quote, t)} />
@@ -64,21 +91,19 @@ export default function CheckoutBar({
     );
   }
 
-  const notice = getErrorNotice(error, t);
-  const label = t(`checkout.submit.${getSubmitKey({ quote, error, isSignedIn })}`, {
-    amountCents,
-    currency: quote.currency,
-    context: amountCents === 0 ? 'free' : undefined,
-  });
+  const notice = getNotice(quote, error, t);
+  const values = getCheckoutValues(quote);
+  const label = t(`checkout.submit.${getSubmitKey({ quote, error, isSignedIn })}`, values);
   return (
     <BottomBar>
       {notice ? <Banner {...notice} /> : null}
       <Button
         requiresNetwork
         variant="accent"
-        icon={isSignedIn && amountCents > 0 ? Lock : undefined}
+        icon={isSignedIn && values.amountCents > 0 ? Lock : undefined}
         label={label}
-        isLoading={isSubmitting}
+        disabled={!quote.selection}
+        isLoading={isSubmitting || isRepricing}
         onPress={onSubmit}
       />
     </BottomBar>

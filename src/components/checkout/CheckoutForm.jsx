@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useScrollToError } from '../../hooks/forms/useScrollToError';
-import {
-  formatPriceBreakdown,
-  formatZonedTimeRange,
-  getFirstName,
-} from '../../lib/bookings/bookingText';
-import { formatMoney } from '../../lib/format/money';
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { formatZonedTimeRange, getFirstName } from '../../lib/bookings/bookingText';
+import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/checkout/CheckoutForm.styles';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -16,50 +13,27 @@ import FormScrollView from '../forms/FormScrollView';
 import FormSection from '../forms/FormSection';
 import PackageRow from '../ui/lists/PackageRow';
 import PhoneField from '../forms/PhoneField';
-import Stepper from '../forms/Stepper';
-import SummaryRow from '../ui/SummaryRow';
+import SelectionField from '../prices/SelectionField';
 import Text from '../ui/Text';
 import QuestionFields from '../waivers/QuestionFields';
 import CheckoutTerms from './CheckoutTerms';
+import PriceSummary from './PriceSummary';
 import NoteField from '../forms/NoteField';
 
-function PriceSummary({ quote, partySize, amountCents }) {
-  const { t } = useTranslation('booking');
-  const total = amountCents > 0 ? formatMoney(amountCents, quote.currency) : t('price.free');
-
-  return (
-    <Card>
-      {amountCents > 0 ? (
-        <>
-          <SummaryRow label={formatPriceBreakdown(quote, partySize)} value={total} />
-          <SummaryRow label={t('checkout.fee')} value={t('checkout.noFee')} tone="success" />
-          <Divider />
-        </>
-      ) : null}
-      <SummaryRow isTotal label={t('total')} value={total} />
-    </Card>
-  );
-}
-
-/** `amountCents` is the total for `partySize`, or undefined when the party does not fit. */
-export default function CheckoutForm({
-  form,
-  quote,
-  partySize,
-  amountCents,
-  onChangeTime,
-  onChangePartySize,
-}) {
+/** `children` are notices for the top of the form. */
+export default function CheckoutForm({ form, quote, onChangeTime, onChangeSelection, children }) {
+  const isOnline = useIsOnline();
   const { t } = useTranslation('booking');
   const { control } = form;
   const { scrollRef, trackSection } = useScrollToError(form);
   const guide = getFirstName(quote.guide_name);
   const seatCount = quote.slot.seats_available;
-  const isBookable = amountCents !== undefined;
+  const isBookable = quote.selection?.party_size <= seatCount;
   const seatsKey = quote.pricing_unit === 'group' ? 'checkout.groupSeats' : 'seatsLeft';
 
   return (
     <FormScrollView ref={scrollRef}>
+      {children}
       <Card>
         <PackageRow
           isBare
@@ -70,7 +44,10 @@ export default function CheckoutForm({
           thumbnailSize={64}
         >
           <Text variant="secondary" style={styles.guideName}>
-            {t('checkout.withGuide', { name: quote.guide_name })}
+            {joinDetails(
+              t('checkout.withGuide', { name: quote.guide_name }),
+              quote.meeting_point_name,
+            )}
           </Text>
           <Button
             isSmall
@@ -84,16 +61,16 @@ export default function CheckoutForm({
         <Divider />
         <FormField
           control={control}
-          name="party_size"
-          rules={{ onChange: onChangePartySize }}
-          component={Stepper}
-          label={t('checkout.partySize')}
-          hint={seatCount > 0 ? t(seatsKey, { count: seatCount }) : t('checkout.noSeats')}
-          max={Math.max(quote.totals.length, 1)}
-          disabled={seatCount === 0}
+          name="selection"
+          rules={{ onChange: onChangeSelection }}
+          component={SelectionField}
+          priceList={quote}
+          seatHint={seatCount > 0 ? t(seatsKey, { count: seatCount }) : t('checkout.noSeats')}
+          maxPartySize={seatCount}
+          disabled={seatCount === 0 || !isOnline}
         />
       </Card>
-      {isBookable ? <CheckoutTerms quote={quote} amountCents={amountCents} /> : null}
+      {isBookable ? <CheckoutTerms quote={quote} /> : null}
       {quote.questions.length > 0 ? (
         <FormSection onLayout={trackSection('answers')}>
           <QuestionFields control={control} questions={quote.questions} />
@@ -112,9 +89,7 @@ export default function CheckoutForm({
         label={t('checkout.note', { guide })}
         placeholder={t('checkout.notePlaceholder')}
       />
-      {isBookable ? (
-        <PriceSummary quote={quote} partySize={partySize} amountCents={amountCents} />
-      ) : null}
+      {isBookable ? <PriceSummary quote={quote} /> : null}
     </FormScrollView>
   );
 }

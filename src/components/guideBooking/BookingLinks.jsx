@@ -3,6 +3,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ export default function BookingLinks({
   booking,
   isInviting,
   onInvite,
+  onChangeParty,
   onEdit,
   onOpenSlot,
   onOpenPackage,
@@ -29,6 +31,12 @@ export default function BookingLinks({
       requiresNetwork: true,
       disabled: isInviting,
       onPress: onInvite,
+    },
+    booking.allowed_actions.includes('change_party') && {
+      icon: UserPen,
+      title: t('change.title'),
+      requiresNetwork: true,
+      onPress: onChangeParty,
     },
     booking.allowed_actions.includes('edit') && {
       icon: Pencil,

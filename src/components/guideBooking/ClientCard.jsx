@@ -8,6 +8,7 @@ import {
   formatZonedTimeRange,
   getWordingValues,
 } from '../../lib/bookings/bookingText';
+import { formatOptions } from '../../lib/bookings/priceText';
 import { formatPhone } from '../../lib/format/phone';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/guideBooking/ClientCard.styles';
@@ -44,7 +45,11 @@ export default function ClientCard({ booking, onMessage }) {
       <ListRow
         icon={Calendar}
         title={formatZonedTimeRange(booking)}
-        subtitle={joinDetails(formatPartySize(booking.party_size), booking.package_title)}
+        subtitle={joinDetails(
+          formatPartySize(booking.party_size),
+          formatOptions(booking.items),
+          booking.package_title,
+        )}
         style={styles.row}
       />
       <View style={styles.badges}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useTextDraft } from '../../hooks/forms/useTextDraft';
-import { getWordingValues, isClientNotified } from '../../lib/bookings/bookingText';
+import { getWordingValues } from '../../lib/bookings/bookingText';
 import Sheet from '../sheets/Sheet';
 import SubmitRow from '../forms/SubmitRow';
 import MessageField from '../forms/MessageField';
@@ -31,7 +31,7 @@ function CancelForm({ booking, draft, onCancelBooking }) {
       {refundableCents > 0 ? (
         <RefundFields form={form} booking={booking} amountCents={amountCents} kind="cancellation" />
       ) : null}
-      {isClientNotified(booking) ? (
+      {booking.is_client_reachable ? (
         <MessageField
           control={form.control}
           draft={draft}
@@ -53,7 +53,7 @@ export default function GuideCancelSheet({ booking, onCancelBooking, ...sheetPro
   const { t } = useTranslation('booking');
   const values = getWordingValues(booking);
   const draft = useTextDraft(booking.id);
-  const effectKey = isClientNotified(booking) ? 'notified' : 'notNotified';
+  const effectKey = booking.is_client_reachable ? 'notified' : 'notNotified';
 
   return (
     <Sheet

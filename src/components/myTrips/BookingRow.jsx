@@ -9,7 +9,7 @@ import Stars from '../ui/Stars';
 import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
 
 /** A booking in My Trips. `onOpen` and `onReview` receive its id. */
-function TripRow({ booking, onOpen, onReview }) {
+function BookingRow({ booking, onOpen, onReview }) {
   const { t } = useTranslation('booking');
   const isNarrow = useIsNarrowScreen();
   const reviewButton = (
@@ -38,4 +38,4 @@ function TripRow({ booking, onOpen, onReview }) {
   );
 }
 
-export default memo(TripRow);
+export default memo(BookingRow);

@@ -9,7 +9,7 @@ import Text from '../ui/Text';
 import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
 
 /** The client's soonest booking. Props: `booking`, `onOpen(bookingId)`. */
-export default function NextTripCard({ booking, onOpen }) {
+export default function NextBookingCard({ booking, onOpen }) {
   return (
     <Card variant="flush" onPress={() => onOpen(booking.id)}>
       <CoverImage photoUrl={booking.cover_url} category={booking.category} style={styles.cover} />

@@ -45,7 +45,7 @@ export default function OutsideBookingForm({
   onSaved,
 }) {
   const { t } = useTranslation('sales');
-  const { form, tripPackage, start, terms, amountCents } = bookingForm;
+  const { form, tripPackage, start, priceQuery, amountCents } = bookingForm;
   const { errors, isDirty, isSubmitting } = form.formState;
   const [conflict, setConflict] = useState({ isOpen: false, reason: 'overlap' });
   const discardGuard = useDiscardGuard(isDirty);
@@ -70,6 +70,11 @@ export default function OutsideBookingForm({
   );
   const closeConflict = () => setConflict({ ...conflict, isOpen: false });
 
+  /** Options belong to one package. */
+  function clearOptions() {
+    form.setValue('selection', { ...form.getValues('selection'), options: [] });
+  }
+
   function confirmConflict() {
     closeConflict();
     submitDespiteConflict();
@@ -78,7 +83,7 @@ export default function OutsideBookingForm({
   const summary = (
     <>
       <Text variant="heading" maxFontSizeMultiplier={fontScaleLimits.compact}>
-        {formatMoney(amountCents ?? 0, terms.currency)}
+        {priceQuery.data ? formatMoney(amountCents ?? 0, priceQuery.data.currency) : ' '}
       </Text>
       <Text
         variant="secondary"
@@ -105,6 +110,7 @@ export default function OutsideBookingForm({
             <FormField
               control={form.control}
               name="package_id"
+              rules={{ onChange: clearOptions }}
               component={PackageChoice}
               label={t('form.package')}
               packages={packages}
@@ -128,8 +134,8 @@ export default function OutsideBookingForm({
         <Button
           variant="accent"
           label={t('actions.save')}
-          disabled={!start}
-          isLoading={isSubmitting}
+          disabled={!start || !priceQuery.data}
+          isLoading={isSubmitting || priceQuery.isPlaceholderData}
           requiresNetwork
           onPress={submit}
         />

@@ -6,17 +6,20 @@ import { styles } from '../../styles/components/outsideBooking/PartyFields.style
 import Card from '../ui/Card';
 import FormField from '../forms/FormField';
 import MoneyField from '../forms/MoneyField';
-import Stepper from '../forms/Stepper';
+import SelectionField from '../prices/SelectionField';
+import QueryState from '../ui/states/QueryState';
+import Skeleton from '../ui/states/Skeleton';
 import SummaryRow from '../ui/SummaryRow';
 import SwitchRow from '../forms/SwitchRow';
 
-/** The name, the party size and the money. `booking` is the edited booking, if any. */
-export default function PartyFields({ bookingForm, booking, hasClientAccount }) {
+const PRICE_FIELDS_HEIGHT = 150;
+
+function PriceFields({ bookingForm, price }) {
   const { t } = useTranslation('sales');
-  const { form, tripPackage, slot, terms, suggestedCents, amountText } = bookingForm;
+  const { form, tripPackage, slot, amountText } = bookingForm;
   const { control } = form;
-  const { currency } = terms;
-  const suggestedText = formatMoneyInput(suggestedCents, currency);
+  const { currency } = price;
+  const suggestedText = formatMoneyInput(price.amount_cents, currency);
   const maxPartySize = slot?.seats_available ?? tripPackage.capacity;
 
   function validateAmount(text) {
@@ -25,6 +28,42 @@ export default function PartyFields({ bookingForm, booking, hasClientAccount }) 
     const limit = formatMoney(MAX_AMOUNT_CENTS, currency, { compact: true });
     return amountCents <= MAX_AMOUNT_CENTS || t('form.amountTooLarge', { limit });
   }
+
+  const formatPrice = (cents) => formatMoney(cents, currency, { compact: true });
+  const amountHint =
+    price.price_options.length > 0 || price.included_guest_count !== null
+      ? t('booking:prices.partyHint', { price: formatPrice(price.amount_cents) })
+      : t(`form.amountHint.${price.pricing_unit}`, { price: formatPrice(price.unit_price_cents) });
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="selection"
+        component={SelectionField}
+        priceList={price}
+        maxPartySize={maxPartySize}
+        seatHint={t('form.partySizeHint', { count: maxPartySize })}
+      />
+      <FormField
+        control={control}
+        name="amount"
+        rules={{ validate: validateAmount }}
+        component={MoneyField}
+        label={t('form.amount')}
+        hint={amountHint}
+        currency={currency}
+        value={amountText ?? suggestedText}
+      />
+    </>
+  );
+}
+
+/** The name, the party size and the money. `booking` is the edited booking, if any. */
+export default function PartyFields({ bookingForm, booking, hasClientAccount }) {
+  const { t } = useTranslation('sales');
+  const { form, priceQuery } = bookingForm;
+  const { control } = form;
 
   return (
     <Card style={styles.card}>
@@ -41,26 +80,9 @@ export default function PartyFields({ bookingForm, booking, hasClientAccount }) 
         autoCorrect={false}
         returnKeyType="done"
       />
-      <FormField
-        control={control}
-        name="party_size"
-        component={Stepper}
-        label={t('form.partySize')}
-        hint={t('form.partySizeHint', { count: maxPartySize })}
-        max={maxPartySize}
-      />
-      <FormField
-        control={control}
-        name="amount"
-        rules={{ validate: validateAmount }}
-        component={MoneyField}
-        label={t('form.amount')}
-        hint={t(`form.amountHint.${terms.pricing_unit}`, {
-          price: formatMoney(terms.price_cents, currency, { compact: true }),
-        })}
-        currency={currency}
-        value={amountText ?? suggestedText}
-      />
+      <QueryState isCompact query={priceQuery} skeleton={<Skeleton height={PRICE_FIELDS_HEIGHT} />}>
+        {(price) => <PriceFields bookingForm={bookingForm} price={price} />}
+      </QueryState>
       {booking ? (
         <SummaryRow
           isStrong

@@ -1,11 +1,11 @@
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 
-import { formatPriceBreakdown } from '../../lib/bookings/bookingText';
 import { formatForeignTimeZone, formatShortDate } from '../../lib/format/dates';
 import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/payments/Receipt.styles';
+import PriceItemRows from '../prices/PriceItemRows';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import ListRow from '../ui/lists/ListRow';
@@ -55,17 +55,21 @@ function listBalances(booking) {
 function PaymentRows({ booking }) {
   const { t } = useTranslation('payments');
   const formatAmount = (amountCents) => formatMoney(amountCents, booking.currency);
-  const priceLabel =
-    booking.source === 'app'
-      ? formatPriceBreakdown(booking, booking.party_size)
-      : t('booking:total');
+  const { items, currency } = booking;
   const balances = listBalances(booking);
   const timeZoneName = booking.payments.length > 0 && formatForeignTimeZone(booking.time_zone);
 
   return (
     <>
       <Divider />
-      <SummaryRow label={priceLabel} value={formatAmount(booking.amount_cents)} />
+      <PriceItemRows items={items} currency={currency} partySize={booking.party_size} />
+      {items.length > 1 ? (
+        <SummaryRow
+          isStrong
+          label={t('booking:total')}
+          value={formatAmount(booking.amount_cents)}
+        />
+      ) : null}
       {booking.payments.map((payment) => (
         <SummaryRow
           key={payment.id}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
+import { formatOptions } from '../../lib/bookings/priceText';
 import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/requests/RequestCard.styles';
@@ -27,8 +28,12 @@ export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
           <Avatar name={booking.client_name} />
           <View style={styles.titles}>
             <Text variant="subheading">{booking.client_name}</Text>
-            <Text variant="secondary" numberOfLines={2}>
-              {joinDetails(formatPartySize(booking.party_size), booking.package_title)}
+            <Text variant="secondary" numberOfLines={3}>
+              {joinDetails(
+                formatPartySize(booking.party_size),
+                formatOptions(booking.items),
+                booking.package_title,
+              )}
             </Text>
           </View>
           <Text variant="heading" tone="accent">

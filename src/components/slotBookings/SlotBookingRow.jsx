@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { formatOptions } from '../../lib/bookings/priceText';
 import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/slotBookings/SlotBookingRow.styles';
@@ -47,11 +48,12 @@ function CheckInButton({ booking, onSetAttendance }) {
  * A booking in the guest list. `isFirst` and `isLast` go to CardSegment.
  * Props: `booking`, `onPress(id)`, `onSetAttendance(id, attendance)`, `onRecordPayment(id)`.
  */
-function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecordPayment }) {
+function SlotBookingRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecordPayment }) {
   const { t } = useTranslation('calendar');
   const dueAmount = formatMoney(booking.due_cents, booking.currency, { compact: true });
   const details = joinDetails(
     booking.attendance === 'no_show' && t('guests.noShow'),
+    formatOptions(booking.items),
     booking.source === 'outside' && t('guests.outsideBooking'),
   );
 
@@ -93,4 +95,4 @@ function GuestRow({ booking, isFirst, isLast, onPress, onSetAttendance, onRecord
   );
 }
 
-export default memo(GuestRow);
+export default memo(SlotBookingRow);

@@ -1,14 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 
 import { parseMoney } from '../../lib/format/money';
-import {
-  createGuideSlotChoice,
-  findSelectedSlot,
-  getPriceTerms,
-  getSlotRange,
-  suggestAmountCents,
-} from '../../lib/bookings/outsideBookingForm';
-import { useOwnPackageSlots } from '../queries/bookings/outsideBookings';
+import { findSelectedSlot } from '../../lib/bookings/outsideBookingForm';
+import { useEntryPrice, useEntrySlots } from '../queries/bookings/outsideBookings';
 
 const WATCHED_FIELDS = [
   'package_id',
@@ -16,7 +10,7 @@ const WATCHED_FIELDS = [
   'slot_id',
   'local_date',
   'local_time',
-  'party_size',
+  'selection',
   'amount',
 ];
 
@@ -26,25 +20,31 @@ const WATCHED_FIELDS = [
  */
 export function useOutsideBookingForm({ defaultValues, packages, today, booking, fixedSlot }) {
   const form = useForm({ defaultValues });
-  const [packageId, prefersCustomTime, slotId, localDate, localTime, partySize, amountText] =
+  const [packageId, prefersCustomTime, slotId, localDate, localTime, selection, amountText] =
     useWatch({ control: form.control, name: WATCHED_FIELDS });
   const tripPackage = packages.find(({ id }) => id === packageId);
 
-  const slotRange = getSlotRange(defaultValues.local_date, today);
-  const slotsQuery = useOwnPackageSlots(packageId, slotRange, { enabled: !fixedSlot });
-  const slots = (fixedSlot ? [fixedSlot] : (slotsQuery.data?.items ?? [])).map((slot) =>
-    createGuideSlotChoice(slot, booking),
+  const from = defaultValues.local_date < today ? defaultValues.local_date : today;
+  const slotsQuery = useEntrySlots(
+    packageId,
+    { from, booking_id: booking?.id },
+    { enabled: !fixedSlot },
   );
+  const slots = fixedSlot
+    ? [{ ...fixedSlot, seats_available: fixedSlot.free_seat_count }]
+    : (slotsQuery.data?.items ?? []);
   const hasNoSlots = !fixedSlot && slotsQuery.isSuccess && slots.length === 0;
   const isCustomTime = prefersCustomTime || hasNoSlots;
-  const slot = isCustomTime ? undefined : findSelectedSlot(slots, { slotId, localDate, partySize });
+  const slot = isCustomTime
+    ? undefined
+    : findSelectedSlot(slots, { slotId, localDate, partySize: selection.party_size });
   const customStart =
     isCustomTime && localDate && localTime
       ? { local_date: localDate, local_time: localTime }
       : null;
 
-  const terms = getPriceTerms(tripPackage, booking);
-  const suggestedCents = suggestAmountCents(terms, partySize);
+  const priceQuery = useEntryPrice(packageId, { ...selection, booking_id: booking?.id });
+  const price = priceQuery.data;
   return {
     form,
     tripPackage,
@@ -55,9 +55,9 @@ export function useOutsideBookingForm({ defaultValues, packages, today, booking,
     localDate,
     slot,
     start: slot ?? customStart,
-    terms,
-    suggestedCents,
+    priceQuery,
     amountText,
-    amountCents: amountText === null ? suggestedCents : parseMoney(amountText, terms.currency),
+    amountCents:
+      price && (amountText === null ? price.amount_cents : parseMoney(amountText, price.currency)),
   };
 }

@@ -29,7 +29,6 @@ export const queryKeys = {
   },
   schedule: {
     packageSlots: (packageId, from) => ['slots', 'package', packageId, from],
-    ownPackageSlots: (packageId, range) => ['slots', 'own', packageId, range],
     waitlist: ['slots', 'waitlist'],
     guideSlot: (slotId) => ['slots', 'guide', slotId],
     week: (from) => ['calendar', 'week', from],
@@ -48,7 +47,12 @@ export const queryKeys = {
     clientList: ['bookings', 'client'],
     guideSearch: (q) => ['bookings', 'guide', { q }],
     requests: ['bookings', 'requests'],
-    quote: (slotId) => ['slots', 'quote', slotId],
+    quote: (slotId, selection, userId) => ['slots', 'quote', slotId, selection, userId],
+    checkoutsInProgress: ['bookings', 'checkoutsInProgress'],
+    entrySlots: (packageId, params) => ['slots', 'entry', packageId, params],
+    entryPrice: (packageId, params) => ['packages', 'entryPrice', packageId, params],
+    moveTargets: (bookingId) => ['slots', 'moveTargets', bookingId],
+    changePreview: (bookingId, change) => ['bookings', 'changePreview', bookingId, change],
   },
   payments: {
     sales: (range) => ['sales', 'payments', range],

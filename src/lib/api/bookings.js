@@ -1,4 +1,4 @@
-import { apiClient, createIdempotentConfig } from './client';
+import { apiClient, createIdempotentConfig, createSelectionConfig } from './client';
 
 /** @typedef {import('./types').components['schemas']['Booking']} Booking */
 
@@ -20,6 +20,21 @@ export function getBookingCalendarFile(bookingId) {
   return apiClient.get(`/bookings/${bookingId}/calendar.ics`);
 }
 
+/** @returns {Promise<import('./types').components['schemas']['SlotChoicePage']>} */
+export function listMoveTargets(bookingId) {
+  return apiClient.get(`/bookings/${bookingId}/slots`);
+}
+
+/** @returns {Promise<import('./types').components['schemas']['BookingChangePreview']>} */
+export function previewBookingChange(bookingId, change) {
+  return apiClient.get(`/bookings/${bookingId}/change-preview`, createSelectionConfig(change));
+}
+
+/** @returns {Promise<Booking>} */
+export function changeBooking({ bookingId, ...change }, idempotencyKey) {
+  return apiClient.patch(`/bookings/${bookingId}`, change, createIdempotentConfig(idempotencyKey));
+}
+
 /**
  * Returns the call for the endpoint `action` of a booking. Its input is `bookingId` and the fields
  * of the request body.
@@ -37,7 +52,6 @@ function createActionCall(action, method = 'post') {
 
 export const approveBooking = createActionCall('approve');
 export const declineBooking = createActionCall('decline');
-export const rescheduleBooking = createActionCall('reschedule');
 export const withdrawBooking = createActionCall('withdraw');
 export const cancelBooking = createActionCall('cancel');
 export const refundBooking = createActionCall('refund');

@@ -1,8 +1,13 @@
-import { apiClient, createIdempotentConfig } from './client';
+import { apiClient, createIdempotentConfig, createSelectionConfig } from './client';
 
 /** @returns {Promise<import('./types').components['schemas']['Quote']>} */
-export function getQuote(slotId) {
-  return apiClient.get(`/slots/${slotId}/quote`);
+export function getQuote(slotId, params) {
+  return apiClient.get(`/slots/${slotId}/quote`, createSelectionConfig(params));
+}
+
+/** @returns {Promise<{ items: import('./types').components['schemas']['CheckoutInProgress'][] }>} */
+export function listCheckoutsInProgress() {
+  return apiClient.get('/me/checkouts');
 }
 
 /** @returns {Promise<import('./types').components['schemas']['Checkout']>} */

@@ -62,6 +62,15 @@ export function createIdempotentConfig(idempotencyKey) {
   return { headers: { 'Idempotency-Key': idempotencyKey } };
 }
 
+/** Returns the request config for query `params` whose `options`, if any, travel as JSON. */
+export function createSelectionConfig({ options, ...params }) {
+  return {
+    params: { ...params, options: options && JSON.stringify(options) },
+    // By default axios leaves commas and colons unescaped, which the server rejects.
+    paramsSerializer: { encode: encodeURIComponent },
+  };
+}
+
 /** Returns the request config for a FormData body. `onProgress` receives a fraction from 0 to 1. */
 export function createUploadConfig(onProgress) {
   return {

@@ -9,7 +9,6 @@ import {
   formatTimeRange,
   toLocalDate,
 } from '../format/dates';
-import { formatMoney } from '../format/money';
 import { joinDetails, preventLineBreaks } from '../format/text';
 
 export function getFirstName(displayName) {
@@ -59,14 +58,6 @@ export function formatZonedTimeRange(slot) {
   return appendZone(text, slot);
 }
 
-/** "$85 × 3 people" or "Private trip · 3 people", for a quote or a booking. */
-export function formatPriceBreakdown(pricing, partySize) {
-  return i18n.t(`booking:breakdown.${pricing.pricing_unit}`, {
-    price: formatMoney(pricing.unit_price_cents, pricing.currency, { compact: true }),
-    people: formatPartySize(partySize),
-  });
-}
-
 /** "Sat, Jun 12 · 9:00 AM", with the zone when it is not the device's. */
 export function formatStartTime(booking) {
   return formatForeignTimeZone(booking.time_zone)
@@ -99,11 +90,6 @@ function formatTripStart(booking) {
 /** "Sat, Jun 12 · 9:00 AM · 3 people". A past trip has no time. */
 export function formatTripSummary(booking) {
   return joinDetails(formatTripStart(booking), formatPartySize(booking.party_size));
-}
-
-/** A client without an account or an email address gets no notification of a change. */
-export function isClientNotified(booking) {
-  return Boolean(booking.client_id ?? booking.client_email);
 }
 
 /** The client declines, rather than cancels, a booking that the guide added and that is unpaid. */

@@ -1,23 +1,6 @@
-import { addDaysToDate } from '../format/dates';
 import { formatMoneyInput } from '../format/money';
 import { formatPhone } from '../format/phone';
-
-/** The key of each conflict's caption, by the slot's `unavailable_reason`. */
-const CONFLICTS_BY_REASON = { blocked: 'blocked', overlap: 'overlap', full: 'private' };
-
-/** The price to suggest. The guide may replace it with any amount. */
-export function suggestAmountCents(terms, partySize) {
-  return terms.pricing_unit === 'group' ? terms.price_cents : terms.price_cents * partySize;
-}
-
-function getBookingTerms({ currency, pricing_unit, unit_price_cents }) {
-  return { currency, pricing_unit, price_cents: unit_price_cents };
-}
-
-/** An edited booking keeps the price and currency that it was made with, until its package changes. */
-export function getPriceTerms(tripPackage, booking) {
-  return booking?.package_id === tripPackage.id ? getBookingTerms(booking) : tripPackage;
-}
+import { getBookingSelection } from './selection';
 
 /** The active packages and the one in `packageId`; all of them when none is active. */
 export function listPackageChoices(packages, packageId) {
@@ -34,7 +17,7 @@ export function createNewValues({ packageId, slotId = null, date }) {
     local_date: date,
     local_time: null,
     client_name: '',
-    party_size: 1,
+    selection: { party_size: 1, options: [] },
     amount: null,
     paid: false,
     client_phone: '',
@@ -44,8 +27,7 @@ export function createNewValues({ packageId, slotId = null, date }) {
 }
 
 export function createEditValues(booking) {
-  const isSuggestedAmount =
-    booking.amount_cents === suggestAmountCents(getBookingTerms(booking), booking.party_size);
+  const hasTypedAmount = booking.items.some((item) => item.kind === 'adjustment');
   return {
     package_id: booking.package_id,
     isCustomTime: false,
@@ -53,33 +35,11 @@ export function createEditValues(booking) {
     local_date: booking.local_date,
     local_time: booking.local_time,
     client_name: booking.client_name,
-    party_size: booking.party_size,
-    amount: isSuggestedAmount ? null : formatMoneyInput(booking.amount_cents, booking.currency),
+    selection: getBookingSelection(booking),
+    amount: hasTypedAmount ? formatMoneyInput(booking.amount_cents, booking.currency) : null,
     client_phone: formatPhone(booking.client_phone),
     client_email: booking.client_email ?? '',
     contact_note: booking.contact_note,
-  };
-}
-
-const PAST_RANGE_DAYS = 90;
-
-/** The range of slots to offer: all from today on, or those that follow a past `date`. */
-export function getSlotRange(date, today) {
-  return date < today ? { from: date, to: addDaysToDate(date, PAST_RANGE_DAYS) } : { from: today };
-}
-
-/**
- * Restates a slot for its guide, who may use every seat that is neither booked nor held, and adds
- * the `conflict` that the server would warn about. The seats of the edited `booking` count as free.
- */
-export function createGuideSlotChoice(slot, booking) {
-  const isOwnSlot = slot.id === booking?.slot_id;
-  const freeSeatCount = slot.seats_left - slot.seats_held + (isOwnSlot ? booking.party_size : 0);
-  const conflict = CONFLICTS_BY_REASON[slot.unavailable_reason];
-  return {
-    ...slot,
-    seats_available: freeSeatCount,
-    conflict: freeSeatCount > 0 && !isOwnSlot ? conflict : undefined,
   };
 }
 
@@ -97,7 +57,16 @@ export function findSelectedSlot(slots, { slotId, localDate, partySize }) {
 
 /** The request body. Without `slot`, the booking is at the form's own date and time. */
 export function createBookingInput(values, { slot, amountCents }) {
-  const { isCustomTime, amount, slot_id, package_id, local_date, local_time, ...details } = values;
+  const {
+    isCustomTime,
+    amount,
+    slot_id,
+    package_id,
+    local_date,
+    local_time,
+    selection,
+    ...details
+  } = values;
   const start = slot ? { slot_id: slot.id } : { package_id, local_date, local_time };
-  return { ...details, ...start, amount_cents: amountCents };
+  return { ...details, ...selection, ...start, amount_cents: amountCents };
 }

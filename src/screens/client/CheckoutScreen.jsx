@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,28 +7,43 @@ import ChangeTimeSheet from '../../components/checkout/ChangeTimeSheet';
 import CheckoutBar from '../../components/checkout/CheckoutBar';
 import CheckoutForm from '../../components/checkout/CheckoutForm';
 import ConfirmingPayment from '../../components/checkout/ConfirmingPayment';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import DiscardSheet from '../../components/sheets/DiscardSheet';
+import Banner from '../../components/ui/Banner';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
 import Screen from '../../components/ui/layout/Screen';
 import SkeletonList from '../../components/ui/states/SkeletonList';
 import WebPageFrame from '../../components/ui/layout/WebPageFrame';
-import { useCheckoutPayment, useQuote } from '../../hooks/queries/payments/checkout';
+import { useCheckoutsInProgress } from '../../hooks/queries/bookings/checkoutsInProgress';
+import { useQuote } from '../../hooks/queries/bookings/quotes';
+import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
 import { useCurrentUser, useRequireSignIn } from '../../hooks/queries/accounts/session';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useUpcomingSlots } from '../../hooks/queries/schedule/useUpcomingSlots';
+import { keepOfferedOptions } from '../../lib/bookings/selection';
 import { createStackState, getTabsRouteName } from '../../lib/navigationState';
 import { formatPhone } from '../../lib/format/phone';
 import { createAnswerInputs } from '../../lib/waivers/guestForms';
 import { useSessionStore } from '../../stores/sessionStore';
 
+const FIELD_NAMES = { party_size: 'selection', options: 'selection' };
+
 /** Returns the client's tabs with My Trips selected. A guide who books a trip is a client now. */
 function enterMyTrips() {
   useSessionStore.getState().setMode('client');
   return { name: getTabsRouteName('client'), params: { screen: 'MyTrips' } };
+}
+
+/** Says that the client has booked this slot already, or is paying for it; otherwise null. */
+function describeOwnBooking(quote, checkoutsInProgress, t) {
+  const count = quote?.booked_seat_count;
+  if (count > 0) return t('checkout.duplicate.booked', { count });
+  const isPaying = checkoutsInProgress.some((checkout) => checkout.slot_id === quote?.slot.id);
+  return isPaying ? t('checkout.duplicate.paying') : null;
 }
 
 export default function CheckoutScreen({ navigation, route }) {
@@ -37,22 +52,30 @@ export default function CheckoutScreen({ navigation, route }) {
   const user = useCurrentUser();
   const { requireSignIn } = useRequireSignIn();
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
-  const quoteQuery = useQuote(slotId);
+  const [duplicateStep, setDuplicateStep] = useState('unasked');
   const slotsQuery = useUpcomingSlots(packageId, { enabled: isTimeSheetOpen });
-  const offlineStatus = useOfflineStatus(quoteQuery);
   const form = useForm({
     // Signing in supplies the phone number, and keeps what the visitor has entered.
     values: {
-      party_size: initialPartySize,
+      selection: { party_size: initialPartySize, options: [] },
       client_phone: formatPhone(user?.phone),
       contact_note: '',
       answers: {},
     },
     resetOptions: { keepDirtyValues: true },
   });
-  const partySize = useWatch({ control: form.control, name: 'party_size' });
+  const selection = useWatch({ control: form.control, name: 'selection' });
+  const quoteQuery = useQuote(slotId, selection);
+  const offlineStatus = useOfflineStatus(quoteQuery);
   const quote = quoteQuery.data;
-  const amountCents = quote?.totals.find((total) => total.party_size === partySize)?.amount_cents;
+  const ownBookingText = describeOwnBooking(quote, useCheckoutsInProgress(), t);
+
+  // The guide may remove an option while it is selected.
+  useEffect(() => {
+    if (quote?.selection_error !== 'option_unknown') return;
+    const offeredSelection = keepOfferedOptions(form.getValues('selection'), quote.price_options);
+    form.setValue('selection', offeredSelection, { shouldDirty: true });
+  }, [quote, form]);
 
   const openMyTrips = (...screenRoutes) =>
     navigation.reset(createStackState([enterMyTrips(), ...screenRoutes]));
@@ -71,18 +94,33 @@ export default function CheckoutScreen({ navigation, route }) {
     else openMyTrips();
   });
 
-  const submit = useFormSubmit(form, (values) =>
-    payment.startPayment({
+  function startPayment({ selection: selectedParty, ...values }) {
+    return payment.startPayment({
       ...values,
+      ...selectedParty,
       answers: createAnswerInputs(quote.questions, values.answers),
       slot_id: slotId,
-      expected_amount_cents: amountCents,
+      terms_version: quote.terms_version,
+      expected_amount_cents: quote.selection.amount_cents,
       expected_currency: quote.currency,
-    }),
-  );
+    });
+  }
+  const submit = useFormSubmit(form, startPayment, FIELD_NAMES);
+
+  function handleSubmit() {
+    if (!requireSignIn()) return;
+    if (ownBookingText && duplicateStep !== 'accepted') setDuplicateStep('asking');
+    else submit();
+  }
+
+  function acceptDuplicate() {
+    setDuplicateStep('accepted');
+    submit();
+  }
 
   function changeSlot(slot) {
     setIsTimeSheetOpen(false);
+    setDuplicateStep('unasked');
     payment.clearError();
     navigation.setParams({ slotId: slot.id });
   }
@@ -93,18 +131,25 @@ export default function CheckoutScreen({ navigation, route }) {
         <CheckoutForm
           form={form}
           quote={quote}
-          partySize={partySize}
-          amountCents={amountCents}
-          onChangePartySize={payment.clearError}
+          onChangeSelection={payment.clearError}
           onChangeTime={() => setIsTimeSheetOpen(true)}
-        />
+        >
+          {ownBookingText ? (
+            <Banner
+              tone="warning"
+              message={ownBookingText}
+              actionLabel={t('trips.title')}
+              onAction={() => openMyTrips()}
+            />
+          ) : null}
+        </CheckoutForm>
         <CheckoutBar
           quote={quote}
-          amountCents={amountCents}
+          isRepricing={quoteQuery.isPlaceholderData}
           error={payment.error}
           isSignedIn={Boolean(user)}
           isSubmitting={form.formState.isSubmitting}
-          onSubmit={() => requireSignIn() && submit()}
+          onSubmit={handleSubmit}
           onChangeTime={() => setIsTimeSheetOpen(true)}
         />
       </>
@@ -139,9 +184,18 @@ export default function CheckoutScreen({ navigation, route }) {
         isOpen={isTimeSheetOpen}
         query={slotsQuery}
         date={quote?.slot.local_date}
-        partySize={partySize}
+        partySize={selection.party_size}
         onSelect={changeSlot}
         onClose={() => setIsTimeSheetOpen(false)}
+      />
+      <ConfirmSheet
+        requiresNetwork
+        isOpen={duplicateStep === 'asking'}
+        title={t('checkout.duplicate.title')}
+        message={`${ownBookingText} ${t('checkout.duplicate.effect')}`}
+        confirmLabel={t('checkout.duplicate.confirm')}
+        onConfirm={acceptDuplicate}
+        onClose={() => setDuplicateStep('unasked')}
       />
       <DiscardSheet {...discardGuard.sheetProps} />
     </Screen>

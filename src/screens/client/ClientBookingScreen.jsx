@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import BookingContent from '../../components/bookingDetail/BookingContent';
 import BookingSuccess from '../../components/clientBooking/BookingSuccess';
+import ChangeLinks from '../../components/clientBooking/ChangeLinks';
 import ClientActions from '../../components/clientBooking/ClientActions';
 import ClientCancelSheet from '../../components/clientBooking/ClientCancelSheet';
 import ClientHeadline from '../../components/clientBooking/ClientHeadline';
@@ -115,6 +116,10 @@ export default function ClientBookingScreen({ navigation, route }) {
         />
         {booking.is_upcoming ? <PushPermissionCard {...pushPrompt} mode="client" /> : null}
         <Receipt booking={booking} />
+        <ChangeLinks
+          booking={booking}
+          onOpen={(name) => navigation.navigate(name, { bookingId })}
+        />
         <ClientActions
           booking={booking}
           onSelect={selectAction}

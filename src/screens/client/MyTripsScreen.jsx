@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NextTripCard from '../../components/myTrips/NextBookingCard';
-import TripRow from '../../components/myTrips/BookingRow';
+import NextBookingCard from '../../components/myTrips/NextBookingCard';
+import BookingRow from '../../components/myTrips/BookingRow';
+import PaymentInProgressCard from '../../components/myTrips/PaymentInProgressCard';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/states/EmptyState';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
@@ -15,6 +16,10 @@ import WaitlistSheet from '../../components/waitlist/WaitlistSheet';
 import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
 import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { useClientBookings } from '../../hooks/queries/bookings/bookings';
+import {
+  useCheckoutsInProgress,
+  useResumeCheckout,
+} from '../../hooks/queries/bookings/checkoutsInProgress';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { listPageItems } from '../../lib/cache/pages';
 
@@ -33,6 +38,8 @@ function listRows(data) {
 export default function MyTripsScreen({ navigation }) {
   const { t } = useTranslation('booking');
   const query = useClientBookings();
+  const checkouts = useCheckoutsInProgress();
+  useResumeCheckout(checkouts[0]?.id);
   const offlineStatus = useOfflineStatus(query);
   const waitlistEntries = useWaitlistEntries();
   const waitlist = useWaitlistSheet(waitlistEntries);
@@ -52,9 +59,10 @@ export default function MyTripsScreen({ navigation }) {
   }
 
   function renderRow({ item }) {
+    if (item.checkout) return <PaymentInProgressCard checkout={item.checkout} />;
     if (item.isHeading) return <SectionHeader title={t(`trips.${item.id}`)} />;
-    if (item.id === nextBookingId) return <NextTripCard booking={item} onOpen={openBooking} />;
-    return <TripRow booking={item} onOpen={openBooking} onReview={openReview} />;
+    if (item.id === nextBookingId) return <NextBookingCard booking={item} onOpen={openBooking} />;
+    return <BookingRow booking={item} onOpen={openBooking} onReview={openReview} />;
   }
 
   return (
@@ -63,7 +71,10 @@ export default function MyTripsScreen({ navigation }) {
       <OfflineBanner {...offlineStatus} />
       <PagedList
         query={query}
-        getItems={listRows}
+        getItems={(data) => [
+          ...checkouts.map((checkout) => ({ id: checkout.id, checkout })),
+          ...listRows(data),
+        ]}
         renderItem={renderRow}
         ListHeaderComponent={
           waitlistEntries.length > 0 ? (

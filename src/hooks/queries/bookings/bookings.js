@@ -10,13 +10,13 @@ import { useEffect } from 'react';
 import {
   approveBooking,
   cancelBooking,
+  changeBooking,
   declineBooking,
   getBooking,
   getBookingCalendarFile,
   listBookings,
   recordPayment,
   refundBooking,
-  rescheduleBooking,
   withdrawBooking,
   writeOffBooking,
 } from '../../../lib/api/bookings';
@@ -140,7 +140,7 @@ function useBookingMutation(mutationFn) {
 
 export const useApproveBooking = () => useBookingMutation(approveBooking);
 export const useDeclineBooking = () => useBookingMutation(declineBooking);
-export const useRescheduleBooking = () => useBookingMutation(rescheduleBooking);
+export const useChangeBooking = () => useBookingMutation(changeBooking);
 export const useWithdrawBooking = () => useBookingMutation(withdrawBooking);
 export const useCancelBooking = () => useBookingMutation(cancelBooking);
 export const useRefundBooking = () => useBookingMutation(refundBooking);

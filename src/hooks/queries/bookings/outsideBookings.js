@@ -1,8 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { addConversationBooking } from '../../../lib/api/messages';
-import { createOutsideBooking, updateOutsideBooking } from '../../../lib/api/outsideBookings';
-import { listPackageSlots } from '../../../lib/api/search';
+import {
+  createOutsideBooking,
+  getEntryPrice,
+  listEntrySlots,
+  updateOutsideBooking,
+} from '../../../lib/api/outsideBookings';
 import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { queryKeys } from '../queryKeys';
 
@@ -19,11 +23,20 @@ export function useSaveOutsideBooking({ bookingId, conversationId }) {
   });
 }
 
-/** The slots of the guide's own package in `range`, those that are not on sale included. */
-export function useOwnPackageSlots(packageId, range, { enabled }) {
+/** The slots that the guide may use, each with its free seats and its `conflict`. */
+export function useEntrySlots(packageId, params, { enabled }) {
   return useQuery({
-    queryKey: queryKeys.schedule.ownPackageSlots(packageId, range),
-    queryFn: () => listPackageSlots(packageId, range),
+    queryKey: queryKeys.bookings.entrySlots(packageId, params),
+    queryFn: () => listEntrySlots(packageId, params),
     enabled,
+  });
+}
+
+/** The price list and the total of a selection, which stay while the next one loads. */
+export function useEntryPrice(packageId, params) {
+  return useQuery({
+    queryKey: queryKeys.bookings.entryPrice(packageId, params),
+    queryFn: () => getEntryPrice(packageId, params),
+    placeholderData: keepPreviousData,
   });
 }

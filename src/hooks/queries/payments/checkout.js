@@ -3,10 +3,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { completeCheckout, createCheckout, getQuote } from '../../../lib/api/checkouts';
+import { completeCheckout, createCheckout } from '../../../lib/api/checkouts';
 import { ApiError, isOutcomeUnknown } from '../../../lib/api/errors';
 import { showTitledErrorToast } from '../../../lib/errorToast';
-import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { useServices } from '../../device/services';
 import { queryKeys } from '../queryKeys';
 
@@ -16,13 +16,6 @@ const UNRESOLVED_STATUSES = [202, 429];
 /** After these errors the checkout is still open, so the next attempt continues it. */
 const RESUMABLE_ERROR_CODES = ['card_declined', 'payment_incomplete', 'unauthenticated'];
 
-export function useQuote(slotId) {
-  return useScreenQuery({
-    queryKey: queryKeys.bookings.quote(slotId),
-    queryFn: () => getQuote(slotId),
-  });
-}
-
 async function getCheckoutBooking(checkoutId) {
   const booking = await completeCheckout(checkoutId);
   if (booking) return booking;
@@ -31,7 +24,7 @@ async function getCheckoutBooking(checkoutId) {
 }
 
 /** Repeats the request until the server gives an outcome, also after the user leaves the screen. */
-function useCompleteCheckout(failureTitle) {
+export function useCompleteCheckout(failureTitle) {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
   const queryClient = useQueryClient();

@@ -93,6 +93,7 @@ export default function GuideBookingScreen({ navigation, route }) {
           booking={booking}
           isInviting={invitation.isPending}
           onInvite={() => invitation.mutate(bookingId)}
+          onChangeParty={() => navigation.navigate('ChangeParty', { bookingId })}
           onEdit={() => navigation.navigate('OutsideBooking', { bookingId })}
           onOpenSlot={() =>
             navigation.navigate('SlotBookings', { slotId: booking.slot_id }, { pop: true })

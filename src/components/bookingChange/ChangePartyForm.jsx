@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { getErrorMessage, getFieldErrorMessage } from '../../lib/api/errors';
+import { getWordingValues } from '../../lib/bookings/bookingText';
+import { getBookingSelection } from '../../lib/bookings/selection';
+import FormErrorBanner from '../forms/FormErrorBanner';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
+import SelectionField from '../prices/SelectionField';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import BottomBar from '../ui/layout/BottomBar';
+import BookingSummary from './BookingSummary';
+import ChangeTotals from './ChangeTotals';
+import ClientNoticeFields from './ClientNoticeFields';
+
+function describeRefusal(error) {
+  const [fieldError] = Object.values(error.fields);
+  return fieldError ? getFieldErrorMessage(fieldError) : getErrorMessage(error);
+}
+
+function getSubmitLabel(booking, preview, t) {
+  if (!preview?.is_changed || preview.refund_cents === 0) return t('change.submit.save');
+  const values = { refundCents: preview.refund_cents, currency: preview.currency };
+  return t(`change.submit.${booking.role}`, values);
+}
+
+/**
+ * @param {object} props
+ * @param {object} props.booking
+ * @param {object} props.prices The preview of no change, for the price list and the free seats.
+ * @param {object} props.form Its fields are `selection` and `message`.
+ * @param {object} props.previewQuery The preview of the form's selection.
+ * @param {() => void} props.onChangeSelection
+ * @param {() => void} props.onSubmit
+ * @param {() => void} props.onMessageGuide
+ */
+export default function ChangePartyForm({
+  booking,
+  prices,
+  form,
+  previewQuery,
+  onChangeSelection,
+  onSubmit,
+  onMessageGuide,
+}) {
+  const { t } = useTranslation('booking');
+  const isOnline = useIsOnline();
+  const isGuide = booking.role === 'guide';
+  const bookedSelection = getBookingSelection(booking);
+  const { control, formState } = form;
+  const preview = previewQuery.data;
+
+  function clearRefusal() {
+    form.clearErrors();
+    onChangeSelection();
+  }
+
+  return (
+    <>
+      <FormScrollView>
+        <BookingSummary booking={booking} />
+        <Card>
+          <FormField
+            control={control}
+            name="selection"
+            rules={{ onChange: clearRefusal }}
+            component={SelectionField}
+            priceList={prices}
+            maxPartySize={prices.max_party_size}
+            limit={isGuide ? undefined : bookedSelection}
+            seatHint={isGuide ? t('change.room', { count: prices.max_party_size }) : undefined}
+            disabled={!isOnline || formState.isSubmitting}
+          />
+        </Card>
+        {preview ? <ChangeTotals booking={booking} preview={preview} /> : null}
+        {isGuide ? (
+          <ClientNoticeFields control={control} booking={booking} subject="change" />
+        ) : (
+          <Banner
+            message={t('change.askToAdd', getWordingValues(booking))}
+            actionLabel={booking.can_message ? t('change.message') : undefined}
+            onAction={onMessageGuide}
+          />
+        )}
+      </FormScrollView>
+      <BottomBar>
+        {previewQuery.error && !formState.errors.root ? (
+          <Banner tone="warning" message={describeRefusal(previewQuery.error)} />
+        ) : (
+          <FormErrorBanner control={control} />
+        )}
+        <Button
+          requiresNetwork
+          variant="accent"
+          label={getSubmitLabel(booking, preview, t)}
+          disabled={!preview?.is_changed}
+          isLoading={formState.isSubmitting || previewQuery.isPlaceholderData}
+          onPress={onSubmit}
+        />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import ChangePartyForm from '../../components/bookingChange/ChangePartyForm';
+import DiscardSheet from '../../components/sheets/DiscardSheet';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import Screen from '../../components/ui/layout/Screen';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import QueryState from '../../components/ui/states/QueryState';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useChangePreview } from '../../hooks/queries/bookings/bookingChanges';
+import { useBooking, useChangeBooking } from '../../hooks/queries/bookings/bookings';
+import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
+import { isOutcomeUnknown } from '../../lib/api/errors';
+import { formatPartySize } from '../../lib/bookings/bookingText';
+import { getBookingSelection } from '../../lib/bookings/selection';
+
+const FIELD_NAMES = { party_size: 'selection', options: 'selection' };
+
+function PartyEditor({ navigation, booking }) {
+  const { t } = useTranslation('booking');
+  const confirmSuccess = useSuccessFeedback();
+  const bookedSelection = getBookingSelection(booking);
+  const form = useForm({ defaultValues: { selection: bookedSelection, message: '' } });
+  const selection = useWatch({ control: form.control, name: 'selection' });
+  const pricesQuery = useChangePreview(booking.id, bookedSelection);
+  const previewQuery = useChangePreview(booking.id, selection);
+  const changeBooking = useChangeBooking();
+  const discardGuard = useDiscardGuard(Boolean(form.formState.dirtyFields.message));
+
+  const submit = useFormSubmit(
+    form,
+    ({ message }) =>
+      changeBooking.mutateAsync({
+        ...selection,
+        bookingId: booking.id,
+        message,
+        expected_amount_cents: previewQuery.data.amount_cents,
+      }),
+    FIELD_NAMES,
+  );
+
+  // After a lost response, the refetched preview shows whether the change was made.
+  const isLost = changeBooking.isError && isOutcomeUnknown(changeBooking.error);
+  const isUnchanged = previewQuery.data?.is_changed === false && !previewQuery.isPlaceholderData;
+  const isSaved = changeBooking.isSuccess || (isLost && isUnchanged);
+
+  const closeEditor = useEffectEvent(() => {
+    confirmSuccess(t('change.done'), formatPartySize(selection.party_size));
+    discardGuard.allowLeave();
+    navigation.goBack();
+  });
+  useEffect(() => {
+    if (isSaved) closeEditor();
+  }, [isSaved]);
+
+  return (
+    <>
+      <QueryState query={pricesQuery}>
+        {(prices) => (
+          <ChangePartyForm
+            booking={booking}
+            prices={prices}
+            form={form}
+            previewQuery={previewQuery}
+            onChangeSelection={changeBooking.reset}
+            onSubmit={submit}
+            onMessageGuide={() => navigation.navigate('Conversation', { bookingId: booking.id })}
+          />
+        )}
+      </QueryState>
+      <DiscardSheet {...discardGuard.sheetProps} />
+    </>
+  );
+}
+
+/** Changes the guests and extras of `bookingId`, for its guide or its client. */
+export default function ChangePartyScreen({ navigation, route }) {
+  const { t } = useTranslation('booking');
+  const bookingQuery = useBooking(route.params.bookingId);
+  const offlineStatus = useOfflineStatus();
+
+  return (
+    <Screen>
+      <GradientHeader title={t('change.title')} onBack={navigation.goBack} />
+      <OfflineBanner {...offlineStatus} />
+      <QueryState query={bookingQuery}>
+        {(booking) => <PartyEditor navigation={navigation} booking={booking} />}
+      </QueryState>
+    </Screen>
+  );
+}

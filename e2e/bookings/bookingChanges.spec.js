@@ -41,7 +41,7 @@ test('a refused change says why and changes nothing', async ({ api, app, page })
   await pressButton(page, 'Change guests');
   await pressButton(page, 'Decrease Party size');
   await page.getByText('Back to your card').waitFor();
-  await api.advanceClock(Date.parse(slot.starts_at) - Date.now() - 60 * 60 * 1000);
+  await api.advanceClock(Math.floor((Date.parse(slot.starts_at) - Date.now()) / 1000) - 3600);
 
   await pressButton(page, 'Save and get $50.00 back');
 

@@ -1,9 +1,10 @@
 /**
  * The contract between Trailhand and a card processor. docs/adapters.md explains each rule, and
- * test/contracts/paymentGateway.js checks an implementation.
+ * test/contracts/paymentGateway.js checks an implementation. `amountCents` is always in the
+ * currency's ISO 4217 minor unit, and `country` is an ISO 3166-1 alpha-2 code.
  *
  * @typedef {object} PaymentGateway
- * @property {(input: { idempotencyKey: string, email: string }) =>
+ * @property {(input: { idempotencyKey: string, email: string, country?: string }) =>
  *   Promise<{ accountId: string }>} createPayoutAccount
  * @property {(input: { accountId: string, returnUrl: string }) =>
  *   Promise<{ url: string, presentationMode: 'webview' | 'browser' }>} createOnboardingLink

@@ -2,18 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 const RETURN_URL = 'https://trailhand.test/payment-return';
+const CAPTURE_POLL_OPTIONS = { timeout: 20_000, interval: 200 };
+
+/**
+ * Gives the adapter, and simulates the user of the processor's pages.
+ * @typedef {object} GatewayHarness
+ * @property {object} gateway
+ * @property {(accountId: string) => Promise<void>} completeOnboarding
+ * @property {(paymentId: string, card: 'success' | 'declined') => Promise<void>} submitCard
+ * @property {() => Promise<void>} [settlePending] For a sandbox that completes a capture on request.
+ * @property {(paymentId: string) => Promise<number>} [readDisplayedAmount] The amount on the card
+ *   page, in major units. Only this can show that the adapter converts the processor's unit.
+ */
 
 /**
  * Declares the tests that every PaymentGateway must pass; see docs/adapters.md.
- * @param {() => { gateway: object, completeOnboarding: (accountId: string) => Promise<void>,
- *   submitCard: (paymentId: string, card: 'success' | 'declined') => Promise<void> }} getHarness
- *   Gives the adapter, and simulates the user of the processor's pages.
+ * @param {() => GatewayHarness} getHarness
  */
 export function testPaymentGatewayContract(getHarness) {
   const getGateway = () => getHarness().gateway;
 
   async function createAccountId(idempotencyKey = randomUUID()) {
-    const input = { idempotencyKey, email: 'guide@trailhand.test' };
+    const input = { idempotencyKey, email: 'guide@trailhand.test', country: 'US' };
     return (await getGateway().createPayoutAccount(input)).accountId;
   }
 
@@ -40,6 +50,9 @@ export function testPaymentGatewayContract(getHarness) {
   async function createCapturedPayment() {
     const reference = await createPayment('success');
     await getGateway().capturePayment(reference);
+    await getHarness().settlePending?.();
+    const readStatus = async () => (await getGateway().getPayment(reference)).status;
+    await expect.poll(readStatus, CAPTURE_POLL_OPTIONS).toBe('captured');
     return reference;
   }
 
@@ -87,6 +100,26 @@ export function testPaymentGatewayContract(getHarness) {
     });
   });
 
+  test.for([
+    { currency: 'JPY', amountCents: 12_300, displayedAmount: 12_300 },
+    { currency: 'ISK', amountCents: 12_300, displayedAmount: 12_300 },
+    { currency: 'USD', amountCents: 12_300, displayedAmount: 123 },
+    { currency: 'KWD', amountCents: 12_300, displayedAmount: 12.3 },
+  ])('amountCents is in the ISO 4217 minor unit of $currency', async (example, { skip }) => {
+    const { currency, amountCents, displayedAmount } = example;
+    const { gateway, readDisplayedAmount } = getHarness();
+    const input = { ...(await createPaymentInput()), currency, amountCents };
+
+    const { paymentId } = await gateway.createPayment(input).catch((error) => {
+      skip(error.kind === 'rejected', `the processor does not take ${currency}`);
+      throw error;
+    });
+
+    const payment = await gateway.getPayment({ accountId: input.accountId, paymentId });
+    expect(payment).toMatchObject({ amountCents, currency });
+    if (readDisplayedAmount) expect(await readDisplayedAmount(paymentId)).toBe(displayedAmount);
+  });
+
   test('a declined card leaves the payment open, with a reason', async () => {
     expect(await getGateway().getPayment(await createPayment('declined'))).toMatchObject({
       status: 'open',
@@ -98,6 +131,12 @@ export function testPaymentGatewayContract(getHarness) {
     const payment = await getGateway().getPayment(await createPayment('success'));
 
     expect(payment.status).toBe('authorized');
+  });
+
+  test('capturePayment captures at once or later', async () => {
+    const payment = await getGateway().capturePayment(await createPayment('success'));
+
+    expect(payment.status).toBeOneOf(['captured', 'capture_pending']);
   });
 
   test('capturePayment is safe to repeat', async () => {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createGuide, createPackage, createSlot, readSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -26,6 +26,19 @@ test("returns the gateway's presentation_mode and the return_url", async () => {
     presentation_mode: 'browser',
     return_url: 'https://trailhand.test/payout-return',
   });
+});
+
+test.each([
+  ['America/Boise', 'US'],
+  ['Atlantic/Reykjavik', 'IS'],
+  ['UTC', undefined],
+])('gives the gateway the country of a guide in %s', async (timeZone, expectedCountry) => {
+  const createPayoutAccount = vi.fn(server.gateway.createPayoutAccount);
+  server.context.paymentGateway = { ...server.gateway, createPayoutAccount };
+
+  await startOnboarding(await createGuide(server, { payouts_enabled: false, time_zone: timeZone }));
+
+  expect(createPayoutAccount.mock.lastCall[0].country).toBe(expectedCountry);
 });
 
 test('reuses the payout account when onboarding starts again', async () => {

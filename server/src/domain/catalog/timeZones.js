@@ -13,6 +13,11 @@ export const TIME_ZONE_DESCRIPTIONS = Object.fromEntries(
   ]),
 );
 
+/** Returns the zone's ISO 3166-1 country code, or undefined for a zone such as UTC. */
+export function getTimeZoneCountry(timeZone) {
+  return rawTimeZones.find(({ group }) => group.includes(timeZone))?.countryCode;
+}
+
 function getTimeZoneAt({ lat, lng }) {
   return findTimeZone(lat, lng);
 }

@@ -1,6 +1,7 @@
 import { PaymentGatewayError } from '../../adapters/paymentGateway.js';
 import { withTransaction } from '../../database/transactions.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { getTimeZoneCountry } from '../../domain/catalog/timeZones.js';
 import { ApiError } from '../../domain/errors.js';
 import { getPayoutReturnUrl } from '../../domain/urls.js';
 import {
@@ -18,6 +19,7 @@ async function ensurePayoutAccount({ database, paymentGateway }, user) {
   const { accountId } = await paymentGateway.createPayoutAccount({
     idempotencyKey: user.id,
     email: user.email,
+    country: getTimeZoneCountry(profile.time_zone),
   });
   return setPayoutAccountIfAbsent(database, user.id, accountId);
 }

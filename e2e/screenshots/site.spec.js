@@ -1,5 +1,6 @@
 const {
   test,
+  expect,
   capturePage,
   createBooking,
   createGuide,
@@ -30,7 +31,8 @@ const FAMILY_TRIP = {
 
 async function capturePaths(page, api, pathsByName) {
   for (const [name, path] of Object.entries(pathsByName)) {
-    await page.goto(`${api.url}${path}`);
+    const response = await page.goto(`${api.url}${path}`);
+    expect(response.status(), path).toBe(name === 'not-found' ? 404 : 200);
     await capturePage(page, name);
   }
 }

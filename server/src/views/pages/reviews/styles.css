@@ -9,10 +9,6 @@
   color: var(--muted);
   font-size: 40px;
 }
-.rating path {
-  fill: none;
-  stroke-width: 1.25;
-}
 .rating input {
   position: absolute;
   inset: 0;
@@ -24,7 +20,13 @@
 .rating .star:has(:focus-visible) {
   outline: 3px solid #2563eb;
 }
-.rating .star:has(:checked, ~ .star :checked) path {
+.rating path {
   fill: var(--accent);
   stroke: var(--accent-text);
+  stroke-width: 1.25;
+}
+.rating:not(:has(:checked)) path,
+.rating .star:has(:checked) ~ .star path {
+  fill: none;
+  stroke: currentColor;
 }

@@ -37,6 +37,7 @@ legend {
   color: var(--navy);
   /* Safari zooms in on a field whose text is smaller. */
   font-size: 1rem;
+  outline-offset: -1px;
 }
 .field textarea {
   resize: vertical;

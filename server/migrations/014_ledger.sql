@@ -175,6 +175,7 @@ FROM bookings WHERE bookings.id = refunds.booking_id;
 ALTER TABLE refunds ALTER COLUMN charge_id SET NOT NULL;
 CREATE INDEX ON refunds (charge_id);
 CREATE INDEX refunds_succeeded_index ON refunds (succeeded_at) WHERE status = 'succeeded';
+CREATE INDEX refunds_failed_index ON refunds (created_at) WHERE status = 'failed';
 
 -- A booking's balances -----------------------------------------------------------------------
 

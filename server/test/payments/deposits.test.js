@@ -93,6 +93,15 @@ describe('the balance', () => {
     expect(await listGatewayStatuses(server)).toEqual(['captured', 'cancelled']);
   });
 
+  test('tells a client who left that its capture was refused', async () => {
+    const fixture = await authorizePayment(server, await createDepositBooking(server), 7000);
+    server.gateway.injectFault('capturePayment', { kind: 'rejected' });
+
+    await server.runRecurringJobs();
+
+    expect(await listNotificationsOfType(fixture.client, 'payment_not_taken')).toHaveLength(1);
+  });
+
   test('is voided when the trip was cancelled during the card page', async () => {
     const fixture = await authorizePayment(server, await createDepositBooking(server), 7000);
     await postAction(fixture, 'cancel', {}).expect(200);

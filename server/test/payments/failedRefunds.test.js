@@ -99,3 +99,21 @@ describe('a refund of $30 that fails days after it succeeded', () => {
     });
   });
 });
+
+test('a refund that one attempt failed and a simultaneous one sent is recorded', async () => {
+  const fixture = await createConfirmedBooking(server);
+  async function sendFromJob() {
+    server.gateway.injectFault('createRefund', { kind: 'pending' });
+    await server.runRecurringJobs();
+  }
+  server.gateway.injectFault('createRefund', { kind: 'rejected', beforeCall: sendFromJob });
+  await postAction(fixture, 'refund', { amount_cents: 3000 }).expect(402);
+
+  await server.gateway.settlePending();
+  await server.runRecurringJobs();
+
+  expect(await readBooking(fixture)).toMatchObject({
+    refunded_cents: 3000,
+    failed_refund_cents: 0,
+  });
+});

@@ -10,6 +10,7 @@ export const paymentNotifications = {
     payment_requested: { icon: CreditCard, tone: 'warning' },
     balance_reminder: { icon: CreditCard, tone: 'warning' },
     payment_received: { icon: CreditCard, tone: 'success' },
+    payment_not_taken: { icon: CircleAlert, tone: 'warning' },
     tip_received: { icon: HandCoins, tone: 'success' },
     amount_rejected: { icon: CircleAlert, tone: 'danger' },
     payouts_enabled: { icon: Banknote, tone: 'success' },

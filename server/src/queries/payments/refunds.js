@@ -31,9 +31,15 @@ export function listPendingRefunds(connection, bookingId) {
   );
 }
 
-export function listRefundsSucceededAfter(connection, instant) {
-  const query = `${SELECT_REFUNDS} WHERE refunds.status = 'succeeded' AND succeeded_at > $1`;
-  return queryRows(connection, query, [instant]);
+/** Lists the refunds that succeeded or failed after `instant`. */
+export function listRefundsSettledAfter(connection, instant) {
+  return queryRows(
+    connection,
+    `${SELECT_REFUNDS}
+     WHERE (refunds.status = 'succeeded' AND succeeded_at > $1)
+       OR (refunds.status = 'failed' AND refunds.created_at > $1)`,
+    [instant],
+  );
 }
 
 export async function sumFailedRefunds(connection, bookingId, groupId) {

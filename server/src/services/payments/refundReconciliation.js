@@ -99,19 +99,26 @@ export async function reconcileRefund(context, pendingRefund) {
   });
 }
 
-/** Reads a refund that succeeded again. If it has failed since, its amount is owed again. */
-export async function recheckRefund(context, succeededRefund) {
-  const gatewayRefund = await findSentRefund(context, succeededRefund);
-  if (gatewayRefund?.status !== 'failed') return;
-  await withGuideLock(context.database, succeededRefund.guide_id, async (transaction) => {
-    const refund = await findRefund(transaction, succeededRefund.id);
-    if (refund.status !== 'succeeded') return;
+async function recordReversal(context, transaction, refund, externalId) {
+  const booking = await findBooking(transaction, refund.booking_id);
+  const payment = await findPaymentByExternalId(transaction, externalId);
+  await updateRefund(transaction, refund.id, { status: 'reversed' });
+  await appendCorrection(context, transaction, booking, payment, refund.amount_cents);
+  await adjustTripTotals(transaction, refund, { refundOwedCents: refund.amount_cents });
+  await notifyOfFailure(context, transaction, refund);
+}
 
-    const booking = await findBooking(transaction, refund.booking_id);
-    const payment = await findPaymentByExternalId(transaction, gatewayRefund.refundId);
-    await updateRefund(transaction, refund.id, { status: 'reversed' });
-    await appendCorrection(context, transaction, booking, payment, refund.amount_cents);
-    await adjustTripTotals(transaction, refund, { refundOwedCents: refund.amount_cents });
-    await notifyOfFailure(context, transaction, refund);
+/**
+ * Reads a settled refund again. A bank can return one days after it succeeded, and one that failed
+ * here can have been accepted from a simultaneous attempt.
+ */
+export async function recheckRefund(context, settledRefund) {
+  const { status, refundId } = (await findSentRefund(context, settledRefund)) ?? {};
+  if (!status || status === 'pending' || status === settledRefund.status) return;
+  await withGuideLock(context.database, settledRefund.guide_id, async (transaction) => {
+    const refund = await findRefund(transaction, settledRefund.id);
+    if (refund.status !== settledRefund.status) return;
+    const recordOutcome = status === 'succeeded' ? recordSuccess : recordReversal;
+    await recordOutcome(context, transaction, refund, refundId);
   });
 }

@@ -5,7 +5,7 @@ import pTimeout from 'p-timeout';
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { listCheckoutsToReconcile } from '../../queries/payments/checkouts.js';
-import { listPendingRefunds, listRefundsSucceededAfter } from '../../queries/payments/refunds.js';
+import { listPendingRefunds, listRefundsSettledAfter } from '../../queries/payments/refunds.js';
 import { processConcurrently } from '../operations/concurrency.js';
 import { reconcileCheckout } from './checkoutReconciliation.js';
 import { recheckRefund, reconcileRefund } from './refundReconciliation.js';
@@ -56,6 +56,6 @@ export async function reconcileRefunds(context) {
 
 export async function recheckRecentRefunds(context) {
   const periodStart = addMilliseconds(context.clock.now(), -REFUND_RECHECK_PERIOD_MS);
-  const refunds = await listRefundsSucceededAfter(context.database, periodStart);
+  const refunds = await listRefundsSettledAfter(context.database, periodStart);
   await processConcurrently(context, refunds, (refund) => recheckRefund(context, refund));
 }

@@ -90,6 +90,15 @@ export const paymentNotifications = {
   },
 
   // data: amount_cents
+  payment_not_taken: {
+    client: ({ data, formatAmount, trip }) => [
+      'A card payment was not taken',
+      `${formatAmount(data.amount_cents)} for ${trip} was not charged, and the hold on the card is released.`,
+      'Your booking shows anything that is left to pay.',
+    ],
+  },
+
+  // data: amount_cents
   tip_received: {
     client: ({ data, formatAmount, guide, title }) => [
       'Thank you for your tip',

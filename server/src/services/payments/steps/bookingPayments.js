@@ -6,8 +6,8 @@ import { getRequestedCents } from '../../../domain/payments/paymentRequests.js';
 import { findBooking } from '../../../queries/bookings/bookings.js';
 import { updateCheckout } from '../../../queries/payments/checkouts.js';
 import { findPaymentRequest } from '../../../queries/payments/paymentRequests.js';
-import { notifyParties } from '../../notifications/notifications.js';
-import { startCapture, startVoid } from './checkoutStates.js';
+import { notifyParties, queueNotification } from '../../notifications/notifications.js';
+import { closeCheckout, startCapture, startVoid } from './checkoutStates.js';
 import { recordCardCharge } from './ledger.js';
 import { startRefund } from './refunds.js';
 
@@ -30,13 +30,32 @@ export async function findPaymentRefusalReason(connection, booking, checkout, no
   return fitsLimit && checkout.currency === booking.currency ? null : 'payment_exceeds_due';
 }
 
+/** The card was accepted, and the payer may have left before learning that it was not charged. */
+function notifyNotTaken(context, transaction, checkout) {
+  return queueNotification(context, transaction, {
+    type: 'payment_not_taken',
+    recipient: 'client',
+    bookingId: checkout.booking_id,
+    data: { amount_cents: checkout.amount_cents },
+  });
+}
+
 /** A capturing checkout counts against the amount due, as `payment_pending_cents`. */
 export async function reservePayment(context, transaction, checkout) {
   const booking = await findBooking(transaction, checkout.booking_id);
   const now = context.clock.now();
   const refusalReason = await findPaymentRefusalReason(transaction, booking, checkout, now);
-  if (refusalReason) await startVoid(transaction, checkout.id, refusalReason);
-  else await startCapture(context, transaction, checkout.id);
+  if (refusalReason) {
+    await startVoid(transaction, checkout.id, refusalReason);
+    await notifyNotTaken(context, transaction, checkout);
+  } else {
+    await startCapture(context, transaction, checkout.id);
+  }
+}
+
+export async function closePayment(context, transaction, checkout) {
+  await closeCheckout(transaction, checkout);
+  if (checkout.state === 'capturing') await notifyNotTaken(context, transaction, checkout);
 }
 
 export async function confirmPayment(context, transaction, checkout) {

@@ -10,3 +10,10 @@ export function startCapture({ clock }, transaction, checkoutId) {
 export function startVoid(transaction, checkoutId, closeReason) {
   return updateCheckout(transaction, checkoutId, { state: 'voiding', close_reason: closeReason });
 }
+
+export function closeCheckout(transaction, checkout) {
+  return updateCheckout(transaction, checkout.id, {
+    state: 'closed',
+    close_reason: checkout.close_reason ?? 'payment_failed',
+  });
+}

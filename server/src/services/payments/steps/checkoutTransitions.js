@@ -12,8 +12,8 @@ import { applyBookingTransition } from '../../bookings/steps/bookingTransitions.
 import { queueNotification } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 import { findRefusalReason } from '../checkoutEligibility.js';
-import { confirmPayment, reservePayment } from './bookingPayments.js';
-import { startCapture, startVoid } from './checkoutStates.js';
+import { closePayment, confirmPayment, reservePayment } from './bookingPayments.js';
+import { closeCheckout, startCapture, startVoid } from './checkoutStates.js';
 import { recordCardCharge } from './ledger.js';
 
 async function buildBooking({ clock }, transaction, { checkout, slot }) {
@@ -139,13 +139,6 @@ async function confirmBooking(context, transaction, checkout) {
   }
 }
 
-async function closeCheckout(context, transaction, checkout) {
-  await updateCheckout(transaction, checkout.id, {
-    state: 'closed',
-    close_reason: checkout.close_reason ?? 'payment_failed',
-  });
-}
-
 async function closeNewBookingCheckout(context, transaction, checkout) {
   const booking = await findBookingByCheckout(transaction, checkout.id);
   if (booking?.lifecycle_status === 'pending') {
@@ -155,7 +148,7 @@ async function closeNewBookingCheckout(context, transaction, checkout) {
     const transition = hasExpired ? 'expire' : 'fail_payment';
     await endPendingBooking(context, transaction, booking, { transition });
   }
-  await closeCheckout(context, transaction, checkout);
+  await closeCheckout(transaction, checkout);
   if (checkout.state !== 'capturing') return;
   await syncSlotSeats(context, transaction, checkout.slot_id);
   if (!booking) await notifyVoided(context, transaction, checkout, 'payment_failed');
@@ -173,7 +166,7 @@ const EXISTING_BOOKING_TRANSITIONS = {
   hold: reservePayment,
   abandon: abandonCheckout,
   confirm: confirmPayment,
-  close: closeCheckout,
+  close: closePayment,
 };
 
 /** Returns undefined for a step that calls the gateway instead. */

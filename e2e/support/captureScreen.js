@@ -6,6 +6,8 @@ const { expect, test } = require('@playwright/test');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const FAILING_IMPACTS = ['serious', 'critical'];
+// In a picture of the whole page, the sticky bar would cover a strip of its middle.
+const UNPINNED_BAR_STYLE = '.action-bar { position: static !important }';
 const MAX_CAPTURE_COUNT = 6;
 
 /** Captures until two frames are equal. A shimmering skeleton ends at `MAX_CAPTURE_COUNT`. */
@@ -57,7 +59,7 @@ async function captureScreen(page, name) {
 /** Saves a whole page of the public site, and fails on any axe violation or sideways overflow. */
 async function capturePage(page, name) {
   await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
-  await saveFrame(page, `page-${name}`, { fullPage: true });
+  await saveFrame(page, `page-${name}`, { fullPage: true, style: UNPINNED_BAR_STYLE });
   expectNoViolations((await createAxe(page).analyze()).violations, name);
   const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
   expect.soft(pageWidth, `width of ${name}`).toBe(page.viewportSize().width);

@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE_MS } from '../../src/domain/time.js';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time.js';
 import {
   createAuthorizedCheckout,
   createConfirmedBooking,
   listGatewayStatuses,
   postBooking,
 } from '../support/bookingFactories.js';
-import { readHiddenFields, readSignInCode, readText } from '../support/browser.js';
-import { createSlot } from '../support/factories.js';
+import { createBrowser, readHiddenFields, readSignInCode, readText } from '../support/browser.js';
+import { createGuide, createPackage, createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
 import { listBookingRows, openCheckout, payOnCardPage } from './support.js';
 
@@ -173,6 +173,24 @@ describe('a refusal keeps the form:', () => {
     expect(readText(await submit(NOTE))).toContain('No longer available');
     expect(readText(await browser.open(`/book/${otherSlot.id}`))).toContain('First time');
   });
+});
+
+test('offers to ask the guide while payouts are off', async () => {
+  const guide = await createGuide(server, { payouts_enabled: false });
+  const slot = await createSlot(server, await createPackage(server, guide));
+
+  const page = await createBrowser(server).open(`/book/${slot.id}`);
+
+  expect(readText(page)).toMatch(/Online booking is paused.*Ask the guide/);
+});
+
+test('deletes a draft after a day', async () => {
+  await (await openCheckout(server)).submit();
+  server.clock.advance(DAY_MS);
+
+  await server.runRecurringJobs();
+
+  expect(await server.queryRows('SELECT FROM checkout_drafts')).toEqual([]);
 });
 
 test('the same form pays after its checkout has expired', async () => {

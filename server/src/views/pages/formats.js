@@ -1,9 +1,9 @@
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { formatMoney } from '../../domain/payments/currencies.js';
 import { formatPartySize } from '../formats.js';
-import { formatParty } from '../priceItems.js';
+import { formatOptions } from '../priceItems.js';
 
-export { formatMoney, formatParty, formatPartySize };
+export { formatMoney, formatOptions, formatPartySize };
 
 // Local dates and times are formatted as UTC, so that no time zone shifts them.
 const createFormatter = (options) =>

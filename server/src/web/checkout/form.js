@@ -3,8 +3,10 @@ import { ApiError, createFieldError } from '../../domain/errors.js';
 import { resolveCheckoutAnswers } from '../../domain/waivers/questions.js';
 import { getPhoneRegion } from '../../routes/headers.js';
 import { getQuote } from '../../services/bookings/quotes.js';
+import { getPackageDetail } from '../../services/catalog/packageDetail.js';
 import {
   buildCheckoutPage,
+  buildPausedPage,
   buildUnavailablePage,
 } from '../../views/pages/checkout/checkoutPage.js';
 import { describeFormError } from '../../views/pages/errorText.js';
@@ -79,8 +81,17 @@ export async function loadCheckoutPage(context, req) {
 
 export async function showCheckoutForm(context, req, res) {
   const page = await loadCheckoutPage(context, req);
-  if (page.quote.slot.seats_available === 0) {
-    return sendPage(res, 'info/message', buildUnavailablePage(page.quote));
+  const { quote } = page;
+  if (quote.slot.unavailable_reason === 'payouts_disabled') {
+    const { guide } = await getPackageDetail(context, req.user, quote.slot.package_id);
+    return sendPage(res, 'info/message', buildPausedPage(quote, guide.slug));
+  }
+  if (quote.slot.seats_available === 0) {
+    return sendPage(
+      res,
+      'info/message',
+      buildUnavailablePage(quote, { hasDraft: Boolean(req.draft) }),
+    );
   }
   const form = { fieldErrors: {}, ...res.locals.form, values: readFields(req) };
   sendPage(res, 'checkout/checkout', { ...page, form });

@@ -44,6 +44,8 @@ function handleStep(event) {
   event.preventDefault();
   form.elements[button.value.slice(1)].stepUp(button.value.startsWith('-') ? -1 : 1);
   queueUpdate();
+  // A disabled button would drop the keyboard's focus.
+  if (button.disabled) button.parentElement.querySelector('button:enabled')?.focus();
 }
 
 let isSettled = false;
@@ -56,6 +58,8 @@ async function waitForUpdate(event) {
   await pendingUpdate;
   // A form ignores requestSubmit while it is still dispatching its submit event.
   await new Promise((resolve) => setTimeout(resolve));
+  // The update has replaced the pressed button with one that names another amount.
+  if (event.submitter?.isConnected === false) return;
   isSettled = true;
   form.requestSubmit(event.submitter);
   isSettled = false;

@@ -1,6 +1,6 @@
 import { formatMoney } from '../formats.js';
 import { describeItems, listPartyRows } from '../partials/party.js';
-import { buildPath, getCoverPath } from '../paths.js';
+import { buildPath, getCoverPath, getQuestionPath } from '../paths.js';
 
 function getTripPath({ slot }) {
   return buildPath(`/p/${slot.package_id}`, { date: slot.local_date });
@@ -31,21 +31,27 @@ export function buildCheckoutPage(quote, fields, partyError) {
   };
 }
 
-export function buildUnavailablePage(quote) {
-  const page = { imageUrl: quote.cover_url ?? getCoverPath(quote.category) };
-  const reason = quote.slot.unavailable_reason;
-  if (reason === 'payouts_disabled') {
-    return {
-      ...page,
-      title: 'Online booking is paused',
-      description: `${quote.guide_name} isn’t taking online bookings right now. You haven’t been charged.`,
-      link: { label: 'Back to the trip', url: getTripPath(quote) },
-    };
-  }
+function getCoverUrl(quote) {
+  return quote.cover_url ?? getCoverPath(quote.category);
+}
+
+/** For a guide whose payouts are off. */
+export function buildPausedPage(quote, guideSlug) {
   return {
-    ...page,
+    title: 'Online booking is paused',
+    description: `${quote.guide_name} isn’t taking online bookings right now. You haven’t been charged.`,
+    imageUrl: getCoverUrl(quote),
+    link: { label: 'Ask the guide', url: getQuestionPath(guideSlug, quote.slot.package_id) },
+  };
+}
+
+export function buildUnavailablePage(quote, { hasDraft }) {
+  const state = quote.slot.unavailable_reason === 'full' ? 'has sold out' : 'is closed';
+  const reassurance = hasDraft ? ' You haven’t been charged, and what you typed is kept.' : '';
+  return {
     title: 'No longer available',
-    description: `This time ${reason === 'full' ? 'has sold out' : 'is closed'}, and you haven’t been charged. What you typed is kept for another time.`,
+    description: `This time ${state}.${reassurance}`,
+    imageUrl: getCoverUrl(quote),
     link: { label: 'Pick another time', url: getTripPath(quote) },
   };
 }

@@ -90,6 +90,10 @@ legend {
   text-decoration: none;
   overflow-wrap: normal;
 }
+.pair > .button {
+  flex-basis: auto;
+  padding-inline: 8px;
+}
 .button.primary {
   min-height: 48px;
   padding-inline: 20px;

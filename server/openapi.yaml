@@ -397,6 +397,9 @@ paths:
               type: object
               properties:
                 refund_cents: { $ref: '#/components/schemas/Amount' }
+                expected_paid_cents:
+                  type: integer
+                  description: The `paid_cents` that the guide saw. Another gives `payments_changed`.
                 message: { $ref: '#/components/schemas/Note' }
       responses:
         '200': { $ref: '#/components/responses/Booking' }
@@ -3670,6 +3673,7 @@ components:
         - amount_cents
         - currency
         - external_id
+        - booking_items
         - client_name
         - package_title
         - created_at
@@ -3683,6 +3687,7 @@ components:
         purpose: { $ref: '#/components/schemas/PaymentPurpose' }
         amount_cents: { type: integer, description: 'Positive for both kinds, less any corrections.' }
         currency: { $ref: '#/components/schemas/Currency' }
+        booking_items: { $ref: '#/components/schemas/PriceItems' }
         external_id: { type: string, nullable: true }
         client_name: { type: string }
         package_title: { type: string }
@@ -4203,6 +4208,7 @@ components:
         - change_period_ended
         - currency_locked
         - own_package
+        - payments_changed
         - price_changed
         - refund_changed
         - request_duplicate

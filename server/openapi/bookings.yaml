@@ -141,6 +141,9 @@ paths:
               type: object
               properties:
                 refund_cents: { $ref: '#/components/schemas/Amount' }
+                expected_paid_cents:
+                  type: integer
+                  description: The `paid_cents` that the guide saw. Another gives `payments_changed`.
                 message: { $ref: '#/components/schemas/Note' }
       responses:
         '200': { $ref: '#/components/responses/Booking' }

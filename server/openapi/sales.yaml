@@ -141,6 +141,7 @@ components:
         - amount_cents
         - currency
         - external_id
+        - booking_items
         - client_name
         - package_title
         - created_at
@@ -155,6 +156,7 @@ components:
         amount_cents:
           { type: integer, description: 'Positive for both kinds, less any corrections.' }
         currency: { $ref: '#/components/schemas/Currency' }
+        booking_items: { $ref: '#/components/schemas/PriceItems' }
         external_id: { type: string, nullable: true }
         client_name: { type: string }
         package_title: { type: string }

@@ -47,7 +47,7 @@ describe('the payment actions', () => {
     fireEvent(await screen.findByLabelText('Also cancel the trip'), 'valueChange', true);
     await pressButton('Refund $100.00 and cancel');
 
-    expect(await waitForSentBody()).toEqual({ refund_cents: 10_000 });
+    expect(await waitForSentBody()).toEqual({ refund_cents: 10_000, expected_paid_cents: 10_000 });
   });
 
   test('cancels with refund_cents 0 when the guide keeps the payment', async () => {

@@ -64,6 +64,7 @@ const SALES = {
       currency: 'USD',
       client_name: 'Jo Park',
       package_title: 'Morning float',
+      booking_items: [],
       external_id: 'refund-1',
       created_at: '2027-06-13T18:00:00.000Z',
       local_date: '2027-06-13',

@@ -2,6 +2,7 @@ import { queryRows } from '../../src/database/rows.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/domain/time.js';
 import { findCheckout } from '../../src/queries/payments/checkouts.js';
 import { approveBooking, cancelBooking } from '../../src/services/bookings/bookingActions.js';
+import { changeBooking, previewBookingChange } from '../../src/services/bookings/bookingChanges.js';
 import { completeEndedBookings } from '../../src/services/bookings/bookings.js';
 import { getQuote } from '../../src/services/bookings/quotes.js';
 import { completeCheckout } from '../../src/services/payments/checkoutCompletion.js';
@@ -44,6 +45,14 @@ function planBookings(guides, clients) {
     { guide: featuredGuide, dayOffset: -11, bookingMode: 'instant', outcome: 'refunded' },
     { guide: featuredGuide, dayOffset: 5, outcome: 'pending', bookedHoursAgo: 40 },
     { guide: featuredGuide, dayOffset: 9, outcome: 'pending', bookedHoursAgo: 7 },
+    {
+      guide: featuredGuide,
+      dayOffset: 8,
+      bookingMode: 'instant',
+      outcome: 'changed',
+      partySize: 3,
+      bookedHoursAgo: 1,
+    },
   ].map((plan, index) => ({ ...plan, client: otherClients[index % otherClients.length] }));
 
   const featuredClientPlans = [
@@ -61,7 +70,7 @@ async function findFreeSlot({ database, clock }, plan, startsAfter, partySize) {
   const bookingMode = plan.outcome === 'pending' ? 'request' : plan.bookingMode;
   const [slot] = await queryRows(
     database,
-    `SELECT slots.id, slots.guide_id FROM slot_availability($1) slots
+    `SELECT slots.id, slots.guide_id, packages.price_options FROM slot_availability($1) slots
      JOIN packages ON packages.id = slots.package_id
      WHERE slots.guide_id = coalesce($2, slots.guide_id) AND slots.starts_at > $3
        AND slots.seats_available >= $4 AND packages.booking_mode = coalesce($5, packages.booking_mode)
@@ -71,12 +80,23 @@ async function findFreeSlot({ database, clock }, plan, startsAfter, partySize) {
   return slot;
 }
 
+/** A party of 3 has a child, and an odd party orders the first extra, where the package has them. */
+function chooseOptions(priceOptions, partySize) {
+  const child = partySize === 3 && priceOptions.find((option) => option.kind === 'guest');
+  const extra = partySize % 2 === 1 && priceOptions.find((option) => option.kind === 'extra');
+  return [
+    child && { id: child.id, quantity: 1 },
+    extra && { id: extra.id, quantity: partySize },
+  ].filter(Boolean);
+}
+
 async function payForSlot(context, client, slot, { partySize, note }) {
-  const { totals } = await getQuote(context, slot.id);
+  const party = { party_size: partySize, options: chooseOptions(slot.price_options, partySize) };
+  const { selection } = await getQuote(context, slot.id, party);
   const { id } = await createCheckout(context, client, {
     slot_id: slot.id,
-    party_size: partySize,
-    expected_amount_cents: totals[partySize - 1].amount_cents,
+    ...party,
+    expected_amount_cents: selection.amount_cents,
     contact_note: note,
   });
   const checkout = await findCheckout(context.database, id);
@@ -84,8 +104,15 @@ async function payForSlot(context, client, slot, { partySize, note }) {
   return completeCheckout(context, client, id);
 }
 
+async function removeGuest(context, client, booking) {
+  const change = { party_size: booking.party_size - 1, options: [] };
+  const preview = await previewBookingChange(context, client, booking.id, change);
+  const input = { ...change, expected_amount_cents: preview.amount_cents };
+  await changeBooking(context, { user: client, bookingId: booking.id, input });
+}
+
 async function executePlan(context, plan, index) {
-  const partySize = [2, 3, 2, 1][index % 4];
+  const partySize = plan.partySize ?? [2, 3, 2, 1][index % 4];
   const slot = await findFreeSlot(context, plan, plan.startsAfter, partySize);
   if (!slot) return;
   const note = NOTES[index % NOTES.length];
@@ -98,6 +125,7 @@ async function executePlan(context, plan, index) {
     const input = { message: 'A storm is coming in. I am sorry, and hope to see you another day.' };
     await cancelBooking(context, { ...request, input });
   }
+  if (plan.outcome === 'changed') await removeGuest(context, plan.client, booking);
   if (plan.outcome === 'refunded') {
     const input = { amount_cents: booking.unit_price_cents };
     await refundBooking(context, { ...request, input });

@@ -51,6 +51,7 @@ export const ERROR_STATUSES = {
   change_period_ended: 409,
   currency_locked: 409,
   own_package: 409,
+  payments_changed: 409,
   price_changed: 409,
   refund_changed: 409,
   request_duplicate: 409,

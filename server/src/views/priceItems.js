@@ -1,19 +1,6 @@
+import { formatOptions, formatQuantity } from '../domain/bookings/itemLabels.js';
 import { formatMoney } from '../domain/payments/currencies.js';
 import { formatPartySize } from './formats.js';
-
-const UNNAMED_LABELS = { base: 'Standard', extra_guest: 'Extra guest' };
-
-const formatQuantity = (item) => `${item.quantity} × ${item.name || UNNAMED_LABELS[item.kind]}`;
-
-/** '2 × Adult, 2 × Child, 1 × Lunch'. It is empty for a party without options. */
-export function formatOptions(items) {
-  const hasGuestOption = items.some((item) => item.kind === 'guest');
-  const kinds = hasGuestOption ? ['base', 'guest', 'extra'] : ['extra'];
-  return items
-    .filter((item) => kinds.includes(item.kind))
-    .map(formatQuantity)
-    .join(', ');
-}
 
 /** '4 people (2 × Adult, 2 × Child)'. An older notification has no `items`. */
 export function formatParty({ party_size: partySize, items = [] }) {

@@ -113,6 +113,15 @@ describe('an outside booking with options', () => {
     expect(booking.amount_cents).toBe(15000);
   });
 
+  test('names its options in the sales export', async () => {
+    const input = { ...TWO_ADULTS_TWO_CHILDREN, paid: true };
+    const { guide } = await createOutsideFixture(server, input, FAMILY_PRICES);
+
+    const { text } = await guide.api.get('/me/sales.csv').expect(200);
+
+    expect(text).toContain('"2 × Adult, 2 × Child"');
+  });
+
   test('adds an adjustment for a total that the guide typed', async () => {
     const { booking } = await createFamilyBooking(12000);
 

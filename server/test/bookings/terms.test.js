@@ -112,6 +112,17 @@ describe('a payment that the app never reported', () => {
   });
 });
 
+test("a guide's cancellation returns 409 after a payment that the guide did not see", async () => {
+  const packageOverrides = { deposit_percent: 50 };
+  const { guide, booking } = await createConfirmedBooking(server, { packageOverrides });
+  await guide.api.post(`/bookings/${booking.id}/payments`, { amount_cents: 5000 }).expect(200);
+  const input = { refund_cents: 5000, expected_paid_cents: 5000 };
+
+  const { body } = await guide.api.post(`/bookings/${booking.id}/cancel`, input).expect(409);
+
+  expect(body.error).toMatchObject({ code: 'payments_changed', details: { paid_cents: 10000 } });
+});
+
 test('the quote counts the seats that its client already has', async () => {
   const { client, slot } = await createConfirmedBooking(server);
 

@@ -65,6 +65,7 @@ test("describes a payment in the guide's time zone", async () => {
       'Processor reference': '',
       Method: 'Cash',
       Tip: '',
+      Options: '',
     },
   ]);
 });
@@ -97,7 +98,7 @@ test.each([
 test('has the byte-order mark and the headings when there are no payments', async () => {
   const { body } = await downloadCsv(await createGuide(server));
 
-  expect(body.toString()).toMatch(/^\uFEFFDate,Time,.*Processor reference,Method,Tip\r\n$/);
+  expect(body.toString()).toMatch(/^\uFEFFDate,Time,.*Processor reference,Method,Tip,Options\r\n$/);
 });
 
 test('has each payment once across batches', async () => {

@@ -6,6 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatOptions } from '../../lib/bookings/priceText';
 import { formatShortDate } from '../../lib/format/dates';
 import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
@@ -26,13 +27,15 @@ function PaymentRow({ payment, onOpen, ...rowProps }) {
   const type = t(`payments.types.${purpose}.${kind}`, {
     method: t(`payments:methods.${payment.method}`),
   });
+  const details = joinDetails(type, t(`totals.${source}`), formatShortDate(localDate));
+  const options = !isRefund && purpose === 'trip' && formatOptions(payment.booking_items);
 
   return (
     <SalesRow
       icon={getIcon(payment)}
       tone={isRefund ? 'danger' : 'success'}
       title={payment.client_name}
-      subtitle={joinDetails(type, t(`totals.${source}`), formatShortDate(localDate))}
+      subtitle={options ? `${details}\n${options}` : details}
       amount={formatMoney(isRefund ? -amountCents : amountCents, payment.currency)}
       amountTone={isRefund ? 'danger' : 'default'}
       onPress={() => onOpen(payment.booking_id)}

@@ -25,7 +25,7 @@ export function listSalesPayments(connection, guideId, { from, to, timeZone }, {
   return queryRows(
     connection,
     `SELECT page.*, bookings.reference, bookings.client_name, bookings.package_title,
-       bookings.party_size, slots.local_date AS trip_date
+       bookings.party_size, bookings.items, slots.local_date AS trip_date
      FROM (
        SELECT * FROM net_payments,
          LATERAL (SELECT coalesce(paid_on, (paid_at AT TIME ZONE $4)::date) AS local_date) dates

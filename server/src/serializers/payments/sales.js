@@ -1,5 +1,7 @@
+import { formatOptions } from '../../domain/bookings/itemLabels.js';
 import { convertToMajorUnits } from '../../domain/payments/currencies.js';
 import { getLocalDateTime } from '../../domain/time.js';
+import { serializeItems } from '../bookings/prices.js';
 
 function sumColumn(rows, column) {
   return rows.reduce((sum, row) => sum + row[column], 0);
@@ -50,6 +52,7 @@ export function serializeSalesPayment(payment) {
     external_id: payment.external_id,
     client_name: payment.client_name,
     package_title: payment.package_title,
+    booking_items: serializeItems(payment.items),
     created_at: payment.created_at,
     local_date: payment.local_date,
   };
@@ -82,6 +85,7 @@ export const SALES_CSV_COLUMNS = {
   externalId: 'Processor reference',
   method: 'Method',
   tip: 'Tip',
+  options: 'Options',
 };
 
 const CSV_TYPES = {
@@ -110,5 +114,6 @@ export function serializeSalesCsvRow(payment, timeZone) {
     externalId: payment.external_id,
     method: CSV_METHODS[payment.method],
     tip: payment.purpose === 'tip' ? amount : '',
+    options: formatOptions(payment.items),
   };
 }

@@ -37,8 +37,16 @@ export function declineBooking(context, request) {
   );
 }
 
+/** The guide chose the refund from what had been paid, and would keep any later payment unaware. */
+function assertPaymentsAsSeen({ paid_cents: paidCents, currency }, expectedPaidCents = paidCents) {
+  if (expectedPaidCents === paidCents) return;
+  const message = `expected_paid_cents ${expectedPaidCents} is not paid_cents ${paidCents}`;
+  throw new ApiError('payments_changed', message, { paid_cents: paidCents, currency });
+}
+
 async function cancelAsGuide(context, connection, booking, input) {
   assertActionAllowed(booking, { role: 'guide', action: 'cancel', now: context.clock.now() });
+  assertPaymentsAsSeen(booking, input.expected_paid_cents);
   await cancelConfirmedBooking(context, connection, booking, {
     transition: 'cancel_by_guide',
     refundCents: input.refund_cents ?? getRefundableCents(booking),

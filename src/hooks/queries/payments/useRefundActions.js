@@ -33,7 +33,11 @@ export function useRefundActions(booking, { onSuccess }) {
   }
 
   async function submitCancellation(input) {
-    const result = await cancelBooking.mutateAsync({ bookingId: booking.id, ...input });
+    const result = await cancelBooking.mutateAsync({
+      bookingId: booking.id,
+      expected_paid_cents: booking.paid_cents,
+      ...input,
+    });
     onSuccess();
     if (result.failed_refund_cents > 0) {
       showToast({ type: 'error', title: t('guideCancel.doneWithFailedRefund') });

@@ -1,4 +1,11 @@
-const { test, expect, createGuide, createPackage, createUniqueWord } = require('../support');
+const {
+  test,
+  expect,
+  createGuide,
+  createPackage,
+  createUniqueWord,
+  listSlots,
+} = require('../support');
 const { getButton, pressButton } = require('../support/steps');
 
 const QUESTION = 'Do you have waders for a child?';
@@ -44,4 +51,29 @@ test('a failed message survives a restart, and Retry sends it once', async ({ ap
 
   await expect(page.getByText(/^(Not sent|Sending)/)).toBeHidden();
   expect(await listMessageTexts(guide)).toEqual([QUESTION]);
+});
+
+test('the guide requests a deposit from the conversation', async ({ api, app, page }) => {
+  const guide = await createGuide(api);
+  const tripPackage = await createPackage(guide, { deposit_percent: 30 });
+  const [slot] = await listSlots(api, tripPackage.id);
+  const client = await api.createUser();
+  const { id } = await client.post('/conversations', {
+    guide_slug: guide.profile.slug,
+    text: QUESTION,
+  });
+  await guide.post(`/conversations/${id}/bookings`, {
+    slot_id: slot.id,
+    client_name: 'Jo Rivera',
+    party_size: 2,
+  });
+  await app.open({ as: guide });
+  await app.openTab('Inbox');
+  await pressButton(page, /^Jo Rivera, 1 unread/);
+
+  await pressButton(page, 'Request payment');
+  await pressButton(page, 'Send a link for $30.00');
+
+  await expect(page.getByText('Pay $30.00 by card')).toBeVisible();
+  await expect.poll(async () => (await api.listMail(client.user.email))[0].text).toContain('/pay/');
 });

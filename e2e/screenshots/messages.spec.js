@@ -7,7 +7,13 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { getButton, pressButton } = require('../support/steps');
-const { captureFrom, captureSheet, captureWhenVisible, LONG_TITLE } = require('./steps');
+const {
+  captureAndCloseSheet,
+  captureFrom,
+  captureSheet,
+  captureWhenVisible,
+  LONG_TITLE,
+} = require('./steps');
 
 async function openMessages(page, app, account) {
   await app.open({ as: account, storage: { 'preview.pushStatus': 'granted' } });
@@ -26,6 +32,7 @@ test('a guide’s messages', async ({ page, api, app }) => {
   await captureWhenVisible(page, /^It shows in their My Trips/, 'messages-add-booking');
   await pressButton(page, 'Back');
 
+  await captureAndCloseSheet(page, 'Request payment', 'messages-request-payment');
   await captureSheet(page, 'More', 'messages-menu');
   await pressButton(page, 'Report their messages');
   await captureWhenVisible(page, 'Report these messages', 'messages-report');

@@ -123,6 +123,25 @@ describe('WriteReviewScreen', () => {
     expect(screen.getByDisplayValue('Three trout.')).toBeOnTheScreen();
   });
 
+  test('shows that the review is posted after its response was lost', async () => {
+    let status = 'valid';
+    await renderScreen(WriteReviewScreen, {
+      params: { bookingId: 'booking-1' },
+      api: {
+        'GET /bookings/booking-1/review-eligibility': () => ({ ...REVIEW_ELIGIBILITY, status }),
+        [POST_ROUTE]: () => {
+          status = 'reviewed';
+          return NETWORK_FAILURE;
+        },
+      },
+    });
+    await pressByRole('radio', '4 stars');
+
+    await pressButton('Post review');
+
+    expect(await screen.findByText('You’ve reviewed this trip')).toBeOnTheScreen();
+  });
+
   test.each([
     ['This link has been used', { ...REVIEW_ELIGIBILITY, status: 'used' }],
     ['This link has expired', { ...REVIEW_ELIGIBILITY, status: 'expired' }],

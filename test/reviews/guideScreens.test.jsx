@@ -65,6 +65,16 @@ describe('InviteToReviewScreen', () => {
     );
   });
 
+  test('marks an expired invite', async () => {
+    const booking = { ...BOOKING, invited_at: '2027-05-15T12:00:00.000Z', is_invite_expired: true };
+
+    await renderAsGuide(InviteToReviewScreen, {
+      'GET /me/unreviewed-bookings': createPage([booking]),
+    });
+
+    expect(await screen.findByText('Invite expired')).toBeOnTheScreen();
+  });
+
   test('says why the guest was not emailed', async () => {
     const invite = { ...REVIEW_INVITE, client_name: 'Ida Berg', email_failure: 'undeliverable' };
     await renderAsGuide(InviteToReviewScreen, {

@@ -10,6 +10,7 @@ import ConversationActions from '../../components/messages/ConversationActions';
 import ConversationMenu from '../../components/messages/ConversationMenu';
 import MessageComposer from '../../components/messages/MessageComposer';
 import MessageList from '../../components/messages/MessageList';
+import CollectSheets from '../../components/payments/CollectSheets';
 import BlockUserSheet from '../../components/safety/BlockUserSheet';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
@@ -22,6 +23,7 @@ import QueryState from '../../components/ui/states/QueryState';
 import SkeletonList from '../../components/ui/states/SkeletonList';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useMessages } from '../../hooks/queries/messages/conversations';
+import { useConversationPayment } from '../../hooks/queries/messages/useConversationPayment';
 import { useOutbox } from '../../hooks/queries/messages/useOutbox';
 import { useBlockUser, useUnblockUser } from '../../hooks/queries/safety/safety';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
@@ -39,7 +41,9 @@ function Conversation({ navigation, subject, query }) {
   const offlineStatus = useOfflineStatus(query);
   const blockUser = useBlockUser();
   const unblockUser = useUnblockUser();
-  const { openSheet, closeWithSuccess, getSheetProps } = useOpenSheet();
+  const sheets = useOpenSheet();
+  const { openSheet, closeWithSuccess, getSheetProps } = sheets;
+  const payment = useConversationPayment(query.firstPage.payable_booking_id, sheets);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const lastReceivedMessage = query.items.find((message) => !message.is_own);
 
@@ -88,7 +92,10 @@ function Conversation({ navigation, subject, query }) {
     return (
       <>
         {role === 'guide' && conversation.id ? (
-          <ConversationActions onAddBooking={addBooking} />
+          <ConversationActions
+            onAddBooking={addBooking}
+            onRequestPayment={payment.requestPayment}
+          />
         ) : null}
         <MessageComposer
           recipientName={name}
@@ -131,6 +138,13 @@ function Conversation({ navigation, subject, query }) {
         onSelect={(action) => menuActions[action]()}
         {...getSheetProps('menu')}
       />
+      {payment.booking ? (
+        <CollectSheets
+          booking={payment.booking}
+          actions={payment.actions}
+          getSheetProps={getSheetProps}
+        />
+      ) : null}
       <BlockUserSheet
         userName={name}
         isLoading={blockUser.isPending}

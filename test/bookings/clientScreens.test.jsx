@@ -94,7 +94,14 @@ describe('the client’s booking', () => {
         lifecycle_status: 'completed',
         is_upcoming: false,
         allowed_actions: [],
-        guide: { id: 'guide-1', display_name: 'Former member', slug: null, phone: null },
+        can_message: false,
+        guide: {
+          id: 'guide-1',
+          display_name: 'Former member',
+          slug: null,
+          photo_url: null,
+          phone: null,
+        },
       }),
     );
     await screen.findByText('Former member');

@@ -16,7 +16,7 @@ import SwitchRow from '../forms/SwitchRow';
 import BlockReasonField from '../calendar/BlockReasonField';
 import DateTimeFields from '../forms/dates/DateTimeFields';
 import SlotConflictBanner from './SlotConflictBanner';
-import UnreachableGuests from './UnreachableClients';
+import UnreachableClients from './UnreachableClients';
 
 function SaleFields({ control, slot, reasonDraft }) {
   const { t } = useTranslation('calendar');
@@ -66,10 +66,10 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
   const { conflict, saveUnlessWarned, timeRules: rules } = useSlotConflict();
   const [localDate, localTime] = useWatch({ control, name: ['local_date', 'local_time'] });
   const isMoved = localDate !== slot.local_date || localTime !== slot.local_time;
-  const notifiesGuests = (isMoveOnly || isMoved) && slot.bookings.length > 0;
+  const notifiesClients = (isMoveOnly || isMoved) && slot.bookings.length > 0;
   const submitLabel = isMoveOnly ? t('move.submit') : t('actions.save');
 
-  function save({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
+  function saveSlot({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
     const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
     return saveUnlessWarned(async (ignoreConflicts) => {
       const move = { local_date, local_time, message, ignore_conflicts: ignoreConflicts };
@@ -78,7 +78,7 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
       reasonDraft.setText('');
     });
   }
-  const submit = useFormSubmit(form, save);
+  const submit = useFormSubmit(form, saveSlot);
 
   return (
     <>
@@ -90,7 +90,7 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
         />
       ) : null}
       {isMoveOnly ? null : <SaleFields control={control} slot={slot} reasonDraft={reasonDraft} />}
-      {notifiesGuests ? (
+      {notifiesClients ? (
         <>
           <MessageField
             control={control}
@@ -107,7 +107,7 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
         disabled={isMoveOnly && !isMoved}
         onPress={submit}
       />
-      {notifiesGuests ? <UnreachableGuests guests={slot.recipients.unreachable} /> : null}
+      {notifiesClients ? <UnreachableClients clients={slot.recipients.unreachable} /> : null}
     </>
   );
 }

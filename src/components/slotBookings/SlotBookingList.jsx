@@ -14,7 +14,7 @@ import StatTile from '../ui/StatTile';
 import Text from '../ui/Text';
 import GuestFormHeader from '../waivers/GuestFormHeader';
 import RunDecisionCard from './RunDecisionCard';
-import GuestRow from './SlotBookingRow';
+import SlotBookingRow from './SlotBookingRow';
 import SlotActions from './SlotActions';
 
 // With more bookings than this, the actions come first so that they need no long scroll.
@@ -39,10 +39,16 @@ function SaleBanner({ slot, onUnblock }) {
 }
 
 /**
- * A slot's figures, guests and actions.
- * Props: `slot`, `onRefresh`, `onUnblock`, `onSelectAction(name)`, and GuestRow's handlers.
+ * A slot's figures, bookings and actions.
+ * Props: `slot`, `onRefresh`, `onUnblock`, `onSelectAction(name)`, and SlotBookingRow's handlers.
  */
-export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, ...rowHandlers }) {
+export default function SlotBookingList({
+  slot,
+  onRefresh,
+  onUnblock,
+  onSelectAction,
+  ...rowHandlers
+}) {
   const { t } = useTranslation('calendar');
   const { bookings } = slot;
   const actions = <SlotActions slot={slot} onSelect={onSelectAction} />;
@@ -53,7 +59,7 @@ export default function GuestList({ slot, onRefresh, onUnblock, onSelectAction, 
     <FlatList
       data={bookings}
       renderItem={({ item, index }) => (
-        <GuestRow
+        <SlotBookingRow
           booking={item}
           isFirst={index === 0}
           isLast={index === bookings.length - 1}

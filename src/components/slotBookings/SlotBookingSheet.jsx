@@ -12,10 +12,15 @@ import Text from '../ui/Text';
 import PartyAnswers from '../waivers/PartyAnswers';
 
 /**
- * One guest's note, phone number and actions.
+ * One booking's note, phone number and actions.
  * Props: `booking`, `onOpenBooking(id)`, `onSetAttendance(id, attendance)`, and Sheet's.
  */
-export default function GuestSheet({ booking, onOpenBooking, onSetAttendance, ...sheetProps }) {
+export default function SlotBookingSheet({
+  booking,
+  onOpenBooking,
+  onSetAttendance,
+  ...sheetProps
+}) {
   const { t } = useTranslation('calendar');
   const isRequest = booking.lifecycle_status === 'pending';
   const isNoShow = booking.attendance === 'no_show';

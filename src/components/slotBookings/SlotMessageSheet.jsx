@@ -6,7 +6,7 @@ import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import SubmitRow from '../forms/SubmitRow';
 import NoteField from '../forms/NoteField';
 import Sheet from '../sheets/Sheet';
-import UnreachableGuests from './UnreachableClients';
+import UnreachableClients from './UnreachableClients';
 
 /**
  * Writes to everyone on a slot. An unsent message stays when the sheet is closed.
@@ -45,7 +45,7 @@ export default function SlotMessageSheet({ recipients, onSubmit, ...sheetProps }
           />
         </>
       ) : null}
-      <UnreachableGuests guests={unreachable} />
+      <UnreachableClients clients={unreachable} />
     </Sheet>
   );
 }

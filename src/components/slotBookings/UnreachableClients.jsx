@@ -4,15 +4,15 @@ import { formatPhone } from '../../lib/format/phone';
 import ContactButtons from '../ui/ContactButtons';
 import ListSection from '../ui/lists/ListSection';
 
-/** The `guests` who get no notification, with Call and Text; nothing when there are none. */
-export default function UnreachableGuests({ guests }) {
+/** The `clients` who get no notification, with Call and Text; nothing when there are none. */
+export default function UnreachableClients({ clients }) {
   const { t } = useTranslation('calendar');
 
   return (
     <ListSection
       title={t('unreachable.title')}
       hint={t('unreachable.hint')}
-      rows={guests.map(({ client_name: name, client_phone: phone }) => ({
+      rows={clients.map(({ client_name: name, client_phone: phone }) => ({
         title: name,
         subtitle: phone ? formatPhone(phone) : t('unreachable.noPhone'),
         trailing: <ContactButtons phone={phone} name={name} />,

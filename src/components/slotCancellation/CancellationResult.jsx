@@ -8,7 +8,7 @@ import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import CancellationSummary from './CancellationSummary';
 import ListSection from '../ui/lists/ListSection';
-import UnreachableGuests from '../slotBookings/UnreachableClients';
+import UnreachableClients from '../slotBookings/UnreachableClients';
 
 function getOutcome(cancellation) {
   if (cancellation.people_count === 0) return { name: 'noGuests', tone: 'info' };
@@ -89,7 +89,7 @@ export default function CancellationResult({
           />
         ))}
       />
-      <UnreachableGuests guests={cancellation.recipients.unreachable} />
+      <UnreachableClients clients={cancellation.recipients.unreachable} />
     </>
   );
 }

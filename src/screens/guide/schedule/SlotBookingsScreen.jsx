@@ -9,8 +9,8 @@ import CancelledSlot from '../../../components/slotCancellation/CancelledSlot';
 import EditSlotSheet from '../../../components/slotBookings/EditSlotSheet';
 import RunSlotSheet from '../../../components/slotBookings/RunSlotSheet';
 import WaitingPartiesSheet from '../../../components/waitlist/WaitingPartiesSheet';
-import GuestList from '../../../components/slotBookings/SlotBookingList';
-import GuestSheet from '../../../components/slotBookings/SlotBookingSheet';
+import SlotBookingList from '../../../components/slotBookings/SlotBookingList';
+import SlotBookingSheet from '../../../components/slotBookings/SlotBookingSheet';
 import SlotCancellationSheet from '../../../components/slotCancellation/SlotCancellationSheet';
 import SlotMessageSheet from '../../../components/slotBookings/SlotMessageSheet';
 import Button from '../../../components/ui/Button';
@@ -62,7 +62,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const collection = useCollectActions(selectedBooking, sheets);
   const startText = slot && formatDateTime(slot.local_date, slot.local_time);
 
-  const openGuest = useCallback((id) => openSheet('guest', id), [openSheet]);
+  const openBookingSheet = useCallback((id) => openSheet('booking', id), [openSheet]);
   const openPayment = useCallback((id) => openSheet('record_payment', id), [openSheet]);
   const setAttendance = useCallback(
     (id, attendance) => {
@@ -112,12 +112,12 @@ export default function SlotBookingsScreen({ navigation, route }) {
         {...followUpProps}
       />
     ) : (
-      <GuestList
+      <SlotBookingList
         slot={slot}
         onRefresh={slotQuery.refetch}
         onUnblock={() => saveSlot({ status: 'open' }).catch(showErrorToast)}
         onSelectAction={selectAction}
-        onPress={openGuest}
+        onPress={openBookingSheet}
         onSetAttendance={setAttendance}
         onRecordPayment={openPayment}
       />
@@ -188,11 +188,11 @@ export default function SlotBookingsScreen({ navigation, route }) {
       ) : null}
       {selectedBooking ? (
         <>
-          <GuestSheet
+          <SlotBookingSheet
             booking={selectedBooking}
             onOpenBooking={openBooking}
             onSetAttendance={setAttendance}
-            {...getSheetProps('guest')}
+            {...getSheetProps('booking')}
           />
           <CollectSheets
             booking={selectedBooking}

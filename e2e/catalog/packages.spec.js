@@ -106,6 +106,22 @@ test('retries a failed upload after leaving the editor', async ({ page, api, app
   expect((await readFirstPackage(guide)).photos).toHaveLength(1);
 });
 
+test('offers no retry for an upload whose response was lost', async ({ page, api, app }) => {
+  const guide = await openNewPackage(page, api, app);
+  await page.route('**/packages/*/photos?*', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await pickPhotos(page, getButton(page, 'Add photos'), ['fishing']);
+  await fillNewPackage(page);
+
+  await savePackage(page);
+
+  await page.getByText('A photo didn’t upload').waitFor();
+  await expect(page.getByText('1 photo to retry')).toBeHidden();
+  expect((await readFirstPackage(guide)).photos).toHaveLength(1);
+});
+
 test('reorders photos by dragging', async ({ page, api, app }) => {
   const guide = await openSavedPackage(page, api, app);
   await openSection(page, /No photos/);

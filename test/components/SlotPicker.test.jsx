@@ -26,6 +26,11 @@ test('disables a slot with fewer seats than partySize', async () => {
   expect(screen.getByRole('radio', { name: '9:00 AM, 1 seat left' })).toBeDisabled();
 });
 
+test("gives a private trip's size instead of its seats left", async () => {
+  await renderSlotPicker({ isPrivate: true });
+  expect(screen.getByRole('radio', { name: '1:00 PM, Up to 4' })).toBeOnTheScreen();
+});
+
 test('selects the first slot with enough seats when the day changes', async () => {
   await renderSlotPicker({ partySize: 2, initialDate: '2027-06-05' });
   fireEvent.press(screen.getByRole('radio', { name: 'Saturday, June 12' }));

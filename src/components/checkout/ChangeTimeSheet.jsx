@@ -8,7 +8,7 @@ import Sheet from '../sheets/Sheet';
 import SlotPicker from '../forms/dates/SlotPicker';
 import SlotPickerSkeleton from '../forms/dates/SlotPickerSkeleton';
 
-function TimeOptions({ slots, date, partySize, onSelect }) {
+function TimeOptions({ slots, date, partySize, isPrivate, onSelect }) {
   const { t } = useTranslation('booking');
   const selection = useSlotSelection(slots, { date, partySize });
   const { selectedSlot } = selection;
@@ -19,6 +19,7 @@ function TimeOptions({ slots, date, partySize, onSelect }) {
       <SlotPicker
         slots={selection.slots}
         partySize={selection.partySize}
+        isPrivate={isPrivate}
         selectedSlotId={selectedSlot?.id ?? null}
         onSelect={selection.selectSlot}
       />
@@ -31,7 +32,10 @@ function TimeOptions({ slots, date, partySize, onSelect }) {
   );
 }
 
-/** Props: `query` (the package's slots), `date`, `partySize`, `onSelect(slot)`, `isOpen`, `onClose`. */
+/**
+ * Props: `query` (the package's slots), `date`, `partySize`, `isPrivate`, `onSelect(slot)`, `isOpen`,
+ * `onClose`.
+ */
 export default function ChangeTimeSheet({ query, isOpen, onClose, ...optionProps }) {
   const { t } = useTranslation('booking');
   return (

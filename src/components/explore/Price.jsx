@@ -3,7 +3,7 @@ import {
   formatPriceDetail,
   formatPriceUnit,
 } from '../../lib/search/packageCards';
-import { typography } from '../../styles/theme';
+import { fontScaleLimits, typography } from '../../styles/theme';
 import Text from '../ui/Text';
 
 /**
@@ -12,6 +12,7 @@ import Text from '../ui/Text';
  */
 export default function Price({ tripPackage, variant = 'heading', isBaseOnly, ...textProps }) {
   const detail = isBaseOnly ? formatPriceUnit(tripPackage) : formatPriceDetail(tripPackage);
+  const { maxFontSizeMultiplier = fontScaleLimits.default } = textProps;
   // Android applies the last span's lineHeight to the whole line.
   const detailStyle = { lineHeight: typography[variant].lineHeight, letterSpacing: 0 };
 
@@ -19,7 +20,7 @@ export default function Price({ tripPackage, variant = 'heading', isBaseOnly, ..
     <Text variant={variant} tone="accent" {...textProps}>
       {formatPackagePrice(tripPackage)}
       {detail ? (
-        <Text variant="secondary" {...textProps} style={detailStyle}>
+        <Text variant="secondary" maxFontSizeMultiplier={maxFontSizeMultiplier} style={detailStyle}>
           {` ${detail}`}
         </Text>
       ) : null}

@@ -40,6 +40,7 @@ function ScheduledStart({ bookingForm }) {
             key={tripPackage.id}
             slots={slots}
             selectedSlotId={slot?.id ?? null}
+            isPrivate={tripPackage.pricing_unit === 'group'}
             initialDate={localDate}
             getCaption={({ conflict }) => conflict && t(`conflict.${conflict}.caption`)}
             onSelect={selectSlot}

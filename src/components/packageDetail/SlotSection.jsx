@@ -20,9 +20,7 @@ export default function SlotSection({ detail, selection }) {
   }
 
   function getCaption(slot) {
-    if (slot.unavailable_reason === 'overlap') return t('detail.slotUnavailable');
-    const isOpenToGroup = detail.pricing_unit === 'group' && slot.seats_available > 0;
-    return isOpenToGroup ? t('detail.capacity', { count: slot.seats_available }) : undefined;
+    return slot.unavailable_reason === 'overlap' ? t('detail.slotUnavailable') : undefined;
   }
 
   return (
@@ -36,6 +34,7 @@ export default function SlotSection({ detail, selection }) {
         selectedSlotId={selection.selectedSlot?.id ?? null}
         onSelect={selection.selectSlot}
         partySize={selection.partySize}
+        isPrivate={detail.pricing_unit === 'group'}
         getCaption={getCaption}
       />
       <MinimumBanner minimum={selection.selectedSlot?.minimum} />

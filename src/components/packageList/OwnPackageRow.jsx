@@ -17,9 +17,9 @@ const TONES_BY_REASON = {
   no_available_slot: 'warning',
 };
 
-function UploadBadge({ packageId }) {
+function UploadBadge({ tripPackage }) {
   const { t } = useTranslation('catalog');
-  const uploads = usePackageUploads(packageId);
+  const uploads = usePackageUploads(tripPackage);
   const failedCount = uploads.filter((upload) => upload.status === 'failed').length;
 
   if (failedCount > 0) {
@@ -62,7 +62,7 @@ export default function OwnPackageRow({ tripPackage, onPress }) {
           })}
         />
       )}
-      <UploadBadge packageId={tripPackage.id} />
+      <UploadBadge tripPackage={tripPackage} />
     </PackageRow>
   );
 }

@@ -29,7 +29,7 @@ export default function SlotActions({ slot, onSelect }) {
       name: 'add_booking',
       icon: UserPlus,
       title: t('guests.addWalkUp'),
-      subtitle: t('seatsLeft', { count: slot.free_seat_count }),
+      subtitle: t('roomFor', { count: slot.free_seat_count }),
     },
     { name: 'message', icon: Megaphone, title: t('message.title'), subtitle: t('message.hint') },
     {

@@ -9,11 +9,37 @@ import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import { createGuestFormShare, getGuestFormBadge } from '../../lib/waivers/guestForms';
 import { styles } from '../../styles/components/waivers/GuestFormCodeSheet.styles';
 import { colors } from '../../styles/theme';
+import SelectField from '../forms/SelectField';
 import Sheet from '../sheets/Sheet';
 import Badge from '../ui/Badge';
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import Text from '../ui/Text';
+
+// More chips than this would push the code off a small screen.
+const MAX_CHIP_COUNT = 4;
+
+function PartyChoice({ bookings, value, onChange }) {
+  const { t } = useTranslation('waivers');
+
+  if (bookings.length > MAX_CHIP_COUNT) {
+    const options = bookings.map((booking) => ({
+      value: booking.id,
+      label: booking.client_name,
+      description: getGuestFormBadge(booking).label,
+    }));
+    return (
+      <SelectField label={t('form.party')} options={options} value={value} onChange={onChange} />
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={t('form.party')} style={styles.parties}>
+      {bookings.map(({ id, client_name: name }) => (
+        <Chip key={id} label={name} isSelected={id === value} onPress={() => onChange(id)} />
+      ))}
+    </View>
+  );
+}
 
 function PartyCodes({ bookings }) {
   const { t } = useTranslation('waivers');
@@ -28,16 +54,7 @@ function PartyCodes({ bookings }) {
   return (
     <>
       {bookings.length > 1 ? (
-        <View role="radiogroup" aria-label={t('form.party')} style={styles.parties}>
-          {bookings.map(({ id, client_name: clientName }) => (
-            <Chip
-              key={id}
-              label={clientName}
-              isSelected={id === booking.id}
-              onPress={() => setSelectedId(id)}
-            />
-          ))}
-        </View>
+        <PartyChoice bookings={bookings} value={booking.id} onChange={setSelectedId} />
       ) : null}
       <View accessible role="img" aria-label={t('form.codeLabel', { name })} style={styles.code}>
         <QRCode

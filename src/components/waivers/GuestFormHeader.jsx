@@ -2,6 +2,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useInvalidateBookingData } from '../../hooks/queries/queries';
 import SectionHeader from '../ui/layout/SectionHeader';
 import GuestFormCodeSheet from './GuestFormCodeSheet';
 
@@ -9,8 +10,15 @@ import GuestFormCodeSheet from './GuestFormCodeSheet';
 export default function GuestFormHeader({ title, bookings }) {
   const { t } = useTranslation('waivers');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const invalidateBookingData = useInvalidateBookingData();
   const openBookings = bookings.filter((booking) => booking.guest_form?.url);
   if (openBookings.length === 0) return <SectionHeader title={title} />;
+
+  // Guests sign on their own phones while the code is shown.
+  function closeSheet() {
+    setIsSheetOpen(false);
+    invalidateBookingData();
+  }
 
   const label = t(`form.${openBookings[0].guest_form.kind}.code`);
   return (
@@ -23,7 +31,7 @@ export default function GuestFormHeader({ title, bookings }) {
       />
       <GuestFormCodeSheet
         isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
         title={label}
         bookings={openBookings}
       />

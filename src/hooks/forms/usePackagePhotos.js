@@ -33,8 +33,7 @@ export function usePackagePhotos(tripPackage) {
   const { pickPhotos, isPicking } = usePickPhotos();
   const storedPhotos = tripPackage?.photos ?? [];
   const isStored = (photoId) => storedPhotos.some(({ id }) => id === photoId);
-  // An upload whose response was lost is stored all the same.
-  const uploads = usePackageUploads(tripPackage?.id).filter(({ id }) => !isStored(id));
+  const uploads = usePackageUploads(tripPackage);
   const photos = applyEdits(storedPhotos, edits);
 
   async function addPhotos() {

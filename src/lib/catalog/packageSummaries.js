@@ -10,6 +10,7 @@ import {
 } from '../format/dates';
 import { formatMoney } from '../format/money';
 import { joinDetails } from '../format/text';
+import { lowercaseName } from '../search/packageCards';
 import { getCategoryLabel } from './categories';
 import { createPackageInput } from './packageForm';
 import { isSamePin } from './pins';
@@ -55,7 +56,7 @@ export function summarizePrices(values) {
         extraPrice: formatPrice(input.extra_guest_cents),
       })
     : [{ ...input, name: baseName }, ...guestOptions]
-        .map((option) => `${formatPrice(option.price_cents)} ${option.name}`)
+        .map((option) => `${formatPrice(option.price_cents)} ${lowercaseName(option.name)}`)
         .join(', ');
   return joinDetails(
     guestPrices,

@@ -22,7 +22,7 @@ export function formatPackagePrice({ price_cents, currency }) {
 }
 
 /** "Adult" becomes "adult" for the middle of a line, and "VIP" stays. */
-function lowercaseName(name) {
+export function lowercaseName(name) {
   return name.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) => initial.toLowerCase());
 }
 

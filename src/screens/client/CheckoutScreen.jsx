@@ -185,6 +185,7 @@ export default function CheckoutScreen({ navigation, route }) {
         query={slotsQuery}
         date={quote?.slot.local_date}
         partySize={selection.party_size}
+        isPrivate={quote?.pricing_unit === 'group'}
         onSelect={changeSlot}
         onClose={() => setIsTimeSheetOpen(false)}
       />

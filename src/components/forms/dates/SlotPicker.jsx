@@ -50,6 +50,7 @@ function TimeTile({ slot, caption, isSelected, isDisabled, isScarce, onPress }) 
  * @param {(slot: object|null, date?: string) => void} props.onSelect A change of day selects that
  *   day's first slot with enough seats, or null when it has none, and gives its date.
  * @param {number} [props.partySize] Slots with fewer available seats are disabled.
+ * @param {boolean} [props.isPrivate] One party takes the whole slot, so no seats are "left".
  * @param {string} [props.initialDate] The day to show while no slot is selected.
  * @param {(slot: object) => string|undefined} [props.getCaption] Overrides "4 seats left".
  */
@@ -58,6 +59,7 @@ export default function SlotPicker({
   selectedSlotId,
   onSelect,
   partySize = 1,
+  isPrivate = false,
   initialDate,
   getCaption,
 }) {
@@ -84,7 +86,8 @@ export default function SlotPicker({
   }
 
   function describeSeats({ seats_available: count }) {
-    return count > 0 ? t('seatsLeft', { count }) : t('slotPicker.full');
+    if (count === 0) return t('slotPicker.full');
+    return t(isPrivate ? 'slotPicker.upTo' : 'seatsLeft', { count });
   }
 
   return (
@@ -110,7 +113,7 @@ export default function SlotPicker({
                 caption={getCaption?.(slot) ?? describeSeats(slot)}
                 isSelected={slot.id === selectedSlotId}
                 isDisabled={!isBookable}
-                isScarce={isBookable && slot.seats_available <= LOW_SEAT_COUNT}
+                isScarce={isBookable && !isPrivate && slot.seats_available <= LOW_SEAT_COUNT}
                 onPress={() => onSelect(slot)}
               />
             );

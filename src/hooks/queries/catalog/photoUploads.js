@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -19,10 +20,17 @@ export function getUploadErrorMessage(error) {
   return error.fields?.photo ? getFieldErrorMessage(error.fields.photo) : getErrorMessage(error);
 }
 
-/** The running and failed uploads of one package. */
-export function usePackageUploads(packageId) {
+/** The running and failed uploads of `tripPackage`, which is null for a new one. */
+export function usePackageUploads(tripPackage) {
+  // An upload whose response was lost has failed for the app, but the package has its photo.
+  useEffect(() => {
+    const { uploads, removeUpload } = usePhotoUploadStore.getState();
+    const isStored = (upload) => tripPackage?.photos.some(({ id }) => id === upload.id);
+    uploads.filter(isStored).forEach(({ id }) => removeUpload(id));
+  }, [tripPackage]);
+
   return usePhotoUploadStore(
-    useShallow(({ uploads }) => uploads.filter((upload) => upload.packageId === packageId)),
+    useShallow(({ uploads }) => uploads.filter(({ packageId }) => packageId === tripPackage?.id)),
   );
 }
 
@@ -58,12 +66,12 @@ export function usePhotoUploader() {
       const reportProgress = (progress) => updateUpload(id, { progress });
       insertStoredPhoto(packageId, await uploadPackagePhoto(upload, reportProgress));
       removeUpload(id);
-      invalidatePackageData();
     } catch (error) {
       const errorMessage = getUploadErrorMessage(error);
       updateUpload(id, { status: 'failed', errorMessage });
       showToast({ type: 'error', title: t('photos.uploadFailed'), message: errorMessage });
     }
+    invalidatePackageData();
   }
 
   async function startUploads(packageId, pickedPhotos) {

@@ -39,3 +39,7 @@ GROUP BY bookings.guide_id, client_email;
 
 -- True while the latest email to the booking's client was stopped by that limit.
 ALTER TABLE bookings ADD COLUMN is_email_withheld boolean NOT NULL DEFAULT false;
+
+-- Where the app shows the card page, as the gateway asks.
+ALTER TABLE checkouts ADD COLUMN presentation_mode text NOT NULL DEFAULT 'webview'
+  CHECK (presentation_mode IN ('webview', 'browser'));

@@ -207,10 +207,11 @@ components:
         time_zone_abbreviation: { type: string }
     Checkout:
       type: object
-      required: [id, checkout_url, return_url, amount_cents, currency]
+      required: [id, checkout_url, presentation_mode, return_url, amount_cents, currency]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         checkout_url: { type: string, nullable: true, description: The card page. Null when free. }
+        presentation_mode: { type: string, enum: [webview, browser] }
         return_url: { type: string, description: Where the card page goes when it is done. }
         amount_cents: { $ref: '#/components/schemas/Amount' }
         currency: { $ref: '#/components/schemas/Currency' }

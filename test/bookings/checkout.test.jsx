@@ -14,6 +14,7 @@ import { CHECKOUT_IN_PROGRESS, createClientBooking, createQuote, SLOT } from './
 const CHECKOUT = {
   id: 'checkout-1',
   checkout_url: 'https://pay.example.com/1',
+  presentation_mode: 'webview',
   return_url: 'https://api.example.com/return',
   amount_cents: 10_000,
   currency: 'USD',
@@ -54,6 +55,20 @@ test('warns that a trip past its free cancellation period is non-refundable', as
   await renderCheckout({ quote: { free_cancellation_until: null } });
 
   expect(await screen.findByText('Non-refundable')).toBeOnTheScreen();
+});
+
+test('pays in the system browser when the gateway asks for it', async () => {
+  const { services, getLastNavigation } = await renderCheckout({
+    api: {
+      'POST /checkouts': { ...CHECKOUT, presentation_mode: 'browser' },
+      'POST /bookings': createClientBooking(),
+    },
+  });
+
+  await pressButton('Pay $100.00');
+
+  await waitFor(() => expect(getLastNavigation()).toEqual(NEW_BOOKING_ROUTE));
+  expect(services.browser.openFlow).toHaveBeenCalledWith(CHECKOUT.checkout_url);
 });
 
 test('repeats POST /bookings after a lost response', async () => {

@@ -148,6 +148,7 @@ export function createGatewayMethods({ database, clock, publicUrl, settings }) {
       return {
         paymentId: id,
         checkoutUrl: `${settings.cardPageOrigin ?? publicUrl}/dev/card/${id}`,
+        presentationMode: settings.presentationMode,
       };
     },
 

@@ -12,7 +12,8 @@
  *   Promise<{ payoutsEnabled: boolean }>} getPayoutAccount
  * @property {(input: { idempotencyKey: string, accountId: string, amountCents: number,
  *   currency: string, description: string, returnUrl: string }) =>
- *   Promise<{ paymentId: string, checkoutUrl: string }>} createPayment
+ *   Promise<{ paymentId: string, checkoutUrl: string,
+ *   presentationMode?: 'webview' | 'browser' }>} createPayment
  * @property {(input: PaymentReference) => Promise<Payment>} getPayment
  * @property {(input: PaymentReference) => Promise<Payment>} capturePayment
  * @property {(input: PaymentReference) => Promise<Payment>} cancelPayment

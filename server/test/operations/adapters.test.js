@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { limitNotifier } from '../../src/adapters/notifier.js';
 import { createFakeNotifier } from '../../dev/notifier.js';
-import { createConfirmedBooking } from '../support/bookingFactories.js';
+import { createConfirmedBooking, createOpenCheckout } from '../support/bookingFactories.js';
 import { createGuide } from '../support/factories.js';
 import { waitUntil } from '../support/polling.js';
 import { startProductionServer } from '../support/productionServer.js';
@@ -21,6 +21,17 @@ test('a gateway call that never answers ends in 502 at the timeout', async () =>
   const response = await production.createUserApi(guide.token).post('/me/payout-onboarding');
 
   expect(response.status).toBe(502);
+});
+
+test.each([
+  ['browser', 'browser'],
+  [undefined, 'webview'],
+])("a gateway's presentationMode %s gives a checkout for the %s", async (mode, expectedMode) => {
+  server.gateway.settings.presentationMode = mode;
+
+  const { checkout } = await createOpenCheckout(server);
+
+  expect(checkout.presentation_mode).toBe(expectedMode);
 });
 
 describe('the notifier', () => {

@@ -22,12 +22,13 @@ export function updateCheckout(connection, checkoutId, values) {
 }
 
 /** Returns undefined when the checkout is no longer open. */
-export function attachPaymentIfOpen(connection, checkoutId, { paymentId, checkoutUrl }) {
+export function attachPaymentIfOpen(connection, checkoutId, payment) {
+  const { paymentId, checkoutUrl, presentationMode = 'webview' } = payment;
   return queryRow(connection, {
     name: 'attach_payment_if_open',
-    text: `UPDATE checkouts SET gateway_payment_id = $2, checkout_url = $3
+    text: `UPDATE checkouts SET gateway_payment_id = $2, checkout_url = $3, presentation_mode = $4
            WHERE id = $1 AND state = 'open' RETURNING *`,
-    values: [checkoutId, paymentId, checkoutUrl],
+    values: [checkoutId, paymentId, checkoutUrl, presentationMode],
   });
 }
 

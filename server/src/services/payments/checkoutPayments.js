@@ -109,6 +109,7 @@ export async function openCardPayment(context, checkoutId, getReturnUrl) {
   return {
     id: checkout.id,
     checkout_url: checkout.checkout_url,
+    presentation_mode: checkout.presentation_mode,
     return_url: returnUrl,
     amount_cents: checkout.amount_cents,
     currency: checkout.currency,

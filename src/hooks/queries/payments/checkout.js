@@ -49,14 +49,15 @@ export function useCompleteCheckout(failureTitle) {
 }
 
 /**
- * Runs a payment. `step` goes from 'form' through 'card' (skipped when free) to 'confirming', which
- * ends in `onBooked(booking)` or returns to 'form' with `error`.
+ * Runs a payment. `step` goes from 'form' through 'card' (skipped when free, and when the gateway
+ * asks for the system browser) to 'confirming', which ends in `onBooked(booking)` or returns to
+ * 'form' with `error`.
  *
  * - `startPayment(input)` takes the input of `openCheckout`, and rejects when it is refused.
  * - `leaveCardPage()` asks for the outcome however the page ended: the card may have gone through.
  */
 export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, failureTitle }) {
-  const { haptics } = useServices();
+  const { browser, haptics } = useServices();
   const [cardPage, setCardPage] = useState(null);
   const openCheckoutRef = useRef(null);
   const completion = useCompleteCheckout(failureTitle);
@@ -92,8 +93,14 @@ export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, fa
       openCheckoutRef.current = { serializedInput, checkout: await creation.mutateAsync(input) };
     }
     const { checkout } = openCheckoutRef.current;
-    if (checkout.checkout_url) setCardPage(checkout);
-    else confirmPayment(checkout);
+    if (!checkout.checkout_url) {
+      confirmPayment(checkout);
+    } else if (checkout.presentation_mode === 'browser') {
+      await browser.openFlow(checkout.checkout_url);
+      confirmPayment(checkout);
+    } else {
+      setCardPage(checkout);
+    }
   }
 
   function leaveCardPage() {

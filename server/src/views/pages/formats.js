@@ -1,7 +1,7 @@
+import { formatOptions } from '../../domain/bookings/itemLabels.js';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import { formatMoney } from '../../domain/payments/currencies.js';
 import { formatPartySize } from '../formats.js';
-import { formatOptions } from '../priceItems.js';
 
 export { formatMoney, formatOptions, formatPartySize };
 

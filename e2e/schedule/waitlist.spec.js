@@ -25,7 +25,7 @@ test('a cancellation tells the waiting party that fits, and they book', async ({
 
   await client.post(`/bookings/${booking.id}/cancel`, {});
   await expect.poll(() => listNoticeTitles(smallParty)).toEqual(['Seats have freed up']);
-  await app.open({ mode: 'client' });
+  await app.open({ as: smallParty, mode: 'client' });
   await app.openTab(/Inbox/);
   await page.getByText('Seats have freed up').click();
   await pressButton(page, /^Pay/);

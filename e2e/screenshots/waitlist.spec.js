@@ -16,7 +16,8 @@ async function createFullDayWithAlternative(api) {
 
 test('a client waits for a full departure', async ({ api, app, page }) => {
   const { guide, tripPackage, slot } = await createFullDayWithAlternative(api);
-  await app.open({ as: await api.createUser(), mode: 'client', path: `/p/${tripPackage.id}` });
+  const client = await api.createUser();
+  await app.open({ as: client, mode: 'client', path: `/p/${tripPackage.id}` });
   await page.getByRole('radio', { name: formatDayLabel(slot.local_date), exact: true }).click();
   await page.getByText('Wade fishing on the Gallatin').waitFor();
   await captureFrom(page, page.getByText(/^Guided by/), 'waitlist-full-day');
@@ -24,7 +25,7 @@ test('a client waits for a full departure', async ({ api, app, page }) => {
 
   await pressButton(page, 'Tell me if seats free up');
   await page.getByRole('button', { name: /^You’re on the waitlist/ }).waitFor();
-  await app.open({ mode: 'client' });
+  await app.open({ as: client, mode: 'client' });
   await app.openTab('My Trips');
   await captureAndCloseSheet(page, /^Morning float/, 'waitlist-entry');
 

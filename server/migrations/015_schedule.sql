@@ -17,6 +17,11 @@ CREATE TABLE cancelled_days (
   PRIMARY KEY (guide_id, local_date)
 );
 
+-- Cancelled days were not recorded. A day with several slots, all cancelled, counts as one.
+INSERT INTO cancelled_days
+SELECT guide_id, local_date FROM slots WHERE status <> 'retired'
+GROUP BY guide_id, local_date HAVING count(*) > 1 AND bool_and(status = 'cancelled');
+
 ALTER TABLE slots
   -- The wall-clock start that a schedule rule generated; NULL for a one-off slot. It survives a
   -- move and a change of time zone, which stops regeneration from creating the slot again.

@@ -84,3 +84,26 @@ SELECT bookings.id, cents, refund_status, '2027-01-21T18:00Z'
 FROM (VALUES ('partial refund', 3000, 'succeeded'), ('failed refund', 8000, 'failed'))
   entries (name, cents, refund_status)
 JOIN bookings ON client_name = name;
+
+-- A second package on three Mondays at 09:00: one slot was moved, one cancelled with its day, and
+-- one given its own capacity.
+WITH hike AS (
+  INSERT INTO packages (guide_id, title, category, duration_min, price_cents, currency, capacity,
+    booking_mode, lat, lng, created_at)
+  SELECT user_id, 'Ridge hike', 'hiking', 60, 5000, 'USD', 8, 'instant', 48.41, -114.34, '2027-01-01'
+  FROM guide_profiles
+  RETURNING *
+), rule AS (
+  INSERT INTO schedule_rules (package_id, weekday, start_time, valid_from, valid_to)
+  SELECT id, 1, '09:00', '2027-03-01', '2027-03-15' FROM hike
+)
+INSERT INTO slots (package_id, guide_id, starts_at, ends_at, rule_starts_at, time_zone, status,
+  is_edited, capacity, seats_left)
+SELECT id, guide_id, starts_at, starts_at + interval '1 hour', rule_starts_at, 'America/Denver',
+  status, is_edited, slot_capacity, slot_capacity
+FROM hike, (VALUES
+  (timestamptz '2027-03-01T20:00Z', timestamptz '2027-03-01T16:00Z', 'open', true, 8),
+  ('2027-03-08T16:00Z', '2027-03-08T16:00Z', 'cancelled', false, 8),
+  ('2027-03-08T22:00Z', NULL, 'cancelled', false, 8),
+  ('2027-03-15T15:00Z', '2027-03-15T15:00Z', 'open', true, 2)
+) slots (starts_at, rule_starts_at, status, is_edited, slot_capacity);

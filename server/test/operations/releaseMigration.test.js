@@ -16,6 +16,8 @@ import { migrateDatabase } from '../../src/database/migrations.js';
 import { queryRow } from '../../src/database/rows.js';
 import { approveBooking } from '../../src/services/bookings/bookingActions.js';
 import { listBookings } from '../../src/services/bookings/bookings.js';
+import { listSlots } from '../../src/services/catalog/packageDetail.js';
+import { updatePackage } from '../../src/services/catalog/packages.js';
 import { refundBooking } from '../../src/services/payments/guidePayments.js';
 import { getSales } from '../../src/services/payments/sales.js';
 import { generateDatabaseUrl } from '../support/databases.js';
@@ -138,4 +140,23 @@ test('a pending request can be approved and captured', async () => {
   const booking = await approveBooking(context, createRequest('pending request', {}));
 
   expect(booking).toMatchObject({ status: 'confirmed', paid_cents: 10000, due_cents: 0 });
+});
+
+test('a package edit keeps a move, a cancelled day and a slot’s own capacity', async () => {
+  const { id } = await queryRow(
+    context.database,
+    "SELECT id FROM packages WHERE category = 'hiking'",
+  );
+  const season = { weekday: 1, valid_from: '2027-03-01', valid_to: '2027-03-15' };
+  const schedule_rules = ['09:00', '18:00'].map((start_time) => ({ ...season, start_time }));
+
+  await updatePackage(context, guide, id, { capacity: 6, schedule_rules });
+
+  const { items } = await listSlots(context, guide, id, {});
+  expect(items.map((slot) => [slot.local_date, slot.local_time, slot.capacity])).toEqual([
+    ['2027-03-01', '13:00', 6],
+    ['2027-03-01', '18:00', 6],
+    ['2027-03-15', '09:00', 2],
+    ['2027-03-15', '18:00', 6],
+  ]);
 });

@@ -31,6 +31,21 @@ test('POST /packages returns 400 for the 101st package', async () => {
   expect(body.error).toMatchObject({ code: 'package_limit_reached', details: { limit: 100 } });
 });
 
+test('a package with 100 rules and the longest window can be edited', async () => {
+  const schedule_rules = Array.from({ length: 100 }, (_, index) => ({
+    weekday: index % 7,
+    start_time: `${10 + Math.floor(index / 14)}:${index % 2 === 0 ? '00' : '30'}`,
+  }));
+  const { editPackage, listFirstDayTimes } = await createSchedule(server, {
+    schedule_rules,
+    booking_window_days: 540,
+  });
+
+  await editPackage({ schedule_rules: schedule_rules.slice(0, 98) });
+
+  expect(await listFirstDayTimes()).toHaveLength(14);
+});
+
 test('GET /me/calendar returns 400 for a range with over 5,000 slots', async () => {
   const { guide } = await createLargeSchedule(5014);
 

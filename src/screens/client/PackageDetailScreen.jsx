@@ -58,7 +58,8 @@ export default function PackageDetailScreen({ navigation, route }) {
 
   const isNotFound = isNotFoundError(query.error);
   const isClient = detail?.is_owner === false;
-  const fullDate = selection.selectedSlot ? undefined : selection.viewedDate;
+  const isDayFull = detail?.unbookable_reason === null && !selection.selectedSlot;
+  const fullDate = isDayFull ? selection.viewedDate : undefined;
   const needsAlternatives =
     isNotFound || (isClient && Boolean(detail.unbookable_reason ?? fullDate));
   const alternativesQuery = useAlternatives(packageId, {

@@ -11,9 +11,9 @@ export function listDates({ from, to }) {
   return dates;
 }
 
-/** The inclusive range of a 'YYYY-MM' month. */
+/** The inclusive range of a month, given as 'YYYY-MM' or as any of its dates. */
 export function getMonthRange(month) {
-  const from = `${month}-01`;
+  const from = `${month.slice(0, 7)}-01`;
   const nextMonthStart = `${addDays(from, 31).slice(0, 7)}-01`;
   return { from, to: addDays(nextMonthStart, -1) };
 }

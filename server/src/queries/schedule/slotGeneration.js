@@ -88,6 +88,8 @@ function buildInsertQuery(occurrencesQuery) {
         capacity, capacity
       FROM (${occurrencesQuery}) occurrences
       WHERE NOT ${HAS_SLOT} AND NOT ${IS_CLOSED}
+      -- Sorting ends the checks before the first insert, so that none of them scans the new rows.
+      ORDER BY starts_at
       ON CONFLICT (package_id, rule_local_start) WHERE status <> 'retired' OR is_edited DO NOTHING
       RETURNING guide_id, starts_at, ends_at
     )
@@ -102,22 +104,28 @@ const EXTENSION_OCCURRENCES = buildOccurrencesQuery({
   firstDate: `greatest(${LOCAL_TODAY}, guide_profiles.slots_extended_on + booking_window_days + 1)`,
 });
 
-/** A regenerable slot of the packages in parameter $2 that no rule produces, or that is closed. */
-const IS_STALE = `
-  slots.package_id = ANY ($2) AND ${IS_REGENERABLE}
-  AND NOT EXISTS (
-    SELECT FROM (${PACKAGE_OCCURRENCES}) occurrences
-    WHERE occurrences.package_id = slots.package_id
-      AND occurrences.local_start = slots.rule_local_start AND NOT ${IS_CLOSED})`;
+/**
+ * The regenerable slots of the packages in parameter $2 that no rule produces, or that are closed.
+ * A FULL JOIN cannot become a nested loop, which an anti-join does before new slots are analyzed.
+ */
+const STALE_SLOT_IDS = `ARRAY(
+  SELECT regenerable.id
+  FROM (
+    SELECT id, package_id, rule_local_start AS local_start FROM slots
+    WHERE package_id = ANY ($2) AND ${IS_REGENERABLE}
+  ) regenerable
+  FULL JOIN (SELECT * FROM (${PACKAGE_OCCURRENCES}) occurrences WHERE NOT ${IS_CLOSED}) expected
+    USING (package_id, local_start)
+  WHERE expected.starts_at IS NULL)`;
 
 export async function retireStaleSlots(connection, packageIds, now) {
-  const query = `UPDATE slots SET status = 'retired' WHERE ${IS_STALE}`;
+  const query = `UPDATE slots SET status = 'retired' WHERE id = ANY (${STALE_SLOT_IDS})`;
   await connection.query(query, [now, packageIds]);
 }
 
 /** Marks the slot as edited if retireStaleSlots would otherwise retire it. */
 export async function keepSlotIfStale(connection, slot, now) {
-  const query = `UPDATE slots SET is_edited = true WHERE slots.id = $3 AND ${IS_STALE}`;
+  const query = `UPDATE slots SET is_edited = true WHERE id = $3 AND $3 = ANY (${STALE_SLOT_IDS})`;
   await connection.query(query, [now, [slot.package_id], slot.id]);
 }
 

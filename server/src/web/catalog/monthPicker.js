@@ -1,4 +1,4 @@
-import { getMonthRange } from '../../views/pages/packages/monthPicker.js';
+import { getMonthRange } from '../../domain/schedule/periods.js';
 import { readQuery } from '../forms.js';
 import { createQueryValidator } from '../validation.js';
 

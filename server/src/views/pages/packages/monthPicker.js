@@ -3,13 +3,6 @@ import { addDays } from '../../../domain/time.js';
 const isBookable = (slot) => slot.seats_available > 0;
 const isListed = (slot) => isBookable(slot) || slot.unavailable_reason === 'full';
 
-/** The first and the last date of the month that contains `localDate`. */
-export function getMonthRange(localDate) {
-  const from = `${localDate.slice(0, 7)}-01`;
-  const nextMonth = addDays(from, 31).slice(0, 7);
-  return { from, to: addDays(`${nextMonth}-01`, -1) };
-}
-
 function listDays({ from, to }, slots) {
   return Array.from({ length: Number(to.slice(8)) }, (value, index) => {
     const date = addDays(from, index);

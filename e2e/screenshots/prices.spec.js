@@ -71,7 +71,7 @@ test('a private trip with a deposit changes during checkout', async ({ page, api
   await pressButton(page, 'Increase Party size');
   await pressButton(page, 'Increase Party size');
   await captureWhenVisible(page, 'Pay $375.00 deposit', 'checkout-deposit');
-  await captureFrom(page, page.getByText('Booking fee'), 'checkout-deposit-total');
+  await captureFrom(page, page.getByText('Deposit today'), 'checkout-deposit-total');
 
   await offer.guide.patch(`/packages/${offer.tripPackage.id}`, { cancellation_cutoff_hours: 336 });
   await pressButton(page, 'Pay $375.00 deposit');

@@ -100,6 +100,21 @@ test.each([
   expect(upgraded.bookings[name]).toMatchObject({ status, paid_cents, refunded_cents, due_cents });
 });
 
+test.each([
+  ['card', [['base', 10000]]],
+  [
+    'refund and lower price',
+    [
+      ['base', 10000],
+      ['adjustment', -5000],
+    ],
+  ],
+])('the items of the booking "%s" sum to its total', (name, expectedItems) => {
+  const { items } = upgraded.bookings[name];
+
+  expect(items.map((item) => [item.kind, item.amount_cents])).toEqual(expectedItems);
+});
+
 test('the net sales are unchanged, and corrections count as neither payment nor refund', () => {
   expect(upgraded.sales.totals).toMatchObject([
     { net_cents: 43000, app_cents: 30000, outside_cents: 22000, refunded_cents: 9000 },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import {
   formatPartySize,
-  formatZonedTimeRange,
+  formatTripPeriod,
   getWordingValues,
 } from '../../lib/bookings/bookingText';
 import { formatOptions } from '../../lib/bookings/priceText';
@@ -31,6 +31,8 @@ export default function ClientCard({ booking, onMessage }) {
   const { t } = useTranslation('booking');
   const isNarrow = useIsNarrowScreen();
   const { client_name: name, client_phone: phone, attendance } = booking;
+  const summary = joinDetails(formatPartySize(booking.party_size), booking.package_title);
+  const options = formatOptions(booking.items);
 
   return (
     <Card style={styles.card}>
@@ -44,12 +46,8 @@ export default function ClientCard({ booking, onMessage }) {
       <Divider />
       <ListRow
         icon={Calendar}
-        title={formatZonedTimeRange(booking)}
-        subtitle={joinDetails(
-          formatPartySize(booking.party_size),
-          formatOptions(booking.items),
-          booking.package_title,
-        )}
+        title={formatTripPeriod(booking)}
+        subtitle={options ? `${summary}\n${options}` : summary}
         style={styles.row}
       />
       <View style={styles.badges}>

@@ -7,6 +7,7 @@ import {
   getOptionQuantity,
   setOptionQuantity,
 } from '../../lib/bookings/selection';
+import { joinDetails } from '../../lib/format/text';
 import { MAX_OPTION_QUANTITY } from '../../lib/limits';
 import { styles } from '../../styles/components/prices/SelectionField.styles';
 import FieldFrame from '../forms/FieldFrame';
@@ -81,7 +82,11 @@ export default function SelectionField({
   const rows = [baseRow, ...[...guestOptions, ...extras].map(createOptionRow)];
 
   return (
-    <FieldFrame error={error} hint={hasGuestOptions ? seatHint : undefined} style={styles.rows}>
+    <FieldFrame
+      label={hasGuestOptions ? joinDetails(t('checkout.partySize'), seatHint) : undefined}
+      error={error}
+      style={styles.rows}
+    >
       {rows.map((row, index) => (
         <Fragment key={index}>
           {index > 0 ? <Divider /> : null}

@@ -47,15 +47,24 @@ export function formatZonedTime(localInstant) {
   return appendZone(formatDateTime(localInstant.local_date, localInstant.local_time), localInstant);
 }
 
-/** "Sat, Jun 12 · 9:00 AM – 12:00 PM MDT", with the end date when the slot runs past midnight. */
-export function formatZonedTimeRange(slot) {
+function formatPeriod(slot) {
   const { local_date: date, local_time: time } = slot;
   const { local_end_date: endDate = date, local_end_time: endTime } = slot;
-  const text =
-    endDate === date
-      ? joinDetails(formatDate(date), formatTimeRange(time, endTime))
-      : `${formatDateTime(date, time)} – ${joinDetails(formatDate(endDate), formatTime(endTime))}`;
-  return appendZone(text, slot);
+  return endDate === date
+    ? joinDetails(formatDate(date), formatTimeRange(time, endTime))
+    : `${formatDateTime(date, time)} – ${joinDetails(formatDate(endDate), formatTime(endTime))}`;
+}
+
+/** "Sat, Jun 12 · 9:00 AM – 12:00 PM MDT", with the end date when the slot runs past midnight. */
+export function formatZonedTimeRange(slot) {
+  return appendZone(formatPeriod(slot), slot);
+}
+
+/** Like `formatZonedTimeRange`, with the zone only when it is not the device's. */
+export function formatTripPeriod(booking) {
+  return formatForeignTimeZone(booking.time_zone)
+    ? formatZonedTimeRange(booking)
+    : formatPeriod(booking);
 }
 
 /** "Sat, Jun 12 · 9:00 AM", with the zone when it is not the device's. */

@@ -6,6 +6,7 @@ import { seedCalendar } from './calendar.js';
 import { seedCatalog } from './catalog.js';
 import { seedMessages } from './messages.js';
 import { seedOutsideBookings } from './outsideBookings.js';
+import { seedPayments } from './payments.js';
 import { seedReviews } from './reviews.js';
 import { seedWaitlist } from './waitlists.js';
 import { seedGuestForms } from './waivers.js';
@@ -49,6 +50,7 @@ export async function seedEmptyDatabase(context) {
 
   clock.set(Date.now());
   await seedOutsideBookings(context);
+  await seedPayments(context);
   await seedCalendar(context);
   await seedWaitlist(context);
   await seedReviews(context);

@@ -32,7 +32,7 @@ import StartFields from './StartFields';
  * @param {boolean} props.isSlotFixed Shows the package and the start instead of offering them.
  * @param {string|null} props.timeZoneName Given when it is not the device's zone.
  * @param {(input: object) => Promise<object>} props.onSave Resolves to the booking.
- * @param {(booking: object) => void} props.onSaved
+ * @param {(booking: object, values: object) => void} props.onSaved
  */
 export default function OutsideBookingForm({
   bookingForm,
@@ -57,7 +57,7 @@ export default function OutsideBookingForm({
     try {
       const savedBooking = await onSave({ ...createBookingInput(values, bookingForm), ...options });
       discardGuard.allowLeave();
-      onSaved(savedBooking);
+      onSaved(savedBooking, values);
     } catch (error) {
       if (error.code !== 'slot_conflict') throw error;
       setConflict({ isOpen: true, reason: error.details.reason });

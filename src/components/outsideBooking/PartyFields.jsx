@@ -6,11 +6,11 @@ import { styles } from '../../styles/components/outsideBooking/PartyFields.style
 import Card from '../ui/Card';
 import FormField from '../forms/FormField';
 import MoneyField from '../forms/MoneyField';
+import FirstPaymentFields from '../payments/FirstPaymentFields';
 import SelectionField from '../prices/SelectionField';
 import QueryState from '../ui/states/QueryState';
 import Skeleton from '../ui/states/Skeleton';
 import SummaryRow from '../ui/SummaryRow';
-import SwitchRow from '../forms/SwitchRow';
 
 const PRICE_FIELDS_HEIGHT = 150;
 
@@ -90,14 +90,7 @@ export default function PartyFields({ bookingForm, booking, hasClientAccount }) 
           value={formatMoney(booking.refundable_cents, booking.currency)}
         />
       ) : (
-        <FormField
-          control={control}
-          name="paid"
-          component={SwitchRow}
-          label={t('form.paid')}
-          hint={t('form.paidHint')}
-          style={styles.switchRow}
-        />
+        <FirstPaymentFields bookingForm={bookingForm} />
       )}
     </Card>
   );

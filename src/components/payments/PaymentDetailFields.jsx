@@ -10,14 +10,6 @@ import SelectField from '../forms/SelectField';
 
 const RECORDED_METHODS = ['cash', 'transfer', 'other'];
 
-/** A null `paid_on` shows the default date, and leaves it to the server. */
-export const DEFAULT_PAYMENT_DETAILS = { method: 'cash', paid_on: null };
-
-/** The request body's fields for the values of PaymentDetailFields. */
-export function getPaymentDetails({ method, paid_on: paidOn }) {
-  return { method, paid_on: paidOn ?? undefined };
-}
-
 /** How and when a recorded payment was made. Props: `control`, `tripDate`, `today`. */
 export default function PaymentDetailFields({ control, tripDate, today }) {
   const { t } = useTranslation('payments');

@@ -6,17 +6,18 @@ import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
-import { getTripToday } from '../../lib/payments/bookingMoney';
+import {
+  DEFAULT_PAYMENT_DETAILS,
+  getPaymentDetails,
+  getTripToday,
+} from '../../lib/payments/bookingMoney';
 import FormErrorBanner from '../forms/FormErrorBanner';
 import Sheet from '../sheets/Sheet';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import SummaryRow from '../ui/SummaryRow';
 import DueAmountField from './DueAmountField';
-import PaymentDetailFields, {
-  DEFAULT_PAYMENT_DETAILS,
-  getPaymentDetails,
-} from './PaymentDetailFields';
+import PaymentDetailFields from './PaymentDetailFields';
 
 function PaymentForm({ booking, onSubmit, onRequestPayment }) {
   const { t } = useTranslation('payments');

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { getWordingValues } from '../../lib/bookings/bookingText';
-import { getTripToday } from '../../lib/payments/bookingMoney';
-import SubmitRow from '../forms/SubmitRow';
-import Sheet from '../sheets/Sheet';
-import PaymentDetailFields, {
+import {
   DEFAULT_PAYMENT_DETAILS,
   getPaymentDetails,
-} from './PaymentDetailFields';
+  getTripToday,
+} from '../../lib/payments/bookingMoney';
+import SubmitRow from '../forms/SubmitRow';
+import Sheet from '../sheets/Sheet';
+import PaymentDetailFields from './PaymentDetailFields';
 
 function SettleForm({ booking, amountCents, onRefund }) {
   const { t } = useTranslation('payments');

@@ -18,7 +18,14 @@ const WATCHED_FIELDS = [
  * The state of the outside booking form, with what follows from it: the package, the slots on
  * offer, the selected `slot`, the `start` (null until it is complete) and the amount.
  */
-export function useOutsideBookingForm({ defaultValues, packages, today, booking, fixedSlot }) {
+export function useOutsideBookingForm({
+  defaultValues,
+  packages,
+  today,
+  booking,
+  fixedSlot,
+  canRequestPayment,
+}) {
   const form = useForm({ defaultValues });
   const [packageId, prefersCustomTime, slotId, localDate, localTime, selection, amountText] =
     useWatch({ control: form.control, name: WATCHED_FIELDS });
@@ -53,6 +60,8 @@ export function useOutsideBookingForm({ defaultValues, packages, today, booking,
     hasNoSlots,
     isCustomTime,
     localDate,
+    today,
+    canRequestPayment,
     slot,
     start: slot ?? customStart,
     priceQuery,

@@ -1,5 +1,6 @@
-import { formatMoneyInput } from '../format/money';
+import { formatMoneyInput, parseMoney } from '../format/money';
 import { formatPhone } from '../format/phone';
+import { DEFAULT_PAYMENT_DETAILS, getPaymentDetails } from '../payments/bookingMoney';
 import { getBookingSelection } from './selection';
 
 /** The active packages and the one in `packageId`; all of them when none is active. */
@@ -20,6 +21,9 @@ export function createNewValues({ packageId, slotId = null, date }) {
     selection: { party_size: 1, options: [] },
     amount: null,
     paid: false,
+    paid_amount: null,
+    ...DEFAULT_PAYMENT_DETAILS,
+    shouldRequestPayment: false,
     client_phone: '',
     client_email: '',
     contact_note: '',
@@ -55,8 +59,15 @@ export function findSelectedSlot(slots, { slotId, localDate, partySize }) {
   );
 }
 
+function getFirstPayment(values, { currency }) {
+  if (!values.paid) return {};
+  const paidCents =
+    values.paid_amount === null ? undefined : parseMoney(values.paid_amount, currency);
+  return { paid_cents: paidCents, ...getPaymentDetails(values) };
+}
+
 /** The request body. Without `slot`, the booking is at the form's own date and time. */
-export function createBookingInput(values, { slot, amountCents }) {
+export function createBookingInput(values, { slot, amountCents, priceQuery }) {
   const {
     isCustomTime,
     amount,
@@ -65,8 +76,13 @@ export function createBookingInput(values, { slot, amountCents }) {
     local_date,
     local_time,
     selection,
+    paid_amount,
+    method,
+    paid_on,
+    shouldRequestPayment,
     ...details
   } = values;
   const start = slot ? { slot_id: slot.id } : { package_id, local_date, local_time };
-  return { ...details, ...selection, ...start, amount_cents: amountCents };
+  const payment = getFirstPayment(values, priceQuery.data);
+  return { ...details, ...selection, ...start, ...payment, amount_cents: amountCents };
 }

@@ -35,3 +35,11 @@ export function getTripToday(booking, now = Date.now()) {
 export function getDefaultPaidOn(tripDate, today) {
   return tripDate < today ? tripDate : today;
 }
+
+/** A null `paid_on` shows the default date, and leaves it to the server. */
+export const DEFAULT_PAYMENT_DETAILS = { method: 'cash', paid_on: null };
+
+/** The request body's fields for the values of PaymentDetailFields. */
+export function getPaymentDetails({ method, paid_on: paidOn }) {
+  return { method, paid_on: paidOn ?? undefined };
+}

@@ -54,7 +54,7 @@ export default function BookingPaymentScreen({ navigation, route }) {
           isScrollable
           icon={CircleCheck}
           title={t('pay.unavailable.title')}
-          message={t('pay.unavailable.message')}
+          message={t('pay.unavailable.message', { context: payment.error ? 'refused' : undefined })}
           action={<Button label={t('pay.unavailable.action')} onPress={openBooking} />}
         />
       );

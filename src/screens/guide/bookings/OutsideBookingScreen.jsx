@@ -41,14 +41,21 @@ function LoadedEditor({
   // A refetch must not replace what the form started with.
   const [defaultValues] = useState(initialValues);
   const { today, time_zone: timeZone } = profile;
-  const bookingForm = useOutsideBookingForm({ defaultValues, packages, today, booking, fixedSlot });
+  const bookingForm = useOutsideBookingForm({
+    defaultValues,
+    packages,
+    today,
+    booking,
+    fixedSlot,
+    canRequestPayment: profile.payouts_enabled,
+  });
   const saveBooking = useSaveOutsideBooking({
     bookingId: booking?.id,
     conversationId: conversation?.id,
   });
   const confirmSuccess = useSuccessFeedback();
 
-  function closeEditor(savedBooking) {
+  function closeEditor(savedBooking, values) {
     const startText = formatDateTime(savedBooking.local_date, savedBooking.local_time);
     const title = t(booking ? 'form.saved' : 'form.added');
     if (savedBooking.is_email_withheld) {
@@ -57,7 +64,14 @@ function LoadedEditor({
     } else {
       confirmSuccess(title, `${savedBooking.client_name} · ${startText}`);
     }
-    navigation.goBack();
+    if (values.shouldRequestPayment && savedBooking.due_cents > 0) {
+      navigation.replace('GuideBooking', {
+        bookingId: savedBooking.id,
+        firstAction: 'request_payment',
+      });
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (

@@ -4,5 +4,4 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   card: { gap: spacing.card },
-  switchRow: { paddingVertical: 0 },
 });

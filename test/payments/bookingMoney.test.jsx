@@ -1,0 +1,118 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getTripToday } from '../../src/lib/payments/bookingMoney';
+import BookingPaymentScreen from '../../src/screens/client/BookingPaymentScreen';
+import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
+import GuideBookingScreen from '../../src/screens/guide/bookings/GuideBookingScreen';
+import { createClientBooking, createGuideBooking } from '../bookings/fixtures';
+import { createErrorResponse, GUIDE_USER, pressButton, renderScreen } from '../support';
+
+const UNPAID = {
+  source: 'outside',
+  deposit_percent: 30,
+  deposit_cents: 3000,
+  paid_cents: 0,
+  refundable_cents: 0,
+  due_cents: 10_000,
+  payments: [],
+};
+
+function renderBooking(Screen, booking, { api, params } = {}) {
+  return renderScreen(Screen, {
+    ...(booking.role === 'guide' && { user: GUIDE_USER }),
+    params: { bookingId: booking.id, ...params },
+    api: { 'GET /bookings/booking-1': booking, ...api },
+  });
+}
+
+async function readSentBody({ getRequests }, route) {
+  await waitFor(() => expect(getRequests(route)).toHaveLength(1));
+  return getRequests(route)[0].body;
+}
+
+describe('the guide', () => {
+  test('requests the deposit by default, and shares its link', async () => {
+    const booking = createGuideBooking({ ...UNPAID, allowed_actions: ['request_payment'] });
+    const link = {
+      url: 'https://api.example.com/pay/token',
+      amount_cents: 3000,
+      currency: 'USD',
+      expires_at: '2027-07-12T18:00:00Z',
+      is_client_notified: true,
+    };
+    const { services } = await renderBooking(GuideBookingScreen, booking, {
+      params: { firstAction: 'request_payment' },
+      api: { 'POST /bookings/booking-1/payment-requests': link },
+    });
+
+    await pressButton('Send a link for $30.00');
+    await pressButton('Share link');
+
+    expect(services.share.shareText).toHaveBeenCalledWith({
+      message: 'Pay $30.00 for Emerald Lake by kayak by card:',
+      url: link.url,
+    });
+  });
+
+  test('writes off what is due', async () => {
+    const booking = createGuideBooking({ ...UNPAID, allowed_actions: ['write_off'] });
+    const route = 'POST /bookings/booking-1/write-off';
+    const view = await renderBooking(GuideBookingScreen, booking, { api: { [route]: booking } });
+
+    await pressButton('Write off what’s due');
+    await pressButton('Write off $100.00');
+
+    expect(await readSentBody(view, route)).toEqual({ amount_cents: 10_000 });
+  });
+
+  test('hands back owed cash without touching the card', async () => {
+    const booking = createGuideBooking({ recorded_cents: 2500, cash_owed_cents: 2500 });
+    const route = 'POST /bookings/booking-1/refund';
+    const view = await renderBooking(GuideBookingScreen, booking, { api: { [route]: booking } });
+
+    await pressButton('I’ve handed it back');
+    await pressButton('Record $25.00 refund');
+
+    expect(await readSentBody(view, route)).toEqual({ amount_cents: 2500, method: 'cash' });
+  });
+});
+
+describe('the client', () => {
+  test('sees the amount that is due now when the balance has changed', async () => {
+    const booking = createClientBooking({ ...UNPAID, allowed_actions: ['pay'] });
+    const details = { due_cents: 7000, currency: 'USD' };
+    const refusal = createErrorResponse(409, 'payment_exceeds_due', { details });
+    await renderBooking(BookingPaymentScreen, booking, {
+      params: { purpose: 'trip' },
+      api: { 'POST /bookings/booking-1/checkouts': refusal },
+    });
+
+    await pressButton('Pay $100.00');
+
+    expect(await screen.findByText(/The amount due is now \$70\.00/)).toBeOnTheScreen();
+  });
+
+  test('can tip more than the trip cost', async () => {
+    const booking = createClientBooking({ allowed_actions: ['tip'] });
+    await renderBooking(BookingPaymentScreen, booking, { params: { purpose: 'tip' } });
+
+    fireEvent.changeText(await screen.findByLabelText('Tip amount'), '150');
+
+    expect(await screen.findByRole('button', { name: 'Tip $150.00' })).toBeEnabled();
+  });
+
+  test("is told the receipt's time zone when it is not the device's", async () => {
+    await renderBooking(
+      ClientBookingScreen,
+      createClientBooking({ time_zone: 'Pacific/Honolulu' }),
+    );
+
+    expect(await screen.findByText('Dates are in Honolulu time.')).toBeOnTheScreen();
+  });
+});
+
+test("a payment's default date is today where the trip takes place", () => {
+  expect(getTripToday(createClientBooking(), Date.parse('2027-06-02T03:00:00Z'))).toBe(
+    '2027-06-01',
+  );
+});

@@ -5,7 +5,7 @@ paths:
       tags: [Catalog]
       summary: List a package's open and blocked slots
       description: >-
-        Without `to`, the range has no end, and starts at most a day ago. Field errors on
+        Without `to`, it lists every slot that has not started, however far ahead. Field errors on
         `to`: `invalid_date_range`, `date_range_too_long`.
       security: []
       parameters:

@@ -21,6 +21,13 @@ async function listUpcomingDates({ guide, tripPackage }) {
   return body.items.map((slot) => slot.local_date);
 }
 
+test('the upcoming slots leave out one that started today', async () => {
+  const schedule = await createSchedule(server, { booking_window_days: 14 });
+  server.clock.set('2027-02-06T16:05:00Z');
+
+  expect(await listUpcomingDates(schedule)).toEqual(['2027-02-13']);
+});
+
 describe('the booking window', () => {
   test('of 365 days opens a May to October season in February', async () => {
     const { guide, tripPackage } = await createSchedule(server, {

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDateTime } from '../../lib/format/dates';
-import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/waitlist/WaitlistEntries.styles';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -29,10 +28,10 @@ export default function WaitlistEntries({ entries, onOpen, onBook }) {
               />
             }
             title={entry.package_title}
-            subtitle={joinDetails(
+            subtitle={[
               formatDateTime(entry.slot.local_date, entry.slot.local_time),
               t('people', { count: entry.party_size }),
-            )}
+            ].join('\n')}
             onPress={() => onOpen(entry)}
           />
           {entry.has_seats ? (

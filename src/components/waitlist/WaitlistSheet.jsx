@@ -55,12 +55,16 @@ export default function WaitlistSheet({
       subtitle={`${title}\n${formatDateTime(slot.local_date, slot.local_time)}`}
       {...sheetProps}
     >
-      <PartyForm
-        slot={slot}
-        initialPartySize={entry?.party_size ?? partySize}
-        submitLabel={t(entry ? 'sheet.update' : 'sheet.submit')}
-        onSubmit={onSubmit}
-      />
+      {entry?.has_seats ? (
+        <Text>{t('errors.seats_available')}</Text>
+      ) : (
+        <PartyForm
+          slot={slot}
+          initialPartySize={entry?.party_size ?? partySize}
+          submitLabel={t(entry ? 'sheet.update' : 'sheet.submit')}
+          onSubmit={onSubmit}
+        />
+      )}
       {entry ? (
         <Button
           requiresNetwork

@@ -41,15 +41,14 @@ export function listPackageSlots(connection, packageId, { from, to, now }) {
   });
 }
 
-/** Lists a package's open and blocked slots from `from` or today, but at most a day back. */
+/** Lists a package's open and blocked slots that have not started, from a local date on. */
 export function listUpcomingPackageSlots(connection, packageId, { from, now }) {
   return queryRows(connection, {
     name: 'list_upcoming_package_slots',
     text: `
       SELECT * FROM slot_availability($3)
-      WHERE package_id = $1 AND status IN ('open', 'blocked') 
-        AND starts_at > $3 - interval '1 day'
-        AND local_date >= coalesce($2, ($3 AT TIME ZONE time_zone)::date)
+      WHERE package_id = $1 AND status IN ('open', 'blocked') AND starts_at > $3
+        AND ($2::date IS NULL OR local_date >= $2)
       ORDER BY starts_at, id`,
     values: [packageId, from, now],
   });

@@ -2,15 +2,14 @@ import { listPackageSlots } from '../../../lib/api/search';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
-const selectUpcomingSlots = (data) =>
-  data.items.filter((slot) => slot.unavailable_reason !== 'started');
+const selectItems = (data) => data.items;
 
 /** The package's slots that have not started. */
 export function useUpcomingSlots(packageId, { enabled }) {
   return useScreenQuery({
     queryKey: queryKeys.schedule.packageSlots(packageId, 'today'),
     queryFn: () => listPackageSlots(packageId, {}),
-    select: selectUpcomingSlots,
+    select: selectItems,
     enabled,
   });
 }

@@ -922,8 +922,8 @@ paths:
       summary: Add an outside booking that belongs to the account of the conversation's client
       description: |
         Like `POST /outside-bookings`, but the account gives the name and the email address, and the
-        trip must not have started. Further errors: 409 `conversation_closed`; 429 `rate_limited`;
-        field error `start_in_past`.
+        trip must not have started. Further errors: 409 `conversation_closed`, `slot_started`;
+        429 `rate_limited`.
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'

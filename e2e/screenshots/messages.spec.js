@@ -7,13 +7,7 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { getButton, pressButton } = require('../support/steps');
-const {
-  captureAndCloseSheet,
-  captureFrom,
-  captureSheet,
-  captureWhenVisible,
-  LONG_TITLE,
-} = require('./steps');
+const { captureAndCloseSheet, captureSheet, captureWhenVisible, LONG_TITLE } = require('./steps');
 
 async function openMessages(page, app, account) {
   await app.open({ as: account, storage: { 'preview.pushStatus': 'granted' } });
@@ -42,7 +36,7 @@ test('a client’s question', async ({ page, api, app }) => {
   const guide = await createGuide(api, { hasPayouts: false });
   const tripPackage = await createPackage(guide, { title: LONG_TITLE });
   await app.open({ as: await api.createUser(), path: `/p/${tripPackage.id}` });
-  await captureFrom(page, page.getByText(/^Guided by/), 'messages-ask-trip');
+  await captureWhenVisible(page, 'Ask Nora', 'messages-ask-trip');
 
   await pressButton(page, 'Ask Nora');
   await captureWhenVisible(page, /^Write to Nora/, 'messages-first');

@@ -92,14 +92,16 @@ describe('a message that failed to send', () => {
   });
 
   test('says when a limit ends', async () => {
-    const details = { limit: 10, retry_after_seconds: 82_000 };
+    const details = { limit_name: 'new_conversations', limit: 10, retry_after_seconds: 82_000 };
     await renderConversation({
       [SEND_ROUTE]: createErrorResponse(429, 'rate_limited', { details }),
     });
 
     await sendText('Hello');
 
-    expect(await screen.findByText(/Try again in 23 hours\.$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/10 conversations a day\. Try again in 23 hours\.$/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,7 @@ import { hashToken } from '../domain/tokens.js';
 
 function createRateLimitError({ name, limit, windowSeconds }, { msBeforeNext }) {
   const message = `${name} is limited to ${limit} per ${windowSeconds} seconds`;
-  const details = { limit, retry_after_seconds: Math.ceil(msBeforeNext / 1000) };
+  const details = { limit_name: name, limit, retry_after_seconds: Math.ceil(msBeforeNext / 1000) };
   return new ApiError('rate_limited', message, details);
 }
 

@@ -81,13 +81,13 @@ describe('a booking from a conversation', () => {
 });
 
 describe('POST /conversations/:id/bookings', () => {
-  test('returns 400 for a trip in the past', async () => {
+  test('returns 409 for a trip in the past', async () => {
     const { guide, conversation, tripPackage } = await createConversation(server);
     const start = { package_id: tripPackage.id, local_date: '2027-01-20', local_time: '09:00' };
 
-    const { body } = await postBooking({ guide, conversation }, start).expect(400);
+    const { body } = await postBooking({ guide, conversation }, start).expect(409);
 
-    expect(body.error.fields.local_date.code).toBe('start_in_past');
+    expect(body.error.code).toBe('slot_started');
   });
 
   test('returns 409 when the client blocked the guide', async () => {

@@ -34,7 +34,9 @@ export default function GuideCard({ booking, onOpenProfile, onMessage }) {
         text={booking.guide_message}
       />
       <NoteBlock label={t('client.ownNote')} text={booking.is_upcoming && booking.contact_note} />
-      {booking.can_message ? <MessageButton name={guide.display_name} onPress={onMessage} /> : null}
+      {booking.can_message ? (
+        <MessageButton name={guide.display_name} onPress={onMessage} style={styles.message} />
+      ) : null}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDateTime } from '../../lib/format/dates';
-import { joinDetails } from '../../lib/format/text';
+import { joinDetails, preventLineBreaks } from '../../lib/format/text';
 import { styles } from '../../styles/components/messages/MessageBookingCard.styles';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
@@ -33,7 +33,7 @@ export default function MessageBookingCard({ booking, isOwn, onPress }) {
           <Text variant="secondary">
             {joinDetails(
               formatDateTime(booking.local_date, booking.local_time),
-              t('people', { count: booking.party_size }),
+              preventLineBreaks(t('people', { count: booking.party_size })),
             )}
           </Text>
         </View>

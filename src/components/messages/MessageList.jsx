@@ -1,4 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listMessageRows } from '../../lib/messages/messageRows';
@@ -23,6 +24,13 @@ export default function MessageList({ query, outbox, onOpenBooking }) {
   } = query.firstPage.conversation;
   const name = otherParty.display_name;
   const rows = listMessageRows(query.items, outbox.unsentMessages);
+  const listRef = useRef(null);
+
+  // A message that is sent while older ones are on screen must come into view.
+  const newestUnsentId = outbox.unsentMessages.at(-1)?.id;
+  useEffect(() => {
+    if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestUnsentId]);
 
   if (rows.length === 0) {
     return (
@@ -46,6 +54,7 @@ export default function MessageList({ query, outbox, onOpenBooking }) {
 
   return (
     <PagedList
+      ref={listRef}
       inverted
       query={query}
       getItems={() => rows}

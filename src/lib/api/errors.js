@@ -40,11 +40,12 @@ export function isOutcomeUnknown(error) {
 }
 
 /** A lockout lasts from seconds to a day. It is rounded up to minutes, and past an hour to hours. */
-function getRateLimitMessage(retryAfterSeconds) {
-  const minuteCount = Math.ceil(retryAfterSeconds / 60);
+function getRateLimitMessage({ limit_name: limitName, limit, retry_after_seconds: seconds }) {
+  const minuteCount = Math.ceil(seconds / 60);
   const [unit, count] =
     minuteCount > 60 ? ['hours', Math.ceil(minuteCount / 60)] : ['minutes', minuteCount];
-  return i18n.t('errors:rateLimit', { wait: i18n.t(`duration.long.${unit}`, { count }) });
+  const wait = i18n.t(`duration.long.${unit}`, { count });
+  return i18n.t('errors:rateLimit', { context: limitName, limit, wait });
 }
 
 /**
@@ -53,7 +54,7 @@ function getRateLimitMessage(retryAfterSeconds) {
  */
 export function getErrorMessage(error) {
   if (error?.code === 'rate_limited' && error.details.retry_after_seconds) {
-    return getRateLimitMessage(error.details.retry_after_seconds);
+    return getRateLimitMessage(error.details);
   }
   return i18n.t([`errors.${error?.code}`, 'errors.unknown'], { ...error?.details, ns: NAMESPACES });
 }

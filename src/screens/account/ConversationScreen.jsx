@@ -1,4 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConversationActions from '../../components/messages/ConversationActions';
+import ConversationHeader from '../../components/messages/ConversationHeader';
 import ConversationMenu from '../../components/messages/ConversationMenu';
 import MessageComposer from '../../components/messages/MessageComposer';
 import MessageList from '../../components/messages/MessageList';
@@ -15,7 +15,6 @@ import BlockUserSheet from '../../components/safety/BlockUserSheet';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
-import HeaderButton from '../../components/ui/layout/HeaderButton';
 import Screen from '../../components/ui/layout/Screen';
 import EmptyState from '../../components/ui/states/EmptyState';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
@@ -110,18 +109,10 @@ function Conversation({ navigation, subject, query }) {
 
   return (
     <Screen>
-      <GradientHeader
-        title={name}
-        subtitle={conversation.package_title && t('subject', { title: conversation.package_title })}
+      <ConversationHeader
+        conversation={conversation}
         onBack={navigation.goBack}
-        actions={
-          <HeaderButton
-            isIconOnly
-            icon={Ellipsis}
-            label={t('menu.label')}
-            onPress={() => openSheet('menu')}
-          />
-        }
+        onOpenMenu={() => openSheet('menu')}
       />
       <OfflineBanner {...offlineStatus} />
       <KeyboardAvoidingView

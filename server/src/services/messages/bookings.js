@@ -1,6 +1,6 @@
 import { withGuideLock } from '../../database/locks.js';
 import { assertGuide, getDisplayName } from '../../domain/accounts/users.js';
-import { createFieldError, createNotFoundError } from '../../domain/errors.js';
+import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { assertConversationOpen, MESSAGE_LIMIT } from '../../domain/messages/conversations.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { getBooking } from '../bookings/bookings.js';
@@ -26,8 +26,7 @@ async function insertClientBooking(context, transaction, request) {
   // The client must be able to decline it, which they can until its start.
   const booking = await findBooking(transaction, bookingId);
   if (booking.starts_at <= context.clock.now()) {
-    const message = "a booking on the client's account must start in the future";
-    throw createFieldError('local_date', 'start_in_past', message);
+    throw new ApiError('slot_started', `slot ${booking.slot_id} has started`);
   }
   await appendAnnouncedMessage(context, transaction, user, conversation, { booking_id: bookingId });
   return bookingId;

@@ -25,14 +25,18 @@ function describeShortage({ seats_available: seatCount, party_size: partySize } 
 }
 
 /** A lockout lasts from seconds to a day. */
-function describeRateLimit({ retry_after_seconds: seconds } = {}) {
+function describeRateLimit({ limit_name: limitName, limit, retry_after_seconds: seconds } = {}) {
   if (!seconds) return 'Too many tries. Try again later.';
   const minuteCount = Math.ceil(seconds / 60);
   const wait =
     minuteCount > 60
       ? formatCount(Math.ceil(minuteCount / 60), 'hour')
       : formatCount(minuteCount, 'minute');
-  return `Too many tries for now. Try again in ${wait}.`;
+  const limitTexts = {
+    messages: `You can send ${limit} messages an hour.`,
+    new_conversations: `You can start ${limit} conversations a day.`,
+  };
+  return `${limitTexts[limitName] ?? 'Too many tries for now.'} Try again in ${wait}.`;
 }
 
 const ERROR_TEXT = {

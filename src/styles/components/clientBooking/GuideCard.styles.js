@@ -4,5 +4,6 @@ import { layout, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   header: { ...layout.row, gap: spacing.sm },
+  message: { marginTop: spacing.sm },
   guide: { flex: 1, paddingVertical: 0 },
 });

@@ -270,6 +270,10 @@ paths:
         - name: status
           in: query
           schema: { $ref: '#/components/schemas/BookingStatus' }
+        - name: client_record_id
+          in: query
+          description: Only the bookings of this client from `listClients`.
+          schema: { $ref: '#/components/schemas/Uuid' }
         - name: q
           in: query
           description: >-
@@ -684,6 +688,141 @@ paths:
                 properties:
                   checkout_id: { $ref: '#/components/schemas/Uuid' }
         default: { $ref: '#/components/responses/Error' }
+  /me/clients:
+    get:
+      operationId: listClients
+      tags: [ Clients ]
+      summary: List or search the guide's clients
+      description: 'Errors: `guide_profile_required`.'
+      parameters:
+        - name: q
+          in: query
+          description: Parts of the name in any order, digits of the phone number, or the email.
+          allowReserved: true
+          allowEmptyValue: true
+          schema: { type: string, maxLength: 100 }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ items, next_cursor ]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ListedClient' } }
+                  next_cursor: { $ref: '#/components/schemas/NextCursor' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/clients.csv:
+    get:
+      operationId: exportClients
+      tags: [ Clients ]
+      summary: Download every client as CSV
+      description: Text that a spreadsheet would run as a formula starts with an apostrophe.
+      responses:
+        '200':
+          description: The file.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+  /me/clients/{id}:
+    get:
+      operationId: getClient
+      tags: [ Clients ]
+      summary: Get a client with their totals
+      description: '`listBookings` with `client_record_id` lists their history.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The client.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Client' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateClient
+      tags: [ Clients ]
+      summary: Edit a client's details or the guide's private note
+      description: |
+        New details also reach the client's upcoming outside bookings. No one is notified. Field
+        errors: `invalid_email`, `client_email_taken`, `invalid_phone`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name: { type: string, minLength: 1, maxLength: 100 }
+                email: { type: string, nullable: true, maxLength: 254 }
+                phone: { $ref: '#/components/schemas/Phone' }
+                note: { type: string, maxLength: 2000 }
+      responses:
+        '200':
+          description: The edited client.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Client' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: eraseClient
+      tags: [ Clients ]
+      summary: Erase a client, and their details and answers on every booking
+      description: 'Amounts and signed waivers stay. Errors: `client_has_upcoming_booking`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: The client is erased. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/clients/{id}/merge:
+    post:
+      operationId: mergeClients
+      tags: [ Clients ]
+      summary: Merge another record of the same person into this one
+      description: |
+        This client's details win, the notes are joined, and the duplicate is deleted. Errors:
+        `client_accounts_differ`, `client_notes_too_long`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ duplicate_id ]
+              properties:
+                duplicate_id: { $ref: '#/components/schemas/Uuid' }
+      responses:
+        '200':
+          description: The merged client.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Client' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/channels:
+    get:
+      operationId: listChannels
+      tags: [ Clients ]
+      summary: List the channels of the guide's recent outside bookings
+      responses:
+        '200':
+          description: Up to 10, most used first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ items ]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/Channel' } }
+        default: { $ref: '#/components/responses/Error' }
   /me/guide-profile:
     get:
       operationId: getOwnGuideProfile
@@ -812,6 +951,122 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PublicGuide' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/imports:
+    post:
+      operationId: createImport
+      tags: [ Clients ]
+      summary: Upload a CSV or XLSX file of bookings or clients, and preview it
+      description: |
+        Nothing is added until `commitImport`. A draft lasts a day. Errors: `import_file_too_large`
+        (5 MB), `import_content_too_large` (50 MB unpacked), `import_too_many_rows` (5,000),
+        `import_file_empty`, `import_file_unreadable`, `import_quote_unclosed`.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [ file ]
+              properties:
+                file: { type: string, format: binary }
+                file_name: { type: string, description: Replaces the name in the part's header. }
+      responses:
+        '201':
+          description: The preview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportPreview' }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: listImports
+      tags: [ Clients ]
+      summary: List the guide's latest 20 imports
+      responses:
+        '200':
+          description: Newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [ items ]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/ImportSummary' } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/imports/{id}:
+    get:
+      operationId: getImport
+      tags: [ Clients ]
+      summary: Preview a draft again
+      description: 'Errors: `import_finished`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The preview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportPreview' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateImport
+      tags: [ Clients ]
+      summary: Correct how a draft is read, or fix one of its rows
+      description: 'Errors: `import_finished`.'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportChange' }
+      responses:
+        '200':
+          description: The new preview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportPreview' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteImport
+      tags: [ Clients ]
+      summary: Discard a draft, or undo a committed import
+      description: |
+        For 7 days, undo takes back the bookings, payments and clients that have not changed since.
+        No one is notified. Errors: `import_undo_expired`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The import, with the status `undone`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportSummary' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/imports/{id}/commit:
+    post:
+      operationId: commitImport
+      tags: [ Clients ]
+      summary: Add a draft's ready rows, all or none
+      description: |
+        No one is notified, and repeating it adds nothing. Errors: `import_date_order_required`,
+        `import_changed`, `import_finished`, `slot_limit_reached`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: send_reminders
+          in: query
+          description: Lets the imported guests get the usual reminders.
+          schema: { type: boolean, default: false }
+        - name: expected_ready_count
+          in: query
+          description: The preview's `counts.ready`. Another count is `import_changed`.
+          schema: { type: integer }
+      responses:
+        '200':
+          description: The committed import.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportSummary' }
         default: { $ref: '#/components/responses/Error' }
   /me/conversations:
     get:
@@ -2568,6 +2823,8 @@ components:
                 - cancelled_by_client
                 - slot_cancelled
                 - null
+            client_record_id: { type: string, format: uuid, nullable: true, description: Only for the guide. }
+            channel: { type: string, description: 'A `Channel`, only for the guide.' }
             is_upcoming: { type: boolean }
             can_message: { type: boolean }
             is_capturing: { type: boolean, description: Approved and waiting for the gateway. }
@@ -2991,6 +3248,52 @@ components:
         return_url: { type: string, description: Where the card page goes when it is done. }
         amount_cents: { $ref: '#/components/schemas/Amount' }
         currency: { $ref: '#/components/schemas/Currency' }
+    Channel:
+      type: string
+      maxLength: 40
+      description: "`phone`, `walk_up`, a reseller's name, or empty."
+    ListedClient:
+      type: object
+      required: [ id, name, email, phone, trip_count, next_trip_date, last_trip_date ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        email: { type: string, nullable: true }
+        phone: { $ref: '#/components/schemas/Phone' }
+        trip_count: { type: integer, description: Confirmed and completed bookings. }
+        next_trip_date: { type: string, format: date, nullable: true }
+        last_trip_date: { type: string, format: date, nullable: true }
+    Client:
+      allOf:
+        - $ref: '#/components/schemas/ListedClient'
+        - type: object
+          required: [ note, has_account, totals, merge_suggestions, latest_booking ]
+          properties:
+            note: { type: string }
+            has_account: { type: boolean }
+            totals:
+              type: array
+              description: One for each currency, the most used first.
+              items:
+                type: object
+                required: [ currency, paid_cents, due_cents ]
+                properties:
+                  currency: { $ref: '#/components/schemas/Currency' }
+                  paid_cents: { type: integer, description: Less refunds. }
+                  due_cents: { type: integer }
+            merge_suggestions:
+              type: array
+              description: Other clients with the same phone number.
+              items: { $ref: '#/components/schemas/ListedClient' }
+            latest_booking:
+              type: object
+              nullable: true
+              description: What a new booking for this client starts from.
+              required: [ package_id, party_size, channel ]
+              properties:
+                package_id: { $ref: '#/components/schemas/Uuid' }
+                party_size: { type: integer }
+                channel: { $ref: '#/components/schemas/Channel' }
     PinLatitude: { type: number, minimum: -90, maximum: 90 }
     PinLongitude: { type: number, minimum: -180, maximum: 180 }
     ProfileLink:
@@ -3135,6 +3438,182 @@ components:
             is_blocked:
               type: boolean
               description: The viewer blocked this guide, so `bio` and the lists are empty.
+    ImportSummary:
+      type: object
+      required:
+        - id
+        - status
+        - file_name
+        - booking_count
+        - client_count
+        - kept_booking_count
+        - created_at
+        - undo_until
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        status: { type: string, enum: [ draft, committed, undone ] }
+        file_name: { type: string }
+        booking_count: { type: integer }
+        client_count: { type: integer, description: The clients that were new. }
+        kept_booking_count: { type: integer, description: The bookings that outlived the undo. }
+        created_at: { $ref: '#/components/schemas/Timestamp' }
+        undo_until: { type: string, format: date-time, nullable: true }
+    ImportField:
+      type: string
+      enum:
+        - client_name
+        - last_name
+        - client_email
+        - client_phone
+        - package
+        - local_date
+        - local_time
+        - party_size
+        - amount
+        - paid
+        - due
+        - paid_on
+        - channel
+        - status
+        - note
+    ImportChange:
+      type: object
+      properties:
+        sheet_index: { type: integer, minimum: 0, description: Discards the other settings. }
+        date_order: { type: string, enum: [ month_first, day_first ] }
+        default_time: { $ref: '#/components/schemas/Time' }
+        column:
+          type: object
+          required: [ field, index ]
+          properties:
+            field: { $ref: '#/components/schemas/ImportField' }
+            index: { type: integer, minimum: 0, nullable: true }
+        package_choice:
+          type: object
+          description: The package of every row with this title. An empty title means rows without.
+          required: [ title, package_id ]
+          properties:
+            title: { type: string, maxLength: 100 }
+            package_id: { $ref: '#/components/schemas/Uuid' }
+        row:
+          type: object
+          description: Replaces cells of one row. Each value is read as a cell would be.
+          additionalProperties: false
+          required: [ row_number ]
+          properties:
+            row_number: { type: integer }
+            is_skipped: { type: boolean }
+            package_id: { $ref: '#/components/schemas/Uuid' }
+            client_name: { type: string, maxLength: 100 }
+            client_email: { type: string, maxLength: 254 }
+            client_phone: { type: string, maxLength: 100 }
+            local_date: { type: string, maxLength: 100 }
+            local_time: { type: string, maxLength: 100 }
+            party_size: { type: string, maxLength: 100 }
+            amount: { type: string, maxLength: 100 }
+            paid: { type: string, maxLength: 100 }
+            paid_on: { type: string, maxLength: 100 }
+            channel: { $ref: '#/components/schemas/Channel' }
+            note: { $ref: '#/components/schemas/Note' }
+    ImportPreview:
+      type: object
+      required: [ id, file_name, sheet_names, sheet_index, columns, counts, date_order, ambiguous_date, rows ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        file_name: { type: string }
+        sheet_names: { type: array, items: { type: string } }
+        sheet_index: { type: integer }
+        columns:
+          type: array
+          items:
+            type: object
+            required: [ index, heading, sample, field ]
+            properties:
+              index: { type: integer }
+              heading: { type: string }
+              sample: { type: string }
+              field: { type: string, nullable: true, description: An `ImportField`. }
+        counts:
+          type: object
+          required: [ ready, invalid, duplicate, skipped ]
+          properties:
+            ready: { type: integer }
+            invalid: { type: integer }
+            duplicate: { type: integer }
+            skipped: { type: integer }
+        date_order: { type: string, nullable: true, enum: [ month_first, day_first, null ] }
+        ambiguous_date:
+          type: object
+          nullable: true
+          description: A date that reads both ways. While `date_order` is null, the guide must choose.
+          required: [ text, month_first, day_first ]
+          properties:
+            text: { type: string }
+            month_first: { $ref: '#/components/schemas/Date' }
+            day_first: { $ref: '#/components/schemas/Date' }
+        rows: { type: array, items: { $ref: '#/components/schemas/ImportRow' } }
+    ImportRow:
+      type: object
+      description: A value is null when the row lacks it or `errors` names its field.
+      required:
+        - row_number
+        - kind
+        - status
+        - client_name
+        - client_email
+        - client_phone
+        - package_id
+        - package_title
+        - local_date
+        - local_time
+        - party_size
+        - currency
+        - amount_cents
+        - paid_cents
+        - paid_on
+        - channel
+        - note
+        - errors
+      properties:
+        row_number: { type: integer, description: As the spreadsheet numbers it. }
+        kind: { type: string, enum: [ booking, client ] }
+        status: { type: string, enum: [ ready, invalid, duplicate, skipped ] }
+        client_name: { type: string, nullable: true }
+        client_email: { type: string, nullable: true }
+        client_phone: { type: string, nullable: true }
+        package_id: { type: string, format: uuid, nullable: true }
+        package_title: { type: string, nullable: true }
+        local_date: { type: string, format: date, nullable: true }
+        local_time: { type: string, nullable: true }
+        party_size: { type: integer, nullable: true }
+        currency: { type: string, nullable: true }
+        amount_cents: { type: integer, nullable: true }
+        paid_cents: { type: integer, nullable: true }
+        paid_on: { type: string, format: date, nullable: true }
+        channel: { type: string }
+        note: { type: string }
+        errors:
+          type: array
+          items:
+            type: object
+            required: [ field, code, value, limit, message ]
+            properties:
+              field: { type: string, description: 'An `ImportField`, or `row`.' }
+              code:
+                type: string
+                enum:
+                  - required
+                  - invalid
+                  - too_long
+                  - date_ambiguous
+                  - date_in_future
+                  - other_currency
+                  - exceeds_total
+                  - slot_full
+                  - extra_cells
+              value: { type: string, description: The start of the cell. }
+              limit: { type: integer, nullable: true }
+              message: { type: string }
     MessageText: { type: string, minLength: 1, maxLength: 2000 }
     ConversationMessageInput:
       type: object
@@ -3310,6 +3789,7 @@ components:
         client_phone: { $ref: '#/components/schemas/Phone' }
         client_email: { type: string, nullable: true, maxLength: 254 }
         contact_note: { $ref: '#/components/schemas/Note' }
+        channel: { $ref: '#/components/schemas/Channel' }
         party_size: { $ref: '#/components/schemas/PartySize' }
         options: { $ref: '#/components/schemas/SelectedOptions' }
         amount_cents: { $ref: '#/components/schemas/Amount' }
@@ -3320,6 +3800,10 @@ components:
         - type: object
           required: [ client_name, party_size ]
           properties:
+            client_record_id:
+              type: string
+              format: uuid
+              description: The client from `listClients`. By default the contact details find one.
             paid: { type: boolean, description: Records the whole amount as paid. }
             paid_cents:
               type: integer
@@ -3599,7 +4083,7 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     Sales:
       type: object
-      required: [ from, to, today, time_zone, totals, days, due, items, next_cursor ]
+      required: [ from, to, today, time_zone, totals, days, channels, due, items, next_cursor ]
       properties:
         from: { $ref: '#/components/schemas/Date' }
         to: { $ref: '#/components/schemas/Date' }
@@ -3613,6 +4097,17 @@ components:
           type: array
           description: Only the days that have payments, oldest first.
           items: { $ref: '#/components/schemas/SalesDay' }
+        channels:
+          type: array
+          description: The part of `net_cents` from each channel of outside bookings, largest first.
+          items:
+            type: object
+            required: [ channel, currency, net_cents, booking_count ]
+            properties:
+              channel: { $ref: '#/components/schemas/Channel' }
+              currency: { $ref: '#/components/schemas/Currency' }
+              net_cents: { type: integer }
+              booking_count: { type: integer }
         due: { $ref: '#/components/schemas/SalesDue' }
         items: { type: array, items: { $ref: '#/components/schemas/SalesPayment' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
@@ -4247,6 +4742,19 @@ components:
         - trip_required
         - conversation_closed
         - self_conversation
+        - client_accounts_differ
+        - client_has_upcoming_booking
+        - client_notes_too_long
+        - import_changed
+        - import_content_too_large
+        - import_date_order_required
+        - import_file_empty
+        - import_file_too_large
+        - import_file_unreadable
+        - import_finished
+        - import_quote_unclosed
+        - import_too_many_rows
+        - import_undo_expired
         - guest_forms_complete
         - waiver_changed
         - own_content
@@ -4255,6 +4763,7 @@ components:
       type: string
       enum:
         - capacity_below_booked
+        - client_email_taken
         - currency_unsupported
         - date_in_future
         - date_range_too_long

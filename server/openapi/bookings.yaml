@@ -13,6 +13,10 @@ paths:
         - name: status
           in: query
           schema: { $ref: '#/components/schemas/BookingStatus' }
+        - name: client_record_id
+          in: query
+          description: Only the bookings of this client from `listClients`.
+          schema: { $ref: '#/components/schemas/Uuid' }
         - name: q
           in: query
           description: >-
@@ -261,6 +265,9 @@ components:
                 - cancelled_by_client
                 - slot_cancelled
                 - null
+            client_record_id:
+              { type: string, format: uuid, nullable: true, description: Only for the guide. }
+            channel: { type: string, description: 'A `Channel`, only for the guide.' }
             is_upcoming: { type: boolean }
             can_message: { type: boolean }
             is_capturing: { type: boolean, description: Approved and waiting for the gateway. }

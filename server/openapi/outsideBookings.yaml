@@ -65,6 +65,7 @@ components:
         client_phone: { $ref: '#/components/schemas/Phone' }
         client_email: { type: string, nullable: true, maxLength: 254 }
         contact_note: { $ref: '#/components/schemas/Note' }
+        channel: { $ref: '#/components/schemas/Channel' }
         party_size: { $ref: '#/components/schemas/PartySize' }
         options: { $ref: '#/components/schemas/SelectedOptions' }
         amount_cents: { $ref: '#/components/schemas/Amount' }
@@ -75,6 +76,10 @@ components:
         - type: object
           required: [client_name, party_size]
           properties:
+            client_record_id:
+              type: string
+              format: uuid
+              description: The client from `listClients`. By default the contact details find one.
             paid: { type: boolean, description: Records the whole amount as paid. }
             paid_cents:
               type: integer

@@ -64,7 +64,7 @@ components:
   schemas:
     Sales:
       type: object
-      required: [from, to, today, time_zone, totals, days, due, items, next_cursor]
+      required: [from, to, today, time_zone, totals, days, channels, due, items, next_cursor]
       properties:
         from: { $ref: '#/components/schemas/Date' }
         to: { $ref: '#/components/schemas/Date' }
@@ -78,6 +78,17 @@ components:
           type: array
           description: Only the days that have payments, oldest first.
           items: { $ref: '#/components/schemas/SalesDay' }
+        channels:
+          type: array
+          description: The part of `net_cents` from each channel of outside bookings, largest first.
+          items:
+            type: object
+            required: [channel, currency, net_cents, booking_count]
+            properties:
+              channel: { $ref: '#/components/schemas/Channel' }
+              currency: { $ref: '#/components/schemas/Currency' }
+              net_cents: { type: integer }
+              booking_count: { type: integer }
         due: { $ref: '#/components/schemas/SalesDue' }
         items: { type: array, items: { $ref: '#/components/schemas/SalesPayment' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }

@@ -3,6 +3,7 @@ import { createMailer } from './adapters/mailer.js';
 import { createPasswordHasher } from './adapters/passwordHasher.js';
 import { createPhotoStorage } from './adapters/photoStorage.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
+import { createSpreadsheetReader } from './adapters/spreadsheetReader.js';
 import { createDatabase } from './database/pool.js';
 import { MINUTE_MS } from './domain/time.js';
 
@@ -31,12 +32,13 @@ export function createContext(config, { clock, logger = createLogger(config.logL
     passwordHasher: createPasswordHasher(),
     photoStorage: createPhotoStorage(config.photoDirectory),
     rateLimiter: createRateLimiter(database),
+    spreadsheetReader: createSpreadsheetReader(),
     paymentGateway: null,
     notifier: null,
   };
 }
 
 export async function closeContext(context) {
-  await context.passwordHasher.close();
+  await Promise.all([context.passwordHasher.close(), context.spreadsheetReader.close()]);
   await Promise.all([context.database.end(), context.batchDatabase.end()]);
 }

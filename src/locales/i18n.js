@@ -7,6 +7,7 @@ import auth from './en/auth.json';
 import booking from './en/booking.json';
 import calendar from './en/calendar.json';
 import catalog from './en/catalog.json';
+import clients from './en/clients.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import messages from './en/messages.json';
@@ -36,6 +37,7 @@ const english = {
   sales,
   waivers,
   payments,
+  clients,
 };
 
 export const NAMESPACES = Object.keys(english);

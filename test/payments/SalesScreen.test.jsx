@@ -27,6 +27,7 @@ const EMPTY_SALES = {
   today: '2027-06-13',
   totals: [],
   days: [],
+  channels: [],
   due: { totals: [], bookings: [] },
   items: [],
   next_cursor: null,

@@ -96,6 +96,21 @@ export const ERROR_STATUSES = {
   conversation_closed: 409,
   self_conversation: 409,
 
+  // Clients and import
+  client_accounts_differ: 409,
+  client_has_upcoming_booking: 409,
+  client_notes_too_long: 409,
+  import_changed: 409,
+  import_content_too_large: 413,
+  import_date_order_required: 409,
+  import_file_empty: 400,
+  import_file_too_large: 413,
+  import_file_unreadable: 400,
+  import_finished: 409,
+  import_quote_unclosed: 400,
+  import_too_many_rows: 400,
+  import_undo_expired: 409,
+
   // Waivers
   guest_forms_complete: 409,
   waiver_changed: 409,
@@ -108,6 +123,7 @@ export const ERROR_STATUSES = {
 /** The values of `error.fields.*.code`. */
 export const FIELD_ERROR_CODES = [
   'capacity_below_booked',
+  'client_email_taken',
   'currency_unsupported',
   'date_in_future',
   'date_range_too_long',

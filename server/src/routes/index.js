@@ -7,6 +7,8 @@ import { addGuideRoutes } from './catalog/guides.js';
 import { addPackageDetailRoutes } from './catalog/packageDetail.js';
 import { addPackageRoutes } from './catalog/packages.js';
 import { addPhotoRoutes } from './catalog/photos.js';
+import { addClientRoutes } from './clients/clients.js';
+import { addImportRoutes } from './clients/imports.js';
 import { addConversationRoutes } from './messages/conversations.js';
 import { addNotificationRoutes } from './notifications/notifications.js';
 import { addHealthRoutes } from './operations/health.js';
@@ -47,6 +49,8 @@ export function addApiRoutes(router, context) {
   addConversationRoutes(router, context);
   addCalendarFeedRoutes(router, context);
   addWaiverRoutes(router, context);
+  addClientRoutes(router, context);
+  addImportRoutes(router, context);
   addSafetyRoutes(router, context);
   addAuthRoutes(router, context);
   addAccountRoutes(router, context);

@@ -1,3 +1,6 @@
+import { guessSettings } from '../../src/domain/clients/importSettings.js';
+import { insertClientRecord } from '../../src/queries/clients/clientRecords.js';
+import { insertImport } from '../../src/queries/clients/imports.js';
 import { insertGuestForm } from '../../src/queries/waivers/guestForms.js';
 import {
   createAuthorizedCheckout,
@@ -8,6 +11,8 @@ import {
 import { createImage, uploadPhoto } from '../support/catalogFactories.js';
 import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
 import { getInviteToken } from '../support/reviewFactories.js';
+
+const SHEETS = [{ name: '', headings: ['Name'], rows: [{ row_number: 2, cells: ['Eli Moss'] }] }];
 
 /** One guide and one client, with a resource of every kind between them. */
 export async function createMarketplace(server) {
@@ -61,6 +66,19 @@ export async function createMarketplace(server) {
     conversation: await createResource(client, '/conversations', {
       guide_slug: guide.slug,
       text: 'Is there parking?',
+    }),
+    clientRecord: await insertClientRecord(
+      server.database,
+      guide.id,
+      { name: 'Ida Berg' },
+      server.clock.now(),
+    ),
+    importDraft: await insertImport(server.database, {
+      guide_id: guide.id,
+      file_name: 'clients.csv',
+      sheets: SHEETS,
+      settings: guessSettings(SHEETS, 'US'),
+      created_at: server.clock.now(),
     }),
     timeBlock: await createResource(guide, '/time-blocks', {
       start_date: '2027-03-01',

@@ -107,6 +107,17 @@ export const OWNED_REQUESTS = {
   createOutsideBooking: (fixture) => ({
     body: { slot_id: fixture.freeSlot.id, client_name: 'Ana', party_size: 1, amount_cents: 100 },
   }),
+  getClient: (fixture) => ({ id: fixture.outside.client_record_id }),
+  updateClient: (fixture) => ({ id: fixture.outside.client_record_id, body: { note: 'Vegan' } }),
+  mergeClients: (fixture) => ({
+    id: fixture.outside.client_record_id,
+    body: { duplicate_id: fixture.clientRecord.id },
+  }),
+  eraseClient: (fixture) => ({ id: fixture.clientRecord.id }),
+  getImport: (fixture) => ({ id: fixture.importDraft.id }),
+  updateImport: (fixture) => ({ id: fixture.importDraft.id, body: { date_order: 'day_first' } }),
+  commitImport: (fixture) => ({ id: fixture.importDraft.id }),
+  deleteImport: (fixture) => ({ id: fixture.importDraft.id }),
   updateOutsideBooking: (fixture) => ({ id: fixture.outside.id, body: { client_name: 'Eli M' } }),
 };
 
@@ -192,6 +203,11 @@ export const SHARED_REQUESTS = {
   listDueBookings: () => ({}),
   exportWaivers: (fixture) => ({ query: { package_id: fixture.tripPackage.id } }),
   exportSales: () => ({ query: RANGE }),
+  listClients: () => ({ query: { q: 'Eli' } }),
+  exportClients: () => ({}),
+  listChannels: () => ({}),
+  createImport: () => ({ file: Buffer.from('Name\nAna Reyes') }),
+  listImports: () => ({}),
   getHomePage: () => ({}),
   getGuidePage: (fixture) => ({ slug: fixture.guide.slug }),
   getPackagePage: (fixture) => ({ id: fixture.tripPackage.id }),
@@ -218,5 +234,6 @@ export function buildRequest(operation, marketplace) {
 export function sendRequest(api, { method, path }, request) {
   const url = path.replaceAll(/{(\w+)}/g, (match, name) => encodeURIComponent(request[name]));
   if (request.photo) return api[method](url).attach('photo', request.photo, 'photo.jpg');
+  if (request.file) return api[method](url).attach('file', request.file, 'clients.csv');
   return api[method](url, method === 'get' ? request.query : request.body);
 }

@@ -88,8 +88,9 @@ const ACTION_RULES = {
   },
 };
 
-/** Returns null for a user who is not a party to the booking. */
+/** Returns null for a user who is not a party to the booking. An undone import's has none. */
 export function getBookingRole(booking, userId) {
+  if (booking.end_reason === 'import_undone') return null;
   if (booking.guide_id === userId) return 'guide';
   return booking.client_id === userId ? 'client' : null;
 }

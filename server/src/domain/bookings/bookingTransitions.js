@@ -102,6 +102,7 @@ export const BOOKING_TRANSITIONS = {
     notificationType: 'booking_cancelled',
     recipients: CLIENT,
   },
+  undo_import: { from: BOOKED, to: 'cancelled', endReason: 'import_undone', recipients: [] },
 };
 
 /** Throws when the booking's status does not allow it. ACTION_RULES refuses users before that. */

@@ -77,7 +77,7 @@ const ERASE_BOOKING_DATA = [
   // The clients of outside bookings have no account through which to erase their own data.
   `UPDATE bookings
    SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = '',
-     answers = '[]'
+     answers = '[]', import_row_key = NULL
    WHERE id IN (
      ${OWN_BOOKING_IDS} UNION ALL SELECT id FROM bookings WHERE guide_id = $1 AND client_id IS NULL)`,
   `UPDATE bookings SET guide_message = '' WHERE id IN (${RELATED_BOOKING_IDS})`,
@@ -113,6 +113,8 @@ const ERASE_GUIDE_DATA = [
 
 const ERASE_ACCOUNT_DATA = [
   'DELETE FROM conversations WHERE client_id = $1 OR guide_id = $1',
+  'DELETE FROM client_records WHERE user_id = $1 OR guide_id = $1',
+  'DELETE FROM imports WHERE guide_id = $1',
   'DELETE FROM reviews WHERE author_id = $1',
   "UPDATE reports SET details = '' WHERE reporter_id = $1",
   'DELETE FROM user_blocks WHERE blocker_id = $1 OR blocked_id = $1',

@@ -37,7 +37,7 @@ const SECTIONS = {
  * @param {keyof typeof SECTIONS} section
  */
 export async function listBookingSection(connection, section, filter) {
-  const { role, userId, status, searchText, now, after = [], limit } = filter;
+  const { role, userId, status, searchText, clientRecordId, now, after = [], limit } = filter;
   const { condition, sortColumn, order } = SECTIONS[section];
   const search = parseBookingSearch(searchText ?? '');
   const [sortValue, bookingId] = after;
@@ -47,6 +47,8 @@ export async function listBookingSection(connection, section, filter) {
      FROM bookings, (SELECT $2::timestamptz AS now) parameters
      WHERE ${USER_COLUMNS_BY_ROLE[role]} = $1 AND ${condition}
        AND ($3::text IS NULL OR status = $3)
+       AND ($10::uuid IS NULL OR client_record_id = $10)
+       AND end_reason IS DISTINCT FROM 'import_undone'
        AND (cardinality($4::text[]) = 0 OR ${MATCHES_SEARCH})
        AND ($5::timestamptz IS NULL OR (${sortColumn}, id) ${order === 'ASC' ? '>' : '<'} ($5, $6))
      ORDER BY ${sortColumn} ${order}, id ${order} LIMIT $7`,
@@ -60,6 +62,7 @@ export async function listBookingSection(connection, section, filter) {
       limit,
       search.reference,
       search.phoneDigits,
+      clientRecordId,
     ],
   );
   return rows.map((row) => ({ ...row, section }));

@@ -10,6 +10,7 @@ export function claimDueReminders(connection, { now, leadTimeHours, limit }) {
     `WITH due AS (
        SELECT id FROM bookings
        WHERE lifecycle_status = 'confirmed' AND reminded_starts_at IS DISTINCT FROM starts_at
+         AND sends_reminders
          AND starts_at > $1 AND starts_at <= $1 + make_interval(hours => $2)
          AND created_at < starts_at - make_interval(hours => $2)
          AND NOT EXISTS (

@@ -43,6 +43,24 @@ export function listSalesPayments(connection, guideId, { from, to, timeZone }, {
   );
 }
 
+/** Payments less refunds in the range, for each channel and currency. Tips are left out. */
+export function listChannelTotals(connection, guideId, { from, to, timeZone }) {
+  return queryRows(
+    connection,
+    `SELECT min(channel) AS channel, net_payments.currency, count(DISTINCT booking_id) AS booking_count,
+       sum(CASE kind WHEN 'charge' THEN net_cents ELSE -net_cents END) AS net_cents
+     FROM bookings JOIN net_payments ON booking_id = bookings.id
+     WHERE bookings.guide_id = $1 AND channel <> '' AND net_payments.guide_id = $1
+       AND purpose = 'trip' AND net_cents > 0
+       AND coalesce(paid_on, (paid_at AT TIME ZONE $4)::date) BETWEEN $2 AND $3
+       AND paid_at >= ($2::date - 1)::timestamp AT TIME ZONE $4
+       AND paid_at < ($3::date + 2)::timestamp AT TIME ZONE $4
+     GROUP BY lower(channel), net_payments.currency
+     ORDER BY net_cents DESC, channel LIMIT 100`,
+    [guideId, from, to, timeZone],
+  );
+}
+
 export function listDueTotals(connection, guideId) {
   return queryRows(connection, {
     name: 'list_due_totals',

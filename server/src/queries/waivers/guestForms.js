@@ -73,7 +73,7 @@ export function claimDueGuestFormReminders(connection, { now, leadTimeHours, lim
     connection,
     `WITH due AS (
        SELECT bookings.id FROM bookings JOIN packages ON packages.id = bookings.package_id
-       WHERE lifecycle_status = 'confirmed'
+       WHERE lifecycle_status = 'confirmed' AND sends_reminders
          AND guest_form_reminded_starts_at IS DISTINCT FROM starts_at
          AND starts_at > $1 AND starts_at <= $1 + make_interval(hours => $2)
          AND bookings.created_at < starts_at - make_interval(hours => $2)

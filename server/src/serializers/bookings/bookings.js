@@ -73,6 +73,10 @@ export function serializeBooking(config, booking, role, now) {
     guide_message: booking.guide_message,
 
     client_id: booking.client_id,
+    ...(role === 'guide' && {
+      client_record_id: booking.client_record_id,
+      channel: booking.channel,
+    }),
     client_name: booking.client_name,
     client_phone: booking.client_phone,
     client_email: booking.client_email,

@@ -34,7 +34,14 @@ export async function getBooking({ config, database, clock }, user, bookingId) {
 export async function listBookings({ config, database, clock }, user, query) {
   const { role, status, limit } = query;
   const now = clock.now();
-  const filter = { role, status, now, userId: user.id, searchText: query.q?.trim() || null };
+  const filter = {
+    role,
+    status,
+    now,
+    userId: user.id,
+    searchText: query.q?.trim() || null,
+    clientRecordId: query.client_record_id,
+  };
 
   const sections = status === 'pending' ? ['pending'] : ['upcoming', 'past'];
   const [firstSection = sections[0], ...cursorValues] = decodeCursor(query.cursor, [

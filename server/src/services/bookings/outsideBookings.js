@@ -13,11 +13,13 @@ import {
 } from '../../domain/bookings/outsideBookings.js';
 import { getBookedPriceList, listSelectedOptions } from '../../domain/bookings/priceItems.js';
 import { getMoveColumns, getSlotColumns } from '../../domain/bookings/slotColumns.js';
+import { getBookingContact } from '../../domain/clients/clientRecords.js';
 import { ApiError } from '../../domain/errors.js';
 import { assertGuideMayUseSlot } from '../../domain/schedule/slots.js';
 import { restateSlotForEntry } from '../../queries/bookings/slotChoices.js';
 import { hasReviewInvite } from '../../queries/reviews/reviewInvites.js';
 import { getOwnPackage } from '../catalog/packages.js';
+import { resolveEditedBookingRecord } from '../clients/steps/clientRecords.js';
 import { runIdempotently } from '../idempotency.js';
 import { recordCharge } from '../payments/steps/ledger.js';
 import { getAuthorizedBooking, getBooking } from './bookings.js';
@@ -49,6 +51,8 @@ export async function insertOutsideBooking(context, connection, request) {
     ...getSlotColumns(slot),
     guide_id: user.id,
     source: 'outside',
+    channel: input.channel,
+    client_record_id: input.client_record_id,
     ...priceOutsideBooking(tripPackage, input),
     created_at: now,
     ...columns,
@@ -105,6 +109,18 @@ async function repriceBooking(connection, { user, input }, booking, slot) {
   });
 }
 
+/** The booking's client record, which can change with its contact details. */
+async function getRecordChanges(context, connection, booking, clientFields) {
+  const editedEntries = ['client_name', 'client_email', 'client_phone']
+    .map((column) => [column, clientFields[column]])
+    .filter(([column, value]) => value !== undefined && value !== booking[column]);
+  if (booking.client_id || editedEntries.length === 0) return {};
+  const contact = getBookingContact({ ...booking, ...Object.fromEntries(editedEntries) });
+  return {
+    client_record_id: await resolveEditedBookingRecord(context, connection, booking, contact),
+  };
+}
+
 async function editBooking(context, connection, request) {
   const { user, bookingId, input, phoneRegion } = request;
   const now = context.clock.now();
@@ -116,6 +132,8 @@ async function editBooking(context, connection, request) {
   const slot = await resolveEditedSlot(connection, request, booking, now);
   const changes = {
     ...clientFields,
+    channel: input.channel,
+    ...(await getRecordChanges(context, connection, booking, clientFields)),
     ...(await getMoveChanges(connection, user, { booking, slot, now })),
     ...(await repriceBooking(connection, request, booking, slot)),
   };

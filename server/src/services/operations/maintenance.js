@@ -6,6 +6,7 @@ import { deleteIdempotencyKeysBefore } from '../../queries/operations/idempotenc
 import { deleteExpiredRateLimits } from '../../queries/operations/rateLimits.js';
 import { SESSION_IDLE_TIMEOUT_MS } from '../accounts/sessions.js';
 import { deleteExpiredBookingLinks } from '../bookings/bookingLinks.js';
+import { deleteExpiredImportDrafts } from '../clients/imports.js';
 
 const IDEMPOTENCY_KEY_LIFETIME_MS = 30 * DAY_MS;
 
@@ -18,4 +19,5 @@ export async function deleteExpiredRecords(context) {
   await deleteExpiredRateLimits(database);
   await deleteExpiredDrafts(database, now);
   await deleteExpiredBookingLinks(context);
+  await deleteExpiredImportDrafts(context);
 }

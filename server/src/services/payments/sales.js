@@ -3,6 +3,7 @@ import { createPage, decodeCursor } from '../../domain/pagination.js';
 import { resolveSalesRange } from '../../domain/payments/sales.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
 import {
+  listChannelTotals,
   listDailySales,
   listDueBookings,
   listDueTotals,
@@ -33,8 +34,9 @@ export async function getSales(context, user, query) {
   const range = await readSalesRange(context, user, query);
   const after = decodeCursor(query.cursor, ['timestamp', 'integer']);
 
-  const [dailyRows, payments, dueTotals, dueBookings] = await Promise.all([
+  const [dailyRows, channels, payments, dueTotals, dueBookings] = await Promise.all([
     listDailySales(database, user.id, range),
+    listChannelTotals(database, user.id, range),
     listSalesPayments(database, user.id, range, { after, limit: query.limit + 1 }),
     listDueTotals(database, user.id),
     listDueBookings(database, user.id, { after: [], limit: DUE_PREVIEW_SIZE }),
@@ -46,6 +48,7 @@ export async function getSales(context, user, query) {
     time_zone: range.timeZone,
     totals: serializeSalesTotals(dailyRows),
     days: dailyRows.map(serializeSalesDay),
+    channels,
     due: { totals: dueTotals, bookings: dueBookings.map(serializeDueBooking) },
     ...createPage(payments, query.limit, {
       getCursorValues: getPaymentCursorValues,

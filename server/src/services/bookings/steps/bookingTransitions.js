@@ -3,8 +3,14 @@ import { getBookingTransition } from '../../../domain/bookings/bookingTransition
 import { getRepricedBalances } from '../../../domain/payments/balances.js';
 import { insertBooking, updateBooking } from '../../../queries/bookings/bookings.js';
 import { deleteWaitlistEntry } from '../../../queries/schedule/waitlists.js';
+import { resolveBookingRecord } from '../../clients/steps/clientRecords.js';
 import { notifyParties } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
+
+async function insertClientBooking(context, transaction, booking) {
+  const recordId = await resolveBookingRecord(context, transaction, booking);
+  return insertBooking(transaction, { ...booking, client_record_id: recordId });
+}
 
 /**
  * The one writer of a booking's status, slot, party and total. It saves the row, recounts the slots
@@ -34,7 +40,7 @@ export async function applyBookingTransition(context, transaction, booking, name
   };
   const savedBooking = booking.id
     ? await updateBooking(transaction, booking.id, columns)
-    : await insertBooking(transaction, { ...booking, ...columns });
+    : await insertClientBooking(context, transaction, { ...booking, ...columns });
   await writeLedger?.(savedBooking);
 
   const hasJoinedSlot = !booking.id || savedBooking.slot_id !== booking.slot_id;

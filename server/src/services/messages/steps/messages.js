@@ -1,18 +1,25 @@
+import { getDisplayName } from '../../../domain/accounts/users.js';
 import { assertConversationOpen } from '../../../domain/messages/conversations.js';
 import { lockAgainstDeletion, lockExistingUser } from '../../../queries/accounts/users.js';
 import { upsertConversation } from '../../../queries/messages/conversations.js';
 import { insertMessage } from '../../../queries/messages/messages.js';
+import { resolveClientRecord } from '../../clients/steps/clientRecords.js';
 
 /**
  * Adds a message from `sender`, starts the conversation if necessary, and returns the message's row.
  * @param {object} conversation A row of findConversationBetween.
  * @param {object} values The message's `text` or `booking_id`, and any other columns.
  */
-export async function appendMessage({ clock }, transaction, sender, conversation, values) {
+export async function appendMessage(context, transaction, sender, conversation, values) {
   await lockAgainstDeletion(transaction, sender.id);
   const isRecipientPresent = await lockExistingUser(transaction, conversation.other_party_id);
   assertConversationOpen({ ...conversation, is_open: conversation.is_open && isRecipientPresent });
-  const now = clock.now();
+  if (!conversation.id && sender.id === conversation.client_id) {
+    const name = getDisplayName(sender.display_name);
+    const contact = { user_id: sender.id, name, email: null, phone: null };
+    await resolveClientRecord(context, transaction, conversation.guide_id, contact);
+  }
+  const now = context.clock.now();
   return insertMessage(transaction, {
     ...values,
     conversation_id: await upsertConversation(transaction, conversation, now),

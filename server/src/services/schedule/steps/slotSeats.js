@@ -22,3 +22,24 @@ export async function syncSlotSeats(context, transaction, slotId) {
     await syncPackageSlots(transaction, slot.guide_id, [slot.package_id], now);
   }
 }
+
+/** syncSlotSeats for many of one guide's slots, whose conflicts and packages it refreshes once. */
+export async function syncSeatsOfSlots(context, transaction, guideId, slotIds) {
+  assertGuideLock(transaction, guideId);
+  const now = context.clock.now();
+  const slots = [];
+  for (const slotId of slotIds) {
+    const slot = await recountSlotSeats(transaction, slotId);
+    if (!slot.is_on_sale && !slot.is_occupied) await retireUnusedOutsideSlot(transaction, slotId);
+    slots.push(slot);
+  }
+  if (slots.length === 0) return;
+
+  await refreshSlotConflicts(transaction, guideId, {
+    starts_at: new Date(Math.min(...slots.map((slot) => slot.starts_at))),
+    ends_at: new Date(Math.max(...slots.map((slot) => slot.ends_at))),
+  });
+  const freedSlots = slots.filter((slot) => slot.has_freed_seats && slot.starts_at > now);
+  const packageIds = [...new Set(freedSlots.map((slot) => slot.package_id))];
+  if (packageIds.length > 0) await syncPackageSlots(transaction, guideId, packageIds, now);
+}

@@ -1,0 +1,27 @@
+import { queryRows } from '../../database/rows.js';
+
+// In every statement, $1 is the ids of the bookings.
+const ERASE_GUEST_DATA = [
+  'DELETE FROM notifications WHERE user_id IS NULL AND booking_id = ANY($1)',
+  "UPDATE notifications SET data = data - 'message' WHERE data ? 'message' AND booking_id = ANY($1)",
+  'DELETE FROM review_invites WHERE booking_id = ANY($1)',
+  `UPDATE checkouts SET client_phone = NULL, contact_note = '', answers = '[]'
+   WHERE id IN (SELECT checkout_id FROM bookings WHERE id = ANY($1))`,
+  // A signature is kept, as it is when an account is deleted.
+  'DELETE FROM guest_forms WHERE waiver_text IS NULL AND booking_id = ANY($1)',
+  "UPDATE guest_forms SET answers = '[]' WHERE booking_id = ANY($1)",
+  `UPDATE bookings
+   SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = '',
+     guide_message = '', answers = '[]', client_record_id = NULL, import_row_key = NULL
+   WHERE id = ANY($1)`,
+];
+
+export async function listClientBookingIds(connection, recordId) {
+  const query = 'SELECT id FROM bookings WHERE client_record_id = $1';
+  return (await queryRows(connection, query, [recordId])).map((row) => row.id);
+}
+
+/** The bookings stay, with their amounts and no person's details. */
+export async function eraseGuestData(connection, bookingIds) {
+  for (const statement of ERASE_GUEST_DATA) await connection.query(statement, [bookingIds]);
+}

@@ -146,6 +146,28 @@ test('site: a request, and a time that sold out', async ({ page, api }) => {
   await capturePaths(page, api, { 'booking-guide': `/b/${booking.id}`, 'trips-empty': '/trips' });
 });
 
+test('site: a payment that the bank has yet to confirm', async ({ page, api }) => {
+  const { client, slot } = await createOffer(api);
+  await signInToSite(page, api, client);
+  await page.goto(`${api.url}/book/${slot.id}`);
+  await pressButton(page, /^Continue/);
+  await api.post('/dev/payment-faults', { method: 'capturePayment', kind: 'pending' });
+  await payOnCardPage(page);
+  await page.getByText('Confirming your payment').waitFor();
+
+  // The Refresh header would reload the page during its capture.
+  const html = await page.content();
+  await page.goto(`${api.url}/terms`);
+  await page.setContent(html);
+  await capturePage(page, 'confirming');
+
+  await api.delete('/dev/payment-faults');
+  await pressLink(page, 'Check again');
+  await page.getByText('You’re booked!').waitFor();
+  await page.goto(`${api.url}/book/${slot.id}`);
+  await captureAfter(page, 'already booked', 'checkout-booked');
+});
+
 test('site: after a trip', async ({ page, api }) => {
   const client = await api.signIn(SEED_CLIENT_EMAIL);
   const { items } = await client.get('/me/bookings');

@@ -74,6 +74,15 @@ describe("a package's month picker", () => {
     expect(text).toContain('No open times this month. Next open day: Sat, Feb 6');
   });
 
+  test.each(['date=2027-02-30', 'date=2026-12-01', 'month=soon', 'party_size=two'])(
+    'ignores ?%s',
+    async (query) => {
+      const { tripPackage } = await createBookableSlot(server);
+
+      expect(readText(await getPage(`/p/${tripPackage.id}?${query}`))).toContain('Sat, Feb 6 ·');
+    },
+  );
+
   test('marks a sold-out time', async () => {
     const { tripPackage } = await createConfirmedBooking(server, { party_size: 4 });
 

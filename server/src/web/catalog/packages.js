@@ -2,12 +2,9 @@ import { getPackageDetail, listSlots } from '../../services/catalog/packageDetai
 import { listAlternatives } from '../../services/search/packageCards.js';
 import { buildMonthPicker } from '../../views/pages/packages/monthPicker.js';
 import { buildPackagePage } from '../../views/pages/packages/packagePage.js';
-import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
-import { createQueryValidator, readIdParameter } from '../validation.js';
-import { readPickerChoice } from './monthPicker.js';
-
-const validateSearch = createQueryValidator('searchPackages');
+import { readIdParameter } from '../validation.js';
+import { readPartySize, readPickerChoice } from './monthPicker.js';
 
 /** The trips of endorsed guides on the picker's day, when that day has no room for the party. */
 async function listDayAlternatives(context, req, picker, partySize = 1) {
@@ -21,7 +18,7 @@ async function listDayAlternatives(context, req, picker, partySize = 1) {
 export function addPackagePage(router, context) {
   router.get('/p/:id', async (req, res) => {
     const tripPackage = await getPackageDetail(context, req.user, readIdParameter(req));
-    const { party_size: partySize } = validateSearch({ party_size: readQuery(req).party_size });
+    const partySize = readPartySize(req);
     const firstDate = tripPackage.next_slot?.local_date ?? tripPackage.today;
     const choice = readPickerChoice(req, tripPackage.today, firstDate);
     const { items: slots } = await listSlots(context, req.user, tripPackage.id, choice.range);

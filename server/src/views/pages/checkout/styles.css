@@ -10,3 +10,8 @@ summary::-webkit-details-marker {
 .assurance strong {
   font-size: 0.875rem;
 }
+@media (max-width: 374px) {
+  .thumbnail {
+    display: none;
+  }
+}

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import ChangePartyScreen from '../../src/screens/account/ChangePartyScreen';
-import { NETWORK_FAILURE, pressButton, renderScreen } from '../support';
+import { createErrorResponse, NETWORK_FAILURE, pressButton, renderScreen } from '../support';
 import { createChangePreview, createClientBooking, createItems } from './fixtures';
 
 const ROUTE = 'PATCH /bookings/booking-1';
@@ -49,6 +49,18 @@ test('lets a client raise nothing above what is booked', async () => {
   await renderChange();
 
   expect(await screen.findByRole('button', { name: 'Increase Party size' })).toBeDisabled();
+});
+
+test.each([
+  ['change_period_ended', /^Free cancellation has ended/],
+  ['price_changed', /the total would be \$60\.00/],
+])('explains a %s', async (code, expectedText) => {
+  const details = { amount_cents: 6000, currency: 'USD' };
+  await renderChange(createErrorResponse(409, code, { details }));
+
+  await removeGuest();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('closes after a change that succeeded although its response was lost', async () => {

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/device/useIsOnline';
-import { getErrorMessage, getFieldErrorMessage } from '../../lib/api/errors';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { getBookingSelection } from '../../lib/bookings/selection';
-import FormErrorBanner from '../forms/FormErrorBanner';
 import FormField from '../forms/FormField';
 import FormScrollView from '../forms/FormScrollView';
 import SelectionField from '../prices/SelectionField';
@@ -15,11 +13,7 @@ import BottomBar from '../ui/layout/BottomBar';
 import BookingSummary from './BookingSummary';
 import ChangeTotals from './ChangeTotals';
 import ClientNoticeFields from './ClientNoticeFields';
-
-function describeRefusal(error) {
-  const [fieldError] = Object.values(error.fields);
-  return fieldError ? getFieldErrorMessage(fieldError) : getErrorMessage(error);
-}
+import RefusalBanner from './RefusalBanner';
 
 function getSubmitLabel(booking, preview, t) {
   if (!preview?.is_changed || preview.refund_cents === 0) return t('change.submit.save');
@@ -31,18 +25,18 @@ function getSubmitLabel(booking, preview, t) {
  * @param {object} props
  * @param {object} props.booking
  * @param {object} props.prices The preview of no change, for the price list and the free seats.
- * @param {object} props.form Its fields are `selection` and `message`.
+ * @param {object} props.control Of the fields `selection` and `message`.
  * @param {object} props.previewQuery The preview of the form's selection.
- * @param {() => void} props.onChangeSelection
+ * @param {object} props.mutation From `useChangeBooking`.
  * @param {() => void} props.onSubmit
  * @param {() => void} props.onMessageGuide
  */
 export default function ChangePartyForm({
   booking,
   prices,
-  form,
+  control,
   previewQuery,
-  onChangeSelection,
+  mutation,
   onSubmit,
   onMessageGuide,
 }) {
@@ -50,13 +44,7 @@ export default function ChangePartyForm({
   const isOnline = useIsOnline();
   const isGuide = booking.role === 'guide';
   const bookedSelection = getBookingSelection(booking);
-  const { control, formState } = form;
   const preview = previewQuery.data;
-
-  function clearRefusal() {
-    form.clearErrors();
-    onChangeSelection();
-  }
 
   return (
     <>
@@ -66,13 +54,13 @@ export default function ChangePartyForm({
           <FormField
             control={control}
             name="selection"
-            rules={{ onChange: clearRefusal }}
+            rules={{ onChange: mutation.reset }}
             component={SelectionField}
             priceList={prices}
             maxPartySize={prices.max_party_size}
             limit={isGuide ? undefined : bookedSelection}
             seatHint={isGuide ? t('change.room', { count: prices.max_party_size }) : undefined}
-            disabled={!isOnline || formState.isSubmitting}
+            disabled={!isOnline || mutation.isPending}
           />
         </Card>
         {preview ? <ChangeTotals booking={booking} preview={preview} /> : null}
@@ -87,17 +75,13 @@ export default function ChangePartyForm({
         )}
       </FormScrollView>
       <BottomBar>
-        {previewQuery.error && !formState.errors.root ? (
-          <Banner tone="warning" message={describeRefusal(previewQuery.error)} />
-        ) : (
-          <FormErrorBanner control={control} />
-        )}
+        <RefusalBanner error={mutation.error ?? previewQuery.error} />
         <Button
           requiresNetwork
           variant="accent"
           label={getSubmitLabel(booking, preview, t)}
           disabled={!preview?.is_changed}
-          isLoading={formState.isSubmitting || previewQuery.isPlaceholderData}
+          isLoading={mutation.isPending || previewQuery.isPlaceholderData}
           onPress={onSubmit}
         />
       </BottomBar>

@@ -7,6 +7,7 @@ import Banner from '../ui/Banner';
 import BottomBar from '../ui/layout/BottomBar';
 import Button from '../ui/Button';
 
+const FORM_FIELDS = ['client_phone', 'party_size', 'options'];
 const ERROR_TONES = {
   payment_incomplete: 'info',
   price_changed: 'warning',
@@ -30,7 +31,7 @@ function getUnavailableNotice({ slot }, t) {
 
 function getErrorNotice(error, t) {
   // A field's error shows beside the field.
-  if (!error || Object.keys(error.fields).length > 0) return null;
+  if (!error || FORM_FIELDS.some((name) => error.fields[name])) return null;
   return {
     tone: ERROR_TONES[error.code] ?? 'error',
     title: t(`checkout.errorTitles.${error.code}`, { defaultValue: '' }),

@@ -16,7 +16,7 @@ export default function ClientHeadline({ booking }) {
       <Text role="heading" aria-level={2} variant="title" tone="onHeader" {...textProps}>
         {booking.package_title}
       </Text>
-      <Text tone="onHeaderSecondary" {...textProps}>
+      <Text tone="onHeaderSecondary" {...textProps} numberOfLines={3}>
         {joinDetails(formatZonedTimeRange(booking), formatPartySize(booking.party_size))}
       </Text>
     </View>

@@ -10,15 +10,12 @@ import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useChangePreview } from '../../hooks/queries/bookings/bookingChanges';
 import { useBooking, useChangeBooking } from '../../hooks/queries/bookings/bookings';
 import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
 import { isOutcomeUnknown } from '../../lib/api/errors';
 import { formatPartySize } from '../../lib/bookings/bookingText';
 import { getBookingSelection } from '../../lib/bookings/selection';
-
-const FIELD_NAMES = { party_size: 'selection', options: 'selection' };
 
 function PartyEditor({ navigation, booking }) {
   const { t } = useTranslation('booking');
@@ -31,17 +28,14 @@ function PartyEditor({ navigation, booking }) {
   const changeBooking = useChangeBooking();
   const discardGuard = useDiscardGuard(Boolean(form.formState.dirtyFields.message));
 
-  const submit = useFormSubmit(
-    form,
-    ({ message }) =>
-      changeBooking.mutateAsync({
-        ...selection,
-        bookingId: booking.id,
-        message,
-        expected_amount_cents: previewQuery.data.amount_cents,
-      }),
-    FIELD_NAMES,
-  );
+  function submitChange() {
+    changeBooking.mutate({
+      ...selection,
+      bookingId: booking.id,
+      message: form.getValues('message'),
+      expected_amount_cents: previewQuery.data.amount_cents,
+    });
+  }
 
   // After a lost response, the refetched preview shows whether the change was made.
   const isLost = changeBooking.isError && isOutcomeUnknown(changeBooking.error);
@@ -64,10 +58,10 @@ function PartyEditor({ navigation, booking }) {
           <ChangePartyForm
             booking={booking}
             prices={prices}
-            form={form}
+            control={form.control}
             previewQuery={previewQuery}
-            onChangeSelection={changeBooking.reset}
-            onSubmit={submit}
+            mutation={changeBooking}
+            onSubmit={submitChange}
             onMessageGuide={() => navigation.navigate('Conversation', { bookingId: booking.id })}
           />
         )}

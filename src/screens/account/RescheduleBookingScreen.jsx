@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import RefusalBanner from '../../components/bookingChange/RefusalBanner';
 import RescheduleForm from '../../components/bookingChange/RescheduleForm';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import DiscardSheet from '../../components/sheets/DiscardSheet';
-import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import BottomBar from '../../components/ui/layout/BottomBar';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
@@ -17,7 +17,6 @@ import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useChangePreview, useMoveTargets } from '../../hooks/queries/bookings/bookingChanges';
 import { useBooking, useChangeBooking } from '../../hooks/queries/bookings/bookings';
 import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
-import { getErrorMessage } from '../../lib/api/errors';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatDateTime } from '../../lib/format/dates';
 
@@ -94,9 +93,7 @@ function RescheduleEditor({ navigation, booking }) {
         onMessageGuide={() => navigation.navigate('Conversation', { bookingId: booking.id })}
       />
       <BottomBar>
-        {error && error.code !== 'slot_conflict' ? (
-          <Banner tone="error" message={getErrorMessage(error)} />
-        ) : null}
+        <RefusalBanner error={error?.code === 'slot_conflict' ? null : error} />
         <Button
           requiresNetwork
           variant="accent"

@@ -8,22 +8,19 @@ const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
 const IS_UPCOMING = `
   upcoming_until > parameters.now AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
 
-const foldText = (text) => `translate(lower(unaccent(${text})), '''-', '')`;
+const foldText = (text) => `replace(replace(lower(unaccent(${text})), '''', ''), '-', '')`;
 
 // $4 is the words, $8 the reference and $9 the phone's digits. A short word would match most emails
 // and titles, so it must be in the name or start the email.
 const MATCHES_SEARCH = `
-  strpos(replace(reference, '-', ''), $8) > 0 OR strpos(client_phone, $9) > 0 OR (
-    SELECT bool_and(
-      strpos(${foldText('client_name')}, folded_word) > 0
-      OR starts_with(coalesce(client_email, ''), word)
-      OR length(word) >= 4 AND (
-        strpos(coalesce(client_email, ''), word) > 0
-        OR strpos(${foldText('package_title')}, folded_word) > 0))
-    FROM unnest(
+  strpos(replace(reference, '-', ''), $8) > 0 OR strpos(client_phone, $9) > 0 OR NOT EXISTS (
+    SELECT FROM unnest(
       ARRAY(SELECT lower(word) FROM unnest($4) word),
       ARRAY(SELECT ${foldText('word')} FROM unnest($4) word)
-    ) words (word, folded_word))`;
+    ) words (word, folded_word)
+    WHERE strpos(${foldText('client_name')}, folded_word) = 0
+      AND NOT starts_with(coalesce(client_email, ''), word)
+      AND (length(word) < 4 OR strpos(concat_ws(' ', client_email, lower(package_title)), word) = 0))`;
 
 const SECTIONS = {
   pending: { condition: "lifecycle_status = 'pending'", sortColumn: 'expires_at', order: 'ASC' },

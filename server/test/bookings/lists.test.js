@@ -112,6 +112,6 @@ describe('GET /bookings/:id', () => {
 
     await fixture.guide.api.put(attendancePath, { attendance: 'no_show' }).expect(200);
 
-    expect((await readBooking(fixture)).allowed_actions).toEqual(['review']);
+    expect((await readBooking(fixture)).allowed_actions).toEqual(['tip', 'review']);
   });
 });

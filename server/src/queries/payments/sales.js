@@ -21,7 +21,8 @@ export function listDailySales(connection, guideId, { from, to }) {
  */
 export function listSalesPayments(connection, guideId, { from, to, timeZone }, { after, limit }) {
   const [paidAt = 'infinity', sequenceNumber = 0] = after;
-  // The bounds on paid_at only narrow the index scan. They allow for any change of time zone.
+  // After a change of time zone, a dated row's paid_at can be a day off, so the scan has a margin.
+  // The filters are inequalities: with ranges the planner expects few rows, and sorts them all.
   return queryRows(
     connection,
     `SELECT page.*, bookings.reference, bookings.client_name, bookings.package_title,
@@ -29,7 +30,8 @@ export function listSalesPayments(connection, guideId, { from, to, timeZone }, {
      FROM (
        SELECT * FROM net_payments,
          LATERAL (SELECT coalesce(paid_on, (paid_at AT TIME ZONE $4)::date) AS local_date) dates
-       WHERE guide_id = $1 AND net_cents > 0 AND local_date BETWEEN $2 AND $3
+       WHERE guide_id = $1 AND net_cents <> 0
+         AND local_date NOT IN ($2::date - 2, $2::date - 1, $3::date + 1, $3::date + 2)
          AND paid_at >= ($2::date - 1)::timestamp AT TIME ZONE $4
          AND paid_at < ($3::date + 2)::timestamp AT TIME ZONE $4
          AND (paid_at, sequence_number) < ($5, $6)

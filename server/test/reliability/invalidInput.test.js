@@ -24,6 +24,8 @@ const EDGE_CURSORS = [
   encodeCursor(['2027-99-99T00:00:00.000Z', '00000000-0000-4000-8000-000000000000']),
 ];
 
+const EDGE_JSON_TEXTS = ['', '[', 'null', '{}', '[null]', '[{}]'];
+
 function listEdgeValues(name, schemaReference) {
   if (name === 'cursor') return EDGE_CURSORS;
   const schema = resolveReference(schemaReference);
@@ -45,9 +47,11 @@ function listMutations(operation) {
   const parameters = (operation.parameters ?? []).map(resolveReference);
   const parameterMutations = parameters
     .filter((parameter) => parameter.in !== 'header')
-    .flatMap(({ name, in: location, schema }) =>
-      listEdgeValues(name, schema).map((value) => ({ location, name, value })),
-    );
+    .flatMap(({ name, in: location, schema }) => {
+      // A parameter without a schema has JSON content.
+      const values = schema ? listEdgeValues(name, schema) : EDGE_JSON_TEXTS;
+      return values.map((value) => ({ location, name, value }));
+    });
   const bodySchema = operation.requestBody?.content['application/json']?.schema;
   const bodyMutations = listBodyProperties(bodySchema).flatMap(([name, schema]) =>
     [null, ...listEdgeValues(name, schema)].map((value) => ({ location: 'body', name, value })),

@@ -20,7 +20,7 @@ export function addCancellationPage(router, context) {
     sendPage(res, 'bookings/cancel', buildCancellationPage(booking, action));
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     if (req.body.intent === 'withdraw') {
       await withdrawBooking(context, createActionRequest(req));
     } else {
@@ -34,5 +34,5 @@ export function addCancellationPage(router, context) {
     .route('/trips/:id/cancel')
     .all(requireBookingRole(context, 'client'))
     .get(showPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
 }

@@ -57,7 +57,7 @@ function addPartyPage(router, context, requireClient) {
     sendPage(res, 'bookings/change', buildChangePage(booking, party));
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     const { intent, expected_amount_cents: expectedAmountCents, ...fields } = req.body;
     if (intent === 'update' || fields.step || !expectedAmountCents) {
       return redirectTo(res, buildPath(req.path, applyStep(fields)));
@@ -69,7 +69,7 @@ function addPartyPage(router, context, requireClient) {
     .route('/trips/:id/change')
     .all(requireClient)
     .get(showPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
 }
 
 function addMovePage(router, context, requireClient) {
@@ -91,7 +91,7 @@ function addMovePage(router, context, requireClient) {
     sendPage(res, 'bookings/move', buildMovePage(booking, { picker, slot, preview }));
   }
 
-  function submit(req, res) {
+  function submitForm(req, res) {
     return saveChange(context, req, res, { slot_id: req.body.slot_id });
   }
 
@@ -99,7 +99,7 @@ function addMovePage(router, context, requireClient) {
     .route('/trips/:id/move')
     .all(requireClient)
     .get(showPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
 }
 
 export function addChangePages(router, context) {

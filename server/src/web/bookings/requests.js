@@ -16,7 +16,7 @@ export function addRequestAnswers(router, context) {
     showBookingPage(req, res);
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     if (req.body.intent === 'approve') {
       await approveBooking(context, createActionRequest(req));
     } else {
@@ -30,5 +30,5 @@ export function addRequestAnswers(router, context) {
     .route('/trips/:id/answer')
     .all(requireBookingRole(context, 'guide'))
     .get(showBookingPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
 }

@@ -41,12 +41,12 @@ function addStartPage(router, context, path, readSubject) {
     sendConversationPage(context, req, res, await lookUpConversation(context, req.user, query));
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     const request = createMessageRequest(req, validateLookup(readSubject(req)));
     redirectToLatestMessage(res, (await startConversation(context, request)).id);
   }
 
-  router.route(path).all(requireUser).get(showPage).post(handleForm(submit, showPage));
+  router.route(path).all(requireUser).get(showPage).post(handleForm(submitForm, showPage));
 }
 
 function addConversationPage(router, context) {
@@ -56,13 +56,17 @@ function addConversationPage(router, context) {
     sendConversationPage(context, req, res, messagePage);
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     const conversationId = readIdParameter(req);
     await sendMessage(context, { ...createMessageRequest(req), conversationId });
     redirectToLatestMessage(res, conversationId);
   }
 
-  router.route('/messages/:id').all(requireUser).get(showPage).post(handleForm(submit, showPage));
+  router
+    .route('/messages/:id')
+    .all(requireUser)
+    .get(showPage)
+    .post(handleForm(submitForm, showPage));
 }
 
 export function addConversationPages(router, context) {

@@ -30,7 +30,7 @@ export function addConversationSafetyPages(router, context) {
     });
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     const { user, conversation, reportedMessage } = req;
     const { intent, reason, details } = req.body;
     // Block also sends a report whose reason is chosen.
@@ -49,5 +49,5 @@ export function addConversationSafetyPages(router, context) {
     .route('/messages/:id/report')
     .all(requireUser, loadConversation)
     .get(showPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
 }

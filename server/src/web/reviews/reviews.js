@@ -21,7 +21,7 @@ function addBookingReviewPage(router, context) {
     sendPage(res, 'reviews/review', buildReviewPage(subject));
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     await reviewBooking(context, req.user, req.booking.id, readReview(req));
     redirectTo(res, buildPath(getBookingPath(req.booking.id), { done: 'reviewed' }));
   }
@@ -30,7 +30,7 @@ function addBookingReviewPage(router, context) {
     .route('/trips/:id/review')
     .all(requireBookingRole(context, 'client'))
     .get(showPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
 }
 
 function addInvitePage(router, context) {
@@ -45,12 +45,12 @@ function addInvitePage(router, context) {
     sendPage(res, 'info/message', { ...message, ...page });
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     await redeemReviewInvite(context, req.user, req.params.token, readReview(req));
     redirectTo(res, buildPath(req.path, { sent: 1 }));
   }
 
-  router.route('/r/:token').get(showPage).post(requireUser, handleForm(submit, showPage));
+  router.route('/r/:token').get(showPage).post(requireUser, handleForm(submitForm, showPage));
 }
 
 export function addReviewPages(router, context) {

@@ -22,7 +22,7 @@ export function addWaitlistPage(router, context) {
     sendPage(res, 'waitlists/waitlist', page);
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     const slotId = readIdParameter(req);
     if (req.body.intent === 'leave') {
       await leaveWaitlist(context, req.user, slotId);
@@ -37,5 +37,9 @@ export function addWaitlistPage(router, context) {
     redirectTo(res, `/waitlist/${slotId}`);
   }
 
-  router.route('/waitlist/:id').all(requireUser).get(showPage).post(handleForm(submit, showPage));
+  router
+    .route('/waitlist/:id')
+    .all(requireUser)
+    .get(showPage)
+    .post(handleForm(submitForm, showPage));
 }

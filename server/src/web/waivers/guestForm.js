@@ -26,10 +26,10 @@ export function addGuestFormPage(router, context) {
     sendPage(res, 'waivers/guestForm', buildGuestFormPage(guestForm, { path: req.path, isSent }));
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     await submitGuestForm(context, readIdParameter(req, 'token'), readGuestForm(req));
     redirectTo(res, buildPath(req.path, { sent: 1 }));
   }
 
-  router.route('/guests/:token').get(showPage).post(handleForm(submit, showPage));
+  router.route('/guests/:token').get(showPage).post(handleForm(submitForm, showPage));
 }

@@ -264,6 +264,7 @@ components:
                 - cancelled_by_guide
                 - cancelled_by_client
                 - slot_cancelled
+                - handed_over
                 - null
             client_record_id:
               { type: string, format: uuid, nullable: true, description: Only for the guide. }

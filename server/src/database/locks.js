@@ -83,3 +83,11 @@ export async function withGuideLock(database, guideId, action) {
     mutex.release();
   }
 }
+
+/** Like withGuideLock, for a change that belongs to several guides. */
+export function withGuideLocks(database, guideIds, action) {
+  return withTransaction(database, async (transaction) => {
+    await lockGuides(transaction, guideIds);
+    return action(transaction);
+  });
+}

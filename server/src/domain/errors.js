@@ -78,6 +78,15 @@ export const ERROR_STATUSES = {
   refund_failed: 402,
   tip_unavailable: 409,
 
+  // Handovers
+  handover_changed: 409,
+  handover_client_unreachable: 409,
+  handover_exists: 409,
+  handover_needs_payouts: 409,
+  handover_not_endorsed: 409,
+  handover_not_upcoming: 409,
+  handover_receiver_unavailable: 409,
+
   // Reviews
   already_replied: 409,
   already_reviewed: 409,

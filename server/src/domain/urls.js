@@ -22,6 +22,10 @@ export function getWaitlistUrl(config, slotId) {
   return `${config.publicUrl}/waitlist/${slotId}`;
 }
 
+export function getHandoverUrl(config, handoverId) {
+  return `${config.publicUrl}/handover/${handoverId}`;
+}
+
 export function getReviewInviteUrl(config, token) {
   return `${config.publicUrl}/r/${token}`;
 }

@@ -9,6 +9,7 @@ import { addPackageRoutes } from './catalog/packages.js';
 import { addPhotoRoutes } from './catalog/photos.js';
 import { addClientRoutes } from './clients/clients.js';
 import { addImportRoutes } from './clients/imports.js';
+import { addHandoverRoutes } from './handovers/handovers.js';
 import { addConversationRoutes } from './messages/conversations.js';
 import { addNotificationRoutes } from './notifications/notifications.js';
 import { addHealthRoutes } from './operations/health.js';
@@ -43,6 +44,7 @@ export function addApiRoutes(router, context) {
   addCalendarRoutes(router, context);
   addSlotRoutes(router, context);
   addWaitlistRoutes(router, context);
+  addHandoverRoutes(router, context);
   addTimeBlockRoutes(router, context);
   addSalesRoutes(router, context);
   addNotificationRoutes(router, context);

@@ -16,6 +16,7 @@ import { addPackagePage } from './catalog/packages.js';
 import { addCheckoutPages } from './checkout/checkout.js';
 import { createPageErrorHandler, rejectUnknownPage } from './errors.js';
 import { parseForm } from './forms.js';
+import { addHandoverPages } from './handovers/handovers.js';
 import { addInfoPages } from './infoPages.js';
 import { addConversationPages } from './messages/conversations.js';
 import { addConversationSafetyPages } from './messages/safety.js';
@@ -41,6 +42,7 @@ const SITE_SEGMENTS = new Set([
   'book',
   'g',
   'guests',
+  'handover',
   'messages',
   'p',
   'pay',
@@ -83,6 +85,7 @@ function createSiteRouter(context) {
   addChangePages(router, context);
   addCancellationPage(router, context);
   addRequestAnswers(router, context);
+  addHandoverPages(router, context);
   addWaitlistPage(router, context);
   addReviewPages(router, context);
   addGuestFormPage(router, context);

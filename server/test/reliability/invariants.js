@@ -12,16 +12,21 @@ const VIOLATION_QUERIES = {
     GROUP BY slots.id
     HAVING capacity - seats_left
         <> coalesce(sum(party_size) FILTER (WHERE lifecycle_status IN ('confirmed', 'completed')), 0)
-      OR seats_held <> coalesce(sum(party_size) FILTER (WHERE lifecycle_status = 'pending'), 0)`,
+      OR seats_held <> coalesce(sum(party_size) FILTER (WHERE lifecycle_status = 'pending'), 0)
+        + (SELECT coalesce(sum(party_size), 0) FROM handovers
+           WHERE slot_id = slots.id AND state = 'accepted')`,
 
   staleConflictFlags: `
     SELECT id FROM slots
     WHERE status <> 'retired' AND (
       is_overlapped <> EXISTS (
-        SELECT FROM bookings, packages booked, packages own
-        WHERE bookings.guide_id = slots.guide_id AND slot_id <> slots.id
-          AND booked.id = bookings.package_id AND own.id = slots.package_id
-          AND lifecycle_status IN ('pending', 'confirmed', 'completed')
+        SELECT FROM slots other, packages booked, packages own
+        WHERE other.guide_id = slots.guide_id AND other.id <> slots.id
+          AND booked.id = other.package_id AND own.id = slots.package_id
+          AND other.id IN (
+            SELECT slot_id FROM bookings
+            WHERE lifecycle_status IN ('pending', 'confirmed', 'completed')
+            UNION ALL SELECT slot_id FROM handovers WHERE state = 'accepted')
           AND (starts_at, ends_at + booked.buffer_min * interval '1 minute')
             OVERLAPS (slots.starts_at, slots.ends_at + own.buffer_min * interval '1 minute'))
       OR is_time_blocked <> EXISTS (
@@ -78,6 +83,20 @@ const VIOLATION_QUERIES = {
     SELECT bookings.id FROM bookings JOIN checkouts ON checkouts.id = checkout_id
     WHERE lifecycle_status IN ('confirmed', 'completed') AND checkouts.amount_cents > 0
       AND NOT EXISTS (SELECT FROM payments WHERE payments.checkout_id = checkouts.id)`,
+
+  doubledHandoverTrips: `
+    SELECT booking_id FROM (
+      SELECT handovers.booking_id, bookings.id FROM handovers
+      JOIN checkouts ON handover_id = handovers.id
+      JOIN bookings ON checkout_id = checkouts.id OR bookings.id = handovers.booking_id
+      WHERE lifecycle_status IN ('confirmed', 'completed')
+    ) trips GROUP BY booking_id HAVING count(DISTINCT id) > 1`,
+
+  wrongHandedOverBookings: `
+    SELECT id FROM bookings
+    WHERE end_reason = 'handed_over' AND (paid_cents <> refunded_cents + refund_owed_cents
+      OR NOT EXISTS (
+        SELECT FROM handovers WHERE booking_id = bookings.id AND new_booking_id IS NOT NULL))`,
 
   orphanedAuthorizations: `
     SELECT id FROM fake_gateway.payments

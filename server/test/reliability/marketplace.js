@@ -10,6 +10,7 @@ import {
 } from '../support/bookingFactories.js';
 import { createImage, uploadPhoto } from '../support/catalogFactories.js';
 import { createClient, createGuide, createPackage, createSlot } from '../support/factories.js';
+import { createAcceptedHandover, createHandover } from '../support/handoverFactories.js';
 import { getInviteToken } from '../support/reviewFactories.js';
 
 const SHEETS = [{ name: '', headings: ['Name'], rows: [{ row_number: 2, cells: ['Eli Moss'] }] }];
@@ -35,6 +36,11 @@ export async function createMarketplace(server) {
   const invite = await createResource(guide, `/bookings/${completed.id}/review-invites`);
   const feed = await createResource(guide, '/me/calendar-feed');
   const outsideInput = { slot_id: confirmed.slot_id, client_name: 'Eli Moss', party_size: 1 };
+  const createBookingFixture = async (day) => ({
+    guide,
+    client,
+    booking: await createBookingOn(createConfirmedBooking, day),
+  });
 
   return {
     guide,
@@ -54,6 +60,8 @@ export async function createMarketplace(server) {
       waiver_text: 'I can swim.',
       created_at: server.clock.now(),
     }),
+    offered: await createHandover(server, await createBookingFixture('15')),
+    accepted: await createAcceptedHandover(server, await createBookingFixture('16')),
     unbookedPackage: await createPackage(server, guide),
     pending: await createBookingOn(createPendingBooking, '11', requestPackage),
     checkout: (await createAuthorizedCheckout(server, { client, slot: freeSlot })).checkout,

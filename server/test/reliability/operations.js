@@ -104,6 +104,23 @@ export const OWNED_REQUESTS = {
     token: fixture.inviteToken,
     body: { rating: 5 },
   }),
+  getHandoverOptions: (fixture) => ({ query: { booking_id: fixture.confirmed.id } }),
+  offerBookings: (fixture) => ({
+    body: { receiver_id: fixture.offered.receiver.id, booking_ids: [fixture.confirmed.id] },
+  }),
+  getHandover: (fixture) => ({ id: fixture.offered.handover.id }),
+  acceptHandover: ({ offered }) => ({
+    owner: offered.receiver,
+    id: offered.handover.id,
+    body: { slot_id: offered.receiverSlot.id, amount_cents: 9000 },
+  }),
+  declineHandover: (fixture) => ({ owner: fixture.client, id: fixture.accepted.handover.id }),
+  withdrawHandover: (fixture) => ({ id: fixture.offered.handover.id }),
+  createHandoverCheckout: (fixture) => ({
+    owner: fixture.client,
+    id: fixture.accepted.handover.id,
+    body: { expected_amount_cents: 9000 },
+  }),
   createOutsideBooking: (fixture) => ({
     body: { slot_id: fixture.freeSlot.id, client_name: 'Ana', party_size: 1, amount_cents: 100 },
   }),
@@ -143,6 +160,7 @@ export const SHARED_REQUESTS = {
   }),
   listBookings: () => ({ query: { role: 'guide' } }),
   getCalendar: () => ({ query: RANGE }),
+  listHandovers: (fixture) => ({ query: { booking_id: fixture.accepted.booking.id } }),
   listWaitlistEntries: () => ({}),
   joinWaitlist: (fixture) => ({ id: fixture.confirmed.slot_id, body: { party_size: 10 } }),
   leaveWaitlist: (fixture) => ({ id: fixture.confirmed.slot_id }),

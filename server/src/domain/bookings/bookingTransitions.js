@@ -95,6 +95,13 @@ export const BOOKING_TRANSITIONS = {
     notificationType: 'booking_cancelled',
     recipients: BOTH,
   },
+  hand_over: {
+    from: ['confirmed'],
+    to: 'cancelled',
+    endReason: 'handed_over',
+    notificationType: 'booking_handed_over',
+    recipients: BOTH,
+  },
   cancel_with_slot: {
     from: ['confirmed'],
     to: 'cancelled',

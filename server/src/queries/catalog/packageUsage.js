@@ -17,7 +17,8 @@ export function getPackageUsage(connection, packageId, now) {
        EXISTS (SELECT FROM bookings WHERE package_id = $1) OR EXISTS (
          SELECT FROM package_checkouts JOIN bookings ON checkout_id = package_checkouts.id
        ) AS has_bookings,
-       EXISTS (SELECT FROM package_checkouts WHERE state <> 'closed') AS has_unclosed_checkout,
+       EXISTS (SELECT FROM package_checkouts WHERE state <> 'closed')
+         OR EXISTS (SELECT FROM slots WHERE package_id = $1 AND seats_held > 0) AS has_unclosed_checkout,
        EXISTS (SELECT FROM guest_forms WHERE package_id = $1 AND guest_forms.waiver_text IS NOT NULL)
          AS has_signed_waivers
      FROM packages WHERE id = $1`,

@@ -2,7 +2,8 @@ import { queryRow, queryRows } from '../../database/rows.js';
 
 const NOTIFICATION_COLUMNS = `
   notifications.*, bookings.client_name, guides.display_name AS guide_name,
-  (SELECT slug FROM guide_profiles WHERE user_id = guides.id) AS guide_slug`;
+  (SELECT slug FROM guide_profiles WHERE user_id = guides.id) AS guide_slug,
+  (SELECT display_name FROM users WHERE id = (data ->> 'receiver_id')::uuid) AS receiver_name`;
 
 const NOTIFICATION_TABLES = `
   notifications

@@ -45,11 +45,12 @@ export function findSlotAtLocalTime(connection, packageId, { localDate, localTim
   );
 }
 
-/** Retires a slot that existed only to carry outside bookings, once none of them is current. */
+/** Retires a slot that existed only to carry outside bookings or handovers, once none of them is current. */
 export async function retireUnusedOutsideSlot(connection, slotId) {
   await connection.query(
     `UPDATE slots SET status = 'retired'
-     WHERE id = $1 AND status = 'open' AND NOT is_on_sale AND NOT is_outdated AND NOT EXISTS (
+     WHERE id = $1 AND status = 'open' AND NOT is_on_sale AND NOT is_outdated AND seats_held = 0
+     AND NOT EXISTS (
        SELECT FROM bookings
        WHERE slot_id = $1 AND lifecycle_status IN ('pending', 'confirmed', 'completed'))`,
     [slotId],

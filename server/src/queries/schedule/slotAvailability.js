@@ -106,6 +106,11 @@ export function recountSlotSeats(connection, slotId) {
         UNION ALL
         SELECT party_size, pricing_unit, true, false FROM checkouts
         WHERE slot_id = $1 AND state IN ('awaiting_approval', 'capturing')
+        UNION ALL
+        -- While its checkout is capturing, that holds a handover's seats.
+        SELECT party_size, proposed_trip ->> 'pricing_unit', true, false FROM handovers
+        WHERE slot_id = $1 AND state = 'accepted' AND NOT EXISTS (
+          SELECT FROM checkouts WHERE handover_id = handovers.id AND state = 'capturing')
       ), seats AS (
         SELECT coalesce(sum(party_size) FILTER (WHERE NOT is_held), 0) AS booked,
           coalesce(sum(party_size) FILTER (WHERE is_held), 0) AS held,

@@ -29,31 +29,28 @@ function listPlainTotals(offer) {
     .filter((total) => total.amount_cents <= MAX_TOTAL_CENTS);
 }
 
+function serializeSelection(offer, partySize, items) {
+  return {
+    party_size: partySize,
+    options: listSelectedOptions(items),
+    items: serializeItems(items),
+    amount_cents: sumItems(items),
+    deposit_cents: calculateDeposit(sumItems(items), offer.deposit_percent),
+  };
+}
+
 /** A selection that cannot be priced still gets the price list, which the client needs to fix it. */
 function quoteSelection(offer, { party_size: partySize = 1, options }) {
   try {
     const items = priceClientSelection(offer, { party_size: partySize, options });
-    const selection = {
-      party_size: partySize,
-      options: listSelectedOptions(items),
-      items: serializeItems(items),
-      amount_cents: sumItems(items),
-      deposit_cents: calculateDeposit(sumItems(items), offer.deposit_percent),
-    };
-    return { selection, selection_error: null };
+    return { selection: serializeSelection(offer, partySize, items), selection_error: null };
   } catch (error) {
     if (!error.fields) throw error;
     return { selection: null, selection_error: Object.values(error.fields)[0].code };
   }
 }
 
-/**
- * Everything that Checkout shows before payment.
- * @param {{ party_size?: number, options?: object[], terms_version?: string }} [query]
- * @param {object} [user] The client, when signed in.
- */
-export async function getQuote({ config, database, clock }, slotId, query = {}, user) {
-  const offer = await getSlotOffer(database, slotId, clock.now());
+function serializeTerms(config, offer, now) {
   // The API has no `retired` status.
   const status = offer.status === 'retired' ? 'cancelled' : offer.status;
   return {
@@ -68,9 +65,33 @@ export async function getQuote({ config, database, clock }, slotId, query = {}, 
     currency: offer.currency,
     ...serializePriceList(offer),
     deposit_percent: offer.deposit_percent,
-    free_cancellation_until: serializeFreeCancellation(offer, clock.now()),
+    free_cancellation_until: serializeFreeCancellation(offer, now),
     questions: filterQuestions(offer.questions, 'booking'),
     terms_version: getTermsVersion(offer),
+  };
+}
+
+/** The `Quote` schema for a party and `items` that the client cannot change. */
+export function buildFixedQuote(config, offer, { partySize, items }, now) {
+  return {
+    ...serializeTerms(config, offer, now),
+    changed_terms: [],
+    booked_seat_count: 0,
+    selection: serializeSelection(offer, partySize, items),
+    selection_error: null,
+    totals: [],
+  };
+}
+
+/**
+ * Everything that Checkout shows before payment.
+ * @param {{ party_size?: number, options?: object[], terms_version?: string }} [query]
+ * @param {object} [user] The client, when signed in.
+ */
+export async function getQuote({ config, database, clock }, slotId, query = {}, user) {
+  const offer = await getSlotOffer(database, slotId, clock.now());
+  return {
+    ...serializeTerms(config, offer, clock.now()),
     changed_terms: listChangedTerms(offer, query.terms_version),
     booked_seat_count: user ? await countClientSeats(database, slotId, user.id) : 0,
     ...quoteSelection(offer, query),

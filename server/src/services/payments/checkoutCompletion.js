@@ -1,5 +1,6 @@
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { findBookingByCheckout } from '../../queries/bookings/bookings.js';
+import { findHandover } from '../../queries/handovers/handovers.js';
 import { findCheckout } from '../../queries/payments/checkouts.js';
 import { getBooking } from '../bookings/bookings.js';
 import { createPaymentRefusalError } from './bookingCheckouts.js';
@@ -59,5 +60,9 @@ export async function completeCheckout(context, user, checkoutId) {
     return isPaid ? getBooking(context, user, checkout.booking_id) : null;
   }
   const bookingId = await completeNewBooking(context, checkoutId);
+  if (bookingId && checkout.handover_id) {
+    const handover = await findHandover(context.database, checkout.handover_id);
+    await settleBookings(context, [handover.booking_id]);
+  }
   return bookingId && getBooking(context, user, bookingId);
 }

@@ -13,7 +13,7 @@ import { runIdempotently } from '../idempotency.js';
 import { createRefusalError, findRefusalReason } from './checkoutEligibility.js';
 import { openCardPayment } from './checkoutPayments.js';
 
-function assertTermsUnchanged(offer, termsVersion) {
+export function assertTermsUnchanged(offer, termsVersion) {
   const changedTerms = listChangedTerms(offer, termsVersion);
   if (changedTerms.length > 0) {
     throw createRefusalError('terms_changed', { changed_terms: changedTerms });
@@ -28,12 +28,10 @@ function priceParty(offer, selection) {
   return priceClientSelection(offer, selection);
 }
 
-async function openCheckout(connection, user, input, now) {
-  const offer = await getSlotOffer(connection, input.slot_id, now);
-  assertTermsUnchanged(offer, input.terms_version);
-  const items = priceParty(offer, input);
+/** The columns of the checkout in which `user` pays for `items` of a slot's `offer`. */
+export function buildCheckout({ user, offer, items, input }, now) {
   const totalCents = sumItems(items);
-  const checkout = {
+  return {
     client_id: user.id,
     guide_id: offer.guide_id,
     slot_id: offer.id,
@@ -57,17 +55,26 @@ async function openCheckout(connection, user, input, now) {
     deadline_at: addMilliseconds(now, CHECKOUT_TIMEOUT_MS),
     created_at: now,
   };
+}
 
-  const refusalReason = await findRefusalReason(connection, offer, checkout);
-  if (refusalReason) {
-    throw createRefusalError(refusalReason, { seats_available: offer.seats_available });
-  }
-  const { currency } = checkout;
+export function assertExpectedTotal({ total_cents: totalCents, currency }, input) {
   const hasCurrencyChanged = (input.expected_currency ?? currency) !== currency;
   if (input.expected_amount_cents !== totalCents || hasCurrencyChanged) {
     const message = `expected_amount_cents ${input.expected_amount_cents} is not the total ${totalCents} ${currency}`;
     throw new ApiError('price_changed', message, { amount_cents: totalCents, currency });
   }
+}
+
+async function openCheckout(connection, user, input, now) {
+  const offer = await getSlotOffer(connection, input.slot_id, now);
+  assertTermsUnchanged(offer, input.terms_version);
+  const checkout = buildCheckout({ user, offer, items: priceParty(offer, input), input }, now);
+
+  const refusalReason = await findRefusalReason(connection, offer, checkout);
+  if (refusalReason) {
+    throw createRefusalError(refusalReason, { seats_available: offer.seats_available });
+  }
+  assertExpectedTotal(checkout, input);
   return (await insertCheckout(connection, checkout)).id;
 }
 

@@ -15,6 +15,7 @@ const REFUSAL_MESSAGES = {
   checkout_expired: 'the checkout was not paid within 30 minutes',
   amount_rejected: 'the payment gateway rejected the amount or its currency',
   payment_exceeds_due: 'amount_cents exceeds what can be paid now',
+  handover_changed: 'the handover has ended, or another checkout has paid for it',
   tip_unavailable: 'only a completed booking takes a tip',
 };
 

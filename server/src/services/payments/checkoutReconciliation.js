@@ -1,10 +1,11 @@
 import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
-import { withGuideLock } from '../../database/locks.js';
+import { withGuideLock, withGuideLocks } from '../../database/locks.js';
 import {
   getCheckoutStep,
   getPaymentReference,
   isCheckoutFinished,
 } from '../../domain/payments/checkouts.js';
+import { findHandover } from '../../queries/handovers/handovers.js';
 import { findCheckout, updateCheckout } from '../../queries/payments/checkouts.js';
 import { getCheckoutTransition } from './steps/checkoutTransitions.js';
 
@@ -43,10 +44,17 @@ async function runGatewayStep(context, checkout, step) {
   }
 }
 
-function runTransition(context, { id, guide_id: guideId }, payment) {
-  return withGuideLock(context.database, guideId, async (connection) => {
+/** The checkout of a handover also changes the sender's booking. */
+async function withCheckoutLocks(database, checkout, action) {
+  if (!checkout.handover_id) return withGuideLock(database, checkout.guide_id, action);
+  const handover = await findHandover(database, checkout.handover_id);
+  return withGuideLocks(database, [handover.sender_id, handover.receiver_id], action);
+}
+
+function runTransition(context, storedCheckout, payment) {
+  return withCheckoutLocks(context.database, storedCheckout, async (connection) => {
     // Another request or process may have advanced the checkout, so the step is chosen again.
-    const checkout = await findCheckout(connection, id);
+    const checkout = await findCheckout(connection, storedCheckout.id);
     const step = getCheckoutStep(checkout, payment.status, context.clock.now());
     await getCheckoutTransition(checkout, step)?.(context, connection, checkout, payment);
   });

@@ -1,6 +1,7 @@
 import { bookingNotifications } from './bookings.js';
 import { catalogNotifications } from './catalog.js';
 import { checkoutNotifications } from './checkouts.js';
+import { handoverNotifications } from './handovers.js';
 import { messageNotifications } from './messages.js';
 import { paymentNotifications } from './payments.js';
 import { reminderNotifications } from './reminders.js';
@@ -36,6 +37,7 @@ export const NOTIFICATION_TYPES = {
   ...bookingNotifications,
   ...checkoutNotifications,
   ...catalogNotifications,
+  ...handoverNotifications,
   ...messageNotifications,
   ...paymentNotifications,
   ...reminderNotifications,

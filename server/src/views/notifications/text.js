@@ -32,6 +32,7 @@ function getPhrases(notification) {
     data: notification.data,
     createdAt: notification.created_at,
     guide: notification.guide_name,
+    receiver: notification.receiver_name,
     ...(notification.booking_id && getBookingPhrases(notification)),
   };
 }

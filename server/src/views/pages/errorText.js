@@ -89,6 +89,14 @@ const ERROR_TEXT = {
   payouts_disabled: 'This guide can’t take payments right now. You haven’t been charged.',
   tip_unavailable: 'You can tip once the trip has ended.',
 
+  // Handovers
+  handover_changed:
+    'This offer has changed, so that’s no longer possible. You haven’t been charged.',
+  handover_needs_payouts: 'Connect payouts in the app first, so that the guest can pay you.',
+  slot_conflict: 'You have a block or another booking at that time. Send it again to go ahead.',
+  slot_full: ({ seats_available: seatCount }) =>
+    `That trip has room for only ${seatCount} at that time.`,
+
   // Waivers
   guest_forms_complete:
     'Your form wasn’t saved, because everyone in this party has already sent one.',
@@ -110,6 +118,7 @@ const FIELD_ERROR_TEXT = {
   invalid_phone: 'Enter the full number with its country code, like +1 406 555 0123.',
   paying_guest_required: 'Include at least one paying guest.',
   required: 'Fill this in.',
+  start_in_past: 'Choose a time that is still ahead.',
   too_few: ({ limit }) => `Add at least ${limit}.`,
   too_large: ({ limit }) => `Enter ${limit} or less.`,
   too_long: ({ limit }) => `Use ${limit} characters or fewer.`,

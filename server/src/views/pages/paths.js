@@ -17,6 +17,10 @@ export function getBookingPath(bookingId, action) {
   return action ? `/trips/${bookingId}/${action}` : `/trips/${bookingId}`;
 }
 
+export function getHandoverPath(handoverId) {
+  return `/handover/${handoverId}`;
+}
+
 export function getConversationPath(conversationId) {
   return `/messages/${conversationId}`;
 }

@@ -1,3 +1,4 @@
+import { findClientHandover } from '../../services/handovers/handovers.js';
 import { exportAuthorizedBookingCalendar } from '../../services/schedule/calendarFeeds.js';
 import { buildBookingPage } from '../../views/pages/bookings/bookingPage.js';
 import { readQuery } from '../forms.js';
@@ -5,10 +6,12 @@ import { sendPage } from '../responses.js';
 import { requireBookingAccess } from './access.js';
 
 /** Shows `req.booking`. A guide gets a summary, since the guide's tools are in the app. */
-export function showBookingPage(req, res) {
+export async function showBookingPage(req, res) {
   const { booking, isLinkHolder } = req;
   const page = buildBookingPage(booking, { isLinkHolder, eventName: readQuery(req).done });
-  sendPage(res, booking.role === 'guide' ? 'bookings/guideBooking' : 'bookings/booking', page);
+  if (booking.role === 'guide') return sendPage(res, 'bookings/guideBooking', page);
+  const handover = await findClientHandover(req.app.locals.context, booking.id);
+  sendPage(res, 'bookings/booking', { ...page, handover });
 }
 
 export function addBookingPage(router, context) {

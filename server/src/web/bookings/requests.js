@@ -13,7 +13,7 @@ const validateDecline = createBodyValidator('declineBooking');
 export function addRequestAnswers(router, context) {
   async function showPage(req, res) {
     req.booking = await getBooking(context, req.user, req.booking.id);
-    showBookingPage(req, res);
+    await showBookingPage(req, res);
   }
 
   async function submitForm(req, res) {

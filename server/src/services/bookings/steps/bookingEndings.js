@@ -27,10 +27,11 @@ export async function endPendingBooking(
 /**
  * Cancels a confirmed booking, releases its seats and starts its refund. A guide who cancels one
  * booking hands its cash back with that; after any other cancellation, the cash stays owed.
- * @param {{ transition: string, refundCents: number, message?: string }} cancellation
+ * @param {{ transition: string, refundCents: number, message?: string,
+ *   notificationData?: object }} cancellation
  */
 export async function cancelConfirmedBooking(context, transaction, booking, cancellation) {
-  const { transition, refundCents, message = '' } = cancellation;
+  const { transition, refundCents, message = '', notificationData } = cancellation;
   const { cashCents } = await startRefund(context, transaction, booking.id, {
     amountCents: refundCents,
     reason: 'cancellation',
@@ -38,6 +39,11 @@ export async function cancelConfirmedBooking(context, transaction, booking, canc
   });
   await applyBookingTransition(context, transaction, booking, transition, {
     values: { guide_message: message },
-    notificationData: { refund_cents: refundCents, cash_cents: cashCents, message },
+    notificationData: {
+      ...notificationData,
+      refund_cents: refundCents,
+      cash_cents: cashCents,
+      message,
+    },
   });
 }

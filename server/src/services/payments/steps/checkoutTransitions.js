@@ -9,6 +9,11 @@ import { updateCheckout } from '../../../queries/payments/checkouts.js';
 import { findSlot } from '../../../queries/schedule/slotAvailability.js';
 import { cancelConfirmedBooking, endPendingBooking } from '../../bookings/steps/bookingEndings.js';
 import { applyBookingTransition } from '../../bookings/steps/bookingTransitions.js';
+import {
+  completeHandover,
+  findHandoverRefusalReason,
+  releaseHandoverHold,
+} from '../../handovers/steps/handoverPayments.js';
 import { queueNotification } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 import { findRefusalReason } from '../checkoutEligibility.js';
@@ -72,6 +77,7 @@ async function notifyVoided(context, transaction, checkout, reason) {
     userId: checkout.client_id,
     data: {
       reason,
+      handover_id: checkout.handover_id,
       package_id: slot.package_id,
       package_title,
       starts_at: startsAt,
@@ -84,7 +90,9 @@ async function notifyVoided(context, transaction, checkout, reason) {
 
 async function holdSeats(context, transaction, checkout, payment) {
   const slot = await findSlotOffer(transaction, checkout.slot_id, context.clock.now());
-  const refusalReason = await findRefusalReason(transaction, slot, checkout);
+  const refusalReason = checkout.handover_id
+    ? await findHandoverRefusalReason(context, transaction, slot, checkout)
+    : await findRefusalReason(transaction, slot, checkout);
   if (refusalReason) {
     await startVoid(transaction, checkout.id, refusalReason);
     await notifyVoided(context, transaction, checkout, refusalReason);
@@ -117,25 +125,31 @@ async function expireRequest(context, transaction, checkout) {
 
 async function confirmBooking(context, transaction, checkout) {
   const slot = await findSlot(transaction, checkout.slot_id, context.clock.now());
+  const { handover_id: handoverId } = checkout;
   const isSlotCancelled = slot.status === 'cancelled';
+  const canTakePlace = handoverId
+    ? await releaseHandoverHold(context, transaction, handoverId)
+    : !isSlotCancelled;
   // A request already has its pending booking; an instant checkout gets its booking here.
   const booking =
     (await findBookingByCheckout(transaction, checkout.id)) ??
     (await buildBooking(context, transaction, { checkout, slot }));
 
   await updateCheckout(transaction, checkout.id, { state: 'captured' });
-  await applyBookingTransition(context, transaction, booking, 'confirm', {
+  const { id: bookingId } = await applyBookingTransition(context, transaction, booking, 'confirm', {
     values: { expires_at: null },
     writeLedger: (savedBooking) => recordCardCharge(context, transaction, savedBooking, checkout),
-    notificationType: isSlotCancelled ? null : 'booking_confirmed',
+    notificationType: canTakePlace ? 'booking_confirmed' : null,
   });
 
-  if (isSlotCancelled) {
+  if (!canTakePlace) {
     const paidBooking = await findBookingByCheckout(transaction, checkout.id);
     await cancelConfirmedBooking(context, transaction, paidBooking, {
-      transition: 'cancel_with_slot',
+      transition: isSlotCancelled ? 'cancel_with_slot' : 'cancel_by_guide',
       refundCents: checkout.amount_cents,
     });
+  } else if (handoverId) {
+    await completeHandover(context, transaction, handoverId, bookingId);
   }
 }
 

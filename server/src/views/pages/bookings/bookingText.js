@@ -11,6 +11,7 @@ const STATUSES = {
 const LABELS_BY_END_REASON = {
   expired: 'Expired',
   withdrawn: 'Withdrawn',
+  handed_over: 'Handed over',
   payment_failed: 'Payment failed',
 };
 
@@ -28,6 +29,7 @@ const TEXT_BY_END_REASON = {
   payment_failed: () => 'Your card couldn’t be charged, so this trip isn’t booked.',
   cancelled_by_client: () => 'You cancelled this trip.',
   cancelled_by_guide: (guide) => `${guide} cancelled this booking.`,
+  handed_over: () => 'Your trip with another guide replaces this one. It’s in My trips.',
   slot_cancelled: (guide) => `${guide} called off this departure.`,
 };
 
@@ -61,7 +63,8 @@ export function describeState(booking) {
     booking.cash_owed_cents > 0 &&
       `${guide} will hand back the ${cashOwed} that you paid directly.`,
   ];
-  return { tone: 'error', text: sentences.filter(Boolean).join(' ') || 'This trip is cancelled.' };
+  const tone = booking.end_reason === 'handed_over' ? 'success' : 'error';
+  return { tone, text: sentences.filter(Boolean).join(' ') || 'This trip is cancelled.' };
 }
 
 /** What a form has just done, by the `done` of the page's URL. It shows only while it is true. */

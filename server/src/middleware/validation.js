@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import OpenApiValidator from 'express-openapi-validator';
 import { parse } from 'yaml';
+import { isUuid } from '../domain/uuids.js';
 import { FILE_UPLOADER_OPTIONS } from './uploads.js';
 
 export function loadApiSpec() {
@@ -16,6 +17,8 @@ export function createValidator({ validateResponses }) {
     validateResponses,
     validateSecurity: { handlers: { sessionToken: (req) => Boolean(req.user) } },
     ajvFormats: { mode: 'full' },
+    // Ajv's own format also accepts a urn:uuid: prefix, which PostgreSQL refuses.
+    formats: { uuid: { type: 'string', validate: isUuid } },
     fileUploader: FILE_UPLOADER_OPTIONS,
   });
 }

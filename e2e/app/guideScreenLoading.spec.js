@@ -8,7 +8,7 @@ const SCREENS = [
     tab: 'Packages',
     button: 'Morning float',
     paths: ['/packages/', '/currencies'],
-    text: 'Booking mode',
+    text: 'Booking and cancellation',
   },
   { tab: 'Profile', button: 'Public page', paths: ['/guides/'], text: 'Twelve seasons' },
   { tab: 'Profile', button: 'Reviews & invites', paths: ['/me/reviews'], text: 'No reviews yet' },

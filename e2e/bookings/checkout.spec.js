@@ -127,7 +127,7 @@ test('a client who leaves while the payment is confirming finds it in My Trips',
   await page.getByText('Still confirming').waitFor();
 
   await pressButton(page, 'Back');
-  await page.getByText('No trips yet').waitFor();
+  await page.getByText('Confirming your $50.00 payment').waitFor();
   await api.delete('/dev/payment-faults');
 
   await expect(page.getByRole('button', { name: /Morning float.*Confirmed/ })).toBeVisible();

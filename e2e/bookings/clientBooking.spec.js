@@ -59,7 +59,7 @@ test.describe('with the phone in Tokyo', () => {
     await expect(page.getByText(/9:00.AM – 12:00.PM M[SD]T/)).toBeVisible();
     await pressButton(page, 'Pay $50.00');
     await submitCard(app);
-    await expect(page.getByText(/9:00.AM M[SD]T · 1.person/).last()).toBeVisible();
+    await expect(page.getByText(/9:00.AM – 12:00.PM M[SD]T · 1.person/).last()).toBeVisible();
 
     await pressButton(page, 'Open in Maps');
     await expect(app.systemNotice).toContainText('45.7,-111.1');

@@ -1,4 +1,5 @@
 import { version } from '../package.json';
+import { fakeDocuments } from './fakes/fakeDocuments';
 import { fakeLocation } from './fakes/fakeLocation';
 import FakeMapView from './fakes/FakeMapView';
 import { fakePhotos } from './fakes/fakePhotos';
@@ -44,6 +45,7 @@ export const services = {
   browser: fakeBrowser,
   clipboard: fakeClipboard,
   config: { apiUrl, hasMapsKey: isMapAvailable, version },
+  documents: fakeDocuments,
   haptics: fakeHaptics,
   links: fakeLinks,
   location: fakeLocation,

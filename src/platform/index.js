@@ -1,6 +1,7 @@
 import { browser } from './browser';
 import { clipboard } from './clipboard';
 import { config } from './config';
+import { documents } from './documents';
 import { haptics } from './haptics';
 import { links } from './links';
 import { location } from './location';
@@ -17,6 +18,7 @@ export const deviceServices = {
   browser,
   clipboard,
   config,
+  documents,
   haptics,
   links,
   location,

@@ -39,6 +39,7 @@ export function createFakeServices({ overrides = {}, isOnline = true } = {}) {
     },
     clipboard: { copyText: createAsyncMock() },
     config: { apiUrl: API_URL, version: '1.0.0' },
+    documents: { pickDocument: createAsyncMock(null) },
     haptics: {
       notifySuccess: createAsyncMock(),
       notifyError: createAsyncMock(),

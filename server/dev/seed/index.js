@@ -4,6 +4,7 @@ import { runDueJobs } from '../jobs.js';
 import { seedBookings } from './bookings.js';
 import { seedCalendar } from './calendar.js';
 import { seedCatalog } from './catalog.js';
+import { seedClients } from './clients.js';
 import { seedMessages } from './messages.js';
 import { seedOutsideBookings } from './outsideBookings.js';
 import { seedPayments } from './payments.js';
@@ -50,6 +51,7 @@ export async function seedEmptyDatabase(context) {
 
   clock.set(Date.now());
   await seedOutsideBookings(context);
+  await seedClients(context);
   await seedPayments(context);
   await seedCalendar(context);
   await seedWaitlist(context);

@@ -9,9 +9,15 @@ const PLANS_BY_SLUG = {
   'nora-lind': [
     { dayOffset: -33, client_name: 'Walt Brennan', party_size: 2, paid: true },
     { dayOffset: -27, client_name: 'Yuki Tanaka', party_size: 3, paid: true },
-    { dayOffset: -21, client_name: 'Grace Holloway', party_size: 2, paid: true },
-    { dayOffset: -15, client_name: 'Omar Haddad', party_size: 4, paid: true },
-    { dayOffset: -10, client_name: 'Colleen Doyle', party_size: 2, paid: true },
+    { dayOffset: -21, client_name: 'Grace Holloway', channel: 'phone', party_size: 2, paid: true },
+    {
+      dayOffset: -15,
+      client_name: 'Omar Haddad',
+      channel: 'Whitefish Lodge',
+      party_size: 4,
+      paid: true,
+    },
+    { dayOffset: -10, client_name: 'Colleen Doyle', channel: 'walk_up', party_size: 2, paid: true },
     { dayOffset: -6, client_name: 'Pete Lindgren', party_size: 1 },
     {
       dayOffset: -3,

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import chardet from 'chardet';
 import { parse } from 'csv-parse/sync';
@@ -24,6 +25,7 @@ const CSV_OPTIONS = {
   ltrim: true,
 };
 const SAMPLE_RECORD_COUNT = 30;
+const MIN_ENCODING_CONFIDENCE = 50;
 const UNZIP_CHUNK_BYTES = 4096;
 // Titles and the header come on top of the rows that count.
 const MAX_SHEET_ROW_COUNT = MAX_ROW_COUNT + SAMPLE_RECORD_COUNT + 1;
@@ -66,8 +68,15 @@ function chooseDelimiter(text) {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
+/** chardet alone takes English UTF-8 for Latin-1, and guesses at random for a short file. */
+function getEncoding(bytes) {
+  if (isUtf8(bytes)) return 'utf8';
+  const [{ name, confidence } = {}] = chardet.analyse(bytes);
+  return confidence >= MIN_ENCODING_CONFIDENCE ? name : 'windows-1252';
+}
+
 function readCsvSheets(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  const text = iconv.decode(bytes, getEncoding(bytes));
   if (/\0|^%PDF|^\s*[<{]/.test(text)) throw new Error('the content is not delimited text');
   let rowCount = 0;
   let rowNumber = 0;

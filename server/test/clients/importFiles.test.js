@@ -75,6 +75,17 @@ test("reads XLSX with Excel's dates, times and numbers", async () => {
   ]);
 });
 
+test.each([
+  [
+    'utf8',
+    `Name,Note\nJoão,${'he is the one that wants to go to the lake in the morning '.repeat(5)}`,
+  ],
+  ['latin1', 'Name\nJoão'],
+  ['utf16le', '\ufeffName\tNote\nJoão\tTall'],
+])('reads the one accent of a file in %s', async (encoding, text) => {
+  expect(await readRows(Buffer.from(text, encoding))).toMatchObject([{ client_name: 'João' }]);
+});
+
 test('reads a list of names and emails as clients', async () => {
   const rows = await readRows('First name,Last name,Email\nWalt,Brennan,walt@example.com');
 

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Compass from 'lucide-react-native/icons/compass';
+import Contact from 'lucide-react-native/icons/contact';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
@@ -17,6 +18,7 @@ export default function BookingLinks({
   onInvite,
   onChangeParty,
   onEdit,
+  onOpenClient,
   onOpenSlot,
   onOpenPackage,
   onEmail,
@@ -43,6 +45,12 @@ export default function BookingLinks({
       title: t('guide.edit'),
       requiresNetwork: true,
       onPress: onEdit,
+    },
+    booking.client_record_id && {
+      icon: Contact,
+      title: t('clients:client.open'),
+      requiresNetwork: true,
+      onPress: onOpenClient,
     },
     { icon: Users, title: t('guide.slotBookings'), onPress: onOpenSlot },
     { icon: Compass, title: t('tripPage'), requiresNetwork: true, onPress: onOpenPackage },

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -46,7 +47,7 @@ function StepRow({ step, number, onOpen }) {
 }
 
 /** A new guide's first steps. It takes the result of `useSetupChecklist`. */
-export default function SetupChecklist({ isVisible, steps, onOpenStep }) {
+export default function SetupChecklist({ isVisible, steps, onOpenStep, onImport }) {
   const { t } = useTranslation('catalog');
   if (!isVisible) return null;
   const doneCount = steps.filter((step) => step.isDone).length;
@@ -69,6 +70,22 @@ export default function SetupChecklist({ isVisible, steps, onOpenStep }) {
           <StepRow step={step} number={index + 1} onOpen={onOpenStep} />
         </View>
       ))}
+      {onImport ? (
+        <>
+          <Divider />
+          <ListRow
+            title={t('clients:checklist.title')}
+            subtitle={t('clients:checklist.hint')}
+            leading={
+              <View aria-hidden style={styles.marker}>
+                <FileUp size={14} color={colors.text} />
+              </View>
+            }
+            requiresNetwork
+            onPress={onImport}
+          />
+        </>
+      ) : null}
     </Card>
   );
 }

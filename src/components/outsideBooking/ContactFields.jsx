@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
+import ChannelField from '../clients/ChannelField';
 import FormField from '../forms/FormField';
 import PhoneField from '../forms/PhoneField';
 import SectionHeader from '../ui/layout/SectionHeader';
@@ -43,6 +44,7 @@ export default function ContactFields({ form, hasClientAccount }) {
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
+      <FormField control={control} name="channel" component={ChannelField} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { styles } from '../../styles/components/outsideBooking/PartyFields.style
 import Card from '../ui/Card';
 import FormField from '../forms/FormField';
 import MoneyField from '../forms/MoneyField';
+import ClientSuggestions from '../clients/ClientSuggestions';
 import FirstPaymentFields from '../payments/FirstPaymentFields';
 import SelectionField from '../prices/SelectionField';
 import QueryState from '../ui/states/QueryState';
@@ -65,12 +66,23 @@ export default function PartyFields({ bookingForm, booking, hasClientAccount }) 
   const { form, priceQuery } = bookingForm;
   const { control } = form;
 
+  /** Another name is another person, who must not get the chosen client's emails. */
+  function clearChosenClient() {
+    if (!form.getValues('client_record_id')) return;
+    form.setValue('client_record_id', null);
+    form.setValue('client_phone', '');
+    form.setValue('client_email', '');
+  }
+
   return (
     <Card style={styles.card}>
       <FormField
         control={control}
         name="client_name"
-        rules={{ validate: (name) => name.trim() !== '' || t('form.nameRequired') }}
+        rules={{
+          validate: (name) => name.trim() !== '' || t('form.nameRequired'),
+          onChange: clearChosenClient,
+        }}
         label={t('form.name')}
         hint={hasClientAccount ? t('messages:booking.accountHint') : undefined}
         disabled={hasClientAccount}
@@ -80,6 +92,7 @@ export default function PartyFields({ bookingForm, booking, hasClientAccount }) 
         autoCorrect={false}
         returnKeyType="done"
       />
+      {booking || hasClientAccount ? null : <ClientSuggestions form={form} />}
       <QueryState isCompact query={priceQuery} skeleton={<Skeleton height={PRICE_FIELDS_HEIGHT} />}>
         {(price) => <PriceFields bookingForm={bookingForm} price={price} />}
       </QueryState>

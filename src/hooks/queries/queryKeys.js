@@ -77,6 +77,15 @@ export const queryKeys = {
     conversationLists: ['messages', 'conversations'],
     conversation: (subject) => ['messages', 'conversation', subject],
   },
+  clients: {
+    list: (q) => ['clients', 'list', { q }],
+    matches: (q) => ['clients', 'matches', q],
+    detail: (clientId) => ['clients', 'detail', clientId],
+    history: (clientId) => ['bookings', 'history', clientId],
+    channels: ['clients', 'channels'],
+    imports: ['clients', 'imports'],
+    importPreview: (importId) => ['importPreview', importId],
+  },
   device: {
     pushPermission: ['pushPermission'],
     locationPermission: ['device', 'locationPermission'],
@@ -95,9 +104,10 @@ export const affectedResources = {
     'search',
     'notifications',
     'messages',
+    'clients',
   ],
   profile: ['me', 'guideProfile', 'guides', 'packages', 'slots', 'calendar'],
-  package: ['packages', 'slots', 'calendar', 'search', 'guides', 'guideProfile'],
+  package: ['packages', 'slots', 'calendar', 'search', 'guides', 'guideProfile', 'importPreview'],
   reviewInvite: ['reviews', 'bookings', 'calendar', 'sales'],
   review: ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'],
   userBlock: [

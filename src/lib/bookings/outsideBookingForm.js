@@ -30,6 +30,22 @@ export function createNewValues({ packageId, slotId = null, date }) {
   };
 }
 
+/** The form's values that name a client from the guide's list. */
+export function getClientValues(client) {
+  return {
+    client_record_id: client.id,
+    client_name: client.name,
+    client_phone: formatPhone(client.phone),
+    client_email: client.email ?? '',
+  };
+}
+
+/** The values of "Book again": the client, with the party and channel of their latest booking. */
+export function getRepeatValues(client) {
+  const { party_size: partySize = 1, channel } = client.latest_booking ?? {};
+  return { ...getClientValues(client), selection: { party_size: partySize, options: [] }, channel };
+}
+
 export function createEditValues(booking) {
   const hasTypedAmount = booking.items.some((item) => item.kind === 'adjustment');
   return {
@@ -44,6 +60,7 @@ export function createEditValues(booking) {
     client_phone: formatPhone(booking.client_phone),
     client_email: booking.client_email ?? '',
     contact_note: booking.contact_note,
+    channel: booking.channel,
   };
 }
 
@@ -80,9 +97,11 @@ export function createBookingInput(values, { slot, amountCents, priceQuery }) {
     method,
     paid_on,
     shouldRequestPayment,
+    client_record_id: recordId,
     ...details
   } = values;
   const start = slot ? { slot_id: slot.id } : { package_id, local_date, local_time };
   const payment = getFirstPayment(values, priceQuery.data);
-  return { ...details, ...selection, ...start, ...payment, amount_cents: amountCents };
+  const client = recordId ? { client_record_id: recordId } : {};
+  return { ...details, ...client, ...selection, ...start, ...payment, amount_cents: amountCents };
 }

@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes';
 import { bookingRoutes } from './bookingRoutes';
 import { calendarRoutes } from './calendarRoutes';
 import { catalogRoutes } from './catalogRoutes';
+import { clientRoutes } from './clientRoutes';
 import { messageRoutes } from './messageRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { reviewRoutes } from './reviewRoutes';
@@ -20,6 +21,7 @@ export const stackRoutes = [
   ...bookingRoutes,
   ...calendarRoutes,
   ...catalogRoutes,
+  ...clientRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...reviewRoutes,

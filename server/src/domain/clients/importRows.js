@@ -66,6 +66,11 @@ function isTotalsRow({ cells }, fields) {
   return fields.client_name === '' && fields.package === '';
 }
 
+/** True for a row whose only values are in columns that are not imported. */
+function isUnusedRow(fields, columns) {
+  return 'client_name' in columns && Object.values(fields).every((cell) => cell === '');
+}
+
 function createPackageMatcher(packages, packageChoices) {
   const packagesById = new Map(packages.map((tripPackage) => [tripPackage.id, tripPackage]));
   const idsByTitle = new Map(packageChoices);
@@ -177,7 +182,9 @@ export function readImportRows({ sheet, settings, packages, timeZone, today }) {
   const { columns, fixes } = settings;
   const fileRows = sheet.rows
     .map((sheetRow) => ({ sheetRow, fields: getCellsByField(sheetRow, columns) }))
-    .filter(({ sheetRow, fields }) => !isTotalsRow(sheetRow, fields));
+    .filter(
+      ({ sheetRow, fields }) => !isTotalsRow(sheetRow, fields) && !isUnusedRow(fields, columns),
+    );
   const dateFormat = readDateFormat(fileRows, settings, timeZone);
   const amountCells = fileRows.flatMap(({ fields }) => [fields.amount, fields.paid, fields.due]);
   const format = {

@@ -29,5 +29,6 @@ export function useSetupChecklist() {
     isVisible: isLoaded && steps.some((step) => !step.isDone),
     steps,
     onOpenStep: (step) => navigation.navigate(step.routeName),
+    onImport: hasProfile ? () => navigation.navigate('Import') : undefined,
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BookingResultRow from '../../../components/calendar/BookingResultRow';
+import ClientMatches from '../../../components/clients/ClientMatches';
 import EmptyState from '../../../components/ui/states/EmptyState';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
@@ -12,6 +13,7 @@ import PagedList from '../../../components/ui/lists/PagedList';
 import Screen from '../../../components/ui/layout/Screen';
 import SearchField from '../../../components/forms/SearchField';
 import { useBookingSearch } from '../../../hooks/queries/bookings/bookings';
+import { useMatchingClients } from '../../../hooks/queries/clients/clients';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 
 export default function BookingSearchScreen({ navigation }) {
@@ -19,6 +21,7 @@ export default function BookingSearchScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const searchQuery = useBookingSearch(searchText);
+  const clients = useMatchingClients(searchText);
   const offlineStatus = useOfflineStatus(searchQuery);
 
   const openBooking = useCallback(
@@ -26,6 +29,13 @@ export default function BookingSearchScreen({ navigation }) {
     [navigation],
   );
 
+  const clientMatches = (
+    <ClientMatches
+      clients={clients}
+      hasBookings={searchQuery.items.length > 0}
+      onSelect={(client) => navigation.navigate('Client', { clientId: client.id })}
+    />
+  );
   const emptyState = searchText ? (
     <EmptyState
       icon={SearchX}
@@ -50,7 +60,8 @@ export default function BookingSearchScreen({ navigation }) {
       <OfflineBanner {...offlineStatus} />
       <PagedList
         query={searchQuery}
-        emptyState={emptyState}
+        ListHeaderComponent={clients.length > 0 ? clientMatches : null}
+        emptyState={clients.length > 0 ? null : emptyState}
         automaticallyAdjustKeyboardInsets
         renderItem={({ item }) => <BookingResultRow booking={item} onPress={openBooking} />}
       />

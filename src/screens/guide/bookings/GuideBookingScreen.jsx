@@ -95,6 +95,7 @@ export default function GuideBookingScreen({ navigation, route }) {
           onInvite={() => invitation.mutate(bookingId)}
           onChangeParty={() => navigation.navigate('ChangeParty', { bookingId })}
           onEdit={() => navigation.navigate('OutsideBooking', { bookingId })}
+          onOpenClient={() => navigation.push('Client', { clientId: booking.client_record_id })}
           onOpenSlot={() =>
             navigation.navigate('SlotBookings', { slotId: booking.slot_id }, { pop: true })
           }

@@ -24,6 +24,7 @@ import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates
 import {
   createEditValues,
   createNewValues,
+  getRepeatValues,
   listPackageChoices,
 } from '../../../lib/bookings/outsideBookingForm';
 import { showToast } from '../../../lib/toast';
@@ -36,6 +37,7 @@ function LoadedEditor({
   booking,
   fixedSlot,
   conversation,
+  endsOnCalendar,
 }) {
   const { t } = useTranslation('sales');
   // A refetch must not replace what the form started with.
@@ -69,6 +71,9 @@ function LoadedEditor({
         bookingId: savedBooking.id,
         firstAction: 'request_payment',
       });
+    } else if (endsOnCalendar) {
+      const params = { date: savedBooking.local_date };
+      navigation.popTo('GuideTabs', { screen: 'Calendar', params });
     } else {
       navigation.goBack();
     }
@@ -94,7 +99,7 @@ function BookingEditor(props) {
   return hasPackage ? <LoadedEditor {...props} /> : <SkeletonList />;
 }
 
-function NewBooking({ date, ...editorProps }) {
+function NewBooking({ date, client, ...editorProps }) {
   const { t } = useTranslation('sales');
   const { navigation, packages, profile, conversation } = editorProps;
 
@@ -118,12 +123,17 @@ function NewBooking({ date, ...editorProps }) {
     );
   }
   const choices = listPackageChoices(packages);
-  const tripPackage = choices.find(({ id }) => id === conversation?.packageId) ?? choices[0];
+  const packageId = conversation?.packageId ?? client?.latest_booking?.package_id;
+  const tripPackage = choices.find(({ id }) => id === packageId) ?? choices[0];
   const initialValues = {
     ...createNewValues({ packageId: tripPackage.id, date: date ?? profile.today }),
     client_name: conversation?.clientName ?? '',
+    ...(client && getRepeatValues(client)),
   };
-  return <BookingEditor initialValues={initialValues} {...editorProps} />;
+  const endsOnCalendar = Boolean(date ?? client);
+  return (
+    <BookingEditor initialValues={initialValues} endsOnCalendar={endsOnCalendar} {...editorProps} />
+  );
 }
 
 function FixedSlotBooking({ slotId, ...editorProps }) {
@@ -167,10 +177,11 @@ function selectVariant({ bookingId, slotId }) {
 /**
  * Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` is a new booking's
  * day. With `conversation` (`id`, `clientName`, `packageId`), it belongs to that client's account.
+ * `client` starts it for one of the guide's clients. With `date` or `client`, saving shows its day.
  */
 export default function OutsideBookingScreen({ navigation, route }) {
   const { t } = useTranslation('sales');
-  const { bookingId, slotId, date, conversation } = route.params ?? {};
+  const { bookingId, slotId, date, conversation, client } = route.params ?? {};
   const hasProfile = useCurrentUser().has_guide_profile;
   const offlineStatus = useOfflineStatus();
   const packagesQuery = useOwnPackages();
@@ -183,7 +194,13 @@ export default function OutsideBookingScreen({ navigation, route }) {
   }, [hasNextPage, isError, loadMore]);
 
   function renderContent(profile) {
-    const editorProps = { navigation, profile, conversation, packages: packagesQuery.items };
+    const editorProps = {
+      navigation,
+      profile,
+      conversation,
+      client,
+      packages: packagesQuery.items,
+    };
     return <Content bookingId={bookingId} slotId={slotId} date={date} {...editorProps} />;
   }
 

@@ -5,6 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -32,6 +33,7 @@ import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { layout, radius } from '../../../styles/theme';
 
 const ICONS_BY_ROUTE = {
+  Clients: Users,
   EditProfile: UserRoundPen,
   ShareLink: QrCode,
   ReviewInvites: Star,
@@ -68,6 +70,8 @@ export default function ProfileScreen({ navigation }) {
       <>
         {profile.is_hidden ? <Banner tone="warning" message={t('profile.hidden')} /> : null}
         <Card variant="list">
+          <ListRow {...createRow('Clients')} />
+          <Divider />
           <ListRow {...createRow('EditProfile')} />
           <Divider />
           <PayoutsRow

@@ -11,6 +11,7 @@ import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import PagedList from '../../../components/ui/lists/PagedList';
+import ChannelTotals from '../../../components/clients/ChannelTotals';
 import DueSection from '../../../components/sales/DueSection';
 import PaymentRow from '../../../components/sales/PaymentRow';
 import SalesChart from '../../../components/sales/SalesChart';
@@ -63,6 +64,7 @@ function Sales({ navigation }) {
             sales={sales}
             currency={total.currency}
           />
+          <ChannelTotals channels={sales.channels} currency={total.currency} />
         </>
       ) : null}
       <DueSection

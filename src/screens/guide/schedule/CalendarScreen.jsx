@@ -38,15 +38,22 @@ import { countBookedSlotsByDate } from '../../../lib/schedule/calendar';
 import { styles } from '../../../styles/screens/guide/schedule/CalendarScreen.styles';
 import { layout } from '../../../styles/theme';
 
-export default function CalendarScreen({ navigation }) {
+/** Params: `date`, a day to show. */
+export default function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation('calendar');
   const today = useGuideToday();
   // Null follows today, which can change while the app is open.
-  const [pickedDate, setPickedDate] = useState(null);
+  const [pickedDate, setPickedDate] = useState(route.params?.date ?? null);
   if (pickedDate === today) setPickedDate(null);
   const date = pickedDate ?? today;
   const [view, setView] = useState('day');
   const isDayView = view === 'day';
+  const [shownParams, setShownParams] = useState(route.params);
+  if (route.params?.date && route.params !== shownParams) {
+    setShownParams(route.params);
+    setPickedDate(route.params.date);
+    setView('day');
+  }
   const { sheetProps, openSheet, closeSheet, openDatePicker, openTimeBlock } = useCalendarSheets({
     date,
     today,

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

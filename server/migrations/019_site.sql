@@ -11,6 +11,8 @@ CREATE TABLE checkout_drafts (
   token_hash text NOT NULL,
   package_id uuid NOT NULL REFERENCES packages ON DELETE CASCADE,
   fields jsonb NOT NULL,
+  -- The account that was signed in when it was last saved.
+  user_id uuid REFERENCES users,
   -- The address of the latest sign-in code, and when it was sent.
   code_email text,
   code_sent_at timestamptz,

@@ -14,6 +14,8 @@ ALTER TABLE bookings
   -- Not hashed, because both parties must be able to show the link at any time. It reveals only the
   -- trip and its time.
   ADD COLUMN guest_form_token uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
+  -- How many of the party's guest forms may be those of guests who have since left it.
+  ADD COLUMN unverified_form_count int NOT NULL DEFAULT 0,
   ADD COLUMN guest_form_reminded_starts_at timestamptz;
 CREATE INDEX bookings_guest_form_reminder_index ON bookings (starts_at)
   WHERE lifecycle_status = 'confirmed' AND guest_form_reminded_starts_at IS DISTINCT FROM starts_at;

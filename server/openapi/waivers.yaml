@@ -91,12 +91,17 @@ components:
       type: object
       nullable: true
       description: Null when the booking needs no guest form.
-      required: [kind, url, completed_count, is_complete]
+      required: [kind, url, completed_count, is_complete, needs_name_check]
       properties:
         kind: { type: string, enum: [waiver, guest_questions, booking_questions] }
         url: { type: string, nullable: true, description: Null once the trip has ended. }
         completed_count: { type: integer, description: At most `party_size`. }
         is_complete: { type: boolean }
+        needs_name_check:
+          type: boolean
+          description: >-
+            For the guide. The party became smaller before every guest had sent a form, so the forms
+            that complete it may include that of a guest who left.
     BookingAnswers:
       type: object
       required: [answers, guest_form, guests]

@@ -19,6 +19,7 @@ const GUEST_FORM = {
   url: 'https://api.example.com/guests/token',
   completed_count: 1,
   is_complete: false,
+  needs_name_check: false,
 };
 
 test.each([
@@ -95,6 +96,19 @@ describe('the guest list', () => {
     for (const text of ['1 / 3', '1 of 3 signed', 'Can you swim? · No']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+  });
+
+  test('asks to check the names of a party that may include a guest who left', async () => {
+    const guestForm = {
+      ...GUEST_FORM,
+      completed_count: 3,
+      is_complete: true,
+      needs_name_check: true,
+    };
+
+    await renderSlot(createSlot({ bookings: [createBooking({ guest_form: guestForm })] }));
+
+    expect(await screen.findByText('Check names')).toBeOnTheScreen();
   });
 
   test('mentions no waiver for a package without one', async () => {

@@ -15,21 +15,9 @@ import { listNotifications } from '../support/notifications.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { createPhoneInvite, redeemInvite } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
+import { listTablesContaining } from './support.js';
 
 const server = useTestServer();
-
-/** Returns the names of the tables in which any column contains one of `texts`. */
-async function listTablesContaining(texts) {
-  const tables = await server.queryRows(
-    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
-  );
-  const tableNames = [];
-  for (const { tablename } of tables) {
-    const content = JSON.stringify(await server.queryRows(`SELECT * FROM ${tablename}`));
-    if (texts.some((text) => content.includes(text))) tableNames.push(tablename);
-  }
-  return tableNames;
-}
 
 async function readRefusalDetails(user) {
   const { body } = await user.api.delete('/me').expect(409);
@@ -111,7 +99,7 @@ describe('deleting a client', () => {
 
     await client.api.delete('/me').expect(204);
 
-    expect(await listTablesContaining(['Ida Berg', '+14065550142'])).toEqual([]);
+    expect(await listTablesContaining(server, ['Ida Berg', '+14065550142'])).toEqual([]);
   });
 
   test('leaves their personal data in no table', async () => {
@@ -122,7 +110,7 @@ describe('deleting a client', () => {
     await client.api.delete('/me').expect(204);
 
     const texts = ['Jo Park', client.email, client.phone, 'The boat leaked.', 'Call me back.'];
-    expect(await listTablesContaining(texts)).toEqual([]);
+    expect(await listTablesContaining(server, texts)).toEqual([]);
   });
 
   test('removes their name from the guide’s notifications', async () => {
@@ -180,7 +168,9 @@ describe('deleting a guide', () => {
     await guide.api.delete('/me').expect(204);
 
     const guideTexts = ['Nora Lind', guide.email, guide.phone, guide.slug, 'I broke my wrist.'];
-    expect(await listTablesContaining([...guideTexts, 'Tom Beck', 'tom@example.com'])).toEqual([]);
+    expect(
+      await listTablesContaining(server, [...guideTexts, 'Tom Beck', 'tom@example.com']),
+    ).toEqual([]);
   });
 
   test('hides the profile', async () => {

@@ -61,6 +61,25 @@ describe('a conversation’s page', () => {
     expect(readText(page)).toContain('Jo Park: <b>Hello</b>');
   });
 
+  test.each(['', '/report'])('stays unread after GET /messages/:id%s', async (suffix) => {
+    const { guide, conversation } = await createConversation(server);
+
+    await createBrowser(server, guide).get(`/messages/${conversation.id}${suffix}`).expect(200);
+
+    expect(await listConversations(guide)).toMatchObject([{ unread_count: 1 }]);
+  });
+
+  test.each([{ intent: 'read' }, { intent: 'close' }, { text: 'Yes.' }])(
+    'is read after posting %o',
+    async (fields) => {
+      const { guide, conversation } = await createConversation(server);
+
+      await createBrowser(server, guide).post(`/messages/${conversation.id}`, fields).expect(303);
+
+      expect(await listConversations(guide)).toMatchObject([{ unread_count: 0 }]);
+    },
+  );
+
   test('returns 400 and keeps a text that is too long', async () => {
     const { guide, conversation } = await createConversation(server);
     const text = 'a'.repeat(2001);

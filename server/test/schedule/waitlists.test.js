@@ -9,7 +9,11 @@ import {
   createSlot,
   readSlot,
 } from '../support/factories.js';
-import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
+import {
+  listNotifications,
+  listNotificationsOfType,
+  receiveEmail,
+} from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
 import { createTimeBlock, SATURDAY } from './support.js';
 
@@ -172,6 +176,18 @@ describe('a waiting party', () => {
     await cancelAsGuide(fixture);
 
     expect(await countNotices(fixture)).toBe(0);
+  });
+
+  test('is told once that the slot is cancelled, and not of its freed seats', async () => {
+    const { guide, slot, waitingClient } = await createWaitingParty();
+
+    await guide.api.post(`/slots/${slot.id}/cancel`).expect(200);
+
+    await server.runDueJobs();
+    await server.runDueJobs();
+    expect(await listNotifications(waitingClient)).toMatchObject([
+      { type: 'waitlist_slot_cancelled', body: expect.stringContaining('Sat, Feb 6 at 9:00 AM') },
+    ]);
   });
 
   test('leaves the waitlist by booking', async () => {

@@ -189,11 +189,46 @@ describe('changing the booking', () => {
 
   test.each([
     [3, { completed_count: 2, is_complete: false }],
-    [1, { completed_count: 1, is_complete: true }],
+    [1, { completed_count: 1, is_complete: true, needs_name_check: false }],
   ])('a signed party of 2 that becomes %i has %o', async (partySize, expectedStatus) => {
     const { body } = await changePartySize(await createSignedBooking(), partySize);
 
     expect(body.guest_form).toMatchObject(expectedStatus);
+  });
+
+  async function createShrunkParty() {
+    const fixture = await createWaiverBooking(server);
+    await signWaiver(server, fixture, 'Ana Diaz');
+    await changePartySize(fixture, 1);
+    return fixture;
+  }
+
+  test('a half-signed party that becomes smaller needs its names checked', async () => {
+    const fixture = await createShrunkParty();
+
+    expect((await readAsGuide(fixture)).guest_form.needs_name_check).toBe(true);
+  });
+
+  test('a smaller party needs no check once the guest who left is replaced', async () => {
+    const fixture = await createShrunkParty();
+    const { id, guests } = await readAsGuide(fixture);
+    await fixture.guide.api.delete(`/bookings/${id}/guests/${guests[0].id}`).expect(200);
+
+    await signWaiver(server, fixture, 'Ben Diaz');
+
+    expect((await readAsGuide(fixture)).guest_form).toMatchObject({
+      is_complete: true,
+      needs_name_check: false,
+    });
+  });
+
+  test('a party that becomes smaller before anyone signs needs no check', async () => {
+    const fixture = await createWaiverBooking(server);
+    await changePartySize(fixture, 1);
+
+    await signWaiver(server, fixture, 'Ana Diaz');
+
+    expect((await readAsGuide(fixture)).guest_form.needs_name_check).toBe(false);
   });
 
   test('removing a guest lets another sign instead', async () => {

@@ -8,6 +8,7 @@ import {
   readBooking,
 } from '../support/bookingFactories.js';
 import { createBrowser, readHiddenFields, readText } from '../support/browser.js';
+import { createConversation } from '../support/messageFactories.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 import { payOnCardPage } from './support.js';
@@ -50,6 +51,17 @@ describe('a secret link', () => {
     expect(readText(page)).toContain(booking.reference);
   });
 
+  test('shows a booking from a conversation without sign-in', async () => {
+    const { client, guide, slot, conversation } = await createConversation(server);
+    const input = { slot_id: slot.id, client_name: 'Jo', party_size: 2 };
+    const path = `/conversations/${conversation.id}/bookings`;
+    const { body: booking } = await guide.api.post(path, input).expect(201);
+
+    const { page } = await openEmailLink(client.email);
+
+    expect(readText(page)).toContain(booking.reference);
+  });
+
   test('stays out of search engines, caches and referrers', async () => {
     const { page } = await createLinkHolder();
 
@@ -86,6 +98,12 @@ describe('a secret link', () => {
 
     expect(page.path).toMatch(/^\/sign-in/);
     expect((await readBooking(fixture)).status).toBe('confirmed');
+  });
+
+  test.each(['change', 'move', 'message'])('needs sign-in for /%s', async (action) => {
+    const { browser, path, key } = await createLinkHolder();
+
+    expect((await browser.open(`${path}/${action}?key=${key}`)).path).toMatch(/^\/sign-in/);
   });
 
   test('cannot review', async () => {

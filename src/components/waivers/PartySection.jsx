@@ -27,6 +27,9 @@ export default function PartySection({ booking }) {
   }
 
   function renderStatus() {
+    if (guestForm.needs_name_check) {
+      return <Banner tone="warning" message={t('party.checkNames')} />;
+    }
     if (guests.length > booking.party_size) {
       return <Banner tone="warning" message={t('party.surplus')} />;
     }

@@ -31,6 +31,23 @@ export function isGuestFormComplete(booking) {
   return kind === null || listCompletedForms(booking).length >= booking.party_size;
 }
 
+/**
+ * The booking's `unverified_form_count` after a change to `values`. A smaller party does not say who
+ * left, so each guest fewer may be one who had sent a form.
+ */
+export function countUnverifiedForms(booking, values) {
+  const { package_id: packageId = booking.package_id, party_size: partySize } = values;
+  if (packageId !== booking.package_id) return 0;
+  const decrease = Math.max(booking.party_size - partySize, 0);
+  return Math.min(booking.unverified_form_count + decrease, listCompletedForms(booking).length);
+}
+
+/** The party has a form for each seat, but one may be in place of a guest who has sent none. */
+export function needsNameCheck(booking) {
+  if (booking.unverified_form_count === 0 || !isGuestFormComplete(booking)) return false;
+  return listCompletedForms(booking).length - booking.unverified_form_count < booking.party_size;
+}
+
 export function isGuestFormOpen(booking, now) {
   return booking.lifecycle_status === 'confirmed' && booking.ends_at > now;
 }

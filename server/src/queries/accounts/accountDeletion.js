@@ -90,6 +90,8 @@ const ERASE_BOOKING_DATA = [
 const ERASE_GUIDE_DATA = [
   'UPDATE reviews SET reply_text = NULL, replied_at = NULL WHERE guide_id = $1',
   'DELETE FROM endorsements WHERE endorser_id = $1 OR endorsee_id = $1',
+  // The note of an outside booking is the guide's own, also when the client has an account.
+  "UPDATE bookings SET contact_note = '' WHERE guide_id = $1 AND source = 'outside'",
   'DELETE FROM guest_forms WHERE guide_id = $1',
   'DELETE FROM emailed_addresses WHERE guide_id = $1',
   'DELETE FROM calendar_feeds WHERE guide_id = $1',
@@ -114,6 +116,8 @@ const ERASE_GUIDE_DATA = [
 const ERASE_ACCOUNT_DATA = [
   'DELETE FROM conversations WHERE client_id = $1 OR guide_id = $1',
   'DELETE FROM client_records WHERE user_id = $1 OR guide_id = $1',
+  `DELETE FROM client_records WHERE user_id IS NULL
+     AND id IN (SELECT client_record_id FROM bookings WHERE id IN (${OWN_BOOKING_IDS}))`,
   'DELETE FROM imports WHERE guide_id = $1',
   'DELETE FROM reviews WHERE author_id = $1',
   "UPDATE reports SET details = '' WHERE reporter_id = $1",
@@ -122,7 +126,8 @@ const ERASE_ACCOUNT_DATA = [
   'DELETE FROM idempotency_keys WHERE user_id = $1',
   // The sessions stay until they expire, so that each device learns why it is signed out.
   'DELETE FROM device_tokens WHERE user_id = $1',
-  `DELETE FROM checkout_drafts WHERE code_email = (SELECT email FROM users WHERE id = $1)
+  `DELETE FROM checkout_drafts WHERE user_id = $1
+     OR (SELECT email FROM users WHERE id = $1) IN (code_email, lower(fields->>'email'))
      OR checkout_id IN (SELECT id FROM checkouts WHERE client_id = $1)`,
   'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
   `UPDATE users

@@ -25,14 +25,14 @@ export function findDraft(connection, { tokenHash, packageId }, now) {
   );
 }
 
-export function upsertDraft(connection, { tokenHash, packageId }, fields, expiresAt) {
+export function upsertDraft(connection, { tokenHash, packageId }, { fields, userId, expiresAt }) {
   return queryRow(
     connection,
-    `INSERT INTO checkout_drafts (token_hash, package_id, fields, expires_at)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT (token_hash, package_id) DO UPDATE SET fields = $3, expires_at = $4
+    `INSERT INTO checkout_drafts (token_hash, package_id, fields, user_id, expires_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (token_hash, package_id) DO UPDATE SET fields = $3, user_id = $4, expires_at = $5
      RETURNING *`,
-    [tokenHash, packageId, fields, expiresAt],
+    [tokenHash, packageId, fields, userId, expiresAt],
   );
 }
 

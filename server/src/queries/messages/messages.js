@@ -37,11 +37,13 @@ export function listConversationMessages(connection, conversationId, page) {
 }
 
 /** Marks what the user received in the message's conversation, up to that message. */
-export async function setMessagesReadThrough(connection, userId, message, now) {
+export async function setMessagesReadThrough(connection, userId, messageId, now) {
   await connection.query(
-    `UPDATE messages SET read_at = $4
-     WHERE recipient_id = $1 AND conversation_id = $2 AND sequence_number <= $3 AND ${IS_UNREAD}`,
-    [userId, message.conversation_id, message.sequence_number, now],
+    `UPDATE messages SET read_at = $3 FROM messages newest
+     WHERE newest.id = $2 AND messages.conversation_id = newest.conversation_id
+       AND messages.sequence_number <= newest.sequence_number
+       AND messages.recipient_id = $1 AND ${IS_UNREAD}`,
+    [userId, messageId, now],
   );
 }
 

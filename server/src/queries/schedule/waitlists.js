@@ -41,12 +41,23 @@ export async function hasWaitlistEntries(connection, guideId) {
   return Boolean(await queryRow(connection, query, [guideId]));
 }
 
-/** Deletes the entries of slots that have started or will not run. */
-export async function deleteEndedWaitlistEntries(connection, now) {
+export async function deleteStartedWaitlistEntries(connection, now) {
   await connection.query(
-    `DELETE FROM waitlist_entries USING slots
-     WHERE slots.id = slot_id AND (starts_at <= $1 OR status IN ('cancelled', 'retired'))`,
+    'DELETE FROM waitlist_entries USING slots WHERE slots.id = slot_id AND starts_at <= $1',
     [now],
+  );
+}
+
+/** Deletes the entries of slots that will not run, and returns those whose client may be told. */
+export function claimCancelledWaitlistEntries(connection) {
+  return queryRows(
+    connection,
+    `WITH entries AS (
+       DELETE FROM waitlist_entries USING slots, packages
+       WHERE slots.id = slot_id AND packages.id = slots.package_id
+         AND slots.status IN ('cancelled', 'retired')
+       RETURNING slots.*, client_id, party_size, packages.title AS package_title)
+     SELECT * FROM entries WHERE NOT ${createBlockCondition('entries.client_id', 'entries.guide_id')}`,
   );
 }
 

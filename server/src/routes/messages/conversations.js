@@ -2,6 +2,7 @@ import { addConversationBooking } from '../../services/messages/bookings.js';
 import {
   listConversations,
   lookUpConversation,
+  markPageRead,
   readConversation,
 } from '../../services/messages/conversations.js';
 import { sendMessage, startConversation } from '../../services/messages/messages.js';
@@ -34,7 +35,8 @@ export function addConversationRoutes(router, context) {
   });
 
   router.get('/conversations/lookup', async (req, res) => {
-    res.json(await lookUpConversation(context, req.user, req.query));
+    const page = await lookUpConversation(context, req.user, req.query);
+    res.json(await markPageRead(context, req.user, page));
   });
 
   router.post('/conversations', async (req, res) => {

@@ -4,6 +4,7 @@ import {
   isGuestFormComplete,
   isGuestFormOpen,
   listCompletedForms,
+  needsNameCheck,
 } from '../../domain/waivers/guestForms.js';
 
 /** Leaves out the questions that were skipped. */
@@ -12,7 +13,7 @@ function serializeAnswers(answers) {
 }
 
 /** The `GuestFormStatus` schema, from a row of SELECT_BOOKINGS. */
-export function serializeGuestFormStatus(config, booking, now) {
+export function serializeGuestFormStatus(config, booking, role, now) {
   const kind = getGuestFormKind(booking);
   if (kind === null || !['confirmed', 'completed'].includes(booking.lifecycle_status)) return null;
   return {
@@ -21,6 +22,7 @@ export function serializeGuestFormStatus(config, booking, now) {
     // A party that has become smaller can have more forms than guests.
     completed_count: Math.min(listCompletedForms(booking).length, booking.party_size),
     is_complete: isGuestFormComplete(booking),
+    needs_name_check: role === 'guide' && needsNameCheck(booking),
   };
 }
 
@@ -29,7 +31,7 @@ export function serializeBookingAnswers(config, booking, role, now) {
   const forms = role === 'guide' ? booking.guest_forms : [];
   return {
     answers: serializeAnswers(booking.answers),
-    guest_form: serializeGuestFormStatus(config, booking, now),
+    guest_form: serializeGuestFormStatus(config, booking, role, now),
     guests: forms.map((form) => ({ ...form, answers: serializeAnswers(form.answers) })),
   };
 }

@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
+import { findUser } from '../../queries/accounts/users.js';
 import {
   deleteBookingLinksEndedBefore,
   findBookingLink,
@@ -18,10 +19,17 @@ function getOldestLinkedEnd(clock) {
   return addMilliseconds(clock.now(), -LINK_LIFETIME_AFTER_TRIP_MS);
 }
 
-/** Returns a new secret URL for one email to the booking's client, or null once links expire. */
+/** The address that the client's emails go to. A booking from a conversation stores none itself. */
+async function findClientEmail(database, booking) {
+  if (!booking.client_id) return booking.client_email;
+  return (await findUser(database, booking.client_id))?.email;
+}
+
+/** Returns a new secret URL for one email, or null unless it goes to the client while links last. */
 export async function createBookingLink({ config, database, clock }, bookingId, email) {
   const booking = await findBooking(database, bookingId);
   if (booking.ends_at <= getOldestLinkedEnd(clock)) return null;
+  if (email !== (await findClientEmail(database, booking))) return null;
   const token = generateToken();
   await insertBookingLink(database, bookingId, hashLink(token, email));
   // An installed app takes over `/b/`, and can show only the bookings of an account.
@@ -32,7 +40,8 @@ export async function createBookingLink({ config, database, clock }, bookingId, 
 export async function findLinkedBooking({ config, database, clock }, bookingId, token) {
   const booking = await findBooking(database, bookingId);
   if (!booking || booking.ends_at <= getOldestLinkedEnd(clock)) return null;
-  const link = await findBookingLink(database, bookingId, hashLink(token, booking.client_email));
+  const tokenHash = hashLink(token, await findClientEmail(database, booking));
+  const link = await findBookingLink(database, bookingId, tokenHash);
   return link ? serializeBooking(config, booking, 'client', clock.now()) : null;
 }
 

@@ -21,13 +21,14 @@ export function getDraft({ database, clock }, key) {
 }
 
 /** Anyone can start a draft, so new ones are limited like sign-ins. */
-export async function saveDraft(context, key, fields, ipAddress) {
+export async function saveDraft(context, key, fields, { userId, ipAddress }) {
   const { config, database, clock, rateLimiter } = context;
   if (!(await getDraft(context, key))) {
     const rateLimit = { name: 'drafts_per_ip', limit: config.signInLimitPerIp, windowSeconds: 900 };
     await rateLimiter.consume(rateLimit, ipAddress);
   }
-  return upsertDraft(database, key, fields, addMilliseconds(clock.now(), DRAFT_LIFETIME_MS));
+  const expiresAt = addMilliseconds(clock.now(), DRAFT_LIFETIME_MS);
+  return upsertDraft(database, key, { fields, userId, expiresAt });
 }
 
 /** A repeated submit sends nothing, since a new code would void the one that is on its way. */

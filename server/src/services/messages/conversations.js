@@ -83,17 +83,14 @@ async function findPayableBookingId({ database, clock }, conversation) {
   return actions.includes('request_payment') ? bookingId : null;
 }
 
-/** Returns the `MessagePage` schema, and marks its messages and all older ones as read. */
-async function readMessagePage(context, user, conversation, { cursor, limit }) {
-  const { config, database, clock } = context;
+/** Returns the `MessagePage` schema. */
+async function getMessagePage(context, user, conversation, { cursor, limit }) {
+  const { config, database } = context;
   const [beforeSequenceNumber] = decodeCursor(cursor, ['integer']);
   const messages = await listConversationMessages(database, conversation.id, {
     beforeSequenceNumber,
     limit: limit + 1,
   });
-  if (messages.length > 0)
-    await setMessagesReadThrough(database, user.id, messages[0], clock.now());
-
   const bookingIds = messages.map((message) => message.booking_id).filter(Boolean);
   const bookings = await listBookingsById(database, bookingIds);
   const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
@@ -108,12 +105,23 @@ async function readMessagePage(context, user, conversation, { cursor, limit }) {
   };
 }
 
-export async function readConversation(context, user, conversationId, query) {
+export async function getConversation(context, user, conversationId, query) {
   const conversation = await getOwnConversation(context.database, user, conversationId);
-  return readMessagePage(context, user, conversation, query);
+  return getMessagePage(context, user, conversation, query);
 }
 
-/** Like readConversation, for the subject of resolveConversation. */
+/** Like getConversation, for the subject of resolveConversation. */
 export async function lookUpConversation(context, user, query) {
-  return readMessagePage(context, user, await resolveConversation(context, user, query), query);
+  return getMessagePage(context, user, await resolveConversation(context, user, query), query);
+}
+
+/** Marks the messages of a `MessagePage` and all older ones as read, and returns the page. */
+export async function markPageRead({ database, clock }, user, page) {
+  const [newestMessage] = page.items;
+  if (newestMessage) await setMessagesReadThrough(database, user.id, newestMessage.id, clock.now());
+  return page;
+}
+
+export async function readConversation(context, user, conversationId, query) {
+  return markPageRead(context, user, await getConversation(context, user, conversationId, query));
 }

@@ -34,7 +34,7 @@ async function createActionUrl(context, notification) {
   const { booking_id: bookingId, recipient_email: email, data } = notification;
   if (data.payment_request_id) return createPaymentLink(context, data.payment_request_id);
   if (!bookingId) return null;
-  const isClient = notification.recipient_role === 'client' && email === notification.client_email;
+  const isClient = notification.recipient_role === 'client';
   const secretUrl = isClient ? await createBookingLink(context, bookingId, email) : null;
   return secretUrl ?? (notification.user_id && getBookingUrl(context.config, bookingId));
 }

@@ -6,8 +6,9 @@ import { assertMayJoinWaitlist, assertRoomOnWaitlists } from '../../domain/sched
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import { hasBlockBetween } from '../../queries/safety/userBlocks.js';
 import {
+  claimCancelledWaitlistEntries,
   claimFittingWaitlistEntries,
-  deleteEndedWaitlistEntries,
+  deleteStartedWaitlistEntries,
   deleteWaitlistEntry,
   listClientWaitlistSlots,
   resetWaitlistEntries,
@@ -43,22 +44,33 @@ export function leaveWaitlist({ database }, user, slotId) {
   return deleteWaitlistEntry(database, slotId, user.id);
 }
 
-/** Tells each waiting client whose party has come to fit, at most once a day. No seat is held. */
+async function notifyClients(context, transaction, type, entries) {
+  for (const entry of entries) {
+    await queueNotification(context, transaction, {
+      type,
+      recipient: 'client',
+      guideId: entry.guide_id,
+      userId: entry.client_id,
+      data: { ...getSlotNotificationData(entry), party_size: entry.party_size },
+    });
+  }
+}
+
+/**
+ * Tells each waiting client whose slot will not run, and, at most once a day, each whose party has
+ * come to fit. No seat is held.
+ */
 export async function notifyWaitlists(context) {
   const { database } = context;
   const now = context.clock.now();
-  await deleteEndedWaitlistEntries(database, now);
+  await deleteStartedWaitlistEntries(database, now);
   await resetWaitlistEntries(database, now);
   await withTransaction(database, async (transaction) => {
+    const cancelledEntries = await claimCancelledWaitlistEntries(transaction);
+    await notifyClients(context, transaction, 'waitlist_slot_cancelled', cancelledEntries);
+
     const notifiedBefore = addMilliseconds(now, -NOTIFICATION_INTERVAL_MS);
-    for (const entry of await claimFittingWaitlistEntries(transaction, { now, notifiedBefore })) {
-      await queueNotification(context, transaction, {
-        type: 'waitlist_seats_free',
-        recipient: 'client',
-        guideId: entry.guide_id,
-        userId: entry.client_id,
-        data: { ...getSlotNotificationData(entry), party_size: entry.party_size },
-      });
-    }
+    const fittingEntries = await claimFittingWaitlistEntries(transaction, { now, notifiedBefore });
+    await notifyClients(context, transaction, 'waitlist_seats_free', fittingEntries);
   });
 }

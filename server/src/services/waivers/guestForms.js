@@ -133,8 +133,13 @@ export async function submitGuestForm({ database, clock, rateLimiter }, token, i
 export async function removeGuestForm({ config, database, clock }, user, bookingId, formId) {
   await getAuthorizedBooking(database, user, bookingId, 'guide');
   return withGuideLock(database, user.id, async (transaction) => {
+    const booking = await findBooking(transaction, bookingId);
     const isFound = await setGuestFormRemoved(transaction, bookingId, formId, clock.now());
     if (!isFound) throw createNotFoundError('guest form', formId);
+    if (listCompletedForms(booking).some((form) => form.id === formId)) {
+      const unverifiedCount = Math.max(booking.unverified_form_count - 1, 0);
+      await updateBooking(transaction, bookingId, { unverified_form_count: unverifiedCount });
+    }
     return serializeBooking(
       config,
       await findBooking(transaction, bookingId),
@@ -147,6 +152,6 @@ export async function removeGuestForm({ config, database, clock }, user, booking
 /** Returns the booking's `GuestFormStatus` while its form is open and incomplete, or else null. */
 export async function findPendingGuestForm({ config, database, clock }, bookingId) {
   const booking = await findBooking(database, bookingId);
-  const status = serializeGuestFormStatus(config, booking, clock.now());
+  const status = serializeGuestFormStatus(config, booking, 'client', clock.now());
   return status?.url && !status.is_complete ? status : null;
 }

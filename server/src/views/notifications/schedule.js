@@ -1,6 +1,8 @@
 import { getPackageUrl, getWaitlistUrl } from '../../domain/urls.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
 
+const WAITLIST_FOOTER = 'You get this email because you joined this waitlist on Trailhand.';
+
 // The `data` of a notification about a slot starts with that of getSlotNotificationData.
 function describeSlot({ data, createdAt }) {
   return `${data.package_title} on ${formatLocalTime(data.starts_at, data.time_zone, createdAt)}`;
@@ -37,7 +39,25 @@ export const scheduleNotifications = {
             url: getWaitlistUrl(config, data.slot_id),
           },
         ],
-        footer: 'You get this email because you joined this waitlist on Trailhand.',
+        footer: WAITLIST_FOOTER,
+      }),
+    },
+  },
+
+  waitlist_slot_cancelled: {
+    client: (phrases) => [
+      'The time you waited for is cancelled',
+      `${describeSlot(phrases)} will not run, so its waitlist has closed.`,
+    ],
+    getTarget: ({ data }) => ({
+      target: 'package',
+      target_params: { package_id: data.package_id },
+    }),
+    email: {
+      getContent: (config, { data }) => ({
+        subject: `The time you waited for is cancelled · ${data.package_title}`,
+        action: { label: 'See other times', url: getPackageUrl(config, data.package_id) },
+        footer: WAITLIST_FOOTER,
       }),
     },
   },

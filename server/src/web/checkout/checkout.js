@@ -37,7 +37,8 @@ function addFormPage(router, context, showForm) {
       if (req.draft) await endAttempt(context, req);
       return redirectTo(res, getFormPath(req));
     }
-    req.draft = await saveDraft(context, req.draftKey, applyStep(fields), req.ip);
+    const author = { userId: req.user?.id, ipAddress: req.ip };
+    req.draft = await saveDraft(context, req.draftKey, applyStep(fields), author);
     if (intent === 'update' || fields.step) return redirectTo(res, getFormPath(req));
 
     if (!req.user) {

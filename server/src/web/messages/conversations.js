@@ -1,4 +1,5 @@
 import {
+  getConversation,
   listConversations,
   lookUpConversation,
   readConversation,
@@ -30,8 +31,11 @@ function sendConversationPage(context, req, res, messagePage) {
   sendPage(res, 'messages/conversation', page);
 }
 
-function redirectToLatestMessage(res, conversationId) {
-  redirectTo(res, `${getConversationPath(conversationId)}#answer`);
+/** A GET changes nothing, so it is a POST that marks the conversation as read. */
+async function finishForm(context, req, res, conversationId) {
+  await readConversation(context, req.user, conversationId, { limit: 1 });
+  const threadPath = `${getConversationPath(conversationId)}#answer`;
+  redirectTo(res, req.body.intent === 'close' ? '/messages' : threadPath);
 }
 
 /** A page that writes to whomever `readSubject(req)` names, whether or not they have talked. */
@@ -43,7 +47,7 @@ function addStartPage(router, context, path, readSubject) {
 
   async function submitForm(req, res) {
     const request = createMessageRequest(req, validateLookup(readSubject(req)));
-    redirectToLatestMessage(res, (await startConversation(context, request)).id);
+    await finishForm(context, req, res, (await startConversation(context, request)).id);
   }
 
   router.route(path).all(requireUser).get(showPage).post(handleForm(submitForm, showPage));
@@ -52,14 +56,16 @@ function addStartPage(router, context, path, readSubject) {
 function addConversationPage(router, context) {
   async function showPage(req, res) {
     const query = validatePageQuery(readQuery(req));
-    const messagePage = await readConversation(context, req.user, readIdParameter(req), query);
+    const messagePage = await getConversation(context, req.user, readIdParameter(req), query);
     sendConversationPage(context, req, res, messagePage);
   }
 
   async function submitForm(req, res) {
     const conversationId = readIdParameter(req);
-    await sendMessage(context, { ...createMessageRequest(req), conversationId });
-    redirectToLatestMessage(res, conversationId);
+    if (!['read', 'close'].includes(req.body.intent)) {
+      await sendMessage(context, { ...createMessageRequest(req), conversationId });
+    }
+    await finishForm(context, req, res, conversationId);
   }
 
   router

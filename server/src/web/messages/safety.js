@@ -1,4 +1,4 @@
-import { readConversation } from '../../services/messages/conversations.js';
+import { getConversation } from '../../services/messages/conversations.js';
 import { createReport } from '../../services/safety/reports.js';
 import { blockUser, unblockUser } from '../../services/safety/userBlocks.js';
 import { buildPath, getConversationPath } from '../../views/pages/paths.js';
@@ -15,7 +15,7 @@ export function addConversationSafetyPages(router, context) {
   /** Sets `req.conversation`, and `req.reportedMessage`, the newest one that the user received. */
   async function loadConversation(req, res, next) {
     const query = { limit: SEARCHED_MESSAGE_COUNT };
-    const page = await readConversation(context, req.user, readIdParameter(req), query);
+    const page = await getConversation(context, req.user, readIdParameter(req), query);
     req.conversation = page.conversation;
     req.reportedMessage = page.items.find((message) => !message.is_own);
     next();

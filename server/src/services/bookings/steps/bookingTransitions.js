@@ -1,6 +1,7 @@
 import { assertGuideLock } from '../../../database/locks.js';
 import { getBookingTransition } from '../../../domain/bookings/bookingTransitions.js';
 import { getRepricedBalances } from '../../../domain/payments/balances.js';
+import { countUnverifiedForms } from '../../../domain/waivers/guestForms.js';
 import { insertBooking, updateBooking } from '../../../queries/bookings/bookings.js';
 import { deleteWaitlistEntry } from '../../../queries/schedule/waitlists.js';
 import { resolveBookingRecord } from '../../clients/steps/clientRecords.js';
@@ -32,9 +33,11 @@ export async function applyBookingTransition(context, transaction, booking, name
   const { values, writeLedger, notificationType = transition.notificationType } = options;
 
   const isRepriced = booking.id && values?.amount_cents !== undefined;
+  const isResized = booking.id && values?.party_size !== undefined;
   const columns = {
     ...values,
     ...(isRepriced && getRepricedBalances(booking, values.amount_cents)),
+    ...(isResized && { unverified_form_count: countUnverifiedForms(booking, values) }),
     lifecycle_status: transition.to,
     end_reason: transition.endReason,
   };

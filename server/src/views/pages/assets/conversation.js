@@ -1,5 +1,5 @@
-// Shows new messages without a reload. The server renders them, and marks them as read, so a
-// hidden tab does not ask.
+// Shows new messages without a reload. Each request marks them as read and leads to the rendered
+// page, so a hidden tab does not ask.
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -7,7 +7,8 @@ const thread = document.getElementById('thread');
 
 async function updateThread() {
   if (document.hidden) return;
-  const response = await fetch(thread.dataset.path);
+  const body = new URLSearchParams({ intent: 'read' });
+  const response = await fetch(thread.dataset.path, { method: 'POST', body });
   const page = new DOMParser().parseFromString(await response.text(), 'text/html');
   for (const entry of page.querySelectorAll('#thread > .entry')) {
     const shownEntry = document.getElementById(entry.id);
@@ -21,4 +22,4 @@ async function pollThread() {
   setTimeout(pollThread, POLL_INTERVAL_MS);
 }
 
-setTimeout(pollThread, POLL_INTERVAL_MS);
+pollThread();

@@ -196,6 +196,17 @@ describe('when the package was changed on another device', () => {
 
     expect(await getSavedChanges()).toEqual(expectedChanges);
   });
+
+  test('an edited price is saved only with the currency that it was typed in', async () => {
+    const { changeElsewhere, getSavedChanges } = await renderSavedPackage({ currency: 'USD' });
+    await editPrice('90');
+    changeElsewhere({ currency: 'EUR' });
+    await pressButtonWithoutWaiting('Save package');
+
+    await pressButton('Save my version');
+
+    expect(await getSavedChanges()).toEqual({ price_cents: 9000, currency: 'USD' });
+  });
 });
 
 test('asks before changing the meeting point of a booked trip', async () => {
@@ -212,9 +223,9 @@ describe('deleting a photo', () => {
   const DELETE_ROUTE = 'DELETE /packages/package-1/photos/photo-1';
   const PHOTO = { id: 'photo-1', storage_key: 'a', position: 0, card_url: 'a', full_url: 'a' };
 
-  async function deletePhoto() {
-    const result = await renderSavedPackage({ photos: [PHOTO] }, { [DELETE_ROUTE]: undefined });
-    await pressButton(/1 photo/);
+  async function deletePhoto(photos = [PHOTO]) {
+    const result = await renderSavedPackage({ photos }, { [DELETE_ROUTE]: undefined });
+    await pressButton(/\d photo/);
     await pressButton('Photo 1');
     await pressButton('Delete photo');
     await pressButton('Done');
@@ -227,6 +238,20 @@ describe('deleting a photo', () => {
     await pressButton('Save package');
 
     await waitFor(() => expect(getRequests(DELETE_ROUTE)).toHaveLength(1));
+  });
+
+  test('leaves the order of the other photos to the server', async () => {
+    const photos = [0, 1, 2].map((position) => ({
+      ...PHOTO,
+      id: `photo-${position + 1}`,
+      position,
+    }));
+    const { getRequests, getSavedChanges } = await deletePhoto(photos);
+
+    await pressButton('Save package');
+
+    await getSavedChanges();
+    expect(getRequests('PUT /packages/package-1/photo-order')).toEqual([]);
   });
 
   test('is undone by discarding the changes', async () => {

@@ -8,6 +8,16 @@ import { usePackagePhotos } from './usePackagePhotos';
 
 const MEETING_POINT_FIELDS = ['lat', 'lng', 'meeting_point_name', 'meeting_point_directions'];
 
+/** An amount has a meaning only with its currency and pricing unit. */
+const PRICE_LIST_FIELDS = [
+  'currency',
+  'pricing_unit',
+  'price_cents',
+  'price_options',
+  'included_guest_count',
+  'extra_guest_cents',
+];
+
 /**
  * The state of the Package Editor. `tripPackage` is null for a new package. `savePackage(values)`
  * resolves to false when the guide backs out of one of its two sheets.
@@ -31,6 +41,7 @@ export function usePackageEditor({ tripPackage, profile, currencyCodes }) {
       base: createPackageInput(form.formState.defaultValues),
       edited: createPackageInput(values),
       latest: createPackageInput(createPackageValues(latestPackage)),
+      linkedNames: PRICE_LIST_FIELDS,
     });
     if (!changes || !(await confirmMeetingPoint(changes, latestPackage))) return null;
     return update.mutateAsync({ packageId: tripPackage.id, changes });

@@ -45,10 +45,12 @@ export function usePackagePhotos(tripPackage) {
 
   async function savePhotos(packageId) {
     if (edits === NO_EDITS) return;
+    // Sending an order that the guide did not change would undo one that was saved elsewhere.
+    const isReordered = edits.orderedIds.length > 0;
     await savePhotoEdits.mutateAsync({
       packageId,
       deletedIds: edits.deletedIds.filter(isStored),
-      orderedIds: photos.map(({ id }) => id).filter(isStored),
+      orderedIds: isReordered ? photos.map(({ id }) => id).filter(isStored) : [],
     });
     const positionedPhotos = photos.map((photo, position) => ({ ...photo, position }));
     // The uploads go on after the editor closes.

@@ -36,6 +36,35 @@ jest.mock('expo-localization', () => ({
   ]),
 }));
 
+// The fixtures' trips are in 2027, and a date in another year shows its year. Only Date is faked,
+// and it runs on from this instant.
+function startTestClock() {
+  jest.useFakeTimers({
+    now: new Date('2027-01-10T17:00:00Z'),
+    advanceTimers: true,
+    doNotFake: [
+      'cancelAnimationFrame',
+      'cancelIdleCallback',
+      'clearImmediate',
+      'clearInterval',
+      'clearTimeout',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'requestIdleCallback',
+      'setImmediate',
+      'setInterval',
+      'setTimeout',
+    ],
+  });
+}
+
+// The first call is for the fixtures that read the date when they are imported.
+startTestClock();
+beforeEach(startTestClock);
+
 // A toast's spring would go on updating the tree between a test's `act` scopes.
 beforeEach(() => {
   jest.spyOn(Animated, 'spring').mockImplementation((value, { toValue }) => ({

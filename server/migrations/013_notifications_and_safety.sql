@@ -21,7 +21,7 @@ CREATE TABLE calendar_event_versions (
 -- Like reminded_starts_at, for the reminder that precedes the end of free cancellation.
 ALTER TABLE bookings ADD deadline_reminded_starts_at timestamptz;
 CREATE INDEX bookings_deadline_reminder_index ON bookings (starts_at)
-  WHERE lifecycle_status = 'confirmed' AND source = 'app'
+  WHERE lifecycle_status = 'confirmed' AND client_id IS NOT NULL
     AND deadline_reminded_starts_at IS DISTINCT FROM starts_at;
 
 -- A reporter may have several open reports on one target.

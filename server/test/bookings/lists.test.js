@@ -52,6 +52,9 @@ describe('GET /me/bookings', () => {
     ['obrien, zoe', 1],
     ['zoe kayak', 1],
     ['zoe fishing', 0],
+    ['oahu', 1],
+    ['cafe', 1],
+    ['CAFÉ', 1],
     ['Z.Brien@Example.com', 1],
     ['(406) 555-0142', 1],
     ['0142', 1],
@@ -65,7 +68,8 @@ describe('GET /me/bookings', () => {
       email: 'z.brien@example.com',
       phone: '+14065550142',
     });
-    const { guide } = await createConfirmedBooking(server, { client });
+    const packageOverrides = { title: 'Oʻahu café by kayak' };
+    const { guide } = await createConfirmedBooking(server, { client, packageOverrides });
     await server.queryRows("UPDATE bookings SET reference = 'TH-7K2M9Q'");
 
     const { body } = await guide.api.get('/me/bookings', { role: 'guide', q });

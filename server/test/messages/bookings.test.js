@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { blockUser, readSlot } from '../support/factories.js';
 import { createConversation, readConversation } from '../support/messageFactories.js';
-import { receiveEmail } from '../support/notifications.js';
+import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -38,6 +38,17 @@ describe('a booking from a conversation', () => {
 
     const [message] = (await readConversation(client, conversation)).items;
     expect(message.booking).toMatchObject({ id: booking.id, paid_cents: 3000, due_cents: 7000 });
+  });
+
+  test('reminds a client who has paid before free cancellation ends', async () => {
+    const { client } = await createConversationBooking({ paid: true });
+    server.clock.set('2027-02-04T16:00:00Z');
+
+    await server.runDueJobs();
+
+    expect(await listNotificationsOfType(client, 'booking_reminder')).toMatchObject([
+      { body: expect.stringContaining('You can cancel for free until Fri, Feb 5') },
+    ]);
   });
 
   test('keeps the guide’s note from the client', async () => {

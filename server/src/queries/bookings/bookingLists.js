@@ -20,7 +20,8 @@ const MATCHES_SEARCH = `
     ) words (word, folded_word)
     WHERE strpos(${foldText('client_name')}, folded_word) = 0
       AND NOT starts_with(coalesce(client_email, ''), word)
-      AND (length(word) < 4 OR strpos(concat_ws(' ', client_email, lower(package_title)), word) = 0))`;
+      AND (length(word) < 4 OR (strpos(coalesce(client_email, ''), word) = 0
+        AND strpos(${foldText('package_title')}, folded_word) = 0)))`;
 
 const SECTIONS = {
   pending: { condition: "lifecycle_status = 'pending'", sortColumn: 'expires_at', order: 'ASC' },

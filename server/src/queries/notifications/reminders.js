@@ -26,9 +26,9 @@ export function claimDueReminders(connection, { now, leadTimeHours, limit }) {
 }
 
 /**
- * Claims the paid bookings whose free cancellation ends within `leadTimeHours`, except those made
- * or approved inside that time. When it ends within two days of the start, this reminder also
- * replaces that of claimDueReminders.
+ * Claims the paid bookings whose free cancellation ends within `leadTimeHours`, except those made,
+ * approved or moved inside that time. Only a client with an account can cancel. When it ends within
+ * two days of the start, this reminder also replaces that of claimDueReminders.
  */
 export function claimDueDeadlineReminders(connection, { now, leadTimeHours, limit }) {
   return queryRows(
@@ -37,13 +37,13 @@ export function claimDueDeadlineReminders(connection, { now, leadTimeHours, limi
        SELECT id FROM bookings,
          LATERAL (SELECT starts_at - make_interval(hours => cancellation_cutoff_hours) AS deadline)
            free_cancellation
-       WHERE lifecycle_status = 'confirmed' AND source = 'app'
+       WHERE lifecycle_status = 'confirmed' AND client_id IS NOT NULL
          AND deadline_reminded_starts_at IS DISTINCT FROM starts_at
-         AND paid_cents > 0 AND rescheduled_at IS NULL
+         AND sends_reminders AND paid_cents > 0 AND rescheduled_at IS NULL
          AND starts_at > $1 AND deadline > $1 AND deadline <= $1 + make_interval(hours => $2)
          AND NOT EXISTS (
            SELECT FROM notifications
-           WHERE booking_id = bookings.id AND type = 'booking_confirmed'
+           WHERE booking_id = bookings.id AND type IN ('booking_confirmed', 'booking_rescheduled')
              AND created_at >= deadline - make_interval(hours => $2))
        LIMIT $3 FOR NO KEY UPDATE OF bookings SKIP LOCKED
      )

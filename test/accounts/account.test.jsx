@@ -38,6 +38,21 @@ describe('Account', () => {
     expect(getLastNavigation().name).toBe('ClientTabs');
   });
 
+  test("shows the other mode's Inbox count on the switch", async () => {
+    const counts = {
+      unread_count: 2,
+      unread_request_count: 0,
+      pending_request_count: 0,
+      unread_message_count: 1,
+    };
+    await renderScreen(AccountScreen, {
+      user: GUIDE_USER,
+      api: { 'GET /me/inbox-counts': counts },
+    });
+
+    expect(await screen.findByText('3 new in that Inbox')).toBeOnTheScreen();
+  });
+
   test('removes the token and the push registration when the server is failing', async () => {
     const api = { 'DELETE /auth/session': createErrorResponse(503, 'service_unavailable') };
     const { services } = await renderScreen(AccountScreen, { api });

@@ -121,3 +121,23 @@ describe('the client’s booking', () => {
     expect(await screen.findByText('We can’t find this booking')).toBeOnTheScreen();
   });
 });
+
+describe("a booking's trip", () => {
+  test('has its end time', async () => {
+    await renderBooking(createClientBooking());
+
+    expect(await screen.findByText(/9:00\sAM – 12:00\sPM/)).toBeOnTheScreen();
+  });
+
+  test('opens from a link', async () => {
+    const booking = createClientBooking();
+    const { getLastNavigation } = await renderBooking(booking);
+
+    fireEvent.press(await screen.findByText('View trip page'));
+
+    expect(getLastNavigation()).toEqual({
+      name: 'PackageDetail',
+      params: { packageId: booking.package_id },
+    });
+  });
+});

@@ -166,3 +166,9 @@ test('opens a photo full screen', async () => {
 
   expect(screen.getByLabelText('Close')).toBeOnTheScreen();
 });
+
+test('gives a cancellation period of 336 hours in days', async () => {
+  await renderDetail({ response: createDetail({ cancellation_cutoff_hours: 336 }) });
+
+  expect(await screen.findByText(/14 days before/)).toBeOnTheScreen();
+});

@@ -137,6 +137,14 @@ test('a correction is told from a refund by its amount, and dated like its payme
   ]);
 });
 
+test("every booking is in the guide's client list", () => {
+  const unlistedBookings = Object.values(upgraded.bookings).filter(
+    (booking) => !booking.client_record_id,
+  );
+
+  expect(unlistedBookings).toEqual([]);
+});
+
 test('a failed refund stays owed', () => {
   expect(upgraded.bookings['failed refund'].failed_refund_cents).toBe(8000);
 });

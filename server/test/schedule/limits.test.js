@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
+import { MAX_SLOT_DURATION } from '../../src/queries/schedule/slotAvailability.js';
 import { extendSlots } from '../../src/services/schedule/slotExtension.js';
 import { buildPackageInput } from '../support/catalogFactories.js';
 import { createGuide, createPackage } from '../support/factories.js';
@@ -80,4 +81,16 @@ describe('at 20,000 future slots', () => {
 
     expect(await server.queryRows('SELECT count(*) FROM slots')).toEqual([{ count: 20_001 }]);
   });
+});
+
+test('the longest duration that the API accepts is the one that bounds the queries', async () => {
+  const guide = await createGuide(server);
+  const [{ minutes }] = await server.queryRows(
+    `SELECT extract(epoch FROM ${MAX_SLOT_DURATION})::int / 60 AS minutes`,
+  );
+
+  const input = buildPackageInput({ duration_min: minutes + 1 });
+  const { body } = await guide.api.post('/packages', input).expect(400);
+
+  expect(body.error.fields.duration_min).toMatchObject({ code: 'too_large', limit: minutes });
 });

@@ -48,7 +48,7 @@ describe('search with a position', () => {
   });
 
   it('returns 400 for lat without lng', async () => {
-    const response = await server.api.get('/packages', { lat: 48 });
+    const response = await server.api.get('/packages', { lat: 48 }).expect(400);
 
     expect(response.body.error.fields).toMatchObject({ lng: { code: 'required' } });
   });

@@ -68,7 +68,9 @@ describe('paging through GET /packages', () => {
   });
 
   it('returns 400 with the limit for a cursor beyond row 2000', async () => {
-    const response = await server.api.get('/packages', { cursor: createCursorAtDepth(2000) });
+    const response = await server.api
+      .get('/packages', { cursor: createCursorAtDepth(2000) })
+      .expect(400);
 
     expect(response.body.error.fields.cursor).toMatchObject({ code: 'too_large', limit: 2000 });
   });

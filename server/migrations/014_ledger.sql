@@ -186,6 +186,8 @@ ALTER TABLE bookings
   -- Promised to the client and not on its way: a failed card refund, or cash to hand back.
   ADD COLUMN refund_owed_cents int NOT NULL DEFAULT 0 CHECK (refund_owed_cents >= 0),
   ADD COLUMN tip_cents bigint NOT NULL DEFAULT 0 CHECK (tip_cents >= 0),
+  -- The part of tip_cents whose card refund failed.
+  ADD COLUMN tip_refund_owed_cents bigint NOT NULL DEFAULT 0 CHECK (tip_refund_owed_cents >= 0),
   -- The starts_at for which the balance reminder was sent.
   ADD COLUMN balance_reminded_starts_at timestamptz,
   DROP COLUMN due_cents,

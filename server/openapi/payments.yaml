@@ -203,6 +203,7 @@ components:
         - refunded_cents
         - refund_pending_cents
         - failed_refund_cents
+        - failed_tip_refund_cents
         - cash_owed_cents
         - refundable_cents
         - recorded_cents
@@ -223,6 +224,7 @@ components:
         refunded_cents: { type: integer, description: Refunds that succeeded or were recorded. }
         refund_pending_cents: { type: integer, description: Refunds on their way. }
         failed_refund_cents: { type: integer, description: Still owed after failed card refunds. }
+        failed_tip_refund_cents: { type: integer, description: The same for tips. }
         cash_owed_cents: { type: integer, description: What the guide has yet to hand back. }
         refundable_cents: { type: integer, description: The most that can be refunded now. }
         recorded_cents: { type: integer, description: The part of that which was not paid by card. }

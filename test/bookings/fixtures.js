@@ -131,6 +131,7 @@ export function createClientBooking(overrides) {
     refunded_cents: 0,
     refund_pending_cents: 0,
     failed_refund_cents: 0,
+    failed_tip_refund_cents: 0,
     cash_owed_cents: 0,
     refundable_cents: 10_000,
     recorded_cents: 0,

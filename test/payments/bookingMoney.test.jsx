@@ -65,6 +65,16 @@ describe('the guide', () => {
     expect(await readSentBody(view, route)).toEqual({ amount_cents: 10_000 });
   });
 
+  test('sends a failed refund of a tip again', async () => {
+    const booking = createGuideBooking({ tip_cents: 2000, failed_tip_refund_cents: 2000 });
+    const route = 'POST /bookings/booking-1/refund';
+    const view = await renderBooking(GuideBookingScreen, booking, { api: { [route]: booking } });
+
+    await pressButton('Retry the $20.00 refund');
+
+    expect(await readSentBody(view, route)).toEqual({ amount_cents: 2000, purpose: 'tip' });
+  });
+
   test('hands back owed cash without touching the card', async () => {
     const booking = createGuideBooking({ recorded_cents: 2500, cash_owed_cents: 2500 });
     const route = 'POST /bookings/booking-1/refund';

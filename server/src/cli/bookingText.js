@@ -19,7 +19,7 @@ export function formatBooking(booking) {
     due: booking.due_cents,
     refunded: booking.refunded_cents,
     'refund pending': booking.refund_pending_cents,
-    'refund owed': booking.refund_owed_cents,
+    'refund owed': booking.refund_owed_cents + booking.tip_refund_owed_cents,
   });
   return [
     `${booking.reference}  ${booking.lifecycle_status}  ${booking.source} booking ${booking.id}`,

@@ -24,6 +24,7 @@
  * @property {number} waived_cents
  * @property {number} due_cents
  * @property {number} tip_cents Outside every other amount.
+ * @property {number} tip_refund_owed_cents The part of the tips whose card refund failed.
  */
 
 /**

@@ -5,8 +5,10 @@ import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 import {
   authorizeLinkPayment,
+  createDepositBooking,
   createLinkPath,
   listCapturedAmounts,
+  payByCard,
   postAction,
   readGuideBooking,
 } from './support.js';
@@ -192,5 +194,25 @@ describe('paying', () => {
     }
 
     expect((await browser.post(path, { amount_cents: 10000 })).status).toBe(429);
+  });
+});
+
+describe('a request for $40 of a balance of $70', () => {
+  async function createRequestedBalance() {
+    const fixture = await createDepositBooking(server);
+    const path = await createLinkPath(fixture, 4000);
+    return { ...fixture, path, browser: createBrowser(server) };
+  }
+
+  test.each([
+    [4000, 409],
+    [5000, 409],
+    [1000, 303],
+  ])('after the client pays %i in the app, its link returns %i', async (paidCents, status) => {
+    const fixture = await createRequestedBalance();
+    await payByCard(server, fixture, paidCents);
+
+    const amountCents = Math.min(4000, 7000 - paidCents);
+    await fixture.browser.post(fixture.path, { amount_cents: amountCents }).expect(status);
   });
 });

@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createCompletedBooking, createConfirmedBooking } from '../support/bookingFactories.js';
 import { listNotificationsOfType } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
@@ -107,4 +107,32 @@ test('a refund of more than the tips returns 409', async () => {
   const { body } = await postAction(fixture, 'refund', refund).expect(409);
 
   expect(body.error.details.refundable_cents).toBe(15000);
+});
+
+describe('a refund of $80 of a tip that fails', () => {
+  async function createFailedTipRefund() {
+    const fixture = await createTippedBooking();
+    server.gateway.injectFault('createRefund', { kind: 'rejected' });
+    await postAction(fixture, 'refund', { amount_cents: 8000, purpose: 'tip' }).expect(402);
+    return fixture;
+  }
+
+  test('tells the client what is owed', async () => {
+    const { client } = await createFailedTipRefund();
+
+    expect(await listNotificationsOfType(client, 'refund_failed')).toMatchObject([
+      { body: expect.stringContaining('Nora Lind still owes you $80.00.') },
+    ]);
+  });
+
+  test.each([
+    ['tip', 6000],
+    ['trip', 8000],
+  ])('after a %s refund of 2000 leaves %i owed', async (purpose, expectedCents) => {
+    const fixture = await createFailedTipRefund();
+
+    const { body } = await postAction(fixture, 'refund', { amount_cents: 2000, purpose });
+
+    expect(body).toMatchObject({ failed_tip_refund_cents: expectedCents, failed_refund_cents: 0 });
+  });
 });

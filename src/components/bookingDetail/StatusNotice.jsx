@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
 import { getNoticeValues, listNotices } from '../../lib/bookings/bookingNotices';
+import { getRefundRetry } from '../../lib/payments/bookingMoney';
 import MoneyNotices from '../payments/MoneyNotices';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -10,7 +11,7 @@ import Button from '../ui/Button';
 export default function StatusNotice({ booking, isRetryingRefund, onRetryRefund, onSettleRefund }) {
   const { t } = useTranslation('booking');
   const values = getNoticeValues(booking);
-  const canRetry = booking.failed_refund_cents > 0 && booking.allowed_actions.includes('refund');
+  const retry = booking.role === 'guide' ? getRefundRetry(booking) : null;
 
   return (
     <>
@@ -22,11 +23,11 @@ export default function StatusNotice({ booking, isRetryingRefund, onRetryRefund,
           message={t(`notices.${booking.role}.${key}.message`, values)}
         />
       ))}
-      {canRetry ? (
+      {retry ? (
         <Button
           requiresNetwork
           icon={RotateCw}
-          label={t('refund.retry', values)}
+          label={t('refund.retry', { ...values, failedCents: retry.amount_cents })}
           isLoading={isRetryingRefund}
           onPress={onRetryRefund}
         />

@@ -8,13 +8,17 @@ function getWordingContext(booking) {
   return hasCardRefund && booking.refunded_cents > 0 ? 'refunded' : undefined;
 }
 
+function sumFailedRefunds(booking) {
+  return booking.failed_refund_cents + booking.failed_tip_refund_cents;
+}
+
 /** Returns the interpolation values of the texts under `notices`. */
 export function getNoticeValues(booking) {
   return {
     ...getWordingValues(booking),
     deadline: booking.expires_at && formatRequestDeadline(booking),
     pendingCents: booking.refund_pending_cents,
-    failedCents: booking.failed_refund_cents,
+    failedCents: sumFailedRefunds(booking),
     refundedCents: booking.refunded_cents,
     context: getWordingContext(booking),
   };
@@ -39,7 +43,7 @@ export function listNotices(booking) {
   return [
     getStatusNotice(booking),
     booking.refund_pending_cents > 0 && { key: 'refundPending', tone: 'info' },
-    booking.failed_refund_cents > 0 && { key: 'refundFailed', tone: 'error' },
+    sumFailedRefunds(booking) > 0 && { key: 'refundFailed', tone: 'error' },
     booking.role === 'guide' &&
       booking.is_email_withheld && { key: 'emailWithheld', tone: 'warning' },
   ].filter(Boolean);

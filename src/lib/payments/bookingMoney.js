@@ -5,6 +5,13 @@ export function getRefundBalance(booking, purpose) {
     : { refundableCents: booking.refundable_cents, recordedCents: booking.recorded_cents };
 }
 
+/** The request body that sends a failed refund again, the trip's before a tip's; or null. */
+export function getRefundRetry(booking) {
+  if (booking.failed_refund_cents > 0) return { amount_cents: booking.failed_refund_cents };
+  const tipCents = booking.failed_tip_refund_cents;
+  return tipCents > 0 ? { amount_cents: tipCents, purpose: 'tip' } : null;
+}
+
 /** Where a typed refund would go. The server takes from the cards first. */
 export function splitRefund({ refundableCents, recordedCents }, amountCents) {
   const cardCents = Math.min(amountCents, refundableCents - recordedCents);

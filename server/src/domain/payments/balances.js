@@ -43,6 +43,11 @@ export function splitRefund(booking, amountCents) {
   return { cardCents, cashCents: amountCents - cardCents };
 }
 
+/** @param {'trip' | 'tip'} purpose */
+export function getRefundOwedCents(booking, purpose) {
+  return purpose === 'tip' ? booking.tip_refund_owed_cents : booking.refund_owed_cents;
+}
+
 /** What is owed to the client: `cardCents` after a failed refund, and `cashCents` to hand back. */
 export function splitRefundOwed(booking) {
   return splitRefund(booking, booking.refund_owed_cents);

@@ -21,6 +21,18 @@ export function findPaymentRequest(connection, paymentRequestId) {
   return queryRow(connection, query, [paymentRequestId]);
 }
 
+/** Finds the booking's largest unpaid request that the checkout's amount covers. */
+export function findCoveredPaymentRequest(connection, checkout) {
+  return queryRow(
+    connection,
+    `${SELECT_PAYMENT_REQUESTS}
+     WHERE payment_requests.booking_id = $1 AND checkouts.id IS NULL
+       AND payment_requests.amount_cents <= $2 AND payment_requests.currency = $3
+     ORDER BY payment_requests.amount_cents DESC, payment_requests.created_at DESC LIMIT 1`,
+    [checkout.booking_id, checkout.amount_cents, checkout.currency],
+  );
+}
+
 export async function hasRequestNotification(connection, paymentRequest) {
   const row = await queryRow(
     connection,

@@ -58,12 +58,13 @@ export function listCharges(connection, bookingId, purpose) {
 /** Adds the given amounts, which may be negative, to a booking's running totals. */
 export async function adjustBookingTotals(connection, bookingId, changes) {
   const { paidCents = 0, refundedCents = 0, refundPendingCents = 0 } = changes;
-  const { refundOwedCents = 0, waivedCents = 0, tipCents = 0 } = changes;
+  const { refundOwedCents = 0, waivedCents = 0, tipCents = 0, tipRefundOwedCents = 0 } = changes;
   await connection.query({
     name: 'adjust_booking_totals',
     text: `UPDATE bookings SET paid_cents = paid_cents + $2, refunded_cents = refunded_cents + $3,
        refund_pending_cents = refund_pending_cents + $4, refund_owed_cents = refund_owed_cents + $5,
-       waived_cents = waived_cents + $6, tip_cents = tip_cents + $7
+       waived_cents = waived_cents + $6, tip_cents = tip_cents + $7,
+       tip_refund_owed_cents = tip_refund_owed_cents + $8
      WHERE id = $1`,
     values: [
       bookingId,
@@ -73,6 +74,7 @@ export async function adjustBookingTotals(connection, bookingId, changes) {
       refundOwedCents,
       waivedCents,
       tipCents,
+      tipRefundOwedCents,
     ],
   });
 }

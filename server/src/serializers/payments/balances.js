@@ -22,6 +22,7 @@ export function serializeBalances(booking, now) {
     refunded_cents: booking.refunded_cents,
     refund_pending_cents: booking.refund_pending_cents,
     failed_refund_cents: refundOwed.cardCents,
+    failed_tip_refund_cents: booking.tip_refund_owed_cents,
     cash_owed_cents: refundOwed.cashCents,
     refundable_cents: getRefundableCents(booking),
     recorded_cents: getRecordedCents(booking),

@@ -1,5 +1,6 @@
 import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
 import { withGuideLock } from '../../database/locks.js';
+import { getRefundOwedCents } from '../../domain/payments/balances.js';
 import { getPaymentReference } from '../../domain/payments/checkouts.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { adjustBookingTotals, findPaymentByExternalId } from '../../queries/payments/payments.js';
@@ -29,9 +30,11 @@ async function findOrSendRefund(context, refund) {
   }
 }
 
-/** Tips are outside the totals that `changes` names. */
-async function adjustTripTotals(transaction, refund, changes) {
-  if (refund.purpose === 'trip') await adjustBookingTotals(transaction, refund.booking_id, changes);
+/** Tips have their own total for what is owed, and none for what is pending. */
+function adjustRefundTotals(transaction, refund, changes) {
+  const totalChanges =
+    refund.purpose === 'tip' ? { tipRefundOwedCents: changes.refundOwedCents } : changes;
+  return adjustBookingTotals(transaction, refund.booking_id, totalChanges);
 }
 
 async function recordSuccess(context, transaction, refund, externalId) {
@@ -40,8 +43,8 @@ async function recordSuccess(context, transaction, refund, externalId) {
   const changes =
     refund.status === 'pending'
       ? { refundPendingCents: -amountCents }
-      : { refundOwedCents: -Math.min(amountCents, booking.refund_owed_cents) };
-  await adjustTripTotals(transaction, refund, changes);
+      : { refundOwedCents: -Math.min(amountCents, getRefundOwedCents(booking, refund.purpose)) };
+  await adjustRefundTotals(transaction, refund, changes);
   await updateRefund(transaction, refund.id, {
     status: 'succeeded',
     succeeded_at: context.clock.now(),
@@ -62,7 +65,7 @@ async function recordSuccess(context, transaction, refund, externalId) {
 }
 
 async function getOwedCents(transaction, refund) {
-  return (await findBooking(transaction, refund.booking_id)).refund_owed_cents;
+  return getRefundOwedCents(await findBooking(transaction, refund.booking_id), refund.purpose);
 }
 
 async function notifyOfFailure(context, transaction, refund) {
@@ -80,7 +83,7 @@ async function recordFailure(context, transaction, refund) {
   const { amount_cents: amountCents } = refund;
   await updateRefund(transaction, refund.id, { status: 'failed' });
   const changes = { refundPendingCents: -amountCents, refundOwedCents: amountCents };
-  await adjustTripTotals(transaction, refund, changes);
+  await adjustRefundTotals(transaction, refund, changes);
   await notifyOfFailure(context, transaction, refund);
 }
 
@@ -104,7 +107,7 @@ async function recordReversal(context, transaction, refund, externalId) {
   const payment = await findPaymentByExternalId(transaction, externalId);
   await updateRefund(transaction, refund.id, { status: 'reversed' });
   await appendCorrection(context, transaction, booking, payment, refund.amount_cents);
-  await adjustTripTotals(transaction, refund, { refundOwedCents: refund.amount_cents });
+  await adjustRefundTotals(transaction, refund, { refundOwedCents: refund.amount_cents });
   await notifyOfFailure(context, transaction, refund);
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../../lib/bookings/bookingText';
 import { showErrorToast } from '../../../lib/errorToast';
+import { getRefundRetry } from '../../../lib/payments/bookingMoney';
 import { showToast } from '../../../lib/toast';
 import { useCancelBooking, useRefundBooking } from '../bookings/bookings';
 import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
@@ -47,7 +48,7 @@ export function useRefundActions(booking, { onSuccess }) {
   }
 
   function retryFailedRefund() {
-    submitRefund({ amount_cents: booking.failed_refund_cents }).catch(showErrorToast);
+    submitRefund(getRefundRetry(booking)).catch(showErrorToast);
   }
 
   return {

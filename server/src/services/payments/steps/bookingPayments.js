@@ -5,7 +5,10 @@ import { getPayableCents } from '../../../domain/payments/balances.js';
 import { getRequestedCents } from '../../../domain/payments/paymentRequests.js';
 import { findBooking } from '../../../queries/bookings/bookings.js';
 import { updateCheckout } from '../../../queries/payments/checkouts.js';
-import { findPaymentRequest } from '../../../queries/payments/paymentRequests.js';
+import {
+  findCoveredPaymentRequest,
+  findPaymentRequest,
+} from '../../../queries/payments/paymentRequests.js';
 import { notifyParties, queueNotification } from '../../notifications/notifications.js';
 import { closeCheckout, startCapture, startVoid } from './checkoutStates.js';
 import { recordCardCharge } from './ledger.js';
@@ -40,6 +43,14 @@ function notifyNotTaken(context, transaction, checkout) {
   });
 }
 
+/** A payment from the client's own booking also pays a request, so that its link closes. */
+async function assignPaymentRequest(transaction, checkout) {
+  if (checkout.payment_request_id || checkout.purpose === 'tip') return;
+  const paymentRequest = await findCoveredPaymentRequest(transaction, checkout);
+  if (!paymentRequest) return;
+  await updateCheckout(transaction, checkout.id, { payment_request_id: paymentRequest.id });
+}
+
 /** A capturing checkout counts against the amount due, as `payment_pending_cents`. */
 export async function reservePayment(context, transaction, checkout) {
   const booking = await findBooking(transaction, checkout.booking_id);
@@ -49,6 +60,7 @@ export async function reservePayment(context, transaction, checkout) {
     await startVoid(transaction, checkout.id, refusalReason);
     await notifyNotTaken(context, transaction, checkout);
   } else {
+    await assignPaymentRequest(transaction, checkout);
     await startCapture(context, transaction, checkout.id);
   }
 }

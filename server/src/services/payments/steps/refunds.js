@@ -48,7 +48,11 @@ function divideRefund(booking, cardCharges, refund) {
 }
 
 /** A refund first pays what is already owed. Only the rest is a new promise, which may waive. */
-function getTripTotalChanges(booking, { amountCents, reason }, { cardCents, handedBackCents }) {
+function getTotalChanges(booking, refund, { cardCents, handedBackCents }) {
+  const { amountCents, reason, purpose } = refund;
+  if (purpose === 'tip') {
+    return { tipRefundOwedCents: -Math.min(amountCents, booking.tip_refund_owed_cents) };
+  }
   const promisedCents = Math.max(amountCents - booking.refund_owed_cents, 0);
   return {
     refundOwedCents: promisedCents - cardCents - handedBackCents,
@@ -79,10 +83,8 @@ export async function startRefund(context, transaction, bookingId, refund) {
   const { cardCents, cashCents } = divideRefund(booking, cardCharges, { ...refund, purpose });
   const handedBackCents = isCashHandedBack ? cashCents : 0;
 
-  if (purpose === 'trip') {
-    const changes = getTripTotalChanges(booking, refund, { cardCents, handedBackCents });
-    await adjustBookingTotals(transaction, bookingId, changes);
-  }
+  const changes = getTotalChanges(booking, refund, { cardCents, handedBackCents });
+  await adjustBookingTotals(transaction, bookingId, changes);
   const groupId = randomUUID();
   for (const { charge, partCents } of allocateToCharges(cardCharges, cardCents)) {
     await insertRefund(transaction, {

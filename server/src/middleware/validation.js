@@ -4,8 +4,11 @@ import { parse } from 'yaml';
 import { isUuid } from '../domain/uuids.js';
 import { FILE_UPLOADER_OPTIONS } from './uploads.js';
 
+const API_SPEC = parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
+
+/** Returns a copy, because the validator changes the document that it is given. */
 export function loadApiSpec() {
-  return parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
+  return structuredClone(API_SPEC);
 }
 
 /** Checks each request, and its need for a token, against openapi.yaml. */

@@ -59,7 +59,7 @@ test("a tap on the chart shows that day's net", async ({ api, app, page }) => {
 
   await page.getByRole('slider', { name: 'Net sales chart' }).click({ position: { x: 40, y: 50 } });
 
-  await expect(page.getByText(/^\w{3}, \w{3} \d+ · \$0$/)).toBeVisible();
+  await expect(page.getByText(/^\w{3}, \w{3} \d+(, \d{4})? · \$0$/)).toBeVisible();
 });
 
 test('an amount due leads to its booking', async ({ api, app, page }) => {

@@ -53,7 +53,7 @@ for (const javaScriptEnabled of [false, true]) {
 
       await app.open({ as: await api.createUser({ email, name: 'Sam Okafor' }) });
       await app.openTab('My Trips');
-      await expect(page.getByText(title)).toBeVisible();
+      await expect(getButton(page, new RegExp(`${title}.*Confirmed`))).toBeVisible();
     });
 
     test('reload, Back and a repeated submit give one booking and one charge', async ({ api }) => {

@@ -214,7 +214,8 @@ components:
         original_trip: { $ref: '#/components/schemas/HandoverTrip' }
         proposed_trip: { $ref: '#/components/schemas/HandoverTrip' }
         client_name: { type: string, nullable: true, description: Only for the sender. }
-        booking_id: { type: string, nullable: true, description: Null for the receiver. }
+        booking_id:
+          { type: string, nullable: true, description: Null unless the caller can read it. }
         new_booking_id: { type: string, nullable: true, description: Null for the sender. }
         is_booking_confirmed: { type: boolean, description: The original booking stands. }
         refund:

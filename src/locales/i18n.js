@@ -10,6 +10,7 @@ import catalog from './en/catalog.json';
 import clients from './en/clients.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
+import handover from './en/handover.json';
 import messages from './en/messages.json';
 import notifications from './en/notifications.json';
 import payments from './en/payments.json';
@@ -36,6 +37,7 @@ const english = {
   booking,
   sales,
   waivers,
+  handover,
   payments,
   clients,
 };

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
-import { blockUser, createGuide, readSlot } from '../support/factories.js';
+import { blockUser, createClient, createGuide, readSlot } from '../support/factories.js';
 import {
   createAcceptedHandover,
   createHandover,
@@ -155,6 +155,25 @@ describe('accepting', () => {
     expect(email.text).toContain('Sam Hale can take you on River float on Sat, Feb 6 at 10:00 AM');
     expect(email.text).toContain('$100.00 goes back to your card');
     expect(email.text).toContain(`https://trailhand.test/handover/${handover.id}`);
+  });
+
+  test("emails an outside booking's client who has no account", async () => {
+    const outside = await createOutsideFixture(server, { client_email: 'eli@trailhand.test' });
+    const { handover } = await createAcceptedHandover(server, outside);
+
+    await server.runQueuedJobs();
+
+    const texts = server.mailbox.listMessages('eli@trailhand.test').map(({ text }) => text);
+    expect(texts).toContainEqual(expect.stringContaining(`/handover/${handover.id}`));
+  });
+
+  test("reaches the Inbox of the account with an outside booking's email", async () => {
+    const client = await createClient(server);
+    const outside = await createOutsideFixture(server, { client_email: client.email });
+
+    await createAcceptedHandover(server, outside);
+
+    expect(await listNotifications(client)).toMatchObject([{ target: 'handover' }]);
   });
 
   test('keeps the package from being deleted', async () => {

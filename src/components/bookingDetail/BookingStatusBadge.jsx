@@ -14,7 +14,7 @@ const APPEARANCES = {
   declined: { tone: 'danger' },
   cancelled: { tone: 'danger' },
 };
-const NAMED_END_REASONS = ['expired', 'withdrawn', 'payment_failed'];
+const NAMED_END_REASONS = ['expired', 'withdrawn', 'payment_failed', 'handed_over'];
 
 function getStatusKey(booking) {
   if (booking.is_capturing) return 'capturing';

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Compass from 'lucide-react-native/icons/compass';
 import Contact from 'lucide-react-native/icons/contact';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
@@ -15,6 +16,8 @@ import ListCard from '../ui/lists/ListCard';
 export default function BookingLinks({
   booking,
   isInviting,
+  canHandOver,
+  onHandOver,
   onInvite,
   onChangeParty,
   onEdit,
@@ -51,6 +54,13 @@ export default function BookingLinks({
       title: t('clients:client.open'),
       requiresNetwork: true,
       onPress: onOpenClient,
+    },
+    canHandOver && {
+      icon: Handshake,
+      title: t('handover:entry.title'),
+      subtitle: t('handover:entry.hint'),
+      requiresNetwork: true,
+      onPress: onHandOver,
     },
     { icon: Users, title: t('guide.slotBookings'), onPress: onOpenSlot },
     { icon: Compass, title: t('tripPage'), requiresNetwork: true, onPress: onOpenPackage },

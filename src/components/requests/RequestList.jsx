@@ -6,6 +6,7 @@ import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
 import { listPageItems } from '../../lib/cache/pages';
 import { styles } from '../../styles/components/requests/RequestList.styles';
 import { colors } from '../../styles/theme';
+import HandoverLinks from '../handovers/HandoverLinks';
 import Button from '../ui/Button';
 import EmptyState from '../ui/states/EmptyState';
 import PagedList from '../ui/lists/PagedList';
@@ -18,10 +19,22 @@ function listPendingItems(data) {
   return listPageItems(data).filter((booking) => booking.lifecycle_status === 'pending');
 }
 
-/** Props: the result of `usePendingRequests`, `onOpen(bookingId)`, and `onShareLink`. */
-export default function RequestList({ query, onApprove, onDecline, onOpen, onShareLink }) {
+/**
+ * Props: the result of `usePendingRequests`, `onOpen(bookingId)`, `onShareLink`, and the `handovers`
+ * offered to the guide with `onOpenHandover(handoverId)`.
+ */
+export default function RequestList({
+  query,
+  onApprove,
+  onDecline,
+  onOpen,
+  onShareLink,
+  handovers,
+  onOpenHandover,
+}) {
   const { t } = useTranslation('booking');
   const { subject: selectedBooking, openSheet, getSheetProps } = useOpenSheet();
+  const hasHandovers = handovers.length > 0;
 
   return (
     <>
@@ -36,13 +49,24 @@ export default function RequestList({ query, onApprove, onDecline, onOpen, onSha
             onDecline={(booking) => openSheet('decline', booking)}
           />
         )}
+        ListHeaderComponent={
+          hasHandovers ? (
+            <HandoverLinks
+              title={t('handover:inboxTitle')}
+              handovers={handovers}
+              onOpen={onOpenHandover}
+            />
+          ) : null
+        }
         emptyState={
-          <EmptyState
-            category="wildlife"
-            title={t('requests.emptyTitle')}
-            message={t('requests.emptyMessage')}
-            action={<Button label={t('requests.emptyAction')} onPress={onShareLink} />}
-          />
+          hasHandovers ? null : (
+            <EmptyState
+              category="wildlife"
+              title={t('requests.emptyTitle')}
+              message={t('requests.emptyMessage')}
+              action={<Button label={t('requests.emptyAction')} onPress={onShareLink} />}
+            />
+          )
         }
         footer={
           <View style={styles.footer}>

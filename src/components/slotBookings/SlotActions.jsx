@@ -1,22 +1,29 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasHandoverOptions } from '../../lib/bookings/handoverText';
 import { styles } from '../../styles/components/slotBookings/SlotActions.styles';
 import Button from '../ui/Button';
 import ListCard from '../ui/lists/ListCard';
 import WaiverExportButton from '../waivers/WaiverExportButton';
 
-/** The `allowed_actions` of a `slot`, and its waitlist. `onSelect` receives the action's name. */
-export default function SlotActions({ slot, onSelect }) {
+/** The `allowed_actions` of a `slot`, its waitlist and its handovers. `onSelect` receives a name. */
+export default function SlotActions({ slot, handoverOptions, onSelect }) {
   const { t } = useTranslation('calendar');
   const hasBookings = slot.bookings.length > 0;
   const waitingCount = slot.waitlist_party_sizes.length;
-  const actionNames = [...slot.allowed_actions, waitingCount > 0 && 'waitlist'];
+  const handoverCount = handoverOptions?.handovers.length;
+  const actionNames = [
+    ...slot.allowed_actions,
+    waitingCount > 0 && 'waitlist',
+    hasBookings && hasHandoverOptions(handoverOptions) && 'hand_over',
+  ];
   const hasSignatures = slot.bookings.some(({ guests }) => guests.some((guest) => guest.is_signed));
   const rowActions = [
     {
@@ -37,6 +44,14 @@ export default function SlotActions({ slot, onSelect }) {
       icon: CalendarClock,
       title: t('move.title'),
       subtitle: t(hasBookings ? 'move.hint' : 'move.hintWithoutGuests'),
+    },
+    {
+      name: 'hand_over',
+      icon: Handshake,
+      title: t('handover:entry.title'),
+      subtitle: handoverCount
+        ? t('handover:entry.open', { count: handoverCount })
+        : t('handover:entry.hint'),
     },
   ];
   const rows = rowActions

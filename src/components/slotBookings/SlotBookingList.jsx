@@ -40,10 +40,12 @@ function SaleBanner({ slot, onUnblock }) {
 
 /**
  * A slot's figures, bookings and actions.
- * Props: `slot`, `onRefresh`, `onUnblock`, `onSelectAction(name)`, and SlotBookingRow's handlers.
+ * Props: `slot`, `handoverOptions`, `onRefresh`, `onUnblock`, `onSelectAction(name)`, and
+ * SlotBookingRow's handlers.
  */
 export default function SlotBookingList({
   slot,
+  handoverOptions,
   onRefresh,
   onUnblock,
   onSelectAction,
@@ -51,7 +53,9 @@ export default function SlotBookingList({
 }) {
   const { t } = useTranslation('calendar');
   const { bookings } = slot;
-  const actions = <SlotActions slot={slot} onSelect={onSelectAction} />;
+  const actions = (
+    <SlotActions slot={slot} handoverOptions={handoverOptions} onSelect={onSelectAction} />
+  );
   const checkInTile = { label: t('guests.checkedIn'), value: String(slot.checked_in_count) };
   const isLongList = bookings.length > MAX_BOOKINGS_ABOVE_ACTIONS;
 

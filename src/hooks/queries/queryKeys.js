@@ -54,6 +54,11 @@ export const queryKeys = {
     moveTargets: (bookingId) => ['slots', 'moveTargets', bookingId],
     changePreview: (bookingId, change) => ['bookings', 'changePreview', bookingId, change],
   },
+  handovers: {
+    detail: (handoverId) => ['handovers', 'detail', handoverId],
+    open: (bookingId) => ['handovers', 'open', bookingId],
+    options: (subject) => ['handovers', 'options', subject],
+  },
   payments: {
     sales: (range) => ['sales', 'payments', range],
     dueBookings: ['sales', 'due'],
@@ -96,6 +101,7 @@ export const queryKeys = {
 /** The resources to refetch after each kind of change. */
 export const affectedResources = {
   booking: [
+    'handovers',
     'bookings',
     'calendar',
     'slots',
@@ -111,6 +117,7 @@ export const affectedResources = {
   reviewInvite: ['reviews', 'bookings', 'calendar', 'sales'],
   review: ['reviews', 'guides', 'guideProfile', 'bookings', 'packages', 'search'],
   userBlock: [
+    'handovers',
     'blockedUsers',
     'search',
     'packages',

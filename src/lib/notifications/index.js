@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 
 import { bookingNotifications } from './bookings';
 import { catalogNotifications } from './catalog';
+import { handoverNotifications } from './handovers';
 import { messageNotifications } from './messages';
 import { paymentNotifications } from './payments';
 import { reviewNotifications } from './reviews';
@@ -11,6 +12,7 @@ import { waiverNotifications } from './waivers';
 const FEATURES = [
   bookingNotifications,
   catalogNotifications,
+  handoverNotifications,
   messageNotifications,
   paymentNotifications,
   reviewNotifications,

@@ -3,6 +3,7 @@ import { bookingRoutes } from './bookingRoutes';
 import { calendarRoutes } from './calendarRoutes';
 import { catalogRoutes } from './catalogRoutes';
 import { clientRoutes } from './clientRoutes';
+import { handoverRoutes } from './handoverRoutes';
 import { messageRoutes } from './messageRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { reviewRoutes } from './reviewRoutes';
@@ -22,6 +23,7 @@ export const stackRoutes = [
   ...calendarRoutes,
   ...catalogRoutes,
   ...clientRoutes,
+  ...handoverRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...reviewRoutes,

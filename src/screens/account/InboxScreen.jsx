@@ -18,6 +18,7 @@ import {
   useNotifications,
 } from '../../hooks/queries/notifications/notifications';
 import { useOtherModeInbox } from '../../hooks/queries/notifications/useInboxBadgeCount';
+import { useOpenHandovers } from '../../hooks/queries/handovers/handovers';
 import { useConversations } from '../../hooks/queries/messages/conversations';
 import { useInboxSection } from '../../hooks/ui/useInboxSection';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
@@ -33,6 +34,7 @@ const EMPTY_ACTION_ROUTES = { client: 'Explore', guide: 'ShareLink' };
 
 function RequestSection({ navigation }) {
   const requests = usePendingRequests();
+  const handovers = useOpenHandovers();
   const offlineStatus = useOfflineStatus(requests.query);
 
   return (
@@ -40,6 +42,8 @@ function RequestSection({ navigation }) {
       <OfflineBanner {...offlineStatus} />
       <RequestList
         {...requests}
+        handovers={handovers}
+        onOpenHandover={(handoverId) => navigation.navigate('Handover', { handoverId })}
         onOpen={(bookingId) => navigation.navigate('GuideBooking', { bookingId })}
         onShareLink={() => navigation.navigate('ShareLink')}
       />

@@ -24,19 +24,12 @@ import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useUpcomingSlots } from '../../hooks/queries/schedule/useUpcomingSlots';
+import { useOpenMyTrips } from '../../hooks/ui/useOpenMyTrips';
 import { keepOfferedOptions } from '../../lib/bookings/selection';
-import { createStackState, getTabsRouteName } from '../../lib/navigationState';
 import { formatPhone } from '../../lib/format/phone';
 import { createAnswerInputs } from '../../lib/waivers/guestForms';
-import { useSessionStore } from '../../stores/sessionStore';
 
 const FIELD_NAMES = { party_size: 'selection', options: 'selection' };
-
-/** Returns the client's tabs with My Trips selected. A guide who books a trip is a client now. */
-function enterMyTrips() {
-  useSessionStore.getState().setMode('client');
-  return { name: getTabsRouteName('client'), params: { screen: 'MyTrips' } };
-}
 
 /** Says that the client has booked this slot already, or is paying for it; otherwise null. */
 function describeOwnBooking(quote, checkoutsInProgress, t) {
@@ -77,8 +70,7 @@ export default function CheckoutScreen({ navigation, route }) {
     form.setValue('selection', offeredSelection, { shouldDirty: true });
   }, [quote, form]);
 
-  const openMyTrips = (...screenRoutes) =>
-    navigation.reset(createStackState([enterMyTrips(), ...screenRoutes]));
+  const openMyTrips = useOpenMyTrips();
   const payment = useCheckoutPayment({
     onBooked: ({ id }) =>
       openMyTrips({ name: 'ClientBooking', params: { bookingId: id, isNew: true } }),

@@ -8,6 +8,7 @@ import ClientActions from '../../components/clientBooking/ClientActions';
 import ClientCancelSheet from '../../components/clientBooking/ClientCancelSheet';
 import ClientHeadline from '../../components/clientBooking/ClientHeadline';
 import GuideCard from '../../components/clientBooking/GuideCard';
+import HandoverLinks from '../../components/handovers/HandoverLinks';
 import MeetingPointCard from '../../components/clientBooking/MeetingPointCard';
 import ClientPaymentCard from '../../components/payments/ClientPaymentCard';
 import Receipt from '../../components/payments/Receipt';
@@ -25,6 +26,7 @@ import {
   useCancelBooking,
   useWithdrawBooking,
 } from '../../hooks/queries/bookings/bookings';
+import { useOpenHandovers } from '../../hooks/queries/handovers/handovers';
 import { usePushPrompt } from '../../hooks/device/pushPermission';
 import { useServices } from '../../hooks/device/services';
 import { useOpenMaps } from '../../hooks/device/useOpenMaps';
@@ -51,6 +53,8 @@ export default function ClientBookingScreen({ navigation, route }) {
   const withdrawBooking = useWithdrawBooking();
   const calendarExport = useBookingCalendarExport();
   const booking = query.data;
+  const isConfirmed = booking?.lifecycle_status === 'confirmed';
+  const handovers = useOpenHandovers({ bookingId, enabled: isConfirmed });
   const { openSheet, getSheetProps } = useBookingSheets(booking, reportOutcome);
 
   function shareTrip() {
@@ -92,6 +96,10 @@ export default function ClientBookingScreen({ navigation, route }) {
         ) : (
           <StatusNotice booking={booking} />
         )}
+        <HandoverLinks
+          handovers={handovers}
+          onOpen={(handoverId) => navigation.navigate('Handover', { handoverId })}
+        />
         <ClientPaymentCard
           booking={booking}
           onPay={(purpose) => navigation.navigate('BookingPayment', { bookingId, purpose })}

@@ -25,6 +25,8 @@ export function serializeHandover(config, handover, role, now) {
     slug: handover[`${guideRole}_slug`],
     photo_url: getPhotoUrl(config, handover[`${guideRole}_photo_key`]),
   });
+  // The client of an outside booking may be known only by email, which does not open the booking.
+  const canOpenBooking = role === 'sender' || (role === 'client' && handover.client_id !== null);
   return {
     id: handover.id,
     role,
@@ -40,7 +42,7 @@ export function serializeHandover(config, handover, role, now) {
     original_trip: serializeTrip(handover.original_trip),
     proposed_trip: handover.proposed_trip ? serializeTrip(handover.proposed_trip) : undefined,
     client_name: role === 'sender' ? handover.client_name : null,
-    booking_id: role === 'receiver' ? null : handover.booking_id,
+    booking_id: canOpenBooking ? handover.booking_id : null,
     new_booking_id: role === 'sender' ? null : handover.new_booking_id,
     is_booking_confirmed: handover.booking_status === 'confirmed',
   };

@@ -16,7 +16,7 @@ import { insertCheckout } from '../../queries/payments/checkouts.js';
 import { getSlotOffer } from '../bookings/quotes.js';
 import { resolveSlot } from '../bookings/steps/guideSlotEntry.js';
 import { runIdempotently } from '../idempotency.js';
-import { notifyParties } from '../notifications/notifications.js';
+import { queueNotification } from '../notifications/notifications.js';
 import {
   assertExpectedTotal,
   assertTermsUnchanged,
@@ -43,7 +43,7 @@ async function runHandoverAction(context, { user, handoverId, action }, change) 
 async function notifyAccepted(context, transaction, handover) {
   const booking = await findBooking(transaction, handover.booking_id);
   const refundCents = getRefundableCents(booking);
-  await notifyParties(context, transaction, ['client', 'guide'], {
+  const event = {
     type: 'handover_accepted',
     bookingId: booking.id,
     data: {
@@ -52,7 +52,10 @@ async function notifyAccepted(context, transaction, handover) {
       refund_cents: refundCents,
       cash_cents: splitRefund(booking, refundCents).cashCents,
     },
-  });
+  };
+  const clientEvent = { ...event, recipient: 'client', userId: handover.client_user_id };
+  await queueNotification(context, transaction, clientEvent);
+  await queueNotification(context, transaction, { ...event, recipient: 'guide' });
 }
 
 /** Holds the party's seats in the slot that `input` names, and asks the client. */
@@ -88,7 +91,7 @@ export function acceptHandover(context, user, handoverId, input) {
       expires_at: getAnswerDeadline(now, [handover.booking_starts_at, starts_at]),
     });
     await syncSlotSeats(context, transaction, slotId);
-    await notifyAccepted(context, transaction, acceptedHandover);
+    await notifyAccepted(context, transaction, { ...handover, ...acceptedHandover });
   });
 }
 

@@ -133,6 +133,7 @@ export const handoverNotifications = {
       `${phrases.client} now goes with ${phrases.receiver}`,
       `Their booking for ${phrases.trip} is cancelled.`,
       describeGuideRefund(phrases),
+      'If you can’t go, cancel that departure once no one is left on it.',
     ],
     email: { hasCalendarFile: true },
   },

@@ -41,12 +41,12 @@ export function useGuideDirectory(searchText) {
 export function useSetEndorsement() {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
-  const invalidatePackages = useInvalidateResources(['packages']);
+  const invalidateDependents = useInvalidateResources(['packages', 'handovers']);
   return useMutation({
     mutationFn: setEndorsement,
     onSuccess() {
       haptics.selectionChanged();
-      invalidatePackages();
+      invalidateDependents();
       return queryClient.invalidateQueries({ queryKey: queryKeys.catalog.guides });
     },
     onError: showErrorToast,

@@ -7,6 +7,7 @@ import ClientCard from '../../../components/guideBooking/ClientCard';
 import DeclineSheet from '../../../components/requests/DeclineSheet';
 import GuideActions from '../../../components/guideBooking/GuideActions';
 import GuideCancelSheet from '../../../components/guideBooking/GuideCancelSheet';
+import HandoverLinks from '../../../components/handovers/HandoverLinks';
 import CollectSheets from '../../../components/payments/CollectSheets';
 import GuideMoneyLinks from '../../../components/payments/GuideMoneyLinks';
 import Receipt from '../../../components/payments/Receipt';
@@ -19,6 +20,7 @@ import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import Screen from '../../../components/ui/layout/Screen';
 import SkeletonList from '../../../components/ui/states/SkeletonList';
 import { useRequestActions } from '../../../hooks/queries/bookings/requests';
+import { useHandoverOptions } from '../../../hooks/queries/handovers/handovers';
 import { useInviteBookingClient } from '../../../hooks/queries/reviews/reviewInvites';
 import { useBlockUser } from '../../../hooks/queries/safety/safety';
 import { useServices } from '../../../hooks/device/services';
@@ -26,6 +28,7 @@ import { useBookingSheets } from '../../../hooks/ui/useBookingSheets';
 import { useCollectActions } from '../../../hooks/queries/payments/useCollectActions';
 import { useRefundActions } from '../../../hooks/queries/payments/useRefundActions';
 import { useRoleBooking } from '../../../hooks/queries/bookings/useRoleBooking';
+import { hasHandoverOptions } from '../../../lib/bookings/handoverText';
 import { showToast } from '../../../lib/toast';
 
 /** With the param `firstAction`, the screen opens with the sheet of that allowed action. */
@@ -42,6 +45,10 @@ export default function GuideBookingScreen({ navigation, route }) {
   const collection = useCollectActions(booking, sheets);
   const invitation = useInviteBookingClient();
   const blockUser = useBlockUser();
+  const isConfirmed = booking?.lifecycle_status === 'confirmed';
+  const handoverQuery = useHandoverOptions({ bookingId }, { enabled: isConfirmed });
+  const handoverOptions = isConfirmed ? handoverQuery.data : undefined;
+  const handovers = handoverOptions?.handovers ?? [];
 
   const isFirstActionAllowed = Boolean(booking?.allowed_actions.includes(firstAction));
   const openFirstAction = useEffectEvent(() => {
@@ -80,6 +87,10 @@ export default function GuideBookingScreen({ navigation, route }) {
           onRetryRefund={refunds.retryFailedRefund}
           onSettleRefund={() => openSheet('settle_refund')}
         />
+        <HandoverLinks
+          handovers={handovers}
+          onOpen={(handoverId) => navigation.navigate('Handover', { handoverId })}
+        />
         <RequestButtons
           booking={booking}
           onApprove={onApprove}
@@ -92,6 +103,8 @@ export default function GuideBookingScreen({ navigation, route }) {
         <BookingLinks
           booking={booking}
           isInviting={invitation.isPending}
+          canHandOver={hasHandoverOptions(handoverOptions) && handovers.length === 0}
+          onHandOver={() => navigation.navigate('OfferHandover', { bookingId })}
           onInvite={() => invitation.mutate(bookingId)}
           onChangeParty={() => navigation.navigate('ChangeParty', { bookingId })}
           onEdit={() => navigation.navigate('OutsideBooking', { bookingId })}

@@ -20,6 +20,7 @@ import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import Screen from '../../../components/ui/layout/Screen';
+import { useHandoverOptions } from '../../../hooks/queries/handovers/handovers';
 import { useCollectActions } from '../../../hooks/queries/payments/useCollectActions';
 import { useGuideToday } from '../../../hooks/queries/schedule/calendar';
 import {
@@ -58,6 +59,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
   const { mutate: mutateAttendance } = useSetSlotAttendance(slotId);
 
   const slot = slotQuery.data;
+  const handoverQuery = useHandoverOptions({ slotId }, { enabled: slot?.bookings.length > 0 });
   const selectedBooking = slot?.bookings.find((booking) => booking.id === bookingId);
   const collection = useCollectActions(selectedBooking, sheets);
   const startText = slot && formatDateTime(slot.local_date, slot.local_time);
@@ -82,6 +84,8 @@ export default function SlotBookingsScreen({ navigation, route }) {
     if (action === 'add_booking') {
       const { package_id: packageId, local_date: date } = slot;
       navigation.navigate('OutsideBooking', { slotId, packageId, date });
+    } else if (action === 'hand_over') {
+      navigation.navigate('OfferHandover', { slotId });
     } else {
       openSheet(action);
     }
@@ -115,6 +119,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
       <SlotBookingList
         slot={slot}
         onRefresh={slotQuery.refetch}
+        handoverOptions={handoverQuery.data}
         onUnblock={() => saveSlot({ status: 'open' }).catch(showErrorToast)}
         onSelectAction={selectAction}
         onPress={openBookingSheet}

@@ -1,0 +1,55 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import {
+  getHandover,
+  getHandoverOptions,
+  listHandovers,
+  offerBookings,
+  sendHandoverAction,
+} from '../../../lib/api/handovers';
+import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { queryKeys } from '../queryKeys';
+
+const PAYMENT_POLL_INTERVAL_MS = 5000;
+
+/** `subject` is `{ bookingId }` or `{ slotId }`. */
+export function useHandoverOptions(subject, { enabled = true } = {}) {
+  return useScreenQuery({
+    queryKey: queryKeys.handovers.options(subject),
+    queryFn: () => getHandoverOptions(subject),
+    enabled,
+  });
+}
+
+/** The open handovers offered to the guide, or that of `bookingId`; none until they have loaded. */
+export function useOpenHandovers({ bookingId, enabled = true } = {}) {
+  const { data } = useScreenQuery({
+    queryKey: queryKeys.handovers.open(bookingId),
+    queryFn: () => listHandovers(bookingId),
+    enabled,
+  });
+  return (enabled && data?.items) || [];
+}
+
+export function useHandover(handoverId) {
+  return useScreenQuery({
+    queryKey: queryKeys.handovers.detail(handoverId),
+    queryFn: () => getHandover(handoverId),
+    refetchInterval: ({ state }) => state.data?.state === 'paying' && PAYMENT_POLL_INTERVAL_MS,
+  });
+}
+
+export function useOfferBookings() {
+  return useMutation({ mutationFn: offerBookings, onSettled: useInvalidateBookingData() });
+}
+
+/** Its variables are `{ action, input }`. */
+export function useHandoverAction(handoverId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ action, input }) => sendHandoverAction(handoverId, action, input),
+    onSuccess: (handover) =>
+      queryClient.setQueryData(queryKeys.handovers.detail(handoverId), handover),
+    onSettled: useInvalidateBookingData(),
+  });
+}

@@ -76,6 +76,18 @@ describe('EditAccount', () => {
     expect(await screen.findByText(/^Enter the full number/)).toBeOnTheScreen();
   });
 
+  test('sends only the edited field', async () => {
+    const { getRequests } = await renderScreen(EditAccountScreen, {
+      api: { 'PATCH /me': CLIENT_USER },
+    });
+
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Jo R');
+    fireEvent.press(screen.getByText('Save'));
+
+    await waitFor(() => expect(getRequests('PATCH /me')).toHaveLength(1));
+    expect(getRequests('PATCH /me')[0].body).toEqual({ display_name: 'Jo R' });
+  });
+
   test('asks before discarding an edit', async () => {
     await renderScreen(EditAccountScreen);
 

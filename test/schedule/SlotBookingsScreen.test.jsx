@@ -112,3 +112,14 @@ test.each(['Move this departure', 'Cancel and refund everyone'])(
     expect(await screen.findByDisplayValue('Storm at noon.')).toBeOnTheScreen();
   },
 );
+
+test('an edit of the seats sends no status, which could reopen a block made elsewhere', async () => {
+  const { getRequests } = await renderSlot(createSlot(), { 'PATCH /slots/slot-1': createSlot() });
+  await pressText('Edit');
+  fireEvent.press(await screen.findByLabelText('Increase Seats'));
+
+  await pressText('Save');
+
+  await screen.findByText('Departure saved');
+  expect(getRequests('PATCH /slots/slot-1')[0].body).toEqual({ capacity: 7 });
+});

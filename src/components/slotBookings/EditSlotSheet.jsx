@@ -70,7 +70,13 @@ function EditSlotForm({ slot, today, isMoveOnly, messageDraft, reasonDraft, onSu
   const submitLabel = isMoveOnly ? t('move.submit') : t('actions.save');
 
   function saveSlot({ local_date, local_time, message, capacity, isBlocked, block_reason }) {
-    const sale = { capacity, status: isBlocked ? 'blocked' : 'open', block_reason };
+    // An untouched field is left out, so that a stale sheet cannot reopen or widen the slot.
+    const initialValues = form.formState.defaultValues;
+    const block = { status: isBlocked ? 'blocked' : 'open', block_reason };
+    const sale = {
+      ...(capacity !== initialValues.capacity && { capacity }),
+      ...((isBlocked || initialValues.isBlocked) && block),
+    };
     return saveUnlessWarned(async (ignoreConflicts) => {
       const move = { local_date, local_time, message, ignore_conflicts: ignoreConflicts };
       await onSubmit({ ...(isMoved && move), ...(!isMoveOnly && sale) });

@@ -31,7 +31,14 @@ export default function EditAccountScreen({ navigation }) {
   const offlineStatus = useOfflineStatus();
 
   const submit = useFormSubmit(form, async (values) => {
-    await updateUser.mutateAsync({ ...values, phone: values.phone || null });
+    // Only edited fields are sent, so that a change made on another device stands.
+    const initialValues = form.formState.defaultValues;
+    await updateUser.mutateAsync({
+      ...(values.display_name !== initialValues.display_name && {
+        display_name: values.display_name,
+      }),
+      ...(values.phone !== initialValues.phone && { phone: values.phone || null }),
+    });
     showToast({ title: t('details.saved') });
     allowLeave();
     navigation.goBack();

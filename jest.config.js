@@ -22,6 +22,8 @@ function createProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    // The fixtures' trips are in 2027, and a date in another year shows its year.
+    fakeTimers: { now: Date.parse('2027-01-10T17:00:00Z') },
     clearMocks: true,
     restoreMocks: true,
   };

@@ -36,11 +36,9 @@ jest.mock('expo-localization', () => ({
   ]),
 }));
 
-// The fixtures' trips are in 2027, and a date in another year shows its year. Only Date is faked,
-// and it runs on from this instant.
+// Only Date is faked. It runs on from `fakeTimers.now` in jest.config.js.
 function startTestClock() {
   jest.useFakeTimers({
-    now: new Date('2027-01-10T17:00:00Z'),
     advanceTimers: true,
     doNotFake: [
       'cancelAnimationFrame',

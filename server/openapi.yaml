@@ -2930,6 +2930,7 @@ components:
             - lifecycle_status
             - end_reason
             - is_upcoming
+            - is_declinable
             - can_message
             - is_capturing
             - allowed_actions
@@ -2987,6 +2988,9 @@ components:
             client_record_id: { type: string, format: uuid, nullable: true, description: Only for the guide. }
             channel: { type: string, description: 'A `Channel`, only for the guide.' }
             is_upcoming: { type: boolean }
+            is_declinable:
+              type: boolean
+              description: The guide added it and it is unpaid, so the client's `cancel` declines it.
             can_message: { type: boolean }
             is_capturing: { type: boolean, description: Approved and waiting for the gateway. }
             allowed_actions:

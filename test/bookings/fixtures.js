@@ -90,6 +90,7 @@ export function createClientBooking(overrides) {
     lifecycle_status: 'confirmed',
     end_reason: null,
     is_upcoming: true,
+    is_declinable: false,
     can_message: true,
     is_capturing: false,
     allowed_actions: ['cancel'],

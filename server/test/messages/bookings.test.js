@@ -51,6 +51,15 @@ describe('a booking from a conversation', () => {
     ]);
   });
 
+  test.each([
+    [false, true],
+    [true, false],
+  ])('with paid %s has is_declinable %s', async (paid, expectedIsDeclinable) => {
+    const { booking } = await createConversationBooking({ paid });
+
+    expect(booking.is_declinable).toBe(expectedIsDeclinable);
+  });
+
   test('keeps the guide’s note from the client', async () => {
     const { client, booking } = await createConversationBooking({ contact_note: 'Haggles.' });
 

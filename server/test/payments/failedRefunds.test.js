@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
 import { createConfirmedBooking, readBooking } from '../support/bookingFactories.js';
+import { createBrowser, readText } from '../support/browser.js';
 import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
 import { postAction, readSales } from './support.js';
@@ -69,6 +70,14 @@ describe('a refund of $30 that fails days after it succeeded', () => {
       failed_refund_cents: 3000,
       due_cents: 0,
     });
+  });
+
+  test("is on the client's page on the site", async () => {
+    const { client, booking } = await createReversedRefund();
+
+    const page = await createBrowser(server, client).open(`/b/${booking.id}`);
+
+    expect(readText(page)).toContain('A refund of $30.00 didn’t go through.');
   });
 
   test('leaves Sales', async () => {

@@ -1,7 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
-import { formatZonedTime, hasPublicGuide, isDeclinable } from '../../lib/bookings/bookingText';
+import { formatZonedTime, hasPublicGuide } from '../../lib/bookings/bookingText';
 import Button from '../ui/Button';
 import ListCard from '../ui/lists/ListCard';
 import Text from '../ui/Text';
@@ -25,7 +25,7 @@ function EndingAction({ booking, onSelect }) {
       <Button
         requiresNetwork
         variant="destructive"
-        label={t(isDeclinable(booking) ? 'client.decline' : `client.${action}`)}
+        label={t(booking.is_declinable ? 'client.decline' : `client.${action}`)}
         onPress={() => onSelect(action)}
       />
       {policyText ? (

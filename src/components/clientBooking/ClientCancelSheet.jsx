@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/api/errors';
 import { getNoticeValues } from '../../lib/bookings/bookingNotices';
-import { formatZonedTime, isDeclinable } from '../../lib/bookings/bookingText';
+import { formatZonedTime } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
 import Card from '../ui/Card';
 import ConfirmSheet from '../sheets/ConfirmSheet';
@@ -10,7 +10,7 @@ import Divider from '../ui/Divider';
 import SummaryRow from '../ui/SummaryRow';
 
 function getCancellationEffect(booking) {
-  if (isDeclinable(booking)) return 'decline';
+  if (booking.is_declinable) return 'decline';
   if (booking.refundable_cents === 0) return 'unpaid';
   return booking.cancellation_refund_cents > 0 ? 'refund' : 'noRefund';
 }

@@ -100,8 +100,3 @@ function formatTripStart(booking) {
 export function formatTripSummary(booking) {
   return joinDetails(formatTripStart(booking), formatPartySize(booking.party_size));
 }
-
-/** The client declines, rather than cancels, a booking that the guide added and that is unpaid. */
-export function isDeclinable(booking) {
-  return booking.source === 'outside' && booking.paid_cents === 0;
-}

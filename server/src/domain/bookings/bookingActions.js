@@ -37,6 +37,11 @@ export function isBooked(booking) {
   return ['confirmed', 'completed'].includes(booking.lifecycle_status);
 }
 
+/** The client declines, rather than cancels, a booking that the guide added and that is unpaid. */
+export function isDeclinable(booking) {
+  return booking.source === 'outside' && booking.paid_cents === 0;
+}
+
 /** A hidden guide has no `guide_slug`, and no public profile on which a review would appear. */
 function shouldOfferReview(booking) {
   return getReviewStatus(booking) === 'valid' && booking.guide_slug !== null;

@@ -24,7 +24,8 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
          ${IS_UNPAID_OUTSIDE_BOOKING} AS is_declinable,
          EXISTS (
            SELECT FROM refunds WHERE booking_id = bookings.id AND (status = 'pending'
-             OR (status IN ('failed', 'reversed') AND refund_owed_cents > 0 AND created_at > $3))
+             OR (status IN ('failed', 'reversed') AND created_at > $3
+               AND refund_owed_cents + tip_refund_owed_cents > 0))
          ) AS has_unresolved_refund
        FROM bookings WHERE client_id = $1 OR guide_id = $1
      ) user_bookings`,

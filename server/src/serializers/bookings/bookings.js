@@ -1,4 +1,9 @@
-import { isBooked, isCapturing, listAllowedActions } from '../../domain/bookings/bookingActions.js';
+import {
+  isBooked,
+  isCapturing,
+  isDeclinable,
+  listAllowedActions,
+} from '../../domain/bookings/bookingActions.js';
 import { isUpcoming } from '../../domain/bookings/bookingTransitions.js';
 import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
 import { isEmailWithheld, isReachable } from '../../domain/schedule/slotBookings.js';
@@ -49,6 +54,7 @@ export function serializeBooking(config, booking, role, now) {
     end_reason: booking.end_reason,
     is_upcoming: isUpcoming(booking, now),
     is_capturing: isCapturing(booking),
+    is_declinable: isDeclinable(booking),
     can_message: booking.client_id !== null && booking.allows_contact,
     allowed_actions: listAllowedActions(booking, role, now),
     expires_at: booking.expires_at,

@@ -33,18 +33,21 @@ const TEXT_BY_END_REASON = {
   slot_cancelled: (guide) => `${guide} called off this departure.`,
 };
 
+function describeFailedRefund(booking) {
+  const failedCents = booking.failed_refund_cents + booking.failed_tip_refund_cents;
+  const amount = formatMoney(failedCents, booking.currency);
+  return failedCents > 0 && `A refund of ${amount} didn’t go through. We’ve told your guide.`;
+}
+
 function describeRefund(booking) {
   const formatAmount = (amountCents) => formatMoney(amountCents, booking.currency);
-  if (booking.failed_refund_cents > 0) {
-    return `A refund of ${formatAmount(booking.failed_refund_cents)} didn’t go through. We’ve told your guide.`;
-  }
   if (booking.refund_pending_cents > 0) {
     return `A refund of ${formatAmount(booking.refund_pending_cents)} is on its way.`;
   }
   return booking.refunded_cents > 0 && `${formatAmount(booking.refunded_cents)} was refunded.`;
 }
 
-/** The client's banner for a booking that waits or has ended, or else undefined. */
+/** The client's banner for a booking that waits, has ended or is owed a refund, or else undefined. */
 export function describeState(booking) {
   const guide = booking.guide.display_name;
   if (booking.is_capturing) {
@@ -55,11 +58,14 @@ export function describeState(booking) {
     const text = `We’ll email you their answer within 48 hours, or before the trip starts.${hold}`;
     return { tone: 'warning', heading: `Waiting for ${guide}`, text };
   }
-  if (!booking.end_reason) return undefined;
+  const failedRefundText = describeFailedRefund(booking);
+  if (!booking.end_reason) {
+    return failedRefundText ? { tone: 'warning', text: failedRefundText } : undefined;
+  }
   const cashOwed = formatMoney(booking.cash_owed_cents, booking.currency);
   const sentences = [
     TEXT_BY_END_REASON[booking.end_reason]?.(guide),
-    describeRefund(booking),
+    failedRefundText || describeRefund(booking),
     booking.cash_owed_cents > 0 &&
       `${guide} will hand back the ${cashOwed} that you paid directly.`,
   ];

@@ -1,10 +1,5 @@
 import { formatMoney } from '../formats.js';
 
-/** The client declines, rather than cancels, a booking that the guide added and that is unpaid. */
-function isDeclinable(booking) {
-  return booking.source === 'outside' && booking.paid_cents === 0;
-}
-
 function describeWithdrawal(booking) {
   return {
     title: 'Withdraw your request?',
@@ -34,7 +29,7 @@ function describeCancellation(booking) {
       confirmLabel: `Cancel and get ${formatAmount(refundCents)} back`,
     };
   }
-  if (isDeclinable(booking)) {
+  if (booking.is_declinable) {
     return {
       title: 'Decline this booking?',
       effect: `${guide} added it for you. You owe nothing, and we’ll tell them.`,

@@ -5,6 +5,7 @@ import { seedBookings } from './bookings.js';
 import { seedCalendar } from './calendar.js';
 import { seedCatalog } from './catalog.js';
 import { seedClients } from './clients.js';
+import { seedHandovers } from './handovers.js';
 import { seedMessages } from './messages.js';
 import { seedOutsideBookings } from './outsideBookings.js';
 import { seedPayments } from './payments.js';
@@ -58,6 +59,7 @@ export async function seedEmptyDatabase(context) {
   await seedReviews(context);
   await seedMessages(context);
   await seedGuestForms(context);
+  await seedHandovers(context);
 
   await renumberNotifications(context);
   await markOldNotificationsRead(context);

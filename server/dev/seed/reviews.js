@@ -34,7 +34,7 @@ function listBookingsToReview(database) {
   );
 }
 
-async function findGuideUser(context, slug) {
+export async function findGuideUser(context, slug) {
   const { user_id: guideId } = await resolveGuide(context, undefined, slug);
   return findUser(context.database, guideId);
 }

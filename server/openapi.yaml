@@ -2377,14 +2377,16 @@ paths:
         - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
         - $ref: '#/components/parameters/SearchLat'
         - $ref: '#/components/parameters/SearchLng'
-        - name: date
+        - $ref: '#/components/parameters/SearchDate'
+        - $ref: '#/components/parameters/SearchPartySize'
+        - $ref: '#/components/parameters/SearchYoungestAge'
+        - $ref: '#/components/parameters/SearchDifficulty'
+        - $ref: '#/components/parameters/SearchLanguage'
+        - name: sort
           in: query
-          description: Only packages with a bookable slot on this date in the guide's time zone.
-          schema: { $ref: '#/components/schemas/Date' }
-        - name: party_size
-          in: query
-          description: Only packages with a bookable slot that has this many seats.
-          schema: { $ref: '#/components/schemas/PartySize' }
+          description: >-
+            Sorts the first 500 matches: those in the map area, or with `lat` and `lng` those up to 100 km farther than the first. `price` is the lowest total for `party_size` first, one currency after another. `rating` is the highest `rating_avg` first. `guides` is empty.
+          schema: { type: string, enum: [ price, rating ] }
         - name: north
           in: query
           description: A map area needs all four edges. `west` > `east` crosses the antimeridian.
@@ -2400,6 +2402,33 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PackageSearchPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /package-clusters:
+    get:
+      operationId: listPackageClusters
+      tags: [ Search ]
+      summary: Group the packages in a map area for markers
+      description: >-
+        Takes the filters of `searchPackages`, and returns one cluster for each occupied cell of a grid of at most 12 by 12. `west` > `east` crosses the antimeridian.
+      security: []
+      parameters:
+        - { name: north, in: query, required: true, schema: { $ref: '#/components/schemas/PinLatitude' } }
+        - { name: south, in: query, required: true, schema: { $ref: '#/components/schemas/PinLatitude' } }
+        - { name: east, in: query, required: true, schema: { $ref: '#/components/schemas/PinLongitude' } }
+        - { name: west, in: query, required: true, schema: { $ref: '#/components/schemas/PinLongitude' } }
+        - $ref: '#/components/parameters/SearchText'
+        - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
+        - $ref: '#/components/parameters/SearchDate'
+        - $ref: '#/components/parameters/SearchPartySize'
+        - $ref: '#/components/parameters/SearchYoungestAge'
+        - $ref: '#/components/parameters/SearchDifficulty'
+        - $ref: '#/components/parameters/SearchLanguage'
+      responses:
+        '200':
+          description: The clusters, the one with the best match first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackageClusterList' }
         default: { $ref: '#/components/responses/Error' }
   /packages/{id}/alternatives:
     get:
@@ -2735,6 +2764,30 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/SelectedOptions' }
+    SearchDate:
+      name: date
+      in: query
+      description: Only packages with a bookable slot on this date in the guide's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    SearchPartySize:
+      name: party_size
+      in: query
+      description: Only packages with a bookable slot that has this many seats.
+      schema: { $ref: '#/components/schemas/PartySize' }
+    SearchYoungestAge:
+      name: youngest_age
+      in: query
+      description: Only packages whose `min_age` is at most this.
+      schema: { type: integer, minimum: 0, maximum: 99 }
+    SearchDifficulty:
+      name: difficulty
+      in: query
+      schema: { type: string, enum: [ easy, moderate, challenging ] }
+    SearchLanguage:
+      name: language
+      in: query
+      description: Only packages that list this language.
+      schema: { $ref: '#/components/schemas/Language' }
   responses:
     Booking:
       description: The booking.
@@ -3076,6 +3129,10 @@ components:
       properties:
         code: { $ref: '#/components/schemas/Currency' }
         exponent: { type: integer, description: The number of digits in the minor unit. }
+    Language:
+      type: string
+      description: An ISO 639-1 code.
+      enum: [ ar, da, de, el, en, es, fr, hi, it, ja, ko, nl, 'no', pl, pt, ru, sv, th, tr, zh ]
     ScheduleRule:
       type: object
       required: [ weekday, start_time ]
@@ -3165,6 +3222,13 @@ components:
         meeting_point_name: { type: string, maxLength: 200 }
         meeting_point_directions: { $ref: '#/components/schemas/Note' }
         equipment_notes: { $ref: '#/components/schemas/Note' }
+        min_age: { type: integer, minimum: 0, maximum: 99, description: 0 admits every age. }
+        difficulty: { type: string, nullable: true, enum: [ easy, moderate, challenging, null ] }
+        languages:
+          type: array
+          maxItems: 20
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Language' }
         questions: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/QuestionInput' } }
         waiver_text:
           type: string
@@ -3202,6 +3266,9 @@ components:
             - meeting_point_name
             - meeting_point_directions
             - equipment_notes
+            - min_age
+            - difficulty
+            - languages
             - active
             - schedule_rules
             - questions
@@ -3244,9 +3311,14 @@ components:
       allOf:
         - { $ref: '#/components/schemas/PackageWithAvailability' }
         - type: object
-          required: [ guide, reviews, is_owner, is_deletable, has_signed_waivers, distance_km, time_zone, today, slots, slots_through ]
+          required: [ guide, rating_avg, rating_count, reviews, is_owner, is_deletable, has_signed_waivers, distance_km, time_zone, today, slots, slots_through ]
           properties:
             guide: { $ref: '#/components/schemas/GuideCard' }
+            rating_avg:
+              type: number
+              nullable: true
+              description: The package's own rating, or its guide's until it has a review.
+            rating_count: { type: integer }
             reviews:
               type: array
               description: The guide's three newest reviews.
@@ -3466,6 +3538,11 @@ components:
       nullable: true
       maxLength: 500
       description: An https URL. A link without a scheme becomes https; an empty one is removed.
+    ServedPlaces:
+      type: array
+      description: The names of the places where the guide works. Search matches their words.
+      maxItems: 20
+      items: { type: string, maxLength: 50 }
     GuideProfileInput:
       type: object
       required: [ slug, lat, lng, radius_km ]
@@ -3478,6 +3555,7 @@ components:
         lng: { $ref: '#/components/schemas/PinLongitude' }
         radius_km: { type: integer, minimum: 1, maximum: 1000 }
         area_name: { type: string, maxLength: 100 }
+        served_places: { $ref: '#/components/schemas/ServedPlaces' }
         time_zone: { type: string, maxLength: 100, description: By default the zone of the pin. }
         website_url: { $ref: '#/components/schemas/ProfileLink' }
         facebook_url: { $ref: '#/components/schemas/ProfileLink' }
@@ -3519,6 +3597,7 @@ components:
           required:
             - phone
             - bio
+            - served_places
             - lat
             - lng
             - radius_km
@@ -3531,6 +3610,7 @@ components:
           properties:
             phone: { $ref: '#/components/schemas/Phone' }
             bio: { type: string }
+            served_places: { $ref: '#/components/schemas/ServedPlaces' }
             lat: { $ref: '#/components/schemas/PinLatitude' }
             lng: { $ref: '#/components/schemas/PinLongitude' }
             radius_km: { type: integer }
@@ -3588,10 +3668,11 @@ components:
       allOf:
         - $ref: '#/components/schemas/GuideCard'
         - type: object
-          required: [ id, bio, rating_breakdown, packages, reviews, endorsers, is_endorsed, can_message, can_endorse, is_own, is_blocked ]
+          required: [ id, bio, served_places, rating_breakdown, packages, reviews, endorsers, is_endorsed, can_message, can_endorse, is_own, is_blocked ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             bio: { type: string }
+            served_places: { $ref: '#/components/schemas/ServedPlaces' }
             rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
             packages: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
             reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }
@@ -4795,7 +4876,14 @@ components:
         guide_name: { type: string }
         guide_slug: { type: string }
         area_name: { type: string }
-        rating_avg: { type: number, nullable: true }
+        party_total_cents:
+          type: integer
+          description: >-
+            Only in a search with `party_size`: the party's total at the base price, without extras.
+        rating_avg:
+          type: number
+          nullable: true
+          description: The package's own rating, or its guide's until it has a review.
         rating_count: { type: integer }
         photo_url: { type: string, nullable: true, description: The cover photo in card size. }
         distance_km: { type: number, nullable: true, description: Null without `lat` and `lng`. }
@@ -4829,7 +4917,28 @@ components:
               description: The text that was searched instead, when a word of `q` was misspelled or unknown.
             is_truncated:
               type: boolean
-              description: True on the last page when results remain beyond the 2,000th row.
+              description: True on the last page when results remain beyond the 2,000th row, or with `sort` the 500th.
+    PackageCluster:
+      type: object
+      description: Some packages, their mean position, the box around them, and the best one's card.
+      required: [ package_count, lat, lng, north, south, east, west, card ]
+      properties:
+        package_count: { type: integer }
+        lat: { type: number }
+        lng: { type: number }
+        north: { type: number }
+        south: { type: number }
+        east: { type: number }
+        west: { type: number }
+        card: { $ref: '#/components/schemas/PackageCard' }
+    PackageClusterList:
+      type: object
+      required: [ items, is_truncated ]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PackageCluster' } }
+        is_truncated:
+          type: boolean
+          description: True when the area has more than 2,000 matches, and only the best are counted.
     GuideSearchCard:
       type: object
       required: [ id, slug, display_name, area_name, rating_avg, rating_count, photo_url ]

@@ -33,6 +33,10 @@ test('Packages and Package Editor', async ({ page, api, app }) => {
   await captureAndCloseSheet(page, 'Add a start time', 'package-editor-time');
   await closeSection(page);
 
+  await openSection(page, /^Good to know/);
+  await captureScreen(page, 'package-editor-good-to-know');
+  await closeSection(page);
+
   await openSection(page, /^Meeting point/);
   await page.getByRole('textbox', { name: 'Place name' }).fill('South dock');
   await captureScreen(page, 'package-editor-meeting-point');

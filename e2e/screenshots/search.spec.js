@@ -62,12 +62,37 @@ test.describe('with location', () => {
     await captureScreen(page, 'search-empty');
   });
 
+  test('sorting and filtering', async ({ app, page }) => {
+    await app.open({ mode: 'client' });
+    await pressButton(page, 'People');
+    await pressButton(page, 'Show trips');
+    await pressButton(page, 'Filters');
+    await page.getByRole('radio', { name: 'Price' }).click();
+    await pressButton(page, /^Youngest guest/);
+    await page.getByRole('radio', { name: '8 years', exact: true }).click();
+    await expect(page.getByRole('dialog')).toHaveCount(1);
+    await captureScreen(page, 'search-filter-sheet');
+
+    await pressButton(page, 'Show trips');
+    await expect(page.getByText(/^Lowest price first/)).toBeVisible();
+    await expect(page.getByText('Guides in your area')).toBeHidden();
+    await expect(getFirstCard(page)).toContainText('for 2 people');
+    await captureScreen(page, 'search-sorted');
+
+    await getFirstCard(page).hover();
+    await page.mouse.wheel(0, 600);
+    await expect(getButton(page, 'Show filters')).toBeVisible();
+    await captureScreen(page, 'search-collapsed');
+  });
+
   test('the map', async ({ app, page }) => {
     await app.open({ mode: 'client' });
     await expect(getFirstCard(page)).toBeVisible();
     await pressButton(page, 'Map');
-    await pressButton(page, /^Emerald Lake by kayak, \$/);
-    await expect(getButton(page, /^Emerald Lake by kayak.*\$45\schild/)).toBeVisible();
+    await getButton(page, /one of \d trips here/)
+      .first()
+      .click();
+    await expect(getButton(page, /Next:/).nth(1)).toBeAttached();
     await captureScreen(page, 'search-map');
 
     await getButton(page, 'Zoom out').dispatchEvent('click');

@@ -168,6 +168,10 @@ components:
       properties:
         code: { $ref: '#/components/schemas/Currency' }
         exponent: { type: integer, description: The number of digits in the minor unit. }
+    Language:
+      type: string
+      description: An ISO 639-1 code.
+      enum: [ar, da, de, el, en, es, fr, hi, it, ja, ko, nl, 'no', pl, pt, ru, sv, th, tr, zh]
     ScheduleRule:
       type: object
       required: [weekday, start_time]
@@ -259,6 +263,13 @@ components:
         meeting_point_name: { type: string, maxLength: 200 }
         meeting_point_directions: { $ref: '#/components/schemas/Note' }
         equipment_notes: { $ref: '#/components/schemas/Note' }
+        min_age: { type: integer, minimum: 0, maximum: 99, description: 0 admits every age. }
+        difficulty: { type: string, nullable: true, enum: [easy, moderate, challenging, null] }
+        languages:
+          type: array
+          maxItems: 20
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Language' }
         questions:
           { type: array, maxItems: 10, items: { $ref: '#/components/schemas/QuestionInput' } }
         waiver_text:
@@ -298,6 +309,9 @@ components:
             - meeting_point_name
             - meeting_point_directions
             - equipment_notes
+            - min_age
+            - difficulty
+            - languages
             - active
             - schedule_rules
             - questions
@@ -344,6 +358,8 @@ components:
           required:
             [
               guide,
+              rating_avg,
+              rating_count,
               reviews,
               is_owner,
               is_deletable,
@@ -356,6 +372,11 @@ components:
             ]
           properties:
             guide: { $ref: '#/components/schemas/GuideCard' }
+            rating_avg:
+              type: number
+              nullable: true
+              description: The package's own rating, or its guide's until it has a review.
+            rating_count: { type: integer }
             reviews:
               type: array
               description: The guide's three newest reviews.

@@ -153,6 +153,11 @@ components:
       nullable: true
       maxLength: 500
       description: An https URL. A link without a scheme becomes https; an empty one is removed.
+    ServedPlaces:
+      type: array
+      description: The names of the places where the guide works. Search matches their words.
+      maxItems: 20
+      items: { type: string, maxLength: 50 }
     GuideProfileInput:
       type: object
       required: [slug, lat, lng, radius_km]
@@ -166,6 +171,7 @@ components:
         lng: { $ref: '#/components/schemas/PinLongitude' }
         radius_km: { type: integer, minimum: 1, maximum: 1000 }
         area_name: { type: string, maxLength: 100 }
+        served_places: { $ref: '#/components/schemas/ServedPlaces' }
         time_zone: { type: string, maxLength: 100, description: By default the zone of the pin. }
         website_url: { $ref: '#/components/schemas/ProfileLink' }
         facebook_url: { $ref: '#/components/schemas/ProfileLink' }
@@ -207,6 +213,7 @@ components:
           required:
             - phone
             - bio
+            - served_places
             - lat
             - lng
             - radius_km
@@ -219,6 +226,7 @@ components:
           properties:
             phone: { $ref: '#/components/schemas/Phone' }
             bio: { type: string }
+            served_places: { $ref: '#/components/schemas/ServedPlaces' }
             lat: { $ref: '#/components/schemas/PinLatitude' }
             lng: { $ref: '#/components/schemas/PinLongitude' }
             radius_km: { type: integer }
@@ -281,6 +289,7 @@ components:
             [
               id,
               bio,
+              served_places,
               rating_breakdown,
               packages,
               reviews,
@@ -294,6 +303,7 @@ components:
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             bio: { type: string }
+            served_places: { $ref: '#/components/schemas/ServedPlaces' }
             rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }
             packages: { type: array, items: { $ref: '#/components/schemas/PackageCard' } }
             reviews: { type: array, items: { $ref: '#/components/schemas/Review' } }

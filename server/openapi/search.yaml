@@ -37,14 +37,18 @@ paths:
         - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
         - $ref: '#/components/parameters/SearchLat'
         - $ref: '#/components/parameters/SearchLng'
-        - name: date
+        - $ref: '#/components/parameters/SearchDate'
+        - $ref: '#/components/parameters/SearchPartySize'
+        - $ref: '#/components/parameters/SearchYoungestAge'
+        - $ref: '#/components/parameters/SearchDifficulty'
+        - $ref: '#/components/parameters/SearchLanguage'
+        - name: sort
           in: query
-          description: Only packages with a bookable slot on this date in the guide's time zone.
-          schema: { $ref: '#/components/schemas/Date' }
-        - name: party_size
-          in: query
-          description: Only packages with a bookable slot that has this many seats.
-          schema: { $ref: '#/components/schemas/PartySize' }
+          description: >-
+            Sorts the first 500 matches: those in the map area, or with `lat` and `lng` those up to
+            100 km farther than the first. `price` is the lowest total for `party_size` first, one
+            currency after another. `rating` is the highest `rating_avg` first. `guides` is empty.
+          schema: { type: string, enum: [price, rating] }
         - name: north
           in: query
           description: A map area needs all four edges. `west` > `east` crosses the antimeridian.
@@ -60,6 +64,54 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PackageSearchPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /package-clusters:
+    get:
+      operationId: listPackageClusters
+      tags: [Search]
+      summary: Group the packages in a map area for markers
+      description: >-
+        Takes the filters of `searchPackages`, and returns one cluster for each occupied cell of a
+        grid of at most 12 by 12. `west` > `east` crosses the antimeridian.
+      security: []
+      parameters:
+        - {
+            name: north,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/PinLatitude' },
+          }
+        - {
+            name: south,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/PinLatitude' },
+          }
+        - {
+            name: east,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/PinLongitude' },
+          }
+        - {
+            name: west,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/PinLongitude' },
+          }
+        - $ref: '#/components/parameters/SearchText'
+        - { name: category, in: query, schema: { $ref: '#/components/schemas/Category' } }
+        - $ref: '#/components/parameters/SearchDate'
+        - $ref: '#/components/parameters/SearchPartySize'
+        - $ref: '#/components/parameters/SearchYoungestAge'
+        - $ref: '#/components/parameters/SearchDifficulty'
+        - $ref: '#/components/parameters/SearchLanguage'
+      responses:
+        '200':
+          description: The clusters, the one with the best match first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PackageClusterList' }
         default: { $ref: '#/components/responses/Error' }
   /packages/{id}/alternatives:
     get:
@@ -105,6 +157,31 @@ paths:
               schema: { $ref: '#/components/schemas/GuideDirectoryPage' }
         default: { $ref: '#/components/responses/Error' }
 components:
+  parameters:
+    SearchDate:
+      name: date
+      in: query
+      description: Only packages with a bookable slot on this date in the guide's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    SearchPartySize:
+      name: party_size
+      in: query
+      description: Only packages with a bookable slot that has this many seats.
+      schema: { $ref: '#/components/schemas/PartySize' }
+    SearchYoungestAge:
+      name: youngest_age
+      in: query
+      description: Only packages whose `min_age` is at most this.
+      schema: { type: integer, minimum: 0, maximum: 99 }
+    SearchDifficulty:
+      name: difficulty
+      in: query
+      schema: { type: string, enum: [easy, moderate, challenging] }
+    SearchLanguage:
+      name: language
+      in: query
+      description: Only packages that list this language.
+      schema: { $ref: '#/components/schemas/Language' }
   schemas:
     PackageCard:
       type: object
@@ -151,7 +228,14 @@ components:
         guide_name: { type: string }
         guide_slug: { type: string }
         area_name: { type: string }
-        rating_avg: { type: number, nullable: true }
+        party_total_cents:
+          type: integer
+          description: >-
+            Only in a search with `party_size`: the party's total at the base price, without extras.
+        rating_avg:
+          type: number
+          nullable: true
+          description: The package's own rating, or its guide's until it has a review.
         rating_count: { type: integer }
         photo_url: { type: string, nullable: true, description: The cover photo in card size. }
         distance_km: { type: number, nullable: true, description: Null without `lat` and `lng`. }
@@ -185,7 +269,28 @@ components:
               description: The text that was searched instead, when a word of `q` was misspelled or unknown.
             is_truncated:
               type: boolean
-              description: True on the last page when results remain beyond the 2,000th row.
+              description: True on the last page when results remain beyond the 2,000th row, or with `sort` the 500th.
+    PackageCluster:
+      type: object
+      description: Some packages, their mean position, the box around them, and the best one's card.
+      required: [package_count, lat, lng, north, south, east, west, card]
+      properties:
+        package_count: { type: integer }
+        lat: { type: number }
+        lng: { type: number }
+        north: { type: number }
+        south: { type: number }
+        east: { type: number }
+        west: { type: number }
+        card: { $ref: '#/components/schemas/PackageCard' }
+    PackageClusterList:
+      type: object
+      required: [items, is_truncated]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PackageCluster' } }
+        is_truncated:
+          type: boolean
+          description: True when the area has more than 2,000 matches, and only the best are counted.
     GuideSearchCard:
       type: object
       required: [id, slug, display_name, area_name, rating_avg, rating_count, photo_url]

@@ -31,6 +31,7 @@ export const PUBLIC_GUIDE = {
   profile_url: 'https://api.example.com/g/nora-lind',
   area_name: 'Whitefish, Montana',
   bio: 'Small groups, slow mornings.',
+  served_places: [],
   website_url: 'https://nora.example.com',
   rating_avg: 4.5,
   rating_count: 2,

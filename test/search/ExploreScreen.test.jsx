@@ -2,13 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ExploreScreen from '../../src/screens/client/ExploreScreen';
 import { NETWORK_FAILURE, renderScreen } from '../support';
-import { createCard, createSearchPage } from './fixtures';
+import { createCard, createClusterList, createSearchPage } from './fixtures';
 
 const BOZEMAN = { lat: 45.68, lng: -111.04 };
 
-function renderExplore({ response = createSearchPage(), location, map } = {}) {
+function renderExplore({
+  response = createSearchPage(),
+  clusters = createClusterList(),
+  location,
+  map,
+} = {}) {
   return renderScreen(ExploreScreen, {
-    api: { 'GET /packages': response },
+    api: { 'GET /packages': response, 'GET /package-clusters': clusters },
     services: { location: { ...location }, map: { ...map } },
   });
 }
@@ -118,6 +123,59 @@ describe('the result list', () => {
   });
 });
 
+describe('the filter sheet', () => {
+  test('sends the chosen order and difficulty', async () => {
+    const { getRequests } = await renderExplore();
+    fireEvent.press(screen.getByText('Filters'));
+
+    fireEvent.press(await screen.findByText('Price'));
+    fireEvent.press(screen.getByText('Easy'));
+    fireEvent.press(screen.getByText('Show trips'));
+
+    const expectedParams = { sort: 'price', difficulty: 'easy' };
+    await waitFor(() => expect(listSearchParams(getRequests).at(-1)).toEqual(expectedParams));
+  });
+});
+
+describe('the controls', () => {
+  function scrollTo(y) {
+    const size = { width: 390, height: 600 };
+    const nativeEvent = { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size };
+    fireEvent.scroll(screen.getByTestId('package-card'), { nativeEvent });
+  }
+
+  async function renderScrolledList() {
+    await renderExplore();
+    await findCard();
+    fireEvent.changeText(screen.getByLabelText('Search trips'), 'kayak');
+    scrollTo(400);
+  }
+
+  test('collapse on scrolling, and keep the typed text', async () => {
+    await renderScrolledList();
+
+    expect(screen.queryByText('Any date')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Search trips')).toHaveDisplayValue('kayak');
+  });
+
+  test('return at the top of the list', async () => {
+    await renderScrolledList();
+
+    scrollTo(0);
+
+    expect(screen.getByText('Any date')).toBeOnTheScreen();
+  });
+
+  test('stay after "Show filters" until the list scrolls well past that offset', async () => {
+    await renderScrolledList();
+
+    fireEvent.press(screen.getByLabelText('Show filters'));
+    scrollTo(450);
+
+    expect(screen.getByText('Any date')).toBeOnTheScreen();
+  });
+});
+
 describe('the map', () => {
   test('is not offered without a map key', async () => {
     await renderExplore({ map: { isAvailable: false } });
@@ -140,11 +198,27 @@ describe('the map', () => {
 
   test('shows every package at a shared pin', async () => {
     const cards = [createCard(), createCard({ id: 'package-2', title: 'Night paddle' })];
-    await renderExplore({ response: createSearchPage(cards) });
+    await renderExplore({ response: createSearchPage(cards), clusters: createClusterList(cards) });
     fireEvent.press(screen.getByText('Map'));
 
     fireEvent.press(await screen.findByLabelText(/one of 2 trips here/));
 
-    expect(screen.getByText('Night paddle')).toBeOnTheScreen();
+    expect(await screen.findByText('Night paddle')).toBeOnTheScreen();
+  });
+
+  test('says when it does not mark every package in view', async () => {
+    await renderExplore({ clusters: createClusterList(undefined, { is_truncated: true }) });
+
+    fireEvent.press(screen.getByText('Map'));
+
+    expect(await screen.findByText(/Zoom in to see them all/)).toBeOnTheScreen();
+  });
+
+  test('offers Retry when the markers do not load', async () => {
+    await renderExplore({ clusters: NETWORK_FAILURE });
+
+    fireEvent.press(screen.getByText('Map'));
+
+    expect(await screen.findByText('Retry')).toBeOnTheScreen();
   });
 });

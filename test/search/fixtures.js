@@ -40,6 +40,14 @@ export function createSearchPage(items = [createCard()]) {
   };
 }
 
+/** One cluster of `cards`, at the pin of the first. */
+export function createClusterList(cards = [createCard()], overrides) {
+  const [{ lat, lng }] = cards;
+  const edges = { north: lat, south: lat, east: lng, west: lng };
+  const cluster = { package_count: cards.length, lat, lng, ...edges, card: cards[0] };
+  return { items: [cluster], is_truncated: false, ...overrides };
+}
+
 export function createSlot(id, local_date, seats_available) {
   const unavailable_reason = seats_available === 0 ? 'full' : null;
   return {

@@ -1,8 +1,10 @@
 import {
-  clusterCards,
+  getClusterRegion,
   getRegionAboveOverlay,
   getRegionAround,
   getRegionEdges,
+  getVisibleEdges,
+  mergeClusters,
 } from '../../src/lib/search/mapRegions';
 
 describe('getRegionAround', () => {
@@ -36,19 +38,40 @@ describe('getRegionEdges', () => {
   });
 });
 
-describe('clusterCards', () => {
-  const cards = [
-    { lat: 48, lng: -114 },
-    { lat: 48, lng: -114.05 },
+describe('getVisibleEdges', () => {
+  test('includes what a tall map shows above and below the region', () => {
+    const region = { lat: 0, lng: 0, latDelta: 4, lngDelta: 4 };
+
+    expect(getVisibleEdges(region, { width: 400, height: 800 })).toEqual({
+      north: 4,
+      south: -4,
+      east: 2,
+      west: -2,
+    });
+  });
+});
+
+describe('getClusterRegion', () => {
+  test('returns null for packages that share a pin', () => {
+    expect(getClusterRegion({ north: 48, south: 48, east: -114, west: -114 })).toBeNull();
+  });
+});
+
+describe('mergeClusters', () => {
+  const clusters = [
+    { lat: 48, lng: -114, package_count: 3 },
+    { lat: 48, lng: -114.05, package_count: 4 },
   ];
 
   test.each([
-    [1, 1],
-    [0.1, 2],
-  ])('in a region of %d degrees gives %d markers', (span, expectedCount) => {
+    [1, [7]],
+    [0.1, [3, 4]],
+  ])('in a region of %d degrees gives markers of %j packages', (span, expectedCounts) => {
     const region = { lat: 48, lng: -114, latDelta: span, lngDelta: span };
 
-    expect(clusterCards(cards, region, { width: 390, height: 540 })).toHaveLength(expectedCount);
+    const merged = mergeClusters(clusters, region, { width: 390, height: 540 });
+
+    expect(merged.map((cluster) => cluster.package_count)).toEqual(expectedCounts);
   });
 });
 

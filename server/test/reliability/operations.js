@@ -182,6 +182,7 @@ export const SHARED_REQUESTS = {
   listOwnPackages: () => ({}),
   createPackage: () => ({ body: buildPackageInput() }),
   searchPackages: () => ({ query: POSITION }),
+  listPackageClusters: () => ({ query: { north: 49, south: 48, east: -114, west: -115 } }),
   searchGuides: () => ({ query: POSITION }),
   getPackage: (fixture) => ({ id: fixture.tripPackage.id, query: POSITION }),
   listPackageSlots: (fixture) => ({ id: fixture.tripPackage.id, query: RANGE }),

@@ -6,7 +6,7 @@ import { createLogger } from '../../src/adapters/logger.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
 import { createDatabase } from '../../src/database/pool.js';
 import { queryRows } from '../../src/database/rows.js';
-import { searchPackages } from '../../src/services/search/search.js';
+import { searchPackages } from '../../src/services/search/packageSearch.js';
 import { generateDatabaseUrl } from '../support/databases.js';
 import { START_TIME } from '../support/server.js';
 

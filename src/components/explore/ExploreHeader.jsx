@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
@@ -10,29 +11,53 @@ import GradientHeader from '../ui/layout/GradientHeader';
 import HeaderButton from '../ui/layout/HeaderButton';
 import Logo from '../ui/Logo';
 
-/** On a short screen `searchField` takes the logo's row, which leaves more height for results. */
-export default function ExploreHeader({ searchField, isMapShown, onToggleMap, children }) {
+/**
+ * A short screen leaves out the logo's row, and `isCollapsed` also `children`. `searchField` stays
+ * mounted throughout, since it holds the typed text.
+ */
+export default function ExploreHeader({
+  searchField,
+  isCollapsed,
+  onExpand,
+  isMapShown,
+  onToggleMap,
+  children,
+}) {
   const { t } = useTranslation('search');
   const { map } = useServices();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsShortScreen() || isCollapsed;
 
-  const viewToggle = (
+  const viewToggle = map.isAvailable ? (
     <HeaderButton
-      isIconOnly={isShortScreen}
+      isIconOnly={isCompact}
       icon={isMapShown ? List : MapIcon}
       label={t(isMapShown ? 'views.list' : 'views.map')}
       onPress={onToggleMap}
     />
+  ) : null;
+  const expandButton = (
+    <HeaderButton isIconOnly icon={ChevronDown} label={t('filters.expand')} onPress={onExpand} />
+  );
+  const compactAction = isCollapsed ? expandButton : viewToggle;
+
+  const rows = (
+    <View style={styles.rows}>
+      {isCompact ? null : (
+        <View style={styles.row}>
+          <Logo />
+          {viewToggle}
+        </View>
+      )}
+      <View style={styles.row}>
+        <View style={styles.searchField}>{searchField}</View>
+        {isCompact ? compactAction : null}
+      </View>
+    </View>
   );
 
   return (
-    <GradientHeader
-      leading={isShortScreen ? <View style={styles.searchField}>{searchField}</View> : <Logo />}
-      actions={map.isAvailable ? viewToggle : null}
-      style={isShortScreen && styles.shortHeader}
-    >
-      {isShortScreen ? null : searchField}
-      {children}
+    <GradientHeader leading={rows} style={isCompact && styles.compactHeader}>
+      {isCollapsed ? null : children}
     </GradientHeader>
   );
 }

@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../lib/api/errors';
 import Banner from '../ui/Banner';
 
+const hasCurrentData = (query) => query.isSuccess && !query.isPlaceholderData;
+
 /** The most pressing notice about the map or its results, if any. */
-export default function MapStatus({ query, hasMapFailed, onShowList }) {
+export default function MapStatus({ query, mapState, hasMapFailed, onShowList }) {
   const { t } = useTranslation('search');
+  const { clustersQuery, selectionQuery, selectedCluster } = mapState;
+  const failedQuery = [query, clustersQuery, selectedCluster && selectionQuery].find(
+    (candidate) => candidate?.isError && !candidate.data,
+  );
 
   if (hasMapFailed) {
     return (
@@ -18,18 +24,19 @@ export default function MapStatus({ query, hasMapFailed, onShowList }) {
       />
     );
   }
-  if (query.isError && !query.data) {
+  if (failedQuery) {
     return (
       <Banner
         tone="error"
-        message={getErrorMessage(query.error)}
+        message={getErrorMessage(failedQuery.error)}
         actionLabel={t('actions.retry')}
-        onAction={() => query.refetch()}
+        onAction={() => failedQuery.refetch()}
       />
     );
   }
-  if (!query.isSuccess || query.isPlaceholderData) return null;
-  if (query.items.length === 0) {
+  if (!hasCurrentData(query) || !hasCurrentData(clustersQuery)) return null;
+  if (clustersQuery.data.is_truncated) return <Banner message={t('map.truncated')} />;
+  if (clustersQuery.data.items.length === 0) {
     return <Banner title={t('map.emptyTitle')} message={t('map.emptyMessage')} />;
   }
   const correctedText = query.firstPage.corrected_q;

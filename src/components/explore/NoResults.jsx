@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { countSheetFilters } from '../../lib/search/filters';
 import Button from '../ui/Button';
 import EmptyState from '../ui/states/EmptyState';
 
 export default function NoResults({ filters, isRefreshing, onRefresh, onClearFilters }) {
   const { t } = useTranslation('search');
   const { text, category, date, partySize, area } = filters;
-  const hasFilters = Boolean(category || date || partySize || area);
+  const hasFilters =
+    Boolean(category || date || partySize || area) || countSheetFilters(filters) > 0;
 
   if (!text && !hasFilters) {
     return (

@@ -5,7 +5,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatCardLocation, formatCardSummary } from '../../lib/search/packageCards';
+import {
+  formatCardLocation,
+  formatCardSummary,
+  formatPartyTotal,
+} from '../../lib/search/packageCards';
 import { styles } from '../../styles/components/explore/PackageCard.styles';
 import { colors } from '../../styles/theme';
 import Badge from '../ui/Badge';
@@ -16,9 +20,10 @@ import Text from '../ui/Text';
 import Price from './Price';
 
 /** A search result. `onPress(card)` must keep its identity, or every card re-renders. */
-function PackageCard({ card, onPress }) {
+function PackageCard({ card, partySize, onPress }) {
   const { t } = useTranslation('search');
   const locationText = formatCardLocation(card);
+  const totalText = formatPartyTotal(card, partySize);
 
   return (
     <Card variant="flush" testID="package-card" onPress={() => onPress(card)}>
@@ -40,6 +45,11 @@ function PackageCard({ card, onPress }) {
           </View>
           <Price tripPackage={card} style={styles.price} />
         </View>
+        {totalText ? (
+          <Text variant="control" align="right">
+            {totalText}
+          </Text>
+        ) : null}
       </View>
       <Badge
         tone="light"

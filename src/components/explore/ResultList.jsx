@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/explore/ResultList.styles';
 import Banner from '../ui/Banner';
 import PagedList from '../ui/lists/PagedList';
@@ -15,11 +16,24 @@ import PackageCard from './PackageCard';
 const INITIAL_CARD_COUNT = 4;
 const RENDERED_SCREEN_COUNT = 7;
 
+/** "Lowest price first · Nearby trips". Empty for the default order. */
+function describeSort({ sort }, cards, isNearestFirst, t) {
+  if (!sort) return '';
+  const hasSeveralCurrencies = cards.some((card) => card.currency !== cards[0].currency);
+  return joinDetails(
+    t(`results.sorted.${sort}`),
+    isNearestFirst && t('results.sorted.nearby'),
+    sort === 'price' && hasSeveralCurrencies && t('results.sorted.byCurrency'),
+  );
+}
+
 /** `query` is from usePackageSearch. `banner` is shown above the results and their skeleton. */
 export default function ResultList({
   query,
   filters,
+  isNearestFirst,
   banner,
+  onScroll,
   onOpenPackage,
   onOpenGuide,
   onClearFilters,
@@ -29,10 +43,15 @@ export default function ResultList({
   const { items, firstPage, isPlaceholderData } = query;
   const correctedText = isPlaceholderData ? null : firstPage?.corrected_q;
   const guides = items.length > 0 && !filters.area ? firstPage.guides : [];
+  const sortText = items.length > 0 && describeSort(filters, items, isNearestFirst, t);
+  const hasHeader = Boolean(banner || correctedText || sortText) || guides.length > 0;
+
+  // The previous results have the totals of the previous party.
+  const partySize = isPlaceholderData ? undefined : filters.partySize;
 
   const renderCard = useCallback(
-    ({ item }) => <PackageCard card={item} onPress={onOpenPackage} />,
-    [onOpenPackage],
+    ({ item }) => <PackageCard card={item} partySize={partySize} onPress={onOpenPackage} />,
+    [partySize, onOpenPackage],
   );
 
   useEffect(() => {
@@ -50,6 +69,7 @@ export default function ResultList({
         />
       ) : null}
       {guides.length > 0 ? <LocalGuides guides={guides} onPress={onOpenGuide} /> : null}
+      {sortText ? <Text variant="secondary">{sortText}</Text> : null}
     </View>
   );
   const skeleton = (
@@ -70,7 +90,7 @@ export default function ResultList({
       query={query}
       getItems={() => items}
       renderItem={renderCard}
-      ListHeaderComponent={banner || correctedText || guides.length > 0 ? header : null}
+      ListHeaderComponent={hasHeader ? header : null}
       skeleton={skeleton}
       emptyState={
         isPlaceholderData ? null : (
@@ -83,6 +103,7 @@ export default function ResultList({
         )
       }
       footer={footer}
+      onScroll={onScroll}
       initialNumToRender={INITIAL_CARD_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
       contentContainerStyle={styles.content}

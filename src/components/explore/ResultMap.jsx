@@ -1,14 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, useWindowDimensions } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useServices } from '../../hooks/device/services';
 import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import {
-  clusterCards,
+  getClusterRegion,
   getRegionAboveOverlay,
-  getRegionAround,
   getRegionEdges,
 } from '../../lib/search/mapRegions';
 import { formatPackagePrice } from '../../lib/search/packageCards';
@@ -18,26 +17,30 @@ import MapStatus from './MapStatus';
 import PriceMarker from './PriceMarker';
 import SelectedCards from './SelectedCards';
 
-const MAX_MARKED_CARD_COUNT = 100;
+// A press on a larger cluster zooms in, instead of listing its packages.
+const MAX_LISTED_CLUSTER_SIZE = 10;
 const LOAD_TIMEOUT_MS = 10_000;
 
-function createMarker({ lat, lng, cards }, isSelected, t) {
+function createMarker({ lat, lng, cards, package_count: count }, isSelected, t) {
   const price = formatPackagePrice(cards[0]);
   return {
     // A phone draws a marker's view once, so a changed label needs a new id.
-    id: `${cards[0].id}|${price}|${cards.length}`,
+    id: `${cards[0].id}|${price}|${count}`,
     lat,
     lng,
     isSelected,
-    accessibilityLabel: t('map.marker', { title: cards[0].title, price, count: cards.length }),
-    view: <PriceMarker price={price} extraCount={cards.length - 1} isSelected={isSelected} />,
+    accessibilityLabel: t('map.marker', { title: cards[0].title, price, count }),
+    view: <PriceMarker price={price} extraCount={count - 1} isSelected={isSelected} />,
   };
 }
 
-/** `query` is from usePackageSearch. The map follows the results unless they are for a map area. */
+/**
+ * `query` is from usePackageSearch, and `mapState` from useMapClusters. The map follows the results
+ * unless they are for a map area.
+ */
 export default function ResultMap({
   query,
-  position,
+  mapState,
   hasArea,
   onSearchArea,
   onOpenPackage,
@@ -48,25 +51,16 @@ export default function ResultMap({
   const map = useRef(null);
   const [loadState, setLoadState] = useState('loading');
   const isShortScreen = useIsShortScreen();
-  const windowSize = useWindowDimensions();
-  const [mapSize, setMapSize] = useState(windowSize);
-  const [camera, setCamera] = useState(null);
-  const [selectedCardId, setSelectedCardId] = useState(null);
+  const { mapSize, camera, region, resultsRegion, clusters, selectedCluster } = mapState;
+  const { setMapSize, setCamera, setSelectedCard } = mapState;
 
-  const cards = query.items.slice(0, MAX_MARKED_CARD_COUNT);
-  const cardIds = cards.map((card) => card.id).join();
-  const resultsRegion = getRegionAround(cards.length === 0 && position ? [position] : cards);
-  const region = camera?.region ?? resultsRegion;
-  const clusters = clusterCards(cards, region, mapSize);
-  const selectedCluster = clusters.find((cluster) =>
-    cluster.cards.some((card) => card.id === selectedCardId),
-  );
+  const cardIds = query.items.map((card) => card.id).join();
   // The card and the search button together would cover a short map.
   const isSearchButtonShown = camera?.isMovedByUser && !(isShortScreen && selectedCluster);
   const markers = clusters.map((cluster) => createMarker(cluster, cluster === selectedCluster, t));
 
   const showResults = useEffectEvent(() => {
-    if (!hasArea && cards.length > 0) map.current?.moveToRegion(resultsRegion);
+    if (!hasArea && query.items.length > 0) map.current?.moveToRegion(resultsRegion);
   });
   useEffect(() => {
     showResults();
@@ -82,9 +76,16 @@ export default function ResultMap({
     if (layout.height > 0) setMapSize(layout);
   }
 
-  function selectCard(cardId) {
+  function selectCard(card) {
     Keyboard.dismiss();
-    setSelectedCardId(cardId);
+    setSelectedCard(card);
+  }
+
+  function openCluster(markerId) {
+    const cluster = clusters[markers.findIndex((marker) => marker.id === markerId)];
+    const zoomRegion = cluster.package_count > MAX_LISTED_CLUSTER_SIZE && getClusterRegion(cluster);
+    if (zoomRegion) map.current.moveToRegion(zoomRegion);
+    selectCard(zoomRegion ? null : cluster.cards[0]);
   }
 
   function uncoverSelectedMarker({ nativeEvent: { layout } }) {
@@ -95,7 +96,7 @@ export default function ResultMap({
 
   function handleRegionChange(nextRegion, { isGesture }) {
     setCamera({ region: nextRegion, isMovedByUser: isGesture });
-    if (isGesture && isShortScreen) setSelectedCardId(null);
+    if (isGesture && isShortScreen) setSelectedCard(null);
   }
 
   function searchArea() {
@@ -110,7 +111,7 @@ export default function ResultMap({
         accessibilityLabel={t('map.label')}
         initialRegion={resultsRegion}
         markers={markers}
-        onMarkerPress={(markerId) => selectCard(markerId.split('|')[0])}
+        onMarkerPress={openCluster}
         onPress={() => selectCard(null)}
         onRegionChangeComplete={handleRegionChange}
         onLoad={() => setLoadState('loaded')}
@@ -127,10 +128,19 @@ export default function ResultMap({
         />
       ) : null}
       <View style={styles.bottom}>
-        <MapStatus query={query} hasMapFailed={loadState === 'failed'} onShowList={onShowList} />
+        <MapStatus
+          query={query}
+          mapState={mapState}
+          hasMapFailed={loadState === 'failed'}
+          onShowList={onShowList}
+        />
         {selectedCluster ? (
-          <View key={selectedCardId} onLayout={uncoverSelectedMarker}>
-            <SelectedCards cards={selectedCluster.cards} onPress={onOpenPackage} />
+          <View key={mapState.selectedCard.id} onLayout={uncoverSelectedMarker}>
+            <SelectedCards
+              cards={mapState.selectedCards}
+              onPress={onOpenPackage}
+              onScrollEnd={mapState.selectionQuery.loadMore}
+            />
           </View>
         ) : null}
       </View>

@@ -1,11 +1,15 @@
+import Baby from 'lucide-react-native/icons/baby';
 import Clock from 'lucide-react-native/icons/clock';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Languages from 'lucide-react-native/icons/languages';
 import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getCategoryLabel } from '../../lib/catalog/categories';
+import { formatLanguages, formatMinAge, getDifficultyLabel } from '../../lib/catalog/packageFacts';
 import { MINUTES_PER_HOUR, formatDuration } from '../../lib/format/dates';
 import { formatCardLocation } from '../../lib/search/packageCards';
 import { joinDetails } from '../../lib/format/text';
@@ -21,12 +25,14 @@ function Fact({ icon: Icon, label }) {
   return (
     <View style={styles.fact}>
       <Icon size={sizes.icon} color={colors.success} />
-      <Text variant="control">{label}</Text>
+      <Text variant="control" style={styles.detail}>
+        {label}
+      </Text>
     </View>
   );
 }
 
-/** The title and facts. `card` has the fields of a search result. */
+/** The title and facts. `card` has the fields of a search result, and once loaded the detail's. */
 export default function PackageOverview({ card, onOpenReviews }) {
   const { t } = useTranslation('search');
   const isInstant = card.booking_mode === 'instant';
@@ -65,6 +71,11 @@ export default function PackageOverview({ card, onOpenReviews }) {
         <Fact icon={Clock} label={formatDuration(card.duration_min, { long: isWholeHours })} />
         <Fact icon={Users} label={t('detail.capacity', { count: card.capacity })} />
         <Fact icon={isInstant ? Zap : Hourglass} label={t(`bookingMode.${card.booking_mode}`)} />
+        {card.min_age > 0 ? <Fact icon={Baby} label={formatMinAge(card.min_age)} /> : null}
+        {card.difficulty ? <Fact icon={Gauge} label={getDifficultyLabel(card.difficulty)} /> : null}
+        {card.languages?.length > 0 ? (
+          <Fact icon={Languages} label={formatLanguages(card.languages)} />
+        ) : null}
       </View>
     </>
   );

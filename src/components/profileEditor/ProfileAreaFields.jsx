@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatDistance, usesMiles } from '../../lib/format/distance';
+import { isCommaListWithin } from '../../lib/format/text';
 import { includeValue } from '../../lib/presets';
 import FormField from '../forms/FormField';
 import SelectField from '../forms/SelectField';
@@ -9,8 +10,9 @@ import PinField from '../forms/PinField';
 import TimeZoneField from './TimeZoneField';
 
 const RADIUS_PRESETS_KM = [5, 10, 25, 50, 80, 120, 200, 500];
+const PLACE_LIMITS = { maxCount: 20, maxLength: 50 };
 
-/** The profile form's pin, area name, radius and time zone. */
+/** The profile form's pin, area name, places, radius and time zone. */
 export default function ProfileAreaFields({ control, timeZoneProps }) {
   const { t } = useTranslation('catalog');
   const selectedRadiusKm = useWatch({ control, name: 'radius_km' });
@@ -46,6 +48,19 @@ export default function ProfileAreaFields({ control, timeZoneProps }) {
         placeholder={t('profileForm.areaNamePlaceholder')}
         hint={t('profileForm.areaNameHint')}
         maxLength={100}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="served_places"
+        rules={{
+          validate: (text) =>
+            isCommaListWithin(text, PLACE_LIMITS) || t('profileForm.placesInvalid', PLACE_LIMITS),
+        }}
+        label={t('profileForm.places')}
+        placeholder={t('profileForm.placesPlaceholder')}
+        hint={t('profileForm.placesHint')}
+        multiline
         autoCapitalize="words"
       />
       <FormField control={control} name="time_zone" component={TimeZoneField} {...timeZoneProps} />

@@ -25,6 +25,7 @@ export const queryKeys = {
   search: {
     guideDirectory: (params) => ['guides', 'directory', params],
     results: (params, userId) => ['search', params, userId],
+    clusters: (params, userId) => ['search', 'clusters', params, userId],
     alternatives: (packageId, filters) => ['search', 'alternatives', packageId, filters],
   },
   schedule: {

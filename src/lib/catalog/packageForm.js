@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { getDeviceLocale } from '../format/locale';
 import { formatMoneyInput, parseMoney } from '../format/money';
+import { parseCommaList } from '../format/text';
 import {
   createScheduleGroup,
   expandScheduleGroups,
@@ -39,6 +40,9 @@ const PLAIN_FIELD_DEFAULTS = {
   meeting_point_name: '',
   meeting_point_directions: '',
   equipment_notes: '',
+  min_age: 0,
+  difficulty: null,
+  languages: [],
   waiver_text: '',
   active: true,
 };
@@ -109,13 +113,6 @@ export function createPackageValues(tripPackage) {
   };
 }
 
-export function parseKeywords(text) {
-  return text
-    .split(/[,，、]/)
-    .map((keyword) => keyword.trim())
-    .filter(Boolean);
-}
-
 export function hasExtraGuestPrice(values) {
   return values.pricing_unit === 'group' && values.included_guest_count !== null;
 }
@@ -154,7 +151,7 @@ export function createPackageInput(values) {
     ...createPriceInput(values),
     ...values.pin,
     capacity: Number(values.capacity),
-    keywords: parseKeywords(values.keywords),
+    keywords: parseCommaList(values.keywords),
     questions: createQuestionInputs(values.questions),
     schedule_rules: expandScheduleGroups(values.schedule),
   };

@@ -12,6 +12,7 @@ import { formatMoney } from '../format/money';
 import { joinDetails } from '../format/text';
 import { lowercaseName } from '../search/packageCards';
 import { getCategoryLabel } from './categories';
+import { formatLanguages, formatMinAge, getDifficultyLabel } from './packageFacts';
 import { createPackageInput } from './packageForm';
 import { isSamePin } from './pins';
 
@@ -113,6 +114,11 @@ export function summarizeMeetingPoint({ meeting_point_name: name, pin }, { profi
 }
 
 export function summarizeGoodToKnow(values) {
-  const summary = joinDetails(values.equipment_notes.trim() && t('editor.equipment'));
+  const summary = joinDetails(
+    values.min_age > 0 && formatMinAge(values.min_age),
+    values.difficulty && getDifficultyLabel(values.difficulty),
+    formatLanguages(values.languages),
+    values.equipment_notes.trim() && t('editor.equipment'),
+  );
   return summary || t('editor.summaries.noFacts');
 }

@@ -2,10 +2,11 @@ import { set } from 'react-hook-form';
 
 import { i18n } from '../../locales/i18n';
 import { formatMoneyInput, parseMoney } from '../format/money';
+import { isCommaListWithin } from '../format/text';
 import { MAX_AMOUNT_CENTS, MAX_CAPACITY } from '../limits';
 import { findScheduleViolation } from '../schedule/scheduleGroups';
 import { findQuestionErrors } from '../waivers/questionForm';
-import { hasExtraGuestPrice, isBlankOptionRow, parseKeywords } from './packageForm';
+import { hasExtraGuestPrice, isBlankOptionRow } from './packageForm';
 
 export const MAX_PRICE_OPTION_COUNT = 8;
 const EXAMPLE_PRICE_CENTS = 8500;
@@ -28,11 +29,7 @@ function findCapacityError(text) {
 }
 
 function findKeywordsError(text) {
-  const keywords = parseKeywords(text);
-  const isValid =
-    keywords.length <= KEYWORD_LIMITS.maxCount &&
-    keywords.every((keyword) => keyword.length <= KEYWORD_LIMITS.maxLength);
-  return !isValid && t('editor.keywordsInvalid', KEYWORD_LIMITS);
+  return !isCommaListWithin(text, KEYWORD_LIMITS) && t('editor.keywordsInvalid', KEYWORD_LIMITS);
 }
 
 function findScheduleError(groups) {

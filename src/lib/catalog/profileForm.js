@@ -1,4 +1,5 @@
 import { formatPhone } from '../format/phone';
+import { parseCommaList } from '../format/text';
 
 const DEFAULT_RADIUS_KM = 50;
 export const MAX_SLUG_LENGTH = 30;
@@ -30,6 +31,7 @@ export function createProfileValues(user, profile) {
     phone: formatPhone(user.phone),
     bio: profile?.bio ?? '',
     area_name: profile?.area_name ?? '',
+    served_places: profile?.served_places.join(', ') ?? '',
     pin: profile ? { lat: profile.lat, lng: profile.lng } : null,
     radius_km: profile?.radius_km ?? DEFAULT_RADIUS_KM,
     time_zone: null,
@@ -47,6 +49,7 @@ export function createProfileInput({ photo, pin, time_zone, ...fields }) {
   return {
     ...fields,
     ...pin,
+    served_places: parseCommaList(fields.served_places),
     time_zone: time_zone ?? undefined,
     facebook_url: expandHandle(fields.facebook_url, 'facebook.com'),
     instagram_url: expandHandle(fields.instagram_url, 'instagram.com'),

@@ -1,5 +1,6 @@
 const NEARBY_DEGREES = 1;
 const MIN_SPAN_DEGREES = 0.08;
+const MIN_CLUSTER_SPAN_DEGREES = 0.001;
 const SPAN_PADDING_FACTOR = 1.6;
 const MARKER_SIZE = { width: 72, height: 38 };
 const WORLD_REGION = { lat: 30, lng: -40, latDelta: 100, lngDelta: 140 };
@@ -50,23 +51,70 @@ export function getRegionEdges({ lat, lng, latDelta, lngDelta }) {
   };
 }
 
-/**
- * Returns `{ lat, lng, cards }` for each marker. Cards whose markers would overlap on a map of
- * `mapSize` points that shows `region` share the first one's, so that each can be reached.
- */
-export function clusterCards(cards, region, mapSize) {
+/** The edges of all that a map of `mapSize` points shows when it fits `region`. */
+export function getVisibleEdges(region, mapSize) {
   const { latPerPoint, lngPerPoint } = getMapScale(region, mapSize);
-  const isOverlapping = (cluster, card) =>
-    Math.abs(cluster.lng - card.lng) < MARKER_SIZE.width * lngPerPoint &&
-    Math.abs(cluster.lat - card.lat) < MARKER_SIZE.height * latPerPoint;
+  const latDelta = latPerPoint * mapSize.height;
+  return getRegionEdges({ ...region, latDelta, lngDelta: lngPerPoint * mapSize.width });
+}
 
-  const clusters = [];
-  for (const card of cards) {
-    const cluster = clusters.find((candidate) => isOverlapping(candidate, card));
-    if (cluster) cluster.cards.push(card);
-    else clusters.push({ lat: card.lat, lng: card.lng, cards: [card] });
+export function pickEdges({ north, south, east, west }) {
+  return { north, south, east, west };
+}
+
+function containsPoint({ north, south, east, west }, { lat, lng }) {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+/** The cluster that shows `card`, or else one whose box contains its pin. */
+export function findCardCluster(clusters, card) {
+  return (
+    clusters.find((cluster) => cluster.cards.some(({ id }) => id === card.id)) ??
+    clusters.find((cluster) => containsPoint(cluster, card))
+  );
+}
+
+/** The region that fits a cluster, or null when zooming in would not separate its packages. */
+export function getClusterRegion({ north, south, east, west }) {
+  if (Math.max(north - south, east - west) < MIN_CLUSTER_SPAN_DEGREES) return null;
+  return {
+    lat: (north + south) / 2,
+    lng: (east + west) / 2,
+    latDelta: Math.max(north - south, MIN_CLUSTER_SPAN_DEGREES) * SPAN_PADDING_FACTOR,
+    lngDelta: Math.max(east - west, MIN_CLUSTER_SPAN_DEGREES) * SPAN_PADDING_FACTOR,
+  };
+}
+
+function joinClusters(first, second) {
+  return {
+    ...first,
+    package_count: first.package_count + second.package_count,
+    cards: [...first.cards, ...second.cards],
+    north: Math.max(first.north, second.north),
+    south: Math.min(first.south, second.south),
+    east: Math.max(first.east, second.east),
+    west: Math.min(first.west, second.west),
+  };
+}
+
+/**
+ * Joins the API's clusters whose markers would overlap on a map of `mapSize` points that shows
+ * `region`, so that each can be reached. `cards` replaces `card`, with that of each joined cluster.
+ */
+export function mergeClusters(clusters, region, mapSize) {
+  const { latPerPoint, lngPerPoint } = getMapScale(region, mapSize);
+  const isOverlapping = (first, second) =>
+    Math.abs(first.lng - second.lng) < MARKER_SIZE.width * lngPerPoint &&
+    Math.abs(first.lat - second.lat) < MARKER_SIZE.height * latPerPoint;
+
+  const merged = [];
+  for (const { card, ...fields } of clusters) {
+    const cluster = { ...fields, cards: [card] };
+    const index = merged.findIndex((candidate) => isOverlapping(candidate, cluster));
+    if (index >= 0) merged[index] = joinClusters(merged[index], cluster);
+    else merged.push(cluster);
   }
-  return clusters;
+  return merged;
 }
 
 /**

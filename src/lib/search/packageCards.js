@@ -54,6 +54,16 @@ export function formatPriceDetail(tripPackage) {
   return joinDetails(formatPriceUnit(tripPackage), secondPrice);
 }
 
+/** "$255 for 3 people". Empty for one person, a free package, or a card without a total. */
+export function formatPartyTotal({ party_total_cents, currency, price_options }, partySize = 1) {
+  if (!party_total_cents || partySize === 1) return '';
+  return i18n.t('search:card.partyTotal', {
+    total: formatMoney(party_total_cents, currency, { compact: true }),
+    partySize,
+    context: price_options.some(({ kind }) => kind === 'guest') ? 'fullPrice' : undefined,
+  });
+}
+
 /** "Sat 9:00 AM" within a week, and "Feb 20" after it. */
 function formatNextSlot({ local_date, local_time }) {
   const isThisWeek = countDaysBetween(toLocalDate(), local_date) < DAYS_PER_WEEK;

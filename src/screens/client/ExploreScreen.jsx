@@ -5,6 +5,7 @@ import Screen from '../../components/ui/layout/Screen';
 import CategoryChips from '../../components/explore/CategoryChips';
 import ExploreHeader from '../../components/explore/ExploreHeader';
 import FilterChips from '../../components/explore/FilterChips';
+import FilterSheet from '../../components/explore/FilterSheet';
 import LocationBanner from '../../components/explore/LocationBanner';
 import ResultList from '../../components/explore/ResultList';
 import ResultMap from '../../components/explore/ResultMap';
@@ -12,6 +13,18 @@ import SearchField from '../../components/forms/SearchField';
 import { usePackageSearch } from '../../hooks/queries/search/search';
 import { useDevicePosition } from '../../hooks/device/useDevicePosition';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useCollapseOnScroll } from '../../hooks/ui/useCollapseOnScroll';
+import { useMapClusters } from '../../hooks/ui/useMapClusters';
+import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
+import { countSheetFilters } from '../../lib/search/filters';
+
+/** A component of its own, so that the map's state and requests end when the list is shown. */
+function ExploreMap({ query, filters, position, ...mapProps }) {
+  const mapState = useMapClusters({ cards: query.items, filters, position });
+  return (
+    <ResultMap query={query} mapState={mapState} hasArea={Boolean(filters.area)} {...mapProps} />
+  );
+}
 
 export default function ExploreScreen({ navigation }) {
   const device = useDevicePosition();
@@ -20,14 +33,18 @@ export default function ExploreScreen({ navigation }) {
   const [isMapShown, setIsMapShown] = useState(false);
   // As the key of SearchField, it discards the typed text when the filters are cleared.
   const [clearCount, setClearCount] = useState(0);
+  const { isCollapsed, expand, handleScroll } = useCollapseOnScroll();
+  const { openSheet, getSheetProps } = useOpenSheet();
 
   const position = isNearMeOff ? undefined : device.position;
   const query = usePackageSearch({ ...filters, position }, { enabled: device.isSettled });
   const offlineStatus = useOfflineStatus(query);
   const { date, partySize } = filters;
+  const isNearestFirst = Boolean(position) && !filters.area;
 
   function changeFilters(changes) {
     setFilters((current) => ({ ...current, ...changes }));
+    expand();
   }
 
   function clearFilters() {
@@ -60,6 +77,8 @@ export default function ExploreScreen({ navigation }) {
     <Screen>
       <ExploreHeader
         searchField={searchField}
+        isCollapsed={isCollapsed}
+        onExpand={expand}
         isMapShown={isMapShown}
         onToggleMap={() => setIsMapShown(!isMapShown)}
       >
@@ -71,15 +90,19 @@ export default function ExploreScreen({ navigation }) {
         />
       </ExploreHeader>
       <OfflineBanner {...offlineStatus} />
-      <CategoryChips
-        category={filters.category}
-        onChange={(category) => changeFilters({ category })}
-      />
+      {isCollapsed ? null : (
+        <CategoryChips
+          category={filters.category}
+          onChange={(category) => changeFilters({ category })}
+          filterCount={countSheetFilters(filters)}
+          onOpenFilters={() => openSheet('filters')}
+        />
+      )}
       {isMapShown ? (
-        <ResultMap
+        <ExploreMap
           query={query}
+          filters={filters}
           position={position}
-          hasArea={Boolean(filters.area)}
           onSearchArea={(area) => changeFilters({ area })}
           onOpenPackage={openPackage}
           onShowList={() => setIsMapShown(false)}
@@ -88,12 +111,20 @@ export default function ExploreScreen({ navigation }) {
         <ResultList
           query={query}
           filters={filters}
+          isNearestFirst={isNearestFirst}
           banner={locationBanner}
+          onScroll={handleScroll}
           onOpenPackage={openPackage}
           onOpenGuide={({ slug }) => navigation.navigate('GuideProfile', { slug })}
           onClearFilters={clearFilters}
         />
       )}
+      <FilterSheet
+        {...getSheetProps('filters')}
+        filters={filters}
+        isNearestFirst={isNearestFirst}
+        onChange={changeFilters}
+      />
     </Screen>
   );
 }

@@ -78,6 +78,12 @@ function GuideProfile({ guide, query, navigation }) {
         <OfflineBanner {...offlineStatus} />
         <View style={layout.content}>
           {guide.bio ? <Text>{guide.bio}</Text> : null}
+          {guide.served_places.length > 0 ? (
+            <Text>
+              <Text variant="bodyStrong">{t('profile.servedPlaces')}</Text>
+              {` ${guide.served_places.join(', ')}`}
+            </Text>
+          ) : null}
           <GuideLinks guide={guide} />
           {guide.can_message ? (
             <MessageButton

@@ -37,9 +37,9 @@ import { colors } from '../../styles/theme';
 
 /** The detail in the shape of a card. Only the search that led here knows the distance. */
 function createCard(detail, cachedCard) {
-  const { slug, area_name, rating_avg, rating_count } = detail.guide;
+  const { slug, area_name } = detail.guide;
   const distance_km = cachedCard?.distance_km;
-  return { ...detail, guide_slug: slug, area_name, rating_avg, rating_count, distance_km };
+  return { ...detail, guide_slug: slug, area_name, distance_km };
 }
 
 export default function PackageDetailScreen({ navigation, route }) {

@@ -14,6 +14,9 @@ guides:
     packages:
       - title: Catch your first wave
         category: ocean
+        min_age: 7
+        difficulty: easy
+        languages: [en, ja]
         keywords: [surf, lesson, beginner, family]
         description: A sheltered bay, a big soft board and a push at just the right moment. Twenty minutes on the sand, then we're in the water until your arms give out. Photos included.
         terms: { duration_min: 120, price_cents: 9500, capacity: 4 }
@@ -47,6 +50,7 @@ guides:
       slug: leilani-souza
       phone: '+18085550164'
       area_name: Honolulu, Oʻahu
+      served_places: [Waikīkī, Kailua]
       lat: 21.307
       lng: -157.858
       radius_km: 35
@@ -62,6 +66,8 @@ guides:
         meeting_point: [Hawaii Theatre, 21.311, -157.861]
       - title: Royal Honolulu on foot
         category: city
+        difficulty: easy
+        languages: [en, ja]
         keywords: [history, palace, walking tour]
         description: The story of the Hawaiian Kingdom, told where it happened - the palace, the coral church and the harbor that changed everything. Two flat, shady miles.
         terms: { duration_min: 120, price_cents: 3500, capacity: 14 }

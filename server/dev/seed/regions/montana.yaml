@@ -6,6 +6,7 @@ guides:
       slug: nora-lind
       phone: '+14065550142'
       area_name: Whitefish, Montana
+      served_places: [Columbia Falls, Flathead Valley, Glacier National Park]
       lat: 48.411
       lng: -114.338
       radius_km: 80
@@ -16,6 +17,9 @@ guides:
     packages:
       - title: Emerald Lake by kayak
         category: paddling
+        min_age: 6
+        difficulty: easy
+        languages: [en]
         keywords: [kayak, lake, beginner, family]
         description: Glide across water so clear that you can count the stones ten feet down. We start with a short lesson, follow the shoreline to a waterfall that only boats can reach, and stop on a pebble beach for coffee and huckleberry scones. Stable boats, no experience needed.
         terms: { duration_min: 180, price_cents: 8500, capacity: 6 }
@@ -39,6 +43,9 @@ guides:
         equipment_notes: Layers, sunscreen, a water bottle and shoes that can get wet. Boats, life jackets and dry bags are provided.
       - title: Sunrise ridge hike
         category: hiking
+        min_age: 12
+        difficulty: challenging
+        languages: [en]
         keywords: [sunrise, summit, photography]
         description: Climb through dark larch forest by headlamp and reach the ridge as the first light hits the peaks of Glacier. Five miles and 1,400 feet of gain, with breakfast at the top. I confirm each request after checking the forecast.
         terms:
@@ -75,6 +82,7 @@ guides:
       slug: sam-whitaker
       phone: '+14065550118'
       area_name: Bigfork, Montana
+      served_places: [Polson, Lakeside, Swan Valley]
       lat: 48.063
       lng: -114.073
       radius_km: 90
@@ -83,6 +91,9 @@ guides:
     packages:
       - title: Learn to fly fish in a morning
         category: fishing
+        min_age: 10
+        difficulty: easy
+        languages: [en]
         keywords: [fly fishing, lesson, beginner, wading]
         description: An hour of casting on the grass, then three in a gentle side channel of the Swan River. You'll learn to read water, tie on a fly and release a trout safely.
         terms: { duration_min: 240, price_cents: 14000, capacity: 4, buffer_min: 60 }
@@ -109,6 +120,9 @@ guides:
         meeting_point: ['Bigfork marina, slip 14', 48.061, -114.081]
       - title: Swan River canoe at dusk
         category: paddling
+        min_age: 4
+        difficulty: easy
+        languages: [en]
         keywords: [canoe, sunset, beavers, family]
         description: Two quiet hours on flat water while the beavers start their shift. Cedar canoes, wool blankets and hot cider on the way home.
         terms: { duration_min: 120, price_cents: 5500, capacity: 8, booking_window_days: 365 }
@@ -139,6 +153,9 @@ guides:
         equipment_notes: Your warmest clothes. Binoculars, scopes and breakfast are provided.
       - title: Avalanche Lake and the old cedars
         category: hiking
+        min_age: 6
+        difficulty: moderate
+        languages: [en, fr]
         keywords: [glacier, waterfall, forest, family]
         description: Walk among 500-year-old cedars, then follow a turquoise gorge to a lake ringed by waterfalls. Six easy miles with plenty of stops for tracks, birds and lunch.
         terms: { duration_min: 300, price_cents: 7500, capacity: 10 }
@@ -165,6 +182,9 @@ guides:
     packages:
       - title: First day of backcountry skiing
         category: snow
+        min_age: 16
+        difficulty: challenging
+        languages: [en, 'no']
         keywords: [ski touring, powder, avalanche safety]
         description: Leave the lifts behind. Learn to skin, use a beacon and pick a safe line, then earn two long runs through untracked glades. For confident resort skiers.
         terms:
@@ -180,6 +200,9 @@ guides:
         equipment_notes: Touring skis or a splitboard, and lunch. Beacon, shovel and probe are provided.
       - title: Rock climbing for beginners
         category: climbing
+        min_age: 8
+        difficulty: moderate
+        languages: [en, 'no']
         keywords: [top rope, lesson, beginner]
         description: Sunny, low-angle rock five minutes from the car. You'll learn to tie in, belay and trust your feet, and most people top out on four routes by lunch.
         terms: { duration_min: 240, price_cents: 11000, capacity: 5 }
@@ -187,6 +210,9 @@ guides:
         meeting_point: [Kila Crags pullout, 48.11, -114.474]
       - title: Whitefish Trail by mountain bike
         category: cycling
+        min_age: 12
+        difficulty: moderate
+        languages: [en, 'no']
         keywords: [mountain bike, singletrack, forest]
         description: Fourteen miles of smooth singletrack past hidden lakes and overlooks, with coaching on corners as we go. Full-suspension bike and helmet included.
         terms: { duration_min: 180, price_cents: 9500, capacity: 6 }

@@ -14,6 +14,8 @@ guides:
     packages:
       - title: Alfama at dusk, with fado
         category: city
+        difficulty: easy
+        languages: [en, pt, es]
         keywords: [fado, old town, walking tour, evening]
         description: Wind down through Lisbon's oldest lanes as the lamps come on, stop for ginjinha at a neighbor's window, and end in a tiny tavern where the cook sings fado.
         terms: { duration_min: 180, price_cents: 4250, capacity: 10 }
@@ -21,6 +23,9 @@ guides:
         meeting_point: [Miradouro de Santa Luzia, 38.712, -9.13]
       - title: Setúbal vineyards and a long lunch
         category: food
+        min_age: 18
+        difficulty: easy
+        languages: [en, pt, es]
         keywords: [wine, tasting, cheese, lunch]
         description: Cross the river to two family estates, taste moscatel from the barrel, and sit down to grilled fish and Azeitão cheese under the vines. Transport included.
         terms: { duration_min: 420, price_cents: 11500, capacity: 7, booking_mode: request }
@@ -43,6 +48,7 @@ guides:
       slug: tiago-mendes
       phone: '+351912345672'
       area_name: Sintra, Portugal
+      served_places: [Cascais, Ericeira]
       lat: 38.798
       lng: -9.388
       radius_km: 60
@@ -51,6 +57,9 @@ guides:
     packages:
       - title: Sea cliff climbing at Guia
         category: climbing
+        min_age: 14
+        difficulty: challenging
+        languages: [en, pt]
         keywords: [sport climbing, limestone, sea cliff]
         description: Warm limestone with the Atlantic at your back and routes for every level, from a first climb to a first lead. All equipment is provided.
         terms: { duration_min: 240, price_cents: 7000, capacity: 4 }
@@ -83,6 +92,9 @@ guides:
     packages:
       - title: Arrábida caves by sea kayak
         category: paddling
+        min_age: 10
+        difficulty: moderate
+        languages: [en, pt, fr]
         keywords: [kayak, caves, snorkel, beach]
         description: Paddle beneath white cliffs, slip into sea caves, and land on a cove with water like glass for a swim and a picnic.
         terms: { duration_min: 240, price_cents: 5500, capacity: 8 }

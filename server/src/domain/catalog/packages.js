@@ -30,6 +30,9 @@ const EDITABLE_FIELDS = [
   'meeting_point_name',
   'meeting_point_directions',
   'equipment_notes',
+  'min_age',
+  'difficulty',
+  'languages',
   'questions',
   'waiver_text',
   'active',
@@ -78,6 +81,12 @@ export function normalizeScheduleRules(rules) {
 
 export function createCopyTitle(title) {
   return [...title].slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
+}
+
+/** The package's own rating, or its guide's until it has a review, as on its card. */
+export function getShownRating(tripPackage, guide) {
+  const { rating_avg, rating_count } = tripPackage.rating_count > 0 ? tripPackage : guide;
+  return { rating_avg, rating_count };
 }
 
 /** Why no client can book the package, or null. The reason to fix first comes first. */

@@ -1,8 +1,23 @@
 import { queryRows } from '../../database/rows.js';
 
+async function recomputePackageRatings(connection, guideId) {
+  await connection.query(
+    `WITH ratings AS MATERIALIZED (
+       SELECT package_id, round(avg(rating), 2) AS average, count(*)
+       FROM reviews JOIN bookings ON bookings.id = reviews.booking_id
+       WHERE reviews.guide_id = $1 AND reviews.hidden_at IS NULL GROUP BY package_id
+     )
+     UPDATE packages SET rating_avg = average, rating_count = coalesce(count, 0)
+     FROM packages stored LEFT JOIN ratings ON package_id = stored.id
+     WHERE stored.guide_id = $1 AND packages.id = stored.id
+       AND (stored.rating_avg, stored.rating_count) IS DISTINCT FROM (average, coalesce(count, 0))`,
+    [guideId],
+  );
+}
+
 /**
- * Recomputes a guide's rating columns from the reviews that are not hidden. Call it under the
- * guide's lock, in the transaction that adds, hides or deletes a review.
+ * Recomputes the ratings of a guide and their packages from the reviews that are not hidden. Call it
+ * under the guide's lock, in the transaction that adds, hides or deletes a review.
  */
 export async function recomputeGuideRating(connection, guideId) {
   await connection.query(
@@ -16,6 +31,7 @@ export async function recomputeGuideRating(connection, guideId) {
      WHERE user_id = $1`,
     [guideId],
   );
+  await recomputePackageRatings(connection, guideId);
 }
 
 /** Returns `[{ rating, review_count }]` for the ratings 5 to 1. */

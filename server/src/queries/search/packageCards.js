@@ -19,6 +19,17 @@ export function listPackageCardsByGuide(connection, guideId, options) {
   return queryCards(connection, text, values);
 }
 
+/** Keeps the order of `packageIds`. */
+export function listPackageCardsByIds(connection, packageIds, options) {
+  const { values, bind } = createParameters();
+  const ids = bind(packageIds, 'uuid[]');
+  const text = `
+    SELECT ${buildPackageCard(bind, options, `(${buildNextSlotQuery(bind, options)})`)}::json AS card
+    FROM package_search entry WHERE entry.id = ANY (${ids})
+    ORDER BY array_position(${ids}, entry.id)`;
+  return queryCards(connection, text, values);
+}
+
 /** Inactive packages are found too: a client who holds their link needs alternatives the most. */
 export function findAlternativesOrigin(connection, packageId, viewerId) {
   return queryRow(

@@ -1,4 +1,4 @@
-import { queryRow } from '../../database/rows.js';
+import { queryRow, queryRows } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
 import {
   buildGuideCard,
@@ -52,10 +52,14 @@ function buildMatchQuery(bind, search, { columns, join }) {
   });
 }
 
+function needsSlot({ date, partySize }) {
+  return Boolean(date || partySize);
+}
+
 /** A date or party size needs a slot to match. Otherwise slots are read for the page's rows only. */
 function buildAvailability(bind, search) {
   const nextSlotQuery = buildNextSlotQuery(bind, search);
-  if (search.date || search.partySize) {
+  if (needsSlot(search)) {
     return {
       columns: `${PACKAGE_CARD_INPUTS}, slot.next_slot`,
       join: `CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
@@ -78,6 +82,13 @@ function buildJsonArray(cards) {
   return `concat('[', array_to_string(${cards}, ','), ']')`;
 }
 
+/** Long texts have too many different statements to keep. */
+function createStatement({ tiers }, text, values) {
+  return tiers.length <= MAX_PREPARED_TIER_COUNT
+    ? prepareStatement(text, values)
+    : { text, values };
+}
+
 function buildPackageSearch(search, cardType) {
   const { values, bind } = createParameters();
   const { nextSlot, ...availability } = buildAvailability(bind, search);
@@ -93,10 +104,7 @@ function buildPackageSearch(search, cardType) {
       (array_agg(sort_value))[${limit}] AS sort_value,
       (array_agg(id))[${limit}] AS id
     FROM (${buildMatchQuery(bind, search, availability)}) entry`;
-  // Long texts have too many different statements to keep.
-  return search.tiers.length <= MAX_PREPARED_TIER_COUNT
-    ? prepareStatement(text, values)
-    : { text, values };
+  return createStatement(search, text, values);
 }
 
 /**
@@ -107,6 +115,36 @@ function buildPackageSearch(search, cardType) {
 export async function findPackageSearchPage(connection, search, cardType) {
   const tiers = await chooseCandidateFilters(connection, search);
   return queryRow(connection, buildPackageSearch({ ...search, tiers }, cardType));
+}
+
+function buildFirstMatchesQuery(bind, search, columns, maxCount) {
+  const join = needsSlot(search) ? buildAvailability(bind, search).join : '';
+  const matchQuery = buildMatchQuery(bind, { ...search, limit: maxCount }, { columns, join });
+  return `SELECT * FROM (${matchQuery}) matches LIMIT ${maxCount}`;
+}
+
+/** The first `maxCount` matches in result order: their sort key, and their stored `card`. */
+export async function listPackageMatches(connection, search, maxCount) {
+  const tiers = await chooseCandidateFilters(connection, search);
+  const { values, bind } = createParameters();
+  const text = buildFirstMatchesQuery(bind, { ...search, tiers }, 'entry.id, entry.card', maxCount);
+  return queryRows(connection, createStatement(search, text, values));
+}
+
+/** Groups the first `maxCount` matches by grid cell. The cell with the best match comes first. */
+export async function listMatchClusters(connection, search, { cellSize, maxCount }) {
+  const tiers = await chooseCandidateFilters(connection, search);
+  const { values, bind } = createParameters();
+  const columns = 'entry.id, entry.lat, entry.lng';
+  const text = `
+    SELECT (array_agg(id ORDER BY tier, sort_value, id))[1] AS first_id, count(*) AS package_count,
+      avg(lat) AS lat, avg(lng) AS lng,
+      max(lat) AS north, min(lat) AS south, max(lng) AS east, min(lng) AS west
+    FROM (${buildFirstMatchesQuery(bind, { ...search, tiers }, columns, maxCount)}) entry
+    GROUP BY floor(entry.lat / ${bind(cellSize.lat, 'float8')}),
+      floor(entry.lng / ${bind(cellSize.lng, 'float8')})
+    ORDER BY min(ARRAY[tier, sort_value]), first_id`;
+  return queryRows(connection, createStatement(search, text, values));
 }
 
 /** Whether any package matches the tier. MATERIALIZED keeps the planner on the inverted index. */

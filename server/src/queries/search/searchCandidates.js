@@ -4,12 +4,13 @@
 
 import { queryRow } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import { buildAreaMatch, buildTierMatch } from './searchConditions.js';
+import { buildAreaMatch, buildFactMatch, buildTierMatch } from './searchConditions.js';
 
 const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
+const MAX_FACT_MATCH_COUNT = 1000;
 
 function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
   return `SELECT package_id FROM slots
@@ -23,6 +24,7 @@ export const CANDIDATE_FILTERS = {
   area: (bind, search, tier) =>
     `${buildAreaMatch(bind, search.area)} AND ${buildTierMatch(bind, tier)}`,
   date: (bind, search) => `id = ANY (ARRAY(${buildOpenSlotsQuery(bind, search)}))`,
+  facts: buildFactMatch,
 };
 
 /** Stops counting past `maxCount`. The sub-select hides it from the planner. */
@@ -49,12 +51,18 @@ function countOpenSlots(connection, search) {
   return countRows(connection, MAX_OPEN_SLOT_COUNT, buildQuery);
 }
 
+function countFactMatches(connection, search) {
+  const buildQuery = (bind) =>
+    `SELECT FROM package_search entry WHERE ${buildFactMatch(bind, search)}`;
+  return countRows(connection, MAX_FACT_MATCH_COUNT, buildQuery);
+}
+
 /**
  * Returns the search's tiers, each with the `candidateFilter` of CANDIDATE_FILTERS to start from.
  * A tier without one is scanned in result order.
  */
 export async function chooseCandidateFilters(connection, search) {
-  const { tiers, totalCount, area, date } = search;
+  const { tiers, totalCount, area, date, difficulty, language } = search;
   const hasFewMatches = (tier) => tier.fraction * totalCount <= MAX_KEYWORD_MATCH_COUNT;
   // A title has its own index in result order.
   const broadTiers = tiers.filter((tier) => !tier.title && !hasFewMatches(tier));
@@ -62,11 +70,16 @@ export async function chooseCandidateFilters(connection, search) {
   const areaPackageCount =
     area && hasBroadTier ? await countAreaPackages(connection, search, broadTiers) : Infinity;
   const openSlotCount = date && hasBroadTier ? await countOpenSlots(connection, search) : Infinity;
+  const factMatchCount =
+    (difficulty || language) && hasBroadTier
+      ? await countFactMatches(connection, search)
+      : Infinity;
 
   function chooseFilter(tier) {
     if (tier.title) return undefined;
     if (hasFewMatches(tier)) return 'keywords';
     if (areaPackageCount <= getMaxAreaPackageCount(tier)) return 'area';
+    if (factMatchCount <= MAX_FACT_MATCH_COUNT) return 'facts';
     return openSlotCount <= MAX_OPEN_SLOT_COUNT ? 'date' : undefined;
   }
   return tiers.map((tier) => ({ ...tier, candidateFilter: chooseFilter(tier) }));

@@ -42,13 +42,25 @@ function buildAreaCondition(bind, area) {
       entry.lng <= ${bind(east, 'float8')})`;
 }
 
+/** The filters that few packages may meet, each with an index. Empty without them. */
+export function buildFactMatch(bind, { difficulty, language }) {
+  const conditions = [
+    difficulty && `entry.difficulty = ${bind(difficulty, 'text')}`,
+    language && `entry.languages @> ${bind([language], 'text[]')}`,
+  ];
+  return conditions.filter(Boolean).join(' AND ');
+}
+
 /** Every filter on a package's own columns. The date and the free seats are tested on its slots. */
-export function buildPackageFilters(bind, { viewerId, category, area, partySize }) {
+export function buildPackageFilters(bind, search) {
+  const { viewerId, category, area, partySize, youngestAge } = search;
   const conditions = [
     buildNotBlockedCondition(bind, 'entry.guide_id', viewerId),
     category && `entry.category = ${bind(category, 'text')}`,
     area && buildAreaCondition(bind, area),
     partySize && `entry.capacity >= ${bind(partySize, 'int')}`,
+    youngestAge !== undefined && `entry.min_age <= ${bind(youngestAge, 'int')}`,
+    buildFactMatch(bind, search),
   ];
   return conditions.filter(Boolean).join(' AND ');
 }

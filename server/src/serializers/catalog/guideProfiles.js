@@ -32,6 +32,7 @@ export function serializeOwnGuideProfile(config, profile, { now, hasGateway }) {
     ...serializeGuideCard(config, profile),
     phone: profile.phone,
     bio: profile.bio,
+    served_places: profile.served_places,
     lat: profile.lat,
     lng: profile.lng,
     radius_km: profile.radius_km,

@@ -19,6 +19,7 @@ export function serializePublicGuide(config, guide, viewer) {
     id: guide.user_id,
     ...serializeGuideCard(config, guide),
     bio: guide.bio,
+    served_places: guide.served_places,
     is_endorsed: guide.is_endorsed,
     is_blocked: guide.is_blocked,
     is_own: isOwn,

@@ -62,6 +62,7 @@ export async function saveGuideProfile(context, user, input, phoneRegion) {
     lng: input.lng,
     radius_km: input.radius_km,
     area_name: input.area_name,
+    served_places: input.served_places && [...new Set(input.served_places.filter(Boolean))],
     website_url: normalizeLink('website_url', input.website_url),
     facebook_url: normalizeLink('facebook_url', input.facebook_url),
     instagram_url: normalizeLink('instagram_url', input.instagram_url),

@@ -1,4 +1,4 @@
-import { getUnbookableReason } from '../../domain/catalog/packages.js';
+import { getShownRating, getUnbookableReason } from '../../domain/catalog/packages.js';
 import { createNotFoundError } from '../../domain/errors.js';
 import { getDistanceKm } from '../../domain/search/distance.js';
 import { addDays, assertDateRange, getLocalDateTime } from '../../domain/time.js';
@@ -44,6 +44,7 @@ export async function getPackageDetail(context, user, packageId, { lat, lng, dat
 
   return {
     ...serializePackage(config, tripPackage),
+    ...getShownRating(tripPackage, guide),
     guide: serializeGuideCard(config, guide),
     reviews,
     is_owner: isOwner,

@@ -8,7 +8,14 @@ import { getReviewPage, listNewestReviews } from '../reviews/reviewLists.js';
 import { listGuidePackageCards } from '../search/packageCards.js';
 
 const MAX_ENDORSER_COUNT = 10;
-const BLOCKED_CONTENT = { bio: '', rating_breakdown: [], packages: [], reviews: [], endorsers: [] };
+const BLOCKED_CONTENT = {
+  bio: '',
+  served_places: [],
+  rating_breakdown: [],
+  packages: [],
+  reviews: [],
+  endorsers: [],
+};
 
 /** Resolves a current or former slug. `viewer` is undefined for a visitor. */
 export async function resolveGuide({ database }, viewer, slug) {

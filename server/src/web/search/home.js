@@ -1,4 +1,4 @@
-import { searchPackages } from '../../services/search/search.js';
+import { searchPackages } from '../../services/search/packageSearch.js';
 import { buildHomePage } from '../../views/pages/search/homePage.js';
 import { handleForm, readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';

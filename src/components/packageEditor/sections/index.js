@@ -91,7 +91,7 @@ export const PACKAGE_SECTIONS = [
     group: 'optional',
     icon: Backpack,
     Fields: GoodToKnowFields,
-    fieldNames: ['equipment_notes'],
+    fieldNames: ['equipment_notes', 'min_age', 'difficulty', 'languages'],
     summarize: summarizeGoodToKnow,
   },
   {

@@ -2,10 +2,16 @@ import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { getPackage } from '../../../lib/api/packages';
-import { listAlternatives, listPackageSlots, searchPackages } from '../../../lib/api/search';
+import {
+  listAlternatives,
+  listPackageClusters,
+  listPackageSlots,
+  searchPackages,
+} from '../../../lib/api/search';
 import { addDaysToDate } from '../../../lib/format/dates';
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
 import { listPageItems } from '../../../lib/cache/pages';
+import { createFilterParams } from '../../../lib/search/filters';
 import { usePagedQuery, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
 import { queryKeys } from '../queryKeys';
@@ -19,13 +25,11 @@ function getSearchStaleTime({ state }) {
 }
 
 /** The previous results stay visible while a changed search loads. */
-export function usePackageSearch({ text, category, date, partySize, area, position }, { enabled }) {
+export function usePackageSearch({ sort, area, position, ...filters }, { enabled }) {
   const userId = useCurrentUser()?.id;
   const params = {
-    q: text || undefined,
-    category,
-    date,
-    party_size: partySize,
+    ...createFilterParams(filters),
+    sort,
     ...position,
     ...area,
     limit: area && MAP_AREA_PAGE_SIZE,
@@ -36,6 +40,17 @@ export function usePackageSearch({ text, category, date, partySize, area, positi
     placeholderData: keepPreviousData,
     staleTime: getSearchStaleTime,
     enabled,
+  });
+}
+
+/** The previous clusters stay visible while those of a moved map load. */
+export function usePackageClusters(filters, edges) {
+  const userId = useCurrentUser()?.id;
+  const params = { ...createFilterParams(filters), ...edges };
+  return useScreenQuery({
+    queryKey: queryKeys.search.clusters(params, userId),
+    queryFn: () => listPackageClusters(params),
+    placeholderData: keepPreviousData,
   });
 }
 

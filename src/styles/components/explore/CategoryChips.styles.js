@@ -1,7 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  categories: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
 });

@@ -1,8 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { layout, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
-  shortHeader: { gap: spacing.xs, paddingBottom: spacing.sm },
-  searchField: { alignSelf: 'stretch' },
+  compactHeader: { gap: spacing.xs, paddingBottom: spacing.sm },
+  rows: { alignSelf: 'stretch', gap: spacing.sm },
+  row: {
+    ...layout.row,
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+    gap: spacing.sm,
+  },
+  searchField: { flex: 1 },
 });

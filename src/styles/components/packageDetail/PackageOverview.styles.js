@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
   fact: {
     ...layout.row,
     flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     gap: 6,
     minHeight: 42,

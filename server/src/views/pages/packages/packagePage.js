@@ -9,6 +9,9 @@ const UNBOOKABLE_TEXT = {
   payouts_disabled: (guideName) => `${guideName} isn’t taking online bookings right now.`,
 };
 
+const DIFFICULTY_LABELS = { easy: 'Easy', moderate: 'Moderate', challenging: 'Challenging' };
+const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
+
 /** Returns text such as 'the start', '24 hours before' or '3 days before'. */
 function formatCutoff(cutoffHours) {
   if (cutoffHours === 0) return 'the start';
@@ -33,13 +36,20 @@ function getTimeZoneName(timeZone) {
 }
 
 function listFacts(tripPackage) {
+  const { min_age: minAge, difficulty, languages } = tripPackage;
   const isInstant = tripPackage.booking_mode === 'instant';
   const party = tripPackage.pricing_unit === 'group' ? 'Private, up to' : 'Up to';
   return [
     { icon: 'clock', label: formatDuration(tripPackage.duration_min) },
     { icon: 'users', label: `${party} ${tripPackage.capacity}` },
+    minAge > 0 && { icon: 'baby', label: `Ages ${minAge}+` },
+    difficulty && { icon: 'gauge', label: DIFFICULTY_LABELS[difficulty] },
+    languages.length > 0 && {
+      icon: 'languages',
+      label: languages.map((code) => LANGUAGE_NAMES.of(code)).join(', '),
+    },
     isInstant ? { icon: 'zap', label: 'Instant booking' } : { icon: 'send', label: 'On request' },
-  ];
+  ].filter(Boolean);
 }
 
 /** Empty for a package with one price. */

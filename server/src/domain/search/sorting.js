@@ -1,0 +1,57 @@
+// `sort` reorders the first matches of a search in memory, so that prices come from priceSelection.
+
+import { priceSelection, sumItems } from '../bookings/priceItems.js';
+import { getDistanceKm } from './distance.js';
+
+export const MAX_SORTED_COUNT = 500;
+const NEARBY_RANGE_KM = 100;
+
+/**
+ * @typedef {object} Match
+ * @property {string} id
+ * @property {number} tier
+ * @property {object} card The row of the view package_cards.
+ */
+
+/** What the party pays at the base price, without extras. */
+export function getPartyTotalCents(card, partySize = 1) {
+  return sumItems(priceSelection(card, { party_size: partySize }));
+}
+
+/**
+ * The area that a position searches. It is measured from the first match, so that a distant place
+ * name still has results.
+ * @param {Match[]} matches
+ */
+export function listNearbyMatches(matches, position) {
+  const distancesKm = matches.map(({ card }) => getDistanceKm(position, card));
+  return matches.filter((match, index) => distancesKm[index] <= distancesKm[0] + NEARBY_RANGE_KM);
+}
+
+/** Amounts in different currencies are not comparable, so each currency is listed by itself. */
+function createPriceComparator(matches, partySize) {
+  const currencies = [...new Set(matches.map(({ card }) => card.currency))];
+  const totals = new Map(matches.map(({ card }) => [card, getPartyTotalCents(card, partySize)]));
+  return (first, second) =>
+    currencies.indexOf(first.currency) - currencies.indexOf(second.currency) ||
+    totals.get(first) - totals.get(second);
+}
+
+function compareRatings(first, second) {
+  return (
+    (second.rating_avg ?? 0) - (first.rating_avg ?? 0) || second.rating_count - first.rating_count
+  );
+}
+
+/**
+ * Sorts each tier. Ties keep the order of `matches`.
+ * @param {Match[]} matches
+ * @param {'price' | 'rating'} sort
+ */
+export function sortMatches(matches, sort, partySize) {
+  const compareCards =
+    sort === 'price' ? createPriceComparator(matches, partySize) : compareRatings;
+  return matches.toSorted(
+    (first, second) => first.tier - second.tier || compareCards(first.card, second.card),
+  );
+}

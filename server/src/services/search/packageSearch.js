@@ -1,0 +1,122 @@
+import { getCellSize, MAX_CLUSTERED_COUNT } from '../../domain/search/mapGrid.js';
+import {
+  chooseOrder,
+  createNextCursor,
+  readMapArea,
+  readPageRequest,
+  readPosition,
+} from '../../domain/search/search.js';
+import {
+  getPartyTotalCents,
+  listNearbyMatches,
+  MAX_SORTED_COUNT,
+  sortMatches,
+} from '../../domain/search/sorting.js';
+import { listPackageCardsByIds } from '../../queries/search/packageCards.js';
+import {
+  findPackageSearchPage,
+  listMatchClusters,
+  listPackageMatches,
+} from '../../queries/search/packageSearch.js';
+import { resolveKeywords } from './keywords.js';
+import { getCardOptions } from './packageCards.js';
+
+/** Returns what the queries need from a request's filters, and the `correctedText`. */
+async function resolveSearch(context, user, query) {
+  const position = readPosition(query);
+  const area = readMapArea(query);
+  const order = chooseOrder({ position, area });
+  return {
+    ...getCardOptions(context, user),
+    ...(await resolveKeywords(context.database, query.q, query.sort ?? order)),
+    order,
+    position,
+    area,
+    category: query.category,
+    date: query.date,
+    partySize: query.party_size,
+    youngestAge: query.youngest_age,
+    difficulty: query.difficulty,
+    language: query.language,
+  };
+}
+
+function addPartyTotals(cards, partySize) {
+  if (!partySize) return cards;
+  return cards.map((card) => ({ ...card, party_total_cents: getPartyTotalCents(card, partySize) }));
+}
+
+async function findIndexedPage(context, user, query, cardType) {
+  const pageRequest = readPageRequest(query);
+  const search = { ...(await resolveSearch(context, user, query)), ...pageRequest };
+
+  const page = await findPackageSearchPage(context.database, search, cardType);
+  const hasMoreRows = page.row_count > pageRequest.limit;
+  const nextCursor = hasMoreRows ? createNextCursor(pageRequest, page) : null;
+  return {
+    items: page.items,
+    guides: page.guides,
+    next_cursor: nextCursor,
+    corrected_q: page.row_count > 0 ? search.correctedText : null,
+    is_truncated: hasMoreRows && !nextCursor,
+  };
+}
+
+async function findSortedPage(context, user, query) {
+  const { depth, limit } = readPageRequest(query);
+  const search = await resolveSearch(context, user, query);
+
+  const matches = await listPackageMatches(context.database, search, MAX_SORTED_COUNT + 1);
+  const areaMatches =
+    search.order === 'nearest' ? listNearbyMatches(matches, search.position) : matches;
+  const rows = sortMatches(areaMatches.slice(0, MAX_SORTED_COUNT), query.sort, search.partySize);
+  const pageRows = rows.slice(depth, depth + limit);
+  const pageIds = pageRows.map((row) => row.id);
+  const hasMoreRows = rows.length > depth + limit;
+  return {
+    items: await listPackageCardsByIds(context.database, pageIds, search),
+    guides: [],
+    next_cursor: hasMoreRows ? createNextCursor({ depth, limit }, pageRows.at(-1)) : null,
+    corrected_q: rows.length > 0 ? search.correctedText : null,
+    is_truncated: !hasMoreRows && areaMatches.length > MAX_SORTED_COUNT,
+  };
+}
+
+/** Returns the `PackageSearchPage` schema. */
+export async function searchPackages(context, user, query) {
+  const page = query.sort
+    ? await findSortedPage(context, user, query)
+    : await findIndexedPage(context, user, query, 'json');
+  return { ...page, items: addPartyTotals(page.items, query.party_size) };
+}
+
+/**
+ * Returns searchPackages' result as JSON text. Cards that need no sorting or total pass through as
+ * PostgreSQL encoded them, since decoding and encoding them again would slow the busiest request.
+ */
+export async function searchPackagesAsJson(context, user, query) {
+  if (query.sort || query.party_size) {
+    return JSON.stringify(await searchPackages(context, user, query));
+  }
+  const { items, guides, ...otherFields } = await findIndexedPage(context, user, query, 'text');
+  return `{"items":${items},"guides":${guides},${JSON.stringify(otherFields).slice(1)}`;
+}
+
+/** Returns the `PackageClusterList` schema. */
+export async function listPackageClusters(context, user, query) {
+  const search = await resolveSearch(context, user, query);
+  const rows = await listMatchClusters(context.database, search, {
+    cellSize: getCellSize(search.area),
+    maxCount: MAX_CLUSTERED_COUNT + 1,
+  });
+  const firstIds = rows.map((row) => row.first_id);
+  const cards = await listPackageCardsByIds(context.database, firstIds, search);
+  const rowsByFirstId = new Map(rows.map(({ first_id: id, ...row }) => [id, row]));
+  return {
+    items: addPartyTotals(cards, search.partySize).map((card) => ({
+      ...rowsByFirstId.get(card.id),
+      card,
+    })),
+    is_truncated: rows.reduce((sum, row) => sum + row.package_count, 0) > MAX_CLUSTERED_COUNT,
+  };
+}

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { styles } from '../../styles/components/forms/ChipField.styles';
+import Chip from '../ui/Chip';
+import FieldFrame from './FieldFrame';
+
+/**
+ * Chooses one of `options` (`{ value, label }`), or with `isMultiple` an array of their values.
+ * Props: `value`, `onChange`, `label`, `hint`, `error`.
+ */
+export default function ChipField({ label, hint, error, options, value, onChange, isMultiple }) {
+  const isSelected = (option) =>
+    isMultiple ? value.includes(option.value) : value === option.value;
+
+  function selectOption(option) {
+    if (!isMultiple) onChange(option.value);
+    else if (isSelected(option)) onChange(value.filter((item) => item !== option.value));
+    else onChange([...value, option.value]);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            label={option.label}
+            isSelected={isSelected(option)}
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

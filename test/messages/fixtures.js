@@ -1,4 +1,4 @@
-export const CONVERSATION = {
+const CONVERSATION = {
   id: 'conversation-1',
   role: 'client',
   other_party: { id: 'user-1', display_name: 'Nora Lind', slug: 'nora-lind', photo_url: null },

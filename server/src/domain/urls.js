@@ -10,6 +10,10 @@ export function getPhotoUrl(config, storageKey, size = 'card') {
   return storageKey ? `${config.publicUrl}/photos/${getPhotoFileName(storageKey, size)}` : null;
 }
 
+export function getMapUrl({ lat, lng }) {
+  return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
+}
+
 export function getProfileUrl(config, slug) {
   return `${config.publicUrl}/g/${slug}`;
 }

@@ -1,4 +1,5 @@
 import { formatMoney } from '../../domain/payments/currencies.js';
+import { getMapUrl } from '../../domain/urls.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
 import { NOTIFICATION_TYPES } from '../notifications/index.js';
 import { renderNotificationText } from '../notifications/text.js';
@@ -12,7 +13,7 @@ function describeGuestForm(guestForm) {
 }
 
 function listMeetingDetails(notification) {
-  const { lat, lng, booking_snapshot: booking } = notification;
+  const booking = notification.booking_snapshot;
   return [
     describeGuestForm(notification.guest_form),
     {
@@ -22,7 +23,7 @@ function listMeetingDetails(notification) {
     {
       label: 'Meeting point',
       value: notification.meeting_point_name || 'Open in Maps',
-      url: `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`,
+      url: getMapUrl(notification),
     },
     { label: 'Directions', value: notification.meeting_point_directions },
     { label: 'What to bring', value: notification.equipment_notes },

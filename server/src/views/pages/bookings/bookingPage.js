@@ -1,4 +1,5 @@
 import { CURRENCY_EXPONENTS } from '../../../domain/payments/currencies.js';
+import { getMapUrl } from '../../../domain/urls.js';
 import { describeItems } from '../partials/party.js';
 import { buildPath, getBookingPath } from '../paths.js';
 import { describeEvent, describePayment, describeState, describeStatus } from './bookingText.js';
@@ -16,7 +17,6 @@ function listTipPresets(booking) {
 
 /** @param booking The `Booking` schema. */
 export function buildBookingPage(booking, { isLinkHolder, eventName }) {
-  const { lat, lng } = booking.meeting_point;
   // The client of an outside booking may have no account, and signing in would not give it to them.
   const hasAccount = booking.client_id !== null;
 
@@ -32,7 +32,7 @@ export function buildBookingPage(booking, { isLinkHolder, eventName }) {
     items: describeItems(booking.items, booking.currency),
     describePayment,
     tipPresets: listTipPresets(booking),
-    mapUrl: `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`,
+    mapUrl: getMapUrl(booking.meeting_point),
   };
 }
 

@@ -13,6 +13,7 @@ const APPEARANCES = {
   completed: { tone: 'neutral' },
   declined: { tone: 'danger' },
   cancelled: { tone: 'danger' },
+  handed_over: { tone: 'neutral' },
 };
 const NAMED_END_REASONS = ['expired', 'withdrawn', 'payment_failed', 'handed_over'];
 
@@ -37,7 +38,9 @@ export default function BookingStatusBadge({ booking, style }) {
   const { t } = useTranslation('booking');
   const status = t(`status.${getStatusKey(booking)}`, getWordingValues(booking));
   const appearance =
-    booking.due_cents > 0 ? { tone: 'warning' } : APPEARANCES[booking.lifecycle_status];
+    booking.due_cents > 0
+      ? { tone: 'warning' }
+      : (APPEARANCES[booking.end_reason] ?? APPEARANCES[booking.lifecycle_status]);
 
   return (
     <Badge label={joinDetails(status, getMoneyNote(booking, t))} style={style} {...appearance} />

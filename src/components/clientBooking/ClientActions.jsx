@@ -42,7 +42,7 @@ export default function ClientActions({ booking, onSelect, onOpenPackage }) {
   const { t } = useTranslation('booking');
 
   if (!booking.is_upcoming) {
-    if (!hasPublicGuide(booking)) return null;
+    if (!hasPublicGuide(booking) || booking.end_reason === 'handed_over') return null;
     const key = booking.lifecycle_status === 'completed' ? 'bookAgain' : 'findAnotherTime';
     return (
       <Button

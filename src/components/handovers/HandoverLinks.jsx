@@ -10,7 +10,8 @@ function describeSubject(handover) {
   const partySize = formatPartySize(handover.party_size);
   if (handover.role === 'sender') return joinDetails(handover.client_name, partySize);
   const trip = handover.proposed_trip ?? handover.original_trip;
-  return joinDetails(trip.package_title, formatStartTime(trip), partySize, formatTripTotal(trip));
+  const total = formatTripTotal(trip);
+  return [trip.package_title, formatStartTime(trip), joinDetails(partySize, total)].join('\n');
 }
 
 /** A row for each open handover, under an optional `title`. `onOpen` receives a handover's id. */

@@ -31,6 +31,7 @@ function getStatusNotice(booking) {
   if (booking.end_reason === 'slot_cancelled' && booking.lifecycle_status === 'declined') {
     return { key: 'request_slot_cancelled', tone: 'warning' };
   }
+  if (booking.end_reason === 'handed_over') return { key: 'handed_over', tone: 'info' };
   return booking.end_reason && { key: booking.end_reason, tone: 'warning' };
 }
 

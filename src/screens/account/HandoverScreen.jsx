@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import CardPage from '../../components/checkout/CardPage';
 import ConfirmingPayment from '../../components/checkout/ConfirmingPayment';
 import FormScrollView from '../../components/forms/FormScrollView';
 import HandoverBar from '../../components/handovers/HandoverBar';
@@ -12,12 +13,12 @@ import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import Button from '../../components/ui/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
-import WebPageFrame from '../../components/ui/layout/WebPageFrame';
 import PullToRefresh from '../../components/ui/lists/PullToRefresh';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import { useHandover, useHandoverAction } from '../../hooks/queries/handovers/handovers';
 import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
 import { useOpenMyTrips } from '../../hooks/ui/useOpenMyTrips';
@@ -38,6 +39,7 @@ export default function HandoverScreen({ navigation, route }) {
   const ending = useHandoverAction(handoverId);
   const { openName, openSheet, closeSheet } = useOpenSheet();
   const form = useForm({ defaultValues: { answers: {} } });
+  const { scrollRef, trackSection } = useScrollToError(form);
   const handover = query.data;
   const values = handover && getHandoverValues(handover);
   const endingAction = handover?.role === 'sender' ? 'withdraw' : 'decline';
@@ -85,6 +87,7 @@ export default function HandoverScreen({ navigation, route }) {
     return (
       <>
         <FormScrollView
+          ref={scrollRef}
           contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
           refreshControl={<PullToRefresh onRefresh={query.refetch} />}
         >
@@ -92,7 +95,13 @@ export default function HandoverScreen({ navigation, route }) {
             handover={handover}
             onOpenPackage={(packageId) => navigation.navigate('PackageDetail', { packageId })}
           />
-          {handover.quote ? <HandoverTerms quote={handover.quote} control={form.control} /> : null}
+          {handover.quote ? (
+            <HandoverTerms
+              quote={handover.quote}
+              control={form.control}
+              onQuestionsLayout={trackSection('answers')}
+            />
+          ) : null}
           {canEnd ? (
             <Button
               requiresNetwork
@@ -120,15 +129,7 @@ export default function HandoverScreen({ navigation, route }) {
       />
       <OfflineBanner {...offlineStatus} />
       {payment.step === 'form' ? <QueryState query={query}>{renderHandover}</QueryState> : null}
-      {payment.step === 'card' ? (
-        <WebPageFrame
-          url={payment.cardPage.checkout_url}
-          returnUrl={payment.cardPage.return_url}
-          label={t('booking:checkout.cardTitle')}
-          errorMessage={t('booking:checkout.cardPageFailed')}
-          onReturn={payment.leaveCardPage}
-        />
-      ) : null}
+      <CardPage payment={payment} />
       {payment.step === 'confirming' ? (
         <ConfirmingPayment isDelayed={payment.isDelayed} onOpenMyTrips={() => openMyTrips()} />
       ) : null}

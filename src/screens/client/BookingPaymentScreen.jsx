@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import CardPage from '../../components/checkout/CardPage';
 import ConfirmingPayment from '../../components/checkout/ConfirmingPayment';
 import BookingPaymentForm from '../../components/payments/BookingPaymentForm';
 import Button from '../../components/ui/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
-import WebPageFrame from '../../components/ui/layout/WebPageFrame';
 import EmptyState from '../../components/ui/states/EmptyState';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
@@ -88,15 +88,7 @@ export default function BookingPaymentScreen({ navigation, route }) {
           {renderForm}
         </QueryState>
       ) : null}
-      {payment.step === 'card' ? (
-        <WebPageFrame
-          url={payment.cardPage.checkout_url}
-          returnUrl={payment.cardPage.return_url}
-          label={t('booking:checkout.cardTitle')}
-          errorMessage={t('booking:checkout.cardPageFailed')}
-          onReturn={payment.leaveCardPage}
-        />
-      ) : null}
+      <CardPage payment={payment} />
       {payment.step === 'confirming' ? (
         <ConfirmingPayment
           wordingKey="payments:pay.confirming"

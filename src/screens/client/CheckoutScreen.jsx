@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import ChangeTimeSheet from '../../components/checkout/ChangeTimeSheet';
 import CheckoutBar from '../../components/checkout/CheckoutBar';
 import CheckoutForm from '../../components/checkout/CheckoutForm';
+import CardPage from '../../components/checkout/CardPage';
 import ConfirmingPayment from '../../components/checkout/ConfirmingPayment';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import DiscardSheet from '../../components/sheets/DiscardSheet';
@@ -15,7 +16,6 @@ import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
 import Screen from '../../components/ui/layout/Screen';
 import SkeletonList from '../../components/ui/states/SkeletonList';
-import WebPageFrame from '../../components/ui/layout/WebPageFrame';
 import { useCheckoutsInProgress } from '../../hooks/queries/bookings/checkoutsInProgress';
 import { useQuote } from '../../hooks/queries/bookings/quotes';
 import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
@@ -160,15 +160,7 @@ export default function CheckoutScreen({ navigation, route }) {
           {renderForm}
         </QueryState>
       ) : null}
-      {payment.step === 'card' ? (
-        <WebPageFrame
-          url={payment.cardPage.checkout_url}
-          returnUrl={payment.cardPage.return_url}
-          label={t('checkout.cardTitle')}
-          errorMessage={t('checkout.cardPageFailed')}
-          onReturn={payment.leaveCardPage}
-        />
-      ) : null}
+      <CardPage payment={payment} />
       {payment.step === 'confirming' ? (
         <ConfirmingPayment isDelayed={payment.isDelayed} onOpenMyTrips={() => openMyTrips()} />
       ) : null}

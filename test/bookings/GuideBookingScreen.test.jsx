@@ -153,8 +153,12 @@ describe('the rows', () => {
 
   test('Block blocks the client after a confirmation', async () => {
     const route = 'PUT /me/blocked-users/client-1';
+    let isBlocked = false;
     const { getRequests } = await renderBooking(createGuideBooking(), {
-      [route]: {},
+      'GET /bookings/booking-1': () => createGuideBooking({ can_message: !isBlocked }),
+      [route]: () => {
+        isBlocked = true;
+      },
     });
 
     await pressButton('Block Jo');

@@ -34,13 +34,13 @@ test("gives a private trip's size instead of its seats left", async () => {
 test('selects the first slot with enough seats when the day changes', async () => {
   await renderSlotPicker({ partySize: 2, initialDate: '2027-06-05' });
   fireEvent.press(screen.getByRole('radio', { name: 'Saturday, June 12' }));
-  expect(onSelect).toHaveBeenCalledWith(SLOTS[2]);
+  expect(onSelect).toHaveBeenCalledWith(SLOTS[2], '2027-06-12');
 });
 
 test('clears the selection when the new day is full', async () => {
   await renderSlotPicker({ selectedSlotId: 'slot-2' });
   fireEvent.press(screen.getByRole('radio', { name: 'Saturday, June 5' }));
-  expect(onSelect).toHaveBeenCalledWith(null);
+  expect(onSelect).toHaveBeenCalledWith(null, '2027-06-05');
 });
 
 test('stays on the day whose selected slot sells out', async () => {

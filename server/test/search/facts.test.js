@@ -76,6 +76,15 @@ describe('the places that a guide serves', () => {
     expect((await server.api.get('/g/nora')).text).toContain('Columbia Falls, Polson</p>');
   });
 
+  it('are erased with the account', async () => {
+    const guide = await createServingGuide();
+
+    await guide.api.delete('/me').expect(204);
+
+    const rows = await server.queryRows('SELECT served_places FROM guide_profiles');
+    expect(rows).toEqual([{ served_places: [] }]);
+  });
+
   it('stay when a profile is saved without them', async () => {
     const guide = await createServingGuide();
 

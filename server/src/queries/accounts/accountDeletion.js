@@ -110,7 +110,8 @@ const ERASE_GUIDE_DATA = [
   `UPDATE guide_profiles
    SET slug = 'deleted-' || left(md5(gen_random_uuid()::text), 22), bio = '', area_name = '',
      lat = 0, lng = 0, website_url = NULL, facebook_url = NULL, instagram_url = NULL,
-     photo_storage_key = NULL, payout_account_id = NULL, payouts_enabled = false
+     photo_storage_key = NULL, payout_account_id = NULL, payouts_enabled = false,
+     served_places = '{}'
    WHERE user_id = $1`,
 ];
 

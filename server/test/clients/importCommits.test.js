@@ -158,6 +158,14 @@ describe('a second import', () => {
     expect(await importFile(guide, content)).toMatchObject({ booking_count: 0, client_count: 0 });
   });
 
+  test('adds the details that a known client lacks', async () => {
+    const { guide } = await createImport('Name,Email\nWalt,walt@example.com');
+
+    await importFile(guide, 'Name,Email,Phone\nW. B.,walt@example.com,406 555 0131');
+
+    expect(await listClients(guide)).toMatchObject([{ name: 'Walt', phone: '+14065550131' }]);
+  });
+
   test('recognizes a booking that was moved', async () => {
     const { guide } = await createImport(buildCsv({}));
     const [booking] = await listGuideBookings(guide);

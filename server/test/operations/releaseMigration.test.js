@@ -18,6 +18,7 @@ import { approveBooking } from '../../src/services/bookings/bookingActions.js';
 import { listBookings } from '../../src/services/bookings/bookings.js';
 import { listSlots } from '../../src/services/catalog/packageDetail.js';
 import { updatePackage } from '../../src/services/catalog/packages.js';
+import { listClients } from '../../src/services/clients/clients.js';
 import { refundBooking } from '../../src/services/payments/guidePayments.js';
 import { getSales } from '../../src/services/payments/sales.js';
 import { generateDatabaseUrl } from '../support/databases.js';
@@ -143,6 +144,16 @@ test("every booking is in the guide's client list", () => {
   );
 
   expect(unlistedBookings).toEqual([]);
+});
+
+test("an account's bookings make one client, and each outside guest another", async () => {
+  const { items } = await listClients(context, guide, { limit: 100 });
+  const { card, cash, 'partial refund': partialRefund } = upgraded.bookings;
+
+  expect(partialRefund.client_record_id).toBe(card.client_record_id);
+  expect(items).toContainEqual(
+    expect.objectContaining({ id: cash.client_record_id, name: 'cash', trip_count: 1 }),
+  );
 });
 
 test('a failed refund stays owed', () => {

@@ -16,7 +16,7 @@ export default function ChannelField({ value = '', onChange }) {
   const { t } = useTranslation('clients');
   const [isReseller, setIsReseller] = useState(value !== '' && !OWN_CHANNELS.includes(value));
   const channels = useChannels({ enabled: isReseller }).data?.items ?? [];
-  const resellers = channels.filter((channel) => !OWN_CHANNELS.includes(channel));
+  const resellers = channels.filter((channel) => ![...OWN_CHANNELS, value].includes(channel));
 
   function toggleChannel(channel) {
     setIsReseller(false);

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
-import { formatContact, formatTrips } from '../../lib/clients/clientText';
+import { formatTrips } from '../../lib/clients/clientText';
+import { formatPhone } from '../../lib/format/phone';
 import Avatar from '../ui/Avatar';
 import CardSegment from '../ui/CardSegment';
 import ListRow from '../ui/lists/ListRow';
@@ -12,7 +13,9 @@ function ClientRow({ client, onPress, ...segmentProps }) {
       <ListRow
         leading={<Avatar name={client.name} />}
         title={client.name}
-        subtitle={[formatContact(client), formatTrips(client)].filter(Boolean).join('\n')}
+        subtitle={[formatPhone(client.phone) || client.email, formatTrips(client)]
+          .filter(Boolean)
+          .join('\n')}
         onPress={() => onPress(client)}
       />
     </CardSegment>

@@ -23,6 +23,9 @@ import PackageChoice from './PackageChoice';
 import PartyFields from './PartyFields';
 import StartFields from './StartFields';
 
+// The height of BottomBar, plus two suggested clients below the name.
+const KEYBOARD_CLEARANCE = 200;
+
 /**
  * @param {object} props
  * @param {object} props.bookingForm The result of useOutsideBookingForm.
@@ -97,7 +100,7 @@ export default function OutsideBookingForm({
 
   return (
     <>
-      <FormScrollView>
+      <FormScrollView bottomOffset={KEYBOARD_CLEARANCE}>
         {isSlotFixed ? (
           <PackageRow
             title={tripPackage.title}

@@ -29,7 +29,9 @@ export function getImportKind({ rows }) {
 }
 
 /** "Import 59 bookings". */
-export function formatCommitLabel({ rows, counts }) {
+export function formatCommitLabel(preview) {
+  if (needsDateOrder(preview)) return t('preview.needsDateOrder');
+  const { rows, counts } = preview;
   const kinds = [...new Set(rows.filter((row) => row.status === 'ready').map((row) => row.kind))];
   const kind = kinds.length > 1 ? 'mixed' : (kinds[0] ?? 'none');
   return t(`preview.commit.${kind}`, { count: counts.ready });

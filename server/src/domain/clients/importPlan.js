@@ -20,6 +20,18 @@ export function getRowContact(row) {
   return { name: row.client_name, email: row.client_email, phone: row.client_phone };
 }
 
+/** The details of a row that its client's record lacks. */
+export function getMissingDetails(record, row) {
+  const details = {
+    email: row.client_email,
+    phone: row.client_phone,
+    note: row.kind === 'client' ? row.note : '',
+  };
+  return Object.fromEntries(
+    Object.entries(details).filter(([column, value]) => value && !record[column]),
+  );
+}
+
 function listBookingKeys(booking) {
   const emailKey = booking.client_email && `${getStartKey(booking)} ${booking.client_email}`;
   return [booking.import_row_key, getRowKey(booking), emailKey].filter(Boolean);
@@ -58,8 +70,10 @@ export function classifyRows(rows, { packages, slots, bookings, records }) {
   const seenRows = new Set();
 
   function classifyClient(row) {
-    if (clientMatcher.findRecord(getRowContact(row))) return { ...row, status: 'duplicate' };
-    clientMatcher.addRecord(getRowContact(row));
+    const record = clientMatcher.findRecord(getRowContact(row));
+    const details = getMissingDetails(record ?? {}, row);
+    if (record && Object.keys(details).length === 0) return { ...row, status: 'duplicate' };
+    clientMatcher.addRecord({ name: row.client_name, ...record, ...details });
     return row;
   }
 

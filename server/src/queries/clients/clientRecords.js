@@ -113,7 +113,8 @@ export function listMatchCandidates(connection, guideId, contact) {
 export function listClientContacts(connection, guideId) {
   return queryRows(
     connection,
-    'SELECT id, user_id, name, email, merged_emails, phone FROM client_records WHERE guide_id = $1',
+    `SELECT id, user_id, name, email, merged_emails, phone, note FROM client_records
+     WHERE guide_id = $1`,
     [guideId],
   );
 }

@@ -125,11 +125,13 @@ export function listComparableBookings(connection, guideId, rows, rowKeys) {
   );
 }
 
-export async function insertImportedRecords(connection, { id, guide_id: guideId }, records, now) {
+export async function upsertImportedRecords(connection, { id, guide_id: guideId }, records, now) {
   await connection.query(
     `INSERT INTO client_records (id, guide_id, name, email, phone, note, import_id, created_at)
      SELECT id, $1, name, email, phone, note, $2, $3
-     FROM json_to_recordset($4) AS (id uuid, name text, email text, phone text, note text)`,
+     FROM json_to_recordset($4) AS (id uuid, name text, email text, phone text, note text)
+     ON CONFLICT (id) DO UPDATE
+       SET email = excluded.email, phone = excluded.phone, note = excluded.note`,
     [guideId, id, now, JSON.stringify(records)],
   );
 }
@@ -146,10 +148,17 @@ export async function recordImportedStates(connection, importId) {
   );
 }
 
-/** The import's bookings that nobody has edited, paid, signed for or reviewed since. */
+/** The import's bookings that nobody has edited, paid, signed for, offered or reviewed. */
 export function listUnchangedBookings(connection, importId) {
   const hasNone = (table) => `NOT EXISTS (SELECT FROM ${table} WHERE booking_id = bookings.id)`;
-  const tables = ['checkouts', 'payment_requests', 'guest_forms', 'reviews', 'review_invites'];
+  const tables = [
+    'checkouts',
+    'payment_requests',
+    'handovers',
+    'guest_forms',
+    'reviews',
+    'review_invites',
+  ];
   return queryRows(
     connection,
     `SELECT id, guide_id, slot_id, lifecycle_status FROM bookings

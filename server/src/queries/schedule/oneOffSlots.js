@@ -45,14 +45,14 @@ export function findSlotAtLocalTime(connection, packageId, { localDate, localTim
   );
 }
 
-/** Retires a slot that existed only to carry outside bookings or handovers, once none of them is current. */
-export async function retireUnusedOutsideSlot(connection, slotId) {
+/** Retires the slots that existed only to carry outside bookings or handovers, and are empty. */
+export async function retireUnusedOutsideSlots(connection, slotIds) {
   await connection.query(
     `UPDATE slots SET status = 'retired'
-     WHERE id = $1 AND status = 'open' AND NOT is_on_sale AND NOT is_outdated AND seats_held = 0
+     WHERE id = ANY($1) AND status = 'open' AND NOT is_on_sale AND NOT is_outdated AND seats_held = 0
      AND NOT EXISTS (
        SELECT FROM bookings
-       WHERE slot_id = $1 AND lifecycle_status IN ('pending', 'confirmed', 'completed'))`,
-    [slotId],
+       WHERE slot_id = slots.id AND lifecycle_status IN ('pending', 'confirmed', 'completed'))`,
+    [slotIds],
   );
 }

@@ -90,47 +90,58 @@ export async function refreshSlotConflicts(connection, guideId, period) {
 }
 
 /**
- * Recomputes a slot's seats from its bookings and holds. Only syncSlotSeats calls it. A no-show's
- * seats stay off sale, and the guide may fill them again, so only their
- * seats can exceed the capacity without violating slots_seats_check.
+ * Recomputes the seats of the slots whose ids `slotIdSource` selects, from their bookings and holds.
+ * A no-show's seats stay off sale, and the guide may fill them again, so only their seats can
+ * exceed the capacity without violating slots_seats_check.
  */
+function createRecountStatement(slotIdSource) {
+  return `
+    UPDATE slots SET
+      seats_left = greatest(capacity - booked, least(capacity - booked + no_show, held)),
+      seats_held = held,
+      is_private = party_count > 0
+        AND (has_group OR (SELECT pricing_unit FROM packages WHERE id = slots.package_id) = 'group')
+    FROM ${slotIdSource} targets (target_id),
+      LATERAL (
+        SELECT is_occupied AS was_occupied, seats_left - seats_held AS previous_free_count
+        FROM slots WHERE id = target_id
+      ) previous,
+      LATERAL (
+        SELECT coalesce(sum(party_size) FILTER (WHERE NOT is_held), 0) AS booked,
+          coalesce(sum(party_size) FILTER (WHERE is_held), 0) AS held,
+          coalesce(sum(party_size) FILTER (WHERE is_no_show), 0) AS no_show,
+          count(*) AS party_count, count(*) FILTER (WHERE pricing_unit = 'group') > 0 AS has_group
+        FROM (
+          SELECT party_size, pricing_unit, false AS is_held,
+            attendance IS NOT DISTINCT FROM 'no_show' AS is_no_show
+          FROM bookings
+          WHERE slot_id = target_id AND lifecycle_status IN ('confirmed', 'completed')
+            AND NOT is_review_only
+          UNION ALL
+          SELECT party_size, pricing_unit, true, false FROM checkouts
+          WHERE slot_id = target_id AND state IN ('awaiting_approval', 'capturing')
+          UNION ALL
+          -- While its checkout is capturing, that holds a handover's seats.
+          SELECT party_size, proposed_trip ->> 'pricing_unit', true, false FROM handovers
+          WHERE slot_id = target_id AND state = 'accepted' AND NOT EXISTS (
+            SELECT FROM checkouts WHERE handover_id = handovers.id AND state = 'capturing')
+        ) parties
+      ) seats
+    WHERE id = target_id
+    RETURNING id, package_id, guide_id, starts_at, ends_at, status, is_on_sale, is_occupied,
+      was_occupied, seats_left - seats_held > previous_free_count AS has_freed_seats`;
+}
+
+/** Only syncSlotSeats calls it. */
 export function recountSlotSeats(connection, slotId) {
   return queryRow(connection, {
     name: 'recount_slot_seats',
-    text: `
-      WITH parties AS (
-        SELECT party_size, pricing_unit, false AS is_held,
-          attendance IS NOT DISTINCT FROM 'no_show' AS is_no_show
-        FROM bookings
-        WHERE slot_id = $1 AND lifecycle_status IN ('confirmed', 'completed') AND NOT is_review_only
-        UNION ALL
-        SELECT party_size, pricing_unit, true, false FROM checkouts
-        WHERE slot_id = $1 AND state IN ('awaiting_approval', 'capturing')
-        UNION ALL
-        -- While its checkout is capturing, that holds a handover's seats.
-        SELECT party_size, proposed_trip ->> 'pricing_unit', true, false FROM handovers
-        WHERE slot_id = $1 AND state = 'accepted' AND NOT EXISTS (
-          SELECT FROM checkouts WHERE handover_id = handovers.id AND state = 'capturing')
-      ), seats AS (
-        SELECT coalesce(sum(party_size) FILTER (WHERE NOT is_held), 0) AS booked,
-          coalesce(sum(party_size) FILTER (WHERE is_held), 0) AS held,
-          coalesce(sum(party_size) FILTER (WHERE is_no_show), 0) AS no_show
-        FROM parties
-      )
-      UPDATE slots SET
-        seats_left = greatest(capacity - booked, least(capacity - booked + no_show, held)),
-        seats_held = held,
-        is_private = EXISTS (
-          SELECT FROM parties, packages
-          WHERE packages.id = slots.package_id
-            AND 'group' IN (parties.pricing_unit, packages.pricing_unit)
-        )
-      FROM seats
-      WHERE id = $1
-      RETURNING id, package_id, guide_id, starts_at, ends_at, status, is_on_sale, is_occupied,
-        (SELECT is_occupied FROM slots WHERE id = $1) AS was_occupied,
-        seats_left - seats_held > (SELECT seats_left - seats_held FROM slots WHERE id = $1)
-          AS has_freed_seats`,
+    text: createRecountStatement('(SELECT $1::uuid)'),
     values: [slotId],
   });
+}
+
+/** Only syncSeatsOfSlots calls it. */
+export function recountSeatsOfSlots(connection, slotIds) {
+  return queryRows(connection, createRecountStatement('unnest($1::uuid[])'), [slotIds]);
 }

@@ -10,7 +10,7 @@ import { insertBookings, setBookingStatuses } from '../../../queries/bookings/bu
 import { syncSeatsOfSlots } from '../../schedule/steps/slotSeats.js';
 
 function syncBookingSlots(context, transaction, guideId, bookings) {
-  const slotIds = new Set(bookings.map((booking) => booking.slot_id));
+  const slotIds = [...new Set(bookings.map((booking) => booking.slot_id))];
   return syncSeatsOfSlots(context, transaction, guideId, slotIds);
 }
 

@@ -2,37 +2,47 @@ import { randomUUID } from 'node:crypto';
 import { getPackageTerms, priceOutsideBooking } from '../../../domain/bookings/outsideBookings.js';
 import { getSlotColumns } from '../../../domain/bookings/slotColumns.js';
 import { createClientMatcher } from '../../../domain/clients/clientRecords.js';
-import { getRowContact, getRowKey, getStartKey } from '../../../domain/clients/importPlan.js';
+import {
+  getMissingDetails,
+  getRowContact,
+  getRowKey,
+  getStartKey,
+} from '../../../domain/clients/importPlan.js';
 import { choosePaidOn } from '../../../domain/payments/paymentDates.js';
 import { getLocalDateTime } from '../../../domain/time.js';
 import {
-  insertImportedRecords,
   insertSlotsAtStarts,
   listSlotsAtStarts,
   recordImportedStates,
+  upsertImportedRecords,
 } from '../../../queries/clients/imports.js';
 import { recordBookings } from '../../bookings/steps/bulkBookingTransitions.js';
 import { recordCharges } from '../../payments/steps/bulkLedger.js';
 import { withSlotLimit } from '../../schedule/steps/slotGeneration.js';
 import { listReadyBookingRows } from './importRows.js';
 
-/** Adds the clients that the guide lacks. Returns their count and each row's record id. */
-async function insertClients({ clock }, transaction, { draft, rows, records }) {
+/**
+ * Adds the clients that the guide lacks, and the details that the others lack. Returns the number
+ * of new ones, and each row's record id.
+ */
+async function saveClients({ clock }, transaction, { draft, rows, records }) {
   const matcher = createClientMatcher(records);
-  const newRecords = [];
+  const changedRecords = new Set();
   const recordIdsByRow = new Map();
+  let clientCount = 0;
   for (const row of rows) {
-    let record = matcher.findRecord(getRowContact(row));
-    if (!record) {
-      const note = row.kind === 'client' ? row.note : '';
-      record = { id: randomUUID(), ...getRowContact(row), note };
-      matcher.addRecord(record);
-      newRecords.push(record);
+    const match = matcher.findRecord(getRowContact(row));
+    const record = match ?? { id: randomUUID(), name: row.client_name, note: '' };
+    const details = getMissingDetails(record, row);
+    if (!match) clientCount += 1;
+    if (!match || Object.keys(details).length > 0) {
+      matcher.addRecord(Object.assign(record, details));
+      changedRecords.add(record);
     }
     recordIdsByRow.set(row, record.id);
   }
-  await insertImportedRecords(transaction, draft, newRecords, clock.now());
-  return { clientCount: newRecords.length, recordIdsByRow };
+  await upsertImportedRecords(transaction, draft, [...changedRecords], clock.now());
+  return { clientCount, recordIdsByRow };
 }
 
 /** Adds the slots that do not exist yet, and returns them all by getStartKey. */
@@ -72,7 +82,7 @@ export async function writeReadyRows(context, transaction, guideProfile, plan) {
   const guideId = guideProfile.user_id;
   const now = context.clock.now();
   const readyRows = plan.rows.filter((row) => row.status === 'ready');
-  const clients = await insertClients(context, transaction, { ...plan, rows: readyRows });
+  const clients = await saveClients(context, transaction, { ...plan, rows: readyRows });
 
   const rows = listReadyBookingRows(readyRows);
   const slotsByStart = await resolveSlots(context, transaction, guideId, { rows, slots });

@@ -1,6 +1,7 @@
 import { assertGuideLock } from '../../../database/locks.js';
-import { retireUnusedOutsideSlot } from '../../../queries/schedule/oneOffSlots.js';
+import { retireUnusedOutsideSlots } from '../../../queries/schedule/oneOffSlots.js';
 import {
+  recountSeatsOfSlots,
   recountSlotSeats,
   refreshSlotConflicts,
 } from '../../../queries/schedule/slotAvailability.js';
@@ -17,7 +18,7 @@ export async function syncSlotSeats(context, transaction, slotId) {
   if (slot.is_occupied !== slot.was_occupied) {
     await refreshSlotConflicts(transaction, slot.guide_id, slot);
   }
-  if (!slot.is_on_sale) await retireUnusedOutsideSlot(transaction, slotId);
+  if (!slot.is_on_sale) await retireUnusedOutsideSlots(transaction, [slotId]);
   if (slot.has_freed_seats && slot.status !== 'cancelled' && slot.starts_at > now) {
     await syncPackageSlots(transaction, slot.guide_id, [slot.package_id], now);
   }
@@ -27,14 +28,11 @@ export async function syncSlotSeats(context, transaction, slotId) {
 export async function syncSeatsOfSlots(context, transaction, guideId, slotIds) {
   assertGuideLock(transaction, guideId);
   const now = context.clock.now();
-  const slots = [];
-  for (const slotId of slotIds) {
-    const slot = await recountSlotSeats(transaction, slotId);
-    if (!slot.is_on_sale && !slot.is_occupied) await retireUnusedOutsideSlot(transaction, slotId);
-    slots.push(slot);
-  }
+  const slots = await recountSeatsOfSlots(transaction, slotIds);
   if (slots.length === 0) return;
 
+  const emptySlotIds = slots.filter((slot) => !slot.is_occupied).map((slot) => slot.id);
+  await retireUnusedOutsideSlots(transaction, emptySlotIds);
   await refreshSlotConflicts(transaction, guideId, {
     starts_at: new Date(Math.min(...slots.map((slot) => slot.starts_at))),
     ends_at: new Date(Math.max(...slots.map((slot) => slot.ends_at))),

@@ -107,3 +107,6 @@ FROM hike, (VALUES
   ('2027-03-08T22:00Z', NULL, 'cancelled', false, 8),
   ('2027-03-15T15:00Z', '2027-03-15T15:00Z', 'open', true, 2)
 ) slots (starts_at, rule_starts_at, status, is_edited, slot_capacity);
+
+INSERT INTO reviews (guide_id, booking_id, author_id, rating, created_at)
+SELECT guide_id, id, client_id, 4, '2027-02-01T10:00Z' FROM bookings WHERE client_name = 'card';

@@ -156,6 +156,12 @@ test("an account's bookings make one client, and each outside guest another", as
   );
 });
 
+test('a package takes its rating from the reviews of its bookings', async () => {
+  const query = "SELECT rating_avg::float, rating_count FROM packages WHERE category = 'paddling'";
+
+  expect(await queryRow(context.database, query)).toEqual({ rating_avg: 4, rating_count: 1 });
+});
+
 test('a failed refund stays owed', () => {
   expect(upgraded.bookings['failed refund'].failed_refund_cents).toBe(8000);
 });

@@ -252,3 +252,15 @@ test('an edit prices a larger party at the rate of the booking', async () => {
   const [{ body }] = getRequests('PATCH /outside-bookings/booking-1');
   expect(body).toMatchObject({ slot_id: 'slot-1', party_size: 3, amount_cents: 12000 });
 });
+
+test('an edit of the note sends nothing else', async () => {
+  const { getRequests, hasGoneBack } = await renderForm({ params: { bookingId: 'booking-1' } });
+  await screen.findByText('Room for 5');
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Left-handed');
+  await pressButton('Save');
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+  const [{ body }] = getRequests('PATCH /outside-bookings/booking-1');
+  expect(body).toEqual({ contact_note: 'Left-handed' });
+});

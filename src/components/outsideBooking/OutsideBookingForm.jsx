@@ -6,7 +6,7 @@ import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { formatDateTime } from '../../lib/format/dates';
 import { formatMoney } from '../../lib/format/money';
-import { createBookingInput } from '../../lib/bookings/outsideBookingForm';
+import { createBookingInput, createEditInput } from '../../lib/bookings/outsideBookingForm';
 import { styles } from '../../styles/components/outsideBooking/OutsideBookingForm.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import BottomBar from '../ui/layout/BottomBar';
@@ -57,8 +57,9 @@ export default function OutsideBookingForm({
   async function saveBooking(values, options) {
     // The keyboard would cover a refusal.
     Keyboard.dismiss();
+    const createInput = booking ? createEditInput : createBookingInput;
     try {
-      const savedBooking = await onSave({ ...createBookingInput(values, bookingForm), ...options });
+      const savedBooking = await onSave({ ...createInput(values, bookingForm), ...options });
       discardGuard.allowLeave();
       onSaved(savedBooking, values);
     } catch (error) {

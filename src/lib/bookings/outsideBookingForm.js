@@ -3,6 +3,8 @@ import { formatPhone } from '../format/phone';
 import { DEFAULT_PAYMENT_DETAILS, getPaymentDetails } from '../payments/bookingMoney';
 import { getBookingSelection } from './selection';
 
+const CLIENT_FIELDS = ['client_name', 'client_phone', 'client_email', 'contact_note', 'channel'];
+
 /** The active packages and the one in `packageId`; all of them when none is active. */
 export function listPackageChoices(packages, packageId) {
   const choices = packages.filter(({ id, active }) => active || id === packageId);
@@ -104,4 +106,22 @@ export function createBookingInput(values, { slot, amountCents, priceQuery }) {
   const payment = getFirstPayment(values, priceQuery.data);
   const client = recordId ? { client_record_id: recordId } : {};
   return { ...details, ...client, ...selection, ...start, ...payment, amount_cents: amountCents };
+}
+
+/**
+ * The body of an edit, which leaves out what the guide did not touch so that a change made elsewhere
+ * stands. The time, the party and the total are sent together, since each depends on the others.
+ */
+export function createEditInput(values, bookingForm) {
+  const initialValues = bookingForm.form.formState.defaultValues;
+  const editedNames = Object.keys(initialValues).filter(
+    (name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
+  );
+  const isTripEdited = editedNames.some((name) => !CLIENT_FIELDS.includes(name));
+  const entries = Object.entries(createBookingInput(values, bookingForm));
+  return Object.fromEntries(
+    entries.filter(([name]) =>
+      CLIENT_FIELDS.includes(name) ? editedNames.includes(name) : isTripEdited,
+    ),
+  );
 }

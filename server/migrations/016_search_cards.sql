@@ -19,6 +19,11 @@ BEGIN
 END
 $$;
 
+-- The body uses its argument once, so that PostgreSQL inlines it into each card's distance.
+CREATE OR REPLACE FUNCTION convert_chord_to_km(chord float8) RETURNS float8
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN 2 * 6371 * asin(least(chord / 2, 1));
+
 -- The two card views define the fields of the schemas PackageCard and GuideSearchCard, except those
 -- that depend on the request.
 CREATE VIEW package_cards AS

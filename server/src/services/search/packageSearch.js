@@ -26,9 +26,9 @@ async function resolveSearch(context, user, query) {
   const position = readPosition(query);
   const area = readMapArea(query);
   const order = chooseOrder({ position, area });
+  const keywords = await resolveKeywords(context.database, query.q, query.sort ?? order);
+  // Spreading last keeps V8 on its fast path for object literals.
   return {
-    ...getCardOptions(context, user),
-    ...(await resolveKeywords(context.database, query.q, query.sort ?? order)),
     order,
     position,
     area,
@@ -38,6 +38,8 @@ async function resolveSearch(context, user, query) {
     youngestAge: query.youngest_age,
     difficulty: query.difficulty,
     language: query.language,
+    ...keywords,
+    ...getCardOptions(context, user),
   };
 }
 

@@ -56,10 +56,13 @@ export function usePagedQuery({ fetchPage, ...options }) {
   return { ...query, items, firstPage: data?.pages[0], loadMore };
 }
 
-/** True from a mutation's invalidation until everything on screen has been fetched again. */
+/**
+ * True from a mutation's invalidation until everything on screen has been fetched again. A query that
+ * has never loaded shows nothing, so its failure does not count.
+ */
 function isScreenOutdated(queryClient) {
-  const filters = { type: 'active', predicate: ({ state }) => state.isInvalidated };
-  return queryClient.getQueryCache().findAll(filters).length > 0;
+  const activeQueries = queryClient.getQueryCache().findAll({ type: 'active' });
+  return activeQueries.some(({ state }) => state.isInvalidated && state.data !== undefined);
 }
 
 /**

@@ -11,7 +11,8 @@ export function createSpreadsheetReader() {
     filename: new URL('./spreadsheetWorker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: 1,
-    idleTimeout: 60_000,
+    // The thread ends, and frees its heap, while a large commit is still writing.
+    idleTimeout: 2000,
     niceIncrement: 10,
     resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 },
   });

@@ -1,7 +1,7 @@
 // A sign-out does not wait for the server. Its token stays in the secure store until the server
 // has ended the session, which also ends that session's pushes.
 
-import { deleteSession } from './api/account';
+import { deleteSession } from './api/resources/account';
 
 const STORAGE_KEY = 'trailhand.signedOutTokens';
 

@@ -6,7 +6,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
  * @typedef {object} UnsentMessage
  * @property {string} id The Idempotency-Key of every attempt to send it.
  * @property {string} conversationKey
- * @property {import('../lib/api/messages').ConversationSubject} subject
+ * @property {import('../lib/api/resources/messages').ConversationSubject} subject
  * @property {string} text
  * @property {string} created_at
  * @property {boolean} isSending

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import Button from '../../src/components/ui/Button';
+import Button from '../../src/components/ui/controls/Button';
 import { renderScreen } from '../support';
 
 test('is disabled offline with requiresNetwork', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import Button from '../../src/components/ui/Button';
 import DiscardSheet from '../../src/components/sheets/DiscardSheet';
+import Button from '../../src/components/ui/controls/Button';
 import { useDiscardGuard } from '../../src/hooks/forms/useDiscardGuard';
 import { renderScreen } from '../support';
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 
-import Button from '../../src/components/ui/Button';
 import Sheet from '../../src/components/sheets/Sheet';
+import Button from '../../src/components/ui/controls/Button';
 import { useSheetStore } from '../../src/stores/sheetStore';
 import { renderScreen } from '../support';
 

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import Button from '../../src/components/ui/Button';
-import DateField from '../../src/components/forms/dates/DateField';
-import DateRangeSheet from '../../src/components/sheets/DateRangeSheet';
 import FormField from '../../src/components/forms/FormField';
 import PhoneField from '../../src/components/forms/PhoneField';
 import Stepper from '../../src/components/forms/Stepper';
 import SwitchRow from '../../src/components/forms/SwitchRow';
+import DateField from '../../src/components/forms/dates/DateField';
 import TimeField from '../../src/components/forms/dates/TimeField';
+import DateRangeSheet from '../../src/components/sheets/DateRangeSheet';
+import Button from '../../src/components/ui/controls/Button';
 import { pressButton, pressByRole, renderScreen } from '../support';
 
 const onChange = jest.fn();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import EmptyState from '../ui/states/EmptyState';
 
 /** Invites a visitor to sign in, with the wording for `routeName` when it has its own. */

@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { formatZonedTime, getWordingValues } from '../../lib/bookings/bookingText';
 import { formatForeignTimeZone } from '../../lib/format/dates';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
 import DateTimeFields from '../forms/dates/DateTimeFields';
 import SlotPicker from '../forms/dates/SlotPicker';
 import SlotPickerSkeleton from '../forms/dates/SlotPickerSkeleton';
-import FormField from '../forms/FormField';
-import FormScrollView from '../forms/FormScrollView';
 import Banner from '../ui/Banner';
-import SectionHeader from '../ui/layout/SectionHeader';
-import SegmentedControl from '../ui/SegmentedControl';
-import QueryState from '../ui/states/QueryState';
 import Text from '../ui/Text';
+import SegmentedControl from '../ui/controls/SegmentedControl';
+import SectionHeader from '../ui/layout/SectionHeader';
+import QueryState from '../ui/states/QueryState';
 import BookingSummary from './BookingSummary';
 import ClientNoticeFields from './ClientNoticeFields';
 

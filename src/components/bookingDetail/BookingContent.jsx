@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { isNotFoundError } from '../../lib/api/errors';
 import { layout, spacing } from '../../styles/theme';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
+import PullToRefresh from '../ui/lists/PullToRefresh';
 import EmptyState from '../ui/states/EmptyState';
 import OfflineBanner from '../ui/states/OfflineBanner';
-import PullToRefresh from '../ui/lists/PullToRefresh';
 import QueryState from '../ui/states/QueryState';
 
 /** The scrolling body of a booking's screen, with its states. `children()` renders the cards. */

@@ -5,7 +5,7 @@ import { getNoticeValues, listNotices } from '../../lib/bookings/bookingNotices'
 import { getRefundRetry } from '../../lib/payments/bookingMoney';
 import MoneyNotices from '../payments/MoneyNotices';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /** Explains the state of `booking` and of its refunds. A guide can retry one that failed. */
 export default function StatusNotice({ booking, isRetryingRefund, onRetryRefund, onSettleRefund }) {

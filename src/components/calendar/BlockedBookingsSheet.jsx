@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../ui/Banner';
-import Button from '../ui/Button';
 import Sheet from '../sheets/Sheet';
+import Banner from '../ui/Banner';
+import Button from '../ui/controls/Button';
 import BookingResultRow from './BookingResultRow';
 
 const MAX_ROW_COUNT = 20;

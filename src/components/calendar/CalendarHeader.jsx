@@ -7,11 +7,11 @@ import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/CalendarHeader.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
+import Text from '../ui/Text';
+import SegmentedControl from '../ui/controls/SegmentedControl';
+import Touchable from '../ui/controls/Touchable';
 import GradientHeader from '../ui/layout/GradientHeader';
 import HeaderButton from '../ui/layout/HeaderButton';
-import SegmentedControl from '../ui/SegmentedControl';
-import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
 import WeekStrip from './WeekStrip';
 
 const VIEWS = ['day', 'month'];

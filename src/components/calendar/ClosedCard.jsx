@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { styles } from '../../styles/components/calendar/ClosedCard.styles';
 import { colors, sizes } from '../../styles/theme';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 
 /** A dashed card for time that is not on sale. Props: `icon`, `title`, `subtitle`, `badge`, `onPress`. */
 export default function ClosedCard({ icon: Icon, title, subtitle, badge, ...pressableProps }) {

@@ -5,20 +5,20 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { formatForeignTimeZone } from '../../lib/format/dates';
 import {
   foldDayEntries,
   formatDayTitle,
   formatTotals,
   listDayEntries,
 } from '../../lib/schedule/calendar';
-import { formatForeignTimeZone } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/DayAgenda.styles';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
-import EmptyState from '../ui/states/EmptyState';
-import PullToRefresh from '../ui/lists/PullToRefresh';
-import SectionHeader from '../ui/layout/SectionHeader';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import SectionHeader from '../ui/layout/SectionHeader';
+import PullToRefresh from '../ui/lists/PullToRefresh';
+import EmptyState from '../ui/states/EmptyState';
 import FoldedSlotsRow from './FoldedSlotsRow';
 import SlotCard from './SlotCard';
 import TimeBlockCard from './TimeBlockCard';

@@ -9,14 +9,14 @@ import { formatTime } from '../../lib/format/dates';
 import { isClosedSlot } from '../../lib/schedule/calendar';
 import { formatSeatCount, formatUnavailableReason } from '../../lib/schedule/slotLabels';
 import { styles } from '../../styles/components/calendar/SlotCard.styles';
+import PaymentBadge from '../slotBookings/PaymentBadge';
 import Badge from '../ui/Badge';
 import CapacityBar from '../ui/CapacityBar';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 import AgendaRow from './AgendaRow';
 import ClosedCard from './ClosedCard';
-import PaymentBadge from '../slotBookings/PaymentBadge';
 
 // The guest list shows the rest in a virtualized list.
 const MAX_BOOKING_ROW_COUNT = 6;

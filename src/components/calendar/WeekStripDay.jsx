@@ -5,7 +5,7 @@ import { formatDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/calendar/WeekStripDay.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 
 const MAX_DOT_COUNT = 3;
 

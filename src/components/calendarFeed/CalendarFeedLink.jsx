@@ -3,11 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import Button from '../ui/Button';
 import Card from '../ui/Card';
-import ListCard from '../ui/lists/ListCard';
-import SectionHeader from '../ui/layout/SectionHeader';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import SectionHeader from '../ui/layout/SectionHeader';
+import ListCard from '../ui/lists/ListCard';
 
 const GOOGLE_SUBSCRIPTION_URL = 'https://calendar.google.com/calendar/r?cid=';
 

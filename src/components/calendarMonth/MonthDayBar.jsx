@@ -9,8 +9,8 @@ import { describeMonthDay } from '../../lib/schedule/calendarMonth';
 import { styles } from '../../styles/components/calendarMonth/MonthView.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
 import Card from '../ui/Card';
-import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
 
 /** The selected day, below the grid. Props: `day`, `today`, `onOpen`, `onAddBooking` (optional). */
 export default function MonthDayBar({ day, today, onOpen, onAddBooking }) {

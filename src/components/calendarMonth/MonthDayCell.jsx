@@ -6,7 +6,7 @@ import { describeMonthDay, listDayChips } from '../../lib/schedule/calendarMonth
 import { styles } from '../../styles/components/calendarMonth/MonthDayCell.styles';
 import { badgeColors, fontScaleLimits } from '../../styles/theme';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 
 /** Props: `day` (a CalendarMonthDay), `today`, `isSelected`, `onPress(date)`. */
 function MonthDayCell({ day, today, isSelected, onPress }) {

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { joinDetails } from '../../lib/format/text';
 import { formatTotals } from '../../lib/schedule/calendar';
 import { styles } from '../../styles/components/calendarMonth/MonthView.styles';
-import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
 
 function Figures({ month }) {
   const { t } = useTranslation('calendar');

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useSlotSelection } from '../../hooks/forms/useSlotSelection';
 import { formatDateTime } from '../../lib/format/dates';
-import Button from '../ui/Button';
-import QueryState from '../ui/states/QueryState';
-import Sheet from '../sheets/Sheet';
 import SlotPicker from '../forms/dates/SlotPicker';
 import SlotPickerSkeleton from '../forms/dates/SlotPickerSkeleton';
+import Sheet from '../sheets/Sheet';
+import Button from '../ui/controls/Button';
+import QueryState from '../ui/states/QueryState';
 
 function TimeOptions({ slots, date, partySize, isPrivate, onSelect }) {
   const { t } = useTranslation('booking');

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, getFieldErrorMessage } from '../../lib/api/errors';
 import { describeChangedTerms, getCheckoutValues } from '../../lib/bookings/checkoutText';
 import Banner from '../ui/Banner';
+import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
-import Button from '../ui/Button';
 
 const FORM_FIELDS = ['client_phone', 'party_size', 'options'];
 const ERROR_TONES = {

@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import { formatZonedTimeRange, getFirstName } from '../../lib/bookings/bookingText';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/checkout/CheckoutForm.styles';
-import Button from '../ui/Button';
-import Card from '../ui/Card';
-import Divider from '../ui/Divider';
 import FormField from '../forms/FormField';
 import FormScrollView from '../forms/FormScrollView';
 import FormSection from '../forms/FormSection';
-import PackageRow from '../ui/lists/PackageRow';
+import NoteField from '../forms/NoteField';
 import PhoneField from '../forms/PhoneField';
 import SelectionField from '../prices/SelectionField';
+import Card from '../ui/Card';
+import Divider from '../ui/Divider';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import PackageRow from '../ui/lists/PackageRow';
 import QuestionFields from '../waivers/QuestionFields';
 import CheckoutTerms from './CheckoutTerms';
 import PriceSummary from './PriceSummary';
-import NoteField from '../forms/NoteField';
 
 /** `children` are notices for the top of the form. */
 export default function CheckoutForm({ form, quote, onChangeTime, onChangeSelection, children }) {

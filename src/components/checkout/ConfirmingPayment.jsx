@@ -3,8 +3,8 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { styles } from '../../styles/components/checkout/ConfirmingPayment.styles';
 import { colors } from '../../styles/theme';
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 /** Shown until a payment has an outcome. With `isDelayed` it says where that will appear. */
 export default function ConfirmingPayment({ isDelayed, wordingKey = 'confirming', onOpenMyTrips }) {

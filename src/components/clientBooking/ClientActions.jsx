@@ -2,9 +2,9 @@ import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
 import { formatZonedTime, hasPublicGuide } from '../../lib/bookings/bookingText';
-import Button from '../ui/Button';
-import ListCard from '../ui/lists/ListCard';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import ListCard from '../ui/lists/ListCard';
 
 function getPolicyText(booking, t) {
   if (booking.paid_cents === 0) return null;

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { getWordingValues, hasPublicGuide } from '../../lib/bookings/bookingText';
 import { styles } from '../../styles/components/clientBooking/GuideCard.styles';
+import NoteBlock from '../bookingDetail/NoteBlock';
+import MessageButton from '../messages/MessageButton';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
-import ContactButtons from '../ui/ContactButtons';
+import ContactButtons from '../ui/controls/ContactButtons';
 import ListRow from '../ui/lists/ListRow';
-import MessageButton from '../messages/MessageButton';
-import NoteBlock from '../bookingDetail/NoteBlock';
 
 /** The guide of `booking`, their latest message, and the client's own note. */
 export default function GuideCard({ booking, onOpenProfile, onMessage }) {

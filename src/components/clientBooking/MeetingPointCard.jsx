@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/clientBooking/MeetingPointCard.styles';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import CoverImage from '../ui/CoverImage';
 import Divider from '../ui/Divider';
+import Button from '../ui/controls/Button';
 import ListRow from '../ui/lists/ListRow';
 
 /** Where an upcoming `booking` meets and what to bring. */

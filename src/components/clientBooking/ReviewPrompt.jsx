@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { styles } from '../../styles/components/clientBooking/ReviewPrompt.styles';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import CoverImage from '../ui/CoverImage';
-import ListCard from '../ui/lists/ListCard';
 import Stars from '../ui/Stars';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import ListCard from '../ui/lists/ListCard';
 
 /** Invites the client to review a completed `booking`, or shows the rating that they gave. */
 export default function ReviewPrompt({ booking, onReview }) {

@@ -7,7 +7,7 @@ import { formatChannel, OWN_CHANNELS } from '../../lib/clients/clientText';
 import { styles } from '../../styles/components/clients/ChannelField.styles';
 import FieldFrame from '../forms/FieldFrame';
 import TextField from '../forms/TextField';
-import Chip from '../ui/Chip';
+import Chip from '../ui/controls/Chip';
 
 const MAX_CHANNEL_LENGTH = 40;
 

@@ -10,8 +10,8 @@ import { formatContact } from '../../lib/clients/clientText';
 import { styles } from '../../styles/components/clients/ClientIdentity.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Avatar from '../ui/Avatar';
-import Chip from '../ui/Chip';
 import Text from '../ui/Text';
+import Chip from '../ui/controls/Chip';
 
 /** The client's name and ways to reach them, for GradientHeader. */
 export default function ClientIdentity({ client }) {

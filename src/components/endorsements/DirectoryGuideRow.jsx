@@ -7,7 +7,7 @@ import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Rating from '../ui/Rating';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 import EndorseButton from './EndorseButton';
 
 /** A guide with the Endorse toggle. Props: `guide`, `isSaving`, `onOpen(guide)`, `onEndorsementChange`. */

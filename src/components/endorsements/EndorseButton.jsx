@@ -2,7 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /** The toggle of one endorsement. Props: `guide`, `onChange({ slug, isEndorsed })`, and Button's. */
 export default function EndorseButton({ guide, onChange, ...buttonProps }) {

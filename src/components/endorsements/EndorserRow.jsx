@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { styles } from '../../styles/components/endorsements/EndorserRow.styles';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
-import IconButton from '../ui/IconButton';
+import IconButton from '../ui/controls/IconButton';
 import ListRow from '../ui/lists/ListRow';
 
 /** Props: `endorser`, `onOpen`, and the optional `onRemove`. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { listCategoryOptions } from '../../lib/catalog/categories';
 import { styles } from '../../styles/components/explore/CategoryChips.styles';
-import Chip from '../ui/Chip';
+import Chip from '../ui/controls/Chip';
 import ScrollRow from '../ui/lists/ScrollRow';
 
 /**

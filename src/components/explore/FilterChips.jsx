@@ -8,10 +8,10 @@ import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
 import { addDaysToDate, formatDate, toLocalDate } from '../../lib/format/dates';
 import { BOOKING_HORIZON_DAYS } from '../../lib/search/packageCards';
-import Chip from '../ui/Chip';
 import DateSheet from '../sheets/DateSheet';
-import PartySizeSheet from './PartySizeSheet';
+import Chip from '../ui/controls/Chip';
 import ScrollRow from '../ui/lists/ScrollRow';
+import PartySizeSheet from './PartySizeSheet';
 
 /** The header's filters and their sheets. `onChange` receives the changed members of `filters`. */
 export default function FilterChips({ filters, isNearMe, onChange, onToggleNearMe }) {

@@ -6,7 +6,7 @@ import { countSheetFilters } from '../../lib/search/filters';
 import ChipField from '../forms/ChipField';
 import SelectField from '../forms/SelectField';
 import Sheet from '../sheets/Sheet';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 const SORTS = [null, 'price', 'rating'];
 const AGES = Array.from({ length: 21 }, (_, age) => age);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { countSheetFilters } from '../../lib/search/filters';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import EmptyState from '../ui/states/EmptyState';
 
 export default function NoResults({ filters, isRefreshing, onRefresh, onClearFilters }) {

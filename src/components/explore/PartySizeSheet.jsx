@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_CAPACITY } from '../../lib/limits';
-import Button from '../ui/Button';
-import Sheet from '../sheets/Sheet';
 import Stepper from '../forms/Stepper';
+import Sheet from '../sheets/Sheet';
+import Button from '../ui/controls/Button';
 
 const DEFAULT_PARTY_SIZE = 2;
 

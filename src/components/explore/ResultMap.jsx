@@ -12,7 +12,7 @@ import {
 } from '../../lib/search/mapRegions';
 import { formatPackagePrice } from '../../lib/search/packageCards';
 import { ATTRIBUTION_HEIGHT, styles } from '../../styles/components/explore/ResultMap.styles';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import MapStatus from './MapStatus';
 import PriceMarker from './PriceMarker';
 import SelectedCards from './SelectedCards';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/forms/ChipField.styles';
-import Chip from '../ui/Chip';
+import Chip from '../ui/controls/Chip';
 import FieldFrame from './FieldFrame';
 
 /**

@@ -2,9 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatPin, parsePin } from '../../lib/catalog/pins';
-import Button from '../ui/Button';
-import FormField from './FormField';
 import Sheet from '../sheets/Sheet';
+import Button from '../ui/controls/Button';
+import FormField from './FormField';
 
 function CoordinatesForm({ pin, onSelect }) {
   const { t } = useTranslation('catalog');

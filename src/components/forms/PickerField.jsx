@@ -3,9 +3,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { styles } from '../../styles/components/forms/PickerField.styles';
 import { styles as fieldStyles } from '../../styles/components/forms/TextField.styles';
 import { colors, sizes } from '../../styles/theme';
-import FieldFrame from './FieldFrame';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
+import FieldFrame from './FieldFrame';
 
 /**
  * A field that opens a sheet. Its accessible name is "<label>, <valueText>".

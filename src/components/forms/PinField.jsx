@@ -8,11 +8,11 @@ import { useServices } from '../../hooks/device/services';
 import { formatPin, roundPin } from '../../lib/catalog/pins';
 import { styles } from '../../styles/components/forms/PinField.styles';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
-import FieldFrame from './FieldFrame';
+import Button from '../ui/controls/Button';
 import ListRow from '../ui/lists/ListRow';
 import CoordinatesSheet from './CoordinatesSheet';
+import FieldFrame from './FieldFrame';
 import PinMap from './PinMap';
 
 /**

@@ -8,7 +8,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { styles } from '../../styles/components/forms/SearchField.styles';
 import { colors } from '../../styles/theme';
-import IconButton from '../ui/IconButton';
+import IconButton from '../ui/controls/IconButton';
 import TextField from './TextField';
 
 const DEBOUNCE_MS = 250;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/forms/Stepper.styles';
-import FieldFrame from './FieldFrame';
-import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
+import FieldFrame from './FieldFrame';
 
 /**
  * A row with `label` and `hint` on the left and − value + on the right.

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import FormErrorBanner from './FormErrorBanner';
 
 /** The server's error and the submit button of a form. Props: `control`, and Button's. */

@@ -8,10 +8,10 @@ import { TextInput, View } from 'react-native';
 import { formatNumber } from '../../lib/format/locale';
 import { styles } from '../../styles/components/forms/TextField.styles';
 import { colors, fontScaleLimits, sizes } from '../../styles/theme';
-import FieldFrame from './FieldFrame';
-import IconButton from '../ui/IconButton';
 import { SheetContext } from '../sheets/SheetContext';
 import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
+import FieldFrame from './FieldFrame';
 
 /**
  * A labelled text input. Other props, and `ref`, go to TextInput.

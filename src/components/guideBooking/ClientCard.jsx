@@ -12,17 +12,17 @@ import { formatOptions } from '../../lib/bookings/priceText';
 import { formatPhone } from '../../lib/format/phone';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/guideBooking/ClientCard.styles';
-import Avatar from '../ui/Avatar';
-import Badge from '../ui/Badge';
-import Card from '../ui/Card';
-import ContactButtons from '../ui/ContactButtons';
-import Divider from '../ui/Divider';
-import ListRow from '../ui/lists/ListRow';
-import Stars from '../ui/Stars';
 import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
 import NoteBlock from '../bookingDetail/NoteBlock';
 import MessageButton from '../messages/MessageButton';
 import TimeLeftBadge from '../requests/TimeLeftBadge';
+import Avatar from '../ui/Avatar';
+import Badge from '../ui/Badge';
+import Card from '../ui/Card';
+import Divider from '../ui/Divider';
+import Stars from '../ui/Stars';
+import ContactButtons from '../ui/controls/ContactButtons';
+import ListRow from '../ui/lists/ListRow';
 
 const ATTENDANCE_TONES = { checked_in: 'success', no_show: 'danger' };
 

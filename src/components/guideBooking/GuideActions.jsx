@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/guideBooking/GuideActions.styles';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 const ROW_ACTIONS = ['reschedule', 'refund', 'cancel'];
 

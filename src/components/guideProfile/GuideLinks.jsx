@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { useServices } from '../../hooks/device/services';
 import { showToast } from '../../lib/toast';
 import { styles } from '../../styles/components/guideProfile/GuideLinks.styles';
-import Chip from '../ui/Chip';
-import IconButton from '../ui/IconButton';
+import Chip from '../ui/controls/Chip';
+import IconButton from '../ui/controls/IconButton';
 
 const LINK_ICONS = { website_url: Globe, instagram_url: Camera, facebook_url: ExternalLink };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import EmptyState from '../ui/states/EmptyState';
 
 /** Shown in place of content that needs a guide profile. Props: `onStart`, `isCompact`. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatTime } from '../../lib/format/dates';
 import { styles } from '../../styles/components/handovers/DepartureChips.styles';
 import FieldFrame from '../forms/FieldFrame';
-import Chip from '../ui/Chip';
+import Chip from '../ui/controls/Chip';
 
 /** Shortcuts to the start times of `slots`. `value` and `onChange` take a local time. */
 export default function DepartureChips({ slots, value, onChange }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../lib/api/errors';
 import { getCheckoutValues } from '../../lib/bookings/checkoutText';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
 
 /**

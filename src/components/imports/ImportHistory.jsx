@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatImportCounts } from '../../lib/clients/importPreview';
 import { formatTimeAgo } from '../../lib/format/dates';
 import { joinDetails } from '../../lib/format/text';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import ListSection from '../ui/lists/ListSection';
 
 /** Props: `imports`, `onOpenDraft(id)`, `onUndo(summary)`. */

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import { formatImportCounts } from '../../lib/clients/importPreview';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
 import EmptyState from '../ui/states/EmptyState';
 

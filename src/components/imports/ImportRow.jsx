@@ -6,8 +6,8 @@ import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatRowDetails, getFixName } from '../../lib/clients/importPreview';
 import { joinDetails } from '../../lib/format/text';
 import { colors } from '../../styles/theme';
-import Button from '../ui/Button';
 import CardSegment from '../ui/CardSegment';
+import Button from '../ui/controls/Button';
 import ListRow from '../ui/lists/ListRow';
 
 /** A row of the file. `onOpen(name, row)` opens the sheet that fixes or edits it. */

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { createRowFix, createRowValues, formatRowError } from '../../lib/clients/importPreview';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../lib/limits';
-import DateField from '../forms/dates/DateField';
-import TimeField from '../forms/dates/TimeField';
 import FormField from '../forms/FormField';
 import SelectField from '../forms/SelectField';
 import SubmitRow from '../forms/SubmitRow';
+import DateField from '../forms/dates/DateField';
+import TimeField from '../forms/dates/TimeField';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 const CONTACT_FIELDS = {
   client_name: { maxLength: MAX_NAME_LENGTH, autoCapitalize: 'words', autoComplete: 'off' },

@@ -2,7 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import ScrollRow from '../ui/lists/ScrollRow';
 
 /** The guide's shortcuts above the field. Props: `onAddBooking`, the optional `onRequestPayment`. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import PagedList from '../ui/lists/PagedList';
 import EmptyState from '../ui/states/EmptyState';
 import ConversationCard from './ConversationCard';

@@ -1,7 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /** Opens a conversation. Props: `name`, `isQuestion` ("Ask" for "Message"), and Button's. */
 export default function MessageButton({ name, isQuestion = false, ...buttonProps }) {

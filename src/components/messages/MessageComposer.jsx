@@ -5,8 +5,8 @@ import { TextInput, View } from 'react-native';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { styles } from '../../styles/components/messages/MessageComposer.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
-import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
 
 const MAX_MESSAGE_LENGTH = 2000;
 

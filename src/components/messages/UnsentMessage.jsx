@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { styles } from '../../styles/components/messages/UnsentMessage.styles';
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 import MessageBubble from './MessageBubble';
 
 /** A message of the outbox. Props: `message`, `onRetry(message)`, `onDiscard(message)`. */

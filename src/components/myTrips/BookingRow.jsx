@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatTripSummary } from '../../lib/bookings/bookingText';
-import Button from '../ui/Button';
-import PackageRow from '../ui/lists/PackageRow';
-import Stars from '../ui/Stars';
 import BookingStatusBadge from '../bookingDetail/BookingStatusBadge';
+import Stars from '../ui/Stars';
+import Button from '../ui/controls/Button';
+import PackageRow from '../ui/lists/PackageRow';
 
 /** A booking in My Trips. `onOpen` and `onReview` receive its id. */
 function BookingRow({ booking, onOpen, onReview }) {

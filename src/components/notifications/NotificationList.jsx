@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
-import EmptyState from '../ui/states/EmptyState';
+import Button from '../ui/controls/Button';
 import PagedList from '../ui/lists/PagedList';
+import EmptyState from '../ui/states/EmptyState';
 import NotificationCard from './NotificationCard';
 import PushDisabledBanner from './PushDisabledBanner';
 import PushPermissionCard from './PushPermissionCard';

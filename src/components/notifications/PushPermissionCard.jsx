@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/notifications/PushPermissionCard.styles';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 /** Explains pushes before the system asks for the permission. It takes `usePushPrompt()`. */
 export default function PushPermissionCard({ isPromptVisible, mode, onEnable, onDismiss, style }) {

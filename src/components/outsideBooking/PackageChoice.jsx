@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/outsideBooking/PackageChoice.styles';
-import Chip from '../ui/Chip';
 import FieldFrame from '../forms/FieldFrame';
 import SelectField from '../forms/SelectField';
+import Chip from '../ui/controls/Chip';
 
 const MAX_CHIP_COUNT = 4;
 

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../lib/format/dates';
 import { radius } from '../../styles/theme';
-import Banner from '../ui/Banner';
-import DateField from '../forms/dates/DateField';
 import FormField from '../forms/FormField';
-import QueryState from '../ui/states/QueryState';
-import SegmentedControl from '../ui/SegmentedControl';
-import Skeleton from '../ui/states/Skeleton';
+import DateField from '../forms/dates/DateField';
 import SlotPicker from '../forms/dates/SlotPicker';
-import Text from '../ui/Text';
 import TimeField from '../forms/dates/TimeField';
+import Banner from '../ui/Banner';
+import Text from '../ui/Text';
+import SegmentedControl from '../ui/controls/SegmentedControl';
+import QueryState from '../ui/states/QueryState';
+import Skeleton from '../ui/states/Skeleton';
 
 const SLOT_PICKER_HEIGHT = 142;
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/format/dates';
 import { fontScaleLimits } from '../../styles/theme';
-import BottomBar from '../ui/layout/BottomBar';
-import Button from '../ui/Button';
-import Text from '../ui/Text';
 import Price from '../explore/Price';
+import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import BottomBar from '../ui/layout/BottomBar';
 
 /** `tripPackage` is the detail, or the package's card while the detail loads. */
 export default function BookingBar({ tripPackage, slot, onBook, onEdit }) {

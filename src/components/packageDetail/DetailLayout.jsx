@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { styles } from '../../styles/components/packageDetail/DetailLayout.styles';
 import { colors, radius, sizes, spacing } from '../../styles/theme';
+import IconButton from '../ui/controls/IconButton';
 import GradientHeader from '../ui/layout/GradientHeader';
 import HeaderButton from '../ui/layout/HeaderButton';
-import IconButton from '../ui/IconButton';
 import PullToRefresh from '../ui/lists/PullToRefresh';
 import Skeleton from '../ui/states/Skeleton';
 import PhotoCarousel from './PhotoCarousel';

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { styles } from '../../styles/components/packageDetail/GuideSummary.styles';
 import { colors } from '../../styles/theme';
+import GuideLinks from '../guideProfile/GuideLinks';
+import MessageButton from '../messages/MessageButton';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Rating from '../ui/Rating';
-import GuideLinks from '../guideProfile/GuideLinks';
-import MessageButton from '../messages/MessageButton';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 
 /** Props: `guide`, `onPress`, and `onAsk`, which is absent for the guide's own package. */
 export default function GuideSummary({ guide, onPress, onAsk }) {

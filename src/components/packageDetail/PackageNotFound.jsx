@@ -3,10 +3,10 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../styles/theme';
-import Button from '../ui/Button';
-import EmptyState from '../ui/states/EmptyState';
+import Button from '../ui/controls/Button';
 import GradientHeader from '../ui/layout/GradientHeader';
 import Screen from '../ui/layout/Screen';
+import EmptyState from '../ui/states/EmptyState';
 
 /** For a link to a package that is inactive, hidden or unknown. `children` are its alternatives. */
 export default function PackageNotFound({ onBack, children }) {

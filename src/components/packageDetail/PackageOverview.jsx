@@ -11,13 +11,13 @@ import { View } from 'react-native';
 import { getCategoryLabel } from '../../lib/catalog/categories';
 import { formatLanguages, formatMinAge, getDifficultyLabel } from '../../lib/catalog/packageFacts';
 import { MINUTES_PER_HOUR, formatDuration } from '../../lib/format/dates';
-import { formatCardLocation } from '../../lib/search/packageCards';
 import { joinDetails } from '../../lib/format/text';
+import { formatCardLocation } from '../../lib/search/packageCards';
 import { styles } from '../../styles/components/packageDetail/PackageOverview.styles';
 import { colors, sizes } from '../../styles/theme';
 import Rating from '../ui/Rating';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 
 const MAX_LARGE_TITLE_LENGTH = 48;
 

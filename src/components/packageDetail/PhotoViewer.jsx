@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { styles } from '../../styles/components/packageDetail/PhotoViewer.styles';
 import { spacing } from '../../styles/theme';
-import IconButton from '../ui/IconButton';
+import IconButton from '../ui/controls/IconButton';
 import PhotoCarousel from './PhotoCarousel';
 
 /** The photos full screen and uncropped. Other props go to PhotoCarousel. */

@@ -7,7 +7,7 @@ import { useDeletePackage, useDuplicatePackage } from '../../hooks/queries/catal
 import { getErrorMessage } from '../../lib/api/errors';
 import { showTitledErrorToast } from '../../lib/errorToast';
 import ConfirmSheet from '../sheets/ConfirmSheet';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /** Duplicates a saved package, or deletes one that was never booked. */
 export default function PackageActions({ tripPackage, onDuplicated, onDeleted }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import FormScrollView from '../forms/FormScrollView';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
 import GradientHeader from '../ui/layout/GradientHeader';
 import Screen from '../ui/layout/Screen';

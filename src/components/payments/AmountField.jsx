@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useServices } from '../../hooks/device/services';
 import { formatMoneyInput, parseMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/payments/AmountField.styles';
-import Chip from '../ui/Chip';
 import FormField from '../forms/FormField';
 import MoneyField from '../forms/MoneyField';
+import Chip from '../ui/controls/Chip';
 
 /**
  * The large `amount` field of a react-hook-form `form`, with a chip for each preset.

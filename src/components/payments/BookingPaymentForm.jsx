@@ -7,10 +7,10 @@ import { getErrorMessage } from '../../lib/api/errors';
 import { formatZonedTime, getWordingValues } from '../../lib/bookings/bookingText';
 import FormScrollView from '../forms/FormScrollView';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
+import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
 import PackageRow from '../ui/lists/PackageRow';
-import Text from '../ui/Text';
 import DueAmountField from './DueAmountField';
 import TipAmountField from './TipAmountField';
 

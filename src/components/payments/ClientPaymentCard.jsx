@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { styles } from '../../styles/components/payments/Receipt.styles';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
+import Button from '../ui/controls/Button';
 import ListCard from '../ui/lists/ListCard';
 import ListRow from '../ui/lists/ListRow';
 

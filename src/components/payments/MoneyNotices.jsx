@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /**
  * A card payment in progress, and cash that the client is owed. With `onSettleRefund`, the guide can

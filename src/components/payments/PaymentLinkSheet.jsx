@@ -11,8 +11,8 @@ import { styles } from '../../styles/components/payments/PaymentLinkSheet.styles
 import { colors } from '../../styles/theme';
 import Sheet from '../sheets/Sheet';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 function LinkContent({ link, values, onShare, onCopy }) {
   const { t } = useTranslation('payments');

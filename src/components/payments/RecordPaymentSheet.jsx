@@ -13,9 +13,9 @@ import {
 } from '../../lib/payments/bookingMoney';
 import FormErrorBanner from '../forms/FormErrorBanner';
 import Sheet from '../sheets/Sheet';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import SummaryRow from '../ui/SummaryRow';
+import Button from '../ui/controls/Button';
 import DueAmountField from './DueAmountField';
 import PaymentDetailFields from './PaymentDetailFields';
 

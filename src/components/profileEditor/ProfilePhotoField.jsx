@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { usePickPhotos } from '../../hooks/device/usePickPhotos';
 import { styles } from '../../styles/components/profileEditor/ProfilePhotoField.styles';
-import Avatar from '../ui/Avatar';
-import Button from '../ui/Button';
 import FieldFrame from '../forms/FieldFrame';
+import Avatar from '../ui/Avatar';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 /** Its value is `{ uri }` for the stored photo, `{ uri, file }` for a picked one, or null. */
 export default function ProfilePhotoField({ value, onChange, error, displayName }) {

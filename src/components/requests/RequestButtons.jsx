@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { styles } from '../../styles/components/requests/RequestButtons.styles';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /** Decline and Approve, or the progress of a capture. Both handlers receive `booking`. */
 export default function RequestButtons({ booking, onApprove, onDecline }) {

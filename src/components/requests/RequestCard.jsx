@@ -8,11 +8,11 @@ import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/requests/RequestCard.styles';
 import { colors } from '../../styles/theme';
+import NoteBlock from '../bookingDetail/NoteBlock';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
-import NoteBlock from '../bookingDetail/NoteBlock';
+import Touchable from '../ui/controls/Touchable';
 import RequestButtons from './RequestButtons';
 import TimeLeftBadge from './TimeLeftBadge';
 

@@ -7,10 +7,10 @@ import { listPageItems } from '../../lib/cache/pages';
 import { styles } from '../../styles/components/requests/RequestList.styles';
 import { colors } from '../../styles/theme';
 import HandoverLinks from '../handovers/HandoverLinks';
-import Button from '../ui/Button';
-import EmptyState from '../ui/states/EmptyState';
-import PagedList from '../ui/lists/PagedList';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import PagedList from '../ui/lists/PagedList';
+import EmptyState from '../ui/states/EmptyState';
 import DeclineSheet from './DeclineSheet';
 import RequestCard from './RequestCard';
 

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/device/services';
 import { styles } from '../../styles/components/reviews/RatingField.styles';
 import { colors } from '../../styles/theme';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Touchable from '../ui/controls/Touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
 

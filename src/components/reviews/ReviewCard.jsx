@@ -8,11 +8,11 @@ import { formatDate, toLocalDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/reviews/ReviewCard.styles';
 import { colors } from '../../styles/theme';
 import Avatar from '../ui/Avatar';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
-import IconButton from '../ui/IconButton';
 import Stars from '../ui/Stars';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import IconButton from '../ui/controls/IconButton';
 
 /** Props: `review`, `guideName` (for the reply), and the optional `onReply(review)` and `onReport(review)`. */
 function ReviewCard({ review, guideName, onReply, onReport }) {

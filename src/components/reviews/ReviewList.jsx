@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/reviews/ReviewList.styles';
-import Chip from '../ui/Chip';
+import Chip from '../ui/controls/Chip';
 import PagedList from '../ui/lists/PagedList';
 import ScrollRow from '../ui/lists/ScrollRow';
 import RatingSummary from './RatingSummary';

@@ -4,10 +4,10 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import BottomBar from '../ui/layout/BottomBar';
-import Button from '../ui/Button';
-import EmptyState from '../ui/states/EmptyState';
 import FormScrollView from '../forms/FormScrollView';
+import Button from '../ui/controls/Button';
+import BottomBar from '../ui/layout/BottomBar';
+import EmptyState from '../ui/states/EmptyState';
 
 const STATUS_ICONS = {
   reviewed: CircleCheck,

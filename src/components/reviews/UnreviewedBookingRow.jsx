@@ -8,9 +8,9 @@ import { View } from 'react-native';
 import { formatShortDate, toLocalDate } from '../../lib/format/dates';
 import { styles } from '../../styles/components/reviews/UnreviewedBookingRow.styles';
 import Badge from '../ui/Badge';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 const CHANNEL_ICONS = { email: Mail, sms: MessageCircle, share: Share };
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate, toLocalDate } from '../../lib/format/dates';
 import Avatar from '../ui/Avatar';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
+import Button from '../ui/controls/Button';
 import ListRow from '../ui/lists/ListRow';
 
 export default function BlockedUserCard({ user, isUnblocking, onUnblock }) {

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { formatDateRange } from '../../lib/format/dates';
 import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/SalesHeadline.styles';
-import Chip from '../ui/Chip';
 import Text from '../ui/Text';
+import Chip from '../ui/controls/Chip';
 
 // The longest amount that fits a 320-point screen at the display size.
 const MAX_DISPLAY_LENGTH = 11;

@@ -5,8 +5,8 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import { listRangePresets } from '../../lib/payments/salesRanges';
 import { styles } from '../../styles/components/sales/SalesRangeSheet.styles';
-import Chip from '../ui/Chip';
 import DateRangeSheet from '../sheets/DateRangeSheet';
+import Chip from '../ui/controls/Chip';
 
 const MAX_RANGE_DAYS = 366;
 

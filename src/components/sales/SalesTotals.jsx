@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/SalesTotals.styles';
-import Chip from '../ui/Chip';
-import ListCard from '../ui/lists/ListCard';
 import StatTile from '../ui/StatTile';
 import Text from '../ui/Text';
+import Chip from '../ui/controls/Chip';
+import ListCard from '../ui/lists/ListCard';
 
 function formatAmount(amountCents, { currency }) {
   return formatMoney(amountCents, currency, { compact: true });

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { styles } from '../../styles/components/shareLink/SnippetSheet.styles';
 import { colors } from '../../styles/theme';
 import Sheet from '../sheets/Sheet';
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 const LINK_STYLE = [
   'display:inline-block',

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { styles } from '../../styles/components/sheets/ConfirmSheet.styles';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
-import Sheet from './Sheet';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import Sheet from './Sheet';
 
 /**
  * Asks before an action. `message` or `children` state its effect.

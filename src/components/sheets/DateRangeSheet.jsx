@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import { addDaysToDate, formatDateRange } from '../../lib/format/dates';
-import Button from '../ui/Button';
 import MonthCalendar from '../forms/dates/MonthCalendar';
-import Sheet from './Sheet';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import Sheet from './Sheet';
 
 function RangePicker({ value, onSelect, maxDayCount, maxDate, ...calendarProps }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Button from '../ui/Button';
 import MonthCalendar from '../forms/dates/MonthCalendar';
+import Button from '../ui/controls/Button';
 import Sheet from './Sheet';
 
 /**

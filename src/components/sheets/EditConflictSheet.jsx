@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/sheets/ConfirmSheet.styles';
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 import Sheet from './Sheet';
 
 /** Takes the `sheetProps` of `useEditMerge`, and `getFieldLabel(name)` to name each conflict. */

@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetModal } from '../../hooks/ui/useSheetModal';
 import { styles } from '../../styles/components/sheets/Sheet.styles';
 import { colors, spacing } from '../../styles/theme';
-import IconButton from '../ui/IconButton';
+import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
 import { SheetContext } from './SheetContext';
 import SheetScrollView from './SheetScrollView';
-import Text from '../ui/Text';
 
 const ANIMATION_CONFIG = { duration: 250 };
 

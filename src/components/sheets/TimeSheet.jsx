@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { formatTime, uses24HourClock } from '../../lib/format/dates';
 import { styles } from '../../styles/components/sheets/TimeSheet.styles';
 import { fontScaleLimits } from '../../styles/theme';
-import Button from '../ui/Button';
 import FieldFrame from '../forms/FieldFrame';
-import SegmentedControl from '../ui/SegmentedControl';
-import Sheet from './Sheet';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Button from '../ui/controls/Button';
+import SegmentedControl from '../ui/controls/SegmentedControl';
+import Touchable from '../ui/controls/Touchable';
+import Sheet from './Sheet';
 
 const DEFAULT_TIME = '09:00';
 const NOON = 12;

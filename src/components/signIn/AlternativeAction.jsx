@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 /** A `question` above the link that answers it, below a sign-in form. Other props go to Button. */
 export default function AlternativeAction({ question, ...buttonProps }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/slotBookings/RunDecisionCard.styles';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 /** Asks about a `slot` below its minimum. `onSelect` receives 'run' or 'cancel'. */
 export default function RunDecisionCard({ slot, onSelect }) {

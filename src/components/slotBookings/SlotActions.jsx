@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { hasHandoverOptions } from '../../lib/bookings/handoverText';
 import { styles } from '../../styles/components/slotBookings/SlotActions.styles';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 import ListCard from '../ui/lists/ListCard';
 import WaiverExportButton from '../waivers/WaiverExportButton';
 

@@ -11,10 +11,10 @@ import { formatMoney } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/slotBookings/SlotBookingRow.styles';
 import { colors, feedback } from '../../styles/theme';
-import Button from '../ui/Button';
 import CardSegment from '../ui/CardSegment';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Button from '../ui/controls/Button';
+import Touchable from '../ui/controls/Touchable';
 import PartyBadges from '../waivers/PartyBadges';
 import PaymentBadge from './PaymentBadge';
 

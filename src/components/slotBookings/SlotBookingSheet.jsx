@@ -4,11 +4,11 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '../../lib/format/phone';
-import Card from '../ui/Card';
-import ContactButtons from '../ui/ContactButtons';
-import ListCard from '../ui/lists/ListCard';
 import Sheet from '../sheets/Sheet';
+import Card from '../ui/Card';
 import Text from '../ui/Text';
+import ContactButtons from '../ui/controls/ContactButtons';
+import ListCard from '../ui/lists/ListCard';
 import PartyAnswers from '../waivers/PartyAnswers';
 
 /**

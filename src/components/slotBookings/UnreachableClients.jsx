@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '../../lib/format/phone';
-import ContactButtons from '../ui/ContactButtons';
+import ContactButtons from '../ui/controls/ContactButtons';
 import ListSection from '../ui/lists/ListSection';
 
 /** The `clients` who get no notification, with Call and Text; nothing when there are none. */

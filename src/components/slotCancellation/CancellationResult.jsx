@@ -1,14 +1,14 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
-import { isCancellationSettling } from '../../lib/schedule/calendar';
 import { formatMoney } from '../../lib/format/money';
+import { isCancellationSettling } from '../../lib/schedule/calendar';
+import UnreachableClients from '../slotBookings/UnreachableClients';
 import Badge from '../ui/Badge';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
-import CancellationSummary from './CancellationSummary';
+import Button from '../ui/controls/Button';
 import ListSection from '../ui/lists/ListSection';
-import UnreachableClients from '../slotBookings/UnreachableClients';
+import CancellationSummary from './CancellationSummary';
 
 function getOutcome(cancellation) {
   if (cancellation.people_count === 0) return { name: 'noGuests', tone: 'info' };

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { styles } from '../../styles/components/ui/Banner.styles';
 import { colors } from '../../styles/theme';
-import InlineAction from './InlineAction';
 import Text from './Text';
+import InlineAction from './controls/InlineAction';
 
 const TONES = {
   info: { defaultIcon: Info, color: colors.info },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/ui/Card.styles';
-import Touchable from './Touchable';
+import Touchable from './controls/Touchable';
 
 /**
  * A white bordered surface. With `onPress` it is one button, so it must hold no other button.

@@ -2,9 +2,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import Sheet from '../sheets/Sheet';
-import Button from '../ui/Button';
-import ListCard from '../ui/lists/ListCard';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import ListCard from '../ui/lists/ListCard';
 
 /** Shows the guide who waits for a slot. Props: `partySizes`, `onAddSeats`, and Sheet's. */
 export default function WaitingPartiesSheet({ partySizes, onAddSeats, ...sheetProps }) {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { formatDateTime } from '../../lib/format/dates';
 import { styles } from '../../styles/components/waitlist/WaitlistEntries.styles';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import CoverImage from '../ui/CoverImage';
+import Button from '../ui/controls/Button';
 import SectionHeader from '../ui/layout/SectionHeader';
 import ListRow from '../ui/lists/ListRow';
 

@@ -7,8 +7,8 @@ import FormField from '../forms/FormField';
 import Stepper from '../forms/Stepper';
 import SubmitRow from '../forms/SubmitRow';
 import Sheet from '../sheets/Sheet';
-import Button from '../ui/Button';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
 
 function PartyForm({ slot, initialPartySize, submitLabel, onSubmit }) {
   const { t } = useTranslation('waitlist');

@@ -7,8 +7,8 @@ import { useServices } from '../../hooks/device/services';
 import { createGuestFormShare, getGuestFormBadge } from '../../lib/waivers/guestForms';
 import { styles } from '../../styles/components/waivers/GuestFormCard.styles';
 import Badge from '../ui/Badge';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
+import Button from '../ui/controls/Button';
 import ListRow from '../ui/lists/ListRow';
 
 /**

@@ -12,9 +12,9 @@ import { colors } from '../../styles/theme';
 import SelectField from '../forms/SelectField';
 import Sheet from '../sheets/Sheet';
 import Badge from '../ui/Badge';
-import Button from '../ui/Button';
-import Chip from '../ui/Chip';
 import Text from '../ui/Text';
+import Button from '../ui/controls/Button';
+import Chip from '../ui/controls/Chip';
 
 // More chips than this would push the code off a small screen.
 const MAX_CHIP_COUNT = 4;

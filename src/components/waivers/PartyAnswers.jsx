@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { colors } from '../../styles/theme';
-import IconButton from '../ui/IconButton';
+import IconButton from '../ui/controls/IconButton';
 import ListCard from '../ui/lists/ListCard';
 
 /**

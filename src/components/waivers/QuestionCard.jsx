@@ -8,9 +8,9 @@ import { colors } from '../../styles/theme';
 import FormField from '../forms/FormField';
 import SwitchRow from '../forms/SwitchRow';
 import Card from '../ui/Card';
-import IconButton from '../ui/IconButton';
-import SegmentedControl from '../ui/SegmentedControl';
 import Text from '../ui/Text';
+import IconButton from '../ui/controls/IconButton';
+import SegmentedControl from '../ui/controls/SegmentedControl';
 
 const KINDS = ['text', 'choice'];
 const SCOPES = ['booking', 'guest'];

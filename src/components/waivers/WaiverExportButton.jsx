@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useWaiverExport } from '../../hooks/queries/waivers/waivers';
 import { showTitledErrorToast } from '../../lib/errorToast';
-import Button from '../ui/Button';
+import Button from '../ui/controls/Button';
 
 /** `filter` is `{ package_id }` or `{ slot_id }`. */
 export default function WaiverExportButton({ filter }) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { registerDeviceToken } from '../../lib/api/notifications';
+import { registerDeviceToken } from '../../lib/api/resources/notifications';
 import { getTabsRouteName } from '../../lib/navigationState';
 import { useSessionStore } from '../../stores/sessionStore';
-import { usePushPermissionStatus } from './pushPermission';
 import { useInvalidateBookingData } from '../queries/queries';
+import { usePushPermissionStatus } from './pushPermission';
 import { useServices } from './services';
 import { useIsOnline } from './useIsOnline';
 

@@ -1,4 +1,4 @@
-import { getPackage } from '../../lib/api/packages';
+import { getPackage } from '../../lib/api/resources/packages';
 import { createPackageInput, createPackageValues } from '../../lib/catalog/packageForm';
 import { useCreatePackage, useUpdatePackage } from '../queries/catalog/packages';
 import { usePrompt } from '../ui/usePrompt';

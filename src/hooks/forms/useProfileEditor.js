@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getOwnGuideProfile } from '../../lib/api/guideProfile';
-import { listOwnPackages } from '../../lib/api/packages';
+import { getOwnGuideProfile } from '../../lib/api/resources/guideProfile';
+import { listOwnPackages } from '../../lib/api/resources/packages';
 import { describeAreaMove } from '../../lib/catalog/areaMoves';
 import { isSamePin } from '../../lib/catalog/pins';
 import {
@@ -11,6 +11,7 @@ import {
   createProfileValues,
   PROFILE_FIELD_NAMES,
 } from '../../lib/catalog/profileForm';
+import { useCurrentUser } from '../queries/accounts/session';
 import {
   usePinTimeZone,
   useSaveGuideProfile,
@@ -19,7 +20,6 @@ import {
   useTimeZones,
 } from '../queries/catalog/guideProfile';
 import { getUploadErrorMessage } from '../queries/catalog/photoUploads';
-import { useCurrentUser } from '../queries/accounts/session';
 import { usePrompt } from '../ui/usePrompt';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useEditMerge } from './useEditMerge';

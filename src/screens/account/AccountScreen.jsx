@@ -10,16 +10,18 @@ import AccountRows from '../../components/account/AccountRows';
 import ModeSwitchRow from '../../components/account/ModeSwitchRow';
 import PublicPageRows from '../../components/account/PublicPageRows';
 import SignedOutState from '../../components/account/SignedOutState';
-import Button from '../../components/ui/Button';
-import Card from '../../components/ui/Card';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import Card from '../../components/ui/Card';
+import Text from '../../components/ui/Text';
+import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
+import Screen from '../../components/ui/layout/Screen';
 import ListRow from '../../components/ui/lists/ListRow';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
-import Screen from '../../components/ui/layout/Screen';
-import Text from '../../components/ui/Text';
-import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
 import { useServices } from '../../hooks/device/services';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useOpenPublicPage } from '../../hooks/device/useOpenPublicPage';
+import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
 import {
   useCurrentUser,
   useRequireSignIn,
@@ -27,8 +29,6 @@ import {
   useSwitchMode,
 } from '../../hooks/queries/accounts/session';
 import { useOtherModeInbox } from '../../hooks/queries/notifications/useInboxBadgeCount';
-import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
-import { useOpenPublicPage } from '../../hooks/device/useOpenPublicPage';
 import { showErrorToast } from '../../lib/errorToast';
 import { colors, layout, spacing } from '../../styles/theme';
 

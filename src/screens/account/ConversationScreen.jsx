@@ -13,7 +13,7 @@ import MessageList from '../../components/messages/MessageList';
 import CollectSheets from '../../components/payments/CollectSheets';
 import BlockUserSheet from '../../components/safety/BlockUserSheet';
 import Banner from '../../components/ui/Banner';
-import Button from '../../components/ui/Button';
+import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
 import EmptyState from '../../components/ui/states/EmptyState';
@@ -147,7 +147,7 @@ function Conversation({ navigation, subject, query }) {
   );
 }
 
-/** The params are a ConversationSubject of lib/api/messages. */
+/** The params are a ConversationSubject of lib/api/resources/messages. */
 export default function ConversationScreen({ navigation, route }) {
   const { t } = useTranslation('messages');
   const query = useMessages(route.params);

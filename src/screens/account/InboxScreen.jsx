@@ -3,14 +3,20 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConversationList from '../../components/messages/ConversationList';
+import NotificationList from '../../components/notifications/NotificationList';
 import OtherModeBanner from '../../components/notifications/OtherModeBanner';
 import RequestList from '../../components/requests/RequestList';
+import SegmentedControl from '../../components/ui/controls/SegmentedControl';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../components/ui/layout/HeaderButton';
-import NotificationList from '../../components/notifications/NotificationList';
-import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import Screen from '../../components/ui/layout/Screen';
-import SegmentedControl from '../../components/ui/SegmentedControl';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import { usePushPrompt } from '../../hooks/device/pushPermission';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useMode, useSwitchMode } from '../../hooks/queries/accounts/session';
+import { usePendingRequests } from '../../hooks/queries/bookings/requests';
+import { useOpenHandovers } from '../../hooks/queries/handovers/handovers';
+import { useConversations } from '../../hooks/queries/messages/conversations';
 import {
   useInboxCounts,
   useMarkAllNotificationsRead,
@@ -18,14 +24,8 @@ import {
   useNotifications,
 } from '../../hooks/queries/notifications/notifications';
 import { useOtherModeInbox } from '../../hooks/queries/notifications/useInboxBadgeCount';
-import { useOpenHandovers } from '../../hooks/queries/handovers/handovers';
-import { useConversations } from '../../hooks/queries/messages/conversations';
 import { useInboxSection } from '../../hooks/ui/useInboxSection';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
-import { usePushPrompt } from '../../hooks/device/pushPermission';
-import { usePendingRequests } from '../../hooks/queries/bookings/requests';
-import { useMode, useSwitchMode } from '../../hooks/queries/accounts/session';
-import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { showErrorToast } from '../../lib/errorToast';
 import { getNotificationRoute } from '../../lib/notifications';
 import { formatBadgeCount, getSectionCount, INBOX_SECTIONS } from '../../lib/notifications/inbox';

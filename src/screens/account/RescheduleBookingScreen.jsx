@@ -6,7 +6,7 @@ import RefusalBanner from '../../components/bookingChange/RefusalBanner';
 import RescheduleForm from '../../components/bookingChange/RescheduleForm';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import DiscardSheet from '../../components/sheets/DiscardSheet';
-import Button from '../../components/ui/Button';
+import Button from '../../components/ui/controls/Button';
 import BottomBar from '../../components/ui/layout/BottomBar';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';

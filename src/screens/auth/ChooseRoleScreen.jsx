@@ -2,17 +2,17 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import SubmitBar from '../../components/forms/SubmitBar';
 import NameField from '../../components/account/NameField';
-import RoleOptions from '../../components/signIn/RoleOptions';
-import Button from '../../components/ui/Button';
 import FormField from '../../components/forms/FormField';
 import FormScrollView from '../../components/forms/FormScrollView';
+import SubmitBar from '../../components/forms/SubmitBar';
+import RoleOptions from '../../components/signIn/RoleOptions';
+import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useSignOut } from '../../hooks/queries/accounts/session';
 import { useChooseRole } from '../../hooks/queries/accounts/signIn';
-import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { styles } from '../../styles/screens/auth/AccountForm.styles';
 
 /** An account without a name cannot use the screens underneath, so only a reset leaves this one. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import CardPage from '../../components/checkout/CardPage';
 import ConfirmingPayment from '../../components/checkout/ConfirmingPayment';
 import BookingPaymentForm from '../../components/payments/BookingPaymentForm';
-import Button from '../../components/ui/Button';
+import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
 import EmptyState from '../../components/ui/states/EmptyState';
@@ -16,7 +16,7 @@ import SkeletonList from '../../components/ui/states/SkeletonList';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useBooking } from '../../hooks/queries/bookings/bookings';
 import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
-import { createBookingCheckout } from '../../lib/api/payments';
+import { createBookingCheckout } from '../../lib/api/resources/payments';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { showToast } from '../../lib/toast';
 

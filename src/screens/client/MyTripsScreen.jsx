@@ -1,26 +1,26 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NextBookingCard from '../../components/myTrips/NextBookingCard';
 import BookingRow from '../../components/myTrips/BookingRow';
+import NextBookingCard from '../../components/myTrips/NextBookingCard';
 import PaymentInProgressCard from '../../components/myTrips/PaymentInProgressCard';
-import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/states/EmptyState';
+import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
-import OfflineBanner from '../../components/ui/states/OfflineBanner';
-import PagedList from '../../components/ui/lists/PagedList';
 import Screen from '../../components/ui/layout/Screen';
 import SectionHeader from '../../components/ui/layout/SectionHeader';
+import PagedList from '../../components/ui/lists/PagedList';
+import EmptyState from '../../components/ui/states/EmptyState';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import WaitlistEntries from '../../components/waitlist/WaitlistEntries';
 import WaitlistSheet from '../../components/waitlist/WaitlistSheet';
-import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
-import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useClientBookings } from '../../hooks/queries/bookings/bookings';
 import {
   useCheckoutsInProgress,
   useResumeCheckout,
 } from '../../hooks/queries/bookings/checkoutsInProgress';
-import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
+import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { listPageItems } from '../../lib/cache/pages';
 
 /** Returns the bookings of all pages, with a heading row before each section that has any. */

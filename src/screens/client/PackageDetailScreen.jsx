@@ -2,11 +2,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../components/ui/Banner';
-import Button from '../../components/ui/Button';
-import OfflineBanner from '../../components/ui/states/OfflineBanner';
-import QueryState from '../../components/ui/states/QueryState';
-import Screen from '../../components/ui/layout/Screen';
 import Alternatives from '../../components/packageDetail/Alternatives';
 import BookingBar from '../../components/packageDetail/BookingBar';
 import DetailLayout from '../../components/packageDetail/DetailLayout';
@@ -16,8 +11,18 @@ import PackageNotFound from '../../components/packageDetail/PackageNotFound';
 import PackageOverview from '../../components/packageDetail/PackageOverview';
 import PackageSections from '../../components/packageDetail/PackageSections';
 import SlotSection from '../../components/packageDetail/SlotSection';
+import Banner from '../../components/ui/Banner';
+import Button from '../../components/ui/controls/Button';
+import Screen from '../../components/ui/layout/Screen';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import QueryState from '../../components/ui/states/QueryState';
 import WaitlistOffers from '../../components/waitlist/WaitlistOffers';
 import WaitlistSheet from '../../components/waitlist/WaitlistSheet';
+import { useServices } from '../../hooks/device/services';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useOpenMaps } from '../../hooks/device/useOpenMaps';
+import { useSlotSelection } from '../../hooks/forms/useSlotSelection';
+import { useRequireSignIn } from '../../hooks/queries/accounts/session';
 import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
 import {
   useAlternatives,
@@ -25,11 +30,6 @@ import {
   useLaterSlots,
   usePackageDetail,
 } from '../../hooks/queries/search/search';
-import { useServices } from '../../hooks/device/services';
-import { useRequireSignIn } from '../../hooks/queries/accounts/session';
-import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
-import { useOpenMaps } from '../../hooks/device/useOpenMaps';
-import { useSlotSelection } from '../../hooks/forms/useSlotSelection';
 import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { isNotFoundError } from '../../lib/api/errors';
 import { listWaitlistSlots } from '../../lib/schedule/waitlists';

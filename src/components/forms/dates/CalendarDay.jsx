@@ -4,7 +4,7 @@ import { formatDate } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/forms/dates/CalendarDay.styles';
 import { fontScaleLimits } from '../../../styles/theme';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Touchable from '../../ui/controls/Touchable';
 
 /** A day cell of MonthCalendar. react-native-calendars supplies `date`, `marking` and `onPress`. */
 export default function CalendarDay({ date, marking = {}, onPress }) {

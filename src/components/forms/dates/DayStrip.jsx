@@ -7,7 +7,7 @@ import { addDaysToDate, countDaysBetween, formatDate } from '../../../lib/format
 import { styles } from '../../../styles/components/forms/dates/DayStrip.styles';
 import { colors, feedback, fontScaleLimits } from '../../../styles/theme';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Touchable from '../../ui/controls/Touchable';
 
 const MAX_TILE_COUNT = 5;
 

@@ -18,11 +18,11 @@ import {
 } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/forms/dates/MonthCalendar.styles';
 import { colors, sizes } from '../../../styles/theme';
-import CalendarDay from './CalendarDay';
-import IconButton from '../../ui/IconButton';
-import MonthPicker from './MonthPicker';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import IconButton from '../../ui/controls/IconButton';
+import Touchable from '../../ui/controls/Touchable';
+import CalendarDay from './CalendarDay';
+import MonthPicker from './MonthPicker';
 import WeekdayHeader from './WeekdayHeader';
 
 const CALENDAR_THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 0 };

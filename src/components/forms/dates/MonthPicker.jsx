@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { addMonthsToDate, formatDate, getMonthStart } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/forms/dates/MonthPicker.styles';
 import { feedback, fontScaleLimits } from '../../../styles/theme';
-import Button from '../../ui/Button';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Button from '../../ui/controls/Button';
+import Touchable from '../../ui/controls/Touchable';
 
 // One page covers the longest booking window.
 const MONTHS_PER_PAGE = 20;

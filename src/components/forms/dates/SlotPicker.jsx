@@ -7,9 +7,9 @@ import { LOW_SEAT_COUNT } from '../../../lib/schedule/slotLabels';
 import { styles } from '../../../styles/components/forms/dates/SlotPicker.styles';
 import { feedback, fontScaleLimits } from '../../../styles/theme';
 import DateSheet from '../../sheets/DateSheet';
-import DayStrip from './DayStrip';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Touchable from '../../ui/controls/Touchable';
+import DayStrip from './DayStrip';
 
 function TimeTile({ slot, caption, isSelected, isDisabled, isScarce, onPress }) {
   const time = formatTime(slot.local_time);

@@ -7,7 +7,7 @@ import { styles } from '../../../styles/components/packageEditor/fields/FieldRow
 import FormField from '../../forms/FormField';
 import MoneyField from '../../forms/MoneyField';
 import SelectField from '../../forms/SelectField';
-import SegmentedControl from '../../ui/SegmentedControl';
+import SegmentedControl from '../../ui/controls/SegmentedControl';
 import DurationField from './DurationField';
 
 // The fields that every package needs. A new package's first page has them, and so do the sections.

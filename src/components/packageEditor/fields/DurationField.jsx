@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, formatDuration } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/packageEditor/fields/DurationField.styles';
-import Button from '../../ui/Button';
-import Chip from '../../ui/Chip';
 import PickerField from '../../forms/PickerField';
-import Sheet from '../../sheets/Sheet';
 import Stepper from '../../forms/Stepper';
+import Sheet from '../../sheets/Sheet';
+import Button from '../../ui/controls/Button';
+import Chip from '../../ui/controls/Chip';
 
 const MAX_DURATION_MIN = 14 * MINUTES_PER_DAY;
 const PRESETS_MIN = [1, 1.5, 2, 3, 4, 6, 8].map((hourCount) => hourCount * MINUTES_PER_HOUR);

@@ -10,9 +10,9 @@ import { styles } from '../../../styles/components/packageEditor/fields/PriceOpt
 import { colors } from '../../../styles/theme';
 import FormField from '../../forms/FormField';
 import MoneyField from '../../forms/MoneyField';
-import Button from '../../ui/Button';
-import IconButton from '../../ui/IconButton';
 import Text from '../../ui/Text';
+import Button from '../../ui/controls/Button';
+import IconButton from '../../ui/controls/IconButton';
 
 export const MAX_PRICE_NAME_LENGTH = 40;
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { formatForeignTimeZone } from '../../../lib/format/dates';
 import { createScheduleGroup } from '../../../lib/schedule/scheduleGroups';
 import { styles } from '../../../styles/components/packageEditor/fields/ScheduleField.styles';
-import Button from '../../ui/Button';
 import FieldFrame from '../../forms/FieldFrame';
+import Button from '../../ui/controls/Button';
 import ScheduleGroupCard from './ScheduleGroupCard';
 
 /** Edits a list of ScheduleGroups. Props: `value`, `onChange`, `error`, `timeZone`. */

@@ -12,13 +12,13 @@ import {
 } from '../../../lib/format/dates';
 import { styles } from '../../../styles/components/packageEditor/fields/ScheduleGroupCard.styles';
 import { colors } from '../../../styles/theme';
-import Button from '../../ui/Button';
-import Card from '../../ui/Card';
-import Chip from '../../ui/Chip';
-import DateField from '../../forms/dates/DateField';
 import SwitchRow from '../../forms/SwitchRow';
-import Text from '../../ui/Text';
+import DateField from '../../forms/dates/DateField';
 import TimeSheet from '../../sheets/TimeSheet';
+import Card from '../../ui/Card';
+import Text from '../../ui/Text';
+import Button from '../../ui/controls/Button';
+import Chip from '../../ui/controls/Chip';
 import WeekdayPicker from './WeekdayPicker';
 
 function formatSeason({ validFrom, validTo, repeatsYearly }, t) {

@@ -5,7 +5,7 @@ import { DAYS_PER_WEEK, formatWeekday, getFirstWeekday } from '../../../lib/form
 import { styles } from '../../../styles/components/packageEditor/fields/WeekdayPicker.styles';
 import { fontScaleLimits } from '../../../styles/theme';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Touchable from '../../ui/controls/Touchable';
 
 /**
  * Seven toggles in the device's week order, in two rows where one would be too narrow for a thumb.

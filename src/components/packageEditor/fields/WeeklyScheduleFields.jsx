@@ -11,7 +11,7 @@ import {
 import { getCurrentSeason } from '../../../lib/schedule/scheduleGroups';
 import FormField from '../../forms/FormField';
 import Banner from '../../ui/Banner';
-import Button from '../../ui/Button';
+import Button from '../../ui/controls/Button';
 import ScheduleField from './ScheduleField';
 
 export const BOOKING_WINDOW_PRESETS_DAYS = [30, 60, 90, 180, 270, 365, 540];

@@ -6,9 +6,9 @@ import Sortable from 'react-native-sortables';
 
 import { styles } from '../../../styles/components/packageEditor/photos/PhotoGrid.styles';
 import { colors, spacing } from '../../../styles/theme';
-import SectionHeader from '../../ui/layout/SectionHeader';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Touchable from '../../ui/controls/Touchable';
+import SectionHeader from '../../ui/layout/SectionHeader';
 import PhotoActionSheet from './PhotoActionSheet';
 import PhotoTile, { DRAG_DELAY_MS } from './PhotoTile';
 

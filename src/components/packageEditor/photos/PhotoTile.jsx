@@ -8,7 +8,7 @@ import { styles } from '../../../styles/components/packageEditor/photos/PhotoTil
 import { colors, fontScaleLimits } from '../../../styles/theme';
 import Badge from '../../ui/Badge';
 import Text from '../../ui/Text';
-import Touchable from '../../ui/Touchable';
+import Touchable from '../../ui/controls/Touchable';
 
 export const DRAG_DELAY_MS = 250;
 

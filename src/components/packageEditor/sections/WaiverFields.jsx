@@ -6,9 +6,9 @@ import { createQuestionRow, MAX_QUESTION_COUNT } from '../../../lib/waivers/ques
 import { styles } from '../../../styles/components/packageEditor/sections/WaiverFields.styles';
 import FormField from '../../forms/FormField';
 import FormSection from '../../forms/FormSection';
-import Button from '../../ui/Button';
-import SectionHeader from '../../ui/layout/SectionHeader';
 import Text from '../../ui/Text';
+import Button from '../../ui/controls/Button';
+import SectionHeader from '../../ui/layout/SectionHeader';
 import QuestionCard from '../../waivers/QuestionCard';
 import WaiverExportButton from '../../waivers/WaiverExportButton';
 

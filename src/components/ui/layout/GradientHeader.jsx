@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../../../styles/components/ui/layout/GradientHeader.styles';
 import { colors, fontScaleLimits, gradients, spacing } from '../../../styles/theme';
 import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 
 const GRADIENT_START = { x: 0.15, y: 0 };
 const GRADIENT_END = { x: 0.95, y: 1 };

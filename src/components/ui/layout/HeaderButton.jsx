@@ -1,6 +1,6 @@
 import { useIsOnline } from '../../../hooks/device/useIsOnline';
-import Chip from '../Chip';
-import IconButton from '../IconButton';
+import Chip from '../controls/Chip';
+import IconButton from '../controls/IconButton';
 
 /**
  * An action on GradientHeader: a pill, or a circle with `isIconOnly`.

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { styles } from '../../../styles/components/ui/layout/SectionHeader.styles';
-import InlineAction from '../InlineAction';
 import Text from '../Text';
+import InlineAction from '../controls/InlineAction';
 
 /**
  * Props: `title`, and on the right either `detail` text or a link (`actionLabel`, `actionIcon`,

@@ -6,7 +6,7 @@ import { styles } from '../../../styles/components/ui/lists/ListRow.styles';
 import { colors, feedback } from '../../../styles/theme';
 import IconTile from '../IconTile';
 import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 
 /**
  * A row of a `<Card variant="list">`.

@@ -5,7 +5,7 @@ import { styles } from '../../../styles/components/ui/lists/PackageRow.styles';
 import Card from '../Card';
 import CoverImage from '../CoverImage';
 import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 
 /**
  * A card with a thumbnail. Props: `title`, `subtitle`, `photoUrl`, `category`, `onPress`,

@@ -2,11 +2,11 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../Button';
-import EmptyState from './EmptyState';
-import GradientHeader from '../layout/GradientHeader';
 import Logo from '../Logo';
+import Button from '../controls/Button';
+import GradientHeader from '../layout/GradientHeader';
 import Screen from '../layout/Screen';
+import EmptyState from './EmptyState';
 
 function CrashView({ onReset }) {
   const { t } = useTranslation('errors');

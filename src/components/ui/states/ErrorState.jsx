@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../Button';
+import Button from '../controls/Button';
 import EmptyState from './EmptyState';
 
 /** A failed load. Props: `message` (the cause), `onRetry`, `isRetrying`, and EmptyState's. */

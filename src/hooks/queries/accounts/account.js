@@ -1,10 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getCurrentUser, setPassword, updateCurrentUser } from '../../../lib/api/account';
+import { getCurrentUser, setPassword, updateCurrentUser } from '../../../lib/api/resources/account';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { useInvalidateResources } from '../queries';
-import { useIsSignedIn } from './session';
 import { queryKeys } from '../queryKeys';
+import { useIsSignedIn } from './session';
 
 function storeUser(user) {
   useSessionStore.getState().updateUser(user);

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { requestSignInCode, verifyPassword, verifySignInCode } from '../../../lib/api/account';
+import {
+  requestSignInCode,
+  verifyPassword,
+  verifySignInCode,
+} from '../../../lib/api/resources/account';
+import { deleteOfflineCopy } from '../../../lib/cache/offlineCopy';
 import {
   createStackState,
   getDefaultMode,
   getInterruption,
   getSignInDestination,
 } from '../../../lib/navigationState';
-import { deleteOfflineCopy } from '../../../lib/cache/offlineCopy';
 import { TOKEN_STORAGE_KEY, useSessionStore } from '../../../stores/sessionStore';
-import { useUpdateCurrentUser } from './account';
 import { useServices } from '../../device/services';
+import { useUpdateCurrentUser } from './account';
 
 /** Returns `leaveSignIn({ user, chosenMode, interruption })`, which replaces the sign-in screens. */
 function useLeaveSignIn() {

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { listMoveTargets, previewBookingChange } from '../../../lib/api/bookings';
+import { listMoveTargets, previewBookingChange } from '../../../lib/api/resources/bookings';
 import { queryKeys } from '../queryKeys';
 
 /** The slots to which the user may move the booking. */

@@ -19,17 +19,17 @@ import {
   refundBooking,
   withdrawBooking,
   writeOffBooking,
-} from '../../../lib/api/bookings';
+} from '../../../lib/api/resources/bookings';
 import { findListedBooking } from '../../../lib/bookings/bookingCache';
 import { replacePageItem } from '../../../lib/cache/pages';
 import { useSessionStore } from '../../../stores/sessionStore';
+import { useServices } from '../../device/services';
 import {
   useIdempotentMutation,
   useInvalidateBookingData,
   usePagedQuery,
   useScreenQuery,
 } from '../queries';
-import { useServices } from '../../device/services';
 import { queryKeys } from '../queryKeys';
 
 const CAPTURE_POLL_INTERVAL_MS = 3000;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listCheckoutsInProgress } from '../../../lib/api/checkouts';
+import { listCheckoutsInProgress } from '../../../lib/api/resources/checkouts';
 import { showTitledErrorToast } from '../../../lib/errorToast';
 import { useCurrentUser } from '../accounts/session';
 import { useCompleteCheckout } from '../payments/checkout';

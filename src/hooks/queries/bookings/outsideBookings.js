@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { addConversationBooking } from '../../../lib/api/messages';
+import { addConversationBooking } from '../../../lib/api/resources/messages';
 import {
   createOutsideBooking,
   getEntryPrice,
   listEntrySlots,
   updateOutsideBooking,
-} from '../../../lib/api/outsideBookings';
+} from '../../../lib/api/resources/outsideBookings';
 import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { queryKeys } from '../queryKeys';
 

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { getQuote } from '../../../lib/api/checkouts';
+import { getQuote } from '../../../lib/api/resources/checkouts';
 import { useCurrentUser } from '../accounts/session';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { listBookings } from '../../../lib/api/bookings';
+import { listBookings } from '../../../lib/api/resources/bookings';
 import { getWordingValues } from '../../../lib/bookings/bookingText';
-import { showTitledErrorToast } from '../../../lib/errorToast';
 import { replacePageItem } from '../../../lib/cache/pages';
-import { getPollInterval, useApproveBooking, useDeclineBooking } from './bookings';
-import { usePagedQuery } from '../queries';
+import { showTitledErrorToast } from '../../../lib/errorToast';
 import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
+import { usePagedQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
+import { getPollInterval, useApproveBooking, useDeclineBooking } from './bookings';
 
 const IDLE_POLL_INTERVAL_MS = 60_000;
 

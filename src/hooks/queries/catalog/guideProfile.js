@@ -10,10 +10,10 @@ import {
   markLinkShared,
   saveGuideProfile,
   uploadProfilePhoto,
-} from '../../../lib/api/guideProfile';
+} from '../../../lib/api/resources/guideProfile';
 import { useSessionStore } from '../../../stores/sessionStore';
-import { useInvalidateResources, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
+import { useInvalidateResources, useScreenQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 const SLUG_DEBOUNCE_MS = 400;

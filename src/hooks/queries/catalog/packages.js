@@ -8,9 +8,9 @@ import {
   listCurrencies,
   listOwnPackages,
   updatePackage,
-} from '../../../lib/api/packages';
-import { useIdempotentMutation, useInvalidateResources, usePagedQuery } from '../queries';
+} from '../../../lib/api/resources/packages';
 import { useCurrentUser } from '../accounts/session';
+import { useIdempotentMutation, useInvalidateResources, usePagedQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 export function useInvalidatePackageData() {

@@ -8,11 +8,11 @@ import {
   deletePackagePhoto,
   reorderPackagePhotos,
   uploadPackagePhoto,
-} from '../../../lib/api/packages';
+} from '../../../lib/api/resources/packages';
 import { showToast } from '../../../lib/toast';
 import { usePhotoUploadStore } from '../../../stores/photoUploadStore';
-import { useInvalidatePackageData } from './packages';
 import { queryKeys } from '../queryKeys';
+import { useInvalidatePackageData } from './packages';
 
 const STARTED_UPLOAD = { status: 'uploading', progress: 0, errorMessage: undefined };
 

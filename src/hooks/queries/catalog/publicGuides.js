@@ -7,13 +7,13 @@ import {
   listGuides,
   removeEndorser,
   setEndorsement,
-} from '../../../lib/api/publicGuides';
+} from '../../../lib/api/resources/publicGuides';
 import { showErrorToast } from '../../../lib/errorToast';
-import { useOwnGuideProfile } from './guideProfile';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { useServices } from '../../device/services';
 import { useCurrentUser } from '../accounts/session';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
+import { useOwnGuideProfile } from './guideProfile';
 
 /** Waits while `slug` is undefined. The key holds the viewer, on whom the response depends. */
 export function usePublicGuide(slug) {

@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
-import { listBookings } from '../../../lib/api/bookings';
+import { listBookings } from '../../../lib/api/resources/bookings';
 import {
   eraseClient,
   getClient,
@@ -9,7 +9,7 @@ import {
   listClients,
   mergeClients,
   updateClient,
-} from '../../../lib/api/clients';
+} from '../../../lib/api/resources/clients';
 import { useServices } from '../../device/services';
 import {
   useIdempotentMutation,

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { ApiError } from '../../../lib/api/errors';
 import {
   commitImport,
   createImport,
@@ -8,8 +9,7 @@ import {
   getImport,
   listImports,
   updateImport,
-} from '../../../lib/api/clients';
-import { ApiError } from '../../../lib/api/errors';
+} from '../../../lib/api/resources/clients';
 import { useServices } from '../../device/services';
 import { useInvalidateBookingData, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';

@@ -6,7 +6,7 @@ import {
   listHandovers,
   offerBookings,
   sendHandoverAction,
-} from '../../../lib/api/handovers';
+} from '../../../lib/api/resources/handovers';
 import { useInvalidateBookingData, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { listConversations, listMessages } from '../../../lib/api/messages';
+import { listConversations, listMessages } from '../../../lib/api/resources/messages';
 import { usePagedQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
 import { getErrorMessage } from '../../../lib/api/errors';
-import { sendMessage } from '../../../lib/api/messages';
+import { sendMessage } from '../../../lib/api/resources/messages';
 import { useOutboxStore } from '../../../stores/outboxStore';
 import { useCurrentUser } from '../accounts/session';
 import { queryKeys } from '../queryKeys';
@@ -28,7 +28,7 @@ function useSendMutation(conversationKey) {
 
 /**
  * The draft and the unsent messages of one conversation, whichever screen led to it.
- * @param {import('../../../lib/api/messages').ConversationSubject} subject
+ * @param {import('../../../lib/api/resources/messages').ConversationSubject} subject
  * @param {object[]} sentMessages Those loaded from the server.
  */
 export function useOutbox(subject, conversation, sentMessages) {

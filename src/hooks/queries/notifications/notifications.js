@@ -6,10 +6,10 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
-} from '../../../lib/api/notifications';
+} from '../../../lib/api/resources/notifications';
 import { mapPageItems } from '../../../lib/cache/pages';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { useIsSignedIn, useMode } from '../accounts/session';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 // Without the push permission, polling is the only way to learn of a notification.

@@ -3,11 +3,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { completeCheckout, createCheckout } from '../../../lib/api/checkouts';
 import { ApiError, isOutcomeUnknown } from '../../../lib/api/errors';
+import { completeCheckout, createCheckout } from '../../../lib/api/resources/checkouts';
 import { showTitledErrorToast } from '../../../lib/errorToast';
-import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { useServices } from '../../device/services';
+import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 const RETRY_DELAY_STEP_MS = 1000;

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getSales, getSalesCsv, listDueBookings } from '../../../lib/api/sales';
-import { usePagedQuery } from '../queries';
+import { getSales, getSalesCsv, listDueBookings } from '../../../lib/api/resources/sales';
 import { useServices } from '../../device/services';
+import { usePagedQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 /** A null `range` means the last 30 days in the guide's time zone. */

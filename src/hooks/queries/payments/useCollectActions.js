@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getBooking } from '../../../lib/api/bookings';
-import { createPaymentRequest } from '../../../lib/api/payments';
+import { getBooking } from '../../../lib/api/resources/bookings';
+import { createPaymentRequest } from '../../../lib/api/resources/payments';
 import { getWordingValues } from '../../../lib/bookings/bookingText';
 import { formatMoney } from '../../../lib/format/money';
 import { useServices } from '../../device/services';

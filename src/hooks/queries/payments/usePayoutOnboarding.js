@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { startPayoutOnboarding } from '../../../lib/api/guideProfile';
-import { useInvalidateProfileData } from '../catalog/guideProfile';
+import { startPayoutOnboarding } from '../../../lib/api/resources/guideProfile';
 import { useServices } from '../../device/services';
+import { useInvalidateProfileData } from '../catalog/guideProfile';
 
 /**
  * Runs the payment provider's onboarding. `page` is set while the web view has to be shown.

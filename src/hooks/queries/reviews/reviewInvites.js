@@ -7,11 +7,11 @@ import {
   inviteBookingClient,
   inviteByPhone,
   listUnreviewedBookings,
-} from '../../../lib/api/reviews';
+} from '../../../lib/api/resources/reviews';
 import { showToast } from '../../../lib/toast';
 import { i18n } from '../../../locales/i18n';
-import { useInvalidateResources, usePagedQuery } from '../queries';
 import { useServices } from '../../device/services';
+import { useInvalidateResources, usePagedQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 export function getInviteErrorMessage(error) {

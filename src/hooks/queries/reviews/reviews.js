@@ -7,10 +7,10 @@ import {
   listGuideReviews,
   listOwnReviews,
   replyToReview,
-} from '../../../lib/api/reviews';
+} from '../../../lib/api/resources/reviews';
 import { replacePageItem } from '../../../lib/cache/pages';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { useCurrentUser, useRequireSignIn } from '../accounts/session';
+import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 /** A null `rating` means every rating. The last list stays visible while another rating loads. */

@@ -7,7 +7,7 @@ import {
   getDeletionBlockers,
   listBlockedUsers,
   unblockUser,
-} from '../../../lib/api/safety';
+} from '../../../lib/api/resources/safety';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 

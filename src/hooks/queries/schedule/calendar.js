@@ -8,16 +8,16 @@ import {
   getCalendarMonth,
   getDayCancellation,
   listBookedDates,
-} from '../../../lib/api/calendar';
-import { getWeekRange, isCancellationSettling } from '../../../lib/schedule/calendar';
+} from '../../../lib/api/resources/calendar';
 import {
   DAYS_PER_WEEK,
   addDaysToDate,
   getMonthStart,
   toLocalDate,
 } from '../../../lib/format/dates';
-import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { getWeekRange, isCancellationSettling } from '../../../lib/schedule/calendar';
 import { useCurrentUser } from '../accounts/session';
+import { useInvalidateBookingData, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 export const SETTLEMENT_POLL_INTERVAL_MS = 5000;

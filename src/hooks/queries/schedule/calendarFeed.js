@@ -4,7 +4,7 @@ import {
   createCalendarFeed,
   getCalendarFeed,
   revokeCalendarFeed,
-} from '../../../lib/api/calendarFeed';
+} from '../../../lib/api/resources/calendarFeed';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 

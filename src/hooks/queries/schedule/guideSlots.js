@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { setAttendance } from '../../../lib/api/bookings';
+import { setAttendance } from '../../../lib/api/resources/bookings';
 import {
   cancelSlot,
   createSlot,
@@ -8,13 +8,13 @@ import {
   runSlot,
   sendSlotMessage,
   updateSlot,
-} from '../../../lib/api/calendar';
-import { isCancellationSettling } from '../../../lib/schedule/calendar';
-import { showErrorToast } from '../../../lib/errorToast';
+} from '../../../lib/api/resources/calendar';
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
-import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
+import { showErrorToast } from '../../../lib/errorToast';
+import { isCancellationSettling } from '../../../lib/schedule/calendar';
 import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
+import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
 
 function findCalendarSlot(queryClient, slotId) {
   return findCachedItem(queryClient, slotId, {

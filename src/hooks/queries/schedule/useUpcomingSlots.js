@@ -1,4 +1,4 @@
-import { listPackageSlots } from '../../../lib/api/search';
+import { listPackageSlots } from '../../../lib/api/resources/search';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 

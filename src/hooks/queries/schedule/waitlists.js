@@ -1,6 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { joinWaitlist, leaveWaitlist, listWaitlistEntries } from '../../../lib/api/waitlists';
+import {
+  joinWaitlist,
+  leaveWaitlist,
+  listWaitlistEntries,
+} from '../../../lib/api/resources/waitlists';
 import { useIsSignedIn } from '../accounts/session';
 import { useInvalidateBookingData, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';

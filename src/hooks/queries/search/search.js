@@ -1,19 +1,19 @@
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getPackage } from '../../../lib/api/packages';
+import { getPackage } from '../../../lib/api/resources/packages';
 import {
   listAlternatives,
   listPackageClusters,
   listPackageSlots,
   searchPackages,
-} from '../../../lib/api/search';
-import { addDaysToDate } from '../../../lib/format/dates';
+} from '../../../lib/api/resources/search';
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
 import { listPageItems } from '../../../lib/cache/pages';
+import { addDaysToDate } from '../../../lib/format/dates';
 import { createFilterParams } from '../../../lib/search/filters';
-import { usePagedQuery, useScreenQuery } from '../queries';
 import { useCurrentUser } from '../accounts/session';
+import { usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 const MAX_REFETCHED_PAGE_COUNT = 3;

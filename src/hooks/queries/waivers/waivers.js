@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getWaiversCsv, removeBookingGuest } from '../../../lib/api/waivers';
+import { getWaiversCsv, removeBookingGuest } from '../../../lib/api/resources/waivers';
 import { useServices } from '../../device/services';
 import { useInvalidateBookingData } from '../queries';
 

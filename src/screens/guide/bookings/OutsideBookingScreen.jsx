@@ -2,31 +2,31 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../../components/ui/Button';
 import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
-import EmptyState from '../../../components/ui/states/EmptyState';
+import OutsideBookingForm from '../../../components/outsideBooking/OutsideBookingForm';
+import Button from '../../../components/ui/controls/Button';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import Screen from '../../../components/ui/layout/Screen';
+import EmptyState from '../../../components/ui/states/EmptyState';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import OutsideBookingForm from '../../../components/outsideBooking/OutsideBookingForm';
-import Screen from '../../../components/ui/layout/Screen';
 import SkeletonList from '../../../components/ui/states/SkeletonList';
-import { useBooking } from '../../../hooks/queries/bookings/bookings';
-import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
-import { useGuideSlot } from '../../../hooks/queries/schedule/guideSlots';
-import { useSaveOutsideBooking } from '../../../hooks/queries/bookings/outsideBookings';
-import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
-import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useOutsideBookingForm } from '../../../hooks/forms/useOutsideBookingForm';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useBooking } from '../../../hooks/queries/bookings/bookings';
+import { useSaveOutsideBooking } from '../../../hooks/queries/bookings/outsideBookings';
+import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
+import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
+import { useGuideSlot } from '../../../hooks/queries/schedule/guideSlots';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
-import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
 import {
   createEditValues,
   createNewValues,
   getRepeatValues,
   listPackageChoices,
 } from '../../../lib/bookings/outsideBookingForm';
+import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
 import { showToast } from '../../../lib/toast';
 
 function LoadedEditor({

@@ -1,20 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import Banner from '../../../components/ui/Banner';
-import Button from '../../../components/ui/Button';
-import OwnPackageRow from '../../../components/packageList/OwnPackageRow';
 import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
-import EmptyState from '../../../components/ui/states/EmptyState';
-import FloatingButton from '../../../components/ui/FloatingButton';
+import OwnPackageRow from '../../../components/packageList/OwnPackageRow';
+import Banner from '../../../components/ui/Banner';
+import Button from '../../../components/ui/controls/Button';
+import FloatingButton from '../../../components/ui/controls/FloatingButton';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
-import OfflineBanner from '../../../components/ui/states/OfflineBanner';
-import PagedList from '../../../components/ui/lists/PagedList';
 import Screen from '../../../components/ui/layout/Screen';
+import PagedList from '../../../components/ui/lists/PagedList';
+import EmptyState from '../../../components/ui/states/EmptyState';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
 import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
-import { useCurrentUser } from '../../../hooks/queries/accounts/session';
-import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { styles } from '../../../styles/screens/guide/catalog/PackagesScreen.styles';
 
 function PayoutsBanner({ status, onOpen }) {

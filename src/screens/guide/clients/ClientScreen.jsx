@@ -7,7 +7,8 @@ import ClientIdentity from '../../../components/clients/ClientIdentity';
 import ClientNoteSheet from '../../../components/clients/ClientNoteSheet';
 import ClientSummary from '../../../components/clients/ClientSummary';
 import MergeSheet from '../../../components/clients/MergeSheet';
-import Button from '../../../components/ui/Button';
+import Text from '../../../components/ui/Text';
+import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
@@ -16,7 +17,6 @@ import PagedList from '../../../components/ui/lists/PagedList';
 import PullToRefresh from '../../../components/ui/lists/PullToRefresh';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import Text from '../../../components/ui/Text';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import {
   useClient,

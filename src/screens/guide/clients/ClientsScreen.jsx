@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ClientList from '../../../components/clients/ClientList';
 import SearchField from '../../../components/forms/SearchField';
-import Button from '../../../components/ui/Button';
+import Button from '../../../components/ui/controls/Button';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import Screen from '../../../components/ui/layout/Screen';

@@ -8,7 +8,7 @@ import ImportRowList from '../../../components/imports/ImportRowList';
 import ImportRowSheets from '../../../components/imports/ImportRowSheets';
 import ImportSettingSheets from '../../../components/imports/ImportSettingSheets';
 import Banner from '../../../components/ui/Banner';
-import Button from '../../../components/ui/Button';
+import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';

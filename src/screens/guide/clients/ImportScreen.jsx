@@ -7,7 +7,7 @@ import ImportHistory from '../../../components/imports/ImportHistory';
 import ImportProgress from '../../../components/imports/ImportProgress';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Banner from '../../../components/ui/Banner';
-import Button from '../../../components/ui/Button';
+import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';

@@ -1,22 +1,22 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import DateTimeFields from '../../../components/forms/dates/DateTimeFields';
 import FormField from '../../../components/forms/FormField';
 import FormScrollView from '../../../components/forms/FormScrollView';
 import MoneyField from '../../../components/forms/MoneyField';
 import SubmitRow from '../../../components/forms/SubmitRow';
+import DateTimeFields from '../../../components/forms/dates/DateTimeFields';
 import DepartureChips from '../../../components/handovers/DepartureChips';
 import PackageChoice from '../../../components/outsideBooking/PackageChoice';
 import Banner from '../../../components/ui/Banner';
-import Button from '../../../components/ui/Button';
+import Text from '../../../components/ui/Text';
+import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import Text from '../../../components/ui/Text';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useAcceptanceForm } from '../../../hooks/forms/useAcceptanceForm';
 import { useOwnPackages } from '../../../hooks/queries/catalog/packages';

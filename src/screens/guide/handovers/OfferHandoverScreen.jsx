@@ -6,7 +6,7 @@ import BookingContent from '../../../components/bookingDetail/BookingContent';
 import HandoverLinks from '../../../components/handovers/HandoverLinks';
 import OfferChoices from '../../../components/handovers/OfferChoices';
 import Banner from '../../../components/ui/Banner';
-import Button from '../../../components/ui/Button';
+import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';

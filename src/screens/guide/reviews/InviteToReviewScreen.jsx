@@ -5,21 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Button from '../../../components/ui/Button';
-import DiscardSheet from '../../../components/sheets/DiscardSheet';
-import EmptyState from '../../../components/ui/states/EmptyState';
 import FormField from '../../../components/forms/FormField';
 import FormScrollView from '../../../components/forms/FormScrollView';
-import GradientHeader from '../../../components/ui/layout/GradientHeader';
-import OfflineBanner from '../../../components/ui/states/OfflineBanner';
-import PagedList from '../../../components/ui/lists/PagedList';
 import PhoneField from '../../../components/forms/PhoneField';
 import SubmitBar from '../../../components/forms/SubmitBar';
 import PastTripFields from '../../../components/reviews/PastTripFields';
 import UnreviewedBookingRow from '../../../components/reviews/UnreviewedBookingRow';
-import Screen from '../../../components/ui/layout/Screen';
-import SegmentedControl from '../../../components/ui/SegmentedControl';
+import DiscardSheet from '../../../components/sheets/DiscardSheet';
 import Text from '../../../components/ui/Text';
+import Button from '../../../components/ui/controls/Button';
+import SegmentedControl from '../../../components/ui/controls/SegmentedControl';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import Screen from '../../../components/ui/layout/Screen';
+import PagedList from '../../../components/ui/lists/PagedList';
+import EmptyState from '../../../components/ui/states/EmptyState';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
 import {
   getInviteErrorMessage,
@@ -27,8 +29,6 @@ import {
   useInviteByPhone,
   useUnreviewedBookings,
 } from '../../../hooks/queries/reviews/reviewInvites';
-import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
-import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { applyFormErrors } from '../../../lib/api/errors';
 import { showToast } from '../../../lib/toast';
 import { spacing } from '../../../styles/theme';

@@ -2,17 +2,17 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import BottomBar from '../../../components/ui/layout/BottomBar';
-import Button from '../../../components/ui/Button';
-import EmptyState from '../../../components/ui/states/EmptyState';
-import GradientHeader from '../../../components/ui/layout/GradientHeader';
-import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import ReplySheet from '../../../components/reviews/ReplySheet';
 import ReviewList from '../../../components/reviews/ReviewList';
+import Button from '../../../components/ui/controls/Button';
+import BottomBar from '../../../components/ui/layout/BottomBar';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
-import { useOwnReviews, useReportReview } from '../../../hooks/queries/reviews/reviews';
+import EmptyState from '../../../components/ui/states/EmptyState';
+import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useReplyEditor } from '../../../hooks/forms/useReplyEditor';
+import { useOwnReviews, useReportReview } from '../../../hooks/queries/reviews/reviews';
 
 export default function ReviewInvitesScreen({ navigation }) {
   const { t } = useTranslation('reviews');

@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Banner from '../../../components/ui/Banner';
-import BottomBar from '../../../components/ui/layout/BottomBar';
-import Button from '../../../components/ui/Button';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import CalendarFeedIntro from '../../../components/calendarFeed/CalendarFeedIntro';
 import CalendarFeedLink from '../../../components/calendarFeed/CalendarFeedLink';
 import CalendarFeedSettings from '../../../components/calendarFeed/CalendarFeedSettings';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import Banner from '../../../components/ui/Banner';
+import Button from '../../../components/ui/controls/Button';
+import BottomBar from '../../../components/ui/layout/BottomBar';
+import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import Screen from '../../../components/ui/layout/Screen';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import Screen from '../../../components/ui/layout/Screen';
+import { useServices } from '../../../hooks/device/services';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import {
   useCalendarFeed,
   useCreateCalendarFeed,
   useRevokeCalendarFeed,
 } from '../../../hooks/queries/schedule/calendarFeed';
-import { useServices } from '../../../hooks/device/services';
-import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { getErrorMessage } from '../../../lib/api/errors';
 import { showToast } from '../../../lib/toast';
 import { layout, spacing } from '../../../styles/theme';

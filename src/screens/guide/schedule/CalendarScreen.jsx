@@ -4,35 +4,35 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import Banner from '../../../components/ui/Banner';
 import AddSlotSheet from '../../../components/calendar/AddSlotSheet';
 import AgendaSkeleton from '../../../components/calendar/AgendaSkeleton';
 import BlockedBookingsSheet from '../../../components/calendar/BlockedBookingsSheet';
 import CalendarHeader from '../../../components/calendar/CalendarHeader';
 import DayAgenda from '../../../components/calendar/DayAgenda';
-import MonthSheet from '../../../components/calendarMonth/MonthSheet';
-import MonthView from '../../../components/calendarMonth/MonthView';
-import DayCancellationSheet from '../../../components/slotCancellation/DayCancellationSheet';
 import TimeBlockSheet from '../../../components/calendar/TimeBlockSheet';
 import UnblockSheet from '../../../components/calendar/UnblockSheet';
+import MonthSheet from '../../../components/calendarMonth/MonthSheet';
+import MonthView from '../../../components/calendarMonth/MonthView';
 import SetupChecklist from '../../../components/guideSetup/SetupChecklist';
 import DateSheet from '../../../components/sheets/DateSheet';
-import FloatingButton from '../../../components/ui/FloatingButton';
+import DayCancellationSheet from '../../../components/slotCancellation/DayCancellationSheet';
+import Banner from '../../../components/ui/Banner';
+import FloatingButton from '../../../components/ui/controls/FloatingButton';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
+import Screen from '../../../components/ui/layout/Screen';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import Screen from '../../../components/ui/layout/Screen';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
+import { useCurrentUser } from '../../../hooks/queries/accounts/session';
+import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
+import { useSetupChecklist } from '../../../hooks/queries/catalog/useSetupChecklist';
 import {
   useCalendarMonth,
   useCalendarWeek,
   useGuideToday,
   useNextCalendarWeek,
 } from '../../../hooks/queries/schedule/calendar';
-import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
-import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useCalendarSheets } from '../../../hooks/ui/useCalendarSheets';
-import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
-import { useSetupChecklist } from '../../../hooks/queries/catalog/useSetupChecklist';
 import { addMonthsToDate, getMonthStart } from '../../../lib/format/dates';
 import { countBookedSlotsByDate } from '../../../lib/schedule/calendar';
 import { styles } from '../../../styles/screens/guide/schedule/CalendarScreen.styles';

@@ -5,21 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import CollectSheets from '../../../components/payments/CollectSheets';
-import CancelledSlot from '../../../components/slotCancellation/CancelledSlot';
 import EditSlotSheet from '../../../components/slotBookings/EditSlotSheet';
 import RunSlotSheet from '../../../components/slotBookings/RunSlotSheet';
-import WaitingPartiesSheet from '../../../components/waitlist/WaitingPartiesSheet';
 import SlotBookingList from '../../../components/slotBookings/SlotBookingList';
 import SlotBookingSheet from '../../../components/slotBookings/SlotBookingSheet';
-import SlotCancellationSheet from '../../../components/slotCancellation/SlotCancellationSheet';
 import SlotMessageSheet from '../../../components/slotBookings/SlotMessageSheet';
-import Button from '../../../components/ui/Button';
-import EmptyState from '../../../components/ui/states/EmptyState';
+import CancelledSlot from '../../../components/slotCancellation/CancelledSlot';
+import SlotCancellationSheet from '../../../components/slotCancellation/SlotCancellationSheet';
+import Button from '../../../components/ui/controls/Button';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
+import Screen from '../../../components/ui/layout/Screen';
+import EmptyState from '../../../components/ui/states/EmptyState';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import Screen from '../../../components/ui/layout/Screen';
+import WaitingPartiesSheet from '../../../components/waitlist/WaitingPartiesSheet';
+import { useServices } from '../../../hooks/device/services';
+import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useHandoverOptions } from '../../../hooks/queries/handovers/handovers';
 import { useCollectActions } from '../../../hooks/queries/payments/useCollectActions';
 import { useGuideToday } from '../../../hooks/queries/schedule/calendar';
@@ -31,13 +33,11 @@ import {
   useSetSlotAttendance,
   useUpdateSlot,
 } from '../../../hooks/queries/schedule/guideSlots';
-import { useServices } from '../../../hooks/device/services';
 import { useCancellationFollowUp } from '../../../hooks/ui/useCancellationFollowUp';
 import { useIsNarrowScreen } from '../../../hooks/ui/useIsNarrowScreen';
-import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
-import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
 import { showErrorToast } from '../../../lib/errorToast';
+import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
 import { joinDetails } from '../../../lib/format/text';
 
 export default function SlotBookingsScreen({ navigation, route }) {

@@ -6,6 +6,11 @@ function listDefinedEntries(values) {
   return Object.entries(values).filter(([, value]) => value !== undefined);
 }
 
+/** The quoted names of the columns to which `values` gives a value. */
+export function listDefinedColumns(values) {
+  return listDefinedEntries(values).map(([column]) => quoteIdentifier(column));
+}
+
 /** Returns the first row of the result, or undefined. */
 export async function queryRow(connection, query, parameters) {
   return (await connection.query(query, parameters)).rows[0];
@@ -18,7 +23,7 @@ export async function queryRows(connection, query, parameters) {
 /** Inserts `values`, keyed by column name, and returns the row. Undefined means the default. */
 export function insertRow(connection, table, values) {
   const entries = listDefinedEntries(values);
-  const columns = entries.map(([column]) => quoteIdentifier(column));
+  const columns = listDefinedColumns(values);
   const placeholders = entries.map((entry, index) => `$${index + 1}`);
   return queryRow(
     connection,

@@ -112,15 +112,15 @@ export const BOOKING_TRANSITIONS = {
   undo_import: { from: BOOKED, to: 'cancelled', endReason: 'import_undone', recipients: [] },
 };
 
-/** Throws when the booking's status does not allow it. ACTION_RULES refuses users before that. */
-export function getBookingTransition(booking, name) {
-  const transition = BOOKING_TRANSITIONS[name];
-  if (!transition.from.includes(booking.lifecycle_status)) {
-    throw new Error(
-      `transition ${name} is not allowed from lifecycle_status ${booking.lifecycle_status}`,
-    );
+export function isNewBooking(booking) {
+  return booking.lifecycle_status === NEW;
+}
+
+/** A failure is a programming error: ACTION_RULES refuses users first. */
+export function assertTransitionAllowed({ lifecycle_status: status }, name) {
+  if (!BOOKING_TRANSITIONS[name].from.includes(status)) {
+    throw new Error(`transition ${name} is not allowed from lifecycle_status ${status}`);
   }
-  return transition;
 }
 
 export function isUpcoming(booking, now) {

@@ -1,9 +1,12 @@
-import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { listDefinedColumns, queryRow, queryRows } from '../../database/rows.js';
 import { generateBookingReference } from '../../domain/bookings/references.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { BALANCE_COLUMNS } from '../payments/payments.js';
 import { createBlockCondition } from '../safety/userBlocks.js';
 import { GUEST_FORM_COLUMNS } from '../waivers/guestForms.js';
+
+// Bounds the time for which encoding one statement's rows blocks other requests.
+const INSERT_BATCH_SIZE = 250;
 
 /** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
 export const SELECT_BOOKINGS = `
@@ -73,25 +76,37 @@ export function findBookingByCheckout(connection, checkoutId) {
   });
 }
 
-// node-postgres would send an array as a PostgreSQL array instead of JSON.
-function encodeJsonColumns(values) {
-  return {
-    ...values,
-    items: JSON.stringify(values.items),
-    answers: JSON.stringify(values.answers),
-  };
+/**
+ * Inserts bookings that all define the same columns, and gives each `sharedValues`. Only
+ * saveBookingTransition calls it.
+ */
+export async function insertBookings(connection, bookings, sharedValues) {
+  for (let index = 0; index < bookings.length; index += INSERT_BATCH_SIZE) {
+    const rows = bookings
+      .slice(index, index + INSERT_BATCH_SIZE)
+      .map((booking) => ({ reference: generateBookingReference(), ...booking, ...sharedValues }));
+    const columns = listDefinedColumns(rows[0]);
+    await connection.query(
+      `INSERT INTO bookings (${columns})
+       SELECT ${columns} FROM jsonb_populate_recordset(NULL::bookings, $1)`,
+      [JSON.stringify(rows)],
+    );
+  }
 }
 
-export function insertBooking(connection, values) {
-  return insertRow(connection, 'bookings', {
-    reference: generateBookingReference(),
-    ...encodeJsonColumns(values),
-  });
-}
-
-/** A change of the status, the slot or the party size goes through applyBookingTransition. */
-export function updateBooking(connection, bookingId, values) {
-  return updateRow(connection, 'bookings', { id: bookingId }, encodeJsonColumns(values));
+/**
+ * Undefined means unchanged. A change of the status, the slot, the party or the total goes through
+ * saveBookingTransition.
+ */
+export async function updateBookings(connection, bookingIds, values) {
+  const columns = listDefinedColumns(values);
+  if (columns.length === 0) return;
+  await connection.query(
+    `UPDATE bookings
+     SET (${columns}) = (SELECT ${columns} FROM jsonb_populate_record(NULL::bookings, $2))
+     WHERE id = ANY($1)`,
+    [bookingIds, JSON.stringify(values)],
+  );
 }
 
 /**

@@ -90,18 +90,19 @@ export async function refreshSlotConflicts(connection, guideId, period) {
 }
 
 /**
- * Recomputes the seats of the slots whose ids `slotIdSource` selects, from their bookings and holds.
+ * Recomputes the slots' seats from their bookings and holds. Only syncSlotSeats calls it.
  * A no-show's seats stay off sale, and the guide may fill them again, so only their seats can
  * exceed the capacity without violating slots_seats_check.
  */
-function createRecountStatement(slotIdSource) {
-  return `
+export function recountSlotSeats(connection, slotIds) {
+  // The sub-select hides the number of ids from the planner, which then reuses one plan.
+  const text = `
     UPDATE slots SET
       seats_left = greatest(capacity - booked, least(capacity - booked + no_show, held)),
       seats_held = held,
       is_private = party_count > 0
         AND (has_group OR (SELECT pricing_unit FROM packages WHERE id = slots.package_id) = 'group')
-    FROM ${slotIdSource} targets (target_id),
+    FROM unnest((SELECT $1::uuid[])) targets (target_id),
       LATERAL (
         SELECT is_occupied AS was_occupied, seats_left - seats_held AS previous_free_count
         FROM slots WHERE id = target_id
@@ -130,18 +131,5 @@ function createRecountStatement(slotIdSource) {
     WHERE id = target_id
     RETURNING id, package_id, guide_id, starts_at, ends_at, status, is_on_sale, is_occupied,
       was_occupied, seats_left - seats_held > previous_free_count AS has_freed_seats`;
-}
-
-/** Only syncSlotSeats calls it. */
-export function recountSlotSeats(connection, slotId) {
-  return queryRow(connection, {
-    name: 'recount_slot_seats',
-    text: createRecountStatement('(SELECT $1::uuid)'),
-    values: [slotId],
-  });
-}
-
-/** Only syncSeatsOfSlots calls it. */
-export function recountSeatsOfSlots(connection, slotIds) {
-  return queryRows(connection, createRecountStatement('unnest($1::uuid[])'), [slotIds]);
+  return queryRows(connection, { name: 'recount_slot_seats', text, values: [slotIds] });
 }

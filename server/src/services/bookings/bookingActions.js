@@ -2,7 +2,7 @@ import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
 import { getRefundableCents } from '../../domain/bookings/pricing.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { getClientCancellationRefund } from '../../domain/payments/balances.js';
-import { updateBooking } from '../../queries/bookings/bookings.js';
+import { updateBookings } from '../../queries/bookings/bookings.js';
 import { findSlot } from '../../queries/schedule/slotAvailability.js';
 import { startCapture } from '../payments/steps/checkoutStates.js';
 import { applyBookingChange } from './applyBookingChange.js';
@@ -98,7 +98,7 @@ export function setAttendance(context, request) {
     // A walk-up may have taken the seats of a no-show who now turns up.
     const slot = await findSlot(connection, booking.slot_id, context.clock.now());
     await assertBookingFits(connection, booking, slot, { changes });
-    await updateBooking(connection, booking.id, changes);
+    await updateBookings(connection, [booking.id], changes);
   });
 }
 

@@ -59,10 +59,9 @@ export async function insertOutsideBooking(context, connection, request) {
   };
   const payment = resolveFirstPayment(input, newBooking.amount_cents);
   const transition = getRecordTransition(slot, now);
-  const booking = await applyBookingTransition(context, connection, newBooking, transition, {
+  return applyBookingTransition(context, connection, newBooking, transition, {
     writeLedger: (savedBooking) => recordCharge(context, connection, savedBooking, payment),
   });
-  return booking.id;
 }
 
 /** @param {{ user: object, input: object, phoneRegion?: string, idempotency?: object }} request */

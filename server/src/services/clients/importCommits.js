@@ -13,7 +13,7 @@ import {
   updateImportRow,
 } from '../../queries/clients/imports.js';
 import { serializeImportSummary } from '../../serializers/clients/imports.js';
-import { applyTransitionToAll } from '../bookings/steps/bulkBookingTransitions.js';
+import { saveBookingTransition } from '../bookings/steps/bookingTransitions.js';
 import { correctAllCharges } from '../payments/steps/bulkLedger.js';
 import { assertDraft, getOwnImport } from './imports.js';
 import { compareRows, readDraft } from './steps/importRows.js';
@@ -74,7 +74,7 @@ async function undoImport(context, transaction, row) {
   const bookings = await listUnchangedBookings(transaction, row.id);
   const bookingIds = bookings.map((booking) => booking.id);
   await correctAllCharges(context, transaction, row.guide_id, bookingIds);
-  await applyTransitionToAll(context, transaction, row.guide_id, bookings, 'undo_import');
+  await saveBookingTransition(context, transaction, bookings, 'undo_import');
   await eraseGuestData(transaction, bookingIds);
   await deleteUnusedImportedRecords(transaction, row.id);
   return updateImportRow(transaction, row.id, {

@@ -90,7 +90,7 @@ export function acceptHandover(context, user, handoverId, input) {
       },
       expires_at: getAnswerDeadline(now, [handover.booking_starts_at, starts_at]),
     });
-    await syncSlotSeats(context, transaction, slotId);
+    await syncSlotSeats(context, transaction, [slotId]);
     await notifyAccepted(context, transaction, { ...handover, ...acceptedHandover });
   });
 }

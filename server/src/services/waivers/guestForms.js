@@ -12,7 +12,7 @@ import {
   listUnaskedQuestions,
 } from '../../domain/waivers/guestForms.js';
 import { filterQuestions, resolveAnswers } from '../../domain/waivers/questions.js';
-import { findBooking, updateBooking } from '../../queries/bookings/bookings.js';
+import { findBooking, updateBookings } from '../../queries/bookings/bookings.js';
 import {
   findGuestForm,
   findGuestFormLink,
@@ -118,7 +118,7 @@ export async function submitGuestForm({ database, clock, rateLimiter }, token, i
     }
     const newAnswers = resolveAnswers(listUnaskedQuestions(booking), input.answers);
     if (newAnswers.length > 0) {
-      await updateBooking(transaction, booking.id, {
+      await updateBookings(transaction, [booking.id], {
         answers: [...booking.answers, ...newAnswers],
       });
     }
@@ -138,7 +138,7 @@ export async function removeGuestForm({ config, database, clock }, user, booking
     if (!isFound) throw createNotFoundError('guest form', formId);
     if (listCompletedForms(booking).some((form) => form.id === formId)) {
       const unverifiedCount = Math.max(booking.unverified_form_count - 1, 0);
-      await updateBooking(transaction, bookingId, { unverified_form_count: unverifiedCount });
+      await updateBookings(transaction, [bookingId], { unverified_form_count: unverifiedCount });
     }
     return serializeBooking(
       config,

@@ -1,6 +1,6 @@
 // The steps that end a booking. They leave the gateway calls to settleBookings, after the commit.
 
-import { getBookingTransition } from '../../../domain/bookings/bookingTransitions.js';
+import { BOOKING_TRANSITIONS } from '../../../domain/bookings/bookingTransitions.js';
 import { startVoid } from '../../payments/steps/checkoutStates.js';
 import { startRefund } from '../../payments/steps/refunds.js';
 import { applyBookingTransition } from './bookingTransitions.js';
@@ -16,7 +16,7 @@ export async function endPendingBooking(
   booking,
   { transition, message = '' },
 ) {
-  const { endReason } = getBookingTransition(booking, transition);
+  const { endReason } = BOOKING_TRANSITIONS[transition];
   await startVoid(transaction, booking.checkout_id, endReason);
   await applyBookingTransition(context, transaction, booking, transition, {
     values: { guide_message: message },

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getPackageTerms, priceOutsideBooking } from '../../../domain/bookings/outsideBookings.js';
+import {
+  getPackageTerms,
+  getRecordTransition,
+  priceOutsideBooking,
+} from '../../../domain/bookings/outsideBookings.js';
 import { getSlotColumns } from '../../../domain/bookings/slotColumns.js';
 import { createClientMatcher } from '../../../domain/clients/clientRecords.js';
 import {
@@ -16,7 +20,7 @@ import {
   recordImportedStates,
   upsertImportedRecords,
 } from '../../../queries/clients/imports.js';
-import { recordBookings } from '../../bookings/steps/bulkBookingTransitions.js';
+import { saveBookingTransition } from '../../bookings/steps/bookingTransitions.js';
 import { recordCharges } from '../../payments/steps/bulkLedger.js';
 import { withSlotLimit } from '../../schedule/steps/slotGeneration.js';
 import { listReadyBookingRows } from './importRows.js';
@@ -95,7 +99,10 @@ export async function writeReadyRows(context, transaction, guideProfile, plan) {
     import_id: draft.id,
     created_at: now,
   }));
-  await recordBookings(context, transaction, guideId, bookings);
+  for (const transition of ['record_past', 'record_upcoming']) {
+    const group = bookings.filter((booking) => getRecordTransition(booking, now) === transition);
+    await saveBookingTransition(context, transaction, group, transition);
+  }
 
   const today = getLocalDateTime(now, guideProfile.time_zone).local_date;
   const charges = rows.map((row, index) => ({

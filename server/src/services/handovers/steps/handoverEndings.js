@@ -28,7 +28,7 @@ export function notifyReceiver(context, transaction, handover, { type, data }) {
 /** Releases the held seats, and tells everyone who knows of the handover except `actorRole`. */
 export async function endHandover(context, transaction, handover, { reason, actorRole }) {
   await updateHandover(transaction, handover.id, { state: 'ended', end_reason: reason });
-  if (handover.slot_id) await syncSlotSeats(context, transaction, handover.slot_id);
+  if (handover.slot_id) await syncSlotSeats(context, transaction, [handover.slot_id]);
 
   const data = { reason, is_booking_confirmed: handover.booking_status === 'confirmed' };
   const event = {

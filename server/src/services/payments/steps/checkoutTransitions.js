@@ -103,7 +103,7 @@ async function holdSeats(context, transaction, checkout, payment) {
     await openRequest(context, transaction, { checkout, slot }, payment);
   } else {
     await startCapture(context, transaction, checkout.id);
-    await syncSlotSeats(context, transaction, slot.id);
+    await syncSlotSeats(context, transaction, [slot.id]);
   }
 }
 
@@ -136,7 +136,7 @@ async function confirmBooking(context, transaction, checkout) {
     (await buildBooking(context, transaction, { checkout, slot }));
 
   await updateCheckout(transaction, checkout.id, { state: 'captured' });
-  const { id: bookingId } = await applyBookingTransition(context, transaction, booking, 'confirm', {
+  const bookingId = await applyBookingTransition(context, transaction, booking, 'confirm', {
     values: { expires_at: null },
     writeLedger: (savedBooking) => recordCardCharge(context, transaction, savedBooking, checkout),
     notificationType: canTakePlace ? 'booking_confirmed' : null,
@@ -164,7 +164,7 @@ async function closeNewBookingCheckout(context, transaction, checkout) {
   }
   await closeCheckout(transaction, checkout);
   if (checkout.state !== 'capturing') return;
-  await syncSlotSeats(context, transaction, checkout.slot_id);
+  await syncSlotSeats(context, transaction, [checkout.slot_id]);
   if (!booking) await notifyVoided(context, transaction, checkout, 'payment_failed');
 }
 

@@ -33,9 +33,8 @@ export async function applyPackageEditToSlots(context, transaction, previous, cu
     await refreshSlotConflicts(transaction, current.guide_id, ALL_TIME);
   }
   if (current.pricing_unit !== previous.pricing_unit) {
-    for (const slotId of await listOccupiedSlotIds(transaction, current.id, now)) {
-      await syncSlotSeats(context, transaction, slotId);
-    }
+    const slotIds = await listOccupiedSlotIds(transaction, current.id, now);
+    await syncSlotSeats(context, transaction, slotIds);
   }
 }
 

@@ -168,13 +168,22 @@ components:
     InboxCounts:
       type: object
       additionalProperties: false
-      required: [unread_count, unread_request_count, pending_request_count, unread_message_count]
+      required:
+        [
+          unread_count,
+          unread_request_count,
+          pending_request_count,
+          pending_handover_count,
+          unread_message_count,
+        ]
       properties:
         unread_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
         unread_request_count:
           type: integer
-          description: The part of `unread_count` that announces a request which is still pending.
+          description: The part of `unread_count` that announces a pending request or handover.
         pending_request_count: { type: integer }
+        pending_handover_count:
+          { type: integer, description: Offers that await the guide's answer. }
         unread_message_count: { type: integer, maximum: 100, description: 100 means 100 or more. }
     DeviceToken:
       type: object

@@ -45,6 +45,44 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/refund-preview:
+    get:
+      operationId: previewRefund
+      tags: [Bookings]
+      summary: Get how a refund would divide between the cards and the guide
+      description: 'Guide only. Errors: `refund_exceeds_balance` (409).'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: amount_cents
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Amount' }
+        - { name: purpose, in: query, schema: { $ref: '#/components/schemas/PaymentPurpose' } }
+      responses:
+        '200':
+          description: The two parts of the amount.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RefundPreview' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/payment-dates:
+    get:
+      operationId: getPaymentDates
+      tags: [Bookings]
+      summary: Get the default and the latest `paid_on` of a payment that the guide records
+      description: >-
+        Give a `booking_id`, or the `trip_date` of a booking that is not yet saved. Without
+        either, the dates are those of a refund. 403 `guide_profile_required`.
+      parameters:
+        - { name: booking_id, in: query, schema: { $ref: '#/components/schemas/Uuid' } }
+        - { name: trip_date, in: query, schema: { $ref: '#/components/schemas/Date' } }
+      responses:
+        '200':
+          description: Dates in the guide's time zone.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PaymentDates' }
+        default: { $ref: '#/components/responses/Error' }
   /bookings/{id}/payments:
     post:
       operationId: recordPayment
@@ -168,6 +206,18 @@ components:
       description: '`card` means the gateway. The others are recorded by the guide.'
       enum: [card, cash, transfer, other]
     RecordedMethod: { type: string, enum: [cash, transfer, other] }
+    RefundPreview:
+      type: object
+      required: [card_cents, cash_cents]
+      properties:
+        card_cents: { type: integer }
+        cash_cents: { type: integer, description: For the guide to hand back. }
+    PaymentDates:
+      type: object
+      required: [default_paid_on, max_paid_on]
+      properties:
+        default_paid_on: { $ref: '#/components/schemas/Date' }
+        max_paid_on: { $ref: '#/components/schemas/Date' }
     PaymentRequest:
       type: object
       required: [url, amount_cents, currency, expires_at, is_client_notified]

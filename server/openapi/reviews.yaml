@@ -10,6 +10,11 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Slug'
         - $ref: '#/components/parameters/RatingFilter'
+        - name: package_id
+          in: query
+          description: >-
+            Only the reviews behind this package's rating: its own, or the guide's until it has one.
+          schema: { $ref: '#/components/schemas/Uuid' }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -308,6 +313,7 @@ components:
       required: [guide_name, rating_avg, rating_count, rating_breakdown, items, next_cursor]
       properties:
         guide_name: { type: string }
+        package_title: { type: string, description: Present when the page is of one package. }
         rating_avg: { type: number, nullable: true }
         rating_count: { type: integer }
         rating_breakdown: { type: array, items: { $ref: '#/components/schemas/RatingCount' } }

@@ -43,6 +43,7 @@ describe('Account', () => {
       unread_count: 2,
       unread_request_count: 0,
       pending_request_count: 0,
+      pending_handover_count: 0,
       unread_message_count: 1,
     };
     await renderScreen(AccountScreen, {

@@ -4,8 +4,8 @@ import { Text } from 'react-native';
 import { useInboxBadgeCount } from '../../src/hooks/queries/notifications/useInboxBadgeCount';
 import InboxScreen from '../../src/screens/account/InboxScreen';
 import { usePushPromptStore } from '../../src/stores/pushPromptStore';
-import { createErrorResponse, createPage, GUIDE_USER, renderScreen } from '../support';
 import { LISTED_CONVERSATION } from '../messages/fixtures';
+import { createErrorResponse, createPage, GUIDE_USER, renderScreen } from '../support';
 
 const NOTIFICATION = {
   id: 'notification-1',
@@ -23,6 +23,7 @@ const COUNTS = {
   unread_count: 3,
   unread_request_count: 1,
   pending_request_count: 2,
+  pending_handover_count: 0,
   unread_message_count: 0,
 };
 
@@ -30,6 +31,7 @@ const CLIENT_COUNTS = {
   unread_count: 2,
   unread_request_count: 0,
   pending_request_count: 0,
+  pending_handover_count: 0,
   unread_message_count: 1,
 };
 
@@ -191,4 +193,12 @@ describe('useInboxBadgeCount', () => {
 
     expect(await screen.findByText(expectedCount)).toBeOnTheScreen();
   });
+});
+
+test('the Requests count includes handover offers', async () => {
+  const api = { 'GET /me/inbox-counts': { ...COUNTS, pending_handover_count: 5 } };
+
+  await renderInbox({ user: GUIDE_USER, api });
+
+  expect(await screen.findByRole('tab', { name: /Requests.*7/ })).toBeOnTheScreen();
 });

@@ -1,11 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getTripToday } from '../../src/lib/payments/bookingMoney';
 import BookingPaymentScreen from '../../src/screens/client/BookingPaymentScreen';
 import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
 import GuideBookingScreen from '../../src/screens/guide/bookings/GuideBookingScreen';
 import { createClientBooking, createGuideBooking } from '../bookings/fixtures';
-import { createErrorResponse, GUIDE_USER, pressButton, renderScreen } from '../support';
+import {
+  createErrorResponse,
+  GUIDE_USER,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+} from '../support';
 
 const UNPAID = {
   source: 'outside',
@@ -85,6 +90,56 @@ describe('the guide', () => {
 
     expect(await readSentBody(view, route)).toEqual({ amount_cents: 2500, method: 'cash' });
   });
+
+  test('is not offered to hand back cash again after a lost response', async () => {
+    let booking = createGuideBooking({ recorded_cents: 2500, cash_owed_cents: 2500 });
+    function settleRefund() {
+      booking = createGuideBooking();
+      return NETWORK_FAILURE;
+    }
+    const api = {
+      'GET /bookings/booking-1': () => booking,
+      'POST /bookings/booking-1/refund': settleRefund,
+    };
+    await renderBooking(GuideBookingScreen, booking, { api });
+
+    await pressButton('I’ve handed it back');
+    await pressButton('Record $25.00 refund');
+
+    await waitFor(() => expect(screen.queryByText(/^Record .* refund$/)).toBeNull());
+  });
+
+  test("sees the server's division of a refund of card and cash payments", async () => {
+    const api = {
+      'GET /bookings/booking-1/refund-preview': { card_cents: 1200, cash_cents: 3800 },
+    };
+    await renderBooking(GuideBookingScreen, createGuideBooking({ recorded_cents: 4000 }), { api });
+
+    await pressButton('Refund');
+
+    expect(await screen.findByText('$12.00')).toBeOnTheScreen();
+    expect(screen.getByText('$38.00')).toBeOnTheScreen();
+  });
+
+  test('is offered Retry when the preview of a refund fails', async () => {
+    const api = { 'GET /bookings/booking-1/refund-preview': NETWORK_FAILURE };
+    await renderBooking(GuideBookingScreen, createGuideBooking({ recorded_cents: 4000 }), { api });
+
+    await pressButton('Refund');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test("sees the server's default date of a payment", async () => {
+    const booking = createGuideBooking({ ...UNPAID, allowed_actions: ['record_payment'] });
+    const dates = { default_paid_on: '2027-01-08', max_paid_on: '2027-01-10' };
+    await renderBooking(GuideBookingScreen, booking, {
+      params: { firstAction: 'record_payment' },
+      api: { 'GET /me/payment-dates': dates },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Date, Fri, Jan 8' })).toBeOnTheScreen();
+  });
 });
 
 describe('the client', () => {
@@ -119,10 +174,4 @@ describe('the client', () => {
 
     expect(await screen.findByText('Dates are in Honolulu time.')).toBeOnTheScreen();
   });
-});
-
-test("a payment's default date is today where the trip takes place", () => {
-  expect(getTripToday(createClientBooking(), Date.parse('2027-06-02T03:00:00Z'))).toBe(
-    '2027-06-01',
-  );
 });

@@ -31,6 +31,14 @@ describe('GuideProfileScreen', () => {
     });
   });
 
+  test("shows a package's rating", async () => {
+    const card = { ...PUBLIC_GUIDE.packages[0], rating_avg: 3.5, rating_count: 2 };
+
+    await renderProfile({ ...PUBLIC_GUIDE, packages: [card] });
+
+    expect(await screen.findByText('3.5')).toBeOnTheScreen();
+  });
+
   test('opens the website', async () => {
     const { services } = await renderProfile(PUBLIC_GUIDE);
 
@@ -67,6 +75,20 @@ describe('GuideReviewsScreen', () => {
   const ROUTE = 'GET /guides/nora-lind/reviews';
   const renderReviews = (response = REVIEW_PAGE) =>
     renderScreen(GuideReviewsScreen, { params: { slug: 'nora-lind' }, api: { [ROUTE]: response } });
+
+  test('names the package whose reviews it lists', async () => {
+    const getPage = ({ params }) => ({
+      ...REVIEW_PAGE,
+      package_title: `Trip ${params.package_id}`,
+    });
+
+    await renderScreen(GuideReviewsScreen, {
+      params: { slug: 'nora-lind', packageId: 'package-1' },
+      api: { [ROUTE]: getPage },
+    });
+
+    expect(await screen.findByText('Trip package-1')).toBeOnTheScreen();
+  });
 
   test('requests the chosen rating', async () => {
     const { getRequests } = await renderReviews();

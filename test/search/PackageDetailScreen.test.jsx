@@ -172,3 +172,14 @@ test('gives a cancellation period of 336 hours in days', async () => {
 
   expect(await screen.findByText(/14 days before/)).toBeOnTheScreen();
 });
+
+test("the review count opens the package's reviews", async () => {
+  const { getLastNavigation } = await renderDetail();
+
+  fireEvent.press(await screen.findByRole('link', { name: /\d+ reviews/ }));
+
+  expect(getLastNavigation()).toMatchObject({
+    name: 'GuideReviews',
+    params: { packageId: 'package-1' },
+  });
+});

@@ -7,6 +7,7 @@ import {
   createPendingBooking,
 } from '../support/bookingFactories.js';
 import { createClient } from '../support/factories.js';
+import { createAcceptedHandover, createHandover } from '../support/handoverFactories.js';
 import { listNotifications, listNotificationsOfType } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
 
@@ -68,6 +69,7 @@ describe('read state', () => {
       unread_count: 1,
       unread_request_count: 1,
       pending_request_count: 1,
+      pending_handover_count: 0,
       unread_message_count: 0,
     });
   });
@@ -81,8 +83,25 @@ describe('read state', () => {
       unread_count: 0,
       unread_request_count: 0,
       pending_request_count: 0,
+      pending_handover_count: 0,
       unread_message_count: 0,
     });
+  });
+
+  test('counts a handover offer and its notification', async () => {
+    const { receiver } = await createHandover(server);
+
+    expect(await readCounts(receiver)).toMatchObject({
+      unread_count: 1,
+      unread_request_count: 1,
+      pending_handover_count: 1,
+    });
+  });
+
+  test('does not count a handover that the guide has accepted', async () => {
+    const { receiver } = await createAcceptedHandover(server);
+
+    expect(await readCounts(receiver)).toMatchObject({ pending_handover_count: 0 });
   });
 
   test('marks one notification as read', async () => {

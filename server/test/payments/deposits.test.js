@@ -171,6 +171,29 @@ describe('with a $30 deposit, $50 more by card and $20 in cash', () => {
     return fixture;
   }
 
+  test.each([
+    [6000, { card_cents: 6000, cash_cents: 0 }],
+    [9000, { card_cents: 8000, cash_cents: 1000 }],
+  ])('the preview of a refund of %i cents is %j', async (amountCents, expectedPreview) => {
+    const { guide, booking } = await createPaidBooking();
+    const path = `/bookings/${booking.id}/refund-preview`;
+
+    const { body } = await guide.api.get(path, { amount_cents: amountCents }).expect(200);
+
+    expect(body).toEqual(expectedPreview);
+  });
+
+  test('the preview of a tip refund returns 409 without a tip', async () => {
+    const { guide, booking } = await createPaidBooking();
+    const query = { amount_cents: 100, purpose: 'tip' };
+
+    const { body } = await guide.api
+      .get(`/bookings/${booking.id}/refund-preview`, query)
+      .expect(409);
+
+    expect(body.error.code).toBe('refund_exceeds_balance');
+  });
+
   test('a refund of $60 takes from the newest card charge first', async () => {
     await postAction(await createPaidBooking(), 'refund', { amount_cents: 6000 }).expect(200);
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
-import { createBookableSlot } from '../support/factories.js';
+import { createBookableSlot, createGuide } from '../support/factories.js';
 import { receiveEmail } from '../support/notifications.js';
 import {
   createOutsideBooking,
@@ -106,6 +106,27 @@ describe('a recorded payment', () => {
     const { days } = await readSales(await createDecemberTrip({ paid: true }), DECEMBER);
 
     expect(days).toEqual([{ local_date: '2026-12-20', currency: 'USD', net_cents: 10000 }]);
+  });
+
+  test.each([
+    [{ trip_date: '2026-12-20' }, '2026-12-20'],
+
+    [{ trip_date: SATURDAY }, '2027-02-01'],
+    [{}, '2027-02-01'],
+  ])('for %j has the default date %s', async (query, expectedDate) => {
+    const guide = await createGuide(server);
+
+    const { body } = await guide.api.get('/me/payment-dates', query).expect(200);
+
+    expect(body).toEqual({ default_paid_on: expectedDate, max_paid_on: '2027-02-01' });
+  });
+
+  test("of a past trip has the trip's day as its default date", async () => {
+    const { guide, booking } = await createDecemberTrip();
+
+    const { body } = await guide.api.get('/me/payment-dates', { booking_id: booking.id });
+
+    expect(body.default_paid_on).toBe('2026-12-20');
   });
 
   test('takes its method and date', async () => {

@@ -48,6 +48,8 @@ export const OWNED_REQUESTS = {
     body: { slot_id: fixture.freeSlot.id },
   }),
   cancelBooking: (fixture) => ({ id: fixture.confirmed.id, body: {} }),
+  previewRefund: (fixture) => ({ id: fixture.confirmed.id, query: { amount_cents: 1 } }),
+  getPaymentDates: (fixture) => ({ query: { booking_id: fixture.confirmed.id } }),
   refundBooking: (fixture) => ({ id: fixture.confirmed.id, body: { amount_cents: 1 } }),
   recordPayment: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
   writeOffBooking: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),

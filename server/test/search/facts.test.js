@@ -122,6 +122,42 @@ describe("a package's rating", () => {
     expect(await readRatings(tripPackage)).toMatchObject({ card: expected, detail: expected });
   });
 
+  async function getPackageReviews({ id }, guidePackage = { id }) {
+    const { body: detail } = await server.api.get(`/packages/${guidePackage.id}`);
+    return server.api.get(`/guides/${detail.guide.slug}/reviews`, { package_id: id });
+  }
+
+  it('leads to its own reviews', async () => {
+    const { tripPackage, review } = await createReviewedPackages();
+
+    const { body } = await getPackageReviews(tripPackage);
+
+    expect(body).toMatchObject({
+      package_title: tripPackage.title,
+      rating_avg: 5,
+      rating_count: 1,
+      rating_breakdown: [1, 0, 0, 0, 0].map((count) => ({ review_count: count })),
+      items: [{ id: review.id }],
+    });
+  });
+
+  it("leads to the guide's reviews while it is the guide's", async () => {
+    const { guide } = await createReviewedPackages();
+
+    const { body } = await getPackageReviews(await createPackage(server, guide));
+
+    expect(body).toMatchObject({ rating_count: 2, items: [{ rating: 2 }, { rating: 5 }] });
+  });
+
+  it("returns 404 for its reviews under another guide's slug", async () => {
+    const { tripPackage } = await createReviewedPackages();
+    const { tripPackage: otherPackage } = await createReview(server);
+
+    const { status } = await getPackageReviews(tripPackage, otherPackage);
+
+    expect(status).toBe(404);
+  });
+
   it('leaves out a hidden review', async () => {
     const { guide, tripPackage, review } = await createReviewedPackages();
     await updateRow(server.database, 'reviews', { id: review.id }, { hidden_at: new Date(0) });

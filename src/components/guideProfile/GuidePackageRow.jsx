@@ -3,12 +3,13 @@ import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { formatDate, formatDuration } from '../../lib/format/dates';
-import { formatPackagePrice, formatPriceDetail } from '../../lib/search/packageCards';
 import { joinDetails } from '../../lib/format/text';
+import { formatPackagePrice, formatPriceDetail } from '../../lib/search/packageCards';
 import { styles } from '../../styles/components/guideProfile/GuidePackageRow.styles';
 import Price from '../explore/Price';
-import PackageRow from '../ui/lists/PackageRow';
+import Rating from '../ui/Rating';
 import Text from '../ui/Text';
+import PackageRow from '../ui/lists/PackageRow';
 
 const MAX_TRAILING_DETAIL_LENGTH = 12;
 
@@ -40,6 +41,7 @@ export default function GuidePackageRow({ card, onPress }) {
       trailing={isPriceBelow ? null : trailingPrice}
       onPress={onPress}
     >
+      <Rating average={card.rating_avg} count={card.rating_count} />
       {isPriceBelow ? <Price tripPackage={card} variant="subheading" style={styles.price} /> : null}
     </PackageRow>
   );

@@ -14,7 +14,7 @@ import PaymentDetailFields from './PaymentDetailFields';
  */
 export default function FirstPaymentFields({ bookingForm }) {
   const { t } = useTranslation('payments');
-  const { form, priceQuery, amountCents, localDate, today, canRequestPayment } = bookingForm;
+  const { form, priceQuery, amountCents, localDate, canRequestPayment } = bookingForm;
   const { control } = form;
   const [isPaid, paidText] = useWatch({ control, name: ['paid', 'paid_amount'] });
   if (!priceQuery.data) return null;
@@ -58,7 +58,7 @@ export default function FirstPaymentFields({ bookingForm }) {
             currency={currency}
             value={paidText ?? totalText}
           />
-          <PaymentDetailFields control={control} tripDate={localDate} today={today} />
+          <PaymentDetailFields control={control} tripDate={localDate} />
         </>
       ) : null}
       {canRequestPayment && hasAmountDue ? renderSwitch('shouldRequestPayment', 'request') : null}

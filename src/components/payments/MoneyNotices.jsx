@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../lib/bookings/bookingText';
+import { getSettlementCents } from '../../lib/payments/bookingMoney';
 import Banner from '../ui/Banner';
 import Button from '../ui/controls/Button';
 
@@ -12,7 +13,6 @@ import Button from '../ui/controls/Button';
 export default function MoneyNotices({ booking, onSettleRefund }) {
   const { t } = useTranslation('payments');
   const { cash_owed_cents: cashCents, payment_pending_cents: pendingCents } = booking;
-  const isOwed = cashCents > 0 || booking.failed_refund_cents > 0;
 
   function renderBanner(key, tone, amountCents) {
     const values = { ...getWordingValues(booking), amountCents };
@@ -29,7 +29,7 @@ export default function MoneyNotices({ booking, onSettleRefund }) {
     <>
       {renderBanner('paymentPending', 'info', pendingCents)}
       {renderBanner('cashOwed', 'warning', cashCents)}
-      {onSettleRefund && isOwed ? (
+      {onSettleRefund && getSettlementCents(booking) > 0 ? (
         <Button
           requiresNetwork
           variant="outline"

@@ -2,18 +2,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getDefaultPaidOn } from '../../lib/payments/bookingMoney';
+import { usePaymentDates } from '../../hooks/queries/payments/paymentPreviews';
 import { styles } from '../../styles/components/payments/PaymentDetailFields.styles';
-import DateField from '../forms/dates/DateField';
 import FormField from '../forms/FormField';
 import SelectField from '../forms/SelectField';
+import DateField from '../forms/dates/DateField';
 
 const RECORDED_METHODS = ['cash', 'transfer', 'other'];
 
-/** How and when a recorded payment was made. Props: `control`, `tripDate`, `today`. */
-export default function PaymentDetailFields({ control, tripDate, today }) {
+/** How and when a recorded payment was made. A new booking has a `tripDate`, not a `bookingId`. */
+export default function PaymentDetailFields({ control, bookingId, tripDate }) {
   const { t } = useTranslation('payments');
   const paidOn = useWatch({ control, name: 'paid_on' });
+  const dates = usePaymentDates({ booking_id: bookingId, trip_date: tripDate });
 
   return (
     <View style={styles.row}>
@@ -30,8 +31,8 @@ export default function PaymentDetailFields({ control, tripDate, today }) {
         name="paid_on"
         component={DateField}
         label={t('paidOn')}
-        value={paidOn ?? getDefaultPaidOn(tripDate, today)}
-        maxDate={today}
+        value={paidOn ?? dates?.default_paid_on}
+        maxDate={dates?.max_paid_on}
         style={styles.date}
       />
     </View>

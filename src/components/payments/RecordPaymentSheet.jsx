@@ -6,11 +6,7 @@ import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
-import {
-  DEFAULT_PAYMENT_DETAILS,
-  getPaymentDetails,
-  getTripToday,
-} from '../../lib/payments/bookingMoney';
+import { DEFAULT_PAYMENT_DETAILS, getPaymentDetails } from '../../lib/payments/bookingMoney';
 import FormErrorBanner from '../forms/FormErrorBanner';
 import Sheet from '../sheets/Sheet';
 import Card from '../ui/Card';
@@ -28,7 +24,7 @@ function PaymentForm({ booking, onSubmit, onRequestPayment }) {
     initialCents: dueCents,
     otherDefaults: DEFAULT_PAYMENT_DETAILS,
   });
-  const record = useFormSubmit(
+  const recordPayment = useFormSubmit(
     form,
     (values) => onSubmit({ amount_cents: amountCents, ...getPaymentDetails(values) }),
     { amount_cents: 'amount' },
@@ -52,11 +48,7 @@ function PaymentForm({ booking, onSubmit, onRequestPayment }) {
   return (
     <>
       <DueAmountField form={form} booking={booking} label={t('record.trip.amount')} />
-      <PaymentDetailFields
-        control={form.control}
-        tripDate={booking.local_date}
-        today={getTripToday(booking)}
-      />
+      <PaymentDetailFields control={form.control} bookingId={booking.id} />
       {amountCents < dueCents ? (
         <Card variant="inset">
           <SummaryRow
@@ -69,7 +61,7 @@ function PaymentForm({ booking, onSubmit, onRequestPayment }) {
       <FormErrorBanner control={form.control} />
       <Button
         label={t('record.trip.submit', { amountCents, currency })}
-        {...getButtonProps('record', record)}
+        {...getButtonProps('record', recordPayment)}
       />
       {booking.allowed_actions.includes('request_payment') ? (
         <Button

@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { getWordingValues } from '../../lib/bookings/bookingText';
-import {
-  DEFAULT_PAYMENT_DETAILS,
-  getPaymentDetails,
-  getTripToday,
-} from '../../lib/payments/bookingMoney';
+import { DEFAULT_PAYMENT_DETAILS, getPaymentDetails } from '../../lib/payments/bookingMoney';
 import SubmitRow from '../forms/SubmitRow';
 import Sheet from '../sheets/Sheet';
 import PaymentDetailFields from './PaymentDetailFields';
@@ -25,11 +21,7 @@ function TipForm({ booking, onSubmit }) {
   return (
     <>
       <TipAmountField form={form} booking={booking} />
-      <PaymentDetailFields
-        control={form.control}
-        tripDate={booking.local_date}
-        today={getTripToday(booking)}
-      />
+      <PaymentDetailFields control={form.control} bookingId={booking.id} />
       <SubmitRow
         control={form.control}
         label={t('record.tip.submit', { amountCents, currency, context })}

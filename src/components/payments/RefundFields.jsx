@@ -1,29 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
-import { getRefundBalance, getSeatCents, splitRefund } from '../../lib/payments/bookingMoney';
-import Card from '../ui/Card';
-import SummaryRow from '../ui/SummaryRow';
+import { getRefundBalance, getSeatCents } from '../../lib/payments/bookingMoney';
 import AmountField from './AmountField';
-
-/** The rows of the summary, as `[key under refund.effects, amountCents]`. */
-function listEffects(balance, amountCents, { kind, purpose }) {
-  const remainingCents = balance.refundableCents - amountCents;
-  const remainder = [
-    kind === 'refund' && purpose === 'trip' ? 'remaining' : 'kept',
-    remainingCents,
-  ];
-  if (kind === 'correction') return [[`correction_${purpose}`, amountCents], remainder];
-
-  const { cardCents, cashCents } = splitRefund(balance, amountCents);
-  const hasCard = balance.refundableCents > balance.recordedCents;
-  return [
-    hasCard && ['card', cardCents],
-    (cashCents > 0 || !hasCard) && ['cash', cashCents],
-    remainder,
-  ].filter(Boolean);
-}
+import RefundEffects from './RefundEffects';
 
 /**
  * The amount to refund on `booking`, and its effect.
@@ -64,16 +44,7 @@ export default function RefundFields({ form, booking, amountCents, kind, purpose
         ]}
       />
       {amountCents <= maxCents ? (
-        <Card variant="inset">
-          {listEffects(balance, amountCents, { kind, purpose }).map(([key, effectCents]) => (
-            <SummaryRow
-              key={key}
-              isStrong
-              label={t(`refund.effects.${key}`, getWordingValues(booking))}
-              value={formatMoney(effectCents, currency)}
-            />
-          ))}
-        </Card>
+        <RefundEffects booking={booking} amountCents={amountCents} kind={kind} purpose={purpose} />
       ) : null}
     </>
   );

@@ -3,18 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { getWordingValues } from '../../lib/bookings/bookingText';
-import { getRefundBalance, getSeatCents } from '../../lib/payments/bookingMoney';
+import { getRefundBalance, getRefundMethod, getSeatCents } from '../../lib/payments/bookingMoney';
 import { styles } from '../../styles/components/payments/RefundSheet.styles';
 import FormField from '../forms/FormField';
 import SubmitRow from '../forms/SubmitRow';
 import SwitchRow from '../forms/SwitchRow';
 import Sheet from '../sheets/Sheet';
 import RefundFields from './RefundFields';
-
-function getMethodKey({ refundableCents, recordedCents }) {
-  if (recordedCents === 0) return 'card';
-  return recordedCents === refundableCents ? 'cash' : 'mixed';
-}
 
 function RefundForm({ booking, purpose, onRefund, onCancelBooking }) {
   const { t } = useTranslation('payments');
@@ -45,7 +40,7 @@ function RefundForm({ booking, purpose, onRefund, onCancelBooking }) {
 
   function getSubmitKey() {
     if (isCancellation) return 'cancellation';
-    return isCorrection ? `correction_${purpose}` : getMethodKey(balance);
+    return isCorrection ? `correction_${purpose}` : getRefundMethod(balance);
   }
 
   function renderSwitch(name, key) {
@@ -97,7 +92,7 @@ export default function RefundSheet({
   const paidCents = purpose === 'tip' ? booking.tip_cents : booking.paid_cents;
   const values = { ...getWordingValues(booking), paidCents, context: purpose };
   const subtitle = [
-    t(`refund.subtitle.${getMethodKey(getRefundBalance(booking, purpose))}`, values),
+    t(`refund.subtitle.${getRefundMethod(getRefundBalance(booking, purpose))}`, values),
     booking.is_upcoming ? t('refund.staysBooked') : '',
   ];
 

@@ -6,7 +6,7 @@ import { getWordingValues } from '../../lib/bookings/bookingText';
 import {
   DEFAULT_PAYMENT_DETAILS,
   getPaymentDetails,
-  getTripToday,
+  getSettlementCents,
 } from '../../lib/payments/bookingMoney';
 import SubmitRow from '../forms/SubmitRow';
 import Sheet from '../sheets/Sheet';
@@ -18,11 +18,10 @@ function SettleForm({ booking, amountCents, onRefund }) {
   const submit = useFormSubmit(form, (values) =>
     onRefund({ amount_cents: amountCents, ...getPaymentDetails(values) }),
   );
-  const today = getTripToday(booking);
 
   return (
     <>
-      <PaymentDetailFields control={form.control} tripDate={today} today={today} />
+      <PaymentDetailFields control={form.control} />
       <SubmitRow
         control={form.control}
         label={t('refund.submit.cash', { amountCents, currency: booking.currency })}
@@ -38,7 +37,7 @@ function SettleForm({ booking, amountCents, onRefund }) {
  */
 export default function SettleRefundSheet({ booking, onRefund, ...sheetProps }) {
   const { t } = useTranslation('payments');
-  const amountCents = booking.cash_owed_cents || booking.failed_refund_cents;
+  const amountCents = getSettlementCents(booking);
   const values = { ...getWordingValues(booking), amountCents };
 
   return (

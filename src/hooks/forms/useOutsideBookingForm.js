@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { parseMoney } from '../../lib/format/money';
 import { findSelectedSlot } from '../../lib/bookings/outsideBookingForm';
+import { parseMoney } from '../../lib/format/money';
 import { useEntryPrice, useEntrySlots } from '../queries/bookings/outsideBookings';
 
 const WATCHED_FIELDS = [
@@ -60,7 +60,6 @@ export function useOutsideBookingForm({
     hasNoSlots,
     isCustomTime,
     localDate,
-    today,
     canRequestPayment,
     slot,
     start: slot ?? customStart,

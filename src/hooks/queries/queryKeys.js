@@ -63,10 +63,12 @@ export const queryKeys = {
   payments: {
     sales: (range) => ['sales', 'payments', range],
     dueBookings: ['sales', 'due'],
+    refundPreview: (bookingId, params) => ['sales', 'refundPreview', bookingId, params],
+    dates: (params) => ['paymentDates', params],
   },
   reviews: {
     unreviewedBookings: ['reviews', 'unreviewedBookings'],
-    guideList: (slug, rating) => ['reviews', 'guide', slug, rating],
+    guideList: (slug, filters) => ['reviews', 'guide', slug, filters],
     ownList: (rating) => ['reviews', 'own', rating],
     endorsers: (slug) => ['guides', 'endorsers', slug],
     ownLists: ['reviews', 'own'],

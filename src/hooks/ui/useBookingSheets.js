@@ -1,6 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { getSettlementCents } from '../../lib/payments/bookingMoney';
 import { useOpenSheet } from './useOpenSheet';
+
+function isActionAllowed(booking, name) {
+  if (!booking) return false;
+  if (name === 'settle_refund') return getSettlementCents(booking) > 0;
+  return booking.allowed_actions.includes(name);
+}
 
 /**
  * `useOpenSheet` for a booking's screen. A sheet that is named after one of `allowed_actions` closes
@@ -9,7 +16,7 @@ import { useOpenSheet } from './useOpenSheet';
  */
 export function useBookingSheets(booking, onActionGone) {
   const sheets = useOpenSheet();
-  const isAllowed = (name) => Boolean(booking?.allowed_actions.includes(name));
+  const isAllowed = (name) => isActionAllowed(booking, name);
   const isActionGone = sheets.subject?.wasAllowed && !isAllowed(sheets.openName);
   const shouldClose = Boolean(sheets.openName && isActionGone);
 

@@ -5,25 +5,24 @@ export const INBOX_SECTIONS = {
   guide: ['requests', 'messages', 'notifications'],
 };
 
-const COUNT_NAMES_BY_SECTION = {
-  requests: 'pending_request_count',
-  messages: 'unread_message_count',
-  notifications: 'unread_count',
-};
-
 const DEFAULT_SECTIONS = { client: 'notifications', guide: 'requests' };
 
 // `counts` is one mode's InboxCounts, or undefined until they load.
 
 export function getSectionCount(counts, section) {
-  return counts?.[COUNT_NAMES_BY_SECTION[section]] ?? 0;
+  if (!counts) return 0;
+  return {
+    requests: counts.pending_request_count + counts.pending_handover_count,
+    messages: counts.unread_message_count,
+    notifications: counts.unread_count,
+  }[section];
 }
 
-/** A request and the unread notifications that announce it count as one. */
+/** A request or a handover offer and the unread notifications that announce it count as one. */
 export function countInboxItems(counts) {
   if (!counts) return 0;
   const notificationCount = counts.unread_count - counts.unread_request_count;
-  return counts.pending_request_count + counts.unread_message_count + notificationCount;
+  return getSectionCount(counts, 'requests') + counts.unread_message_count + notificationCount;
 }
 
 /** Returns the section that needs attention first. */

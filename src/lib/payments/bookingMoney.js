@@ -12,10 +12,15 @@ export function getRefundRetry(booking) {
   return tipCents > 0 ? { amount_cents: tipCents, purpose: 'tip' } : null;
 }
 
-/** Where a typed refund would go. The server takes from the cards first. */
-export function splitRefund({ refundableCents, recordedCents }, amountCents) {
-  const cardCents = Math.min(amountCents, refundableCents - recordedCents);
-  return { cardCents, cashCents: amountCents - cardCents };
+/** How a balance of getRefundBalance was paid: 'card', 'cash' or 'mixed'. */
+export function getRefundMethod({ refundableCents, recordedCents }) {
+  if (recordedCents === 0) return 'card';
+  return recordedCents === refundableCents ? 'cash' : 'mixed';
+}
+
+/** What the guide can record as paid back: the cash that is owed, or else a failed card refund. */
+export function getSettlementCents(booking) {
+  return booking.cash_owed_cents || booking.failed_refund_cents;
 }
 
 /** The price of one seat, or null when the seats have no single price of their own. */
@@ -31,19 +36,7 @@ export function getUnpaidDepositCents(booking) {
   return Math.min(Math.max(booking.deposit_cents - booking.paid_cents, 0), booking.due_cents);
 }
 
-/** Today's date where the trip takes place. */
-export function getTripToday(booking, now = Date.now()) {
-  const localStart = Date.parse(`${booking.local_date}T${booking.local_time}Z`);
-  const offsetMs = localStart - Date.parse(booking.starts_at);
-  return new Date(now + offsetMs).toISOString().slice(0, 10);
-}
-
-/** The date that the server gives an undated payment: the day of a past trip, or else today. */
-export function getDefaultPaidOn(tripDate, today) {
-  return tripDate < today ? tripDate : today;
-}
-
-/** A null `paid_on` shows the default date, and leaves it to the server. */
+/** A null `paid_on` leaves the date to the server. */
 export const DEFAULT_PAYMENT_DETAILS = { method: 'cash', paid_on: null };
 
 /** The request body's fields for the values of PaymentDetailFields. */

@@ -76,7 +76,9 @@ export default function PackageDetailScreen({ navigation, route }) {
   const cardPhotos = card?.photo_url ? [{ card_url: card.photo_url }] : [];
 
   const goBack = () => navigation.goBack();
-  const openReviews = () => navigation.push('GuideReviews', { slug: card.guide_slug });
+  const openGuideReviews = () => navigation.push('GuideReviews', { slug: card.guide_slug });
+  const openPackageReviews = () =>
+    navigation.push('GuideReviews', { slug: card.guide_slug, packageId });
   const sharePackage = () => share.shareText({ message: detail.title, url: detail.share_url });
 
   function openCheckout() {
@@ -131,7 +133,7 @@ export default function PackageDetailScreen({ navigation, route }) {
         <PackageSections
           detail={detail}
           onOpenMaps={() => openMaps(detail)}
-          onOpenReviews={openReviews}
+          onOpenReviews={openGuideReviews}
         />
         {detail.is_owner ? null : (
           <Button
@@ -159,7 +161,7 @@ export default function PackageDetailScreen({ navigation, route }) {
         onRefresh={refreshDetail}
       >
         {detail?.is_owner ? <Banner icon={Eye} message={t('detail.ownerPreview')} /> : null}
-        {card ? <PackageOverview card={card} onOpenReviews={openReviews} /> : null}
+        {card ? <PackageOverview card={card} onOpenReviews={openPackageReviews} /> : null}
         <QueryState
           isCompact
           query={query}

@@ -83,9 +83,13 @@ export function createCopyTitle(title) {
   return [...title].slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
 }
 
+export function hasOwnRating(tripPackage) {
+  return tripPackage.rating_count > 0;
+}
+
 /** The package's own rating, or its guide's until it has a review, as on its card. */
 export function getShownRating(tripPackage, guide) {
-  const { rating_avg, rating_count } = tripPackage.rating_count > 0 ? tripPackage : guide;
+  const { rating_avg, rating_count } = hasOwnRating(tripPackage) ? tripPackage : guide;
   return { rating_avg, rating_count };
 }
 

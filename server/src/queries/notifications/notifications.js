@@ -102,8 +102,11 @@ export function listUserNotifications(connection, userId, { role, beforeSequence
   );
 }
 
-/** Stops counting unread notifications at 100, where the app shows "99+". */
-export function countInboxItems(connection, userId, { role, now }) {
+/**
+ * Stops counting unread notifications at 100, where the app shows "99+". `handoverIds` are the
+ * offers that await the user's answer.
+ */
+export function countInboxItems(connection, userId, { role, handoverIds, now }) {
   return queryRow(
     connection,
     `SELECT count(*) AS unread_count,
@@ -113,11 +116,12 @@ export function countInboxItems(connection, userId, { role, now }) {
           AND $2::text IS DISTINCT FROM 'client'
        ) AS pending_request_count
      FROM (
-       SELECT ${REQUIRES_ACTION} AS requires_action
+       SELECT ${REQUIRES_ACTION}
+         OR (type = 'handover_offered' AND data ->> 'handover_id' = ANY($4)) AS requires_action
        FROM notifications LEFT JOIN bookings ON bookings.id = notifications.booking_id
        WHERE user_id = $1 AND ${HAS_ROLE} AND ${IS_UNREAD} LIMIT 100
      ) unread_notifications`,
-    [userId, role, now],
+    [userId, role, now, handoverIds],
   );
 }
 

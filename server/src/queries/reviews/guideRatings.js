@@ -34,18 +34,20 @@ export async function recomputeGuideRating(connection, guideId) {
   await recomputePackageRatings(connection, guideId);
 }
 
-/** Returns `[{ rating, review_count }]` for the ratings 5 to 1. */
-export function countReviewsByRating(connection, guideId) {
+/** Returns `[{ rating, review_count }]` for the ratings 5 to 1, optionally of one package. */
+export function countReviewsByRating(connection, guideId, packageId) {
+  const packageCondition = 'AND booking_id IN (SELECT id FROM bookings WHERE package_id = $2)';
   return queryRows(connection, {
-    name: 'count_reviews_by_rating',
+    name: packageId ? 'count_package_reviews_by_rating' : 'count_reviews_by_rating',
     text: `
       SELECT rating, coalesce(review_count, 0) AS review_count
       FROM generate_series(1, 5) rating
       LEFT JOIN (
         SELECT rating, count(*) AS review_count FROM reviews
-        WHERE guide_id = $1 AND hidden_at IS NULL GROUP BY rating
+        WHERE guide_id = $1 AND hidden_at IS NULL ${packageId ? packageCondition : ''}
+        GROUP BY rating
       ) counts USING (rating)
       ORDER BY rating DESC`,
-    values: [guideId],
+    values: packageId ? [guideId, packageId] : [guideId],
   });
 }

@@ -15,7 +15,11 @@ export function findReview(connection, reviewId) {
  * Lists a guide's reviews, newest first, without hidden ones or those of users whom the viewer
  * blocked.
  */
-export function listGuideReviews(connection, guideId, { viewerId, rating, after, limit }) {
+export function listGuideReviews(
+  connection,
+  guideId,
+  { viewerId, packageId, rating, after, limit },
+) {
   const [beforeCreatedAt, beforeId] = after;
   return queryRows(
     connection,
@@ -23,10 +27,11 @@ export function listGuideReviews(connection, guideId, { viewerId, rating, after,
      WHERE reviews.guide_id = $1 AND reviews.hidden_at IS NULL
        AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = $2 AND blocked_id = author_id)
        AND ($3::int IS NULL OR reviews.rating = $3)
+       AND ($7::uuid IS NULL OR bookings.package_id = $7)
        AND ($4::timestamptz IS NULL OR (reviews.created_at, reviews.id) < ($4, $5::uuid))
      ORDER BY reviews.created_at DESC, reviews.id DESC
      LIMIT $6`,
-    [guideId, viewerId, rating, beforeCreatedAt, beforeId, limit],
+    [guideId, viewerId, rating, beforeCreatedAt, beforeId, limit, packageId],
   );
 }
 

@@ -1,5 +1,7 @@
 import { createClientCheckout } from '../../services/payments/bookingCheckouts.js';
 import {
+  getPaymentDates,
+  previewRefund,
   recordPayment,
   refundBooking,
   writeOffBooking,
@@ -15,6 +17,14 @@ export function addPaymentRoutes(router, context) {
       res.status(status).json(await runAction(context, { ...request, idempotency }));
     };
   }
+
+  router.get('/me/payment-dates', async (req, res) => {
+    res.json(await getPaymentDates(context, req.user, req.query));
+  });
+
+  router.get('/bookings/:id/refund-preview', async (req, res) => {
+    res.json(await previewRefund(context, req.user, req.params.id, req.query));
+  });
 
   router.post('/bookings/:id/payments', createHandler(200, recordPayment));
   router.post('/bookings/:id/refund', createHandler(200, refundBooking));

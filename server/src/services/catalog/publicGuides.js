@@ -1,5 +1,7 @@
+import { hasOwnRating } from '../../domain/catalog/packages.js';
 import { normalizeSlug } from '../../domain/catalog/slugs.js';
 import { createNotFoundError } from '../../domain/errors.js';
+import { findVisiblePackage } from '../../queries/catalog/packages.js';
 import { findPublicGuide } from '../../queries/catalog/publicGuides.js';
 import { listEndorsers } from '../../queries/reviews/endorsements.js';
 import { countReviewsByRating } from '../../queries/reviews/guideRatings.js';
@@ -49,6 +51,17 @@ export async function getPublicGuide(context, viewer, slug) {
   };
 }
 
+/** Returns the guide's package `packageId` once it has its own rating, and else undefined. */
+async function findRatedPackage({ database, clock }, viewer, guide, packageId) {
+  const visibility = { viewerId: viewer?.id, now: clock.now() };
+  const tripPackage = await findVisiblePackage(database, packageId, visibility);
+  if (tripPackage?.guide_id !== guide.user_id) throw createNotFoundError('package', packageId);
+  return hasOwnRating(tripPackage) ? tripPackage : undefined;
+}
+
 export async function listPublicReviews(context, viewer, slug, query) {
-  return getReviewPage(context, viewer, await resolveGuide(context, viewer, slug), query);
+  const guide = await resolveGuide(context, viewer, slug);
+  const tripPackage =
+    query.package_id && (await findRatedPackage(context, viewer, guide, query.package_id));
+  return getReviewPage(context, viewer, guide, query, tripPackage);
 }

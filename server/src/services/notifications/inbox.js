@@ -1,5 +1,7 @@
 import { createNotFoundError } from '../../domain/errors.js';
+import { listHandoverActions } from '../../domain/handovers/handovers.js';
 import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { listOpenReceivedHandovers } from '../../queries/handovers/handovers.js';
 import { countUnreadMessages } from '../../queries/messages/messages.js';
 import { replaceDeviceToken } from '../../queries/notifications/deviceTokens.js';
 import {
@@ -41,9 +43,18 @@ export async function listNotifications({ database }, user, { role, cursor, limi
   });
 }
 
+async function listPendingHandoverIds(database, userId, now) {
+  return (await listOpenReceivedHandovers(database, userId))
+    .filter((handover) => listHandoverActions(handover, 'receiver', now).includes('accept'))
+    .map((handover) => handover.id);
+}
+
 export async function getInboxCounts({ database, clock }, user, { role }) {
+  const now = clock.now();
+  const handoverIds = role === 'client' ? [] : await listPendingHandoverIds(database, user.id, now);
   return {
-    ...(await countInboxItems(database, user.id, { role, now: clock.now() })),
+    ...(await countInboxItems(database, user.id, { role, handoverIds, now })),
+    pending_handover_count: handoverIds.length,
     unread_message_count: await countUnreadMessages(database, user.id, role),
   };
 }

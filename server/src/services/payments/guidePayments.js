@@ -1,11 +1,16 @@
-// What a guide does with a booking's money. Each function takes the request of applyBookingChange.
+// What a guide does with a booking's money. Each change takes the request of applyBookingChange.
 
+import { assertGuide } from '../../domain/accounts/users.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
 import { ApiError } from '../../domain/errors.js';
-import { adjustBookingTotals } from '../../queries/payments/payments.js';
+import { choosePaidOn } from '../../domain/payments/paymentDates.js';
+import { divideRefund } from '../../domain/payments/refunds.js';
+import { getLocalDateTime } from '../../domain/time.js';
+import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
+import { adjustBookingTotals, listCharges } from '../../queries/payments/payments.js';
 import { sumFailedRefunds } from '../../queries/payments/refunds.js';
 import { applyBookingChange } from '../bookings/applyBookingChange.js';
-import { getBooking } from '../bookings/bookings.js';
+import { getAuthorizedBooking, getBooking } from '../bookings/bookings.js';
 import { correctCharges, recordCharge } from './steps/ledger.js';
 import { startRefund } from './steps/refunds.js';
 
@@ -14,6 +19,19 @@ export function assertAmountIsDue(booking, amountCents) {
   const message = `amount_cents ${amountCents} exceeds the amount due ${booking.due_cents}`;
   const details = { due_cents: booking.due_cents, currency: booking.currency };
   throw new ApiError('payment_exceeds_due', message, details);
+}
+
+/** The `PaymentDates` schema. */
+export async function getPaymentDates({ database, clock }, user, query) {
+  assertGuide(user);
+  const timeZone = await getGuideTimeZone(database, user.id);
+  const getLocalDate = (instant) => getLocalDateTime(instant, timeZone).local_date;
+  const today = getLocalDate(clock.now());
+  const { booking } = query.booking_id
+    ? await getAuthorizedBooking(database, user, query.booking_id, 'guide')
+    : {};
+  const tripDate = booking ? getLocalDate(booking.starts_at) : query.trip_date;
+  return { default_paid_on: choosePaidOn(tripDate ?? today, today) ?? today, max_paid_on: today };
 }
 
 export async function recordPayment(context, request) {
@@ -35,6 +53,15 @@ export async function writeOffBooking(context, request) {
     await adjustBookingTotals(transaction, booking.id, { waivedCents: amountCents });
   });
   return getBooking(context, request.user, request.bookingId);
+}
+
+/** The `RefundPreview` schema. */
+export async function previewRefund({ database }, user, bookingId, query) {
+  const { amount_cents: amountCents, purpose = 'trip' } = query;
+  const { booking } = await getAuthorizedBooking(database, user, bookingId, 'guide');
+  const charges = await listCharges(database, bookingId, purpose);
+  const { cardCents, cashCents } = divideRefund(booking, charges, { amountCents, purpose });
+  return { card_cents: cardCents, cash_cents: cashCents };
 }
 
 async function sendRefund(context, request) {

@@ -15,22 +15,26 @@ export async function listNewestReviews({ database }, viewer, guideId) {
   return reviews.map(serializeReview);
 }
 
-/** Returns a page of a guide's reviews, with the rating that heads the list. */
-export async function getReviewPage({ database }, viewer, guide, { cursor, limit, rating }) {
+/** Returns a page of the reviews of `guide`, or of their `tripPackage`, with its rating. */
+export async function getReviewPage({ database }, viewer, guide, query, tripPackage) {
+  const { cursor, limit, rating } = query;
+  const { rating_avg, rating_count } = tripPackage ?? guide;
   const after = decodeCursor(cursor, ['timestamp', 'uuid']);
   const [reviews, ratingBreakdown] = await Promise.all([
     listGuideReviews(database, guide.user_id, {
       viewerId: viewer?.id,
+      packageId: tripPackage?.id,
       rating,
       after,
       limit: limit + 1,
     }),
-    countReviewsByRating(database, guide.user_id),
+    countReviewsByRating(database, guide.user_id, tripPackage?.id),
   ]);
   return {
     guide_name: guide.display_name,
-    rating_avg: guide.rating_avg,
-    rating_count: guide.rating_count,
+    package_title: tripPackage?.title,
+    rating_avg,
+    rating_count,
     rating_breakdown: ratingBreakdown,
     ...createPage(reviews, limit, {
       getCursorValues: (review) => [review.created_at, review.id],

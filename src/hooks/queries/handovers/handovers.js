@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -11,6 +12,7 @@ import { useInvalidateBookingData, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 const PAYMENT_POLL_INTERVAL_MS = 5000;
+const OFFER_POLL_INTERVAL_MS = 60_000;
 
 /** `subject` is `{ bookingId }` or `{ slotId }`. */
 export function useHandoverOptions(subject, { enabled = true } = {}) {
@@ -23,10 +25,12 @@ export function useHandoverOptions(subject, { enabled = true } = {}) {
 
 /** The open handovers offered to the guide, or that of `bookingId`; none until they have loaded. */
 export function useOpenHandovers({ bookingId, enabled = true } = {}) {
+  const isFocused = useIsFocused();
   const { data } = useScreenQuery({
     queryKey: queryKeys.handovers.open(bookingId),
     queryFn: () => listHandovers(bookingId),
     enabled,
+    refetchInterval: isFocused && OFFER_POLL_INTERVAL_MS,
   });
   return (enabled && data?.items) || [];
 }

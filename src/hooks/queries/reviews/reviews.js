@@ -14,10 +14,10 @@ import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../querie
 import { affectedResources, queryKeys } from '../queryKeys';
 
 /** A null `rating` means every rating. The last list stays visible while another rating loads. */
-export function useGuideReviews(slug, rating) {
+export function useGuideReviews(slug, { rating, packageId }) {
   return usePagedQuery({
-    queryKey: queryKeys.reviews.guideList(slug, rating),
-    fetchPage: (cursor) => listGuideReviews(slug, { rating, cursor }),
+    queryKey: queryKeys.reviews.guideList(slug, { rating, packageId }),
+    fetchPage: (cursor) => listGuideReviews(slug, { rating, package_id: packageId, cursor }),
     placeholderData: keepPreviousData,
   });
 }

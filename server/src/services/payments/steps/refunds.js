@@ -4,48 +4,16 @@
 import { randomUUID } from 'node:crypto';
 import { assertGuideLock } from '../../../database/locks.js';
 import { isBooked } from '../../../domain/bookings/bookingActions.js';
-import { getRefundableCents } from '../../../domain/bookings/pricing.js';
-import { ApiError } from '../../../domain/errors.js';
 import {
   allocateToCharges,
   getOverpaymentRefund,
-  getRecordedCents,
   splitRefundOwed,
 } from '../../../domain/payments/balances.js';
+import { divideRefund } from '../../../domain/payments/refunds.js';
 import { findBooking } from '../../../queries/bookings/bookings.js';
 import { adjustBookingTotals, listCharges } from '../../../queries/payments/payments.js';
 import { insertRefund } from '../../../queries/payments/refunds.js';
 import { appendLedgerRow, getDateColumns } from './ledger.js';
-
-/** The most that can go back to cards, and the most that the guide can hand back. */
-function getRefundLimits(booking, cardCharges, { purpose, method }) {
-  const recordedCents = getRecordedCents(booking, purpose);
-  if (method) {
-    // A card refund that failed can be paid another way.
-    const failedCents = purpose === 'trip' ? splitRefundOwed(booking).cardCents : 0;
-    return { cardCents: 0, cashCents: recordedCents + failedCents };
-  }
-  const cardCents =
-    purpose === 'trip'
-      ? getRefundableCents(booking) - recordedCents
-      : cardCharges.reduce((sum, charge) => sum + charge.balance_cents, 0);
-  return { cardCents, cashCents: recordedCents };
-}
-
-function divideRefund(booking, cardCharges, refund) {
-  const { amountCents } = refund;
-  const limits = getRefundLimits(booking, cardCharges, refund);
-  const refundableCents = limits.cardCents + limits.cashCents;
-  if (amountCents > refundableCents) {
-    throw new ApiError(
-      'refund_exceeds_balance',
-      `amount_cents ${amountCents} exceeds the refundable balance ${refundableCents}`,
-      { refundable_cents: refundableCents, currency: booking.currency },
-    );
-  }
-  const cardCents = Math.min(amountCents, limits.cardCents);
-  return { cardCents, cashCents: amountCents - cardCents };
-}
 
 /** A refund first pays what is already owed. Only the rest is a new promise, which may waive. */
 function getTotalChanges(booking, refund, { cardCents, handedBackCents }) {
@@ -80,7 +48,7 @@ export async function startRefund(context, transaction, bookingId, refund) {
   assertGuideLock(transaction, booking.guide_id);
   const charges = await listCharges(transaction, bookingId, purpose);
   const cardCharges = charges.filter((charge) => charge.method === 'card');
-  const { cardCents, cashCents } = divideRefund(booking, cardCharges, { ...refund, purpose });
+  const { cardCents, cashCents } = divideRefund(booking, charges, { ...refund, purpose });
   const handedBackCents = isCashHandedBack ? cashCents : 0;
 
   const changes = getTotalChanges(booking, refund, { cardCents, handedBackCents });

@@ -4,6 +4,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { rejectNulInUrl } from '../middleware/input.js';
 import { ASSET_DIRECTORY } from '../views/pages/render.js';
+import { addAccountDeletionPage } from './accounts/deletion.js';
 import { addSignInPages } from './accounts/signIn.js';
 import { addBookingPage } from './bookings/booking.js';
 import { addCancellationPage } from './bookings/cancellation.js';
@@ -36,6 +37,7 @@ import { addGuestFormPage } from './waivers/guestForm.js';
 const SITE_SEGMENTS = new Set([
   '',
   '.well-known',
+  'account',
   'ask',
   'assets',
   'b',
@@ -92,6 +94,7 @@ function createSiteRouter(context) {
   addConversationPages(router, context);
   addConversationSafetyPages(router, context);
   addSignInPages(router, context);
+  addAccountDeletionPage(router, context);
   addInfoPages(router, context);
 
   router.use(rejectUnknownPage, createPageErrorHandler(context));

@@ -43,6 +43,14 @@ describe("a booking's page", () => {
       .expect(404);
   });
 
+  test("names the time zone of free cancellation's end", async () => {
+    const { booking, client } = await createConfirmedBooking(server);
+
+    const { page } = await openAs(client, `/trips/${booking.id}`);
+
+    expect(readText(page)).toContain('Free until Fri, Feb 5 · 9:00 AM MST');
+  });
+
   test('has a calendar file', async () => {
     const { booking, client } = await createConfirmedBooking(server);
 

@@ -104,6 +104,12 @@ describe('the total', () => {
     expect(readText(page)).toMatch(/2 people \$100.00 1 × Child \$20.00.*Total \$120.00/);
   });
 
+  test("comes with free cancellation's end in the trip's time zone", async () => {
+    const { page } = await openCheckout(server);
+
+    expect(readText(page)).toContain('Free cancellation until Fri, Feb 5 · 9:00 AM MST');
+  });
+
   test('is charged with its options, less the balance', async () => {
     const checkout = await openAsClient({
       price_options: JSON.stringify([CHILD]),

@@ -64,6 +64,12 @@ describe('sign-in', () => {
     expect(readText(page)).toContain('Use 254 characters or fewer');
   });
 
+  test('emails a code whose text also fits the site', async () => {
+    await requestCode();
+
+    expect(server.mailbox.messages[0].text).toContain('in the app or on the website');
+  });
+
   test('sends a new code on request', async () => {
     const { browser, codePath } = await requestCode();
 

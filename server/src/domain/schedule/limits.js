@@ -1,6 +1,6 @@
 import { ApiError } from '../errors.js';
 
-const MAX_PACKAGE_COUNT = 100;
+export const MAX_PACKAGE_COUNT = 100;
 export const MAX_FUTURE_SLOT_COUNT = 20_000;
 export const MAX_CALENDAR_SLOT_COUNT = 5000;
 

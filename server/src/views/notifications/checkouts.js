@@ -18,9 +18,9 @@ const VOID_REASONS = {
 export const checkoutNotifications = {
   // data: reason, handover_id, package_id, package_title, starts_at, time_zone, amount_cents, currency
   checkout_voided: {
-    client: ({ data }) => [
+    client: ({ data, createdAt }) => [
       'Your trip was not booked',
-      `${data.package_title} on ${formatLocalTime(data.starts_at, data.time_zone)}.`,
+      `${data.package_title} on ${formatLocalTime(data.starts_at, data.time_zone, createdAt)}.`,
       VOID_REASONS[data.reason],
       data.amount_cents > 0 &&
         `You were not charged, and the ${formatMoney(data.amount_cents, data.currency)} hold on your card is released.`,

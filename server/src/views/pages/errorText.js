@@ -54,6 +54,7 @@ const ERROR_TEXT = {
   account_suspended: 'This account is suspended. Contact support if you think that’s a mistake.',
   code_expired: 'That code no longer works. Ask for a new one.',
   code_incorrect: 'That code isn’t right. Check the newest email and try again.',
+  deletion_blocked: 'A trip, payment or refund is still open, so nothing was deleted.',
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
 
   // Waitlists

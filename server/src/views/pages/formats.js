@@ -1,5 +1,5 @@
-import { formatOptions } from '../../domain/bookings/itemLabels.js';
 import { parsePhoneNumberWithError } from 'libphonenumber-js';
+import { formatOptions } from '../../domain/bookings/itemLabels.js';
 import { formatMoney } from '../../domain/payments/currencies.js';
 import { formatPartySize } from '../formats.js';
 
@@ -22,6 +22,11 @@ export function formatDate(localDate, today = localDate) {
 /** @param {{ local_date: string, local_time: string }} moment */
 export function formatDateTime(moment, today) {
   return `${formatDate(moment.local_date, today)} · ${formatTime(moment.local_time)}`;
+}
+
+/** Like formatDateTime, followed by the moment's `time_zone_abbreviation`. */
+export function formatZonedDateTime(moment, today) {
+  return `${formatDateTime(moment, today)}\u00a0${moment.time_zone_abbreviation}`;
 }
 
 /** Returns text such as 'Sat, Feb 6 · 9:00 AM – 12:00 PM MST' for the `SlotTime` schema. */

@@ -42,7 +42,7 @@ export function requireBookingAccess(context) {
     if (req.user) res.status(404);
     else if (req.method === 'POST') res.status(401);
     const hasLink = 'key' in req.query;
-    sendPage(res, 'bookings/noAccess', buildNoAccessPage(bookingId, req.user, hasLink));
+    sendPage(res, 'accounts/noAccess', buildNoAccessPage(bookingId, req.user, hasLink));
   };
 }
 

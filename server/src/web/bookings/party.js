@@ -12,6 +12,12 @@ function readCount(fields, name) {
   return Number(text);
 }
 
+function countOptionGuests(options) {
+  return options
+    .filter(({ kind }) => kind === 'guest')
+    .reduce((count, { quantity }) => count + quantity, 0);
+}
+
 /** Without JavaScript, a stepper's button submits `step`: a sign and the name of a field. */
 export function applyStep({ step, ...fields }) {
   if (!step) return fields;
@@ -25,11 +31,8 @@ export function readSelection(priceOptions, fields) {
   const options = priceOptions
     .map(({ id, kind }) => ({ id, kind, quantity: readCount(fields, getOptionField(id)) }))
     .filter(({ quantity }) => quantity > 0);
-  const optionGuestCount = options
-    .filter(({ kind }) => kind === 'guest')
-    .reduce((count, { quantity }) => count + quantity, 0);
   return {
-    party_size: readCount(fields, 'base_count') + optionGuestCount,
+    party_size: readCount(fields, 'base_count') + countOptionGuests(options),
     options: options.map(({ id, quantity }) => ({ id, quantity })),
   };
 }
@@ -37,11 +40,8 @@ export function readSelection(priceOptions, fields) {
 /** The fields whose selection is that of `booking`. */
 export function listPartyFields({ party_size: partySize, items }) {
   const optionItems = items.filter((item) => item.option_id);
-  const optionGuestCount = optionItems
-    .filter(({ kind }) => kind === 'guest')
-    .reduce((count, { quantity }) => count + quantity, 0);
   return Object.fromEntries([
-    ['base_count', String(partySize - optionGuestCount)],
+    ['base_count', String(partySize - countOptionGuests(optionItems))],
     ...optionItems.map((item) => [getOptionField(item.option_id), String(item.quantity)]),
   ]);
 }

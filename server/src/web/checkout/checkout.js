@@ -101,7 +101,8 @@ export function addCheckoutPages(router, context) {
 
   // The outcome is the gateway's word, which the minute job would act on without this request.
   function returnFromCardPage(req, res) {
-    return finishCheckout(context, req, res, readIdParameter(req, 'checkoutId'));
+    const checkoutId = readIdParameter(req, 'checkoutId');
+    return finishCheckout(context, req, res, { checkoutId, returnPath: req.path });
   }
 
   router.use('/book/:slotId', createDraftLoader(context));

@@ -42,11 +42,14 @@ export async function resumeAttempt(context, req) {
   return {};
 }
 
-/** Leads to the booking once the gateway has answered, and throws when it refused. */
-export async function finishCheckout(context, req, res, checkoutId) {
+/**
+ * Leads to the new booking once the gateway has answered, and throws when it refused. Until then the
+ * browser asks `returnPath` again.
+ */
+export async function finishCheckout(context, req, res, { checkoutId, returnPath }) {
   const booking = await completeCheckout(context, req.user, checkoutId);
   if (booking) return redirectTo(res, buildPath(getBookingPath(booking.id), { done: 'booked' }));
-  sendConfirmingPage(res, getReturnPath(req, checkoutId));
+  sendConfirmingPage(res, returnPath);
 }
 
 async function openCheckout(context, req, input) {
@@ -67,10 +70,12 @@ async function openCheckout(context, req, input) {
 /** Takes the signed-in client from the draft to the card page, or books a free trip at once. */
 export async function startPayment(context, req, res) {
   const input = await readCheckoutInput(context, req);
-  if (!req.user.display_name)
+  if (!req.user.display_name) {
     await saveClientName(context, req.user, req.draft.fields.display_name);
+  }
   const checkout = await openCheckout(context, req, input);
   await recordDraftCheckout(context, req.draftKey, checkout.id);
   if (checkout.checkout_url) return redirectTo(res, checkout.checkout_url);
-  await finishCheckout(context, req, res, checkout.id);
+  const returnPath = getReturnPath(req, checkout.id);
+  await finishCheckout(context, req, res, { checkoutId: checkout.id, returnPath });
 }

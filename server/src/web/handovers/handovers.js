@@ -1,5 +1,6 @@
 import { createFieldError } from '../../domain/errors.js';
 import { parseAmount } from '../../domain/payments/amounts.js';
+import { MAX_PACKAGE_COUNT } from '../../domain/schedule/limits.js';
 import { getOwnPackage, listGuidePackages } from '../../services/catalog/packages.js';
 import {
   acceptHandover,
@@ -8,16 +9,14 @@ import {
   withdrawHandover,
 } from '../../services/handovers/handoverAnswers.js';
 import { getHandover, listHandovers } from '../../services/handovers/handovers.js';
-import { completeCheckout } from '../../services/payments/checkoutCompletion.js';
 import { buildHandoverPage, buildNotFoundPage } from '../../views/pages/handovers/handoverPage.js';
-import { buildPath, getBookingPath, getHandoverPath } from '../../views/pages/paths.js';
+import { getHandoverPath } from '../../views/pages/paths.js';
+import { finishCheckout } from '../checkout/payment.js';
 import { getFormIdempotency, handleForm } from '../forms.js';
-import { redirectTo, sendConfirmingPage, sendPage } from '../responses.js';
+import { redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
 import { createBodyValidator, readIdParameter } from '../validation.js';
 import { readAnswers } from '../waivers/answers.js';
-
-const MAX_PACKAGE_COUNT = 100;
 
 const validateAcceptance = createBodyValidator('acceptHandover');
 const validateCheckout = createBodyValidator('createHandoverCheckout');
@@ -61,7 +60,11 @@ export function addHandoverPages(router, context) {
       req.handover = await getHandover(context, req.user, readIdParameter(req));
     } catch (error) {
       if (error.code !== 'not_found') throw error;
-      return sendPage(res.status(404), 'handovers/notFound', buildNotFoundPage(req.user));
+      return sendPage(
+        res.status(404),
+        'accounts/noAccess',
+        buildNotFoundPage(req.user, req.originalUrl),
+      );
     }
     next();
   }
@@ -76,10 +79,9 @@ export function addHandoverPages(router, context) {
     });
   }
 
-  async function finishPayment(req, res, checkoutId) {
-    const booking = await completeCheckout(context, req.user, checkoutId);
-    if (!booking) return sendConfirmingPage(res, getReturnPath(req, checkoutId));
-    redirectTo(res, buildPath(getBookingPath(booking.id), { done: 'booked' }));
+  function finishPayment(req, res, checkoutId) {
+    const returnPath = getReturnPath(req, checkoutId);
+    return finishCheckout(context, req, res, { checkoutId, returnPath });
   }
 
   async function startPayment(req, res) {
@@ -94,7 +96,7 @@ export function addHandoverPages(router, context) {
     await finishPayment(req, res, checkout.id);
   }
 
-  async function submit(req, res) {
+  async function submitForm(req, res) {
     const { user, handover } = req;
     switch (req.body.intent) {
       case 'pay':
@@ -119,7 +121,7 @@ export function addHandoverPages(router, context) {
     .route('/handover/:id')
     .all(requireUser, loadHandover)
     .get(showPage)
-    .post(handleForm(submit, showPage));
+    .post(handleForm(submitForm, showPage));
   router.get(
     '/handover/:id/return/:checkoutId',
     requireUser,

@@ -4,6 +4,7 @@ import {
   leaveWaitlist,
   listWaitlistEntries,
 } from '../../services/schedule/waitlists.js';
+import { getWaitlistPath } from '../../views/pages/paths.js';
 import { buildWaitlistPage } from '../../views/pages/waitlists/waitlistPage.js';
 import { handleForm, readQuery } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
@@ -26,7 +27,7 @@ export function addWaitlistPage(router, context) {
     const slotId = readIdParameter(req);
     if (req.body.intent === 'leave') {
       await leaveWaitlist(context, req.user, slotId);
-      return redirectTo(res, `/waitlist/${slotId}?left=1`);
+      return redirectTo(res, getWaitlistPath(slotId, { left: 1 }));
     }
     await joinWaitlist(
       context,
@@ -34,7 +35,7 @@ export function addWaitlistPage(router, context) {
       slotId,
       validateEntry({ party_size: req.body.party_size }),
     );
-    redirectTo(res, `/waitlist/${slotId}`);
+    redirectTo(res, getWaitlistPath(slotId));
   }
 
   router

@@ -1,10 +1,6 @@
 import { formatMoney } from '../formats.js';
 import { describeItems, listPartyRows } from '../partials/party.js';
-import { buildPath, getCoverPath, getQuestionPath } from '../paths.js';
-
-function getTripPath({ slot }) {
-  return buildPath(`/p/${slot.package_id}`, { date: slot.local_date });
-}
+import { getCoverUrl, getQuestionPath, getSlotDayPath } from '../paths.js';
 
 function getSubmitLabel({ selection, booking_mode: bookingMode, currency }) {
   if (!selection) return 'Continue';
@@ -20,7 +16,6 @@ export function buildCheckoutPage(quote, fields, partyError) {
     title: `Book ${quote.package_title}`,
     description: `Book ${quote.package_title} with ${quote.guide_name}. No booking fee.`,
     quote,
-    tripPath: getTripPath(quote),
     party: {
       rows: listPartyRows(quote, fields),
       seatLimit: quote.slot.seats_available,
@@ -29,10 +24,6 @@ export function buildCheckoutPage(quote, fields, partyError) {
     items: describeItems(quote.selection?.items ?? [], quote.currency),
     submitLabel: getSubmitLabel(quote),
   };
-}
-
-function getCoverUrl(quote) {
-  return quote.cover_url ?? getCoverPath(quote.category);
 }
 
 /** For a guide whose payouts are off. */
@@ -52,6 +43,6 @@ export function buildUnavailablePage(quote, { hasDraft }) {
     title: 'No longer available',
     description: `This time ${state}.${reassurance}`,
     imageUrl: getCoverUrl(quote),
-    link: { label: 'Pick another time', url: getTripPath(quote) },
+    link: { label: 'Pick another time', url: getSlotDayPath(quote.slot) },
   };
 }

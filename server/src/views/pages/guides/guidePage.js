@@ -1,5 +1,5 @@
 import { formatExcerpt } from '../formats.js';
-import { getCoverPath } from '../paths.js';
+import { getCardImageUrl } from '../paths.js';
 
 /** The schema.org entity of the `GuideCard` schema. */
 export function buildGuideEntity(guide) {
@@ -21,13 +21,10 @@ export function buildGuideEntity(guide) {
 
 /** @param guide The `PublicGuide` schema. */
 export function buildGuidePage(guide) {
-  const [firstPackage] = guide.packages;
-  const coverUrl = firstPackage?.photo_url ?? getCoverPath(firstPackage?.category ?? 'other');
-
   return {
     title: guide.display_name,
     description: formatExcerpt(guide.bio) || `Book a trip with ${guide.display_name}.`,
-    imageUrl: guide.photo_url ?? coverUrl,
+    imageUrl: guide.photo_url ?? getCardImageUrl(guide.packages[0]),
     canonicalUrl: guide.profile_url,
     appPath: `g/${guide.slug}`,
     structuredData: { ...buildGuideEntity(guide), description: guide.bio },

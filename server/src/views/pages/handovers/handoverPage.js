@@ -2,7 +2,7 @@ import { formatLocalTime } from '../../formats.js';
 import { describeHandoverEnd } from '../../handovers.js';
 import { formatMoney } from '../formats.js';
 import { describeItems } from '../partials/party.js';
-import { getBookingPath } from '../paths.js';
+import { buildPath, getBookingPath } from '../paths.js';
 
 // For each role and open or completed state: the page's title and its first paragraph.
 const TEXT_BY_ROLE = {
@@ -81,9 +81,10 @@ export function buildHandoverPage(handover, now) {
 }
 
 /** The same for a handover that does not exist, so it reveals nothing. */
-export function buildNotFoundPage(user) {
+export function buildNotFoundPage(user, path) {
   return {
     title: 'We can’t find this offer',
     description: `You’re signed in as ${user.email}. Use the address to which we sent the offer.`,
+    signInPath: buildPath('/sign-in', { next: path }),
   };
 }

@@ -5,6 +5,13 @@ const SUPPORT_LINK = { label: 'Get help', url: '/support' };
 
 /** The pages whose content depends on the configuration alone, by path. */
 export const STATIC_PAGES = {
+  '/account/deleted': {
+    title: 'Your account is deleted',
+    description:
+      'Thank you for using Trailhand. You can book again at any time, with a new account.',
+    imageUrl: getCoverPath('hiking'),
+    link: { label: 'Find a trip', url: '/' },
+  },
   '/payment-return': {
     title: 'Return to the app',
     description: 'Go back to Trailhand to finish your booking and see its status.',

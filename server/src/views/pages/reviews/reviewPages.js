@@ -1,5 +1,5 @@
 import { formatDate } from '../formats.js';
-import { buildPath, getCoverPath } from '../paths.js';
+import { buildPath, getCoverUrl } from '../paths.js';
 
 /** @param subject The `ReviewEligibility` schema. */
 export function buildReviewPage(subject) {
@@ -49,7 +49,7 @@ export function buildInviteMessage(invite, { path, isSent }) {
     description: `Your review is on ${invite.guide_name}’s page.`,
   };
   return {
-    imageUrl: invite.cover_url ?? getCoverPath(invite.category),
+    imageUrl: getCoverUrl(invite),
     link: { label: 'See guide’s profile', url: `/g/${invite.guide_slug}` },
     ...(isSent && invite.status === 'used' ? thanks : describeInvite(invite, path)),
   };

@@ -228,9 +228,6 @@ main > .column {
   }
 }
 @media (min-width: 900px) {
-  .narrow-only {
-    display: none !important;
-  }
   .top-bar {
     padding-block: 6px;
   }

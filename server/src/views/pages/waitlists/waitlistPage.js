@@ -1,5 +1,5 @@
 import { formatPartySize } from '../../formats.js';
-import { buildPath } from '../paths.js';
+import { getCheckoutPath } from '../paths.js';
 
 /** The party sizes that the slot has no room for now, but could take. */
 function listPartyChoices(slot) {
@@ -23,7 +23,6 @@ export function buildWaitlistPage(quote, { entry, partySize, hasLeft }) {
     hasLeft: hasLeft && !entry,
     partySize: entry?.party_size ?? partySize,
     partyChoices: listPartyChoices(slot),
-    tripPath: buildPath(`/p/${slot.package_id}`, { date: slot.local_date }),
-    checkoutPath: buildPath(`/book/${slot.id}`, { party_size: entry?.party_size }),
+    checkoutPath: getCheckoutPath(slot.id, { party_size: entry?.party_size }),
   };
 }

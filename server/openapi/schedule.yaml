@@ -69,6 +69,22 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Calendar' }
         default: { $ref: '#/components/responses/Error' }
+  /me/calendar/agenda:
+    get:
+      operationId: getAgenda
+      tags: [Calendar]
+      summary: Read the calendar with a summary of each slot and booking
+      description: Every field equals that of `getCalendar`, which has the same limits and errors.
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The agenda.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Agenda' }
+        default: { $ref: '#/components/responses/Error' }
   /me/calendar/month:
     get:
       operationId: getCalendarMonth
@@ -398,6 +414,66 @@ components:
         days: { type: array, items: { $ref: '#/components/schemas/CalendarDay' } }
         slots: { type: array, items: { $ref: '#/components/schemas/GuideSlot' } }
         time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
+    Agenda:
+      type: object
+      required: [time_zone, today, days, slots, time_blocks]
+      properties:
+        time_zone: { type: string }
+        today: { $ref: '#/components/schemas/Date' }
+        days: { type: array, items: { $ref: '#/components/schemas/CalendarDay' } }
+        slots: { type: array, items: { $ref: '#/components/schemas/AgendaSlot' } }
+        time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
+    AgendaSlot:
+      description: A subset of `GuideSlot`. Only a cancelled slot has `cancellation`.
+      allOf:
+        - $ref: '#/components/schemas/Slot'
+        - type: object
+          required:
+            - package_title
+            - block_reason
+            - is_outdated
+            - is_private
+            - guest_count
+            - bookings
+            - allowed_actions
+          properties:
+            package_title: { type: string }
+            block_reason: { type: string }
+            is_outdated: { type: boolean }
+            is_private: { type: boolean }
+            guest_count: { type: integer }
+            bookings: { type: array, items: { $ref: '#/components/schemas/AgendaBooking' } }
+            cancellation: { $ref: '#/components/schemas/Cancellation' }
+            allowed_actions: { $ref: '#/components/schemas/SlotActions' }
+    AgendaBooking:
+      type: object
+      description: A subset of `Booking`.
+      required:
+        - id
+        - source
+        - status
+        - lifecycle_status
+        - client_name
+        - party_size
+        - currency
+        - amount_cents
+        - paid_cents
+        - payment_pending_cents
+        - due_cents
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        source: { type: string, enum: [app, outside] }
+        status: { $ref: '#/components/schemas/BookingStatus' }
+        lifecycle_status:
+          type: string
+          enum: [pending, confirmed, declined, cancelled, completed]
+        client_name: { type: string }
+        party_size: { type: integer }
+        currency: { type: string }
+        amount_cents: { type: integer }
+        paid_cents: { type: integer }
+        payment_pending_cents: { type: integer }
+        due_cents: { type: integer }
     CalendarDay:
       type: object
       description: |
@@ -505,9 +581,10 @@ components:
             waitlist_party_sizes: { type: array, items: { type: integer } }
             recipients: { $ref: '#/components/schemas/SlotRecipients' }
             cancellation: { $ref: '#/components/schemas/Cancellation' }
-            allowed_actions:
-              type: array
-              items: { type: string, enum: [edit, move, cancel, run, message, add_booking] }
+            allowed_actions: { $ref: '#/components/schemas/SlotActions' }
+    SlotActions:
+      type: array
+      items: { type: string, enum: [edit, move, cancel, run, message, add_booking] }
     SlotRecipients:
       type: object
       required: [reachable_count, unreachable]

@@ -1,9 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { findListedBooking } from '../../src/lib/bookings/bookingCache';
 import { getWeekRange } from '../../src/lib/schedule/calendar';
 import { addDaysToDate } from '../../src/lib/format/dates';
 import CalendarScreen from '../../src/screens/guide/schedule/CalendarScreen';
-import { CLIENT_USER, createErrorResponse, pressButton, renderScreen } from '../support';
+import {
+  CLIENT_USER,
+  createErrorResponse,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+  pressButton,
+  renderScreen,
+} from '../support';
 import { PROFILE } from '../catalog/fixtures';
 import { createBooking, createSlot, TODAY } from './fixtures';
 import { renderCalendar } from './renderScreens';
@@ -60,9 +68,39 @@ test('a slot says why clients cannot book it', async () => {
 });
 
 test('a failed load offers Retry instead of an empty day', async () => {
-  await renderCalendar([], { 'GET /me/calendar': createErrorResponse(400, 'invalid_input') });
+  const errorResponse = createErrorResponse(400, 'invalid_input');
+
+  await renderCalendar([], {
+    'GET /me/calendar': errorResponse,
+    'GET /me/calendar/agenda': errorResponse,
+  });
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
+});
+
+describe('while the full week is loading', () => {
+  const renderAgenda = () =>
+    renderCalendar([createSlot()], { 'GET /me/calendar': PENDING_RESPONSE });
+
+  test('the day shows from the agenda', async () => {
+    await renderAgenda();
+
+    expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
+  });
+
+  test("the agenda's summary of a booking is not a cached copy of it", async () => {
+    const { queryClient } = await renderAgenda();
+
+    await screen.findByText('Jo Park');
+
+    expect(findListedBooking(queryClient, 'booking-1')).toBeUndefined();
+  });
+});
+
+test('the day shows from the full week when the agenda fails', async () => {
+  await renderCalendar([createSlot()], { 'GET /me/calendar/agenda': NETWORK_FAILURE });
+
+  expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
 });
 
 test('a user without a guide profile gets the checklist and no calendar request', async () => {

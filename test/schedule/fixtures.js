@@ -77,7 +77,7 @@ export function createSlot(overrides) {
   };
 }
 
-/** The stub of `GET /me/calendar`, with `slots` on today. */
+/** The stub of `GET /me/calendar` or its agenda, with `slots` on today. */
 export function createCalendarStub(slots) {
   return ({ params }) => {
     const weekSlots = params.from === getWeekRange(TODAY).from ? slots : [];

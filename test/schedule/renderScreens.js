@@ -9,6 +9,7 @@ export function renderCalendar(slots, api) {
     user: GUIDE_USER,
     api: {
       'GET /me/calendar': createCalendarStub(slots),
+      'GET /me/calendar/agenda': createCalendarStub(slots),
       'GET /me/packages': createPage([PACKAGE]),
       ...api,
     },

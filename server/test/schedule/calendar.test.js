@@ -109,6 +109,65 @@ describe('GET /me/calendar', () => {
   });
 });
 
+describe('GET /me/calendar/agenda', () => {
+  async function readAgenda(guide) {
+    const range = { from: SATURDAY, to: SATURDAY };
+    return (await guide.api.get('/me/calendar/agenda', range).expect(200)).body;
+  }
+
+  test('summarizes each booking', async () => {
+    const { guide, booking } = await createConfirmedBooking(server);
+
+    const { slots } = await readAgenda(guide);
+
+    expect(slots[0].bookings).toEqual([
+      {
+        id: booking.id,
+        source: 'app',
+        status: 'confirmed',
+        lifecycle_status: 'confirmed',
+        client_name: booking.client_name,
+        party_size: 2,
+        currency: 'USD',
+        amount_cents: 10000,
+        paid_cents: 10000,
+        payment_pending_cents: 0,
+        due_cents: 0,
+      },
+    ]);
+  });
+
+  test.each([
+    ['an unpaid outside booking', (fixture) => createCashBooking(fixture, { paid: false })],
+    [
+      'a partial refund',
+      ({ guide, booking }) =>
+        guide.api.post(`/bookings/${booking.id}/refund`, { amount_cents: 3000 }).expect(200),
+    ],
+    [
+      'a cancelled booking',
+      ({ guide, booking }) => guide.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200),
+    ],
+  ])('equals the calendar in every field after %s', async (description, applyChange) => {
+    const fixture = await createConfirmedBooking(server);
+    await applyChange(fixture);
+
+    const agenda = await readAgenda(fixture.guide);
+
+    expect(await readCalendar(fixture.guide)).toMatchObject(agenda);
+  });
+
+  test('lists the cash that a cancelled slot still owes', async () => {
+    const fixture = await createConfirmedBooking(server);
+    await createCashBooking(fixture);
+    await fixture.guide.api.post(`/slots/${fixture.slot.id}/cancel`, {}).expect(200);
+
+    const { slots } = await readAgenda(fixture.guide);
+
+    expect(slots[0].cancellation.cash_refunds).toMatchObject([{ amount_cents: 5000 }]);
+  });
+});
+
 describe('GET /me/calendar/booked-dates', () => {
   test('lists only the dates with a booking', async () => {
     const { guide, tripPackage } = await createConfirmedBooking(server);

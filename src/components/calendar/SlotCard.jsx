@@ -44,8 +44,10 @@ function BookingRow({ booking, onPress }) {
 
 function ClosedSlotCard({ slot, label, onPress }) {
   const { t } = useTranslation('calendar');
-  const { is_cancelled, failed_refunds, cash_refunds } = slot.cancellation;
-  const owedCount = is_cancelled ? failed_refunds.length + cash_refunds.length : 0;
+  const { cancellation } = slot;
+  const owedCount = cancellation?.is_cancelled
+    ? cancellation.failed_refunds.length + cancellation.cash_refunds.length
+    : 0;
 
   return (
     <ClosedCard
@@ -64,7 +66,7 @@ function ClosedSlotCard({ slot, label, onPress }) {
 }
 
 /**
- * Props: `slot` (a GuideSlot), `date` (the day on show), `timeZone` (the calendar's),
+ * Props: `slot` (an AgendaSlot), `date` (the day on show), `timeZone` (the calendar's),
  * `onOpenSlot(id)`, `onOpenBooking(id)`.
  */
 function SlotCard({ slot, date, timeZone, onOpenSlot, onOpenBooking }) {

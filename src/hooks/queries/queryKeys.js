@@ -32,6 +32,7 @@ export const queryKeys = {
     packageSlots: (packageId, from) => ['slots', 'package', packageId, from],
     waitlist: ['slots', 'waitlist'],
     guideSlot: (slotId) => ['slots', 'guide', slotId],
+    agenda: (from) => ['calendar', 'agenda', from],
     week: (from) => ['calendar', 'week', from],
     month: (month) => ['calendar', 'month', month],
     bookedDates: (from) => ['calendar', 'bookedDates', from],

@@ -1,7 +1,7 @@
 import { listDefinedColumns, queryRow, queryRows } from '../../database/rows.js';
 import { generateBookingReference } from '../../domain/bookings/references.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
-import { BALANCE_COLUMNS } from '../payments/payments.js';
+import { BALANCE_COLUMNS, PAYMENT_PENDING_COLUMN } from '../payments/payments.js';
 import { createBlockCondition } from '../safety/userBlocks.js';
 import { GUEST_FORM_COLUMNS } from '../waivers/guestForms.js';
 
@@ -63,6 +63,20 @@ export function listSlotBookings(connection, slotIds) {
     name: 'list_slot_bookings',
     text: `${SELECT_BOOKINGS} WHERE bookings.slot_id = ANY((SELECT $1::uuid[])::uuid[])
            ORDER BY bookings.slot_id, bookings.created_at, bookings.id`,
+    values: [slotIds],
+  });
+}
+
+/** Like listSlotBookings, with only the columns that the agenda shows or counts. */
+export function listSlotBookingSummaries(connection, slotIds) {
+  return queryRows(connection, {
+    name: 'list_slot_booking_summaries',
+    text: `
+      SELECT id, slot_id, source, status, lifecycle_status, end_reason, is_review_only, attendance,
+        client_name, party_size, currency, amount_cents, waived_cents, paid_cents, due_cents,
+        ${PAYMENT_PENDING_COLUMN}
+      FROM bookings WHERE slot_id = ANY((SELECT $1::uuid[])::uuid[])
+      ORDER BY slot_id, created_at, id`,
     values: [slotIds],
   });
 }

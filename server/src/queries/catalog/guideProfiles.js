@@ -58,6 +58,10 @@ export async function listTimeZoneNames(connection) {
 }
 
 export async function getGuideTimeZone(connection, guideId) {
-  const query = 'SELECT time_zone FROM guide_profiles WHERE user_id = $1';
-  return (await queryRow(connection, query, [guideId])).time_zone;
+  const profile = await queryRow(connection, {
+    name: 'get_guide_time_zone',
+    text: 'SELECT time_zone FROM guide_profiles WHERE user_id = $1',
+    values: [guideId],
+  });
+  return profile.time_zone;
 }

@@ -1,12 +1,16 @@
 import { insertRow, queryRow, queryRows } from '../../database/rows.js';
 
+/** The card payments that are being captured, for a query on `bookings`. */
+export const PAYMENT_PENDING_COLUMN = `
+  (SELECT coalesce(sum(amount_cents), 0) FROM checkouts
+   WHERE booking_id = bookings.id AND state = 'capturing' AND purpose = 'trip'
+  ) AS payment_pending_cents`;
+
 /** The columns that domain/payments/balances.js reads, for a query on `bookings`, its slot and its guide. */
 export const BALANCE_COLUMNS = `
   guide_profiles.payout_account_id,
   guide_profiles.payouts_enabled AND guide_profiles.hidden_at IS NULL AS accepts_cards,
-  (SELECT coalesce(sum(amount_cents), 0) FROM checkouts
-   WHERE booking_id = bookings.id AND state = 'capturing' AND purpose = 'trip'
-  ) AS payment_pending_cents,
+  ${PAYMENT_PENDING_COLUMN},
   CASE WHEN bookings.lifecycle_status = 'cancelled' THEN (
     SELECT coalesce(sum(amount_cents), 0) FROM refunds
     WHERE booking_id = bookings.id AND status = 'succeeded' AND reason = 'cancellation'

@@ -1,5 +1,6 @@
 import compression from 'compression';
 import {
+  getAgenda,
   getCalendar,
   getCalendarMonth,
   listBookedDates,
@@ -10,6 +11,10 @@ export function addCalendarRoutes(router, context) {
   // A busy week repeats most of its text in each booking, and guides load it on a weak signal.
   router.get('/me/calendar', compression(), async (req, res) => {
     res.json(await getCalendar(context, req.user, req.query));
+  });
+
+  router.get('/me/calendar/agenda', compression(), async (req, res) => {
+    res.json(await getAgenda(context, req.user, req.query));
   });
 
   router.get('/me/calendar/month', async (req, res) => {

@@ -7,6 +7,37 @@ import { serializeCancellation } from './cancellations.js';
 import { serializeRecipients } from './recipients.js';
 import { serializeSlot } from './slots.js';
 
+function serializeAgendaBooking(booking) {
+  return {
+    id: booking.id,
+    source: booking.source,
+    status: booking.status,
+    lifecycle_status: booking.lifecycle_status,
+    client_name: booking.client_name,
+    party_size: booking.party_size,
+    currency: booking.currency,
+    amount_cents: booking.amount_cents,
+    paid_cents: booking.paid_cents,
+    payment_pending_cents: booking.payment_pending_cents,
+    due_cents: booking.due_cents,
+  };
+}
+
+/** The `AgendaSlot` schema, from a slot of addBookingSummaries. */
+export function serializeAgendaSlot(slot, now) {
+  return {
+    package_title: slot.package_title,
+    block_reason: slot.block_reason,
+    is_outdated: slot.is_outdated,
+    is_private: slot.is_private,
+    guest_count: sumPartySizes(slot.bookings.filter(isBooked)),
+    bookings: slot.bookings.map(serializeAgendaBooking),
+    cancellation: slot.status === 'cancelled' ? serializeCancellation([slot]) : undefined,
+    allowed_actions: listSlotActions(slot, now),
+    ...serializeSlot(slot),
+  };
+}
+
 /** The `GuideSlot` schema, from a slot with its `bookings` and `capturingCheckouts`. */
 export function serializeGuideSlot(config, slot, now) {
   const bookedParties = slot.bookings.filter(isBooked);

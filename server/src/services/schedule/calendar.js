@@ -9,8 +9,8 @@ import { listGuideSlots, listOccupiedDates } from '../../queries/schedule/guideS
 import { listTimeBlocks } from '../../queries/schedule/timeBlocks.js';
 import { serializeDays, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
 import { serializeCalendarMonth } from '../../serializers/schedule/calendarMonth.js';
-import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
-import { addSlotParties } from './guideSlots.js';
+import { serializeAgendaSlot, serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
+import { addBookingSummaries, addSlotParties } from './guideSlots.js';
 
 /** Returns the serialized `timeBlocks` and the `cancelledDates` of a range of local dates. */
 async function listClosures(database, guideId, { from, to, timeZone }) {
@@ -21,16 +21,22 @@ async function listClosures(database, guideId, { from, to, timeZone }) {
   return { timeBlocks: timeBlocks.map((row) => serializeTimeBlock(row, timeZone)), cancelledDates };
 }
 
-export async function getCalendar({ config, database, clock }, user, { from, to }) {
+async function readCalendar(
+  { database, clock },
+  user,
+  { from, to },
+  { addParties, serializeSlot },
+) {
   assertGuide(user);
   assertDateRange(from, to);
   const now = clock.now();
-  const timeZone = await getGuideTimeZone(database, user.id);
-  const limit = MAX_CALENDAR_SLOT_COUNT + 1;
-  const slotRows = await listGuideSlots(database, user.id, { from, to, now, limit });
+  const [timeZone, slotRows] = await Promise.all([
+    getGuideTimeZone(database, user.id),
+    listGuideSlots(database, user.id, { from, to, now, limit: MAX_CALENDAR_SLOT_COUNT + 1 }),
+  ]);
   assertCalendarSlotCount(slotRows.length);
   const [slots, { timeBlocks, cancelledDates }] = await Promise.all([
-    addSlotParties(database, slotRows),
+    addParties(database, slotRows),
     listClosures(database, user.id, { from, to, timeZone }),
   ]);
 
@@ -38,9 +44,24 @@ export async function getCalendar({ config, database, clock }, user, { from, to 
     time_zone: timeZone,
     today: getLocalDateTime(now, timeZone).local_date,
     days: serializeDays({ from, to }, { slots, timeBlocks, cancelledDates, now }),
-    slots: slots.map((slot) => serializeGuideSlot(config, slot, now)),
+    slots: slots.map((slot) => serializeSlot(slot, now)),
     time_blocks: timeBlocks,
   };
+}
+
+export function getCalendar(context, user, range) {
+  return readCalendar(context, user, range, {
+    addParties: addSlotParties,
+    serializeSlot: (slot, now) => serializeGuideSlot(context.config, slot, now),
+  });
+}
+
+/** The calendar with only what its day view shows of each slot and booking. */
+export function getAgenda(context, user, range) {
+  return readCalendar(context, user, range, {
+    addParties: addBookingSummaries,
+    serializeSlot: serializeAgendaSlot,
+  });
 }
 
 export async function getCalendarMonth({ database }, user, { month }) {

@@ -1,6 +1,6 @@
 import { createNotFoundError } from '../../domain/errors.js';
 import { isListedBooking } from '../../domain/schedule/slotBookings.js';
-import { listSlotBookings } from '../../queries/bookings/bookings.js';
+import { listSlotBookings, listSlotBookingSummaries } from '../../queries/bookings/bookings.js';
 import {
   findGuideSlot,
   listCapturingCheckouts,
@@ -8,20 +8,51 @@ import {
 } from '../../queries/schedule/guideSlots.js';
 import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 
+function groupBySlotId(rows) {
+  const rowsBySlotId = new Map();
+  for (const row of rows) {
+    if (!rowsBySlotId.has(row.slot_id)) rowsBySlotId.set(row.slot_id, []);
+    rowsBySlotId.get(row.slot_id).push(row);
+  }
+  return rowsBySlotId;
+}
+
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
 export async function addSlotParties(connection, slots) {
-  const slotsById = new Map(
-    slots.map((slot) => [slot.id, { bookings: [], capturingCheckouts: [], ...slot }]),
-  );
-  const slotIds = [...slotsById.keys()];
+  if (slots.length === 0) return [];
+  const slotIds = slots.map((slot) => slot.id);
   const hasHolds = slots.some((slot) => slot.seats_held > 0);
-  for (const checkout of hasHolds ? await listCapturingCheckouts(connection, slotIds) : []) {
-    slotsById.get(checkout.slot_id).capturingCheckouts.push(checkout);
-  }
-  for (const booking of (await listSlotBookings(connection, slotIds)).filter(isListedBooking)) {
-    slotsById.get(booking.slot_id).bookings.push(booking);
-  }
-  return [...slotsById.values()];
+  const checkouts = hasHolds ? await listCapturingCheckouts(connection, slotIds) : [];
+  const bookings = await listSlotBookings(connection, slotIds);
+  const checkoutsBySlotId = groupBySlotId(checkouts);
+  const bookingsBySlotId = groupBySlotId(bookings.filter(isListedBooking));
+  return slots.map((slot) => ({
+    bookings: bookingsBySlotId.get(slot.id) ?? [],
+    capturingCheckouts: checkoutsBySlotId.get(slot.id) ?? [],
+    ...slot,
+  }));
+}
+
+/**
+ * Adds to each slot a summary of its listed `bookings`. A cancelled slot gets its parties in full
+ * instead, since the refunds that it still owes are derived from them.
+ */
+export async function addBookingSummaries(connection, slots) {
+  const cancelledSlots = await addSlotParties(
+    connection,
+    slots.filter((slot) => slot.status === 'cancelled'),
+  );
+  const cancelledSlotsById = new Map(cancelledSlots.map((slot) => [slot.id, slot]));
+  const otherIds = slots.map((slot) => slot.id).filter((id) => !cancelledSlotsById.has(id));
+  const summaries = await listSlotBookingSummaries(connection, otherIds);
+  const summariesBySlotId = groupBySlotId(summaries.filter(isListedBooking));
+  return slots.map(
+    (slot) =>
+      cancelledSlotsById.get(slot.id) ?? {
+        bookings: summariesBySlotId.get(slot.id) ?? [],
+        ...slot,
+      },
+  );
 }
 
 /** Returns the user's slot with its parties. Anyone else's is a 404 error. */

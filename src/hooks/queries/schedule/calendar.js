@@ -4,6 +4,7 @@ import {
   cancelDay,
   createTimeBlock,
   deleteTimeBlock,
+  getAgenda,
   getCalendar,
   getCalendarMonth,
   getDayCancellation,
@@ -24,7 +25,7 @@ export const SETTLEMENT_POLL_INTERVAL_MS = 5000;
 const LONGEST_MONTH_DAYS = 31;
 
 /** The week that contains `localDate`. The query is disabled for a user without a guide profile. */
-export function useCalendarWeek(localDate) {
+function useCalendarWeek(localDate) {
   const range = getWeekRange(localDate);
   return useScreenQuery({
     queryKey: queryKeys.schedule.week(range.from),
@@ -32,6 +33,27 @@ export function useCalendarWeek(localDate) {
     enabled: Boolean(useCurrentUser()?.has_guide_profile),
     meta: { isPersisted: true },
   });
+}
+
+/**
+ * The week that the day view draws. The agenda is small and arrives first. The full week loads
+ * beside it, is the copy from which guest lists and bookings open, and is drawn in its absence.
+ */
+export function useAgendaWeek(localDate) {
+  const range = getWeekRange(localDate);
+  const agendaQuery = useScreenQuery({
+    queryKey: queryKeys.schedule.agenda(range.from),
+    queryFn: () => getAgenda(range),
+    enabled: Boolean(useCurrentUser()?.has_guide_profile),
+    // The next visit starts from the full week, which may be newer by then.
+    gcTime: 0,
+    meta: { hasPartialItems: true },
+  });
+  const weekQuery = useCalendarWeek(localDate);
+  return {
+    ...(agendaQuery.isSuccess ? agendaQuery : weekQuery),
+    refetch: () => Promise.all([agendaQuery.refetch(), weekQuery.refetch()]),
+  };
 }
 
 /** The week after `localDate`'s. Loading it early makes it immediate, and available offline. */

@@ -1,5 +1,6 @@
 import { apiClient, createIdempotentConfig } from '../client';
 
+/** @typedef {import('../types').components['schemas']['Agenda']} Agenda */
 /** @typedef {import('../types').components['schemas']['Calendar']} Calendar */
 /** @typedef {import('../types').components['schemas']['CalendarMonth']} CalendarMonth */
 /** @typedef {import('../types').components['schemas']['Cancellation']} Cancellation */
@@ -11,6 +12,11 @@ import { apiClient, createIdempotentConfig } from '../client';
 /** @returns {Promise<Calendar>} */
 export function getCalendar({ from, to }) {
   return apiClient.get('/me/calendar', { params: { from, to } });
+}
+
+/** @returns {Promise<Agenda>} */
+export function getAgenda({ from, to }) {
+  return apiClient.get('/me/calendar/agenda', { params: { from, to } });
 }
 
 /** @returns {Promise<CalendarMonth>} */

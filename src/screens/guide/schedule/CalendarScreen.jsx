@@ -27,8 +27,8 @@ import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
 import { useSetupChecklist } from '../../../hooks/queries/catalog/useSetupChecklist';
 import {
+  useAgendaWeek,
   useCalendarMonth,
-  useCalendarWeek,
   useGuideToday,
   useNextCalendarWeek,
 } from '../../../hooks/queries/schedule/calendar';
@@ -60,7 +60,7 @@ export default function CalendarScreen({ navigation, route }) {
     onSelectDate: setPickedDate,
   });
 
-  const weekQuery = useCalendarWeek(date);
+  const weekQuery = useAgendaWeek(date);
   const { data: nextWeek } = useNextCalendarWeek(date);
   const monthQuery = useCalendarMonth(date, { enabled: !isDayView });
   const offlineStatus = useOfflineStatus(isDayView ? weekQuery : monthQuery);

@@ -6,6 +6,7 @@ import { parseJsonBody, rejectNulInUrl } from './middleware/input.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createValidator } from './middleware/validation.js';
 import { addApiRoutes } from './routes/index.js';
+import { addPackageSearchRoute } from './routes/search/search.js';
 import { addUploadGuards } from './routes/uploads.js';
 import { handleUnknownPath } from './web/errors.js';
 import { addSite } from './web/index.js';
@@ -32,6 +33,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   app.use('/photos', express.static(config.photoDirectory, { immutable: true, maxAge: '1y' }));
 
   app.use(createAuthenticator(context));
+  addPackageSearchRoute(app, context);
   addUploadGuards(app, context);
   app.use(parseJsonBody);
   app.use(createValidator({ validateResponses }));

@@ -6,6 +6,7 @@ import { createRateLimiter } from './adapters/rateLimiter.js';
 import { createSpreadsheetReader } from './adapters/spreadsheetReader.js';
 import { createDatabase } from './database/pool.js';
 import { MINUTE_MS } from './domain/time.js';
+import { createSessionUserLoader } from './queries/accounts/sessions.js';
 
 const BATCH_POOL_OPTIONS = { poolSize: 4, minPoolSize: 0, timeoutMs: 5 * MINUTE_MS };
 
@@ -32,6 +33,7 @@ export function createContext(config, { clock, logger = createLogger(config.logL
     passwordHasher: createPasswordHasher(),
     photoStorage: createPhotoStorage(config.photoDirectory),
     rateLimiter: createRateLimiter(database),
+    sessionUserLoader: createSessionUserLoader(database),
     spreadsheetReader: createSpreadsheetReader(),
     paymentGateway: null,
     notifier: null,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time.js';
-import { createSession } from '../../src/services/accounts/sessions.js';
+import { authenticateToken, createSession } from '../../src/services/accounts/sessions.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createClient } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
@@ -12,6 +12,21 @@ describe('sessions', () => {
     const { body } = await server.api.get('/me').expect(401);
 
     expect(body.error.code).toBe('unauthenticated');
+  });
+
+  test('gives each of several simultaneous lookups the user of its own token', async () => {
+    const clients = [await createClient(server), await createClient(server)];
+    const tokens = [clients[1].token, 'unknown', clients[0].token];
+
+    const results = await Promise.allSettled(
+      tokens.map((token) => authenticateToken(server.context, token)),
+    );
+
+    expect(results).toMatchObject([
+      { value: { id: clients[1].id } },
+      { reason: { code: 'unauthenticated' } },
+      { value: { id: clients[0].id } },
+    ]);
   });
 
   test('refuses a token after sign-out', async () => {

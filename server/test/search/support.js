@@ -1,9 +1,17 @@
+import Ajv from 'ajv';
 import { expect } from 'vitest';
+import { loadApiSpec } from '../../src/middleware/validation.js';
 import { createGuide, createPackage } from '../support/factories.js';
 
 export const WHITEFISH = { lat: 48.41, lng: -114.34 };
 export const KALISPELL = { lat: 48.2, lng: -114.31 };
 export const LISBON = { lat: 38.72, lng: -9.14 };
+
+// This route precedes the middleware that validates the other responses.
+const validateSearchPage = new Ajv({ strict: false, validateFormats: false }).compile({
+  $ref: '#/components/schemas/PackageSearchPage',
+  components: loadApiSpec().components,
+});
 
 /** One guide's packages, from a list of column overrides. */
 export async function createPackages(server, overridesList, guideOverrides) {
@@ -18,6 +26,8 @@ export async function createPackages(server, overridesList, guideOverrides) {
 export async function searchPackages(api, query) {
   const response = await api.get('/packages', query);
   expect(response.status).toBe(200);
+  validateSearchPage(response.body);
+  expect(validateSearchPage.errors).toBeNull();
   return response.body;
 }
 

@@ -1,21 +1,35 @@
-import { insertRow, queryRow, updateRow } from '../../database/rows.js';
+import DataLoader from 'dataloader';
+import { insertRow, queryRows, updateRow } from '../../database/rows.js';
 import { USER_COLUMNS } from './users.js';
 
 export function insertSession(connection, values) {
   return insertRow(connection, 'sessions', values);
 }
 
-export function findSessionUser(connection, tokenHash, usedAfter) {
-  return queryRow(connection, {
-    name: 'find_session_user',
+/** The sub-select hides the array's length from the planner, which then reuses one plan. */
+function listSessionUsers(connection, tokenHashes) {
+  return queryRows(connection, {
+    name: 'list_session_users',
     text: `
       SELECT ${USER_COLUMNS}, sessions.token_hash AS session_token_hash, sessions.sign_in_method,
         sessions.created_at AS signed_in_at, sessions.last_used_at AS session_last_used_at
       FROM sessions JOIN users ON users.id = sessions.user_id
-      WHERE sessions.token_hash = $1 AND sessions.last_used_at > $2
+      WHERE sessions.token_hash = ANY (ARRAY(SELECT unnest($1::text[])))
         AND users.suspended_at IS NULL`,
-    values: [tokenHash, usedAfter],
+    values: [tokenHashes],
   });
+}
+
+/**
+ * `load(tokenHash)` resolves to the session's user, or undefined. The requests that arrive in one
+ * iteration of the event loop share a query, and nothing is cached.
+ */
+export function createSessionUserLoader(database) {
+  async function findSessionUsers(tokenHashes) {
+    const users = await listSessionUsers(database, tokenHashes);
+    return tokenHashes.map((hash) => users.find((user) => user.session_token_hash === hash));
+  }
+  return new DataLoader(findSessionUsers, { cache: false, batchScheduleFn: setImmediate });
 }
 
 export function markSessionUsed(connection, tokenHash, now) {

@@ -1,12 +1,19 @@
+import { createQueryValidator } from '../../middleware/inputValidators.js';
 import { listAlternatives } from '../../services/search/packageCards.js';
 import { listPackageClusters, searchPackagesAsJson } from '../../services/search/packageSearch.js';
 import { searchGuides } from '../../services/search/search.js';
 
-export function addSearchRoutes(router, context) {
-  router.get('/packages', async (req, res) => {
-    res.type('json').send(await searchPackagesAsJson(context, req.user, req.query));
-  });
+/** The busiest request. It precedes the general validator, which would add a quarter to its cost. */
+export function addPackageSearchRoute(router, context) {
+  const validateQuery = createQueryValidator('searchPackages');
 
+  router.get('/packages', async (req, res) => {
+    const body = await searchPackagesAsJson(context, req.user, validateQuery(req.query));
+    res.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
+  });
+}
+
+export function addSearchRoutes(router, context) {
   router.get('/package-clusters', async (req, res) => {
     res.json(await listPackageClusters(context, req.user, req.query));
   });

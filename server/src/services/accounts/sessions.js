@@ -1,13 +1,8 @@
 import { createAccountDeletedError } from '../../domain/accounts/users.js';
 import { ApiError } from '../../domain/errors.js';
-import { addMilliseconds, DAY_MS } from '../../domain/time.js';
+import { DAY_MS } from '../../domain/time.js';
 import { generateToken, hashToken } from '../../domain/tokens.js';
-import {
-  deleteSession,
-  findSessionUser,
-  insertSession,
-  markSessionUsed,
-} from '../../queries/accounts/sessions.js';
+import { deleteSession, insertSession, markSessionUsed } from '../../queries/accounts/sessions.js';
 import { serializeUser } from '../../serializers/accounts/users.js';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -29,11 +24,12 @@ export async function createSession({ database, clock }, user, signInMethod) {
   return { token, user: serializeUser(user) };
 }
 
-export async function authenticateToken({ database, clock }, token) {
+export async function authenticateToken({ database, clock, sessionUserLoader }, token) {
   const now = clock.now();
-  const usedAfter = addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS);
-  const user = await findSessionUser(database, hashToken(token), usedAfter);
-  if (!user) throw new ApiError('unauthenticated', 'the session token is unknown or expired');
+  const user = await sessionUserLoader.load(hashToken(token));
+  if (!user || now - user.session_last_used_at >= SESSION_IDLE_TIMEOUT_MS) {
+    throw new ApiError('unauthenticated', 'the session token is unknown or expired');
+  }
   if (user.deleted_at) throw createAccountDeletedError(user.id);
 
   // A day's precision is enough for the idle timeout, and keeps most requests free of writes.

@@ -1,3 +1,5 @@
+-- Up Migration
+
 -- One row for each email to a client. The hash covers the token and the address that it was sent
 -- to, so a link stops working when the booking's email changes or is erased.
 CREATE TABLE booking_links (

@@ -70,10 +70,6 @@ WITH contacts AS (
   SELECT id AS booking_id, guide_id, client_id AS user_id, client_name AS name,
     client_email AS email, client_phone AS phone, created_at
   FROM bookings WHERE client_name <> 'Former guest'
-  UNION ALL
-  SELECT NULL, guide_id, client_id, coalesce(nullif(display_name, ''), 'Guest'), NULL, NULL,
-    conversations.created_at
-  FROM conversations JOIN users ON users.id = client_id
 ), accounts AS (
   SELECT DISTINCT guide_id, user_id, users.email FROM contacts JOIN users ON users.id = user_id
 )

@@ -110,3 +110,95 @@ FROM hike, (VALUES
 
 INSERT INTO reviews (guide_id, booking_id, author_id, rating, created_at)
 SELECT guide_id, id, client_id, 4, '2027-02-01T10:00Z' FROM bookings WHERE client_name = 'card';
+
+-- A second guide, whose group trip lasted two hours until it was shortened to one. The slots are in
+-- 2099, because one backfill compares them with the wall clock.
+INSERT INTO users (email, display_name, roles, created_at)
+VALUES ('sam@trailhand.test', 'Sam Hale', '{guide}', '2027-01-01');
+INSERT INTO guide_profiles (user_id, slug, lat, lng, radius_km, time_zone, payout_account_id,
+  payouts_enabled, slots_generated_through, created_at)
+SELECT id, 'sam', 48.41, -114.34, 50, 'America/Denver', 'acct_sam', true, '2027-05-02', '2027-01-01'
+FROM users WHERE email = 'sam@trailhand.test';
+INSERT INTO guide_slugs (slug, guide_id) SELECT slug, user_id FROM guide_profiles WHERE slug = 'sam';
+INSERT INTO packages (guide_id, title, category, duration_min, price_cents, pricing_unit, currency,
+  capacity, booking_mode, lat, lng, created_at)
+SELECT user_id, 'Drift boat', 'fishing', 60, 10000, 'group', 'USD', 12, 'instant', 48.41, -114.34,
+  '2027-01-01'
+FROM guide_profiles WHERE slug = 'sam';
+
+CREATE TEMP TABLE drift_slots AS
+SELECT gen_random_uuid() AS id, packages.id AS package_id, guide_id, plans.*,
+  starts_at + make_interval(hours => hour_count) AS ends_at
+FROM packages, (VALUES
+  ('booked', timestamptz '2099-01-05T16:00Z', 2, 'open', true, 2),
+  ('blocked', '2099-01-06T16:00Z', 2, 'blocked', true, 12),
+  ('during the blocked one', '2099-01-06T17:00Z', 1, 'open', true, 12),
+  ('emptied', '2099-01-07T16:00Z', 1, 'open', false, 12),
+  ('in checkout', '2099-01-08T16:00Z', 1, 'open', true, 12)
+) plans (name, starts_at, hour_count, status, is_on_sale, seats_left)
+WHERE category = 'fishing';
+INSERT INTO slots (id, package_id, guide_id, starts_at, ends_at, rule_starts_at, time_zone, status,
+  is_on_sale, capacity, seats_left)
+SELECT id, package_id, guide_id, starts_at, ends_at, CASE WHEN is_on_sale THEN starts_at END,
+  'America/Denver', status, is_on_sale, 12, seats_left
+FROM drift_slots;
+
+INSERT INTO checkouts (client_id, guide_id, slot_id, slot_starts_at, party_size, amount_cents,
+  currency, unit_price_cents, pricing_unit, package_title, booking_mode, cancellation_cutoff_hours,
+  state, deadline_at, payout_account_id, gateway_payment_id, created_at)
+SELECT users.id, guide_id, drift_slots.id, starts_at, 2, 10000, 'USD', 10000, 'group', 'Drift boat',
+  'instant', 24, state, '2027-02-02', 'acct_sam', 'pay_' || state, '2027-02-01'
+FROM (VALUES ('booked', 'captured'), ('in checkout', 'open')) plans (name, state)
+JOIN drift_slots USING (name), users WHERE email = 'jo@trailhand.test';
+
+INSERT INTO bookings (reference, guide_id, package_id, slot_id, starts_at, ends_at, source,
+  checkout_id, client_id, client_name, client_email, client_phone, package_title, party_size,
+  amount_cents, currency, unit_price_cents, pricing_unit, cancellation_cutoff_hours, paid_cents,
+  refunded_cents, lifecycle_status, end_reason, created_at)
+SELECT 'TH-SAM' || day, drift_slots.guide_id, package_id, drift_slots.id, starts_at, ends_at, source,
+  checkouts.id, client_id, plans.name, email, phone, 'Drift boat', 2, 10000, 'USD', 10000, 'group', 24,
+  paid_cents, refunded_cents, CASE WHEN end_reason IS NULL THEN 'confirmed' ELSE 'cancelled' END,
+  end_reason, date '2027-01-01' + day
+FROM (VALUES
+  (1, 'Jo by card', 'app', 'jo@trailhand.test', NULL, 10000, 10000, 'cancelled_by_guide'),
+  (2, 'Jo by phone', 'outside', 'jo@trailhand.test', NULL, 0, 0, NULL),
+  (3, 'Eli', 'outside', 'eli@example.com', '+14065550101', 0, 0, NULL),
+  (4, 'Eli Moss', 'outside', 'eli@example.com', NULL, 0, 0, NULL),
+  (5, 'Never emailed', 'outside', 'ida@example.com', NULL, 0, 0, NULL),
+  (6, 'Former guest', 'outside', NULL, NULL, 0, 0, NULL),
+  (7, 'Rained off', 'outside', NULL, NULL, 4000, 0, 'slot_cancelled')
+) plans (day, name, source, email, phone, paid_cents, refunded_cents, end_reason)
+JOIN drift_slots ON drift_slots.name = 'booked'
+LEFT JOIN checkouts ON source = 'app' AND gateway_payment_id = 'pay_captured';
+
+-- "Jo by card" got 30.00 back as goodwill on 21 January, and the rest with the cancellation on the 25th.
+INSERT INTO payments (booking_id, guide_id, source, kind, amount_cents, currency, created_at)
+SELECT bookings.id, guide_id, source, kind, cents, 'USD', paid_at
+FROM (VALUES
+  ('Rained off', 'charge', 4000, timestamptz '2027-01-20T18:00Z'),
+  ('Jo by card', 'charge', 10000, '2027-01-20T18:01Z'),
+  ('Jo by card', 'refund', 3000, '2027-01-21T18:00Z'),
+  ('Jo by card', 'refund', 7000, '2027-01-25T18:00Z')
+) entries (name, kind, cents, paid_at)
+JOIN bookings ON client_name = name
+ORDER BY paid_at;
+INSERT INTO refunds (booking_id, amount_cents, status, created_at)
+SELECT booking_id, payments.amount_cents, 'succeeded', payments.created_at
+FROM payments JOIN bookings ON bookings.id = booking_id
+WHERE client_name = 'Jo by card' AND kind = 'refund';
+
+INSERT INTO notifications (user_id, recipient_role, type, booking_id, booking_snapshot, created_at)
+SELECT client_id, 'client', type, id, '{}', sent_at
+FROM (VALUES
+  ('Jo by card', 'booking_cancelled', timestamptz '2027-01-25T18:00Z'),
+  ('Eli', 'booking_confirmed', '2027-01-04T18:00Z'),
+  ('Eli Moss', 'booking_confirmed', '2027-01-05T18:00Z'),
+  ('Former guest', 'booking_confirmed', '2027-01-07T18:00Z')
+) entries (name, type, sent_at)
+JOIN bookings ON client_name = name;
+
+INSERT INTO reviews (guide_id, booking_id, author_id, rating, hidden_at, created_at)
+SELECT guide_id, bookings.id, users.id, rating, hidden_at, '2027-02-01T10:00Z'
+FROM (VALUES ('Jo by phone', 5, NULL), ('Eli', 1, timestamptz '2027-02-01T11:00Z'))
+  entries (name, rating, hidden_at)
+JOIN bookings ON client_name = name, users WHERE email = 'jo@trailhand.test';

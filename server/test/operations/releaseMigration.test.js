@@ -6,19 +6,21 @@ import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createFakeClock } from '../../dev/clock.js';
 import { createDevContext, readDevConfig } from '../../dev/context.js';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { createLogger } from '../../src/adapters/logger.js';
 import { closeContext } from '../../src/context.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
-import { queryRow } from '../../src/database/rows.js';
+import { queryRow, queryRows } from '../../src/database/rows.js';
+import { findUserByEmail } from '../../src/queries/accounts/users.js';
 import { approveBooking } from '../../src/services/bookings/bookingActions.js';
 import { listBookings } from '../../src/services/bookings/bookings.js';
 import { listSlots } from '../../src/services/catalog/packageDetail.js';
 import { updatePackage } from '../../src/services/catalog/packages.js';
 import { listClients } from '../../src/services/clients/clients.js';
+import { completeCheckout } from '../../src/services/payments/checkoutCompletion.js';
 import { refundBooking } from '../../src/services/payments/guidePayments.js';
 import { getSales } from '../../src/services/payments/sales.js';
 import { generateDatabaseUrl } from '../support/databases.js';
@@ -28,7 +30,8 @@ const RELEASE_MIGRATION_COUNT = 10;
 
 const COPY_PAYMENTS_TO_GATEWAY = `
   INSERT INTO fake_gateway.accounts (id, idempotency_key, email, payouts_enabled)
-  VALUES ('acct_release', 'release', 'nora@trailhand.test', true);
+  VALUES ('acct_release', 'release', 'nora@trailhand.test', true),
+    ('acct_sam', 'sam', 'sam@trailhand.test', true);
   INSERT INTO fake_gateway.payments
     (id, idempotency_key, account_id, amount_cents, currency, description, return_url, status,
      authorization_expires_at)
@@ -54,11 +57,11 @@ async function createReleaseDatabase() {
   await client.query(statements).finally(() => client.end());
 }
 
-async function readGuideData() {
-  const { items } = await listBookings(context, guide, { role: 'guide', limit: 100 });
+async function readGuideData(user) {
+  const { items } = await listBookings(context, user, { role: 'guide', limit: 100 });
   return {
     bookings: Object.fromEntries(items.map((booking) => [booking.client_name, booking])),
-    sales: await getSales(context, guide, { limit: 100 }),
+    sales: await getSales(context, user, { limit: 100 }),
   };
 }
 
@@ -75,9 +78,8 @@ beforeAll(async () => {
   const config = readDevConfig({ DATABASE_URL: databaseUrl, SMTP_URL: 'smtp://127.0.0.1' });
   context = await createDevContext(config, { clock, logger: createLogger('silent') });
   await context.database.query(COPY_PAYMENTS_TO_GATEWAY);
-  const guideQuery = "SELECT *, true AS has_guide_profile FROM users WHERE 'guide' = ANY(roles)";
-  guide = await queryRow(context.database, guideQuery);
-  upgraded = await readGuideData();
+  guide = await findUserByEmail(context.database, 'nora@trailhand.test');
+  upgraded = await readGuideData(guide);
 });
 
 afterAll(async () => {
@@ -199,4 +201,115 @@ test('a package edit keeps a move, a cancelled day and a slot’s own capacity',
     ['2027-03-15', '09:00', 2],
     ['2027-03-15', '18:00', 6],
   ]);
+});
+
+describe('the guide with a group trip', () => {
+  let sam;
+  let bookings;
+
+  const queryGuideRows = (query) => queryRows(context.database, query, [sam.id]);
+
+  async function readSlotAt(startsAt) {
+    const slots = await queryGuideRows('SELECT * FROM slots WHERE guide_id = $1');
+    return slots.find((slot) => slot.starts_at.getTime() === Date.parse(startsAt));
+  }
+
+  beforeAll(async () => {
+    sam = await findUserByEmail(context.database, 'sam@trailhand.test');
+    ({ bookings } = await readGuideData(sam));
+  });
+
+  test('a booking has one group item', () => {
+    expect(bookings.Eli.items).toMatchObject([{ kind: 'group', quantity: 1, amount_cents: 10000 }]);
+  });
+
+  test('the cash of a booking whose slot was cancelled is owed', () => {
+    expect(bookings['Rained off'].cash_owed_cents).toBe(4000);
+  });
+
+  test('a refund is goodwill unless it came with the cancellation, and has its date', async () => {
+    const refunds = await queryGuideRows(`
+      SELECT reason, succeeded_at FROM refunds JOIN payments ON payments.id = refunds.charge_id
+      WHERE guide_id = $1 ORDER BY succeeded_at`);
+
+    expect(refunds).toEqual([
+      { reason: 'goodwill', succeeded_at: new Date('2027-01-21T18:00Z') },
+      { reason: 'cancellation', succeeded_at: new Date('2027-01-25T18:00Z') },
+    ]);
+  });
+
+  test('each card refund in the ledger refers to its charge', async () => {
+    const [charge, ...refunds] = await queryGuideRows(
+      "SELECT * FROM payments WHERE guide_id = $1 AND method = 'card' ORDER BY sequence_number",
+    );
+
+    expect(refunds.map((refund) => refund.charge_id)).toEqual([charge.id, charge.id]);
+  });
+
+  test('the slots were last extended 90 days before their former end', async () => {
+    const query = 'SELECT slots_extended_on FROM guide_profiles WHERE user_id = $1';
+
+    expect(await queryGuideRows(query)).toEqual([{ slots_extended_on: '2027-02-01' }]);
+  });
+
+  test('a booked slot of a former duration is outdated and off sale', async () => {
+    const slot = await readSlotAt('2099-01-05T16:00Z');
+
+    expect(slot).toMatchObject({ is_outdated: true, is_on_sale: false, status: 'open' });
+  });
+
+  test('a blocked slot exempts the starts that were scheduled around it', async () => {
+    const query = `SELECT exempt_local_starts::text[] AS starts FROM slots
+      WHERE guide_id = $1 AND status = 'blocked'`;
+
+    const [{ starts }] = await queryGuideRows(query);
+
+    expect(starts.toSorted()).toEqual(['2099-01-05 09:00:00', '2099-01-06 10:00:00']);
+  });
+
+  test('an empty slot that only carried outside bookings is retired', async () => {
+    expect((await readSlotAt('2099-01-07T16:00Z')).status).toBe('retired');
+  });
+
+  test('an address without an account counts as emailed since its first email', async () => {
+    const addresses = await queryGuideRows(`
+      SELECT email_hash = hash_email('eli@example.com') AS is_eli, first_emailed_at
+      FROM emailed_addresses WHERE guide_id = $1`);
+
+    expect(addresses).toEqual([{ is_eli: true, first_emailed_at: new Date('2027-01-04T18:00Z') }]);
+  });
+
+  test("an outside booking with an account's email belongs to that account's client", () => {
+    expect(bookings['Jo by phone'].client_record_id).toBe(bookings['Jo by card'].client_record_id);
+  });
+
+  test('bookings with one email make one client, with the latest details', async () => {
+    const { items } = await listClients(context, sam, { q: 'eli', limit: 100 });
+
+    expect(items).toMatchObject([{ name: 'Eli Moss', phone: '+14065550101', trip_count: 2 }]);
+  });
+
+  test('an erased guest is not a client', () => {
+    expect(bookings['Former guest'].client_record_id).toBeNull();
+  });
+
+  test("the package's search card has its rating, without hidden reviews", async () => {
+    const [{ card }] = await queryGuideRows('SELECT card FROM package_search WHERE guide_id = $1');
+
+    expect(card).toMatchObject({ rating_avg: 5, rating_count: 1 });
+  });
+
+  test('a checkout that was open during the upgrade becomes a paid booking', async () => {
+    const client = await findUserByEmail(context.database, 'jo@trailhand.test');
+    const [{ id }] = await queryGuideRows(
+      "SELECT id FROM checkouts WHERE guide_id = $1 AND state = 'open'",
+    );
+
+    expect(await completeCheckout(context, client, id)).toMatchObject({
+      status: 'confirmed',
+      items: [{ kind: 'group', amount_cents: 10000 }],
+      amount_cents: 10000,
+      due_cents: 0,
+    });
+  });
 });

@@ -34,8 +34,8 @@ paths:
       tags: [Bookings]
       summary: Offer bookings to an endorsed guide
       description: >-
-        All or none are offered, and it is safe to repeat. Errors: `handover_not_endorsed`, and with
-        `details.booking_id`, `handover_not_upcoming`, `handover_client_unreachable`,
+        All or none are offered, and it is safe to repeat. Errors: `handover_not_endorsed`,
+        `rate_limited` (50 offers a day), and with `details.booking_id`, `handover_not_upcoming`, `handover_client_unreachable`,
         `handover_receiver_unavailable` and `handover_exists`.
       requestBody:
         required: true

@@ -83,6 +83,18 @@ describe('an offer', () => {
     expect(body.items).toMatchObject([{ id: fixture.handover.id }]);
   });
 
+  test("returns 429 after a guide's 50 in a day", async () => {
+    const fixture = await createReceiver(server);
+    for (let count = 0; count < 50; count += 1) {
+      const { body } = await postOffer(fixture).expect(201);
+      await postAction(fixture.guide, { handover: body.items[0] }, 'withdraw').expect(200);
+    }
+
+    const { body } = await postOffer(fixture).expect(429);
+
+    expect(body.error.details).toMatchObject({ limit_name: 'handover_offers', limit: 50 });
+  });
+
   test('can go to another guide as soon as the first offer has expired', async () => {
     const fixture = await createHandover(server);
     server.clock.set(fixture.handover.expires_at);
@@ -174,6 +186,18 @@ describe('accepting', () => {
     await createAcceptedHandover(server, outside);
 
     expect(await listNotifications(client)).toMatchObject([{ target: 'handover' }]);
+  });
+
+  test("that is withdrawn tells the account with an outside booking's email", async () => {
+    const client = await createClient(server);
+    const outside = await createOutsideFixture(server, { client_email: client.email });
+    const fixture = await createAcceptedHandover(server, outside);
+
+    await postAction(fixture.guide, fixture, 'withdraw').expect(200);
+
+    expect(await listNotificationsOfType(client, 'handover_ended')).toMatchObject([
+      { target: 'handover' },
+    ]);
   });
 
   test('keeps the package from being deleted', async () => {

@@ -13,6 +13,9 @@ import { getOwnSlot } from '../schedule/guideSlots.js';
 import { endInvalidHandovers, serializeOpenHandovers } from './handovers.js';
 import { notifyReceiver } from './steps/handoverEndings.js';
 
+// Each offer, of any number of bookings, notifies another guide.
+const OFFER_LIMIT = { name: 'handover_offers', limit: 50, windowSeconds: 86_400 };
+
 async function listSubjectBookings(connection, user, query, now) {
   if (query.slot_id) return (await getOwnSlot(connection, user, query.slot_id, now)).bookings;
   if (!query.booking_id) {
@@ -87,31 +90,37 @@ async function assertEndorsed(connection, user, receiverId) {
   throw new ApiError('handover_not_endorsed', message);
 }
 
-/** Offers all of the bookings or none. A repeat leaves alone those that the receiver has. */
+/** Leaves alone the bookings that the receiver has already been offered. */
+async function saveOffers(context, transaction, user, { bookingIds, receiverId }) {
+  const openHandovers = await listOpenBookingHandovers(transaction, bookingIds);
+  const newHandovers = [];
+  for (const bookingId of new Set(bookingIds)) {
+    const { booking } = await getAuthorizedBooking(transaction, user, bookingId, 'guide');
+    const openHandover = openHandovers.find((row) => row.booking_id === booking.id);
+    if (openHandover?.receiver_id === receiverId) continue;
+    if (openHandover) throw createOfferError('handover_exists', booking);
+    newHandovers.push(await offerBooking(transaction, booking, receiverId, context.clock.now()));
+  }
+  if (newHandovers.length === 0) return;
+  await notifyReceiver(context, transaction, newHandovers[0], {
+    type: 'handover_offered',
+    data: { other_count: newHandovers.length - 1, expires_at: newHandovers[0].expires_at },
+  });
+}
+
+/** Offers all of the bookings or none. It is safe to repeat. */
 export async function offerBookings(context, user, input) {
-  const { database, clock } = context;
+  const { database, rateLimiter } = context;
   const { booking_ids: bookingIds, receiver_id: receiverId } = input;
   for (const id of bookingIds) await getAuthorizedBooking(database, user, id, 'guide');
   await assertEndorsed(database, user, receiverId);
   await endInvalidHandovers(context, await listOpenBookingHandovers(database, bookingIds));
 
-  await withGuideLocks(database, [user.id, receiverId], async (transaction) => {
-    const openHandovers = await listOpenBookingHandovers(transaction, bookingIds);
-    const newHandovers = [];
-    for (const bookingId of new Set(bookingIds)) {
-      const { booking } = await getAuthorizedBooking(transaction, user, bookingId, 'guide');
-      const openHandover = openHandovers.find((row) => row.booking_id === booking.id);
-      if (openHandover?.receiver_id === receiverId) continue;
-      if (openHandover) throw createOfferError('handover_exists', booking);
-      newHandovers.push(await offerBooking(transaction, booking, receiverId, clock.now()));
-    }
-    if (newHandovers.length === 0) return;
-    await notifyReceiver(context, transaction, newHandovers[0], {
-      type: 'handover_offered',
-      data: { other_count: newHandovers.length - 1, expires_at: newHandovers[0].expires_at },
-    });
-  });
-
+  await rateLimiter.runWithinLimit(OFFER_LIMIT, user.id, () =>
+    withGuideLocks(database, [user.id, receiverId], (transaction) =>
+      saveOffers(context, transaction, user, { bookingIds, receiverId }),
+    ),
+  );
   const handovers = await listOpenBookingHandovers(database, bookingIds);
   return { items: serializeOpenHandovers(context, user, handovers), next_cursor: null };
 }

@@ -108,6 +108,7 @@ export const handoverNotifications = {
       describeEnd(phrases, 'sender'),
       phrases.data.is_booking_confirmed && `${phrases.trip} is still your booking.`,
     ],
+    getTarget: getHandoverTarget,
   },
 
   // To the receiver. data: reason

@@ -40,7 +40,8 @@ export async function endHandover(context, transaction, handover, { reason, acto
     await queueNotification(context, transaction, { ...event, recipient: 'guide' });
   }
   if (actorRole !== 'client' && handover.proposed_trip) {
-    await queueNotification(context, transaction, { ...event, recipient: 'client' });
+    const clientEvent = { ...event, recipient: 'client', userId: handover.client_user_id };
+    await queueNotification(context, transaction, clientEvent);
   }
   if (actorRole !== 'receiver') {
     await notifyReceiver(context, transaction, handover, { type: 'handover_offer_ended', data });

@@ -254,6 +254,7 @@ components:
         - channel
         - note
         - errors
+        - conflict
       properties:
         row_number: { type: integer, description: As the spreadsheet numbers it. }
         kind: { type: string, enum: [booking, client] }
@@ -272,6 +273,16 @@ components:
         paid_on: { type: string, format: date, nullable: true }
         channel: { type: string }
         note: { type: string }
+        conflict:
+          type: object
+          nullable: true
+          description: A warning on a ready row whose trip has not ended. An overlap names the other trip.
+          required: [reason]
+          properties:
+            reason: { type: string, enum: [blocked, overlap, private] }
+            package_title: { type: string }
+            local_date: { $ref: '#/components/schemas/Date' }
+            local_time: { type: string }
         errors:
           type: array
           items:

@@ -36,6 +36,7 @@ export const IMPORT_ROW = {
   channel: '',
   note: '',
   errors: [],
+  conflict: null,
 };
 
 export const IMPORT_PREVIEW = {

@@ -59,6 +59,14 @@ test('the row editor sends only the corrected cell', async () => {
   });
 });
 
+test('a row that overlaps another trip names it', async () => {
+  const trip = { package_title: 'Sunset paddle', local_date: '2027-07-14', local_time: '09:00' };
+
+  await renderPreview({ rows: [{ ...IMPORT_ROW, conflict: { reason: 'overlap', ...trip } }] });
+
+  expect(await screen.findByText(/Overlaps Sunset paddle on .*Jul 14, 9:00/)).toBeOnTheScreen();
+});
+
 test('a commit sends no reminders unless the guide opts in', async () => {
   const { getRequests } = await renderPreview();
 

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +24,15 @@ function ImportRow({ row, onOpen, ...segmentProps }) {
   if (row.status !== 'invalid') {
     return (
       <CardSegment {...segmentProps}>
-        <ListRow {...textProps} onPress={() => onOpen('other', row)} />
+        <ListRow
+          {...textProps}
+          leading={
+            row.conflict && !isNarrowScreen ? (
+              <TriangleAlert size={20} color={colors.warning} />
+            ) : null
+          }
+          onPress={() => onOpen('other', row)}
+        />
       </CardSegment>
     );
   }

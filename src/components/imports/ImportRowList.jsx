@@ -11,6 +11,7 @@ import ImportRow from './ImportRow';
 export default function ImportRowList({ preview, header, readyNotice, onOpen }) {
   const { t } = useTranslation('clients');
   const sections = useMemo(() => listRowSections(preview), [preview]);
+  const firstReadySection = sections.find(({ data }) => data[0].status === 'ready');
 
   return (
     <SectionList
@@ -21,7 +22,7 @@ export default function ImportRowList({ preview, header, readyNotice, onOpen }) 
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => (
         <>
-          {section.key === 'ready' ? readyNotice : null}
+          {section.key === firstReadySection?.key ? readyNotice : null}
           <SectionHeader title={t(`preview.status.${section.key}`)} style={styles.heading} />
         </>
       )}

@@ -7,7 +7,7 @@ import { joinDetails } from '../format/text';
 import { formatContact } from './clientText';
 
 /** In the order in which the preview lists them. */
-const ROW_STATUSES = ['invalid', 'ready', 'duplicate', 'skipped'];
+const SECTION_KEYS = ['invalid', 'conflict', 'ready', 'duplicate', 'skipped'];
 
 const t = i18n.getFixedT(null, 'clients');
 
@@ -18,9 +18,9 @@ export function needsDateOrder(preview) {
 /** The sections of the preview's list. Rows wait until the order of day and month is known. */
 export function listRowSections(preview) {
   if (needsDateOrder(preview)) return [];
-  return ROW_STATUSES.map((status) => ({
-    key: status,
-    data: preview.rows.filter((row) => row.status === status),
+  return SECTION_KEYS.map((key) => ({
+    key,
+    data: preview.rows.filter((row) => (row.conflict ? 'conflict' : row.status) === key),
   })).filter((section) => section.data.length > 0);
 }
 
@@ -42,7 +42,12 @@ export function formatRowError({ field, code, value, limit }) {
   return t([`rowErrors.${field}.${code}`, `rowErrors.${code}`], values);
 }
 
-/** What was read from a row, or its problems. */
+function formatConflict({ reason, package_title: title, local_date: date, local_time: time }) {
+  const start = date && `${formatShortDate(date)}, ${formatTime(time)}`;
+  return t(`preview.conflict.${reason}`, { title, start });
+}
+
+/** What was read from a row with any conflict, or its problems. */
 export function formatRowDetails(row) {
   if (row.errors.length > 0) return row.errors.map(formatRowError).join(' ');
   if (row.kind === 'client')
@@ -58,7 +63,7 @@ export function formatRowDetails(row) {
     formatAmount(row.amount_cents),
     row.paid_cents > 0 && t('preview.paid', { amount: formatAmount(row.paid_cents) }),
   );
-  return `${trip}\n${party}`;
+  return [trip, party, row.conflict && formatConflict(row.conflict)].filter(Boolean).join('\n');
 }
 
 /** The name of the sheet that fixes a row: one picker for a single such problem, else the editor. */

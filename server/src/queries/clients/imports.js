@@ -97,6 +97,35 @@ export function listSlotsAtStarts(connection, guideId, rows) {
   );
 }
 
+/**
+ * Lists, in order of start, the departures that have not ended and would be booked with `rows`: the
+ * guide's occupied slots and each start among `rows`. `busy_until` includes the turnaround.
+ */
+export function listImportDepartures(connection, guideId, rows, now) {
+  return queryRows(
+    connection,
+    `SELECT package_id, starts_at, title AS package_title, pricing_unit,
+       coalesce(starts.local_date, slots.local_date) AS local_date,
+       coalesce(local_time, to_char(starts_at AT TIME ZONE time_zone, 'HH24:MI')) AS local_time,
+       trip_ends_at + make_interval(mins => buffer_min) AS busy_until,
+       slots.status, is_private, is_occupied,
+       EXISTS (
+         SELECT FROM time_blocks blocks
+         WHERE blocks.guide_id = $1 AND blocks.ends_at > starts.starts_at
+           AND blocks.starts_at < trip_ends_at) AS is_time_blocked
+     FROM ${STARTS}
+     FULL JOIN (
+       SELECT * FROM slots
+       WHERE guide_id = $1 AND ends_at > $5 AND (is_occupied OR status = 'blocked')
+     ) slots USING (package_id, starts_at)
+     JOIN packages ON packages.id = package_id,
+       coalesce(ends_at, starts_at + make_interval(mins => duration_min)) trip_ends_at
+     WHERE trip_ends_at > $5 AND (is_occupied OR local_time IS NOT NULL)
+     ORDER BY starts_at, package_id`,
+    [...listStartValues(guideId, rows), now],
+  );
+}
+
 /** Like insertOneOffSlot, for each start among `rows`. Clients cannot book these slots. */
 export async function insertSlotsAtStarts(connection, guideId, rows) {
   await connection.query(

@@ -1,5 +1,6 @@
 import { withTransaction } from '../../database/transactions.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { addRowConflicts } from '../../domain/clients/importConflicts.js';
 import {
   assertFileSize,
   DRAFT_LIFETIME_MS,
@@ -13,6 +14,7 @@ import {
   deleteSurplusDrafts,
   findImport,
   insertImport,
+  listImportDepartures,
   listRecentImports,
   lockImport,
   setImportSettings,
@@ -21,7 +23,7 @@ import {
   serializeImportPreview,
   serializeImportSummary,
 } from '../../serializers/clients/imports.js';
-import { compareRows, readDraft } from './steps/importRows.js';
+import { compareRows, listReadyBookingRows, readDraft } from './steps/importRows.js';
 
 const MAX_FILE_NAME_LENGTH = 200;
 
@@ -38,9 +40,13 @@ export function assertDraft({ id, status }) {
 }
 
 async function previewDraft(context, draft) {
+  const { batchDatabase, clock } = context;
+  const { guide_id: guideId } = draft;
   const { reading, packages } = await readDraft(context, draft);
-  const { rows } = await compareRows(context.batchDatabase, draft.guide_id, { reading, packages });
-  return serializeImportPreview(draft, { ...reading, rows });
+  const { rows } = await compareRows(batchDatabase, guideId, { reading, packages });
+  const readyRows = listReadyBookingRows(rows);
+  const departures = await listImportDepartures(batchDatabase, guideId, readyRows, clock.now());
+  return serializeImportPreview(draft, { ...reading, rows: addRowConflicts(rows, departures) });
 }
 
 /**

@@ -987,7 +987,7 @@ paths:
       tags: [ Bookings ]
       summary: Offer bookings to an endorsed guide
       description: >-
-        All or none are offered, and it is safe to repeat. Errors: `handover_not_endorsed`, and with `details.booking_id`, `handover_not_upcoming`, `handover_client_unreachable`, `handover_receiver_unavailable` and `handover_exists`.
+        All or none are offered, and it is safe to repeat. Errors: `handover_not_endorsed`, `rate_limited` (50 offers a day), and with `details.booking_id`, `handover_not_upcoming`, `handover_client_unreachable`, `handover_receiver_unavailable` and `handover_exists`.
       requestBody:
         required: true
         content:
@@ -2591,6 +2591,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Booking' }
         default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/confirm-guests:
+    post:
+      operationId: confirmBookingGuests
+      tags: [ Bookings ]
+      summary: Confirm that every guest who has sent a form is still in the party
+      description: For the guide. It ends `needs_name_check`, and is safe to repeat.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /me/waivers.csv:
     get:
       operationId: exportWaivers
@@ -4004,6 +4019,7 @@ components:
         - channel
         - note
         - errors
+        - conflict
       properties:
         row_number: { type: integer, description: As the spreadsheet numbers it. }
         kind: { type: string, enum: [ booking, client ] }
@@ -4022,6 +4038,16 @@ components:
         paid_on: { type: string, format: date, nullable: true }
         channel: { type: string }
         note: { type: string }
+        conflict:
+          type: object
+          nullable: true
+          description: A warning on a ready row whose trip has not ended. An overlap names the other trip.
+          required: [ reason ]
+          properties:
+            reason: { type: string, enum: [ blocked, overlap, private ] }
+            package_title: { type: string }
+            local_date: { $ref: '#/components/schemas/Date' }
+            local_time: { type: string }
         errors:
           type: array
           items:
@@ -5180,7 +5206,7 @@ components:
         needs_name_check:
           type: boolean
           description: >-
-            For the guide. The party became smaller before every guest had sent a form, so the forms that complete it may include that of a guest who left.
+            The party has a form for each seat, but became smaller before every guest had sent one, so one may be that of a guest who left. `is_complete` is false until the guide confirms the names or another guest sends a form.
     BookingAnswers:
       type: object
       required: [ answers, guest_form, guests ]

@@ -15,6 +15,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Booking' }
         default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/confirm-guests:
+    post:
+      operationId: confirmBookingGuests
+      tags: [Bookings]
+      summary: Confirm that every guest who has sent a form is still in the party
+      description: For the guide. It ends `needs_name_check`, and is safe to repeat.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /me/waivers.csv:
     get:
       operationId: exportWaivers
@@ -100,8 +115,9 @@ components:
         needs_name_check:
           type: boolean
           description: >-
-            For the guide. The party became smaller before every guest had sent a form, so the forms
-            that complete it may include that of a guest who left.
+            The party has a form for each seat, but became smaller before every guest had sent one,
+            so one may be that of a guest who left. `is_complete` is false until the guide confirms
+            the names or another guest sends a form.
     BookingAnswers:
       type: object
       required: [answers, guest_form, guests]

@@ -3,10 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createQuestionInputs, createQuestionRow } from '../../src/lib/waivers/questionForm';
 import CheckoutScreen from '../../src/screens/client/CheckoutScreen';
 import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
-import { createClientBooking, createQuote, SLOT } from '../bookings/fixtures';
+import GuideBookingScreen from '../../src/screens/guide/bookings/GuideBookingScreen';
+import { createClientBooking, createGuideBooking, createQuote, SLOT } from '../bookings/fixtures';
 import { createBooking, createSlot } from '../schedule/fixtures';
 import { renderSlot } from '../schedule/renderScreens';
 import {
+  GUIDE_USER,
   PENDING_RESPONSE,
   pressButton,
   pressButtonWithoutWaiting,
@@ -21,6 +23,7 @@ const GUEST_FORM = {
   is_complete: false,
   needs_name_check: false,
 };
+const UNCHECKED_FORM = { ...GUEST_FORM, completed_count: 2, needs_name_check: true };
 
 test.each([
   ['Yes\nNo, never\n', ['Yes', 'No, never']],
@@ -85,6 +88,29 @@ test('the client passes the link on from their booking', async () => {
   expect(services.share.shareText.mock.calls[0][0].url).toBe(GUEST_FORM.url);
 });
 
+test('the client is asked whether anyone is missing while the names need checking', async () => {
+  await renderScreen(ClientBookingScreen, {
+    params: { bookingId: 'booking-1' },
+    api: { 'GET /bookings/booking-1': createClientBooking({ guest_form: UNCHECKED_FORM }) },
+  });
+
+  expect(await screen.findByText('Anyone missing?')).toBeOnTheScreen();
+});
+
+test('the guide confirms the names from the booking', async () => {
+  const booking = createGuideBooking({ guest_form: UNCHECKED_FORM });
+  const route = 'POST /bookings/booking-1/confirm-guests';
+  const { getRequests } = await renderScreen(GuideBookingScreen, {
+    user: GUIDE_USER,
+    params: { bookingId: 'booking-1' },
+    api: { 'GET /bookings/booking-1': booking, [route]: booking },
+  });
+
+  await pressButton('These guests are coming');
+
+  expect(getRequests(route)).toHaveLength(1);
+});
+
 describe('the guest list', () => {
   test("counts signatures and shows a party's answers", async () => {
     const answers = [{ question_id: 'swim', label: 'Can you swim?', value: 'No' }];
@@ -99,14 +125,7 @@ describe('the guest list', () => {
   });
 
   test('asks to check the names of a party that may include a guest who left', async () => {
-    const guestForm = {
-      ...GUEST_FORM,
-      completed_count: 3,
-      is_complete: true,
-      needs_name_check: true,
-    };
-
-    await renderSlot(createSlot({ bookings: [createBooking({ guest_form: guestForm })] }));
+    await renderSlot(createSlot({ bookings: [createBooking({ guest_form: UNCHECKED_FORM })] }));
 
     expect(await screen.findByText('Check names')).toBeOnTheScreen();
   });

@@ -61,6 +61,7 @@ export const OWNED_REQUESTS = {
   }),
   setAttendance: (fixture) => ({ id: fixture.confirmed.id, body: { attendance: 'checked_in' } }),
   removeBookingGuest: (fixture) => ({ id: fixture.confirmed.id, guestId: fixture.guestForm.id }),
+  confirmBookingGuests: (fixture) => ({ id: fixture.confirmed.id }),
   exportBookingCalendar: (fixture) => ({ owner: fixture.client, id: fixture.confirmed.id }),
   createSlot: (fixture) => ({
     id: fixture.tripPackage.id,

@@ -209,6 +209,32 @@ describe('changing the booking', () => {
     expect((await readAsGuide(fixture)).guest_form.needs_name_check).toBe(true);
   });
 
+  test('the client of a party whose names need checking does not see it as complete', async () => {
+    const fixture = await createShrunkParty();
+
+    const { guest_form: status } = await readBooking(fixture);
+
+    expect(status).toMatchObject({ is_complete: false, needs_name_check: true });
+  });
+
+  test("the guide's confirmation of the names completes the party", async () => {
+    const fixture = await createShrunkParty();
+
+    await fixture.guide.api.post(`/bookings/${fixture.booking.id}/confirm-guests`).expect(200);
+
+    const { guest_form: status } = await readBooking(fixture);
+    expect(status).toMatchObject({ is_complete: true, needs_name_check: false });
+  });
+
+  test('the guest who stays can sign before the names are checked', async () => {
+    const fixture = await createShrunkParty();
+
+    await signWaiver(server, fixture, 'Ben Diaz');
+
+    const { guest_form: status } = await readAsGuide(fixture);
+    expect(status).toMatchObject({ is_complete: true, needs_name_check: false });
+  });
+
   test('a smaller party needs no check once the guest who left is replaced', async () => {
     const fixture = await createShrunkParty();
     const { id, guests } = await readAsGuide(fixture);

@@ -22,6 +22,9 @@ export default function GuestFormCard({ booking, onReturn }) {
 
   const { kind, url, is_complete: isComplete } = booking.guest_form;
   const isShareable = kind !== 'booking_questions' && booking.party_size > 1;
+  const requestKey = booking.guest_form.needs_name_check
+    ? 'form.checkNames'
+    : `form.${kind}.request`;
 
   async function openForm() {
     await browser.openPage(url);
@@ -34,7 +37,7 @@ export default function GuestFormCard({ booking, onReturn }) {
         icon={Signature}
         tone={isComplete ? 'success' : 'warning'}
         title={t(`form.${kind}.title`)}
-        subtitle={t(isComplete ? 'form.complete' : `form.${kind}.request`)}
+        subtitle={t(isComplete ? 'form.complete' : requestKey)}
         trailing={<Badge {...getGuestFormBadge(booking)} />}
         style={styles.row}
       />

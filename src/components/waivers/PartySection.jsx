@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRemoveGuest } from '../../hooks/queries/waivers/waivers';
+import { useConfirmGuests, useRemoveGuest } from '../../hooks/queries/waivers/waivers';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
 import { getErrorMessage } from '../../lib/api/errors';
+import { showErrorToast } from '../../lib/errorToast';
 import { getGuestFormBadge } from '../../lib/waivers/guestForms';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 import Banner from '../ui/Banner';
+import Button from '../ui/controls/Button';
 import GuestFormHeader from './GuestFormHeader';
 import PartyAnswers from './PartyAnswers';
 
@@ -13,6 +15,7 @@ import PartyAnswers from './PartyAnswers';
 export default function PartySection({ booking }) {
   const { t } = useTranslation('waivers');
   const removal = useRemoveGuest();
+  const confirmation = useConfirmGuests();
   const { subject: guest, openSheet, closeSheet, getSheetProps } = useOpenSheet();
   const { guest_form: guestForm, answers, guests } = booking;
   if (!guestForm && answers.length === 0 && guests.length === 0) return null;
@@ -45,6 +48,15 @@ export default function PartySection({ booking }) {
       />
       {guestForm ? renderStatus() : null}
       <PartyAnswers booking={booking} onRemoveGuest={guestForm?.url ? askToRemove : undefined} />
+      {guestForm?.needs_name_check ? (
+        <Button
+          variant="outline"
+          requiresNetwork
+          label={t('party.confirmNames')}
+          isLoading={confirmation.isPending}
+          onPress={() => confirmation.mutate(booking.id, { onError: showErrorToast })}
+        />
+      ) : null}
       <ConfirmSheet
         isDestructive
         requiresNetwork

@@ -8,8 +8,8 @@ export function createAnswerInputs(questions, valuesById) {
 }
 
 /** The Badge props for a booking that has a `guest_form`: "3 of 4 signed" or "All signed". */
-export function getGuestFormBadge({ guest_form: guestForm, party_size: total }) {
-  if (guestForm.needs_name_check) return { tone: 'warning', label: t('status.checkNames') };
+export function getGuestFormBadge({ guest_form: guestForm, party_size: total, role }) {
+  if (guestForm.needs_name_check) return { tone: 'warning', label: t(`status.checkNames.${role}`) };
   const { kind, completed_count: count, is_complete: isComplete } = guestForm;
   return {
     tone: isComplete ? 'success' : 'warning',

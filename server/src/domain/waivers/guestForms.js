@@ -25,10 +25,12 @@ export function listCompletedForms(booking) {
   return booking.guest_forms.filter((form) => form.is_signed || !booking.has_waiver);
 }
 
+/** A form that may be that of a guest who has left fills no seat. */
 export function isGuestFormComplete(booking) {
   const kind = getGuestFormKind(booking);
   if (kind === 'booking_questions') return false;
-  return kind === null || listCompletedForms(booking).length >= booking.party_size;
+  const verifiedCount = listCompletedForms(booking).length - booking.unverified_form_count;
+  return kind === null || verifiedCount >= booking.party_size;
 }
 
 /**
@@ -44,8 +46,8 @@ export function countUnverifiedForms(booking, values) {
 
 /** The party has a form for each seat, but one may be in place of a guest who has sent none. */
 export function needsNameCheck(booking) {
-  if (booking.unverified_form_count === 0 || !isGuestFormComplete(booking)) return false;
-  return listCompletedForms(booking).length - booking.unverified_form_count < booking.party_size;
+  if (booking.unverified_form_count === 0 || isGuestFormComplete(booking)) return false;
+  return listCompletedForms(booking).length >= booking.party_size;
 }
 
 export function isGuestFormOpen(booking, now) {

@@ -1,3 +1,4 @@
+import { isBooked } from '../../domain/bookings/bookingActions.js';
 import { getGuestFormUrl } from '../../domain/urls.js';
 import {
   getGuestFormKind,
@@ -13,16 +14,16 @@ function serializeAnswers(answers) {
 }
 
 /** The `GuestFormStatus` schema, from a row of SELECT_BOOKINGS. */
-export function serializeGuestFormStatus(config, booking, role, now) {
+export function serializeGuestFormStatus(config, booking, now) {
   const kind = getGuestFormKind(booking);
-  if (kind === null || !['confirmed', 'completed'].includes(booking.lifecycle_status)) return null;
+  if (kind === null || !isBooked(booking)) return null;
   return {
     kind,
     url: isGuestFormOpen(booking, now) ? getGuestFormUrl(config, booking.guest_form_token) : null,
     // A party that has become smaller can have more forms than guests.
     completed_count: Math.min(listCompletedForms(booking).length, booking.party_size),
     is_complete: isGuestFormComplete(booking),
-    needs_name_check: role === 'guide' && needsNameCheck(booking),
+    needs_name_check: needsNameCheck(booking),
   };
 }
 
@@ -31,7 +32,7 @@ export function serializeBookingAnswers(config, booking, role, now) {
   const forms = role === 'guide' ? booking.guest_forms : [];
   return {
     answers: serializeAnswers(booking.answers),
-    guest_form: serializeGuestFormStatus(config, booking, role, now),
+    guest_form: serializeGuestFormStatus(config, booking, now),
     guests: forms.map((form) => ({ ...form, answers: serializeAnswers(form.answers) })),
   };
 }

@@ -19,10 +19,9 @@ import {
   insertGuestForm,
   setGuestFormRemoved,
 } from '../../queries/waivers/guestForms.js';
-import { serializeBooking } from '../../serializers/bookings/bookings.js';
 import { serializeSlotTime } from '../../serializers/schedule/slots.js';
 import { serializeGuestFormStatus } from '../../serializers/waivers/guestForms.js';
-import { getAuthorizedBooking } from '../bookings/bookings.js';
+import { getAuthorizedBooking, getBooking } from '../bookings/bookings.js';
 
 /** It grows with the party, whose guests may all sign at the meeting point. */
 function getSubmissionLimit(partySize) {
@@ -63,8 +62,9 @@ function assertSignature(input, waiverText) {
   if (input.is_minor && !input.guardian_name) {
     throw createFieldError('guardian_name', 'required', 'is_minor requires guardian_name');
   }
-  if (!input.has_agreed)
+  if (!input.has_agreed) {
     throw createFieldError('has_agreed', 'required', 'has_agreed must be true');
+  }
 }
 
 function buildFormValues(booking, waiverText, input) {
@@ -90,8 +90,7 @@ async function saveGuestForm(transaction, booking, values, now) {
   const earlierForm = booking.guest_forms.find((form) => isSameGuest(form, values));
   if (await isRepeatedForm(transaction, earlierForm, values)) return;
 
-  const otherForms = listCompletedForms(booking).filter((form) => form !== earlierForm);
-  if (otherForms.length >= booking.party_size) {
+  if (isGuestFormComplete(booking) && !listCompletedForms(booking).includes(earlierForm)) {
     throw new ApiError('guest_forms_complete', 'every guest of the party has sent a form');
   }
   if (earlierForm) await setGuestFormRemoved(transaction, booking.id, earlierForm.id, now);
@@ -129,29 +128,37 @@ export async function submitGuestForm({ database, clock, rateLimiter }, token, i
   });
 }
 
+/** Runs `change(transaction, booking)` under the guide's lock, and returns the changed booking. */
+async function changeGuestList(context, user, bookingId, change) {
+  await withGuideLock(context.database, user.id, async (transaction) => {
+    const { booking } = await getAuthorizedBooking(transaction, user, bookingId, 'guide');
+    await change(transaction, booking);
+  });
+  return getBooking(context, user, bookingId);
+}
+
 /** Takes a guest who is not coming off the party's list, so that another can sign instead. */
-export async function removeGuestForm({ config, database, clock }, user, bookingId, formId) {
-  await getAuthorizedBooking(database, user, bookingId, 'guide');
-  return withGuideLock(database, user.id, async (transaction) => {
-    const booking = await findBooking(transaction, bookingId);
-    const isFound = await setGuestFormRemoved(transaction, bookingId, formId, clock.now());
+export function removeGuestForm(context, user, bookingId, formId) {
+  return changeGuestList(context, user, bookingId, async (transaction, booking) => {
+    const isFound = await setGuestFormRemoved(transaction, bookingId, formId, context.clock.now());
     if (!isFound) throw createNotFoundError('guest form', formId);
     if (listCompletedForms(booking).some((form) => form.id === formId)) {
       const unverifiedCount = Math.max(booking.unverified_form_count - 1, 0);
       await updateBookings(transaction, [bookingId], { unverified_form_count: unverifiedCount });
     }
-    return serializeBooking(
-      config,
-      await findBooking(transaction, bookingId),
-      'guide',
-      clock.now(),
-    );
   });
+}
+
+/** Records that every guest who has sent a form is still in the party. */
+export function confirmGuestNames(context, user, bookingId) {
+  return changeGuestList(context, user, bookingId, (transaction) =>
+    updateBookings(transaction, [bookingId], { unverified_form_count: 0 }),
+  );
 }
 
 /** Returns the booking's `GuestFormStatus` while its form is open and incomplete, or else null. */
 export async function findPendingGuestForm({ config, database, clock }, bookingId) {
   const booking = await findBooking(database, bookingId);
-  const status = serializeGuestFormStatus(config, booking, 'client', clock.now());
+  const status = serializeGuestFormStatus(config, booking, clock.now());
   return status?.url && !status.is_complete ? status : null;
 }

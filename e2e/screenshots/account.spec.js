@@ -33,6 +33,18 @@ test('sign-up', async ({ page, api, app }) => {
   await captureScreen(page, 'choose-role');
 });
 
+test('an address that the mail server rejects', async ({ page, app }) => {
+  const fields = { email: { code: 'email_undeliverable', message: 'email was rejected' } };
+  const error = { code: 'invalid_input', message: 'email was rejected', fields };
+  await page.route('**/auth/code/request', (route) =>
+    route.fulfill({ status: 400, json: { error } }),
+  );
+  await app.open();
+  await page.getByRole('textbox', { name: 'Your email' }).fill('jo@exmaple.com');
+  await pressButton(page, 'Email me a code');
+  await captureWhenVisible(page, 'This address can’t receive email', 'welcome-email-rejected');
+});
+
 test('visitor', async ({ page, app }) => {
   await app.open({ mode: 'client' });
   await app.openTab('My Trips');

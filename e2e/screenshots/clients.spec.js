@@ -32,6 +32,13 @@ test('Clients', async ({ api, app, page }) => {
   await captureWhenVisible(page, 'Colleen Doyle', 'clients-merge');
 });
 
+test('a guide without clients', async ({ api, app, page }) => {
+  await openProfileRow(page, app, await createGuide(api), 'Clients and import');
+  await captureWhenVisible(page, 'No clients yet', 'clients-empty');
+  await pressButton(page, 'Import a spreadsheet');
+  await captureWhenVisible(page, 'Bookings need a package', 'import-without-packages');
+});
+
 test('Clients in other screens', async ({ api, app, page }) => {
   await openSales(app, await api.signIn(SEED_GUIDE_EMAIL));
   await captureFrom(
@@ -75,6 +82,7 @@ test('Import', async ({ api, app, page }) => {
   await captureAndCloseSheet(page, /^Client name/, 'import-column-sheet');
   await captureFrom(page, page.getByRole('heading', { name: 'To fix' }), 'import-rows');
   await captureAndCloseSheet(page, 'Choose, row 3', 'import-package-sheet');
+  await captureAndCloseSheet(page, 'Set date, row 4', 'import-date-sheet');
   await captureAndCloseSheet(page, 'Fix, row 5', 'import-row-sheet');
 
   await pressButton(page, 'Import 2 bookings');

@@ -4,7 +4,7 @@ const { openCalendarDate } = require('../support/calendar');
 const { acceptHandover, createOfferWithReceiver, offerBooking } = require('../support/handovers');
 const { signInToSite } = require('../support/site');
 const { getButton, pressButton } = require('../support/steps');
-const { captureFrom, captureSheet, captureWhenVisible } = require('./steps');
+const { captureAndCloseSheet, captureFrom, captureSheet, captureWhenVisible } = require('./steps');
 
 test('the sender of a handover', async ({ api, app, page }) => {
   const { guide, slot, booking } = await createOfferWithReceiver(api);
@@ -40,6 +40,7 @@ test('the receiver of a handover', async ({ api, app, page }) => {
   await captureWhenVisible(page, 'From other guides', 'handover-inbox');
   await pressButton(page, /^Nora asks you/);
   await captureWhenVisible(page, 'The original booking', 'handover-receiver');
+  await captureAndCloseSheet(page, 'Decline', 'handover-decline');
   await pressButton(page, 'Accept');
   await captureWhenVisible(page, 'Your departures that day', 'handover-accept');
 });

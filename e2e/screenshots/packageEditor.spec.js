@@ -33,6 +33,10 @@ test('Packages and Package Editor', async ({ page, api, app }) => {
   await captureAndCloseSheet(page, 'Add a start time', 'package-editor-time');
   await closeSection(page);
 
+  await openSection(page, /^Booking and cancellation/);
+  await getButton(page, 'Increase Minimum guests').click();
+  await captureFrom(page, page.getByText('Minimum guests'), 'package-editor-minimum');
+  await closeSection(page);
   await openSection(page, /^Good to know/);
   await captureScreen(page, 'package-editor-good-to-know');
   await closeSection(page);

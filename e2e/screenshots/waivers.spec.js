@@ -52,8 +52,27 @@ test('the guest form, and the guest list', async ({ page, api, app }) => {
   await captureAndCloseSheet(page, 'Remove Mia Rivera', 'guide-booking-remove-guest');
 });
 
+test('a party that shrinks after a guest has signed', async ({ page, api, app }) => {
+  const { guide, client, slot } = await createOffer(api, {
+    ...TERMS,
+    questions: [TERMS.questions[1]],
+  });
+  const booking = await createBooking(client, { slot });
+  await signGuestForm(page, booking.guest_form.url, { name: 'Mia Rivera', weight: '120 lb' });
+  await client.patch(`/bookings/${booking.id}`, { party_size: 1, expected_amount_cents: 5000 });
+
+  await app.open({ as: guide });
+  await openCalendarDate(page, slot.local_date);
+  await pressButton(page, /Morning float/);
+  await captureWhenVisible(page, 'Check names', 'guest-list-check-names');
+  await captureSheet(page, /^Jo Rivera · 1/, 'guest-list-check-names-party');
+});
+
 test("the client's questions and waiver", async ({ page, api, app }) => {
   const offer = await createOffer(api, TERMS);
+  await app.open({ mode: 'client', path: `/p/${offer.tripPackage.id}` });
+  await captureSheet(page, /^Waiver to sign/, 'detail-waiver');
+
   await openCheckout({ page, app }, offer);
   await pressButton(page, /^Pay/);
   await expect(page.getByText('Your guide needs this answer.')).toBeInViewport();

@@ -3,7 +3,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
 import MyTripsScreen from '../../src/screens/client/MyTripsScreen';
 import { createPage, PENDING_RESPONSE, renderScreen } from '../support';
-import { CHECKOUT_IN_PROGRESS, createClientBooking, createGuideBooking } from './fixtures';
+import { CHECKOUT_IN_PROGRESS, createClientBooking, createGuideBooking, SLOT } from './fixtures';
+
+const WAITLIST_ENTRY = {
+  slot: SLOT,
+  party_size: 2,
+  package_title: 'Morning float',
+  category: 'fishing',
+  cover_url: null,
+};
 
 function renderMyTrips(bookings) {
   return renderScreen(MyTripsScreen, { api: { 'GET /me/bookings': createPage(bookings) } });
@@ -36,6 +44,23 @@ describe('My Trips', () => {
 
     expect(await screen.findByText('Confirming your $100.00 payment')).toBeOnTheScreen();
     await waitFor(() => expect(getRequests('POST /bookings')).toHaveLength(1));
+  });
+
+  test.each([
+    [false, ['Upcoming', 'Waiting for seats']],
+    [true, ['Waiting for seats', 'Upcoming']],
+  ])('with a waitlist entry whose has_seats is %s, lists %j', async (hasSeats, expectedTitles) => {
+    await renderScreen(MyTripsScreen, {
+      api: {
+        'GET /me/bookings': createPage([createClientBooking()]),
+        'GET /me/waitlist': createPage([{ ...WAITLIST_ENTRY, has_seats: hasSeats }]),
+      },
+    });
+    await screen.findByText('Waiting for seats');
+
+    const headings = await screen.findAllByText(/^(Upcoming|Waiting for seats)$/);
+
+    expect(headings.map((heading) => heading.props.children)).toEqual(expectedTitles);
   });
 
   test('opens Write Review for a booking that allows it', async () => {

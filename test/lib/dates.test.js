@@ -28,7 +28,7 @@ test('formatDate shows the year of a date in another year', () => {
 });
 
 test.each([
-  ['en-US', 'Sat, Jun 12 · 6:00 PM'],
+  ['en-US', 'Sat, Jun 12 · 6:00\u00a0PM'],
   ['fr-FR', 'sam. 12 juin · 18:00'],
 ])('formatDateTime follows the %s locale', (languageTag, expectedText) => {
   setDeviceLocale(languageTag);
@@ -36,13 +36,13 @@ test.each([
 });
 
 test('formatTime formats midnight on a 12-hour clock', () => {
-  expect(formatTime('00:05')).toBe('12:05 AM');
+  expect(formatTime('00:05')).toBe('12:05\u00a0AM');
 });
 
 test('formatTime formats noon as 12 in a 24-hour locale on a 12-hour clock', () => {
   setDeviceLocale('en-GB');
 
-  expect(formatTime('12:30')).toBe('12:30 pm');
+  expect(formatTime('12:30')).toBe('12:30\u00a0pm');
 });
 
 test('formatWeekday treats index 0 as Sunday', () => {

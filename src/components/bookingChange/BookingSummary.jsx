@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
 import { joinDetails } from '../../lib/format/text';
 import Avatar from '../ui/Avatar';
@@ -8,7 +6,6 @@ import PackageRow from '../ui/lists/PackageRow';
 
 /** The `booking` that is being changed, as it stands. */
 export default function BookingSummary({ booking }) {
-  const { t } = useTranslation('booking');
   const time = formatStartTime(booking);
   const party = formatPartySize(booking.party_size);
 
@@ -16,7 +13,7 @@ export default function BookingSummary({ booking }) {
     return (
       <PackageRow
         title={booking.package_title}
-        subtitle={joinDetails(time, party)}
+        subtitle={`${time}\n${party}`}
         photoUrl={booking.cover_url}
         category={booking.category}
       />
@@ -25,7 +22,7 @@ export default function BookingSummary({ booking }) {
   const row = {
     leading: <Avatar name={booking.client_name} />,
     title: joinDetails(booking.client_name, party),
-    subtitle: t('reschedule.current', { title: booking.package_title, time }),
+    subtitle: `${booking.package_title}\n${time}`,
   };
   return <ListCard rows={[row]} />;
 }

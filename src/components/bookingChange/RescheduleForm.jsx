@@ -90,6 +90,7 @@ export default function RescheduleForm({
           control={control}
           name="isCustomTime"
           component={SegmentedControl}
+          isLabelHidden
           label={t('sales:form.when')}
           options={[
             { value: false, label: t('sales:form.scheduled') },

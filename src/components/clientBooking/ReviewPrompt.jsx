@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
+import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { styles } from '../../styles/components/clientBooking/ReviewPrompt.styles';
 import Card from '../ui/Card';
@@ -13,6 +14,7 @@ import ListCard from '../ui/lists/ListCard';
 /** Invites the client to review a completed `booking`, or shows the rating that they gave. */
 export default function ReviewPrompt({ booking, onReview }) {
   const { t } = useTranslation('booking');
+  const isShortScreen = useIsShortScreen();
   const values = getWordingValues(booking);
 
   if (booking.review) {
@@ -27,7 +29,9 @@ export default function ReviewPrompt({ booking, onReview }) {
 
   return (
     <Card>
-      <CoverImage photoUrl={booking.cover_url} category={booking.category} style={styles.cover} />
+      {isShortScreen ? null : (
+        <CoverImage photoUrl={booking.cover_url} category={booking.category} style={styles.cover} />
+      )}
       <Text variant="heading">{t('client.reviewTitle', values)}</Text>
       <Text variant="secondary">{t('client.reviewMessage', values)}</Text>
       <Button

@@ -19,6 +19,7 @@ export default function ImportResult({ summary, leftOutCount, onOpenCalendar, on
     <>
       <EmptyState
         isScrollable
+        isSuccess
         icon={CircleCheck}
         title={t('import.done')}
         message={lines.filter(Boolean).join('\n')}

@@ -1,3 +1,4 @@
+import Backpack from 'lucide-react-native/icons/backpack';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +59,7 @@ export default function ImportRowSheets({
           title: packageTitle,
         })}
         options={[
-          ...packageOptions,
+          ...packageOptions.map((option) => ({ ...option, icon: Backpack })),
           { value: CREATE_PACKAGE, label: t('preview.newPackage'), icon: Plus },
           { value: EDIT_ROW, label: t('preview.editRow', { number }), icon: Pencil },
         ]}

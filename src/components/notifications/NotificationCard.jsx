@@ -9,10 +9,14 @@ import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import Text from '../ui/Text';
 
+const HANDOVER_LINE_COUNT = 4;
+
 /** Props: `notification`, and `onPress(notification)`. */
 function NotificationCard({ notification, onPress }) {
   const { t } = useTranslation('notifications');
   const { title, body, is_read: isRead } = notification;
+  // The screen that a handover's notification opens states all of its terms.
+  const maxLineCount = notification.target === 'handover' ? HANDOVER_LINE_COUNT : undefined;
   const timeAgo = formatTimeAgo(notification.created_at);
 
   return (
@@ -29,7 +33,9 @@ function NotificationCard({ notification, onPress }) {
           </Text>
           {isRead ? null : <View style={styles.unreadDot} />}
         </View>
-        <Text variant="secondary">{body}</Text>
+        <Text variant="secondary" numberOfLines={maxLineCount}>
+          {body}
+        </Text>
         <Text variant={isRead ? 'caption' : 'captionStrong'} tone={isRead ? 'secondary' : 'accent'}>
           {timeAgo}
         </Text>

@@ -34,7 +34,9 @@ export default function RequestList({
 }) {
   const { t } = useTranslation('booking');
   const { subject: selectedBooking, openSheet, getSheetProps } = useOpenSheet();
-  const hasHandovers = handovers.length > 0;
+  const handoverLinks = (
+    <HandoverLinks title={t('handover:inboxTitle')} handovers={handovers} onOpen={onOpenHandover} />
+  );
 
   return (
     <>
@@ -49,17 +51,10 @@ export default function RequestList({
             onDecline={(booking) => openSheet('decline', booking)}
           />
         )}
-        ListHeaderComponent={
-          hasHandovers ? (
-            <HandoverLinks
-              title={t('handover:inboxTitle')}
-              handovers={handovers}
-              onOpen={onOpenHandover}
-            />
-          ) : null
-        }
         emptyState={
-          hasHandovers ? null : (
+          handovers.length > 0 ? (
+            handoverLinks
+          ) : (
             <EmptyState
               category="wildlife"
               title={t('requests.emptyTitle')}
@@ -70,10 +65,13 @@ export default function RequestList({
         }
         footer={
           <View style={styles.footer}>
-            <Info size={16} color={colors.textSecondary} />
-            <Text variant="secondary" style={styles.footerText}>
-              {t('requests.footer')}
-            </Text>
+            <View style={styles.note}>
+              <Info size={16} color={colors.textSecondary} />
+              <Text variant="secondary" style={styles.noteText}>
+                {t('requests.footer')}
+              </Text>
+            </View>
+            {handoverLinks}
           </View>
         }
       />

@@ -39,7 +39,7 @@ export function formatPartySize(partySize) {
 }
 
 function appendZone(text, { time_zone_abbreviation: abbreviation }) {
-  return abbreviation ? `${text} ${abbreviation}` : text;
+  return abbreviation ? `${text}\u00a0${abbreviation}` : text;
 }
 
 /** "Sat, Jun 12 · 9:00 AM MDT", for a slot, a booking or a cancellation deadline. */

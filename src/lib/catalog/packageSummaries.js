@@ -9,7 +9,7 @@ import {
   MINUTES_PER_HOUR,
 } from '../format/dates';
 import { formatMoney } from '../format/money';
-import { joinDetails } from '../format/text';
+import { joinDetails, preventLineBreaks } from '../format/text';
 import { lowercaseName } from '../search/packageCards';
 import { getCategoryLabel } from './categories';
 import { formatLanguages, formatMinAge, getDifficultyLabel } from './packageFacts';
@@ -37,8 +37,8 @@ export function summarizeDetails(values, { photoCount }) {
   return joinDetails(
     t('editor.summaries.photos', { count: photoCount }),
     values.category && getCategoryLabel(values.category),
-    formatDuration(values.duration_min, { long: true }),
-    t('packages.capacity', { count: Number(values.capacity) }),
+    preventLineBreaks(formatDuration(values.duration_min, { long: true })),
+    preventLineBreaks(t('packages.capacity', { count: Number(values.capacity) })),
   );
 }
 
@@ -61,7 +61,7 @@ export function summarizePrices(values) {
         .join(', ');
   return joinDetails(
     guestPrices,
-    extraCount > 0 && t('editor.summaries.extras', { count: extraCount }),
+    extraCount > 0 && preventLineBreaks(t('editor.summaries.extras', { count: extraCount })),
   );
 }
 

@@ -10,9 +10,9 @@ export function formatChannel(channel) {
   return OWN_CHANNELS.includes(channel) ? i18n.t(`clients:channel.${channel}`) : channel;
 }
 
-/** "(406) 555-0142 · hank@example.com". */
+/** The phone number and the email address, each on its own line. */
 export function formatContact({ phone, email }) {
-  return joinDetails(formatPhone(phone), email);
+  return [formatPhone(phone), email].filter(Boolean).join('\n');
 }
 
 /** "6 trips · Next Jul 14". */

@@ -11,6 +11,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '../../locales/i18n';
 import { formatWithDateOptions, getDeviceCalendar } from './locale';
+import { preventLineBreaks } from './text';
 
 const MINUTE_MS = 60_000;
 export const MINUTES_PER_HOUR = 60;
@@ -92,13 +93,13 @@ export function formatWeekday(weekday, style = 'weekday') {
   return formatDate(addDaysToDate(REFERENCE_SUNDAY, weekday), style);
 }
 
-/** "9:00 AM" or "09:00". */
+/** "9:00 AM", which does not break across lines, or "09:00". */
 export function formatTime(localTime) {
   const time = localTime.slice(0, 5);
   if (uses24HourClock()) return time;
   const date = new Date(`${REFERENCE_SUNDAY}T${time}:00Z`);
   const options = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12', timeZone: 'UTC' };
-  return formatWithDateOptions(date, options);
+  return preventLineBreaks(formatWithDateOptions(date, options));
 }
 
 /** "9:00 AM – 12:00 PM". */

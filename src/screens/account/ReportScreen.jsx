@@ -94,6 +94,7 @@ export default function ReportScreen({ navigation, route }) {
         <>
           <ScrollView contentContainerStyle={layout.content}>
             <EmptyState
+              isSuccess
               icon={ShieldCheck}
               title={t('report.sentTitle')}
               message={t('report.sentMessage', { name: userName })}

@@ -89,6 +89,9 @@ export default function ClientBookingScreen({ navigation, route }) {
   }
 
   function renderBooking() {
+    const guestFormCard = <GuestFormCard booking={booking} onReturn={query.refetch} />;
+    const isGuestFormComplete = booking.guest_form?.is_complete;
+
     return (
       <>
         {isNew && booking.is_upcoming && !booking.is_capturing ? (
@@ -104,7 +107,7 @@ export default function ClientBookingScreen({ navigation, route }) {
           booking={booking}
           onPay={(purpose) => navigation.navigate('BookingPayment', { bookingId, purpose })}
         />
-        <GuestFormCard booking={booking} onReturn={query.refetch} />
+        {isGuestFormComplete ? null : guestFormCard}
         <ReviewPrompt
           booking={booking}
           onReview={() => navigation.navigate('WriteReview', { bookingId })}
@@ -123,6 +126,7 @@ export default function ClientBookingScreen({ navigation, route }) {
           onMessage={() => navigation.navigate('Conversation', { bookingId })}
         />
         {booking.is_upcoming ? <PushPermissionCard {...pushPrompt} mode="client" /> : null}
+        {isGuestFormComplete ? guestFormCard : null}
         <Receipt booking={booking} />
         <ChangeLinks
           booking={booking}

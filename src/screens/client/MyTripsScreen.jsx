@@ -23,16 +23,24 @@ import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
 import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { listPageItems } from '../../lib/cache/pages';
 
-/** Returns the bookings of all pages, with a heading row before each section that has any. */
-function listRows(data) {
-  const bookings = listPageItems(data);
-  const sections = {
-    upcoming: bookings.filter((booking) => booking.is_upcoming),
-    past: bookings.filter((booking) => !booking.is_upcoming),
-  };
-  return Object.entries(sections).flatMap(([id, items]) =>
-    items.length > 0 ? [{ id, isHeading: true }, ...items] : [],
+function createSectionRows(id, bookings) {
+  return bookings.length > 0 ? [{ id, isHeading: true }, ...bookings] : [];
+}
+
+/** Returns the rows of all sections. The waitlist is first only while an entry can be booked. */
+function listRows(bookings, waitlistEntries) {
+  const upcomingRows = createSectionRows(
+    'upcoming',
+    bookings.filter((booking) => booking.is_upcoming),
   );
+  const pastRows = createSectionRows(
+    'past',
+    bookings.filter((booking) => !booking.is_upcoming),
+  );
+  const waitlistRows = waitlistEntries.length > 0 ? [{ id: 'waitlist', waitlistEntries }] : [];
+  return waitlistEntries.some((entry) => entry.has_seats)
+    ? [...waitlistRows, ...upcomingRows, ...pastRows]
+    : [...upcomingRows, ...waitlistRows, ...pastRows];
 }
 
 export default function MyTripsScreen({ navigation }) {
@@ -60,6 +68,15 @@ export default function MyTripsScreen({ navigation }) {
 
   function renderRow({ item }) {
     if (item.checkout) return <PaymentInProgressCard checkout={item.checkout} />;
+    if (item.waitlistEntries) {
+      return (
+        <WaitlistEntries
+          entries={item.waitlistEntries}
+          onOpen={({ slot, package_title: title }) => waitlist.openWaitlist({ slot, title })}
+          onBook={bookEntry}
+        />
+      );
+    }
     if (item.isHeading) return <SectionHeader title={t(`trips.${item.id}`)} />;
     if (item.id === nextBookingId) return <NextBookingCard booking={item} onOpen={openBooking} />;
     return <BookingRow booking={item} onOpen={openBooking} onReview={openReview} />;
@@ -73,18 +90,9 @@ export default function MyTripsScreen({ navigation }) {
         query={query}
         getItems={(data) => [
           ...checkouts.map((checkout) => ({ id: checkout.id, checkout })),
-          ...listRows(data),
+          ...listRows(listPageItems(data), waitlistEntries),
         ]}
         renderItem={renderRow}
-        ListHeaderComponent={
-          waitlistEntries.length > 0 ? (
-            <WaitlistEntries
-              entries={waitlistEntries}
-              onOpen={({ slot, package_title: title }) => waitlist.openWaitlist({ slot, title })}
-              onBook={bookEntry}
-            />
-          ) : null
-        }
         emptyState={
           <EmptyState
             category="hiking"

@@ -74,7 +74,9 @@ export default function ScheduleGroupCard({ title, group, onChange, onRemove }) 
   return (
     <Card role="group" aria-label={title}>
       <View style={styles.header}>
-        <Text variant="subheading">{title}</Text>
+        <Text variant="subheading" style={styles.title}>
+          {title}
+        </Text>
         <Button
           variant="link"
           isSmall

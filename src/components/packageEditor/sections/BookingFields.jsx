@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatHours } from '../../../lib/catalog/packageSummaries';
+import FieldFrame from '../../forms/FieldFrame';
 import FormField from '../../forms/FormField';
 import Stepper from '../../forms/Stepper';
 import { BookingModeField } from '../fields/BasicFields';
@@ -43,14 +44,15 @@ export default function BookingFields({ form: { control } }) {
         hint={t('editor.cutoffHint', { context })}
       />
       {pricingUnit === 'person' ? (
-        <FormField
-          control={control}
-          name="min_guest_count"
-          component={Stepper}
-          max={Number(capacity) || 1}
-          label={t('calendar:minimum.field')}
-          hint={t('calendar:minimum.fieldHint')}
-        />
+        <FieldFrame hint={t('calendar:minimum.fieldHint')}>
+          <FormField
+            control={control}
+            name="min_guest_count"
+            component={Stepper}
+            max={Number(capacity) || 1}
+            label={t('calendar:minimum.field')}
+          />
+        </FieldFrame>
       ) : null}
     </>
   );

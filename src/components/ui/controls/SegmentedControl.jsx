@@ -13,7 +13,8 @@ import Touchable from './Touchable';
  *   `count` is drawn on the segment's corner.
  * @param {any} props.value
  * @param {(value: any) => void} props.onChange
- * @param {string} [props.label] Shown above the control; on a header it is only the accessible name.
+ * @param {string} [props.label] Shown above the control.
+ * @param {boolean} [props.isLabelHidden] `label` is only the accessible name, as it is on a header.
  * @param {boolean} [props.isOnHeader] The segments have the role 'tab' instead of 'radio'.
  */
 export default function SegmentedControl({
@@ -22,6 +23,7 @@ export default function SegmentedControl({
   onChange,
   label,
   isOnHeader = false,
+  isLabelHidden = isOnHeader,
   hint,
   error,
   style,
@@ -29,7 +31,7 @@ export default function SegmentedControl({
   const unselectedTone = isOnHeader ? 'onHeader' : 'secondary';
 
   return (
-    <FieldFrame label={isOnHeader ? undefined : label} hint={hint} error={error} style={style}>
+    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error} style={style}>
       <View
         role={isOnHeader ? 'tablist' : 'radiogroup'}
         aria-label={label}

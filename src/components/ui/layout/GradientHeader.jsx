@@ -17,6 +17,7 @@ const GRADIENT_END = { x: 0.95, y: 1 };
  * @param {object} props
  * @param {string} [props.title] Large on a tab screen, compact beside a back button.
  * @param {string} [props.subtitle]
+ * @param {number} [props.maxLineCount] For the title and for the subtitle.
  * @param {Function} [props.onBack] Shows the back button.
  * @param {import('react').ReactNode} [props.leading] Replaces the title, such as Logo.
  * @param {import('react').ReactNode} [props.actions] HeaderButton elements on the right.
@@ -25,6 +26,7 @@ const GRADIENT_END = { x: 0.95, y: 1 };
 export default function GradientHeader({
   title,
   subtitle,
+  maxLineCount = 2,
   onBack,
   leading,
   actions,
@@ -33,6 +35,11 @@ export default function GradientHeader({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const textProps = {
+    numberOfLines: maxLineCount,
+    maxFontSizeMultiplier: fontScaleLimits.compact,
+    style: styles.text,
+  };
 
   return (
     <LinearGradient
@@ -45,39 +52,31 @@ export default function GradientHeader({
         style,
       ]}
     >
-      <View>
-        <View style={styles.titleRow}>
-          {onBack ? (
-            <Touchable aria-label={t('actions.back')} onPress={onBack} style={styles.backButton}>
-              <ChevronLeft size={26} color={colors.onHeader} />
-            </Touchable>
-          ) : null}
-          <View style={styles.title}>
-            {leading}
-            {title && !leading ? (
-              <Text
-                role="heading"
-                variant={onBack ? 'heading' : 'largeTitle'}
-                tone="onHeader"
-                numberOfLines={2}
-                maxFontSizeMultiplier={fontScaleLimits.compact}
-              >
-                {title}
-              </Text>
-            ) : null}
-          </View>
-          {actions}
-        </View>
-        {subtitle ? (
-          <Text
-            tone="onHeaderSecondary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={fontScaleLimits.compact}
-            style={onBack ? styles.indentedSubtitle : null}
-          >
-            {subtitle}
-          </Text>
+      <View style={styles.titleRow}>
+        {onBack ? (
+          <Touchable aria-label={t('actions.back')} onPress={onBack} style={styles.backButton}>
+            <ChevronLeft size={26} color={colors.onHeader} />
+          </Touchable>
         ) : null}
+        <View style={styles.title}>
+          {leading}
+          {title && !leading ? (
+            <Text
+              role="heading"
+              variant={onBack ? 'heading' : 'largeTitle'}
+              tone="onHeader"
+              {...textProps}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant={onBack ? 'secondary' : 'body'} tone="onHeaderSecondary" {...textProps}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
       {children}
     </LinearGradient>

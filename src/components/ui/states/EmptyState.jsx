@@ -9,7 +9,8 @@ import Text from '../Text';
 /**
  * Fills the free space with round artwork and the next step.
  * Props: `title`, `message`, `action` (a Button), `category` (whose cover is drawn) or `icon`,
- * `isCompact` for a section of a screen, and `isScrollable` where no parent scrolls.
+ * `isSuccess` to draw the icon in green, `isCompact` for a section of a screen, and `isScrollable`
+ * where no parent scrolls. A compact state has no artwork on a short screen.
  */
 export default function EmptyState({
   title,
@@ -17,6 +18,7 @@ export default function EmptyState({
   action,
   category = 'other',
   icon: Icon,
+  isSuccess = false,
   isCompact = false,
   isScrollable = false,
   style,
@@ -26,18 +28,20 @@ export default function EmptyState({
   const artworkStyle = [
     styles.artwork,
     Icon ? styles.iconCircle : coverStyle,
+    isSuccess && styles.successCircle,
     isShortScreen && styles.shortArtwork,
   ];
+  const artwork = Icon ? (
+    <View style={artworkStyle}>
+      <Icon size={36} color={isSuccess ? colors.success : colors.textSecondary} />
+    </View>
+  ) : (
+    <CoverImage category={category} style={artworkStyle} />
+  );
 
   const content = (
     <View style={[styles.container, isShortScreen && styles.shortContainer, style]}>
-      {Icon ? (
-        <View style={artworkStyle}>
-          <Icon size={36} color={colors.textSecondary} />
-        </View>
-      ) : (
-        <CoverImage category={category} style={artworkStyle} />
-      )}
+      {isCompact && isShortScreen ? null : artwork}
       <Text role="heading" aria-level={2} variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
       </Text>

@@ -15,6 +15,7 @@ import RefundSheets from '../../../components/payments/RefundSheets';
 import RequestButtons from '../../../components/requests/RequestButtons';
 import StatusNotice from '../../../components/bookingDetail/StatusNotice';
 import PartySection from '../../../components/waivers/PartySection';
+import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import Screen from '../../../components/ui/layout/Screen';
@@ -91,11 +92,6 @@ export default function GuideBookingScreen({ navigation, route }) {
           handovers={handovers}
           onOpen={(handoverId) => navigation.navigate('Handover', { handoverId })}
         />
-        <RequestButtons
-          booking={booking}
-          onApprove={onApprove}
-          onDecline={() => openSheet('decline')}
-        />
         <GuideActions booking={booking} onSelect={selectAction} />
         <Receipt booking={booking} />
         <GuideMoneyLinks booking={booking} onSelect={openSheet} />
@@ -135,6 +131,15 @@ export default function GuideBookingScreen({ navigation, route }) {
       >
         {renderBooking}
       </BookingContent>
+      {booking?.is_capturing || booking?.allowed_actions.includes('approve') ? (
+        <BottomBar>
+          <RequestButtons
+            booking={booking}
+            onApprove={onApprove}
+            onDecline={() => openSheet('decline')}
+          />
+        </BottomBar>
+      ) : null}
       {booking ? (
         <>
           <DeclineSheet booking={booking} onDecline={onDecline} {...getSheetProps('decline')} />

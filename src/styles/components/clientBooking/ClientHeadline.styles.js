@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   headline: { alignItems: 'flex-start', gap: spacing.xs },
+  status: { ...layout.row, flexWrap: 'wrap', columnGap: spacing.sm },
 });

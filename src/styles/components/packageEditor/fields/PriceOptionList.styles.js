@@ -4,7 +4,7 @@ import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
-  price: { flex: 1, maxWidth: 124 },
+  name: { flex: 3 },
+  price: { flex: 2, maxWidth: 124 },
   removeButton: { marginTop: spacing.xxs, marginHorizontal: -spacing.sm },
 });

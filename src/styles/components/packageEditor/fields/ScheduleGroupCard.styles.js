@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.sm,
   },
+  title: { paddingVertical: spacing.sm },
   season: { ...layout.row, flexWrap: 'wrap', gap: spacing.sm },
   seasonDate: { flexGrow: 1, flexBasis: 140 },
   yearlySwitch: { width: '100%' },

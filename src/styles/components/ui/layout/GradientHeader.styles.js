@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
     marginHorizontal: -9,
   },
   title: { flex: 1, alignItems: 'flex-start' },
-  indentedSubtitle: { marginLeft: 34 },
+  text: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../../theme';
+import { badgeColors, colors, radius, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
   artwork: { marginBottom: spacing.sm, borderRadius: radius.pill },
   cover: { width: 180, height: 180 },
   compactCover: { width: 112, height: 112 },
-  shortArtwork: { width: 88, height: 88, marginBottom: 0 },
+  shortArtwork: { width: 88, height: 88, marginBottom: spacing.xs },
   iconCircle: {
     width: 88,
     height: 88,
@@ -24,6 +24,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.muted,
   },
+  successCircle: { backgroundColor: badgeColors.success.background },
   message: { maxWidth: 310 },
   action: { minWidth: 220, gap: spacing.sm, marginTop: spacing.md },
 });

@@ -10,15 +10,24 @@ const UNTRANSPILED_PACKAGES = [
 
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = transform[BABEL_PATTERN];
-  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
+  const [transformer, { caller }] = transform[BABEL_PATTERN];
+  const babelOptions = {
+    configFile: require.resolve('./test/support/babel.config.js'),
+    // As in a release bundle, Babel keeps the syntax that Hermes runs.
+    caller: { ...caller, engine: 'hermes' },
+  };
+  const babelTransform = [transformer, babelOptions];
 
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-    transform: { [BABEL_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transform: {
+      [BABEL_PATTERN]: babelTransform,
+      '\\.mjs$': babelTransform,
+      '\\.yaml$': '<rootDir>/test/support/yamlTransformer.js',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
@@ -31,6 +40,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   // The first test of a file also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
 };

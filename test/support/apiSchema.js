@@ -1,12 +1,8 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import Ajv from 'ajv';
-import { load } from 'js-yaml';
 
-export const apiSpec = load(
-  readFileSync(path.join(__dirname, '../../server/openapi.yaml'), 'utf8'),
-);
+import apiSpec from '../../server/openapi.yaml';
+
+export { apiSpec };
 
 // Formats are not checked, so that fixtures can use readable ids such as `slot-1`.
 const ajv = new Ajv({

@@ -36,6 +36,9 @@ jest.mock('expo-localization', () => ({
   ]),
 }));
 
+// React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 // Only Date is faked. It runs on from `fakeTimers.now` in jest.config.js.
 function startTestClock() {
   jest.useFakeTimers({

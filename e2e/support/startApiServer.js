@@ -26,6 +26,7 @@ async function startApiServer({ isSeeded, hasGateway = true }) {
       ...process.env,
       PORT: port,
       DATABASE_URL: databaseUrl,
+      PGOPTIONS: '-c synchronous_commit=off',
       PHOTO_DIRECTORY: photoDirectory,
       SEED: isSeeded,
       GATEWAY: hasGateway,

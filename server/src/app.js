@@ -12,7 +12,7 @@ import { handleUnknownPath } from './web/errors.js';
 import { addSite } from './web/index.js';
 
 /** @param {ReturnType<import('./context.js').createContext>} context */
-export function createApp(context, { validateResponses = false } = {}) {
+export function createApp(context, { validator = createValidator() } = {}) {
   const { config, logger } = context;
   const app = express();
   app.set('trust proxy', config.trustedProxies);
@@ -36,7 +36,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   addPackageSearchRoute(app, context);
   addUploadGuards(app, context);
   app.use(parseJsonBody);
-  app.use(createValidator({ validateResponses }));
+  app.use(validator);
   addApiRoutes(app, context);
 
   app.use(handleUnknownPath);

@@ -32,9 +32,11 @@ function convertToViolation({ instancePath, keyword, params, message }) {
   return { path, errorCode: keyword, message };
 }
 
+/** Compiles at the first call, as createValidator does, to keep the server's start short. */
 function compileValidator(schema) {
-  const validate = ajv.compile({ ...schema, components });
+  let validate;
   return (fields) => {
+    validate ??= ajv.compile({ ...schema, components });
     const input = Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
     if (validate(input)) return input;
     const errors = validate.errors.map(convertToViolation);

@@ -14,6 +14,7 @@ import { createLogger } from '../../src/adapters/logger.js';
 import { createApp } from '../../src/app.js';
 import { closeContext } from '../../src/context.js';
 import { queryRows } from '../../src/database/rows.js';
+import { createValidator } from '../../src/middleware/validation.js';
 import { createApiClient } from './apiClient.js';
 import { generateDatabaseUrl } from './databases.js';
 
@@ -37,6 +38,9 @@ const RESET_DATABASE = `
       FROM pg_stat_user_tables
       WHERE schemaname IN ('public', 'fake_gateway') AND relname <> 'migrations');
   END $$`;
+
+// The files of one worker share it, so that each operation's schemas are compiled once.
+const validator = createValidator({ validateResponses: true, validateApiSpec: true });
 
 function createTestLogger(logLines) {
   return createLogger('info', {
@@ -68,7 +72,7 @@ export function useTestServer(environment = {}) {
     const clock = createFakeClock(() => 0);
     const logger = createTestLogger(server.logLines);
     const context = await createDevContext(config, { clock, logger });
-    httpServer = createHttpServer(createApp(context, { validateResponses: true }));
+    httpServer = createHttpServer(createApp(context, { validator }));
     httpServer.listen(0, '127.0.0.1');
     await once(httpServer, 'listening');
     const url = `http://127.0.0.1:${httpServer.address().port}`;

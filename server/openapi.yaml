@@ -2966,16 +2966,19 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/SlotChoice' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     SlotChoice:
-      allOf:
-        - $ref: '#/components/schemas/Slot'
-        - type: object
-          required: [ conflict ]
-          properties:
-            conflict:
-              type: string
-              nullable: true
-              description: The `slot_conflict` that the guide would be warned of.
-              enum: [ blocked, overlap, private, null ]
+      type: object
+      required: [ id, local_date, local_time, unavailable_reason, seats_available, conflict ]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+        unavailable_reason: { $ref: '#/components/schemas/UnavailableReason' }
+        seats_available: { type: integer }
+        conflict:
+          type: string
+          nullable: true
+          description: The `slot_conflict` that the guide would be warned of.
+          enum: [ blocked, overlap, private, null ]
     EntryPrice:
       allOf:
         - $ref: '#/components/schemas/PriceList'
@@ -4703,20 +4706,7 @@ components:
             seats_left: { type: integer, description: Capacity less the confirmed seats. }
             seats_held: { type: integer, description: Seats of requests and payments in progress. }
             seats_available: { type: integer, description: Seats that a client can book now. }
-            unavailable_reason:
-              type: string
-              nullable: true
-              enum:
-                - cancelled
-                - started
-                - blocked
-                - not_on_sale
-                - overlap
-                - full
-                - package_inactive
-                - payouts_disabled
-                - lead_time
-                - null
+            unavailable_reason: { $ref: '#/components/schemas/UnavailableReason' }
             minimum:
               type: object
               nullable: true
@@ -4742,6 +4732,20 @@ components:
         properties:
           currency: { $ref: '#/components/schemas/Currency' }
           amount_cents: { type: integer }
+    UnavailableReason:
+      type: string
+      nullable: true
+      enum:
+        - cancelled
+        - started
+        - blocked
+        - not_on_sale
+        - overlap
+        - full
+        - package_inactive
+        - payouts_disabled
+        - lead_time
+        - null
     Calendar:
       type: object
       required: [ time_zone, today, days, slots, time_blocks ]

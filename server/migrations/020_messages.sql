@@ -12,6 +12,7 @@ CREATE TABLE conversations (
   UNIQUE (client_id, guide_id)
 );
 CREATE INDEX ON conversations (guide_id, last_sequence_number);
+CREATE INDEX ON conversations (client_id, last_sequence_number);
 CREATE INDEX ON conversations (package_id);
 
 CREATE TABLE messages (

@@ -102,4 +102,40 @@ ALTER TABLE bookings
   ADD FOREIGN KEY (client_record_id) REFERENCES client_records ON DELETE SET NULL;
 CREATE INDEX ON bookings (client_record_id, starts_at);
 CREATE INDEX ON bookings (import_id) WHERE import_id IS NOT NULL;
-CREATE INDEX bookings_channel_index ON bookings (guide_id, created_at) WHERE channel <> '';
+-- Sales totals its channels from these two indexes alone.
+CREATE INDEX bookings_channel_index ON bookings (guide_id, created_at) INCLUDE (id, channel)
+  WHERE channel <> '';
+CREATE INDEX payments_outside_index ON payments (guide_id, paid_at)
+  INCLUDE (paid_on, booking_id, kind, is_correction, amount_cents, currency)
+  WHERE source = 'outside' AND purpose = 'trip';
+
+-- Search -------------------------------------------------------------------------------------
+
+-- A trusted extension, which lets a trigram index start with the guide.
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
+-- Lower case letters and digits only. A generated column requires IMMUTABLE, which holds while
+-- unaccent's rules stay the same.
+CREATE FUNCTION fold_search_text(input text) RETURNS text
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
+BEGIN
+  RETURN coalesce(replace(normalize_search_text(input), ' ', ''), '');
+END
+$$;
+
+-- Folded fields with a space between them. queries/clients/contactSearch.js expects the name first
+-- and the email second.
+ALTER TABLE client_records ADD COLUMN search_text text GENERATED ALWAYS AS (
+  fold_search_text(name) || ' ' || fold_search_text(email) || ' ' || coalesce(phone, '')
+) STORED;
+ALTER TABLE bookings ADD COLUMN search_text text GENERATED ALWAYS AS (
+  fold_search_text(client_name) || ' ' || fold_search_text(client_email) || ' '
+    || coalesce(client_phone, '') || ' ' || fold_search_text(reference) || ' '
+    || fold_search_text(package_title)
+) STORED;
+
+-- Every search reads the whole pending list, so its limit is low (in kB).
+CREATE INDEX client_records_search_index ON client_records
+  USING gin (guide_id, search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX bookings_search_index ON bookings
+  USING gin (guide_id, search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);

@@ -94,16 +94,19 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/SlotChoice' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     SlotChoice:
-      allOf:
-        - $ref: '#/components/schemas/Slot'
-        - type: object
-          required: [conflict]
-          properties:
-            conflict:
-              type: string
-              nullable: true
-              description: The `slot_conflict` that the guide would be warned of.
-              enum: [blocked, overlap, private, null]
+      type: object
+      required: [id, local_date, local_time, unavailable_reason, seats_available, conflict]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        local_date: { $ref: '#/components/schemas/Date' }
+        local_time: { $ref: '#/components/schemas/Time' }
+        unavailable_reason: { $ref: '#/components/schemas/UnavailableReason' }
+        seats_available: { type: integer }
+        conflict:
+          type: string
+          nullable: true
+          description: The `slot_conflict` that the guide would be warned of.
+          enum: [blocked, overlap, private, null]
     EntryPrice:
       allOf:
         - $ref: '#/components/schemas/PriceList'

@@ -366,20 +366,7 @@ components:
             seats_left: { type: integer, description: Capacity less the confirmed seats. }
             seats_held: { type: integer, description: Seats of requests and payments in progress. }
             seats_available: { type: integer, description: Seats that a client can book now. }
-            unavailable_reason:
-              type: string
-              nullable: true
-              enum:
-                - cancelled
-                - started
-                - blocked
-                - not_on_sale
-                - overlap
-                - full
-                - package_inactive
-                - payouts_disabled
-                - lead_time
-                - null
+            unavailable_reason: { $ref: '#/components/schemas/UnavailableReason' }
             minimum:
               type: object
               nullable: true
@@ -405,6 +392,20 @@ components:
         properties:
           currency: { $ref: '#/components/schemas/Currency' }
           amount_cents: { type: integer }
+    UnavailableReason:
+      type: string
+      nullable: true
+      enum:
+        - cancelled
+        - started
+        - blocked
+        - not_on_sale
+        - overlap
+        - full
+        - package_inactive
+        - payouts_disabled
+        - lead_time
+        - null
     Calendar:
       type: object
       required: [time_zone, today, days, slots, time_blocks]

@@ -60,6 +60,12 @@ describe('GET /me/bookings', () => {
     ['0142', 1],
     ['TH-7K2M9Q', 1],
     ['7k2 m9q', 1],
+    ['zoe & kayak', 1],
+    ['zoe 0142', 1],
+    ['z.b', 1],
+    ['0406 555 0142', 1],
+    ['kay', 0],
+    ['example.org', 0],
     ['th', 0],
     ['%', 0],
   ])("finds Zoë O'Brien by %j in %i bookings", async (q, expectedCount) => {

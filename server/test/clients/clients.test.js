@@ -96,6 +96,14 @@ test.each(['neil zoe', 'ONEIL', '(406) 555-0187', '0187', 'zoe@example.com', 'zo
   },
 );
 
+test('the search finds a client by their edited name', async () => {
+  const { guide, path } = await createBookings(ZOE);
+
+  await guide.api.patch(path, { name: 'Zoë Marsh' }).expect(200);
+
+  expect(await listNames(guide, 'marsh')).toEqual(['Zoë Marsh']);
+});
+
 test("a client's totals cover all their bookings", async () => {
   const { guide, path } = await createBookings(
     { ...ZOE, paid: true },
@@ -260,4 +268,18 @@ test('Sales totals each channel, whatever its case', async () => {
     { net_cents: 20000, booking_count: 2 },
     { channel: 'phone', net_cents: 2500, booking_count: 1 },
   ]);
+});
+
+test.each([
+  [2500, { net_cents: 17500, booking_count: 2 }],
+  [10000, { net_cents: 10000, booking_count: 1 }],
+])("a correction of %i leaves a channel's total at %j", async (amountCents, expectedTotal) => {
+  const input = { paid: true, channel: 'Lodge' };
+  const { guide, bookings } = await createBookings(input, input);
+
+  await guide.api
+    .post(`/bookings/${bookings[0].id}/refund`, { amount_cents: amountCents, is_correction: true })
+    .expect(200);
+
+  expect((await readSales(guide)).channels).toMatchObject([expectedTotal]);
 });

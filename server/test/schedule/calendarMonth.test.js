@@ -34,6 +34,14 @@ describe('GET /me/calendar/month', () => {
     });
   });
 
+  test('leaves out a booking that exists only for a review, as the day view does', async () => {
+    const fixture = await createConfirmedBooking(server);
+    const { id } = await createCashBooking(fixture);
+    await server.queryRows('UPDATE bookings SET is_review_only = true WHERE id = $1', [id]);
+
+    expect((await getMonth(fixture)).guest_count).toBe(2);
+  });
+
   test('names the client of a trip with one booking', async () => {
     const { trips } = await getSaturday(await createConfirmedBooking(server));
 

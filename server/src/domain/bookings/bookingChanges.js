@@ -72,7 +72,7 @@ export function assertClientMayMove(booking, now) {
   }
 }
 
-/** The seats in a slot of restateSlotsForEntry to which the client may move `booking`. */
+/** The seats in a slot of listSlotChoices to which the client may move `booking`. */
 export function countSeatsForClientMove(slot, { booking, tripPackage, now }) {
   if (booking.pricing_unit === 'group' && slot.is_occupied) return 0;
   const isClosedByOwnBooking = slot.unavailable_reason === 'overlap' && !slot.is_overlapped;

@@ -13,22 +13,21 @@ export function countDeletionBlockers(connection, userId, { now, failedRefundsAf
   return queryRow(
     connection,
     `SELECT
-       count(*) FILTER (WHERE is_upcoming AND client_id = $1 AND NOT is_declinable)
-         AS client_booking_count,
-       count(*) FILTER (WHERE is_upcoming AND guide_id = $1) AS guide_booking_count,
+       (SELECT count(*) FROM bookings
+        WHERE client_id = $1 AND upcoming_until > $2 AND NOT ${IS_UNPAID_OUTSIDE_BOOKING}
+       ) AS client_booking_count,
+       (SELECT count(*) FROM bookings
+        WHERE package_id = ANY(ARRAY(SELECT id FROM packages WHERE guide_id = $1))
+          AND upcoming_until > $2
+       ) AS guide_booking_count,
        (SELECT count(*) FROM checkouts
-        WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)) AS checkout_count,
-       count(*) FILTER (WHERE has_unresolved_refund) AS refund_count
-     FROM (
-       SELECT client_id, guide_id, upcoming_until > $2 AS is_upcoming,
-         ${IS_UNPAID_OUTSIDE_BOOKING} AS is_declinable,
-         EXISTS (
-           SELECT FROM refunds WHERE booking_id = bookings.id AND (status = 'pending'
-             OR (status IN ('failed', 'reversed') AND created_at > $3
-               AND refund_owed_cents + tip_refund_owed_cents > 0))
-         ) AS has_unresolved_refund
-       FROM bookings WHERE client_id = $1 OR guide_id = $1
-     ) user_bookings`,
+        WHERE state IN ('open', 'capturing', 'voiding') AND $1 IN (client_id, guide_id)
+       ) AS checkout_count,
+       (SELECT count(DISTINCT booking_id) FROM refunds JOIN bookings ON bookings.id = booking_id
+        WHERE $1 IN (client_id, guide_id) AND (refunds.status = 'pending'
+          OR (refunds.status IN ('failed', 'reversed') AND refunds.created_at > $3
+            AND refund_owed_cents + tip_refund_owed_cents > 0))
+       ) AS refund_count`,
     [userId, now, failedRefundsAfter],
   );
 }

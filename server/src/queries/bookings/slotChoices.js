@@ -1,36 +1,54 @@
-import { queryRows } from '../../database/rows.js';
+import { queryRow, queryRows } from '../../database/rows.js';
 import { OTHER_SLOT_OVERLAPS } from '../schedule/slotAvailability.js';
 
 /**
- * Restates rows of slot_availability for placing a party: the seats of no-shows are free, and the
- * `booking` that is being changed, if any, neither takes seats nor conflicts with itself.
+ * Two columns of `slots`, restated for placing a party: the seats of no-shows are free, and the
+ * booking that is being changed, if any, neither takes seats nor conflicts with itself. $1 to $3
+ * are the values of listBookingValues.
  */
-export async function restateSlotsForEntry(connection, slots, booking) {
-  const affectedSlots = slots.filter((slot) => slot.is_occupied || slot.is_overlapped);
-  if (affectedSlots.length === 0) return slots;
-  const rows = await queryRows(
-    connection,
-    `SELECT slots.id,
-       slots.capacity - (
-         SELECT coalesce(sum(party_size), 0) FROM bookings
-         WHERE slot_id = slots.id AND lifecycle_status IN ('confirmed', 'completed')
-           AND attendance IS DISTINCT FROM 'no_show' AND NOT is_review_only
-           AND id IS DISTINCT FROM $2
-       ) AS seats_left,
-       slots.is_overlapped AND EXISTS (
-         SELECT FROM slots other
-         WHERE ${OTHER_SLOT_OVERLAPS}
-           AND (other.id, other.capacity - other.seats_left + other.seats_held)
-             IS DISTINCT FROM ($3::uuid, $4::int)
-       ) AS is_overlapped
-     FROM slots WHERE slots.id = ANY($1)`,
-    [affectedSlots.map((slot) => slot.id), booking?.id, booking?.slot_id, booking?.party_size],
-  );
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return slots.map((slot) => ({ ...slot, ...rowsById.get(slot.id) }));
+const RESTATED_COLUMNS = `
+  CASE WHEN slots.is_occupied THEN slots.capacity - (
+    SELECT coalesce(sum(party_size), 0) FROM bookings
+    WHERE slot_id = slots.id AND lifecycle_status IN ('confirmed', 'completed')
+      AND attendance IS DISTINCT FROM 'no_show' AND NOT is_review_only AND id IS DISTINCT FROM $1
+  ) ELSE slots.seats_left END AS seats_left,
+  slots.is_overlapped AND EXISTS (
+    SELECT FROM slots other
+    WHERE ${OTHER_SLOT_OVERLAPS}
+      AND (other.id, other.capacity - other.seats_left + other.seats_held)
+        IS DISTINCT FROM ($2::uuid, $3::int)
+  ) AS is_overlapped`;
+
+function listBookingValues(booking) {
+  return [booking?.id, booking?.slot_id, booking?.party_size];
 }
 
+/** Returns a row of slot_availability with RESTATED_COLUMNS in place of its own. */
 export async function restateSlotForEntry(connection, slot, booking) {
-  const [restatedSlot] = await restateSlotsForEntry(connection, [slot], booking);
-  return restatedSlot;
+  if (!slot.is_occupied && !slot.is_overlapped) return slot;
+  const columns = await queryRow(
+    connection,
+    `SELECT ${RESTATED_COLUMNS} FROM slots WHERE id = $4`,
+    [...listBookingValues(booking), slot.id],
+  );
+  return { ...slot, ...columns };
+}
+
+/**
+ * Lists a package's open and blocked slots from the local date `from` on, restated as above. Those
+ * that have started are listed through the local date `startedThrough`, if there is one.
+ */
+export function listSlotChoices(connection, packageId, { from, startedThrough, booking, now }) {
+  // The starts_at bound lets the index narrow the scan; no time zone is a day away from UTC.
+  return queryRows(connection, {
+    name: 'list_slot_choices',
+    text: `
+      SELECT id, starts_at, local_date, local_time, status, unavailable_reason, seats_available,
+        seats_held, is_occupied, is_private, is_time_blocked, ${RESTATED_COLUMNS}
+      FROM slot_availability($4) slots
+      WHERE package_id = $5 AND status IN ('open', 'blocked')
+        AND starts_at > $6::date - 2 AND local_date >= $6 AND (starts_at > $4 OR local_date <= $7)
+      ORDER BY starts_at, id`,
+    values: [...listBookingValues(booking), now, packageId, from, startedThrough],
+  });
 }

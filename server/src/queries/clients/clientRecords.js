@@ -1,52 +1,44 @@
 import { queryRow, queryRows, updateRow } from '../../database/rows.js';
-import { parseBookingSearch } from '../../domain/bookings/bookingSearch.js';
+import { createParameters } from '../../database/statements.js';
+import { createSearchCondition, parseContactSearch } from './contactSearch.js';
 
 const IS_BOOKED = "lifecycle_status IN ('confirmed', 'completed')";
 
-// For a query on `client_records` whose $2 is the current time.
-const TRIP_COLUMNS = `
+// For a query on `client_records`. `now` is the placeholder of the current time.
+const selectTrips = (now) => `
   LATERAL (
     SELECT count(*) AS trip_count,
-      min(slots.local_date) FILTER (WHERE upcoming_until > $2) AS next_trip_date,
-      max(slots.local_date) FILTER (WHERE upcoming_until <= $2) AS last_trip_date
+      min(slots.local_date) FILTER (WHERE upcoming_until > ${now}) AS next_trip_date,
+      max(slots.local_date) FILTER (WHERE upcoming_until <= ${now}) AS last_trip_date
     FROM bookings JOIN slots ON slots.id = bookings.slot_id
     WHERE client_record_id = client_records.id AND ${IS_BOOKED}
   ) trips`;
 
-// $3 is the words and $4 the phone's digits. A short word would match most emails, so it must
-// start one.
-const MATCHES_SEARCH = `
-  strpos(phone, $4) > 0 OR (
-    SELECT bool_and(
-      strpos(replace(search_name, ' ', ''), folded_word) > 0 AND folded_word <> ''
-      OR strpos(coalesce(email, ''), word) BETWEEN 1 AND CASE WHEN length(word) < 4 THEN 1 ELSE 254 END
-      OR folded_word ~ '^\\d{3,}$' AND strpos(coalesce(phone, ''), folded_word) > 0)
-    FROM unnest(
-      ARRAY(SELECT lower(word) FROM unnest($3) word),
-      ARRAY(SELECT replace(normalize_search_text(word), ' ', '') FROM unnest($3) word)
-    ) words (word, folded_word))`;
-
 /** Lists a guide's clients by name. `after` is [search_name, id]. */
-export function listClientRecords(connection, guideId, { searchText = '', now, after, limit }) {
-  const { words, phoneDigits } = parseBookingSearch(searchText);
+export async function listClientRecords(connection, guideId, { searchText, now, after, limit }) {
+  const search = await parseContactSearch(connection, searchText);
   const [searchName, recordId] = after;
+  const { values, bind } = createParameters();
+  const isAfterCursor = recordId
+    ? `(search_name, id) > (${bind(searchName, 'text')}, ${bind(recordId, 'uuid')})`
+    : 'true';
   return queryRows(
     connection,
     `SELECT * FROM (
        SELECT * FROM client_records
-       WHERE guide_id = $1 AND (cardinality($3::text[]) = 0 OR ${MATCHES_SEARCH})
-         AND ($5::text IS NULL OR (search_name, id) > ($5, $6))
-       ORDER BY search_name, id LIMIT $7
-     ) client_records, ${TRIP_COLUMNS}
+       WHERE guide_id = ${bind(guideId, 'uuid')} AND ${createSearchCondition(bind, search)}
+         AND ${isAfterCursor}
+       ORDER BY search_name, id LIMIT ${bind(limit, 'int')}
+     ) client_records, ${selectTrips(bind(now, 'timestamptz'))}
      ORDER BY search_name, id`,
-    [guideId, now, words, phoneDigits, searchName, recordId, limit],
+    values,
   );
 }
 
 export function findClientRecord(connection, guideId, recordId, now) {
   return queryRow(
     connection,
-    `SELECT * FROM client_records, ${TRIP_COLUMNS} WHERE guide_id = $1 AND id = $3`,
+    `SELECT * FROM client_records, ${selectTrips('$2')} WHERE guide_id = $1 AND id = $3`,
     [guideId, now, recordId],
   );
 }
@@ -55,7 +47,7 @@ export function findClientRecord(connection, guideId, recordId, now) {
 export function listMergeSuggestions(connection, record, now) {
   return queryRows(
     connection,
-    `SELECT * FROM client_records, ${TRIP_COLUMNS}
+    `SELECT * FROM client_records, ${selectTrips('$2')}
      WHERE guide_id = $1 AND phone = $3 AND id <> $4 AND (user_id IS NULL OR $5::uuid IS NULL)
      ORDER BY search_name, id LIMIT 3`,
     [record.guide_id, now, record.phone, record.id, record.user_id],

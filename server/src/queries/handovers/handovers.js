@@ -57,9 +57,11 @@ export function listOpenHandovers(connection) {
 }
 
 export function listOpenBookingHandovers(connection, bookingIds) {
+  // The sub-select hides the number of ids from the planner, which then reuses one plan.
   return queryRows(connection, {
     name: 'list_open_booking_handovers',
-    text: `${SELECT_HANDOVERS} WHERE ${IS_OPEN} AND handovers.booking_id = ANY($1)
+    text: `${SELECT_HANDOVERS}
+           WHERE ${IS_OPEN} AND handovers.booking_id = ANY((SELECT $1::uuid[])::uuid[])
            ORDER BY handovers.sequence_number`,
     values: [bookingIds],
   });

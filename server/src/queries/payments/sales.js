@@ -45,19 +45,31 @@ export function listSalesPayments(connection, guideId, { from, to, timeZone }, {
   );
 }
 
-/** Payments less refunds in the range, for each channel and currency. Tips are left out. */
+/**
+ * Payments less refunds in the range, for each channel and currency. Tips are left out. A correction
+ * has the date of the row that it takes back, and a booking with only such pairs is not counted.
+ */
 export function listChannelTotals(connection, guideId, { from, to, timeZone }) {
+  // It reads only columns of payments_outside_index and bookings_channel_index.
   return queryRows(
     connection,
-    `SELECT min(channel) AS channel, net_payments.currency, count(DISTINCT booking_id) AS booking_count,
-       sum(CASE kind WHEN 'charge' THEN net_cents ELSE -net_cents END) AS net_cents
-     FROM bookings JOIN net_payments ON booking_id = bookings.id
-     WHERE bookings.guide_id = $1 AND channel <> '' AND net_payments.guide_id = $1
-       AND purpose = 'trip' AND net_cents > 0
-       AND coalesce(paid_on, (paid_at AT TIME ZONE $4)::date) BETWEEN $2 AND $3
-       AND paid_at >= ($2::date - 1)::timestamp AT TIME ZONE $4
-       AND paid_at < ($3::date + 2)::timestamp AT TIME ZONE $4
-     GROUP BY lower(channel), net_payments.currency
+    `SELECT min(channel) AS channel, totals.currency, count(*) AS booking_count,
+       sum(net_cents) AS net_cents
+     FROM (
+       SELECT booking_id, currency,
+         sum(CASE kind WHEN 'charge' THEN amount_cents ELSE -amount_cents END) AS net_cents
+       FROM payments
+       WHERE guide_id = $1 AND source = 'outside' AND purpose = 'trip'
+         AND coalesce(paid_on BETWEEN $2 AND $3,
+           paid_at >= $2::date::timestamp AT TIME ZONE $4
+             AND paid_at < ($3::date + 1)::timestamp AT TIME ZONE $4)
+         AND paid_at >= ($2::date - 1)::timestamp AT TIME ZONE $4
+         AND paid_at < ($3::date + 2)::timestamp AT TIME ZONE $4
+       GROUP BY booking_id, currency
+       HAVING sum(CASE WHEN is_correction THEN -amount_cents ELSE amount_cents END) > 0
+     ) totals
+     JOIN bookings ON bookings.id = booking_id AND bookings.guide_id = $1 AND channel <> ''
+     GROUP BY lower(channel), totals.currency
      ORDER BY net_cents DESC, channel LIMIT 100`,
     [guideId, from, to, timeZone],
   );

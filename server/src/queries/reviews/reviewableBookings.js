@@ -18,9 +18,11 @@ const SELECT_REVIEWABLE_BOOKINGS = `
   LEFT JOIN reviews ON reviews.booking_id = bookings.id
   LEFT JOIN review_invites ON review_invites.booking_id = bookings.id AND revoked_at IS NULL`;
 
+// With `review_id IS NULL` the planner would expect one row, and join them all before sorting.
 const SELECT_UNREVIEWED_BOOKINGS = `
   SELECT * FROM (${SELECT_REVIEWABLE_BOOKINGS}) bookings
-  WHERE guide_id = $1 AND lifecycle_status = 'completed' AND review_id IS NULL AND is_invitable`;
+  WHERE guide_id = $1 AND lifecycle_status = 'completed' AND is_invitable
+    AND NOT EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id)`;
 
 /** Returns a booking with what decides whether it can be reviewed, and where its invite goes. */
 export function findReviewableBooking(connection, bookingId) {

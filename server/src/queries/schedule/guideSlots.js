@@ -8,12 +8,20 @@ const SELECT_GUIDE_SLOTS = `
       AS waitlist_party_sizes
   FROM slot_availability($1) slots JOIN packages ON packages.id = slots.package_id`;
 
+/**
+ * Lets slots_occupied_index find the occupied slots of guide $1 around the local dates $2 to $3. No
+ * time zone is a day away from UTC.
+ */
+export const IS_OCCUPIED_NEAR_RANGE = `
+  slots.guide_id = $1 AND is_occupied
+  AND tstzrange(starts_at, ends_at) && tstzrange($2::date - 2, $3::date + 3)`;
+
 export function findGuideSlot(connection, guideId, slotId, now) {
-  return queryRow(
-    connection,
-    `${SELECT_GUIDE_SLOTS} WHERE slots.id = $2 AND slots.guide_id = $3 AND status <> 'retired'`,
-    [now, slotId, guideId],
-  );
+  return queryRow(connection, {
+    name: 'find_guide_slot',
+    text: `${SELECT_GUIDE_SLOTS} WHERE slots.id = $2 AND slots.guide_id = $3 AND status <> 'retired'`,
+    values: [now, slotId, guideId],
+  });
 }
 
 /**
@@ -38,8 +46,7 @@ export async function listOccupiedDates(connection, guideId, { from, to }) {
   const rows = await queryRows(
     connection,
     `SELECT DISTINCT local_date FROM slots
-     WHERE guide_id = $1 AND is_occupied AND status <> 'cancelled'
-       AND starts_at > $2::date - 2 AND starts_at < $3::date + 3 AND local_date BETWEEN $2 AND $3
+     WHERE ${IS_OCCUPIED_NEAR_RANGE} AND status <> 'cancelled' AND local_date BETWEEN $2 AND $3
      ORDER BY local_date`,
     [guideId, from, to],
   );

@@ -32,3 +32,15 @@ export function serializeSlot(slot) {
     ...serializeSlotTime(slot),
   };
 }
+
+/** The `SlotChoice` schema, from a row of listSlotChoices. */
+export function serializeSlotChoice(slot, seatCount, conflict) {
+  return {
+    id: slot.id,
+    local_date: slot.local_date,
+    local_time: slot.local_time,
+    unavailable_reason: slot.unavailable_reason,
+    seats_available: seatCount,
+    conflict,
+  };
+}

@@ -8,14 +8,10 @@ import {
 import { getBookedPriceList, priceSelection, sumItems } from '../../domain/bookings/priceItems.js';
 import { countFreeSeats, getConflictReason } from '../../domain/schedule/slots.js';
 import { addDays } from '../../domain/time.js';
-import { restateSlotsForEntry } from '../../queries/bookings/slotChoices.js';
+import { listSlotChoices } from '../../queries/bookings/slotChoices.js';
 import { findOwnPackage } from '../../queries/catalog/packages.js';
-import {
-  listPackageSlots,
-  listUpcomingPackageSlots,
-} from '../../queries/schedule/slotAvailability.js';
 import { serializeItems, serializePriceList } from '../../serializers/bookings/prices.js';
-import { serializeSlot } from '../../serializers/schedule/slots.js';
+import { serializeSlotChoice } from '../../serializers/schedule/slots.js';
 import { getOwnPackage } from '../catalog/packages.js';
 import { getAuthorizedBooking } from './bookings.js';
 
@@ -26,12 +22,7 @@ function serializeGuideChoice(slot, { booking, pricingUnit }) {
   // The guide has already accepted the conflicts of the booking's own slot.
   const mayConflict = seatCount > 0 && slot.id !== booking?.slot_id;
   const conflict = mayConflict ? getConflictReason(slot, pricingUnit) : null;
-  return { ...serializeSlot(slot), seats_available: seatCount, conflict };
-}
-
-function serializeClientChoice(slot, move) {
-  const seatCount = countSeatsForClientMove(slot, move);
-  return { ...serializeSlot(slot), seats_available: seatCount, conflict: null };
+  return serializeSlotChoice(slot, seatCount, conflict);
 }
 
 /** Lists the other slots that have not started, with the seats that the caller may move to. */
@@ -41,16 +32,18 @@ export async function listBookingSlots({ database, clock }, user, bookingId) {
   assertChangeable(booking, role, now);
   if (role === 'client') assertClientMayMove(booking, now);
 
-  const upcomingSlots = await listUpcomingPackageSlots(database, booking.package_id, { now });
-  const otherSlots = upcomingSlots.filter((slot) => slot.id !== booking.slot_id);
-  const slots = await restateSlotsForEntry(database, otherSlots, booking);
+  // Yesterday in UTC is on or before today in every time zone.
+  const from = addDays(now.toISOString().slice(0, 10), -1);
+  const upcomingSlots = await listSlotChoices(database, booking.package_id, { from, booking, now });
+  const slots = upcomingSlots.filter((slot) => slot.id !== booking.slot_id);
   if (role === 'guide') {
     const entry = { booking, pricingUnit: booking.pricing_unit };
     return { items: slots.map((slot) => serializeGuideChoice(slot, entry)), next_cursor: null };
   }
   const tripPackage = await findOwnPackage(database, booking.guide_id, booking.package_id);
+  const move = { booking, tripPackage, now };
   const items = slots
-    .map((slot) => serializeClientChoice(slot, { booking, tripPackage, now }))
+    .map((slot) => serializeSlotChoice(slot, countSeatsForClientMove(slot, move), null))
     .filter((slot) => slot.seats_available > 0);
   return { items, next_cursor: null };
 }
@@ -77,17 +70,10 @@ export async function listEntrySlots({ database, clock }, user, packageId, query
     packageId,
     query.booking_id,
   );
-  const firstDays = { from, to: addDays(from, STARTED_SLOT_DAYS), now };
-  const firstSlots = await listPackageSlots(database, packageId, firstDays);
-  const upcomingSlots = await listUpcomingPackageSlots(database, packageId, { from, now });
-
-  const slots = [...firstSlots.filter((slot) => slot.starts_at <= now), ...upcomingSlots];
+  const startedThrough = addDays(from, STARTED_SLOT_DAYS);
+  const slots = await listSlotChoices(database, packageId, { from, startedThrough, booking, now });
   const entry = { booking, pricingUnit: priceList.pricing_unit };
-  const restatedSlots = await restateSlotsForEntry(database, slots, booking);
-  return {
-    items: restatedSlots.map((slot) => serializeGuideChoice(slot, entry)),
-    next_cursor: null,
-  };
+  return { items: slots.map((slot) => serializeGuideChoice(slot, entry)), next_cursor: null };
 }
 
 /** The `EntryPrice` schema. An edited booking keeps its own prices while its package stays. */

@@ -9,6 +9,7 @@ import {
   listEndedBookings,
   listGuideIdsWithEndedBookings,
 } from '../../queries/bookings/bookings.js';
+import { parseContactSearch } from '../../queries/clients/contactSearch.js';
 import { serializeBooking } from '../../serializers/bookings/bookings.js';
 import { processConcurrently } from '../operations/concurrency.js';
 import { applyBookingTransition } from './steps/bookingTransitions.js';
@@ -39,7 +40,7 @@ export async function listBookings({ config, database, clock }, user, query) {
     status,
     now,
     userId: user.id,
-    searchText: query.q?.trim() || null,
+    search: await parseContactSearch(database, query.q),
     clientRecordId: query.client_record_id,
   };
 
@@ -53,14 +54,13 @@ export async function listBookings({ config, database, clock }, user, query) {
     throw createFieldError('cursor', 'invalid', `cursor does not belong to status ${status}`);
   }
 
-  const rows = [];
-  for (const section of sections.slice(sections.indexOf(firstSection))) {
-    if (rows.length > limit) break;
-    const after = section === firstSection ? cursorValues : [];
-    const sectionFilter = { ...filter, after, limit: limit + 1 - rows.length };
-    rows.push(...(await listBookingSection(database, section, sectionFilter)));
-  }
-  const { items: bookingIds, next_cursor } = createPage(rows, limit, {
+  const sectionRows = await Promise.all(
+    sections.slice(sections.indexOf(firstSection)).map((section) => {
+      const after = section === firstSection ? cursorValues : [];
+      return listBookingSection(database, section, { ...filter, after, limit: limit + 1 });
+    }),
+  );
+  const { items: bookingIds, next_cursor } = createPage(sectionRows.flat(), limit, {
     getCursorValues: (row) => [row.section, row.sort_value, row.id],
     serializeRow: (row) => row.id,
   });

@@ -1,0 +1,43 @@
+import { queryRows } from '../../database/rows.js';
+import { isShortTerm, listSearchReadings } from '../../domain/bookings/bookingSearch.js';
+
+// The index is asked for a term's start only. Endings such as "gmailcom" are in most rows, and
+// cost more to look up than they narrow.
+const INDEXED_PREFIX_LENGTH = 6;
+
+const NAME = "split_part(search_text, ' ', 1)";
+const EMAIL = "split_part(search_text, ' ', 2)";
+
+async function foldSearchWords(connection, searchText) {
+  const rows = await queryRows(connection, {
+    name: 'fold_search_words',
+    text: "SELECT fold_search_text(word) AS word FROM regexp_split_to_table($1, '[\\s,]+') word",
+    values: [searchText],
+  });
+  return rows.map((row) => row.word).filter(Boolean);
+}
+
+/** Returns the readings that createSearchCondition takes, or undefined when there is no text. */
+export async function parseContactSearch(connection, searchText) {
+  if (!searchText?.trim()) return undefined;
+  return listSearchReadings(await foldSearchWords(connection, searchText));
+}
+
+function createTermCondition(bind, term) {
+  // A folded term has no punctuation, so the pattern needs no escaping.
+  const pattern = `%${[...term].slice(0, INDEXED_PREFIX_LENGTH).join('')}%`;
+  const placeholder = bind(term, 'text');
+  const isMatch = isShortTerm(term)
+    ? `strpos(${NAME}, ${placeholder}) > 0 OR starts_with(${EMAIL}, ${placeholder})`
+    : `strpos(search_text, ${placeholder}) > 0`;
+  return `search_text LIKE ${bind(pattern, 'text')} AND (${isMatch})`;
+}
+
+/** An SQL condition on the `search_text` of bookings or client records. */
+export function createSearchCondition(bind, readings) {
+  if (!readings) return 'true';
+  const conditions = readings.map((terms) =>
+    terms.map((term) => createTermCondition(bind, term)).join(' AND '),
+  );
+  return `(${conditions.join(' OR ') || 'false'})`;
+}

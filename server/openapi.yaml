@@ -1651,6 +1651,19 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/undo-write-off:
+    post:
+      operationId: undoWriteOff
+      tags: [ Bookings ]
+      summary: Make all that was written off due again
+      description: >-
+        Guide only. Without a write-off it changes nothing. Errors: `action_not_allowed`, `payment_in_progress`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /bookings/{id}/checkouts:
     post:
       operationId: createBookingCheckout
@@ -3138,6 +3151,7 @@ components:
                   - record_payment
                   - request_payment
                   - write_off
+                  - undo_write_off
                   - record_tip
                   - pay
                   - tip
@@ -4329,6 +4343,7 @@ components:
         - payment_pending_cents
         - due_cents
         - waived_cents
+        - written_off_cents
         - tip_cents
         - refunded_cents
         - refund_pending_cents
@@ -4348,6 +4363,7 @@ components:
         payment_pending_cents: { type: integer, description: Card payments that are being captured. }
         due_cents: { type: integer, description: What the client still owes. }
         waived_cents: { type: integer, description: Given up by a goodwill refund or a write-off. }
+        written_off_cents: { type: integer, description: The part of it that was written off. }
         tip_cents: { type: integer, description: Tips less their refunds. }
         refunded_cents: { type: integer, description: Refunds that succeeded or were recorded. }
         refund_pending_cents: { type: integer, description: Refunds on their way. }

@@ -183,6 +183,8 @@ ALTER TABLE bookings
   ADD COLUMN deposit_percent int NOT NULL DEFAULT 100,
   -- The part of the total that a goodwill refund or a write-off gave up.
   ADD COLUMN waived_cents int NOT NULL DEFAULT 0 CHECK (waived_cents >= 0),
+  -- The part of waived_cents that the guide can make due again.
+  ADD COLUMN written_off_cents int NOT NULL DEFAULT 0,
   -- Promised to the client and not on its way: a failed card refund, or cash to hand back.
   ADD COLUMN refund_owed_cents int NOT NULL DEFAULT 0 CHECK (refund_owed_cents >= 0),
   ADD COLUMN tip_cents bigint NOT NULL DEFAULT 0 CHECK (tip_cents >= 0),
@@ -191,6 +193,7 @@ ALTER TABLE bookings
   -- The starts_at for which the balance reminder was sent.
   ADD COLUMN balance_reminded_starts_at timestamptz,
   DROP COLUMN due_cents,
+  ADD CHECK (written_off_cents BETWEEN 0 AND waived_cents),
   DROP CONSTRAINT bookings_refund_check,
   ADD CONSTRAINT bookings_refund_check
     CHECK (refunded_cents + refund_pending_cents + refund_owed_cents <= paid_cents);

@@ -292,6 +292,7 @@ components:
                   - record_payment
                   - request_payment
                   - write_off
+                  - undo_write_off
                   - record_tip
                   - pay
                   - tip

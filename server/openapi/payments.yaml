@@ -132,6 +132,20 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
+  /bookings/{id}/undo-write-off:
+    post:
+      operationId: undoWriteOff
+      tags: [Bookings]
+      summary: Make all that was written off due again
+      description: >-
+        Guide only. Without a write-off it changes nothing. Errors: `action_not_allowed`,
+        `payment_in_progress`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Error' }
   /bookings/{id}/checkouts:
     post:
       operationId: createBookingCheckout
@@ -249,6 +263,7 @@ components:
         - payment_pending_cents
         - due_cents
         - waived_cents
+        - written_off_cents
         - tip_cents
         - refunded_cents
         - refund_pending_cents
@@ -270,6 +285,7 @@ components:
           { type: integer, description: Card payments that are being captured. }
         due_cents: { type: integer, description: What the client still owes. }
         waived_cents: { type: integer, description: Given up by a goodwill refund or a write-off. }
+        written_off_cents: { type: integer, description: The part of it that was written off. }
         tip_cents: { type: integer, description: Tips less their refunds. }
         refunded_cents: { type: integer, description: Refunds that succeeded or were recorded. }
         refund_pending_cents: { type: integer, description: Refunds on their way. }

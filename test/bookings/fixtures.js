@@ -127,6 +127,7 @@ export function createClientBooking(overrides) {
     paid_cents: 10_000,
     payment_pending_cents: 0,
     waived_cents: 0,
+    written_off_cents: 0,
     tip_cents: 0,
     due_cents: 0,
     refunded_cents: 0,

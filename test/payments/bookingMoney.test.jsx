@@ -80,6 +80,33 @@ describe('the guide', () => {
     expect(await readSentBody(view, route)).toEqual({ amount_cents: 2000, purpose: 'tip' });
   });
 
+  test('records that a failed refund of a tip was paid another way', async () => {
+    const booking = createGuideBooking({ tip_cents: 2000, failed_tip_refund_cents: 2000 });
+    const route = 'POST /bookings/booking-1/refund';
+    const view = await renderBooking(GuideBookingScreen, booking, { api: { [route]: booking } });
+
+    await pressButton('I paid it back another way');
+    await pressButton('Record $20.00 refund');
+
+    const body = await readSentBody(view, route);
+    expect(body).toEqual({ amount_cents: 2000, purpose: 'tip', method: 'cash' });
+  });
+
+  test('undoes a write-off', async () => {
+    const booking = createGuideBooking({
+      waived_cents: 4000,
+      written_off_cents: 4000,
+      allowed_actions: ['undo_write_off'],
+    });
+    const route = 'POST /bookings/booking-1/undo-write-off';
+    const view = await renderBooking(GuideBookingScreen, booking, { api: { [route]: booking } });
+
+    await pressButton('Undo the write-off');
+    await pressButton('Make $40.00 due again');
+
+    expect(await readSentBody(view, route)).toEqual({});
+  });
+
   test('hands back owed cash without touching the card', async () => {
     const booking = createGuideBooking({ recorded_cents: 2500, cash_owed_cents: 2500 });
     const route = 'POST /bookings/booking-1/refund';

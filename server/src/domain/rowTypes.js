@@ -22,6 +22,7 @@
  * @property {number} refund_pending_cents
  * @property {number} refund_owed_cents Promised to the client, and not on its way.
  * @property {number} waived_cents
+ * @property {number} written_off_cents The part of `waived_cents` that can become due again.
  * @property {number} due_cents
  * @property {number} tip_cents Outside every other amount.
  * @property {number} tip_refund_owed_cents The part of the tips whose card refund failed.

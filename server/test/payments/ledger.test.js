@@ -175,6 +175,50 @@ describe('a new outside booking', () => {
   });
 });
 
+describe('undoing a write-off', () => {
+  /** A $100 booking with $40 paid, of which $10 went back as goodwill, and the rest written off. */
+  async function createWrittenOffBooking() {
+    const fixture = await createOutsideFixture(server, { paid_cents: 4000 });
+    await postAction(fixture, 'refund', { amount_cents: 1000 }).expect(200);
+    await postAction(fixture, 'write-off', { amount_cents: 6000 }).expect(200);
+    return fixture;
+  }
+
+  test('makes it due again, and leaves a goodwill refund waived', async () => {
+    const { body } = await postAction(await createWrittenOffBooking(), 'undo-write-off');
+
+    expect(body).toMatchObject({ due_cents: 6000, waived_cents: 1000, written_off_cents: 0 });
+  });
+
+  test('changes nothing when it is repeated', async () => {
+    const fixture = await createWrittenOffBooking();
+    await postAction(fixture, 'undo-write-off').expect(200);
+
+    const { body } = await postAction(fixture, 'undo-write-off').expect(200);
+
+    expect(body.due_cents).toBe(6000);
+  });
+
+  test('restores only what a lower total has not absorbed', async () => {
+    const fixture = await createWrittenOffBooking();
+    const path = `/outside-bookings/${fixture.booking.id}`;
+    await fixture.guide.api.patch(path, { amount_cents: 7000 }).expect(200);
+
+    const { body } = await postAction(fixture, 'undo-write-off').expect(200);
+
+    expect(body.due_cents).toBe(3000);
+  });
+
+  test('returns 409 for a cancelled booking', async () => {
+    const fixture = await createWrittenOffBooking();
+    await postAction(fixture, 'cancel', {}).expect(200);
+
+    const { body } = await postAction(fixture, 'undo-write-off').expect(409);
+
+    expect(body.error.code).toBe('action_not_allowed');
+  });
+});
+
 describe('a write-off', () => {
   test('ends the amount due without a sale or a refund', async () => {
     const fixture = await createOutsideFixture(server);

@@ -125,6 +125,26 @@ describe('a refund of $80 of a tip that fails', () => {
     ]);
   });
 
+  const TRANSFER = { amount_cents: 8000, purpose: 'tip', method: 'transfer' };
+
+  test('can be paid another way', async () => {
+    const { body } = await postAction(await createFailedTipRefund(), 'refund', TRANSFER).expect(
+      200,
+    );
+
+    expect(body).toMatchObject({ tip_cents: 7000, failed_tip_refund_cents: 0 });
+  });
+
+  test('cannot go to the card once it is paid another way', async () => {
+    const fixture = await createFailedTipRefund();
+    await postAction(fixture, 'refund', TRANSFER).expect(200);
+
+    const refund = { amount_cents: 7001, purpose: 'tip' };
+    const { body } = await postAction(fixture, 'refund', refund).expect(409);
+
+    expect(body.error.details.refundable_cents).toBe(7000);
+  });
+
   test.each([
     ['tip', 6000],
     ['trip', 8000],

@@ -53,6 +53,7 @@ export const OWNED_REQUESTS = {
   refundBooking: (fixture) => ({ id: fixture.confirmed.id, body: { amount_cents: 1 } }),
   recordPayment: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
   writeOffBooking: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
+  undoWriteOff: (fixture) => ({ id: fixture.outside.id }),
   createPaymentRequest: (fixture) => ({ id: fixture.outside.id, body: { amount_cents: 1 } }),
   createBookingCheckout: (fixture) => ({
     owner: fixture.client,

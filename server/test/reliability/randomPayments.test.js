@@ -62,8 +62,10 @@ const COMMANDS = {
   refund: createAmountCommand('refund', 'refundable_cents'),
   refundTip: createAmountCommand('refund', 'tip_cents', { purpose: 'tip' }),
   handBack: createAmountCommand('refund', 'refundable_cents', { method: 'transfer' }),
+  handBackTip: createAmountCommand('refund', 'tip_cents', { purpose: 'tip', method: 'transfer' }),
   correct: createAmountCommand('refund', 'recorded_cents', { is_correction: true }),
   writeOff: createAmountCommand('write-off', 'due_cents'),
+  undoWriteOff: ({ guide, booking }) => guide.api.post(`/bookings/${booking.id}/undo-write-off`),
   async payLink(party, size) {
     const { status, body: link } = await requestPayment(party, size);
     if (status !== 201) return { status };
@@ -98,12 +100,19 @@ const WEIGHTS_BEFORE_TRIP = {
   recordCash: 3,
   handBack: 1,
   writeOff: 1,
+  undoWriteOff: 1,
   cancel: 1,
   cancelSlot: 1,
   failRefunds: 1,
   settleGateway: 1,
 };
-const WEIGHTS_AFTER_TRIP = { ...SHARED_WEIGHTS, tipByCard: 5, recordTip: 2, refundTip: 4 };
+const WEIGHTS_AFTER_TRIP = {
+  ...SHARED_WEIGHTS,
+  tipByCard: 5,
+  recordTip: 2,
+  refundTip: 4,
+  handBackTip: 2,
+};
 
 const faultArbitrary = fc.record({
   methodName: fc.constantFrom('getPayment', 'capturePayment', 'cancelPayment', 'createRefund'),

@@ -2,6 +2,7 @@ import PaymentLinkSheet from './PaymentLinkSheet';
 import RecordPaymentSheet from './RecordPaymentSheet';
 import RecordTipSheet from './RecordTipSheet';
 import RequestPaymentSheet from './RequestPaymentSheet';
+import UndoWriteOffSheet from './UndoWriteOffSheet';
 import WriteOffSheet from './WriteOffSheet';
 
 /**
@@ -24,6 +25,7 @@ export default function CollectSheets({ booking, actions, getSheetProps }) {
       />
       <RequestPaymentSheet onSubmit={actions.submitRequest} {...getProps('request_payment')} />
       <WriteOffSheet onSubmit={actions.submitWriteOff} {...getProps('write_off')} />
+      <UndoWriteOffSheet onSubmit={actions.undoWriteOff} {...getProps('undo_write_off')} />
       <RecordTipSheet onSubmit={actions.submitTip} {...getProps('record_tip')} />
       <PaymentLinkSheet
         link={actions.link}

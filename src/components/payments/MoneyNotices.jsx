@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../lib/bookings/bookingText';
-import { getSettlementCents } from '../../lib/payments/bookingMoney';
+import { getSettlement } from '../../lib/payments/bookingMoney';
 import Banner from '../ui/Banner';
 import Button from '../ui/controls/Button';
 
@@ -29,7 +29,7 @@ export default function MoneyNotices({ booking, onSettleRefund }) {
     <>
       {renderBanner('paymentPending', 'info', pendingCents)}
       {renderBanner('cashOwed', 'warning', cashCents)}
-      {onSettleRefund && getSettlementCents(booking) > 0 ? (
+      {onSettleRefund && getSettlement(booking) ? (
         <Button
           requiresNetwork
           variant="outline"

@@ -6,7 +6,7 @@ import { getWordingValues } from '../../lib/bookings/bookingText';
 import {
   DEFAULT_PAYMENT_DETAILS,
   getPaymentDetails,
-  getSettlementCents,
+  getSettlement,
 } from '../../lib/payments/bookingMoney';
 import SubmitRow from '../forms/SubmitRow';
 import Sheet from '../sheets/Sheet';
@@ -16,7 +16,7 @@ function SettleForm({ booking, amountCents, onRefund }) {
   const { t } = useTranslation('payments');
   const form = useForm({ defaultValues: DEFAULT_PAYMENT_DETAILS });
   const submit = useFormSubmit(form, (values) =>
-    onRefund({ amount_cents: amountCents, ...getPaymentDetails(values) }),
+    onRefund({ ...getSettlement(booking), ...getPaymentDetails(values) }),
   );
 
   return (
@@ -37,7 +37,7 @@ function SettleForm({ booking, amountCents, onRefund }) {
  */
 export default function SettleRefundSheet({ booking, onRefund, ...sheetProps }) {
   const { t } = useTranslation('payments');
-  const amountCents = getSettlementCents(booking);
+  const amountCents = getSettlement(booking)?.amount_cents ?? 0;
   const values = { ...getWordingValues(booking), amountCents };
 
   return (

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { getSettlementCents } from '../../lib/payments/bookingMoney';
+import { getSettlement } from '../../lib/payments/bookingMoney';
 import { useOpenSheet } from './useOpenSheet';
 
 function isActionAllowed(booking, name) {
   if (!booking) return false;
-  if (name === 'settle_refund') return getSettlementCents(booking) > 0;
+  if (name === 'settle_refund') return getSettlement(booking) !== null;
   return booking.allowed_actions.includes(name);
 }
 

@@ -18,9 +18,13 @@ export function getRefundMethod({ refundableCents, recordedCents }) {
   return recordedCents === refundableCents ? 'cash' : 'mixed';
 }
 
-/** What the guide can record as paid back: the cash that is owed, or else a failed card refund. */
-export function getSettlementCents(booking) {
-  return booking.cash_owed_cents || booking.failed_refund_cents;
+/**
+ * The request body, without its method, that records a refund as paid back: the cash that is owed,
+ * or else a failed card refund. Null when nothing is owed.
+ */
+export function getSettlement(booking) {
+  const cashCents = booking.cash_owed_cents;
+  return cashCents > 0 ? { amount_cents: cashCents } : getRefundRetry(booking);
 }
 
 /** The price of one seat, or null when the seats have no single price of their own. */

@@ -73,6 +73,8 @@ const ACTION_RULES = {
     record_payment: canCollect,
     request_payment: canCollectByCard,
     write_off: canCollect,
+    undo_write_off: (booking) =>
+      booking.written_off_cents > 0 && isBooked(booking) && !hasPendingPayment(booking),
     record_tip: isCompleted,
     edit: (booking) =>
       booking.source === 'outside' &&

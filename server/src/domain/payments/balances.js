@@ -25,16 +25,20 @@ export function getPayableCents(booking) {
 }
 
 /**
- * What the guide holds of the payments that did not go through the gateway.
+ * The payments less the refunds that did not go through the gateway. It is negative once a failed
+ * card refund has been paid another way.
  * @param {BookingDetailRow} booking
  * @param {'trip' | 'tip'} purpose
  */
-export function getRecordedCents(booking, purpose = 'trip') {
-  const balanceCents = booking.payments
+export function getRecordedBalance(booking, purpose) {
+  return booking.payments
     .filter((payment) => payment.method !== 'card' && payment.purpose === purpose)
     .reduce((sum, { kind, amount_cents: cents }) => sum + (kind === 'charge' ? cents : -cents), 0);
-  // It is negative once a failed card refund has been paid another way.
-  return Math.max(balanceCents, 0);
+}
+
+/** What the guide holds of the payments that did not go through the gateway. */
+export function getRecordedCents(booking, purpose = 'trip') {
+  return Math.max(getRecordedBalance(booking, purpose), 0);
 }
 
 /** How a refund divides: cards first, and the rest for the guide to hand back. */
@@ -61,14 +65,15 @@ export function getClientCancellationRefund(booking, now) {
 }
 
 /**
- * The balances that follow a new total. A lower one absorbs what was waived, and a higher one what
- * is still owed to the client.
+ * The balances that follow a new total. A lower one absorbs what was waived, write-offs first, and a
+ * higher one what is still owed to the client.
  */
 export function getRepricedBalances(booking, amountCents) {
   const increaseCents = Math.max(amountCents - booking.amount_cents, 0);
   const decreaseCents = Math.max(booking.amount_cents - amountCents, 0);
   return {
     waived_cents: Math.max(booking.waived_cents - decreaseCents, 0),
+    written_off_cents: Math.max(booking.written_off_cents - decreaseCents, 0),
     refund_owed_cents: Math.max(booking.refund_owed_cents - increaseCents, 0),
   };
 }

@@ -1,21 +1,27 @@
 import { getRefundableCents } from '../bookings/pricing.js';
 import { ApiError } from '../errors.js';
-import { getRecordedCents, splitRefundOwed } from './balances.js';
+import { getRecordedBalance, getRecordedCents, splitRefundOwed } from './balances.js';
+
+/** A tip's card charges, less what was refunded to them or paid back another way. */
+function getTipCardCents(booking, charges) {
+  const balanceCents = charges
+    .filter((charge) => charge.method === 'card')
+    .reduce((sum, charge) => sum + charge.balance_cents, 0);
+  return balanceCents + Math.min(getRecordedBalance(booking, 'tip'), 0);
+}
 
 /** The most that can go back to cards, and the most that the guide can hand back. */
 function getRefundLimits(booking, charges, { purpose, method }) {
+  const isTip = purpose === 'tip';
   const recordedCents = getRecordedCents(booking, purpose);
   if (method) {
     // A card refund that failed can be paid another way.
-    const failedCents = purpose === 'trip' ? splitRefundOwed(booking).cardCents : 0;
+    const failedCents = isTip ? booking.tip_refund_owed_cents : splitRefundOwed(booking).cardCents;
     return { cardCents: 0, cashCents: recordedCents + failedCents };
   }
-  const cardCents =
-    purpose === 'trip'
-      ? getRefundableCents(booking) - recordedCents
-      : charges
-          .filter((charge) => charge.method === 'card')
-          .reduce((sum, charge) => sum + charge.balance_cents, 0);
+  const cardCents = isTip
+    ? getTipCardCents(booking, charges)
+    : getRefundableCents(booking) - recordedCents;
   return { cardCents, cashCents: recordedCents };
 }
 

@@ -4,6 +4,7 @@ import {
   previewRefund,
   recordPayment,
   refundBooking,
+  undoWriteOff,
   writeOffBooking,
 } from '../../services/payments/guidePayments.js';
 import { createPaymentRequest } from '../../services/payments/paymentRequests.js';
@@ -29,6 +30,7 @@ export function addPaymentRoutes(router, context) {
   router.post('/bookings/:id/payments', createHandler(200, recordPayment));
   router.post('/bookings/:id/refund', createHandler(200, refundBooking));
   router.post('/bookings/:id/write-off', createHandler(200, writeOffBooking));
+  router.post('/bookings/:id/undo-write-off', createHandler(200, undoWriteOff));
   router.post('/bookings/:id/checkouts', createHandler(201, createClientCheckout));
   router.post('/bookings/:id/payment-requests', createHandler(201, createPaymentRequest));
 }

@@ -18,6 +18,7 @@ export function serializeBalances(booking, now) {
     payment_pending_cents: booking.payment_pending_cents,
     due_cents: booking.due_cents,
     waived_cents: booking.waived_cents,
+    written_off_cents: booking.written_off_cents,
     tip_cents: booking.tip_cents,
     refunded_cents: booking.refunded_cents,
     refund_pending_cents: booking.refund_pending_cents,

@@ -6,8 +6,9 @@ import { ApiError } from '../../domain/errors.js';
 import { choosePaidOn } from '../../domain/payments/paymentDates.js';
 import { divideRefund } from '../../domain/payments/refunds.js';
 import { getLocalDateTime } from '../../domain/time.js';
+import { updateBookings } from '../../queries/bookings/bookings.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
-import { adjustBookingTotals, listCharges } from '../../queries/payments/payments.js';
+import { listCharges } from '../../queries/payments/payments.js';
 import { sumFailedRefunds } from '../../queries/payments/refunds.js';
 import { applyBookingChange } from '../bookings/applyBookingChange.js';
 import { getAuthorizedBooking, getBooking } from '../bookings/bookings.js';
@@ -45,12 +46,30 @@ export async function recordPayment(context, request) {
   return getBooking(context, request.user, request.bookingId);
 }
 
+/** A negative `amountCents` makes that much due again. */
+function addWriteOff(transaction, booking, amountCents) {
+  return updateBookings(transaction, [booking.id], {
+    waived_cents: booking.waived_cents + amountCents,
+    written_off_cents: booking.written_off_cents + amountCents,
+  });
+}
+
 export async function writeOffBooking(context, request) {
   const amountCents = request.input.amount_cents;
   await applyBookingChange(context, request, 'guide', async (transaction, booking, role) => {
     assertAmountIsDue(booking, amountCents);
     assertActionAllowed(booking, { role, action: 'write_off', now: context.clock.now() });
-    await adjustBookingTotals(transaction, booking.id, { waivedCents: amountCents });
+    await addWriteOff(transaction, booking, amountCents);
+  });
+  return getBooking(context, request.user, request.bookingId);
+}
+
+/** Makes all that was written off due again. It is safe to repeat. */
+export async function undoWriteOff(context, request) {
+  await applyBookingChange(context, request, 'guide', async (transaction, booking, role) => {
+    if (booking.written_off_cents === 0) return;
+    assertActionAllowed(booking, { role, action: 'undo_write_off', now: context.clock.now() });
+    await addWriteOff(transaction, booking, -booking.written_off_cents);
   });
   return getBooking(context, request.user, request.bookingId);
 }

@@ -17,6 +17,7 @@ import {
   listBookings,
   recordPayment,
   refundBooking,
+  undoWriteOff,
   withdrawBooking,
   writeOffBooking,
 } from '../../../lib/api/resources/bookings';
@@ -146,3 +147,4 @@ export const useCancelBooking = () => useBookingMutation(cancelBooking);
 export const useRefundBooking = () => useBookingMutation(refundBooking);
 export const useRecordPayment = () => useBookingMutation(recordPayment);
 export const useWriteOffBooking = () => useBookingMutation(writeOffBooking);
+export const useUndoWriteOff = () => useBookingMutation(undoWriteOff);

@@ -8,7 +8,7 @@ import { getWordingValues } from '../../../lib/bookings/bookingText';
 import { formatMoney } from '../../../lib/format/money';
 import { useServices } from '../../device/services';
 import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
-import { useRecordPayment, useWriteOffBooking } from '../bookings/bookings';
+import { useRecordPayment, useUndoWriteOff, useWriteOffBooking } from '../bookings/bookings';
 import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
 import { queryKeys } from '../queryKeys';
 
@@ -55,6 +55,7 @@ export function useCollectActions(booking, { openName, openSheet, closeSheet }) 
   const isLinkPaid = useIsLinkPaid(link, openName === 'payment_link');
   const recording = useRecordPayment();
   const writeOff = useWriteOffBooking();
+  const writeOffUndo = useUndoWriteOff();
   const request = useIdempotentMutation({
     mutationFn: createPaymentRequest,
     getSubjectId: ({ bookingId }) => bookingId,
@@ -90,10 +91,11 @@ export function useCollectActions(booking, { openName, openSheet, closeSheet }) 
   return {
     link,
     isLinkPaid,
-    isPending: recording.isPending || writeOff.isPending || request.isPending,
+    isPending: [recording, writeOff, writeOffUndo, request].some(({ isPending }) => isPending),
     submitPayment: (input) => submitAndConfirm(recording, input, 'record.trip.saved'),
     submitTip: (input) => submitAndConfirm(recording, input, 'record.tip.saved'),
     submitWriteOff: (input) => submitAndConfirm(writeOff, input, 'writeOff.saved'),
+    undoWriteOff: () => submitAndConfirm(writeOffUndo, {}, 'undoWriteOff.saved'),
     submitRequest,
     shareLink,
     copyLink,

@@ -57,4 +57,5 @@ export const cancelBooking = createActionCall('cancel');
 export const refundBooking = createActionCall('refund');
 export const recordPayment = createActionCall('payments');
 export const writeOffBooking = createActionCall('write-off');
+export const undoWriteOff = createActionCall('undo-write-off');
 export const setAttendance = createActionCall('attendance', 'put');

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_BLOCK_REASON_LENGTH } from '../../lib/limits';
 import FormField from '../forms/FormField';
-
-const MAX_REASON_LENGTH = 100;
 
 /**
  * The guide's private reason for blocking a slot or a time range.
@@ -17,7 +16,7 @@ export default function BlockReasonField({ control, name, draft }) {
       rules={{ onChange: ({ target }) => draft.setText(target.value) }}
       label={t('fields.reason')}
       placeholder={t('fields.reasonPlaceholder')}
-      maxLength={MAX_REASON_LENGTH}
+      maxLength={MAX_BLOCK_REASON_LENGTH}
       returnKeyType="done"
     />
   );

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 
 import { useChannels } from '../../hooks/queries/clients/clients';
 import { formatChannel, OWN_CHANNELS } from '../../lib/clients/clientText';
+import { MAX_CHANNEL_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/clients/ChannelField.styles';
 import FieldFrame from '../forms/FieldFrame';
 import TextField from '../forms/TextField';
 import Chip from '../ui/controls/Chip';
-
-const MAX_CHANNEL_LENGTH = 40;
 
 /** How an outside booking arrived. Pressing the selected chip clears it. Props: `value`, `onChange`. */
 export default function ChannelField({ value = '', onChange }) {

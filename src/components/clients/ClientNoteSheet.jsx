@@ -2,11 +2,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { MAX_CLIENT_NOTE_LENGTH } from '../../lib/limits';
 import NoteField from '../forms/NoteField';
 import SubmitRow from '../forms/SubmitRow';
 import Sheet from '../sheets/Sheet';
-
-const MAX_CLIENT_NOTE_LENGTH = 2000;
 
 /** Props: `note`, `onSubmit({ note })`, and Sheet's. Unsaved text is kept for the next opening. */
 export default function ClientNoteSheet({ note, onSubmit, ...sheetProps }) {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
 import { addDaysToDate, formatDate, toLocalDate } from '../../lib/format/dates';
-import { BOOKING_HORIZON_DAYS } from '../../lib/search/packageCards';
+import { MAX_BOOKING_WINDOW_DAYS } from '../../lib/limits';
 import DateSheet from '../sheets/DateSheet';
 import Chip from '../ui/controls/Chip';
 import ScrollRow from '../ui/lists/ScrollRow';
@@ -67,7 +67,7 @@ export default function FilterChips({ filters, isNearMe, onChange, onToggleNearM
         value={date}
         onSelect={(nextDate) => onChange({ date: nextDate ?? undefined })}
         minDate={today}
-        maxDate={addDaysToDate(today, BOOKING_HORIZON_DAYS)}
+        maxDate={addDaysToDate(today, MAX_BOOKING_WINDOW_DAYS)}
         isClearable
       />
       <PartySizeSheet

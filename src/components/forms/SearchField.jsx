@@ -6,29 +6,29 @@ import { ActivityIndicator } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { MAX_SEARCH_TEXT_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/forms/SearchField.styles';
 import { colors } from '../../styles/theme';
 import IconButton from '../ui/controls/IconButton';
 import TextField from './TextField';
 
 const DEBOUNCE_MS = 250;
-const MAX_TEXT_LENGTH = 100;
 
 /** Holds the typed text itself, so that a keystroke re-renders nothing else. Other props go to TextField. */
 export default function SearchField({ onSearch, isSearching, ...fieldProps }) {
   const { t } = useTranslation('search');
   const isNarrowScreen = useIsNarrowScreen();
   const [text, setText] = useState('');
-  const search = useDebouncedCallback(onSearch, DEBOUNCE_MS);
+  const submitSearch = useDebouncedCallback(onSearch, DEBOUNCE_MS);
 
   function changeText(nextText) {
     setText(nextText);
-    search(nextText.trim());
+    submitSearch(nextText.trim());
   }
 
   function clearText() {
     changeText('');
-    search.flush();
+    submitSearch.flush();
   }
 
   const trailing = (
@@ -62,8 +62,8 @@ export default function SearchField({ onSearch, isSearching, ...fieldProps }) {
       icon={Search}
       value={text}
       onChange={changeText}
-      onSubmitEditing={() => search.flush()}
-      maxLength={MAX_TEXT_LENGTH}
+      onSubmitEditing={() => submitSearch.flush()}
+      maxLength={MAX_SEARCH_TEXT_LENGTH}
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/device/useIsOnline';
+import { getFirstName } from '../../lib/bookings/bookingText';
+import { MAX_MESSAGE_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/messages/MessageComposer.styles';
 import { colors, fontScaleLimits } from '../../styles/theme';
 import Text from '../ui/Text';
 import IconButton from '../ui/controls/IconButton';
 
-const MAX_MESSAGE_LENGTH = 2000;
-
 /** The field and Send. Props: `recipientName`, `text`, `autoFocus`, `onChangeText`, `onSend`. */
 export default function MessageComposer({ recipientName, text, autoFocus, onChangeText, onSend }) {
   const { t } = useTranslation('messages');
   const isOnline = useIsOnline();
-  const [firstName] = recipientName.split(' ');
-  const label = t('actions.message', { name: firstName });
-  // `maxLength` would cut pasted text without a word.
+
+  const label = t('actions.message', { name: getFirstName(recipientName) });
+  // `maxLength` would truncate pasted text silently.
   const excessLength = [...text.trim()].length - MAX_MESSAGE_LENGTH;
 
   return (

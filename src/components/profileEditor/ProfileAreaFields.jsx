@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDistance, usesMiles } from '../../lib/format/distance';
 import { isCommaListWithin } from '../../lib/format/text';
+import { MAX_AREA_NAME_LENGTH, MAX_PLACE_COUNT, MAX_PLACE_LENGTH } from '../../lib/limits';
 import { includeValue } from '../../lib/presets';
 import FormField from '../forms/FormField';
-import SelectField from '../forms/SelectField';
 import PinField from '../forms/PinField';
+import SelectField from '../forms/SelectField';
 import TimeZoneField from './TimeZoneField';
 
 const RADIUS_PRESETS_KM = [5, 10, 25, 50, 80, 120, 200, 500];
-const PLACE_LIMITS = { maxCount: 20, maxLength: 50 };
+const PLACE_LIMITS = { maxCount: MAX_PLACE_COUNT, maxLength: MAX_PLACE_LENGTH };
 
 /** The profile form's pin, area name, places, radius and time zone. */
 export default function ProfileAreaFields({ control, timeZoneProps }) {
@@ -47,7 +48,7 @@ export default function ProfileAreaFields({ control, timeZoneProps }) {
         label={t('profileForm.areaName')}
         placeholder={t('profileForm.areaNamePlaceholder')}
         hint={t('profileForm.areaNameHint')}
-        maxLength={100}
+        maxLength={MAX_AREA_NAME_LENGTH}
         autoCapitalize="words"
       />
       <FormField

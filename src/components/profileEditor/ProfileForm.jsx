@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import { LINK_FIELDS } from '../../lib/catalog/profileForm';
-import SubmitBar from '../forms/SubmitBar';
+import { MAX_BIO_LENGTH, MAX_LINK_LENGTH } from '../../lib/limits';
 import NameField from '../account/NameField';
+import FormField from '../forms/FormField';
+import FormScrollView from '../forms/FormScrollView';
+import FormSection from '../forms/FormSection';
+import PhoneField from '../forms/PhoneField';
+import SubmitBar from '../forms/SubmitBar';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 import DiscardSheet from '../sheets/DiscardSheet';
 import EditConflictSheet from '../sheets/EditConflictSheet';
 import Text from '../ui/Text';
-import FormField from '../forms/FormField';
-import FormScrollView from '../forms/FormScrollView';
-import PhoneField from '../forms/PhoneField';
-import FormSection from '../forms/FormSection';
 import ProfileAreaFields from './ProfileAreaFields';
 import ProfilePhotoField from './ProfilePhotoField';
 import SlugField from './SlugField';
@@ -36,7 +37,7 @@ function IdentityFields({ control }) {
         label={t('profileForm.bio')}
         placeholder={t('profileForm.bioPlaceholder')}
         multiline
-        maxLength={2000}
+        maxLength={MAX_BIO_LENGTH}
       />
       <FormField
         control={control}
@@ -107,7 +108,7 @@ export default function ProfileForm({ editor, submitLabel, children }) {
               name={name}
               label={t(`profileForm.${name}.label`)}
               placeholder={t(`profileForm.${name}.placeholder`)}
-              maxLength={500}
+              maxLength={MAX_LINK_LENGTH}
               inputMode="url"
               autoCapitalize="none"
               autoCorrect={false}

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_QUESTION_LENGTH } from '../../lib/limits';
 import { styles } from '../../styles/components/waivers/QuestionCard.styles';
 import { colors } from '../../styles/theme';
 import FormField from '../forms/FormField';
@@ -40,7 +41,7 @@ export default function QuestionCard({ control, index, onRemove }) {
         isLabelHidden
         label={title}
         placeholder={t('editor.questionPlaceholder')}
-        maxLength={200}
+        maxLength={MAX_QUESTION_LENGTH}
       />
       <FormField
         control={control}

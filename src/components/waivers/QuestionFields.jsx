@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_ANSWER_LENGTH } from '../../lib/limits';
 import FormField from '../forms/FormField';
 import SelectField from '../forms/SelectField';
-
-const MAX_ANSWER_LENGTH = 500;
 
 /** A field for each of `questions`, under the form's `answers.<id>`. */
 export default function QuestionFields({ control, questions }) {

@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { MAX_PHOTO_COUNT } from '../../lib/limits';
 import { usePickPhotos } from '../device/usePickPhotos';
 import {
   usePackageUploads,
   usePhotoUploader,
   useSavePhotoEdits,
 } from '../queries/catalog/photoUploads';
-
-const MAX_PHOTO_COUNT = 10;
 
 /** `drafts` are picked photos that are still on the device only. */
 const NO_EDITS = { drafts: [], deletedIds: [], orderedIds: [] };

@@ -3,14 +3,13 @@ import { set } from 'react-hook-form';
 import { i18n } from '../../locales/i18n';
 import { formatMoneyInput, parseMoney } from '../format/money';
 import { isCommaListWithin } from '../format/text';
-import { MAX_AMOUNT_CENTS, MAX_CAPACITY } from '../limits';
+import { MAX_AMOUNT_CENTS, MAX_CAPACITY, MAX_KEYWORD_COUNT, MAX_KEYWORD_LENGTH } from '../limits';
 import { findScheduleViolation } from '../schedule/scheduleGroups';
 import { findQuestionErrors } from '../waivers/questionForm';
 import { hasExtraGuestPrice, isBlankOptionRow } from './packageForm';
 
-export const MAX_PRICE_OPTION_COUNT = 8;
 const EXAMPLE_PRICE_CENTS = 8500;
-const KEYWORD_LIMITS = { maxCount: 20, maxLength: 50 };
+const KEYWORD_LIMITS = { maxCount: MAX_KEYWORD_COUNT, maxLength: MAX_KEYWORD_LENGTH };
 
 const t = i18n.getFixedT(null, 'catalog');
 

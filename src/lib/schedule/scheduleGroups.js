@@ -2,6 +2,7 @@ import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 
 import { toLocalDate } from '../format/dates';
+import { MAX_SCHEDULE_RULE_COUNT } from '../limits';
 
 /**
  * The editor shows a package's schedule rules as groups. A group stands for one rule for each
@@ -10,7 +11,6 @@ import { toLocalDate } from '../format/dates';
  * @typedef {{ weekdays: number[], times: string[], validFrom: ?string, validTo: ?string,
  *   repeatsYearly: boolean }} ScheduleGroup
  */
-const MAX_RULE_COUNT = 100;
 
 /** @returns {ScheduleGroup} */
 export function createScheduleGroup(overrides) {
@@ -89,6 +89,6 @@ export function findScheduleViolation(groups) {
     const isWithinYear = validFrom && validTo && validTo < addYearsToDate(validFrom, 1);
     if (repeatsYearly && !isWithinYear) return { code: 'yearlyInvalid' };
   }
-  const hasTooManyRules = expandScheduleGroups(groups).length > MAX_RULE_COUNT;
-  return hasTooManyRules ? { code: 'tooManyRules', limit: MAX_RULE_COUNT } : null;
+  const hasTooManyRules = expandScheduleGroups(groups).length > MAX_SCHEDULE_RULE_COUNT;
+  return hasTooManyRules ? { code: 'tooManyRules', limit: MAX_SCHEDULE_RULE_COUNT } : null;
 }

@@ -11,9 +11,6 @@ import { formatDistance } from '../format/distance';
 import { formatMoney } from '../format/money';
 import { joinDetails, preventLineBreaks } from '../format/text';
 
-/** The longest booking window that a package can have. */
-export const BOOKING_HORIZON_DAYS = 540;
-
 /** "$85" or "Free". */
 export function formatPackagePrice({ price_cents, currency }) {
   return price_cents === 0

@@ -4,10 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { i18n } from '../../locales/i18n';
 import { formatNumber } from '../format/locale';
 import { joinDetails } from '../format/text';
+import { MAX_CHOICE_COUNT, MAX_CHOICE_LENGTH, MAX_WAIVER_LENGTH } from '../limits';
 
-export const MAX_QUESTION_COUNT = 10;
-const MAX_WAIVER_LENGTH = 20_000;
-const CHOICE_LIMITS = { minCount: 2, maxCount: 10, maxLength: 60 };
+const CHOICE_LIMITS = { minCount: 2, maxCount: MAX_CHOICE_COUNT, maxLength: MAX_CHOICE_LENGTH };
 
 const t = i18n.getFixedT(null, 'waivers');
 
@@ -46,7 +45,7 @@ function findChoicesError(text) {
   return !isValid && t('editor.choicesInvalid', CHOICE_LIMITS);
 }
 
-// The field has no `maxLength`, which would cut off a pasted waiver without a word.
+// The field has no `maxLength`, which would truncate a pasted waiver silently.
 function findWaiverError({ length }) {
   const counts = { limit: formatNumber(MAX_WAIVER_LENGTH), length: formatNumber(length) };
   return length > MAX_WAIVER_LENGTH && t('editor.waiverTooLong', counts);

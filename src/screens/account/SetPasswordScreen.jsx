@@ -20,10 +20,9 @@ import { useSetPassword } from '../../hooks/queries/accounts/account';
 import { useCurrentUser } from '../../hooks/queries/accounts/session';
 import { useRenewSession, useRequestSignInCode } from '../../hooks/queries/accounts/signIn';
 import { applyFormErrors, getFieldErrorMessage } from '../../lib/api/errors';
+import { MIN_PASSWORD_LENGTH } from '../../lib/limits';
 import { showToast } from '../../lib/toast';
 import { styles } from '../../styles/screens/auth/AccountForm.styles';
-
-const MIN_PASSWORD_LENGTH = 8;
 
 function validatePassword(password) {
   return (

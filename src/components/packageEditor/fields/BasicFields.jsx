@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listCategoryOptions } from '../../../lib/catalog/categories';
+import { MAX_CAPACITY, MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from '../../../lib/limits';
 import { styles } from '../../../styles/components/packageEditor/fields/FieldRow.styles';
 import FormField from '../../forms/FormField';
 import MoneyField from '../../forms/MoneyField';
@@ -25,7 +26,7 @@ export function TitleFields({ control }) {
         name="title"
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
-        maxLength={100}
+        maxLength={MAX_TITLE_LENGTH}
         returnKeyType="done"
       />
       <FormField
@@ -99,7 +100,7 @@ export function SizeFields({ control }) {
         name="capacity"
         label={t('editor.capacity')}
         inputMode="numeric"
-        maxLength={3}
+        maxLength={String(MAX_CAPACITY).length}
         selectTextOnFocus
         style={styles.narrowField}
       />
@@ -134,7 +135,7 @@ export function DescriptionFields({ control }) {
         label={t('editor.description')}
         placeholder={t('editor.descriptionPlaceholder')}
         multiline
-        maxLength={5000}
+        maxLength={MAX_DESCRIPTION_LENGTH}
       />
       <FormField
         control={control}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, formatDuration } from '../../../lib/format/dates';
+import { MAX_DURATION_MIN } from '../../../lib/limits';
 import { styles } from '../../../styles/components/packageEditor/fields/DurationField.styles';
 import PickerField from '../../forms/PickerField';
 import Stepper from '../../forms/Stepper';
@@ -10,11 +11,16 @@ import Sheet from '../../sheets/Sheet';
 import Button from '../../ui/controls/Button';
 import Chip from '../../ui/controls/Chip';
 
-const MAX_DURATION_MIN = 14 * MINUTES_PER_DAY;
+const MAX_DAY_COUNT = Math.floor(MAX_DURATION_MIN / MINUTES_PER_DAY);
 const PRESETS_MIN = [1, 1.5, 2, 3, 4, 6, 8].map((hourCount) => hourCount * MINUTES_PER_HOUR);
 
 const UNITS = [
-  { labelKey: 'editor.durationDays', unitMin: MINUTES_PER_DAY, modulus: 15, step: 1 },
+  {
+    labelKey: 'editor.durationDays',
+    unitMin: MINUTES_PER_DAY,
+    modulus: MAX_DAY_COUNT + 1,
+    step: 1,
+  },
   { labelKey: 'editor.durationHours', unitMin: MINUTES_PER_HOUR, modulus: 24, step: 1 },
   { labelKey: 'editor.durationMinutes', unitMin: 1, modulus: 60, step: 15 },
 ];
@@ -64,7 +70,7 @@ function DurationPicker({ initialDurationMin, onSelect }) {
   );
 }
 
-/** Chooses a number of minutes, up to 14 days. Props: `value`, `onChange`, and PickerField's. */
+/** Chooses a number of minutes. Props: `value`, `onChange`, and PickerField's. */
 export default function DurationField({ label, value, onChange, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
 

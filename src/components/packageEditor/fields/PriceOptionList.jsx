@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createOptionRow } from '../../../lib/catalog/packageForm';
-import { MAX_PRICE_OPTION_COUNT } from '../../../lib/catalog/packageValidation';
+import { MAX_PRICE_NAME_LENGTH, MAX_PRICE_OPTION_COUNT } from '../../../lib/limits';
 import { styles } from '../../../styles/components/packageEditor/fields/PriceOptionList.styles';
 import { colors } from '../../../styles/theme';
 import FormField from '../../forms/FormField';
@@ -13,8 +13,6 @@ import MoneyField from '../../forms/MoneyField';
 import Text from '../../ui/Text';
 import Button from '../../ui/controls/Button';
 import IconButton from '../../ui/controls/IconButton';
-
-export const MAX_PRICE_NAME_LENGTH = 40;
 
 /** Edits the rows of the form field `name`, which is 'guest_prices' or 'extras'. */
 export default function PriceOptionList({ control, name }) {

@@ -8,13 +8,14 @@ import {
   formatShortDate,
   toLocalDate,
 } from '../../../lib/format/dates';
+import { MAX_BOOKING_WINDOW_DAYS } from '../../../lib/limits';
 import { getCurrentSeason } from '../../../lib/schedule/scheduleGroups';
 import FormField from '../../forms/FormField';
 import Banner from '../../ui/Banner';
 import Button from '../../ui/controls/Button';
 import ScheduleField from './ScheduleField';
 
-export const BOOKING_WINDOW_PRESETS_DAYS = [30, 60, 90, 180, 270, 365, 540];
+export const BOOKING_WINDOW_PRESETS_DAYS = [30, 60, 90, 180, 270, 365, MAX_BOOKING_WINDOW_DAYS];
 
 /**
  * For the first season that starts beyond `windowDays`, returns the `saleDate` from which clients
@@ -31,7 +32,7 @@ function findSeasonBeyondWindow(groups, windowDays) {
   const coveringDays = BOOKING_WINDOW_PRESETS_DAYS.find((days) => days >= dayCount);
   return {
     saleDate: addDaysToDate(season.validFrom, -windowDays),
-    suggestedDays: coveringDays ?? BOOKING_WINDOW_PRESETS_DAYS.at(-1),
+    suggestedDays: coveringDays ?? MAX_BOOKING_WINDOW_DAYS,
   };
 }
 

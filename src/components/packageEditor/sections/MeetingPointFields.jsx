@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_MEETING_POINT_NAME_LENGTH } from '../../../lib/limits';
 import FormField from '../../forms/FormField';
 import NoteField from '../../forms/NoteField';
 import PinField from '../../forms/PinField';
@@ -14,7 +15,7 @@ export default function MeetingPointFields({ form: { control } }) {
         name="meeting_point_name"
         label={t('editor.meetingName')}
         placeholder={t('editor.meetingNamePlaceholder')}
-        maxLength={200}
+        maxLength={MAX_MEETING_POINT_NAME_LENGTH}
       />
       <FormField
         control={control}

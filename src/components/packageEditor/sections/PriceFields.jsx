@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_PRICE_NAME_LENGTH } from '../../../lib/limits';
 import FormField from '../../forms/FormField';
 import FormSection from '../../forms/FormSection';
 import MoneyField from '../../forms/MoneyField';
@@ -9,7 +10,7 @@ import SwitchRow from '../../forms/SwitchRow';
 import Card from '../../ui/Card';
 import Text from '../../ui/Text';
 import { BasePriceFields } from '../fields/BasicFields';
-import PriceOptionList, { MAX_PRICE_NAME_LENGTH } from '../fields/PriceOptionList';
+import PriceOptionList from '../fields/PriceOptionList';
 
 const DEFAULT_INCLUDED_GUEST_COUNT = 2;
 

@@ -2,7 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createQuestionRow, MAX_QUESTION_COUNT } from '../../../lib/waivers/questionForm';
+import { MAX_QUESTION_COUNT } from '../../../lib/limits';
+import { createQuestionRow } from '../../../lib/waivers/questionForm';
 import { styles } from '../../../styles/components/packageEditor/sections/WaiverFields.styles';
 import FormField from '../../forms/FormField';
 import FormSection from '../../forms/FormSection';

@@ -6,6 +6,11 @@ export function getTabsRouteName(mode) {
   return mode === 'guide' ? 'GuideTabs' : 'ClientTabs';
 }
 
+/** @param {'client' | 'guide' | 'sender' | 'receiver'} role */
+export function getBookingRouteName(role) {
+  return role === 'client' ? 'ClientBooking' : 'GuideBooking';
+}
+
 export function getDefaultMode(user) {
   return user.roles.includes('guide') ? 'guide' : 'client';
 }

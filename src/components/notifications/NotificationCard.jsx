@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatTimeAgo } from '../../lib/format/dates';
-import { getNotificationIcon } from '../../lib/notifications';
+import { getNotificationIcon } from '../../lib/notifications/icons';
 import { styles } from '../../styles/components/notifications/NotificationCard.styles';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';

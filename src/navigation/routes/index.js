@@ -1,15 +1,13 @@
 import { accountRoutes } from './accountRoutes';
 import { bookingRoutes } from './bookingRoutes';
-import { calendarRoutes } from './calendarRoutes';
 import { catalogRoutes } from './catalogRoutes';
 import { clientRoutes } from './clientRoutes';
 import { handoverRoutes } from './handoverRoutes';
 import { messageRoutes } from './messageRoutes';
-import { notificationRoutes } from './notificationRoutes';
+import { paymentRoutes } from './paymentRoutes';
 import { reviewRoutes } from './reviewRoutes';
 import { safetyRoutes } from './safetyRoutes';
-import { salesRoutes } from './salesRoutes';
-import { searchRoutes } from './searchRoutes';
+import { scheduleRoutes } from './scheduleRoutes';
 
 /**
  * Every screen of the root stack except the two tab sets. With `isSignInRequired`, a visitor sees a
@@ -20,14 +18,12 @@ import { searchRoutes } from './searchRoutes';
 export const stackRoutes = [
   ...accountRoutes,
   ...bookingRoutes,
-  ...calendarRoutes,
   ...catalogRoutes,
   ...clientRoutes,
   ...handoverRoutes,
   ...messageRoutes,
-  ...notificationRoutes,
+  ...paymentRoutes,
   ...reviewRoutes,
   ...safetyRoutes,
-  ...salesRoutes,
-  ...searchRoutes,
+  ...scheduleRoutes,
 ];

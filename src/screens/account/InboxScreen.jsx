@@ -27,8 +27,8 @@ import { useOtherModeInbox } from '../../hooks/queries/notifications/useInboxBad
 import { useInboxSection } from '../../hooks/ui/useInboxSection';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { showErrorToast } from '../../lib/errorToast';
-import { getNotificationRoute } from '../../lib/notifications';
 import { formatBadgeCount, getSectionCount, INBOX_SECTIONS } from '../../lib/notifications/inbox';
+import { getNotificationRoute } from '../../lib/notifications/routes';
 
 const EMPTY_ACTION_ROUTES = { client: 'Explore', guide: 'ShareLink' };
 

@@ -1,9 +1,9 @@
 import BookingPaymentScreen from '../../screens/client/BookingPaymentScreen';
 import DueBookingsScreen from '../../screens/guide/payments/DueBookingsScreen';
-import OutsideBookingScreen from '../../screens/guide/bookings/OutsideBookingScreen';
+import PayoutsScreen from '../../screens/guide/payments/PayoutsScreen';
 
-export const salesRoutes = [
-  { name: 'OutsideBooking', component: OutsideBookingScreen, isSignInRequired: true },
+export const paymentRoutes = [
+  { name: 'Payouts', component: PayoutsScreen, isSignInRequired: true },
   { name: 'DueBookings', component: DueBookingsScreen, isSignInRequired: true },
   { name: 'BookingPayment', component: BookingPaymentScreen, isSignInRequired: true },
 ];

@@ -51,6 +51,5 @@ export const fakeBrowser = {
     while (popup && !popup.closed) {
       await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_INTERVAL_MS));
     }
-    return { hasReturned: false };
   },
 };

@@ -21,6 +21,12 @@ export function compareEdits({ base, edited, latest, linkedNames = [] }) {
   };
 }
 
+/** The fields of `edited` that differ from `base`. Saving only those keeps changes made elsewhere. */
+export function pickEdits(base, edited) {
+  const names = Object.keys(base).filter((name) => !isEqual(edited[name], base[name]));
+  return Object.fromEntries(names.map((name) => [name, edited[name]]));
+}
+
 export function omitFields(record, names) {
   return Object.fromEntries(Object.entries(record).filter(([name]) => !names.includes(name)));
 }

@@ -10,11 +10,6 @@ export const browser = {
   /**
    * Opens `url` and resolves when the page redirects to `trailhand://return` or the user closes it.
    * Neither result proves what happened on the page: read the state from the API afterwards.
-   *
-   * @returns {Promise<{ hasReturned: boolean }>}
    */
-  async openFlow(url) {
-    const result = await openAuthSessionAsync(url, getReturnUrl());
-    return { hasReturned: result.type === 'success' };
-  },
+  openFlow: (url) => openAuthSessionAsync(url, getReturnUrl()),
 };

@@ -71,6 +71,17 @@ test('pays in the system browser when the gateway asks for it', async () => {
   expect(services.browser.openFlow).toHaveBeenCalledWith(CHECKOUT.checkout_url);
 });
 
+test('shows an error when the system browser does not open', async () => {
+  await renderCheckout({
+    api: { 'POST /checkouts': { ...CHECKOUT, presentation_mode: 'browser' } },
+    services: { browser: { openFlow: () => Promise.reject(new Error('no browser is installed')) } },
+  });
+
+  await pressButton('Pay $100.00');
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});
+
 test('repeats POST /bookings after a lost response', async () => {
   const respond = jest.fn(() => createClientBooking()).mockReturnValueOnce(NETWORK_FAILURE);
   const { getLastNavigation } = await renderCheckout({ api: { 'POST /bookings': respond } });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import HandoverScreen from '../../src/screens/account/HandoverScreen';
 import GuideBookingScreen from '../../src/screens/guide/bookings/GuideBookingScreen';
@@ -13,7 +13,7 @@ import {
   pressByRole,
   renderScreen,
 } from '../support';
-import { createGuideBooking, createItems } from './fixtures';
+import { createGuideBooking, createItems, createQuote } from './fixtures';
 
 const RECEIVER = {
   id: 'guide-2',
@@ -129,4 +129,31 @@ test('accepting sends ignore_conflicts only after the warning', async () => {
     { amount_cents: 10000, local_time: '09:00', ignore_conflicts: false },
     { ignore_conflicts: true },
   ]);
+});
+
+test("going back asks before it discards the client's answers", async () => {
+  const question = {
+    id: 'diet',
+    label: 'Any allergies?',
+    kind: 'text',
+    choices: [],
+    is_required: true,
+    scope: 'booking',
+  };
+  const handover = {
+    ...OFFERED_HANDOVER,
+    role: 'client',
+    state: 'accepted',
+    allowed_actions: ['pay', 'decline'],
+    quote: createQuote({ questions: [question] }),
+  };
+  await renderScreen(HandoverScreen, {
+    params: { handoverId: 'handover-1' },
+    api: { 'GET /handovers/handover-1': handover },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Any allergies?'), 'Peanuts');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import ClientScreen from '../../src/screens/guide/clients/ClientScreen';
 import ClientsScreen from '../../src/screens/guide/clients/ClientsScreen';
@@ -7,6 +8,7 @@ import {
   createFieldErrorResponse,
   createPage,
   GUIDE_USER,
+  NETWORK_FAILURE,
   pressButton,
   renderScreen,
 } from '../support';
@@ -64,4 +66,23 @@ test("another client's email is refused beside the field", async () => {
   await pressButton('Save');
 
   expect(await screen.findByText(/Another client has this email/)).toBeOnTheScreen();
+});
+
+test('an edit sends only the fields that the guide changed', async () => {
+  const { getRequests } = await renderClientScreen(EditClientScreen, { [UPDATE_ROUTE]: CLIENT });
+
+  fireEvent.changeText(await screen.findByDisplayValue('Hank Mercer'), 'Henry Mercer');
+  await pressButton('Save');
+
+  expect(getRequests(UPDATE_ROUTE)[0].body).toEqual({ name: 'Henry Mercer' });
+});
+
+test('a failed pull to refresh is reported', async () => {
+  const getClient = jest.fn(() => NETWORK_FAILURE).mockReturnValueOnce(CLIENT);
+  await renderClientScreen(ClientScreen, { 'GET /me/clients/client-1': getClient });
+  await screen.findByText(/Your private note/);
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText(/refresh/i, { includeHiddenElements: true })).toBeOnTheScreen();
 });

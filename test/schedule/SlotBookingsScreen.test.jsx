@@ -45,7 +45,7 @@ test('Add a walk-up passes the slot', async () => {
 
   expect(getLastNavigation()).toEqual({
     name: 'OutsideBooking',
-    params: { slotId: 'slot-1', packageId: 'package-1', date: TODAY },
+    params: { slotId: 'slot-1' },
   });
 });
 

@@ -35,7 +35,7 @@ export function createFakeServices({ overrides = {}, isOnline = true } = {}) {
   const services = {
     browser: {
       openPage: createAsyncMock(),
-      openFlow: createAsyncMock({ hasReturned: true }),
+      openFlow: createAsyncMock(),
     },
     clipboard: { copyText: createAsyncMock() },
     config: { apiUrl: API_URL, version: '1.0.0' },

@@ -5,13 +5,13 @@ import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useSlotConflict } from '../../hooks/forms/useSlotConflict';
 import { formatDuration } from '../../lib/format/dates';
 import FormField from '../forms/FormField';
-import QueryState from '../ui/states/QueryState';
 import SelectField from '../forms/SelectField';
-import Sheet from '../sheets/Sheet';
-import SkeletonList from '../ui/states/SkeletonList';
-import SlotConflictBanner from '../slotBookings/SlotConflictBanner';
 import SubmitRow from '../forms/SubmitRow';
 import DateTimeFields from '../forms/dates/DateTimeFields';
+import Sheet from '../sheets/Sheet';
+import SlotConflictBanner from '../slotBookings/SlotConflictBanner';
+import QueryState from '../ui/states/QueryState';
+import SkeletonList from '../ui/states/SkeletonList';
 
 function AddSlotForm({ packages, date, today, onSubmit }) {
   const { t } = useTranslation('calendar');
@@ -43,7 +43,7 @@ function AddSlotForm({ packages, date, today, onSubmit }) {
       <FormField
         control={form.control}
         name="packageId"
-        rules={{ required: t('addSlot.packageRequired') }}
+        rules={{ ...rules, required: t('addSlot.packageRequired') }}
         component={SelectField}
         label={t('addSlot.package')}
         options={options}

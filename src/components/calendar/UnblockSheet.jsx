@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { getLastDate } from '../../lib/schedule/calendar';
 import {
   formatDate,
   formatDateRange,
   formatDateTime,
   formatTimeRange,
 } from '../../lib/format/dates';
+import { getLastDate } from '../../lib/schedule/calendar';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 
 function formatPeriod(timeBlock) {
@@ -25,7 +25,6 @@ export default function UnblockSheet({ timeBlock, ...sheetProps }) {
 
   return (
     <ConfirmSheet
-      requiresNetwork
       title={t('unblock.title')}
       subtitle={timeBlock && `${timeBlock.reason}\n${formatPeriod(timeBlock)}`.trim()}
       message={t('unblock.message')}

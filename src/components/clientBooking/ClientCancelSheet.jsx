@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
 import { getNoticeValues } from '../../lib/bookings/bookingNotices';
 import { formatZonedTime } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
-import Card from '../ui/Card';
 import ConfirmSheet from '../sheets/ConfirmSheet';
+import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import SummaryRow from '../ui/SummaryRow';
 
@@ -61,17 +60,15 @@ function RefundSummary({ booking }) {
   );
 }
 
-/** Confirms a cancellation with its refund. `error` is an ApiError or null. */
-export default function ClientCancelSheet({ booking, error, ...sheetProps }) {
+/** Confirms a cancellation with its refund. Other props go to ConfirmSheet. */
+export default function ClientCancelSheet({ booking, ...sheetProps }) {
   const { t } = useTranslation('booking');
 
   return (
     <ConfirmSheet
       isDestructive
-      requiresNetwork
       subtitle={`${booking.package_title}\n${formatZonedTime(booking)}`}
       {...getWording(booking, t)}
-      error={error && getErrorMessage(error)}
       {...sheetProps}
     >
       {booking.refundable_cents > 0 ? <RefundSummary booking={booking} /> : null}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
 import { formatContact, formatTrips } from '../../lib/clients/clientText';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 import Avatar from '../ui/Avatar';
@@ -14,16 +13,13 @@ export default function MergeSheet({ client, duplicate, mutation, onMerged, ...s
     title: person.name,
     subtitle: formatContact(person) || formatTrips(person),
   }));
-  const hasFailed = mutation.isError && mutation.variables === duplicate?.id;
 
   return (
     <ConfirmSheet
       title={t('merge.confirmTitle')}
       message={t('merge.confirmMessage', { name: client.name, duplicate: duplicate?.name })}
       confirmLabel={t('merge.confirm')}
-      requiresNetwork
-      isLoading={mutation.isPending}
-      error={hasFailed ? getErrorMessage(mutation.error) : null}
+      mutation={mutation}
       onConfirm={() => mutation.mutate(duplicate.id, { onSuccess: onMerged })}
       {...sheetProps}
     >

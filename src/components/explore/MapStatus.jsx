@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
 import Banner from '../ui/Banner';
+import ErrorBanner from '../ui/states/ErrorBanner';
 
 const hasCurrentData = (query) => query.isSuccess && !query.isPlaceholderData;
 
@@ -24,16 +24,7 @@ export default function MapStatus({ query, mapState, hasMapFailed, onShowList })
       />
     );
   }
-  if (failedQuery) {
-    return (
-      <Banner
-        tone="error"
-        message={getErrorMessage(failedQuery.error)}
-        actionLabel={t('actions.retry')}
-        onAction={() => failedQuery.refetch()}
-      />
-    );
-  }
+  if (failedQuery) return <ErrorBanner error={failedQuery.error} onRetry={failedQuery.refetch} />;
   if (!hasCurrentData(query) || !hasCurrentData(clustersQuery)) return null;
   if (clustersQuery.data.is_truncated) return <Banner message={t('map.truncated')} />;
   if (clustersQuery.data.items.length === 0) {

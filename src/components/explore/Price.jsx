@@ -2,7 +2,7 @@ import {
   formatPackagePrice,
   formatPriceDetail,
   formatPriceUnit,
-} from '../../lib/search/packageCards';
+} from '../../lib/catalog/packagePrices';
 import { fontScaleLimits, typography } from '../../styles/theme';
 import Text from '../ui/Text';
 

@@ -5,12 +5,12 @@ import { Keyboard, View } from 'react-native';
 
 import { useServices } from '../../hooks/device/services';
 import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
+import { formatPackagePrice } from '../../lib/catalog/packagePrices';
 import {
   getClusterRegion,
   getRegionAboveOverlay,
   getRegionEdges,
 } from '../../lib/search/mapRegions';
-import { formatPackagePrice } from '../../lib/search/packageCards';
 import { ATTRIBUTION_HEIGHT, styles } from '../../styles/components/explore/ResultMap.styles';
 import Button from '../ui/controls/Button';
 import MapStatus from './MapStatus';

@@ -6,9 +6,9 @@ import FieldFrame from './FieldFrame';
 
 /**
  * Chooses one of `options` (`{ value, label }`), or with `isMultiple` an array of their values.
- * Props: `value`, `onChange`, `label`, `hint`, `error`.
+ * Props: `value`, `onChange`, `label`, `error`.
  */
-export default function ChipField({ label, hint, error, options, value, onChange, isMultiple }) {
+export default function ChipField({ label, error, options, value, onChange, isMultiple }) {
   const isSelected = (option) =>
     isMultiple ? value.includes(option.value) : value === option.value;
 
@@ -19,11 +19,11 @@ export default function ChipField({ label, hint, error, options, value, onChange
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} error={error}>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <Chip
-            key={option.label}
+            key={String(option.value)}
             role={isMultiple ? 'checkbox' : 'radio'}
             label={option.label}
             isSelected={isSelected(option)}

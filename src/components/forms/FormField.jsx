@@ -13,7 +13,6 @@ export default function FormField({
   name,
   rules,
   component: Field = TextField,
-  ref,
   ...fieldProps
 }) {
   const { t } = useTranslation();
@@ -21,15 +20,9 @@ export default function FormField({
   const { ref: registerInput, value, onChange, onBlur } = field;
   const error = fieldState.error ? fieldState.error.message || t('fields.required') : undefined;
 
-  function attachInput(input) {
-    registerInput(input);
-    if (typeof ref === 'function') ref(input);
-    else if (ref) ref.current = input;
-  }
-
   return (
     <Field
-      ref={attachInput}
+      ref={registerInput}
       value={value}
       onChange={onChange}
       onBlur={onBlur}

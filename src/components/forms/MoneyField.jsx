@@ -9,7 +9,6 @@ export default function MoneyField({
   currency,
   value,
   onChange,
-  onChangeText = onChange,
   isLarge = false,
   ...textFieldProps
 }) {
@@ -25,7 +24,7 @@ export default function MoneyField({
       inputMode={getCurrencyExponent(currency) === 0 ? 'numeric' : 'decimal'}
       selectTextOnFocus
       isLarge={isLarge}
-      onChangeText={(text) => onChangeText(text.replace(symbol, ''))}
+      onChange={(text) => onChange(text.replace(symbol, ''))}
       {...displayProps}
       {...textFieldProps}
     />

@@ -8,18 +8,13 @@ function applyPhoneMask(text) {
 }
 
 /** A TextField that groups a phone number of any country as it is typed. Its value is that text. */
-export default function PhoneField({
-  value,
-  onChange,
-  onChangeText = onChange,
-  ...textFieldProps
-}) {
+export default function PhoneField({ value, onChange, ...textFieldProps }) {
   return (
     <TextField
       inputMode="tel"
       autoComplete="tel"
       value={applyPhoneMask(value ?? '')}
-      onChangeText={(text) => onChangeText(applyPhoneMask(text))}
+      onChange={(text) => onChange(applyPhoneMask(text))}
       {...textFieldProps}
     />
   );

@@ -11,7 +11,7 @@ import FieldFrame from './FieldFrame';
 /**
  * A row with `label` and `hint` on the left and − value + on the right.
  * Props: `label`, `hint`, `error`, `value`, `onChange`, `min` (1), `max`, `step` (1),
- * `formatValue`, `disabled`.
+ *  `disabled`.
  */
 export default function Stepper({
   label,
@@ -22,9 +22,7 @@ export default function Stepper({
   min = 1,
   max = Infinity,
   step = 1,
-  formatValue = String,
   disabled = false,
-  style,
 }) {
   const { t } = useTranslation();
 
@@ -33,7 +31,7 @@ export default function Stepper({
   }
 
   return (
-    <FieldFrame error={error} style={style}>
+    <FieldFrame error={error}>
       <View style={styles.row}>
         <View style={styles.text}>
           <Text variant="bodyStrong">{label}</Text>
@@ -46,7 +44,7 @@ export default function Stepper({
           onPress={() => changeValue(-step)}
         />
         <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
-          {formatValue(value)}
+          {value}
         </Text>
         <IconButton
           icon={Plus}

@@ -3,18 +3,16 @@ import { Switch } from 'react-native';
 import { colors } from '../../styles/theme';
 import ListRow from '../ui/lists/ListRow';
 
-/** A labelled switch. Props: `label`, `hint`, `icon`, `value`, `onChange`, `disabled`. */
-export default function SwitchRow({ label, hint, icon, value, onChange, disabled = false, style }) {
+/** A labelled switch. Props: `label`, `hint`, `value`, `onChange`. */
+export default function SwitchRow({ label, hint, value, onChange, style }) {
   return (
     <ListRow
-      icon={icon}
       title={label}
       subtitle={hint}
       // The whole row is a touch target, but screen readers focus the switch itself.
       role="none"
       accessible={false}
       tabIndex={-1}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={style}
       trailing={
@@ -23,7 +21,6 @@ export default function SwitchRow({ label, hint, icon, value, onChange, disabled
           accessibilityLabel={label}
           value={Boolean(value)}
           onValueChange={onChange}
-          disabled={disabled}
           trackColor={{ false: colors.textDisabled, true: colors.success }}
           thumbColor={colors.white}
           ios_backgroundColor={colors.textDisabled}

@@ -18,7 +18,7 @@ import FieldFrame from './FieldFrame';
  * @param {object} props
  * @param {string} props.label
  * @param {string} props.value
- * @param {(text: string) => void} props.onChange Receives the text. `onChangeText` also works.
+ * @param {(text: string) => void} props.onChange Receives the text.
  * @param {string} [props.hint]
  * @param {string} [props.error] Replaces the hint.
  * @param {import('react').ComponentType} [props.icon]
@@ -33,7 +33,6 @@ export default function TextField({
   label,
   value,
   onChange,
-  onFocus,
   onBlur,
   hint,
   error,
@@ -62,11 +61,6 @@ export default function TextField({
           maxLength: formatNumber(maxLength),
         })
       : undefined;
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -101,7 +95,7 @@ export default function TextField({
           accessibilityHint={error ?? hint}
           value={text}
           onChangeText={onChange}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           readOnly={disabled}
           multiline={multiline}

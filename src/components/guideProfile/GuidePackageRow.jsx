@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { formatPackagePrice, formatPriceDetail } from '../../lib/catalog/packagePrices';
 import { formatDate, formatDuration } from '../../lib/format/dates';
 import { joinDetails } from '../../lib/format/text';
-import { formatPackagePrice, formatPriceDetail } from '../../lib/search/packageCards';
 import { styles } from '../../styles/components/guideProfile/GuidePackageRow.styles';
 import Price from '../explore/Price';
 import Rating from '../ui/Rating';

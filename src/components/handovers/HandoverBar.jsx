@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
 import { getCheckoutValues } from '../../lib/bookings/checkoutText';
 import Banner from '../ui/Banner';
 import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
+import ErrorBanner from '../ui/states/ErrorBanner';
 
 /**
  * The main action on `handover`, below the `error` of the client's last payment. `onSelect`
@@ -17,7 +17,7 @@ export default function HandoverBar({ handover, error, isPaying, onSelect }) {
   if (isAllowed('pay')) {
     return (
       <BottomBar>
-        {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}
+        <ErrorBanner error={error} />
         <Button
           requiresNetwork
           variant="accent"

@@ -1,7 +1,8 @@
 import Handshake from 'lucide-react-native/icons/handshake';
 
 import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
-import { describeHandover, formatTripTotal } from '../../lib/bookings/handoverText';
+import { describeHandover } from '../../lib/bookings/handoverText';
+import { formatPrice } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import ListCard from '../ui/lists/ListCard';
 import ListSection from '../ui/lists/ListSection';
@@ -10,7 +11,7 @@ function describeSubject(handover) {
   const partySize = formatPartySize(handover.party_size);
   if (handover.role === 'sender') return joinDetails(handover.client_name, partySize);
   const trip = handover.proposed_trip ?? handover.original_trip;
-  const total = formatTripTotal(trip);
+  const total = formatPrice(trip.amount_cents, trip.currency);
   return [trip.package_title, formatStartTime(trip), joinDetails(partySize, total)].join('\n');
 }
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatPartySize, formatZonedTime } from '../../lib/bookings/bookingText';
-import { formatTripTotal } from '../../lib/bookings/handoverText';
+import { formatPrice } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/handovers/HandoverTrip.styles';
 import Avatar from '../ui/Avatar';
@@ -19,7 +19,7 @@ export default function HandoverTrip({ trip, guide, partySize, options, note, on
           <Text variant="secondary">{guide.display_name}</Text>
         </View>
         <Text variant="heading" tone="accent">
-          {formatTripTotal(trip)}
+          {formatPrice(trip.amount_cents, trip.currency)}
         </Text>
       </View>
       <View>

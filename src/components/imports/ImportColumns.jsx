@@ -8,6 +8,7 @@ import SectionHeader from '../ui/layout/SectionHeader';
 import ListCard from '../ui/lists/ListCard';
 
 const KEY_FIELDS = ['client_name', 'local_date', 'paid'];
+const MAX_COLLAPSED_COUNT = 5;
 
 /** How the file is read. `onOpen(name, column)` opens the sheet that changes a part of it. */
 export default function ImportColumns({ preview, onOpen }) {
@@ -16,10 +17,11 @@ export default function ImportColumns({ preview, onOpen }) {
   const { ambiguous_date: example, date_order: dateOrder } = preview;
   const hasNameColumn = columns.some(({ field }) => ['client_name', 'last_name'].includes(field));
   const [isExpanded, setIsExpanded] = useState(!hasNameColumn);
-  // A column that was not recognized needs the guide's eye as much as the key ones do.
+  // A column that was not recognized needs review as much as the key ones do.
   const keyColumns = columns.filter(({ field }) => field === null || KEY_FIELDS.includes(field));
   const canCollapse = columns.length > KEY_FIELDS.length && keyColumns.length > 0;
-  const shownColumns = isExpanded || !canCollapse ? columns : keyColumns.slice(0, 5);
+  const shownColumns =
+    isExpanded || !canCollapse ? columns : keyColumns.slice(0, MAX_COLLAPSED_COUNT);
 
   const createColumnRow = (column) => ({
     title: column.field ? t(`fields.${column.field}`) : t('preview.unusedColumn'),

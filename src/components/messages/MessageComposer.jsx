@@ -14,7 +14,6 @@ import IconButton from '../ui/controls/IconButton';
 export default function MessageComposer({ recipientName, text, autoFocus, onChangeText, onSend }) {
   const { t } = useTranslation('messages');
   const isOnline = useIsOnline();
-
   const label = t('actions.message', { name: getFirstName(recipientName) });
   // `maxLength` would truncate pasted text silently.
   const excessLength = [...text.trim()].length - MAX_MESSAGE_LENGTH;

@@ -9,12 +9,12 @@ import Text from '../ui/Text';
 import Button from '../ui/controls/Button';
 
 /** Explains pushes before the system asks for the permission. It takes `usePushPrompt()`. */
-export default function PushPermissionCard({ isPromptVisible, mode, onEnable, onDismiss, style }) {
+export default function PushPermissionCard({ isPromptVisible, mode, onEnable, onDismiss }) {
   const { t } = useTranslation('notifications');
   if (!isPromptVisible) return null;
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.explanation}>
         <IconTile icon={BellRing} tone="warning" />
         <View style={styles.text}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatMoney } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/money';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import SummaryRow from '../ui/SummaryRow';
@@ -34,8 +34,7 @@ export default function PriceList({ detail }) {
   const extras = detail.price_options.filter((option) => option.kind === 'extra');
 
   function renderPrice({ name, price_cents: priceCents }, index) {
-    const amount = formatMoney(priceCents, detail.currency, { compact: true });
-    const value = priceCents > 0 ? amount : t('priceList.free');
+    const value = formatPrice(priceCents, detail.currency);
     return <SummaryRow key={index} isStrong label={name} value={value} />;
   }
 

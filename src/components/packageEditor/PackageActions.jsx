@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeletePackage, useDuplicatePackage } from '../../hooks/queries/catalog/packages';
-import { getErrorMessage } from '../../lib/api/errors';
 import { showTitledErrorToast } from '../../lib/errorToast';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 import Button from '../ui/controls/Button';
@@ -46,12 +45,10 @@ export default function PackageActions({ tripPackage, onDuplicated, onDeleted })
         isOpen={isDeleteSheetOpen}
         onClose={() => setIsDeleteSheetOpen(false)}
         isDestructive
-        requiresNetwork
         title={t('editor.deleteTitle')}
         message={t('editor.deleteMessage', { title: tripPackage.title })}
         confirmLabel={t('editor.deleteConfirm')}
-        isLoading={deletion.isPending}
-        error={deletion.error && getErrorMessage(deletion.error)}
+        mutation={deletion}
         onConfirm={() => deletion.mutate(tripPackage.id, { onSuccess: onDeleted })}
       />
     </>

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { usePackageUploads } from '../../hooks/queries/catalog/photoUploads';
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
+import { formatPackagePrice, formatPriceDetail } from '../../lib/catalog/packagePrices';
 import { formatDateTime, formatDuration } from '../../lib/format/dates';
-import { formatPackagePrice, formatPriceDetail } from '../../lib/search/packageCards';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/packageList/OwnPackageRow.styles';
 import Badge from '../ui/Badge';
-import PackageRow from '../ui/lists/PackageRow';
 import Text from '../ui/Text';
+import PackageRow from '../ui/lists/PackageRow';
 
 const TONES_BY_REASON = {
   hidden: 'danger',

@@ -14,7 +14,7 @@ import PackageRow from '../ui/lists/PackageRow';
 import DueAmountField from './DueAmountField';
 import TipAmountField from './TipAmountField';
 
-function ErrorBanner({ error }) {
+function PaymentErrorBanner({ error }) {
   const { t } = useTranslation('payments');
   // The general wording of these codes is about a new booking.
   const message = t(`pay.errors.${error.code}`, { ...error.details, defaultValue: '' });
@@ -60,7 +60,7 @@ export default function BookingPaymentForm({ booking, purpose, initialCents, err
         <Text variant="secondary">{t(`pay.${purpose}.note`, values)}</Text>
       </FormScrollView>
       <BottomBar>
-        {error ? <ErrorBanner error={error} /> : null}
+        {error ? <PaymentErrorBanner error={error} /> : null}
         <Button
           requiresNetwork
           variant="accent"

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRefundPreview } from '../../hooks/queries/payments/paymentPreviews';
-import { getErrorMessage } from '../../lib/api/errors';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatMoney } from '../../lib/format/money';
 import { getRefundBalance, getRefundMethod } from '../../lib/payments/bookingMoney';
-import Banner from '../ui/Banner';
 import Card from '../ui/Card';
 import SummaryRow from '../ui/SummaryRow';
+import ErrorBanner from '../ui/states/ErrorBanner';
 
 const PENDING_VALUE = '…';
 
@@ -29,14 +28,7 @@ export default function RefundEffects({ booking, amountCents, kind, purpose }) {
   };
 
   if (isMixed && previewQuery.isError) {
-    return (
-      <Banner
-        tone="error"
-        message={getErrorMessage(previewQuery.error)}
-        actionLabel={t('actions.retry')}
-        onAction={() => previewQuery.refetch()}
-      />
-    );
+    return <ErrorBanner error={previewQuery.error} onRetry={previewQuery.refetch} />;
   }
 
   return (

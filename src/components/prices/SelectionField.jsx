@@ -1,12 +1,13 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatUnitPrice, getBaseName } from '../../lib/bookings/priceText';
+import { getBaseName } from '../../lib/bookings/priceText';
 import {
   countBaseGuests,
   getOptionQuantity,
   setOptionQuantity,
 } from '../../lib/bookings/selection';
+import { formatPrice } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { MAX_OPTION_QUANTITY } from '../../lib/limits';
 import { styles } from '../../styles/components/prices/SelectionField.styles';
@@ -17,7 +18,7 @@ import Divider from '../ui/Divider';
 function describeGroupPrice(priceList, t) {
   const { included_guest_count: count, extra_guest_cents: extraCents, currency } = priceList;
   if (count === null || extraCents === 0) return undefined;
-  return t('prices.included', { count, price: formatUnitPrice(extraCents, currency) });
+  return t('prices.included', { count, price: formatPrice(extraCents, currency) });
 }
 
 /**
@@ -58,7 +59,7 @@ export default function SelectionField({
   function createOptionRow(option) {
     const quantity = getOptionQuantity(value, option.id);
     const limitCount = limit && getOptionQuantity(limit, option.id);
-    const price = formatUnitPrice(option.price_cents, currency);
+    const price = formatPrice(option.price_cents, currency);
     return {
       label: option.name,
       value: quantity,
@@ -72,7 +73,7 @@ export default function SelectionField({
   const baseRow = {
     label: hasGuestOptions ? getBaseName(priceList.price_name) : t('checkout.partySize'),
     hint: hasGuestOptions
-      ? formatUnitPrice(priceList.unit_price_cents, currency)
+      ? formatPrice(priceList.unit_price_cents, currency)
       : [seatHint, describeGroupPrice(priceList, t)].filter(Boolean).join('\n'),
     value: baseCount,
     onChange: (count) => onChange({ ...value, party_size: value.party_size + count - baseCount }),

@@ -1,10 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
 import { formatOptions } from '../../lib/bookings/priceText';
-import { formatMoney } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/money';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/requests/RequestCard.styles';
 import { colors } from '../../styles/theme';
@@ -18,9 +17,6 @@ import TimeLeftBadge from './TimeLeftBadge';
 
 /** Props: `booking`, `onOpen(bookingId)`, and RequestButtons' `onApprove` and `onDecline`. */
 export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
-  const { t } = useTranslation('booking');
-  const amount = formatMoney(booking.amount_cents, booking.currency, { compact: true });
-
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onOpen(booking.id)} style={styles.summary}>
@@ -37,7 +33,7 @@ export default function RequestCard({ booking, onOpen, onApprove, onDecline }) {
             </Text>
           </View>
           <Text variant="heading" tone="accent">
-            {booking.amount_cents > 0 ? amount : t('price.free')}
+            {formatPrice(booking.amount_cents, booking.currency)}
           </Text>
         </View>
         <View style={styles.schedule}>

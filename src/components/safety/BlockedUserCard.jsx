@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, toLocalDate } from '../../lib/format/dates';
+import { formatShortDate, toLocalDate } from '../../lib/format/dates';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Button from '../ui/controls/Button';
@@ -8,7 +8,7 @@ import ListRow from '../ui/lists/ListRow';
 
 export default function BlockedUserCard({ user, isUnblocking, onUnblock }) {
   const { t } = useTranslation('safety');
-  const date = formatDate(toLocalDate(user.blocked_at), 'dayMonth');
+  const date = formatShortDate(toLocalDate(user.blocked_at));
 
   return (
     <Card variant="list">

@@ -1,16 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/sheets/ConfirmSheet.styles';
-import Banner from '../ui/Banner';
 import Text from '../ui/Text';
 import Button from '../ui/controls/Button';
+import ErrorBanner from '../ui/states/ErrorBanner';
 import Sheet from './Sheet';
 
 /**
  * Asks before an action. `message` or `children` state its effect.
  * Props: `isOpen`, `onClose`, `title`, `message`, `confirmLabel`, `onConfirm`, `cancelLabel`,
- * `isDestructive`, `isLoading`, `requiresNetwork`, `error` (the text of a failed attempt).
+ * `isDestructive`, `isLoading`, `requiresNetwork`, and the `mutation` that `onConfirm` starts, whose
+ * progress and failure it shows.
  */
 export default function ConfirmSheet({
   message,
@@ -18,20 +20,28 @@ export default function ConfirmSheet({
   onConfirm,
   cancelLabel,
   isDestructive = false,
-  isLoading = false,
-  requiresNetwork = false,
-  error,
+  mutation,
+  isLoading = Boolean(mutation?.isPending),
+  requiresNetwork = Boolean(mutation),
   onClose,
   children,
   ...sheetProps
 }) {
   const { t } = useTranslation();
+  const { isOpen } = sheetProps;
+
+  const clearEarlierError = useEffectEvent(() => {
+    if (mutation?.isError) mutation.reset();
+  });
+  useEffect(() => {
+    if (isOpen) clearEarlierError();
+  }, [isOpen]);
 
   return (
     <Sheet onClose={onClose} isDismissible={!isLoading} {...sheetProps}>
       {message ? <Text>{message}</Text> : null}
       {children}
-      {error ? <Banner tone="error" message={error} /> : null}
+      <ErrorBanner error={mutation?.error} />
       <View style={styles.actions}>
         <Button
           variant={isDestructive ? 'danger' : 'primary'}

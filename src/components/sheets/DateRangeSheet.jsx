@@ -47,14 +47,13 @@ function RangePicker({ value, onSelect, maxDayCount, maxDate, ...calendarProps }
 
 /**
  * Chooses an inclusive range. `value` and the argument of `onSelect` are `{ from, to }`.
- * Props: `isOpen`, `onClose`, `title`, `subtitle`, `maxDayCount`, `children` (presets above the
+ * Props: `isOpen`, `onClose`, `title`, `maxDayCount`, `children` (presets above the
  * month), and MonthCalendar's.
  */
 export default function DateRangeSheet({
   isOpen,
   onClose,
   title,
-  subtitle,
   onSelect,
   children,
   ...pickerProps
@@ -65,7 +64,7 @@ export default function DateRangeSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       {children}
       <RangePicker onSelect={selectRange} {...pickerProps} />
     </Sheet>

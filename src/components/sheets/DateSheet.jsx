@@ -7,7 +7,7 @@ import Sheet from './Sheet';
 /**
  * Chooses one 'yyyy-MM-dd' date; a press on a day closes the sheet and calls `onSelect`.
  * Props: `isOpen`, `onClose`, `title`, `subtitle`, `value`, `onSelect`, `isClearable` (adds a button
- * that selects null), `children` (above the month), and MonthCalendar's. See also DateRangeSheet.
+ * that selects null), and MonthCalendar's. See also DateRangeSheet.
  */
 export default function DateSheet({
   isOpen,
@@ -17,7 +17,6 @@ export default function DateSheet({
   value,
   onSelect,
   isClearable = false,
-  children,
   ...calendarProps
 }) {
   const { t } = useTranslation();
@@ -34,7 +33,6 @@ export default function DateSheet({
       title={title ?? t('fields.selectDate')}
       subtitle={subtitle}
     >
-      {children}
       <MonthCalendar startDate={value} onSelect={selectDate} {...calendarProps} />
       {isClearable && value ? (
         <Button variant="outline" label={t('actions.clear')} onPress={() => selectDate(null)} />

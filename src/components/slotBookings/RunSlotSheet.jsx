@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 
 /** Asks before running a slot below its minimum. Props: `mutation`, `onDone(title)`, and Sheet's. */
@@ -9,13 +8,11 @@ export default function RunSlotSheet({ mutation, onDone, ...sheetProps }) {
 
   return (
     <ConfirmSheet
-      requiresNetwork
       title={t('minimum.runTitle')}
       message={t('minimum.runMessage')}
       confirmLabel={t('minimum.runConfirm')}
       cancelLabel={t('minimum.runDismiss')}
-      isLoading={mutation.isPending}
-      error={mutation.error && getErrorMessage(mutation.error)}
+      mutation={mutation}
       onConfirm={() =>
         mutation.mutate(undefined, { onSuccess: () => onDone(t('minimum.running')) })
       }

@@ -19,7 +19,7 @@ function listSegments(capacity, confirmedCount, heldCount) {
  * One segment per seat, or proportional segments above 12 seats.
  * Props: `capacity`, `confirmedCount`, `heldCount`.
  */
-export default function CapacityBar({ capacity, confirmedCount, heldCount = 0, style }) {
+export default function CapacityBar({ capacity, confirmedCount, heldCount = 0 }) {
   const { t } = useTranslation();
   const labelKey = heldCount > 0 ? 'capacity.summaryWithHeld' : 'capacity.summary';
 
@@ -28,7 +28,7 @@ export default function CapacityBar({ capacity, confirmedCount, heldCount = 0, s
       accessible
       role="img"
       aria-label={t(labelKey, { capacity, confirmedCount, heldCount })}
-      style={[styles.bar, style]}
+      style={styles.bar}
     >
       {listSegments(capacity, confirmedCount, heldCount).map(({ status, seatCount }, index) => (
         <View key={index} style={[styles.segment, styles[status], { flex: seatCount }]} />

@@ -6,9 +6,9 @@ import { styles } from '../../styles/components/ui/CoverImage.styles';
 
 /**
  * A package's photo, or its category's cover when the photo is absent or fails to load.
- * Props: `photoUrl`, `category`, `label` (omit it when decorative), and `style` for the size.
+ * Props: `photoUrl`, `category`, and `style` for the size.
  */
-export default function CoverImage({ photoUrl, category, label = '', style, ...imageProps }) {
+export default function CoverImage({ photoUrl, category, style, ...imageProps }) {
   const [failedUrl, setFailedUrl] = useState(null);
   const hasPhoto = Boolean(photoUrl) && photoUrl !== failedUrl;
 
@@ -17,8 +17,8 @@ export default function CoverImage({ photoUrl, category, label = '', style, ...i
       source={hasPhoto ? { uri: photoUrl } : getCategoryCover(category)}
       contentFit="cover"
       transition={hasPhoto ? 150 : 0}
-      accessible={Boolean(label)}
-      accessibilityLabel={label}
+      accessible={false}
+      accessibilityLabel=""
       onError={() => setFailedUrl(photoUrl)}
       style={[styles.image, style]}
       {...imageProps}

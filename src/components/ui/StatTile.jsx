@@ -7,9 +7,9 @@ import Text from './Text';
 
 /**
  * A figure with its label. Put several in a row with an 8-point gap and `flexWrap: 'wrap'`.
- * Props: `label`, `value`, `tone` of the value, `isOnHeader`.
+ * Props: `label`, `value`,  `isOnHeader`.
  */
-export default function StatTile({ label, value, tone, isOnHeader = false, style }) {
+export default function StatTile({ label, value, isOnHeader = false }) {
   const isNarrow = useIsNarrowScreen();
 
   return (
@@ -19,7 +19,6 @@ export default function StatTile({ label, value, tone, isOnHeader = false, style
         styles.tile,
         !isNarrow && styles.thirdWidth,
         isOnHeader ? styles.header : styles.light,
-        style,
       ]}
     >
       <Text
@@ -32,7 +31,7 @@ export default function StatTile({ label, value, tone, isOnHeader = false, style
       </Text>
       <Text
         variant="heading"
-        tone={isOnHeader ? 'onHeader' : tone}
+        tone={isOnHeader ? 'onHeader' : 'default'}
         maxFontSizeMultiplier={fontScaleLimits.compact}
       >
         {value}

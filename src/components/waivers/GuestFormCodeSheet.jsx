@@ -9,37 +9,11 @@ import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import { createGuestFormShare, getGuestFormBadge } from '../../lib/waivers/guestForms';
 import { styles } from '../../styles/components/waivers/GuestFormCodeSheet.styles';
 import { colors } from '../../styles/theme';
-import SelectField from '../forms/SelectField';
+import ChoiceField from '../forms/ChoiceField';
 import Sheet from '../sheets/Sheet';
 import Badge from '../ui/Badge';
 import Text from '../ui/Text';
 import Button from '../ui/controls/Button';
-import Chip from '../ui/controls/Chip';
-
-// More chips than this would push the code off a small screen.
-const MAX_CHIP_COUNT = 4;
-
-function PartyChoice({ bookings, value, onChange }) {
-  const { t } = useTranslation('waivers');
-
-  if (bookings.length > MAX_CHIP_COUNT) {
-    const options = bookings.map((booking) => ({
-      value: booking.id,
-      label: booking.client_name,
-      description: getGuestFormBadge(booking).label,
-    }));
-    return (
-      <SelectField label={t('form.party')} options={options} value={value} onChange={onChange} />
-    );
-  }
-  return (
-    <View role="radiogroup" aria-label={t('form.party')} style={styles.parties}>
-      {bookings.map(({ id, client_name: name }) => (
-        <Chip key={id} label={name} isSelected={id === value} onPress={() => onChange(id)} />
-      ))}
-    </View>
-  );
-}
 
 function PartyCodes({ bookings }) {
   const { t } = useTranslation('waivers');
@@ -50,11 +24,21 @@ function PartyCodes({ bookings }) {
   );
   const booking = bookings.find(({ id }) => id === selectedId) ?? bookings[0];
   const name = booking.client_name;
+  const options = bookings.map((party) => ({
+    value: party.id,
+    label: party.client_name,
+    description: getGuestFormBadge(party).label,
+  }));
 
   return (
     <>
       {bookings.length > 1 ? (
-        <PartyChoice bookings={bookings} value={booking.id} onChange={setSelectedId} />
+        <ChoiceField
+          label={t('form.party')}
+          options={options}
+          value={booking.id}
+          onChange={setSelectedId}
+        />
       ) : null}
       <View accessible role="img" aria-label={t('form.codeLabel', { name })} style={styles.code}>
         <QRCode

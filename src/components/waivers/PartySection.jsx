@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmGuests, useRemoveGuest } from '../../hooks/queries/waivers/waivers';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
-import { getErrorMessage } from '../../lib/api/errors';
 import { showErrorToast } from '../../lib/errorToast';
 import { getGuestFormBadge } from '../../lib/waivers/guestForms';
 import ConfirmSheet from '../sheets/ConfirmSheet';
@@ -20,10 +19,7 @@ export default function PartySection({ booking }) {
   const { guest_form: guestForm, answers, guests } = booking;
   if (!guestForm && answers.length === 0 && guests.length === 0) return null;
 
-  function askToRemove(selectedGuest) {
-    removal.reset();
-    openSheet('remove', selectedGuest);
-  }
+  const openRemoval = (selectedGuest) => openSheet('remove', selectedGuest);
 
   function removeGuest() {
     removal.mutate({ bookingId: booking.id, guestId: guest.id }, { onSuccess: closeSheet });
@@ -47,7 +43,7 @@ export default function PartySection({ booking }) {
         bookings={[booking]}
       />
       {guestForm ? renderStatus() : null}
-      <PartyAnswers booking={booking} onRemoveGuest={guestForm?.url ? askToRemove : undefined} />
+      <PartyAnswers booking={booking} onRemoveGuest={guestForm?.url ? openRemoval : undefined} />
       {guestForm?.needs_name_check ? (
         <Button
           variant="outline"
@@ -59,12 +55,10 @@ export default function PartySection({ booking }) {
       ) : null}
       <ConfirmSheet
         isDestructive
-        requiresNetwork
         title={t('party.removeTitle', { name: guest?.guest_name })}
         message={t('party.removeMessage')}
         confirmLabel={t('party.removeConfirm')}
-        isLoading={removal.isPending}
-        error={removal.error && getErrorMessage(removal.error)}
+        mutation={removal}
         onConfirm={removeGuest}
         {...getSheetProps('remove')}
       />

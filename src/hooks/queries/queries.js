@@ -32,6 +32,15 @@ export function useScreenQuery(options) {
   return useQuery(options);
 }
 
+/** The paging options of `useInfiniteQuery` for `usePagedQuery`'s `fetchPage`. */
+export function createPagingOptions(fetchPage) {
+  return {
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (lastPage) => lastPage.next_cursor,
+  };
+}
+
 /**
  * `useScreenQuery` for an endpoint that returns `{ items, next_cursor }`. `fetchPage(cursor)`
  * receives undefined for the first page. The result adds `items` from all pages, `firstPage`, and
@@ -39,12 +48,7 @@ export function useScreenQuery(options) {
  */
 export function usePagedQuery({ fetchPage, ...options }) {
   useRefetchOnFocus(options.queryKey);
-  const query = useInfiniteQuery({
-    ...options,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: (lastPage) => lastPage.next_cursor,
-  });
+  const query = useInfiniteQuery({ ...options, ...createPagingOptions(fetchPage) });
   const { data, hasNextPage, isFetching, fetchNextPage } = query;
   const items = useMemo(() => (data ? listPageItems(data) : []), [data]);
   const loadMore = useCallback(() => {

@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../lib/api/errors';
 import { getMonthStart } from '../../lib/format/dates';
+import { useServices } from '../device/services';
 import {
   useBookedDates,
   useCancelDay,
@@ -11,7 +11,6 @@ import {
   useDeleteTimeBlock,
 } from '../queries/schedule/calendar';
 import { useCreateSlot } from '../queries/schedule/guideSlots';
-import { useServices } from '../device/services';
 import { useCancellationFollowUp } from './useCancellationFollowUp';
 import { useOpenSheet } from './useOpenSheet';
 
@@ -37,13 +36,9 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
   const cancelDay = useCancelDay(date, { includeUnderWay });
   const followUpProps = useCancellationFollowUp(cancelDay);
 
-  const { reset: resetDeletion } = deleteTimeBlock;
   const openTimeBlock = useCallback(
-    (timeBlock) => {
-      resetDeletion();
-      openSheet('unblock', { timeBlock });
-    },
-    [openSheet, resetDeletion],
+    (timeBlock) => openSheet('unblock', { timeBlock }),
+    [openSheet],
   );
 
   function openDatePicker() {
@@ -98,8 +93,7 @@ export function useCalendarSheets({ date, today, onSelectDate }) {
     unblock: {
       ...getSheetProps('unblock'),
       timeBlock: subject?.timeBlock,
-      isLoading: deleteTimeBlock.isPending,
-      error: deleteTimeBlock.error && getErrorMessage(deleteTimeBlock.error),
+      mutation: deleteTimeBlock,
       onConfirm: submitUnblock,
     },
     addSlot: {

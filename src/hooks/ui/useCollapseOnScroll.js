@@ -4,7 +4,7 @@ import { LayoutAnimation } from 'react-native';
 // More than the height of what collapses, so that the list's own resizing never reverses a change.
 const COLLAPSE_DISTANCE = 240;
 
-/** Collapses once a list has scrolled down, until it is back at its top or `expand` is called. */
+/** Collapses once a list has scrolled down, until it is back at its top or `expandHeader` runs. */
 export function useCollapseOnScroll() {
   const [isCollapsed, setIsCollapsed] = useState(false);
   const offset = useRef(0);
@@ -16,7 +16,7 @@ export function useCollapseOnScroll() {
     setIsCollapsed(isNextCollapsed);
   }
 
-  function expand() {
+  function expandHeader() {
     expandedOffset.current = offset.current;
     changeState(false);
   }
@@ -28,5 +28,5 @@ export function useCollapseOnScroll() {
     if (offset.current > expandedOffset.current + COLLAPSE_DISTANCE) changeState(true);
   }
 
-  return { isCollapsed, expand, handleScroll };
+  return { isCollapsed, expandHeader, handleScroll };
 }

@@ -14,10 +14,10 @@ export function useCountdown(durationSeconds) {
     }
   }, [isRunning, startedAt]);
 
-  function restart() {
+  function restartCountdown() {
     setStartedAt(Date.now());
     setElapsedSeconds(0);
   }
 
-  return { secondsLeft: Math.max(0, durationSeconds - elapsedSeconds), restart };
+  return { secondsLeft: Math.max(0, durationSeconds - elapsedSeconds), restartCountdown };
 }

@@ -34,6 +34,11 @@ export function isNotFoundError(error) {
   return [400, 403, 404].includes(error?.status);
 }
 
+/** For `catch`: a deletion that finds nothing, as after a lost response, counts as done. */
+export function ignoreNotFound(error) {
+  if (error.status !== 404) throw error;
+}
+
 /** Returns true when the request may or may not have taken effect on the server. */
 export function isOutcomeUnknown(error) {
   return isConnectionError(error) || error.status >= 500;

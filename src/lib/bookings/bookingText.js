@@ -7,7 +7,7 @@ import {
   formatRelativeDay,
   formatTime,
   formatTimeRange,
-  toLocalDate,
+  isInCurrentYear,
 } from '../format/dates';
 import { joinDetails, preventLineBreaks } from '../format/text';
 
@@ -20,13 +20,16 @@ export function hasPublicGuide(booking) {
   return booking.guide.slug !== null;
 }
 
+/** A deleted account is named "Former member", which has no first name. */
+export function getGuideName(guide) {
+  return guide.slug ? getFirstName(guide.display_name) : guide.display_name;
+}
+
 /** Returns the interpolation values that the wording about `booking` can use. */
 export function getWordingValues(booking) {
-  const guideName = booking.guide.display_name;
   return {
     client: getFirstName(booking.client_name),
-    // A deleted account is named "Former member", which has no first name.
-    guide: hasPublicGuide(booking) ? getFirstName(guideName) : guideName,
+    guide: getGuideName(booking.guide),
     currency: booking.currency,
     amountCents: booking.amount_cents,
     depositCents: booking.deposit_cents,
@@ -92,8 +95,11 @@ export function formatCountdown(booking, now = Date.now()) {
 
 function formatTripStart(booking) {
   if (booking.is_upcoming) return formatStartTime(booking);
-  const isCurrentYear = booking.local_date.startsWith(toLocalDate().slice(0, 4));
-  return formatDate(booking.local_date, isCurrentYear ? 'default' : 'dayMonthYear');
+
+  return formatDate(
+    booking.local_date,
+    isInCurrentYear(booking.local_date) ? 'default' : 'dayMonthYear',
+  );
 }
 
 /** "Sat, Jun 12 · 9:00 AM · 3 people". A past trip has no time. */

@@ -1,11 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import { formatMoney } from '../format/money';
-import { getFirstName } from './bookingText';
-
-// A deleted account is named "Former member", which has no first name.
-function getGuideName(guide) {
-  return guide.slug ? getFirstName(guide.display_name) : guide.display_name;
-}
+import { getGuideName } from './bookingText';
 
 /** The interpolation values of the texts about `handover`, with its role as the context. */
 export function getHandoverValues(handover) {
@@ -41,12 +35,6 @@ export function describeRefund(handover) {
     .filter(Boolean)
     .map((key) => i18n.t(`handover:refund.${key}`, values))
     .join(' ');
-}
-
-export function formatTripTotal(trip) {
-  return trip.amount_cents > 0
-    ? formatMoney(trip.amount_cents, trip.currency, { compact: true })
-    : i18n.t('booking:price.free');
 }
 
 /** Whether the result of useHandoverOptions has anything for the guide to do or to follow. */

@@ -1,3 +1,4 @@
+import { pickEdits } from '../edits';
 import { formatMoneyInput, parseMoney } from '../format/money';
 import { formatPhone } from '../format/phone';
 import { DEFAULT_PAYMENT_DETAILS, getPaymentDetails } from '../payments/bookingMoney';
@@ -113,10 +114,7 @@ export function createBookingInput(values, { slot, amountCents, priceQuery }) {
  * stands. The time, the party and the total are sent together, since each depends on the others.
  */
 export function createEditInput(values, bookingForm) {
-  const initialValues = bookingForm.form.formState.defaultValues;
-  const editedNames = Object.keys(initialValues).filter(
-    (name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
-  );
+  const editedNames = Object.keys(pickEdits(bookingForm.form.formState.defaultValues, values));
   const isTripEdited = editedNames.some((name) => !CLIENT_FIELDS.includes(name));
   const entries = Object.entries(createBookingInput(values, bookingForm));
   return Object.fromEntries(

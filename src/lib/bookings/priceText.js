@@ -4,13 +4,6 @@ import { formatPartySize } from './bookingText';
 
 const translate = (key, values) => i18n.t(`booking:prices.${key}`, values);
 
-/** "$85", or "Free". */
-export function formatUnitPrice(priceCents, currency) {
-  return priceCents > 0
-    ? formatMoney(priceCents, currency, { compact: true })
-    : i18n.t('price.free');
-}
-
 /** The name of the base price beside other prices. */
 export function getBaseName(name) {
   return name || translate('standard');

@@ -13,7 +13,7 @@ export function getDifficultyLabel(difficulty) {
   return t(`facts.difficulties.${difficulty}`);
 }
 
-export function getLanguageLabel(code) {
+function getLanguageLabel(code) {
   return t(`facts.languages.${code}`);
 }
 

@@ -11,6 +11,7 @@ import {
 import { createQuestionInputs, createQuestionRow } from '../waivers/questionForm';
 
 const FALLBACK_CURRENCY = 'USD';
+export const DEFAULT_BOOKING_WINDOW_DAYS = 90;
 
 /** The form fields that hold differently named API fields. */
 export const PACKAGE_FIELD_NAMES = {
@@ -33,7 +34,7 @@ const PLAIN_FIELD_DEFAULTS = {
   price_name: '',
   deposit_percent: 100,
   min_lead_time_min: 0,
-  booking_window_days: 90,
+  booking_window_days: DEFAULT_BOOKING_WINDOW_DAYS,
   buffer_min: 0,
   min_guest_count: 1,
   cancellation_cutoff_hours: 24,

@@ -10,14 +10,13 @@ import {
 } from '../format/dates';
 import { formatMoney } from '../format/money';
 import { joinDetails, preventLineBreaks } from '../format/text';
-import { lowercaseName } from '../search/packageCards';
 import { getCategoryLabel } from './categories';
 import { formatLanguages, formatMinAge, getDifficultyLabel } from './packageFacts';
-import { createPackageInput } from './packageForm';
+import { createPackageInput, DEFAULT_BOOKING_WINDOW_DAYS } from './packageForm';
+import { lowercaseName } from './packagePrices';
 import { isSamePin } from './pins';
 
 const DAYS_PER_MONTH = 30;
-const DEFAULT_BOOKING_WINDOW_DAYS = 90;
 
 const t = i18n.getFixedT(null, 'catalog');
 
@@ -46,18 +45,18 @@ export function summarizePrices(values) {
   const input = createPackageInput(values);
   if (input.price_cents === null) return t('editor.summaries.noPrice');
 
-  const formatPrice = (priceCents) => formatMoney(priceCents, input.currency, { compact: true });
+  const formatAmount = (priceCents) => formatMoney(priceCents, input.currency, { compact: true });
   const guestOptions = input.price_options.filter((option) => option.kind === 'guest');
   const extraCount = input.price_options.length - guestOptions.length;
   const baseName = input.price_name.trim() || t(`price.${input.pricing_unit}`);
   const guestPrices = input.included_guest_count
     ? t('editor.summaries.extraGuests', {
-        price: formatPrice(input.price_cents),
+        price: formatAmount(input.price_cents),
         count: input.included_guest_count,
-        extraPrice: formatPrice(input.extra_guest_cents),
+        extraPrice: formatAmount(input.extra_guest_cents),
       })
     : [{ ...input, name: baseName }, ...guestOptions]
-        .map((option) => `${formatPrice(option.price_cents)} ${lowercaseName(option.name)}`)
+        .map((option) => `${formatAmount(option.price_cents)} ${lowercaseName(option.name)}`)
         .join(', ');
   return joinDetails(
     guestPrices,

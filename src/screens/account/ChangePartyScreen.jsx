@@ -38,9 +38,9 @@ function PartyEditor({ navigation, booking }) {
   }
 
   // After a lost response, the refetched preview shows whether the change was made.
-  const isLost = changeBooking.isError && isOutcomeUnknown(changeBooking.error);
+  const hasUnknownOutcome = changeBooking.isError && isOutcomeUnknown(changeBooking.error);
   const isUnchanged = previewQuery.data?.is_changed === false && !previewQuery.isPlaceholderData;
-  const isSaved = changeBooking.isSuccess || (isLost && isUnchanged);
+  const isSaved = changeBooking.isSuccess || (hasUnknownOutcome && isUnchanged);
 
   const closeEditor = useEffectEvent(() => {
     confirmSuccess(t('change.done'), formatPartySize(selection.party_size));

@@ -28,6 +28,7 @@ import { useBlockUser, useUnblockUser } from '../../hooks/queries/safety/safety'
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
 import { isNotFoundError } from '../../lib/api/errors';
 import { showErrorToast } from '../../lib/errorToast';
+import { getBookingRouteName } from '../../lib/navigationState';
 import { styles } from '../../styles/screens/account/ConversationScreen.styles';
 import { spacing } from '../../styles/theme';
 
@@ -47,8 +48,7 @@ function Conversation({ navigation, subject, query }) {
   const lastReceivedMessage = query.items.find((message) => !message.is_own);
 
   const openBooking = useCallback(
-    (bookingId) =>
-      navigation.navigate(role === 'guide' ? 'GuideBooking' : 'ClientBooking', { bookingId }),
+    (bookingId) => navigation.navigate(getBookingRouteName(role), { bookingId }),
     [navigation, role],
   );
 
@@ -138,8 +138,7 @@ function Conversation({ navigation, subject, query }) {
       ) : null}
       <BlockUserSheet
         userName={name}
-        isLoading={blockUser.isPending}
-        error={blockUser.error}
+        mutation={blockUser}
         onConfirm={confirmBlock}
         {...getSheetProps('block')}
       />

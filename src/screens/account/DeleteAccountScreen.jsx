@@ -15,7 +15,6 @@ import QueryState from '../../components/ui/states/QueryState';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useCurrentUser, useSignOut } from '../../hooks/queries/accounts/session';
 import { useDeleteAccount, useDeletionBlockers } from '../../hooks/queries/safety/safety';
-import { getErrorMessage } from '../../lib/api/errors';
 import { showToast } from '../../lib/toast';
 import { layout } from '../../styles/theme';
 
@@ -28,11 +27,6 @@ export default function DeleteAccountScreen({ navigation }) {
   const deleteAccount = useDeleteAccount();
   const offlineStatus = useOfflineStatus(query);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openSheet() {
-    deleteAccount.reset();
-    setIsSheetOpen(true);
-  }
 
   function handleDeleted() {
     setIsSheetOpen(false);
@@ -56,7 +50,7 @@ export default function DeleteAccountScreen({ navigation }) {
             label={t('deletion.action')}
             disabled={Object.values(blockers).some((count) => count > 0)}
             requiresNetwork
-            onPress={openSheet}
+            onPress={() => setIsSheetOpen(true)}
           />
         </BottomBar>
       </>
@@ -71,13 +65,11 @@ export default function DeleteAccountScreen({ navigation }) {
       <ConfirmSheet
         isOpen={isSheetOpen}
         isDestructive
-        requiresNetwork
         title={t('deletion.confirmTitle')}
         message={t('deletion.confirmMessage', { email })}
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.cancel')}
-        isLoading={deleteAccount.isPending}
-        error={deleteAccount.error && getErrorMessage(deleteAccount.error)}
+        mutation={deleteAccount}
         onConfirm={() => deleteAccount.mutate(undefined, { onSuccess: handleDeleted })}
         onClose={() => setIsSheetOpen(false)}
       />

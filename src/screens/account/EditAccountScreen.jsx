@@ -1,21 +1,22 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import SubmitBar from '../../components/forms/SubmitBar';
 import NameField from '../../components/account/NameField';
-import DiscardSheet from '../../components/sheets/DiscardSheet';
 import FormField from '../../components/forms/FormField';
 import FormScrollView from '../../components/forms/FormScrollView';
-import GradientHeader from '../../components/ui/layout/GradientHeader';
-import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import PhoneField from '../../components/forms/PhoneField';
-import Screen from '../../components/ui/layout/Screen';
+import SubmitBar from '../../components/forms/SubmitBar';
 import TextField from '../../components/forms/TextField';
-import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
-import { useCurrentUser } from '../../hooks/queries/accounts/session';
+import DiscardSheet from '../../components/sheets/DiscardSheet';
+import GradientHeader from '../../components/ui/layout/GradientHeader';
+import Screen from '../../components/ui/layout/Screen';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
+import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
-import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useUpdateCurrentUser } from '../../hooks/queries/accounts/account';
+import { useCurrentUser } from '../../hooks/queries/accounts/session';
+import { pickEdits } from '../../lib/edits';
 import { formatPhone } from '../../lib/format/phone';
 import { showToast } from '../../lib/toast';
 import { styles } from '../../styles/screens/auth/AccountForm.styles';
@@ -31,14 +32,8 @@ export default function EditAccountScreen({ navigation }) {
   const offlineStatus = useOfflineStatus();
 
   const submit = useFormSubmit(form, async (values) => {
-    // Only edited fields are sent, so that a change made on another device stands.
-    const initialValues = form.formState.defaultValues;
-    await updateUser.mutateAsync({
-      ...(values.display_name !== initialValues.display_name && {
-        display_name: values.display_name,
-      }),
-      ...(values.phone !== initialValues.phone && { phone: values.phone || null }),
-    });
+    const edits = pickEdits(form.formState.defaultValues, values);
+    await updateUser.mutateAsync(edits.phone === '' ? { ...edits, phone: null } : edits);
     showToast({ title: t('details.saved') });
     allowLeave();
     navigation.goBack();

@@ -10,6 +10,7 @@ import HandoverBar from '../../components/handovers/HandoverBar';
 import HandoverDetails from '../../components/handovers/HandoverDetails';
 import HandoverTerms from '../../components/handovers/HandoverTerms';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import DiscardSheet from '../../components/sheets/DiscardSheet';
 import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
@@ -17,15 +18,16 @@ import PullToRefresh from '../../components/ui/lists/PullToRefresh';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useScrollToError } from '../../hooks/forms/useScrollToError';
 import { useHandover, useHandoverAction } from '../../hooks/queries/handovers/handovers';
 import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
 import { useOpenMyTrips } from '../../hooks/ui/useOpenMyTrips';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
-import { getErrorMessage } from '../../lib/api/errors';
 import { createHandoverCheckout } from '../../lib/api/resources/handovers';
 import { getHandoverValues } from '../../lib/bookings/handoverText';
+import { getBookingRouteName } from '../../lib/navigationState';
 import { createAnswerInputs } from '../../lib/waivers/guestForms';
 import { spacing } from '../../styles/theme';
 
@@ -52,6 +54,9 @@ export default function HandoverScreen({ navigation, route }) {
       openMyTrips({ name: 'ClientBooking', params: { bookingId: id, isNew: true } }),
   });
 
+  const hasAnswers = Boolean(handover?.quote && form.formState.dirtyFields.answers);
+  const discardGuard = useDiscardGuard(hasAnswers && payment.step === 'form');
+
   // However the card page is left, the card may have gone through.
   usePreventRemove(payment.step === 'card', payment.leaveCardPage);
 
@@ -66,14 +71,8 @@ export default function HandoverScreen({ navigation, route }) {
   });
 
   function openBooking() {
-    const routeName = handover.role === 'client' ? 'ClientBooking' : 'GuideBooking';
     const bookingId = handover.new_booking_id ?? handover.booking_id;
-    navigation.popTo(routeName, { bookingId });
-  }
-
-  function askToEnd() {
-    ending.reset();
-    openSheet('ending');
+    navigation.popTo(getBookingRouteName(handover.role), { bookingId });
   }
 
   const handlersByAction = {
@@ -107,7 +106,7 @@ export default function HandoverScreen({ navigation, route }) {
               requiresNetwork
               variant="destructive"
               label={t(`actions.${endingAction}`, values)}
-              onPress={askToEnd}
+              onPress={() => openSheet('ending')}
             />
           ) : null}
         </FormScrollView>
@@ -135,16 +134,15 @@ export default function HandoverScreen({ navigation, route }) {
       ) : null}
       <ConfirmSheet
         isDestructive
-        requiresNetwork
         isOpen={openName === 'ending' && canEnd}
         title={t(`confirm.${endingAction}.title`)}
         message={t(`confirm.${endingAction}.message`, values)}
         confirmLabel={t(`confirm.${endingAction}.label`)}
-        isLoading={ending.isPending}
-        error={ending.error && getErrorMessage(ending.error)}
+        mutation={ending}
         onConfirm={() => ending.mutate({ action: endingAction })}
         onClose={closeSheet}
       />
+      <DiscardSheet {...discardGuard.sheetProps} />
     </Screen>
   );
 }

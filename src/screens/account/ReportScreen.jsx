@@ -114,8 +114,7 @@ export default function ReportScreen({ navigation, route }) {
         isOpen={isBlockSheetOpen}
         userName={userName}
         confirmLabel={t(hasUnsentReason ? 'block.confirmWithReport' : 'block.confirm')}
-        isLoading={reportAndBlock.isPending}
-        error={reportAndBlock.error}
+        mutation={reportAndBlock}
         onConfirm={() => reportAndBlock.mutate(undefined, { onSuccess: handleBlocked })}
         onClose={() => setIsBlockSheetOpen(false)}
       />

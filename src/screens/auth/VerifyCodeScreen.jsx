@@ -2,16 +2,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import FormScrollView from '../../components/forms/FormScrollView';
 import SubmitRow from '../../components/forms/SubmitRow';
 import AlternativeAction from '../../components/signIn/AlternativeAction';
 import CodeField from '../../components/signIn/CodeField';
-import FormScrollView from '../../components/forms/FormScrollView';
+import Text from '../../components/ui/Text';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
-import Text from '../../components/ui/Text';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useCodeSignIn, useRequestSignInCode } from '../../hooks/queries/accounts/signIn';
 import { useCountdown } from '../../hooks/ui/useCountdown';
-import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { applyFormErrors } from '../../lib/api/errors';
 import { showToast } from '../../lib/toast';
 import { styles as formStyles } from '../../styles/screens/auth/AccountForm.styles';
@@ -25,7 +25,7 @@ export default function VerifyCodeScreen({ navigation, route }) {
   const form = useForm({ defaultValues: { code: '' } });
   const signIn = useCodeSignIn();
   const requestCode = useRequestSignInCode();
-  const { secondsLeft, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const { secondsLeft, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   const submit = useFormSubmit(form, ({ code }) => signIn.mutateAsync({ email, code }));
 

@@ -2,35 +2,35 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import BookingContent from '../../components/bookingDetail/BookingContent';
+import StatusNotice from '../../components/bookingDetail/StatusNotice';
 import BookingSuccess from '../../components/clientBooking/BookingSuccess';
 import ChangeLinks from '../../components/clientBooking/ChangeLinks';
 import ClientActions from '../../components/clientBooking/ClientActions';
 import ClientCancelSheet from '../../components/clientBooking/ClientCancelSheet';
 import ClientHeadline from '../../components/clientBooking/ClientHeadline';
 import GuideCard from '../../components/clientBooking/GuideCard';
-import HandoverLinks from '../../components/handovers/HandoverLinks';
 import MeetingPointCard from '../../components/clientBooking/MeetingPointCard';
+import ReviewPrompt from '../../components/clientBooking/ReviewPrompt';
+import WithdrawSheet from '../../components/clientBooking/WithdrawSheet';
+import HandoverLinks from '../../components/handovers/HandoverLinks';
+import PushPermissionCard from '../../components/notifications/PushPermissionCard';
 import ClientPaymentCard from '../../components/payments/ClientPaymentCard';
 import Receipt from '../../components/payments/Receipt';
-import ReviewPrompt from '../../components/clientBooking/ReviewPrompt';
-import StatusNotice from '../../components/bookingDetail/StatusNotice';
-import GuestFormCard from '../../components/waivers/GuestFormCard';
-import WithdrawSheet from '../../components/clientBooking/WithdrawSheet';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../components/ui/layout/HeaderButton';
-import PushPermissionCard from '../../components/notifications/PushPermissionCard';
 import Screen from '../../components/ui/layout/Screen';
 import SkeletonList from '../../components/ui/states/SkeletonList';
+import GuestFormCard from '../../components/waivers/GuestFormCard';
+import { usePushPrompt } from '../../hooks/device/pushPermission';
+import { useServices } from '../../hooks/device/services';
+import { useOpenMaps } from '../../hooks/device/useOpenMaps';
 import {
   useBookingCalendarExport,
   useCancelBooking,
   useWithdrawBooking,
 } from '../../hooks/queries/bookings/bookings';
-import { useOpenHandovers } from '../../hooks/queries/handovers/handovers';
-import { usePushPrompt } from '../../hooks/device/pushPermission';
-import { useServices } from '../../hooks/device/services';
-import { useOpenMaps } from '../../hooks/device/useOpenMaps';
 import { useRoleBooking } from '../../hooks/queries/bookings/useRoleBooking';
+import { useOpenHandovers } from '../../hooks/queries/handovers/handovers';
 import { useBookingSheets } from '../../hooks/ui/useBookingSheets';
 import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
 import { formatZonedTime, getWordingValues, hasPublicGuide } from '../../lib/bookings/bookingText';
@@ -65,12 +65,6 @@ export default function ClientBookingScreen({ navigation, route }) {
       message: joinDetails(booking.package_title, ...details),
       url: booking.package_url,
     });
-  }
-
-  function selectAction(action) {
-    cancelBooking.reset();
-    withdrawBooking.reset();
-    openSheet(action);
   }
 
   function reportOutcome(action) {
@@ -134,7 +128,7 @@ export default function ClientBookingScreen({ navigation, route }) {
         />
         <ClientActions
           booking={booking}
-          onSelect={selectAction}
+          onSelect={openSheet}
           onOpenPackage={() =>
             navigation.navigate('PackageDetail', { packageId: booking.package_id })
           }
@@ -167,15 +161,13 @@ export default function ClientBookingScreen({ navigation, route }) {
         <>
           <WithdrawSheet
             booking={booking}
-            isLoading={withdrawBooking.isPending}
-            error={withdrawBooking.error}
+            mutation={withdrawBooking}
             onConfirm={() => withdrawBooking.mutate({ bookingId })}
             {...getSheetProps('withdraw')}
           />
           <ClientCancelSheet
             booking={booking}
-            isLoading={cancelBooking.isPending}
-            error={cancelBooking.error}
+            mutation={cancelBooking}
             onConfirm={submitCancellation}
             {...getSheetProps('cancel')}
           />

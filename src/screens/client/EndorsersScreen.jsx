@@ -12,7 +12,6 @@ import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useEndorsers, useRemoveEndorser } from '../../hooks/queries/catalog/publicGuides';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
-import { getErrorMessage } from '../../lib/api/errors';
 
 /** Params: the endorsed guide's `slug` and `name`, and `isOwn`, which offers Remove. */
 export default function EndorsersScreen({ navigation, route }) {
@@ -23,11 +22,6 @@ export default function EndorsersScreen({ navigation, route }) {
   const offlineStatus = useOfflineStatus(query);
   const removal = useRemoveEndorser();
   const { subject: endorser, openSheet, closeWithSuccess, getSheetProps } = useOpenSheet();
-
-  function openRemoval(selectedEndorser) {
-    removal.reset();
-    openSheet('remove', selectedEndorser);
-  }
 
   function removeEndorser() {
     removal.mutate(endorser.id, { onSuccess: () => closeWithSuccess(t('endorsers.removed')) });
@@ -47,7 +41,7 @@ export default function EndorsersScreen({ navigation, route }) {
           <EndorserRow
             endorser={item}
             onOpen={() => navigation.push('GuideProfile', { slug: item.slug })}
-            onRemove={isOwn ? () => openRemoval(item) : undefined}
+            onRemove={isOwn ? () => openSheet('remove', item) : undefined}
           />
         )}
         emptyState={
@@ -60,12 +54,10 @@ export default function EndorsersScreen({ navigation, route }) {
       />
       <ConfirmSheet
         isDestructive
-        requiresNetwork
         title={t('endorsers.removeTitle')}
         message={t('endorsers.removeMessage', { name: endorser?.display_name })}
         confirmLabel={t('endorsers.removeConfirm')}
-        isLoading={removal.isPending}
-        error={removal.error && getErrorMessage(removal.error)}
+        mutation={removal}
         onConfirm={removeEndorser}
         {...getSheetProps('remove')}
       />

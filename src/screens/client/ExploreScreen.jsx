@@ -1,7 +1,5 @@
 import { useCallback, useState } from 'react';
 
-import OfflineBanner from '../../components/ui/states/OfflineBanner';
-import Screen from '../../components/ui/layout/Screen';
 import CategoryChips from '../../components/explore/CategoryChips';
 import ExploreHeader from '../../components/explore/ExploreHeader';
 import FilterChips from '../../components/explore/FilterChips';
@@ -10,9 +8,11 @@ import LocationBanner from '../../components/explore/LocationBanner';
 import ResultList from '../../components/explore/ResultList';
 import ResultMap from '../../components/explore/ResultMap';
 import SearchField from '../../components/forms/SearchField';
-import { usePackageSearch } from '../../hooks/queries/search/search';
+import Screen from '../../components/ui/layout/Screen';
+import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import { useDevicePosition } from '../../hooks/device/useDevicePosition';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+import { usePackageSearch } from '../../hooks/queries/search/search';
 import { useCollapseOnScroll } from '../../hooks/ui/useCollapseOnScroll';
 import { useMapClusters } from '../../hooks/ui/useMapClusters';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
@@ -33,7 +33,7 @@ export default function ExploreScreen({ navigation }) {
   const [isMapShown, setIsMapShown] = useState(false);
   // As the key of SearchField, it discards the typed text when the filters are cleared.
   const [clearCount, setClearCount] = useState(0);
-  const { isCollapsed, expand, handleScroll } = useCollapseOnScroll();
+  const { isCollapsed, expandHeader, handleScroll } = useCollapseOnScroll();
   const { openSheet, getSheetProps } = useOpenSheet();
 
   const position = isNearMeOff ? undefined : device.position;
@@ -44,7 +44,7 @@ export default function ExploreScreen({ navigation }) {
 
   function changeFilters(changes) {
     setFilters((current) => ({ ...current, ...changes }));
-    expand();
+    expandHeader();
   }
 
   function clearFilters() {
@@ -78,7 +78,7 @@ export default function ExploreScreen({ navigation }) {
       <ExploreHeader
         searchField={searchField}
         isCollapsed={isCollapsed}
-        onExpand={expand}
+        onExpand={expandHeader}
         isMapShown={isMapShown}
         onToggleMap={() => setIsMapShown(!isMapShown)}
       >

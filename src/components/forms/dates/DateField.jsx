@@ -2,13 +2,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, toLocalDate } from '../../../lib/format/dates';
+import { formatDate, isInCurrentYear } from '../../../lib/format/dates';
 import DateSheet from '../../sheets/DateSheet';
 import PickerField from '../PickerField';
 
 /**
- * Chooses a 'yyyy-MM-dd' date. Props: `value`, `onChange`, `minDate`, `maxDate`, `markedDates`,
- * `enabledDates`, `isClearable` (adds a button that sets null), and PickerField's.
+ * Chooses a 'yyyy-MM-dd' date. Props: `value`, `onChange`, `minDate`, `maxDate`, `isClearable`
+ * (adds a button that sets null), and PickerField's.
  */
 export default function DateField({
   label,
@@ -16,14 +16,12 @@ export default function DateField({
   onChange,
   minDate,
   maxDate,
-  markedDates,
-  enabledDates,
   isClearable = false,
   ...fieldProps
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const dateStyle = value?.slice(0, 4) === toLocalDate().slice(0, 4) ? 'default' : 'dayMonthYear';
+  const dateStyle = value && isInCurrentYear(value) ? 'default' : 'dayMonthYear';
 
   return (
     <>
@@ -43,8 +41,6 @@ export default function DateField({
         onSelect={onChange}
         minDate={minDate}
         maxDate={maxDate}
-        markedDates={markedDates}
-        enabledDates={enabledDates}
         isClearable={isClearable}
       />
     </>

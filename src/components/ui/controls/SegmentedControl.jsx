@@ -26,12 +26,11 @@ export default function SegmentedControl({
   isLabelHidden = isOnHeader,
   hint,
   error,
-  style,
 }) {
   const unselectedTone = isOnHeader ? 'onHeader' : 'secondary';
 
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error} style={style}>
+    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
         role={isOnHeader ? 'tablist' : 'radiogroup'}
         aria-label={label}

@@ -6,13 +6,7 @@ import Button from '../controls/Button';
 import EmptyState from './EmptyState';
 
 /** A failed load. Props: `message` (the cause), `onRetry`, `isRetrying`, and EmptyState's. */
-export default function ErrorState({
-  title,
-  message,
-  onRetry,
-  isRetrying = false,
-  ...emptyStateProps
-}) {
+export default function ErrorState({ message, onRetry, isRetrying = false, ...emptyStateProps }) {
   const { t } = useTranslation();
   const retryButton = (
     <Button
@@ -26,9 +20,9 @@ export default function ErrorState({
   return (
     <EmptyState
       icon={CloudOff}
-      title={title ?? t('states.errorTitle')}
+      title={t('states.errorTitle')}
       message={message}
-      action={onRetry ? retryButton : null}
+      action={retryButton}
       {...emptyStateProps}
     />
   );

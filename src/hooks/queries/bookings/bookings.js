@@ -1,10 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
@@ -24,8 +19,9 @@ import {
 import { findListedBooking } from '../../../lib/bookings/bookingCache';
 import { replacePageItem } from '../../../lib/cache/pages';
 import { useSessionStore } from '../../../stores/sessionStore';
-import { useServices } from '../../device/services';
+import { useFileExport } from '../../device/useFileExport';
 import {
+  createPagingOptions,
   useIdempotentMutation,
   useInvalidateBookingData,
   usePagedQuery,
@@ -97,9 +93,7 @@ export function useClientBookingsSync() {
   const isClient = useSessionStore((state) => Boolean(state.user) && state.mode === 'client');
   useInfiniteQuery({
     ...CLIENT_BOOKINGS_OPTIONS,
-    queryFn: ({ pageParam }) => fetchClientPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: (lastPage) => lastPage.next_cursor,
+    ...createPagingOptions(fetchClientPage),
     enabled: isClient,
   });
 }
@@ -116,15 +110,11 @@ export function useBookingSearch(searchText) {
 
 /** Its variable is the booking, whose calendar file goes to the share sheet. */
 export function useBookingCalendarExport() {
-  const { share } = useServices();
-  return useMutation({
-    mutationFn: async ({ id, reference }) =>
-      share.shareFile({
-        fileName: `trailhand-${reference}.ics`,
-        mimeType: 'text/calendar',
-        content: await getBookingCalendarFile(id),
-      }),
-  });
+  return useFileExport(async ({ id, reference }) => ({
+    fileName: `trailhand-${reference}.ics`,
+    mimeType: 'text/calendar',
+    content: await getBookingCalendarFile(id),
+  }));
 }
 
 /** The variables of each mutation below are `bookingId` and the fields of its request body. */

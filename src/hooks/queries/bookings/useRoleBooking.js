@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { getBookingRouteName } from '../../../lib/navigationState';
 import { useBooking } from './bookings';
-
-const ROUTE_NAMES = { client: 'ClientBooking', guide: 'GuideBooking' };
 
 /**
  * `useBooking` for the screen of `role`. A link is the same for both parties, so when the user has
@@ -15,7 +14,7 @@ export function useRoleBooking(bookingId, role) {
   const actualRole = query.data?.role ?? role;
 
   useEffect(() => {
-    if (actualRole !== role) navigation.replace(ROUTE_NAMES[actualRole], { bookingId });
+    if (actualRole !== role) navigation.replace(getBookingRouteName(actualRole), { bookingId });
   }, [navigation, bookingId, role, actualRole]);
 
   return actualRole === role ? query : { ...query, data: undefined };

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   createPackage,
@@ -17,15 +18,22 @@ export function useInvalidatePackageData() {
   return useInvalidateResources(affectedResources.package);
 }
 
-/** The signed-in guide's packages. The query is disabled for a user without a guide profile. */
+/** All of the signed-in guide's packages. It is disabled for a user without a guide profile. */
 export function useOwnPackages() {
   const user = useCurrentUser();
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: queryKeys.catalog.ownPackages,
     fetchPage: listOwnPackages,
     enabled: Boolean(user?.has_guide_profile),
     meta: { isPersisted: true },
   });
+
+  const { isError, loadMore } = query;
+  useEffect(() => {
+    if (!isError) loadMore();
+  }, [isError, loadMore]);
+
+  return query;
 }
 
 /** The package in the editor, or null for a new one. */

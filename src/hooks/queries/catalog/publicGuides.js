@@ -10,6 +10,7 @@ import {
 } from '../../../lib/api/resources/publicGuides';
 import { showErrorToast } from '../../../lib/errorToast';
 import { useServices } from '../../device/services';
+import { useFileExport } from '../../device/useFileExport';
 import { useCurrentUser } from '../accounts/session';
 import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
@@ -55,15 +56,11 @@ export function useSetEndorsement() {
 
 /** Its variable is a guide's slug, whose QR code goes to the share sheet as an image. */
 export function useQrImageExport() {
-  const { share } = useServices();
-  return useMutation({
-    mutationFn: async (slug) =>
-      share.shareFile({
-        fileName: `trailhand-${slug}-qr.png`,
-        mimeType: 'image/png',
-        content: await getGuideQrImage(slug),
-      }),
-  });
+  return useFileExport(async (slug) => ({
+    fileName: `trailhand-${slug}-qr.png`,
+    mimeType: 'image/png',
+    content: await getGuideQrImage(slug),
+  }));
 }
 
 export function useEndorsers(slug) {

@@ -10,7 +10,7 @@ import {
   mergeClients,
   updateClient,
 } from '../../../lib/api/resources/clients';
-import { useServices } from '../../device/services';
+import { useFileExport } from '../../device/useFileExport';
 import {
   useIdempotentMutation,
   useInvalidateBookingData,
@@ -75,28 +75,20 @@ export function useMergeClients(clientId) {
   });
 }
 
-/** A client that is already gone, as after a lost response, counts as erased. */
 export function useEraseClient(clientId) {
   return useMutation({
-    mutationFn: () =>
-      eraseClient(clientId).catch((error) => {
-        if (error.status !== 404) throw error;
-      }),
+    mutationFn: () => eraseClient(clientId),
     onSuccess: useInvalidateBookingData(),
   });
 }
 
 /** Downloads the CSV of every client and opens the share sheet with it. */
 export function useClientExport() {
-  const { share } = useServices();
-  return useMutation({
-    mutationFn: async () =>
-      share.shareFile({
-        fileName: 'trailhand-clients.csv',
-        mimeType: 'text/csv',
-        content: await getClientsCsv(),
-      }),
-  });
+  return useFileExport(async () => ({
+    fileName: 'trailhand-clients.csv',
+    mimeType: 'text/csv',
+    content: await getClientsCsv(),
+  }));
 }
 
 export function useChannels({ enabled }) {

@@ -36,7 +36,7 @@ export function useOutbox(subject, conversation, sentMessages) {
   const conversationKey = `${userId}:${conversation.role}:${conversation.other_party.id}`;
   const { messages, draftsByConversationKey, setDraft, addMessage, removeMessage } =
     useOutboxStore();
-  const { mutate: send } = useSendMutation(conversationKey);
+  const { mutate: submitMessage } = useSendMutation(conversationKey);
   const draft = draftsByConversationKey[conversationKey] ?? '';
 
   // An attempt that lost its response may have arrived.
@@ -57,7 +57,7 @@ export function useOutbox(subject, conversation, sentMessages) {
     };
     addMessage(message);
     setDraft(conversationKey, '');
-    send(message);
+    submitMessage(message);
   }
 
   return {
@@ -67,7 +67,7 @@ export function useOutbox(subject, conversation, sentMessages) {
     ),
     changeDraft: (text) => setDraft(conversationKey, text),
     sendDraft,
-    retryMessage: (message) => send(message),
+    retryMessage: (message) => submitMessage(message),
     discardMessage: (message) => removeMessage(message.id),
   };
 }

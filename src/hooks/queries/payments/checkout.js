@@ -61,6 +61,12 @@ export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, fa
   const [cardPage, setCardPage] = useState(null);
   const openCheckoutRef = useRef(null);
   const completion = useCompleteCheckout(failureTitle);
+  const browserFlow = useMutation({
+    mutationFn: (url) =>
+      browser.openFlow(url).catch(({ message }) => {
+        throw new ApiError({ code: 'unknown', message });
+      }),
+  });
   const creation = useIdempotentMutation({
     mutationFn: openCheckout,
     // An unpaid checkout has no effect, so other values simply open another.
@@ -83,6 +89,7 @@ export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, fa
 
   function clearError() {
     creation.reset();
+    browserFlow.reset();
     completion.reset();
   }
 
@@ -96,7 +103,7 @@ export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, fa
     if (!checkout.checkout_url) {
       confirmPayment(checkout);
     } else if (checkout.presentation_mode === 'browser') {
-      await browser.openFlow(checkout.checkout_url);
+      await browserFlow.mutateAsync(checkout.checkout_url);
       confirmPayment(checkout);
     } else {
       setCardPage(checkout);
@@ -117,7 +124,7 @@ export function useCheckoutPayment({ onBooked, openCheckout = createCheckout, fa
     step: getStep(),
     cardPage,
     isDelayed: completion.failureCount > 0,
-    error: creation.error ?? completion.error,
+    error: creation.error ?? browserFlow.error ?? completion.error,
     startPayment,
     leaveCardPage,
     clearError,

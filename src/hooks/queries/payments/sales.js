@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { getSales, getSalesCsv, listDueBookings } from '../../../lib/api/resources/sales';
-import { useServices } from '../../device/services';
+import { useFileExport } from '../../device/useFileExport';
 import { usePagedQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
@@ -22,13 +20,9 @@ export function useDueBookings() {
 
 /** Downloads the CSV of `{ from, to }` and opens the share sheet with it. */
 export function useSalesExport() {
-  const { share } = useServices();
-  return useMutation({
-    mutationFn: async ({ from, to }) =>
-      share.shareFile({
-        fileName: `trailhand-sales-${from}-to-${to}.csv`,
-        mimeType: 'text/csv',
-        content: await getSalesCsv({ from, to }),
-      }),
-  });
+  return useFileExport(async ({ from, to }) => ({
+    fileName: `trailhand-sales-${from}-to-${to}.csv`,
+    mimeType: 'text/csv',
+    content: await getSalesCsv({ from, to }),
+  }));
 }

@@ -117,13 +117,6 @@ export function useCreateTimeBlock() {
   return useMutation({ mutationFn: createTimeBlock, onSettled: useInvalidateBookingData() });
 }
 
-/** A time block that is already gone, as after a lost response, counts as deleted. */
 export function useDeleteTimeBlock() {
-  return useMutation({
-    mutationFn: (timeBlockId) =>
-      deleteTimeBlock(timeBlockId).catch((error) => {
-        if (error.code !== 'not_found') throw error;
-      }),
-    onSettled: useInvalidateBookingData(),
-  });
+  return useMutation({ mutationFn: deleteTimeBlock, onSettled: useInvalidateBookingData() });
 }

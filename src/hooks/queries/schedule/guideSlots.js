@@ -42,22 +42,22 @@ export function useCreateSlot() {
   return useMutation({ mutationFn: createSlot, onSettled: useInvalidateBookingData() });
 }
 
-export function useUpdateSlot(slotId) {
+/** A mutation whose response is the slot. */
+function useSlotMutation(slotId, mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (changes) => updateSlot(slotId, changes),
+    mutationFn,
     onSuccess: (slot) => queryClient.setQueryData(queryKeys.schedule.guideSlot(slotId), slot),
     onSettled: useInvalidateBookingData(),
   });
 }
 
+export function useUpdateSlot(slotId) {
+  return useSlotMutation(slotId, (changes) => updateSlot(slotId, changes));
+}
+
 export function useRunSlot(slotId) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => runSlot(slotId),
-    onSuccess: (slot) => queryClient.setQueryData(queryKeys.schedule.guideSlot(slotId), slot),
-    onSettled: useInvalidateBookingData(),
-  });
+  return useSlotMutation(slotId, () => runSlot(slotId));
 }
 
 export function useSendSlotMessage(slotId) {

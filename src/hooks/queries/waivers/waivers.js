@@ -5,7 +5,7 @@ import {
   getWaiversCsv,
   removeBookingGuest,
 } from '../../../lib/api/resources/waivers';
-import { useServices } from '../../device/services';
+import { useFileExport } from '../../device/useFileExport';
 import { useInvalidateBookingData } from '../queries';
 
 /** The mutation takes `{ bookingId, guestId }`. */
@@ -20,13 +20,9 @@ export function useConfirmGuests() {
 
 /** Downloads the CSV for `{ package_id }` or `{ slot_id }` and opens the share sheet with it. */
 export function useWaiverExport() {
-  const { share } = useServices();
-  return useMutation({
-    mutationFn: async (filter) =>
-      share.shareFile({
-        fileName: 'trailhand-waivers.csv',
-        mimeType: 'text/csv',
-        content: await getWaiversCsv(filter),
-      }),
-  });
+  return useFileExport(async (filter) => ({
+    fileName: 'trailhand-waivers.csv',
+    mimeType: 'text/csv',
+    content: await getWaiversCsv(filter),
+  }));
 }

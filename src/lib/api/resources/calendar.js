@@ -1,4 +1,5 @@
 import { apiClient, createIdempotentConfig } from '../client';
+import { ignoreNotFound } from '../errors';
 
 /** @typedef {import('../types').components['schemas']['Agenda']} Agenda */
 /** @typedef {import('../types').components['schemas']['Calendar']} Calendar */
@@ -47,7 +48,7 @@ export function createTimeBlock(timeBlock) {
 }
 
 export function deleteTimeBlock(timeBlockId) {
-  return apiClient.delete(`/time-blocks/${timeBlockId}`);
+  return apiClient.delete(`/time-blocks/${timeBlockId}`).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<GuideSlot>} */

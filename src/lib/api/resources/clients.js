@@ -1,5 +1,6 @@
 import { apiClient, createIdempotentConfig, createUploadConfig } from '../client';
 import { getCsv } from '../csv';
+import { ignoreNotFound } from '../errors';
 
 /** @typedef {import('../types').components['schemas']['Client']} Client */
 /** @typedef {import('../types').components['schemas']['ListedClient']} ListedClient */
@@ -35,7 +36,7 @@ export function mergeClients(clientId, duplicateId, idempotencyKey) {
 }
 
 export function eraseClient(clientId) {
-  return apiClient.delete(`/me/clients/${clientId}`);
+  return apiClient.delete(`/me/clients/${clientId}`).catch(ignoreNotFound);
 }
 
 /** @returns {Promise<string>} */

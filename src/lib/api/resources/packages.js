@@ -1,4 +1,5 @@
 import { apiClient, createIdempotentConfig } from '../client';
+import { ignoreNotFound } from '../errors';
 import { postPhoto } from '../photoUpload';
 
 /** @typedef {import('../types').components['schemas']} Schemas */
@@ -35,11 +36,6 @@ export function updatePackage(packageId, input) {
 export function duplicatePackage(packageId, idempotencyKey) {
   const config = createIdempotentConfig(idempotencyKey);
   return apiClient.post(`/packages/${packageId}/duplicate`, undefined, config);
-}
-
-/** A repeated deletion, whose first response was lost, finds nothing and has the same effect. */
-function ignoreNotFound(error) {
-  if (error.status !== 404) throw error;
 }
 
 export function deletePackage(packageId) {

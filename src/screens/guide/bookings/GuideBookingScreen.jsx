@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BookingContent from '../../../components/bookingDetail/BookingContent';
+import StatusNotice from '../../../components/bookingDetail/StatusNotice';
 import BookingLinks from '../../../components/guideBooking/BookingLinks';
 import ClientCard from '../../../components/guideBooking/ClientCard';
-import DeclineSheet from '../../../components/requests/DeclineSheet';
 import GuideActions from '../../../components/guideBooking/GuideActions';
 import GuideCancelSheet from '../../../components/guideBooking/GuideCancelSheet';
 import HandoverLinks from '../../../components/handovers/HandoverLinks';
@@ -12,31 +12,30 @@ import CollectSheets from '../../../components/payments/CollectSheets';
 import GuideMoneyLinks from '../../../components/payments/GuideMoneyLinks';
 import Receipt from '../../../components/payments/Receipt';
 import RefundSheets from '../../../components/payments/RefundSheets';
+import DeclineSheet from '../../../components/requests/DeclineSheet';
 import RequestButtons from '../../../components/requests/RequestButtons';
-import StatusNotice from '../../../components/bookingDetail/StatusNotice';
-import PartySection from '../../../components/waivers/PartySection';
+import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
-import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import Screen from '../../../components/ui/layout/Screen';
 import SkeletonList from '../../../components/ui/states/SkeletonList';
+import PartySection from '../../../components/waivers/PartySection';
+import { useOpenContact } from '../../../hooks/device/useOpenContact';
 import { useRequestActions } from '../../../hooks/queries/bookings/requests';
+import { useRoleBooking } from '../../../hooks/queries/bookings/useRoleBooking';
 import { useHandoverOptions } from '../../../hooks/queries/handovers/handovers';
-import { useInviteBookingClient } from '../../../hooks/queries/reviews/reviewInvites';
-import { useBlockUser } from '../../../hooks/queries/safety/safety';
-import { useServices } from '../../../hooks/device/services';
-import { useBookingSheets } from '../../../hooks/ui/useBookingSheets';
 import { useCollectActions } from '../../../hooks/queries/payments/useCollectActions';
 import { useRefundActions } from '../../../hooks/queries/payments/useRefundActions';
-import { useRoleBooking } from '../../../hooks/queries/bookings/useRoleBooking';
+import { useInviteBookingClient } from '../../../hooks/queries/reviews/reviewInvites';
+import { useBlockUser } from '../../../hooks/queries/safety/safety';
+import { useBookingSheets } from '../../../hooks/ui/useBookingSheets';
 import { hasHandoverOptions } from '../../../lib/bookings/handoverText';
-import { showToast } from '../../../lib/toast';
 
 /** With the param `firstAction`, the screen opens with the sheet of that allowed action. */
 export default function GuideBookingScreen({ navigation, route }) {
   const { bookingId, firstAction } = route.params;
   const { t } = useTranslation('booking');
-  const { links } = useServices();
+  const openContact = useOpenContact();
   const query = useRoleBooking(bookingId, 'guide');
   const booking = query.data;
   const sheets = useBookingSheets(booking);
@@ -63,12 +62,6 @@ export default function GuideBookingScreen({ navigation, route }) {
   function selectAction(action) {
     if (action === 'reschedule') navigation.navigate('RescheduleBooking', { bookingId });
     else openSheet(action);
-  }
-
-  function emailClient() {
-    links
-      .openUrl(`mailto:${booking.client_email}`)
-      .catch(() => showToast({ type: 'error', title: t('contact.unavailable') }));
   }
 
   function handleBlocked() {
@@ -111,7 +104,7 @@ export default function GuideBookingScreen({ navigation, route }) {
           onOpenPackage={() =>
             navigation.navigate('PackageDetail', { packageId: booking.package_id })
           }
-          onEmail={emailClient}
+          onEmail={() => openContact('mailto', booking.client_email)}
           onBlock={() => openSheet('block')}
         />
       </>
@@ -153,8 +146,7 @@ export default function GuideBookingScreen({ navigation, route }) {
           <CollectSheets booking={booking} actions={collection} getSheetProps={getSheetProps} />
           <BlockUserSheet
             userName={booking.client_name}
-            isLoading={blockUser.isPending}
-            error={blockUser.error}
+            mutation={blockUser}
             onConfirm={() => blockUser.mutate(booking.client_id, { onSuccess: handleBlocked })}
             {...getSheetProps('block')}
           />

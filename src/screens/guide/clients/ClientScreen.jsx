@@ -40,8 +40,12 @@ export default function ClientScreen({ navigation, route }) {
   const client = clientQuery.data;
   const bookings = historyQuery.items;
 
-  const refresh = () => Promise.all([clientQuery.refetch(), historyQuery.refetch()]);
   const openBooking = (bookingId) => navigation.push('GuideBooking', { bookingId });
+
+  async function refreshClient() {
+    const results = await Promise.all([clientQuery.refetch(), historyQuery.refetch()]);
+    return results.find((result) => result.isError);
+  }
 
   async function saveNote(values) {
     await updateClient.mutateAsync(values);
@@ -66,7 +70,7 @@ export default function ClientScreen({ navigation, route }) {
         <PagedList
           query={historyQuery}
           contentContainerStyle={styles.list}
-          refreshControl={<PullToRefresh onRefresh={refresh} />}
+          refreshControl={<PullToRefresh onRefresh={refreshClient} />}
           ListHeaderComponent={
             <ClientSummary
               client={client}

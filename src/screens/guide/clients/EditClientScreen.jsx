@@ -19,7 +19,7 @@ import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useClient, useEraseClient, useUpdateClient } from '../../../hooks/queries/clients/clients';
 import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
-import { getErrorMessage } from '../../../lib/api/errors';
+import { pickEdits } from '../../../lib/edits';
 import { formatPhone } from '../../../lib/format/phone';
 import { MAX_NAME_LENGTH } from '../../../lib/limits';
 import { showToast } from '../../../lib/toast';
@@ -43,7 +43,7 @@ function ClientEditor({ navigation, client }) {
   const { openSheet, closeWithSuccess, getSheetProps } = useOpenSheet();
 
   const submit = useFormSubmit(form, async (values) => {
-    await updateClient.mutateAsync(values);
+    await updateClient.mutateAsync(pickEdits(form.formState.defaultValues, values));
     showToast({ title: t('edit.saved') });
     discardGuard.allowLeave();
     navigation.goBack();
@@ -117,9 +117,7 @@ function ClientEditor({ navigation, client }) {
         title={t('erase.confirmTitle', { name: client.name })}
         message={t('erase.confirmMessage')}
         confirmLabel={t('erase.action')}
-        requiresNetwork
-        isLoading={eraseClient.isPending}
-        error={eraseClient.error && getErrorMessage(eraseClient.error)}
+        mutation={eraseClient}
         onConfirm={() => eraseClient.mutate(undefined, { onSuccess: leaveErasedClient })}
       />
       <DiscardSheet {...discardGuard.sheetProps} />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ImportEmailCard from '../../../components/imports/ImportEmailCard';
@@ -7,11 +7,11 @@ import ImportResult from '../../../components/imports/ImportResult';
 import ImportRowList from '../../../components/imports/ImportRowList';
 import ImportRowSheets from '../../../components/imports/ImportRowSheets';
 import ImportSettingSheets from '../../../components/imports/ImportSettingSheets';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
+import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
@@ -22,7 +22,6 @@ import {
   useUpdateImport,
 } from '../../../hooks/queries/clients/imports';
 import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
-import { getErrorMessage } from '../../../lib/api/errors';
 import {
   formatCommitLabel,
   getImportKind,
@@ -35,14 +34,10 @@ function DraftEditor({ navigation, previewQuery, commitImport }) {
   const { t } = useTranslation('clients');
   const { data: preview, refetch } = previewQuery;
   const updateImport = useUpdateImport(preview.id);
-  const { items: packages, hasNextPage, isError, loadMore } = useOwnPackages();
+  const { items: packages } = useOwnPackages();
   const sheets = useOpenSheet();
   const [sendsReminders, setSendsReminders] = useState(false);
   const isChecking = updateImport.isPending || previewQuery.isFetching;
-
-  useEffect(() => {
-    if (hasNextPage && !isError) loadMore();
-  }, [hasNextPage, isError, loadMore]);
 
   const sendChange = (change) => updateImport.mutate(change, { onError: showErrorToast });
 
@@ -80,9 +75,7 @@ function DraftEditor({ navigation, previewQuery, commitImport }) {
         onOpen={sheets.openSheet}
       />
       <BottomBar>
-        {commitImport.isError ? (
-          <Banner tone="error" message={getErrorMessage(commitImport.error)} />
-        ) : null}
+        <ErrorBanner error={commitImport.error} />
         <Button
           variant="accent"
           label={getButtonLabel()}

@@ -12,6 +12,7 @@ import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
+import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import { useServices } from '../../../hooks/device/services';
@@ -20,7 +21,6 @@ import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
 import { useCreateImport, useImports, useUndoImport } from '../../../hooks/queries/clients/imports';
 import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
-import { getErrorMessage } from '../../../lib/api/errors';
 import { showErrorToast } from '../../../lib/errorToast';
 import { layout } from '../../../styles/theme';
 
@@ -40,11 +40,6 @@ export default function ImportScreen({ navigation }) {
   async function chooseFile() {
     const document = await documents.pickDocument().catch(showErrorToast);
     if (document) createImport.mutate(document, { onSuccess: ({ id }) => openPreview(id) });
-  }
-
-  function askToUndo(summary) {
-    undoImport.reset();
-    openSheet('undo', summary);
   }
 
   function confirmUndone({ kept_booking_count: count }) {
@@ -72,14 +67,16 @@ export default function ImportScreen({ navigation }) {
         ) : null}
         <QueryState query={importsQuery} skeleton={null} isCompact>
           {({ items }) => (
-            <ImportHistory imports={items} onOpenDraft={openPreview} onUndo={askToUndo} />
+            <ImportHistory
+              imports={items}
+              onOpenDraft={openPreview}
+              onUndo={(summary) => openSheet('undo', summary)}
+            />
           )}
         </QueryState>
       </ScrollView>
       <BottomBar>
-        {createImport.isError ? (
-          <Banner tone="error" message={getErrorMessage(createImport.error)} />
-        ) : null}
+        <ErrorBanner error={createImport.error} />
         {createImport.isPending ? (
           <ImportProgress fileName={createImport.variables.name} progress={createImport.progress} />
         ) : (
@@ -98,9 +95,7 @@ export default function ImportScreen({ navigation }) {
         title={t('import.undoTitle')}
         message={t('import.undoMessage', { fileName: undoneImport?.file_name })}
         confirmLabel={t('import.undoConfirm')}
-        requiresNetwork
-        isLoading={undoImport.isPending}
-        error={undoImport.error && getErrorMessage(undoImport.error)}
+        mutation={undoImport}
         onConfirm={() => undoImport.mutate(undoneImport.id, { onSuccess: confirmUndone })}
       />
     </Screen>

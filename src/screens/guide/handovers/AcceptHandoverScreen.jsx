@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ChipField from '../../../components/forms/ChipField';
 import FormField from '../../../components/forms/FormField';
 import FormScrollView from '../../../components/forms/FormScrollView';
 import MoneyField from '../../../components/forms/MoneyField';
 import SubmitRow from '../../../components/forms/SubmitRow';
 import DateTimeFields from '../../../components/forms/dates/DateTimeFields';
-import DepartureChips from '../../../components/handovers/DepartureChips';
 import PackageChoice from '../../../components/outsideBooking/PackageChoice';
 import Banner from '../../../components/ui/Banner';
 import Text from '../../../components/ui/Text';
@@ -23,6 +23,7 @@ import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
 import { useHandover, useHandoverAction } from '../../../hooks/queries/handovers/handovers';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
 import { formatPartySize, formatZonedTime } from '../../../lib/bookings/bookingText';
+import { formatTime } from '../../../lib/format/dates';
 import { formatMoneyInput, parseMoney } from '../../../lib/format/money';
 import { joinDetails } from '../../../lib/format/text';
 
@@ -35,6 +36,10 @@ function AcceptanceForm({ handover, packages, onSubmit }) {
   const { control } = form;
   const { currency } = tripPackage;
   const { original_trip: trip } = handover;
+  const timeOptions = acceptance.daySlots.map(({ local_time: time }) => ({
+    value: time,
+    label: formatTime(time),
+  }));
   const validateAmount = (text) =>
     parseMoney(text, currency) !== null ||
     t('fields.invalidAmount', { example: formatMoneyInput(EXAMPLE_CENTS, currency) });
@@ -53,11 +58,14 @@ function AcceptanceForm({ handover, packages, onSubmit }) {
           date={{ name: 'local_date', label: t('accept.date'), rules: timeRules }}
           time={{ name: 'local_time', label: t('accept.time'), rules: timeRules }}
         />
-        <DepartureChips
-          slots={acceptance.daySlots}
-          value={acceptance.values.local_time}
-          onChange={acceptance.selectTime}
-        />
+        {timeOptions.length > 0 ? (
+          <ChipField
+            label={t('accept.departures')}
+            options={timeOptions}
+            value={acceptance.values.local_time}
+            onChange={acceptance.selectTime}
+          />
+        ) : null}
         <FormField
           control={control}
           name="amount"

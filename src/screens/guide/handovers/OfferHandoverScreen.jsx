@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import BookingContent from '../../../components/bookingDetail/BookingContent';
 import HandoverLinks from '../../../components/handovers/HandoverLinks';
 import OfferChoices from '../../../components/handovers/OfferChoices';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
+import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import { useHandoverOptions, useOfferBookings } from '../../../hooks/queries/handovers/handovers';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
-import { getErrorMessage } from '../../../lib/api/errors';
 import { getFirstName } from '../../../lib/bookings/bookingText';
 import { hasHandoverOptions } from '../../../lib/bookings/handoverText';
 
@@ -84,7 +83,7 @@ export default function OfferHandoverScreen({ navigation, route }) {
       </BookingContent>
       {bookingIds.length > 0 && receivers.length > 0 ? (
         <BottomBar>
-          {offer.error ? <Banner tone="error" message={getErrorMessage(offer.error)} /> : null}
+          <ErrorBanner error={offer.error} />
           <Button
             requiresNetwork
             variant="accent"

@@ -4,20 +4,19 @@ import { ScrollView } from 'react-native';
 
 import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
 import PayoutStatus from '../../../components/payouts/PayoutStatus';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
 import WebPageFrame from '../../../components/ui/layout/WebPageFrame';
 import PullToRefresh from '../../../components/ui/lists/PullToRefresh';
+import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
 import { usePayoutOnboarding } from '../../../hooks/queries/payments/usePayoutOnboarding';
-import { getErrorMessage } from '../../../lib/api/errors';
 import { layout } from '../../../styles/theme';
 
 const CONNECTABLE_STATUSES = ['not_started', 'incomplete'];
@@ -30,9 +29,7 @@ function PayoutActions({ status, onboarding, isSetupStep, onClose }) {
   }
   return (
     <>
-      {onboarding.error ? (
-        <Banner tone="error" message={getErrorMessage(onboarding.error)} />
-      ) : null}
+      <ErrorBanner error={onboarding.error} />
       <Button
         variant="accent"
         label={t(`payouts.${status}.action`)}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,11 +6,11 @@ import CalendarFeedIntro from '../../../components/calendarFeed/CalendarFeedIntr
 import CalendarFeedLink from '../../../components/calendarFeed/CalendarFeedLink';
 import CalendarFeedSettings from '../../../components/calendarFeed/CalendarFeedSettings';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/controls/Button';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
+import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
 import { useServices } from '../../../hooks/device/services';
@@ -21,7 +20,7 @@ import {
   useCreateCalendarFeed,
   useRevokeCalendarFeed,
 } from '../../../hooks/queries/schedule/calendarFeed';
-import { getErrorMessage } from '../../../lib/api/errors';
+import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
 import { showToast } from '../../../lib/toast';
 import { layout, spacing } from '../../../styles/theme';
 
@@ -33,7 +32,7 @@ export default function CalendarFeedScreen({ navigation }) {
   const createFeed = useCreateCalendarFeed();
   const revokeFeed = useRevokeCalendarFeed();
   const offlineStatus = useOfflineStatus(query);
-  const [openSheetName, setOpenSheetName] = useState(null);
+  const { openSheet, closeSheet, getSheetProps } = useOpenSheet();
   const url = createFeed.data?.url;
 
   async function copyUrl() {
@@ -48,19 +47,15 @@ export default function CalendarFeedScreen({ navigation }) {
   }
 
   function renderSheet(name, mutation) {
-    const closeSheet = () => setOpenSheetName(null);
     return (
       <ConfirmSheet
-        isOpen={openSheetName === name}
         isDestructive={name === 'revoke'}
-        requiresNetwork
         title={t(`feed.${name}.title`)}
         message={t(`feed.${name}.message`)}
         confirmLabel={t(`feed.${name}.confirm`)}
-        isLoading={mutation.isPending}
-        error={mutation.error && getErrorMessage(mutation.error)}
+        mutation={mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
-        onClose={closeSheet}
+        {...getSheetProps(name)}
       />
     );
   }
@@ -72,8 +67,8 @@ export default function CalendarFeedScreen({ navigation }) {
       >
         <CalendarFeedSettings
           feed={feed}
-          onReplace={() => setOpenSheetName('replace')}
-          onRevoke={() => setOpenSheetName('revoke')}
+          onReplace={() => openSheet('replace')}
+          onRevoke={() => openSheet('revoke')}
         >
           {url ? <CalendarFeedLink url={url} onCopy={copyUrl} onOpenUrl={openCalendarApp} /> : null}
         </CalendarFeedSettings>
@@ -88,9 +83,7 @@ export default function CalendarFeedScreen({ navigation }) {
           <CalendarFeedIntro />
         </ScrollView>
         <BottomBar>
-          {createFeed.error ? (
-            <Banner tone="error" message={getErrorMessage(createFeed.error)} />
-          ) : null}
+          <ErrorBanner error={createFeed.error} />
           <Button
             variant="accent"
             label={t('feed.create')}

@@ -82,8 +82,7 @@ export default function SlotBookingsScreen({ navigation, route }) {
 
   function selectAction(action) {
     if (action === 'add_booking') {
-      const { package_id: packageId, local_date: date } = slot;
-      navigation.navigate('OutsideBooking', { slotId, packageId, date });
+      navigation.navigate('OutsideBooking', { slotId });
     } else if (action === 'hand_over') {
       navigation.navigate('OfferHandover', { slotId });
     } else {

@@ -1,7 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../theme';
-
-export const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

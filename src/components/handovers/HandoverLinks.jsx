@@ -2,7 +2,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 
 import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
 import { describeHandover } from '../../lib/bookings/handoverText';
-import { formatPrice } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/prices';
 import { joinDetails } from '../../lib/format/text';
 import ListCard from '../ui/lists/ListCard';
 import ListSection from '../ui/lists/ListSection';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatPartySize, formatZonedTime } from '../../lib/bookings/bookingText';
-import { formatPrice } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/prices';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/handovers/HandoverTrip.styles';
 import Avatar from '../ui/Avatar';

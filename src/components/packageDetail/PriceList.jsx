@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPrice } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/prices';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import SummaryRow from '../ui/SummaryRow';

@@ -7,7 +7,7 @@ import {
   getOptionQuantity,
   setOptionQuantity,
 } from '../../lib/bookings/selection';
-import { formatPrice } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/prices';
 import { joinDetails } from '../../lib/format/text';
 import { MAX_OPTION_QUANTITY } from '../../lib/limits';
 import { styles } from '../../styles/components/prices/SelectionField.styles';

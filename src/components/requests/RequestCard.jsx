@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatPartySize, formatStartTime } from '../../lib/bookings/bookingText';
 import { formatOptions } from '../../lib/bookings/priceText';
-import { formatPrice } from '../../lib/format/money';
+import { formatPrice } from '../../lib/format/prices';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/requests/RequestCard.styles';
 import { colors } from '../../styles/theme';

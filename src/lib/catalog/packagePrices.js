@@ -1,5 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import { formatPrice } from '../format/money';
+import { formatPrice } from '../format/prices';
 import { joinDetails } from '../format/text';
 
 export function formatPackagePrice({ price_cents, currency }) {

@@ -1,4 +1,3 @@
-import { i18n } from '../../locales/i18n';
 import { formatNumber, getDeviceLocale } from './locale';
 
 const MINUS_SIGN = '\u2212';
@@ -28,13 +27,6 @@ export function formatMoney(amountCents, currency, { compact = false } = {}) {
     maximumFractionDigits: fractionDigits,
   });
   return amountCents < 0 ? `${MINUS_SIGN}${text}` : text;
-}
-
-/** "$85", or "Free". */
-export function formatPrice(priceCents, currency) {
-  return priceCents > 0
-    ? formatMoney(priceCents, currency, { compact: true })
-    : i18n.t('price.free');
 }
 
 /** Returns the symbol of `currency` in the device's locale: "$", "€", "CHF". */

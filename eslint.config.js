@@ -100,5 +100,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // No file imports a test, so none is in a cycle. The rule would walk the whole graph for each.
+    files: ['**/*.{test,spec}.{js,jsx}'],
+    rules: { 'import/no-cycle': 'off' },
+  },
   { files: ['test/**'], languageOptions: { globals: { ...globals.jest, __dirname: 'readonly' } } },
 ]);

@@ -122,6 +122,18 @@ describe('a new booking', () => {
     });
   });
 
+  test('starts with the package of packageId', async () => {
+    const otherPackage = { ...PACKAGE, id: 'package-2', title: 'Winter float' };
+
+    await renderForm({
+      params: { date: '2027-06-12', packageId: 'package-1' },
+      api: { 'GET /me/packages': createPage([otherPackage, PACKAGE]) },
+    });
+
+    await screen.findByText('Room for 3');
+    expect(screen.getByRole('radio', { name: 'Morning float' })).toBeChecked();
+  });
+
   test('leads to its day in Calendar', async () => {
     const { getLastNavigation } = await renderFormWithName();
 

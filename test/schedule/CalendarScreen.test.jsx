@@ -41,6 +41,15 @@ test('Add booking passes the selected date', async () => {
   expect(getLastNavigation()).toEqual({ name: 'OutsideBooking', params: { date: TODAY } });
 });
 
+test("Add booking starts with the package of the day's first slot", async () => {
+  const { getLastNavigation } = await renderCalendar([createSlot()]);
+  await screen.findByText('Jo Park');
+
+  await pressButton('Add booking');
+
+  expect(getLastNavigation().params).toEqual({ date: TODAY, packageId: 'package-1' });
+});
+
 test('a time block keeps its typed reason when its sheet is closed', async () => {
   await renderCalendar([]);
   await pressButton('Block time');

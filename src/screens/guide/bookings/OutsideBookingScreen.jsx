@@ -99,7 +99,7 @@ function BookingEditor(props) {
   return hasPackage ? <LoadedEditor {...props} /> : <SkeletonList />;
 }
 
-function NewBooking({ date, client, ...editorProps }) {
+function NewBooking({ date, packageId, client, ...editorProps }) {
   const { t } = useTranslation('sales');
   const { navigation, packages, profile, conversation } = editorProps;
 
@@ -123,8 +123,8 @@ function NewBooking({ date, client, ...editorProps }) {
     );
   }
   const choices = listPackageChoices(packages);
-  const packageId = conversation?.packageId ?? client?.latest_booking?.package_id;
-  const tripPackage = choices.find(({ id }) => id === packageId) ?? choices[0];
+  const expectedId = packageId ?? conversation?.packageId ?? client?.latest_booking?.package_id;
+  const tripPackage = choices.find(({ id }) => id === expectedId) ?? choices[0];
   const initialValues = {
     ...createNewValues({ packageId: tripPackage.id, date: date ?? profile.today }),
     client_name: conversation?.clientName ?? '',
@@ -175,13 +175,14 @@ function selectVariant({ bookingId, slotId }) {
 }
 
 /**
- * Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` is a new booking's
- * day. With `conversation` (`id`, `clientName`, `packageId`), it belongs to that client's account.
- * `client` starts it for one of the guide's clients. With `date` or `client`, saving shows its day.
+ * Params: `bookingId` edits a booking, `slotId` adds one to that slot, and `date` and `packageId` start
+ * a new booking. With `conversation` (`id`, `clientName`, `packageId`), it belongs to that client's
+ * account. `client` starts it for one of the guide's clients. With `date` or `client`, saving shows
+ * its day.
  */
 export default function OutsideBookingScreen({ navigation, route }) {
   const { t } = useTranslation('sales');
-  const { bookingId, slotId, date, conversation, client } = route.params ?? {};
+  const { bookingId, slotId, date, packageId, conversation, client } = route.params ?? {};
   const hasProfile = useCurrentUser().has_guide_profile;
   const offlineStatus = useOfflineStatus();
   const packagesQuery = useOwnPackages();
@@ -201,7 +202,7 @@ export default function OutsideBookingScreen({ navigation, route }) {
       client,
       packages: packagesQuery.items,
     };
-    return <Content bookingId={bookingId} slotId={slotId} date={date} {...editorProps} />;
+    return <Content {...{ bookingId, slotId, date, packageId }} {...editorProps} />;
   }
 
   return (

@@ -88,7 +88,10 @@ export default function CalendarScreen({ navigation, route }) {
     [closeSheet, navigation],
   );
 
-  const addBooking = () => navigation.navigate('OutsideBooking', { date });
+  function addBooking() {
+    const firstSlot = week?.slots.find((slot) => slot.local_date === date);
+    navigation.navigate('OutsideBooking', { date, packageId: firstSlot?.package_id });
+  }
   const showMonth = (month) => setPickedDate(month === getMonthStart(today) ? null : month);
 
   if (!hasProfile) {

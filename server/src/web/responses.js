@@ -1,5 +1,10 @@
 import { renderPage } from '../views/pages/render.js';
 
+/** The UTC date, which decides only whether a page's dates show their year. */
+export function getToday({ clock }) {
+  return clock.now().toISOString().slice(0, 10);
+}
+
 /**
  * Sends a template of views/pages, which also gets `user`, `form`, `currentPath` and `today`.
  * @param {import('../views/pages/render.js').Page} page
@@ -8,16 +13,16 @@ export function sendPage(res, templateName, page) {
   const { req, app, locals } = res;
   // Back can show a refused form again only if the browser has stored it.
   const isStorable = Boolean(page.canonicalUrl) || req.method === 'POST';
-  const { config, clock } = app.locals.context;
+  const { context } = app.locals;
   const data = {
     user: req.user,
     form: locals.form,
     currentPath: req.originalUrl,
-    today: clock.now().toISOString().slice(0, 10),
+    today: getToday(context),
     ...page,
   };
   res.set('Cache-Control', isStorable ? 'private, no-cache' : 'no-store');
-  res.send(renderPage(config, templateName, data));
+  res.send(renderPage(context.config, templateName, data));
 }
 
 /** Answers a form, so that a reload repeats a GET and not the form. */

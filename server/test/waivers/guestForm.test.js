@@ -140,6 +140,14 @@ describe('signing', () => {
   });
 });
 
+test('leads a signed-in client back to My trips once the form is sent', async () => {
+  const { booking, client } = await createSignedBooking();
+
+  const page = await createBrowser(server, client).get(booking.guest_form.url);
+
+  expect(page.text).toContain('<a href="/trips">My trips</a>');
+});
+
 describe('privacy', () => {
   test('the page shows the trip and nothing about the client or another guest', async () => {
     const fixture = await createWaiverBooking(server, { questions: [WEIGHT] });

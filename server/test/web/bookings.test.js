@@ -8,7 +8,7 @@ import {
 } from '../support/bookingFactories.js';
 import { createBrowser, readHiddenFields, readText } from '../support/browser.js';
 import { createClient, createSlot } from '../support/factories.js';
-import { createPhoneInvite } from '../support/reviewFactories.js';
+import { createPastTrip, createPhoneInvite, getInviteToken } from '../support/reviewFactories.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -51,6 +51,14 @@ describe("a booking's page", () => {
     expect(readText(page)).toContain('Free until Fri, Feb 5 · 9:00 AM MST');
   });
 
+  test("says whose time zone the receipt's dates are in", async () => {
+    const { booking, client } = await createConfirmedBooking(server);
+
+    const { page } = await openAs(client, `/trips/${booking.id}`);
+
+    expect(readText(page)).toContain('Payment dates are in the trip’s time zone.');
+  });
+
   test('has a calendar file', async () => {
     const { booking, client } = await createConfirmedBooking(server);
 
@@ -73,6 +81,16 @@ describe("a booking's page", () => {
     await createBrowser(server, fixture.guide).submit(path, { intent: 'approve' });
 
     expect((await readBooking(fixture)).status).toBe('confirmed');
+  });
+
+  test("shows the guide the client's answers", async () => {
+    const { booking, guide } = await createPendingBooking(server);
+    const answers = [{ question_id: 'pickup', label: 'Where are you staying?', value: 'Lodge' }];
+    await server.queryRows('UPDATE bookings SET answers = $1', [JSON.stringify(answers)]);
+
+    const { page } = await openAs(guide, `/b/${booking.id}`);
+
+    expect(readText(page)).toContain('Where are you staying? Lodge');
   });
 
   test('returns 404 when the client approves their own request', async () => {
@@ -160,6 +178,14 @@ describe('reviewing', () => {
     const page = await createBrowser(server, client).submit(`/r/${token}`, { rating: '5' });
 
     expect(readText(page)).toContain('Your review is on Nora Lind’s page');
+  });
+
+  test("shows an invite's visitor the year of a trip from an earlier one", async () => {
+    const { guide, trip } = await createPastTrip(server);
+    const input = { phone: '+14065550142', trip: { ...trip, local_date: '2026-11-01' } };
+    const token = getInviteToken((await guide.api.post('/review-invites', input)).body);
+
+    expect(readText((await openAs(undefined, `/r/${token}`)).page)).toContain('Sun, Nov 1, 2026.');
   });
 
   test("sends an invite's visitor to sign-in", async () => {

@@ -91,6 +91,12 @@ describe("a package's month picker", () => {
     expect(text).toContain('9:00 AM Sold out');
   });
 
+  test('offers to ask the guide when no time is open', async () => {
+    const tripPackage = await createPackage(server, await createGuide(server));
+
+    expect(readText(await getPage(`/p/${tripPackage.id}`))).toContain('Ask the guide');
+  });
+
   test('counts no seats on a private trip', async () => {
     const { tripPackage } = await createBookableSlot(server, { pricing_unit: 'group' });
 

@@ -34,7 +34,7 @@ export const scheduleNotifications = {
         },
         details: [
           {
-            label: 'Plans changed?',
+            label: 'Other plans',
             value: 'Leave the waitlist',
             url: getWaitlistUrl(config, data.slot_id),
           },

@@ -4,7 +4,7 @@ import { buildPath, getBookingPath } from '../../views/pages/paths.js';
 import { buildInviteMessage, buildReviewPage } from '../../views/pages/reviews/reviewPages.js';
 import { requireBookingRole } from '../bookings/access.js';
 import { handleForm } from '../forms.js';
-import { redirectTo, sendPage } from '../responses.js';
+import { getToday, redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
 import { createBodyValidator } from '../validation.js';
 
@@ -41,7 +41,11 @@ function addInvitePage(router, context) {
     if (invite.status === 'valid' && req.user?.display_name) {
       return sendPage(res, 'reviews/review', { ...buildReviewPage(invite), ...page });
     }
-    const message = buildInviteMessage(invite, { path: req.path, isSent: 'sent' in req.query });
+    const message = buildInviteMessage(invite, {
+      path: req.path,
+      today: getToday(context),
+      isSent: 'sent' in req.query,
+    });
     sendPage(res, 'info/message', { ...message, ...page });
   }
 

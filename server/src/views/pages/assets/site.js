@@ -18,6 +18,16 @@ function clearSubmitting() {
 document.addEventListener('submit', markSubmitting);
 window.addEventListener('pageshow', clearSubmitting);
 
+// Without a share sheet, the link stays in its text field.
+for (const button of navigator.share ? document.querySelectorAll('[data-share]') : []) {
+  button.hidden = false;
+  button.parentElement.querySelector('[data-share-fallback]').hidden = true;
+  // Closing the share sheet rejects.
+  button.addEventListener('click', () =>
+    navigator.share({ url: button.dataset.share }).catch(console.warn),
+  );
+}
+
 for (const button of document.querySelectorAll('[data-print]')) {
   button.hidden = false;
   button.addEventListener('click', () => window.print());

@@ -1,3 +1,6 @@
+.party-size {
+  white-space: nowrap;
+}
 .badges {
   display: flex;
   flex-wrap: wrap;

@@ -6,12 +6,12 @@ export function buildReviewPage(subject) {
   return { title: `How was your trip with ${subject.guide_name}?`, subject };
 }
 
-function describeInvite(invite, path) {
+function describeInvite(invite, { path, today }) {
   const guideName = invite.guide_name;
   return {
     valid: {
       title: buildReviewPage(invite).title,
-      description: `${invite.package_title}, ${formatDate(invite.local_date)}. Confirm your email with a code, then write your review.`,
+      description: `${invite.package_title}, ${formatDate(invite.local_date, today)}. Confirm your email with a code, then write your review.`,
       link: { label: 'Write a review', url: buildPath('/sign-in', { next: path }) },
     },
     used: {
@@ -43,7 +43,7 @@ function describeInvite(invite, path) {
 }
 
 /** The page of an invite that shows no form. `isSent` says that the visitor has just used it. */
-export function buildInviteMessage(invite, { path, isSent }) {
+export function buildInviteMessage(invite, { path, today, isSent }) {
   const thanks = {
     title: 'Thank you!',
     description: `Your review is on ${invite.guide_name}’s page.`,
@@ -51,6 +51,6 @@ export function buildInviteMessage(invite, { path, isSent }) {
   return {
     imageUrl: getCoverUrl(invite),
     link: { label: 'See guide’s profile', url: `/g/${invite.guide_slug}` },
-    ...(isSent && invite.status === 'used' ? thanks : describeInvite(invite, path)),
+    ...(isSent && invite.status === 'used' ? thanks : describeInvite(invite, { path, today })),
   };
 }

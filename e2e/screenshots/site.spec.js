@@ -3,11 +3,15 @@ const {
   expect,
   capturePage,
   createBooking,
+  createEmail,
   createGuide,
+  createOutsideBooking,
   createPackage,
   SEED_CLIENT_EMAIL,
+  SEED_GUIDE_EMAIL,
 } = require('../support');
 const { createBookedOffer, createOffer } = require('../support/bookingSteps');
+const { acceptHandover, createOfferWithReceiver, offerBooking } = require('../support/handovers');
 const { createPhoneInvite } = require('../support/reviewInvites');
 const { fillCode, fillVisitorDetails, payOnCardPage, signInToSite } = require('../support/site');
 const { getButton, pressButton } = require('../support/steps');
@@ -27,6 +31,21 @@ const FAMILY_TRIP = {
   meeting_point_name: 'North shore boat ramp',
   meeting_point_directions: 'Look for the green trailer.',
   equipment_notes: 'A hat, water, and shoes that can get wet.',
+};
+
+const WAIVER_TERMS = {
+  waiver_text: 'Sample text, not a legal document.\n\nI can swim, and I will wear my life jacket.',
+  questions: [
+    {
+      id: 'experience',
+      label: 'Has your party paddled before?',
+      kind: 'choice',
+      choices: ['Beginner', 'Has paddled before'],
+      is_required: true,
+    },
+    { id: 'pickup', label: 'Where are you staying?' },
+    { id: 'weight', label: 'Weight for the life jacket', scope: 'guest', is_required: true },
+  ],
 };
 
 async function capturePaths(page, api, pathsByName) {
@@ -166,6 +185,90 @@ test('site: a payment that the bank has yet to confirm', async ({ page, api }) =
   await page.getByText('You’re booked!').waitFor();
   await page.goto(`${api.url}/book/${slot.id}`);
   await captureAfter(page, 'already booked', 'checkout-booked');
+});
+
+test('site: sign-in and account deletion', async ({ page, api }) => {
+  await page.goto(`${api.url}/account/delete`);
+  await page.getByLabel('Email').fill('sam@example');
+  await pressButton(page, 'Email me a code');
+  await captureAfter(page, 'Enter an email like', 'sign-in-invalid');
+
+  const email = createEmail();
+  await page.getByLabel('Email').fill(email);
+  await pressButton(page, 'Email me a code');
+  await fillCode(page, api, email);
+  await capturePage(page, 'sign-in-code');
+  await pressButton(page, 'Sign in');
+  await captureAfter(page, 'What’s your name?', 'sign-in-name');
+  await page.getByLabel('Your name').fill('Sam Okafor');
+  await pressButton(page, 'Continue');
+  await captureAfter(page, 'What we keep', 'account-delete');
+
+  await page.getByRole('checkbox').check();
+  await pressButton(page, 'Delete my account');
+  await captureAfter(page, 'Your account is deleted', 'account-deleted');
+
+  await signInToSite(page, api, await api.signIn(SEED_GUIDE_EMAIL));
+  await capturePaths(page, api, { 'account-delete-blocked': '/account/delete' });
+});
+
+test('site: questions and a waiver', async ({ page, api }) => {
+  const offer = await createOffer(api, { ...WAIVER_TERMS, booking_mode: 'request' });
+  // Chromium on Linux has no share sheet, unlike a phone's browser.
+  await page.addInitScript(() => (navigator.share = async () => {}));
+  await signInToSite(page, api, offer.client);
+  await page.goto(`${api.url}/p/${offer.tripPackage.id}`);
+  await page.getByText('Read the waiver').click();
+  await capturePage(page, 'package-waiver');
+
+  await page.goto(`${api.url}/book/${offer.slot.id}?party_size=3`);
+  await page.getByLabel('paddled before').selectOption('Beginner');
+  await page.getByLabel('staying').fill('Lakeside Lodge');
+  await capturePage(page, 'checkout-questions');
+  await pressButton(page, /^Continue/);
+  await payOnCardPage(page);
+  await page.getByText('Waiting for').waitFor();
+
+  await signInToSite(page, api, offer.guide);
+  await page.reload();
+  await captureAfter(page, 'Lakeside Lodge', 'booking-guide-answers');
+  await pressButton(page, 'Approve');
+  await page.getByText('Confirmed').waitFor();
+
+  await signInToSite(page, api, offer.client);
+  await page.reload();
+  await getButton(page, 'Send to the others').waitFor();
+  await capturePage(page, 'booking-waiver');
+});
+
+test('site: a payment link', async ({ page, api }) => {
+  const { guide, slot } = await createOffer(api);
+  const booking = await createOutsideBooking(guide, slot, { paid: false });
+  const { url } = await guide.post(`/bookings/${booking.id}/payment-requests`, {
+    amount_cents: 2000,
+  });
+  await page.goto(url);
+  await capturePage(page, 'pay-link');
+
+  await pressButton(page, 'Pay $20.00');
+  await payOnCardPage(page);
+  await captureAfter(page, 'Paid. Thank you!', 'pay-link-paid');
+});
+
+test('site: a handover', async ({ page, api }) => {
+  const offer = await createOfferWithReceiver(api);
+  const handover = await offerBooking(offer);
+  async function captureAs(account, name) {
+    await signInToSite(page, api, account);
+    await page.goto(`${api.url}/handover/${handover.id}`);
+    await capturePage(page, name);
+  }
+
+  await captureAs(offer.guide, 'handover-sender');
+  await captureAs(offer.receiver, 'handover-receiver');
+  await acceptHandover(offer, handover);
+  await captureAs(offer.client, 'handover-client');
+  await captureAs(await api.createUser(), 'handover-other-account');
 });
 
 test('site: after a trip', async ({ page, api }) => {

@@ -61,7 +61,7 @@ async function printAddresses() {
   console.log(`
   Phone    ${phoneUrl} (scan the QR code; see docs/phone.md)
   Preview  http://localhost:${PORTS.METRO_PORT}
-  API      http://localhost:${PORTS.PORT}
+  Site     http://localhost:${PORTS.PORT} (also the API)
   Mailbox  http://localhost:${PORTS.PORT}/dev/mailbox
   Logins   dev/README.md
 `);

@@ -127,7 +127,7 @@ LANGUAGE sql STABLE AS $$
     END
   FROM slots
   JOIN packages ON packages.id = slots.package_id
-  JOIN guide_profiles ON guide_profiles.user_id = slots.guide_id
+  JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
   JOIN LATERAL (
     SELECT CASE packages.pricing_unit
       WHEN 'group' THEN 1
@@ -150,3 +150,6 @@ LANGUAGE sql STABLE AS $$
     END AS reason
   ) availability
 $$;
+
+-- The slots whose seats a guide may fill again.
+CREATE INDEX bookings_no_show_index ON bookings (slot_id) WHERE attendance = 'no_show';

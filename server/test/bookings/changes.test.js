@@ -117,6 +117,15 @@ describe('a client who moves', () => {
     expect(body.local_time).toBe('10:00');
   });
 
+  test('is offered a slot that only their own booking overlaps', async () => {
+    const fixture = await createConfirmedBooking(server);
+    const slot = await createSundaySlot(fixture, { starts_at: '2027-02-06T17:00:00Z' });
+
+    const { body } = await fixture.client.api.get(`/bookings/${fixture.booking.id}/slots`);
+
+    expect(body.items).toMatchObject([{ id: slot.id, seats_available: 4 }]);
+  });
+
   test('is offered only open slots', async () => {
     const fixture = await createConfirmedBooking(server);
     const slot = await createSundaySlot(fixture);

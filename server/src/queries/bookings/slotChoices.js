@@ -7,7 +7,9 @@ import { OTHER_SLOT_OVERLAPS } from '../schedule/slotAvailability.js';
  * are the values of listBookingValues.
  */
 const RESTATED_COLUMNS = `
-  CASE WHEN slots.is_occupied THEN slots.capacity - (
+  CASE WHEN slots.is_occupied AND (slots.id = $2 OR EXISTS (
+    SELECT FROM bookings WHERE slot_id = slots.id AND attendance = 'no_show'
+  )) THEN slots.capacity - (
     SELECT coalesce(sum(party_size), 0) FROM bookings
     WHERE slot_id = slots.id AND lifecycle_status IN ('confirmed', 'completed')
       AND attendance IS DISTINCT FROM 'no_show' AND NOT is_review_only AND id IS DISTINCT FROM $1
@@ -36,19 +38,21 @@ export async function restateSlotForEntry(connection, slot, booking) {
 
 /**
  * Lists a package's open and blocked slots from the local date `from` on, restated as above. Those
- * that have started are listed through the local date `startedThrough`, if there is one.
+ * that have started are listed through the local date `startedThrough`, if there is one. There can
+ * be thousands, so `starts_at` is only read where countSeatsForClientMove needs it.
  */
 export function listSlotChoices(connection, packageId, { from, startedThrough, booking, now }) {
   // The starts_at bound lets the index narrow the scan; no time zone is a day away from UTC.
   return queryRows(connection, {
     name: 'list_slot_choices',
     text: `
-      SELECT id, starts_at, local_date, local_time, status, unavailable_reason, seats_available,
-        seats_held, is_occupied, is_private, is_time_blocked, ${RESTATED_COLUMNS}
+      SELECT id, local_date, local_time, status, unavailable_reason, seats_available,
+        seats_held, is_occupied, is_private, is_time_blocked, ${RESTATED_COLUMNS},
+        CASE unavailable_reason WHEN 'overlap' THEN starts_at END AS starts_at
       FROM slot_availability($4) slots
       WHERE package_id = $5 AND status IN ('open', 'blocked')
         AND starts_at > $6::date - 2 AND local_date >= $6 AND (starts_at > $4 OR local_date <= $7)
-      ORDER BY starts_at, id`,
+      ORDER BY slots.starts_at, id`,
     values: [...listBookingValues(booking), now, packageId, from, startedThrough],
   });
 }

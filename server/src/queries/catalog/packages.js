@@ -22,11 +22,11 @@ const NEXT_SLOT_COLUMN = `
    ORDER BY starts_at LIMIT 1) AS next_slot`;
 
 export function findOwnPackage(connection, guideId, packageId) {
-  return queryRow(
-    connection,
-    `SELECT ${PACKAGE_COLUMNS} FROM packages WHERE id = $1 AND guide_id = $2`,
-    [packageId, guideId],
-  );
+  return queryRow(connection, {
+    name: 'find_own_package',
+    text: `SELECT ${PACKAGE_COLUMNS} FROM packages WHERE id = $1 AND guide_id = $2`,
+    values: [packageId, guideId],
+  });
 }
 
 /**

@@ -3,7 +3,7 @@ import { isShortTerm, listSearchReadings } from '../../domain/bookings/bookingSe
 
 // The index is asked for a term's start only. Endings such as "gmailcom" are in most rows, and
 // cost more to look up than they narrow.
-const INDEXED_PREFIX_LENGTH = 6;
+const INDEXED_PREFIX_LENGTH = 5;
 
 const NAME = "split_part(search_text, ' ', 1)";
 const EMAIL = "split_part(search_text, ' ', 2)";

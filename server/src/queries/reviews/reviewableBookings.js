@@ -30,15 +30,16 @@ export function findReviewableBooking(connection, bookingId) {
 }
 
 /** Lists a guide's completed bookings without a review, latest start first. */
-export function listUnreviewedBookings(connection, guideId, { after, limit }) {
+export function listUnreviewedBookings(connection, guideId, { now, after, limit }) {
   const [beforeStartsAt, beforeId] = after;
+  // The bound at `now` lets the index scan skip the upcoming bookings.
   return queryRows(
     connection,
-    `${SELECT_UNREVIEWED_BOOKINGS}
+    `${SELECT_UNREVIEWED_BOOKINGS} AND starts_at <= $5
        AND ($2::timestamptz IS NULL OR (starts_at, id) < ($2, $3::uuid))
      ORDER BY starts_at DESC, id DESC
      LIMIT $4`,
-    [guideId, beforeStartsAt, beforeId, limit],
+    [guideId, beforeStartsAt, beforeId, limit, now],
   );
 }
 

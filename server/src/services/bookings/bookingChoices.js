@@ -34,13 +34,15 @@ export async function listBookingSlots({ database, clock }, user, bookingId) {
 
   // Yesterday in UTC is on or before today in every time zone.
   const from = addDays(now.toISOString().slice(0, 10), -1);
-  const upcomingSlots = await listSlotChoices(database, booking.package_id, { from, booking, now });
+  const [upcomingSlots, tripPackage] = await Promise.all([
+    listSlotChoices(database, booking.package_id, { from, booking, now }),
+    findOwnPackage(database, booking.guide_id, booking.package_id),
+  ]);
   const slots = upcomingSlots.filter((slot) => slot.id !== booking.slot_id);
   if (role === 'guide') {
     const entry = { booking, pricingUnit: booking.pricing_unit };
     return { items: slots.map((slot) => serializeGuideChoice(slot, entry)), next_cursor: null };
   }
-  const tripPackage = await findOwnPackage(database, booking.guide_id, booking.package_id);
   const move = { booking, tripPackage, now };
   const items = slots
     .map((slot) => serializeSlotChoice(slot, countSeatsForClientMove(slot, move), null))

@@ -27,6 +27,7 @@ const INVITE_LIMIT = { name: 'review_invites', limit: 100, windowSeconds: 86_400
 export async function listInvitableBookings({ database, clock }, guide, { cursor, limit }) {
   assertGuide(guide);
   const bookings = await listUnreviewedBookings(database, guide.id, {
+    now: clock.now(),
     after: decodeCursor(cursor, ['timestamp', 'uuid']),
     limit: limit + 1,
   });

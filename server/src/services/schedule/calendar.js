@@ -12,13 +12,18 @@ import { serializeCalendarMonth } from '../../serializers/schedule/calendarMonth
 import { serializeAgendaSlot, serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 import { addBookingSummaries, addSlotParties } from './guideSlots.js';
 
-/** Returns the serialized `timeBlocks` and the `cancelledDates` of a range of local dates. */
-async function listClosures(database, guideId, { from, to, timeZone }) {
+/** Returns the guide's `timeZone`, and the serialized `timeBlocks` and `cancelledDates` of a range. */
+async function listClosures(database, guideId, { from, to }) {
+  const timeZone = await getGuideTimeZone(database, guideId);
   const [timeBlocks, cancelledDates] = await Promise.all([
     listTimeBlocks(database, guideId, { from, to, timeZone }),
     listCancelledDates(database, guideId, { from, to }),
   ]);
-  return { timeBlocks: timeBlocks.map((row) => serializeTimeBlock(row, timeZone)), cancelledDates };
+  return {
+    timeZone,
+    timeBlocks: timeBlocks.map((row) => serializeTimeBlock(row, timeZone)),
+    cancelledDates,
+  };
 }
 
 async function readCalendar(
@@ -30,15 +35,12 @@ async function readCalendar(
   assertGuide(user);
   assertDateRange(from, to);
   const now = clock.now();
-  const [timeZone, slotRows] = await Promise.all([
-    getGuideTimeZone(database, user.id),
+  const [slotRows, { timeZone, timeBlocks, cancelledDates }] = await Promise.all([
     listGuideSlots(database, user.id, { from, to, now, limit: MAX_CALENDAR_SLOT_COUNT + 1 }),
+    listClosures(database, user.id, { from, to }),
   ]);
   assertCalendarSlotCount(slotRows.length);
-  const [slots, { timeBlocks, cancelledDates }] = await Promise.all([
-    addParties(database, slotRows),
-    listClosures(database, user.id, { from, to, timeZone }),
-  ]);
+  const slots = await addParties(database, slotRows);
 
   return {
     time_zone: timeZone,
@@ -67,10 +69,9 @@ export function getAgenda(context, user, range) {
 export async function getCalendarMonth({ database }, user, { month }) {
   assertGuide(user);
   const range = getMonthRange(month);
-  const timeZone = await getGuideTimeZone(database, user.id);
   const [totals, closures] = await Promise.all([
     listBookedSlotTotals(database, user.id, range),
-    listClosures(database, user.id, { ...range, timeZone }),
+    listClosures(database, user.id, range),
   ]);
   return serializeCalendarMonth(range, totals, closures);
 }

@@ -11,8 +11,10 @@ const validateQuery = createQueryValidator('listBookings');
 export function addTripsPage(router, context) {
   router.get('/trips', requireUser, async (req, res) => {
     const query = validateQuery({ role: 'client', cursor: readQuery(req).cursor });
-    const bookingPage = await listBookings(context, req.user, query);
-    const { items: waitlistEntries } = await listWaitlistEntries(context, req.user);
+    const [bookingPage, { items: waitlistEntries }] = await Promise.all([
+      listBookings(context, req.user, query),
+      listWaitlistEntries(context, req.user),
+    ]);
     sendPage(res, 'bookings/trips', buildTripsPage(bookingPage, waitlistEntries));
   });
 }

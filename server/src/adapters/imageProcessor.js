@@ -85,3 +85,13 @@ async function convertImage(input) {
 export function createPhotoFiles(input) {
   return limitProcessing(convertImage, input);
 }
+
+/** Turns each pixel of `png` into a square of `factor` pixels. */
+export async function enlargePng(png, factor) {
+  const image = sharp(png);
+  const { width } = await image.metadata();
+  return image
+    .resize({ width: width * factor, kernel: 'nearest' })
+    .png()
+    .toBuffer();
+}

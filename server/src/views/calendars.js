@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import ical from 'ical-generator';
 import { formatMoney } from '../domain/payments/currencies.js';
 import { getBookingUrl } from '../domain/urls.js';
@@ -5,6 +6,8 @@ import { formatPartySize } from './formats.js';
 
 const PRODUCT_ID = { company: 'Trailhand', product: 'Bookings' };
 const FEED_REFRESH_INTERVAL_SECONDS = 3600;
+const FEED_BATCH_SIZE = 10;
+const CALENDAR_END = 'END:VCALENDAR';
 
 const EVENT_STATUSES = {
   pending: 'TENTATIVE',
@@ -72,12 +75,27 @@ export function createGuideEvent(booking) {
   });
 }
 
-/** The guide's feed, with one event for each booking. */
-export function renderGuideCalendar(events) {
-  return ical({
+function renderFeedEvents(events) {
+  const text = ical({ events }).toString();
+  return text.slice(text.indexOf('BEGIN:VEVENT'), text.lastIndexOf(CALENDAR_END));
+}
+
+/**
+ * The guide's feed, with one event for each booking. ical-generator takes about 0.4 ms for an event,
+ * so other requests run between its batches.
+ */
+export async function renderGuideCalendar(events) {
+  let eventText = '';
+  for (let index = 0; index < events.length; index += FEED_BATCH_SIZE) {
+    eventText += renderFeedEvents(events.slice(index, index + FEED_BATCH_SIZE));
+    await setImmediate();
+  }
+  const feed = {
     prodId: PRODUCT_ID,
     name: 'Trailhand bookings',
     ttl: FEED_REFRESH_INTERVAL_SECONDS,
-    events,
-  }).toString();
+  };
+  return ical(feed)
+    .toString()
+    .replace(CALENDAR_END, () => eventText + CALENDAR_END);
 }

@@ -6,7 +6,8 @@ import {
   createConfirmedBooking,
   createPendingBooking,
 } from '../support/bookingFactories.js';
-import { createClient, createGuide } from '../support/factories.js';
+import { createBookableSlot, createClient, createGuide } from '../support/factories.js';
+import { createOutsideBooking } from '../support/outsideBookingFactories.js';
 import { START_TIME, useTestServer } from '../support/server.js';
 import { parseEvents } from './support.js';
 
@@ -35,6 +36,15 @@ describe('the guide’s feed', () => {
         endsAt: '2027-02-06T19:00:00Z',
       },
     ]);
+  });
+
+  test('has every event of a feed that is rendered in several batches', async () => {
+    const fixture = await createBookableSlot(server, { capacity: 20 });
+    for (let count = 0; count < 11; count += 1) {
+      await createOutsideBooking(fixture, { party_size: 1 });
+    }
+
+    expect(await fetchEvents(await createFeedPath(fixture.guide))).toHaveLength(11);
   });
 
   test('keeps the UID and changes the time after a reschedule', async () => {

@@ -1,4 +1,5 @@
 import QRCode from 'qrcode';
+import { enlargePng } from '../../adapters/imageProcessor.js';
 import { getProfileUrl } from '../../domain/urls.js';
 import {
   getPublicGuide,
@@ -40,7 +41,9 @@ export function addGuidePages(router, context) {
 
   router.get('/g/:slug/qr.png', async (req, res) => {
     const { slug } = await resolveGuide(context, undefined, req.params.slug);
-    const options = { scale: QR_PIXELS_PER_MODULE, color: QR_COLOR };
-    res.type('png').send(await QRCode.toBuffer(getProfileUrl(context.config, slug), options));
+    // qrcode draws on the main thread, where the full size would take over 100 ms.
+    const options = { scale: 1, color: QR_COLOR };
+    const qrCode = await QRCode.toBuffer(getProfileUrl(context.config, slug), options);
+    res.type('png').send(await enlargePng(qrCode, QR_PIXELS_PER_MODULE));
   });
 }

@@ -41,6 +41,10 @@ export function createContext(config, { clock, logger = createLogger(config.logL
 }
 
 export async function closeContext(context) {
-  await Promise.all([context.passwordHasher.close(), context.spreadsheetReader.close()]);
+  await Promise.all([
+    context.mailer.close(),
+    context.passwordHasher.close(),
+    context.spreadsheetReader.close(),
+  ]);
   await Promise.all([context.database.end(), context.batchDatabase.end()]);
 }

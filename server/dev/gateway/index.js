@@ -22,7 +22,13 @@ export const DEFAULT_GATEWAY_SETTINGS = {
  * survives restarts, serves several processes, and never joins the caller's transaction.
  */
 export async function createFakePaymentGateway({ config, clock, logger }) {
-  const database = createDatabase({ databaseUrl: config.databaseUrl, poolSize: 4, logger });
+  const database = createDatabase({
+    databaseUrl: config.databaseUrl,
+    poolSize: 4,
+    // A real processor does not write to the server's disk.
+    isCommitSynchronous: false,
+    logger,
+  });
   await database.query(await readFile(new URL('schema.sql', import.meta.url), 'utf8'));
   const settings = { ...DEFAULT_GATEWAY_SETTINGS };
   const methods = createGatewayMethods({ database, clock, publicUrl: config.publicUrl, settings });

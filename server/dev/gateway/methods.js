@@ -6,6 +6,9 @@ import { addMilliseconds, DAY_MS } from '../../src/domain/time.js';
 // A real processor's keys expire after about a day, and it then repeats the refund.
 const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
 
+const PAYMENT_COLUMNS = `status, amount_cents, currency, authorization_expires_at, decline_reason,
+  to_json(array(SELECT refunds FROM fake_gateway.refunds WHERE payment_id = payments.id)) AS refunds`;
+
 function serializeRefund(row) {
   return {
     refundId: row.id,
@@ -24,19 +27,16 @@ function listRefunds(connection, paymentId) {
 /** The methods of the PaymentGateway interface. */
 export function createGatewayMethods({ database, clock, publicUrl, settings }) {
   async function getAccountRow(accountId) {
-    const lookup = 'SELECT * FROM fake_gateway.accounts WHERE id = $1';
-    const account = await queryRow(database, lookup, [accountId]);
+    const account = await queryRow(database, {
+      name: 'find_account',
+      text: 'SELECT * FROM fake_gateway.accounts WHERE id = $1',
+      values: [accountId],
+    });
     if (!account) throw new PaymentGatewayError('rejected', `accountId ${accountId} is unknown`);
     return account;
   }
 
-  async function getPayment({ accountId, paymentId }) {
-    const payment = await queryRow(
-      database,
-      'SELECT * FROM fake_gateway.payments WHERE id = $1 AND account_id = $2',
-      [paymentId, accountId],
-    );
-    if (!payment) throw new PaymentGatewayError('rejected', `paymentId ${paymentId} is unknown`);
+  function serializePayment(payment) {
     const isExpired =
       payment.status === 'authorized' && payment.authorization_expires_at <= clock.now();
     return {
@@ -45,18 +45,31 @@ export function createGatewayMethods({ database, clock, publicUrl, settings }) {
       currency: payment.currency,
       authorizationExpiresAt: payment.authorization_expires_at ?? undefined,
       declineReason: payment.decline_reason ?? undefined,
-      refunds: (await listRefunds(database, paymentId)).map(serializeRefund),
+      refunds: payment.refunds.map(serializeRefund),
     };
   }
 
+  async function getPayment({ accountId, paymentId }) {
+    const payment = await queryRow(database, {
+      name: 'find_payment',
+      text: `SELECT ${PAYMENT_COLUMNS} FROM fake_gateway.payments WHERE id = $1 AND account_id = $2`,
+      values: [paymentId, accountId],
+    });
+    if (!payment) throw new PaymentGatewayError('rejected', `paymentId ${paymentId} is unknown`);
+    return serializePayment(payment);
+  }
+
   async function changeStatus(reference, { from, to, acceptedStatuses }) {
-    await database.query(
-      `UPDATE fake_gateway.payments SET status = $3
-       WHERE id = $1 AND account_id = $2 AND status = ANY($4)
-         AND coalesce(authorization_expires_at > $5, true)`,
-      [reference.paymentId, reference.accountId, to, from, clock.now()],
-    );
-    const payment = await getPayment(reference);
+    const changedPayment = await queryRow(database, {
+      name: 'change_payment_status',
+      text: `
+        UPDATE fake_gateway.payments SET status = $3
+        WHERE id = $1 AND account_id = $2 AND status = ANY($4)
+          AND coalesce(authorization_expires_at > $5, true)
+        RETURNING ${PAYMENT_COLUMNS}`,
+      values: [reference.paymentId, reference.accountId, to, from, clock.now()],
+    });
+    const payment = changedPayment ? serializePayment(changedPayment) : await getPayment(reference);
     if (!acceptedStatuses.includes(payment.status)) {
       throw new PaymentGatewayError('invalid_state', `a ${payment.status} payment cannot be ${to}`);
     }
@@ -137,14 +150,15 @@ export function createGatewayMethods({ database, clock, publicUrl, settings }) {
           `accountId ${accountId} has no payouts`,
         );
       }
-      const { id } = await queryRow(
-        database,
-        `INSERT INTO fake_gateway.payments
-           (idempotency_key, account_id, amount_cents, currency, description, return_url)
-         VALUES ($1, $2, $3, $4, $5, $6)
-         ON CONFLICT (idempotency_key) DO UPDATE SET idempotency_key = $1 RETURNING id`,
-        [idempotencyKey, accountId, amountCents, currency, description, returnUrl],
-      );
+      const { id } = await queryRow(database, {
+        name: 'insert_payment',
+        text: `
+          INSERT INTO fake_gateway.payments
+            (idempotency_key, account_id, amount_cents, currency, description, return_url)
+          VALUES ($1, $2, $3, $4, $5, $6)
+          ON CONFLICT (idempotency_key) DO UPDATE SET idempotency_key = $1 RETURNING id`,
+        values: [idempotencyKey, accountId, amountCents, currency, description, returnUrl],
+      });
       return {
         paymentId: id,
         checkoutUrl: `${settings.cardPageOrigin ?? publicUrl}/dev/card/${id}`,

@@ -1,10 +1,11 @@
-import nodemailer from 'nodemailer';
 import pTimeout from 'p-timeout';
+import { Piscina } from 'piscina';
 import { hashToken } from '../domain/tokens.js';
 
 // A sign-in code is sent during the request, which the app abandons after 15 seconds.
 const SMTP_STEP_TIMEOUT_MS = 10_000;
 const SEND_TIMEOUT_MS = 60_000;
+const MAX_CONCURRENT_SEND_COUNT = 100;
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 // An enhanced status of 5.7.x, such as "relay access denied", faults the sender's configuration.
@@ -15,22 +16,36 @@ function isPasswordSentOverNetwork(smtpUrl) {
   return password !== '' && !LOOPBACK_HOST_PATTERN.test(hostname);
 }
 
+/** Sends from a thread of its own: encoding a message and a TLS handshake would delay requests. */
 export function createMailer({ smtpUrl, mailFrom }) {
-  const transport = nodemailer.createTransport(
-    {
-      url: smtpUrl,
-      requireTLS: isPasswordSentOverNetwork(smtpUrl),
-      dnsTimeout: SMTP_STEP_TIMEOUT_MS,
-      connectionTimeout: SMTP_STEP_TIMEOUT_MS,
-      greetingTimeout: SMTP_STEP_TIMEOUT_MS,
-      socketTimeout: SMTP_STEP_TIMEOUT_MS,
-    },
-    { from: mailFrom },
-  );
-  return {
-    /** @param {import('nodemailer').SendMailOptions} message */
-    send: (message) => pTimeout(transport.sendMail(message), { milliseconds: SEND_TIMEOUT_MS }),
+  const transportOptions = {
+    url: smtpUrl,
+    requireTLS: isPasswordSentOverNetwork(smtpUrl),
+    dnsTimeout: SMTP_STEP_TIMEOUT_MS,
+    connectionTimeout: SMTP_STEP_TIMEOUT_MS,
+    greetingTimeout: SMTP_STEP_TIMEOUT_MS,
+    socketTimeout: SMTP_STEP_TIMEOUT_MS,
   };
+  const pool = new Piscina({
+    filename: new URL('./mailWorker.js', import.meta.url).href,
+    name: 'sendMail',
+    workerData: { transportOptions, defaults: { from: mailFrom } },
+    minThreads: 0,
+    maxThreads: 1,
+    concurrentTasksPerWorker: MAX_CONCURRENT_SEND_COUNT,
+    // A thread that blocks while it waits for a task could not close its connections.
+    atomics: 'disabled',
+    idleTimeout: 60_000,
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+  });
+
+  /** @param {import('nodemailer').SendMailOptions} message */
+  async function send(message) {
+    const failure = await pTimeout(pool.run(message), { milliseconds: SEND_TIMEOUT_MS });
+    if (failure) throw Object.assign(new Error(failure.message), failure);
+  }
+
+  return { send, close: () => pool.destroy() };
 }
 
 /** True when the SMTP server will never accept this message, but may accept others. */

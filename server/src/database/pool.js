@@ -18,9 +18,10 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
  * SET, because poolers such as PgBouncer refuse these as connection parameters. Queries here are
  * short, so compiling one (`jit`) costs more than it saves.
  */
-function applySessionSettings(connection, timeoutMs) {
+function applySessionSettings(connection, { timeoutMs, isCommitSynchronous }) {
   return connection.query(`
     SET jit = off;
+    ${isCommitSynchronous ? '' : 'SET synchronous_commit = off;'}
     SET statement_timeout = ${timeoutMs};
     SET lock_timeout = ${LOCK_TIMEOUT_MS};
     SET idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`);
@@ -29,12 +30,15 @@ function applySessionSettings(connection, timeoutMs) {
 /**
  * `timeoutMs` bounds each statement and each wait for a connection; 0 means no limit. The pool
  * keeps `minPoolSize` idle connections open, since closing one discards its prepared statements.
+ * Without `isCommitSynchronous` a commit does not wait for the disk, so a crash of PostgreSQL can
+ * undo the latest ones, though none that precedes a synchronous commit.
  */
 export function createDatabase({
   databaseUrl,
   poolSize,
   minPoolSize = poolSize,
   timeoutMs = 0,
+  isCommitSynchronous = true,
   logger,
 }) {
   const clientTimeoutMs = timeoutMs > 0 ? timeoutMs + RESPONSE_MARGIN_MS : 0;
@@ -46,7 +50,7 @@ export function createDatabase({
     query_timeout: clientTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    onConnect: (connection) => applySessionSettings(connection, timeoutMs),
+    onConnect: (connection) => applySessionSettings(connection, { timeoutMs, isCommitSynchronous }),
   });
   // Without these listeners, a connection that PostgreSQL closes would end the process.
   const logConnectionError = (error) => logger.warn({ err: error }, 'database connection lost');

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { prepareStatement } from './statements.js';
 
 const quoteIdentifier = pg.escapeIdentifier;
 
@@ -20,29 +21,39 @@ export async function queryRows(connection, query, parameters) {
   return (await connection.query(query, parameters)).rows;
 }
 
-/** Inserts `values`, keyed by column name, and returns the row. Undefined means the default. */
-export function insertRow(connection, table, values) {
+/**
+ * @typedef {object} WriteOptions
+ * @property {boolean} [isPrepared] For a frequent write whose columns a request cannot choose.
+ */
+
+function writeRow(connection, text, entries, { isPrepared = false } = {}) {
+  const values = entries.map(([, value]) => value);
+  return queryRow(connection, isPrepared ? prepareStatement(text, values) : { text, values });
+}
+
+/**
+ * Inserts `values`, keyed by column name, and returns the row. Undefined means the default.
+ * @param {WriteOptions} [options]
+ */
+export function insertRow(connection, table, values, options) {
   const entries = listDefinedEntries(values);
   const columns = listDefinedColumns(values);
   const placeholders = entries.map((entry, index) => `$${index + 1}`);
-  return queryRow(
-    connection,
-    `INSERT INTO ${quoteIdentifier(table)} (${columns}) VALUES (${placeholders}) RETURNING *`,
-    entries.map(([, value]) => value),
-  );
+  const text = `INSERT INTO ${quoteIdentifier(table)} (${columns}) VALUES (${placeholders}) RETURNING *`;
+  return writeRow(connection, text, entries, options);
 }
 
-/** Sets `values` on the row with the given key, such as `{ id }`. Undefined means unchanged. */
-export function updateRow(connection, table, key, values) {
+/**
+ * Sets `values` on the row with the given key, such as `{ id }`. Undefined means unchanged.
+ * @param {WriteOptions} [options]
+ */
+export function updateRow(connection, table, key, values, options) {
   const [[keyColumn, keyValue]] = Object.entries(key);
   // Assigning the key to itself keeps the statement valid when nothing else changes.
   const entries = [[keyColumn, keyValue], ...listDefinedEntries(values)];
   const assignments = entries.map(
     ([column], index) => `${quoteIdentifier(column)} = $${index + 1}`,
   );
-  return queryRow(
-    connection,
-    `UPDATE ${quoteIdentifier(table)} SET ${assignments} WHERE ${assignments[0]} RETURNING *`,
-    entries.map(([, value]) => value),
-  );
+  const text = `UPDATE ${quoteIdentifier(table)} SET ${assignments} WHERE ${assignments[0]} RETURNING *`;
+  return writeRow(connection, text, entries, options);
 }

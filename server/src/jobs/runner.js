@@ -9,7 +9,8 @@ const WORKER_COUNT = 4;
 const QUEUE_POOL_SIZE = 2;
 
 // Without a batch delay graphile-worker does not await the query that records a job's result. A
-// shutdown would then skip that query, and its failure would be an unhandled rejection.
+// shutdown would then skip that query, and its failure would be an unhandled rejection. `localQueue`
+// stays off: in 0.17.3, stopping a pool that holds prefetched jobs aborts the running ones.
 const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** A queue runs one job at a time across all processes, and a key keeps at most one waiting. */
@@ -54,6 +55,8 @@ export async function startRunner(context, tasks) {
     databaseUrl: config.databaseUrl,
     poolSize: QUEUE_POOL_SIZE,
     timeoutMs: config.databaseTimeoutMs,
+    // A lost lock or result only repeats a job, and requests would queue behind these disk writes.
+    isCommitSynchronous: false,
     logger,
   });
   const events = new EventEmitter();

@@ -1,7 +1,8 @@
 import { insertRow, queryRow } from '../../database/rows.js';
 
 export function insertBookingLink(connection, bookingId, tokenHash) {
-  return insertRow(connection, 'booking_links', { booking_id: bookingId, token_hash: tokenHash });
+  const link = { booking_id: bookingId, token_hash: tokenHash };
+  return insertRow(connection, 'booking_links', link, { isPrepared: true });
 }
 
 export function findBookingLink(connection, bookingId, tokenHash) {

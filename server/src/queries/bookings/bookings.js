@@ -1,4 +1,5 @@
 import { listDefinedColumns, queryRow, queryRows } from '../../database/rows.js';
+import { prepareStatement } from '../../database/statements.js';
 import { generateBookingReference } from '../../domain/bookings/references.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
 import { BALANCE_COLUMNS, PAYMENT_PENDING_COLUMN } from '../payments/payments.js';
@@ -100,11 +101,9 @@ export async function insertBookings(connection, bookings, sharedValues) {
       .slice(index, index + INSERT_BATCH_SIZE)
       .map((booking) => ({ reference: generateBookingReference(), ...booking, ...sharedValues }));
     const columns = listDefinedColumns(rows[0]);
-    await connection.query(
-      `INSERT INTO bookings (${columns})
-       SELECT ${columns} FROM jsonb_populate_recordset(NULL::bookings, $1)`,
-      [JSON.stringify(rows)],
-    );
+    const text = `INSERT INTO bookings (${columns})
+      SELECT ${columns} FROM jsonb_populate_recordset(NULL::bookings, $1)`;
+    await connection.query(prepareStatement(text, [JSON.stringify(rows)]));
   }
 }
 

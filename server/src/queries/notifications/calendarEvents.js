@@ -21,7 +21,11 @@ export function listFeedBookings(connection, guideId, { startsAfter, startsBefor
 }
 
 export function findCalendarBooking(connection, bookingId) {
-  return queryRow(connection, `${SELECT_CALENDAR_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
+  return queryRow(connection, {
+    name: 'find_calendar_booking',
+    text: `${SELECT_CALENDAR_BOOKINGS} WHERE bookings.id = $1`,
+    values: [bookingId],
+  });
 }
 
 export async function hasClientEventVersion(connection, bookingId) {

@@ -69,23 +69,24 @@ export function insertGuideNotification(connection, event, now) {
 
 /** The notification with everything that its push and its email need. */
 export function findNotificationForDelivery(connection, notificationId) {
-  return queryRow(
-    connection,
-    `SELECT ${NOTIFICATION_COLUMNS},
-       CASE WHEN recipients.id IS NOT NULL THEN recipients.email
-         WHEN NOT bookings.is_email_withheld THEN bookings.client_email END AS recipient_email,
-       guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
-       bookings.reference, bookings.contact_note,
-       bookings.lifecycle_status AS current_lifecycle_status,
-       bookings.starts_at AS current_starts_at, bookings.due_cents AS current_due_cents,
-       packages.lat, packages.lng, packages.meeting_point_name,
-       packages.meeting_point_directions, packages.equipment_notes
-     FROM ${NOTIFICATION_TABLES}
-     LEFT JOIN packages ON packages.id = bookings.package_id
-     LEFT JOIN users recipients ON recipients.id = notifications.user_id
-     WHERE notifications.id = $1`,
-    [notificationId],
-  );
+  return queryRow(connection, {
+    name: 'find_notification_for_delivery',
+    text: `
+      SELECT ${NOTIFICATION_COLUMNS},
+        CASE WHEN recipients.id IS NOT NULL THEN recipients.email
+          WHEN NOT bookings.is_email_withheld THEN bookings.client_email END AS recipient_email,
+        guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
+        bookings.reference, bookings.contact_note,
+        bookings.lifecycle_status AS current_lifecycle_status,
+        bookings.starts_at AS current_starts_at, bookings.due_cents AS current_due_cents,
+        packages.lat, packages.lng, packages.meeting_point_name,
+        packages.meeting_point_directions, packages.equipment_notes
+      FROM ${NOTIFICATION_TABLES}
+      LEFT JOIN packages ON packages.id = bookings.package_id
+      LEFT JOIN users recipients ON recipients.id = notifications.user_id
+      WHERE notifications.id = $1`,
+    values: [notificationId],
+  });
 }
 
 /** Newest first. */
@@ -93,8 +94,9 @@ export function listUserNotifications(connection, userId, { role, beforeSequence
   return queryRows(
     connection,
     `SELECT ${NOTIFICATION_COLUMNS}, NOT ${IS_UNREAD} AS is_read,
-       EXISTS (SELECT FROM reviews WHERE booking_id = bookings.id) AS has_review
+       reviews.id IS NOT NULL AS has_review
      FROM ${NOTIFICATION_TABLES}
+     LEFT JOIN reviews ON reviews.booking_id = bookings.id
      WHERE notifications.user_id = $1 AND ${HAS_ROLE}
        AND ($3::bigint IS NULL OR sequence_number < $3)
      ORDER BY sequence_number DESC LIMIT $4`,

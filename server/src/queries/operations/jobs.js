@@ -3,15 +3,21 @@
  * payload is stored as it is, so it carries ids and never a secret.
  */
 export function enqueueJob(connection, taskName, payload) {
-  return enqueueJobs(connection, [taskName], payload);
+  return enqueueJobs(connection, [{ taskName, payload }]);
 }
 
-/** Like enqueueJob, for several tasks with one payload, in one round trip. */
-export async function enqueueJobs(connection, taskNames, payload) {
+/**
+ * Like enqueueJob, for several jobs in one statement.
+ * @param {{ taskName: string, payload?: object }[]} jobs
+ */
+export async function enqueueJobs(connection, jobs) {
+  if (jobs.length === 0) return;
+  const specs = jobs.map(({ taskName, payload }) => ({ identifier: taskName, payload }));
   await connection.query({
     name: 'enqueue_jobs',
-    text: 'SELECT FROM unnest($1::text[]) task_name, graphile_worker.add_job(task_name, $2)',
-    values: [taskNames, payload],
+    text: `SELECT FROM graphile_worker.add_jobs(array(
+             SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)))`,
+    values: [JSON.stringify(specs)],
   });
 }
 

@@ -1,11 +1,8 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
 
 export function insertCheckout(connection, values) {
-  return insertRow(connection, 'checkouts', {
-    ...values,
-    items: JSON.stringify(values.items),
-    answers: JSON.stringify(values.answers),
-  });
+  const json = { items: JSON.stringify(values.items), answers: JSON.stringify(values.answers) };
+  return insertRow(connection, 'checkouts', { ...values, ...json }, { isPrepared: true });
 }
 
 /** @returns {Promise<import('../../domain/rowTypes.js').CheckoutRow | undefined>} */
@@ -18,7 +15,7 @@ export function findCheckout(connection, checkoutId) {
 }
 
 export function updateCheckout(connection, checkoutId, values) {
-  return updateRow(connection, 'checkouts', { id: checkoutId }, values);
+  return updateRow(connection, 'checkouts', { id: checkoutId }, values, { isPrepared: true });
 }
 
 /** Returns undefined when the checkout is no longer open. */

@@ -24,13 +24,14 @@ export const BALANCE_COLUMNS = `
 
 /** Only services/payments/steps/ledger.js calls it, which also updates the booking's totals. */
 export function insertPayment(connection, booking, values) {
-  return insertRow(connection, 'payments', {
+  const row = {
     booking_id: booking.id,
     guide_id: booking.guide_id,
     source: booking.source,
     currency: booking.currency,
     ...values,
-  });
+  };
+  return insertRow(connection, 'payments', row, { isPrepared: true });
 }
 
 export function findPaymentByExternalId(connection, externalId) {

@@ -26,14 +26,13 @@ async function findClientEmail(database, booking) {
 }
 
 /** Returns a new secret URL for one email, or null unless it goes to the client while links last. */
-export async function createBookingLink({ config, database, clock }, bookingId, email) {
-  const booking = await findBooking(database, bookingId);
+export async function createBookingLink({ config, database, clock }, booking, email) {
   if (booking.ends_at <= getOldestLinkedEnd(clock)) return null;
   if (email !== (await findClientEmail(database, booking))) return null;
   const token = generateToken();
-  await insertBookingLink(database, bookingId, hashLink(token, email));
+  await insertBookingLink(database, booking.id, hashLink(token, email));
   // An installed app takes over `/b/`, and can show only the bookings of an account.
-  return `${config.publicUrl}/${booking.client_id ? 'b' : 'trips'}/${bookingId}?key=${token}`;
+  return `${config.publicUrl}/${booking.client_id ? 'b' : 'trips'}/${booking.id}?key=${token}`;
 }
 
 /** Returns the booking as its client sees it, or null unless `token` is a live link to it. */

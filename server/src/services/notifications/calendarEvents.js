@@ -1,6 +1,5 @@
 import { hashToken } from '../../domain/tokens.js';
 import {
-  findCalendarBooking,
   hasClientEventVersion,
   recordEventVersions,
 } from '../../queries/notifications/calendarEvents.js';
@@ -45,11 +44,10 @@ export async function exportClientCalendar(context, booking) {
  * The attachments of an email to a client. The event is the booking's current one, so an email that
  * is retried late cannot undo a newer one.
  */
-export async function listCalendarAttachments(context, bookingId) {
-  const booking = await findCalendarBooking(context.database, bookingId);
+export async function listCalendarAttachments(context, booking) {
   const isNeverScheduled =
     booking.lifecycle_status === 'declined' &&
-    !(await hasClientEventVersion(context.database, bookingId));
+    !(await hasClientEventVersion(context.database, booking.id));
   if (isNeverScheduled) return [];
 
   const { method, content } = await exportClientCalendar(context, booking);

@@ -1,11 +1,12 @@
 import { getBookingUrl } from '../../domain/urls.js';
+import { findBooking } from '../../queries/bookings/bookings.js';
 import { findNotificationForDelivery } from '../../queries/notifications/notifications.js';
 import { renderNotificationEmail } from '../../views/emails/notification.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { renderNotificationText } from '../../views/notifications/text.js';
 import { createBookingLink } from '../bookings/bookingLinks.js';
 import { createPaymentLink } from '../payments/paymentLinks.js';
-import { findPendingGuestForm } from '../waivers/guestForms.js';
+import { getPendingGuestForm } from '../waivers/guestForms.js';
 import { listCalendarAttachments } from './calendarEvents.js';
 
 /**
@@ -19,43 +20,46 @@ async function findDeliverableNotification(database, payload) {
   return isApplicable(notification) ? notification : undefined;
 }
 
-function listAttachments(context, notification) {
-  const hasCalendarFile = NOTIFICATION_TYPES[notification.type].email?.hasCalendarFile;
-  return hasCalendarFile && notification.recipient_role === 'client'
-    ? listCalendarAttachments(context, notification.booking_id)
-    : [];
-}
-
 /**
  * The link of the email's button. A client gets a secret one, and anyone else with an account the
  * one that needs sign-in.
  */
-async function createActionUrl(context, notification) {
+async function createActionUrl(context, notification, clientBooking) {
   const { booking_id: bookingId, recipient_email: email, data } = notification;
   if (data.payment_request_id) return createPaymentLink(context, data.payment_request_id);
   if (!bookingId) return null;
-  const isClient = notification.recipient_role === 'client';
-  const secretUrl = isClient ? await createBookingLink(context, bookingId, email) : null;
+  const secretUrl = clientBooking ? await createBookingLink(context, clientBooking, email) : null;
   return secretUrl ?? (notification.user_id && getBookingUrl(context.config, bookingId));
 }
 
 /** Returns the email's `action_url`, and its `guest_form` while guests have yet to fill that in. */
-async function createLinks(context, notification) {
+async function createLinks(context, notification, clientBooking) {
   const { hasMeetingPoint, opensGuestForm } = NOTIFICATION_TYPES[notification.type].email ?? {};
-  const mentionsForm =
-    notification.recipient_role === 'client' && (hasMeetingPoint || opensGuestForm);
-  const guestForm = mentionsForm && (await findPendingGuestForm(context, notification.booking_id));
-  const actionUrl = opensGuestForm ? guestForm?.url : await createActionUrl(context, notification);
+  const mentionsForm = clientBooking && (hasMeetingPoint || opensGuestForm);
+  const guestForm = mentionsForm && getPendingGuestForm(context, clientBooking);
+  const actionUrl = opensGuestForm
+    ? guestForm?.url
+    : await createActionUrl(context, notification, clientBooking);
   return { action_url: actionUrl, guest_form: guestForm };
+}
+
+function listAttachments(context, notification, clientBooking) {
+  const hasCalendarFile = NOTIFICATION_TYPES[notification.type].email?.hasCalendarFile;
+  if (!hasCalendarFile || !clientBooking) return [];
+  const booking = { ...clientBooking, guide_email: notification.guide_email };
+  return listCalendarAttachments(context, booking);
 }
 
 export async function sendNotificationEmail(context, payload) {
   const { config, database, mailer } = context;
   const notification = await findDeliverableNotification(database, payload);
   if (!notification) return;
-  const links = await createLinks(context, notification);
+  const isForClient = notification.booking_id && notification.recipient_role === 'client';
+  const clientBooking = isForClient ? await findBooking(database, notification.booking_id) : null;
+
+  const links = await createLinks(context, notification, clientBooking);
   const email = renderNotificationEmail(config, { ...notification, ...links });
-  const attachments = await listAttachments(context, notification);
+  const attachments = await listAttachments(context, notification, clientBooking);
   await mailer.send({ to: notification.recipient_email, ...email, attachments });
 }
 

@@ -7,6 +7,26 @@ import { enqueueJobs } from '../../queries/operations/jobs.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { admitGuestEmail } from './guestEmails.js';
 
+/** Stores the notification, and returns the jobs that deliver it. */
+async function saveNotification(context, connection, event) {
+  const { clock, notifier } = context;
+  if (!NOTIFICATION_TYPES[event.type]?.[event.recipient]) {
+    throw new Error(`notification type ${event.type} has no text for recipient ${event.recipient}`);
+  }
+  const insertNotification = event.bookingId ? insertBookingNotification : insertGuideNotification;
+  const notification = await insertNotification(connection, event, clock.now());
+  if (!notification) return [];
+  if (!notification.user_id && !(await admitGuestEmail(context, connection, event.bookingId))) {
+    await deleteNotification(connection, notification.id);
+    return [];
+  }
+
+  // One job for each channel, so that retrying one does not repeat the other.
+  const taskNames = ['send_notification_email'];
+  if (notification.user_id && notifier) taskNames.push('send_notification_push');
+  return taskNames.map((taskName) => ({ taskName, payload: { notification_id: notification.id } }));
+}
+
 /**
  * Notifies one person in the Inbox, by email and by push. Call it in the transaction that made the
  * change, after the change, so that a booking's notification describes its new state.
@@ -23,26 +43,14 @@ import { admitGuestEmail } from './guestEmails.js';
  *   so put no other personal data here.
  */
 export async function queueNotification(context, connection, event) {
-  const { clock, notifier } = context;
-  if (!NOTIFICATION_TYPES[event.type]?.[event.recipient]) {
-    throw new Error(`notification type ${event.type} has no text for recipient ${event.recipient}`);
-  }
-  const insertNotification = event.bookingId ? insertBookingNotification : insertGuideNotification;
-  const notification = await insertNotification(connection, event, clock.now());
-  if (!notification) return;
-  if (!notification.user_id && !(await admitGuestEmail(context, connection, event.bookingId))) {
-    await deleteNotification(connection, notification.id);
-    return;
-  }
-
-  // One job for each channel, so that retrying one does not repeat the other.
-  const taskNames = ['send_notification_email'];
-  if (notification.user_id && notifier) taskNames.push('send_notification_push');
-  await enqueueJobs(connection, taskNames, { notification_id: notification.id });
+  await enqueueJobs(connection, await saveNotification(context, connection, event));
 }
 
+/** queueNotification for each of `recipients`. */
 export async function notifyParties(context, connection, recipients, event) {
+  const jobs = [];
   for (const recipient of recipients) {
-    await queueNotification(context, connection, { ...event, recipient });
+    jobs.push(...(await saveNotification(context, connection, { ...event, recipient })));
   }
+  await enqueueJobs(connection, jobs);
 }

@@ -5,7 +5,7 @@ import { findCheckout } from '../../queries/payments/checkouts.js';
 import { getBooking } from '../bookings/bookings.js';
 import { createPaymentRefusalError } from './bookingCheckouts.js';
 import { createRefusalError } from './checkoutEligibility.js';
-import { reconcileCheckout } from './checkoutReconciliation.js';
+import { advanceCheckout } from './checkoutReconciliation.js';
 import { settleBookings, waitForGateway } from './settlement.js';
 
 async function assertCheckoutInProgress(connection, { checkout, payment }) {
@@ -24,9 +24,9 @@ async function assertCheckoutInProgress(connection, { checkout, payment }) {
   throw new ApiError('payment_incomplete', `checkout ${checkout.id} has no authorized card`);
 }
 
-async function completeNewBooking(context, checkoutId) {
-  const result = await waitForGateway(reconcileCheckout(context, checkoutId));
-  const booking = await findBookingByCheckout(context.database, checkoutId);
+async function completeNewBooking(context, checkout) {
+  const result = await waitForGateway(advanceCheckout(context, checkout));
+  const booking = await findBookingByCheckout(context.database, checkout.id);
   if (!booking) {
     if (result) await assertCheckoutInProgress(context.database, result);
     return null;
@@ -44,7 +44,7 @@ export async function completeBookingCheckout(context, bookingId, checkoutId) {
   const storedCheckout = await findCheckout(context.database, checkoutId);
   if (storedCheckout?.booking_id !== bookingId) throw createNotFoundError('checkout', checkoutId);
 
-  const result = await waitForGateway(reconcileCheckout(context, checkoutId));
+  const result = await waitForGateway(advanceCheckout(context, storedCheckout));
   if (!result) return false;
   await assertCheckoutInProgress(context.database, result);
   return result.checkout.state === 'captured';
@@ -59,7 +59,7 @@ export async function completeCheckout(context, user, checkoutId) {
     const isPaid = await completeBookingCheckout(context, checkout.booking_id, checkoutId);
     return isPaid ? getBooking(context, user, checkout.booking_id) : null;
   }
-  const bookingId = await completeNewBooking(context, checkoutId);
+  const bookingId = await completeNewBooking(context, checkout);
   if (bookingId && checkout.handover_id) {
     const handover = await findHandover(context.database, checkout.handover_id);
     await settleBookings(context, [handover.booking_id]);

@@ -9,8 +9,8 @@ import { findHandover } from '../../queries/handovers/handovers.js';
 import { findCheckout, updateCheckout } from '../../queries/payments/checkouts.js';
 import { getCheckoutTransition } from './steps/checkoutTransitions.js';
 
-// A booking takes three steps. The rest allow a few retries before the job takes over.
-const MAX_STEP_COUNT = 6;
+// A booking takes two rounds. The rest allow a few retries before the job takes over.
+const MAX_ROUND_COUNT = 6;
 
 /** A free checkout passes each step at once. A paid one without a payment can only be abandoned. */
 function getStatusWithoutGateway(checkout) {
@@ -64,20 +64,28 @@ function runTransition(context, storedCheckout, payment) {
  * Advances a checkout as far as its payment allows, and returns both. Any number of requests and
  * processes may call it at once. It holds no lock or connection while it calls the gateway.
  */
-export async function reconcileCheckout(context, checkoutId) {
-  let checkout = await findCheckout(context.database, checkoutId);
+export async function advanceCheckout(context, storedCheckout) {
+  let checkout = storedCheckout;
   if (isCheckoutFinished(checkout)) return { checkout };
   let payment = await readPayment(context, checkout);
+  const getStep = () => getCheckoutStep(checkout, payment.status, context.clock.now());
 
-  for (let stepCount = 0; ; stepCount += 1) {
+  for (let roundCount = 1; ; roundCount += 1) {
+    if (getCheckoutTransition(checkout, getStep())) await runTransition(context, checkout, payment);
+
     // The checkout is read after its payment. One that is older than the payment would miss the
     // steps that another request took meanwhile, and find nothing to do.
-    checkout = await findCheckout(context.database, checkoutId);
+    checkout = await findCheckout(context.database, checkout.id);
     if (!checkout.gateway_payment_id) payment = await readPayment(context, checkout);
 
-    const step = getCheckoutStep(checkout, payment.status, context.clock.now());
-    if (!step || stepCount === MAX_STEP_COUNT) return { checkout, payment };
-    if (getCheckoutTransition(checkout, step)) await runTransition(context, checkout, payment);
-    else payment = await runGatewayStep(context, checkout, step);
+    const step = getStep();
+    if (!step || roundCount === MAX_ROUND_COUNT) return { checkout, payment };
+    if (!getCheckoutTransition(checkout, step))
+      payment = await runGatewayStep(context, checkout, step);
   }
+}
+
+/** advanceCheckout, for a caller that has not just read the checkout. */
+export async function reconcileCheckout(context, checkoutId) {
+  return advanceCheckout(context, await findCheckout(context.database, checkoutId));
 }

@@ -157,8 +157,7 @@ export function confirmGuestNames(context, user, bookingId) {
 }
 
 /** Returns the booking's `GuestFormStatus` while its form is open and incomplete, or else null. */
-export async function findPendingGuestForm({ config, database, clock }, bookingId) {
-  const booking = await findBooking(database, bookingId);
+export function getPendingGuestForm({ config, clock }, booking) {
   const status = serializeGuestFormStatus(config, booking, clock.now());
   return status?.url && !status.is_complete ? status : null;
 }

@@ -2456,7 +2456,7 @@ paths:
         - name: sort
           in: query
           description: >-
-            Sorts the first 500 matches: those in the map area, or with `lat` and `lng` those up to 100 km farther than the first. `price` is the lowest total for `party_size` first, one currency after another. `rating` is the highest `rating_avg` first. `guides` is empty.
+            Sorts the first 250 packages from the first match on: those in the map area, or with `lat` and `lng` those up to 100 km farther than the first. `date` and `party_size` then filter them. `price` is the lowest total for `party_size` first, one currency after another. `rating` is the highest `rating_avg` first. `guides` is empty.
           schema: { type: string, enum: [ price, rating ] }
         - name: north
           in: query
@@ -5096,7 +5096,7 @@ components:
               description: The text that was searched instead, when a word of `q` was misspelled or unknown.
             is_truncated:
               type: boolean
-              description: True on the last page when results remain beyond the 2,000th row, or with `sort` the 500th.
+              description: True on the last page when results remain beyond the 2,000th row, or with `sort` the 250th.
     PackageCluster:
       type: object
       description: Some packages, their mean position, the box around them, and the best one's card.
@@ -5117,7 +5117,8 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/PackageCluster' } }
         is_truncated:
           type: boolean
-          description: True when the area has more than 2,000 matches, and only the best are counted.
+          description: >-
+            True when only the best matches are counted: 1,000, or 250 with `date` or `party_size`.
     GuideSearchCard:
       type: object
       required: [ id, slug, display_name, area_name, rating_avg, rating_count, photo_url ]

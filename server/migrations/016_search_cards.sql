@@ -83,7 +83,15 @@ SELECT
   make_interval(mins => packages.min_lead_time_min) AS min_lead_time,
   (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
     AS photo_storage_key,
-  (SELECT to_json(package_cards) FROM package_cards WHERE id = packages.id) AS card,
+  to_json(cards) AS card,
+  -- What `sort` compares.
+  cards.currency,
+  cards.pricing_unit,
+  cards.price_cents,
+  cards.included_guest_count,
+  cards.extra_guest_cents,
+  cards.rating_avg,
+  cards.rating_count,
   array_to_string(split_search_words(packages.title), ' ') AS normalized_title,
   to_search_vector(headline) AS headline_vector,
   to_search_vector(
@@ -92,6 +100,8 @@ SELECT
 FROM packages
 JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
 JOIN users ON users.id = packages.guide_id
+-- With a plain join, a plan made for small tables would build every card for each row.
+CROSS JOIN LATERAL (SELECT * FROM package_cards WHERE id = packages.id LIMIT 1) cards
 CROSS JOIN concat_ws(' ', packages.title, packages.category, array_to_string(packages.keywords, ' '))
   headline
 WHERE packages.active AND packages.hidden_at IS NULL AND guide_profiles.hidden_at IS NULL;
@@ -149,7 +159,7 @@ CREATE INDEX package_search_relevance_index ON package_search USING gist (
 ) WHERE quality_rank >= 0;
 
 -- The candidates of a selective map area or of rare words.
-CREATE INDEX ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng);
+CREATE INDEX ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng, id, quality_rank);
 CREATE INDEX ON package_search USING gin (headline_vector) WITH (fastupdate = off);
 CREATE INDEX ON package_search USING gin (search_vector) WITH (fastupdate = off);
 

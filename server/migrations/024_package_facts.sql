@@ -65,7 +65,15 @@ SELECT
   make_interval(mins => packages.min_lead_time_min) AS min_lead_time,
   (SELECT storage_key FROM photos WHERE package_id = packages.id ORDER BY position LIMIT 1)
     AS photo_storage_key,
-  (SELECT to_json(package_cards) FROM package_cards WHERE id = packages.id) AS card,
+  to_json(cards) AS card,
+  -- What `sort` compares.
+  cards.currency,
+  cards.pricing_unit,
+  cards.price_cents,
+  cards.included_guest_count,
+  cards.extra_guest_cents,
+  cards.rating_avg,
+  cards.rating_count,
   array_to_string(split_search_words(packages.title), ' ') AS normalized_title,
   to_search_vector(headline) AS headline_vector,
   to_search_vector(concat_ws(' ', headline, users.display_name, guide_profiles.area_name,
@@ -76,6 +84,8 @@ SELECT
 FROM packages
 JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
 JOIN users ON users.id = packages.guide_id
+-- With a plain join, a plan made for small tables would build every card for each row.
+CROSS JOIN LATERAL (SELECT * FROM package_cards WHERE id = packages.id LIMIT 1) cards
 CROSS JOIN concat_ws(' ', packages.title, packages.category, array_to_string(packages.keywords, ' '))
   headline
 WHERE packages.active AND packages.hidden_at IS NULL AND guide_profiles.hidden_at IS NULL;

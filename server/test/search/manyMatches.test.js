@@ -4,7 +4,14 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { rebuildVocabulary } from '../../src/services/search/search.js';
 import { createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createPackages, KALISPELL, LISBON, readAllIds, searchTitles } from './support.js';
+import {
+  createPackages,
+  KALISPELL,
+  LISBON,
+  readAllIds,
+  readAllPages,
+  searchTitles,
+} from './support.js';
 
 const server = useTestServer();
 
@@ -91,6 +98,45 @@ describe('a search with more than 500 title matches', () => {
     const titles = await searchTitles(server.api, { q: 'kayak', category: 'fishing' });
 
     expect(titles).toEqual(['Kayak fishing']);
+  });
+
+  it('sorts the first 250 and reports the rest as truncated', async () => {
+    const pages = await readAllPages(server.api, '/packages', { sort: 'price', limit: 100 });
+
+    expect(pages.map((page) => [page.items.length, page.is_truncated])).toEqual([
+      [100, false],
+      [100, false],
+      [50, true],
+    ]);
+  });
+
+  it('sorts a match that follows 500 packages without a slot', async () => {
+    const [tripPackage] = await createPackages(server, [{ title: 'Distant', ...LISBON }]);
+    await createSlot(server, tripPackage);
+
+    const titles = await searchTitles(server.api, { ...KALISPELL, sort: 'price', party_size: 2 });
+
+    expect(titles).toEqual(['Distant']);
+  });
+
+  it('clusters every match', async () => {
+    const { body } = await server.api.get('/package-clusters', AREA).expect(200);
+
+    expect(body).toMatchObject({ items: [{ package_count: 501 }], is_truncated: false });
+  });
+
+  it('reports the clusters as truncated past 250 matches with a slot for the party', async () => {
+    await Promise.all(
+      (await server.queryRows('SELECT * FROM packages LIMIT 251')).map((row) =>
+        createSlot(server, row),
+      ),
+    );
+
+    const { body } = await server.api
+      .get('/package-clusters', { ...AREA, party_size: 2 })
+      .expect(200);
+
+    expect(body.is_truncated).toBe(true);
   });
 
   it('filters by party size', async () => {

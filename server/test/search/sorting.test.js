@@ -79,6 +79,25 @@ describe('sort=price', () => {
     expect(titles).toEqual(['Sunset sail', 'Sunset walk']);
   });
 
+  it('pages over the packages that have no slot for the party', async () => {
+    const createOverrides = (price_cents) => ({ price_cents, ...KALISPELL });
+    await createBookableSlot(server, { price_cents: 500, ...WHITEFISH });
+    await createBookableSlot(server, createOverrides(100));
+    await createBookableSlot(server, createOverrides(300));
+    await createPackages(server, [
+      createOverrides(50),
+      createOverrides(200),
+      createOverrides(400),
+      createOverrides(600),
+    ]);
+
+    const query = { ...WHITEFISH, sort: 'price', party_size: 2, limit: 1 };
+    const pages = await readAllPages(server.api, '/packages', query);
+
+    const prices = pages.map((page) => page.items.map((item) => item.price_cents));
+    expect(prices).toEqual([[100], [300], [500]]);
+  });
+
   it('continues on the next page', async () => {
     const overridesList = [300, 100, 200].map((price_cents) => ({ price_cents }));
     await createPackages(server, overridesList);

@@ -1,8 +1,14 @@
-import { crossesAntimeridian } from './search.js';
+import { crossesAntimeridian, needsSlot } from './search.js';
 
-export const MAX_CLUSTERED_COUNT = 2000;
+const MAX_CLUSTERED_COUNT = 1000;
+const MAX_CLUSTERED_COUNT_WITH_SLOTS = 250;
 const MAX_CELLS_PER_SPAN = 10;
 const MIN_SPAN_DEGREES = 0.0001;
+
+/** A date or a party size reads the slots of each package, which is far slower than its pin. */
+export function getMaxClusteredCount(search) {
+  return needsSlot(search) ? MAX_CLUSTERED_COUNT_WITH_SLOTS : MAX_CLUSTERED_COUNT;
+}
 
 /** A power of two, so that the cells stay the same while the map is panned. */
 function getCellDegrees(spanDegrees) {

@@ -34,6 +34,10 @@ export function chooseOrder({ position, area }) {
   return position && !area ? 'nearest' : 'relevance';
 }
 
+export function needsSlot({ date, partySize }) {
+  return Boolean(date || partySize);
+}
+
 export function crossesAntimeridian({ west, east }) {
   return west > east;
 }

@@ -3,35 +3,33 @@
 import { priceSelection, sumItems } from '../bookings/priceItems.js';
 import { getDistanceKm } from './distance.js';
 
-export const MAX_SORTED_COUNT = 500;
+export const MAX_SORTED_COUNT = 250;
 const NEARBY_RANGE_KM = 100;
 
 /**
- * @typedef {object} Match
- * @property {string} id
- * @property {number} tier
- * @property {object} card The row of the view package_cards.
+ * @typedef {object} SortInput A package's `tier`, and those fields of its card that give its
+ *   position, its base price and its rating.
  */
 
 /** What the party pays at the base price, without extras. */
 export function getPartyTotalCents(card, partySize = 1) {
-  return sumItems(priceSelection(card, { party_size: partySize }));
+  return sumItems(priceSelection({ price_options: [], ...card }, { party_size: partySize }));
 }
 
 /**
  * The area that a position searches. It is measured from the first match, so that a distant place
  * name still has results.
- * @param {Match[]} matches
+ * @param {SortInput[]} matches
  */
 export function listNearbyMatches(matches, position) {
-  const distancesKm = matches.map(({ card }) => getDistanceKm(position, card));
+  const distancesKm = matches.map((match) => getDistanceKm(position, match));
   return matches.filter((match, index) => distancesKm[index] <= distancesKm[0] + NEARBY_RANGE_KM);
 }
 
 /** Amounts in different currencies are not comparable, so each currency is listed by itself. */
 function createPriceComparator(matches, partySize) {
-  const currencies = [...new Set(matches.map(({ card }) => card.currency))];
-  const totals = new Map(matches.map(({ card }) => [card, getPartyTotalCents(card, partySize)]));
+  const currencies = [...new Set(matches.map((match) => match.currency))];
+  const totals = new Map(matches.map((match) => [match, getPartyTotalCents(match, partySize)]));
   return (first, second) =>
     currencies.indexOf(first.currency) - currencies.indexOf(second.currency) ||
     totals.get(first) - totals.get(second);
@@ -45,13 +43,13 @@ function compareRatings(first, second) {
 
 /**
  * Sorts each tier. Ties keep the order of `matches`.
- * @param {Match[]} matches
+ * @param {SortInput[]} matches
  * @param {'price' | 'rating'} sort
  */
 export function sortMatches(matches, sort, partySize) {
-  const compareCards =
+  const compareMatches =
     sort === 'price' ? createPriceComparator(matches, partySize) : compareRatings;
   return matches.toSorted(
-    (first, second) => first.tier - second.tier || compareCards(first.card, second.card),
+    (first, second) => first.tier - second.tier || compareMatches(first, second),
   );
 }

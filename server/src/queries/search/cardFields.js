@@ -2,10 +2,12 @@
 // depend on the request. The row of package_search or guide_search is always aliased `entry`, and
 // `bind` is from createParameters.
 
+import { needsSlot } from '../../domain/search/search.js';
+
 export const STORAGE_KEY_PLACEHOLDER = '{storage_key}';
 
 /** What a scan must select for buildPackageCard and buildNextSlotQuery. */
-export const PACKAGE_CARD_INPUTS = `entry.id, entry.card, entry.photo_storage_key, entry.location,
+const PACKAGE_CARD_INPUTS = `entry.id, entry.card, entry.photo_storage_key, entry.location,
   entry.payouts_enabled, entry.min_lead_time`;
 
 /** The sub-select makes a prepared statement compute the position once instead of for each row. */
@@ -45,6 +47,22 @@ export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
       AND starts_at > ${currentTime} AND starts_at >= ${currentTime} + entry.min_lead_time
       AND ${dateCondition}
     ORDER BY starts_at LIMIT 1`;
+}
+
+/**
+ * The `columns` and the `join` of a scan, and the `nextSlot` expression over its rows. A date or a
+ * party size needs a slot to match. Otherwise slots are read for the page's rows only.
+ */
+export function buildAvailability(bind, search) {
+  const nextSlotQuery = buildNextSlotQuery(bind, search);
+  if (needsSlot(search)) {
+    return {
+      columns: `${PACKAGE_CARD_INPUTS}, slot.next_slot`,
+      join: `CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
+      nextSlot: 'entry.next_slot',
+    };
+  }
+  return { columns: PACKAGE_CARD_INPUTS, join: '', nextSlot: `(${nextSlotQuery})` };
 }
 
 function buildCard(fields) {

@@ -1,7 +1,8 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import { buildNextSlotQuery, buildPackageCard } from './cardFields.js';
+import { buildAvailability, buildNextSlotQuery, buildPackageCard } from './cardFields.js';
 import { buildNotBlockedCondition } from './searchConditions.js';
+import { buildFencedSource } from './searchScans.js';
 
 async function queryCards(connection, text, values) {
   const rows = await queryRows(connection, prepareStatement(text, values));
@@ -19,14 +20,24 @@ export function listPackageCardsByGuide(connection, guideId, options) {
   return queryCards(connection, text, values);
 }
 
-/** Keeps the order of `packageIds`. */
-export function listPackageCardsByIds(connection, packageIds, options) {
+/** The first `maxCount` of `packageIds` that have a slot for the search's date and party size. */
+export function listPackageCardsByIds(
+  connection,
+  packageIds,
+  search,
+  maxCount = packageIds.length,
+) {
   const { values, bind } = createParameters();
-  const ids = bind(packageIds, 'uuid[]');
+  const { columns, join, nextSlot } = buildAvailability(bind, search);
+  // The fence rules out a hash join, so the scan stops at the last row needed.
   const text = `
-    SELECT ${buildPackageCard(bind, options, `(${buildNextSlotQuery(bind, options)})`)}::json AS card
-    FROM package_search entry WHERE entry.id = ANY (${ids})
-    ORDER BY array_position(${ids}, entry.id)`;
+    SELECT ${buildPackageCard(bind, search, nextSlot)}::json AS card
+    FROM (
+      SELECT ${columns}
+      FROM unnest((SELECT ${bind(packageIds, 'uuid[]')})) WITH ORDINALITY requested (id, position)
+      CROSS JOIN LATERAL ${buildFencedSource('package_search', 'id = requested.id')} ${join}
+      ORDER BY position LIMIT (SELECT ${bind(maxCount, 'int')})
+    ) entry`;
   return queryCards(connection, text, values);
 }
 

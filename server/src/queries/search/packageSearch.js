@@ -1,11 +1,11 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
+import { needsSlot } from '../../domain/search/search.js';
 import {
+  buildAvailability,
   buildGuideCard,
   buildLocation,
-  buildNextSlotQuery,
   buildPackageCard,
-  PACKAGE_CARD_INPUTS,
 } from './cardFields.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilters } from './searchCandidates.js';
 import { buildBlockedIds, buildPackageFilters } from './searchConditions.js';
@@ -20,6 +20,9 @@ import {
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
 const MAX_PREPARED_TIER_COUNT = 5;
+const SORT_INPUTS = `entry.id, entry.lat, entry.lng, entry.currency, entry.pricing_unit,
+  entry.price_cents, entry.included_guest_count, entry.extra_guest_cents, entry.rating_avg,
+  entry.rating_count`;
 
 /** For each order of results, the builder of one tier's query. */
 const ORDERS = {
@@ -36,37 +39,14 @@ function buildSource(bind, search, tier) {
   return buildFencedSource('package_search', condition);
 }
 
-function buildMatchQuery(bind, search, { columns, join }) {
-  const scan = {
-    columns,
-    join,
-    condition: buildPackageFilters(bind, search),
-    after: search.after,
-    // The planner needs a literal to choose an ordered index scan. Rounding bounds the number of
-    // prepared statements, and the extra row proves a next page.
-    rowCount: Math.ceil(search.limit / ROW_COUNT_STEP) * ROW_COUNT_STEP + 1,
-  };
+/** The first `rowCount` matches after `search.after`. `rowCount` becomes part of the SQL text. */
+function buildMatchQuery(bind, search, { columns, join, rowCount }) {
+  const condition = buildPackageFilters(bind, search);
+  const scan = { columns, join, condition, after: search.after, rowCount };
   return buildTieredQuery(bind, scan, search.tiers, (tierScan, tier) => {
     const source = buildSource(bind, search, tier);
     return ORDERS[search.order](bind, { ...tierScan, source }, search, tier);
   });
-}
-
-function needsSlot({ date, partySize }) {
-  return Boolean(date || partySize);
-}
-
-/** A date or party size needs a slot to match. Otherwise slots are read for the page's rows only. */
-function buildAvailability(bind, search) {
-  const nextSlotQuery = buildNextSlotQuery(bind, search);
-  if (needsSlot(search)) {
-    return {
-      columns: `${PACKAGE_CARD_INPUTS}, slot.next_slot`,
-      join: `CROSS JOIN LATERAL (${nextSlotQuery}) slot`,
-      nextSlot: 'entry.next_slot',
-    };
-  }
-  return { columns: PACKAGE_CARD_INPUTS, join: '', nextSlot: `(${nextSlotQuery})` };
 }
 
 function buildLocalGuidesQuery(bind, search) {
@@ -91,9 +71,11 @@ function createStatement({ tiers }, text, values) {
 
 function buildPackageSearch(search, cardType) {
   const { values, bind } = createParameters();
-  const { nextSlot, ...availability } = buildAvailability(bind, search);
+  const { columns, join, nextSlot } = buildAvailability(bind, search);
   const card = buildPackageCard(bind, search, nextSlot);
   const limit = bind(search.limit, 'int');
+  // Rounding bounds the number of prepared statements, and the extra row proves a next page.
+  const rowCount = Math.ceil(search.limit / ROW_COUNT_STEP) * ROW_COUNT_STEP + 1;
   // The aggregates keep the order of the subquery, provided that nothing is joined to it.
   const text = `
     SELECT
@@ -103,7 +85,7 @@ function buildPackageSearch(search, cardType) {
       (array_agg(tier))[${limit}] AS tier,
       (array_agg(sort_value))[${limit}] AS sort_value,
       (array_agg(id))[${limit}] AS id
-    FROM (${buildMatchQuery(bind, search, availability)}) entry`;
+    FROM (${buildMatchQuery(bind, search, { columns, join, rowCount })}) entry`;
   return createStatement(search, text, values);
 }
 
@@ -113,34 +95,52 @@ function buildPackageSearch(search, cardType) {
  * @param {'json' | 'text'} cardType Whether the cards are returned as arrays or as JSON text.
  */
 export async function findPackageSearchPage(connection, search, cardType) {
-  const tiers = await chooseCandidateFilters(connection, search);
+  const tiers = await chooseCandidateFilters(connection, search, search.limit);
   return queryRow(connection, buildPackageSearch({ ...search, tiers }, cardType));
 }
 
-function buildFirstMatchesQuery(bind, search, columns, maxCount) {
-  const join = needsSlot(search) ? buildAvailability(bind, search).join : '';
-  const matchQuery = buildMatchQuery(bind, { ...search, limit: maxCount }, { columns, join });
-  return `SELECT * FROM (${matchQuery}) matches LIMIT ${maxCount}`;
+function buildSlotJoin(bind, search) {
+  return needsSlot(search) ? buildAvailability(bind, search).join : '';
 }
 
-/** The first `maxCount` matches in result order: their sort key, and their stored `card`. */
-export async function listPackageMatches(connection, search, maxCount) {
-  const tiers = await chooseCandidateFilters(connection, search);
+function querySortInputs(connection, search, { rowCount, buildJoin = () => '' }) {
   const { values, bind } = createParameters();
-  const text = buildFirstMatchesQuery(bind, { ...search, tiers }, 'entry.id, entry.card', maxCount);
-  return queryRows(connection, createStatement(search, text, values));
+  const scan = { columns: SORT_INPUTS, join: buildJoin(bind, search), rowCount };
+  return queryRows(
+    connection,
+    createStatement(search, buildMatchQuery(bind, search, scan), values),
+  );
+}
+
+/**
+ * The first match and the packages that follow it in result order, `maxCount` in all. Only the first
+ * is known to have a slot for the date and the party size, since reading each one's would be slow.
+ * @returns {Promise<import('../../domain/search/sorting.js').SortInput[]>}
+ */
+export async function listSortInputs(connection, search, maxCount) {
+  const tiers = await chooseCandidateFilters(connection, search, maxCount);
+  const tieredSearch = { ...search, tiers };
+  if (!needsSlot(search)) return querySortInputs(connection, tieredSearch, { rowCount: maxCount });
+
+  const firstScan = { rowCount: 1, buildJoin: buildSlotJoin };
+  const [first] = await querySortInputs(connection, tieredSearch, firstScan);
+  if (!first) return [];
+  const after = { tier: first.tier, sortValue: first.sort_value, id: first.id };
+  const laterScan = { rowCount: maxCount - 1 };
+  return [first, ...(await querySortInputs(connection, { ...tieredSearch, after }, laterScan))];
 }
 
 /** Groups the first `maxCount` matches by grid cell. The cell with the best match comes first. */
 export async function listMatchClusters(connection, search, { cellSize, maxCount }) {
-  const tiers = await chooseCandidateFilters(connection, search);
+  const tiers = await chooseCandidateFilters(connection, search, maxCount);
   const { values, bind } = createParameters();
   const columns = 'entry.id, entry.lat, entry.lng';
+  const scan = { columns, join: buildSlotJoin(bind, search), rowCount: maxCount };
   const text = `
     SELECT (array_agg(id ORDER BY tier, sort_value, id))[1] AS first_id, count(*) AS package_count,
       avg(lat) AS lat, avg(lng) AS lng,
       max(lat) AS north, min(lat) AS south, max(lng) AS east, min(lng) AS west
-    FROM (${buildFirstMatchesQuery(bind, { ...search, tiers }, columns, maxCount)}) entry
+    FROM (${buildMatchQuery(bind, { ...search, tiers }, scan)}) entry
     GROUP BY floor(entry.lat / ${bind(cellSize.lat, 'float8')}),
       floor(entry.lng / ${bind(cellSize.lng, 'float8')})
     ORDER BY min(ARRAY[tier, sort_value]), first_id`;

@@ -10,7 +10,8 @@ const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
-const MAX_FACT_MATCH_COUNT = 1000;
+const FACT_SAMPLE_SIZE = 300;
+const MAX_FACT_SAMPLE_MATCH_COUNT = 3;
 
 function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
   return `SELECT package_id FROM slots
@@ -36,12 +37,12 @@ async function countRows(connection, maxCount, buildQuery) {
 }
 
 /** With keywords, only the area's matches are read, so it may hold more packages. */
-function getMaxAreaPackageCount(tier) {
-  return tier.tsquery ? Math.ceil(MAX_AREA_MATCH_COUNT / tier.fraction) : MAX_AREA_PACKAGE_COUNT;
+function getMaxAreaPackageCount(tier, rowCount) {
+  if (tier.tsquery) return Math.ceil(MAX_AREA_MATCH_COUNT / tier.fraction);
+  return Math.max(MAX_AREA_PACKAGE_COUNT, 2 * rowCount);
 }
 
-function countAreaPackages(connection, { area }, tiers) {
-  const maxCount = Math.max(...tiers.map(getMaxAreaPackageCount));
+function countAreaPackages(connection, area, maxCount) {
   const buildQuery = (bind) => `SELECT FROM package_search WHERE ${buildAreaMatch(bind, area)}`;
   return countRows(connection, maxCount, buildQuery);
 }
@@ -51,35 +52,40 @@ function countOpenSlots(connection, search) {
   return countRows(connection, MAX_OPEN_SLOT_COUNT, buildQuery);
 }
 
-function countFactMatches(connection, search) {
-  const buildQuery = (bind) =>
-    `SELECT FROM package_search entry WHERE ${buildFactMatch(bind, search)}`;
-  return countRows(connection, MAX_FACT_MATCH_COUNT, buildQuery);
+/** Counts in a sample, because an inverted index reads every match before it returns the first. */
+function countFactSampleMatches(connection, search) {
+  const buildQuery = (bind) => `SELECT
+    FROM (SELECT difficulty, languages FROM package_search ORDER BY id LIMIT ${FACT_SAMPLE_SIZE}) entry
+    WHERE ${buildFactMatch(bind, search)}`;
+  return countRows(connection, MAX_FACT_SAMPLE_MATCH_COUNT, buildQuery);
 }
 
 /**
  * Returns the search's tiers, each with the `candidateFilter` of CANDIDATE_FILTERS to start from.
- * A tier without one is scanned in result order.
+ * A tier without one is scanned in result order, until it has `rowCount` rows.
  */
-export async function chooseCandidateFilters(connection, search) {
+export async function chooseCandidateFilters(connection, search, rowCount) {
   const { tiers, totalCount, area, date, difficulty, language } = search;
   const hasFewMatches = (tier) => tier.fraction * totalCount <= MAX_KEYWORD_MATCH_COUNT;
   // A title has its own index in result order.
   const broadTiers = tiers.filter((tier) => !tier.title && !hasFewMatches(tier));
   const hasBroadTier = broadTiers.length > 0;
+  const areaLimits = broadTiers.map((tier) => getMaxAreaPackageCount(tier, rowCount));
   const areaPackageCount =
-    area && hasBroadTier ? await countAreaPackages(connection, search, broadTiers) : Infinity;
+    area && hasBroadTier
+      ? await countAreaPackages(connection, area, Math.max(...areaLimits))
+      : Infinity;
   const openSlotCount = date && hasBroadTier ? await countOpenSlots(connection, search) : Infinity;
   const factMatchCount =
     (difficulty || language) && hasBroadTier
-      ? await countFactMatches(connection, search)
+      ? await countFactSampleMatches(connection, search)
       : Infinity;
 
   function chooseFilter(tier) {
     if (tier.title) return undefined;
     if (hasFewMatches(tier)) return 'keywords';
-    if (areaPackageCount <= getMaxAreaPackageCount(tier)) return 'area';
-    if (factMatchCount <= MAX_FACT_MATCH_COUNT) return 'facts';
+    if (areaPackageCount <= getMaxAreaPackageCount(tier, rowCount)) return 'area';
+    if (factMatchCount <= MAX_FACT_SAMPLE_MATCH_COUNT) return 'facts';
     return openSlotCount <= MAX_OPEN_SLOT_COUNT ? 'date' : undefined;
   }
   return tiers.map((tier) => ({ ...tier, candidateFilter: chooseFilter(tier) }));

@@ -32,13 +32,14 @@ function buildUnorderedQuery(bind, scan, sortValue) {
 
 /**
  * Reads a GiST index in `indexOrder`. Rows can tie in that order, as those that share a pin do, so
- * every tie is fetched before the id decides.
+ * every tie is fetched before the id decides. The sub-select hides the count from the planner,
+ * which underestimates the matches and would sort them all for a long page.
  */
 function buildGistOrderQuery(bind, scan, sortValue, indexOrder = 'sort_value') {
   return `
     SELECT * FROM (
       ${buildUnorderedQuery(bind, scan, sortValue)}
-      ORDER BY ${indexOrder} FETCH FIRST ${scan.rowCount} ROWS WITH TIES
+      ORDER BY ${indexOrder} FETCH FIRST (SELECT ${scan.rowCount}) ROWS WITH TIES
     ) first_rows
     ORDER BY sort_value, id LIMIT ${scan.rowCount}`;
 }

@@ -1,4 +1,4 @@
-import { getCellSize, MAX_CLUSTERED_COUNT } from '../../domain/search/mapGrid.js';
+import { getCellSize, getMaxClusteredCount } from '../../domain/search/mapGrid.js';
 import {
   chooseOrder,
   createNextCursor,
@@ -16,7 +16,7 @@ import { listPackageCardsByIds } from '../../queries/search/packageCards.js';
 import {
   findPackageSearchPage,
   listMatchClusters,
-  listPackageMatches,
+  listSortInputs,
 } from '../../queries/search/packageSearch.js';
 import { resolveKeywords } from './keywords.js';
 import { getCardOptions } from './packageCards.js';
@@ -68,17 +68,19 @@ async function findSortedPage(context, user, query) {
   const { depth, limit } = readPageRequest(query);
   const search = await resolveSearch(context, user, query);
 
-  const matches = await listPackageMatches(context.database, search, MAX_SORTED_COUNT + 1);
+  const matches = await listSortInputs(context.database, search, MAX_SORTED_COUNT + 1);
   const areaMatches =
     search.order === 'nearest' ? listNearbyMatches(matches, search.position) : matches;
   const rows = sortMatches(areaMatches.slice(0, MAX_SORTED_COUNT), query.sort, search.partySize);
-  const pageRows = rows.slice(depth, depth + limit);
-  const pageIds = pageRows.map((row) => row.id);
-  const hasMoreRows = rows.length > depth + limit;
+  const remainingIds = rows.slice(depth).map((row) => row.id);
+  const cards = await listPackageCardsByIds(context.database, remainingIds, search, limit + 1);
+  const hasMoreRows = cards.length > limit;
+  // The cursor's depth also counts the rows that had no slot.
+  const readCount = hasMoreRows && remainingIds.indexOf(cards[limit].id);
   return {
-    items: await listPackageCardsByIds(context.database, pageIds, search),
+    items: cards.slice(0, limit),
     guides: [],
-    next_cursor: hasMoreRows ? createNextCursor({ depth, limit }, pageRows.at(-1)) : null,
+    next_cursor: hasMoreRows ? createNextCursor({ depth, limit: readCount }, rows[depth]) : null,
     corrected_q: rows.length > 0 ? search.correctedText : null,
     is_truncated: !hasMoreRows && areaMatches.length > MAX_SORTED_COUNT,
   };
@@ -107,9 +109,10 @@ export async function searchPackagesAsJson(context, user, query) {
 /** Returns the `PackageClusterList` schema. */
 export async function listPackageClusters(context, user, query) {
   const search = await resolveSearch(context, user, query);
+  const maxCount = getMaxClusteredCount(search);
   const rows = await listMatchClusters(context.database, search, {
     cellSize: getCellSize(search.area),
-    maxCount: MAX_CLUSTERED_COUNT + 1,
+    maxCount: maxCount + 1,
   });
   const firstIds = rows.map((row) => row.first_id);
   const cards = await listPackageCardsByIds(context.database, firstIds, search);
@@ -119,6 +122,6 @@ export async function listPackageClusters(context, user, query) {
       ...rowsByFirstId.get(card.id),
       card,
     })),
-    is_truncated: rows.reduce((sum, row) => sum + row.package_count, 0) > MAX_CLUSTERED_COUNT,
+    is_truncated: rows.reduce((sum, row) => sum + row.package_count, 0) > maxCount,
   };
 }

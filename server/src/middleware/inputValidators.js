@@ -1,6 +1,8 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import OpenApiValidator from 'express-openapi-validator';
+import { createNotFoundError } from '../domain/errors.js';
+import { isUuid } from '../domain/uuids.js';
 import { convertToApiError } from './errors.js';
 import { loadApiSpec } from './validation.js';
 
@@ -73,4 +75,11 @@ export function createQueryValidator(operationId) {
 /** For a form that no operation matches. `schemaName` is a key of `components.schemas`. */
 export function createSchemaValidator(schemaName) {
   return compileNestedValidator({ $ref: `#/components/schemas/${schemaName}` });
+}
+
+/** Returns a path parameter that must be a UUID. Anything else gives the 404 page. */
+export function readIdParameter(req, name = 'id') {
+  const id = req.params[name];
+  if (!isUuid(id)) throw createNotFoundError('page', id);
+  return id;
 }

@@ -1,7 +1,7 @@
 import { hashToken } from '../../domain/tokens.js';
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { requestSignInCode, signInWithCode } from '../../services/accounts/signIn.js';
 import { setSessionCookie } from '../session.js';
-import { createBodyValidator } from '../validation.js';
 
 const DOUBLE_SUBMIT_MS = 10_000;
 const signInsByForm = new Map();

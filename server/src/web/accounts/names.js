@@ -1,6 +1,6 @@
 import { createFieldError } from '../../domain/errors.js';
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { updateAccount } from '../../services/accounts/accounts.js';
-import { createBodyValidator } from '../validation.js';
 
 const validateAccount = createBodyValidator('updateAccount');
 

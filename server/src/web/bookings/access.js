@@ -1,5 +1,6 @@
 import { createNotFoundError } from '../../domain/errors.js';
 import { DAY_MS } from '../../domain/time.js';
+import { readIdParameter } from '../../middleware/inputValidators.js';
 import { findLinkedBooking } from '../../services/bookings/bookingLinks.js';
 import { getBooking } from '../../services/bookings/bookings.js';
 import { buildNoAccessPage } from '../../views/pages/bookings/bookingPage.js';
@@ -7,7 +8,6 @@ import { getBookingPath } from '../../views/pages/paths.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
 import { readCookie, requireUser, setCookie } from '../session.js';
-import { readIdParameter } from '../validation.js';
 
 const LINK_COOKIE = 'trailhand_booking_link';
 

@@ -1,10 +1,10 @@
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { cancelBooking, withdrawBooking } from '../../services/bookings/bookingActions.js';
 import { getBooking } from '../../services/bookings/bookings.js';
 import { buildCancellationPage } from '../../views/pages/bookings/cancellationPage.js';
 import { getBookingPath } from '../../views/pages/paths.js';
 import { handleForm } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
-import { createBodyValidator } from '../validation.js';
 import { createActionRequest, requireBookingRole } from './access.js';
 
 const ENDING_ACTIONS = ['cancel', 'withdraw'];

@@ -1,3 +1,4 @@
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { changeBooking, previewBookingChange } from '../../services/bookings/bookingChanges.js';
 import { listBookingSlots } from '../../services/bookings/bookingChoices.js';
 import { buildChangePage, buildMovePage } from '../../views/pages/bookings/changePages.js';
@@ -7,7 +8,6 @@ import { buildPath, getBookingPath } from '../../views/pages/paths.js';
 import { readPickerChoice } from '../catalog/monthPicker.js';
 import { handleForm, readQuery } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
-import { createBodyValidator } from '../validation.js';
 import { createActionRequest, requireBookingRole } from './access.js';
 import { applyStep, listPartyFields, readSelection } from './party.js';
 

@@ -1,11 +1,11 @@
 import { createFieldError } from '../../domain/errors.js';
 import { parseAmount } from '../../domain/payments/amounts.js';
+import { createBodyValidator, readIdParameter } from '../../middleware/inputValidators.js';
 import { createBookingCheckout } from '../../services/payments/bookingCheckouts.js';
 import { completeBookingCheckout } from '../../services/payments/checkoutCompletion.js';
 import { buildPath, getBookingPath } from '../../views/pages/paths.js';
 import { getFormIdempotency, handleForm } from '../forms.js';
 import { redirectTo, sendConfirmingPage } from '../responses.js';
-import { createBodyValidator, readIdParameter } from '../validation.js';
 import { requireBookingAccess } from './access.js';
 import { showBookingPage } from './booking.js';
 

@@ -1,9 +1,9 @@
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { approveBooking, declineBooking } from '../../services/bookings/bookingActions.js';
 import { getBooking } from '../../services/bookings/bookings.js';
 import { getBookingPath } from '../../views/pages/paths.js';
 import { handleForm } from '../forms.js';
 import { redirectTo } from '../responses.js';
-import { createBodyValidator } from '../validation.js';
 import { createActionRequest, requireBookingRole } from './access.js';
 import { showBookingPage } from './booking.js';
 

@@ -1,10 +1,10 @@
+import { createQueryValidator } from '../../middleware/inputValidators.js';
 import { listBookings } from '../../services/bookings/bookings.js';
 import { listWaitlistEntries } from '../../services/schedule/waitlists.js';
 import { buildTripsPage } from '../../views/pages/bookings/tripsPage.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { createQueryValidator } from '../validation.js';
 
 const validateQuery = createQueryValidator('listBookings');
 

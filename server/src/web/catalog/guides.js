@@ -1,6 +1,7 @@
 import QRCode from 'qrcode';
 import { enlargePng } from '../../adapters/imageProcessor.js';
 import { getProfileUrl } from '../../domain/urls.js';
+import { createQueryValidator } from '../../middleware/inputValidators.js';
 import {
   getPublicGuide,
   listPublicReviews,
@@ -9,7 +10,6 @@ import {
 import { buildGuidePage } from '../../views/pages/guides/guidePage.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
-import { createQueryValidator } from '../validation.js';
 
 const QR_COLOR = { dark: '#0f172a' };
 // About 1,200 pixels in all, which prints sharply 10 cm wide.

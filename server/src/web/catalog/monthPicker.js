@@ -1,6 +1,6 @@
 import { getMonthRange } from '../../domain/schedule/periods.js';
+import { createQueryValidator } from '../../middleware/inputValidators.js';
 import { readQuery } from '../forms.js';
-import { createQueryValidator } from '../validation.js';
 
 const validateSearch = createQueryValidator('searchPackages');
 

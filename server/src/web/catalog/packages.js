@@ -1,9 +1,9 @@
+import { readIdParameter } from '../../middleware/inputValidators.js';
 import { getPackageDetail, listSlots } from '../../services/catalog/packageDetail.js';
 import { listAlternatives } from '../../services/search/packageCards.js';
 import { buildMonthPicker } from '../../views/pages/packages/monthPicker.js';
 import { buildPackagePage } from '../../views/pages/packages/packagePage.js';
 import { sendPage } from '../responses.js';
-import { readIdParameter } from '../validation.js';
 import { readPartySize, readPickerChoice } from './monthPicker.js';
 
 /** The trips of endorsed guides on the picker's day, when that day has no room for the party. */

@@ -1,5 +1,6 @@
 // The form at /book/:slotId, then the emailed code, the gateway's card page, and the return from it.
 
+import { readIdParameter } from '../../middleware/inputValidators.js';
 import { authenticateToken } from '../../services/accounts/sessions.js';
 import { saveDraft, sendDraftCode } from '../../services/bookings/checkoutDrafts.js';
 import { describeFormError } from '../../views/pages/errorText.js';
@@ -9,7 +10,6 @@ import { applyStep } from '../bookings/party.js';
 import { handleForm } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { readIdParameter } from '../validation.js';
 import { createDraftLoader } from './drafts.js';
 import { loadCheckoutPage, readCheckoutInput, showCheckoutForm } from './form.js';
 import {

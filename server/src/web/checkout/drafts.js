@@ -1,8 +1,8 @@
 import { generateToken, hashToken } from '../../domain/tokens.js';
+import { readIdParameter } from '../../middleware/inputValidators.js';
 import { DRAFT_LIFETIME_MS, getDraft } from '../../services/bookings/checkoutDrafts.js';
 import { getQuote } from '../../services/bookings/quotes.js';
 import { readCookie, setCookie } from '../session.js';
-import { readIdParameter } from '../validation.js';
 
 const DRAFT_COOKIE = 'trailhand_checkout';
 const DRAFT_COOKIE_PATH = '/book';

@@ -1,6 +1,7 @@
 import { normalizePhone } from '../../domain/accounts/contacts.js';
 import { ApiError, createFieldError } from '../../domain/errors.js';
 import { resolveCheckoutAnswers } from '../../domain/waivers/questions.js';
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { getPhoneRegion } from '../../routes/headers.js';
 import { getQuote } from '../../services/bookings/quotes.js';
 import { getPackageDetail } from '../../services/catalog/packageDetail.js';
@@ -14,7 +15,6 @@ import { validateName } from '../accounts/names.js';
 import { readSelection } from '../bookings/party.js';
 import { readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
-import { createBodyValidator } from '../validation.js';
 import { readAnswers } from '../waivers/answers.js';
 
 const validateCheckout = createBodyValidator('createCheckout');

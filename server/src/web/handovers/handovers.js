@@ -1,6 +1,7 @@
 import { createFieldError } from '../../domain/errors.js';
 import { parseAmount } from '../../domain/payments/amounts.js';
 import { MAX_PACKAGE_COUNT } from '../../domain/schedule/limits.js';
+import { createBodyValidator, readIdParameter } from '../../middleware/inputValidators.js';
 import { getOwnPackage, listGuidePackages } from '../../services/catalog/packages.js';
 import {
   acceptHandover,
@@ -15,7 +16,6 @@ import { finishCheckout } from '../checkout/payment.js';
 import { getFormIdempotency, handleForm } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { createBodyValidator, readIdParameter } from '../validation.js';
 import { readAnswers } from '../waivers/answers.js';
 
 const validateAcceptance = createBodyValidator('acceptHandover');

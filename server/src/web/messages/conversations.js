@@ -1,4 +1,9 @@
 import {
+  createBodyValidator,
+  createQueryValidator,
+  readIdParameter,
+} from '../../middleware/inputValidators.js';
+import {
   getConversation,
   listConversations,
   lookUpConversation,
@@ -10,7 +15,6 @@ import { getConversationPath } from '../../views/pages/paths.js';
 import { getFormIdempotency, handleForm, readQuery } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { createBodyValidator, createQueryValidator, readIdParameter } from '../validation.js';
 
 const validateListQuery = createQueryValidator('listConversations');
 const validatePageQuery = createQueryValidator('listMessages');

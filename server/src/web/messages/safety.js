@@ -1,3 +1,4 @@
+import { createBodyValidator, readIdParameter } from '../../middleware/inputValidators.js';
 import { getConversation } from '../../services/messages/conversations.js';
 import { createReport } from '../../services/safety/reports.js';
 import { blockUser, unblockUser } from '../../services/safety/userBlocks.js';
@@ -5,7 +6,6 @@ import { buildPath, getConversationPath } from '../../views/pages/paths.js';
 import { handleForm } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { createBodyValidator, readIdParameter } from '../validation.js';
 
 const SEARCHED_MESSAGE_COUNT = 100;
 

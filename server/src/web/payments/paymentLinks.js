@@ -1,5 +1,6 @@
 import { ApiError } from '../../domain/errors.js';
 import { isUuid } from '../../domain/uuids.js';
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import {
   completeLinkCheckout,
   createLinkCheckout,
@@ -10,7 +11,6 @@ import { getCoverPath } from '../../views/pages/paths.js';
 import { buildPaymentLinkPage } from '../../views/pages/payments/paymentLinkPage.js';
 import { handleForm, readQuery } from '../forms.js';
 import { redirectTo, sendConfirmingPage, sendPage } from '../responses.js';
-import { createBodyValidator } from '../validation.js';
 
 const validateCheckout = createBodyValidator('createBookingCheckout');
 

@@ -1,3 +1,4 @@
+import { createBodyValidator } from '../../middleware/inputValidators.js';
 import { getReviewInvite, redeemReviewInvite } from '../../services/reviews/inviteRedemption.js';
 import { getReviewEligibility, reviewBooking } from '../../services/reviews/reviews.js';
 import { buildPath, getBookingPath } from '../../views/pages/paths.js';
@@ -6,7 +7,6 @@ import { requireBookingRole } from '../bookings/access.js';
 import { handleForm } from '../forms.js';
 import { getToday, redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { createBodyValidator } from '../validation.js';
 
 const validateReview = createBodyValidator('reviewBooking');
 

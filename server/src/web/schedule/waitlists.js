@@ -1,3 +1,4 @@
+import { createBodyValidator, readIdParameter } from '../../middleware/inputValidators.js';
 import { getQuote } from '../../services/bookings/quotes.js';
 import {
   joinWaitlist,
@@ -9,7 +10,6 @@ import { buildWaitlistPage } from '../../views/pages/waitlists/waitlistPage.js';
 import { handleForm, readQuery } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
 import { requireUser } from '../session.js';
-import { createBodyValidator, readIdParameter } from '../validation.js';
 
 const validateEntry = createBodyValidator('joinWaitlist');
 

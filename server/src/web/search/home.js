@@ -1,8 +1,8 @@
+import { createQueryValidator } from '../../middleware/inputValidators.js';
 import { searchPackages } from '../../services/search/packageSearch.js';
 import { buildHomePage } from '../../views/pages/search/homePage.js';
 import { handleForm, readQuery } from '../forms.js';
 import { sendPage } from '../responses.js';
-import { createQueryValidator } from '../validation.js';
 
 // A multiple of every number of columns.
 const PAGE_SIZE = 12;

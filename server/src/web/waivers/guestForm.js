@@ -1,9 +1,9 @@
+import { createSchemaValidator, readIdParameter } from '../../middleware/inputValidators.js';
 import { getGuestForm, submitGuestForm } from '../../services/waivers/guestForms.js';
 import { buildPath } from '../../views/pages/paths.js';
 import { buildGuestFormPage } from '../../views/pages/waivers/guestFormPage.js';
 import { handleForm } from '../forms.js';
 import { redirectTo, sendPage } from '../responses.js';
-import { createSchemaValidator, readIdParameter } from '../validation.js';
 import { readAnswers } from './answers.js';
 
 const validateGuestForm = createSchemaValidator('GuestFormInput');

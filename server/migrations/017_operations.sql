@@ -43,3 +43,8 @@ ALTER TABLE bookings ADD COLUMN is_email_withheld boolean NOT NULL DEFAULT false
 -- Where the app shows the card page, as the gateway asks.
 ALTER TABLE checkouts ADD COLUMN presentation_mode text NOT NULL DEFAULT 'webview'
   CHECK (presentation_mode IN ('webview', 'browser'));
+
+-- What blocks an account's deletion. Each holds few rows, however many bookings there are.
+CREATE INDEX checkouts_in_progress_index ON checkouts (guide_id)
+  WHERE state IN ('open', 'capturing', 'voiding');
+CREATE INDEX refunds_unsuccessful_index ON refunds (created_at) WHERE status <> 'succeeded';

@@ -11,7 +11,9 @@ export async function startMailbox(smtpOptions = {}) {
   const mailbox = { messages: [], isFailing: false };
 
   async function storeMessage(stream, session) {
-    const { subject, text, html, attachments, replyTo } = await simpleParser(stream);
+    const { subject, text, html, attachments, replyTo } = await simpleParser(stream, {
+      skipTextToHtml: true,
+    });
     for (const { address } of session.envelope.rcptTo) {
       mailbox.messages.unshift({
         to: address,
@@ -28,6 +30,8 @@ export async function startMailbox(smtpOptions = {}) {
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
+    // The default, 100 ms for each connection, is a measure against spam.
+    greetingDelay: 0,
     closeTimeout: 100,
     onConnect: (session, done) =>
       done(mailbox.isFailing && Object.assign(new Error('Try later'), { responseCode: 421 })),

@@ -1,5 +1,13 @@
-const { test, expect, captureScreen, createBooking } = require('../support');
+const {
+  test,
+  expect,
+  captureScreen,
+  createBooking,
+  createEmail,
+  createOutsideBooking,
+} = require('../support');
 const { createOffer } = require('../support/bookingSteps');
+const { acceptHandover, createOfferWithReceiver, offerBooking } = require('../support/handovers');
 const { createPhoneInvite } = require('../support/reviewInvites');
 
 async function captureMail({ page, api }, { email, subjectPattern, name }) {
@@ -18,6 +26,30 @@ test('sign-in and confirmation emails', async ({ page, api }) => {
 
   await captureMail({ page, api }, { email, subjectPattern: /code/, name: 'email-sign-in-code' });
   await captureMail({ page, api }, { email, subjectPattern: /confirmed/, name: 'email-confirmed' });
+});
+
+test('the emails of a handover', async ({ page, api }) => {
+  const offer = await createOfferWithReceiver(api);
+  const captureMailTo = ({ user: { email } }, subjectPattern, name) =>
+    captureMail({ page, api }, { email, subjectPattern, name });
+  const handover = await offerBooking(offer);
+  await captureMailTo(offer.receiver, /asks you/, 'email-handover-offered');
+
+  await acceptHandover(offer, handover);
+  await captureMailTo(offer.client, /suggests/, 'email-handover-suggested');
+  await captureMailTo(offer.guide, /can take/, 'email-handover-accepted');
+
+  await offer.client.post(`/handovers/${handover.id}/decline`);
+  await captureMailTo(offer.guide, /not handed over/, 'email-handover-ended');
+});
+
+test('the email of a payment link', async ({ page, api }) => {
+  const { guide, slot } = await createOffer(api);
+  const email = createEmail();
+  const booking = await createOutsideBooking(guide, slot, { paid: false, client_email: email });
+  await guide.post(`/bookings/${booking.id}/payment-requests`, { amount_cents: 2000 });
+
+  await captureMail({ page, api }, { email, subjectPattern: /requests/, name: 'email-pay-link' });
 });
 
 test('the email about a reply', async ({ page, api }) => {

@@ -26,7 +26,7 @@ test('a guide hands a paid booking over, and the client ends with one trip', asy
 
   await app.open({ as: receiver });
   await app.openTab(/Inbox/);
-  await page.getByText('Nora Lindqvist asks you to take a booking').click();
+  await pressButton(page, /^Nora asks you/);
   await pressButton(page, 'Accept');
   await page.getByLabel('Total for the party').fill('90');
   await pressButton(page, 'Hold the seats and ask the guest');

@@ -35,8 +35,9 @@ test('the receiver of a handover', async ({ api, app, page }) => {
   await offerBooking(offer);
   await app.open({ as: offer.receiver });
   await app.openTab(/Inbox/);
+  await page.getByRole('tab', { name: /^Notices/ }).click();
   await captureWhenVisible(page, 'Nora Lindqvist asks you', 'handover-notice');
-  await page.getByLabel('Requests').or(page.getByText('Requests')).first().click();
+  await page.getByRole('tab', { name: /^Requests/ }).click();
   await captureWhenVisible(page, 'From other guides', 'handover-inbox');
   await pressButton(page, /^Nora asks you/);
   await captureWhenVisible(page, 'The original booking', 'handover-receiver');

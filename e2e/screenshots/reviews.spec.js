@@ -26,6 +26,15 @@ test('guide profile', async ({ page, api, app }) => {
   await captureWhenVisible(page, 'We can’t find this guide', 'guide-profile-missing');
 });
 
+test("a package's reviews", async ({ page, app }) => {
+  await app.open({ mode: 'client', path: '/g/nora-lind' });
+  await pressButton(page, /^Emerald Lake/);
+
+  await page.getByRole('link', { name: /^\d+ reviews?$/ }).click();
+
+  await captureWhenVisible(page, '5 stars', 'package-reviews');
+});
+
 test('write review', async ({ page, api, app }) => {
   const invite = await createInvite(api);
   await app.open({ as: await api.createUser(), path: invite.path });

@@ -45,6 +45,6 @@ ALTER TABLE checkouts ADD COLUMN presentation_mode text NOT NULL DEFAULT 'webvie
   CHECK (presentation_mode IN ('webview', 'browser'));
 
 -- What blocks an account's deletion. Each holds few rows, however many bookings there are.
-CREATE INDEX checkouts_in_progress_index ON checkouts (guide_id)
+CREATE INDEX checkouts_in_progress_index ON checkouts (booking_id)
   WHERE state IN ('open', 'capturing', 'voiding');
 CREATE INDEX refunds_unsuccessful_index ON refunds (created_at) WHERE status <> 'succeeded';

@@ -26,7 +26,11 @@ const SELECT_UNREVIEWED_BOOKINGS = `
 
 /** Returns a booking with what decides whether it can be reviewed, and where its invite goes. */
 export function findReviewableBooking(connection, bookingId) {
-  return queryRow(connection, `${SELECT_REVIEWABLE_BOOKINGS} WHERE bookings.id = $1`, [bookingId]);
+  return queryRow(connection, {
+    name: 'find_reviewable_booking',
+    text: `${SELECT_REVIEWABLE_BOOKINGS} WHERE bookings.id = $1`,
+    values: [bookingId],
+  });
 }
 
 /** Lists a guide's completed bookings without a review, latest start first. */
@@ -83,15 +87,16 @@ export async function hasReviewedSameTrip(connection, authorId, booking) {
 
 /** Returns what the author of a review is shown about the package and its guide. */
 export function findReviewSubject(connection, bookingId) {
-  return queryRow(
-    connection,
-    `SELECT guide_profiles.slug, users.display_name, packages.category,
-       ${COVER_STORAGE_KEY_COLUMN}
-     FROM bookings
-     JOIN packages ON packages.id = bookings.package_id
-     JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
-     JOIN users ON users.id = bookings.guide_id
-     WHERE bookings.id = $1`,
-    [bookingId],
-  );
+  return queryRow(connection, {
+    name: 'find_review_subject',
+    text: `
+      SELECT guide_profiles.slug, users.display_name, packages.category,
+        ${COVER_STORAGE_KEY_COLUMN}
+      FROM bookings
+      JOIN packages ON packages.id = bookings.package_id
+      JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
+      JOIN users ON users.id = bookings.guide_id
+      WHERE bookings.id = $1`,
+    values: [bookingId],
+  });
 }

@@ -1,4 +1,5 @@
 import { insertRow, queryRow, queryRows } from '../../database/rows.js';
+import { createParameters, prepareStatement } from '../../database/statements.js';
 
 const SELECT_REVIEWS = `
   SELECT reviews.*, authors.display_name AS author_display_name, bookings.source,
@@ -21,18 +22,23 @@ export function listGuideReviews(
   { viewerId, packageId, rating, after, limit },
 ) {
   const [beforeCreatedAt, beforeId] = after;
-  return queryRows(
-    connection,
-    `${SELECT_REVIEWS}
-     WHERE reviews.guide_id = $1 AND reviews.hidden_at IS NULL
-       AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = $2 AND blocked_id = author_id)
-       AND ($3::int IS NULL OR reviews.rating = $3)
-       AND ($7::uuid IS NULL OR bookings.package_id = $7)
-       AND ($4::timestamptz IS NULL OR (reviews.created_at, reviews.id) < ($4, $5::uuid))
-     ORDER BY reviews.created_at DESC, reviews.id DESC
-     LIMIT $6`,
-    [guideId, viewerId, rating, beforeCreatedAt, beforeId, limit, packageId],
-  );
+  const { values, bind } = createParameters();
+  const conditions = [
+    `reviews.guide_id = ${bind(guideId, 'uuid')} AND reviews.hidden_at IS NULL`,
+    viewerId &&
+      `NOT EXISTS (SELECT FROM user_blocks
+         WHERE blocker_id = ${bind(viewerId, 'uuid')} AND blocked_id = author_id)`,
+    rating && `reviews.rating = ${bind(rating, 'int')}`,
+    // With the joined column, a reused plan would read every booking of the package.
+    packageId &&
+      `(SELECT package_id FROM bookings WHERE id = booking_id) = ${bind(packageId, 'uuid')}`,
+    beforeId &&
+      `(reviews.created_at, reviews.id)
+         < (${bind(beforeCreatedAt, 'timestamptz')}, ${bind(beforeId, 'uuid')})`,
+  ];
+  const text = `${SELECT_REVIEWS} WHERE ${conditions.filter(Boolean).join(' AND ')}
+    ORDER BY reviews.created_at DESC, reviews.id DESC LIMIT ${bind(limit, 'int')}`;
+  return queryRows(connection, prepareStatement(text, values));
 }
 
 export function insertReview(connection, values) {

@@ -69,13 +69,23 @@ function listSlotsInRange(database, tripPackage, { from, to, now }) {
 }
 
 /** Slots that are not on sale are listed for the owner alone. */
+function serializeVisibleSlots(slots, isOwner) {
+  return slots.filter((slot) => isOwner || slot.is_on_sale).map(serializeSlot);
+}
+
 export async function listSlots({ database, clock }, user, packageId, { from, to }) {
   const now = clock.now();
   const tripPackage = await getVisiblePackage(database, user, packageId, now);
   const isOwner = tripPackage.guide_id === user?.id;
   const slots = await listSlotsInRange(database, tripPackage, { from, to, now });
   return {
-    items: slots.filter((slot) => isOwner || slot.is_on_sale).map(serializeSlot),
+    items: serializeVisibleSlots(slots, isOwner),
     next_cursor: null,
   };
+}
+
+/** The items of listSlots, for a caller that already has the viewer's `PackageDetail`. */
+export async function listDetailSlots({ database, clock }, detail, { from, to }) {
+  const slots = await listPackageSlots(database, detail.id, { from, to, now: clock.now() });
+  return serializeVisibleSlots(slots, detail.is_owner);
 }

@@ -1,5 +1,5 @@
 import { readIdParameter } from '../../middleware/inputValidators.js';
-import { getPackageDetail, listSlots } from '../../services/catalog/packageDetail.js';
+import { getPackageDetail, listDetailSlots } from '../../services/catalog/packageDetail.js';
 import { listAlternatives } from '../../services/search/packageCards.js';
 import { buildMonthPicker } from '../../views/pages/packages/monthPicker.js';
 import { buildPackagePage } from '../../views/pages/packages/packagePage.js';
@@ -21,7 +21,7 @@ export function addPackagePage(router, context) {
     const partySize = readPartySize(req);
     const firstDate = tripPackage.next_slot?.local_date ?? tripPackage.today;
     const choice = readPickerChoice(req, tripPackage.today, firstDate);
-    const { items: slots } = await listSlots(context, req.user, tripPackage.id, choice.range);
+    const slots = await listDetailSlots(context, tripPackage, choice.range);
     const picker = buildMonthPicker({ ...choice, slots });
     const alternatives = await listDayAlternatives(context, req, picker, partySize);
     const page = buildPackagePage(tripPackage, picker, partySize);

@@ -69,9 +69,10 @@ export function addHandoverPages(router, context) {
     next();
   }
 
-  /** Reads the handover again, since a refusal can mean that it has changed. */
+  /** Reads the handover again after a form, since a refusal can mean that it has changed. */
   async function showPage(req, res) {
-    const handover = await getHandover(context, req.user, req.handover.id);
+    const handover =
+      req.method === 'POST' ? await getHandover(context, req.user, req.handover.id) : req.handover;
     const receiverData = await loadReceiverData(context, req.user, handover);
     sendPage(res, 'handovers/handover', {
       ...buildHandoverPage(handover, context.clock.now()),

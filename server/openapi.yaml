@@ -4871,7 +4871,6 @@ components:
               - package_title
               - local_date
               - local_time
-              - last_date
               - client_name
               - seats_taken
               - capacity
@@ -4881,7 +4880,6 @@ components:
               package_title: { type: string }
               local_date: { $ref: '#/components/schemas/Date' }
               local_time: { $ref: '#/components/schemas/Time' }
-              last_date: { $ref: '#/components/schemas/Date' }
               client_name: { type: string, nullable: true, description: Null with several bookings. }
               seats_taken: { type: integer }
               capacity: { type: integer }

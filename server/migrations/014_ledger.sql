@@ -14,9 +14,8 @@ CREATE INDEX ON payment_requests (booking_id);
 -- A token is stored hashed, so the guide's copy and each email have their own.
 CREATE TABLE payment_links (
   token_hash text PRIMARY KEY,
-  payment_request_id uuid NOT NULL REFERENCES payment_requests ON DELETE CASCADE
+  payment_request_id uuid NOT NULL REFERENCES payment_requests
 );
-CREATE INDEX ON payment_links (payment_request_id);
 
 -- Checkouts ----------------------------------------------------------------------------------
 

@@ -23,7 +23,7 @@ CREATE TABLE messages (
   recipient_id uuid NOT NULL REFERENCES users,
   text text NOT NULL DEFAULT '',
   -- A booking that the guide added from the conversation. It is shown in place of text.
-  booking_id uuid REFERENCES bookings ON DELETE CASCADE,
+  booking_id uuid REFERENCES bookings,
   -- Lets the sender's device recognize a message whose response it lost.
   idempotency_key text,
   read_at timestamptz,
@@ -34,7 +34,6 @@ CREATE TABLE messages (
   CHECK ((text = '') = (booking_id IS NOT NULL))
 );
 CREATE INDEX ON messages (conversation_id, sequence_number);
-CREATE INDEX ON messages (booking_id) WHERE booking_id IS NOT NULL;
 CREATE INDEX messages_unread_index ON messages (recipient_id, conversation_id)
   WHERE read_at IS NULL AND hidden_at IS NULL;
 CREATE INDEX messages_email_index ON messages (created_at)

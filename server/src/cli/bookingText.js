@@ -1,4 +1,5 @@
 import { formatMoney } from '../domain/payments/currencies.js';
+import { isReachable } from '../domain/schedule/slotBookings.js';
 import { formatLocalTime } from '../views/formats.js';
 
 // Users wrote the names and titles. JSON quoting keeps control characters away from the terminal.
@@ -37,8 +38,9 @@ function formatCancelledBooking(booking) {
     'cash owed by the guide': booking.refund_owed_cents,
   });
   const startTime = formatLocalTime(booking.starts_at, booking.time_zone);
-  const isNotified = Boolean(booking.client_id ?? booking.client_email);
-  const reminder = isNotified ? '' : `  NOT NOTIFIED, phone: ${booking.client_phone ?? 'none'}`;
+  const reminder = isReachable(booking)
+    ? ''
+    : `  NOT NOTIFIED, phone: ${booking.client_phone ?? 'none'}`;
   return `${booking.reference}  ${startTime}  ${quoteText(booking.client_name)}  ${amounts}${reminder}`;
 }
 

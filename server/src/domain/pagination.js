@@ -50,3 +50,16 @@ export function createPage(rows, limit, { getCursorValues, serializeRow }) {
     next_cursor: rows.length > limit ? encodeCursor(getCursorValues(pageRows.at(-1))) : null,
   };
 }
+
+/**
+ * Yields every row of a list in batches, for an export. Each batch is its own call of
+ * `listRows({ after, limit })`, so no connection is held while the reader is slow.
+ */
+export async function* generateBatches(limit, { getCursorValues, listRows }) {
+  let after = [];
+  while (after) {
+    const rows = await listRows({ after, limit });
+    yield rows;
+    after = rows.length === limit ? getCursorValues(rows.at(-1)) : null;
+  }
+}

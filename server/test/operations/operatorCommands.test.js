@@ -6,7 +6,9 @@ import {
   readBooking,
 } from '../support/bookingFactories.js';
 import { createGuide, createPackage, createSlot } from '../support/factories.js';
+import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
+import { formatCancellations } from '../../src/cli/bookingText.js';
 import { addDays } from '../../src/domain/time.js';
 import {
   cancelUpcomingBookings,
@@ -67,6 +69,21 @@ describe("cancelling a guide's upcoming bookings", () => {
     expect(server.mailbox.listMessages(fixture.client.email)).toContainEqual(
       expect.objectContaining({ subject: expect.stringContaining('Your trip is cancelled') }),
     );
+  });
+
+  test('prints the phone of a client whose email was withheld', async () => {
+    const client = { client_email: 'eli@example.com', client_phone: '+14065550142' };
+    const { guide } = await createOutsideFixture(server, client);
+    await server.queryRows("UPDATE bookings SET client_email = 'new@example.com'");
+    await server.queryRows(
+      'INSERT INTO emailed_addresses SELECT $1, hash_email(index::text), $2 FROM generate_series(1, 200) index',
+      [guide.id, server.clock.now()],
+    );
+    await setAccountSuspended(server.context, guide.id, true);
+
+    const output = formatCancellations(await cancelUpcomingBookings(server.context, guide.slug));
+
+    expect(output).toContain('NOT NOTIFIED, phone: +14065550142');
   });
 
   test('declines a request and voids its authorization', async () => {

@@ -1,6 +1,7 @@
 import { ApiError } from '../errors.js';
+import { getRefundableCents } from '../payments/balances.js';
 import { getReviewStatus } from '../reviews/reviews.js';
-import { getFreeCancellationDeadline, getRefundableCents } from './pricing.js';
+import { isPastFreePeriod } from './freeCancellation.js';
 
 export function isCapturing(booking) {
   return booking.checkout_state === 'capturing';
@@ -45,10 +46,6 @@ export function isDeclinable(booking) {
 /** A hidden guide has no `guide_slug`, and no public profile on which a review would appear. */
 function shouldOfferReview(booking) {
   return getReviewStatus(booking) === 'valid' && booking.guide_slug !== null;
-}
-
-export function isPastFreePeriod(booking, now) {
-  return now > getFreeCancellationDeadline(booking);
 }
 
 function canClientChange(booking, now) {

@@ -1,7 +1,8 @@
 import { ApiError } from '../errors.js';
 import { countFreeSeats } from '../schedule/slots.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
-import { assertActionAllowed, isPastFreePeriod, listAllowedActions } from './bookingActions.js';
+import { assertActionAllowed, listAllowedActions } from './bookingActions.js';
+import { isPastFreePeriod } from './freeCancellation.js';
 import {
   adjustItems,
   assertTotalInRange,

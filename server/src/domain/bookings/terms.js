@@ -1,3 +1,4 @@
+import { ApiError } from '../errors.js';
 import { hashToken } from '../tokens.js';
 
 /** What a client agrees to at Checkout: the columns of a slot's offer, under the name of each term. */
@@ -37,4 +38,12 @@ export function listChangedTerms(offer, termsVersion) {
   return Object.keys(COLUMNS_BY_TERM).filter(
     (term, index) => digests[index] !== getTermDigest(offer, COLUMNS_BY_TERM[term]),
   );
+}
+
+/** Checks the `expected_amount_cents`, and any `expected_currency`, that the caller was shown. */
+export function assertExpectedTotal(input, totalCents, currency) {
+  const { expected_amount_cents: expectedCents, expected_currency: expectedCurrency } = input;
+  if (expectedCents === totalCents && (expectedCurrency ?? currency) === currency) return;
+  const message = `expected_amount_cents ${expectedCents} is not the total ${totalCents} ${currency}`;
+  throw new ApiError('price_changed', message, { amount_cents: totalCents, currency });
 }

@@ -57,7 +57,7 @@ function foldHeading(cell) {
 }
 
 /** Returns the column index of each field that one of `cells` names. */
-export function matchHeadings(cells) {
+function matchHeadings(cells) {
   const foldedCells = cells.map(foldHeading);
   const columns = {};
   for (const [field, headings] of FOLDED_HEADINGS) {

@@ -1,7 +1,7 @@
 import { ApiError } from '../errors.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 
-export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 export const MAX_ROW_COUNT = 5000;
 export const MAX_COLUMN_COUNT = 200;

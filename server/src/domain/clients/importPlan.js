@@ -59,7 +59,7 @@ function createBookingClaimer(bookings) {
 
 /**
  * Marks each ready row that is already here, or repeats an earlier row, as `duplicate`, and each
- * one whose party does not fit its departure as `invalid`.
+ * one whose party does not fit its slot as `invalid`.
  * @param {{ packages: object[], slots: object[], bookings: object[], records: object[] }} existing
  */
 export function classifyRows(rows, { packages, slots, bookings, records }) {

@@ -37,7 +37,7 @@ function hasBookingChanged({ original_trip: trip, ...handover }) {
   );
 }
 
-function findProposalFault(handover) {
+function findProposalInvalidationReason(handover) {
   const hasMoved = !startsAsSaved(handover.proposed_trip, handover.slot_starts_at);
   if (hasMoved || handover.slot_status === 'cancelled') return 'slot_changed';
   return handover.receiver_payouts_enabled && !handover.is_package_hidden ? null : 'unavailable';
@@ -54,7 +54,7 @@ export function findInvalidationReason(handover, now) {
   if (hasBookingChanged(handover)) return 'booking_changed';
   if (now >= handover.expires_at) return 'expired';
   if (!handover.allows_contact || !isReachable(handover)) return 'unavailable';
-  return handover.state === 'accepted' ? findProposalFault(handover) : null;
+  return handover.state === 'accepted' ? findProposalInvalidationReason(handover) : null;
 }
 
 /** The `state` of the API: the stored one, or `paying`, or `ended` before the job has stored it. */

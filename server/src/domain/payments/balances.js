@@ -1,12 +1,17 @@
-// What a booking's money amounts to. The amount due is the generated column `bookings.due_cents`.
+import { isPastFreePeriod } from '../bookings/freeCancellation.js';
 
-import { getFreeCancellationDeadline, getRefundableCents } from '../bookings/pricing.js';
+// What a booking's money amounts to. The amount due is the generated column `bookings.due_cents`.
 
 /** @typedef {import('../rowTypes.js').BookingDetailRow} BookingDetailRow */
 
 /** Rounds half up. */
 export function calculateDeposit(totalCents, depositPercent) {
   return Math.round((totalCents * depositPercent) / 100);
+}
+
+/** Pending refunds count against the balance, since they may still succeed. */
+export function getRefundableCents(booking) {
+  return booking.paid_cents - booking.refunded_cents - booking.refund_pending_cents;
 }
 
 /** What the guide holds for the trip and has not promised back. */
@@ -59,7 +64,7 @@ export function splitRefundOwed(booking) {
 
 /** After the free period, the guide keeps what was paid up to the deposit on the current total. */
 export function getClientCancellationRefund(booking, now) {
-  if (now <= getFreeCancellationDeadline(booking)) return getRefundableCents(booking);
+  if (!isPastFreePeriod(booking, now)) return getRefundableCents(booking);
   const depositCents = calculateDeposit(booking.amount_cents, booking.deposit_percent);
   return getRefundableCents(booking) - Math.min(getNetPaidCents(booking), depositCents);
 }

@@ -1,6 +1,10 @@
-import { getRefundableCents } from '../bookings/pricing.js';
 import { ApiError } from '../errors.js';
-import { getRecordedBalance, getRecordedCents, splitRefundOwed } from './balances.js';
+import {
+  getRecordedBalance,
+  getRecordedCents,
+  getRefundableCents,
+  splitRefundOwed,
+} from './balances.js';
 
 /** A tip's card charges, less what was refunded to them or paid back another way. */
 function getTipCardCents(booking, charges) {

@@ -18,14 +18,14 @@ export function createSlotExistsError(slot) {
 }
 
 /** The seats that the guide may fill: those of no-shows too. `slot` has its `bookings`. */
-export function countWalkUpSeats(slot) {
+export function countSeatsForGuide(slot) {
   const parties = slot.bookings.filter((row) => isBooked(row) && row.attendance !== 'no_show');
   return Math.max(slot.capacity - slot.seats_held - sumPartySizes(parties), 0);
 }
 
 export function listSlotActions(slot, now) {
   if (slot.status === 'cancelled') return [];
-  const hasFreeSeat = countWalkUpSeats(slot) > 0 && !slot.is_private;
+  const hasFreeSeat = countSeatsForGuide(slot) > 0 && !slot.is_private;
   const isBelowMinimum = slot.needed_guest_count > 0 && slot.bookings.length > 0;
   return [
     ...(now < slot.ends_at ? ['edit', 'move', 'cancel'] : []),

@@ -1,7 +1,7 @@
 import { queryRows } from '../../database/rows.js';
 
 // In every statement, $1 is the ids of the bookings.
-const ERASE_GUEST_DATA = [
+const ERASE_CLIENT_DATA = [
   'DELETE FROM notifications WHERE user_id IS NULL AND booking_id = ANY($1)',
   "UPDATE notifications SET data = data - 'message' WHERE data ? 'message' AND booking_id = ANY($1)",
   'DELETE FROM review_invites WHERE booking_id = ANY($1)',
@@ -22,6 +22,6 @@ export async function listClientBookingIds(connection, recordId) {
 }
 
 /** The bookings stay, with their amounts and no person's details. */
-export async function eraseGuestData(connection, bookingIds) {
-  for (const statement of ERASE_GUEST_DATA) await connection.query(statement, [bookingIds]);
+export async function eraseClientData(connection, bookingIds) {
+  for (const statement of ERASE_CLIENT_DATA) await connection.query(statement, [bookingIds]);
 }

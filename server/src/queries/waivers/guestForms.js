@@ -46,9 +46,9 @@ export async function setGuestFormRemoved(connection, bookingId, formId, now) {
   return rowCount === 1;
 }
 
-/** Lists the guide's signatures in the order of signing, after `afterSequenceNumber`. */
-export function listSignedWaivers(connection, guideId, filter) {
-  const { packageId, slotId, afterSequenceNumber, limit } = filter;
+/** Lists the guide's signatures in the order of signing. `after` is [sequence_number]. */
+export function listSignedWaivers(connection, guideId, { packageId, slotId }, { after, limit }) {
+  const [afterSequenceNumber = 0] = after;
   return queryRows(
     connection,
     `SELECT guest_forms.*, bookings.reference, slots.local_date, slots.time_zone,

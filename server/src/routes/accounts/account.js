@@ -1,3 +1,4 @@
+import { deleteAccount, getDeletionBlockers } from '../../services/accounts/accountDeletion.js';
 import { getAccount, setPassword, updateAccount } from '../../services/accounts/accounts.js';
 import { getPhoneRegion } from '../headers.js';
 
@@ -12,6 +13,15 @@ export function addAccountRoutes(router, context) {
 
   router.put('/me/password', async (req, res) => {
     await setPassword(context, req.user, req.body);
+    res.status(204).end();
+  });
+
+  router.get('/me/deletion-blockers', async (req, res) => {
+    res.json(await getDeletionBlockers(context, req.user));
+  });
+
+  router.delete('/me', async (req, res) => {
+    await deleteAccount(context, req.user);
     res.status(204).end();
   });
 }

@@ -7,8 +7,8 @@ import { getUploadedPhoto } from '../uploads.js';
 
 export function addPhotoRoutes(router, context) {
   router.post('/packages/:id/photos', async (req, res) => {
-    const bytes = getUploadedPhoto(req);
-    res.status(201).json(await addPackagePhoto(context, req.user, req.params.id, bytes, req.query));
+    const image = getUploadedPhoto(req);
+    res.status(201).json(await addPackagePhoto(context, req.user, req.params.id, image, req.query));
   });
 
   router.put('/packages/:id/photo-order', async (req, res) => {

@@ -1,4 +1,3 @@
-import { deleteAccount, getDeletionBlockers } from '../../services/accounts/accountDeletion.js';
 import { createReport } from '../../services/safety/reports.js';
 import { blockUser, listBlockedUsers, unblockUser } from '../../services/safety/userBlocks.js';
 
@@ -19,15 +18,6 @@ export function addSafetyRoutes(router, context) {
 
   router.delete('/me/blocked-users/:id', async (req, res) => {
     await unblockUser(context, req.user, req.params.id);
-    res.status(204).end();
-  });
-
-  router.get('/me/deletion-blockers', async (req, res) => {
-    res.json(await getDeletionBlockers(context, req.user));
-  });
-
-  router.delete('/me', async (req, res) => {
-    await deleteAccount(context, req.user);
     res.status(204).end();
   });
 }

@@ -5,7 +5,7 @@ import {
   listAllowedActions,
 } from '../../domain/bookings/bookingActions.js';
 import { isUpcoming } from '../../domain/bookings/bookingTransitions.js';
-import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
+import { getFreeCancellationDeadline } from '../../domain/bookings/freeCancellation.js';
 import { isEmailWithheld, isReachable } from '../../domain/schedule/slotBookings.js';
 import { getLocalDateTime } from '../../domain/time.js';
 import { getPackageUrl, getPhotoUrl } from '../../domain/urls.js';

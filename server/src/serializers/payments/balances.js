@@ -1,8 +1,8 @@
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
 import {
   calculateDeposit,
   getClientCancellationRefund,
   getRecordedCents,
+  getRefundableCents,
   splitRefund,
   splitRefundOwed,
 } from '../../domain/payments/balances.js';

@@ -4,7 +4,7 @@ import { coversDate, coversWholeDate, listDates } from '../../domain/schedule/pe
 const sumColumn = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
 
 /** Merges the rows of listBookedSlotTotals, which has one for each slot and currency. */
-function listTrips(totals) {
+function serializeSlots(totals) {
   const rowsBySlotId = new Map();
   for (const row of totals) {
     rowsBySlotId.set(row.slot_id, [...(rowsBySlotId.get(row.slot_id) ?? []), row]);
@@ -16,7 +16,6 @@ function listTrips(totals) {
       package_title: slot.package_title,
       local_date: slot.local_date,
       local_time: slot.local_time,
-      last_date: slot.last_date,
       client_name: sumColumn(rows, 'booking_count') === 1 ? slot.client_name : null,
       seats_taken: sumColumn(rows, 'seats_taken'),
       capacity: slot.capacity,
@@ -33,7 +32,6 @@ function getClosure(date, { timeBlocks, cancelledDates }) {
 
 /** The `CalendarMonth` schema. `closures` has serialized `timeBlocks`, and `cancelledDates`. */
 export function serializeCalendarMonth(range, totals, closures) {
-  const trips = listTrips(totals);
   const startingTotals = totals.filter((row) => row.local_date >= range.from);
   return {
     trip_count: new Set(startingTotals.map((row) => row.slot_id)).size,
@@ -43,7 +41,9 @@ export function serializeCalendarMonth(range, totals, closures) {
     days: listDates(range).map((date) => ({
       date,
       closure: getClosure(date, closures),
-      trips: trips.filter((trip) => trip.local_date <= date && date <= trip.last_date),
+      trips: serializeSlots(
+        totals.filter((row) => row.local_date <= date && date <= row.last_date),
+      ),
     })),
   };
 }

@@ -1,6 +1,9 @@
 import { isCapturing } from '../../domain/bookings/bookingActions.js';
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
-import { splitRefund, splitRefundOwed } from '../../domain/payments/balances.js';
+import {
+  getRefundableCents,
+  splitRefund,
+  splitRefundOwed,
+} from '../../domain/payments/balances.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
 import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
 import { serializeRecipients } from './recipients.js';

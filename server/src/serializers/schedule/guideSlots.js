@@ -1,6 +1,6 @@
 import { isBooked } from '../../domain/bookings/bookingActions.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
-import { countWalkUpSeats, listSlotActions } from '../../domain/schedule/guideSlots.js';
+import { countSeatsForGuide, listSlotActions } from '../../domain/schedule/guideSlots.js';
 import { isCurrentBooking, sumPartySizes } from '../../domain/schedule/slotBookings.js';
 import { serializeBooking } from '../bookings/bookings.js';
 import { serializeCancellation } from './cancellations.js';
@@ -48,7 +48,7 @@ export function serializeGuideSlot(config, slot, now) {
     is_outdated: slot.is_outdated,
     is_private: slot.is_private,
     guest_count: sumPartySizes(bookedParties),
-    free_seat_count: countWalkUpSeats(slot),
+    free_seat_count: countSeatsForGuide(slot),
     checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
     due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
     bookings: slot.bookings.map((booking) => serializeBooking(config, booking, 'guide', now)),

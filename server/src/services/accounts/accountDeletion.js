@@ -8,9 +8,9 @@ import {
   lockUser,
 } from '../../queries/accounts/accountDeletion.js';
 import { updateUser } from '../../queries/accounts/users.js';
+import { insertDeletedPhoto } from '../../queries/catalog/deletedPhotos.js';
 import { enqueueJob } from '../../queries/operations/jobs.js';
 import { cancelConfirmedBooking } from '../bookings/steps/bookingEndings.js';
-import { schedulePhotoDeletion } from '../catalog/photoFiles.js';
 import { withVisibilityChange } from '../safety/visibility.js';
 
 const FAILED_REFUND_BLOCK_MS = 30 * DAY_MS;
@@ -48,8 +48,8 @@ export function deleteAccount(context, user) {
   });
 }
 
-export async function deleteAccountPhotos(context, payload) {
+export async function deleteAccountPhotos({ database, clock }, payload) {
   for (const storageKey of payload.storage_keys) {
-    await schedulePhotoDeletion(context, storageKey);
+    await insertDeletedPhoto(database, storageKey, clock.now());
   }
 }

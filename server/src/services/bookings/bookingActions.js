@@ -1,7 +1,6 @@
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
-import { getClientCancellationRefund } from '../../domain/payments/balances.js';
+import { getClientCancellationRefund, getRefundableCents } from '../../domain/payments/balances.js';
 import { updateBookings } from '../../queries/bookings/bookings.js';
 import { findSlot } from '../../queries/schedule/slotAvailability.js';
 import { startCapture } from '../payments/steps/checkoutStates.js';

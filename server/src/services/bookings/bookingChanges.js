@@ -8,6 +8,7 @@ import {
 } from '../../domain/bookings/bookingChanges.js';
 import { getBookedPriceList, listSelectedOptions } from '../../domain/bookings/priceItems.js';
 import { getMoveColumns } from '../../domain/bookings/slotColumns.js';
+import { assertExpectedTotal } from '../../domain/bookings/terms.js';
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
 import { previewRepricing } from '../../domain/payments/balances.js';
 import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
@@ -107,13 +108,6 @@ function resolveTargetSlot(transaction, { user, input }, { booking, role, now })
   return resolveEditedSlot(transaction, { user, input: start }, booking, now);
 }
 
-function assertExpectedTotal(booking, input, { amount_cents: amountCents }) {
-  if (input.expected_amount_cents === amountCents) return;
-  const message = `expected_amount_cents ${input.expected_amount_cents} is not the total ${amountCents}`;
-  const details = { amount_cents: amountCents, currency: booking.currency };
-  throw new ApiError('price_changed', message, details);
-}
-
 async function saveChange(context, transaction, request, { booking, role }) {
   const { input } = request;
   const now = context.clock.now();
@@ -125,7 +119,7 @@ async function saveChange(context, transaction, request, { booking, role }) {
     const options = { changes: values, ignoreConflicts: input.ignore_conflicts };
     await assertBookingFits(transaction, booking, slot, options);
   }
-  assertExpectedTotal(booking, input, values);
+  assertExpectedTotal(input, values.amount_cents, booking.currency);
   if (!plan.isChanged) return;
 
   const message = role === 'guide' ? (input.message ?? '') : undefined;

@@ -8,6 +8,7 @@ import {
   listPhotosDeletedBefore,
   removeDeletedPhoto,
 } from '../../queries/catalog/deletedPhotos.js';
+import { isStorageKeyInUse } from '../../queries/catalog/photos.js';
 
 const PHOTO_SIZES = ['card', 'full'];
 // A backup copies the files after the database, whose dump may still refer to a deleted photo.
@@ -18,9 +19,13 @@ async function removeFiles({ photoStorage }, storageKey) {
   await Promise.all(fileNames.map((fileName) => photoStorage.deleteFile(fileName)));
 }
 
-/** Marks a photo that nothing refers to as deleted. purgeDeletedPhotos removes its files later. */
-export function schedulePhotoDeletion({ database, clock }, storageKey) {
-  return insertDeletedPhoto(database, storageKey, clock.now());
+/**
+ * Call it in the transaction that removes a reference to the guide's photo. Unless a package still
+ * has the photo, purgeDeletedPhotos later removes its files.
+ */
+export async function releasePhoto({ clock }, transaction, guideId, storageKey) {
+  if (await isStorageKeyInUse(transaction, guideId, storageKey)) return;
+  await insertDeletedPhoto(transaction, storageKey, clock.now());
 }
 
 export async function purgeDeletedPhotos(context) {

@@ -2,15 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { withGuideLock } from '../../database/locks.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { lockAgainstDeletion } from '../../queries/accounts/users.js';
-import {
-  deletePhotoRow,
-  insertPhoto,
-  isStorageKeyInUse,
-  updatePhotoPositions,
-} from '../../queries/catalog/photos.js';
+import { deletePhotoRow, insertPhoto, updatePhotoPositions } from '../../queries/catalog/photos.js';
 import { serializePhoto } from '../../serializers/catalog/packages.js';
 import { getOwnPackage } from './packages.js';
-import { schedulePhotoDeletion, storePhoto } from './photoFiles.js';
+import { releasePhoto, storePhoto } from './photoFiles.js';
 
 const MAX_PHOTO_COUNT = 10;
 
@@ -43,7 +38,7 @@ async function insertPackagePhoto(transaction, tripPackage, { id, storageKey, po
 }
 
 /** An upload that is repeated with its `photo_id` returns the photo of the first attempt. */
-export async function addPackagePhoto(context, user, packageId, bytes, options = {}) {
+export async function addPackagePhoto(context, user, packageId, image, options = {}) {
   const { config, database } = context;
   const { photo_id: id = randomUUID(), position } = options;
   const tripPackage = await getOwnPackage(database, user, packageId);
@@ -52,7 +47,7 @@ export async function addPackagePhoto(context, user, packageId, bytes, options =
   // This check only saves decoding the image. The one under the lock enforces the limit.
   assertRoomForPhoto(tripPackage);
 
-  const photo = await storePhoto(context, bytes, (storageKey) =>
+  const photo = await storePhoto(context, image, (storageKey) =>
     withGuideLock(database, user.id, async (transaction) => {
       await lockAgainstDeletion(transaction, user.id);
       const lockedPackage = await getOwnPackage(transaction, user, packageId);
@@ -77,15 +72,13 @@ export function reorderPackagePhotos({ config, database }, user, packageId, phot
   });
 }
 
-export async function deletePackagePhoto(context, user, packageId, photoId) {
-  const unusedStorageKey = await withGuideLock(context.database, user.id, async (connection) => {
+export function deletePackagePhoto(context, user, packageId, photoId) {
+  return withGuideLock(context.database, user.id, async (connection) => {
     const { photos } = await getOwnPackage(connection, user, packageId);
     const photo = photos.find(({ id }) => id === photoId);
     if (!photo) throw createNotFoundError('photo', photoId);
 
     await deletePhotoRow(connection, photoId);
-    const isShared = await isStorageKeyInUse(connection, user.id, photo.storage_key);
-    return isShared ? null : photo.storage_key;
+    await releasePhoto(context, connection, user.id, photo.storage_key);
   });
-  if (unusedStorageKey) await schedulePhotoDeletion(context, unusedStorageKey);
 }

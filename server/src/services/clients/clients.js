@@ -3,7 +3,7 @@ import { normalizeOptionalEmail, normalizePhone } from '../../domain/accounts/co
 import { assertGuide } from '../../domain/accounts/users.js';
 import { getMergedColumns } from '../../domain/clients/clientRecords.js';
 import { ApiError, createFieldError } from '../../domain/errors.js';
-import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { createPage, decodeCursor, generateBatches } from '../../domain/pagination.js';
 import {
   copyContactToBookings,
   countClientBookings,
@@ -17,7 +17,7 @@ import {
   moveClientBookings,
   updateClientRecord,
 } from '../../queries/clients/clientRecords.js';
-import { eraseGuestData, listClientBookingIds } from '../../queries/clients/erasure.js';
+import { eraseClientData, listClientBookingIds } from '../../queries/clients/erasure.js';
 import {
   serializeClient,
   serializeClientCsvRow,
@@ -107,24 +107,20 @@ export async function eraseClient(context, user, recordId) {
       const message = `client ${recordId} has ${counts.upcoming_count} upcoming bookings`;
       throw new ApiError('client_has_upcoming_booking', message);
     }
-    await eraseGuestData(transaction, await listClientBookingIds(transaction, recordId));
+    await eraseClientData(transaction, await listClientBookingIds(transaction, recordId));
     await deleteClientRecord(transaction, recordId);
   });
 }
 
-/** Each batch is its own query, so no connection is held while the reader is slow. */
 async function* generateCsvRows(database, guideId, now) {
-  let after = [];
-  while (after) {
-    const page = { now, after, limit: EXPORT_BATCH_SIZE };
-    const records = await listClientRecords(database, guideId, page);
+  const listRows = (page) => listClientRecords(database, guideId, { now, ...page });
+  for await (const records of generateBatches(EXPORT_BATCH_SIZE, { getCursorValues, listRows })) {
     const recordIds = records.map((record) => record.id);
     const totals = await listClientTotals(database, recordIds);
     for (const record of records) {
       const ownTotals = totals.filter((total) => total.client_record_id === record.id);
       yield serializeClientCsvRow(record, ownTotals);
     }
-    after = records.length === EXPORT_BATCH_SIZE ? getCursorValues(records.at(-1)) : null;
   }
 }
 

@@ -3,15 +3,13 @@ import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
 import { getUndoDeadline } from '../../domain/clients/importLimits.js';
 import { ApiError } from '../../domain/errors.js';
-import { eraseGuestData } from '../../queries/clients/erasure.js';
+import { eraseClientData } from '../../queries/clients/erasure.js';
 import {
-  deleteImportRow,
   deleteUnusedImportedRecords,
   listImportPackages,
   listUnchangedBookings,
-  lockImport,
-  updateImportRow,
-} from '../../queries/clients/imports.js';
+} from '../../queries/clients/importedRows.js';
+import { deleteImportRow, lockImport, updateImportRow } from '../../queries/clients/imports.js';
 import { serializeImportSummary } from '../../serializers/clients/imports.js';
 import { saveBookingTransition } from '../bookings/steps/bookingTransitions.js';
 import { correctAllCharges } from '../payments/steps/bulkLedger.js';
@@ -75,7 +73,7 @@ async function undoImport(context, transaction, row) {
   const bookingIds = bookings.map((booking) => booking.id);
   await correctAllCharges(context, transaction, row.guide_id, bookingIds);
   await saveBookingTransition(context, transaction, bookings, 'undo_import');
-  await eraseGuestData(transaction, bookingIds);
+  await eraseClientData(transaction, bookingIds);
   await deleteUnusedImportedRecords(transaction, row.id);
   return updateImportRow(transaction, row.id, {
     status: 'undone',

@@ -9,12 +9,12 @@ import {
 import { changeSettings, guessSettings } from '../../domain/clients/importSettings.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../domain/errors.js';
 import { addMilliseconds } from '../../domain/time.js';
+import { listImportSlots } from '../../queries/clients/importedRows.js';
 import {
   deleteImportDraftsBefore,
   deleteSurplusDrafts,
   findImport,
   insertImport,
-  listImportDepartures,
   listRecentImports,
   lockImport,
   setImportSettings,
@@ -45,8 +45,8 @@ async function previewDraft(context, draft) {
   const { reading, packages } = await readDraft(context, draft);
   const { rows } = await compareRows(batchDatabase, guideId, { reading, packages });
   const readyRows = listReadyBookingRows(rows);
-  const departures = await listImportDepartures(batchDatabase, guideId, readyRows, clock.now());
-  return serializeImportPreview(draft, { ...reading, rows: addRowConflicts(rows, departures) });
+  const slots = await listImportSlots(batchDatabase, guideId, readyRows, clock.now());
+  return serializeImportPreview(draft, { ...reading, rows: addRowConflicts(rows, slots) });
 }
 
 /**

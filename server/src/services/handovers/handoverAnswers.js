@@ -1,5 +1,5 @@
 import { withTransaction } from '../../database/transactions.js';
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
+import { assertExpectedTotal } from '../../domain/bookings/terms.js';
 import { ApiError } from '../../domain/errors.js';
 import {
   assertHandoverAction,
@@ -7,7 +7,7 @@ import {
   priceHandover,
   restateOffer,
 } from '../../domain/handovers/handovers.js';
-import { splitRefund } from '../../domain/payments/balances.js';
+import { getRefundableCents, splitRefund } from '../../domain/payments/balances.js';
 import { assertFutureStart } from '../../domain/schedule/guideSlots.js';
 import { assertGuideMayUseSlot } from '../../domain/schedule/slots.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
@@ -17,11 +17,7 @@ import { getSlotOffer } from '../bookings/quotes.js';
 import { resolveSlot } from '../bookings/steps/guideSlotEntry.js';
 import { runIdempotently } from '../idempotency.js';
 import { queueNotification } from '../notifications/notifications.js';
-import {
-  assertExpectedTotal,
-  assertTermsUnchanged,
-  buildCheckout,
-} from '../payments/checkoutCreation.js';
+import { assertTermsUnchanged, buildCheckout } from '../payments/checkoutCreation.js';
 import { openCardPayment } from '../payments/checkoutPayments.js';
 import { syncSlotSeats } from '../schedule/steps/slotSeats.js';
 import { getAuthorizedHandover, getHandover, withHandoverLocks } from './handovers.js';
@@ -117,7 +113,7 @@ async function openHandoverCheckout(transaction, { user, handoverId, input }, no
   const checkoutInput = { ...input, party_size: handover.party_size, client_phone: user.phone };
   const items = priceHandover(offer, handover);
   const checkout = buildCheckout({ user, offer, items, input: checkoutInput }, now);
-  assertExpectedTotal(checkout, input);
+  assertExpectedTotal(input, checkout.total_cents, checkout.currency);
   return (await insertCheckout(transaction, { ...checkout, handover_id: handover.id })).id;
 }
 

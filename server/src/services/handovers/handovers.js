@@ -1,5 +1,4 @@
 import { withGuideLocks } from '../../database/locks.js';
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
 import { createNotFoundError } from '../../domain/errors.js';
 import {
   findInvalidationReason,
@@ -7,7 +6,7 @@ import {
   priceHandover,
   restateOffer,
 } from '../../domain/handovers/handovers.js';
-import { splitRefund } from '../../domain/payments/balances.js';
+import { getRefundableCents, splitRefund } from '../../domain/payments/balances.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import {
   findHandover,

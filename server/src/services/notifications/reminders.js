@@ -1,5 +1,5 @@
 import { withTransaction } from '../../database/transactions.js';
-import { getFreeCancellationDeadline } from '../../domain/bookings/pricing.js';
+import { getFreeCancellationDeadline } from '../../domain/bookings/freeCancellation.js';
 import {
   claimDueDeadlineReminders,
   claimDueExpiryWarnings,

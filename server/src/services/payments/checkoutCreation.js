@@ -1,8 +1,8 @@
 import { withTransaction } from '../../database/transactions.js';
 import { normalizePhone } from '../../domain/accounts/contacts.js';
 import { priceClientSelection, sumItems } from '../../domain/bookings/priceItems.js';
-import { listChangedTerms } from '../../domain/bookings/terms.js';
-import { ApiError, createFieldError } from '../../domain/errors.js';
+import { assertExpectedTotal, listChangedTerms } from '../../domain/bookings/terms.js';
+import { createFieldError } from '../../domain/errors.js';
 import { calculateDeposit } from '../../domain/payments/balances.js';
 import { CHECKOUT_TIMEOUT_MS } from '../../domain/payments/checkouts.js';
 import { addMilliseconds } from '../../domain/time.js';
@@ -57,14 +57,6 @@ export function buildCheckout({ user, offer, items, input }, now) {
   };
 }
 
-export function assertExpectedTotal({ total_cents: totalCents, currency }, input) {
-  const hasCurrencyChanged = (input.expected_currency ?? currency) !== currency;
-  if (input.expected_amount_cents !== totalCents || hasCurrencyChanged) {
-    const message = `expected_amount_cents ${input.expected_amount_cents} is not the total ${totalCents} ${currency}`;
-    throw new ApiError('price_changed', message, { amount_cents: totalCents, currency });
-  }
-}
-
 async function openCheckout(connection, user, input, now) {
   const offer = await getSlotOffer(connection, input.slot_id, now);
   assertTermsUnchanged(offer, input.terms_version);
@@ -74,7 +66,7 @@ async function openCheckout(connection, user, input, now) {
   if (refusalReason) {
     throw createRefusalError(refusalReason, { seats_available: offer.seats_available });
   }
-  assertExpectedTotal(checkout, input);
+  assertExpectedTotal(input, checkout.total_cents, checkout.currency);
   return (await insertCheckout(connection, checkout)).id;
 }
 

@@ -1,5 +1,5 @@
 import { assertGuide } from '../../domain/accounts/users.js';
-import { createPage, decodeCursor } from '../../domain/pagination.js';
+import { createPage, decodeCursor, generateBatches } from '../../domain/pagination.js';
 import { resolveSalesRange } from '../../domain/payments/sales.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
 import {
@@ -67,14 +67,13 @@ export async function getDueBookings({ database }, user, { cursor, limit }) {
   });
 }
 
-/** Each batch is its own query, so no connection is held while the reader is slow. */
 async function* generateCsvRows(database, guideId, range) {
-  let after = [];
-  while (after) {
-    const page = { after, limit: EXPORT_BATCH_SIZE };
-    const payments = await listSalesPayments(database, guideId, range, page);
+  const batches = generateBatches(EXPORT_BATCH_SIZE, {
+    getCursorValues: getPaymentCursorValues,
+    listRows: (page) => listSalesPayments(database, guideId, range, page),
+  });
+  for await (const payments of batches) {
     yield* payments.map((payment) => serializeSalesCsvRow(payment, range.timeZone));
-    after = payments.length === EXPORT_BATCH_SIZE ? getPaymentCursorValues(payments.at(-1)) : null;
   }
 }
 

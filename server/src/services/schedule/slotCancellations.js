@@ -4,7 +4,7 @@
 import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
 import { isCapturing } from '../../domain/bookings/bookingActions.js';
-import { getRefundableCents } from '../../domain/bookings/pricing.js';
+import { getRefundableCents } from '../../domain/payments/balances.js';
 import { assertSlotNotEnded } from '../../domain/schedule/guideSlots.js';
 import { sumPartySizes } from '../../domain/schedule/slotBookings.js';
 import { isStillToStart, isUnderWay } from '../../domain/schedule/slotCancellations.js';

@@ -1,4 +1,5 @@
 import { assertGuide } from '../../domain/accounts/users.js';
+import { generateBatches } from '../../domain/pagination.js';
 import { listSignedWaivers } from '../../queries/waivers/guestForms.js';
 import { serializeWaiverCsvRow } from '../../serializers/waivers/guestForms.js';
 
@@ -6,13 +7,11 @@ import { serializeWaiverCsvRow } from '../../serializers/waivers/guestForms.js';
 const BATCH_SIZE = 200;
 
 async function* generateRows(database, guideId, filter) {
-  let forms = [];
-  do {
-    const afterSequenceNumber = forms.at(-1)?.sequence_number ?? 0;
-    const page = { ...filter, afterSequenceNumber, limit: BATCH_SIZE };
-    forms = await listSignedWaivers(database, guideId, page);
-    yield* forms.map(serializeWaiverCsvRow);
-  } while (forms.length === BATCH_SIZE);
+  const batches = generateBatches(BATCH_SIZE, {
+    getCursorValues: (form) => [form.sequence_number],
+    listRows: (page) => listSignedWaivers(database, guideId, filter, page),
+  });
+  for await (const forms of batches) yield* forms.map(serializeWaiverCsvRow);
 }
 
 /** Returns `rows`, an async iterable of every signature that the guide has collected. */

@@ -6,7 +6,7 @@ import {
   listComparableBookings,
   listImportPackages,
   listSlotsAtStarts,
-} from '../../../queries/clients/imports.js';
+} from '../../../queries/clients/importedRows.js';
 
 /** Returns the draft's `reading`, from readImportRows, and the `packages` that it was read with. */
 export async function readDraft({ database, clock, spreadsheetReader }, draft) {

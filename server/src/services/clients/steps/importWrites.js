@@ -19,7 +19,7 @@ import {
   listSlotsAtStarts,
   recordImportedStates,
   upsertImportedRecords,
-} from '../../../queries/clients/imports.js';
+} from '../../../queries/clients/importedRows.js';
 import { saveBookingTransition } from '../../bookings/steps/bookingTransitions.js';
 import { recordCharges } from '../../payments/steps/bulkLedger.js';
 import { withSlotLimit } from '../../schedule/steps/slotGeneration.js';

@@ -1,12 +1,12 @@
 // What a handover adds to the steps of its checkout. Each runs under both guides' locks.
 
-import { getRefundableCents } from '../../../domain/bookings/pricing.js';
 import { listChangedTerms } from '../../../domain/bookings/terms.js';
 import {
   getCurrentState,
   getHandoverRole,
   restateOffer,
 } from '../../../domain/handovers/handovers.js';
+import { getRefundableCents } from '../../../domain/payments/balances.js';
 import { findBooking } from '../../../queries/bookings/bookings.js';
 import { findHandover, updateHandover } from '../../../queries/handovers/handovers.js';
 import { cancelConfirmedBooking } from '../../bookings/steps/bookingEndings.js';

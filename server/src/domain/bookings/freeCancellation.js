@@ -6,7 +6,6 @@ export function getFreeCancellationDeadline(booking) {
   return addMilliseconds(booking.starts_at, -cutoffHours * HOUR_MS);
 }
 
-/** Pending refunds count against the balance, since they may still succeed. */
-export function getRefundableCents(booking) {
-  return booking.paid_cents - booking.refunded_cents - booking.refund_pending_cents;
+export function isPastFreePeriod(booking, now) {
+  return now > getFreeCancellationDeadline(booking);
 }

@@ -23,7 +23,8 @@ test('Guide Setup and Payouts', async ({ page, api, app }) => {
   await page.getByRole('img', { name: 'Map for Area pin' }).click({ position: { x: 60, y: 90 } });
   await page.getByRole('textbox', { name: 'Custom link' }).fill('nora-lind');
   await page.getByText('already taken').waitFor();
-  await captureFrom(page, page.getByText('Area name'), 'guide-setup-slug-taken');
+  await captureFrom(page, page.getByText('Area name'), 'guide-setup-area');
+  await captureFrom(page, page.getByText('Custom link', { exact: true }), 'guide-setup-slug-taken');
   await captureAndCloseSheet(page, /^Time zone,/, 'guide-setup-time-zone');
 
   await page

@@ -32,7 +32,7 @@ test('a client waits for a full departure', async ({ api, app, page }) => {
   await guide.patch(`/slots/${slot.id}`, { capacity: 5 });
   await app.restart();
   await app.openTab('My Trips');
-  await captureWhenVisible(page, 'Seats are free: book now', 'waitlist-my-trips');
+  await captureWhenVisible(page, 'Seats freed up: book now', 'waitlist-my-trips');
 });
 
 test('the waitlist on the site', async ({ api, page }) => {

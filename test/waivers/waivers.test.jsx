@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createQuestionInputs, createQuestionRow } from '../../src/lib/waivers/questionForm';
 import CheckoutScreen from '../../src/screens/client/CheckoutScreen';
@@ -128,6 +128,14 @@ describe('the guest list', () => {
     await renderSlot(createSlot({ bookings: [createBooking({ guest_form: UNCHECKED_FORM })] }));
 
     expect(await screen.findByText('Check names')).toBeOnTheScreen();
+  });
+
+  test('says in the sheet of that party where its names are confirmed', async () => {
+    await renderSlot(createSlot({ bookings: [createBooking({ guest_form: UNCHECKED_FORM })] }));
+
+    fireEvent.press(await screen.findByText('Jo Park · 3'));
+
+    expect(await screen.findByText(/Open the booking to confirm or remove them/)).toBeOnTheScreen();
   });
 
   test('mentions no waiver for a package without one', async () => {

@@ -36,7 +36,7 @@ export default function MonthDayBar({ day, today, onOpen, onAddBooking }) {
       </Card>
       {onAddBooking ? (
         <IconButton
-          variant="plain"
+          variant="accent"
           icon={Plus}
           label={t('agenda.addBooking')}
           disabled={!isOnline}

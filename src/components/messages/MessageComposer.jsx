@@ -39,6 +39,7 @@ export default function MessageComposer({ recipientName, text, autoFocus, onChan
           style={styles.input}
         />
         <IconButton
+          variant="accent"
           icon={Send}
           label={t('actions.send')}
           disabled={!isOnline || text.trim() === '' || excessLength > 0}

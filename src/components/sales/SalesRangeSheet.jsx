@@ -48,7 +48,12 @@ export default function SalesRangeSheet({ today, value, onSelect, onClose, isOpe
       onSelect={onSelect}
     >
       {isShortScreen ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.scrollerContent}
+        >
           {presetChips}
         </ScrollView>
       ) : (

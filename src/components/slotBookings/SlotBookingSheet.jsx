@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPhone } from '../../lib/format/phone';
 import Sheet from '../sheets/Sheet';
+import Banner from '../ui/Banner';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
 import ContactButtons from '../ui/controls/ContactButtons';
@@ -57,6 +58,9 @@ export default function SlotBookingSheet({
         <Card variant="inset">
           <Text>{t('guests.note', { note: booking.contact_note })}</Text>
         </Card>
+      ) : null}
+      {booking.guest_form?.needs_name_check ? (
+        <Banner tone="warning" message={t('waivers:party.checkNamesInBooking')} />
       ) : null}
       <PartyAnswers booking={booking} />
       <ListCard rows={rows.filter(Boolean)} />

@@ -17,8 +17,8 @@ export default function StatTile({ label, value, isOnHeader = false }) {
       accessible
       style={[
         styles.tile,
-        !isNarrow && styles.thirdWidth,
         isOnHeader ? styles.header : styles.light,
+        isNarrow ? styles.narrow : styles.thirdWidth,
       ]}
     >
       <Text
@@ -30,7 +30,7 @@ export default function StatTile({ label, value, isOnHeader = false }) {
         {label}
       </Text>
       <Text
-        variant="heading"
+        variant={isNarrow ? 'subheading' : 'heading'}
         tone={isOnHeader ? 'onHeader' : 'default'}
         maxFontSizeMultiplier={fontScaleLimits.compact}
       >

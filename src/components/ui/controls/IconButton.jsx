@@ -5,7 +5,7 @@ import Touchable from './Touchable';
 /**
  * A round 44-point button. `label` is its accessible name.
  * Props: `icon`, `label`, `onPress`, `disabled`, `color`, and `variant`: 'outline' (default),
- * 'header', 'floating' (over a photo or a map) or 'plain'.
+ * 'accent', 'header', 'floating' (over a photo or a map) or 'plain'.
  */
 export default function IconButton({
   icon: Icon,
@@ -17,12 +17,13 @@ export default function IconButton({
   ...pressableProps
 }) {
   const iconColor = color ?? (variant === 'header' ? colors.onHeader : colors.text);
+  const disabledStyle = [feedback.disabled, variant === 'accent' && styles.disabledAccent];
 
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      style={[styles.button, styles[variant], disabled && feedback.disabled, style]}
+      style={[styles.button, styles[variant], disabled && disabledStyle, style]}
       {...pressableProps}
     >
       <Icon size={20} color={iconColor} />

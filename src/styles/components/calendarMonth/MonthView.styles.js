@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, layout, sizes, spacing } from '../../theme';
+import { layout, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   summary: { ...layout.row, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
@@ -24,5 +24,5 @@ export const styles = StyleSheet.create({
   },
   dayCard: { ...layout.row, flex: 1, paddingVertical: spacing.sm },
   dayText: { flex: 1 },
-  addButton: { width: sizes.button, height: sizes.button, backgroundColor: colors.accent },
+  addButton: { width: sizes.button, height: sizes.button },
 });

@@ -18,11 +18,5 @@ export const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radius.input,
   },
-  send: {
-    width: sizes.input,
-    height: sizes.input,
-    borderWidth: 0,
-    borderRadius: radius.button,
-    backgroundColor: colors.accent,
-  },
+  send: { width: sizes.input, height: sizes.input, borderRadius: radius.button },
 });

@@ -20,7 +20,7 @@ function describeBooking(booking) {
 
 function describeWaitlistEntry(entry) {
   const badge = entry.has_seats
-    ? { tone: 'success', label: 'Seats are free' }
+    ? { tone: 'success', label: 'Seats freed up' }
     : { tone: 'warning', label: 'On the waitlist' };
   return {
     url: getWaitlistPath(entry.slot.id),

@@ -11,6 +11,8 @@ export const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.inputBorder },
+  accent: { backgroundColor: colors.accent },
+  disabledAccent: { backgroundColor: colors.inputBorder },
   header: { backgroundColor: colors.headerControl },
   floating: { backgroundColor: colors.card, ...shadows.raised },
 });

@@ -102,12 +102,62 @@ ALTER TABLE bookings
   ADD FOREIGN KEY (client_record_id) REFERENCES client_records ON DELETE SET NULL;
 CREATE INDEX ON bookings (client_record_id, starts_at);
 CREATE INDEX ON bookings (import_id) WHERE import_id IS NOT NULL;
--- Sales totals its channels from these two indexes alone.
-CREATE INDEX bookings_channel_index ON bookings (guide_id, created_at) INCLUDE (id, channel)
-  WHERE channel <> '';
-CREATE INDEX payments_outside_index ON payments (guide_id, paid_at)
-  INCLUDE (paid_on, booking_id, kind, is_correction, amount_cents, currency)
-  WHERE source = 'outside' AND purpose = 'trip';
+CREATE INDEX bookings_channel_index ON bookings (guide_id, created_at) WHERE channel <> '';
+
+-- Channel totals -----------------------------------------------------------------------------
+
+-- What each booking with a channel paid on each day in its guide's time zone, less refunds and
+-- without tips. A booking is counted once in a range: on the row whose previous_date is before it.
+CREATE TABLE channel_sales (
+  booking_id uuid NOT NULL REFERENCES bookings,
+  guide_id uuid NOT NULL,
+  channel text NOT NULL,
+  currency char(3) NOT NULL,
+  local_date date NOT NULL,
+  previous_date date NOT NULL,
+  net_cents bigint NOT NULL,
+  PRIMARY KEY (booking_id, currency, local_date)
+);
+CREATE INDEX ON channel_sales (guide_id, local_date)
+  INCLUDE (channel, currency, previous_date, net_cents);
+
+-- The only writer of channel_sales.
+CREATE FUNCTION rebuild_channel_sales(booking_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  IF cardinality(booking_ids) = 0 THEN RETURN; END IF;
+  DELETE FROM channel_sales WHERE booking_id = ANY(booking_ids);
+  INSERT INTO channel_sales
+  SELECT bookings.id, bookings.guide_id, channel, net_payments.currency, local_date,
+    lag(local_date, 1, '-infinity')
+      OVER (PARTITION BY bookings.id, net_payments.currency ORDER BY local_date),
+    sum(CASE kind WHEN 'charge' THEN net_cents ELSE -net_cents END)
+  FROM bookings
+  JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
+  JOIN net_payments ON net_payments.booking_id = bookings.id
+  CROSS JOIN LATERAL (SELECT coalesce(paid_on, (paid_at AT TIME ZONE time_zone)::date) AS local_date) dates
+  WHERE bookings.id = ANY(booking_ids) AND channel <> '' AND purpose = 'trip' AND net_cents > 0
+  GROUP BY bookings.id, net_payments.currency, local_date;
+END
+$$;
+
+CREATE FUNCTION update_channel_sales() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  CASE TG_TABLE_NAME
+    WHEN 'payments' THEN PERFORM rebuild_channel_sales(ARRAY(
+      SELECT booking_id FROM new_payments WHERE source = 'outside'));
+    WHEN 'bookings' THEN PERFORM rebuild_channel_sales(ARRAY[NEW.id]);
+    WHEN 'guide_profiles' THEN PERFORM rebuild_channel_sales(ARRAY(
+      SELECT id FROM bookings WHERE guide_id = NEW.user_id AND channel <> ''));
+  END CASE;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER payments_channel_sales AFTER INSERT ON payments
+  REFERENCING NEW TABLE AS new_payments FOR EACH STATEMENT EXECUTE FUNCTION update_channel_sales();
+CREATE TRIGGER bookings_channel_sales AFTER UPDATE OF channel ON bookings
+  FOR EACH ROW WHEN (OLD.channel <> NEW.channel) EXECUTE FUNCTION update_channel_sales();
+CREATE TRIGGER guide_profiles_channel_sales AFTER UPDATE OF time_zone ON guide_profiles
+  FOR EACH ROW WHEN (OLD.time_zone <> NEW.time_zone) EXECUTE FUNCTION update_channel_sales();
 
 -- Search -------------------------------------------------------------------------------------
 
@@ -134,8 +184,6 @@ ALTER TABLE bookings ADD COLUMN search_text text GENERATED ALWAYS AS (
     || fold_search_text(package_title)
 ) STORED;
 
--- Every search reads the whole pending list, so its limit is low (in kB).
 CREATE INDEX client_records_search_index ON client_records
-  USING gin (guide_id, search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
-CREATE INDEX bookings_search_index ON bookings
-  USING gin (guide_id, search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+  USING gin (guide_id, search_text gin_trgm_ops);
+CREATE INDEX bookings_search_index ON bookings USING gin (guide_id, search_text gin_trgm_ops);

@@ -104,6 +104,15 @@ test('the search finds a client by their edited name', async () => {
   expect(await listNames(guide, 'marsh')).toEqual(['Zoë Marsh']);
 });
 
+test("a job leaves nothing in the search index's pending list", async () => {
+  await createBookings(ZOE);
+
+  await server.runDueJobs();
+
+  const query = "SELECT gin_clean_pending_list('bookings_search_index') AS page_count";
+  expect(await server.queryRows(query)).toEqual([{ page_count: 0 }]);
+});
+
 test("a client's totals cover all their bookings", async () => {
   const { guide, path } = await createBookings(
     { ...ZOE, paid: true },
@@ -282,4 +291,41 @@ test.each([
     .expect(200);
 
   expect((await readSales(guide)).channels).toMatchObject([expectedTotal]);
+});
+
+describe("a channel's total", () => {
+  async function readChannels(guide, from, to) {
+    return (await guide.api.get('/me/sales', { from, to }).expect(200)).body.channels;
+  }
+
+  test.each([
+    ['2027-01-20', '2027-02-01', 4000],
+    ['2027-01-20', '2027-01-20', 1500],
+    ['2027-01-21', '2027-02-01', 2500],
+  ])('from %s to %s counts a booking with two payments once', async (from, to, expectedCents) => {
+    const { guide, bookings } = await createBookings({ paid_cents: 2500, channel: 'Lodge' });
+    const payment = { amount_cents: 1500, paid_on: '2027-01-20' };
+    await guide.api.post(`/bookings/${bookings[0].id}/payments`, payment).expect(200);
+
+    const channels = await readChannels(guide, from, to);
+
+    expect(channels).toMatchObject([{ net_cents: expectedCents, booking_count: 1 }]);
+  });
+
+  test("follows a change of the booking's channel", async () => {
+    const { guide } = await createBookings({ paid: true, channel: 'Lodge' });
+
+    await server.queryRows("UPDATE bookings SET channel = 'phone'");
+
+    expect((await readSales(guide)).channels).toMatchObject([{ channel: 'phone' }]);
+  });
+
+  test("follows a change of the guide's time zone", async () => {
+    const { guide } = await createBookings({ paid: true, channel: 'Lodge' });
+
+    await server.queryRows("UPDATE guide_profiles SET time_zone = 'Pacific/Auckland'");
+
+    const channels = await readChannels(guide, '2027-02-02', '2027-02-02');
+    expect(channels).toMatchObject([{ net_cents: 10000 }]);
+  });
 });

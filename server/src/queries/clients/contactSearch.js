@@ -41,3 +41,13 @@ export function createSearchCondition(bind, readings) {
   );
   return `(${conditions.join(' OR ') || 'false'})`;
 }
+
+/**
+ * Merges the search indexes' pending lists into them. Every search reads those lists whole, and a
+ * write that fills one would otherwise do the merge itself.
+ */
+export async function cleanPendingLists(connection) {
+  await connection.query(`
+    SELECT gin_clean_pending_list('bookings_search_index'),
+      gin_clean_pending_list('client_records_search_index')`);
+}

@@ -45,33 +45,21 @@ export function listSalesPayments(connection, guideId, { from, to, timeZone }, {
   );
 }
 
-/**
- * Payments less refunds in the range, for each channel and currency. Tips are left out. A correction
- * has the date of the row that it takes back, and a booking with only such pairs is not counted.
- */
-export function listChannelTotals(connection, guideId, { from, to, timeZone }) {
-  // It reads only columns of payments_outside_index and bookings_channel_index.
+/** Payments less refunds in the range, for each channel and currency. Tips are left out. */
+export function listChannelTotals(connection, guideId, { from, to }) {
   return queryRows(
     connection,
-    `SELECT min(channel) AS channel, totals.currency, count(*) AS booking_count,
+    `SELECT min(channel) AS channel, currency, sum(booking_count) AS booking_count,
        sum(net_cents) AS net_cents
      FROM (
-       SELECT booking_id, currency,
-         sum(CASE kind WHEN 'charge' THEN amount_cents ELSE -amount_cents END) AS net_cents
-       FROM payments
-       WHERE guide_id = $1 AND source = 'outside' AND purpose = 'trip'
-         AND coalesce(paid_on BETWEEN $2 AND $3,
-           paid_at >= $2::date::timestamp AT TIME ZONE $4
-             AND paid_at < ($3::date + 1)::timestamp AT TIME ZONE $4)
-         AND paid_at >= ($2::date - 1)::timestamp AT TIME ZONE $4
-         AND paid_at < ($3::date + 2)::timestamp AT TIME ZONE $4
-       GROUP BY booking_id, currency
-       HAVING sum(CASE WHEN is_correction THEN -amount_cents ELSE amount_cents END) > 0
-     ) totals
-     JOIN bookings ON bookings.id = booking_id AND bookings.guide_id = $1 AND channel <> ''
-     GROUP BY lower(channel), totals.currency
+       SELECT channel, currency, sum(net_cents) AS net_cents,
+         count(*) FILTER (WHERE previous_date < $2) AS booking_count
+       FROM channel_sales WHERE guide_id = $1 AND local_date BETWEEN $2 AND $3
+       GROUP BY channel, currency
+     ) spellings
+     GROUP BY lower(channel), currency
      ORDER BY net_cents DESC, channel LIMIT 100`,
-    [guideId, from, to, timeZone],
+    [guideId, from, to],
   );
 }
 

@@ -2,6 +2,7 @@ import { createNextCursor, readPageRequest, readPosition } from '../../domain/se
 import { createGuideTerms } from '../../domain/search/searchTerms.js';
 import { ALL_ROWS_TIER, createGuideTiers } from '../../domain/search/searchTiers.js';
 import { listDirectoryGuides } from '../../queries/search/guideSearch.js';
+import { cleanPendingLists } from '../../queries/clients/contactSearch.js';
 import { rebuildSearchWords, splitSearchWords } from '../../queries/search/searchWords.js';
 import { getCardOptions } from './packageCards.js';
 
@@ -27,4 +28,8 @@ export async function searchGuides(context, user, query) {
 
 export function rebuildVocabulary({ database }) {
   return rebuildSearchWords(database);
+}
+
+export function compactContactIndexes({ database }) {
+  return cleanPendingLists(database);
 }

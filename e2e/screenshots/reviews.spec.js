@@ -2,7 +2,7 @@ const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = re
 const { openProfileRow } = require('../support/guideSteps');
 const { createPhoneInvite } = require('../support/reviewInvites');
 const { getButton, pressButton } = require('../support/steps');
-const { captureWhenVisible, closeSheet, LONG_TITLE } = require('./steps');
+const { captureFrom, captureWhenVisible, closeSheet, LONG_TITLE } = require('./steps');
 
 async function createInvite(api) {
   const guide = await createGuide(api);
@@ -28,6 +28,7 @@ test('guide profile', async ({ page, api, app }) => {
 
 test("a package's reviews", async ({ page, app }) => {
   await app.open({ mode: 'client', path: '/g/nora-lind' });
+  await captureFrom(page, page.getByRole('heading', { name: 'Trips' }), 'guide-profile-trips');
   await pressButton(page, /^Emerald Lake/);
 
   await page.getByRole('link', { name: /^\d+ reviews?$/ }).click();

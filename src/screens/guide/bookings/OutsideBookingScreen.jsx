@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
@@ -188,11 +188,6 @@ export default function OutsideBookingScreen({ navigation, route }) {
   const packagesQuery = useOwnPackages();
   const profileQuery = useOwnGuideProfile();
   const { Content, titleKey } = selectVariant({ bookingId, slotId });
-
-  const { hasNextPage, isError, loadMore } = packagesQuery;
-  useEffect(() => {
-    if (hasNextPage && !isError) loadMore();
-  }, [hasNextPage, isError, loadMore]);
 
   function renderContent(profile) {
     const editorProps = {

@@ -230,7 +230,9 @@ TRUNCATE daily_sales;
 ALTER TABLE daily_sales ADD COLUMN tip_cents bigint NOT NULL;
 
 -- A correction is subtracted from the figure that holds the row which it takes back.
-CREATE OR REPLACE FUNCTION add_to_daily_sales(payment payments) RETURNS void LANGUAGE sql AS $$
+-- PL/pgSQL keeps the statement's plan, which a SQL function would make again for each payment.
+CREATE OR REPLACE FUNCTION add_to_daily_sales(payment payments) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
   INSERT INTO daily_sales
     (guide_id, local_date, currency, app_cents, outside_cents, refunded_cents, tip_cents)
   SELECT user_id, coalesce(payment.paid_on, (payment.paid_at AT TIME ZONE time_zone)::date),
@@ -252,6 +254,7 @@ CREATE OR REPLACE FUNCTION add_to_daily_sales(payment payments) RETURNS void LAN
     app_cents = daily_sales.app_cents + excluded.app_cents,
     outside_cents = daily_sales.outside_cents + excluded.outside_cents,
     refunded_cents = daily_sales.refunded_cents + excluded.refunded_cents,
-    tip_cents = daily_sales.tip_cents + excluded.tip_cents
+    tip_cents = daily_sales.tip_cents + excluded.tip_cents;
+END
 $$;
 SELECT count(add_to_daily_sales(payments)) FROM payments;

@@ -14,7 +14,7 @@ export function createSpreadsheetReader() {
     // The thread ends, and frees its heap, while a large commit is still writing.
     idleTimeout: 2000,
     niceIncrement: 10,
-    resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 16 },
+    resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 },
   });
 
   async function readSheets(path) {

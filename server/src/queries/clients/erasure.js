@@ -1,7 +1,8 @@
 import { queryRows } from '../../database/rows.js';
+import { updateBookings } from '../bookings/bookings.js';
 
 // In every statement, $1 is the ids of the bookings.
-const ERASE_CLIENT_DATA = [
+const ERASE_RELATED_DATA = [
   'DELETE FROM notifications WHERE user_id IS NULL AND booking_id = ANY($1)',
   "UPDATE notifications SET data = data - 'message' WHERE data ? 'message' AND booking_id = ANY($1)",
   'DELETE FROM review_invites WHERE booking_id = ANY($1)',
@@ -10,18 +11,31 @@ const ERASE_CLIENT_DATA = [
   // A signature is kept, as it is when an account is deleted.
   'DELETE FROM guest_forms WHERE waiver_text IS NULL AND booking_id = ANY($1)',
   "UPDATE guest_forms SET answers = '[]' WHERE booking_id = ANY($1)",
-  `UPDATE bookings
-   SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = '',
-     guide_message = '', answers = '[]', client_record_id = NULL, import_row_key = NULL
-   WHERE id = ANY($1)`,
 ];
+
+export const ERASED_BOOKING_COLUMNS = {
+  client_name: 'Former guest',
+  client_phone: null,
+  client_email: null,
+  contact_note: '',
+  guide_message: '',
+  answers: [],
+  client_record_id: null,
+  import_row_key: null,
+};
 
 export async function listClientBookingIds(connection, recordId) {
   const query = 'SELECT id FROM bookings WHERE client_record_id = $1';
   return (await queryRows(connection, query, [recordId])).map((row) => row.id);
 }
 
+/** Erases the person's details that tables other than `bookings` hold. */
+export async function eraseRelatedClientData(connection, bookingIds) {
+  for (const statement of ERASE_RELATED_DATA) await connection.query(statement, [bookingIds]);
+}
+
 /** The bookings stay, with their amounts and no person's details. */
 export async function eraseClientData(connection, bookingIds) {
-  for (const statement of ERASE_CLIENT_DATA) await connection.query(statement, [bookingIds]);
+  await eraseRelatedClientData(connection, bookingIds);
+  await updateBookings(connection, bookingIds, ERASED_BOOKING_COLUMNS);
 }

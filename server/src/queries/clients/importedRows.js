@@ -1,6 +1,7 @@
 // What an import's rows are compared with, and the slots, clients and bookings that they become.
 
 import { queryRows } from '../../database/rows.js';
+import { getRowIdPrefix, IMPORTED_STATE_COLUMNS } from '../../domain/clients/importedRows.js';
 
 /** The guide's packages, each with the distinct `start_times` of its schedule. */
 export function listImportPackages(connection, guideId) {
@@ -69,16 +70,17 @@ export function listImportSlots(connection, guideId, rows, now) {
 }
 
 /** Like insertOneOffSlot, for each start among `rows`. Clients cannot book these slots. */
-export async function insertSlotsAtStarts(connection, guideId, rows) {
+export async function insertSlotsAtStarts(connection, { id, guide_id: guideId }, rows) {
   await connection.query(
     `INSERT INTO slots
-       (package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left, is_on_sale)
-     SELECT DISTINCT packages.id, $1::uuid, starts_at,
+       (id, package_id, guide_id, starts_at, ends_at, time_zone, capacity, seats_left, is_on_sale)
+     SELECT DISTINCT ON (packages.id, starts_at)
+       overlay(gen_random_uuid()::text PLACING $5 FROM 1)::uuid, packages.id, $1::uuid, starts_at,
        starts_at + make_interval(mins => duration_min), time_zone, capacity, capacity, false
      FROM ${STARTS}
      JOIN packages ON packages.id = starts.package_id
      JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id`,
-    listStartValues(guideId, rows),
+    [...listStartValues(guideId, rows), getRowIdPrefix(id)],
   );
 }
 
@@ -107,20 +109,8 @@ export async function upsertImportedRecords(connection, { id, guide_id: guideId 
   );
 }
 
-const BOOKING_STATE_HASH = `
-  md5(ROW(slot_id, extract(epoch FROM starts_at), party_size, amount_cents, paid_cents,
-    refunded_cents, waived_cents, tip_cents, client_name, client_email, client_phone, contact_note,
-    channel, attendance)::text)`;
-
-export async function recordImportedStates(connection, importId) {
-  await connection.query(
-    `UPDATE bookings SET import_state_hash = ${BOOKING_STATE_HASH} WHERE import_id = $1`,
-    [importId],
-  );
-}
-
-/** The import's bookings that nobody has edited, paid, signed for, offered or reviewed. */
-export function listUnchangedBookings(connection, importId) {
+/** The import's bookings for which nobody has requested payment, signed, offered or reviewed. */
+export function listUnusedBookings(connection, importId) {
   const hasNone = (table) => `NOT EXISTS (SELECT FROM ${table} WHERE booking_id = bookings.id)`;
   const tables = [
     'checkouts',
@@ -132,9 +122,9 @@ export function listUnchangedBookings(connection, importId) {
   ];
   return queryRows(
     connection,
-    `SELECT id, guide_id, slot_id, lifecycle_status FROM bookings
+    `SELECT id, guide_id, lifecycle_status, import_state_hash, ${IMPORTED_STATE_COLUMNS} FROM bookings
      WHERE import_id = $1 AND lifecycle_status IN ('confirmed', 'completed')
-       AND import_state_hash = ${BOOKING_STATE_HASH} AND ${tables.map(hasNone).join(' AND ')}`,
+       AND ${tables.map(hasNone).join(' AND ')}`,
     [importId],
   );
 }

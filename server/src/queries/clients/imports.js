@@ -1,11 +1,18 @@
-import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { queryRow, queryRows, updateRow } from '../../database/rows.js';
 
 const SUMMARY_COLUMNS = `
   id, sequence_number, guide_id, status, file_name, booking_count, client_count,
   kept_booking_count, created_at, committed_at`;
 
-export function insertImport(connection, { sheets, ...values }) {
-  return insertRow(connection, 'imports', { ...values, sheets: JSON.stringify(sheets) });
+/** Returns the row with the caller's `sheets`, since reading them back would double their memory. */
+export async function insertImport(connection, { sheets, ...values }) {
+  const row = await queryRow(
+    connection,
+    `INSERT INTO imports (guide_id, file_name, sheets, settings, created_at)
+     VALUES ($1, $2, $3, $4, $5) RETURNING ${SUMMARY_COLUMNS}, settings`,
+    [values.guide_id, values.file_name, JSON.stringify(sheets), values.settings, values.created_at],
+  );
+  return { ...row, sheets };
 }
 
 export function findImport(connection, guideId, importId) {

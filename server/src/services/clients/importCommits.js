@@ -1,13 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { withGuideLock } from '../../database/locks.js';
 import { assertGuide } from '../../domain/accounts/users.js';
+import { hashImportedState } from '../../domain/clients/importedRows.js';
 import { getUndoDeadline } from '../../domain/clients/importLimits.js';
 import { ApiError } from '../../domain/errors.js';
-import { eraseClientData } from '../../queries/clients/erasure.js';
+import { ERASED_BOOKING_COLUMNS, eraseRelatedClientData } from '../../queries/clients/erasure.js';
 import {
   deleteUnusedImportedRecords,
   listImportPackages,
-  listUnchangedBookings,
+  listUnusedBookings,
 } from '../../queries/clients/importedRows.js';
 import { deleteImportRow, lockImport, updateImportRow } from '../../queries/clients/imports.js';
 import { serializeImportSummary } from '../../serializers/clients/imports.js';
@@ -69,11 +70,16 @@ async function undoImport(context, transaction, row) {
   if (context.clock.now() >= getUndoDeadline(row)) {
     throw new ApiError('import_undo_expired', `the undo period of import ${row.id} has ended`);
   }
-  const bookings = await listUnchangedBookings(transaction, row.id);
+  const bookings = (await listUnusedBookings(transaction, row.id)).filter(
+    (booking) => booking.import_state_hash === hashImportedState(booking),
+  );
   const bookingIds = bookings.map((booking) => booking.id);
   await correctAllCharges(context, transaction, row.guide_id, bookingIds);
-  await saveBookingTransition(context, transaction, bookings, 'undo_import');
-  await eraseClientData(transaction, bookingIds);
+  await saveBookingTransition(context, transaction, bookings, 'undo_import', {
+    ...ERASED_BOOKING_COLUMNS,
+    paid_cents: 0,
+  });
+  await eraseRelatedClientData(transaction, bookingIds);
   await deleteUnusedImportedRecords(transaction, row.id);
   return updateImportRow(transaction, row.id, {
     status: 'undone',

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   getPackageTerms,
   getRecordTransition,
@@ -6,6 +5,7 @@ import {
 } from '../../../domain/bookings/outsideBookings.js';
 import { getSlotColumns } from '../../../domain/bookings/slotColumns.js';
 import { createClientMatcher } from '../../../domain/clients/clientRecords.js';
+import { generateRowId, hashImportedState } from '../../../domain/clients/importedRows.js';
 import {
   getMissingDetails,
   getRowContact,
@@ -17,7 +17,6 @@ import { getLocalDateTime } from '../../../domain/time.js';
 import {
   insertSlotsAtStarts,
   listSlotsAtStarts,
-  recordImportedStates,
   upsertImportedRecords,
 } from '../../../queries/clients/importedRows.js';
 import { saveBookingTransition } from '../../bookings/steps/bookingTransitions.js';
@@ -36,7 +35,7 @@ async function saveClients({ clock }, transaction, { draft, rows, records }) {
   let clientCount = 0;
   for (const row of rows) {
     const match = matcher.findRecord(getRowContact(row));
-    const record = match ?? { id: randomUUID(), name: row.client_name, note: '' };
+    const record = match ?? { id: generateRowId(draft.id), name: row.client_name, note: '' };
     const details = getMissingDetails(record, row);
     if (!match) clientCount += 1;
     if (!match || Object.keys(details).length > 0) {
@@ -50,30 +49,39 @@ async function saveClients({ clock }, transaction, { draft, rows, records }) {
 }
 
 /** Adds the slots that do not exist yet, and returns them all by getStartKey. */
-async function resolveSlots({ clock }, transaction, guideId, { rows, slots }) {
+async function resolveSlots({ clock }, transaction, draft, { rows, slots }) {
+  const guideId = draft.guide_id;
   const existingKeys = new Set(slots.map(getStartKey));
   const rowsWithoutSlot = rows.filter((row) => !existingKeys.has(getStartKey(row)));
   await withSlotLimit(transaction, guideId, clock.now(), () =>
-    insertSlotsAtStarts(transaction, guideId, rowsWithoutSlot),
+    insertSlotsAtStarts(transaction, draft, rowsWithoutSlot),
   );
   const newSlots = await listSlotsAtStarts(transaction, guideId, rowsWithoutSlot);
   return new Map([...slots, ...newSlots].map((slot) => [getStartKey(slot), slot]));
 }
 
-function getBookingColumns(row, tripPackage, slot) {
-  return {
-    id: randomUUID(),
+function buildBooking({ draft, sendsReminders }, row, { tripPackage, slot, recordId, now }) {
+  const booking = {
+    id: generateRowId(draft.id),
+    guide_id: draft.guide_id,
     ...getPackageTerms(tripPackage),
     ...getSlotColumns(slot),
     ...priceOutsideBooking(tripPackage, row),
+    paid_cents: row.paid_cents,
     source: 'outside',
+    client_record_id: recordId,
     client_name: row.client_name,
     client_email: row.client_email,
     client_phone: row.client_phone,
     contact_note: row.note,
     channel: row.channel,
+    sends_reminders: sendsReminders,
+    import_id: draft.id,
     import_row_key: getRowKey(row),
+    created_at: now,
   };
+  booking.import_state_hash = hashImportedState(booking);
+  return booking;
 }
 
 /**
@@ -82,23 +90,22 @@ function getBookingColumns(row, tripPackage, slot) {
  *   compareRows.
  */
 export async function writeReadyRows(context, transaction, guideProfile, plan) {
-  const { draft, packages, slots, sendsReminders } = plan;
-  const guideId = guideProfile.user_id;
+  const { draft, packages, slots } = plan;
   const now = context.clock.now();
   const readyRows = plan.rows.filter((row) => row.status === 'ready');
   const clients = await saveClients(context, transaction, { ...plan, rows: readyRows });
 
   const rows = listReadyBookingRows(readyRows);
-  const slotsByStart = await resolveSlots(context, transaction, guideId, { rows, slots });
+  const slotsByStart = await resolveSlots(context, transaction, draft, { rows, slots });
   const packagesById = new Map(packages.map((tripPackage) => [tripPackage.id, tripPackage]));
-  const bookings = rows.map((row) => ({
-    ...getBookingColumns(row, packagesById.get(row.package_id), slotsByStart.get(getStartKey(row))),
-    guide_id: guideId,
-    client_record_id: clients.recordIdsByRow.get(row),
-    sends_reminders: sendsReminders,
-    import_id: draft.id,
-    created_at: now,
-  }));
+  const bookings = rows.map((row) =>
+    buildBooking(plan, row, {
+      tripPackage: packagesById.get(row.package_id),
+      slot: slotsByStart.get(getStartKey(row)),
+      recordId: clients.recordIdsByRow.get(row),
+      now,
+    }),
+  );
   for (const transition of ['record_past', 'record_upcoming']) {
     const group = bookings.filter((booking) => getRecordTransition(booking, now) === transition);
     await saveBookingTransition(context, transaction, group, transition);
@@ -111,6 +118,5 @@ export async function writeReadyRows(context, transaction, guideProfile, plan) {
     paid_on: choosePaidOn(row.paid_on ?? row.local_date, today),
   }));
   await recordCharges(context, transaction, guideProfile, charges);
-  await recordImportedStates(transaction, draft.id);
   return { booking_count: bookings.length, client_count: clients.clientCount };
 }

@@ -1,4 +1,6 @@
-// recordCharge and correctCharges of ledger.js, for many of one guide's bookings at once.
+// recordCharge and correctCharges of ledger.js, for many of one guide's bookings at once. Unlike
+// those, they leave `paid_cents` to the caller's own write of the bookings, since each rewrite of a
+// booking adds to all of its indexes.
 
 import { assertGuideLock } from '../../../database/locks.js';
 import {

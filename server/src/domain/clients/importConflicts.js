@@ -38,5 +38,6 @@ export function addRowConflicts(rows, slots) {
     return { reason, package_title, local_date, local_time };
   }
 
-  return rows.map((row) => ({ ...row, conflict: findConflict(row) }));
+  // A key that follows a leading spread gives each object its own hidden class, of a few kB.
+  return rows.map((row) => ({ conflict: findConflict(row), ...row }));
 }

@@ -92,6 +92,14 @@ describe('the guide', () => {
     expect(body).toEqual({ amount_cents: 2000, purpose: 'tip', method: 'cash' });
   });
 
+  test('sees a partial write-off on the receipt of an unpaid booking', async () => {
+    const amounts = { due_cents: 6000, waived_cents: 4000, written_off_cents: 4000 };
+
+    await renderBooking(GuideBookingScreen, createGuideBooking({ ...UNPAID, ...amounts }), {});
+
+    expect(await screen.findByText('Written off')).toBeOnTheScreen();
+  });
+
   test('undoes a write-off', async () => {
     const booking = createGuideBooking({
       waived_cents: 4000,

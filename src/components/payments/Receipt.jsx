@@ -37,13 +37,11 @@ function listBalances(booking) {
   const hasPayments = booking.paid_cents > 0;
   const hasRefunds = booking.refunded_cents > 0;
   const owedCents = booking.failed_refund_cents + booking.cash_owed_cents;
-  // A goodwill refund waives its own amount, which its row already shows.
-  const writtenOffCents =
-    booking.waived_cents - booking.refunded_cents - booking.refund_pending_cents - owedCents;
+  const isWriteOffInHeadline = getHeadline(booking).key === 'waived';
   return [
     { key: 'refundPending', amountCents: booking.refund_pending_cents, tone: 'warning' },
     { key: 'refundOwed', amountCents: owedCents, tone: 'danger' },
-    { key: 'waived', amountCents: hasPayments ? writtenOffCents : 0 },
+    { key: 'waived', amountCents: isWriteOffInHeadline ? 0 : booking.written_off_cents },
     {
       key: 'afterRefunds',
       amountCents: hasRefunds ? booking.paid_cents - booking.refunded_cents : 0,

@@ -5,7 +5,7 @@ import {
 } from '../../queries/notifications/notifications.js';
 import { enqueueJobs } from '../../queries/operations/jobs.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
-import { admitGuestEmail } from './guestEmails.js';
+import { admitClientEmail } from './clientEmails.js';
 
 /** Stores the notification, and returns the jobs that deliver it. */
 async function saveNotification(context, connection, event) {
@@ -16,7 +16,7 @@ async function saveNotification(context, connection, event) {
   const insertNotification = event.bookingId ? insertBookingNotification : insertGuideNotification;
   const notification = await insertNotification(connection, event, clock.now());
   if (!notification) return [];
-  if (!notification.user_id && !(await admitGuestEmail(context, connection, event.bookingId))) {
+  if (!notification.user_id && !(await admitClientEmail(context, connection, event.bookingId))) {
     await deleteNotification(connection, notification.id);
     return [];
   }

@@ -18,7 +18,7 @@ import { findSlotAtLocalTime } from '../../queries/schedule/oneOffSlots.js';
 import { serializeUnreviewedBooking } from '../../serializers/reviews/reviews.js';
 import { renderReviewInviteEmail } from '../../views/emails/reviewInvite.js';
 import { insertOutsideBooking } from '../bookings/outsideBookings.js';
-import { admitGuestEmail } from '../notifications/guestEmails.js';
+import { admitClientEmail } from '../notifications/clientEmails.js';
 import { sendSecretEmail } from '../notifications/secretEmails.js';
 
 const INVITE_LIFETIME_DAYS = 14;
@@ -40,7 +40,7 @@ export async function listInvitableBookings({ database, clock }, guide, { cursor
 /** Returns the invite's `email_failure`: null once the email is sent. */
 async function sendInviteEmail(context, guide, booking, url) {
   const isAdmitted = await withGuideLock(context.database, guide.id, (transaction) =>
-    admitGuestEmail(context, transaction, booking.id),
+    admitClientEmail(context, transaction, booking.id),
   );
   if (!isAdmitted) return 'limit_reached';
 

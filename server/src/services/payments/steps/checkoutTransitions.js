@@ -127,7 +127,7 @@ async function confirmBooking(context, transaction, checkout) {
   const slot = await findSlot(transaction, checkout.slot_id, context.clock.now());
   const { handover_id: handoverId } = checkout;
   const isSlotCancelled = slot.status === 'cancelled';
-  const canTakePlace = handoverId
+  const shouldKeepBooking = handoverId
     ? await releaseHandoverHold(context, transaction, handoverId)
     : !isSlotCancelled;
   // A request already has its pending booking; an instant checkout gets its booking here.
@@ -139,10 +139,10 @@ async function confirmBooking(context, transaction, checkout) {
   const bookingId = await applyBookingTransition(context, transaction, booking, 'confirm', {
     values: { expires_at: null },
     writeLedger: (savedBooking) => recordCardCharge(context, transaction, savedBooking, checkout),
-    notificationType: canTakePlace ? 'booking_confirmed' : null,
+    notificationType: shouldKeepBooking ? 'booking_confirmed' : null,
   });
 
-  if (!canTakePlace) {
+  if (!shouldKeepBooking) {
     const paidBooking = await findBookingByCheckout(transaction, checkout.id);
     await cancelConfirmedBooking(context, transaction, paidBooking, {
       transition: isSlotCancelled ? 'cancel_with_slot' : 'cancel_by_guide',

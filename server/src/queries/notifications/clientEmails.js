@@ -1,7 +1,7 @@
 import { queryRow } from '../../database/rows.js';
 
 /** Returns what decides whether a booking's `client_email` may be emailed. */
-export function findGuestAddress(connection, bookingId, countedAfter) {
+export function findClientAddress(connection, bookingId, countedAfter) {
   return queryRow(
     connection,
     `SELECT bookings.guide_id, bookings.client_email, bookings.is_email_withheld, payouts_enabled,

@@ -3,10 +3,10 @@
 
 import { addMilliseconds, DAY_MS } from '../../domain/time.js';
 import {
-  findGuestAddress,
+  findClientAddress,
   insertEmailedAddress,
   setEmailWithheld,
-} from '../../queries/notifications/guestEmails.js';
+} from '../../queries/notifications/clientEmails.js';
 
 const NEW_ADDRESSES_PER_DAY = 200;
 const NEW_ADDRESSES_PER_DAY_WITHOUT_PAYOUTS = 20;
@@ -16,9 +16,9 @@ const NEW_ADDRESSES_PER_DAY_WITHOUT_PAYOUTS = 20;
  * new and the guide has reached the limit, which it records as the booking's `is_email_withheld`.
  * An address that has an account, or that the guide has emailed before, is not new.
  */
-export async function admitGuestEmail({ clock }, transaction, bookingId) {
+export async function admitClientEmail({ clock }, transaction, bookingId) {
   const now = clock.now();
-  const address = await findGuestAddress(transaction, bookingId, addMilliseconds(now, -DAY_MS));
+  const address = await findClientAddress(transaction, bookingId, addMilliseconds(now, -DAY_MS));
   const limit = address.payouts_enabled
     ? NEW_ADDRESSES_PER_DAY
     : NEW_ADDRESSES_PER_DAY_WITHOUT_PAYOUTS;

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { useIdempotentMutation, usePagedQuery } from '../../src/hooks/queries/queries';
+import { useIdempotentMutation } from '../../src/hooks/queries/mutations';
+import { usePagedQuery } from '../../src/hooks/queries/queries';
 import { apiClient, createIdempotentConfig } from '../../src/lib/api/client';
 import { createErrorResponse, NETWORK_FAILURE, renderScreen } from '../support';
 import { createGuideBooking } from '../bookings/fixtures';

@@ -2,7 +2,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInvalidateBookingData } from '../../hooks/queries/queries';
+import { useInvalidateBookingData } from '../../hooks/queries/mutations';
 import SectionHeader from '../ui/layout/SectionHeader';
 import GuestFormCodeSheet from './GuestFormCodeSheet';
 

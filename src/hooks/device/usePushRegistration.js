@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { registerDeviceToken } from '../../lib/api/resources/notifications';
 import { getTabsRouteName } from '../../lib/navigationState';
 import { useSessionStore } from '../../stores/sessionStore';
-import { useInvalidateBookingData } from '../queries/queries';
+import { useInvalidateBookingData } from '../queries/mutations';
 import { usePushPermissionStatus } from './pushPermission';
 import { useServices } from './services';
 import { useIsOnline } from './useIsOnline';

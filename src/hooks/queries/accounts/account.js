@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { getCurrentUser, setPassword, updateCurrentUser } from '../../../lib/api/resources/account';
 import { useSessionStore } from '../../../stores/sessionStore';
-import { useInvalidateResources } from '../queries';
+import { useInvalidateResources } from '../mutations';
 import { queryKeys } from '../queryKeys';
 import { useIsSignedIn } from './session';
 

@@ -20,13 +20,8 @@ import { findListedBooking } from '../../../lib/bookings/bookingCache';
 import { replacePageItem } from '../../../lib/cache/pages';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { useFileExport } from '../../device/useFileExport';
-import {
-  createPagingOptions,
-  useIdempotentMutation,
-  useInvalidateBookingData,
-  usePagedQuery,
-  useScreenQuery,
-} from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
+import { createPagingOptions, usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 const CAPTURE_POLL_INTERVAL_MS = 3000;

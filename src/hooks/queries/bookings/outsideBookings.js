@@ -7,7 +7,7 @@ import {
   listEntrySlots,
   updateOutsideBooking,
 } from '../../../lib/api/resources/outsideBookings';
-import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
 import { queryKeys } from '../queryKeys';
 
 /** Updates `bookingId`, or else creates a booking, for the client of `conversationId` if given. */

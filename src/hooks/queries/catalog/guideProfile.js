@@ -13,7 +13,8 @@ import {
 } from '../../../lib/api/resources/guideProfile';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { useCurrentUser } from '../accounts/session';
-import { useInvalidateResources, useScreenQuery } from '../queries';
+import { useInvalidateResources } from '../mutations';
+import { useScreenQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 const SLUG_DEBOUNCE_MS = 400;

@@ -11,7 +11,8 @@ import {
   updatePackage,
 } from '../../../lib/api/resources/packages';
 import { useCurrentUser } from '../accounts/session';
-import { useIdempotentMutation, useInvalidateResources, usePagedQuery } from '../queries';
+import { useIdempotentMutation, useInvalidateResources } from '../mutations';
+import { usePagedQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 export function useInvalidatePackageData() {

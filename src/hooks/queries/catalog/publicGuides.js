@@ -12,7 +12,8 @@ import { showErrorToast } from '../../../lib/errorToast';
 import { useServices } from '../../device/services';
 import { useFileExport } from '../../device/useFileExport';
 import { useCurrentUser } from '../accounts/session';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
+import { useInvalidateResources } from '../mutations';
+import { usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 import { useOwnGuideProfile } from './guideProfile';
 

@@ -11,12 +11,8 @@ import {
   updateClient,
 } from '../../../lib/api/resources/clients';
 import { useFileExport } from '../../device/useFileExport';
-import {
-  useIdempotentMutation,
-  useInvalidateBookingData,
-  usePagedQuery,
-  useScreenQuery,
-} from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
+import { usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 const MATCH_COUNT = 3;

@@ -11,7 +11,8 @@ import {
   updateImport,
 } from '../../../lib/api/resources/clients';
 import { useServices } from '../../device/services';
-import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useInvalidateBookingData } from '../mutations';
+import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 // The server refuses a larger file too. Checking here saves the upload.

@@ -8,7 +8,8 @@ import {
   offerBookings,
   sendHandoverAction,
 } from '../../../lib/api/resources/handovers';
-import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useInvalidateBookingData } from '../mutations';
+import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 const PAYMENT_POLL_INTERVAL_MS = 5000;

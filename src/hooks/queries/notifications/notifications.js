@@ -9,7 +9,8 @@ import {
 } from '../../../lib/api/resources/notifications';
 import { mapPageItems } from '../../../lib/cache/pages';
 import { useIsSignedIn, useMode } from '../accounts/session';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
+import { useInvalidateResources } from '../mutations';
+import { usePagedQuery, useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 // Without the push permission, polling is the only way to learn of a notification.

@@ -7,7 +7,7 @@ import { ApiError, isOutcomeUnknown } from '../../../lib/api/errors';
 import { completeCheckout, createCheckout } from '../../../lib/api/resources/checkouts';
 import { showTitledErrorToast } from '../../../lib/errorToast';
 import { useServices } from '../../device/services';
-import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
 import { queryKeys } from '../queryKeys';
 
 const RETRY_DELAY_STEP_MS = 1000;

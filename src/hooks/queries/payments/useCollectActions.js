@@ -9,7 +9,7 @@ import { formatMoney } from '../../../lib/format/money';
 import { useServices } from '../../device/services';
 import { useSuccessFeedback } from '../../ui/useSuccessFeedback';
 import { useRecordPayment, useUndoWriteOff, useWriteOffBooking } from '../bookings/bookings';
-import { useIdempotentMutation, useInvalidateBookingData } from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
 import { queryKeys } from '../queryKeys';
 
 const LINK_POLL_INTERVAL_MS = 3000;

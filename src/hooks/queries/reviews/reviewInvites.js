@@ -11,7 +11,8 @@ import {
 import { showToast } from '../../../lib/toast';
 import { i18n } from '../../../locales/i18n';
 import { useServices } from '../../device/services';
-import { useInvalidateResources, usePagedQuery } from '../queries';
+import { useInvalidateResources } from '../mutations';
+import { usePagedQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 export function getInviteErrorMessage(error) {

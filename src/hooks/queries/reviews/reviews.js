@@ -10,7 +10,8 @@ import {
 } from '../../../lib/api/resources/reviews';
 import { replacePageItem } from '../../../lib/cache/pages';
 import { useCurrentUser, useRequireSignIn } from '../accounts/session';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
+import { useInvalidateResources } from '../mutations';
+import { usePagedQuery, useScreenQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 /** A null `rating` means every rating. The last list stays visible while another rating loads. */

@@ -8,7 +8,8 @@ import {
   listBlockedUsers,
   unblockUser,
 } from '../../../lib/api/resources/safety';
-import { useInvalidateResources, usePagedQuery, useScreenQuery } from '../queries';
+import { useInvalidateResources } from '../mutations';
+import { usePagedQuery, useScreenQuery } from '../queries';
 import { affectedResources, queryKeys } from '../queryKeys';
 
 export function useCreateReport() {

@@ -18,7 +18,8 @@ import {
 } from '../../../lib/format/dates';
 import { getWeekRange, isCancellationSettling } from '../../../lib/schedule/calendar';
 import { useCurrentUser } from '../accounts/session';
-import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useInvalidateBookingData } from '../mutations';
+import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 export const SETTLEMENT_POLL_INTERVAL_MS = 5000;

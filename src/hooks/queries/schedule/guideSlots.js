@@ -12,7 +12,8 @@ import {
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
 import { showErrorToast } from '../../../lib/errorToast';
 import { isCancellationSettling } from '../../../lib/schedule/calendar';
-import { useIdempotentMutation, useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
+import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
 

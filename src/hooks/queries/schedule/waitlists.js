@@ -6,7 +6,8 @@ import {
   listWaitlistEntries,
 } from '../../../lib/api/resources/waitlists';
 import { useIsSignedIn } from '../accounts/session';
-import { useInvalidateBookingData, useScreenQuery } from '../queries';
+import { useInvalidateBookingData } from '../mutations';
+import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
 /** The client's waitlist entries; none for a visitor, and until they have loaded. */

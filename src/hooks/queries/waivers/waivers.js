@@ -6,7 +6,7 @@ import {
   removeBookingGuest,
 } from '../../../lib/api/resources/waivers';
 import { useFileExport } from '../../device/useFileExport';
-import { useInvalidateBookingData } from '../queries';
+import { useInvalidateBookingData } from '../mutations';
 
 /** The mutation takes `{ bookingId, guestId }`. */
 export function useRemoveGuest() {

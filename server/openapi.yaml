@@ -4339,6 +4339,7 @@ components:
       required:
         - deposit_percent
         - deposit_cents
+        - deposit_due_cents
         - paid_cents
         - payment_pending_cents
         - due_cents
@@ -4359,6 +4360,7 @@ components:
       properties:
         deposit_percent: { type: integer, description: 100 when the whole total is paid at booking. }
         deposit_cents: { type: integer, description: That part of the total. }
+        deposit_due_cents: { type: integer, description: Its unpaid part; 0 when `deposit_percent` is 100. }
         paid_cents: { type: integer, description: Received for the trip before refunds. }
         payment_pending_cents: { type: integer, description: Card payments that are being captured. }
         due_cents: { type: integer, description: What the client still owes. }

@@ -259,6 +259,7 @@ components:
       required:
         - deposit_percent
         - deposit_cents
+        - deposit_due_cents
         - paid_cents
         - payment_pending_cents
         - due_cents
@@ -280,6 +281,8 @@ components:
         deposit_percent:
           { type: integer, description: 100 when the whole total is paid at booking. }
         deposit_cents: { type: integer, description: That part of the total. }
+        deposit_due_cents:
+          { type: integer, description: Its unpaid part; 0 when `deposit_percent` is 100. }
         paid_cents: { type: integer, description: Received for the trip before refunds. }
         payment_pending_cents:
           { type: integer, description: Card payments that are being captured. }

@@ -124,6 +124,7 @@ export function createClientBooking(overrides) {
     amount_cents: 10_000,
     deposit_percent: 100,
     deposit_cents: 10_000,
+    deposit_due_cents: 0,
     paid_cents: 10_000,
     payment_pending_cents: 0,
     waived_cents: 0,

@@ -16,6 +16,7 @@ const UNPAID = {
   source: 'outside',
   deposit_percent: 30,
   deposit_cents: 3000,
+  deposit_due_cents: 3000,
   paid_cents: 0,
   refundable_cents: 0,
   due_cents: 10_000,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { calculateDeposit } from '../../src/domain/payments/balances.js';
+import { calculateDeposit, getDepositDueCents } from '../../src/domain/payments/balances.js';
 import {
   createConfirmedBooking,
   createPendingBooking,
@@ -35,6 +35,15 @@ describe('the deposit', () => {
     [1004, 10, 100],
   ])('of %i at %i percent is %i', (totalCents, depositPercent, expectedCents) => {
     expect(calculateDeposit(totalCents, depositPercent)).toBe(expectedCents);
+  });
+
+  test.each([
+    [{ deposit_percent: 30, paid_cents: 1000, due_cents: 9000 }, 2000],
+    [{ deposit_percent: 30, paid_cents: 4000, due_cents: 6000 }, 0],
+    [{ deposit_percent: 30, paid_cents: 0, due_cents: 500 }, 500],
+    [{ deposit_percent: 100, paid_cents: 0, due_cents: 10000 }, 0],
+  ])('of a $100 booking with %j has %i cents due', (balances, expectedCents) => {
+    expect(getDepositDueCents({ amount_cents: 10000, ...balances })).toBe(expectedCents);
   });
 
   test('is charged, and the rest is due', async () => {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getUnpaidDepositCents } from '../../lib/payments/bookingMoney';
 import AmountField from './AmountField';
 
 /** AmountField for a part of what `booking` has due. Props: `form`, `booking`, `label`. */
@@ -15,7 +14,7 @@ export default function DueAmountField({ booking, ...fieldProps }) {
       maxMessage={t('booking:errors.payment_exceeds_due', { due_cents: dueCents, currency })}
       presets={[
         { label: t('presets.half'), amountCents: Math.round(dueCents / 2) },
-        { label: t('presets.deposit'), amountCents: getUnpaidDepositCents(booking) },
+        { label: t('presets.deposit'), amountCents: booking.deposit_due_cents },
         { label: t('presets.allDue'), amountCents: dueCents },
       ]}
       {...fieldProps}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useAmountForm } from '../../hooks/forms/useAmountForm';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { getWordingValues } from '../../lib/bookings/bookingText';
-import { getUnpaidDepositCents } from '../../lib/payments/bookingMoney';
 import SubmitRow from '../forms/SubmitRow';
 import Sheet from '../sheets/Sheet';
 import DueAmountField from './DueAmountField';
@@ -19,7 +18,7 @@ function RequestForm({ booking, onSubmit }) {
   const { t } = useTranslation('payments');
   const { form, amountCents } = useAmountForm({
     currency: booking.currency,
-    initialCents: getUnpaidDepositCents(booking) || booking.due_cents,
+    initialCents: booking.deposit_due_cents || booking.due_cents,
   });
   const submit = useFormSubmit(form, () => onSubmit({ amount_cents: amountCents }));
 

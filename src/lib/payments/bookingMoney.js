@@ -34,12 +34,6 @@ export function getSeatCents(booking) {
   return isPerSeat ? Math.round(booking.amount_cents / booking.party_size) : null;
 }
 
-/** What is left to pay of the deposit; 0 when it is paid, or the booking has none. */
-export function getUnpaidDepositCents(booking) {
-  if (booking.deposit_percent === 100) return 0;
-  return Math.min(Math.max(booking.deposit_cents - booking.paid_cents, 0), booking.due_cents);
-}
-
 /** A null `paid_on` leaves the date to the server. */
 export const DEFAULT_PAYMENT_DETAILS = { method: 'cash', paid_on: null };
 

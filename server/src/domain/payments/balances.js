@@ -9,6 +9,13 @@ export function calculateDeposit(totalCents, depositPercent) {
   return Math.round((totalCents * depositPercent) / 100);
 }
 
+/** What is left to pay of the deposit; 0 when the booking is to be paid in full. */
+export function getDepositDueCents(booking) {
+  if (booking.deposit_percent === 100) return 0;
+  const depositCents = calculateDeposit(booking.amount_cents, booking.deposit_percent);
+  return Math.min(Math.max(depositCents - booking.paid_cents, 0), booking.due_cents);
+}
+
 /** Pending refunds count against the balance, since they may still succeed. */
 export function getRefundableCents(booking) {
   return booking.paid_cents - booking.refunded_cents - booking.refund_pending_cents;

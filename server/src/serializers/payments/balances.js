@@ -1,6 +1,7 @@
 import {
   calculateDeposit,
   getClientCancellationRefund,
+  getDepositDueCents,
   getRecordedCents,
   getRefundableCents,
   splitRefund,
@@ -14,6 +15,7 @@ export function serializeBalances(booking, now) {
   return {
     deposit_percent: booking.deposit_percent,
     deposit_cents: calculateDeposit(booking.amount_cents, booking.deposit_percent),
+    deposit_due_cents: getDepositDueCents(booking),
     paid_cents: booking.paid_cents,
     payment_pending_cents: booking.payment_pending_cents,
     due_cents: booking.due_cents,

@@ -128,7 +128,7 @@ test('a new guide', async ({ api, app, page }) => {
 test('an empty calendar', async ({ api, app, page }) => {
   const guide = await createGuide(api);
   await createPackage(guide, { schedule_rules: [] });
-  const releaseResponses = await holdResponses(page, /\/me\/calendar\?/);
+  const releaseResponses = await holdResponses(page, /\/me\/calendar/);
   await app.open({ as: guide });
   await captureScreen(page, 'calendar-loading');
 

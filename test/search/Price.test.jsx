@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import Price from '../../src/components/explore/Price';
+import { formatPartyTotal } from '../../src/lib/search/packageCards';
 import { createCard } from './fixtures';
 
 const CHILD = { id: 'child', name: 'Child', price_cents: 4500, kind: 'guest' };
@@ -28,4 +29,13 @@ test('leaves out the second price with isBaseOnly', async () => {
   await render(<Price tripPackage={card} isBaseOnly />);
 
   expect(screen.getByText('$85 adult')).toBeOnTheScreen();
+});
+
+test.each([
+  [75000, '$750 for 3 people'],
+  [65000, ''],
+])('words a party total of %i cents on a $650 group trip as "%s"', (totalCents, expectedText) => {
+  const card = createCard({ ...GROUP, party_total_cents: totalCents });
+
+  expect(formatPartyTotal(card, 3)).toBe(expectedText);
 });

@@ -12,9 +12,10 @@ import { formatDistance } from '../format/distance';
 import { formatMoney } from '../format/money';
 import { joinDetails, preventLineBreaks } from '../format/text';
 
-/** "$255 for 3 people". Empty for one person, a free package, or a card without a total. */
-export function formatPartyTotal({ party_total_cents, currency, price_options }, partySize = 1) {
-  if (!party_total_cents || partySize === 1) return '';
+/** "$255 for 3 people". Empty for a card without a total, and for a total that repeats the price. */
+export function formatPartyTotal(card, partySize = 1) {
+  const { party_total_cents, price_cents, currency, price_options } = card;
+  if (!party_total_cents || partySize === 1 || party_total_cents === price_cents) return '';
   return i18n.t('search:card.partyTotal', {
     total: formatMoney(party_total_cents, currency, { compact: true }),
     partySize,

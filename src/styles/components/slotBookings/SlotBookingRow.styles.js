@@ -16,6 +16,6 @@ export const styles = StyleSheet.create({
   checkedIn: { backgroundColor: colors.success, borderColor: colors.success },
   noShow: { backgroundColor: colors.dangerSurface, borderColor: colors.dangerBorder },
   pending: { backgroundColor: colors.warningSurface, borderColor: colors.warningBorder },
-  content: { ...layout.row, flex: 1, flexWrap: 'wrap', gap: spacing.sm },
+  content: { ...layout.row, flex: 1, flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   text: { flexGrow: 1, flexBasis: 110, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -42,7 +42,17 @@ export async function createDatabaseIfMissing(
   );
 }
 
+/**
+ * Closes the clients' connections first. DROP DATABASE's own FORCE option fails for a role that is
+ * not a superuser while an autovacuum worker is connected.
+ */
 export async function dropDatabase(databaseUrl) {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await runMaintenanceQuery(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  const name = getDatabaseName(databaseUrl);
+  await runMaintenanceQuery(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND backend_type = 'client backend'`,
+    [name],
+  );
+  await runMaintenanceQuery(databaseUrl, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }

@@ -9,7 +9,7 @@ const {
   submitCard,
 } = require('../support/bookingSteps');
 const { openCalendarDate } = require('../support/calendar');
-const { pressButton } = require('../support/steps');
+const { getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 test('a family removes one child in 5 taps, gets its price back and frees its seat', async ({
   api,
@@ -23,6 +23,7 @@ test('a family removes one child in 5 taps, gets its price back and frees its se
   await submitCard(app);
   await page.getByText('You’re booked!').waitFor();
   await app.open({ as: offer.client });
+  await startTapCount(page);
 
   await app.openTab('My Trips');
   await pressButton(page, /Confirmed/);
@@ -31,6 +32,7 @@ test('a family removes one child in 5 taps, gets its price back and frees its se
   await pressButton(page, 'Save and get $25.00 back');
 
   await expect(page.getByText('Confirmed · $25 refunded').last()).toBeVisible();
+  expect(await getTapCount(page)).toBe(5);
   expect((await getLatestPayment(api)).refunded_cents).toBe(2500);
   expect((await listSlots(api, offer.tripPackage.id))[0].seats_available).toBe(3);
 });
@@ -68,6 +70,7 @@ test("a guide reschedules from the day's calendar in 4 taps", async ({ api, app,
   const { guide, booking, slots } = await createBookedOffer(api);
   await app.open({ as: guide });
   await openCalendarDate(page, getDateFromToday(4));
+  await startTapCount(page);
 
   await pressButton(page, /^Jo Rivera.*Paid/);
   await pressButton(page, 'Reschedule');
@@ -75,6 +78,7 @@ test("a guide reschedules from the day's calendar in 4 taps", async ({ api, app,
   await pressButton(page, /^Move to/);
 
   await expect(page.getByText('Jo’s trip has moved').first()).toBeVisible();
+  expect(await getTapCount(page)).toBe(4);
   expect((await guide.get(`/bookings/${booking.id}`)).slot_id).toBe(slots[2].id);
 });
 

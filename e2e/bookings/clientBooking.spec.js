@@ -7,7 +7,7 @@ const {
   openCheckout,
   submitCard,
 } = require('../support/bookingSteps');
-const { downloadFile, pressButton } = require('../support/steps');
+const { downloadFile, getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const MEETING_POINT = {
   meeting_point_name: 'North boat ramp',
@@ -50,23 +50,34 @@ test('Add to calendar shares the trip as an iCalendar file', async ({ api, app, 
 test.describe('with the phone in Tokyo', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
-  test('a client books, finds the meeting point and cancels for a full refund', async ({
+  test('a client books, opens Maps in 3 taps, and cancels in 4 for a full refund', async ({
     api,
     app,
     page,
   }) => {
-    await openCheckout({ page, app }, await createOffer(api, MEETING_POINT));
+    const offer = await createOffer(api, MEETING_POINT);
+    async function openTripFromExplore() {
+      await app.open({ as: offer.client });
+      await startTapCount(page);
+      await app.openTab('My Trips');
+      await pressButton(page, /Confirmed/);
+    }
+    await openCheckout({ page, app }, offer);
     await expect(page.getByText(/9:00.AM – 12:00.PM M[SD]T/)).toBeVisible();
     await pressButton(page, 'Pay $50.00');
     await submitCard(app);
     await expect(page.getByText(/9:00.AM – 12:00.PM M[SD]T · 1.person/).last()).toBeVisible();
 
+    await openTripFromExplore();
     await pressButton(page, 'Open in Maps');
     await expect(app.systemNotice).toContainText('45.7,-111.1');
+    expect(await getTapCount(page)).toBe(3);
 
+    await openTripFromExplore();
     await pressButton(page, 'Cancel trip');
     await pressButton(page, 'Cancel and get $50.00 back');
     await expect(page.getByText('You cancelled this trip')).toBeVisible();
+    expect(await getTapCount(page)).toBe(4);
     expect((await getLatestPayment(api)).refunded_cents).toBe(5000);
   });
 });

@@ -7,6 +7,7 @@ const {
   listSlots,
 } = require('../support');
 const { openCalendarDate, pickDate } = require('../support/calendar');
+const { getTapCount, startTapCount } = require('../support/steps');
 
 /** A guide without payouts, whose one package departs daily at 09:00, and one of its slots. */
 async function createGuideWithPackage(api) {
@@ -19,6 +20,7 @@ async function createGuideWithPackage(api) {
 async function openForm({ app, page }, { guide, slot }) {
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
+  await startTapCount(page);
   await page.getByRole('button', { name: 'Add booking' }).click();
   await page.getByLabel('Guest name').fill('Eli Moss');
 }
@@ -47,6 +49,7 @@ test('acceptance: an outside booking is in Calendar and Sales, with no charge', 
   await saveForm(page);
 
   await expect(page.getByRole('button', { name: /Eli Moss.*outside/ })).toBeVisible();
+  expect(await getTapCount(page)).toBe(4);
   await app.openTab('Sales');
   await expect(page.getByRole('button', { name: /Eli Moss.*Outside.*\$100\.00/ })).toBeVisible();
   expect(await api.listPayments()).toEqual(gatewayPayments);

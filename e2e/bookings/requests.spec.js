@@ -7,7 +7,7 @@ const {
   openCheckout,
   submitCard,
 } = require('../support/bookingSteps');
-const { pressButton } = require('../support/steps');
+const { getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const REQUEST_PACKAGE = { booking_mode: 'request' };
 const REQUEST_TIMEOUT_SECONDS = 48 * 60 * 60;
@@ -59,11 +59,14 @@ test('a guide approves a request in two taps, which captures the payment', async
   page,
 }) => {
   const { guide, client, booking } = await createBookedOffer(api, REQUEST_PACKAGE);
+  await app.open({ as: guide });
+  await startTapCount(page);
 
-  await openRequests(app, guide);
+  await app.openTab(/Inbox/);
   await pressButton(page, 'Approve');
 
   await expect(page.getByText('No requests waiting')).toBeVisible();
+  expect(await getTapCount(page)).toBe(2);
   expect((await getLatestPayment(api)).status).toBe('captured');
   expect((await client.get(`/bookings/${booking.id}`)).status).toBe('confirmed');
 });

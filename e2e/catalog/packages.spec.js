@@ -10,7 +10,7 @@ const {
   selectOption,
 } = require('../support/catalog');
 const { addDays } = require('../support/dates');
-const { getButton } = require('../support/steps');
+const { getButton, getTapCount, startTapCount } = require('../support/steps');
 
 async function readFirstPackage(guide) {
   return (await guide.get('/me/packages')).items[0];
@@ -19,6 +19,7 @@ async function readFirstPackage(guide) {
 async function openNewPackage(page, api, app) {
   const guide = await createGuide(api);
   await app.open({ as: guide });
+  await startTapCount(page);
   await openPackageEditor(page, app);
   return guide;
 }
@@ -47,6 +48,7 @@ test('acceptance: a Saturday 09:00 rule puts Saturday slots on the calendar', as
   await fillNewPackage(page, { title: 'Saturday paddle' });
   await expect(page.getByRole('radio', { name: 'Instant' })).toBeChecked();
   await savePackage(page);
+  expect(await getTapCount(page)).toBe(6);
 
   await app.openTab('Calendar');
   await openCalendarDate(page, getNextSaturday(guide.profile.today));

@@ -6,7 +6,7 @@ const {
   createUniqueWord,
   listSlots,
 } = require('../support');
-const { getButton, pressButton } = require('../support/steps');
+const { getButton, getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const QUESTION = 'Do you have waders for a child?';
 
@@ -23,6 +23,7 @@ test('a question takes 3 taps from Explore', async ({ api, app, page }) => {
   await app.open({ as: await api.createUser() });
   await page.getByRole('searchbox').fill(title);
   await expect(page.getByTestId('package-card')).toHaveText([new RegExp(title)]);
+  await startTapCount(page);
 
   await page.getByTestId('package-card').click();
   await pressButton(page, 'Ask Nora');
@@ -33,6 +34,7 @@ test('a question takes 3 taps from Explore', async ({ api, app, page }) => {
   await expect
     .poll(async () => (await guide.get('/me/conversations')).items)
     .toMatchObject([{ package_title: title, last_message: { text: QUESTION } }]);
+  expect(await getTapCount(page)).toBe(3);
 });
 
 test('a failed message survives a restart, and Retry sends it once', async ({ api, app, page }) => {

@@ -17,7 +17,7 @@ const { openCalendarDate } = require('../support/calendar');
 const { DAY_SECONDS, formatDate, formatDayLabel, getDateFromToday } = require('../support/dates');
 const { createDailyRules } = require('../support/factories');
 const { openSales } = require('../support/guideSteps');
-const { getButton, pressButton } = require('../support/steps');
+const { getButton, getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const SEASON_START_DAY = 180;
 
@@ -174,17 +174,25 @@ test('an outside booking records what is paid so far, with its method', async ({
   ]);
 });
 
-test('three taps record a cash payment', async ({ api, app, page }) => {
+test('one tap opens the guest list, and three record a cash payment', async ({
+  api,
+  app,
+  page,
+}) => {
   const { guide, slot } = await createOffer(api);
   const booking = await createOutsideBooking(guide, slot, { paid: false });
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
+  await startTapCount(page);
 
   await pressButton(page, /^Morning float/);
+  await getButton(page, 'Collect $50').waitFor();
+  expect(await getTapCount(page)).toBe(1);
   await pressButton(page, 'Collect $50');
   await pressButton(page, 'Record $50.00');
 
   await expect.poll(async () => (await guide.get(`/bookings/${booking.id}`)).due_cents).toBe(0);
+  expect(await getTapCount(page)).toBe(3);
 });
 
 test('nine taps book a returning client six months ahead and send the deposit link', async ({
@@ -198,6 +206,7 @@ test('nine taps book a returning client six months ahead and send the deposit li
   await guide.post('/outside-bookings', { ...client, slot_id: slot.id, party_size: 1 });
   const date = getDateFromToday(SEASON_START_DAY);
   await app.open({ as: guide });
+  await startTapCount(page);
 
   await page.getByRole('tab', { name: 'Month' }).click();
   await pressButton(page, /go to a month/);
@@ -215,4 +224,5 @@ test('nine taps book a returning client six months ahead and send the deposit li
   await expect
     .poll(async () => (await api.listMail(email)).map(({ subject }) => subject))
     .toContainEqual(expect.stringContaining('requests $15.00'));
+  expect(await getTapCount(page)).toBe(9);
 });

@@ -8,7 +8,7 @@ const {
   listSlots,
 } = require('../support');
 const { openCalendarDate } = require('../support/calendar');
-const { pressButton } = require('../support/steps');
+const { getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const STORM_MESSAGE = 'Lightning is forecast all day.';
 
@@ -110,7 +110,7 @@ test('cancelling a storm Saturday refunds each card once and tells everyone', as
   }
 });
 
-test('a refund that failed when its slot was cancelled can be retried', async ({
+test('three taps cancel a slot, and a refund that failed can be retried', async ({
   api,
   app,
   page,
@@ -121,10 +121,12 @@ test('a refund that failed when its slot was cancelled can be retried', async ({
   await api.post('/dev/payment-faults', { method: 'createRefund', kind: 'rejected' });
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
+  await startTapCount(page);
 
   await pressButton(page, /^Morning float/);
   await pressButton(page, 'Cancel and refund everyone');
   await pressButton(page, 'Cancel and refund $50.00');
+  expect(await getTapCount(page)).toBe(3);
   await pressButton(page, 'Retry the failed refund');
 
   await expect(page.getByText(/No refunds are left to make/)).toBeVisible();

@@ -10,7 +10,7 @@ const { createBookedOffer } = require('../support/bookingSteps');
 const { openCalendarDate } = require('../support/calendar');
 const { formatDate, formatDayLabel, getDateFromToday } = require('../support/dates');
 const { createDailyRules } = require('../support/factories');
-const { pressButton } = require('../support/steps');
+const { getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const formatMonth = (date) => formatDate(date, { month: 'long', year: 'numeric' });
 
@@ -50,6 +50,7 @@ test('three taps show a booking six months ahead', async ({ api, app, page }) =>
   const [slot] = await listSlots(api, tripPackage.id, { fromDay: 183, toDay: 183 });
   await createBooking(await api.createUser({ name: 'Ana Reyes' }), { slot });
   await app.open({ as: guide });
+  await startTapCount(page);
 
   await page.getByRole('tab', { name: 'Month' }).click();
   await pressButton(page, /go to a month/);
@@ -58,6 +59,7 @@ test('three taps show a booking six months ahead', async ({ api, app, page }) =>
   await expect(page.getByRole('radio', { name: `${formatDayLabel(date)}:` })).toContainText(
     'Reyes',
   );
+  expect(await getTapCount(page)).toBe(3);
 });
 
 test('adding a departure in blocked time warns first', async ({ api, app, page }) => {

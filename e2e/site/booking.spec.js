@@ -2,7 +2,7 @@ const { test, expect, createUniqueWord } = require('../support');
 const { createBookedOffer, createOffer } = require('../support/bookingSteps');
 const { openCalendarDate } = require('../support/calendar');
 const { fillCode, fillVisitorDetails, payOnCardPage, signInToSite } = require('../support/site');
-const { getButton, pressButton } = require('../support/steps');
+const { getButton, getTapCount, pressButton, startTapCount } = require('../support/steps');
 
 const getCardPageOrigin = (api) => api.url.replace('localhost', '127.0.0.1');
 
@@ -25,7 +25,7 @@ for (const javaScriptEnabled of [false, true]) {
     });
     test.afterEach(() => sitePage.close());
 
-    test('a new visitor books from a guide’s link in 6 taps, and both find it in the app', async ({
+    test('a new visitor books from a guide’s link in 5 taps, and both find it in the app', async ({
       api,
       app,
       page,
@@ -33,8 +33,8 @@ for (const javaScriptEnabled of [false, true]) {
       const title = `Dawn paddle ${createUniqueWord()}`;
       const { guide, slot } = await createOffer(api, { title });
       await sitePage.goto(guide.profile.profile_url);
+      await startTapCount(sitePage);
 
-      // Each click is one of the six taps.
       await sitePage.getByRole('link', { name: title }).click();
       await sitePage.getByRole('link', { name: '9:00 AM' }).click();
       await pressButton(sitePage, 'More: Guests');
@@ -46,6 +46,8 @@ for (const javaScriptEnabled of [false, true]) {
       await sitePage.waitForURL(`${getCardPageOrigin(api)}/**`);
       await pressButton(sitePage, 'Pay $100.00');
       await expect(sitePage.getByText('You’re booked!')).toBeVisible();
+      // The count is kept by a script.
+      if (javaScriptEnabled) expect(await getTapCount(sitePage)).toBe(5);
 
       await app.open({ as: guide });
       await openCalendarDate(page, slot.local_date);

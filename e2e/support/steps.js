@@ -18,9 +18,34 @@ async function downloadFile(page, buttonName) {
   return { fileName: download.suggestedFilename(), content };
 }
 
+/** Runs in the page. The processor's page has another origin, and so a count of its own. */
+function addTapListener() {
+  const countTap = () => (sessionStorage.tapCount = Number(sessionStorage.tapCount ?? 0) + 1);
+  window.tapListener ??= countTap;
+  window.addEventListener('pointerdown', window.tapListener, { capture: true });
+}
+
+/** Starts the count that `getTapCount` reads. Typing and the processor's page are not counted. */
+async function startTapCount(page) {
+  await page.addInitScript(addTapListener);
+  await page.evaluate(addTapListener);
+  await page.evaluate(() => sessionStorage.removeItem('tapCount'));
+}
+
+function getTapCount(page) {
+  return page.evaluate(() => Number(sessionStorage.tapCount));
+}
+
 async function openAccountRow(page, app, name) {
   await app.openTab('Account');
   await page.getByRole('button', { name }).click();
 }
 
-module.exports = { downloadFile, getButton, openAccountRow, pressButton };
+module.exports = {
+  downloadFile,
+  getButton,
+  getTapCount,
+  openAccountRow,
+  pressButton,
+  startTapCount,
+};

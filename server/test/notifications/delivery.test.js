@@ -120,6 +120,21 @@ describe('emails', () => {
     expect(text).toContain('Meeting point: City Beach boat ramp');
   });
 
+  test('gives the amount paid and the end of free cancellation in a confirmation', async () => {
+    const { client } = await createConfirmedBooking(server);
+
+    const { text } = await receiveEmail(server, client.email);
+
+    expect(text).toContain('Paid: $100.00\nCancellation: Free until Fri, Feb 5 at 9:00 AM MST');
+  });
+
+  test('promises no free cancellation once it has ended', async () => {
+    const packageOverrides = { cancellation_cutoff_hours: 720 };
+    const { client } = await createConfirmedBooking(server, { packageOverrides });
+
+    expect((await receiveEmail(server, client.email)).text).not.toContain('Free until');
+  });
+
   test("gives the booking's link in a confirmation", async () => {
     const { client, booking } = await createConfirmedBooking(server);
 

@@ -101,7 +101,7 @@ describe('the total', () => {
 
     const page = await submit({ step: '+option_child' });
 
-    expect(readText(page)).toMatch(/2 people \$100.00 1 × Child \$20.00.*Total \$120.00/);
+    expect(readText(page)).toMatch(/2 × Standard \$100.00 1 × Child \$20.00.*Total \$120.00/);
   });
 
   test("comes with free cancellation's end in the trip's time zone", async () => {

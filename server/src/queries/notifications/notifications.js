@@ -76,7 +76,7 @@ export function findNotificationForDelivery(connection, notificationId) {
         CASE WHEN recipients.id IS NOT NULL THEN recipients.email
           WHEN NOT bookings.is_email_withheld THEN bookings.client_email END AS recipient_email,
         guides.email AS guide_email, guides.phone AS guide_phone, bookings.client_email,
-        bookings.reference, bookings.contact_note,
+        bookings.reference, bookings.contact_note, bookings.cancellation_cutoff_hours,
         bookings.lifecycle_status AS current_lifecycle_status,
         bookings.starts_at AS current_starts_at, bookings.due_cents AS current_due_cents,
         packages.lat, packages.lng, packages.meeting_point_name,

@@ -1,3 +1,4 @@
+import { getFreeCancellationDeadline } from '../../domain/bookings/freeCancellation.js';
 import { formatMoney } from '../../domain/payments/currencies.js';
 import { getMapUrl } from '../../domain/urls.js';
 import { formatLocalTime, formatPartySize } from '../formats.js';
@@ -12,14 +13,33 @@ function describeGuestForm(guestForm) {
   return { label: 'Before you go', value: guestForm ? request : '', url: guestForm?.url };
 }
 
+/** What the client has paid, and until when they can have all of it back. */
+function listPaymentTerms(notification) {
+  const { booking_snapshot: booking, created_at: createdAt } = notification;
+  if (!booking.paid_cents) return [];
+  const deadline = getFreeCancellationDeadline({
+    starts_at: new Date(booking.starts_at),
+    rescheduled_at: booking.rescheduled_at,
+    cancellation_cutoff_hours: notification.cancellation_cutoff_hours,
+  });
+  const canCancel = notification.user_id !== null && deadline > createdAt;
+  return [
+    { label: 'Paid', value: formatMoney(booking.paid_cents, booking.currency) },
+    {
+      label: 'Cancellation',
+      value: canCancel && `Free until ${formatLocalTime(deadline, booking.time_zone, createdAt)}`,
+    },
+  ];
+}
+
 function listMeetingDetails(notification) {
   const booking = notification.booking_snapshot;
   return [
-    describeGuestForm(notification.guest_form),
     {
       label: 'Left to pay',
       value: booking.due_cents > 0 ? formatMoney(booking.due_cents, booking.currency) : '',
     },
+    describeGuestForm(notification.guest_form),
     {
       label: 'Meeting point',
       value: notification.meeting_point_name || 'Open in Maps',
@@ -50,6 +70,7 @@ function listDetails(notification, options) {
     },
     ...(hasTotal ? listItemLines(booking) : []),
     { label: 'Total', value: hasTotal ? formatMoney(booking.amount_cents, booking.currency) : '' },
+    ...(isForClient && options.hasPaymentTerms ? listPaymentTerms(notification) : []),
     ...(isForClient && options.hasMeetingPoint ? listMeetingDetails(notification) : []),
     { label: 'Reference', value: notification.reference },
   ];

@@ -34,7 +34,13 @@ export const bookingNotifications = {
       paid && `${paid} paid.`,
       booking.due_cents > 0 && `${formatAmount(booking.due_cents)} is due by the start.`,
     ],
-    email: { hasTotal: true, hasMeetingPoint: true, hasCalendarFile: true, hasClientNote: true },
+    email: {
+      hasTotal: true,
+      hasPaymentTerms: true,
+      hasMeetingPoint: true,
+      hasCalendarFile: true,
+      hasClientNote: true,
+    },
   },
 
   // data: charge_cents

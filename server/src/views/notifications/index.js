@@ -23,6 +23,7 @@ import { waiverNotifications } from './waivers.js';
  *
  * @typedef {object} NotificationEmail
  * @property {boolean} [hasTotal]
+ * @property {boolean} [hasPaymentTerms] For the client.
  * @property {boolean} [hasMeetingPoint] For the client.
  * @property {boolean} [hasCalendarFile] For the client. It cancels the event of an ended booking.
  * @property {boolean} [opensGuestForm] The button opens the guest form instead of the booking.

@@ -5,6 +5,8 @@ import { formatPartySize } from '../formats.js';
 
 export { formatMoney, formatOptions, formatPartySize };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 // Local dates and times are formatted as UTC, so that no time zone shifts them.
 const createFormatter = (options) =>
   new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', ...options });
@@ -26,7 +28,8 @@ export function formatDateTime(moment, today) {
 
 /** Like formatDateTime, followed by the moment's `time_zone_abbreviation`. */
 export function formatZonedDateTime(moment, today) {
-  return `${formatDateTime(moment, today)}\u00a0${moment.time_zone_abbreviation}`;
+  const time = `${formatTime(moment.local_time)} ${moment.time_zone_abbreviation}`;
+  return `${formatDate(moment.local_date, today)} · ${time.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** Returns text such as 'Sat, Feb 6 · 9:00 AM – 12:00 PM MST' for the `SlotTime` schema. */

@@ -1,6 +1,8 @@
 import { formatItemLabel } from '../../priceItems.js';
 import { formatMoney, formatPartySize, formatPrice } from '../formats.js';
 
+const isGuestOption = ({ kind }) => kind === 'guest';
+
 export function getOptionField(optionId) {
   return `option_${optionId}`;
 }
@@ -20,7 +22,8 @@ function describeBasePrice(priceList) {
 export function listPartyRows(priceList, fields) {
   const baseRow = {
     name: 'base_count',
-    label: priceList.price_name || 'Guests',
+    label:
+      priceList.price_name || (priceList.price_options.some(isGuestOption) ? 'Standard' : 'Guests'),
     detail: describeBasePrice(priceList),
     takesSeat: true,
   };
@@ -35,9 +38,9 @@ export function listPartyRows(priceList, fields) {
 
 /** Returns `{ label, amount }` for each of a booking's or a quote's `items`. */
 export function describeItems(items, currency) {
+  const isWholeParty = (item) => item.kind === 'base' && !item.name && !items.some(isGuestOption);
   return items.map((item) => ({
-    label:
-      item.kind === 'base' && !item.name ? formatPartySize(item.quantity) : formatItemLabel(item),
+    label: isWholeParty(item) ? formatPartySize(item.quantity) : formatItemLabel(item),
     amount: formatMoney(item.amount_cents, currency),
   }));
 }

@@ -63,10 +63,12 @@ test.describe('with the phone in Tokyo', () => {
       await pressButton(page, /Confirmed/);
     }
     await openCheckout({ page, app }, offer);
-    await expect(page.getByText(/9:00.AM – 12:00.PM M[SD]T/)).toBeVisible();
+    await expect(page.getByText(/9:00.AM – 12:00.PM.M[SD]T/)).toBeVisible();
     await pressButton(page, 'Pay $50.00');
     await submitCard(app);
-    await expect(page.getByText(/9:00.AM – 12:00.PM M[SD]T · 1.person/).last()).toBeVisible();
+    await expect(page.getByText('You’re booked!')).toBeVisible();
+    await expect(page.getByText(/9:00.AM – 12:00.PM.M[SD]T/).last()).toBeVisible();
+    await expect(page.getByText(/^1.person$/)).toBeVisible();
 
     await openTripFromExplore();
     await pressButton(page, 'Open in Maps');

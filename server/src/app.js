@@ -20,6 +20,7 @@ export function createApp(context, { validator = createValidator() } = {}) {
   app.set('etag', false);
 
   app.use(createRequestLogger(logger));
+  addPackageSearchRoute(app, context);
   app.use(
     helmet({
       // Link previews and emails embed the photos from other origins.
@@ -33,7 +34,6 @@ export function createApp(context, { validator = createValidator() } = {}) {
   app.use('/photos', express.static(config.photoDirectory, { immutable: true, maxAge: '1y' }));
 
   app.use(createAuthenticator(context));
-  addPackageSearchRoute(app, context);
   addUploadGuards(app, context);
   app.use(parseJsonBody);
   app.use(validator);

@@ -12,7 +12,9 @@ function listSessionUsers(connection, tokenHashes) {
     name: 'list_session_users',
     text: `
       SELECT ${USER_COLUMNS}, sessions.token_hash AS session_token_hash, sessions.sign_in_method,
-        sessions.created_at AS signed_in_at, sessions.last_used_at AS session_last_used_at
+        sessions.created_at AS signed_in_at, sessions.last_used_at AS session_last_used_at,
+        ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = users.id
+          UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = users.id) AS blocked_ids
       FROM sessions JOIN users ON users.id = sessions.user_id
       WHERE sessions.token_hash = ANY (ARRAY(SELECT unnest($1::text[])))
         AND users.suspended_at IS NULL`,

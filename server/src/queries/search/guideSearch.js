@@ -11,13 +11,13 @@ import {
 
 /** Returns up to `search.limit + 1` rows: the `GuideDirectoryEntry` as `card`, and the sort key. */
 export function listDirectoryGuides(connection, search) {
-  const { tiers, isSelective, position, viewerId, after, limit } = search;
+  const { tiers, isSelective, position, viewerId, blockedIds, after, limit } = search;
   const { values, bind } = createParameters();
   const viewer = bind(viewerId, 'uuid');
   const scan = {
     columns: 'entry.*',
     condition: `entry.id IS DISTINCT FROM ${viewer}
-      AND ${buildNotBlockedCondition(bind, 'entry.id', viewerId)}`,
+      AND ${buildNotBlockedCondition(bind, 'entry.id', blockedIds)}`,
     after,
     rowCount: limit + 1,
   };

@@ -62,7 +62,7 @@ export function listEndorsedPackageCards(connection, origin, options) {
     CROSS JOIN LATERAL (${buildNextSlotQuery(bind, options)}) slot
     WHERE endorser_id = ${bind(origin.guide_id, 'uuid')}
       AND endorsee_id IS DISTINCT FROM ${bind(options.viewerId, 'uuid')}
-      AND ${buildNotBlockedCondition(bind, 'endorsee_id', options.viewerId)}
+      AND ${buildNotBlockedCondition(bind, 'endorsee_id', options.blockedIds)}
     ORDER BY entry.category <> ${bind(origin.category, 'text')},
       entry.location <-> to_location(${bind(origin.lat, 'float8')}, ${bind(origin.lng, 'float8')}),
       entry.id

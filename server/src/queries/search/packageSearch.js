@@ -8,7 +8,7 @@ import {
   buildPackageCard,
 } from './cardFields.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilters } from './searchCandidates.js';
-import { buildBlockedIds, buildPackageFilters } from './searchConditions.js';
+import { buildPackageFilters } from './searchConditions.js';
 import {
   buildBestRatedQuery,
   buildFencedSource,
@@ -52,7 +52,7 @@ function buildMatchQuery(bind, search, { columns, join, rowCount }) {
 function buildLocalGuidesQuery(bind, search) {
   if (!search.position || search.after) return 'NULL::text[]';
   const location = buildLocation(bind, search.position);
-  const blockedIds = buildBlockedIds(bind, search.viewerId);
+  const blockedIds = bind(search.blockedIds, 'uuid[]');
   return `(SELECT array_agg(${buildGuideCard(bind, search)})
     FROM list_local_guides(${location}, ${blockedIds}, ${MAX_LOCAL_GUIDE_COUNT}) entry)`;
 }

@@ -2,15 +2,8 @@
 
 import { crossesAntimeridian } from '../../domain/search/search.js';
 
-export function buildBlockedIds(bind, viewerId) {
-  if (!viewerId) return "'{}'::uuid[]";
-  const viewer = bind(viewerId, 'uuid');
-  return `ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = ${viewer}
-    UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = ${viewer})`;
-}
-
-export function buildNotBlockedCondition(bind, guideIdColumn, viewerId) {
-  return viewerId ? `${guideIdColumn} <> ALL (${buildBlockedIds(bind, viewerId)})` : 'true';
+export function buildNotBlockedCondition(bind, guideIdColumn, blockedIds) {
+  return blockedIds.length > 0 ? `${guideIdColumn} <> ALL (${bind(blockedIds, 'uuid[]')})` : 'true';
 }
 
 /**
@@ -53,9 +46,9 @@ export function buildFactMatch(bind, { difficulty, language }) {
 
 /** Every filter on a package's own columns. The date and the free seats are tested on its slots. */
 export function buildPackageFilters(bind, search) {
-  const { viewerId, category, area, partySize, youngestAge } = search;
+  const { blockedIds, category, area, partySize, youngestAge } = search;
   const conditions = [
-    buildNotBlockedCondition(bind, 'entry.guide_id', viewerId),
+    buildNotBlockedCondition(bind, 'entry.guide_id', blockedIds),
     category && `entry.category = ${bind(category, 'text')}`,
     area && buildAreaCondition(bind, area),
     partySize && `entry.capacity >= ${bind(partySize, 'int')}`,

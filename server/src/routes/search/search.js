@@ -1,13 +1,22 @@
+import helmet from 'helmet';
+import { createAuthenticator } from '../../middleware/authentication.js';
+import { rejectNulInUrl } from '../../middleware/input.js';
 import { createQueryValidator } from '../../middleware/inputValidators.js';
 import { listAlternatives } from '../../services/search/packageCards.js';
 import { listPackageClusters, searchPackagesAsJson } from '../../services/search/packageSearch.js';
 import { searchGuides } from '../../services/search/search.js';
 
-/** The busiest request. It precedes the general validator, which would add a quarter to its cost. */
+/** The busiest request has only the middleware that it needs. The rest would add half to its cost. */
 export function addPackageSearchRoute(router, context) {
   const validateQuery = createQueryValidator('searchPackages');
+  const middleware = [
+    helmet.strictTransportSecurity(),
+    helmet.xContentTypeOptions(),
+    rejectNulInUrl,
+    createAuthenticator(context),
+  ];
 
-  router.get('/packages', async (req, res) => {
+  router.get('/packages', middleware, async (req, res) => {
     const body = await searchPackagesAsJson(context, req.user, validateQuery(req.query));
     res.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
   });

@@ -9,12 +9,13 @@ import {
 
 const MAX_ALTERNATIVE_COUNT = 6;
 
-/** What every query for cards needs. `user` is undefined for a visitor. */
+/** What every query for cards needs. `user` is from authenticateToken, or undefined for a visitor. */
 export function getCardOptions({ config, clock }, user) {
   return {
     now: clock.now(),
     photoUrlTemplate: getPhotoUrl(config, STORAGE_KEY_PLACEHOLDER),
     viewerId: user?.id,
+    blockedIds: user ? user.blocked_ids : [],
   };
 }
 

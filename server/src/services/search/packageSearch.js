@@ -22,13 +22,15 @@ import { resolveKeywords } from './keywords.js';
 import { getCardOptions } from './packageCards.js';
 
 /** Returns what the queries need from a request's filters, and the `correctedText`. */
-async function resolveSearch(context, user, query) {
+async function resolveSearch(context, user, query, { after, limit } = {}) {
   const position = readPosition(query);
   const area = readMapArea(query);
   const order = chooseOrder({ position, area });
   const keywords = await resolveKeywords(context.database, query.q, query.sort ?? order);
   // Spreading last keeps V8 on its fast path for object literals.
   return {
+    after,
+    limit,
     order,
     position,
     area,
@@ -50,7 +52,7 @@ function addPartyTotals(cards, partySize) {
 
 async function findIndexedPage(context, user, query, cardType) {
   const pageRequest = readPageRequest(query);
-  const search = { ...(await resolveSearch(context, user, query)), ...pageRequest };
+  const search = await resolveSearch(context, user, query, pageRequest);
 
   const page = await findPackageSearchPage(context.database, search, cardType);
   const hasMoreRows = page.row_count > pageRequest.limit;

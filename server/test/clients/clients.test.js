@@ -5,7 +5,7 @@ import { createBookableSlot, createClient } from '../support/factories.js';
 import { createConversation } from '../support/messageFactories.js';
 import { createOutsideBooking, postOutsideBooking } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
-import { listClients, listGuideBookings, previewFile, readSales } from './support.js';
+import { createBookings, listClients, listGuideBookings, previewFile } from './support.js';
 
 const server = useTestServer();
 
@@ -14,14 +14,6 @@ const ZOE = {
   client_email: 'zoe@example.com',
   client_phone: '+14065550187',
 };
-
-/** A guide with an outside booking for each of `inputs`. `path` is that of the first one's client. */
-async function createBookings(...inputs) {
-  const fixture = await createBookableSlot(server, { capacity: 20 });
-  const bookings = [];
-  for (const input of inputs) bookings.push(await createOutsideBooking(fixture, input));
-  return { ...fixture, bookings, path: `/me/clients/${bookings[0].client_record_id}` };
-}
 
 async function listNames(guide, searchText) {
   return (await listClients(guide, searchText)).map((client) => client.name);
@@ -34,13 +26,13 @@ describe('a booking', () => {
     ['only the same phone', 2, { client_name: 'Pat', client_phone: ZOE.client_phone }],
     ['only the same name', 2, { client_name: ZOE.client_name }],
   ])('with %s gives a client count of %i', async (description, expectedCount, input) => {
-    const { guide } = await createBookings(ZOE, input);
+    const { guide } = await createBookings(server, ZOE, input);
 
     expect(await listClients(guide)).toHaveLength(expectedCount);
   });
 
   test('joins the client that the guide chose', async () => {
-    const fixture = await createBookings(ZOE);
+    const fixture = await createBookings(server, ZOE);
 
     await createOutsideBooking(fixture, { client_record_id: fixture.bookings[0].client_record_id });
 
@@ -48,7 +40,7 @@ describe('a booking', () => {
   });
 
   test("returns 404 for another guide's client", async () => {
-    const { bookings } = await createBookings(ZOE);
+    const { bookings } = await createBookings(server, ZOE);
     const input = { client_record_id: bookings[0].client_record_id };
 
     expect((await postOutsideBooking(await createBookableSlot(server), input)).status).toBe(404);
@@ -56,13 +48,13 @@ describe('a booking', () => {
 
   test("with an account's email does not tie the client to that account", async () => {
     await createClient(server, { email: ZOE.client_email });
-    const { guide, path } = await createBookings(ZOE);
+    const { guide, path } = await createBookings(server, ZOE);
 
     expect((await guide.api.get(path)).body.has_account).toBe(false);
   });
 
   test('in the app ties the client with that email to the account', async () => {
-    const { guide, slot, path } = await createBookings(ZOE);
+    const { guide, slot, path } = await createBookings(server, ZOE);
     const client = await createClient(server, { email: ZOE.client_email });
 
     await createConfirmedBooking(server, { client, slot });
@@ -71,7 +63,7 @@ describe('a booking', () => {
   });
 
   test("that is its client's only one carries a corrected name to the list", async () => {
-    const { guide, bookings } = await createBookings({ client_name: 'Hnak' });
+    const { guide, bookings } = await createBookings(server, { client_name: 'Hnak' });
 
     await guide.api
       .patch(`/outside-bookings/${bookings[0].id}`, { client_name: 'Hank' })
@@ -90,14 +82,14 @@ test('a first message adds the client without their email', async () => {
 test.each(['neil zoe', 'ONEIL', '(406) 555-0187', '0187', 'zoe@example.com', 'zoe 0187'])(
   'the search %s finds one client',
   async (searchText) => {
-    const { guide } = await createBookings(ZOE, { client_name: 'Eli Moss' });
+    const { guide } = await createBookings(server, ZOE, { client_name: 'Eli Moss' });
 
     expect(await listNames(guide, searchText)).toEqual(["Zoë O'Neil"]);
   },
 );
 
 test('the search finds a client by their edited name', async () => {
-  const { guide, path } = await createBookings(ZOE);
+  const { guide, path } = await createBookings(server, ZOE);
 
   await guide.api.patch(path, { name: 'Zoë Marsh' }).expect(200);
 
@@ -105,7 +97,7 @@ test('the search finds a client by their edited name', async () => {
 });
 
 test("a job leaves nothing in the search index's pending list", async () => {
-  await createBookings(ZOE);
+  await createBookings(server, ZOE);
 
   await server.runDueJobs();
 
@@ -115,6 +107,7 @@ test("a job leaves nothing in the search index's pending list", async () => {
 
 test("a client's totals cover all their bookings", async () => {
   const { guide, path } = await createBookings(
+    server,
     { ...ZOE, paid: true },
     { ...ZOE, paid_cents: 2500 },
   );
@@ -125,7 +118,7 @@ test("a client's totals cover all their bookings", async () => {
 });
 
 test("a client's history has only their bookings", async () => {
-  const { guide, bookings } = await createBookings(ZOE, {});
+  const { guide, bookings } = await createBookings(server, ZOE, {});
 
   const history = await listGuideBookings(guide, {
     client_record_id: bookings[0].client_record_id,
@@ -136,7 +129,7 @@ test("a client's history has only their bookings", async () => {
 
 describe('an edit', () => {
   test('reaches upcoming outside bookings', async () => {
-    const { guide, path } = await createBookings(ZOE);
+    const { guide, path } = await createBookings(server, ZOE);
 
     await guide.api.patch(path, { phone: '406 555 0199' }).expect(200);
 
@@ -144,7 +137,7 @@ describe('an edit', () => {
   });
 
   test("returns 400 for another client's email", async () => {
-    const { guide, path } = await createBookings({}, ZOE);
+    const { guide, path } = await createBookings(server, {}, ZOE);
 
     const { body } = await guide.api.patch(path, { email: ZOE.client_email }).expect(400);
 
@@ -156,14 +149,14 @@ describe('two clients with one phone number', () => {
   const WORK = { ...ZOE, client_name: 'Zoe at work', client_email: 'zoe@work.example' };
 
   async function createMergedClients() {
-    const fixture = await createBookings(ZOE, WORK);
+    const fixture = await createBookings(server, ZOE, WORK);
     const input = { duplicate_id: fixture.bookings[1].client_record_id };
     await fixture.guide.api.post(`${fixture.path}/merge`, input).expect(200);
     return fixture;
   }
 
   test('are suggested for a merge', async () => {
-    const { guide, path } = await createBookings(ZOE, WORK);
+    const { guide, path } = await createBookings(server, ZOE, WORK);
 
     expect((await guide.api.get(path)).body.merge_suggestions).toMatchObject([
       { name: 'Zoe at work' },
@@ -187,7 +180,7 @@ describe('two clients with one phone number', () => {
 
 describe('erasing a client', () => {
   test('returns 409 while they have an upcoming trip', async () => {
-    const { guide, path } = await createBookings(ZOE);
+    const { guide, path } = await createBookings(server, ZOE);
 
     const { body } = await guide.api.delete(path).expect(409);
 
@@ -195,7 +188,11 @@ describe('erasing a client', () => {
   });
 
   test('keeps the amounts and the signature, without details or answers', async () => {
-    const { guide, path } = await createBookings({ ...ZOE, paid: true, contact_note: 'Vegan' });
+    const { guide, path } = await createBookings(server, {
+      ...ZOE,
+      paid: true,
+      contact_note: 'Vegan',
+    });
     await server.queryRows(`
       UPDATE bookings SET answers = '[{"label": "Weight", "value": "70"}]';
       INSERT INTO guest_forms (booking_id, guide_id, package_title, guest_name, answers, waiver_text, created_at)
@@ -249,7 +246,7 @@ describe('the export', () => {
   }
 
   test('keeps cells that look like formulas as text', async () => {
-    const { guide } = await createBookings({ ...ZOE, client_name: '=1+1' });
+    const { guide } = await createBookings(server, { ...ZOE, client_name: '=1+1' });
 
     const rows = parse(await downloadCsv(guide), { bom: true, columns: true });
 
@@ -257,75 +254,10 @@ describe('the export', () => {
   });
 
   test('is imported as the same clients', async () => {
-    const { guide } = await createBookings(ZOE);
+    const { guide } = await createBookings(server, ZOE);
 
     const { rows } = await previewFile(guide, await downloadCsv(guide));
 
     expect(rows).toMatchObject([{ ...ZOE, kind: 'client', status: 'duplicate' }]);
-  });
-});
-
-test('Sales totals each channel, whatever its case', async () => {
-  const { guide } = await createBookings(
-    { paid: true, channel: 'Lodge' },
-    { paid: true, channel: 'lodge' },
-    { paid_cents: 2500, channel: 'phone' },
-    { paid: true },
-  );
-
-  expect((await readSales(guide)).channels).toMatchObject([
-    { net_cents: 20000, booking_count: 2 },
-    { channel: 'phone', net_cents: 2500, booking_count: 1 },
-  ]);
-});
-
-test.each([
-  [2500, { net_cents: 17500, booking_count: 2 }],
-  [10000, { net_cents: 10000, booking_count: 1 }],
-])("a correction of %i leaves a channel's total at %j", async (amountCents, expectedTotal) => {
-  const input = { paid: true, channel: 'Lodge' };
-  const { guide, bookings } = await createBookings(input, input);
-
-  await guide.api
-    .post(`/bookings/${bookings[0].id}/refund`, { amount_cents: amountCents, is_correction: true })
-    .expect(200);
-
-  expect((await readSales(guide)).channels).toMatchObject([expectedTotal]);
-});
-
-describe("a channel's total", () => {
-  async function readChannels(guide, from, to) {
-    return (await guide.api.get('/me/sales', { from, to }).expect(200)).body.channels;
-  }
-
-  test.each([
-    ['2027-01-20', '2027-02-01', 4000],
-    ['2027-01-20', '2027-01-20', 1500],
-    ['2027-01-21', '2027-02-01', 2500],
-  ])('from %s to %s counts a booking with two payments once', async (from, to, expectedCents) => {
-    const { guide, bookings } = await createBookings({ paid_cents: 2500, channel: 'Lodge' });
-    const payment = { amount_cents: 1500, paid_on: '2027-01-20' };
-    await guide.api.post(`/bookings/${bookings[0].id}/payments`, payment).expect(200);
-
-    const channels = await readChannels(guide, from, to);
-
-    expect(channels).toMatchObject([{ net_cents: expectedCents, booking_count: 1 }]);
-  });
-
-  test("follows a change of the booking's channel", async () => {
-    const { guide } = await createBookings({ paid: true, channel: 'Lodge' });
-
-    await server.queryRows("UPDATE bookings SET channel = 'phone'");
-
-    expect((await readSales(guide)).channels).toMatchObject([{ channel: 'phone' }]);
-  });
-
-  test("follows a change of the guide's time zone", async () => {
-    const { guide } = await createBookings({ paid: true, channel: 'Lodge' });
-
-    await server.queryRows("UPDATE guide_profiles SET time_zone = 'Pacific/Auckland'");
-
-    const channels = await readChannels(guide, '2027-02-02', '2027-02-02');
-    expect(channels).toMatchObject([{ net_cents: 10000 }]);
   });
 });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { createGuide, createPackage } from '../support/factories.js';
+import { createBookableSlot, createGuide, createPackage } from '../support/factories.js';
+import { createOutsideBooking } from '../support/outsideBookingFactories.js';
 
 const HEADER = 'Name,Email,Trip,Date,Time,People,Price,Deposit,Paid on';
 
@@ -68,4 +69,12 @@ export async function listClients(guide, searchText) {
 
 export async function readSales(guide) {
   return (await guide.api.get('/me/sales', { from: '2026-09-01', to: '2027-02-28' })).body;
+}
+
+/** A guide with an outside booking for each of `inputs`. `path` is that of the first one's client. */
+export async function createBookings(server, ...inputs) {
+  const fixture = await createBookableSlot(server, { capacity: 20 });
+  const bookings = [];
+  for (const input of inputs) bookings.push(await createOutsideBooking(fixture, input));
+  return { ...fixture, bookings, path: `/me/clients/${bookings[0].client_record_id}` };
 }

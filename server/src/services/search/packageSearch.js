@@ -77,12 +77,14 @@ async function findSortedPage(context, user, query) {
   const remainingIds = rows.slice(depth).map((row) => row.id);
   const cards = await listPackageCardsByIds(context.database, remainingIds, search, limit + 1);
   const hasMoreRows = cards.length > limit;
-  // The cursor's depth also counts the rows that had no slot.
-  const readCount = hasMoreRows && remainingIds.indexOf(cards[limit].id);
+  // Rows without a slot are skipped, so the next page starts at the row of the extra card.
+  const consumedRowCount = remainingIds.indexOf(cards[limit]?.id);
   return {
     items: cards.slice(0, limit),
     guides: [],
-    next_cursor: hasMoreRows ? createNextCursor({ depth, limit: readCount }, rows[depth]) : null,
+    next_cursor: hasMoreRows
+      ? createNextCursor({ depth, limit: consumedRowCount }, rows[depth])
+      : null,
     corrected_q: rows.length > 0 ? search.correctedText : null,
     is_truncated: !hasMoreRows && areaMatches.length > MAX_SORTED_COUNT,
   };

@@ -11,6 +11,7 @@ const {
   SEED_GUIDE_EMAIL,
 } = require('../support');
 const { createBookedOffer, createOffer } = require('../support/bookingSteps');
+const { WAIVER_TERMS } = require('../support/guestForms');
 const { acceptHandover, createOfferWithReceiver, offerBooking } = require('../support/handovers');
 const { createPhoneInvite } = require('../support/reviewInvites');
 const { fillCode, fillVisitorDetails, payOnCardPage, signInToSite } = require('../support/site');
@@ -31,21 +32,6 @@ const FAMILY_TRIP = {
   meeting_point_name: 'North shore boat ramp',
   meeting_point_directions: 'Look for the green trailer.',
   equipment_notes: 'A hat, water, and shoes that can get wet.',
-};
-
-const WAIVER_TERMS = {
-  waiver_text: 'Sample text, not a legal document.\n\nI can swim, and I will wear my life jacket.',
-  questions: [
-    {
-      id: 'experience',
-      label: 'Has your party paddled before?',
-      kind: 'choice',
-      choices: ['Beginner', 'Has paddled before'],
-      is_required: true,
-    },
-    { id: 'pickup', label: 'Where are you staying?' },
-    { id: 'weight', label: 'Weight for the life jacket', scope: 'guest', is_required: true },
-  ],
 };
 
 async function capturePaths(page, api, pathsByName) {
@@ -213,7 +199,8 @@ test('site: sign-in and account deletion', async ({ page, api }) => {
 });
 
 test('site: questions and a waiver', async ({ page, api }) => {
-  const offer = await createOffer(api, { ...WAIVER_TERMS, booking_mode: 'request' });
+  const questions = [...WAIVER_TERMS.questions, { id: 'pickup', label: 'Where are you staying?' }];
+  const offer = await createOffer(api, { ...WAIVER_TERMS, questions, booking_mode: 'request' });
   // Chromium on Linux has no share sheet, unlike a phone's browser.
   await page.addInitScript(() => (navigator.share = async () => {}));
   await signInToSite(page, api, offer.client);

@@ -3,28 +3,12 @@ const { createOffer, openBooking, openCheckout } = require('../support/bookingSt
 const { capturePage } = require('../support/captureScreen');
 const { openCalendarDate } = require('../support/calendar');
 const { openPackageEditor, openSection } = require('../support/catalog');
-const { fillGuestForm, signGuestForm } = require('../support/guestForms');
+const { fillGuestForm, signGuestForm, WAIVER_TERMS } = require('../support/guestForms');
 const { getButton, pressButton } = require('../support/steps');
 const { captureAndCloseSheet, captureFrom, captureSheet, captureWhenVisible } = require('./steps');
 
-const TERMS = {
-  capacity: 8,
-  waiver_text:
-    'Sample text, not a legal document.\n\nI can swim, I will wear my life jacket on the water, and I have told my guide about anything that could affect my safety.',
-  questions: [
-    {
-      id: 'experience',
-      label: 'Has your party paddled before?',
-      kind: 'choice',
-      choices: ['Beginner', 'Has paddled before'],
-      is_required: true,
-    },
-    { id: 'weight', label: 'Weight for the life jacket', scope: 'guest', is_required: true },
-  ],
-};
-
 test('the guest form, and the guest list', async ({ page, api, app }) => {
-  const { guide, client, slot } = await createOffer(api, TERMS);
+  const { guide, client, slot } = await createOffer(api, WAIVER_TERMS);
   const { guest_form: guestForm } = await createBooking(client, { slot, partySize: 3 });
   await createOutsideBooking(guide, slot, { party_size: 2, paid: false });
 
@@ -54,8 +38,8 @@ test('the guest form, and the guest list', async ({ page, api, app }) => {
 
 test('a party that shrinks after a guest has signed', async ({ page, api, app }) => {
   const { guide, client, slot } = await createOffer(api, {
-    ...TERMS,
-    questions: [TERMS.questions[1]],
+    ...WAIVER_TERMS,
+    questions: [WAIVER_TERMS.questions[1]],
   });
   const booking = await createBooking(client, { slot });
   await signGuestForm(page, booking.guest_form.url, { name: 'Mia Rivera', weight: '120 lb' });
@@ -69,7 +53,7 @@ test('a party that shrinks after a guest has signed', async ({ page, api, app })
 });
 
 test("the client's questions and waiver", async ({ page, api, app }) => {
-  const offer = await createOffer(api, TERMS);
+  const offer = await createOffer(api, WAIVER_TERMS);
   await app.open({ mode: 'client', path: `/p/${offer.tripPackage.id}` });
   await captureSheet(page, /^Waiver to sign/, 'detail-waiver');
 
@@ -83,7 +67,7 @@ test("the client's questions and waiver", async ({ page, api, app }) => {
 });
 
 test('the editor of questions and the waiver', async ({ page, api, app }) => {
-  const { guide, tripPackage } = await createOffer(api, TERMS);
+  const { guide, tripPackage } = await createOffer(api, WAIVER_TERMS);
   await app.open({ as: guide });
   await openPackageEditor(page, app, tripPackage.title);
   await openSection(page, /^Questions and waiver/);

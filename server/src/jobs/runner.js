@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { parseCronItems, run } from 'graphile-worker';
 import { createDatabase } from '../database/pool.js';
 import { HEARTBEAT_INTERVAL_MS, recordHeartbeat } from '../services/operations/workerPools.js';
+import { createFetchThrottle } from './fetchThrottle.js';
 import { createTaskList, createWorkerLogger } from './taskList.js';
 
 const WORKER_COUNT = 4;
@@ -48,8 +49,9 @@ async function startHeartbeat(context, poolId) {
 /**
  * Runs `tasks` in one graphile-worker pool. `failure` resolves when a query of the queue fails:
  * graphile-worker does not recover from some such errors, and reuses a connection that timed out.
+ * @param {{ idlePauseMs?: number }} [options] How long the runner ignores new jobs once it is idle.
  */
-export async function startRunner(context, tasks) {
+export async function startRunner(context, tasks, { idlePauseMs } = {}) {
   const { config, logger } = context;
   const queueDatabase = createDatabase({
     databaseUrl: config.databaseUrl,
@@ -72,6 +74,7 @@ export async function startRunner(context, tasks) {
     taskList: createTaskList(context, tasks),
     parsedCronItems: listCronItems(tasks),
     concurrency: WORKER_COUNT,
+    forbiddenFlags: idlePauseMs ? createFetchThrottle(events, idlePauseMs) : null,
     noHandleSignals: true,
     logger: createWorkerLogger(logger),
     events,

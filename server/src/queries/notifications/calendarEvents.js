@@ -38,22 +38,27 @@ export async function hasClientEventVersion(connection, bookingId) {
  * advances it by at least a second, the resolution of DTSTAMP.
  */
 export async function recordEventVersions(connection, { role, bookingIds, contentHashes, now }) {
-  await connection.query(
-    `INSERT INTO calendar_event_versions AS versions (booking_id, role, content_hash, changed_at)
-     SELECT events.booking_id, $1, events.content_hash, $4
-     FROM unnest($2::uuid[], $3::text[]) events (booking_id, content_hash)
-     WHERE NOT EXISTS (
-       SELECT FROM calendar_event_versions
-       WHERE (booking_id, role, content_hash) = (events.booking_id, $1, events.content_hash))
-     ORDER BY events.booking_id
-     ON CONFLICT (booking_id, role) DO UPDATE SET content_hash = excluded.content_hash,
-       changed_at = greatest($4, versions.changed_at + interval '1 second')`,
-    [role, bookingIds, contentHashes, now],
-  );
-  const versions = await queryRows(
-    connection,
-    'SELECT * FROM calendar_event_versions WHERE role = $1 AND booking_id = ANY($2)',
-    [role, bookingIds],
-  );
+  // The sub-selects hide the number of events from the planner, which then reuses one plan.
+  const versions = await queryRows(connection, {
+    name: 'record_event_versions',
+    text: `
+      WITH events AS (
+        SELECT booking_id, content_hash, (
+          SELECT changed_at FROM calendar_event_versions
+          WHERE (booking_id, role, content_hash) = (events.booking_id, $1, events.content_hash)
+        ) AS changed_at
+        FROM unnest((SELECT $2::uuid[]), (SELECT $3::text[])) events (booking_id, content_hash)
+      ), new_versions AS (
+        INSERT INTO calendar_event_versions AS versions (booking_id, role, content_hash, changed_at)
+        SELECT booking_id, $1, content_hash, $4 FROM events WHERE changed_at IS NULL
+        ORDER BY booking_id
+        ON CONFLICT (booking_id, role) DO UPDATE SET content_hash = excluded.content_hash,
+          changed_at = greatest($4, versions.changed_at + interval '1 second')
+        RETURNING booking_id, changed_at
+      )
+      SELECT booking_id, changed_at FROM events WHERE changed_at IS NOT NULL
+      UNION ALL SELECT booking_id, changed_at FROM new_versions`,
+    values: [role, bookingIds, contentHashes, now],
+  });
   return new Map(versions.map((version) => [version.booking_id, version.changed_at]));
 }

@@ -1,4 +1,5 @@
 export const LOCK_NOT_AVAILABLE = '55P03';
+export const IN_FAILED_TRANSACTION = '25P02';
 const QUERY_CANCELED = '57014';
 
 // SQLSTATE classes 08 and 57P, too many connections, a primary that has become read-only, and a

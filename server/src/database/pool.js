@@ -48,6 +48,8 @@ export function createDatabase({
     min: minPoolSize,
     connectionTimeoutMillis: clientTimeoutMs,
     query_timeout: clientTimeoutMs,
+    // A connection sends a statement without waiting for the previous result; see waitForPipeline.
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     onConnect: (connection) => applySessionSettings(connection, { timeoutMs, isCommitSynchronous }),

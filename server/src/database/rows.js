@@ -24,9 +24,12 @@ export async function queryRows(connection, query, parameters) {
 /**
  * @typedef {object} WriteOptions
  * @property {boolean} [isPrepared] For a frequent write whose columns a request cannot choose.
+ * @property {string} [returnedColumns] An SQL list, for a caller that does not need the whole row.
  */
 
-function writeRow(connection, text, entries, { isPrepared = false } = {}) {
+function writeRow(connection, statement, entries, options = {}) {
+  const { isPrepared = false, returnedColumns = '*' } = options;
+  const text = `${statement} RETURNING ${returnedColumns}`;
   const values = entries.map(([, value]) => value);
   return queryRow(connection, isPrepared ? prepareStatement(text, values) : { text, values });
 }
@@ -39,7 +42,7 @@ export function insertRow(connection, table, values, options) {
   const entries = listDefinedEntries(values);
   const columns = listDefinedColumns(values);
   const placeholders = entries.map((entry, index) => `$${index + 1}`);
-  const text = `INSERT INTO ${quoteIdentifier(table)} (${columns}) VALUES (${placeholders}) RETURNING *`;
+  const text = `INSERT INTO ${quoteIdentifier(table)} (${columns}) VALUES (${placeholders})`;
   return writeRow(connection, text, entries, options);
 }
 
@@ -54,6 +57,6 @@ export function updateRow(connection, table, key, values, options) {
   const assignments = entries.map(
     ([column], index) => `${quoteIdentifier(column)} = $${index + 1}`,
   );
-  const text = `UPDATE ${quoteIdentifier(table)} SET ${assignments} WHERE ${assignments[0]} RETURNING *`;
+  const text = `UPDATE ${quoteIdentifier(table)} SET ${assignments} WHERE ${assignments[0]}`;
   return writeRow(connection, text, entries, options);
 }

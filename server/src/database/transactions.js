@@ -1,4 +1,4 @@
-import { isConnectionError } from './errors.js';
+import { IN_FAILED_TRANSACTION, isConnectionError } from './errors.js';
 
 async function rollBackAndRelease(connection) {
   try {
@@ -35,4 +35,21 @@ export async function withTransaction(database, action) {
   } finally {
     transaction.lockedGuideIds.clear();
   }
+}
+
+/**
+ * Promise.all for steps of one transaction, whose statements then share a round trip. PostgreSQL
+ * runs statements in the order of their calls, so a step may rely on an earlier step that is a
+ * single statement.
+ *
+ * It rejects only once every step has settled, so that none sends a statement after the rollback,
+ * and with the error that aborted the transaction.
+ */
+export async function waitForPipeline(steps) {
+  const results = await Promise.allSettled(steps);
+  const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
+  if (errors.length > 0) {
+    throw errors.find((error) => error.code !== IN_FAILED_TRANSACTION) ?? errors[0];
+  }
+  return results.map(({ value }) => value);
 }

@@ -46,6 +46,15 @@ export function findBooking(connection, bookingId) {
   });
 }
 
+/** Like findBooking, for the booking that a checkout created. */
+export function findBookingDetailByCheckout(connection, checkoutId) {
+  return queryRow(connection, {
+    name: 'find_booking_detail_by_checkout',
+    text: `${SELECT_BOOKINGS} WHERE bookings.checkout_id = $1`,
+    values: [checkoutId],
+  });
+}
+
 /** Lists the bookings in the order of `bookingIds`. */
 export function listBookingsById(connection, bookingIds) {
   // The sub-select hides the number of ids from the planner, which then reuses one plan.

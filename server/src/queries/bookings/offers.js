@@ -1,8 +1,12 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
+import { createBlockCondition } from '../safety/userBlocks.js';
 
-/** A slot with its availability, and the package's and the guide's terms for booking it. */
-export function findSlotOffer(connection, slotId, now) {
+/**
+ * A slot with its availability, and the package's and the guide's terms for booking it.
+ * `is_client_blocked` is true when `clientId` and the guide have a block between them.
+ */
+export function findSlotOffer(connection, slotId, now, clientId = null) {
   return queryRow(connection, {
     name: 'find_slot_offer',
     text: `
@@ -13,13 +17,14 @@ export function findSlotOffer(connection, slotId, now) {
         packages.lat, packages.lng, packages.meeting_point_name, packages.meeting_point_directions,
         guide_profiles.payout_account_id, users.display_name AS guide_name,
         ${COVER_STORAGE_KEY_COLUMN},
-        coalesce(packages.hidden_at, guide_profiles.hidden_at) IS NOT NULL AS is_hidden
+        coalesce(packages.hidden_at, guide_profiles.hidden_at) IS NOT NULL AS is_hidden,
+        ${createBlockCondition('$3::uuid', 'slots.guide_id')} AS is_client_blocked
       FROM slot_availability($2) slots
       JOIN packages ON packages.id = slots.package_id
       JOIN guide_profiles ON guide_profiles.user_id = slots.guide_id
       JOIN users ON users.id = slots.guide_id
       WHERE slots.id = $1`,
-    values: [slotId, now],
+    values: [slotId, now, clientId],
   });
 }
 

@@ -1,8 +1,14 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
 
+// With `state = 'open'`, the planner scans the partial index of every checkout in progress, which its
+// statistics show as empty. This form cannot use that index.
+const IS_OPEN = "state IS NOT DISTINCT FROM 'open'";
+
+/** Returns `{ id }`. */
 export function insertCheckout(connection, values) {
   const json = { items: JSON.stringify(values.items), answers: JSON.stringify(values.answers) };
-  return insertRow(connection, 'checkouts', { ...values, ...json }, { isPrepared: true });
+  const options = { isPrepared: true, returnedColumns: 'id' };
+  return insertRow(connection, 'checkouts', { ...values, ...json }, options);
 }
 
 /** @returns {Promise<import('../../domain/rowTypes.js').CheckoutRow | undefined>} */
@@ -24,7 +30,7 @@ export function attachPaymentIfOpen(connection, checkoutId, payment) {
   return queryRow(connection, {
     name: 'attach_payment_if_open',
     text: `UPDATE checkouts SET gateway_payment_id = $2, checkout_url = $3, presentation_mode = $4
-           WHERE id = $1 AND state = 'open' RETURNING *`,
+           WHERE id = $1 AND ${IS_OPEN} RETURNING *`,
     values: [checkoutId, paymentId, checkoutUrl, presentationMode],
   });
 }
@@ -37,8 +43,8 @@ export function expireOldestOpenCheckouts(connection, clientId, { keptCount, now
   return queryRows(connection, {
     name: 'expire_oldest_open_checkouts',
     text: `UPDATE checkouts SET deadline_at = least(deadline_at, $3)
-           WHERE state = 'open' AND id IN (
-             SELECT id FROM checkouts WHERE client_id = $1 AND state = 'open'
+           WHERE ${IS_OPEN} AND id IN (
+             SELECT id FROM checkouts WHERE client_id = $1 AND ${IS_OPEN}
              ORDER BY sequence_number DESC OFFSET $2)
            RETURNING id`,
     values: [clientId, keptCount, now],

@@ -31,7 +31,7 @@ export function insertPayment(connection, booking, values) {
     currency: booking.currency,
     ...values,
   };
-  return insertRow(connection, 'payments', row, { isPrepared: true });
+  return insertRow(connection, 'payments', row, { isPrepared: true, returnedColumns: 'id' });
 }
 
 export function findPaymentByExternalId(connection, externalId) {

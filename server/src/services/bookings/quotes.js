@@ -15,8 +15,8 @@ import { serializeFreeCancellation } from '../../serializers/bookings/bookings.j
 import { serializeItems, serializePriceList } from '../../serializers/bookings/prices.js';
 import { serializeSlot } from '../../serializers/schedule/slots.js';
 
-export async function getSlotOffer(connection, slotId, now) {
-  const offer = await findSlotOffer(connection, slotId, now);
+export async function getSlotOffer(connection, slotId, now, clientId) {
+  const offer = await findSlotOffer(connection, slotId, now, clientId);
   if (!offer || offer.is_hidden) throw createNotFoundError('slot', slotId);
   return offer;
 }

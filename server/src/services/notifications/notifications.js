@@ -1,3 +1,4 @@
+import { waitForPipeline } from '../../database/transactions.js';
 import {
   deleteNotification,
   insertBookingNotification,
@@ -48,9 +49,8 @@ export async function queueNotification(context, connection, event) {
 
 /** queueNotification for each of `recipients`. */
 export async function notifyParties(context, connection, recipients, event) {
-  const jobs = [];
-  for (const recipient of recipients) {
-    jobs.push(...(await saveNotification(context, connection, { ...event, recipient })));
-  }
-  await enqueueJobs(connection, jobs);
+  const jobLists = await waitForPipeline(
+    recipients.map((recipient) => saveNotification(context, connection, { ...event, recipient })),
+  );
+  await enqueueJobs(connection, jobLists.flat());
 }

@@ -1,7 +1,8 @@
 import { ApiError, createNotFoundError } from '../../domain/errors.js';
-import { findBookingByCheckout } from '../../queries/bookings/bookings.js';
+import { findBookingDetailByCheckout } from '../../queries/bookings/bookings.js';
 import { findHandover } from '../../queries/handovers/handovers.js';
 import { findCheckout } from '../../queries/payments/checkouts.js';
+import { serializeBooking } from '../../serializers/bookings/bookings.js';
 import { getBooking } from '../bookings/bookings.js';
 import { createPaymentRefusalError } from './bookingCheckouts.js';
 import { createRefusalError } from './checkoutEligibility.js';
@@ -24,16 +25,24 @@ async function assertCheckoutInProgress(connection, { checkout, payment }) {
   throw new ApiError('payment_incomplete', `checkout ${checkout.id} has no authorized card`);
 }
 
-async function completeNewBooking(context, checkout) {
+async function completeNewBooking(context, user, checkout) {
+  const { config, database, clock } = context;
   const result = await waitForGateway(advanceCheckout(context, checkout));
-  const booking = await findBookingByCheckout(context.database, checkout.id);
+  const booking = await findBookingDetailByCheckout(database, checkout.id);
   if (!booking) {
-    if (result) await assertCheckoutInProgress(context.database, result);
+    if (result) await assertCheckoutInProgress(database, result);
     return null;
   }
+
   // The slot was cancelled during the capture.
-  if (booking.refund_pending_cents > 0) await settleBookings(context, [booking.id]);
-  return booking.id;
+  const isRefundPending = booking.refund_pending_cents > 0;
+  if (isRefundPending) await settleBookings(context, [booking.id]);
+  if (checkout.handover_id) {
+    const handover = await findHandover(database, checkout.handover_id);
+    await settleBookings(context, [handover.booking_id]);
+  }
+  if (isRefundPending) return getBooking(context, user, booking.id);
+  return serializeBooking(config, booking, 'client', clock.now());
 }
 
 /**
@@ -55,14 +64,7 @@ export async function completeCheckout(context, user, checkoutId) {
   const checkout = await findCheckout(context.database, checkoutId);
   if (checkout?.client_id !== user.id) throw createNotFoundError('checkout', checkoutId);
 
-  if (checkout.booking_id) {
-    const isPaid = await completeBookingCheckout(context, checkout.booking_id, checkoutId);
-    return isPaid ? getBooking(context, user, checkout.booking_id) : null;
-  }
-  const bookingId = await completeNewBooking(context, checkout);
-  if (bookingId && checkout.handover_id) {
-    const handover = await findHandover(context.database, checkout.handover_id);
-    await settleBookings(context, [handover.booking_id]);
-  }
-  return bookingId && getBooking(context, user, bookingId);
+  if (!checkout.booking_id) return completeNewBooking(context, user, checkout);
+  const isPaid = await completeBookingCheckout(context, checkout.booking_id, checkoutId);
+  return isPaid ? getBooking(context, user, checkout.booking_id) : null;
 }

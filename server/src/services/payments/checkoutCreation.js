@@ -58,7 +58,7 @@ export function buildCheckout({ user, offer, items, input }, now) {
 }
 
 async function openCheckout(connection, user, input, now) {
-  const offer = await getSlotOffer(connection, input.slot_id, now);
+  const offer = await getSlotOffer(connection, input.slot_id, now, user.id);
   assertTermsUnchanged(offer, input.terms_version);
   const checkout = buildCheckout({ user, offer, items: priceParty(offer, input), input }, now);
 

@@ -1,7 +1,6 @@
 import { listChangedTerms } from '../../domain/bookings/terms.js';
 import { ApiError } from '../../domain/errors.js';
 import { listPendingSlotIds } from '../../queries/bookings/bookings.js';
-import { hasBlockBetween } from '../../queries/safety/userBlocks.js';
 
 const MAX_PENDING_REQUESTS_PER_GUIDE = 3;
 
@@ -26,7 +25,8 @@ export function createRefusalError(reason, details) {
 
 /**
  * Returns why the client cannot book these seats, or null. It runs when a checkout is created, and
- * again under the guide's lock once the card is authorized. `slot` is a row of findSlotOffer.
+ * again under the guide's lock once the card is authorized. `slot` is findSlotOffer's row for
+ * the checkout's client.
  */
 export async function findRefusalReason(connection, slot, checkout) {
   const { client_id: clientId } = checkout;
@@ -37,8 +37,7 @@ export async function findRefusalReason(connection, slot, checkout) {
   const hasSeats = checkout.party_size <= slot.seats_available;
   const needsEmptySlot = checkout.pricing_unit === 'group' && slot.is_occupied;
   const hasMoved = checkout.slot_starts_at.getTime() !== slot.starts_at.getTime();
-  if (!hasSeats || needsEmptySlot || hasMoved) return 'slot_unavailable';
-  if (await hasBlockBetween(connection, clientId, slot.guide_id)) return 'slot_unavailable';
+  if (!hasSeats || needsEmptySlot || hasMoved || slot.is_client_blocked) return 'slot_unavailable';
 
   if (checkout.booking_mode === 'request') {
     const slotIds = await listPendingSlotIds(connection, { guideId: slot.guide_id, clientId });

@@ -51,12 +51,13 @@ async function withCheckoutLocks(database, checkout, action) {
   return withGuideLocks(database, [handover.sender_id, handover.receiver_id], action);
 }
 
+/** Returns the updated checkout, when the transition has it. */
 function runTransition(context, storedCheckout, payment) {
   return withCheckoutLocks(context.database, storedCheckout, async (connection) => {
     // Another request or process may have advanced the checkout, so the step is chosen again.
     const checkout = await findCheckout(connection, storedCheckout.id);
     const step = getCheckoutStep(checkout, payment.status, context.clock.now());
-    await getCheckoutTransition(checkout, step)?.(context, connection, checkout, payment);
+    return getCheckoutTransition(checkout, step)?.(context, connection, checkout, payment);
   });
 }
 
@@ -71,11 +72,13 @@ export async function advanceCheckout(context, storedCheckout) {
   const getStep = () => getCheckoutStep(checkout, payment.status, context.clock.now());
 
   for (let roundCount = 1; ; roundCount += 1) {
-    if (getCheckoutTransition(checkout, getStep())) await runTransition(context, checkout, payment);
+    const updatedCheckout =
+      getCheckoutTransition(checkout, getStep()) &&
+      (await runTransition(context, checkout, payment));
 
     // The checkout is read after its payment. One that is older than the payment would miss the
     // steps that another request took meanwhile, and find nothing to do.
-    checkout = await findCheckout(context.database, checkout.id);
+    checkout = updatedCheckout ?? (await findCheckout(context.database, checkout.id));
     if (!checkout.gateway_payment_id) payment = await readPayment(context, checkout);
 
     const step = getStep();

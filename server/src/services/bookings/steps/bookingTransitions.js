@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assertGuideLock } from '../../../database/locks.js';
+import { waitForPipeline } from '../../../database/transactions.js';
 import {
   assertTransitionAllowed,
   BOOKING_TRANSITIONS,
@@ -81,11 +82,12 @@ export async function applyBookingTransition(context, transaction, booking, name
   const isNew = isNewBooking(booking);
   const row = isNew ? await prepareNewBooking(context, transaction, booking) : booking;
   const slotId = values.slot_id ?? row.slot_id;
-  if (row.client_id && (isNew || slotId !== row.slot_id)) {
-    await deleteWaitlistEntry(transaction, slotId, row.client_id);
-  }
+  const isClientNewToSlot = row.client_id && (isNew || slotId !== row.slot_id);
   const columns = isNew ? values : { ...values, ...getDerivedColumns(row, values) };
-  await saveBookingTransition(context, transaction, [row], name, columns);
+  await waitForPipeline([
+    isClientNewToSlot && deleteWaitlistEntry(transaction, slotId, row.client_id),
+    saveBookingTransition(context, transaction, [row], name, columns),
+  ]);
   await writeLedger?.(row);
 
   if (notificationType) {

@@ -1,5 +1,7 @@
-// The steps of getCheckoutStep that change the database. Each runs under the guide's lock.
+// The steps of getCheckoutStep that change the database. Each runs under the guide's lock, and
+// may return the updated checkout, which saves its caller a read.
 
+import { waitForPipeline } from '../../../database/transactions.js';
 import { getSlotColumns } from '../../../domain/bookings/slotColumns.js';
 import { getRequestDeadline } from '../../../domain/payments/checkouts.js';
 import { findUser } from '../../../queries/accounts/users.js';
@@ -21,8 +23,7 @@ import { closePayment, confirmPayment, reservePayment } from './bookingPayments.
 import { closeCheckout, startCapture, startVoid } from './checkoutStates.js';
 import { recordCardCharge } from './ledger.js';
 
-async function buildBooking({ clock }, transaction, { checkout, slot }) {
-  const client = await findUser(transaction, checkout.client_id);
+function buildBooking({ clock }, { checkout, slot, client }) {
   return {
     source: 'app',
     checkout_id: checkout.id,
@@ -59,7 +60,8 @@ async function openRequest(context, transaction, { checkout, slot }, payment) {
     state: 'awaiting_approval',
     deadline_at: deadline,
   });
-  const booking = await buildBooking(context, transaction, { checkout, slot });
+  const client = await findUser(transaction, checkout.client_id);
+  const booking = buildBooking(context, { checkout, slot, client });
   await applyBookingTransition(context, transaction, booking, 'request', {
     values: { expires_at: deadline },
     notificationData: { charge_cents: checkout.amount_cents },
@@ -89,7 +91,8 @@ async function notifyVoided(context, transaction, checkout, reason) {
 }
 
 async function holdSeats(context, transaction, checkout, payment) {
-  const slot = await findSlotOffer(transaction, checkout.slot_id, context.clock.now());
+  const now = context.clock.now();
+  const slot = await findSlotOffer(transaction, checkout.slot_id, now, checkout.client_id);
   const refusalReason = checkout.handover_id
     ? await findHandoverRefusalReason(context, transaction, slot, checkout)
     : await findRefusalReason(transaction, slot, checkout);
@@ -101,10 +104,13 @@ async function holdSeats(context, transaction, checkout, payment) {
 
   if (checkout.booking_mode === 'request') {
     await openRequest(context, transaction, { checkout, slot }, payment);
-  } else {
-    await startCapture(context, transaction, checkout.id);
-    await syncSlotSeats(context, transaction, [slot.id]);
+    return;
   }
+  const [updatedCheckout] = await waitForPipeline([
+    startCapture(context, transaction, checkout.id),
+    syncSlotSeats(context, transaction, [slot.id]),
+  ]);
+  return updatedCheckout;
 }
 
 async function abandonCheckout(context, transaction, checkout) {
@@ -124,7 +130,10 @@ async function expireRequest(context, transaction, checkout) {
 }
 
 async function confirmBooking(context, transaction, checkout) {
-  const slot = await findSlot(transaction, checkout.slot_id, context.clock.now());
+  const [slot, client] = await waitForPipeline([
+    findSlot(transaction, checkout.slot_id, context.clock.now()),
+    findUser(transaction, checkout.client_id),
+  ]);
   const { handover_id: handoverId } = checkout;
   const isSlotCancelled = slot.status === 'cancelled';
   const shouldKeepBooking = handoverId
@@ -132,15 +141,18 @@ async function confirmBooking(context, transaction, checkout) {
     : !isSlotCancelled;
   // A request already has its pending booking; an instant checkout gets its booking here.
   const booking =
-    (await findBookingByCheckout(transaction, checkout.id)) ??
-    (await buildBooking(context, transaction, { checkout, slot }));
+    checkout.booking_mode === 'request'
+      ? await findBookingByCheckout(transaction, checkout.id)
+      : buildBooking(context, { checkout, slot, client });
 
-  await updateCheckout(transaction, checkout.id, { state: 'captured' });
-  const bookingId = await applyBookingTransition(context, transaction, booking, 'confirm', {
-    values: { expires_at: null },
-    writeLedger: (savedBooking) => recordCardCharge(context, transaction, savedBooking, checkout),
-    notificationType: shouldKeepBooking ? 'booking_confirmed' : null,
-  });
+  const [updatedCheckout, bookingId] = await waitForPipeline([
+    updateCheckout(transaction, checkout.id, { state: 'captured' }),
+    applyBookingTransition(context, transaction, booking, 'confirm', {
+      values: { expires_at: null },
+      writeLedger: (savedBooking) => recordCardCharge(context, transaction, savedBooking, checkout),
+      notificationType: shouldKeepBooking ? 'booking_confirmed' : null,
+    }),
+  ]);
 
   if (!shouldKeepBooking) {
     const paidBooking = await findBookingByCheckout(transaction, checkout.id);
@@ -151,6 +163,7 @@ async function confirmBooking(context, transaction, checkout) {
   } else if (handoverId) {
     await completeHandover(context, transaction, handoverId, bookingId);
   }
+  return updatedCheckout;
 }
 
 async function closeNewBookingCheckout(context, transaction, checkout) {

@@ -1,6 +1,7 @@
 // The steps that write the ledger. Each also updates the booking's running totals.
 
 import { assertGuideLock } from '../../../database/locks.js';
+import { waitForPipeline } from '../../../database/transactions.js';
 import { ApiError } from '../../../domain/errors.js';
 import {
   allocateToCharges,
@@ -18,10 +19,15 @@ import {
 } from '../../../queries/payments/payments.js';
 
 /** A correction is subtracted from the total that holds the row which it takes back. */
-function getTotalChanges({ kind, purpose, is_correction: isCorrection, amount_cents: cents }) {
+function getTotalChanges({
+  kind,
+  purpose,
+  corrected_payment_id: correctedId,
+  amount_cents: cents,
+}) {
   const receivedCents = kind === 'charge' ? cents : -cents;
   if (purpose === 'tip') return { tipCents: receivedCents };
-  const isAboutCharge = isCorrection ? kind === 'refund' : kind === 'charge';
+  const isAboutCharge = correctedId ? kind === 'refund' : kind === 'charge';
   return isAboutCharge ? { paidCents: receivedCents } : { refundedCents: -receivedCents };
 }
 
@@ -29,12 +35,10 @@ function getTotalChanges({ kind, purpose, is_correction: isCorrection, amount_ce
 export async function appendLedgerRow({ clock }, transaction, booking, values) {
   assertGuideLock(transaction, booking.guide_id);
   const now = clock.now();
-  const row = await insertPayment(transaction, booking, {
-    paid_at: now,
-    created_at: now,
-    ...values,
-  });
-  await adjustBookingTotals(transaction, booking.id, getTotalChanges(row));
+  await waitForPipeline([
+    insertPayment(transaction, booking, { paid_at: now, created_at: now, ...values }),
+    adjustBookingTotals(transaction, booking.id, getTotalChanges(values)),
+  ]);
 }
 
 /** Takes back `amountCents` of a ledger row, on that row's date. */

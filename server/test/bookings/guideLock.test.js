@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { assertGuideLock, lockGuides, withGuideLock } from '../../src/database/locks.js';
+import { waitForPipeline, withTransaction } from '../../src/database/transactions.js';
 import { applyBookingTransition } from '../../src/services/bookings/steps/bookingTransitions.js';
 import { createGuide } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
@@ -74,4 +76,35 @@ describe('a step that needs the lock', () => {
 
 test('lockGuides refuses to run outside a transaction', async () => {
   await expect(lockGuides(server.database, [])).rejects.toThrow('requires a transaction');
+});
+
+describe('waitForPipeline', () => {
+  function runSteps(createSteps) {
+    return withTransaction(server.database, (transaction) =>
+      waitForPipeline(createSteps(transaction)),
+    );
+  }
+
+  test('rejects with the error that aborted the transaction', async () => {
+    const result = runSteps((transaction) => [
+      sleep(20).then(() => transaction.query('SELECT 1')),
+      transaction.query('SELECT 1 / 0'),
+    ]);
+
+    await expect(result).rejects.toThrow('division by zero');
+  });
+
+  test('rolls back what a step writes after another step has failed', async () => {
+    await createGuide(server);
+    let slowStep;
+
+    const result = runSteps((transaction) => {
+      slowStep = sleep(20).then(() => transaction.query("UPDATE users SET display_name = 'Jo'"));
+      return [Promise.reject(new Error('refused')), slowStep];
+    });
+
+    await expect(result).rejects.toThrow('refused');
+    await slowStep;
+    expect(await server.queryRows("SELECT FROM users WHERE display_name = 'Jo'")).toEqual([]);
+  });
 });

@@ -1,4 +1,7 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { createFetchThrottle } from '../../src/jobs/fetchThrottle.js';
 import { listCronItems, startRunner } from '../../src/jobs/runner.js';
 import { enqueueJob } from '../../src/queries/operations/jobs.js';
 import { recordHeartbeat } from '../../src/services/operations/workerPools.js';
@@ -78,6 +81,25 @@ test('a recurring task does not start while its previous run continues', async (
   await enqueueJob(server.database, 'later_task');
   await laterCall.waitForStart();
   expect(slowCall.startCount).toBe(1);
+});
+
+describe('the throttle of a runner', () => {
+  function isPaused(waitForResume) {
+    return Promise.race([waitForResume().then(() => false), sleep(20, true)]);
+  }
+
+  test.each([
+    ['does not pause while it finds jobs', ['job:start', 'job:complete'], false],
+    ['pauses once it has found no job', ['worker:getJob:empty'], true],
+    ['does not delay a shutdown', ['worker:getJob:empty', 'pool:gracefulShutdown'], false],
+  ])('%s', async (description, eventNames, expectedValue) => {
+    const events = new EventEmitter();
+    const waitForResume = createFetchThrottle(events, 5000);
+
+    eventNames.forEach((eventName) => events.emit(eventName));
+
+    expect(await isPaused(waitForResume)).toBe(expectedValue);
+  });
 });
 
 describe('the email that a killed process was sending', () => {

@@ -1,4 +1,5 @@
 import { runTaskListOnce } from 'graphile-worker';
+import { queryRows } from '../src/database/rows.js';
 import { TASKS } from '../src/jobs/index.js';
 import { createTaskList, createWorkerLogger } from '../src/jobs/taskList.js';
 
@@ -8,10 +9,17 @@ export async function runQueuedJobs(context) {
   const logger = createWorkerLogger(context.logger);
   const connection = await context.database.connect();
   try {
-    await connection.query(
-      'SELECT graphile_worker.reschedule_jobs(array(SELECT id FROM graphile_worker.jobs), now())',
-    );
-    await runTaskListOnce({ logger, noHandleSignals: true }, taskList, connection).promise;
+    let jobs = await queryRows(connection, 'SELECT id FROM graphile_worker.jobs');
+    let previousCount;
+    // A delivery that runs before the recipient's previous one queues itself again.
+    do {
+      previousCount = jobs.length;
+      await connection.query('SELECT graphile_worker.reschedule_jobs($1, now())', [
+        jobs.map((job) => job.id),
+      ]);
+      await runTaskListOnce({ logger, noHandleSignals: true }, taskList, connection).promise;
+      jobs = await queryRows(connection, 'SELECT id FROM graphile_worker.jobs WHERE attempts = 0');
+    } while (jobs.length > 0 && jobs.length < previousCount);
   } finally {
     connection.release();
   }

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../database/rows.js';
+import { selectPreviousDeliveryTime } from './deliveryJobs.js';
 
 const NOTIFICATION_COLUMNS = `
   notifications.*, bookings.client_name, guides.display_name AS guide_name,
@@ -68,7 +69,7 @@ export function insertGuideNotification(connection, event, now) {
 }
 
 /** The notification with everything that its push and its email need. */
-export function findNotificationForDelivery(connection, notificationId) {
+export function findNotificationForDelivery(connection, notificationId, taskName) {
   return queryRow(connection, {
     name: 'find_notification_for_delivery',
     text: `
@@ -80,12 +81,13 @@ export function findNotificationForDelivery(connection, notificationId) {
         bookings.lifecycle_status AS current_lifecycle_status,
         bookings.starts_at AS current_starts_at, bookings.due_cents AS current_due_cents,
         packages.lat, packages.lng, packages.meeting_point_name,
-        packages.meeting_point_directions, packages.equipment_notes
+        packages.meeting_point_directions, packages.equipment_notes,
+        ${selectPreviousDeliveryTime('$2::text')} AS previous_delivery_at
       FROM ${NOTIFICATION_TABLES}
       LEFT JOIN packages ON packages.id = bookings.package_id
       LEFT JOIN users recipients ON recipients.id = notifications.user_id
       WHERE notifications.id = $1`,
-    values: [notificationId],
+    values: [notificationId, taskName],
   });
 }
 

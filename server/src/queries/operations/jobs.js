@@ -8,11 +8,17 @@ export function enqueueJob(connection, taskName, payload) {
 
 /**
  * Like enqueueJob, for several jobs in one statement.
- * @param {{ taskName: string, payload?: object }[]} jobs
+ * @param {{ taskName: string, payload?: object, key?: string, runAt?: Date }[]} jobs A job takes its
+ *   `key` from any other that has it. `runAt` is in wall-clock time.
  */
 export async function enqueueJobs(connection, jobs) {
   if (jobs.length === 0) return;
-  const specs = jobs.map(({ taskName, payload }) => ({ identifier: taskName, payload }));
+  const specs = jobs.map(({ taskName, payload, key, runAt }) => ({
+    identifier: taskName,
+    payload,
+    job_key: key,
+    run_at: runAt,
+  }));
   await connection.query({
     name: 'enqueue_jobs',
     text: `SELECT FROM graphile_worker.add_jobs(array(

@@ -1,5 +1,7 @@
+import { addMilliseconds } from '../../domain/time.js';
 import { getBookingUrl } from '../../domain/urls.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
+import { enqueueDeliveryJobs } from '../../queries/notifications/deliveryJobs.js';
 import { findNotificationForDelivery } from '../../queries/notifications/notifications.js';
 import { renderNotificationEmail } from '../../views/emails/notification.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
@@ -9,12 +11,21 @@ import { createPaymentLink } from '../payments/paymentLinks.js';
 import { getPendingGuestForm } from '../waivers/guestForms.js';
 import { listCalendarAttachments } from './calendarEvents.js';
 
+// The time that the previous notification's delivery is given before the next check.
+const ORDER_CHECK_DELAY_MS = 1000;
+
 /**
- * Returns undefined when nothing is left to send. A retry can come hours later, when the account is
- * deleted or a reminder no longer applies.
+ * Returns undefined when the job has nothing to send. A retry can come hours later, when the account
+ * is deleted or a reminder no longer applies. While the recipient's previous notification is still
+ * on its way in this channel, it queues the job again, which keeps the order and frees the worker.
  */
-async function findDeliverableNotification(database, payload) {
-  const notification = await findNotificationForDelivery(database, payload.notification_id);
+async function prepareDelivery(database, taskName, { notification_id: notificationId }) {
+  const notification = await findNotificationForDelivery(database, notificationId, taskName);
+  if (notification?.previous_delivery_at) {
+    const runAt = addMilliseconds(notification.previous_delivery_at, ORDER_CHECK_DELAY_MS);
+    await enqueueDeliveryJobs(database, [{ taskName, notificationId, runAt }]);
+    return undefined;
+  }
   if (!notification?.recipient_email) return undefined;
   const { isApplicable = () => true } = NOTIFICATION_TYPES[notification.type];
   return isApplicable(notification) ? notification : undefined;
@@ -52,7 +63,7 @@ function listAttachments(context, notification, clientBooking) {
 
 export async function sendNotificationEmail(context, payload) {
   const { config, database, mailer } = context;
-  const notification = await findDeliverableNotification(database, payload);
+  const notification = await prepareDelivery(database, 'send_notification_email', payload);
   if (!notification) return;
   const isForClient = notification.booking_id && notification.recipient_role === 'client';
   const clientBooking = isForClient ? await findBooking(database, notification.booking_id) : null;
@@ -64,7 +75,7 @@ export async function sendNotificationEmail(context, payload) {
 }
 
 export async function sendNotificationPush({ database, notifier }, payload) {
-  const notification = await findDeliverableNotification(database, payload);
+  const notification = await prepareDelivery(database, 'send_notification_push', payload);
   if (!notification || !notifier) return;
   const { title, body } = renderNotificationText(notification);
   await notifier.send(notification.user_id, title, body);

@@ -1,10 +1,10 @@
 import { waitForPipeline } from '../../database/transactions.js';
+import { enqueueDeliveryJobs } from '../../queries/notifications/deliveryJobs.js';
 import {
   deleteNotification,
   insertBookingNotification,
   insertGuideNotification,
 } from '../../queries/notifications/notifications.js';
-import { enqueueJobs } from '../../queries/operations/jobs.js';
 import { NOTIFICATION_TYPES } from '../../views/notifications/index.js';
 import { admitClientEmail } from './clientEmails.js';
 
@@ -25,7 +25,7 @@ async function saveNotification(context, connection, event) {
   // One job for each channel, so that retrying one does not repeat the other.
   const taskNames = ['send_notification_email'];
   if (notification.user_id && notifier) taskNames.push('send_notification_push');
-  return taskNames.map((taskName) => ({ taskName, payload: { notification_id: notification.id } }));
+  return taskNames.map((taskName) => ({ taskName, notificationId: notification.id }));
 }
 
 /**
@@ -44,7 +44,7 @@ async function saveNotification(context, connection, event) {
  *   so put no other personal data here.
  */
 export async function queueNotification(context, connection, event) {
-  await enqueueJobs(connection, await saveNotification(context, connection, event));
+  await enqueueDeliveryJobs(connection, await saveNotification(context, connection, event));
 }
 
 /** queueNotification for each of `recipients`. */
@@ -52,5 +52,5 @@ export async function notifyParties(context, connection, recipients, event) {
   const jobLists = await waitForPipeline(
     recipients.map((recipient) => saveNotification(context, connection, { ...event, recipient })),
   );
-  await enqueueJobs(connection, jobLists.flat());
+  await enqueueDeliveryJobs(connection, jobLists.flat());
 }

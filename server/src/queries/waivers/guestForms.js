@@ -1,9 +1,10 @@
 import { insertRow, queryRow, queryRows } from '../../database/rows.js';
 
 // A form counts for the package that asked it, so a booking moved to another package starts anew.
+// With `=` the planner may use the package's index, and read all of its forms for each booking.
 const IS_CURRENT_FORM = `
-  guest_forms.booking_id = bookings.id AND guest_forms.package_id = bookings.package_id
-  AND guest_forms.removed_at IS NULL`;
+  guest_forms.booking_id = bookings.id AND guest_forms.removed_at IS NULL
+  AND guest_forms.package_id IS NOT DISTINCT FROM bookings.package_id`;
 
 /** The columns of SELECT_BOOKINGS that domain/waivers reads. */
 export const GUEST_FORM_COLUMNS = `

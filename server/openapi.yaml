@@ -2175,6 +2175,24 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Agenda' }
         default: { $ref: '#/components/responses/Error' }
+  /me/calendar/guest-lists:
+    get:
+      operationId: getGuestLists
+      tags: [ Calendar ]
+      summary: Read the calendar without repeating the slot and the package in each booking
+      description: |
+        A booking's fields, its slot's `SlotTime` fields and its slot's entry in `packages` together
+        equal the `Booking` of `getCalendar`, which has the same limits and errors.
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The calendar.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuestLists' }
+        default: { $ref: '#/components/responses/Error' }
   /me/calendar/month:
     get:
       operationId: getCalendarMonth
@@ -3059,7 +3077,38 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     Booking:
       allOf:
+        - $ref: '#/components/schemas/BookingOwnFields'
         - $ref: '#/components/schemas/SlotTime'
+        - $ref: '#/components/schemas/BookingPackage'
+    BookingPackage:
+      type: object
+      description: What the bookings of one package have in common.
+      required: [ package_id, package_url, category, cover_url, equipment_notes, meeting_point, guide ]
+      properties:
+        package_id: { $ref: '#/components/schemas/Uuid' }
+        package_url: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        cover_url: { type: string, nullable: true }
+        equipment_notes: { type: string }
+        meeting_point:
+          type: object
+          required: [ name, directions, lat, lng ]
+          properties:
+            name: { type: string }
+            directions: { type: string }
+            lat: { type: number }
+            lng: { type: number }
+        guide:
+          type: object
+          required: [ id, display_name, slug, photo_url, phone ]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            display_name: { type: string }
+            slug: { type: string, nullable: true, description: Null once the guide is hidden. }
+            photo_url: { type: string, nullable: true }
+            phone: { type: string, nullable: true, description: A client gets it once confirmed. }
+    BookingOwnFields:
+      allOf:
         - $ref: '#/components/schemas/BookingBalances'
         - $ref: '#/components/schemas/BookingAnswers'
         - type: object
@@ -3080,14 +3129,7 @@ components:
             - created_at
             - slot_id
             - free_cancellation_until
-            - package_id
             - package_title
-            - package_url
-            - category
-            - cover_url
-            - equipment_notes
-            - meeting_point
-            - guide
             - guide_message
             - client_id
             - client_name
@@ -3163,29 +3205,7 @@ components:
             created_at: { $ref: '#/components/schemas/Timestamp' }
             slot_id: { $ref: '#/components/schemas/Uuid' }
             free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
-            package_id: { $ref: '#/components/schemas/Uuid' }
             package_title: { type: string }
-            package_url: { type: string }
-            category: { $ref: '#/components/schemas/Category' }
-            cover_url: { type: string, nullable: true }
-            equipment_notes: { type: string }
-            meeting_point:
-              type: object
-              required: [ name, directions, lat, lng ]
-              properties:
-                name: { type: string }
-                directions: { type: string }
-                lat: { type: number }
-                lng: { type: number }
-            guide:
-              type: object
-              required: [ id, display_name, slug, photo_url, phone ]
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                display_name: { type: string }
-                slug: { type: string, nullable: true, description: Null once the guide is hidden. }
-                photo_url: { type: string, nullable: true }
-                phone: { type: string, nullable: true, description: Only once confirmed. }
             guide_message: { type: string, description: Sent with the last change by the guide. }
             client_id: { type: string, format: uuid, nullable: true }
             client_name: { type: string }
@@ -4773,6 +4793,26 @@ components:
         days: { type: array, items: { $ref: '#/components/schemas/CalendarDay' } }
         slots: { type: array, items: { $ref: '#/components/schemas/GuideSlot' } }
         time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
+    GuestLists:
+      type: object
+      required: [ time_zone, today, days, slots, time_blocks, packages ]
+      properties:
+        time_zone: { type: string }
+        today: { $ref: '#/components/schemas/Date' }
+        days: { type: array, items: { $ref: '#/components/schemas/CalendarDay' } }
+        slots: { type: array, items: { $ref: '#/components/schemas/GuestListSlot' } }
+        time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
+        packages:
+          type: array
+          description: One entry for each package of the slots.
+          items: { $ref: '#/components/schemas/BookingPackage' }
+    GuestListSlot:
+      allOf:
+        - $ref: '#/components/schemas/GuideSlotFields'
+        - type: object
+          required: [ bookings ]
+          properties:
+            bookings: { type: array, items: { $ref: '#/components/schemas/BookingOwnFields' } }
     Agenda:
       type: object
       required: [ time_zone, today, days, slots, time_blocks ]
@@ -4896,6 +4936,16 @@ components:
             reason: { type: string }
     GuideSlot:
       allOf:
+        - $ref: '#/components/schemas/GuideSlotFields'
+        - type: object
+          required: [ bookings ]
+          properties:
+            bookings:
+              type: array
+              description: The current bookings and requests, or those cancelled with the slot.
+              items: { $ref: '#/components/schemas/Booking' }
+    GuideSlotFields:
+      allOf:
         - $ref: '#/components/schemas/Slot'
         - type: object
           required:
@@ -4908,7 +4958,6 @@ components:
             - free_seat_count
             - checked_in_count
             - due_totals
-            - bookings
             - waitlist_party_sizes
             - recipients
             - cancellation
@@ -4929,10 +4978,6 @@ components:
               description: The seats that the guide may fill, those of no-shows included.
             checked_in_count: { type: integer }
             due_totals: { $ref: '#/components/schemas/CurrencyTotals' }
-            bookings:
-              type: array
-              description: The current bookings and requests, or those cancelled with the slot.
-              items: { $ref: '#/components/schemas/Booking' }
             waitlist_party_sizes: { type: array, items: { type: integer } }
             recipients: { $ref: '#/components/schemas/SlotRecipients' }
             cancellation: { $ref: '#/components/schemas/Cancellation' }

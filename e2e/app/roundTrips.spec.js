@@ -77,7 +77,7 @@ test('the guest list and a booking need no request after the calendar’s', asyn
   const { guide, slot } = await createBookedOffer(api);
   const requestFilter = await filterRequests(page, api);
 
-  requestFilter.allowOnly(/^\/me\/calendar$/);
+  requestFilter.allowOnly(/^\/me\/calendar\/guest-lists$/);
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
   await getButton(page, /^Morning float/).waitFor();

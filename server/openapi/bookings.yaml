@@ -199,7 +199,39 @@ components:
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
     Booking:
       allOf:
+        - $ref: '#/components/schemas/BookingOwnFields'
         - $ref: '#/components/schemas/SlotTime'
+        - $ref: '#/components/schemas/BookingPackage'
+    BookingPackage:
+      type: object
+      description: What the bookings of one package have in common.
+      required:
+        [package_id, package_url, category, cover_url, equipment_notes, meeting_point, guide]
+      properties:
+        package_id: { $ref: '#/components/schemas/Uuid' }
+        package_url: { type: string }
+        category: { $ref: '#/components/schemas/Category' }
+        cover_url: { type: string, nullable: true }
+        equipment_notes: { type: string }
+        meeting_point:
+          type: object
+          required: [name, directions, lat, lng]
+          properties:
+            name: { type: string }
+            directions: { type: string }
+            lat: { type: number }
+            lng: { type: number }
+        guide:
+          type: object
+          required: [id, display_name, slug, photo_url, phone]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            display_name: { type: string }
+            slug: { type: string, nullable: true, description: Null once the guide is hidden. }
+            photo_url: { type: string, nullable: true }
+            phone: { type: string, nullable: true, description: A client gets it once confirmed. }
+    BookingOwnFields:
+      allOf:
         - $ref: '#/components/schemas/BookingBalances'
         - $ref: '#/components/schemas/BookingAnswers'
         - type: object
@@ -220,14 +252,7 @@ components:
             - created_at
             - slot_id
             - free_cancellation_until
-            - package_id
             - package_title
-            - package_url
-            - category
-            - cover_url
-            - equipment_notes
-            - meeting_point
-            - guide
             - guide_message
             - client_id
             - client_name
@@ -304,29 +329,7 @@ components:
             created_at: { $ref: '#/components/schemas/Timestamp' }
             slot_id: { $ref: '#/components/schemas/Uuid' }
             free_cancellation_until: { $ref: '#/components/schemas/FreeCancellationDeadline' }
-            package_id: { $ref: '#/components/schemas/Uuid' }
             package_title: { type: string }
-            package_url: { type: string }
-            category: { $ref: '#/components/schemas/Category' }
-            cover_url: { type: string, nullable: true }
-            equipment_notes: { type: string }
-            meeting_point:
-              type: object
-              required: [name, directions, lat, lng]
-              properties:
-                name: { type: string }
-                directions: { type: string }
-                lat: { type: number }
-                lng: { type: number }
-            guide:
-              type: object
-              required: [id, display_name, slug, photo_url, phone]
-              properties:
-                id: { $ref: '#/components/schemas/Uuid' }
-                display_name: { type: string }
-                slug: { type: string, nullable: true, description: Null once the guide is hidden. }
-                photo_url: { type: string, nullable: true }
-                phone: { type: string, nullable: true, description: Only once confirmed. }
             guide_message: { type: string, description: Sent with the last change by the guide. }
             client_id: { type: string, format: uuid, nullable: true }
             client_name: { type: string }

@@ -80,7 +80,7 @@ test('a failed load offers Retry instead of an empty day', async () => {
   const errorResponse = createErrorResponse(400, 'invalid_input');
 
   await renderCalendar([], {
-    'GET /me/calendar': errorResponse,
+    'GET /me/calendar/guest-lists': errorResponse,
     'GET /me/calendar/agenda': errorResponse,
   });
 
@@ -89,7 +89,7 @@ test('a failed load offers Retry instead of an empty day', async () => {
 
 describe('while the full week is loading', () => {
   const renderAgenda = () =>
-    renderCalendar([createSlot()], { 'GET /me/calendar': PENDING_RESPONSE });
+    renderCalendar([createSlot()], { 'GET /me/calendar/guest-lists': PENDING_RESPONSE });
 
   test('the day shows from the agenda', async () => {
     await renderAgenda();
@@ -116,7 +116,7 @@ test('a user without a guide profile gets the checklist and no calendar request'
   const { getRequests } = await renderScreen(CalendarScreen, { user: CLIENT_USER, mode: 'guide' });
 
   expect(screen.getByText('0 of 4', { exact: false })).toBeOnTheScreen();
-  expect(getRequests('GET /me/calendar')).toEqual([]);
+  expect(getRequests('GET /me/calendar/guest-lists')).toEqual([]);
 });
 
 describe('a day with one booked and two empty slots', () => {

@@ -77,7 +77,7 @@ export function createSlot(overrides) {
   };
 }
 
-/** The stub of `GET /me/calendar` or its agenda, with `slots` on today. */
+/** The stub of the calendar's guest lists or its agenda, with `slots` on today. */
 export function createCalendarStub(slots) {
   return ({ params }) => {
     const weekSlots = params.from === getWeekRange(TODAY).from ? slots : [];
@@ -96,6 +96,7 @@ export function createCalendarStub(slots) {
       })),
       slots: [...weekSlots],
       time_blocks: [],
+      packages: [],
     };
   };
 }

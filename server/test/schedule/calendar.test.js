@@ -1,8 +1,24 @@
 import { describe, expect, test } from 'vitest';
-import { createConfirmedBooking, createPendingBooking } from '../support/bookingFactories.js';
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/bookingFactories.js';
 import { createBookableSlot, createClient, createGuide, createSlot } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
+import { createWaiverBooking, signWaiver, WEIGHT } from '../waivers/support.js';
 import { createCashBooking, SATURDAY } from './support.js';
+
+const SLOT_TIME_FIELDS = [
+  'starts_at',
+  'ends_at',
+  'local_date',
+  'local_time',
+  'local_end_date',
+  'local_end_time',
+  'time_zone',
+  'time_zone_abbreviation',
+];
 
 const server = useTestServer();
 
@@ -165,6 +181,53 @@ describe('GET /me/calendar/agenda', () => {
     const { slots } = await readAgenda(fixture.guide);
 
     expect(slots[0].cancellation.cash_refunds).toMatchObject([{ amount_cents: 5000 }]);
+  });
+});
+
+describe('GET /me/calendar/guest-lists', () => {
+  async function readGuestLists(guide) {
+    const range = { from: SATURDAY, to: SATURDAY };
+    return (await guide.api.get('/me/calendar/guest-lists', range).expect(200)).body;
+  }
+
+  async function createSignedBooking() {
+    const fixture = await createWaiverBooking(server, { questions: [WEIGHT] });
+    await signWaiver(server, fixture, 'Ana Reyes', { 'answers.weight': '60 kg' });
+    return fixture;
+  }
+
+  async function createCancelledSlot() {
+    const fixture = await createConfirmedBooking(server);
+    await createCashBooking(fixture);
+    await fixture.guide.api.post(`/slots/${fixture.slot.id}/cancel`, {}).expect(200);
+    return fixture;
+  }
+
+  test.each([
+    ['a request', () => createPendingBooking(server)],
+    ['a completed booking', () => createCompletedBooking(server)],
+    ['a signed waiver', createSignedBooking],
+    ['a cancelled slot', createCancelledSlot],
+  ])('holds every value of the calendar with %s', async (description, createFixture) => {
+    const { guide } = await createFixture();
+    const calendar = await readCalendar(guide);
+
+    const { packages, ...guestLists } = await readGuestLists(guide);
+
+    const [slot] = guestLists.slots;
+    const slotTime = Object.fromEntries(SLOT_TIME_FIELDS.map((field) => [field, slot[field]]));
+    const bookings = slot.bookings.map((booking) => ({ ...booking, ...slotTime, ...packages[0] }));
+    expect({ ...guestLists, slots: [{ ...slot, bookings }] }).toEqual(calendar);
+  });
+
+  test('states a package once for all of its slots', async () => {
+    const { guide, tripPackage } = await createConfirmedBooking(server);
+    await createSlot(server, tripPackage, { starts_at: `${SATURDAY}T22:00:00Z` });
+
+    const { slots, packages } = await readGuestLists(guide);
+
+    expect(slots).toHaveLength(2);
+    expect(packages).toMatchObject([{ package_id: tripPackage.id }]);
   });
 });
 

@@ -7,7 +7,7 @@ import {
 
 // Raise this when a persisted response gains a field that a screen requires. A copy of another
 // version is deleted, and fetched again.
-const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 4;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value above 2 MB.
 const MAX_SERIALIZED_LENGTH = 1_500_000;

@@ -1,41 +1,10 @@
 import { listDefinedColumns, queryRow, queryRows } from '../../database/rows.js';
 import { prepareStatement } from '../../database/statements.js';
 import { generateBookingReference } from '../../domain/bookings/references.js';
-import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';
-import { BALANCE_COLUMNS, PAYMENT_PENDING_COLUMN } from '../payments/payments.js';
-import { createBlockCondition } from '../safety/userBlocks.js';
-import { GUEST_FORM_COLUMNS } from '../waivers/guestForms.js';
+import { SELECT_BOOKINGS } from './bookingColumns.js';
 
 // Bounds the time for which encoding one statement's rows blocks other requests.
 const INSERT_BATCH_SIZE = 250;
-
-/** Selects what serializeBooking needs. Append a WHERE clause on `bookings`. */
-export const SELECT_BOOKINGS = `
-  SELECT bookings.*, checkouts.state AS checkout_state,
-    checkouts.booking_mode = 'instant' AND packages.booking_mode = 'instant' AS is_instant,
-    slots.time_zone, slots.local_date,
-    to_char(bookings.starts_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_time,
-    (bookings.ends_at AT TIME ZONE slots.time_zone)::date AS local_end_date,
-    to_char(bookings.ends_at AT TIME ZONE slots.time_zone, 'HH24:MI') AS local_end_time,
-    packages.category, packages.lat, packages.lng, packages.meeting_point_name,
-    packages.meeting_point_directions, packages.equipment_notes,
-    guides.display_name AS guide_name, guides.phone AS guide_phone,
-    CASE WHEN guide_profiles.hidden_at IS NULL THEN guide_profiles.slug END AS guide_slug,
-    guide_profiles.photo_storage_key AS guide_photo_storage_key,
-    num_nonnulls(guides.deleted_at, guides.suspended_at, clients.deleted_at, clients.suspended_at) = 0
-      AND NOT ${createBlockCondition('bookings.client_id', 'bookings.guide_id')} AS allows_contact,
-    reviews.id AS review_id, reviews.rating AS review_rating,
-    ${COVER_STORAGE_KEY_COLUMN},
-    ${GUEST_FORM_COLUMNS},
-    ${BALANCE_COLUMNS}
-  FROM bookings
-  JOIN slots ON slots.id = bookings.slot_id
-  JOIN packages ON packages.id = bookings.package_id
-  JOIN users guides ON guides.id = bookings.guide_id
-  JOIN guide_profiles ON guide_profiles.user_id = bookings.guide_id
-  LEFT JOIN users clients ON clients.id = bookings.client_id
-  LEFT JOIN checkouts ON checkouts.id = bookings.checkout_id
-  LEFT JOIN reviews ON reviews.booking_id = bookings.id`;
 
 /** @returns {Promise<import('../../domain/rowTypes.js').BookingDetailRow | undefined>} */
 export function findBooking(connection, bookingId) {
@@ -63,31 +32,6 @@ export function listBookingsById(connection, bookingIds) {
     text: `${SELECT_BOOKINGS} WHERE bookings.id = ANY((SELECT $1::uuid[])::uuid[])
            ORDER BY array_position($1, bookings.id)`,
     values: [bookingIds],
-  });
-}
-
-/** Lists the slots' bookings in every lifecycle status, each slot's oldest first. */
-export function listSlotBookings(connection, slotIds) {
-  // As above, the sub-select lets one plan of index lookups be reused.
-  return queryRows(connection, {
-    name: 'list_slot_bookings',
-    text: `${SELECT_BOOKINGS} WHERE bookings.slot_id = ANY((SELECT $1::uuid[])::uuid[])
-           ORDER BY bookings.slot_id, bookings.created_at, bookings.id`,
-    values: [slotIds],
-  });
-}
-
-/** Like listSlotBookings, with only the columns that the agenda shows or counts. */
-export function listSlotBookingSummaries(connection, slotIds) {
-  return queryRows(connection, {
-    name: 'list_slot_booking_summaries',
-    text: `
-      SELECT id, slot_id, source, status, lifecycle_status, end_reason, is_review_only, attendance,
-        client_name, party_size, currency, amount_cents, waived_cents, paid_cents, due_cents,
-        ${PAYMENT_PENDING_COLUMN}
-      FROM bookings WHERE slot_id = ANY((SELECT $1::uuid[])::uuid[])
-      ORDER BY slot_id, created_at, id`,
-    values: [slotIds],
   });
 }
 

@@ -1,5 +1,5 @@
 import { queryRow, queryRows } from '../../database/rows.js';
-import { SELECT_BOOKINGS } from '../bookings/bookings.js';
+import { SELECT_BOOKINGS } from '../bookings/bookingColumns.js';
 
 /** A reference is not unique. No index serves this, since only the operator asks. */
 export function listBookingsByReference(connection, reference) {

@@ -8,7 +8,6 @@ export const PAYMENT_PENDING_COLUMN = `
 
 /** The columns that domain/payments/balances.js reads, for a query on `bookings`, its slot and its guide. */
 export const BALANCE_COLUMNS = `
-  guide_profiles.payout_account_id,
   guide_profiles.payouts_enabled AND guide_profiles.hidden_at IS NULL AS accepts_cards,
   ${PAYMENT_PENDING_COLUMN},
   CASE WHEN bookings.lifecycle_status = 'cancelled' THEN (

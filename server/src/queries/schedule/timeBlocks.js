@@ -1,5 +1,5 @@
 import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
-import { SELECT_BOOKINGS } from '../bookings/bookings.js';
+import { SELECT_BOOKINGS } from '../bookings/bookingColumns.js';
 
 /** Converts a range of local dates and times to `{ starts_at, ends_at }`. '24:00' ends a day. */
 export function convertLocalPeriod(connection, localPeriod, timeZone) {

@@ -3,6 +3,7 @@ import {
   getAgenda,
   getCalendar,
   getCalendarMonth,
+  getGuestLists,
   listBookedDates,
 } from '../../services/schedule/calendar.js';
 import { cancelDay, getDayCancellation } from '../../services/schedule/slotCancellations.js';
@@ -15,6 +16,10 @@ export function addCalendarRoutes(router, context) {
 
   router.get('/me/calendar/agenda', compression(), async (req, res) => {
     res.json(await getAgenda(context, req.user, req.query));
+  });
+
+  router.get('/me/calendar/guest-lists', compression(), async (req, res) => {
+    res.json(await getGuestLists(context, req.user, req.query));
   });
 
   router.get('/me/calendar/month', async (req, res) => {

@@ -21,29 +21,32 @@ export function serializeFreeCancellation(booking, now) {
   return { at: deadline, ...getLocalDateTime(deadline, booking.time_zone) };
 }
 
-function serializeAmounts(booking, now) {
+/** The `BookingPackage` schema. A client gets the guide's phone only once the trip is booked. */
+export function serializeBookingPackage(config, booking, role) {
   return {
-    currency: booking.currency,
-    pricing_unit: booking.pricing_unit,
-    unit_price_cents: booking.unit_price_cents,
-    items: serializeItems(booking.items),
-    amount_cents: booking.amount_cents,
-    ...serializeBalances(booking, now),
+    package_id: booking.package_id,
+    package_url: getPackageUrl(config, booking.package_id),
+    category: booking.category,
+    cover_url: getPhotoUrl(config, booking.cover_storage_key),
+    equipment_notes: booking.equipment_notes,
+    meeting_point: {
+      name: booking.meeting_point_name,
+      directions: booking.meeting_point_directions,
+      lat: booking.lat,
+      lng: booking.lng,
+    },
+    guide: {
+      id: booking.guide_id,
+      display_name: booking.guide_name,
+      slug: booking.guide_slug,
+      photo_url: getPhotoUrl(config, booking.guide_photo_storage_key),
+      phone: role === 'guide' || isBooked(booking) ? booking.guide_phone : null,
+    },
   };
 }
 
-function serializeGuide(config, booking) {
-  return {
-    id: booking.guide_id,
-    display_name: booking.guide_name,
-    slug: booking.guide_slug,
-    photo_url: getPhotoUrl(config, booking.guide_photo_storage_key),
-    phone: isBooked(booking) ? booking.guide_phone : null,
-  };
-}
-
-/** The `Booking` schema, from a row of findBooking, as `role` ('client' or 'guide') sees it. */
-export function serializeBooking(config, booking, role, now) {
+/** The `BookingOwnFields` schema: a `Booking` without its slot's times and its package. */
+export function serializeOwnFields(config, booking, role, now) {
   return {
     id: booking.id,
     reference: booking.reference,
@@ -62,27 +65,12 @@ export function serializeBooking(config, booking, role, now) {
 
     slot_id: booking.slot_id,
     free_cancellation_until: serializeFreeCancellation(booking, now),
-
-    package_id: booking.package_id,
     package_title: booking.package_title,
-    package_url: getPackageUrl(config, booking.package_id),
-    category: booking.category,
-    cover_url: getPhotoUrl(config, booking.cover_storage_key),
-    equipment_notes: booking.equipment_notes,
-    meeting_point: {
-      name: booking.meeting_point_name,
-      directions: booking.meeting_point_directions,
-      lat: booking.lat,
-      lng: booking.lng,
-    },
-    guide: serializeGuide(config, booking),
     guide_message: booking.guide_message,
 
     client_id: booking.client_id,
-    ...(role === 'guide' && {
-      client_record_id: booking.client_record_id,
-      channel: booking.channel,
-    }),
+    client_record_id: role === 'guide' ? booking.client_record_id : undefined,
+    channel: role === 'guide' ? booking.channel : undefined,
     client_name: booking.client_name,
     client_phone: booking.client_phone,
     client_email: booking.client_email,
@@ -94,9 +82,23 @@ export function serializeBooking(config, booking, role, now) {
     attendance: booking.attendance,
     review: booking.review_id && { id: booking.review_id, rating: booking.review_rating },
 
+    currency: booking.currency,
+    pricing_unit: booking.pricing_unit,
+    unit_price_cents: booking.unit_price_cents,
+    items: serializeItems(booking.items),
+    amount_cents: booking.amount_cents,
+
     // V8 builds the properties that follow a spread several times slower, so spreads come last.
-    ...serializeSlotTime(booking),
     ...serializeBookingAnswers(config, booking, role, now),
-    ...serializeAmounts(booking, now),
+    ...serializeBalances(booking, now),
   };
+}
+
+/** The `Booking` schema, from a row of findBooking, as `role` ('client' or 'guide') sees it. */
+export function serializeBooking(config, booking, role, now) {
+  return Object.assign(
+    serializeOwnFields(config, booking, role, now),
+    serializeSlotTime(booking),
+    serializeBookingPackage(config, booking, role),
+  );
 }

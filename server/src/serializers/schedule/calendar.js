@@ -27,7 +27,7 @@ function listBookedParties(slots) {
   return slots.flatMap((slot) => slot.bookings).filter(isBooked);
 }
 
-function serializeDay(date, { slots, timeBlocks, cancelledDates, now }) {
+function serializeDay(date, slots, { timeBlocks, cancelledDates, now }) {
   const daySlots = slots.filter((slot) => coversDate(slot, date));
   const startingSlots = daySlots.filter((slot) => slot.local_date === date);
   return {
@@ -43,7 +43,17 @@ function serializeDay(date, { slots, timeBlocks, cancelledDates, now }) {
   };
 }
 
-/** A `CalendarDay` for each date. The calendar's `slots` have bookings; `timeBlocks` are serialized. */
-export function serializeDays(range, calendar) {
-  return listDates(range).map((date) => serializeDay(date, calendar));
+/**
+ * The `Calendar` schema, with each of `slots` as `serializeSlot(slot, now)` returns it. The slots
+ * have their `bookings`, and the schedule's `timeBlocks` are serialized.
+ */
+export function serializeCalendar(schedule, slots, serializeSlot) {
+  const { range, timeZone, timeBlocks, now } = schedule;
+  return {
+    time_zone: timeZone,
+    today: getLocalDateTime(now, timeZone).local_date,
+    days: listDates(range).map((date) => serializeDay(date, slots, schedule)),
+    slots: slots.map((slot) => serializeSlot(slot, now)),
+    time_blocks: timeBlocks,
+  };
 }

@@ -2,7 +2,7 @@ import { isBooked } from '../../domain/bookings/bookingActions.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
 import { countSeatsForGuide, listSlotActions } from '../../domain/schedule/guideSlots.js';
 import { isCurrentBooking, sumPartySizes } from '../../domain/schedule/slotBookings.js';
-import { serializeBooking } from '../bookings/bookings.js';
+import { serializeBooking, serializeOwnFields } from '../bookings/bookings.js';
 import { serializeCancellation } from './cancellations.js';
 import { serializeRecipients } from './recipients.js';
 import { serializeSlot } from './slots.js';
@@ -38,8 +38,8 @@ export function serializeAgendaSlot(slot, now) {
   };
 }
 
-/** The `GuideSlot` schema, from a slot with its `bookings` and `capturingCheckouts`. */
-export function serializeGuideSlot(config, slot, now) {
+/** The `GuideSlotFields` schema, with the serialized `bookings`. */
+function serializeSlotWithBookings(slot, bookings, now) {
   const bookedParties = slot.bookings.filter(isBooked);
   return {
     package_title: slot.package_title,
@@ -51,11 +51,23 @@ export function serializeGuideSlot(config, slot, now) {
     free_seat_count: countSeatsForGuide(slot),
     checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
     due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
-    bookings: slot.bookings.map((booking) => serializeBooking(config, booking, 'guide', now)),
+    bookings,
     waitlist_party_sizes: slot.waitlist_party_sizes,
     recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
     cancellation: serializeCancellation([slot]),
     allowed_actions: listSlotActions(slot, now),
     ...serializeSlot(slot),
   };
+}
+
+/** The `GuideSlot` schema, from a slot with its `bookings` and `capturingCheckouts`. */
+export function serializeGuideSlot(config, slot, now) {
+  const bookings = slot.bookings.map((row) => serializeBooking(config, row, 'guide', now));
+  return serializeSlotWithBookings(slot, bookings, now);
+}
+
+/** The `GuestListSlot` schema, from a slot whose `bookings` are of listGuestListBookings. */
+export function serializeGuestListSlot(config, slot, now) {
+  const bookings = slot.bookings.map((row) => serializeOwnFields(config, row, 'guide', now));
+  return serializeSlotWithBookings(slot, bookings, now);
 }

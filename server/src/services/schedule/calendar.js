@@ -1,15 +1,21 @@
 import { assertGuide } from '../../domain/accounts/users.js';
 import { assertCalendarSlotCount, MAX_CALENDAR_SLOT_COUNT } from '../../domain/schedule/limits.js';
 import { getMonthRange } from '../../domain/schedule/periods.js';
-import { assertDateRange, getLocalDateTime } from '../../domain/time.js';
+import { assertDateRange } from '../../domain/time.js';
+import { listBookingPackages, listGuestListBookings } from '../../queries/bookings/slotBookings.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
 import { listBookedSlotTotals } from '../../queries/schedule/calendarMonth.js';
 import { listCancelledDates } from '../../queries/schedule/closures.js';
 import { listGuideSlots, listOccupiedDates } from '../../queries/schedule/guideSlots.js';
 import { listTimeBlocks } from '../../queries/schedule/timeBlocks.js';
-import { serializeDays, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
+import { serializeBookingPackage } from '../../serializers/bookings/bookings.js';
+import { serializeCalendar, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
 import { serializeCalendarMonth } from '../../serializers/schedule/calendarMonth.js';
-import { serializeAgendaSlot, serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
+import {
+  serializeAgendaSlot,
+  serializeGuestListSlot,
+  serializeGuideSlot,
+} from '../../serializers/schedule/guideSlots.js';
 import { addBookingSummaries, addSlotParties } from './guideSlots.js';
 
 /** Returns the guide's `timeZone`, and the serialized `timeBlocks` and `cancelledDates` of a range. */
@@ -26,44 +32,47 @@ async function listClosures(database, guideId, { from, to }) {
   };
 }
 
-async function readCalendar(
-  { database, clock },
-  user,
-  { from, to },
-  { addParties, serializeSlot },
-) {
+/** Returns the range's `slotRows`, its closures and the time `now`, for serializeCalendar. */
+async function readSchedule({ database, clock }, user, { from, to }) {
   assertGuide(user);
   assertDateRange(from, to);
   const now = clock.now();
-  const [slotRows, { timeZone, timeBlocks, cancelledDates }] = await Promise.all([
+  const [slotRows, closures] = await Promise.all([
     listGuideSlots(database, user.id, { from, to, now, limit: MAX_CALENDAR_SLOT_COUNT + 1 }),
     listClosures(database, user.id, { from, to }),
   ]);
   assertCalendarSlotCount(slotRows.length);
-  const slots = await addParties(database, slotRows);
-
-  return {
-    time_zone: timeZone,
-    today: getLocalDateTime(now, timeZone).local_date,
-    days: serializeDays({ from, to }, { slots, timeBlocks, cancelledDates, now }),
-    slots: slots.map((slot) => serializeSlot(slot, now)),
-    time_blocks: timeBlocks,
-  };
+  return { range: { from, to }, slotRows, now, ...closures };
 }
 
-export function getCalendar(context, user, range) {
-  return readCalendar(context, user, range, {
-    addParties: addSlotParties,
-    serializeSlot: (slot, now) => serializeGuideSlot(context.config, slot, now),
-  });
+export async function getCalendar(context, user, range) {
+  const schedule = await readSchedule(context, user, range);
+  const slots = await addSlotParties(context.database, schedule.slotRows);
+  return serializeCalendar(schedule, slots, (slot, now) =>
+    serializeGuideSlot(context.config, slot, now),
+  );
 }
 
 /** The calendar with only what its day view shows of each slot and booking. */
-export function getAgenda(context, user, range) {
-  return readCalendar(context, user, range, {
-    addParties: addBookingSummaries,
-    serializeSlot: serializeAgendaSlot,
-  });
+export async function getAgenda(context, user, range) {
+  const schedule = await readSchedule(context, user, range);
+  const slots = await addBookingSummaries(context.database, schedule.slotRows);
+  return serializeCalendar(schedule, slots, serializeAgendaSlot);
+}
+
+/** The calendar with each slot's times and each package stated once, instead of in each booking. */
+export async function getGuestLists(context, user, range) {
+  const { config, database } = context;
+  const schedule = await readSchedule(context, user, range);
+  const packageIds = new Set(schedule.slotRows.map((slot) => slot.package_id));
+  const [slots, packages] = await Promise.all([
+    addSlotParties(database, schedule.slotRows, listGuestListBookings),
+    listBookingPackages(database, [...packageIds]),
+  ]);
+  return {
+    packages: packages.map((row) => serializeBookingPackage(config, row, 'guide')),
+    ...serializeCalendar(schedule, slots, (slot, now) => serializeGuestListSlot(config, slot, now)),
+  };
 }
 
 export async function getCalendarMonth({ database }, user, { month }) {

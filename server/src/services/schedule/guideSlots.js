@@ -1,6 +1,6 @@
 import { createNotFoundError } from '../../domain/errors.js';
 import { isListedBooking } from '../../domain/schedule/slotBookings.js';
-import { listSlotBookings, listSlotBookingSummaries } from '../../queries/bookings/bookings.js';
+import { listSlotBookings, listSlotBookingSummaries } from '../../queries/bookings/slotBookings.js';
 import {
   findGuideSlot,
   listCapturingCheckouts,
@@ -18,12 +18,12 @@ function groupBySlotId(rows) {
 }
 
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
-export async function addSlotParties(connection, slots) {
+export async function addSlotParties(connection, slots, listBookings = listSlotBookings) {
   if (slots.length === 0) return [];
   const slotIds = slots.map((slot) => slot.id);
   const hasHolds = slots.some((slot) => slot.seats_held > 0);
   const checkouts = hasHolds ? await listCapturingCheckouts(connection, slotIds) : [];
-  const bookings = await listSlotBookings(connection, slotIds);
+  const bookings = await listBookings(connection, slotIds);
   const checkoutsBySlotId = groupBySlotId(checkouts);
   const bookingsBySlotId = groupBySlotId(bookings.filter(isListedBooking));
   return slots.map((slot) => ({

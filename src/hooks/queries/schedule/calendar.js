@@ -5,9 +5,9 @@ import {
   createTimeBlock,
   deleteTimeBlock,
   getAgenda,
-  getCalendar,
   getCalendarMonth,
   getDayCancellation,
+  getGuestLists,
   listBookedDates,
 } from '../../../lib/api/resources/calendar';
 import {
@@ -30,7 +30,7 @@ function useCalendarWeek(localDate) {
   const range = getWeekRange(localDate);
   return useScreenQuery({
     queryKey: queryKeys.schedule.week(range.from),
-    queryFn: () => getCalendar(range),
+    queryFn: () => getGuestLists(range),
     enabled: Boolean(useCurrentUser()?.has_guide_profile),
     meta: { isPersisted: true },
   });

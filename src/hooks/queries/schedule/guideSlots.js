@@ -12,6 +12,7 @@ import {
 import { findCachedItem } from '../../../lib/cache/findCachedItem';
 import { showErrorToast } from '../../../lib/errorToast';
 import { isCancellationSettling } from '../../../lib/schedule/calendar';
+import { expandGuestLists } from '../../../lib/schedule/guestLists';
 import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
@@ -20,7 +21,7 @@ import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
 function findCalendarSlot(queryClient, slotId) {
   return findCachedItem(queryClient, slotId, {
     resources: ['calendar'],
-    listItems: (week) => week?.slots,
+    listItems: (data) => data?.packages && expandGuestLists(data),
   });
 }
 

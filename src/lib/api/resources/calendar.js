@@ -2,17 +2,17 @@ import { apiClient, createIdempotentConfig } from '../client';
 import { ignoreNotFound } from '../errors';
 
 /** @typedef {import('../types').components['schemas']['Agenda']} Agenda */
-/** @typedef {import('../types').components['schemas']['Calendar']} Calendar */
 /** @typedef {import('../types').components['schemas']['CalendarMonth']} CalendarMonth */
 /** @typedef {import('../types').components['schemas']['Cancellation']} Cancellation */
 /** @typedef {import('../types').components['schemas']['DayCancellation']} DayCancellation */
+/** @typedef {import('../types').components['schemas']['GuestLists']} GuestLists */
 /** @typedef {import('../types').components['schemas']['GuideSlot']} GuideSlot */
 /** @typedef {import('../types').components['schemas']['SlotRecipients']} SlotRecipients */
 /** @typedef {import('../types').components['schemas']['TimeBlock']} TimeBlock */
 
-/** @returns {Promise<Calendar>} */
-export function getCalendar({ from, to }) {
-  return apiClient.get('/me/calendar', { params: { from, to } });
+/** @returns {Promise<GuestLists>} */
+export function getGuestLists({ from, to }) {
+  return apiClient.get('/me/calendar/guest-lists', { params: { from, to } });
 }
 
 /** @returns {Promise<Agenda>} */

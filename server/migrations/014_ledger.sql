@@ -155,6 +155,10 @@ ALTER TABLE refunds
   ADD COLUMN reason text NOT NULL DEFAULT 'goodwill'
     CHECK (reason IN ('goodwill', 'cancellation', 'change')),
   ADD COLUMN succeeded_at timestamptz,
+  -- Of a failed refund that succeeded after all: the part that the guide had settled another way,
+  -- and the part of that which exceeded the booking's balance, and which its totals leave out.
+  ADD COLUMN duplicate_cents int NOT NULL DEFAULT 0,
+  ADD COLUMN uncovered_cents int NOT NULL DEFAULT 0,
   DROP CONSTRAINT refunds_status_check,
   -- A reversed refund succeeded, and failed later.
   ADD CHECK (status IN ('pending', 'succeeded', 'failed', 'reversed'));

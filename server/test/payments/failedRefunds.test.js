@@ -1,10 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/time.js';
-import { createConfirmedBooking, readBooking } from '../support/bookingFactories.js';
+import {
+  createCompletedBooking,
+  createConfirmedBooking,
+  readBooking,
+} from '../support/bookingFactories.js';
 import { createBrowser, readText } from '../support/browser.js';
 import { listNotificationsOfType, receiveEmail } from '../support/notifications.js';
 import { useTestServer } from '../support/server.js';
-import { postAction, readSales } from './support.js';
+import { payByCard, postAction, readSales } from './support.js';
 
 const server = useTestServer();
 
@@ -109,20 +113,124 @@ describe('a refund of $30 that fails days after it succeeded', () => {
   });
 });
 
-test('a refund that one attempt failed and a simultaneous one sent is recorded', async () => {
-  const fixture = await createConfirmedBooking(server);
-  async function sendFromJob() {
-    server.gateway.injectFault('createRefund', { kind: 'pending' });
+describe('a refund that one attempt failed and a simultaneous one sent', () => {
+  async function failRefund(fixture, refund) {
+    async function sendFromJob() {
+      server.gateway.injectFault('createRefund', { kind: 'pending' });
+      await server.runRecurringJobs();
+    }
+    server.gateway.injectFault('createRefund', { kind: 'rejected', beforeCall: sendFromJob });
+    await postAction(fixture, 'refund', refund).expect(402);
+  }
+
+  async function settleAtGateway() {
+    await server.gateway.settlePending();
     await server.runRecurringJobs();
   }
-  server.gateway.injectFault('createRefund', { kind: 'rejected', beforeCall: sendFromJob });
-  await postAction(fixture, 'refund', { amount_cents: 3000 }).expect(402);
 
-  await server.gateway.settlePending();
-  await server.runRecurringJobs();
+  /** The guide pays the refund again, by transfer unless `repeat` says otherwise. */
+  async function payTwice(fixture, refund, repeat = { method: 'transfer' }) {
+    await failRefund(fixture, refund);
+    await postAction(fixture, 'refund', { ...refund, ...repeat }).expect(200);
+    await settleAtGateway();
+    return fixture;
+  }
 
-  expect(await readBooking(fixture)).toMatchObject({
-    refunded_cents: 3000,
-    failed_refund_cents: 0,
+  async function createDoubleRefund(amountCents, repeat) {
+    return payTwice(await createConfirmedBooking(server), { amount_cents: amountCents }, repeat);
+  }
+
+  test('is recorded', async () => {
+    const fixture = await createConfirmedBooking(server);
+    await failRefund(fixture, { amount_cents: 3000 });
+
+    await settleAtGateway();
+
+    expect(await readBooking(fixture)).toMatchObject({
+      refunded_cents: 3000,
+      failed_refund_cents: 0,
+    });
+    expect(await listNotificationsOfType(fixture.guide, 'refund_duplicated')).toEqual([]);
+  });
+
+  test('is in Sales beside the transfer that replaced it', async () => {
+    const { totals } = await readSales(await createDoubleRefund(8000));
+
+    expect(totals).toMatchObject([{ gross_cents: 10000, refunded_cents: 16000 }]);
+  });
+
+  test.each([
+    [3000, { refunded_cents: 6000, refundable_cents: 4000, due_cents: 3000 }],
+    [8000, { refunded_cents: 10000, refundable_cents: 0, due_cents: 2000, status: 'refunded' }],
+  ])('counts up to what was paid, after a transfer of %i', async (amountCents, expected) => {
+    expect(await readBooking(await createDoubleRefund(amountCents))).toMatchObject(expected);
+  });
+
+  test.each([
+    ['a transfer', { method: 'transfer' }],
+    ['another card refund', {}],
+  ])('is reported once to a guide who replaced it with %s', async (description, repeat) => {
+    const { guide } = await createDoubleRefund(3000, repeat);
+
+    await server.runRecurringJobs();
+
+    expect(await listNotificationsOfType(guide, 'refund_duplicated')).toMatchObject([
+      { title: 'Jo Park was refunded twice', body: expect.stringContaining('$30.00 too much') },
+    ]);
+  });
+
+  test("leaves a later payment refundable, though it exceeded the booking's balance", async () => {
+    const fixture = await createDoubleRefund(10000);
+    const change = { party_size: 3, expected_amount_cents: 15000 };
+    await fixture.guide.api.patch(`/bookings/${fixture.booking.id}`, change).expect(200);
+    await postAction(fixture, 'payments', { amount_cents: 5000 }).expect(200);
+
+    const { body } = await postAction(fixture, 'refund', { amount_cents: 5000 });
+
+    expect(body).toMatchObject({ refunded_cents: 15000, refund_pending_cents: 0 });
+  });
+
+  test('is recorded for a tip that was paid back by transfer', async () => {
+    const fixture = await createCompletedBooking(server);
+    await payByCard(server, fixture, 2000, 'tip');
+
+    await payTwice(fixture, { amount_cents: 2000, purpose: 'tip' });
+
+    const { tip_cents: tipCents, payments } = await readBooking(fixture);
+    expect(tipCents).toBe(0);
+    expect(payments.at(-1)).toMatchObject({ kind: 'refund', method: 'card', purpose: 'tip' });
+  });
+
+  test('is not owed again when the bank returns it after a transfer', async () => {
+    const fixture = await createDoubleRefund(8000);
+
+    await server.queryRows("UPDATE fake_gateway.refunds SET status = 'failed'");
+    await server.runRecurringJobs();
+
+    expect(await readBooking(fixture)).toMatchObject({
+      refunded_cents: 8000,
+      failed_refund_cents: 0,
+      due_cents: 0,
+    });
+    expect(await listNotificationsOfType(fixture.guide, 'duplicate_refund_returned')).toHaveLength(
+      1,
+    );
+  });
+
+  test('waits for the outcome of a card refund that replaced it', async () => {
+    const fixture = await createConfirmedBooking(server);
+    await failRefund(fixture, { amount_cents: 8000 });
+    server.gateway.injectFault('createRefund', { kind: 'timeout_before', callCount: 2 });
+    await postAction(fixture, 'refund', { amount_cents: 8000 }).expect(200);
+
+    await settleAtGateway();
+    await server.runRecurringJobs();
+    await server.runRecurringJobs();
+
+    expect(await readBooking(fixture)).toMatchObject({
+      refunded_cents: 8000,
+      refund_pending_cents: 0,
+      failed_refund_cents: 0,
+    });
   });
 });

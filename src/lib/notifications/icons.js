@@ -50,6 +50,8 @@ const ICONS_BY_TYPE = {
   payouts_enabled: { icon: Banknote, tone: 'success' },
   refund_succeeded: { icon: Undo2, tone: 'success' },
   refund_failed: { icon: CircleAlert, tone: 'danger' },
+  refund_duplicated: { icon: CircleAlert, tone: 'warning' },
+  duplicate_refund_returned: { icon: Undo2, tone: 'success' },
 
   review_prompt: { icon: Star, tone: 'warning' },
   review_received: { icon: Star, tone: 'warning' },

@@ -36,16 +36,22 @@ export function getPayableCents(booking) {
   return Math.max(booking.due_cents - booking.payment_pending_cents, 0);
 }
 
+/** @param {'trip' | 'tip'} purpose */
+export function getBalanceCents(booking, purpose) {
+  return purpose === 'tip' ? booking.tip_cents : booking.paid_cents - booking.refunded_cents;
+}
+
 /**
- * The payments less the refunds that did not go through the gateway. It is negative once a failed
- * card refund has been paid another way.
+ * The part of the balance that did not go through the gateway. It is negative once a failed card
+ * refund has been paid another way.
  * @param {BookingDetailRow} booking
  * @param {'trip' | 'tip'} purpose
  */
 export function getRecordedBalance(booking, purpose) {
-  return booking.payments
-    .filter((payment) => payment.method !== 'card' && payment.purpose === purpose)
+  const cardCents = booking.payments
+    .filter((payment) => payment.method === 'card' && payment.purpose === purpose)
     .reduce((sum, { kind, amount_cents: cents }) => sum + (kind === 'charge' ? cents : -cents), 0);
+  return getBalanceCents(booking, purpose) - cardCents;
 }
 
 /** What the guide holds of the payments that did not go through the gateway. */

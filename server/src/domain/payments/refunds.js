@@ -1,8 +1,10 @@
 import { ApiError } from '../errors.js';
 import {
+  getBalanceCents,
   getRecordedBalance,
   getRecordedCents,
   getRefundableCents,
+  getRefundOwedCents,
   splitRefundOwed,
 } from './balances.js';
 
@@ -43,4 +45,17 @@ export function divideRefund(booking, charges, refund) {
   }
   const cardCents = Math.min(amountCents, limits.cardCents);
   return { cardCents, cashCents: amountCents - cardCents };
+}
+
+/**
+ * Divides a failed refund that has succeeded after all. `owedCents` was still owed, and the guide
+ * had settled `duplicateCents` another way, of which `uncoveredCents` exceeds the booking's balance.
+ */
+export function divideLateRefund(booking, { amount_cents: amountCents, purpose }) {
+  const owedCents = Math.min(amountCents, getRefundOwedCents(booking, purpose));
+  return {
+    owedCents,
+    duplicateCents: amountCents - owedCents,
+    uncoveredCents: Math.max(amountCents - getBalanceCents(booking, purpose), 0),
+  };
 }

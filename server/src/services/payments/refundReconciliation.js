@@ -2,9 +2,10 @@ import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
 import { withGuideLock } from '../../database/locks.js';
 import { getRefundOwedCents } from '../../domain/payments/balances.js';
 import { getPaymentReference } from '../../domain/payments/checkouts.js';
+import { divideLateRefund } from '../../domain/payments/refunds.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { adjustBookingTotals, findPaymentByExternalId } from '../../queries/payments/payments.js';
-import { findRefund, updateRefund } from '../../queries/payments/refunds.js';
+import { findRefund, listPendingRefunds, updateRefund } from '../../queries/payments/refunds.js';
 import { notifyParties } from '../notifications/notifications.js';
 import { appendCorrection, appendLedgerRow } from './steps/ledger.js';
 
@@ -30,21 +31,17 @@ async function findOrSendRefund(context, refund) {
   }
 }
 
-/** Tips have their own total for what is owed, and none for what is pending. */
+/** Tips have their own totals, and none for what is pending. */
 function adjustRefundTotals(transaction, refund, changes) {
-  const totalChanges =
-    refund.purpose === 'tip' ? { tipRefundOwedCents: changes.refundOwedCents } : changes;
+  const { refundOwedCents, refundedCents = 0 } = changes;
+  const tipChanges = { tipRefundOwedCents: refundOwedCents, tipCents: -refundedCents };
+  const totalChanges = refund.purpose === 'tip' ? tipChanges : changes;
   return adjustBookingTotals(transaction, refund.booking_id, totalChanges);
 }
 
-async function recordSuccess(context, transaction, refund, externalId) {
+async function appendCardRefund(context, transaction, refund, externalId) {
   const { booking_id: bookingId, amount_cents: amountCents } = refund;
   const booking = await findBooking(transaction, bookingId);
-  const changes =
-    refund.status === 'pending'
-      ? { refundPendingCents: -amountCents }
-      : { refundOwedCents: -Math.min(amountCents, getRefundOwedCents(booking, refund.purpose)) };
-  await adjustRefundTotals(transaction, refund, changes);
   await updateRefund(transaction, refund.id, {
     status: 'succeeded',
     succeeded_at: context.clock.now(),
@@ -61,6 +58,39 @@ async function recordSuccess(context, transaction, refund, externalId) {
     type: 'refund_succeeded',
     bookingId,
     data: { amount_cents: amountCents, owed_cents: await getOwedCents(transaction, refund) },
+  });
+}
+
+async function recordSuccess(context, transaction, refund, externalId) {
+  await adjustRefundTotals(transaction, refund, { refundPendingCents: -refund.amount_cents });
+  await appendCardRefund(context, transaction, refund, externalId);
+}
+
+/** Records a failed refund that has succeeded after all, and that the guide may have paid again. */
+async function recordLateSuccess(context, transaction, refund, externalId) {
+  const booking = await findBooking(transaction, refund.booking_id);
+  const { owedCents, duplicateCents, uncoveredCents } = divideLateRefund(booking, refund);
+  // A pending refund may be its replacement, and may still fail. The next recheck records it.
+  if (duplicateCents > 0 && (await listPendingRefunds(transaction, booking.id)).length > 0) return;
+
+  // The ledger row adds the whole amount to the refunded total.
+  const changes = { refundOwedCents: -owedCents, refundedCents: -uncoveredCents };
+  await adjustRefundTotals(transaction, refund, changes);
+  await appendCardRefund(context, transaction, refund, externalId);
+  if (duplicateCents === 0) return;
+
+  await updateRefund(transaction, refund.id, {
+    duplicate_cents: duplicateCents,
+    uncovered_cents: uncoveredCents,
+  });
+  await notifyOfDuplicate(context, transaction, refund, 'refund_duplicated', duplicateCents);
+}
+
+function notifyOfDuplicate(context, transaction, refund, type, duplicateCents) {
+  return notifyParties(context, transaction, ['client', 'guide'], {
+    type,
+    bookingId: refund.booking_id,
+    data: { amount_cents: duplicateCents },
   });
 }
 
@@ -94,8 +124,10 @@ export async function reconcileRefund(context, pendingRefund) {
   await withGuideLock(context.database, pendingRefund.guide_id, async (transaction) => {
     const refund = await findRefund(transaction, pendingRefund.id);
     // Of two simultaneous attempts, one may fail and the other succeed. The success takes precedence.
-    if (status === 'succeeded' && ['pending', 'failed'].includes(refund.status)) {
+    if (status === 'succeeded' && refund.status === 'pending') {
       await recordSuccess(context, transaction, refund, refundId);
+    } else if (status === 'succeeded' && refund.status === 'failed') {
+      await recordLateSuccess(context, transaction, refund, refundId);
     } else if (status === 'failed' && refund.status === 'pending') {
       await recordFailure(context, transaction, refund);
     }
@@ -107,8 +139,20 @@ async function recordReversal(context, transaction, refund, externalId) {
   const payment = await findPaymentByExternalId(transaction, externalId);
   await updateRefund(transaction, refund.id, { status: 'reversed' });
   await appendCorrection(context, transaction, booking, payment, refund.amount_cents);
-  await adjustRefundTotals(transaction, refund, { refundOwedCents: refund.amount_cents });
-  await notifyOfFailure(context, transaction, refund);
+  const { duplicate_cents: duplicateCents, uncovered_cents: uncoveredCents } = refund;
+  const owedCents = refund.amount_cents - duplicateCents;
+  const changes = { refundOwedCents: owedCents, refundedCents: uncoveredCents };
+  await adjustRefundTotals(transaction, refund, changes);
+  if (owedCents > 0) await notifyOfFailure(context, transaction, refund);
+  if (duplicateCents > 0) {
+    await notifyOfDuplicate(
+      context,
+      transaction,
+      refund,
+      'duplicate_refund_returned',
+      duplicateCents,
+    );
+  }
 }
 
 /**
@@ -121,7 +165,7 @@ export async function recheckRefund(context, settledRefund) {
   await withGuideLock(context.database, settledRefund.guide_id, async (transaction) => {
     const refund = await findRefund(transaction, settledRefund.id);
     if (refund.status !== settledRefund.status) return;
-    const recordOutcome = status === 'succeeded' ? recordSuccess : recordReversal;
+    const recordOutcome = status === 'succeeded' ? recordLateSuccess : recordReversal;
     await recordOutcome(context, transaction, refund, refundId);
   });
 }

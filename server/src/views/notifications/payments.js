@@ -136,6 +136,32 @@ export const paymentNotifications = {
     ],
   },
 
+  // data: amount_cents
+  refund_duplicated: {
+    client: ({ data, formatAmount, guide, trip }) => [
+      'You were refunded twice',
+      `A card refund for ${trip} went through after ${guide} had paid you back another way.`,
+      `You got ${formatAmount(data.amount_cents)} too much. Please arrange with ${guide} to return it.`,
+    ],
+    guide: ({ data, formatAmount, client, trip }) => [
+      `${client} was refunded twice`,
+      `A card refund for ${trip} that had failed went through after you had settled it another way.`,
+      `${client} got ${formatAmount(data.amount_cents)} too much, and we have asked them to return it to you.`,
+    ],
+  },
+
+  // data: amount_cents
+  duplicate_refund_returned: {
+    client: ({ data, formatAmount, trip }) => [
+      'Your second refund was taken back',
+      `The bank took back the extra ${formatAmount(data.amount_cents)} for ${trip}, so you need not return it.`,
+    ],
+    guide: ({ data, formatAmount, client, trip }) => [
+      'A second refund came back to you',
+      `The bank returned the extra ${formatAmount(data.amount_cents)} for ${trip}, so ${client} need not pay it back.`,
+    ],
+  },
+
   // data: package_title, amount_cents, currency
   amount_rejected: {
     guide: ({ data }) => [

@@ -173,15 +173,29 @@ BEGIN
 END
 $$;
 
+-- The name's pairs of adjacent characters and the email's first pair, each between spaces: 'Joan'
+-- and 'me@x.com' give ' jo an oa n me '. A trigram index finds no pair inside a word.
+CREATE FUNCTION list_search_pairs(name text, email text) RETURNS text
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
+DECLARE
+  folded_name text := fold_search_text(name);
+BEGIN
+  RETURN regexp_replace(folded_name, '..?', ' \&', 'g')
+    || regexp_replace(substr(folded_name, 2), '..?', ' \&', 'g')
+    || ' ' || left(fold_search_text(email), 2) || ' ';
+END
+$$;
+
 -- Folded fields with a space between them. queries/clients/contactSearch.js expects the name first
 -- and the email second.
 ALTER TABLE client_records ADD COLUMN search_text text GENERATED ALWAYS AS (
   fold_search_text(name) || ' ' || fold_search_text(email) || ' ' || coalesce(phone, '')
+    || list_search_pairs(name, email)
 ) STORED;
 ALTER TABLE bookings ADD COLUMN search_text text GENERATED ALWAYS AS (
   fold_search_text(client_name) || ' ' || fold_search_text(client_email) || ' '
     || coalesce(client_phone, '') || ' ' || fold_search_text(reference) || ' '
-    || fold_search_text(package_title)
+    || fold_search_text(package_title) || list_search_pairs(client_name, client_email)
 ) STORED;
 
 CREATE INDEX client_records_search_index ON client_records

@@ -23,9 +23,17 @@ export async function parseContactSearch(connection, searchText) {
   return listSearchReadings(await foldSearchWords(connection, searchText));
 }
 
+/** A LIKE pattern that the index serves. A folded term has no punctuation, so needs no escaping. */
+function createIndexPattern(term) {
+  const characters = [...term];
+  // A term shorter than a trigram is looked up in the words that list_search_pairs adds.
+  if (characters.length === 1) return `% ${term}%`;
+  if (characters.length === 2) return `% ${term} %`;
+  return `%${characters.slice(0, INDEXED_PREFIX_LENGTH).join('')}%`;
+}
+
 function createTermCondition(bind, term) {
-  // A folded term has no punctuation, so the pattern needs no escaping.
-  const pattern = `%${[...term].slice(0, INDEXED_PREFIX_LENGTH).join('')}%`;
+  const pattern = createIndexPattern(term);
   const placeholder = bind(term, 'text');
   const isMatch = isShortTerm(term)
     ? `strpos(${NAME}, ${placeholder}) > 0 OR starts_with(${EMAIL}, ${placeholder})`

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../database/rows.js';
+import { ERASE_CHECKOUTS, eraseClientData, eraseCorrespondence } from '../clients/erasure.js';
 
 // A guide can add such a booking without the client's consent, so it never blocks their deletion.
 const IS_UNPAID_OUTSIDE_BOOKING = `
@@ -65,31 +66,23 @@ const OWN_BOOKING_IDS = `
   SELECT id FROM bookings WHERE client_id = $1
   UNION ALL SELECT booking_id FROM reviews WHERE author_id = $1`;
 
-const RELATED_BOOKING_IDS = `${OWN_BOOKING_IDS}
-  UNION ALL SELECT id FROM bookings WHERE guide_id = $1`;
+// The clients of outside bookings have no account through which to erase their own data.
+const GUEST_BOOKING_IDS = 'SELECT id FROM bookings WHERE guide_id = $1 AND client_id IS NULL';
 
-const ERASE_BOOKING_DATA = [
-  `DELETE FROM notifications WHERE user_id = $1 OR guide_id = $1 OR (user_id IS NULL
-     AND booking_id IN (${RELATED_BOOKING_IDS}))`,
-  `UPDATE notifications SET data = data - 'message' WHERE data ? 'message'
-     AND booking_id IN (${RELATED_BOOKING_IDS})`,
-  `DELETE FROM review_invites WHERE booking_id IN (${RELATED_BOOKING_IDS})`,
-  // The clients of outside bookings have no account through which to erase their own data.
-  `UPDATE bookings
-   SET client_name = 'Former guest', client_phone = NULL, client_email = NULL, contact_note = '',
-     answers = '[]', import_row_key = NULL
-   WHERE id IN (
-     ${OWN_BOOKING_IDS} UNION ALL SELECT id FROM bookings WHERE guide_id = $1 AND client_id IS NULL)`,
-  `UPDATE bookings SET guide_message = '' WHERE id IN (${RELATED_BOOKING_IDS})`,
-  "UPDATE checkouts SET client_phone = NULL, contact_note = '', answers = '[]' WHERE client_id = $1",
-  // A signature is the guide's record, so it outlives the signer's account. The answers do not.
-  `DELETE FROM guest_forms WHERE waiver_text IS NULL AND booking_id IN (${OWN_BOOKING_IDS})`,
-  `UPDATE guest_forms SET answers = '[]' WHERE booking_id IN (${OWN_BOOKING_IDS})`,
+const ACCOUNT_HOLDER_BOOKING_IDS =
+  'SELECT id FROM bookings WHERE guide_id = $1 AND client_id IS NOT NULL';
+
+// These come first, since erasing a booking unlinks it from its record.
+const DELETE_CLIENT_RECORDS = [
+  'DELETE FROM client_records WHERE user_id = $1 OR guide_id = $1',
+  `DELETE FROM client_records WHERE user_id IS NULL
+     AND id IN (SELECT client_record_id FROM bookings WHERE id IN (${OWN_BOOKING_IDS}))`,
 ];
 
 const ERASE_GUIDE_DATA = [
   'UPDATE reviews SET reply_text = NULL, replied_at = NULL WHERE guide_id = $1',
   'DELETE FROM endorsements WHERE endorser_id = $1 OR endorsee_id = $1',
+  "UPDATE bookings SET guide_message = '' WHERE guide_id = $1 AND guide_message <> ''",
   // The note of an outside booking is the guide's own, also when the client has an account.
   "UPDATE bookings SET contact_note = '' WHERE guide_id = $1 AND source = 'outside'",
   'DELETE FROM guest_forms WHERE guide_id = $1',
@@ -116,9 +109,8 @@ const ERASE_GUIDE_DATA = [
 
 const ERASE_ACCOUNT_DATA = [
   'DELETE FROM conversations WHERE client_id = $1 OR guide_id = $1',
-  'DELETE FROM client_records WHERE user_id = $1 OR guide_id = $1',
-  `DELETE FROM client_records WHERE user_id IS NULL
-     AND id IN (SELECT client_record_id FROM bookings WHERE id IN (${OWN_BOOKING_IDS}))`,
+  'DELETE FROM notifications WHERE user_id = $1 OR guide_id = $1',
+  `${ERASE_CHECKOUTS} WHERE client_id = $1`,
   'DELETE FROM imports WHERE guide_id = $1',
   'DELETE FROM reviews WHERE author_id = $1',
   "UPDATE reports SET details = '' WHERE reporter_id = $1",
@@ -141,7 +133,17 @@ const ERASE_ACCOUNT_DATA = [
  * Bookings, checkouts and payments stay, with amounts and package titles but no person's details.
  */
 export async function erasePersonalData(connection, userId) {
-  for (const statement of [...ERASE_BOOKING_DATA, ...ERASE_GUIDE_DATA, ...ERASE_ACCOUNT_DATA]) {
-    await connection.query(statement, [userId]);
-  }
+  const runStatements = async (statements) => {
+    for (const statement of statements) await connection.query(statement, [userId]);
+  };
+  const listIds = async (query) =>
+    (await queryRows(connection, query, [userId])).map((row) => row.id);
+
+  await runStatements(DELETE_CLIENT_RECORDS);
+  await eraseClientData(
+    connection,
+    await listIds(`${OWN_BOOKING_IDS} UNION ALL ${GUEST_BOOKING_IDS}`),
+  );
+  await eraseCorrespondence(connection, await listIds(ACCOUNT_HOLDER_BOOKING_IDS));
+  await runStatements([...ERASE_GUIDE_DATA, ...ERASE_ACCOUNT_DATA]);
 }

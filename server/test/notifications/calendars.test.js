@@ -123,6 +123,17 @@ describe('the guide’s feed', () => {
     ]);
   });
 
+  test('folds long lines at 75 bytes, between characters', async () => {
+    const clientName = '山田🏔️'.repeat(12);
+    const fixture = await createBookableSlot(server);
+    await createOutsideBooking(fixture, { client_name: clientName, party_size: 1 });
+
+    const { text } = await server.api.get(await createFeedPath(fixture.guide));
+
+    expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+    expect(parseEvents(text)[0].summary).toBe(`${clientName} (1) · Emerald Lake by kayak`);
+  });
+
   test('records when it was fetched', async () => {
     const guide = await createGuide(server);
 

@@ -1,7 +1,9 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 
 const SELECT_CALENDAR_BOOKINGS = `
-  SELECT bookings.*, guides.display_name AS guide_name, guides.email AS guide_email,
+  SELECT bookings.id, reference, starts_at, ends_at, lifecycle_status, bookings.created_at,
+    package_title, party_size, client_id, client_name, client_phone, contact_note, due_cents,
+    bookings.currency, guides.display_name AS guide_name, guides.email AS guide_email,
     packages.lat, packages.lng, packages.meeting_point_name, packages.meeting_point_directions,
     packages.equipment_notes
   FROM bookings

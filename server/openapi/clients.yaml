@@ -155,10 +155,9 @@ components:
       allOf:
         - $ref: '#/components/schemas/ListedClient'
         - type: object
-          required: [note, has_account, totals, merge_suggestions, latest_booking]
+          required: [note, totals, merge_suggestions, latest_booking]
           properties:
             note: { type: string }
-            has_account: { type: boolean }
             totals:
               type: array
               description: One for each currency, the most used first.

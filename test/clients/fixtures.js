@@ -11,7 +11,6 @@ export const LISTED_CLIENT = {
 export const CLIENT = {
   ...LISTED_CLIENT,
   note: '',
-  has_account: false,
   totals: [{ currency: 'USD', paid_cents: 97500, due_cents: 32500 }],
   merge_suggestions: [],
   latest_booking: { package_id: 'package-1', party_size: 2, channel: 'phone' },

@@ -18,7 +18,6 @@ export function serializeClient(record, { totals, suggestions, latestBooking }) 
   return {
     ...serializeListedClient(record),
     note: record.note,
-    has_account: record.user_id !== null,
     totals: totals.map(({ currency, paid_cents, due_cents }) => ({
       currency,
       paid_cents,

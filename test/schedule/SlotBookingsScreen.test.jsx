@@ -1,7 +1,22 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
-import { createErrorResponse, NETWORK_FAILURE, PENDING_RESPONSE } from '../support';
-import { createBooking, createCancellation, createSlot, TODAY } from './fixtures';
+import CalendarScreen from '../../src/screens/guide/schedule/CalendarScreen';
+import SlotBookingsScreen from '../../src/screens/guide/schedule/SlotBookingsScreen';
+import {
+  createErrorResponse,
+  GUIDE_USER,
+  NETWORK_FAILURE,
+  PENDING_RESPONSE,
+  renderScreen,
+} from '../support';
+import {
+  createBooking,
+  createCalendarStub,
+  createCancellation,
+  createSlot,
+  TODAY,
+} from './fixtures';
 import { renderSlot } from './renderScreens';
 
 const ATTENDANCE_ROUTE = 'PUT /bookings/booking-1/attendance';
@@ -9,6 +24,30 @@ const ATTENDANCE_ROUTE = 'PUT /bookings/booking-1/attendance';
 async function pressText(text) {
   await userEvent.press(await screen.findByText(text));
 }
+
+function CalendarThenGuestList({ navigation }) {
+  const [params, setParams] = useState();
+  const navigate = (routeName, routeParams) => setParams(routeParams);
+  const Screen = params ? SlotBookingsScreen : CalendarScreen;
+  return <Screen navigation={{ ...navigation, navigate }} route={{ params }} />;
+}
+
+test('opens from the calendar without loading the week again', async () => {
+  const { getRequests } = await renderScreen(CalendarThenGuestList, {
+    user: GUIDE_USER,
+    api: {
+      'GET /me/calendar/guest-lists': createCalendarStub([createSlot()]),
+      'GET /slots/slot-1': PENDING_RESPONSE,
+    },
+  });
+  const departure = await screen.findByText('Emerald Lake by kayak');
+  const requestCount = getRequests('GET /me/calendar/guest-lists').length;
+
+  await userEvent.press(departure);
+
+  await screen.findByLabelText('Check in Jo Park');
+  expect(getRequests('GET /me/calendar/guest-lists')).toHaveLength(requestCount);
+});
 
 test('a check-in shows before the server answers', async () => {
   await renderSlot(createSlot(), { [ATTENDANCE_ROUTE]: PENDING_RESPONSE });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   cancelDay,
@@ -26,14 +26,18 @@ export const SETTLEMENT_POLL_INTERVAL_MS = 5000;
 const LONGEST_MONTH_DAYS = 31;
 
 /** The week that contains `localDate`. The query is disabled for a user without a guide profile. */
-function useCalendarWeek(localDate) {
+function useWeekOptions(localDate) {
   const range = getWeekRange(localDate);
-  return useScreenQuery({
+  return {
     queryKey: queryKeys.schedule.week(range.from),
     queryFn: () => getGuestLists(range),
     enabled: Boolean(useCurrentUser()?.has_guide_profile),
     meta: { isPersisted: true },
-  });
+  };
+}
+
+function useCalendarWeek(localDate) {
+  return useScreenQuery(useWeekOptions(localDate));
 }
 
 /**
@@ -51,6 +55,8 @@ export function useAgendaWeek(localDate) {
     meta: { hasPartialItems: true },
   });
   const weekQuery = useCalendarWeek(localDate);
+  // Keeps the current week's offline copy up to date, whichever week is shown.
+  useCalendarWeek(toLocalDate());
   return {
     ...(agendaQuery.isSuccess ? agendaQuery : weekQuery),
     refetch: () => Promise.all([agendaQuery.refetch(), weekQuery.refetch()]),
@@ -76,9 +82,14 @@ export function useCalendarMonth(localDate, { enabled }) {
 /** Returns today's date in the guide's time zone, or the device's until the server has sent it. */
 export function useGuideToday() {
   const deviceToday = toLocalDate();
-  const { data, dataUpdatedAt } = useCalendarWeek(deviceToday);
-  const isLoadedToday = data !== undefined && toLocalDate(dataUpdatedAt) === deviceToday;
-  return isLoadedToday ? data.today : deviceToday;
+  const isLoadedToday = ({ data, dataUpdatedAt }) =>
+    data !== undefined && toLocalDate(dataUpdatedAt) === deviceToday;
+  const query = useQuery({
+    ...useWeekOptions(deviceToday),
+    // A busy week is too large to load again only for its date.
+    refetchOnMount: ({ state }) => onlineManager.isOnline() && !isLoadedToday(state),
+  });
+  return isLoadedToday(query) ? query.data.today : deviceToday;
 }
 
 /** The booked dates of the month that contains `localDate`. */

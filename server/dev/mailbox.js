@@ -33,8 +33,8 @@ export async function startMailbox(smtpOptions = {}) {
     // The default, 100 ms for each connection, is a measure against spam.
     greetingDelay: 0,
     closeTimeout: 100,
-    onConnect: (session, done) =>
-      done(mailbox.isFailing && Object.assign(new Error('Try later'), { responseCode: 421 })),
+    onMailFrom: (address, session, done) =>
+      done(mailbox.isFailing && Object.assign(new Error('Try later'), { responseCode: 451 })),
     onData: (stream, session, done) => storeMessage(stream, session).then(() => done(), done),
     ...smtpOptions,
   });

@@ -6,6 +6,8 @@ import { hashToken } from '../domain/tokens.js';
 const SMTP_STEP_TIMEOUT_MS = 10_000;
 const SEND_TIMEOUT_MS = 60_000;
 const MAX_CONCURRENT_SEND_COUNT = 100;
+// Below SMTP_STEP_TIMEOUT_MS, which would otherwise end an idle connection without a QUIT.
+const IDLE_CONNECTION_TIMEOUT_MS = 5000;
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 // An enhanced status of 5.7.x, such as "relay access denied", faults the sender's configuration.
@@ -25,6 +27,11 @@ export function createMailer({ smtpUrl, mailFrom }) {
     connectionTimeout: SMTP_STEP_TIMEOUT_MS,
     greetingTimeout: SMTP_STEP_TIMEOUT_MS,
     socketTimeout: SMTP_STEP_TIMEOUT_MS,
+    // A message reuses an idle connection, and never waits for a busy one.
+    pool: true,
+    maxConnections: MAX_CONCURRENT_SEND_COUNT,
+    idleTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    maxRequeues: 1,
   };
   const pool = new Piscina({
     filename: new URL('./mailWorker.js', import.meta.url).href,

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { simpleParser } from 'mailparser';
 import { createMailer } from '../../src/adapters/mailer.js';
 import { createConfirmedBooking } from '../support/bookingFactories.js';
@@ -45,6 +45,32 @@ describe('a queued email', () => {
     await server.runQueuedJobs();
 
     expect(await listJobs(server, 'send_notification_email')).toHaveLength(expectedCount);
+  });
+});
+
+describe('the second of two emails', () => {
+  const MESSAGE = { to: 'jo@example.com', text: 'Hi' };
+
+  test('uses the connection of the first', async () => {
+    const onConnect = vi.fn((session, done) => done());
+    await replaceMailbox(server, { onConnect });
+    await server.context.mailer.send(MESSAGE);
+
+    await server.context.mailer.send(MESSAGE);
+
+    expect(onConnect).toHaveBeenCalledTimes(1);
+  });
+
+  test('arrives when the SMTP server ends that connection', async () => {
+    const mailbox = await replaceMailbox(server, {
+      onMailFrom: (address, session, done) =>
+        done(session.transaction > 1 && createSmtpError(421, 'Too many messages')),
+    });
+    await server.context.mailer.send(MESSAGE);
+
+    await server.context.mailer.send(MESSAGE);
+
+    expect(mailbox.messages).toHaveLength(2);
   });
 });
 

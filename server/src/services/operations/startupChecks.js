@@ -1,4 +1,4 @@
-import { listPendingMigrations } from '../../database/migrations.js';
+import { listPendingMigrations } from '../../database/pendingMigrations.js';
 import { convertToLowerCase, findDatabaseLocale } from '../../queries/operations/health.js';
 
 // The C locale changes only ASCII letters, and a Turkish one maps I to a dotless letter.

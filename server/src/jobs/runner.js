@@ -10,9 +10,11 @@ const WORKER_COUNT = 4;
 const QUEUE_POOL_SIZE = 2;
 
 // Without a batch delay graphile-worker does not await the query that records a job's result. A
-// shutdown would then skip that query, and its failure would be an unhandled rejection. `localQueue`
-// stays off: in 0.17.3, stopping a pool that holds prefetched jobs aborts the running ones.
-const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+// shutdown would then skip that query, and its failure would be an unhandled rejection. The jobs
+// that end within the delay share that query.
+// `localQueue` stays off: in 0.17.3, stopping a pool that holds prefetched jobs aborts the running
+// ones.
+const PRESET = { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 0 } };
 
 /** A queue runs one job at a time across all processes, and a key keeps at most one waiting. */
 export function listCronItems(tasks) {

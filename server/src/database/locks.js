@@ -3,7 +3,7 @@ import { LOCK_NOT_AVAILABLE } from './errors.js';
 import { acquireMutex } from './keyedMutex.js';
 import { LOCK_TIMEOUT_MS } from './pool.js';
 import { queryRow, queryRows } from './rows.js';
-import { withTransaction } from './transactions.js';
+import { waitForPipeline, withTransaction } from './transactions.js';
 
 class GuideLockTimeoutError extends Error {
   code = LOCK_NOT_AVAILABLE;
@@ -62,16 +62,23 @@ async function lockGuide(transaction, guideId) {
  * Only one caller for each guide waits for the row, and only in short attempts. The others wait
  * without a connection, so neither a burst of requests nor a lock that is never released can
  * exhaust the pool. When the row stays locked for LOCK_TIMEOUT_MS, they all fail.
+ *
+ * @param {{ read?: (transaction: object) => Promise }} [options] `read` is one statement that is
+ *   sent together with the lock's, and so runs as soon as the lock is held. Its result is the third
+ *   argument of `action`.
  */
-export async function withGuideLock(database, guideId, action) {
+export async function withGuideLock(database, guideId, action, { read } = {}) {
   const mutex = await acquireMutex(guideId).catch(() => {
     throw new GuideLockTimeoutError(guideId);
   });
 
   async function lockAndRun(transaction) {
-    const guideProfile = await lockGuide(transaction, guideId);
+    const [guideProfile, readResult] = await waitForPipeline([
+      lockGuide(transaction, guideId),
+      read?.(transaction),
+    ]);
     mutex.release();
-    return action(transaction, guideProfile);
+    return action(transaction, guideProfile, readResult);
   }
 
   try {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { assertGuideLock, lockGuides, withGuideLock } from '../../src/database/locks.js';
+import { queryRow } from '../../src/database/rows.js';
 import { waitForPipeline, withTransaction } from '../../src/database/transactions.js';
 import { applyBookingTransition } from '../../src/services/bookings/steps/bookingTransitions.js';
 import { createGuide } from '../support/factories.js';
@@ -22,6 +23,21 @@ describe('withGuideLock', () => {
     releaseLock();
     await Promise.all(transactions);
     expect(response.status).toBe(200);
+  });
+
+  test('gives `read` what the previous holder of the lock wrote', async () => {
+    const guide = await createGuide(server);
+    const read = (transaction) =>
+      queryRow(transaction, 'SELECT display_name FROM users WHERE id = $1', [guide.id]);
+    const rename = (transaction) =>
+      sleep(50).then(() => transaction.query("UPDATE users SET display_name = 'Jo'"));
+
+    const [, row] = await Promise.all([
+      withGuideLock(server.database, guide.id, rename),
+      withGuideLock(server.database, guide.id, (transaction, profile, result) => result, { read }),
+    ]);
+
+    expect(row).toEqual({ display_name: 'Jo' });
   });
 
   test('serves the next caller after one fails to get a connection', async () => {

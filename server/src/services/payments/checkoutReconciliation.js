@@ -44,18 +44,24 @@ async function runGatewayStep(context, checkout, step) {
   }
 }
 
-/** The checkout of a handover also changes the sender's booking. */
+/** Runs `action(transaction, currentCheckout)` under the locks of the guides that it can affect. */
 async function withCheckoutLocks(database, checkout, action) {
-  if (!checkout.handover_id) return withGuideLock(database, checkout.guide_id, action);
+  const read = (transaction) => findCheckout(transaction, checkout.id);
+  if (!checkout.handover_id) {
+    const runAction = (transaction, guideProfile, current) => action(transaction, current);
+    return withGuideLock(database, checkout.guide_id, runAction, { read });
+  }
+  // The checkout of a handover also changes the sender's booking.
   const handover = await findHandover(database, checkout.handover_id);
-  return withGuideLocks(database, [handover.sender_id, handover.receiver_id], action);
+  return withGuideLocks(database, [handover.sender_id, handover.receiver_id], async (transaction) =>
+    action(transaction, await read(transaction)),
+  );
 }
 
 /** Returns the updated checkout, when the transition has it. */
 function runTransition(context, storedCheckout, payment) {
-  return withCheckoutLocks(context.database, storedCheckout, async (connection) => {
+  return withCheckoutLocks(context.database, storedCheckout, (connection, checkout) => {
     // Another request or process may have advanced the checkout, so the step is chosen again.
-    const checkout = await findCheckout(connection, storedCheckout.id);
     const step = getCheckoutStep(checkout, payment.status, context.clock.now());
     return getCheckoutTransition(checkout, step)?.(context, connection, checkout, payment);
   });

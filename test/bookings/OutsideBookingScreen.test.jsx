@@ -7,6 +7,7 @@ import {
   GUIDE_USER,
   NEW_GUIDE_USER,
   pressButton,
+  pressByRole,
   renderScreen,
 } from '../support';
 import { PACKAGE as KAYAK_PACKAGE, PROFILE } from '../catalog/fixtures';
@@ -196,6 +197,48 @@ describe('a new booking', () => {
 
     expect(await screen.findByText(/no departure on Fri, Jun 11/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  describe('with a departure that has started', () => {
+    const NEXT_SLOT = { ...SLOT, id: 'slot-2', local_date: '2027-06-13' };
+
+    function renderStartedSlot({ today, date }) {
+      const slots = [{ ...SLOT, unavailable_reason: 'started' }, NEXT_SLOT];
+      const choices = slots.map((slot) => ({ ...slot, seats_available: 3, conflict: null }));
+      const api = {
+        'GET /me/guide-profile': { ...PROFILE, today },
+        [SLOTS_ROUTE]: createPage(choices),
+      };
+      return renderForm({ params: { date }, api });
+    }
+
+    test("does not preselect today's", async () => {
+      await renderStartedSlot({ today: '2027-06-12', date: '2027-06-12' });
+
+      expect(await screen.findByRole('radio', { name: /9:00.AM, Started/ })).not.toBeChecked();
+    });
+
+    test("does not select today's when its day is pressed", async () => {
+      await renderStartedSlot({ today: '2027-06-12', date: '2027-06-13' });
+
+      await pressByRole('radio', /June 12/);
+
+      expect(screen.getByRole('radio', { name: /9:00.AM, Started/ })).not.toBeChecked();
+    });
+
+    test("selects today's when its time is pressed", async () => {
+      await renderStartedSlot({ today: '2027-06-12', date: '2027-06-12' });
+
+      await pressByRole('radio', /Started/);
+
+      expect(screen.getByRole('radio', { name: /Started/ })).toBeChecked();
+    });
+
+    test("preselects a past day's", async () => {
+      await renderStartedSlot({ today: '2027-06-13', date: '2027-06-12' });
+
+      expect(await screen.findByRole('radio', { name: /9:00/ })).toBeChecked();
+    });
   });
 
   test('asks for a date and time when the package has no slots', async () => {

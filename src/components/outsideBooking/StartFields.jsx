@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasStartedToday } from '../../lib/bookings/outsideBookingForm';
 import { formatDate } from '../../lib/format/dates';
 import { radius } from '../../styles/theme';
 import FormField from '../forms/FormField';
@@ -16,13 +17,21 @@ const SLOT_PICKER_HEIGHT = 142;
 
 function ScheduledStart({ bookingForm }) {
   const { t } = useTranslation('sales');
-  const { form, tripPackage, slotsQuery, slots, slot, localDate } = bookingForm;
+  const { form, tripPackage, slotsQuery, slots, slot, localDate, today } = bookingForm;
   const hasSlotOnDate = slots.some(({ local_date: date }) => date === localDate);
 
-  function selectSlot(selectedSlot) {
-    form.setValue('slot_id', selectedSlot?.id ?? null);
-    // A day without a free slot selects nothing, and must not fall back to the previous day.
-    form.setValue('local_date', selectedSlot?.local_date ?? null, { shouldDirty: true });
+  /** `pressedDate` is given when the guide pressed a day, and not one of its times. */
+  function selectSlot(selectedSlot, pressedDate) {
+    const isSelected = selectedSlot && !(pressedDate && hasStartedToday(selectedSlot, today));
+    form.setValue('slot_id', isSelected ? selectedSlot.id : null);
+    form.setValue('local_date', pressedDate ?? selectedSlot.local_date, { shouldDirty: true });
+  }
+
+  function getCaption(offeredSlot) {
+    if (offeredSlot.conflict) return t(`conflict.${offeredSlot.conflict}.caption`);
+    const isStartedWithRoom =
+      hasStartedToday(offeredSlot, today) && offeredSlot.seats_available > 0;
+    return isStartedWithRoom ? t('form.started') : undefined;
   }
 
   return (
@@ -42,7 +51,7 @@ function ScheduledStart({ bookingForm }) {
             selectedSlotId={slot?.id ?? null}
             isPrivate={tripPackage.pricing_unit === 'group'}
             initialDate={localDate}
-            getCaption={({ conflict }) => conflict && t(`conflict.${conflict}.caption`)}
+            getCaption={getCaption}
             onSelect={selectSlot}
           />
         </>

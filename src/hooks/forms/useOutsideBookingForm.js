@@ -44,7 +44,7 @@ export function useOutsideBookingForm({
   const isCustomTime = prefersCustomTime || hasNoSlots;
   const slot = isCustomTime
     ? undefined
-    : findSelectedSlot(slots, { slotId, localDate, partySize: selection.party_size });
+    : findSelectedSlot(slots, { slotId, localDate, partySize: selection.party_size, today });
   const customStart =
     isCustomTime && localDate && localTime
       ? { local_date: localDate, local_time: localTime }
@@ -60,6 +60,7 @@ export function useOutsideBookingForm({
     hasNoSlots,
     isCustomTime,
     localDate,
+    today,
     canRequestPayment,
     slot,
     start: slot ?? customStart,

@@ -67,15 +67,18 @@ export function createEditValues(booking) {
   };
 }
 
-/** The slot in `slotId`, or else a free one on `localDate`, upcoming if possible. */
-export function findSelectedSlot(slots, { slotId, localDate, partySize }) {
-  const freeSlots = slots.filter(
-    (slot) => slot.local_date === localDate && slot.seats_available >= partySize && !slot.conflict,
-  );
+/** Whether `slot` began on `today`. On an earlier day, the guide is recording a past trip. */
+export function hasStartedToday(slot, today) {
+  return slot.local_date >= today && slot.unavailable_reason === 'started';
+}
+
+/** The slot in `slotId`, or else the first free one on `localDate` that did not begin today. */
+export function findSelectedSlot(slots, { slotId, localDate, partySize, today }) {
+  const isFree = (slot) =>
+    slot.seats_available >= partySize && !slot.conflict && !hasStartedToday(slot, today);
   return (
     slots.find((slot) => slot.id === slotId) ??
-    freeSlots.find((slot) => slot.unavailable_reason !== 'started') ??
-    freeSlots[0]
+    slots.find((slot) => slot.local_date === localDate && isFree(slot))
   );
 }
 

@@ -1,16 +1,23 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { formatDate } from '../../lib/format/dates';
+import { DAYS_PER_WEEK, formatDate } from '../../lib/format/dates';
+import { estimateTextWidth } from '../../lib/format/text';
 import { describeMonthDay, listDayChips } from '../../lib/schedule/calendarMonth';
 import { styles } from '../../styles/components/calendarMonth/MonthDayCell.styles';
-import { badgeColors, fontScaleLimits } from '../../styles/theme';
+import { badgeColors, fontScaleLimits, typography } from '../../styles/theme';
 import Text from '../ui/Text';
 import Touchable from '../ui/controls/Touchable';
+
+// What the grid's margin and a cell's padding and border take from a seventh of the screen.
+const CHIP_INSET = 9;
 
 /** Props: `day` (a CalendarMonthDay), `today`, `isSelected`, `onPress(date)`. */
 function MonthDayCell({ day, today, isSelected, onPress }) {
   const isPast = day.date < today;
+  const chipWidth = useWindowDimensions().width / DAYS_PER_WEEK - CHIP_INSET;
+  const fitsChip = (label) =>
+    estimateTextWidth(label, typography.captionStrong.fontSize) <= chipWidth;
 
   return (
     <Touchable
@@ -30,7 +37,7 @@ function MonthDayCell({ day, today, isSelected, onPress }) {
             {Number(day.date.slice(8))}
           </Text>
         </View>
-        {listDayChips(day).map(({ label, tone }, index) => (
+        {listDayChips(day, fitsChip).map(({ label, tone }, index) => (
           <View
             key={index}
             style={[styles.chip, { backgroundColor: badgeColors[tone].background }]}
@@ -39,7 +46,6 @@ function MonthDayCell({ day, today, isSelected, onPress }) {
               variant="captionStrong"
               align="center"
               numberOfLines={1}
-              ellipsizeMode="clip"
               allowFontScaling={false}
               style={[styles.chipText, { color: badgeColors[tone].text }]}
             >

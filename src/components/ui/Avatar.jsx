@@ -1,15 +1,10 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
+import { getInitials } from '../../lib/format/text';
 import { styles } from '../../styles/components/ui/Avatar.styles';
 import { avatarColors } from '../../styles/theme';
 import Text from './Text';
-
-function getInitials(name) {
-  const words = name.trim().split(/\s+/).filter(Boolean);
-  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  return outerWords.map((word) => [...word][0].toUpperCase()).join('');
-}
 
 function getBackgroundColor(name) {
   const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);

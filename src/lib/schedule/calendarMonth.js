@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '../../locales/i18n';
 import { DAYS_PER_WEEK, formatTime, getFirstWeekday } from '../format/dates';
-import { joinDetails } from '../format/text';
+import { getInitials, joinDetails } from '../format/text';
 
 const MAX_CHIP_COUNT = 2;
 
@@ -19,21 +19,31 @@ export function listMonthWeeks(days) {
   );
 }
 
-function formatTripChip(trip) {
-  if (trip.client_name) return trip.client_name.trim().split(/\s+/).at(-1);
+/** The last name if it fits, else the first name, else the initials. */
+function shortenName(name, fitsChip) {
+  const words = name.trim().split(/\s+/);
+  const names = [words.at(-1), words[0]];
+  return names.find(fitsChip) ?? getInitials(name);
+}
+
+function formatTripChip(trip, fitsChip) {
+  if (trip.client_name) return shortenName(trip.client_name, fitsChip);
   if (trip.seats_taken >= trip.capacity) return i18n.t('calendar:month.full');
   return `${trip.seats_taken}/${trip.capacity}`;
 }
 
 const getTripsTone = (trips) => (trips.every((trip) => trip.is_settled) ? 'success' : 'warning');
 
-/** The `{ label, tone }` chips of a day's cell. The last one counts the trips that do not fit. */
-export function listDayChips(day) {
+/**
+ * The `{ label, tone }` chips of a day's cell. The last one counts the trips that do not fit.
+ * `fitsChip(label)` says whether a chip has room for `label`.
+ */
+export function listDayChips(day, fitsChip) {
   const shownCount = day.trips.length > MAX_CHIP_COUNT ? MAX_CHIP_COUNT - 1 : MAX_CHIP_COUNT;
   const otherTrips = day.trips.slice(shownCount);
   const chips = day.trips
     .slice(0, shownCount)
-    .map((trip) => ({ label: formatTripChip(trip), tone: getTripsTone([trip]) }));
+    .map((trip) => ({ label: formatTripChip(trip, fitsChip), tone: getTripsTone([trip]) }));
   if (otherTrips.length > 0) {
     chips.push({ label: `+${otherTrips.length}`, tone: getTripsTone(otherTrips) });
   }

@@ -81,6 +81,18 @@ describe('the guide', () => {
     expect(await readSentBody(view, route)).toEqual({ amount_cents: 2000, purpose: 'tip' });
   });
 
+  test.each([
+    ['refund', { failed_refund_cents: 2000 }],
+    ['refund_tip', { tip_cents: 2000, failed_tip_refund_cents: 2000 }],
+  ])('is offered no new %s beside the retry of a failed one', async (action, amounts) => {
+    const booking = createGuideBooking({ ...amounts, allowed_actions: [action] });
+
+    await renderBooking(GuideBookingScreen, booking);
+
+    await screen.findByRole('button', { name: 'Retry the $20.00 refund' });
+    expect(screen.queryByRole('button', { name: /^Refund/ })).toBeNull();
+  });
+
   test('records that a failed refund of a tip was paid another way', async () => {
     const booking = createGuideBooking({ tip_cents: 2000, failed_tip_refund_cents: 2000 });
     const route = 'POST /bookings/booking-1/refund';

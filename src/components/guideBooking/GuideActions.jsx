@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { listOfferedActions } from '../../lib/payments/bookingMoney';
 import { styles } from '../../styles/components/guideBooking/GuideActions.styles';
 import Button from '../ui/controls/Button';
 
@@ -11,11 +12,12 @@ const ROW_ACTIONS = ['reschedule', 'refund', 'cancel'];
 /** The buttons for the changes that `booking` allows. `onSelect` receives the action's name. */
 export default function GuideActions({ booking, onSelect }) {
   const { t } = useTranslation('booking');
-  const rowActions = ROW_ACTIONS.filter((action) => booking.allowed_actions.includes(action));
+  const offeredActions = listOfferedActions(booking);
+  const rowActions = ROW_ACTIONS.filter((action) => offeredActions.includes(action));
 
   return (
     <>
-      {booking.allowed_actions.includes('record_payment') ? (
+      {offeredActions.includes('record_payment') ? (
         <Button
           requiresNetwork
           variant="accent"
@@ -24,7 +26,7 @@ export default function GuideActions({ booking, onSelect }) {
           onPress={() => onSelect('record_payment')}
         />
       ) : null}
-      {booking.allowed_actions.includes('request_payment') ? (
+      {offeredActions.includes('request_payment') ? (
         <Button
           requiresNetwork
           icon={Link}

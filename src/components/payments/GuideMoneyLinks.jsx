@@ -4,6 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import { listOfferedActions } from '../../lib/payments/bookingMoney';
 import ListCard from '../ui/lists/ListCard';
 
 const ICONS_BY_ACTION = {
@@ -17,7 +18,7 @@ const ICONS_BY_ACTION = {
 export default function GuideMoneyLinks({ booking, onSelect }) {
   const { t } = useTranslation('payments');
   const rows = Object.entries(ICONS_BY_ACTION)
-    .filter(([action]) => booking.allowed_actions.includes(action))
+    .filter(([action]) => listOfferedActions(booking).includes(action))
     .map(([action, icon]) => ({
       icon,
       title: t(`actions.${action}`),

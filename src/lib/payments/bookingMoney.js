@@ -12,6 +12,15 @@ export function getRefundRetry(booking) {
   return tipCents > 0 ? { amount_cents: tipCents, purpose: 'tip' } : null;
 }
 
+/** The guide's allowed actions, less a new refund while a failed one waits for its Retry. */
+export function listOfferedActions(booking) {
+  const failedCentsByAction = {
+    refund: booking.failed_refund_cents,
+    refund_tip: booking.failed_tip_refund_cents,
+  };
+  return booking.allowed_actions.filter((action) => !failedCentsByAction[action]);
+}
+
 /** How a balance of getRefundBalance was paid: 'card', 'cash' or 'mixed'. */
 export function getRefundMethod({ refundableCents, recordedCents }) {
   if (recordedCents === 0) return 'card';

@@ -85,6 +85,14 @@ describe('SalesScreen', () => {
     expect(screen.getByText('−$30.00')).toBeOnTheScreen();
   });
 
+  test('lists the totals line by line when their tiles wrap', async () => {
+    await renderSales();
+
+    fireEvent(await screen.findByText('−$30'), 'layout', { nativeEvent: { layout: { y: 74 } } });
+
+    expect(screen.getByText('−$30')).toHaveStyle({ textAlign: 'right' });
+  });
+
   test("opens a payment's booking", async () => {
     const { getLastNavigation } = await renderSales();
 

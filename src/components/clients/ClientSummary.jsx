@@ -8,7 +8,7 @@ import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/clients/ClientSummary.styles';
 import Banner from '../ui/Banner';
 import ListCard from '../ui/lists/ListCard';
-import StatTile from '../ui/StatTile';
+import StatTileRow from '../ui/StatTileRow';
 
 /** One line for each currency. */
 function formatTotals(totals, field) {
@@ -31,11 +31,13 @@ export default function ClientSummary({ client, onEditNote, onMerge }) {
   return (
     <View style={styles.summary}>
       {totals.length > 0 ? (
-        <View style={styles.tiles}>
-          <StatTile label={t('client.trips')} value={formatNumber(client.trip_count)} />
-          <StatTile label={t('client.paid')} value={formatTotals(totals, 'paid_cents')} />
-          <StatTile label={t('client.due')} value={formatTotals(totals, 'due_cents')} />
-        </View>
+        <StatTileRow
+          tiles={[
+            { label: t('client.trips'), value: formatNumber(client.trip_count) },
+            { label: t('client.paid'), value: formatTotals(totals, 'paid_cents') },
+            { label: t('client.due'), value: formatTotals(totals, 'due_cents') },
+          ]}
+        />
       ) : null}
       <ListCard rows={[noteRow]} />
       {client.merge_suggestions.map((duplicate) => (

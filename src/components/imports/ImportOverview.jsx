@@ -6,7 +6,7 @@ import { formatDate } from '../../lib/format/dates';
 import { formatNumber } from '../../lib/format/locale';
 import { styles } from '../../styles/components/imports/ImportOverview.styles';
 import ListSection from '../ui/lists/ListSection';
-import StatTile from '../ui/StatTile';
+import StatTileRow from '../ui/StatTileRow';
 import ImportColumns from './ImportColumns';
 
 const COUNTED_STATUSES = ['ready', 'invalid', 'duplicate'];
@@ -33,15 +33,12 @@ export default function ImportOverview({ preview, onChange, onOpen }) {
           rows={DATE_ORDERS.map(createDateOrderRow)}
         />
       ) : (
-        <View style={styles.tiles}>
-          {COUNTED_STATUSES.map((status) => (
-            <StatTile
-              key={status}
-              label={t(`preview.status.${status}`)}
-              value={formatNumber(preview.counts[status])}
-            />
-          ))}
-        </View>
+        <StatTileRow
+          tiles={COUNTED_STATUSES.map((status) => ({
+            label: t(`preview.status.${status}`),
+            value: formatNumber(preview.counts[status]),
+          }))}
+        />
       )}
       <ImportColumns preview={preview} onOpen={onOpen} />
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatMoney } from '../../lib/format/money';
 import { styles } from '../../styles/components/sales/SalesTotals.styles';
-import StatTile from '../ui/StatTile';
+import StatTileRow from '../ui/StatTileRow';
 import Text from '../ui/Text';
 import Chip from '../ui/controls/Chip';
 import ListCard from '../ui/lists/ListCard';
@@ -40,11 +40,13 @@ export default function SalesTotals({ totals, total, onSelectCurrency }) {
           ))}
         </View>
       ) : null}
-      <View style={styles.tiles}>
-        <StatTile label={t('totals.app')} value={formatAmount(total.app_cents, total)} />
-        <StatTile label={t('totals.outside')} value={formatAmount(total.outside_cents, total)} />
-        <StatTile label={t('totals.refunds')} value={formatAmount(-total.refunded_cents, total)} />
-      </View>
+      <StatTileRow
+        tiles={[
+          { label: t('totals.app'), value: formatAmount(total.app_cents, total) },
+          { label: t('totals.outside'), value: formatAmount(total.outside_cents, total) },
+          { label: t('totals.refunds'), value: formatAmount(-total.refunded_cents, total) },
+        ]}
+      />
       {total.tip_cents === 0 ? null : <ListCard rows={[tipRow]} />}
     </>
   );

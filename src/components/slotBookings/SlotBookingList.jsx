@@ -10,7 +10,7 @@ import { styles } from '../../styles/components/slotBookings/SlotBookingList.sty
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
 import PullToRefresh from '../ui/lists/PullToRefresh';
-import StatTile from '../ui/StatTile';
+import StatTileRow from '../ui/StatTileRow';
 import Text from '../ui/Text';
 import GuestFormHeader from '../waivers/GuestFormHeader';
 import RunDecisionCard from './RunDecisionCard';
@@ -74,14 +74,16 @@ export default function SlotBookingList({
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View style={styles.header}>
-          <View style={styles.tiles}>
-            <StatTile label={t('guests.seats')} value={formatSeatCount(slot)} />
-            <StatTile {...(getGuestFormTile(bookings) ?? checkInTile)} />
-            <StatTile
-              label={t('guests.stillDue')}
-              value={formatTotals(slot.due_totals, { compact: true }) || t('guests.nothingDue')}
-            />
-          </View>
+          <StatTileRow
+            tiles={[
+              { label: t('guests.seats'), value: formatSeatCount(slot) },
+              getGuestFormTile(bookings) ?? checkInTile,
+              {
+                label: t('guests.stillDue'),
+                value: formatTotals(slot.due_totals, { compact: true }) || t('guests.nothingDue'),
+              },
+            ]}
+          />
           <SaleBanner slot={slot} onUnblock={onUnblock} />
           {slot.allowed_actions.includes('run') ? (
             <RunDecisionCard slot={slot} onSelect={onSelectAction} />

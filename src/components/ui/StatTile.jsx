@@ -5,16 +5,14 @@ import { styles } from '../../styles/components/ui/StatTile.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from './Text';
 
-/**
- * A figure with its label. Put several in a row with an 8-point gap and `flexWrap: 'wrap'`.
- * Props: `label`, `value`,  `isOnHeader`.
- */
-export default function StatTile({ label, value, isOnHeader = false }) {
+/** A figure with its label. Props: `label`, `value`, `isOnHeader`, `onLayout`. */
+export default function StatTile({ label, value, isOnHeader = false, onLayout }) {
   const isNarrow = useIsNarrowScreen();
 
   return (
     <View
       accessible
+      onLayout={onLayout}
       style={[
         styles.tile,
         isOnHeader ? styles.header : styles.light,

@@ -4,5 +4,4 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

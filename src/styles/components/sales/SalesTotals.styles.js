@@ -4,5 +4,4 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   currencies: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

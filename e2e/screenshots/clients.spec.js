@@ -58,6 +58,7 @@ test('Clients in other screens', async ({ api, app, page }) => {
   await nameField.fill('merc');
   await page.getByRole('group', { name: 'Your clients' }).waitFor();
   await captureFrom(page, nameField, 'clients-suggestions');
+  await pressButton(page, 'More options');
   await page.getByRole('radio', { name: 'Reseller' }).click();
   await pressButton(page, 'Whitefish Lodge');
   await captureScreen(page, 'clients-channel');
@@ -68,7 +69,7 @@ test('Import', async ({ api, app, page }) => {
   await createPackage(guide);
   await app.open({ as: guide });
   await captureFrom(page, page.getByText('Get ready for guests'), 'import-checklist');
-  await pressButton(page, /^Bring your bookings/);
+  await pressButton(page, /Import them$/);
   await chooseCsvFile(page, ['%PDF-1.7'], 'season.pdf');
   await captureWhenVisible(page, 'We can’t read that file', 'import-refused');
 

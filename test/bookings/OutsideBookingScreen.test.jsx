@@ -26,6 +26,7 @@ const PACKAGE = {
   capacity: 6,
   active: true,
 };
+const PROFILE_WITH_PAYOUTS = { ...PROFILE, payouts_enabled: true };
 const SLOT = createSlot({
   id: 'slot-1',
   package_id: 'package-1',
@@ -169,6 +170,26 @@ describe('a new booking', () => {
     fireEvent.changeText(screen.getByLabelText('Guest name'), 'Ida Berg');
 
     await waitFor(() => expect(screen.getByLabelText('Email')).toHaveDisplayValue(''));
+  });
+
+  test('folds the channel and the payment link of a plain trip', async () => {
+    await renderFormWithName({ api: { 'GET /me/guide-profile': PROFILE_WITH_PAYOUTS } });
+    expect(screen.queryByText(/Send a payment link|Reseller/)).toBeNull();
+
+    await pressButton('More options');
+
+    expect(screen.getAllByText(/Send a payment link|Reseller/)).toHaveLength(2);
+  });
+
+  test('offers the payment link at once for a trip with a deposit', async () => {
+    const api = {
+      'GET /me/guide-profile': PROFILE_WITH_PAYOUTS,
+      'GET /me/packages': createPage([{ ...PACKAGE, deposit_percent: 30 }]),
+    };
+
+    await renderFormWithName({ api });
+
+    expect(screen.getByText('Send a payment link')).toBeOnTheScreen();
   });
 
   test('keeps a typed amount when the party grows', async () => {

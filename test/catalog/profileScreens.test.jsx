@@ -64,6 +64,23 @@ describe('Edit Profile', () => {
     expect(await screen.findByText(/^Enter a link on facebook.com/)).toBeOnTheScreen();
   });
 
+  test('folds the places of a guide who lists none', async () => {
+    await renderGuideScreen(EditProfileScreen);
+
+    await pressButton('Add other places you serve');
+
+    expect(screen.getByLabelText('Other places you serve')).toHaveDisplayValue('');
+  });
+
+  test('keeps the listed places in view while they are cleared', async () => {
+    const api = { 'GET /me/guide-profile': { ...PROFILE, served_places: ['Columbia Falls'] } };
+    await renderGuideScreen(EditProfileScreen, { api });
+
+    fireEvent.changeText(await screen.findByDisplayValue('Columbia Falls'), '');
+
+    expect(screen.getByLabelText('Other places you serve')).toBeOnTheScreen();
+  });
+
   test('sends the time zone that the guide searched for', async () => {
     const timeZones = createPage(['America/Denver', 'America/Los_Angeles']);
     const api = { 'GET /time-zones': { ...timeZones, descriptions: {} } };

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from '../../styles/components/guideSetup/SetupChecklist.styles';
 import { colors } from '../../styles/theme';
 import Card from '../ui/Card';
+import Button from '../ui/controls/Button';
 import Divider from '../ui/Divider';
 import ListRow from '../ui/lists/ListRow';
 import SectionHeader from '../ui/layout/SectionHeader';
@@ -71,20 +71,14 @@ export default function SetupChecklist({ isVisible, steps, onOpenStep, onImport 
         </View>
       ))}
       {onImport ? (
-        <>
-          <Divider />
-          <ListRow
-            title={t('clients:checklist.title')}
-            subtitle={t('clients:checklist.hint')}
-            leading={
-              <View aria-hidden style={styles.marker}>
-                <FileUp size={14} color={colors.text} />
-              </View>
-            }
-            requiresNetwork
-            onPress={onImport}
-          />
-        </>
+        <Button
+          variant="link"
+          isSmall
+          requiresNetwork
+          color={colors.textSecondary}
+          label={t('clients:checklist.import')}
+          onPress={onImport}
+        />
       ) : null}
     </Card>
   );

@@ -1,15 +1,24 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '../../lib/limits';
 import ChannelField from '../clients/ChannelField';
+import FoldedFields from '../forms/FoldedFields';
 import FormField from '../forms/FormField';
 import PhoneField from '../forms/PhoneField';
+import PaymentLinkSwitch from '../payments/PaymentLinkSwitch';
 import SectionHeader from '../ui/layout/SectionHeader';
 
 /** The optional fields of an outside booking. Autofill is off, since it would offer the guide's own. */
-export default function ContactFields({ form, hasClientAccount }) {
+export default function ContactFields({ bookingForm, hasClientAccount }) {
   const { t } = useTranslation('sales');
+  const { form, isPaymentLinkFolded } = bookingForm;
   const { control } = form;
+  const [channel, shouldRequestPayment] = useWatch({
+    control,
+    name: ['channel', 'shouldRequestPayment'],
+  });
+  const hasFoldedValue = Boolean(channel || (isPaymentLinkFolded && shouldRequestPayment));
 
   return (
     <>
@@ -44,7 +53,10 @@ export default function ContactFields({ form, hasClientAccount }) {
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      <FormField control={control} name="channel" component={ChannelField} />
+      <FoldedFields label={t('form.moreOptions')} hasValue={hasFoldedValue}>
+        {isPaymentLinkFolded ? <PaymentLinkSwitch bookingForm={bookingForm} /> : null}
+        <FormField control={control} name="channel" component={ChannelField} />
+      </FoldedFields>
     </>
   );
 }

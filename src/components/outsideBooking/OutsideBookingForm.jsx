@@ -127,7 +127,7 @@ export default function OutsideBookingForm({
           booking={booking}
           hasClientAccount={hasClientAccount}
         />
-        <ContactFields form={form} hasClientAccount={hasClientAccount} />
+        <ContactFields bookingForm={bookingForm} hasClientAccount={hasClientAccount} />
       </FormScrollView>
       {errors.root ? (
         <View style={styles.error}>

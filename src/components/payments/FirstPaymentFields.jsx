@@ -7,6 +7,7 @@ import FormField from '../forms/FormField';
 import MoneyField from '../forms/MoneyField';
 import SwitchRow from '../forms/SwitchRow';
 import PaymentDetailFields from './PaymentDetailFields';
+import PaymentLinkSwitch from './PaymentLinkSwitch';
 
 /**
  * What a new outside booking's client has paid so far, and whether to ask for the rest by card. A
@@ -14,7 +15,7 @@ import PaymentDetailFields from './PaymentDetailFields';
  */
 export default function FirstPaymentFields({ bookingForm }) {
   const { t } = useTranslation('payments');
-  const { form, priceQuery, amountCents, localDate, canRequestPayment } = bookingForm;
+  const { form, priceQuery, amountCents, localDate, isPaymentLinkFolded } = bookingForm;
   const { control } = form;
   const [isPaid, paidText] = useWatch({ control, name: ['paid', 'paid_amount'] });
   if (!priceQuery.data) return null;
@@ -22,31 +23,23 @@ export default function FirstPaymentFields({ bookingForm }) {
   const { currency } = priceQuery.data;
   const totalCents = amountCents ?? 0;
   const totalText = formatMoneyInput(totalCents, currency);
-  const parsePaidCents = (text) => parseMoney(text ?? totalText, currency);
-  const hasAmountDue = totalCents > (isPaid ? parsePaidCents(paidText) : 0);
 
   function validatePaidAmount(text) {
-    const paidCents = parsePaidCents(text);
+    const paidCents = parseMoney(text ?? totalText, currency);
     if (paidCents === null) return t('fields.invalidAmount', { example: totalText });
     return paidCents <= totalCents || t('fieldErrors.paid_exceeds_total');
   }
 
-  function renderSwitch(name, key) {
-    return (
-      <FormField
-        control={control}
-        name={name}
-        component={SwitchRow}
-        label={t(`firstPayment.${key}.label`)}
-        hint={t(`firstPayment.${key}.hint`)}
-        style={styles.switchRow}
-      />
-    );
-  }
-
   return (
     <>
-      {renderSwitch('paid', 'paid')}
+      <FormField
+        control={control}
+        name="paid"
+        component={SwitchRow}
+        label={t('firstPayment.paid.label')}
+        hint={t('firstPayment.paid.hint')}
+        style={styles.switchRow}
+      />
       {isPaid ? (
         <>
           <FormField
@@ -61,7 +54,9 @@ export default function FirstPaymentFields({ bookingForm }) {
           <PaymentDetailFields control={control} tripDate={localDate} />
         </>
       ) : null}
-      {canRequestPayment && hasAmountDue ? renderSwitch('shouldRequestPayment', 'request') : null}
+      {isPaymentLinkFolded ? null : (
+        <PaymentLinkSwitch bookingForm={bookingForm} style={styles.switchRow} />
+      )}
     </>
   );
 }

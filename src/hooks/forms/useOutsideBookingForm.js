@@ -25,6 +25,7 @@ export function useOutsideBookingForm({
   booking,
   fixedSlot,
   canRequestPayment,
+  hasConversation,
 }) {
   const form = useForm({ defaultValues });
   const [packageId, prefersCustomTime, slotId, localDate, localTime, selection, amountText] =
@@ -50,6 +51,10 @@ export function useOutsideBookingForm({
       ? { local_date: localDate, local_time: localTime }
       : null;
 
+  // A plain trip that is booked by phone is usually paid on the day.
+  const isPaid = useWatch({ control: form.control, name: 'paid' });
+  const expectsPaymentLink = hasConversation || isPaid || tripPackage.deposit_percent < 100;
+
   const priceQuery = useEntryPrice(packageId, { ...selection, booking_id: booking?.id });
   const price = priceQuery.data;
   return {
@@ -62,6 +67,7 @@ export function useOutsideBookingForm({
     localDate,
     today,
     canRequestPayment,
+    isPaymentLinkFolded: !booking && !expectsPaymentLink,
     slot,
     start: slot ?? customStart,
     priceQuery,

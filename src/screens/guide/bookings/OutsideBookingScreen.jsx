@@ -50,6 +50,7 @@ function LoadedEditor({
     booking,
     fixedSlot,
     canRequestPayment: profile.payouts_enabled,
+    hasConversation: Boolean(conversation),
   });
   const saveBooking = useSaveOutsideBooking({
     bookingId: booking?.id,

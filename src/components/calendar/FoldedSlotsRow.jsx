@@ -13,6 +13,10 @@ export default function FoldedSlotsRow({ slots, isExpanded, onToggle }) {
   const { t } = useTranslation('calendar');
   const closedCount = slots.filter(isClosedSlot).length;
   const emptyCount = slots.length - closedCount;
+  const countsText = joinDetails(
+    emptyCount > 0 && t('agenda.emptyCount', { count: emptyCount }),
+    t('agenda.closedCount', { count: closedCount }),
+  );
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
@@ -20,10 +24,7 @@ export default function FoldedSlotsRow({ slots, isExpanded, onToggle }) {
       <ListRow
         aria-expanded={isExpanded}
         title={t('agenda.foldedSlots', { count: slots.length })}
-        subtitle={joinDetails(
-          emptyCount > 0 && t('agenda.emptyCount', { count: emptyCount }),
-          closedCount > 0 && t('agenda.closedCount', { count: closedCount }),
-        )}
+        subtitle={closedCount > 0 ? countsText : undefined}
         trailing={<Chevron size={20} color={colors.placeholder} />}
         onPress={onToggle}
       />

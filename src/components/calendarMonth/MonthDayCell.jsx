@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/ui/useIsShortScreen';
 import { DAYS_PER_WEEK, formatDate } from '../../lib/format/dates';
 import { estimateTextWidth } from '../../lib/format/text';
 import { describeMonthDay, listDayChips } from '../../lib/schedule/calendarMonth';
@@ -14,6 +15,7 @@ const CHIP_INSET = 9;
 
 /** Props: `day` (a CalendarMonthDay), `today`, `isSelected`, `onPress(date)`. */
 function MonthDayCell({ day, today, isSelected, onPress }) {
+  const isShortScreen = useIsShortScreen();
   const isPast = day.date < today;
   const chipWidth = useWindowDimensions().width / DAYS_PER_WEEK - CHIP_INSET;
   const fitsChip = (label) =>
@@ -27,7 +29,14 @@ function MonthDayCell({ day, today, isSelected, onPress }) {
       onPress={() => onPress(day.date)}
       style={styles.target}
     >
-      <View style={[styles.cell, isPast && styles.past, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.cell,
+          isShortScreen && styles.short,
+          isPast && styles.past,
+          isSelected && styles.selected,
+        ]}
+      >
         <View style={[styles.number, day.date === today && styles.today]}>
           <Text
             variant="label"

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -14,6 +15,7 @@ import MonthDayCell from './MonthDayCell';
 import MonthSummary from './MonthSummary';
 
 const SKELETON_WEEK_COUNT = 5;
+const MID_MONTH_DAY = 15;
 
 function MonthSkeleton() {
   const { t } = useTranslation();
@@ -28,12 +30,22 @@ function MonthSkeleton() {
   );
 }
 
-function MonthGrid({ days, date, today, onSelectDate, onOpenDay }) {
+function MonthGrid({ days, date, today, onSelectDate, onOpenDay, onRefresh }) {
   const { t } = useTranslation('calendar');
+  const scrollRef = useRef(null);
+
+  /** On a short screen the month's last weeks start out of view. */
+  function revealSelectedDate() {
+    if (Number(date.slice(8)) > MID_MONTH_DAY) scrollRef.current.scrollToEnd({ animated: false });
+  }
 
   return (
-    <>
-      <WeekdayHeader />
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.content}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      onContentSizeChange={revealSelectedDate}
+    >
       {listMonthWeeks(days).map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {week.map((day, dayIndex) =>
@@ -56,7 +68,7 @@ function MonthGrid({ days, date, today, onSelectDate, onOpenDay }) {
         <Badge tone="warning" label={t('month.dueOrWaiting')} />
         <Badge label={t('slot.blocked')} />
       </View>
-    </>
+    </ScrollView>
   );
 }
 
@@ -74,12 +86,10 @@ export default function MonthView({ query, onShiftMonth, onAddBooking, ...gridPr
       <QueryState query={query} skeleton={<MonthSkeleton />}>
         {({ days }) => (
           <>
-            <ScrollView
-              contentContainerStyle={styles.content}
-              refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-            >
-              <MonthGrid days={days} {...gridProps} />
-            </ScrollView>
+            <View style={styles.weekdays}>
+              <WeekdayHeader />
+            </View>
+            <MonthGrid key={days[0].date} days={days} onRefresh={query.refetch} {...gridProps} />
             <MonthDayBar
               day={days.find((day) => day.date === date)}
               today={today}

@@ -40,7 +40,7 @@ function NewPackageFields({ form, profile, currencyCodes, photoGridProps, trackS
         <BookingModeField control={control} />
       </FormSection>
       <FormSection onLayout={trackSection('schedule')}>
-        <WeeklyScheduleFields form={form} profile={profile} />
+        <WeeklyScheduleFields isNew form={form} profile={profile} />
       </FormSection>
       <FormSection title={t('editor.aboutSection')} onLayout={trackSection('keywords')}>
         <DescriptionFields control={control} />

@@ -9,11 +9,13 @@ import FieldFrame from '../../forms/FieldFrame';
 import Button from '../../ui/controls/Button';
 import ScheduleGroupCard from './ScheduleGroupCard';
 
-/** Edits a list of ScheduleGroups. Props: `value`, `onChange`, `error`, `timeZone`. */
-export default function ScheduleField({ value: groups, onChange, error, timeZone }) {
+/** Edits a list of ScheduleGroups. Props: `value`, `onChange`, `error`, `timeZone`, `isNew`. */
+export default function ScheduleField({ value: groups, onChange, error, timeZone, isNew }) {
   const { t } = useTranslation('catalog');
   const zone = formatForeignTimeZone(timeZone);
-  const hint = [zone && t('schedule.zoneHint', { zone }), t('schedule.hint')].filter(Boolean);
+  const hint = [zone && t('schedule.zoneHint', { zone }), !isNew && t('schedule.hint')].filter(
+    Boolean,
+  );
 
   function replaceGroup(index, nextGroup) {
     onChange(groups.map((group, groupIndex) => (groupIndex === index ? nextGroup : group)));

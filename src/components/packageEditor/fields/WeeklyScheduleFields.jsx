@@ -59,7 +59,7 @@ function SeasonBanner({ saleDate, suggestedDays, windowDays, onExtend }) {
 }
 
 /** The weekly times, with a warning when their season is not on sale yet. */
-export default function WeeklyScheduleFields({ form, profile }) {
+export default function WeeklyScheduleFields({ form, profile, isNew = false }) {
   const { control } = form;
   const [groups, windowDays] = useWatch({ control, name: ['schedule', 'booking_window_days'] });
   const lateSeason = findSeasonBeyondWindow(groups, windowDays);
@@ -71,6 +71,7 @@ export default function WeeklyScheduleFields({ form, profile }) {
         name="schedule"
         component={ScheduleField}
         timeZone={profile.time_zone}
+        isNew={isNew}
       />
       {lateSeason ? (
         <SeasonBanner

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, sizes, spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   target: { flex: 1, minWidth: 0, padding: 1 },
@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.sm,
   },
+  short: { minHeight: sizes.touchTarget },
   past: { backgroundColor: colors.page },
   selected: { padding: 1, borderWidth: 2, borderColor: colors.primary },
   number: { alignSelf: 'center', alignItems: 'center', minWidth: 24, borderRadius: radius.pill },

@@ -5,6 +5,7 @@ import { layout, sizes, spacing } from '../../theme';
 export const styles = StyleSheet.create({
   summary: { ...layout.row, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   figures: { flex: 1, alignItems: 'center' },
+  weekdays: { paddingHorizontal: spacing.xs },
   content: { flexGrow: 1, paddingHorizontal: spacing.xs },
   skeleton: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   week: { flexDirection: 'row', flexGrow: 1 },

@@ -12,6 +12,8 @@ import PackageRow from '../ui/lists/PackageRow';
 function BookingRow({ booking, onOpen, onReview }) {
   const { t } = useTranslation('booking');
   const isNarrow = useIsNarrowScreen();
+  const hasMoneyNote =
+    booking.due_cents + booking.refunded_cents + booking.refund_pending_cents > 0;
   const reviewButton = (
     <Button
       isSmall
@@ -30,6 +32,7 @@ function BookingRow({ booking, onOpen, onReview }) {
       category={booking.category}
       thumbnailSize={isNarrow ? 48 : 64}
       action={booking.allowed_actions.includes('review') ? reviewButton : null}
+      hasWideChildren={hasMoneyNote}
       onPress={() => onOpen(booking.id)}
     >
       <BookingStatusBadge booking={booking} />

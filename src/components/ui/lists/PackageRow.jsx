@@ -10,7 +10,8 @@ import Touchable from '../controls/Touchable';
 /**
  * A card with a thumbnail. Props: `title`, `subtitle`, `photoUrl`, `category`, `onPress`,
  * `children` (below the subtitle, such as a Badge), `trailing` (a price), `action` (a Button,
- * kept outside the pressable area), `thumbnailSize`, and `isBare` to omit the card.
+ * kept outside the pressable area), `hasWideChildren` to put the action below them, `thumbnailSize`,
+ * and `isBare` to omit the card.
  */
 export default function PackageRow({
   title,
@@ -21,11 +22,12 @@ export default function PackageRow({
   children,
   trailing,
   action,
+  hasWideChildren = false,
   thumbnailSize = 56,
   isBare = false,
   style,
 }) {
-  const isActionBelow = useIsNarrowScreen();
+  const isActionBelow = useIsNarrowScreen() || hasWideChildren;
   const Surface = isBare ? View : Card;
   const Content = onPress ? Touchable : View;
 

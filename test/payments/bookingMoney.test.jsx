@@ -113,6 +113,17 @@ describe('the guide', () => {
     expect(await screen.findByText('Written off')).toBeOnTheScreen();
   });
 
+  test('sees a tip below the balance that it is no part of', async () => {
+    const [charge] = createGuideBooking().payments;
+    const tip = { ...charge, id: 'payment-2', purpose: 'tip', amount_cents: 1500 };
+    const booking = createGuideBooking({ payments: [charge, tip], due_cents: 2000 });
+
+    await renderBooking(GuideBookingScreen, booking);
+
+    const lines = await screen.findAllByText(/^(Left to pay|Tip · )/);
+    expect(lines.map((line) => line.props.children)).toEqual(['Left to pay', 'Tip · Jun 1']);
+  });
+
   test('undoes a write-off', async () => {
     const booking = createGuideBooking({
       waived_cents: 4000,

@@ -56,6 +56,24 @@ function PaymentRows({ booking }) {
   const { items, currency } = booking;
   const balances = listBalances(booking);
   const timeZoneName = booking.payments.length > 0 && formatForeignTimeZone(booking.time_zone);
+  // Tips are in none of the balances, and so come after them.
+  const tips = booking.payments.filter(({ purpose }) => purpose === 'tip');
+  const tripPayments = booking.payments.filter(({ purpose }) => purpose !== 'tip');
+
+  function renderPayment(payment) {
+    const isRefund = payment.kind === 'refund';
+    return (
+      <SummaryRow
+        key={payment.id}
+        label={joinDetails(
+          t(`receipt.${getPaymentKey(payment)}`),
+          formatShortDate(payment.local_date),
+        )}
+        value={formatAmount(isRefund ? -payment.amount_cents : payment.amount_cents)}
+        tone={isRefund && booking.role === 'guide' ? 'danger' : undefined}
+      />
+    );
+  }
 
   return (
     <>
@@ -68,19 +86,7 @@ function PaymentRows({ booking }) {
           value={formatAmount(booking.amount_cents)}
         />
       ) : null}
-      {booking.payments.map((payment) => (
-        <SummaryRow
-          key={payment.id}
-          label={joinDetails(
-            t(`receipt.${getPaymentKey(payment)}`),
-            formatShortDate(payment.local_date),
-          )}
-          value={formatAmount(
-            payment.kind === 'refund' ? -payment.amount_cents : payment.amount_cents,
-          )}
-          tone={payment.kind === 'refund' && booking.role === 'guide' ? 'danger' : undefined}
-        />
-      ))}
+      {tripPayments.map(renderPayment)}
       {balances.length > 0 ? <Divider /> : null}
       {balances.map(({ key, amountCents, tone }) => (
         <SummaryRow
@@ -91,6 +97,8 @@ function PaymentRows({ booking }) {
           tone={tone}
         />
       ))}
+      {tips.length > 0 ? <Divider /> : null}
+      {tips.map(renderPayment)}
       {timeZoneName ? (
         <Text variant="secondary">{t('receipt.timeZone', { timeZoneName })}</Text>
       ) : null}
@@ -98,7 +106,7 @@ function PaymentRows({ booking }) {
   );
 }
 
-/** What `booking` costs, and its payments, refunds and tips in order. */
+/** What `booking` costs, and its payments and refunds in order, and its tips. */
 export default function Receipt({ booking }) {
   const { t } = useTranslation('payments');
   const { key, amountCents, tone } = getHeadline(booking);

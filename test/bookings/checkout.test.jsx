@@ -171,6 +171,13 @@ test('charges the deposit, and shows the balance', async () => {
   expect(screen.getByText('$70.00')).toBeOnTheScreen();
 });
 
+test('names the total beside the button of a deposit', async () => {
+  const selection = { ...createQuote().selection, deposit_cents: 3000 };
+  await renderCheckout({ quote: { deposit_percent: 30, selection } });
+
+  expect(await screen.findByText(/^Total \$100\.00 · \$70\.00 due by/)).toBeOnTheScreen();
+});
+
 test('shows what changed after a terms_changed', async () => {
   const changes = { booking_mode: 'request', changed_terms: ['booking_mode'] };
   await renderCheckout({

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, getFieldErrorMessage } from '../../lib/api/errors';
 import { describeChangedTerms, getCheckoutValues } from '../../lib/bookings/checkoutText';
+import { formatShortDate } from '../../lib/format/dates';
+import { fontScaleLimits } from '../../styles/theme';
 import Banner from '../ui/Banner';
+import Text from '../ui/Text';
 import Button from '../ui/controls/Button';
 import BottomBar from '../ui/layout/BottomBar';
 
@@ -66,6 +69,24 @@ function getSubmitKey({ quote, error, isSignedIn }) {
   return error?.code === 'card_declined' ? 'anotherCard' : quote.booking_mode;
 }
 
+/** The button names only a deposit, and the summary with the total may be scrolled out of view. */
+function DepositNote({ quote }) {
+  const { t } = useTranslation('booking');
+  const { amount_cents: totalCents, deposit_cents: depositCents } = quote.selection;
+  if (depositCents >= totalCents) return null;
+
+  return (
+    <Text variant="secondary" align="center" maxFontSizeMultiplier={fontScaleLimits.compact}>
+      {t('checkout.depositNote', {
+        totalCents,
+        balanceCents: totalCents - depositCents,
+        currency: quote.currency,
+        date: formatShortDate(quote.slot.local_date),
+      })}
+    </Text>
+  );
+}
+
 /**
  * The pay button, below the reason that the last attempt failed or that none is possible.
  * `error` is an ApiError or null. `isRepricing` is true while `quote` is of an earlier selection.
@@ -98,6 +119,7 @@ export default function CheckoutBar({
   return (
     <BottomBar>
       {notice ? <Banner {...notice} /> : null}
+      {quote.selection ? <DepositNote quote={quote} /> : null}
       <Button
         requiresNetwork
         variant="accent"

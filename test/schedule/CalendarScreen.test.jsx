@@ -87,6 +87,18 @@ test('a failed load offers Retry instead of an empty day', async () => {
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
 });
 
+test('a failed load leaves no button floating over Retry', async () => {
+  const errorResponse = createErrorResponse(400, 'invalid_input');
+
+  await renderCalendar([], {
+    'GET /me/calendar': errorResponse,
+    'GET /me/calendar/agenda': errorResponse,
+  });
+
+  await screen.findByText('Retry');
+  expect(screen.queryByText('Add booking')).toBeNull();
+});
+
 describe('while the full week is loading', () => {
   const renderAgenda = () =>
     renderCalendar([createSlot()], { 'GET /me/calendar/guest-lists': PENDING_RESPONSE });

@@ -4,11 +4,21 @@ import { formatImportCounts } from '../../lib/clients/importPreview';
 import { formatTimeAgo } from '../../lib/format/dates';
 import { joinDetails } from '../../lib/format/text';
 import Button from '../ui/controls/Button';
+import SectionHeader from '../ui/layout/SectionHeader';
 import ListSection from '../ui/lists/ListSection';
+import ErrorBanner from '../ui/states/ErrorBanner';
 
-/** Props: `imports`, `onOpenDraft(id)`, `onUndo(summary)`. */
-export default function ImportHistory({ imports, onOpenDraft, onUndo }) {
+/** Props: `query` (of the imports), `onOpenDraft(id)`, `onUndo(summary)`. */
+export default function ImportHistory({ query, onOpenDraft, onUndo }) {
   const { t } = useTranslation('clients');
+  if (!query.data) {
+    return query.isError ? (
+      <>
+        <SectionHeader title={t('import.history')} />
+        <ErrorBanner error={query.error} onRetry={query.refetch} />
+      </>
+    ) : null;
+  }
 
   function formatOutcome(summary) {
     const { status, kept_booking_count: keptCount } = summary;
@@ -19,7 +29,7 @@ export default function ImportHistory({ imports, onOpenDraft, onUndo }) {
     );
   }
 
-  const rows = imports.map((summary) => ({
+  const rows = query.data.items.map((summary) => ({
     title: summary.file_name,
     subtitle: joinDetails(formatTimeAgo(summary.created_at), formatOutcome(summary)),
     onPress: summary.status === 'draft' ? () => onOpenDraft(summary.id) : undefined,

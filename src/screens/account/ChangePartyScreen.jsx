@@ -8,6 +8,7 @@ import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
+import SkeletonStack from '../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useChangePreview } from '../../hooks/queries/bookings/bookingChanges';
@@ -16,6 +17,9 @@ import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
 import { isOutcomeUnknown } from '../../lib/api/errors';
 import { formatPartySize } from '../../lib/bookings/bookingText';
 import { getBookingSelection } from '../../lib/bookings/selection';
+
+// The trip, the party and the totals.
+const SKELETON = <SkeletonStack blocks={[90, 140, 120]} />;
 
 function PartyEditor({ navigation, booking }) {
   const { t } = useTranslation('booking');
@@ -53,7 +57,7 @@ function PartyEditor({ navigation, booking }) {
 
   return (
     <>
-      <QueryState query={pricesQuery}>
+      <QueryState query={pricesQuery} skeleton={SKELETON}>
         {(prices) => (
           <ChangePartyForm
             booking={booking}
@@ -81,7 +85,7 @@ export default function ChangePartyScreen({ navigation, route }) {
     <Screen>
       <GradientHeader title={t('change.title')} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={bookingQuery}>
+      <QueryState query={bookingQuery} skeleton={SKELETON}>
         {(booking) => <PartyEditor navigation={navigation} booking={booking} />}
       </QueryState>
     </Screen>

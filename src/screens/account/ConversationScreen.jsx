@@ -19,7 +19,7 @@ import Screen from '../../components/ui/layout/Screen';
 import EmptyState from '../../components/ui/states/EmptyState';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
-import SkeletonList from '../../components/ui/states/SkeletonList';
+import SkeletonStack from '../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useMessages } from '../../hooks/queries/messages/conversations';
 import { useConversationPayment } from '../../hooks/queries/messages/useConversationPayment';
@@ -31,6 +31,17 @@ import { showErrorToast } from '../../lib/errorToast';
 import { getBookingRouteName } from '../../lib/navigationState';
 import { styles } from '../../styles/screens/account/ConversationScreen.styles';
 import { spacing } from '../../styles/theme';
+
+// A question, its answer and a reply.
+const SKELETON = (
+  <SkeletonStack
+    blocks={[
+      { width: '70%', height: 62 },
+      { width: '60%', height: 42, style: { alignSelf: 'flex-end' } },
+      { width: '45%', height: 42 },
+    ]}
+  />
+);
 
 function Conversation({ navigation, subject, query }) {
   const { t } = useTranslation('messages');
@@ -167,7 +178,7 @@ export default function ConversationScreen({ navigation, route }) {
           action={<Button label={t('actions.goBack')} onPress={navigation.goBack} />}
         />
       ) : (
-        <QueryState query={query} skeleton={<SkeletonList count={3} />} />
+        <QueryState query={query} skeleton={SKELETON} />
       )}
     </Screen>
   );

@@ -12,11 +12,15 @@ import Screen from '../../components/ui/layout/Screen';
 import PullToRefresh from '../../components/ui/lists/PullToRefresh';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
+import SkeletonStack from '../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useCurrentUser, useSignOut } from '../../hooks/queries/accounts/session';
 import { useDeleteAccount, useDeletionBlockers } from '../../hooks/queries/safety/safety';
 import { showToast } from '../../lib/toast';
 import { layout } from '../../styles/theme';
+
+// What is deleted, and what is kept.
+const SKELETON = <SkeletonStack blocks={[190, 190]} />;
 
 export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation('safety');
@@ -61,7 +65,9 @@ export default function DeleteAccountScreen({ navigation }) {
     <Screen>
       <GradientHeader title={t('deletion.title')} subtitle={email} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={query}>{renderContent}</QueryState>
+      <QueryState query={query} skeleton={SKELETON}>
+        {renderContent}
+      </QueryState>
       <ConfirmSheet
         isOpen={isSheetOpen}
         isDestructive

@@ -14,8 +14,8 @@ import Banner from '../../components/ui/Banner';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
+import SkeletonStack from '../../components/ui/states/SkeletonStack';
 import Screen from '../../components/ui/layout/Screen';
-import SkeletonList from '../../components/ui/states/SkeletonList';
 import { useCheckoutsInProgress } from '../../hooks/queries/bookings/checkoutsInProgress';
 import { useQuote } from '../../hooks/queries/bookings/quotes';
 import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
@@ -28,6 +28,9 @@ import { useOpenMyTrips } from '../../hooks/ui/useOpenMyTrips';
 import { keepOfferedOptions } from '../../lib/bookings/selection';
 import { formatPhone } from '../../lib/format/phone';
 import { createAnswerInputs } from '../../lib/waivers/guestForms';
+
+// The trip and the party, the policy, two fields and the total.
+const SKELETON = <SkeletonStack blocks={[170, 68, 72, 96, 120]} />;
 
 const FIELD_NAMES = { party_size: 'selection', options: 'selection' };
 
@@ -156,7 +159,7 @@ export default function CheckoutScreen({ navigation, route }) {
       />
       <OfflineBanner isOffline={offlineStatus.isOffline} />
       {payment.step === 'form' ? (
-        <QueryState query={quoteQuery} skeleton={<SkeletonList count={3} />}>
+        <QueryState query={quoteQuery} skeleton={SKELETON}>
           {renderForm}
         </QueryState>
       ) : null}

@@ -17,6 +17,7 @@ import PagedList from '../../../components/ui/lists/PagedList';
 import PullToRefresh from '../../../components/ui/lists/PullToRefresh';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
+import SkeletonStack from '../../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import {
   useClient,
@@ -26,6 +27,9 @@ import {
 } from '../../../hooks/queries/clients/clients';
 import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
 import { styles } from '../../../styles/screens/guide/clients/ClientScreen.styles';
+
+// The totals, the note and the history.
+const SKELETON = <SkeletonStack blocks={[68, 76, 220]} />;
 
 /** Params: `clientId`. */
 export default function ClientScreen({ navigation, route }) {
@@ -130,7 +134,9 @@ export default function ClientScreen({ navigation, route }) {
         {client ? <ClientIdentity client={client} /> : null}
       </GradientHeader>
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={clientQuery}>{renderClient}</QueryState>
+      <QueryState query={clientQuery} skeleton={SKELETON}>
+        {renderClient}
+      </QueryState>
     </Screen>
   );
 }

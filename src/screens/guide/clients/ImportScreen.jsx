@@ -14,7 +14,6 @@ import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
 import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
-import QueryState from '../../../components/ui/states/QueryState';
 import { useServices } from '../../../hooks/device/services';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
@@ -65,15 +64,11 @@ export default function ImportScreen({ navigation }) {
             onAction={() => navigation.navigate('PackageEditor')}
           />
         ) : null}
-        <QueryState query={importsQuery} skeleton={null} isCompact>
-          {({ items }) => (
-            <ImportHistory
-              imports={items}
-              onOpenDraft={openPreview}
-              onUndo={(summary) => openSheet('undo', summary)}
-            />
-          )}
-        </QueryState>
+        <ImportHistory
+          query={importsQuery}
+          onOpenDraft={openPreview}
+          onUndo={(summary) => openSheet('undo', summary)}
+        />
       </ScrollView>
       <BottomBar>
         <ErrorBanner error={createImport.error} />

@@ -13,6 +13,7 @@ import Screen from '../../../components/ui/layout/Screen';
 import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
+import SkeletonStack from '../../../components/ui/states/SkeletonStack';
 import { useServices } from '../../../hooks/device/services';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import {
@@ -23,6 +24,9 @@ import {
 import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
 import { showToast } from '../../../lib/toast';
 import { layout, spacing } from '../../../styles/theme';
+
+// The introduction and the link.
+const SKELETON = <SkeletonStack blocks={[200, 120]} />;
 
 export default function CalendarFeedScreen({ navigation }) {
   const { t } = useTranslation('notifications');
@@ -100,7 +104,7 @@ export default function CalendarFeedScreen({ navigation }) {
     <Screen>
       <GradientHeader title={t('feed.title')} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={SKELETON}>
         {(feed) => (feed.is_enabled ? renderEnabledFeed(feed) : renderIntro())}
       </QueryState>
       {renderSheet('replace', createFeed)}

@@ -114,6 +114,9 @@ export default function CalendarScreen({ navigation, route }) {
     />
   );
 
+  // On a short screen, Add booking would cover Retry.
+  const hasDayFailed = weekQuery.isError && !weekQuery.data;
+
   return (
     <Screen>
       <CalendarHeader
@@ -167,7 +170,7 @@ export default function CalendarScreen({ navigation, route }) {
           style={styles.todayButton}
         />
       ) : null}
-      {isDayView && hasPackage ? (
+      {isDayView && hasPackage && !hasDayFailed ? (
         <FloatingButton
           requiresNetwork
           icon={Plus}

@@ -35,6 +35,8 @@ export default function BookingContent({ query, skeleton, onBack, children }) {
       <QueryState query={query} skeleton={skeleton}>
         {() => (
           <ScrollView
+            // A new status starts at the top, where its notice is.
+            key={query.data.lifecycle_status}
             contentContainerStyle={[layout.content, { paddingBottom: insets.bottom + spacing.lg }]}
             refreshControl={<PullToRefresh onRefresh={query.refetch} />}
           >

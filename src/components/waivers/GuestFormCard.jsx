@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useServices } from '../../hooks/device/services';
+import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
 import { createGuestFormShare, getGuestFormBadge } from '../../lib/waivers/guestForms';
 import { styles } from '../../styles/components/waivers/GuestFormCard.styles';
 import Badge from '../ui/Badge';
@@ -18,6 +19,7 @@ import ListRow from '../ui/lists/ListRow';
 export default function GuestFormCard({ booking, onReturn }) {
   const { t } = useTranslation('waivers');
   const { browser, share } = useServices();
+  const isNarrow = useIsNarrowScreen();
   if (!booking.guest_form?.url) return null;
 
   const { kind, url, is_complete: isComplete } = booking.guest_form;
@@ -25,6 +27,7 @@ export default function GuestFormCard({ booking, onReturn }) {
   const requestKey = booking.guest_form.needs_name_check
     ? 'form.checkNames'
     : `form.${kind}.request`;
+  const badge = <Badge {...getGuestFormBadge(booking)} />;
 
   async function openForm() {
     await browser.openPage(url);
@@ -38,9 +41,10 @@ export default function GuestFormCard({ booking, onReturn }) {
         tone={isComplete ? 'success' : 'warning'}
         title={t(`form.${kind}.title`)}
         subtitle={t(isComplete ? 'form.complete' : requestKey)}
-        trailing={<Badge {...getGuestFormBadge(booking)} />}
+        trailing={isNarrow ? null : badge}
         style={styles.row}
       />
+      {isNarrow ? <View style={styles.badgeRow}>{badge}</View> : null}
       {isComplete ? null : (
         <View style={styles.actions}>
           <Button

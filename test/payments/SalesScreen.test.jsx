@@ -85,10 +85,12 @@ describe('SalesScreen', () => {
     expect(screen.getByText('−$30.00')).toBeOnTheScreen();
   });
 
-  test('lists the totals line by line when their tiles wrap', async () => {
+  test('lists the totals line by line when equal and unequal tiles both wrap', async () => {
+    const wrappedEvent = { nativeEvent: { layout: { y: 74 } } };
     await renderSales();
 
-    fireEvent(await screen.findByText('−$30'), 'layout', { nativeEvent: { layout: { y: 74 } } });
+    fireEvent(await screen.findByText('−$30'), 'layout', wrappedEvent);
+    fireEvent(screen.getByText('−$30'), 'layout', wrappedEvent);
 
     expect(screen.getByText('−$30')).toHaveStyle({ textAlign: 'right' });
   });

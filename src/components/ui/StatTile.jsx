@@ -5,8 +5,8 @@ import { styles } from '../../styles/components/ui/StatTile.styles';
 import { fontScaleLimits } from '../../styles/theme';
 import Text from './Text';
 
-/** A figure with its label. Props: `label`, `value`, `isOnHeader`, `onLayout`. */
-export default function StatTile({ label, value, isOnHeader = false, onLayout }) {
+/** A figure with its label. Props: `label`, `value`, `isOnHeader`, `isThirdWidth`, `onLayout`. */
+export default function StatTile({ label, value, isOnHeader = false, isThirdWidth, onLayout }) {
   const isNarrow = useIsNarrowScreen();
 
   return (
@@ -16,7 +16,8 @@ export default function StatTile({ label, value, isOnHeader = false, onLayout })
       style={[
         styles.tile,
         isOnHeader ? styles.header : styles.light,
-        isNarrow ? styles.narrow : styles.thirdWidth,
+        isNarrow && styles.narrow,
+        (isThirdWidth ?? !isNarrow) && styles.thirdWidth,
       ]}
     >
       <Text

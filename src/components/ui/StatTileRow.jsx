@@ -6,10 +6,13 @@ import Card from './Card';
 import StatTile from './StatTile';
 import SummaryRow from './SummaryRow';
 
-function FittedTiles({ tiles }) {
-  const [isWrapped, setIsWrapped] = useState(false);
+// Each layout is tried when the one before it wraps.
+const NEXT_LAYOUTS = { equalTiles: 'unequalTiles', unequalTiles: 'lines' };
 
-  if (isWrapped) {
+function FittedTiles({ tiles }) {
+  const [layoutName, setLayoutName] = useState('equalTiles');
+
+  if (layoutName === 'lines') {
     return (
       <Card>
         {tiles.map((tile) => (
@@ -20,13 +23,18 @@ function FittedTiles({ tiles }) {
   }
 
   function detectWrap({ nativeEvent }) {
-    if (nativeEvent.layout.y > 0) setIsWrapped(true);
+    if (nativeEvent.layout.y > 0) setLayoutName(NEXT_LAYOUTS[layoutName]);
   }
 
   return (
-    <View style={styles.row}>
+    <View key={layoutName} style={styles.row}>
       {tiles.map((tile) => (
-        <StatTile key={tile.label} onLayout={detectWrap} {...tile} />
+        <StatTile
+          key={tile.label}
+          isThirdWidth={layoutName === 'equalTiles'}
+          onLayout={detectWrap}
+          {...tile}
+        />
       ))}
     </View>
   );

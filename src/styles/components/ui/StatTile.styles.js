@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The basis is the content's width, so a long amount widens its tile instead of being cut.
   tile: { flexGrow: 1, flexShrink: 1 },
-  thirdWidth: { minWidth: '28%' },
+  thirdWidth: { minWidth: '31%' },
   narrow: { paddingHorizontal: spacing.md },
   light: {
     gap: spacing.xxs,

@@ -73,7 +73,7 @@ export default function ImportRowSheets({
       />
       <TimeSheet
         {...getSheetProps('local_time')}
-        title={title}
+        title={isTimeMissing ? t('preview.timeQuestion') : title}
         subtitle={isTimeMissing ? t('preview.timeHint') : formatRowDetails(row)}
         onSelect={(time) =>
           isTimeMissing ? onChange({ default_time: time }) : fixRow({ local_time: time })

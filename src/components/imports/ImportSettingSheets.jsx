@@ -44,7 +44,8 @@ export default function ImportSettingSheets({ preview, column, getSheetProps, on
       />
       <OptionSheet
         {...getSheetProps('sheet')}
-        title={t('preview.sheet')}
+        title={t('preview.sheetQuestion')}
+        subtitle={t('preview.sheetHint')}
         options={preview.sheet_names.map((label, value) => ({ value, label }))}
         value={preview.sheet_index}
         onSelect={(sheetIndex) => onChange({ sheet_index: sheetIndex })}

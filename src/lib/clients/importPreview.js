@@ -32,6 +32,7 @@ export function getImportKind({ rows }) {
 export function formatCommitLabel(preview) {
   if (needsDateOrder(preview)) return t('preview.needsDateOrder');
   const { rows, counts } = preview;
+  if (counts.ready === 0 && counts.invalid > 0) return t('preview.needsFix');
   const kinds = [...new Set(rows.filter((row) => row.status === 'ready').map((row) => row.kind))];
   const kind = kinds.length > 1 ? 'mixed' : (kinds[0] ?? 'none');
   return t(`preview.commit.${kind}`, { count: counts.ready });

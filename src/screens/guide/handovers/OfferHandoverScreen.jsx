@@ -55,6 +55,7 @@ export default function OfferHandoverScreen({ navigation, route }) {
           icon={Handshake}
           title={t('offer.emptyTitle')}
           message={t('offer.emptyMessage')}
+          action={<Button label={t('actions.goBack')} onPress={() => navigation.goBack()} />}
         />
       );
     }

@@ -4,7 +4,7 @@ const { defineConfig } = require('@playwright/test');
 
 const { findChromium } = require('./e2e/support/findChromium');
 
-const SCREENSHOT_SPECS = '**/e2e/screenshots/*.spec.js';
+const SCREENSHOT_SPECS = '**/e2e/screenshots/**/*.spec.js';
 
 function createScreenshotProject(width, height) {
   return {

@@ -1,67 +1,29 @@
-const { test, expect, BOZEMAN, capturePage, createEmail, signUp } = require('../support');
-const { submitCard } = require('../support/bookingSteps');
-const { openCalendarDate } = require('../support/calendar');
+const { test, expect, capturePage, createEmail } = require('../../support');
+const { openCalendarDate } = require('../../support/calendar');
 const {
   closeSection,
-  fillNewPackage,
   openPackageEditor,
   openSection,
   savePackage,
   selectOption,
-} = require('../support/catalog');
-const { addDays, DAY_SECONDS, formatDate, getDateFromToday } = require('../support/dates');
-const { fillGuestForm } = require('../support/guestForms');
-const { fillCode, fillVisitorDetails, payOnCardPage } = require('../support/site');
-const { pressButton } = require('../support/steps');
-const { captureWhenVisible } = require('./steps');
+} = require('../../support/catalog');
+const { DAY_SECONDS, formatDate } = require('../../support/dates');
+const { fillGuestForm } = require('../../support/guestForms');
+const { fillCode, fillVisitorDetails, payOnCardPage } = require('../../support/site');
+const { pressButton } = require('../../support/steps');
+const { captureWhenVisible } = require('../steps');
+const {
+  FIRST_SATURDAY,
+  FIRST_USE_OPTIONS,
+  publishPackage,
+  SECOND_SATURDAY,
+  setUpGuide,
+  THIRD_SATURDAY,
+} = require('./steps');
 
-test.use({
-  isSeeded: false,
-  hasOwnDatabase: true,
-  permissions: ['geolocation'],
-  geolocation: { latitude: BOZEMAN.lat, longitude: BOZEMAN.lng },
-});
+// The guide uses the app in `page`, and the client the site in `site`.
 
-async function setUpGuide({ page, api, app }) {
-  await app.open();
-  await signUp(page, api, { email: createEmail(), name: 'Robin Ames', role: 'guide' });
-  await pressButton(page, 'Use my location');
-  await page.getByRole('button', { name: /^Time zone, Denver/ }).waitFor();
-  await pressButton(page, 'Save and continue');
-  await pressButton(page, 'Connect payouts');
-  await pressButton(app.webPage, 'Finish setup');
-  await pressButton(page, 'Done');
-}
-
-async function publishPackage(page) {
-  await pressButton(page, /^Add your first trip/);
-  await fillNewPackage(page, { title: 'Saturday paddle', price: '60' });
-  await savePackage(page);
-}
-
-test('the first guide and the first client of an empty database', async ({ page, api, app }) => {
-  await setUpGuide({ page, api, app });
-  await captureWhenVisible(page, '2 of 4 done', 'first-use-checklist');
-  await publishPackage(page);
-  await captureWhenVisible(page, 'Package saved', 'first-use-published');
-
-  await app.open();
-  await signUp(page, api, { email: createEmail() });
-  await captureWhenVisible(page, 'Saturday paddle', 'first-use-explore');
-  await pressButton(page, /Saturday paddle/);
-  await captureWhenVisible(page, 'Pick a time', 'first-use-detail');
-  await pressButton(page, 'Book now');
-  await pressButton(page, 'Pay $60.00');
-  await submitCard(app);
-  await captureWhenVisible(page, 'You’re booked!', 'first-use-booked');
-});
-
-// The steps of the walk below. The guide uses the app in `page`, and the client the site in `site`.
-
-// Far enough ahead for free cancellation, on whichever weekday the test runs.
-const FIRST_SATURDAY = getDateFromToday(13 - new Date().getUTCDay());
-const SECOND_SATURDAY = addDays(FIRST_SATURDAY, 7);
-const THIRD_SATURDAY = addDays(FIRST_SATURDAY, 14);
+test.use(FIRST_USE_OPTIONS);
 
 const pressLink = (site, name) => site.getByRole('link', { name }).first().click();
 

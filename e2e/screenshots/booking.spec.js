@@ -78,7 +78,7 @@ test('my trips', async ({ page, api, app }) => {
   await app.openTab('My Trips');
   await captureWhenVisible(page, 'Upcoming', 'my-trips');
 
-  await pressButton(page, /Emerald Lake.*Confirmed/);
+  await pressButton(page, /^In \d+ days.*Confirmed/);
   await captureWhenVisible(page, 'Your guide', 'client-booking');
   await captureSheet(page, 'Cancel trip', 'client-booking-cancel');
   await closeSheet(page);

@@ -1,6 +1,6 @@
 const { test, captureScreen, createGuide, createPackage, SEED_GUIDE_EMAIL } = require('../support');
 const { openProfileRow, openSales } = require('../support/guideSteps');
-const { chooseCsvFile } = require('../support/imports');
+const { chooseCsvFile, chooseWorkbook } = require('../support/imports');
 const { pressButton } = require('../support/steps');
 const { captureAndCloseSheet, captureFrom, captureWhenVisible, holdResponses } = require('./steps');
 
@@ -91,4 +91,20 @@ test('Import', async ({ api, app, page }) => {
   await pressButton(page, 'Back');
   await captureWhenVisible(page, 'Your imports', 'import-history');
   await captureAndCloseSheet(page, 'Undo season.csv', 'import-undo-sheet');
+});
+
+test('Import of a workbook with two sheets and no times', async ({ api, app, page }) => {
+  const guide = await createGuide(api);
+  await createPackage(guide, { schedule_rules: [] });
+  const heading = ['Guest', 'Trip', 'Date', 'People'];
+  await app.open({ as: guide });
+  await pressButton(page, /Import them$/);
+  await chooseWorkbook(page, {
+    Summer: [heading, ['Hank Mercer', 'Morning float', '2030-07-18', 2]],
+    Autumn: [heading, ['Ana Reyes', 'Morning float', '2030-10-19', 1]],
+  });
+
+  await captureWhenVisible(page, 'Fix a row to continue', 'import-workbook');
+  await captureAndCloseSheet(page, /^Sheet/, 'import-worksheet-sheet');
+  await captureAndCloseSheet(page, 'Set time, row 2', 'import-time-sheet');
 });

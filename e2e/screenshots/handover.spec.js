@@ -30,6 +30,17 @@ test('the sender of a handover', async ({ api, app, page }) => {
   await captureWhenVisible(page, 'This offer has ended', 'handover-ended');
 });
 
+test('a booking that was cancelled before its offer', async ({ api, app, page }) => {
+  const { guide, client, booking } = await createOfferWithReceiver(api);
+  await openBooking(app, guide, booking);
+  await getButton(page, /^Hand over to another guide/).waitFor();
+  await client.post(`/bookings/${booking.id}/cancel`, {});
+
+  await pressButton(page, /^Hand over to another guide/);
+
+  await captureWhenVisible(page, 'Nothing to hand over', 'handover-empty');
+});
+
 test('the receiver of a handover', async ({ api, app, page }) => {
   const offer = await createOfferWithReceiver(api);
   await offerBooking(offer);

@@ -32,6 +32,13 @@ test('a guide collects on a phone booking', async ({ api, app, page }) => {
   await captureWhenVisible(page, 'Share link', 'money-link');
 });
 
+test('the receipt of a partial write-off', async ({ api, app, page }) => {
+  const { guide, booking } = await createDepositOffer(api);
+  await guide.post(`/bookings/${booking.id}/write-off`, { amount_cents: 2500 });
+  await openBooking(app, guide, booking);
+  await captureFrom(page, page.getByText('$80.00 due').last(), 'money-partly-written-off');
+});
+
 test('the page of a payment link', async ({ api, page }) => {
   const { guide, slot } = await createOffer(api);
   const booking = await createOutsideBooking(guide, slot, { paid: false, party_size: 3 });

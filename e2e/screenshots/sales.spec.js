@@ -2,11 +2,14 @@ const {
   test,
   expect,
   captureScreen,
+  createBooking,
   createGuide,
+  createOutsideBooking,
   createPackage,
   listSlots,
   SEED_GUIDE_EMAIL,
 } = require('../support');
+const { createOffer } = require('../support/bookingSteps');
 const { openCalendarDate } = require('../support/calendar');
 const { openSales } = require('../support/guideSteps');
 const { captureFrom, LONG_TITLE } = require('./steps');
@@ -40,6 +43,16 @@ test('Sales', async ({ api, app, page }) => {
   await page.getByRole('button', { name: 'See all' }).click();
   await expect(page.getByText('Open a booking to record a payment')).toBeVisible();
   await captureScreen(page, 'sales-due');
+});
+
+test('Sales with five-figure amounts', async ({ api, app, page }) => {
+  const { guide, client, slot } = await createOffer(api, { price_cents: 1_250_050 });
+  const booking = await createBooking(client, { slot, amountCents: 2_500_100 });
+  await guide.post(`/bookings/${booking.id}/refund`, { amount_cents: 1_250_050 });
+  await createOutsideBooking(guide, slot);
+  await openSales(app, guide);
+  await expect(page.getByText('By day')).toBeVisible();
+  await captureScreen(page, 'sales-five-figures');
 });
 
 test('Sales with two currencies and long text', async ({ api, app, page }) => {

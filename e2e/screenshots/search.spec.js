@@ -188,6 +188,18 @@ test("the owner's preview", async ({ api, app, page }) => {
   await captureScreen(page, 'search-detail-owner');
 });
 
+test('a map with more trips than it can count', async ({ app, page }) => {
+  // The server's limit is thousands of trips, which the seed does not have.
+  await page.route(/\/package-clusters/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), is_truncated: true } });
+  });
+  await app.open({ mode: 'client' });
+  await pressButton(page, 'Map');
+  await expect(page.getByText(/^Too many trips/)).toBeVisible();
+  await captureScreen(page, 'search-map-truncated');
+});
+
 test('a map whose tiles do not load', async ({ app, page }) => {
   await app.open({ mode: 'client', storage: { 'preview.canLoadMapTiles': 'false' } });
   await pressButton(page, 'Map');

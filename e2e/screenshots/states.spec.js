@@ -1,48 +1,83 @@
-const { test, captureScreen } = require('../support');
-const { createBookedOffer, openBooking } = require('../support/bookingSteps');
+const { test, captureScreen, createOutsideBooking } = require('../support');
+const { createBookedOffer } = require('../support/bookingSteps');
+const { pressButton } = require('../support/steps');
 const { captureWhenVisible } = require('./steps');
 
-const SCREENS = [
-  {
-    name: 'my-trips',
-    urlPattern: /\/me\/bookings/,
-    async openScreen({ app, client }) {
-      await app.open({ as: client });
-      await app.openTab('My Trips');
-    },
-  },
-  {
-    name: 'client-booking',
-    // The screen would otherwise show the list's copy of the booking.
-    urlPattern: /\/bookings/,
-    openScreen: ({ app, client, booking }) => openBooking(app, client, booking),
-  },
-  {
-    name: 'guide-profile',
-    urlPattern: /\/guides\/[\w-]+$/,
-    openScreen: ({ app, guide }) => app.open({ mode: 'client', path: `/g/${guide.profile.slug}` }),
-  },
-  {
-    name: 'packages',
-    urlPattern: /\/me\/packages/,
-    async openScreen({ app, guide }) {
-      await app.open({ as: guide });
-      await app.openTab('Packages');
-    },
-  },
-];
+const openTab = (name) => (page) => page.getByRole('tab', { name }).click();
+const press = (name) => (page) => pressButton(page, name);
+const search = (text) => (page) => page.getByRole('searchbox').fill(text);
+const openProfileRow = (name) => [openTab('Profile'), press(name)];
 
-for (const { name, urlPattern, openScreen } of SCREENS) {
-  test(`${name} while it loads, and after a failure`, async ({ api, app, page }) => {
-    const offer = await createBookedOffer(api);
-    let failRequests;
-    const failure = new Promise((resolve) => (failRequests = resolve));
-    await page.route(urlPattern, (route) => failure.then(() => route.abort()));
+const getBookingPath = ({ booking }) => `/b/${booking.id}`;
+const getGuidePath = ({ guide }) => `/g/${guide.profile.slug}`;
+const getPackagePath = ({ tripPackage }) => `/p/${tripPackage.id}`;
 
-    await openScreen({ app, ...offer });
-    await captureScreen(page, `${name}-loading`);
+// Each screen is reached from the link of `getPath`, if any, by its `steps`. `url` matches the
+// requests that are delayed and then fail.
+const CLIENT_SCREENS = {
+  detail: { url: /\/packages\/[\w-]+$/, getPath: getPackagePath },
+  checkout: { url: /\/quote/, getPath: getPackagePath, steps: [press('Book now')] },
+  conversation: { url: /\/conversations/, getPath: getPackagePath, steps: [press('Ask Nora')] },
+  'guide-profile': { url: /\/guides\/[\w-]+$/, getPath: getGuidePath },
+  'my-trips': { url: /\/me\/bookings/, steps: [openTab('My Trips')] },
+  // The screen would otherwise show the list's copy of the booking.
+  'client-booking': { url: /\/bookings/, getPath: getBookingPath },
+  'change-party': {
+    url: /\/change-preview/,
+    getPath: getBookingPath,
+    steps: [press('Change guests')],
+  },
+  'change-date': { url: /\/slots/, getPath: getBookingPath, steps: [press('Change date')] },
+  messages: { url: /\/me\/conversations/, steps: [openTab(/^Inbox/), openTab(/^Messages/)] },
+  notices: { url: /\/me\/notifications/, steps: [openTab(/^Inbox/), openTab(/^Notices/)] },
+  'blocked-users': {
+    url: /\/me\/blocked-users/,
+    steps: [openTab('Account'), press('Blocked people')],
+  },
+  'delete-account': {
+    url: /\/me\/deletion-blockers/,
+    steps: [openTab('Account'), press('Delete account')],
+  },
+};
 
-    failRequests();
-    await captureWhenVisible(page, 'Retry', `${name}-error`);
-  });
+const GUIDE_SCREENS = {
+  day: { url: /\/me\/calendar/ },
+  month: { url: /\/me\/calendar\/month/, steps: [openTab('Month')] },
+  'booking-search': { url: /\/me\/(bookings|clients)/, steps: [press(/^Search/), search('moss')] },
+  'add-booking': { url: /\/entry-/, steps: [press('Add booking')] },
+  requests: { url: /\/me\/bookings/, steps: [openTab(/^Inbox/), openTab(/^Requests/)] },
+  packages: { url: /\/me\/packages/, steps: [openTab('Packages')] },
+  'package-editor': {
+    url: /\/packages\/[\w-]+$/,
+    steps: [openTab('Packages'), press(/Morning float/)],
+  },
+  profile: { url: /\/me\/guide-profile/, steps: [openTab('Profile')] },
+  clients: { url: /\/me\/clients/, steps: openProfileRow(/^Clients/) },
+  client: { url: /\/me\/clients\//, steps: [...openProfileRow(/^Clients/), press(/Eli Moss/)] },
+  imports: { url: /\/me\/imports/, steps: [...openProfileRow(/^Clients/), press('Import')] },
+  reviews: { url: /\/me\/reviews/, steps: openProfileRow(/^Reviews/) },
+  endorse: { url: /\/guides(\?|$)/, steps: openProfileRow(/^Endorse/) },
+  'calendar-feed': { url: /\/me\/calendar-feed/, steps: openProfileRow(/^Calendar feed/) },
+};
+
+function testScreens(role, screens) {
+  for (const [name, { url, getPath, steps = [] }] of Object.entries(screens)) {
+    test(`${name} while it loads, and after a failure`, async ({ api, app, page }) => {
+      const offer = await createBookedOffer(api);
+      await createOutsideBooking(offer.guide, offer.slot);
+      let failRequests;
+      const failure = new Promise((resolve) => (failRequests = resolve));
+      await page.route(url, (route) => failure.then(() => route.abort()));
+
+      await app.open({ as: offer[role], path: getPath?.(offer) });
+      for (const runStep of steps) await runStep(page);
+      await captureScreen(page, `state-${name}-loading`);
+
+      failRequests();
+      await captureWhenVisible(page, 'Retry', `state-${name}-error`);
+    });
+  }
 }
+
+testScreens('client', CLIENT_SCREENS);
+testScreens('guide', GUIDE_SCREENS);

@@ -50,6 +50,10 @@ test('a party that shrinks after a guest has signed', async ({ page, api, app })
   await pressButton(page, /Morning float/);
   await captureWhenVisible(page, 'Check names', 'guest-list-check-names');
   await captureSheet(page, /^Jo Rivera · 1/, 'guest-list-check-names-party');
+
+  await openBooking(app, client, booking);
+  await page.getByText('Anyone missing?').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'client-booking-check-names');
 });
 
 test("the client's questions and waiver", async ({ page, api, app }) => {

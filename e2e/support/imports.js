@@ -1,11 +1,25 @@
+const { requireFromServer } = require('./serverPackage');
 const { pressButton } = require('./steps');
 
-/** On the Import screen, picks a file with `lines` as its text. */
-async function chooseCsvFile(page, lines, name = 'season.csv') {
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+async function chooseFile(page, file) {
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a file');
-  const buffer = Buffer.from(lines.join('\r\n'));
-  await (await chooserPromise).setFiles({ name, mimeType: 'text/csv', buffer });
+  await (await chooserPromise).setFiles(file);
 }
 
-module.exports = { chooseCsvFile };
+/** On the Import screen, picks a file with `lines` as its text. */
+function chooseCsvFile(page, lines, name = 'season.csv') {
+  return chooseFile(page, { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) });
+}
+
+/** On the Import screen, picks a workbook. `rowsBySheet` maps a sheet's name to its rows. */
+async function chooseWorkbook(page, rowsBySheet) {
+  const writeExcelFile = requireFromServer('write-excel-file/node');
+  const sheets = Object.entries(rowsBySheet).map(([sheet, data]) => ({ sheet, data }));
+  const buffer = await writeExcelFile(sheets).toBuffer();
+  await chooseFile(page, { name: 'season.xlsx', mimeType: XLSX_TYPE, buffer });
+}
+
+module.exports = { chooseCsvFile, chooseWorkbook };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '../../hooks/ui/useIsNarrowScreen';
-import { formatPackagePrice, formatPriceDetail } from '../../lib/catalog/packagePrices';
+import { formatPackagePrice, formatPriceUnit } from '../../lib/catalog/packagePrices';
 import { formatDate, formatDuration } from '../../lib/format/dates';
 import { joinDetails } from '../../lib/format/text';
 import { styles } from '../../styles/components/guideProfile/GuidePackageRow.styles';
@@ -11,7 +11,7 @@ import Rating from '../ui/Rating';
 import Text from '../ui/Text';
 import PackageRow from '../ui/lists/PackageRow';
 
-const MAX_TRAILING_DETAIL_LENGTH = 12;
+const MAX_TRAILING_UNIT_LENGTH = 12;
 
 /** A package on a public profile. Its price moves below the title when it does not fit beside it. */
 export default function GuidePackageRow({ card, onPress }) {
@@ -20,15 +20,15 @@ export default function GuidePackageRow({ card, onPress }) {
   const nextDate =
     card.next_slot && t('card.nextSlot', { time: formatDate(card.next_slot.local_date) });
 
-  const priceDetail = formatPriceDetail(card);
-  const isPriceBelow = isNarrow || priceDetail.length > MAX_TRAILING_DETAIL_LENGTH;
+  const priceUnit = formatPriceUnit(card);
+  const isPriceBelow = isNarrow || priceUnit.length > MAX_TRAILING_UNIT_LENGTH;
 
   const trailingPrice = (
     <View style={styles.trailingPrice}>
       <Text variant="subheading" tone="accent">
         {formatPackagePrice(card)}
       </Text>
-      {priceDetail ? <Text variant="caption">{priceDetail}</Text> : null}
+      {priceUnit ? <Text variant="caption">{priceUnit}</Text> : null}
     </View>
   );
 
@@ -42,7 +42,9 @@ export default function GuidePackageRow({ card, onPress }) {
       onPress={onPress}
     >
       <Rating average={card.rating_avg} count={card.rating_count} />
-      {isPriceBelow ? <Price tripPackage={card} variant="subheading" style={styles.price} /> : null}
+      {isPriceBelow ? (
+        <Price isBaseOnly tripPackage={card} variant="subheading" style={styles.price} />
+      ) : null}
     </PackageRow>
   );
 }

@@ -93,7 +93,7 @@ export default function PartyFields({ bookingForm, booking, hasClientAccount }) 
         returnKeyType="done"
       />
       {booking || hasClientAccount ? null : <ClientSuggestions form={form} />}
-      <QueryState isCompact query={priceQuery} skeleton={<Skeleton height={PRICE_FIELDS_HEIGHT} />}>
+      <QueryState isInline query={priceQuery} skeleton={<Skeleton height={PRICE_FIELDS_HEIGHT} />}>
         {(price) => <PriceFields bookingForm={bookingForm} price={price} />}
       </QueryState>
       {booking ? (

@@ -37,7 +37,7 @@ function ScheduledStart({ bookingForm }) {
   return (
     <QueryState
       query={slotsQuery}
-      isCompact
+      isInline
       skeleton={<Skeleton height={SLOT_PICKER_HEIGHT} borderRadius={radius.button} />}
     >
       {() => (

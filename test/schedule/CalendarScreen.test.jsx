@@ -91,7 +91,7 @@ test('a failed load leaves no button floating over Retry', async () => {
   const errorResponse = createErrorResponse(400, 'invalid_input');
 
   await renderCalendar([], {
-    'GET /me/calendar': errorResponse,
+    'GET /me/calendar/guest-lists': errorResponse,
     'GET /me/calendar/agenda': errorResponse,
   });
 

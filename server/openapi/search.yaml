@@ -73,7 +73,7 @@ paths:
       summary: Group the packages in a map area for markers
       description: >-
         Takes the filters of `searchPackages`, and returns one cluster for each occupied cell of a
-        grid of at most 12 by 12. `west` > `east` crosses the antimeridian.
+        grid of at most 11 rows and 8 columns. `west` > `east` crosses the antimeridian.
       security: []
       parameters:
         - {
@@ -274,9 +274,14 @@ components:
     PackageCluster:
       type: object
       description: Some packages, their mean position, the box around them, and the best one's card.
-      required: [package_count, lat, lng, north, south, east, west, card]
+      required: [package_count, is_truncated, lat, lng, north, south, east, west, card]
       properties:
         package_count: { type: integer }
+        is_truncated:
+          type: boolean
+          description: >-
+            True when counting stopped at `package_count`, as it does in an area of over 500
+            packages. The box is then the whole cell, and the rest describes the counted packages.
         lat: { type: number }
         lng: { type: number }
         north: { type: number }
@@ -286,13 +291,9 @@ components:
         card: { $ref: '#/components/schemas/PackageCard' }
     PackageClusterList:
       type: object
-      required: [items, is_truncated]
+      required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/PackageCluster' } }
-        is_truncated:
-          type: boolean
-          description: >-
-            True when only the best matches are counted: 1,000, or 250 with `date` or `party_size`.
     GuideSearchCard:
       type: object
       required: [id, slug, display_name, area_name, rating_avg, rating_count, photo_url]

@@ -206,12 +206,13 @@ describe('the map', () => {
     expect(await screen.findByText('Night paddle')).toBeOnTheScreen();
   });
 
-  test('says when it does not mark every package in view', async () => {
-    await renderExplore({ clusters: createClusterList(undefined, { is_truncated: true }) });
+  test('shows a truncated count as a minimum', async () => {
+    const clusters = createClusterList(undefined, { package_count: 20, is_truncated: true });
+    await renderExplore({ clusters });
 
     fireEvent.press(screen.getByText('Map'));
 
-    expect(await screen.findByText(/Zoom in to see them all/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/one of 20 or more trips here/)).toBeOnTheScreen();
   });
 
   test('offers Retry when the markers do not load', async () => {

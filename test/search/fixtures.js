@@ -45,7 +45,7 @@ export function createClusterList(cards = [createCard()], overrides) {
   const [{ lat, lng }] = cards;
   const edges = { north: lat, south: lat, east: lng, west: lng };
   const cluster = { package_count: cards.length, lat, lng, ...edges, card: cards[0] };
-  return { items: [cluster], is_truncated: false, ...overrides };
+  return { items: [{ ...cluster, is_truncated: false, ...overrides }] };
 }
 
 export function createSlot(id, local_date, seats_available) {

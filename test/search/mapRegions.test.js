@@ -52,8 +52,16 @@ describe('getVisibleEdges', () => {
 });
 
 describe('getClusterRegion', () => {
+  const region = { lat: 48, lng: -114, latDelta: 3, lngDelta: 3 };
+
   test('returns null for packages that share a pin', () => {
-    expect(getClusterRegion({ north: 48, south: 48, east: -114, west: -114 })).toBeNull();
+    expect(getClusterRegion({ north: 48, south: 48, east: -114, west: -114 }, region)).toBeNull();
+  });
+
+  test('doubles the zoom for a cluster that spans most of the region', () => {
+    const cluster = { north: 49, south: 47, east: -113, west: -115 };
+
+    expect(getClusterRegion(cluster, region)).toEqual({ ...region, latDelta: 1.5, lngDelta: 1.5 });
   });
 });
 
@@ -72,6 +80,15 @@ describe('mergeClusters', () => {
     const merged = mergeClusters(clusters, region, { width: 390, height: 540 });
 
     expect(merged.map((cluster) => cluster.package_count)).toEqual(expectedCounts);
+  });
+
+  test('marks a joined count as truncated when either part is', () => {
+    const region = { lat: 48, lng: -114, latDelta: 1, lngDelta: 1 };
+    const parts = [clusters[0], { ...clusters[1], is_truncated: true }];
+
+    const merged = mergeClusters(parts, region, { width: 390, height: 540 });
+
+    expect(merged).toMatchObject([{ package_count: 7, is_truncated: true }]);
   });
 });
 

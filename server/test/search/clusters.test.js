@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { blockUser, createBookableSlot, createClient } from '../support/factories.js';
 import { useTestServer } from '../support/server.js';
-import { createPackages, KALISPELL, LISBON, WHITEFISH } from './support.js';
+import { createPackages, KALISPELL, LISBON, searchPackages, WHITEFISH } from './support.js';
 
 const server = useTestServer();
 
@@ -40,6 +41,34 @@ describe('GET /package-clusters', () => {
     expect(await listClusters({ ...MONTANA, q: 'sail', party_size: 2 })).toMatchObject([
       { package_count: 1, card: { title: 'Sunset sail', party_total_cents: 10000 } },
     ]);
+  });
+
+  it('shows the card of the best match', async () => {
+    await createPackages(server, [{ title: 'Sunset walk' }, { title: 'Sunset sail' }]);
+    await createPackages(server, [{ title: 'Sail' }], { app_rating_avg: 5, app_rating_count: 200 });
+
+    expect(await listClusters({ ...MONTANA, q: 'sunset sail' })).toMatchObject([
+      { package_count: 3, card: { title: 'Sunset sail' } },
+    ]);
+  });
+
+  it('counts each package that a search of the area lists, once', async () => {
+    // Multiples of 22.5 degrees lie on the edges of cells, of areas and of the world.
+    const generateDegrees = (max) => fc.integer({ min: -max, max }).map((step) => step * 22.5);
+    const pin = fc.record({ lat: generateDegrees(4), lng: generateDegrees(8) });
+    const onCellEdges = [0, 16, 32, 64].map((degrees) => ({ lat: degrees, lng: -degrees }));
+    await createPackages(server, [...fc.sample(pin, { seed: 3, numRuns: 40 }), ...onCellEdges]);
+
+    const property = fc.asyncProperty(pin, pin, async (first, second) => {
+      const [south, north] = [first.lat, second.lat].toSorted((a, b) => a - b);
+      const area = { north, south, west: first.lng, east: second.lng };
+
+      const clusters = await listClusters(area);
+
+      const { items } = await searchPackages(server.api, { ...area, limit: 100 });
+      expect(clusters.reduce((sum, cluster) => sum + cluster.package_count, 0)).toBe(items.length);
+    });
+    await fc.assert(property, { seed: 3, numRuns: 40 });
   });
 
   it('covers both sides of the antimeridian', async () => {

@@ -26,7 +26,6 @@ export default function MapStatus({ query, mapState, hasMapFailed, onShowList })
   }
   if (failedQuery) return <ErrorBanner error={failedQuery.error} onRetry={failedQuery.refetch} />;
   if (!hasCurrentData(query) || !hasCurrentData(clustersQuery)) return null;
-  if (clustersQuery.data.is_truncated) return <Banner message={t('map.truncated')} />;
   if (clustersQuery.data.items.length === 0) {
     return <Banner title={t('map.emptyTitle')} message={t('map.emptyMessage')} />;
   }

@@ -3,20 +3,20 @@ import { View } from 'react-native';
 import { styles } from '../../styles/components/explore/PriceMarker.styles';
 import Text from '../ui/Text';
 
-/** `extraCount` is the number of further packages at the same pin. */
-export default function PriceMarker({ price, extraCount, isSelected }) {
+/** `countLabel` says how many packages the marker stands for, when it is more than one. */
+export default function PriceMarker({ price, countLabel, isSelected }) {
   return (
     <View style={[styles.marker, isSelected && styles.selected]}>
       <Text variant="control" tone={isSelected ? 'onHeader' : 'default'} allowFontScaling={false}>
         {price}
       </Text>
-      {extraCount > 0 ? (
+      {countLabel ? (
         <Text
           variant="captionStrong"
           tone={isSelected ? 'onHeaderSecondary' : 'accent'}
           allowFontScaling={false}
         >
-          +{extraCount}
+          {countLabel}
         </Text>
       ) : null}
     </View>

@@ -21,16 +21,25 @@ import SelectedCards from './SelectedCards';
 const MAX_LISTED_CLUSTER_SIZE = 10;
 const LOAD_TIMEOUT_MS = 10_000;
 
-function createMarker({ lat, lng, cards, package_count: count }, isSelected, t) {
+/** "+2" for two more packages, and "20+" for at least twenty. */
+function formatCount({ package_count: count, is_truncated: isTruncated }) {
+  if (isTruncated) return `${count}+`;
+  return count > 1 ? `+${count - 1}` : '';
+}
+
+function createMarker(cluster, isSelected, t) {
+  const { lat, lng, cards, package_count: count } = cluster;
   const price = formatPackagePrice(cards[0]);
+  const countLabel = formatCount(cluster);
+  const labelKey = cluster.is_truncated ? 'map.truncatedMarker' : 'map.marker';
   return {
     // A phone draws a marker's view once, so a changed label needs a new id.
-    id: `${cards[0].id}|${price}|${count}`,
+    id: `${cards[0].id}|${price}|${countLabel}`,
     lat,
     lng,
     isSelected,
-    accessibilityLabel: t('map.marker', { title: cards[0].title, price, count }),
-    view: <PriceMarker price={price} extraCount={count - 1} isSelected={isSelected} />,
+    accessibilityLabel: t(labelKey, { title: cards[0].title, price, count }),
+    view: <PriceMarker price={price} countLabel={countLabel} isSelected={isSelected} />,
   };
 }
 
@@ -83,7 +92,8 @@ export default function ResultMap({
 
   function openCluster(markerId) {
     const cluster = clusters[markers.findIndex((marker) => marker.id === markerId)];
-    const zoomRegion = cluster.package_count > MAX_LISTED_CLUSTER_SIZE && getClusterRegion(cluster);
+    const isLarge = cluster.is_truncated || cluster.package_count > MAX_LISTED_CLUSTER_SIZE;
+    const zoomRegion = isLarge && getClusterRegion(cluster, region);
     if (zoomRegion) map.current.moveToRegion(zoomRegion);
     selectCard(zoomRegion ? null : cluster.cards[0]);
   }

@@ -74,14 +74,19 @@ export function findCardCluster(clusters, card) {
   );
 }
 
-/** The region that fits a cluster, or null when zooming in would not separate its packages. */
-export function getClusterRegion({ north, south, east, west }) {
+/**
+ * The region that fits a cluster, at twice the zoom of `region` or more. Null when zooming in would
+ * not separate its packages.
+ */
+export function getClusterRegion({ north, south, east, west }, region) {
   if (Math.max(north - south, east - west) < MIN_CLUSTER_SPAN_DEGREES) return null;
+  const getDelta = (span, currentDelta) =>
+    Math.min(Math.max(span, MIN_CLUSTER_SPAN_DEGREES) * SPAN_PADDING_FACTOR, currentDelta / 2);
   return {
     lat: (north + south) / 2,
     lng: (east + west) / 2,
-    latDelta: Math.max(north - south, MIN_CLUSTER_SPAN_DEGREES) * SPAN_PADDING_FACTOR,
-    lngDelta: Math.max(east - west, MIN_CLUSTER_SPAN_DEGREES) * SPAN_PADDING_FACTOR,
+    latDelta: getDelta(north - south, region.latDelta),
+    lngDelta: getDelta(east - west, region.lngDelta),
   };
 }
 
@@ -89,6 +94,7 @@ function joinClusters(first, second) {
   return {
     ...first,
     package_count: first.package_count + second.package_count,
+    is_truncated: first.is_truncated || second.is_truncated,
     cards: [...first.cards, ...second.cards],
     north: Math.max(first.north, second.north),
     south: Math.min(first.south, second.south),

@@ -1,22 +1,74 @@
 import { crossesAntimeridian, needsSlot } from './search.js';
 
-const MAX_CLUSTERED_COUNT = 1000;
-const MAX_CLUSTERED_COUNT_WITH_SLOTS = 250;
-const MAX_CELLS_PER_SPAN = 10;
+// On a phone, a cell is then about as wide as a marker, or wider.
+const MAX_CELLS_PER_SPAN = { lat: 10, lng: 6 };
 const MIN_SPAN_DEGREES = 0.0001;
 
-/** A date or a party size reads the slots of each package, which is far slower than its pin. */
-export function getMaxClusteredCount(search) {
-  return needsSlot(search) ? MAX_CLUSTERED_COUNT_WITH_SLOTS : MAX_CLUSTERED_COUNT;
+const INDEX_ONLY_LIMITS = { maxAreaCount: 1000, maxCellCount: 20 };
+const ROW_READING_LIMITS = { maxAreaCount: 500, maxCellCount: 5 };
+
+/**
+ * @typedef {{ north: number, south: number, east: number, west: number }} Box
+ *
+ * @typedef {object} MapGrid
+ * @property {{ lat: number, lng: number }} cellSize In degrees.
+ * @property {(Box & { row: number, column: number })[]} cells Cut to the area. `row` and `column`
+ *   count cells from latitude and longitude 0.
+ */
+
+/**
+ * An area with up to `maxAreaCount` packages is counted in full. In a more crowded one, each cell
+ * stops at `maxCellCount` matches, so that the cost does not grow with the catalogue. Words, facts
+ * and slots cost a further read for each package.
+ */
+export function getCountLimits(search) {
+  const hasWords = search.tiers.some((tier) => tier.tsquery);
+  const readsRows = hasWords || search.facts.length > 0 || needsSlot(search);
+  return readsRows ? ROW_READING_LIMITS : INDEX_ONLY_LIMITS;
 }
 
 /** A power of two, so that the cells stay the same while the map is panned. */
-function getCellDegrees(spanDegrees) {
-  return 2 ** Math.ceil(Math.log2(Math.max(spanDegrees, MIN_SPAN_DEGREES) / MAX_CELLS_PER_SPAN));
+function getCellDegrees(spanDegrees, maxCellCount) {
+  return 2 ** Math.ceil(Math.log2(Math.max(spanDegrees, MIN_SPAN_DEGREES) / maxCellCount));
 }
 
-/** The size, in degrees, of the grid cells that divide a map area into clusters. */
-export function getCellSize(area) {
-  const lngSpan = area.east - area.west + (crossesAntimeridian(area) ? 360 : 0);
-  return { lat: getCellDegrees(area.north - area.south), lng: getCellDegrees(lngSpan) };
+/** Divides the range from `min` to `max` at the multiples of `step`. */
+function divideRange(min, max, step) {
+  const firstIndex = Math.floor(min / step);
+  return Array.from({ length: Math.floor(max / step) - firstIndex + 1 }, (value, offset) => {
+    const index = firstIndex + offset;
+    return { index, min: Math.max(index * step, min), max: Math.min((index + 1) * step, max) };
+  });
+}
+
+/** @returns {MapGrid} */
+export function createMapGrid(area) {
+  const { north, south, east, west } = area;
+  const lngSpan = east - west + (crossesAntimeridian(area) ? 360 : 0);
+  const cellSize = {
+    lat: getCellDegrees(north - south, MAX_CELLS_PER_SPAN.lat),
+    lng: getCellDegrees(lngSpan, MAX_CELLS_PER_SPAN.lng),
+  };
+  const columns = crossesAntimeridian(area)
+    ? [...divideRange(west, 180, cellSize.lng), ...divideRange(-180, east, cellSize.lng)]
+    : divideRange(west, east, cellSize.lng);
+  const cells = divideRange(south, north, cellSize.lat).flatMap((row) =>
+    columns.map((column) => ({
+      row: row.index,
+      column: column.index,
+      north: row.max,
+      south: row.min,
+      east: column.max,
+      west: column.min,
+    })),
+  );
+  return { cellSize, cells };
+}
+
+/** The matches that were not counted can be anywhere in the cell, so it becomes the cluster's box. */
+export function createCluster(matches, cell, maxCount) {
+  const isTruncated = matches.package_count === maxCount;
+  const { north, south, east, west } = isTruncated ? cell : matches;
+  const { package_count, lat, lng } = matches;
+  return { package_count, is_truncated: isTruncated, lat, lng, north, south, east, west };
 }

@@ -27,15 +27,11 @@ function buildPhotoUrl(bind, photoUrlTemplate) {
 
 /**
  * The package's first bookable slot, in the column `next_slot`. The conditions are those of
- * slot_availability, in a form that slots_open_index answers without a join.
+ * slot_availability, in a form that slots_open_index or slots_open_date_index answers without a join.
  * test/search/availability.test.js checks that the two agree.
  */
 export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
-  const localDate = date && bind(date, 'date');
-  // The starts_at bounds narrow the index scan; no time zone is a day away from UTC.
-  const dateCondition = date
-    ? `slots.local_date = ${localDate} AND starts_at > ${localDate} - 2 AND starts_at < ${localDate} + 3`
-    : 'true';
+  const dateCondition = date ? `slots.local_date = ${bind(date, 'date')}` : 'true';
   const currentTime = bind(now, 'timestamptz');
   return `
     SELECT next_slot
@@ -63,6 +59,11 @@ export function buildAvailability(bind, search) {
     };
   }
   return { columns: PACKAGE_CARD_INPUTS, join: '', nextSlot: `(${nextSlotQuery})` };
+}
+
+/** The join of buildAvailability, for a scan that builds no cards. */
+export function buildSlotJoin(bind, search) {
+  return needsSlot(search) ? buildAvailability(bind, search).join : '';
 }
 
 function buildCard(fields) {

@@ -1,11 +1,12 @@
 import { queryRow, queryRows } from '../../database/rows.js';
-import { createParameters, prepareStatement } from '../../database/statements.js';
+import { createParameters } from '../../database/statements.js';
 import { needsSlot } from '../../domain/search/search.js';
 import {
   buildAvailability,
   buildGuideCard,
   buildLocation,
   buildPackageCard,
+  buildSlotJoin,
 } from './cardFields.js';
 import { CANDIDATE_FILTERS, chooseCandidateFilters } from './searchCandidates.js';
 import { buildPackageFilters } from './searchConditions.js';
@@ -15,11 +16,11 @@ import {
   buildNearestQuery,
   buildRelevanceIndexQuery,
   buildTieredQuery,
+  createTieredStatement,
 } from './searchScans.js';
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
-const MAX_PREPARED_TIER_COUNT = 5;
 const SORT_INPUTS = `entry.id, entry.lat, entry.lng, entry.currency, entry.pricing_unit,
   entry.price_cents, entry.included_guest_count, entry.extra_guest_cents, entry.rating_avg,
   entry.rating_count`;
@@ -28,7 +29,7 @@ const SORT_INPUTS = `entry.id, entry.lat, entry.lng, entry.currency, entry.prici
 const ORDERS = {
   nearest: (bind, scan, search) => buildNearestQuery(bind, scan, search.position),
   relevance: (bind, scan, search, tier) =>
-    tier.tsquery && !tier.candidateFilter
+    !tier.title && !tier.candidateFilter && (tier.tsquery || search.facts.length > 0)
       ? buildRelevanceIndexQuery(bind, scan, search.area)
       : buildBestRatedQuery(bind, scan),
 };
@@ -62,13 +63,6 @@ function buildJsonArray(cards) {
   return `concat('[', array_to_string(${cards}, ','), ']')`;
 }
 
-/** Long texts have too many different statements to keep. */
-function createStatement({ tiers }, text, values) {
-  return tiers.length <= MAX_PREPARED_TIER_COUNT
-    ? prepareStatement(text, values)
-    : { text, values };
-}
-
 function buildPackageSearch(search, cardType) {
   const { values, bind } = createParameters();
   const { columns, join, nextSlot } = buildAvailability(bind, search);
@@ -86,7 +80,7 @@ function buildPackageSearch(search, cardType) {
       (array_agg(sort_value))[${limit}] AS sort_value,
       (array_agg(id))[${limit}] AS id
     FROM (${buildMatchQuery(bind, search, { columns, join, rowCount })}) entry`;
-  return createStatement(search, text, values);
+  return createTieredStatement(search, text, values);
 }
 
 /**
@@ -99,16 +93,12 @@ export async function findPackageSearchPage(connection, search, cardType) {
   return queryRow(connection, buildPackageSearch({ ...search, tiers }, cardType));
 }
 
-function buildSlotJoin(bind, search) {
-  return needsSlot(search) ? buildAvailability(bind, search).join : '';
-}
-
 function querySortInputs(connection, search, { rowCount, buildJoin = () => '' }) {
   const { values, bind } = createParameters();
   const scan = { columns: SORT_INPUTS, join: buildJoin(bind, search), rowCount };
   return queryRows(
     connection,
-    createStatement(search, buildMatchQuery(bind, search, scan), values),
+    createTieredStatement(search, buildMatchQuery(bind, search, scan), values),
   );
 }
 
@@ -128,23 +118,6 @@ export async function listSortInputs(connection, search, maxCount) {
   const after = { tier: first.tier, sortValue: first.sort_value, id: first.id };
   const laterScan = { rowCount: maxCount - 1 };
   return [first, ...(await querySortInputs(connection, { ...tieredSearch, after }, laterScan))];
-}
-
-/** Groups the first `maxCount` matches by grid cell. The cell with the best match comes first. */
-export async function listMatchClusters(connection, search, { cellSize, maxCount }) {
-  const tiers = await chooseCandidateFilters(connection, search, maxCount);
-  const { values, bind } = createParameters();
-  const columns = 'entry.id, entry.lat, entry.lng';
-  const scan = { columns, join: buildSlotJoin(bind, search), rowCount: maxCount };
-  const text = `
-    SELECT (array_agg(id ORDER BY tier, sort_value, id))[1] AS first_id, count(*) AS package_count,
-      avg(lat) AS lat, avg(lng) AS lng,
-      max(lat) AS north, min(lat) AS south, max(lng) AS east, min(lng) AS west
-    FROM (${buildMatchQuery(bind, { ...search, tiers }, scan)}) entry
-    GROUP BY floor(entry.lat / ${bind(cellSize.lat, 'float8')}),
-      floor(entry.lng / ${bind(cellSize.lng, 'float8')})
-    ORDER BY min(ARRAY[tier, sort_value]), first_id`;
-  return queryRows(connection, createStatement(search, text, values));
 }
 
 /** Whether any package matches the tier. MATERIALIZED keeps the planner on the inverted index. */

@@ -4,14 +4,14 @@
 
 import { queryRow } from '../../database/rows.js';
 import { createParameters, prepareStatement } from '../../database/statements.js';
-import { buildAreaMatch, buildFactMatch, buildTierMatch } from './searchConditions.js';
+import { buildAreaMatch, buildTierMatch } from './searchConditions.js';
 
 const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
-const FACT_SAMPLE_SIZE = 300;
-const MAX_FACT_SAMPLE_MATCH_COUNT = 3;
+// The more rows a scan in result order must find, the more candidates it is worth sorting instead.
+const MAX_CANDIDATES_PER_ROW = 4;
 
 function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
   return `SELECT package_id FROM slots
@@ -25,7 +25,6 @@ export const CANDIDATE_FILTERS = {
   area: (bind, search, tier) =>
     `${buildAreaMatch(bind, search.area)} AND ${buildTierMatch(bind, tier)}`,
   date: (bind, search) => `id = ANY (ARRAY(${buildOpenSlotsQuery(bind, search)}))`,
-  facts: buildFactMatch,
 };
 
 /** Stops counting past `maxCount`. The sub-select hides it from the planner. */
@@ -39,25 +38,19 @@ async function countRows(connection, maxCount, buildQuery) {
 /** With keywords, only the area's matches are read, so it may hold more packages. */
 function getMaxAreaPackageCount(tier, rowCount) {
   if (tier.tsquery) return Math.ceil(MAX_AREA_MATCH_COUNT / tier.fraction);
-  return Math.max(MAX_AREA_PACKAGE_COUNT, 2 * rowCount);
+  return Math.max(MAX_AREA_PACKAGE_COUNT, MAX_CANDIDATES_PER_ROW * rowCount);
 }
 
-function countAreaPackages(connection, area, maxCount) {
+export function countAreaPackages(connection, area, maxCount) {
   const buildQuery = (bind) => `SELECT FROM package_search WHERE ${buildAreaMatch(bind, area)}`;
   return countRows(connection, maxCount, buildQuery);
 }
 
-function countOpenSlots(connection, search) {
-  const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)} ORDER BY seats_open`;
-  return countRows(connection, MAX_OPEN_SLOT_COUNT, buildQuery);
-}
-
-/** Counts in a sample, because an inverted index reads every match before it returns the first. */
-function countFactSampleMatches(connection, search) {
-  const buildQuery = (bind) => `SELECT
-    FROM (SELECT difficulty, languages FROM package_search ORDER BY id LIMIT ${FACT_SAMPLE_SIZE}) entry
-    WHERE ${buildFactMatch(bind, search)}`;
-  return countRows(connection, MAX_FACT_SAMPLE_MATCH_COUNT, buildQuery);
+/** Ids are random, so the packages whose id starts with 0 or 1 are a sample of an eighth. */
+async function estimateOpenSlotCount(connection, search) {
+  const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)}
+    AND package_id < '20000000-0000-0000-0000-000000000000' ORDER BY package_id`;
+  return 8 * (await countRows(connection, MAX_OPEN_SLOT_COUNT / 8, buildQuery));
 }
 
 /**
@@ -65,8 +58,9 @@ function countFactSampleMatches(connection, search) {
  * A tier without one is scanned in result order, until it has `rowCount` rows.
  */
 export async function chooseCandidateFilters(connection, search, rowCount) {
-  const { tiers, totalCount, area, date, difficulty, language } = search;
-  const hasFewMatches = (tier) => tier.fraction * totalCount <= MAX_KEYWORD_MATCH_COUNT;
+  const { tiers, totalCount, area, date } = search;
+  const maxMatchCount = Math.max(MAX_KEYWORD_MATCH_COUNT, MAX_CANDIDATES_PER_ROW * rowCount);
+  const hasFewMatches = (tier) => tier.fraction * totalCount <= maxMatchCount;
   // A title has its own index in result order.
   const broadTiers = tiers.filter((tier) => !tier.title && !hasFewMatches(tier));
   const hasBroadTier = broadTiers.length > 0;
@@ -75,17 +69,13 @@ export async function chooseCandidateFilters(connection, search, rowCount) {
     area && hasBroadTier
       ? await countAreaPackages(connection, area, Math.max(...areaLimits))
       : Infinity;
-  const openSlotCount = date && hasBroadTier ? await countOpenSlots(connection, search) : Infinity;
-  const factMatchCount =
-    (difficulty || language) && hasBroadTier
-      ? await countFactSampleMatches(connection, search)
-      : Infinity;
+  const openSlotCount =
+    date && hasBroadTier ? await estimateOpenSlotCount(connection, search) : Infinity;
 
   function chooseFilter(tier) {
     if (tier.title) return undefined;
     if (hasFewMatches(tier)) return 'keywords';
     if (areaPackageCount <= getMaxAreaPackageCount(tier, rowCount)) return 'area';
-    if (factMatchCount <= MAX_FACT_SAMPLE_MATCH_COUNT) return 'facts';
     return openSlotCount <= MAX_OPEN_SLOT_COUNT ? 'date' : undefined;
   }
   return tiers.map((tier) => ({ ...tier, candidateFilter: chooseFilter(tier) }));

@@ -35,25 +35,21 @@ function buildAreaCondition(bind, area) {
       entry.lng <= ${bind(east, 'float8')})`;
 }
 
-/** The filters that few packages may meet, each with an index. Empty without them. */
-export function buildFactMatch(bind, { difficulty, language }) {
-  const conditions = [
-    difficulty && `entry.difficulty = ${bind(difficulty, 'text')}`,
-    language && `entry.languages @> ${bind([language], 'text[]')}`,
-  ];
-  return conditions.filter(Boolean).join(' AND ');
+/** The sub-select is there for the reasons of buildTierMatch. */
+function buildFactMatch(bind, facts) {
+  return `entry.fact_vector @@ (SELECT ${bind(facts.join(' & '), 'tsquery')})`;
 }
 
 /** Every filter on a package's own columns. The date and the free seats are tested on its slots. */
 export function buildPackageFilters(bind, search) {
-  const { blockedIds, category, area, partySize, youngestAge } = search;
+  const { blockedIds, category, area, partySize, youngestAge, facts } = search;
   const conditions = [
     buildNotBlockedCondition(bind, 'entry.guide_id', blockedIds),
     category && `entry.category = ${bind(category, 'text')}`,
     area && buildAreaCondition(bind, area),
-    partySize && `entry.capacity >= ${bind(partySize, 'int')}`,
+    partySize && `entry.capacity >= (SELECT ${bind(partySize, 'int')})`,
     youngestAge !== undefined && `entry.min_age <= ${bind(youngestAge, 'int')}`,
-    buildFactMatch(bind, search),
+    facts.length > 0 && buildFactMatch(bind, facts),
   ];
   return conditions.filter(Boolean).join(' AND ');
 }

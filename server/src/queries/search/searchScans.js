@@ -1,9 +1,12 @@
 // Queries that read one page of package_search or guide_search in result order. Each row has the
 // sort key `tier`, `sort_value` and `id`.
 
+import { prepareStatement } from '../../database/statements.js';
 import { crossesAntimeridian } from '../../domain/search/search.js';
 import { buildLocation } from './cardFields.js';
 import { buildAreaMatch, buildTierMatch } from './searchConditions.js';
+
+const MAX_PREPARED_TIER_COUNT = 5;
 
 /**
  * @typedef {object} Scan Asks for the first `rowCount` rows after the cursor's row, `after`.
@@ -30,16 +33,20 @@ function buildUnorderedQuery(bind, scan, sortValue) {
     WHERE ${condition} AND ${buildAfterCondition(bind, scan, sortValue)}`;
 }
 
+/** Hidden from the planner, which underestimates the matches and would sort them all for a long page. */
+function buildRowCount(scan) {
+  return `(SELECT ${scan.rowCount})`;
+}
+
 /**
  * Reads a GiST index in `indexOrder`. Rows can tie in that order, as those that share a pin do, so
- * every tie is fetched before the id decides. The sub-select hides the count from the planner,
- * which underestimates the matches and would sort them all for a long page.
+ * every tie is fetched before the id decides.
  */
 function buildGistOrderQuery(bind, scan, sortValue, indexOrder = 'sort_value') {
   return `
     SELECT * FROM (
       ${buildUnorderedQuery(bind, scan, sortValue)}
-      ORDER BY ${indexOrder} FETCH FIRST (SELECT ${scan.rowCount}) ROWS WITH TIES
+      ORDER BY ${indexOrder} FETCH FIRST ${buildRowCount(scan)} ROWS WITH TIES
     ) first_rows
     ORDER BY sort_value, id LIMIT ${scan.rowCount}`;
 }
@@ -52,7 +59,7 @@ export function buildNearestQuery(bind, scan, position) {
 /** @param {Scan} scan */
 export function buildBestRatedQuery(bind, scan) {
   return `${buildUnorderedQuery(bind, scan, 'entry.quality_rank')}
-    ORDER BY sort_value, entry.id LIMIT ${scan.rowCount}`;
+    ORDER BY sort_value, entry.id LIMIT ${buildRowCount(scan)}`;
 }
 
 /** One box that contains the area, since an ordered index scan cannot test two. */
@@ -88,4 +95,11 @@ export function buildTieredQuery(bind, scan, tiers, buildTierQuery) {
   });
   if (queries.length === 1) return queries[0];
   return `SELECT * FROM (${queries.join(' UNION ALL ')}) tiers LIMIT ${scan.rowCount}`;
+}
+
+/** Long texts have too many different statements to keep. */
+export function createTieredStatement({ tiers }, text, values) {
+  return tiers.length <= MAX_PREPARED_TIER_COUNT
+    ? prepareStatement(text, values)
+    : { text, values };
 }

@@ -3,7 +3,8 @@ import { createAuthenticator } from '../../middleware/authentication.js';
 import { rejectNulInUrl } from '../../middleware/input.js';
 import { createQueryValidator } from '../../middleware/inputValidators.js';
 import { listAlternatives } from '../../services/search/packageCards.js';
-import { listPackageClusters, searchPackagesAsJson } from '../../services/search/packageSearch.js';
+import { listPackageClusters } from '../../services/search/packageClusters.js';
+import { searchPackagesAsJson } from '../../services/search/packageSearch.js';
 import { searchGuides } from '../../services/search/search.js';
 
 /** The busiest request has only the middleware that it needs. The rest would add half to its cost. */

@@ -1,4 +1,3 @@
-import { getCellSize, getMaxClusteredCount } from '../../domain/search/mapGrid.js';
 import {
   chooseOrder,
   createNextCursor,
@@ -13,16 +12,12 @@ import {
   sortMatches,
 } from '../../domain/search/sorting.js';
 import { listPackageCardsByIds } from '../../queries/search/packageCards.js';
-import {
-  findPackageSearchPage,
-  listMatchClusters,
-  listSortInputs,
-} from '../../queries/search/packageSearch.js';
+import { findPackageSearchPage, listSortInputs } from '../../queries/search/packageSearch.js';
 import { resolveKeywords } from './keywords.js';
 import { getCardOptions } from './packageCards.js';
 
 /** Returns what the queries need from a request's filters, and the `correctedText`. */
-async function resolveSearch(context, user, query, { after, limit } = {}) {
+export async function resolveSearch(context, user, query, { after, limit } = {}) {
   const position = readPosition(query);
   const area = readMapArea(query);
   const order = chooseOrder({ position, area });
@@ -38,14 +33,13 @@ async function resolveSearch(context, user, query, { after, limit } = {}) {
     date: query.date,
     partySize: query.party_size,
     youngestAge: query.youngest_age,
-    difficulty: query.difficulty,
-    language: query.language,
+    facts: [query.difficulty, query.language].filter(Boolean),
     ...keywords,
     ...getCardOptions(context, user),
   };
 }
 
-function addPartyTotals(cards, partySize) {
+export function addPartyTotals(cards, partySize) {
   if (!partySize) return cards;
   return cards.map((card) => ({ ...card, party_total_cents: getPartyTotalCents(card, partySize) }));
 }
@@ -108,24 +102,4 @@ export async function searchPackagesAsJson(context, user, query) {
   }
   const { items, guides, ...otherFields } = await findIndexedPage(context, user, query, 'text');
   return `{"items":${items},"guides":${guides},${JSON.stringify(otherFields).slice(1)}`;
-}
-
-/** Returns the `PackageClusterList` schema. */
-export async function listPackageClusters(context, user, query) {
-  const search = await resolveSearch(context, user, query);
-  const maxCount = getMaxClusteredCount(search);
-  const rows = await listMatchClusters(context.database, search, {
-    cellSize: getCellSize(search.area),
-    maxCount: maxCount + 1,
-  });
-  const firstIds = rows.map((row) => row.first_id);
-  const cards = await listPackageCardsByIds(context.database, firstIds, search);
-  const rowsByFirstId = new Map(rows.map(({ first_id: id, ...row }) => [id, row]));
-  return {
-    items: addPartyTotals(cards, search.partySize).map((card) => ({
-      ...rowsByFirstId.get(card.id),
-      card,
-    })),
-    is_truncated: rows.reduce((sum, row) => sum + row.package_count, 0) > maxCount,
-  };
 }

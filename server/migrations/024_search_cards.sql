@@ -46,8 +46,9 @@ SELECT
   users.display_name AS guide_name,
   guide_profiles.slug AS guide_slug,
   guide_profiles.area_name,
-  guide_profiles.rating_avg,
-  guide_profiles.rating_count
+  -- A package without reviews shows the rating of its guide.
+  coalesce(packages.rating_avg, guide_profiles.rating_avg) AS rating_avg,
+  coalesce(nullif(packages.rating_count, 0), guide_profiles.rating_count) AS rating_count
 FROM packages
 JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
 JOIN users ON users.id = packages.guide_id;
@@ -75,6 +76,9 @@ SELECT
   packages.guide_id,
   packages.category,
   packages.capacity,
+  packages.min_age,
+  -- The languages and the difficulty, in a type that a GiST index can test.
+  array_to_tsvector(array_remove(packages.languages || packages.difficulty, NULL)) AS fact_vector,
   packages.lat,
   packages.lng,
   to_location(packages.lat, packages.lng) AS location,
@@ -94,9 +98,8 @@ SELECT
   cards.rating_count,
   array_to_string(split_search_words(packages.title), ' ') AS normalized_title,
   to_search_vector(headline) AS headline_vector,
-  to_search_vector(
-    concat_ws(' ', headline, users.display_name, guide_profiles.area_name, packages.description)
-  ) AS search_vector
+  to_search_vector(concat_ws(' ', headline, users.display_name, guide_profiles.area_name,
+    array_to_string(guide_profiles.served_places, ' '), packages.description)) AS search_vector
 FROM packages
 JOIN guide_profiles ON guide_profiles.user_id = packages.guide_id
 JOIN users ON users.id = packages.guide_id
@@ -116,10 +119,20 @@ SELECT
   get_quality_rank(guide_profiles) AS quality_rank,
   photo_storage_key,
   (SELECT to_json(guide_cards) FROM guide_cards WHERE id = users.id) AS card,
-  to_search_vector(concat_ws(' ', display_name, slug, area_name)) AS search_vector
+  to_search_vector(
+    concat_ws(' ', display_name, slug, area_name, array_to_string(served_places, ' '))
+  ) AS search_vector
 FROM guide_profiles
 JOIN users ON users.id = guide_profiles.user_id
 WHERE hidden_at IS NULL;
+
+DROP TRIGGER refresh_search ON guide_profiles;
+CREATE CONSTRAINT TRIGGER refresh_search
+  AFTER INSERT OR DELETE OR UPDATE OF slug, lat, lng, radius_km, area_name, served_places,
+    photo_storage_key, payouts_enabled, rating_avg, rating_count, app_rating_avg, app_rating_count,
+    hidden_at
+  ON guide_profiles
+  INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_guide_search_change('user_id');
 
 CREATE TABLE package_search (LIKE package_search_source, PRIMARY KEY (id));
 CREATE TABLE guide_search (LIKE guide_search_source, PRIMARY KEY (id));
@@ -142,9 +155,11 @@ CALL rebuild_search_tables();
 CREATE INDEX ON package_search (guide_id);
 
 -- Nearest first.
-CREATE INDEX ON package_search USING gist (location, capacity);
-CREATE INDEX ON package_search USING gist (category, location);
-CREATE INDEX ON package_search USING gist (location, search_vector tsvector_ops (siglen = 256));
+CREATE INDEX ON package_search USING gist (location, capacity, fact_vector tsvector_ops (siglen = 32));
+CREATE INDEX ON package_search USING gist (category, location, fact_vector tsvector_ops (siglen = 32));
+CREATE INDEX ON package_search USING gist (
+  location, fact_vector tsvector_ops (siglen = 32), search_vector tsvector_ops (siglen = 256)
+);
 
 -- Best rated first. With the position, a scan for a crowded map area skips the other packages within
 -- the index.
@@ -154,18 +169,31 @@ CREATE INDEX ON package_search (normalized_title, quality_rank, id);
 -- Orders by the distance of the rank from 0, and tests a search's words and filters without reading
 -- the table. Every rank meets the predicate, which keeps other queries from choosing this index.
 CREATE INDEX package_search_relevance_index ON package_search USING gist (
-  quality_rank, category, point(lng, lat), get_id_prefix(id), capacity, headline_vector,
-  search_vector
+  quality_rank, category, point(lng, lat), get_id_prefix(id), capacity,
+  fact_vector tsvector_ops (siglen = 32), headline_vector, search_vector
 ) WHERE quality_rank >= 0;
 
--- The candidates of a selective map area or of rare words.
-CREATE INDEX ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng, id, quality_rank);
+-- A map area. The first index has every column that clusters read, and the second tests words.
+CREATE INDEX package_search_area_index ON package_search USING gist (
+  point(lng, lat), category, capacity, fact_vector tsvector_ops (siglen = 32)
+) INCLUDE (lat, lng, id, quality_rank, guide_id, min_age, payouts_enabled, min_lead_time);
+CREATE INDEX package_search_area_words_index ON package_search USING gist (
+  point(lng, lat), category, capacity, fact_vector tsvector_ops (siglen = 32),
+  search_vector tsvector_ops (siglen = 256)
+);
+
+-- The candidates of rare words.
 CREATE INDEX ON package_search USING gin (headline_vector) WITH (fastupdate = off);
 CREATE INDEX ON package_search USING gin (search_vector) WITH (fastupdate = off);
 
 CREATE INDEX ON guide_search USING gist (location, area_box);
 CREATE INDEX ON guide_search (quality_rank, id);
 CREATE INDEX ON guide_search USING gin (search_vector) WITH (fastupdate = off);
+
+-- The slots of one date share a few pages, which stay cached while a search tests each package.
+DROP INDEX slots_open_date_index;
+CREATE INDEX slots_open_date_index ON slots (local_date, package_id, starts_at)
+  INCLUDE (seats_open, time_zone) WHERE seats_open > 0;
 
 -- The nearest guides whose area contains the origin. The planner expects few areas to contain a
 -- point and would sort them all, but in a city a thousand do, so sorting is turned off.

@@ -8,6 +8,7 @@ const MAX_COUNTED_TERM_COUNT = 5;
  * @property {string} [title] The normalized title to equal.
  * @property {string} [tsquery]
  * @property {'search_vector' | 'headline_vector'} [column] The column that `tsquery` tests.
+ * @property {boolean} [hasPrefix] Whether `tsquery` has a prefix that is not spelled out.
  * @property {number} [fraction] The estimated fraction of the packages that match `tsquery`.
  */
 
@@ -31,9 +32,11 @@ function createTier(column, terms, minCount = terms.length) {
   const formatCombination = (combination) => combination.map((term) => term.tsquery).join(' & ');
   const estimateFraction = (combination) =>
     combination.reduce((product, term) => product * getFraction(term, column), 1);
+  const tsquery = combinations.map(formatCombination).join(' | ');
   return {
     column,
-    tsquery: combinations.map(formatCombination).join(' | '),
+    tsquery,
+    hasPrefix: tsquery.includes(':*'),
     fraction: combinations.reduce((sum, combination) => sum + estimateFraction(combination), 0),
   };
 }

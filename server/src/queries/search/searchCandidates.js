@@ -35,6 +35,17 @@ async function countRows(connection, maxCount, buildQuery) {
   return (await queryRow(connection, prepareStatement(text, values))).count;
 }
 
+/**
+ * A GiST index cannot test a prefix, so a scan for one reads `rowCount / fraction` rows. That equals
+ * the number of matches at the square root.
+ */
+function getMaxMatchCount({ hasPrefix }, rowCount, totalCount) {
+  const breakEvenCount = hasPrefix
+    ? Math.sqrt(rowCount * totalCount)
+    : MAX_CANDIDATES_PER_ROW * rowCount;
+  return Math.max(MAX_KEYWORD_MATCH_COUNT, breakEvenCount);
+}
+
 /** With keywords, only the area's matches are read, so it may hold more packages. */
 function getMaxAreaPackageCount(tier, rowCount) {
   if (tier.tsquery) return Math.ceil(MAX_AREA_MATCH_COUNT / tier.fraction);
@@ -59,8 +70,8 @@ async function estimateOpenSlotCount(connection, search) {
  */
 export async function chooseCandidateFilters(connection, search, rowCount) {
   const { tiers, totalCount, area, date } = search;
-  const maxMatchCount = Math.max(MAX_KEYWORD_MATCH_COUNT, MAX_CANDIDATES_PER_ROW * rowCount);
-  const hasFewMatches = (tier) => tier.fraction * totalCount <= maxMatchCount;
+  const hasFewMatches = (tier) =>
+    tier.fraction * totalCount <= getMaxMatchCount(tier, rowCount, totalCount);
   // A title has its own index in result order.
   const broadTiers = tiers.filter((tier) => !tier.title && !hasFewMatches(tier));
   const hasBroadTier = broadTiers.length > 0;

@@ -170,7 +170,7 @@ CREATE INDEX ON package_search (normalized_title, quality_rank, id);
 -- the table. Every rank meets the predicate, which keeps other queries from choosing this index.
 CREATE INDEX package_search_relevance_index ON package_search USING gist (
   quality_rank, category, point(lng, lat), get_id_prefix(id), capacity,
-  fact_vector tsvector_ops (siglen = 32), headline_vector, search_vector
+  fact_vector tsvector_ops (siglen = 32), headline_vector, search_vector tsvector_ops (siglen = 384)
 ) WHERE quality_rank >= 0;
 
 -- A map area. The first index has every column that clusters read, and the second tests words.

@@ -126,12 +126,12 @@ describe('an email that keeps failing', () => {
     expect(listEmailTitles(client).slice(1)).toEqual([CANCELLATION, REFUND]);
   });
 
-  test('stops delaying the next one after its last attempt', async () => {
+  test('stops delaying the next one after six attempts', async () => {
     const { client } = await createRefundedBooking();
     failCancellationEmails();
     await server.runQueuedJobs();
-    await server.queryRows(`SELECT graphile_worker.permanently_fail_jobs(
-      array(SELECT id FROM graphile_worker.jobs WHERE attempts > 0))`);
+    await server.queryRows(`SELECT graphile_worker.reschedule_jobs(
+      array(SELECT id FROM graphile_worker.jobs WHERE attempts > 0), attempts => 6)`);
 
     await server.runQueuedJobs();
 

@@ -2,6 +2,9 @@
 
 import { enqueueJobs } from '../operations/jobs.js';
 
+// About 4 minutes of retries. A message that keeps failing must not withhold later ones for days.
+const MAX_BLOCKING_ATTEMPT_COUNT = 6;
+
 /** @param {{ taskName: string, notificationId: string, runAt?: Date }[]} deliveries */
 export function enqueueDeliveryJobs(connection, deliveries) {
   const jobs = deliveries.map(({ taskName, notificationId, runAt }) => ({
@@ -32,12 +35,12 @@ const PREVIOUS_NOTIFICATION_ID = `
 
 /**
  * For a query on `notifications`: when the job that delivers the recipient's previous notification
- * runs next, in wall-clock time, or NULL once that job has succeeded or used all its attempts.
+ * runs next, in wall-clock time, or NULL once that job has succeeded or keeps failing.
  * @param {string} taskName An SQL expression.
  */
 export function selectPreviousDeliveryTime(taskName) {
   return `(
     SELECT greatest(run_at, now()) FROM graphile_worker.jobs
     WHERE key = ${taskName} || ':' || ${PREVIOUS_NOTIFICATION_ID}
-      AND (attempts < max_attempts OR locked_at IS NOT NULL))`;
+      AND (attempts < ${MAX_BLOCKING_ATTEMPT_COUNT} OR locked_at IS NOT NULL))`;
 }

@@ -7,8 +7,6 @@ import { formatPartySize } from './formats.js';
 const PRODUCT_ID = { company: 'Trailhand', product: 'Bookings' };
 const FEED_REFRESH_INTERVAL_SECONDS = 3600;
 const FEED_BATCH_SIZE = 10;
-// RFC 5545's limit, which counts the space that starts a continuation line.
-const MAX_LINE_BYTE_COUNT = 75;
 const CALENDAR_END = 'END:VCALENDAR';
 
 const EVENT_STATUSES = {
@@ -77,34 +75,15 @@ export function createGuideEvent(booking) {
   });
 }
 
-/** True inside a UTF-8 character, where a line must not be folded. */
-function isContinuationByte(byte) {
-  return byte >= 0x80 && byte < 0xc0;
-}
-
-function foldLine(line) {
-  if (Buffer.byteLength(line) <= MAX_LINE_BYTE_COUNT) return line;
-  const bytes = Buffer.from(line);
-  const parts = [];
-  for (let start = 0; start < bytes.length;) {
-    let end = start + MAX_LINE_BYTE_COUNT - 1;
-    while (isContinuationByte(bytes[end])) end -= 1;
-    parts.push(bytes.toString('utf8', start, end));
-    start = end;
-  }
-  return parts.join('\r\n ');
+function renderFeedEvents(events) {
+  const text = ical({ events }).toString();
+  return text.slice(text.indexOf('BEGIN:VEVENT'), text.lastIndexOf(CALENDAR_END));
 }
 
 /**
- * An event's own toString() leaves its lines unfolded. The calendar's folds them with a new
- * TextEncoder for each character, which takes most of a large feed's time.
+ * The guide's feed, with one event for each booking. ical-generator takes about 0.4 ms for an event,
+ * so other requests run between its batches.
  */
-function renderFeedEvents(events) {
-  const text = ical({ events }).events().join('');
-  return text.split('\r\n').map(foldLine).join('\r\n');
-}
-
-/** The guide's feed, with one event for each booking. Other requests run between its batches. */
 export async function renderGuideCalendar(events) {
   let eventText = '';
   for (let index = 0; index < events.length; index += FEED_BATCH_SIZE) {

@@ -35,9 +35,10 @@ function createIndexPattern(term) {
 function createTermCondition(bind, term) {
   const pattern = createIndexPattern(term);
   const placeholder = bind(term, 'text');
+  // The planner takes `> 0` to remove two thirds of the pattern's rows, and `<> 0` almost none.
   const isMatch = isShortTerm(term)
-    ? `strpos(${NAME}, ${placeholder}) > 0 OR starts_with(${EMAIL}, ${placeholder})`
-    : `strpos(search_text, ${placeholder}) > 0`;
+    ? `strpos(${NAME}, ${placeholder}) <> 0 OR starts_with(${EMAIL}, ${placeholder})`
+    : `strpos(search_text, ${placeholder}) <> 0`;
   return `search_text LIKE ${bind(pattern, 'text')} AND (${isMatch})`;
 }
 

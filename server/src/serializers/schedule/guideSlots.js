@@ -2,10 +2,10 @@ import { isBooked } from '../../domain/bookings/bookingActions.js';
 import { sumByCurrency } from '../../domain/payments/currencyTotals.js';
 import { countSeatsForGuide, listSlotActions } from '../../domain/schedule/guideSlots.js';
 import { isCurrentBooking, sumPartySizes } from '../../domain/schedule/slotBookings.js';
-import { serializeBooking, serializeOwnFields } from '../bookings/bookings.js';
+import { serializeOwnFields } from '../bookings/bookings.js';
 import { serializeCancellation } from './cancellations.js';
 import { serializeRecipients } from './recipients.js';
-import { serializeSlot } from './slots.js';
+import { serializeSlot, serializeSlotTime } from './slots.js';
 
 function serializeAgendaBooking(booking) {
   return {
@@ -38,8 +38,8 @@ export function serializeAgendaSlot(slot, now) {
   };
 }
 
-/** The `GuideSlotFields` schema, with the serialized `bookings`. */
-function serializeSlotWithBookings(slot, bookings, now) {
+/** The `GuestListSlot` schema, from a slot of readGuestLists. */
+export function serializeGuestListSlot(config, slot, now) {
   const bookedParties = slot.bookings.filter(isBooked);
   return {
     package_title: slot.package_title,
@@ -51,7 +51,7 @@ function serializeSlotWithBookings(slot, bookings, now) {
     free_seat_count: countSeatsForGuide(slot),
     checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
     due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
-    bookings,
+    bookings: slot.bookings.map((row) => serializeOwnFields(config, row, 'guide', now)),
     waitlist_party_sizes: slot.waitlist_party_sizes,
     recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
     cancellation: serializeCancellation([slot]),
@@ -60,14 +60,11 @@ function serializeSlotWithBookings(slot, bookings, now) {
   };
 }
 
-/** The `GuideSlot` schema, from a slot with its `bookings` and `capturingCheckouts`. */
-export function serializeGuideSlot(config, slot, now) {
-  const bookings = slot.bookings.map((row) => serializeBooking(config, row, 'guide', now));
-  return serializeSlotWithBookings(slot, bookings, now);
-}
-
-/** The `GuestListSlot` schema, from a slot whose `bookings` are of listGuestListBookings. */
-export function serializeGuestListSlot(config, slot, now) {
-  const bookings = slot.bookings.map((row) => serializeOwnFields(config, row, 'guide', now));
-  return serializeSlotWithBookings(slot, bookings, now);
+/** The `GuideSlot` schema, in which each booking repeats the slot's times and its package. */
+export function serializeGuideSlot(config, slot, packages, now) {
+  const tripPackage = packages.find(({ package_id: id }) => id === slot.package_id);
+  const sharedFields = { ...serializeSlotTime(slot), ...tripPackage };
+  const guideSlot = serializeGuestListSlot(config, slot, now);
+  for (const booking of guideSlot.bookings) Object.assign(booking, sharedFields);
+  return guideSlot;
 }

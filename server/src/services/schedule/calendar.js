@@ -2,13 +2,11 @@ import { assertGuide } from '../../domain/accounts/users.js';
 import { assertCalendarSlotCount, MAX_CALENDAR_SLOT_COUNT } from '../../domain/schedule/limits.js';
 import { getMonthRange } from '../../domain/schedule/periods.js';
 import { assertDateRange } from '../../domain/time.js';
-import { listBookingPackages, listGuestListBookings } from '../../queries/bookings/slotBookings.js';
 import { getGuideTimeZone } from '../../queries/catalog/guideProfiles.js';
 import { listBookedSlotTotals } from '../../queries/schedule/calendarMonth.js';
 import { listCancelledDates } from '../../queries/schedule/closures.js';
 import { listGuideSlots, listOccupiedDates } from '../../queries/schedule/guideSlots.js';
 import { listTimeBlocks } from '../../queries/schedule/timeBlocks.js';
-import { serializeBookingPackage } from '../../serializers/bookings/bookings.js';
 import { serializeCalendar, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
 import { serializeCalendarMonth } from '../../serializers/schedule/calendarMonth.js';
 import {
@@ -16,7 +14,7 @@ import {
   serializeGuestListSlot,
   serializeGuideSlot,
 } from '../../serializers/schedule/guideSlots.js';
-import { addBookingSummaries, addSlotParties } from './guideSlots.js';
+import { addBookingSummaries, readGuestLists } from './guideSlots.js';
 
 /** Returns the guide's `timeZone`, and the serialized `timeBlocks` and `cancelledDates` of a range. */
 async function listClosures(database, guideId, { from, to }) {
@@ -47,9 +45,9 @@ async function readSchedule({ database, clock }, user, { from, to }) {
 
 export async function getCalendar(context, user, range) {
   const schedule = await readSchedule(context, user, range);
-  const slots = await addSlotParties(context.database, schedule.slotRows);
+  const { slots, packages } = await readGuestLists(context, schedule.slotRows);
   return serializeCalendar(schedule, slots, (slot, now) =>
-    serializeGuideSlot(context.config, slot, now),
+    serializeGuideSlot(context.config, slot, packages, now),
   );
 }
 
@@ -62,17 +60,10 @@ export async function getAgenda(context, user, range) {
 
 /** The calendar with each slot's times and each package stated once, instead of in each booking. */
 export async function getGuestLists(context, user, range) {
-  const { config, database } = context;
   const schedule = await readSchedule(context, user, range);
-  const packageIds = new Set(schedule.slotRows.map((slot) => slot.package_id));
-  const [slots, packages] = await Promise.all([
-    addSlotParties(database, schedule.slotRows, listGuestListBookings),
-    listBookingPackages(database, [...packageIds]),
-  ]);
-  return {
-    packages: packages.map((row) => serializeBookingPackage(config, row, 'guide')),
-    ...serializeCalendar(schedule, slots, (slot, now) => serializeGuestListSlot(config, slot, now)),
-  };
+  const { slots, packages } = await readGuestLists(context, schedule.slotRows);
+  const serializeSlot = (slot, now) => serializeGuestListSlot(context.config, slot, now);
+  return { packages, ...serializeCalendar(schedule, slots, serializeSlot) };
 }
 
 export async function getCalendarMonth({ database }, user, { month }) {

@@ -1,11 +1,17 @@
 import { createNotFoundError } from '../../domain/errors.js';
 import { isListedBooking } from '../../domain/schedule/slotBookings.js';
-import { listSlotBookings, listSlotBookingSummaries } from '../../queries/bookings/slotBookings.js';
+import {
+  listBookingPackages,
+  listGuestListBookings,
+  listSlotBookings,
+  listSlotBookingSummaries,
+} from '../../queries/bookings/slotBookings.js';
 import {
   findGuideSlot,
   listCapturingCheckouts,
   listGuideSlots,
 } from '../../queries/schedule/guideSlots.js';
+import { serializeBookingPackage } from '../../serializers/bookings/bookings.js';
 import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 
 function groupBySlotId(rows) {
@@ -18,7 +24,7 @@ function groupBySlotId(rows) {
 }
 
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
-export async function addSlotParties(connection, slots, listBookings = listSlotBookings) {
+async function addSlotParties(connection, slots, listBookings = listSlotBookings) {
   if (slots.length === 0) return [];
   const slotIds = slots.map((slot) => slot.id);
   const hasHolds = slots.some((slot) => slot.seats_held > 0);
@@ -55,10 +61,27 @@ export async function addBookingSummaries(connection, slots) {
   );
 }
 
-/** Returns the user's slot with its parties. Anyone else's is a 404 error. */
-export async function getOwnSlot(connection, user, slotId, now) {
+/** Returns the `slots` with their parties, and their serialized `packages`, which the parties omit. */
+export async function readGuestLists({ config, database }, slotRows) {
+  const packageIds = new Set(slotRows.map((slot) => slot.package_id));
+  const [slots, packageRows] = await Promise.all([
+    addSlotParties(database, slotRows, listGuestListBookings),
+    listBookingPackages(database, [...packageIds]),
+  ]);
+  const packages = packageRows.map((row) => serializeBookingPackage(config, row, 'guide'));
+  return { slots, packages };
+}
+
+/** Anyone else's slot is a 404 error. */
+async function getOwnSlotRow(connection, user, slotId, now) {
   const slot = await findGuideSlot(connection, user.id, slotId, now);
   if (!slot) throw createNotFoundError('slot', slotId);
+  return slot;
+}
+
+/** Returns the user's slot with its parties. */
+export async function getOwnSlot(connection, user, slotId, now) {
+  const slot = await getOwnSlotRow(connection, user, slotId, now);
   const [slotWithParties] = await addSlotParties(connection, [slot]);
   return slotWithParties;
 }
@@ -68,7 +91,9 @@ export async function listOwnSlots(connection, user, { from, to, now }) {
   return addSlotParties(connection, await listGuideSlots(connection, user.id, { from, to, now }));
 }
 
-export async function getGuideSlot({ config, database, clock }, user, slotId) {
-  const now = clock.now();
-  return serializeGuideSlot(config, await getOwnSlot(database, user, slotId, now), now);
+export async function getGuideSlot(context, user, slotId) {
+  const now = context.clock.now();
+  const slotRow = await getOwnSlotRow(context.database, user, slotId, now);
+  const { slots, packages } = await readGuestLists(context, [slotRow]);
+  return serializeGuideSlot(context.config, slots[0], packages, now);
 }

@@ -2498,7 +2498,7 @@ paths:
       tags: [ Search ]
       summary: Group the packages in a map area for markers
       description: >-
-        Takes the filters of `searchPackages`, and returns one cluster for each occupied cell of a grid of at most 11 rows and 8 columns. `west` > `east` crosses the antimeridian.
+        Takes the filters of `searchPackages`, and returns one cluster for each occupied cell of a grid of at most 9 rows and 8 columns. `west` > `east` crosses the antimeridian.
       security: []
       parameters:
         - { name: north, in: query, required: true, schema: { $ref: '#/components/schemas/PinLatitude' } }

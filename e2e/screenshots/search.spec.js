@@ -188,15 +188,18 @@ test("the owner's preview", async ({ api, app, page }) => {
   await captureScreen(page, 'search-detail-owner');
 });
 
-test('a map with more trips than it can count', async ({ app, page }) => {
-  // The server's limit is thousands of trips, which the seed does not have.
+test('a map with more trips than it counts', async ({ app, page }) => {
+  // Counting stops only past 500 trips in view, which the seed does not have.
   await page.route(/\/package-clusters/, async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), is_truncated: true } });
+    const items = (await response.json()).items.map((cluster) =>
+      cluster.package_count > 1 ? { ...cluster, package_count: 20, is_truncated: true } : cluster,
+    );
+    await route.fulfill({ response, json: { items } });
   });
   await app.open({ mode: 'client' });
   await pressButton(page, 'Map');
-  await expect(page.getByText(/^Too many trips/)).toBeVisible();
+  await expect(page.getByLabel(/or more trips here/).first()).toBeVisible();
   await captureScreen(page, 'search-map-truncated');
 });
 

@@ -73,7 +73,7 @@ paths:
       summary: Group the packages in a map area for markers
       description: >-
         Takes the filters of `searchPackages`, and returns one cluster for each occupied cell of a
-        grid of at most 11 rows and 8 columns. `west` > `east` crosses the antimeridian.
+        grid of at most 9 rows and 8 columns. `west` > `east` crosses the antimeridian.
       security: []
       parameters:
         - {

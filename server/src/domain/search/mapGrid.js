@@ -1,7 +1,7 @@
 import { crossesAntimeridian, needsSlot } from './search.js';
 
 // On a phone, a cell is then about as wide as a marker, or wider.
-const MAX_CELLS_PER_SPAN = { lat: 10, lng: 6 };
+const MAX_CELLS_PER_SPAN = { lat: 8, lng: 6 };
 const MIN_SPAN_DEGREES = 0.0001;
 
 const INDEX_ONLY_LIMITS = { maxAreaCount: 1000, maxCellCount: 20 };

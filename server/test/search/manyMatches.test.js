@@ -133,6 +133,17 @@ describe('a search with more than 500 title matches', () => {
     expect(body.items).toMatchObject([{ package_count: 5, is_truncated: true, ...cell }]);
   });
 
+  it('stops counting a crowded cell at 5 matches with a slot for the party', async () => {
+    const packages = await server.queryRows('SELECT * FROM packages LIMIT 6');
+    await Promise.all(packages.map((row) => createSlot(server, row)));
+
+    const { body } = await server.api
+      .get('/package-clusters', { ...AREA, party_size: 2 })
+      .expect(200);
+
+    expect(body.items).toMatchObject([{ package_count: 5, is_truncated: true }]);
+  });
+
   it('clusters the lowest rated match beside a crowded cell', async () => {
     const lowRating = { app_rating_avg: 1, app_rating_count: 200 };
     await createPackages(server, [{ title: 'Kayak lesson', ...WHITEFISH }], lowRating);

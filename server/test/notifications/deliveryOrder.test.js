@@ -44,7 +44,7 @@ function failCancellationEmails() {
   return failEmails(({ subject }) => subject.startsWith(CANCELLATION));
 }
 
-/** Delivers what is queued, and forgets it. */
+/** Runs the queued deliveries, and clears the recorded messages. */
 async function discardDeliveries() {
   await server.runQueuedJobs();
   server.mailbox.messages = [];
@@ -69,7 +69,7 @@ describe('a refund follows its cancellation', () => {
     const queuedJobs = await listJobs(server, 'send_notification_email');
     await startTestWorkers(server);
     onTestFinished(slowSend.finish);
-    // Every other email has had its turn.
+    // Every other email's job has run once.
     await waitUntil(async () => {
       const jobIds = (await listJobs(server, 'send_notification_email')).map(({ id }) => id);
       expect(queuedJobs.filter(({ id }) => jobIds.includes(id))).toHaveLength(1);

@@ -10,6 +10,8 @@ const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
+// Ids are random, so the packages whose id is below `maxId` are a sample of this fraction.
+const PACKAGE_SAMPLE = { fraction: 1 / 8, maxId: '20000000-0000-0000-0000-000000000000' };
 // The more rows a scan in result order must find, the more candidates it is worth sorting instead.
 const MAX_CANDIDATES_PER_ROW = 4;
 
@@ -57,11 +59,11 @@ export function countAreaPackages(connection, area, maxCount) {
   return countRows(connection, maxCount, buildQuery);
 }
 
-/** Ids are random, so the packages whose id starts with 0 or 1 are a sample of an eighth. */
 async function estimateOpenSlotCount(connection, search) {
+  const { fraction, maxId } = PACKAGE_SAMPLE;
   const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)}
-    AND package_id < '20000000-0000-0000-0000-000000000000' ORDER BY package_id`;
-  return 8 * (await countRows(connection, MAX_OPEN_SLOT_COUNT / 8, buildQuery));
+    AND package_id < '${maxId}' ORDER BY package_id`;
+  return (await countRows(connection, MAX_OPEN_SLOT_COUNT * fraction, buildQuery)) / fraction;
 }
 
 /**

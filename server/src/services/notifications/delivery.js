@@ -17,7 +17,7 @@ const ORDER_CHECK_DELAY_MS = 1000;
 /**
  * Returns undefined when the job has nothing to send. A retry can come hours later, when the account
  * is deleted or a reminder no longer applies. While the recipient's previous notification is still
- * on its way in this channel, it queues the job again, which keeps the order and frees the worker.
+ * pending in this channel, it queues the job again, which keeps the order and frees the worker.
  */
 async function prepareDelivery(database, taskName, { notification_id: notificationId }) {
   const notification = await findNotificationForDelivery(database, notificationId, taskName);

@@ -1,5 +1,6 @@
 const { test, captureScreen, createOutsideBooking } = require('../support');
 const { createBookedOffer } = require('../support/bookingSteps');
+const { openCalendarDate } = require('../support/calendar');
 const { pressButton } = require('../support/steps');
 const { captureWhenVisible } = require('./steps');
 
@@ -7,6 +8,7 @@ const openTab = (name) => (page) => page.getByRole('tab', { name }).click();
 const press = (name) => (page) => pressButton(page, name);
 const search = (text) => (page) => page.getByRole('searchbox').fill(text);
 const openProfileRow = (name) => [openTab('Profile'), press(name)];
+const openBookedDay = (page, { slot }) => openCalendarDate(page, slot.local_date);
 
 const getBookingPath = ({ booking }) => `/b/${booking.id}`;
 const getGuidePath = ({ guide }) => `/g/${guide.profile.slug}`;
@@ -43,6 +45,9 @@ const CLIENT_SCREENS = {
 const GUIDE_SCREENS = {
   day: { url: /\/me\/calendar/ },
   month: { url: /\/me\/calendar\/month/, steps: [openTab('Month')] },
+  // These two would otherwise show the copy in the week's guest lists.
+  'guest-list': { url: /\/guest-lists|\/slots\//, steps: [openBookedDay, press(/^Morning float/)] },
+  'guide-booking': { url: /\/guest-lists|\/bookings\//, steps: [openBookedDay, press(/Eli Moss/)] },
   'booking-search': { url: /\/me\/(bookings|clients)/, steps: [press(/^Search/), search('moss')] },
   'add-booking': { url: /\/entry-/, steps: [press('Add booking')] },
   requests: { url: /\/me\/bookings/, steps: [openTab(/^Inbox/), openTab(/^Requests/)] },
@@ -70,7 +75,7 @@ function testScreens(role, screens) {
       await page.route(url, (route) => failure.then(() => route.abort()));
 
       await app.open({ as: offer[role], path: getPath?.(offer) });
-      for (const runStep of steps) await runStep(page);
+      for (const runStep of steps) await runStep(page, offer);
       await captureScreen(page, `state-${name}-loading`);
 
       failRequests();

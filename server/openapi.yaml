@@ -4234,7 +4234,9 @@ components:
           additionalProperties: { type: string }
           description: What identifies a target other than the booking.
         guide_slug: { type: string }
-        is_read: { type: boolean }
+        is_read:
+          type: boolean
+          description: True from the start when it reports the user's own action.
         created_at: { $ref: '#/components/schemas/Timestamp' }
     NotificationPage:
       type: object

@@ -5,7 +5,8 @@ const { DAY_SECONDS } = require('../support/dates');
 const getInboxTab = (page) => page.getByRole('tab', { name: /^Inbox/ });
 
 test('a notification opens its booking and leaves the badge', async ({ page, api, app }) => {
-  const { client, booking } = await createBookedOffer(api);
+  const { client, guide, booking } = await createBookedOffer(api, { booking_mode: 'request' });
+  await guide.post(`/bookings/${booking.id}/approve`, {});
   await app.open({ as: client });
   await expect(getInboxTab(page)).toContainText('1');
   await app.openTab('Inbox');

@@ -6,6 +6,8 @@ const BOTH = ['client', 'guide'];
 const NEW = undefined;
 const BOOKED = ['confirmed', 'completed'];
 
+const getClientRole = () => 'client';
+
 /**
  * @typedef {object} BookingTransition
  * @property {(string | undefined)[]} from The values of `lifecycle_status` that allow it.
@@ -13,16 +15,26 @@ const BOOKED = ['confirmed', 'completed'];
  * @property {string} [endReason]
  * @property {string} [notificationType]
  * @property {('client' | 'guide')[]} recipients
+ * @property {(booking: object) => 'client' | 'guide'} [getActorRole] Required when the party who
+ *   makes the transition is among its `recipients`.
  */
 
 /** @type {Record<string, BookingTransition>} Every way in which a booking's state changes. */
 export const BOOKING_TRANSITIONS = {
-  request: { from: [NEW], to: 'pending', notificationType: 'booking_requested', recipients: BOTH },
+  request: {
+    from: [NEW],
+    to: 'pending',
+    notificationType: 'booking_requested',
+    recipients: BOTH,
+    getActorRole: getClientRole,
+  },
   confirm: {
     from: [NEW, 'pending'],
     to: 'confirmed',
     notificationType: 'booking_confirmed',
     recipients: BOTH,
+    // The client pays for an instant booking, and the guide approves a request.
+    getActorRole: (booking) => (isNewBooking(booking) ? 'client' : 'guide'),
   },
   record_upcoming: {
     from: [NEW, ...BOOKED],
@@ -37,7 +49,12 @@ export const BOOKING_TRANSITIONS = {
     recipients: CLIENT,
   },
   change_by_guide: { from: ['confirmed'], notificationType: 'booking_changed', recipients: CLIENT },
-  change_by_client: { from: ['confirmed'], notificationType: 'booking_changed', recipients: BOTH },
+  change_by_client: {
+    from: ['confirmed'],
+    notificationType: 'booking_changed',
+    recipients: BOTH,
+    getActorRole: getClientRole,
+  },
   complete: {
     from: ['confirmed'],
     to: 'completed',
@@ -94,6 +111,7 @@ export const BOOKING_TRANSITIONS = {
     endReason: 'cancelled_by_client',
     notificationType: 'booking_cancelled',
     recipients: BOTH,
+    getActorRole: getClientRole,
   },
   hand_over: {
     from: ['confirmed'],
@@ -101,6 +119,7 @@ export const BOOKING_TRANSITIONS = {
     endReason: 'handed_over',
     notificationType: 'booking_handed_over',
     recipients: BOTH,
+    getActorRole: getClientRole,
   },
   cancel_with_slot: {
     from: ['confirmed'],

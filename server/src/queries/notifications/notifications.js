@@ -20,9 +20,16 @@ const HAS_ROLE = '($2::text IS NULL OR recipient_role = $2)';
 // A notification that requires an action counts as read once its request has ended.
 const IS_UNREAD = `(read_at IS NULL AND (NOT ${REQUIRES_ACTION} OR lifecycle_status = 'pending'))`;
 
+// In insertBookingNotification. A refund that takes longer is news, whoever started it.
+const HAS_READ_REFUND_ANNOUNCEMENT = `EXISTS (
+  SELECT FROM notifications announcement
+  WHERE announcement.booking_id = bookings.id AND announcement.user_id = users.id
+    AND announcement.data -> 'refund_cents' > '0' AND announcement.read_at IS NOT NULL
+    AND announcement.created_at > $5::timestamptz - interval '1 minute')`;
+
 /**
- * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. The
- * confirmation of a request starts as read for the guide, who has just approved it.
+ * Returns `{ id, user_id }`, or undefined when the recipient has no account and no email. A refund
+ * that succeeds at once starts as read when the cancellation or change that announced it is read.
  */
 export function insertBookingNotification(connection, event, now) {
   const { type, bookingId, recipient, userId, data = {}, isRead = false } = event;
@@ -41,10 +48,8 @@ export function insertBookingNotification(connection, event, now) {
           'end_reason', bookings.end_reason, 'expires_at', bookings.expires_at,
           'rescheduled_at', bookings.rescheduled_at),
         $4, $5,
-        CASE WHEN $7 OR EXISTS (
-          SELECT FROM checkouts
-          WHERE id = bookings.checkout_id AND booking_mode = 'request'
-            AND $1::text = 'booking_confirmed' AND $3::text = 'guide') THEN $5::timestamptz END
+        CASE WHEN $7 OR ($1::text = 'refund_succeeded' AND ${HAS_READ_REFUND_ANNOUNCEMENT})
+          THEN $5::timestamptz END
       FROM bookings
       JOIN slots ON slots.id = bookings.slot_id
       LEFT JOIN users ON users.id = coalesce(

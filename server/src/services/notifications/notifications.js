@@ -11,11 +11,14 @@ import { admitClientEmail } from './clientEmails.js';
 /** Stores the notification, and returns the jobs that deliver it. */
 async function saveNotification(context, connection, event) {
   const { clock, notifier } = context;
-  if (!NOTIFICATION_TYPES[event.type]?.[event.recipient]) {
+  const notificationType = NOTIFICATION_TYPES[event.type];
+  if (!notificationType?.[event.recipient]) {
     throw new Error(`notification type ${event.type} has no text for recipient ${event.recipient}`);
   }
+  const isOwnAction = event.recipient === (event.actorRole ?? notificationType.actorRole);
+  const isRead = event.isRead || isOwnAction;
   const insertNotification = event.bookingId ? insertBookingNotification : insertGuideNotification;
-  const notification = await insertNotification(connection, event, clock.now());
+  const notification = await insertNotification(connection, { ...event, isRead }, clock.now());
   if (!notification) return [];
   if (!notification.user_id && !(await admitClientEmail(context, connection, event.bookingId))) {
     await deleteNotification(connection, notification.id);
@@ -39,6 +42,8 @@ async function saveNotification(context, connection, event) {
  * @param {string} [event.guideId] For any other subject: the guide to whom it belongs.
  * @param {string} [event.userId] The account to notify. The default is the booking's party, or the
  *   guide of `guideId`.
+ * @param {'client' | 'guide'} [event.actorRole] The booking's party whose action this reports, for
+ *   whom it starts as read. The default is the type's.
  * @param {boolean} [event.isRead] For a booking's event that the Inbox already counts elsewhere.
  * @param {object} [event.data] What the type's text needs. Account deletion erases only `message`,
  *   so put no other personal data here.

@@ -15,6 +15,7 @@ import { waiverNotifications } from './waivers.js';
  *   functions take the notification's row.
  * @property {(phrases: object) => (string | false)[]} [client]
  * @property {(phrases: object) => (string | false)[]} [guide]
+ * @property {'client' | 'guide'} [actorRole] The booking's party whose action it always reports.
  * @property {boolean} [isMessageFirst] Puts `data.message` before the sentences instead of after.
  * @property {(notification: object) => { target: string, target_params?: object }} [getTarget]
  *   What a tap opens in the app. The default is the booking.

@@ -76,6 +76,7 @@ export const paymentNotifications = {
 
   // data: amount_cents
   payment_received: {
+    actorRole: 'client',
     client: (phrases) => [
       `${phrases.formatAmount(phrases.data.amount_cents)} paid`,
       `Your card payment for ${phrases.trip} went through.`,
@@ -100,6 +101,7 @@ export const paymentNotifications = {
 
   // data: amount_cents
   tip_received: {
+    actorRole: 'client',
     client: ({ data, formatAmount, guide, title }) => [
       'Thank you for your tip',
       `Your ${formatAmount(data.amount_cents)} tip for ${title} went to ${guide}.`,

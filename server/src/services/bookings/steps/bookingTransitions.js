@@ -94,6 +94,7 @@ export async function applyBookingTransition(context, transaction, booking, name
     await notifyParties(context, transaction, transition.recipients, {
       type: notificationType,
       bookingId: row.id,
+      actorRole: transition.getActorRole?.(booking),
       data: options.notificationData,
     });
   }

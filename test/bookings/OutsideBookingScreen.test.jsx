@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import OutsideBookingScreen from '../../src/screens/guide/bookings/OutsideBookingScreen';
 import {
   createErrorResponse,
   createPage,
   GUIDE_USER,
+  NETWORK_FAILURE,
   NEW_GUIDE_USER,
   pressButton,
   pressByRole,
@@ -259,6 +260,46 @@ describe('a new booking', () => {
       await renderStartedSlot({ today: '2027-06-13', date: '2027-06-12' });
 
       expect(await screen.findByRole('radio', { name: /9:00/ })).toBeChecked();
+    });
+  });
+
+  describe('with a later departure on the same day', () => {
+    const LATER_SLOT = { ...SLOT, id: 'slot-2', local_time: '13:00' };
+
+    /** The result's `changeFirstSlot` and `removeFirstSlot` apply to later responses. */
+    async function renderTwoSlots(api) {
+      const freeSlot = { ...SLOT, seats_available: 3, conflict: null };
+      const laterSlot = { ...LATER_SLOT, seats_available: 4, conflict: null };
+      let firstSlots = [freeSlot];
+      const view = await renderFormWithName({
+        api: { [SLOTS_ROUTE]: () => createPage([...firstSlots, laterSlot]), ...api },
+      });
+      const changeFirstSlot = (changes) => (firstSlots = [{ ...freeSlot, ...changes }]);
+      const removeFirstSlot = () => (firstSlots = []);
+      return { ...view, changeFirstSlot, removeFirstSlot };
+    }
+
+    test('repeats the request after a lost response that filled its slot', async () => {
+      const route = 'POST /outside-bookings';
+      const { getRequests, changeFirstSlot } = await renderTwoSlots({ [route]: NETWORK_FAILURE });
+      changeFirstSlot({ seats_available: 0 });
+      await pressButton('Save');
+      await screen.findByText('Full');
+
+      await pressButton('Save');
+
+      await waitFor(() => expect(getRequests(route)).toHaveLength(2));
+      const [first, second] = getRequests(route);
+      expect(second.body).toEqual(first.body);
+    });
+
+    test('selects no other slot when the preselected one is withdrawn', async () => {
+      const { queryClient, removeFirstSlot } = await renderTwoSlots();
+      removeFirstSlot();
+
+      await act(() => queryClient.invalidateQueries());
+
+      await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled());
     });
   });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { findSelectedSlot } from '../../lib/bookings/outsideBookingForm';
@@ -13,6 +14,20 @@ const WATCHED_FIELDS = [
   'selection',
   'amount',
 ];
+
+/**
+ * `findSelectedSlot`, whose result stays until the guide changes `choice`. A refetch must not move
+ * the booking to another slot because its own has filled up or started.
+ */
+function useSelectedSlot(slots, choice, { today, areSlotsCurrent }) {
+  const [kept, setKept] = useState(null);
+  const choiceKey = JSON.stringify(choice);
+  if (kept?.choiceKey === choiceKey) return slots.find(({ id }) => id === kept.slotId);
+
+  const slot = findSelectedSlot(slots, { ...choice, today });
+  if (areSlotsCurrent) setKept({ choiceKey, slotId: slot?.id });
+  return slot;
+}
 
 /**
  * The state of the outside booking form, with what follows from it: the package, the slots on
@@ -43,9 +58,12 @@ export function useOutsideBookingForm({
     : (slotsQuery.data?.items ?? []);
   const hasNoSlots = !fixedSlot && slotsQuery.isSuccess && slots.length === 0;
   const isCustomTime = prefersCustomTime || hasNoSlots;
-  const slot = isCustomTime
-    ? undefined
-    : findSelectedSlot(slots, { slotId, localDate, partySize: selection.party_size, today });
+  const scheduledSlot = useSelectedSlot(
+    slots,
+    { packageId, slotId, localDate, partySize: selection.party_size },
+    { today, areSlotsCurrent: slotsQuery.isSuccess && !slotsQuery.isFetching },
+  );
+  const slot = isCustomTime ? undefined : scheduledSlot;
   const customStart =
     isCustomTime && localDate && localTime
       ? { local_date: localDate, local_time: localTime }

@@ -81,6 +81,22 @@ describe('the guide', () => {
     expect(await readSentBody(view, route)).toEqual({ amount_cents: 2000, purpose: 'tip' });
   });
 
+  test('does not retry a failed refund that was settled after the screen loaded', async () => {
+    let failedCents = 2000;
+    const route = 'POST /bookings/booking-1/refund';
+    const getBooking = () => createGuideBooking({ failed_refund_cents: failedCents });
+    const { getRequests } = await renderBooking(GuideBookingScreen, getBooking(), {
+      api: { 'GET /bookings/booking-1': getBooking, [route]: getBooking },
+    });
+    await screen.findByRole('button', { name: 'Retry the $20.00 refund' });
+    failedCents = 0;
+
+    await pressButton('Retry the $20.00 refund');
+
+    expect(await screen.findByText('Nothing more was sent')).toBeOnTheScreen();
+    expect(getRequests(route)).toEqual([]);
+  });
+
   test.each([
     ['refund', { failed_refund_cents: 2000 }],
     ['refund_tip', { tip_cents: 2000, failed_tip_refund_cents: 2000 }],

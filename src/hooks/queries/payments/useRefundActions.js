@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getWordingValues } from '../../../lib/bookings/bookingText';
@@ -13,10 +14,11 @@ function getRefundResultKey(booking, input) {
 }
 
 /**
- * The guide's actions that return money on `booking`. `submitRefund(body)` and
+ * The guide's actions that return money on the booking of `bookingQuery`. `submitRefund(body)` and
  * `submitCancellation(body)` confirm their result, and reject so that a form can show an error.
  */
-export function useRefundActions(booking, { onSuccess }) {
+export function useRefundActions(bookingQuery, { onSuccess }) {
+  const booking = bookingQuery.data;
   const { t } = useTranslation('booking');
   const confirmSuccess = useSuccessFeedback();
   const refundBooking = useRefundBooking();
@@ -47,14 +49,23 @@ export function useRefundActions(booking, { onSuccess }) {
     }
   }
 
-  function retryFailedRefund() {
-    submitRefund(getRefundRetry(booking)).catch(showErrorToast);
+  /** Reads the booking first: once the failed refund is settled, its request is a second refund. */
+  async function sendRefundAgain(input) {
+    const { data: currentBooking } = await bookingQuery.refetch({ throwOnError: true });
+    const owed = getRefundRetry(currentBooking);
+    if (owed?.amount_cents === input.amount_cents && owed.purpose === input.purpose) {
+      await submitRefund(input);
+    } else {
+      showToast({ type: 'info', title: t('refund.changed'), message: t('refund.changedMessage') });
+    }
   }
+
+  const retry = useMutation({ mutationFn: sendRefundAgain, onError: showErrorToast });
 
   return {
     submitRefund,
     submitCancellation,
-    retryFailedRefund,
-    isPending: refundBooking.isPending || cancelBooking.isPending,
+    retryFailedRefund: () => retry.mutate(getRefundRetry(booking)),
+    isPending: retry.isPending || refundBooking.isPending || cancelBooking.isPending,
   };
 }

@@ -70,7 +70,7 @@ test('the receiver accepts with a typed total', async () => {
     local_date: '2027-02-06',
     local_time: '10:00',
   };
-  expect(readText(await browser.open(getPath(fixture)))).toContain('River float (USD)');
+  expect(readText(await browser.open(getPath(fixture)))).toContain('USD · River float');
 
   await browser.submit(getPath(fixture), { ...start, amount: '$95.50', intent: 'accept' });
 

@@ -29,7 +29,8 @@ export function formatDateTime(moment, today) {
 /** Like formatDateTime, followed by the moment's `time_zone_abbreviation`. */
 export function formatZonedDateTime(moment, today) {
   const time = `${formatTime(moment.local_time)} ${moment.time_zone_abbreviation}`;
-  return `${formatDate(moment.local_date, today)} · ${time.replaceAll(' ', NO_BREAK_SPACE)}`;
+  const date = formatDate(moment.local_date, today);
+  return `${date}${NO_BREAK_SPACE}· ${time.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** Returns text such as 'Sat, Feb 6 · 9:00 AM – 12:00 PM MST' for the `SlotTime` schema. */

@@ -1,6 +1,3 @@
-.party-size {
-  white-space: nowrap;
-}
 .badges {
   display: flex;
   flex-wrap: wrap;

@@ -200,3 +200,6 @@ a.card:hover {
   border-radius: 50%;
   object-fit: cover;
 }
+.party-size {
+  white-space: nowrap;
+}

@@ -39,6 +39,12 @@ legend {
   font-size: 1rem;
   outline-offset: -1px;
 }
+.field select {
+  padding-right: 40px;
+  background: #fff url('/assets/chevronDown.svg') no-repeat right 12px center;
+  text-overflow: ellipsis;
+  appearance: none;
+}
 .field textarea {
   resize: vertical;
 }

@@ -7,12 +7,12 @@ import Skeleton from '../ui/states/Skeleton';
 
 const FIELD_LABEL_WIDTHS = ['20%', '35%', '28%', '40%'];
 
-/** The loading state of a form that starts with a picture. */
-export default function FormSkeleton() {
+/** The loading state of a form. With `hasPicture`, a picture precedes its fields. */
+export default function FormSkeleton({ hasPicture = false }) {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('states.loading')} style={layout.content}>
-      <Skeleton width={84} height={84} borderRadius={radius.input} />
+      {hasPicture ? <Skeleton width={84} height={84} borderRadius={radius.input} /> : null}
       {FIELD_LABEL_WIDTHS.map((width) => (
         <View key={width} style={styles.field}>
           <Skeleton width={width} />

@@ -17,6 +17,7 @@ import Screen from '../../components/ui/layout/Screen';
 import PullToRefresh from '../../components/ui/lists/PullToRefresh';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
+import SkeletonStack, { SKELETON_HEADING } from '../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
@@ -30,6 +31,8 @@ import { getHandoverValues } from '../../lib/bookings/handoverText';
 import { getBookingRouteName } from '../../lib/navigationState';
 import { createAnswerInputs } from '../../lib/waivers/guestForms';
 import { spacing } from '../../styles/theme';
+
+const SKELETON = <SkeletonStack blocks={[SKELETON_HEADING, 64, SKELETON_HEADING, 124]} />;
 
 /** A handover as its sender, its receiver or its client sees it. Params: `handoverId`. */
 export default function HandoverScreen({ navigation, route }) {
@@ -127,7 +130,11 @@ export default function HandoverScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       <OfflineBanner {...offlineStatus} />
-      {payment.step === 'form' ? <QueryState query={query}>{renderHandover}</QueryState> : null}
+      {payment.step === 'form' ? (
+        <QueryState query={query} skeleton={SKELETON}>
+          {renderHandover}
+        </QueryState>
+      ) : null}
       <CardPage payment={payment} />
       {payment.step === 'confirming' ? (
         <ConfirmingPayment isDelayed={payment.isDelayed} onOpenMyTrips={() => openMyTrips()} />

@@ -12,6 +12,7 @@ import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
+import SkeletonStack, { SKELETON_HEADING } from '../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useChangePreview, useMoveTargets } from '../../hooks/queries/bookings/bookingChanges';
@@ -20,6 +21,7 @@ import { useSuccessFeedback } from '../../hooks/ui/useSuccessFeedback';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { formatDateTime } from '../../lib/format/dates';
 
+const SKELETON = <SkeletonStack blocks={[88, SKELETON_HEADING, 66, 56]} />;
 const WATCHED_FIELDS = ['isCustomTime', 'local_date', 'local_time'];
 
 function RescheduleEditor({ navigation, booking }) {
@@ -133,7 +135,7 @@ export default function RescheduleBookingScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={bookingQuery}>
+      <QueryState query={bookingQuery} skeleton={SKELETON}>
         {(booking) => <RescheduleEditor navigation={navigation} booking={booking} />}
       </QueryState>
     </Screen>

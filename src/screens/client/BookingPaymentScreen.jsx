@@ -12,7 +12,7 @@ import Screen from '../../components/ui/layout/Screen';
 import EmptyState from '../../components/ui/states/EmptyState';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
-import SkeletonList from '../../components/ui/states/SkeletonList';
+import SkeletonStack, { SKELETON_HEADING } from '../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useBooking } from '../../hooks/queries/bookings/bookings';
 import { useCheckoutPayment } from '../../hooks/queries/payments/checkout';
@@ -20,6 +20,9 @@ import { createBookingCheckout } from '../../lib/api/resources/payments';
 import { getWordingValues } from '../../lib/bookings/bookingText';
 import { showToast } from '../../lib/toast';
 
+const SKELETON = (
+  <SkeletonStack blocks={[88, SKELETON_HEADING, 72, { height: 40, width: '60%' }]} />
+);
 const ACTIONS_BY_PURPOSE = { trip: 'pay', tip: 'tip' };
 
 /** Params: `bookingId`, `purpose` ('trip' or 'tip'), and the `amountCents` that the guide asked for. */
@@ -84,7 +87,7 @@ export default function BookingPaymentScreen({ navigation, route }) {
       />
       <OfflineBanner isOffline={offlineStatus.isOffline} />
       {payment.step === 'form' ? (
-        <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+        <QueryState query={query} skeleton={SKELETON}>
           {renderForm}
         </QueryState>
       ) : null}

@@ -20,12 +20,15 @@ import PullToRefresh from '../../components/ui/lists/PullToRefresh';
 import EmptyState from '../../components/ui/states/EmptyState';
 import OfflineBanner from '../../components/ui/states/OfflineBanner';
 import QueryState from '../../components/ui/states/QueryState';
+import SkeletonStack, { SKELETON_HEADING } from '../../components/ui/states/SkeletonStack';
 import { useServices } from '../../hooks/device/services';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 import { useRequireSignIn } from '../../hooks/queries/accounts/session';
 import { usePublicGuide, useSetEndorsement } from '../../hooks/queries/catalog/publicGuides';
 import { styles } from '../../styles/screens/client/GuideProfileScreen.styles';
 import { layout } from '../../styles/theme';
+
+const SKELETON = <SkeletonStack blocks={[140, 88, SKELETON_HEADING, 104, 104]} />;
 
 // Past this offset the header's buttons would scroll under the status bar.
 const PINNED_HEADER_OFFSET = 24;
@@ -159,7 +162,9 @@ export default function GuideProfileScreen({ navigation, route }) {
           action={<Button label={t('actions.goBack')} onPress={navigation.goBack} />}
         />
       ) : (
-        <QueryState query={query}>{renderBlockedState}</QueryState>
+        <QueryState query={query} skeleton={SKELETON}>
+          {renderBlockedState}
+        </QueryState>
       )}
     </Screen>
   );

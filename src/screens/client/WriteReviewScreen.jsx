@@ -8,13 +8,15 @@ import QueryState from '../../components/ui/states/QueryState';
 import ReviewForm from '../../components/reviews/ReviewForm';
 import ReviewOutcome from '../../components/reviews/ReviewOutcome';
 import Screen from '../../components/ui/layout/Screen';
-import SkeletonList from '../../components/ui/states/SkeletonList';
+import SkeletonStack, { SKELETON_HEADING } from '../../components/ui/states/SkeletonStack';
 import { useCreateReview, useReviewEligibility } from '../../hooks/queries/reviews/reviews';
 import { useServices } from '../../hooks/device/services';
 import { useIsSignedIn, useRequireSignIn } from '../../hooks/queries/accounts/session';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
+
+const SKELETON = <SkeletonStack blocks={[88, SKELETON_HEADING, 56, 140]} />;
 
 function WriteReview({ navigation, route }) {
   const { t } = useTranslation('reviews');
@@ -58,7 +60,7 @@ function WriteReview({ navigation, route }) {
           onClose={navigation.goBack}
         />
       ) : (
-        <QueryState query={query} skeleton={<SkeletonList count={3} />}>
+        <QueryState query={query} skeleton={SKELETON}>
           {renderForm}
         </QueryState>
       )}

@@ -5,6 +5,9 @@ import { styles } from '../../../styles/components/ui/states/SkeletonList.styles
 import { radius } from '../../../styles/theme';
 import Skeleton from './Skeleton';
 
+/** The block that stands for a heading. */
+export const SKELETON_HEADING = { width: '45%', height: 22 };
+
 /**
  * The loading state of a screen that is not a list, with the page margin. Each of `blocks` is the
  * height of a card, or one Skeleton's props.

@@ -18,7 +18,7 @@ import BlockUserSheet from '../../../components/safety/BlockUserSheet';
 import BottomBar from '../../../components/ui/layout/BottomBar';
 import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
-import SkeletonList from '../../../components/ui/states/SkeletonList';
+import SkeletonStack from '../../../components/ui/states/SkeletonStack';
 import PartySection from '../../../components/waivers/PartySection';
 import { useOpenContact } from '../../../hooks/device/useOpenContact';
 import { useRequestActions } from '../../../hooks/queries/bookings/requests';
@@ -30,6 +30,8 @@ import { useInviteBookingClient } from '../../../hooks/queries/reviews/reviewInv
 import { useBlockUser } from '../../../hooks/queries/safety/safety';
 import { useBookingSheets } from '../../../hooks/ui/useBookingSheets';
 import { hasHandoverOptions } from '../../../lib/bookings/handoverText';
+
+const SKELETON = <SkeletonStack blocks={[232, 44, 156]} />;
 
 /** With the param `firstAction`, the screen opens with the sheet of that allowed action. */
 export default function GuideBookingScreen({ navigation, route }) {
@@ -117,11 +119,7 @@ export default function GuideBookingScreen({ navigation, route }) {
         title={t(booking?.lifecycle_status === 'pending' ? 'guide.requestTitle' : 'guide.title')}
         onBack={navigation.goBack}
       />
-      <BookingContent
-        query={query}
-        onBack={navigation.goBack}
-        skeleton={<SkeletonList count={3} />}
-      >
+      <BookingContent query={query} onBack={navigation.goBack} skeleton={SKELETON}>
         {renderBooking}
       </BookingContent>
       {booking?.is_capturing || booking?.allowed_actions.includes('approve') ? (

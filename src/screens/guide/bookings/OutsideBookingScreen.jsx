@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import FormSkeleton from '../../../components/forms/FormSkeleton';
 import SetupPrompt from '../../../components/guideSetup/SetupPrompt';
 import OutsideBookingForm from '../../../components/outsideBooking/OutsideBookingForm';
 import Button from '../../../components/ui/controls/Button';
@@ -10,7 +11,6 @@ import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
-import SkeletonList from '../../../components/ui/states/SkeletonList';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useOutsideBookingForm } from '../../../hooks/forms/useOutsideBookingForm';
 import { useCurrentUser } from '../../../hooks/queries/accounts/session';
@@ -97,7 +97,7 @@ function LoadedEditor({
 /** The booking's package may be on a later page of the list, or newer than its cached copy. */
 function BookingEditor(props) {
   const hasPackage = props.packages.some(({ id }) => id === props.initialValues.package_id);
-  return hasPackage ? <LoadedEditor {...props} /> : <SkeletonList />;
+  return hasPackage ? <LoadedEditor {...props} /> : <FormSkeleton />;
 }
 
 function NewBooking({ date, packageId, client, ...editorProps }) {
@@ -139,7 +139,7 @@ function NewBooking({ date, packageId, client, ...editorProps }) {
 
 function FixedSlotBooking({ slotId, ...editorProps }) {
   return (
-    <QueryState query={useGuideSlot(slotId)}>
+    <QueryState query={useGuideSlot(slotId)} skeleton={<FormSkeleton />}>
       {(slot) => (
         <BookingEditor
           initialValues={createNewValues({
@@ -157,7 +157,7 @@ function FixedSlotBooking({ slotId, ...editorProps }) {
 
 function ExistingBooking({ bookingId, ...editorProps }) {
   return (
-    <QueryState query={useBooking(bookingId)}>
+    <QueryState query={useBooking(bookingId)} skeleton={<FormSkeleton />}>
       {(booking) => (
         <BookingEditor
           initialValues={createEditValues(booking)}
@@ -206,8 +206,12 @@ export default function OutsideBookingScreen({ navigation, route }) {
       <GradientHeader title={t(titleKey)} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
       {hasProfile ? (
-        <QueryState query={packagesQuery}>
-          {() => <QueryState query={profileQuery}>{renderContent}</QueryState>}
+        <QueryState query={packagesQuery} skeleton={<FormSkeleton />}>
+          {() => (
+            <QueryState query={profileQuery} skeleton={<FormSkeleton />}>
+              {renderContent}
+            </QueryState>
+          )}
         </QueryState>
       ) : (
         <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />

@@ -46,7 +46,7 @@ export default function EditProfileScreen({ navigation }) {
     <Screen>
       <GradientHeader title={t('profileForm.editTitle')} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={profileQuery} skeleton={<FormSkeleton />}>
+      <QueryState query={profileQuery} skeleton={<FormSkeleton hasPicture />}>
         {(profile) => <ProfileEditor navigation={navigation} profile={profile} />}
       </QueryState>
     </Screen>

@@ -142,7 +142,7 @@ export default function PackageEditorScreen({ navigation, route }) {
       <Screen>
         <GradientHeader title={title} onBack={navigation.goBack} />
         {hasProfile ? (
-          <QueryState query={unloadedQuery} skeleton={<FormSkeleton />} />
+          <QueryState query={unloadedQuery} skeleton={<FormSkeleton hasPicture />} />
         ) : (
           <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />
         )}

@@ -15,7 +15,7 @@ import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import Screen from '../../../components/ui/layout/Screen';
 import QueryState from '../../../components/ui/states/QueryState';
-import SkeletonList from '../../../components/ui/states/SkeletonList';
+import SkeletonStack from '../../../components/ui/states/SkeletonStack';
 import { useServices } from '../../../hooks/device/services';
 import { useOwnGuideProfile, useMarkLinkShared } from '../../../hooks/queries/catalog/guideProfile';
 import { usePublicGuide, useQrImageExport } from '../../../hooks/queries/catalog/publicGuides';
@@ -24,6 +24,8 @@ import { formatProfileUrl } from '../../../lib/catalog/profileForm';
 import { showTitledErrorToast } from '../../../lib/errorToast';
 import { styles } from '../../../styles/screens/guide/catalog/ShareLinkScreen.styles';
 import { colors, layout } from '../../../styles/theme';
+
+const SKELETON = <SkeletonStack blocks={[340, 52, 180]} />;
 
 function ProfileLink({ profile }) {
   const { t } = useTranslation('reviews');
@@ -118,7 +120,7 @@ export default function ShareLinkScreen({ navigation }) {
   return (
     <Screen>
       <GradientHeader title={t('share.title')} onBack={navigation.goBack} actions={previewButton} />
-      <QueryState query={query} skeleton={<SkeletonList variant="card" count={1} />}>
+      <QueryState query={query} skeleton={SKELETON}>
         {(profile) => <ProfileLink profile={profile} />}
       </QueryState>
     </Screen>

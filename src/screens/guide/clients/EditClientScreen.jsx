@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import FormField from '../../../components/forms/FormField';
 import FormScrollView from '../../../components/forms/FormScrollView';
+import FormSkeleton from '../../../components/forms/FormSkeleton';
 import PhoneField from '../../../components/forms/PhoneField';
 import SubmitBar from '../../../components/forms/SubmitBar';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
@@ -135,7 +136,7 @@ export default function EditClientScreen({ navigation, route }) {
     <Screen>
       <GradientHeader title={t('edit.title')} onBack={navigation.goBack} />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={clientQuery}>
+      <QueryState query={clientQuery} skeleton={<FormSkeleton />}>
         {(client) => <ClientEditor navigation={navigation} client={client} />}
       </QueryState>
     </Screen>

@@ -14,6 +14,7 @@ import Screen from '../../../components/ui/layout/Screen';
 import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
+import SkeletonStack, { SKELETON_HEADING } from '../../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useOwnPackages } from '../../../hooks/queries/catalog/packages';
 import {
@@ -29,6 +30,8 @@ import {
 } from '../../../lib/clients/importPreview';
 import { showErrorToast } from '../../../lib/errorToast';
 import { joinDetails } from '../../../lib/format/text';
+
+const SKELETON = <SkeletonStack blocks={[64, SKELETON_HEADING, 188, SKELETON_HEADING, 132]} />;
 
 function DraftEditor({ navigation, previewQuery, commitImport }) {
   const { t } = useTranslation('clients');
@@ -145,7 +148,9 @@ export default function ImportPreviewScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={previewQuery}>{renderContent}</QueryState>
+      <QueryState query={previewQuery} skeleton={SKELETON}>
+        {renderContent}
+      </QueryState>
     </Screen>
   );
 }

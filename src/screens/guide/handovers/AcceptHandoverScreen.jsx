@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ChipField from '../../../components/forms/ChipField';
 import FormField from '../../../components/forms/FormField';
 import FormScrollView from '../../../components/forms/FormScrollView';
+import FormSkeleton from '../../../components/forms/FormSkeleton';
 import MoneyField from '../../../components/forms/MoneyField';
 import SubmitRow from '../../../components/forms/SubmitRow';
 import DateTimeFields from '../../../components/forms/dates/DateTimeFields';
@@ -146,7 +147,9 @@ export default function AcceptHandoverScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       <OfflineBanner isOffline={isOffline} />
-      <QueryState query={handover ? packagesQuery : query}>{renderForm}</QueryState>
+      <QueryState query={handover ? packagesQuery : query} skeleton={<FormSkeleton />}>
+        {renderForm}
+      </QueryState>
     </Screen>
   );
 }

@@ -11,10 +11,13 @@ import GradientHeader from '../../../components/ui/layout/GradientHeader';
 import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
 import ErrorBanner from '../../../components/ui/states/ErrorBanner';
+import SkeletonStack, { SKELETON_HEADING } from '../../../components/ui/states/SkeletonStack';
 import { useHandoverOptions, useOfferBookings } from '../../../hooks/queries/handovers/handovers';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
 import { getFirstName } from '../../../lib/bookings/bookingText';
 import { hasHandoverOptions } from '../../../lib/bookings/handoverText';
+
+const SKELETON = <SkeletonStack blocks={[SKELETON_HEADING, 80, SKELETON_HEADING, 140]} />;
 
 /** Params: `bookingId`, or `slotId` for each booking of a slot. */
 export default function OfferHandoverScreen({ navigation, route }) {
@@ -79,7 +82,7 @@ export default function OfferHandoverScreen({ navigation, route }) {
   return (
     <Screen>
       <GradientHeader title={t('offer.title')} onBack={navigation.goBack} />
-      <BookingContent query={query} onBack={navigation.goBack}>
+      <BookingContent query={query} skeleton={SKELETON} onBack={navigation.goBack}>
         {renderOptions}
       </BookingContent>
       {bookingIds.length > 0 && receivers.length > 0 ? (

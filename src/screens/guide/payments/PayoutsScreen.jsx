@@ -13,12 +13,14 @@ import PullToRefresh from '../../../components/ui/lists/PullToRefresh';
 import ErrorBanner from '../../../components/ui/states/ErrorBanner';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
+import SkeletonStack from '../../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useCurrentUser } from '../../../hooks/queries/accounts/session';
 import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile';
 import { usePayoutOnboarding } from '../../../hooks/queries/payments/usePayoutOnboarding';
 import { layout } from '../../../styles/theme';
 
+const SKELETON = <SkeletonStack blocks={[180, 240]} />;
 const CONNECTABLE_STATUSES = ['not_started', 'incomplete'];
 
 function PayoutActions({ status, onboarding, isSetupStep, onClose }) {
@@ -79,7 +81,12 @@ export default function PayoutsScreen({ navigation, route }) {
 
   function renderContent() {
     if (!hasProfile) return <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />;
-    if (!onboarding.page) return <QueryState query={profileQuery}>{renderStatus}</QueryState>;
+    if (!onboarding.page)
+      return (
+        <QueryState query={profileQuery} skeleton={SKELETON}>
+          {renderStatus}
+        </QueryState>
+      );
     return (
       <WebPageFrame
         {...onboarding.page}

@@ -19,6 +19,7 @@ import Screen from '../../../components/ui/layout/Screen';
 import EmptyState from '../../../components/ui/states/EmptyState';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
+import SkeletonStack, { SKELETON_HEADING } from '../../../components/ui/states/SkeletonStack';
 import WaitingPartiesSheet from '../../../components/waitlist/WaitingPartiesSheet';
 import { useServices } from '../../../hooks/device/services';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
@@ -39,6 +40,8 @@ import { useOpenSheet } from '../../../hooks/ui/useOpenSheet';
 import { showErrorToast } from '../../../lib/errorToast';
 import { formatDateTime, formatForeignTimeZone } from '../../../lib/format/dates';
 import { joinDetails } from '../../../lib/format/text';
+
+const SKELETON = <SkeletonStack blocks={[64, SKELETON_HEADING, 148, 196]} />;
 
 export default function SlotBookingsScreen({ navigation, route }) {
   const { slotId } = route.params;
@@ -165,7 +168,9 @@ export default function SlotBookingsScreen({ navigation, route }) {
         }
       />
       <OfflineBanner {...offlineStatus} />
-      <QueryState query={slotQuery}>{renderSlot}</QueryState>
+      <QueryState query={slotQuery} skeleton={SKELETON}>
+        {renderSlot}
+      </QueryState>
       {slot ? (
         <>
           <EditSlotSheet {...editProps} {...getSheetProps('edit')} />

@@ -23,14 +23,13 @@ export function formatDate(localDate, today = localDate) {
 
 /** @param {{ local_date: string, local_time: string }} moment */
 export function formatDateTime(moment, today) {
-  return `${formatDate(moment.local_date, today)} · ${formatTime(moment.local_time)}`;
+  return `${formatDate(moment.local_date, today)}${NO_BREAK_SPACE}· ${formatTime(moment.local_time)}`;
 }
 
 /** Like formatDateTime, followed by the moment's `time_zone_abbreviation`. */
 export function formatZonedDateTime(moment, today) {
-  const time = `${formatTime(moment.local_time)} ${moment.time_zone_abbreviation}`;
-  const date = formatDate(moment.local_date, today);
-  return `${date}${NO_BREAK_SPACE}· ${time.replaceAll(' ', NO_BREAK_SPACE)}`;
+  const zoneName = ` ${moment.time_zone_abbreviation}`.replaceAll(' ', NO_BREAK_SPACE);
+  return `${formatDateTime(moment, today)}${zoneName}`;
 }
 
 /** Returns text such as 'Sat, Feb 6 · 9:00 AM – 12:00 PM MST' for the `SlotTime` schema. */
@@ -49,7 +48,7 @@ export function formatMonth(instant) {
 }
 
 export function formatTime(localTime) {
-  return TIME_FORMATTER.format(new Date(`2000-01-01T${localTime}Z`));
+  return TIME_FORMATTER.format(new Date(`2000-01-01T${localTime}Z`)).replace(/\s/, NO_BREAK_SPACE);
 }
 
 /** Returns text such as '5 min ago' or '3 days ago', which is right in any time zone. */

@@ -7,7 +7,7 @@ function getSubmitLabel({ selection, booking_mode: bookingMode, currency }) {
   const isRequest = bookingMode === 'request';
   if (selection.amount_cents === 0) return isRequest ? 'Send request' : 'Book for free';
   const amount = formatMoney(selection.deposit_cents, currency);
-  return isRequest ? `Continue to request · ${amount}` : `Continue to pay ${amount}`;
+  return isRequest ? `Request for ${amount}` : `Continue to pay ${amount}`;
 }
 
 /** @param quote The `Quote` schema. Its `selection` is null when the party has no price. */

@@ -16,6 +16,11 @@
   font-size: 1.125rem;
   font-weight: 800;
 }
+@media (max-width: 374px) {
+  .guide-header h1 {
+    font-size: 1.25rem;
+  }
+}
 @media (min-width: 900px) {
   .guide-header {
     grid-template-columns: minmax(0, 1fr) 380px;

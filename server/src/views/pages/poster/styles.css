@@ -60,6 +60,9 @@ main > .column {
 @page {
   margin: 12mm;
 }
+.action-bar .button {
+  flex-basis: auto;
+}
 @media print {
   body {
     min-height: 0;

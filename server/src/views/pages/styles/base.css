@@ -222,6 +222,11 @@ main > .column {
   flex: 1;
 }
 
+@media (max-width: 374px) {
+  h1 {
+    font-size: 1.375rem;
+  }
+}
 @media (max-width: 899px) {
   .wide-only {
     display: none !important;

@@ -81,6 +81,16 @@ describe('the guide', () => {
     expect(await readSentBody(view, route)).toEqual({ amount_cents: 2000, purpose: 'tip' });
   });
 
+  test('is told that a retry without a response may have gone through', async () => {
+    const booking = createGuideBooking({ failed_refund_cents: 2000 });
+    const api = { 'POST /bookings/booking-1/refund': NETWORK_FAILURE };
+    await renderBooking(GuideBookingScreen, booking, { api });
+
+    await pressButton('Retry the $20.00 refund');
+
+    expect(await screen.findByText('The refund may have gone through')).toBeOnTheScreen();
+  });
+
   test('does not retry a failed refund that was settled after the screen loaded', async () => {
     let failedCents = 2000;
     const route = 'POST /bookings/booking-1/refund';

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { isOutcomeUnknown } from '../../../lib/api/errors';
 import { getWordingValues } from '../../../lib/bookings/bookingText';
 import { showErrorToast } from '../../../lib/errorToast';
 import { getRefundRetry } from '../../../lib/payments/bookingMoney';
@@ -49,12 +50,21 @@ export function useRefundActions(bookingQuery, { onSuccess }) {
     }
   }
 
+  /** After a lost response, Refund may replace Retry, and "try again" would lead to it. */
+  function reportRetryError(error) {
+    if (isOutcomeUnknown(error)) {
+      showToast({ type: 'info', title: t('refund.unknown'), message: t('refund.unknownMessage') });
+    } else {
+      showErrorToast(error);
+    }
+  }
+
   /** Reads the booking first: once the failed refund is settled, its request is a second refund. */
   async function sendRefundAgain(input) {
     const { data: currentBooking } = await bookingQuery.refetch({ throwOnError: true });
     const owed = getRefundRetry(currentBooking);
     if (owed?.amount_cents === input.amount_cents && owed.purpose === input.purpose) {
-      await submitRefund(input);
+      await submitRefund(input).catch(reportRetryError);
     } else {
       showToast({ type: 'info', title: t('refund.changed'), message: t('refund.changedMessage') });
     }

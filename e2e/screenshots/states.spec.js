@@ -10,7 +10,7 @@ const { createBookedOffer } = require('../support/bookingSteps');
 const { openCalendarDate } = require('../support/calendar');
 const { createOfferWithReceiver, offerBooking } = require('../support/handovers');
 const { chooseCsvFile } = require('../support/imports');
-const { getButton, pressButton } = require('../support/steps');
+const { pressButton } = require('../support/steps');
 const { captureWhenVisible } = require('./steps');
 
 const openTab = (name) => (page) => page.getByRole('tab', { name }).click();
@@ -29,7 +29,7 @@ const OPEN_IMPORTS = [...openProfileRow(/^Clients/), press('Import')];
 /** Restarts the app after the upload, whose response is the preview. */
 async function uploadDraft(page) {
   await chooseCsvFile(page, ['Name,Email', 'Hank Mercer,hank@example.com']);
-  await getButton(page, /^Import 1/).waitFor();
+  await page.getByText('season.csv · 1 row').waitFor();
   await page.goto('/');
 }
 

@@ -6,8 +6,11 @@ import { styles } from '../../styles/components/reviews/ReviewList.styles';
 import Chip from '../ui/controls/Chip';
 import PagedList from '../ui/lists/PagedList';
 import ScrollRow from '../ui/lists/ScrollRow';
+import SkeletonStack from '../ui/states/SkeletonStack';
 import RatingSummary from './RatingSummary';
 import ReviewCard from './ReviewCard';
+
+const SKELETON = <SkeletonStack blocks={[124, { height: 40, width: '80%' }, 144, 144]} />;
 
 function RatingFilter({ breakdown, rating, onChange }) {
   const { t } = useTranslation('reviews');
@@ -71,6 +74,7 @@ export default function ReviewList({
 
   return (
     <PagedList
+      skeleton={SKELETON}
       query={query}
       renderItem={renderReview}
       emptyState={emptyState}

@@ -16,7 +16,7 @@ import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useOfflineStatus } from '../../hooks/device/useOfflineStatus';
 
-const SKELETON = <SkeletonStack blocks={[88, SKELETON_HEADING, 56, 140]} />;
+const SKELETON = <SkeletonStack blocks={[88, 136, SKELETON_HEADING, 104]} />;
 
 function WriteReview({ navigation, route }) {
   const { t } = useTranslation('reviews');

@@ -16,6 +16,7 @@ import HeaderButton from '../../../components/ui/layout/HeaderButton';
 import Screen from '../../../components/ui/layout/Screen';
 import OfflineBanner from '../../../components/ui/states/OfflineBanner';
 import QueryState from '../../../components/ui/states/QueryState';
+import SkeletonStack from '../../../components/ui/states/SkeletonStack';
 import { useOfflineStatus } from '../../../hooks/device/useOfflineStatus';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
@@ -25,6 +26,8 @@ import { useOwnGuideProfile } from '../../../hooks/queries/catalog/guideProfile'
 import { useCurrencies, useEditedPackage } from '../../../hooks/queries/catalog/packages';
 import { useSuccessFeedback } from '../../../hooks/ui/useSuccessFeedback';
 import { PACKAGE_FIELD_NAMES } from '../../../lib/catalog/packageForm';
+
+const OVERVIEW_SKELETON = <SkeletonStack blocks={[196, 292]} />;
 
 /** `tripPackage` is null for a new package. */
 function PackageEditor({ navigation, title, tripPackage, profile, currencyCodes }) {
@@ -142,7 +145,10 @@ export default function PackageEditorScreen({ navigation, route }) {
       <Screen>
         <GradientHeader title={title} onBack={navigation.goBack} />
         {hasProfile ? (
-          <QueryState query={unloadedQuery} skeleton={<FormSkeleton hasPicture />} />
+          <QueryState
+            query={unloadedQuery}
+            skeleton={packageId ? OVERVIEW_SKELETON : <FormSkeleton hasPicture />}
+          />
         ) : (
           <SetupPrompt onStart={() => navigation.replace('GuideSetup')} />
         )}

@@ -73,6 +73,7 @@ export default function ClientScreen({ navigation, route }) {
       <>
         <PagedList
           query={historyQuery}
+          skeleton={SKELETON}
           contentContainerStyle={styles.list}
           refreshControl={<PullToRefresh onRefresh={refreshClient} />}
           ListHeaderComponent={

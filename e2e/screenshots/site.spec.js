@@ -212,7 +212,7 @@ test('site: questions and a waiver', async ({ page, api }) => {
   await page.getByLabel('paddled before').selectOption('Beginner');
   await page.getByLabel('staying').fill('Lakeside Lodge');
   await capturePage(page, 'checkout-questions');
-  await pressButton(page, /^Continue/);
+  await pressButton(page, /^Request for/);
   await payOnCardPage(page);
   await page.getByText('Waiting for').waitFor();
 

@@ -23,7 +23,8 @@ export function formatDate(localDate, today = localDate) {
 
 /** @param {{ local_date: string, local_time: string }} moment */
 export function formatDateTime(moment, today) {
-  return `${formatDate(moment.local_date, today)}${NO_BREAK_SPACE}· ${formatTime(moment.local_time)}`;
+  const date = formatDate(moment.local_date, today).replace(/ (?=\d)/, NO_BREAK_SPACE);
+  return `${date}${NO_BREAK_SPACE}· ${formatTime(moment.local_time)}`;
 }
 
 /** Like formatDateTime, followed by the moment's `time_zone_abbreviation`. */

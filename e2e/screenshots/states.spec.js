@@ -122,6 +122,7 @@ const GUIDE_SCREENS = {
     steps: [...OPEN_HANDOVER, press('Accept')],
   },
   requests: { url: /\/me\/bookings/, steps: [openTab(/^Inbox/), openTab(/^Requests/)] },
+  'handover-offers': { url: /\/me\/handovers/, steps: [openTab(/^Inbox/), openTab(/^Requests/)] },
   packages: { url: /\/me\/packages/, steps: [openTab('Packages')] },
   'package-editor': {
     url: /\/packages\/[\w-]+$/,

@@ -5,14 +5,18 @@ import { View } from 'react-native';
 import { useOpenSheet } from '../../hooks/ui/useOpenSheet';
 import { listPageItems } from '../../lib/cache/pages';
 import { styles } from '../../styles/components/requests/RequestList.styles';
-import { colors } from '../../styles/theme';
+import { colors, radius } from '../../styles/theme';
 import HandoverLinks from '../handovers/HandoverLinks';
 import Text from '../ui/Text';
 import Button from '../ui/controls/Button';
 import PagedList from '../ui/lists/PagedList';
 import EmptyState from '../ui/states/EmptyState';
+import QueryState from '../ui/states/QueryState';
+import Skeleton from '../ui/states/Skeleton';
 import DeclineSheet from './DeclineSheet';
 import RequestCard from './RequestCard';
+
+const HANDOVERS_SKELETON = <Skeleton height={88} borderRadius={radius.card} />;
 
 // An answered request stays in the cached list until the refetch arrives.
 function listPendingItems(data) {
@@ -20,8 +24,8 @@ function listPendingItems(data) {
 }
 
 /**
- * Props: the result of `usePendingRequests`, `onOpen(bookingId)`, `onShareLink`, and the `handovers`
- * offered to the guide with `onOpenHandover(handoverId)`.
+ * Props: the result of `usePendingRequests`, `onOpen(bookingId)`, `onShareLink`, and the
+ * `handoversQuery` of `useOpenHandovers` with `onOpenHandover(handoverId)`.
  */
 export default function RequestList({
   query,
@@ -29,14 +33,27 @@ export default function RequestList({
   onDecline,
   onOpen,
   onShareLink,
-  handovers,
+  handoversQuery,
   onOpenHandover,
 }) {
   const { t } = useTranslation('booking');
   const { subject: selectedBooking, openSheet, getSheetProps } = useOpenSheet();
+  const handovers = handoversQuery.items;
   const handoverLinks = (
     <HandoverLinks title={t('handover:inboxTitle')} handovers={handovers} onOpen={onOpenHandover} />
   );
+
+  function renderWithoutRequests() {
+    if (handovers.length > 0) return handoverLinks;
+    return (
+      <EmptyState
+        category="wildlife"
+        title={t('requests.emptyTitle')}
+        message={t('requests.emptyMessage')}
+        action={<Button label={t('requests.emptyAction')} onPress={onShareLink} />}
+      />
+    );
+  }
 
   return (
     <>
@@ -52,16 +69,9 @@ export default function RequestList({
           />
         )}
         emptyState={
-          handovers.length > 0 ? (
-            handoverLinks
-          ) : (
-            <EmptyState
-              category="wildlife"
-              title={t('requests.emptyTitle')}
-              message={t('requests.emptyMessage')}
-              action={<Button label={t('requests.emptyAction')} onPress={onShareLink} />}
-            />
-          )
+          <QueryState isCompact query={handoversQuery} skeleton={HANDOVERS_SKELETON}>
+            {renderWithoutRequests}
+          </QueryState>
         }
         footer={
           <View style={styles.footer}>

@@ -34,7 +34,7 @@ const EMPTY_ACTION_ROUTES = { client: 'Explore', guide: 'ShareLink' };
 
 function RequestSection({ navigation }) {
   const requests = usePendingRequests();
-  const handovers = useOpenHandovers();
+  const handoversQuery = useOpenHandovers();
   const offlineStatus = useOfflineStatus(requests.query);
 
   return (
@@ -42,7 +42,7 @@ function RequestSection({ navigation }) {
       <OfflineBanner {...offlineStatus} />
       <RequestList
         {...requests}
-        handovers={handovers}
+        handoversQuery={handoversQuery}
         onOpenHandover={(handoverId) => navigation.navigate('Handover', { handoverId })}
         onOpen={(bookingId) => navigation.navigate('GuideBooking', { bookingId })}
         onShareLink={() => navigation.navigate('ShareLink')}

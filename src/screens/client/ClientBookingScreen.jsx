@@ -54,7 +54,7 @@ export default function ClientBookingScreen({ navigation, route }) {
   const calendarExport = useBookingCalendarExport();
   const booking = query.data;
   const isConfirmed = booking?.lifecycle_status === 'confirmed';
-  const handovers = useOpenHandovers({ bookingId, enabled: isConfirmed });
+  const { items: handovers } = useOpenHandovers({ bookingId, enabled: isConfirmed });
   const { openSheet, getSheetProps } = useBookingSheets(booking, reportOutcome);
 
   function shareTrip() {

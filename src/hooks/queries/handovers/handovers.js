@@ -24,16 +24,19 @@ export function useHandoverOptions(subject, { enabled = true } = {}) {
   });
 }
 
-/** The open handovers offered to the guide, or that of `bookingId`; none until they have loaded. */
+/**
+ * The query of the open handovers offered to the guide, or of that of `bookingId`. Its `items` are
+ * empty until they have loaded.
+ */
 export function useOpenHandovers({ bookingId, enabled = true } = {}) {
   const isFocused = useIsFocused();
-  const { data } = useScreenQuery({
+  const query = useScreenQuery({
     queryKey: queryKeys.handovers.open(bookingId),
     queryFn: () => listHandovers(bookingId),
     enabled,
     refetchInterval: isFocused && OFFER_POLL_INTERVAL_MS,
   });
-  return (enabled && data?.items) || [];
+  return { ...query, items: (enabled && query.data?.items) || [] };
 }
 
 export function useHandover(handoverId) {

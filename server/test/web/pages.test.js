@@ -58,7 +58,7 @@ describe("a package's page", () => {
     const { tripPackage } = await createBookableSlot(server);
 
     expect(await readPage(`/p/${tripPackage.id}`)).toMatch(
-      /9:00\sAM.*Mountain Time.*\$50.*Sat, Feb 6/s,
+      /9:00\sAM.*Mountain Time.*\$50.*Sat, Feb\s6/s,
     );
   });
 

@@ -22,8 +22,7 @@ export async function withTransaction(database, action) {
   const connection = await database.connect();
   const transaction = { query: connection.query.bind(connection), lockedGuideIds: new Set() };
   try {
-    await connection.query('BEGIN');
-    const result = await action(transaction);
+    const [, result] = await waitForPipeline([connection.query('BEGIN'), action(transaction)]);
     await connection.query('COMMIT');
     connection.release();
     return result;

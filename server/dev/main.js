@@ -1,5 +1,6 @@
 import { runCommand } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/database/migrations.js';
+import { startWorkers } from '../src/jobs/worker.js';
 import { startServer, stopOnSignal } from '../src/server.js';
 import { createDevApp } from './app.js';
 import { createFakeClock } from './clock.js';
@@ -22,7 +23,8 @@ async function prepareDatabase(databaseUrl) {
 
 async function startListening(app, context) {
   try {
-    return await startServer(app, context);
+    // Mail stays on this thread, where it follows the fake clock.
+    return await startServer(app, context, startWorkers);
   } catch (error) {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(

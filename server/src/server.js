@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import pTimeout from 'p-timeout';
 import { createHttpServer } from './adapters/httpServer.js';
 import { closeContext } from './context.js';
-import { startWorkers } from './jobs/worker.js';
+import { startWorkersWithMailThread } from './jobs/mailThread.js';
 
 const IDLE_CONNECTION_SWEEP_MS = 100;
 // A shutdown waits this much longer than one gateway call can take.
@@ -13,10 +13,10 @@ const SHUTDOWN_MARGIN_MS = 5000;
  * Serves `app` and runs the jobs. The returned function finishes the work in progress and stops.
  * Work that outlasts its timeout is abandoned, and the jobs of another process complete it.
  */
-export async function startServer(app, context) {
+export async function startServer(app, context, startJobs = startWorkersWithMailThread) {
   const httpServer = createHttpServer(app).listen(context.config.port, context.config.host);
   await once(httpServer, 'listening');
-  const stopWorkers = await startWorkers(context);
+  const stopWorkers = await startJobs(context);
 
   async function finishWork() {
     // close() waits for keep-alive connections, which become idle as their responses finish.

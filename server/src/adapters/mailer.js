@@ -1,5 +1,5 @@
+import nodemailer from 'nodemailer';
 import pTimeout from 'p-timeout';
-import { Piscina } from 'piscina';
 import { hashToken } from '../domain/tokens.js';
 
 // A sign-in code is sent during the request, which the app abandons after 15 seconds.
@@ -18,7 +18,6 @@ function isPasswordSentOverNetwork(smtpUrl) {
   return password !== '' && !LOOPBACK_HOST_PATTERN.test(hostname);
 }
 
-/** Sends from a thread of its own: encoding a message and a TLS handshake would delay requests. */
 export function createMailer({ smtpUrl, mailFrom }) {
   const transportOptions = {
     url: smtpUrl,
@@ -33,26 +32,12 @@ export function createMailer({ smtpUrl, mailFrom }) {
     idleTimeout: IDLE_CONNECTION_TIMEOUT_MS,
     maxRequeues: 1,
   };
-  const pool = new Piscina({
-    filename: new URL('./mailWorker.js', import.meta.url).href,
-    name: 'sendMail',
-    workerData: { transportOptions, defaults: { from: mailFrom } },
-    minThreads: 0,
-    maxThreads: 1,
-    concurrentTasksPerWorker: MAX_CONCURRENT_SEND_COUNT,
-    // A thread that blocks while it waits for a task could not close its connections.
-    atomics: 'disabled',
-    idleTimeout: 60_000,
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
-  });
-
-  /** @param {import('nodemailer').SendMailOptions} message */
-  async function send(message) {
-    const failure = await pTimeout(pool.run(message), { milliseconds: SEND_TIMEOUT_MS });
-    if (failure) throw Object.assign(new Error(failure.message), failure);
-  }
-
-  return { send, close: () => pool.destroy() };
+  const transport = nodemailer.createTransport(transportOptions, { from: mailFrom });
+  return {
+    /** @param {import('nodemailer').SendMailOptions} message */
+    send: (message) => pTimeout(transport.sendMail(message), { milliseconds: SEND_TIMEOUT_MS }),
+    close: () => transport.close(),
+  };
 }
 
 /** True when the SMTP server will never accept this message, but may accept others. */

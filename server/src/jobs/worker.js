@@ -5,8 +5,15 @@ import { startRunner } from './runner.js';
 
 const RESTART_DELAY_MS = 1000;
 
-// No user waits for these pools' jobs, and every email and push would otherwise wake their workers.
-const OPTIONS_BY_POOL_NAME = { default: { idlePauseMs: 1000 }, payments: { idlePauseMs: 1000 } };
+// No user waits for the paused pools' jobs, and every email and push would otherwise wake them.
+const OPTIONS_BY_POOL_NAME = {
+  default: { idlePauseMs: 1000 },
+  payments: { idlePauseMs: 1000 },
+  mail: {},
+  push: {},
+};
+
+export const POOL_NAMES = Object.keys(OPTIONS_BY_POOL_NAME);
 
 /** Runs `tasks` until the returned function is called, and replaces a runner that has failed. */
 async function startWorkerPool(context, tasks, options) {
@@ -35,21 +42,18 @@ async function startWorkerPool(context, tasks, options) {
   };
 }
 
-/** The tasks that name no `workerPool` are under `default`. */
-function groupTasksByWorkerPool() {
-  const tasksByPoolName = {};
-  for (const [name, task] of Object.entries(TASKS)) {
-    const poolName = task.workerPool ?? 'default';
-    tasksByPoolName[poolName] = { ...tasksByPoolName[poolName], [name]: task };
-  }
-  return tasksByPoolName;
+function listPoolTasks(poolName) {
+  const entries = Object.entries(TASKS);
+  return Object.fromEntries(
+    entries.filter(([, task]) => (task.workerPool ?? 'default') === poolName),
+  );
 }
 
-/** Runs the jobs. The returned function finishes those in progress and stops. */
-export async function startWorkers(context) {
+/** Runs the pools' jobs. The returned function finishes those in progress and stops. */
+export async function startWorkers(context, poolNames = POOL_NAMES) {
   const stopFunctions = await Promise.all(
-    Object.entries(groupTasksByWorkerPool()).map(([poolName, tasks]) =>
-      startWorkerPool(context, tasks, OPTIONS_BY_POOL_NAME[poolName]),
+    poolNames.map((poolName) =>
+      startWorkerPool(context, listPoolTasks(poolName), OPTIONS_BY_POOL_NAME[poolName]),
     ),
   );
   return () => Promise.all(stopFunctions.map((stopWorkerPool) => stopWorkerPool()));

@@ -77,9 +77,11 @@ test('the guest list and a booking need no request after the calendar’s', asyn
   const { guide, slot } = await createBookedOffer(api);
   const requestFilter = await filterRequests(page, api);
 
-  requestFilter.allowOnly(/^\/me\/calendar\/guest-lists$/);
+  requestFilter.allowOnly(/^\/(me\/calendar\/agenda|slots\/[\w-]+)$/);
+  const guestList = page.waitForResponse(`${api.url}/slots/${slot.id}`);
   await app.open({ as: guide });
   await openCalendarDate(page, slot.local_date);
+  await guestList;
   await getButton(page, /^Morning float/).waitFor();
   requestFilter.allowNone();
 

@@ -74,7 +74,9 @@ paths:
       operationId: getAgenda
       tags: [Calendar]
       summary: Read the calendar with a summary of each slot and booking
-      description: Every field equals that of `getCalendar`, which has the same limits and errors.
+      description: |
+        Every field but a slot's `revision` equals that of `getCalendar`, which has the same limits
+        and errors.
       parameters:
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
@@ -84,24 +86,6 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Agenda' }
-        default: { $ref: '#/components/responses/Error' }
-  /me/calendar/guest-lists:
-    get:
-      operationId: getGuestLists
-      tags: [Calendar]
-      summary: Read the calendar without repeating the slot and the package in each booking
-      description: |
-        A booking's fields, its slot's `SlotTime` fields and its slot's entry in `packages` together
-        equal the `Booking` of `getCalendar`, which has the same limits and errors.
-      parameters:
-        - $ref: '#/components/parameters/From'
-        - $ref: '#/components/parameters/To'
-      responses:
-        '200':
-          description: The calendar.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/GuestLists' }
         default: { $ref: '#/components/responses/Error' }
   /me/calendar/month:
     get:
@@ -433,26 +417,6 @@ components:
         days: { type: array, items: { $ref: '#/components/schemas/CalendarDay' } }
         slots: { type: array, items: { $ref: '#/components/schemas/GuideSlot' } }
         time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
-    GuestLists:
-      type: object
-      required: [time_zone, today, days, slots, time_blocks, packages]
-      properties:
-        time_zone: { type: string }
-        today: { $ref: '#/components/schemas/Date' }
-        days: { type: array, items: { $ref: '#/components/schemas/CalendarDay' } }
-        slots: { type: array, items: { $ref: '#/components/schemas/GuestListSlot' } }
-        time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
-        packages:
-          type: array
-          description: One entry for each package of the slots.
-          items: { $ref: '#/components/schemas/BookingPackage' }
-    GuestListSlot:
-      allOf:
-        - $ref: '#/components/schemas/GuideSlotFields'
-        - type: object
-          required: [bookings]
-          properties:
-            bookings: { type: array, items: { $ref: '#/components/schemas/BookingOwnFields' } }
     Agenda:
       type: object
       required: [time_zone, today, days, slots, time_blocks]
@@ -463,7 +427,9 @@ components:
         slots: { type: array, items: { $ref: '#/components/schemas/AgendaSlot' } }
         time_blocks: { type: array, items: { $ref: '#/components/schemas/TimeBlock' } }
     AgendaSlot:
-      description: A subset of `GuideSlot`. Only a cancelled slot has `cancellation`.
+      description: |
+        A slot without a `revision` has no parties, and is a whole `GuideSlot`. Any other is a subset
+        of one, with `cancellation` only if it is cancelled.
       allOf:
         - $ref: '#/components/schemas/Slot'
         - type: object
@@ -476,6 +442,11 @@ components:
             - bookings
             - allowed_actions
           properties:
+            revision:
+              type: string
+              description: |
+                Changes whenever the slot, its package, its waitlist, one of its bookings or one of
+                their guest forms does. While it stays, a saved guest list need not be read again.
             package_title: { type: string }
             block_reason: { type: string }
             is_outdated: { type: boolean }
@@ -578,16 +549,6 @@ components:
             reason: { type: string }
     GuideSlot:
       allOf:
-        - $ref: '#/components/schemas/GuideSlotFields'
-        - type: object
-          required: [bookings]
-          properties:
-            bookings:
-              type: array
-              description: The current bookings and requests, or those cancelled with the slot.
-              items: { $ref: '#/components/schemas/Booking' }
-    GuideSlotFields:
-      allOf:
         - $ref: '#/components/schemas/Slot'
         - type: object
           required:
@@ -600,6 +561,7 @@ components:
             - free_seat_count
             - checked_in_count
             - due_totals
+            - bookings
             - waitlist_party_sizes
             - recipients
             - cancellation
@@ -620,6 +582,10 @@ components:
               description: The seats that the guide may fill, those of no-shows included.
             checked_in_count: { type: integer }
             due_totals: { $ref: '#/components/schemas/CurrencyTotals' }
+            bookings:
+              type: array
+              description: The current bookings and requests, or those cancelled with the slot.
+              items: { $ref: '#/components/schemas/Booking' }
             waitlist_party_sizes: { type: array, items: { type: integer } }
             recipients: { $ref: '#/components/schemas/SlotRecipients' }
             cancellation: { $ref: '#/components/schemas/Cancellation' }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { restoreOfflineCopy, subscribeOfflineCopy } from '../../src/lib/cache/offlineCopy';
+import { addDaysToDate, toLocalDate } from '../../src/lib/format/dates';
 import { createTestQueryClient } from '../support/createTestQueryClient';
 
 const PERSISTED = { isPersisted: true };
@@ -73,4 +74,21 @@ test('leaves out a query that exceeds the size limit', async () => {
   );
 
   expect((await restoreQueries('owner')).getQueryData(['bookings'])).toBeUndefined();
+});
+
+test('leaves out the date farthest from today when two do not fit', async () => {
+  await storeQueries(async (queryClient) => {
+    for (const dayCount of [1, 9]) {
+      await queryClient.prefetchQuery({
+        queryKey: [dayCount],
+        queryFn: () => 'x'.repeat(800_000),
+        meta: { ...PERSISTED, localDate: addDaysToDate(toLocalDate(), dayCount) },
+      });
+      jest.setSystemTime(Date.now() + 1000);
+    }
+  });
+
+  const queryClient = await restoreQueries('owner');
+
+  expect([1, 9].filter((dayCount) => queryClient.getQueryData([dayCount]))).toEqual([1]);
 });

@@ -79,10 +79,7 @@ test('a slot says why clients cannot book it', async () => {
 test('a failed load offers Retry instead of an empty day', async () => {
   const errorResponse = createErrorResponse(400, 'invalid_input');
 
-  await renderCalendar([], {
-    'GET /me/calendar/guest-lists': errorResponse,
-    'GET /me/calendar/agenda': errorResponse,
-  });
+  await renderCalendar([], { 'GET /me/calendar/agenda': errorResponse });
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
 });
@@ -90,18 +87,15 @@ test('a failed load offers Retry instead of an empty day', async () => {
 test('a failed load leaves no button floating over Retry', async () => {
   const errorResponse = createErrorResponse(400, 'invalid_input');
 
-  await renderCalendar([], {
-    'GET /me/calendar/guest-lists': errorResponse,
-    'GET /me/calendar/agenda': errorResponse,
-  });
+  await renderCalendar([], { 'GET /me/calendar/agenda': errorResponse });
 
   await screen.findByText('Retry');
   expect(screen.queryByText('Add booking')).toBeNull();
 });
 
-describe('while the full week is loading', () => {
+describe('while the guest lists are loading', () => {
   const renderAgenda = () =>
-    renderCalendar([createSlot()], { 'GET /me/calendar/guest-lists': PENDING_RESPONSE });
+    renderCalendar([createSlot()], { 'GET /slots/slot-1': PENDING_RESPONSE });
 
   test('the day shows from the agenda', async () => {
     await renderAgenda();
@@ -118,8 +112,8 @@ describe('while the full week is loading', () => {
   });
 });
 
-test('the day shows from the full week when the agenda fails', async () => {
-  await renderCalendar([createSlot()], { 'GET /me/calendar/agenda': NETWORK_FAILURE });
+test('the day shows when its guest lists fail', async () => {
+  await renderCalendar([createSlot()], { 'GET /slots/slot-1': NETWORK_FAILURE });
 
   expect(await screen.findByText('Jo Park')).toBeOnTheScreen();
 });
@@ -128,7 +122,7 @@ test('a user without a guide profile gets the checklist and no calendar request'
   const { getRequests } = await renderScreen(CalendarScreen, { user: CLIENT_USER, mode: 'guide' });
 
   expect(screen.getByText('0 of 4', { exact: false })).toBeOnTheScreen();
-  expect(getRequests('GET /me/calendar/guest-lists')).toEqual([]);
+  expect(getRequests('GET /me/calendar/agenda')).toEqual([]);
 });
 
 describe('a day with one booked and two empty slots', () => {

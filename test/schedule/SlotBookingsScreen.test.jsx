@@ -32,21 +32,37 @@ function CalendarThenGuestList({ navigation }) {
   return <Screen navigation={{ ...navigation, navigate }} route={{ params }} />;
 }
 
-test('opens from the calendar without loading the week again', async () => {
-  const { getRequests } = await renderScreen(CalendarThenGuestList, {
-    user: GUIDE_USER,
-    api: {
-      'GET /me/calendar/guest-lists': createCalendarStub([createSlot()]),
-      'GET /slots/slot-1': PENDING_RESPONSE,
-    },
+describe('while its own request is pending', () => {
+  async function openFromCalendar(slot, responses) {
+    const result = await renderScreen(CalendarThenGuestList, {
+      user: GUIDE_USER,
+      api: {
+        'GET /me/calendar/agenda': createCalendarStub([slot]),
+        'GET /slots/slot-1': () => responses.shift() ?? PENDING_RESPONSE,
+      },
+    });
+    await pressText('Emerald Lake by kayak');
+    return result;
+  }
+
+  test('a booked slot opens from its saved copy', async () => {
+    await openFromCalendar(createSlot(), [createSlot()]);
+
+    expect(await screen.findByLabelText('Check in Jo Park')).toBeOnTheScreen();
   });
-  const departure = await screen.findByText('Emerald Lake by kayak');
-  const requestCount = getRequests('GET /me/calendar/guest-lists').length;
 
-  await userEvent.press(departure);
+  test('an empty slot opens from the agenda', async () => {
+    await openFromCalendar(createSlot({ bookings: [] }), []);
 
-  await screen.findByLabelText('Check in Jo Park');
-  expect(getRequests('GET /me/calendar/guest-lists')).toHaveLength(requestCount);
+    expect(await screen.findByText('No guests yet')).toBeOnTheScreen();
+  });
+
+  test('the two weeks are not loaded again', async () => {
+    const { getRequests } = await openFromCalendar(createSlot(), [createSlot()]);
+
+    await screen.findByLabelText('Check in Jo Park');
+    expect(getRequests('GET /me/calendar/agenda')).toHaveLength(2);
+  });
 });
 
 test('a check-in shows before the server answers', async () => {

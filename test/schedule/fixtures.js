@@ -94,9 +94,10 @@ export function createCalendarStub(slots) {
         is_cancelled: false,
         is_cancellable: date === TODAY && weekSlots.length > 0,
       })),
-      slots: [...weekSlots],
+      slots: weekSlots.map((slot) =>
+        slot.bookings.length > 0 ? { revision: '1', ...slot } : slot,
+      ),
       time_blocks: [],
-      packages: [],
     };
   };
 }

@@ -8,7 +8,6 @@ export function renderCalendar(slots, api) {
   return renderScreen(CalendarScreen, {
     user: GUIDE_USER,
     api: {
-      'GET /me/calendar/guest-lists': createCalendarStub(slots),
       'GET /me/calendar/agenda': createCalendarStub(slots),
       'GET /me/packages': createPage([PACKAGE]),
       ...api,

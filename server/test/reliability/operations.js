@@ -169,7 +169,6 @@ export const SHARED_REQUESTS = {
   joinWaitlist: (fixture) => ({ id: fixture.confirmed.slot_id, body: { party_size: 10 } }),
   leaveWaitlist: (fixture) => ({ id: fixture.confirmed.slot_id }),
   getAgenda: () => ({ query: RANGE }),
-  getGuestLists: () => ({ query: RANGE }),
   getCalendarMonth: () => ({ query: { month: '2027-02' } }),
   listBookedDates: () => ({ query: RANGE }),
   getDayCancellation: () => ({ date: '2027-02-10' }),

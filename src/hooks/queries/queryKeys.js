@@ -32,8 +32,10 @@ export const queryKeys = {
     packageSlots: (packageId, from) => ['slots', 'package', packageId, from],
     waitlist: ['slots', 'waitlist'],
     guideSlot: (slotId) => ['slots', 'guide', slotId],
-    agenda: (from) => ['calendar', 'agenda', from],
     week: (from) => ['calendar', 'week', from],
+    // No change invalidates these. The week's agenda says which to load again.
+    guestLists: ['guestLists'],
+    guestList: (slotId) => ['guestLists', slotId],
     month: (month) => ['calendar', 'month', month],
     bookedDates: (from) => ['calendar', 'bookedDates', from],
     dayCancellation: (localDate, includeUnderWay) => [

@@ -1,6 +1,5 @@
 /**
- * Finds the most recently fetched copy of the item `id` in the cached queries, except those marked
- * `meta: { hasPartialItems: true }`.
+ * Finds the most recently fetched copy of the item `id` in the cached queries.
  *
  * @param {object} options
  * @param {string[]} options.resources The first key parts of the queries to search.
@@ -11,7 +10,6 @@ export function findCachedItem(queryClient, id, { resources, listItems }) {
   return queryClient
     .getQueryCache()
     .findAll({ predicate: ({ queryKey }) => resources.includes(queryKey[0]) })
-    .filter(({ meta }) => !meta?.hasPartialItems)
     .map(({ state }) => ({
       item: listItems(state.data)?.find((item) => item.id === id),
       updatedAt: state.dataUpdatedAt,

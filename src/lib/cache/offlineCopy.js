@@ -5,22 +5,34 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
+import { countDaysBetween, toLocalDate } from '../format/dates';
+
 // Raise this when a persisted response gains a field that a screen requires. A copy of another
 // version is deleted, and fetched again.
-const FORMAT_VERSION = 4;
+const FORMAT_VERSION = 5;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value above 2 MB.
 const MAX_SERIALIZED_LENGTH = 1_500_000;
 
-/** Serializes the most recently fetched queries that fit, without the state of a failed refetch. */
+/** The days between today and the `meta.localDate` of a query that is about a date. */
+function countDaysFromToday({ meta }) {
+  return meta.localDate ? Math.abs(countDaysBetween(toLocalDate(), meta.localDate)) : 0;
+}
+
+/**
+ * Serializes the queries that fit, without the state of a failed refetch. Those nearest to today
+ * come first, and then the most recently fetched.
+ */
 function serializeClient(persistedClient) {
   const { clientState } = persistedClient;
-  const newestFirst = [...clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  const sortedQueries = [...clientState.queries].sort(
+    (first, second) =>
+      countDaysFromToday(first) - countDaysFromToday(second) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const queries = [];
   let serializedLength = 0;
-  for (const query of newestFirst) {
+  for (const query of sortedQueries) {
     const dataLength = JSON.stringify(query.state.data).length;
     if (serializedLength + dataLength <= MAX_SERIALIZED_LENGTH) {
       serializedLength += dataLength;

@@ -5,7 +5,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const getIsOnline = () => onlineManager.isOnline();
 
 export function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         // Offline, a query without data fails at once instead of pausing behind a skeleton, and a
@@ -22,4 +22,7 @@ export function createQueryClient() {
       mutations: { networkMode: 'always' },
     },
   });
+  // No screen observes the saved guest lists, and they must outlast a trip of days without a signal.
+  queryClient.setQueryDefaults(['guestLists'], { gcTime: Infinity });
+  return queryClient;
 }

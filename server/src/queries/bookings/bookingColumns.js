@@ -1,4 +1,4 @@
-// The columns of a BookingDetailRow, in groups, so that a week of guest lists can leave out those
+// The columns of a BookingDetailRow, in groups, so that a guest list can leave out those
 // that only repeat the slot and the package.
 
 import { COVER_STORAGE_KEY_COLUMN } from '../catalog/photos.js';

@@ -42,6 +42,28 @@ export function listGuideSlots(connection, guideId, { from, to, now, limit }) {
   });
 }
 
+/**
+ * Returns each slot's revision by its id. `xmin` is the transaction that last wrote a row, and every
+ * payment or refund writes its booking's totals.
+ */
+export async function getSlotRevisions(connection, slotIds) {
+  const rows = await queryRows(connection, {
+    name: 'list_slot_revisions',
+    text: `
+      SELECT id, md5(concat(xmin,
+        ARRAY(SELECT xmin FROM packages WHERE id = slots.package_id),
+        ARRAY(SELECT xmin FROM waitlist_entries WHERE slot_id = slots.id ORDER BY client_id),
+        ARRAY(
+          SELECT concat(xmin,
+            ARRAY(SELECT xmin FROM guest_forms WHERE booking_id = bookings.id ORDER BY id))
+          FROM bookings WHERE slot_id = slots.id ORDER BY id)
+      )) AS revision
+      FROM slots WHERE id = ANY((SELECT $1::uuid[])::uuid[])`,
+    values: [slotIds],
+  });
+  return new Map(rows.map((row) => [row.id, row.revision]));
+}
+
 export async function listOccupiedDates(connection, guideId, { from, to }) {
   const rows = await queryRows(
     connection,

@@ -3,7 +3,6 @@ import {
   getAgenda,
   getCalendar,
   getCalendarMonth,
-  getGuestLists,
   listBookedDates,
 } from '../../services/schedule/calendar.js';
 import { cancelDay, getDayCancellation } from '../../services/schedule/slotCancellations.js';
@@ -16,10 +15,6 @@ export function addCalendarRoutes(router, context) {
 
   router.get('/me/calendar/agenda', compression(), async (req, res) => {
     res.json(await getAgenda(context, req.user, req.query));
-  });
-
-  router.get('/me/calendar/guest-lists', compression(), async (req, res) => {
-    res.json(await getGuestLists(context, req.user, req.query));
   });
 
   router.get('/me/calendar/month', async (req, res) => {

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { getGuideSlot } from '../../services/schedule/guideSlots.js';
 import { runSlot } from '../../services/schedule/minimums.js';
 import { cancelSlot } from '../../services/schedule/slotCancellations.js';
@@ -10,7 +11,8 @@ export function addSlotRoutes(router, context) {
     res.status(201).json(await createSlot(context, req.user, req.params.id, req.body));
   });
 
-  router.get('/slots/:id', async (req, res) => {
+  // Each booking repeats the slot and the package, and guides load these on a weak signal.
+  router.get('/slots/:id', compression(), async (req, res) => {
     res.json(await getGuideSlot(context, req.user, req.params.id));
   });
 

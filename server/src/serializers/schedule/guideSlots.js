@@ -23,9 +23,32 @@ function serializeAgendaBooking(booking) {
   };
 }
 
+function serializeSlotWithBookings(slot, serializedBookings, now) {
+  const bookedParties = slot.bookings.filter(isBooked);
+  return {
+    package_title: slot.package_title,
+    block_reason: slot.block_reason,
+    is_on_sale: slot.is_on_sale,
+    is_outdated: slot.is_outdated,
+    is_private: slot.is_private,
+    guest_count: sumPartySizes(bookedParties),
+    free_seat_count: countSeatsForGuide(slot),
+    checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
+    due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
+    bookings: serializedBookings,
+    waitlist_party_sizes: slot.waitlist_party_sizes,
+    recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
+    cancellation: serializeCancellation([slot]),
+    allowed_actions: listSlotActions(slot, now),
+    ...serializeSlot(slot),
+  };
+}
+
 /** The `AgendaSlot` schema, from a slot of addBookingSummaries. */
 export function serializeAgendaSlot(slot, now) {
+  if (!slot.revision) return serializeSlotWithBookings(slot, [], now);
   return {
+    revision: slot.revision,
     package_title: slot.package_title,
     block_reason: slot.block_reason,
     is_outdated: slot.is_outdated,
@@ -38,33 +61,12 @@ export function serializeAgendaSlot(slot, now) {
   };
 }
 
-/** The `GuestListSlot` schema, from a slot of readGuestLists. */
-export function serializeGuestListSlot(config, slot, now) {
-  const bookedParties = slot.bookings.filter(isBooked);
-  return {
-    package_title: slot.package_title,
-    block_reason: slot.block_reason,
-    is_on_sale: slot.is_on_sale,
-    is_outdated: slot.is_outdated,
-    is_private: slot.is_private,
-    guest_count: sumPartySizes(bookedParties),
-    free_seat_count: countSeatsForGuide(slot),
-    checked_in_count: sumPartySizes(bookedParties.filter((row) => row.attendance === 'checked_in')),
-    due_totals: sumByCurrency(bookedParties, (booking) => booking.due_cents),
-    bookings: slot.bookings.map((row) => serializeOwnFields(config, row, 'guide', now)),
-    waitlist_party_sizes: slot.waitlist_party_sizes,
-    recipients: serializeRecipients(slot.bookings.filter(isCurrentBooking)),
-    cancellation: serializeCancellation([slot]),
-    allowed_actions: listSlotActions(slot, now),
-    ...serializeSlot(slot),
-  };
-}
-
-/** The `GuideSlot` schema, in which each booking repeats the slot's times and its package. */
+/** The `GuideSlot` schema, from a slot of readGuestLists and its `packages`. */
 export function serializeGuideSlot(config, slot, packages, now) {
   const tripPackage = packages.find(({ package_id: id }) => id === slot.package_id);
   const sharedFields = { ...serializeSlotTime(slot), ...tripPackage };
-  const guideSlot = serializeGuestListSlot(config, slot, now);
-  for (const booking of guideSlot.bookings) Object.assign(booking, sharedFields);
-  return guideSlot;
+  const bookings = slot.bookings.map((row) =>
+    Object.assign(serializeOwnFields(config, row, 'guide', now), sharedFields),
+  );
+  return serializeSlotWithBookings(slot, bookings, now);
 }

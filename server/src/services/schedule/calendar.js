@@ -9,11 +9,7 @@ import { listGuideSlots, listOccupiedDates } from '../../queries/schedule/guideS
 import { listTimeBlocks } from '../../queries/schedule/timeBlocks.js';
 import { serializeCalendar, serializeTimeBlock } from '../../serializers/schedule/calendar.js';
 import { serializeCalendarMonth } from '../../serializers/schedule/calendarMonth.js';
-import {
-  serializeAgendaSlot,
-  serializeGuestListSlot,
-  serializeGuideSlot,
-} from '../../serializers/schedule/guideSlots.js';
+import { serializeAgendaSlot, serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
 import { addBookingSummaries, readGuestLists } from './guideSlots.js';
 
 /** Returns the guide's `timeZone`, and the serialized `timeBlocks` and `cancelledDates` of a range. */
@@ -56,14 +52,6 @@ export async function getAgenda(context, user, range) {
   const schedule = await readSchedule(context, user, range);
   const slots = await addBookingSummaries(context.database, schedule.slotRows);
   return serializeCalendar(schedule, slots, serializeAgendaSlot);
-}
-
-/** The calendar with each slot's times and each package stated once, instead of in each booking. */
-export async function getGuestLists(context, user, range) {
-  const schedule = await readSchedule(context, user, range);
-  const { slots, packages } = await readGuestLists(context, schedule.slotRows);
-  const serializeSlot = (slot, now) => serializeGuestListSlot(context.config, slot, now);
-  return { packages, ...serializeCalendar(schedule, slots, serializeSlot) };
 }
 
 export async function getCalendarMonth({ database }, user, { month }) {

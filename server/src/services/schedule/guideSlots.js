@@ -8,11 +8,16 @@ import {
 } from '../../queries/bookings/slotBookings.js';
 import {
   findGuideSlot,
+  getSlotRevisions,
   listCapturingCheckouts,
   listGuideSlots,
 } from '../../queries/schedule/guideSlots.js';
 import { serializeBookingPackage } from '../../serializers/bookings/bookings.js';
 import { serializeGuideSlot } from '../../serializers/schedule/guideSlots.js';
+
+function listIds(rows) {
+  return rows.map((row) => row.id);
+}
 
 function groupBySlotId(rows) {
   const rowsBySlotId = new Map();
@@ -26,7 +31,7 @@ function groupBySlotId(rows) {
 /** Adds to each slot its listed `bookings` and its `capturingCheckouts`. */
 async function addSlotParties(connection, slots, listBookings = listSlotBookings) {
   if (slots.length === 0) return [];
-  const slotIds = slots.map((slot) => slot.id);
+  const slotIds = listIds(slots);
   const hasHolds = slots.some((slot) => slot.seats_held > 0);
   const checkouts = hasHolds ? await listCapturingCheckouts(connection, slotIds) : [];
   const bookings = await listBookings(connection, slotIds);
@@ -40,25 +45,25 @@ async function addSlotParties(connection, slots, listBookings = listSlotBookings
 }
 
 /**
- * Adds to each slot a summary of its listed `bookings`. A cancelled slot gets its parties in full
- * instead, since the refunds that it still owes are derived from them.
+ * Adds to each slot a summary of its listed `bookings`, and a `revision` if it may have parties. A
+ * cancelled slot gets its parties in full instead, since its unpaid refunds are derived from them.
  */
 export async function addBookingSummaries(connection, slots) {
-  const cancelledSlots = await addSlotParties(
-    connection,
-    slots.filter((slot) => slot.status === 'cancelled'),
-  );
+  const cancelledRows = slots.filter((slot) => slot.status === 'cancelled');
+  const occupiedRows = slots.filter((slot) => slot.status !== 'cancelled' && slot.is_occupied);
+  const [cancelledSlots, summaries, revisions] = await Promise.all([
+    addSlotParties(connection, cancelledRows),
+    listSlotBookingSummaries(connection, listIds(occupiedRows)),
+    getSlotRevisions(connection, listIds([...cancelledRows, ...occupiedRows])),
+  ]);
   const cancelledSlotsById = new Map(cancelledSlots.map((slot) => [slot.id, slot]));
-  const otherIds = slots.map((slot) => slot.id).filter((id) => !cancelledSlotsById.has(id));
-  const summaries = await listSlotBookingSummaries(connection, otherIds);
   const summariesBySlotId = groupBySlotId(summaries.filter(isListedBooking));
-  return slots.map(
-    (slot) =>
-      cancelledSlotsById.get(slot.id) ?? {
-        bookings: summariesBySlotId.get(slot.id) ?? [],
-        ...slot,
-      },
-  );
+  return slots.map((slot) => ({
+    revision: revisions.get(slot.id),
+    bookings: summariesBySlotId.get(slot.id) ?? [],
+    capturingCheckouts: [],
+    ...(cancelledSlotsById.get(slot.id) ?? slot),
+  }));
 }
 
 /** Returns the `slots` with their parties, and their serialized `packages`, which the parties omit. */

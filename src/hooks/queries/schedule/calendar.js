@@ -7,7 +7,6 @@ import {
   getAgenda,
   getCalendarMonth,
   getDayCancellation,
-  getGuestLists,
   listBookedDates,
 } from '../../../lib/api/resources/calendar';
 import {
@@ -21,6 +20,7 @@ import { useCurrentUser } from '../accounts/session';
 import { useInvalidateBookingData } from '../mutations';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
+import { saveGuestLists } from './guestLists';
 
 export const SETTLEMENT_POLL_INTERVAL_MS = 5000;
 const LONGEST_MONTH_DAYS = 31;
@@ -30,9 +30,14 @@ function useWeekOptions(localDate) {
   const range = getWeekRange(localDate);
   return {
     queryKey: queryKeys.schedule.week(range.from),
-    queryFn: () => getGuestLists(range),
+    async queryFn({ client }) {
+      const agenda = await getAgenda(range);
+      // The day view does not wait for these.
+      saveGuestLists(client, agenda);
+      return agenda;
+    },
     enabled: Boolean(useCurrentUser()?.has_guide_profile),
-    meta: { isPersisted: true },
+    meta: { isPersisted: true, localDate },
   };
 }
 
@@ -40,27 +45,11 @@ function useCalendarWeek(localDate) {
   return useScreenQuery(useWeekOptions(localDate));
 }
 
-/**
- * The week that the day view draws. The agenda is small and arrives first. The full week loads
- * beside it, is the copy from which guest lists and bookings open, and is drawn in its absence.
- */
+/** The week that the day view draws. The current week's offline copy stays up to date beside it. */
 export function useAgendaWeek(localDate) {
-  const range = getWeekRange(localDate);
-  const agendaQuery = useScreenQuery({
-    queryKey: queryKeys.schedule.agenda(range.from),
-    queryFn: () => getAgenda(range),
-    enabled: Boolean(useCurrentUser()?.has_guide_profile),
-    // The next visit starts from the full week, which may be newer by then.
-    gcTime: 0,
-    meta: { hasPartialItems: true },
-  });
   const weekQuery = useCalendarWeek(localDate);
-  // Keeps the current week's offline copy up to date, whichever week is shown.
   useCalendarWeek(toLocalDate());
-  return {
-    ...(agendaQuery.isSuccess ? agendaQuery : weekQuery),
-    refetch: () => Promise.all([agendaQuery.refetch(), weekQuery.refetch()]),
-  };
+  return weekQuery;
 }
 
 /** The week after `localDate`'s. Loading it early makes it immediate, and available offline. */
@@ -75,7 +64,7 @@ export function useCalendarMonth(localDate, { enabled }) {
     queryKey: queryKeys.schedule.month(month),
     queryFn: () => getCalendarMonth(month),
     enabled,
-    meta: { isPersisted: true },
+    meta: { isPersisted: true, localDate },
   });
 }
 

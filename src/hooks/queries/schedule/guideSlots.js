@@ -9,21 +9,13 @@ import {
   sendSlotMessage,
   updateSlot,
 } from '../../../lib/api/resources/calendar';
-import { findCachedItem } from '../../../lib/cache/findCachedItem';
 import { showErrorToast } from '../../../lib/errorToast';
 import { isCancellationSettling } from '../../../lib/schedule/calendar';
-import { expandGuestLists } from '../../../lib/schedule/guestLists';
 import { useIdempotentMutation, useInvalidateBookingData } from '../mutations';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 import { SETTLEMENT_POLL_INTERVAL_MS } from './calendar';
-
-function findCalendarSlot(queryClient, slotId) {
-  return findCachedItem(queryClient, slotId, {
-    resources: ['calendar'],
-    listItems: (data) => data?.packages && expandGuestLists(data),
-  });
-}
+import { findSavedGuestList } from './guestLists';
 
 /** A slot of a loaded calendar week is available at once, also offline. */
 export function useGuideSlot(slotId) {
@@ -31,8 +23,8 @@ export function useGuideSlot(slotId) {
   return useScreenQuery({
     queryKey: queryKeys.schedule.guideSlot(slotId),
     queryFn: () => getSlot(slotId),
-    initialData: () => findCalendarSlot(queryClient, slotId)?.item,
-    initialDataUpdatedAt: () => findCalendarSlot(queryClient, slotId)?.updatedAt,
+    initialData: () => findSavedGuestList(queryClient, slotId)?.item,
+    initialDataUpdatedAt: () => findSavedGuestList(queryClient, slotId)?.updatedAt,
     // The next visit starts from the calendar's copy again, which may be newer by then.
     gcTime: 0,
     refetchInterval: ({ state }) =>

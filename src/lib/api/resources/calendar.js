@@ -5,15 +5,9 @@ import { ignoreNotFound } from '../errors';
 /** @typedef {import('../types').components['schemas']['CalendarMonth']} CalendarMonth */
 /** @typedef {import('../types').components['schemas']['Cancellation']} Cancellation */
 /** @typedef {import('../types').components['schemas']['DayCancellation']} DayCancellation */
-/** @typedef {import('../types').components['schemas']['GuestLists']} GuestLists */
 /** @typedef {import('../types').components['schemas']['GuideSlot']} GuideSlot */
 /** @typedef {import('../types').components['schemas']['SlotRecipients']} SlotRecipients */
 /** @typedef {import('../types').components['schemas']['TimeBlock']} TimeBlock */
-
-/** @returns {Promise<GuestLists>} */
-export function getGuestLists({ from, to }) {
-  return apiClient.get('/me/calendar/guest-lists', { params: { from, to } });
-}
 
 /** @returns {Promise<Agenda>} */
 export function getAgenda({ from, to }) {

@@ -5,14 +5,23 @@ import { MAX_SLOT_DURATION } from '../schedule/slotAvailability.js';
 
 const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
 
-// The starts_at bound only narrows the index scan.
+// The starts_at bound only narrows the index scan. With `upcoming_until > now`, the planner would
+// count that range twice, expect few rows, and sort them all.
 const IS_UPCOMING = `
-  upcoming_until > parameters.now AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
+  greatest(upcoming_until, parameters.now) <> parameters.now
+  AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
+const HAS_ENDED_STATUS = "upcoming_until = '-infinity'";
+const AWAITS_COMPLETION = "upcoming_until > '-infinity' AND upcoming_until <= parameters.now";
 
+// A section has the rows of all its `conditions`, each of which is one range of an index.
 const SECTIONS = {
-  pending: { condition: "lifecycle_status = 'pending'", sortColumn: 'expires_at', order: 'ASC' },
-  upcoming: { condition: IS_UPCOMING, sortColumn: 'starts_at', order: 'ASC' },
-  past: { condition: `NOT (${IS_UPCOMING})`, sortColumn: 'starts_at', order: 'DESC' },
+  pending: { conditions: ["lifecycle_status = 'pending'"], sortColumn: 'expires_at', order: 'ASC' },
+  upcoming: { conditions: [IS_UPCOMING], sortColumn: 'starts_at', order: 'ASC' },
+  past: {
+    conditions: [HAS_ENDED_STATUS, AWAITS_COMPLETION],
+    sortColumn: 'starts_at',
+    order: 'DESC',
+  },
 };
 
 /**
@@ -23,12 +32,11 @@ const SECTIONS = {
  */
 export async function listBookingSection(connection, section, filter) {
   const { role, userId, status, search, clientRecordId, now, after = [], limit } = filter;
-  const { condition, sortColumn, order } = SECTIONS[section];
+  const { conditions, sortColumn, order } = SECTIONS[section];
   const [sortValue, bookingId] = after;
   const { values, bind } = createParameters();
-  const conditions = [
+  const filters = [
     `${USER_COLUMNS_BY_ROLE[role]} = ${bind(userId, 'uuid')}`,
-    condition,
     "end_reason IS DISTINCT FROM 'import_undone'",
     createSearchCondition(bind, search),
     status && `status = ${bind(status, 'text')}`,
@@ -37,13 +45,14 @@ export async function listBookingSection(connection, section, filter) {
       `(${sortColumn}, id) ${order === 'ASC' ? '>' : '<'}
        (${bind(sortValue, 'timestamptz')}, ${bind(bookingId, 'uuid')})`,
   ];
-  const rows = await queryRows(
-    connection,
-    `SELECT id, ${sortColumn} AS sort_value
-     FROM bookings, (SELECT ${bind(now, 'timestamptz')} AS now) parameters
-     WHERE ${conditions.filter(Boolean).join(' AND ')}
-     ORDER BY ${sortColumn} ${order}, id ${order} LIMIT ${bind(limit, 'int')}`,
-    values,
+  const pageClause = `ORDER BY sort_value ${order}, id ${order} LIMIT ${bind(limit, 'int')}`;
+  const queries = conditions.map(
+    (condition) => `(
+      SELECT id, ${sortColumn} AS sort_value
+      FROM bookings, (SELECT ${bind(now, 'timestamptz')} AS now) parameters
+      WHERE ${[condition, ...filters].filter(Boolean).join(' AND ')} ${pageClause})`,
   );
+  const text = `SELECT * FROM (${queries.join(' UNION ALL ')}) section_rows ${pageClause}`;
+  const rows = await queryRows(connection, text, values);
   return rows.map((row) => ({ ...row, section }));
 }

@@ -1,12 +1,15 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createConfirmedBooking } from '../support/bookingFactories.js';
 import { lockTable } from '../support/databaseLocks.js';
 import { createClient } from '../support/factories.js';
 import { waitUntil } from '../support/polling.js';
 import { createProbeJob, PROBE_TABLE } from '../support/probeJob.js';
 import { startProductionServer } from '../support/productionServer.js';
 import { useTestServer } from '../support/server.js';
+import { createHangingCall, listJobs } from './support/jobs.js';
+import { startTestMailbox } from './support/mailboxes.js';
 
 const server = useTestServer();
 
@@ -81,5 +84,22 @@ describe('SIGTERM', () => {
         "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'delete_expired_records'",
       ),
     ).toEqual([]);
+  });
+
+  test('lets the emails in progress finish', async () => {
+    await createConfirmedBooking(server);
+    const greeting = createHangingCall();
+    const mailbox = await startTestMailbox({
+      onConnect: (session, done) => greeting.run().then(done),
+    });
+    const production = await startProductionServer(server, { SMTP_URL: mailbox.url });
+    await greeting.waitForStart(2);
+
+    await beginShutdown(production);
+    greeting.finish();
+
+    expect(await production.exitCode).toBe(0);
+    expect(mailbox.messages).toHaveLength(2);
+    expect(await listJobs(server, 'send_notification_email')).toEqual([]);
   });
 });

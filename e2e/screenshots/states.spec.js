@@ -71,6 +71,7 @@ const CLIENT_SCREENS = {
   conversation: { url: /\/conversations/, getPath: getPackagePath, steps: [press('Ask Nora')] },
   'guide-profile': { url: /\/guides\/[\w-]+$/, getPath: getGuidePath },
   'my-trips': { url: /\/me\/bookings/, steps: [openTab('My Trips')] },
+  'my-trips-waitlist': { url: /\/me\/waitlist/, steps: [openTab('My Trips')] },
   // The screen would otherwise show the list's copy of the booking.
   'client-booking': { url: /\/bookings/, getPath: getBookingPath },
   'change-party': {
@@ -100,9 +101,9 @@ const CLIENT_SCREENS = {
 const GUIDE_SCREENS = {
   day: { url: /\/me\/calendar/ },
   month: { url: /\/me\/calendar\/month/, steps: [openTab('Month')] },
-  // These two would otherwise show the copy in the week's guest lists.
-  'guest-list': { url: /\/guest-lists|\/slots\//, steps: [openBookedDay, press(/^Morning float/)] },
-  'guide-booking': { url: /\/guest-lists|\/bookings\//, steps: [openBookedDay, press(/Eli Moss/)] },
+  // These two would otherwise show the saved guest list.
+  'guest-list': { url: /\/slots\//, steps: [openBookedDay, press(/^Morning float/)] },
+  'guide-booking': { url: /\/(slots|bookings)\//, steps: [openBookedDay, press(/Eli Moss/)] },
   'booking-search': { url: /\/me\/(bookings|clients)/, steps: [press(/^Search/), search('moss')] },
   'add-booking': { url: /\/entry-/, steps: [press('Add booking')] },
   'add-booking-packages': {

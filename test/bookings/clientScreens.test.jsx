@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ClientBookingScreen from '../../src/screens/client/ClientBookingScreen';
 import MyTripsScreen from '../../src/screens/client/MyTripsScreen';
-import { createPage, PENDING_RESPONSE, renderScreen } from '../support';
+import { createPage, NETWORK_FAILURE, PENDING_RESPONSE, renderScreen } from '../support';
 import { CHECKOUT_IN_PROGRESS, createClientBooking, createGuideBooking, SLOT } from './fixtures';
 
 const WAITLIST_ENTRY = {
@@ -14,7 +14,9 @@ const WAITLIST_ENTRY = {
 };
 
 function renderMyTrips(bookings) {
-  return renderScreen(MyTripsScreen, { api: { 'GET /me/bookings': createPage(bookings) } });
+  return renderScreen(MyTripsScreen, {
+    api: { 'GET /me/bookings': createPage(bookings), 'GET /me/waitlist': createPage([]) },
+  });
 }
 
 function renderBooking(booking) {
@@ -31,6 +33,14 @@ describe('My Trips', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Explore trips' }));
 
     expect(getLastNavigation().name).toBe('Explore');
+  });
+
+  test('says so when only the waitlist fails to load', async () => {
+    await renderScreen(MyTripsScreen, {
+      api: { 'GET /me/bookings': createPage([]), 'GET /me/waitlist': NETWORK_FAILURE },
+    });
+
+    expect(await screen.findByText(/couldn’t load the trips you’re waiting for/)).toBeOnTheScreen();
   });
 
   test('shows a payment that has no booking yet, and asks for its outcome', async () => {

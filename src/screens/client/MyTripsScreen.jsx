@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import BookingRow from '../../components/myTrips/BookingRow';
 import NextBookingCard from '../../components/myTrips/NextBookingCard';
 import PaymentInProgressCard from '../../components/myTrips/PaymentInProgressCard';
+import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/controls/Button';
 import GradientHeader from '../../components/ui/layout/GradientHeader';
 import Screen from '../../components/ui/layout/Screen';
@@ -22,6 +23,8 @@ import {
 import { useWaitlistEntries } from '../../hooks/queries/schedule/waitlists';
 import { useWaitlistSheet } from '../../hooks/ui/useWaitlistSheet';
 import { listPageItems } from '../../lib/cache/pages';
+
+const WAITLIST_ERROR_ROW = { id: 'waitlistError' };
 
 function createSectionRows(id, bookings) {
   return bookings.length > 0 ? [{ id, isHeading: true }, ...bookings] : [];
@@ -49,7 +52,8 @@ export default function MyTripsScreen({ navigation }) {
   const checkouts = useCheckoutsInProgress();
   useResumeCheckout(checkouts[0]?.id);
   const offlineStatus = useOfflineStatus(query);
-  const waitlistEntries = useWaitlistEntries();
+  const waitlistQuery = useWaitlistEntries();
+  const waitlistEntries = waitlistQuery.entries;
   const waitlist = useWaitlistSheet(waitlistEntries);
   const nextBookingId = query.items.find((booking) => booking.is_upcoming)?.id;
 
@@ -68,6 +72,16 @@ export default function MyTripsScreen({ navigation }) {
 
   function renderRow({ item }) {
     if (item.checkout) return <PaymentInProgressCard checkout={item.checkout} />;
+    if (item === WAITLIST_ERROR_ROW) {
+      return (
+        <Banner
+          tone="warning"
+          message={t('trips.waitlistFailed')}
+          actionLabel={t('common:actions.retry')}
+          onAction={() => waitlistQuery.refetch()}
+        />
+      );
+    }
     if (item.waitlistEntries) {
       return (
         <WaitlistEntries
@@ -90,6 +104,7 @@ export default function MyTripsScreen({ navigation }) {
         query={query}
         getItems={(data) => [
           ...checkouts.map((checkout) => ({ id: checkout.id, checkout })),
+          ...(waitlistQuery.isLoadingError ? [WAITLIST_ERROR_ROW] : []),
           ...listRows(listPageItems(data), waitlistEntries),
         ]}
         renderItem={renderRow}

@@ -70,7 +70,7 @@ export default function PackageDetailScreen({ navigation, route }) {
   const waitlistSlots = isClient
     ? listWaitlistSlots(selection.slots, { date: selection.viewedDate, partySize })
     : [];
-  const waitlistEntries = useWaitlistEntries({ enabled: waitlistSlots.length > 0 });
+  const { entries: waitlistEntries } = useWaitlistEntries({ enabled: waitlistSlots.length > 0 });
   const waitlist = useWaitlistSheet(waitlistEntries);
   const card = detail ? createCard(detail, cachedCard) : cachedCard;
   const cardPhotos = card?.photo_url ? [{ card_url: card.photo_url }] : [];

@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { isOutcomeUnknown } from '../../../lib/api/errors';
 import { getWordingValues } from '../../../lib/bookings/bookingText';
 import { showErrorToast } from '../../../lib/errorToast';
 import { getRefundRetry } from '../../../lib/payments/bookingMoney';
@@ -15,11 +13,10 @@ function getRefundResultKey(booking, input) {
 }
 
 /**
- * The guide's actions that return money on the booking of `bookingQuery`. `submitRefund(body)` and
+ * The guide's actions that return money on `booking`. `submitRefund(body)` and
  * `submitCancellation(body)` confirm their result, and reject so that a form can show an error.
  */
-export function useRefundActions(bookingQuery, { onSuccess }) {
-  const booking = bookingQuery.data;
+export function useRefundActions(booking, { onSuccess }) {
   const { t } = useTranslation('booking');
   const confirmSuccess = useSuccessFeedback();
   const refundBooking = useRefundBooking();
@@ -50,32 +47,14 @@ export function useRefundActions(bookingQuery, { onSuccess }) {
     }
   }
 
-  /** After a lost response, Refund may replace Retry, and "try again" would lead to it. */
-  function reportRetryError(error) {
-    if (isOutcomeUnknown(error)) {
-      showToast({ type: 'info', title: t('refund.unknown'), message: t('refund.unknownMessage') });
-    } else {
-      showErrorToast(error);
-    }
+  function retryFailedRefund() {
+    submitRefund(getRefundRetry(booking)).catch(showErrorToast);
   }
-
-  /** Reads the booking first: once the failed refund is settled, its request is a second refund. */
-  async function sendRefundAgain(input) {
-    const { data: currentBooking } = await bookingQuery.refetch({ throwOnError: true });
-    const owed = getRefundRetry(currentBooking);
-    if (owed?.amount_cents === input.amount_cents && owed.purpose === input.purpose) {
-      await submitRefund(input).catch(reportRetryError);
-    } else {
-      showToast({ type: 'info', title: t('refund.changed'), message: t('refund.changedMessage') });
-    }
-  }
-
-  const retry = useMutation({ mutationFn: sendRefundAgain, onError: showErrorToast });
 
   return {
     submitRefund,
     submitCancellation,
-    retryFailedRefund: () => retry.mutate(getRefundRetry(booking)),
-    isPending: retry.isPending || refundBooking.isPending || cancelBooking.isPending,
+    retryFailedRefund,
+    isPending: refundBooking.isPending || cancelBooking.isPending,
   };
 }

@@ -10,15 +10,15 @@ import { useInvalidateBookingData } from '../mutations';
 import { useScreenQuery } from '../queries';
 import { queryKeys } from '../queryKeys';
 
-/** The client's waitlist entries; none for a visitor, and until they have loaded. */
+/** The query adds the client's `entries`: none for a visitor, and until they have loaded. */
 export function useWaitlistEntries({ enabled = true } = {}) {
-  const { data } = useScreenQuery({
+  const query = useScreenQuery({
     queryKey: queryKeys.schedule.waitlist,
     queryFn: listWaitlistEntries,
     enabled: useIsSignedIn() && enabled,
     meta: { isPersisted: true },
   });
-  return data?.items ?? [];
+  return { ...query, entries: query.data?.items ?? [] };
 }
 
 export function useJoinWaitlist() {

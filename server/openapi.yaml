@@ -1564,6 +1564,10 @@ paths:
                 method: { $ref: '#/components/schemas/RecordedMethod' }
                 paid_on: { $ref: '#/components/schemas/Date' }
                 is_correction: { type: boolean }
+                is_retry:
+                  type: boolean
+                  description: >-
+                    Sends the refund only if `amount_cents` is still the purpose's failed amount, and otherwise answers `failed_refund_changed` (409).
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }
@@ -5303,6 +5307,7 @@ components:
         - currency_locked
         - own_package
         - payments_changed
+        - failed_refund_changed
         - price_changed
         - refund_changed
         - request_duplicate

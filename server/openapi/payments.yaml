@@ -42,6 +42,11 @@ paths:
                 method: { $ref: '#/components/schemas/RecordedMethod' }
                 paid_on: { $ref: '#/components/schemas/Date' }
                 is_correction: { type: boolean }
+                is_retry:
+                  type: boolean
+                  description: >-
+                    Sends the refund only if `amount_cents` is still the purpose's failed amount, and
+                    otherwise answers `failed_refund_changed` (409).
       responses:
         '200': { $ref: '#/components/responses/Booking' }
         default: { $ref: '#/components/responses/Error' }

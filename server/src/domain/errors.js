@@ -52,6 +52,7 @@ export const ERROR_STATUSES = {
   currency_locked: 409,
   own_package: 409,
   payments_changed: 409,
+  failed_refund_changed: 409,
   price_changed: 409,
   refund_changed: 409,
   request_duplicate: 409,

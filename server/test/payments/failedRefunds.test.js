@@ -45,6 +45,23 @@ describe('a promised refund of $80 that fails', () => {
     expect((await readBooking(fixture)).failed_refund_cents).toBe(8000);
   });
 
+  test('is paid by a retry', async () => {
+    const fixture = await createFailedRefund();
+
+    const { body } = await postAction(fixture, 'refund', { amount_cents: 8000, is_retry: true });
+
+    expect(body).toMatchObject({ failed_refund_cents: 0, refunded_cents: 8000 });
+  });
+
+  test('is not retried after a part of it was paid another way', async () => {
+    const fixture = await createFailedRefund();
+    await postAction(fixture, 'refund', { amount_cents: 2000, method: 'cash' }).expect(200);
+
+    const { body } = await postAction(fixture, 'refund', { amount_cents: 8000, is_retry: true });
+
+    expect(body.error.code).toBe('failed_refund_changed');
+  });
+
   test('can be paid by transfer instead', async () => {
     const fixture = await createFailedRefund();
 

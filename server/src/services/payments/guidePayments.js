@@ -3,6 +3,7 @@
 import { assertGuide } from '../../domain/accounts/users.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
 import { ApiError } from '../../domain/errors.js';
+import { splitRefundOwed } from '../../domain/payments/balances.js';
 import { choosePaidOn } from '../../domain/payments/paymentDates.js';
 import { divideRefund } from '../../domain/payments/refunds.js';
 import { getLocalDateTime } from '../../domain/time.js';
@@ -83,6 +84,15 @@ export async function previewRefund({ database }, user, bookingId, query) {
   return { card_cents: cardCents, cash_cents: cashCents };
 }
 
+/** Once a failed refund is settled, repeating its request would be a second refund. */
+function assertRefundStillFailed(booking, { amount_cents: amountCents, purpose }) {
+  const failedCents =
+    purpose === 'tip' ? booking.tip_refund_owed_cents : splitRefundOwed(booking).cardCents;
+  if (amountCents === failedCents) return;
+  const message = `amount_cents ${amountCents} is not the failed amount ${failedCents}`;
+  throw new ApiError('failed_refund_changed', message);
+}
+
 async function sendRefund(context, request) {
   const { amount_cents: amountCents, purpose, method, paid_on: paidOn } = request.input;
   const groupId = await applyBookingChange(
@@ -90,6 +100,7 @@ async function sendRefund(context, request) {
     request,
     'guide',
     async (transaction, booking) => {
+      if (request.input.is_retry) assertRefundStillFailed(booking, request.input);
       const reason = booking.lifecycle_status === 'cancelled' ? 'cancellation' : 'goodwill';
       const refund = { amountCents, reason, purpose, method, paidOn, isCashHandedBack: true };
       return (await startRefund(context, transaction, booking.id, refund)).groupId;

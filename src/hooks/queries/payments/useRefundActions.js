@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isOutcomeUnknown } from '../../../lib/api/errors';
 import { getWordingValues } from '../../../lib/bookings/bookingText';
 import { showErrorToast } from '../../../lib/errorToast';
 import { getRefundRetry } from '../../../lib/payments/bookingMoney';
@@ -47,8 +48,17 @@ export function useRefundActions(booking, { onSuccess }) {
     }
   }
 
+  /** After a lost response, Refund may replace Retry, and "try again" would lead to it. */
+  function reportRetryError(error) {
+    if (isOutcomeUnknown(error)) {
+      showToast({ type: 'info', title: t('refund.unknown'), message: t('refund.unknownMessage') });
+    } else {
+      showErrorToast(error);
+    }
+  }
+
   function retryFailedRefund() {
-    submitRefund(getRefundRetry(booking)).catch(showErrorToast);
+    submitRefund({ ...getRefundRetry(booking), is_retry: true }).catch(reportRetryError);
   }
 
   return {

@@ -43,7 +43,7 @@ export default function GuideBookingScreen({ navigation, route }) {
   const sheets = useBookingSheets(booking);
   const { openSheet, closeSheet, closeWithSuccess, getSheetProps } = sheets;
   const { onApprove, onDecline } = useRequestActions();
-  const refunds = useRefundActions(query, { onSuccess: closeSheet });
+  const refunds = useRefundActions(booking, { onSuccess: closeSheet });
   const collection = useCollectActions(booking, sheets);
   const invitation = useInviteBookingClient();
   const blockUser = useBlockUser();

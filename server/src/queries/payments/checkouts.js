@@ -20,17 +20,19 @@ export function findCheckout(connection, checkoutId) {
   });
 }
 
+/** Returns the row's `state`, `deadline_at` and `close_reason`. */
 export function updateCheckout(connection, checkoutId, values) {
-  return updateRow(connection, 'checkouts', { id: checkoutId }, values, { isPrepared: true });
+  const options = { isPrepared: true, returnedColumns: 'state, deadline_at, close_reason' };
+  return updateRow(connection, 'checkouts', { id: checkoutId }, values, options);
 }
 
-/** Returns undefined when the checkout is no longer open. */
+/** Returns `{ checkout_url, presentation_mode }`, or undefined once the checkout is not open. */
 export function attachPaymentIfOpen(connection, checkoutId, payment) {
   const { paymentId, checkoutUrl, presentationMode = 'webview' } = payment;
   return queryRow(connection, {
     name: 'attach_payment_if_open',
     text: `UPDATE checkouts SET gateway_payment_id = $2, checkout_url = $3, presentation_mode = $4
-           WHERE id = $1 AND ${IS_OPEN} RETURNING *`,
+           WHERE id = $1 AND ${IS_OPEN} RETURNING checkout_url, presentation_mode`,
     values: [checkoutId, paymentId, checkoutUrl, presentationMode],
   });
 }

@@ -84,9 +84,9 @@ async function attachPayment(context, checkout, returnUrl) {
     throw new ApiError('gateway_unavailable', message);
   }
   // A retry can outlast its checkout. Nothing would void a card that was authorized after that.
-  const updatedCheckout = await attachPaymentIfOpen(context.database, checkout.id, payment);
-  if (!updatedCheckout) throw createRefusalError('checkout_expired');
-  return updatedCheckout;
+  const cardPage = await attachPaymentIfOpen(context.database, checkout.id, payment);
+  if (!cardPage) throw createRefusalError('checkout_expired');
+  return cardPage;
 }
 
 async function closeSurplusCheckouts(context, clientId) {
@@ -101,15 +101,16 @@ async function closeSurplusCheckouts(context, clientId) {
  */
 export async function openCardPayment(context, checkoutId, getReturnUrl) {
   const returnUrl = getReturnUrl?.(checkoutId) ?? getPaymentReturnUrl(context.config);
-  let checkout = await findCheckout(context.database, checkoutId);
-  if (checkout.client_id) await closeSurplusCheckouts(context, checkout.client_id);
-  if (checkout.amount_cents > 0 && !checkout.gateway_payment_id) {
-    checkout = await attachPayment(context, checkout, returnUrl);
-  }
+  const checkout = await findCheckout(context.database, checkoutId);
+  const needsPayment = checkout.amount_cents > 0 && !checkout.gateway_payment_id;
+  const [cardPage] = await Promise.all([
+    needsPayment ? attachPayment(context, checkout, returnUrl) : checkout,
+    checkout.client_id && closeSurplusCheckouts(context, checkout.client_id),
+  ]);
   return {
     id: checkout.id,
-    checkout_url: checkout.checkout_url,
-    presentation_mode: checkout.presentation_mode,
+    checkout_url: cardPage.checkout_url,
+    presentation_mode: cardPage.presentation_mode,
     return_url: returnUrl,
     amount_cents: checkout.amount_cents,
     currency: checkout.currency,

@@ -106,11 +106,11 @@ async function holdSeats(context, transaction, checkout, payment) {
     await openRequest(context, transaction, { checkout, slot }, payment);
     return;
   }
-  const [updatedCheckout] = await waitForPipeline([
+  const [newState] = await waitForPipeline([
     startCapture(context, transaction, checkout.id),
     syncSlotSeats(context, transaction, [slot.id]),
   ]);
-  return updatedCheckout;
+  return { ...checkout, ...newState };
 }
 
 async function abandonCheckout(context, transaction, checkout) {
@@ -145,7 +145,7 @@ async function confirmBooking(context, transaction, checkout) {
       ? await findBookingByCheckout(transaction, checkout.id)
       : buildBooking(context, { checkout, slot, client });
 
-  const [updatedCheckout, bookingId] = await waitForPipeline([
+  const [newState, bookingId] = await waitForPipeline([
     updateCheckout(transaction, checkout.id, { state: 'captured' }),
     applyBookingTransition(context, transaction, booking, 'confirm', {
       values: { expires_at: null },
@@ -163,7 +163,7 @@ async function confirmBooking(context, transaction, checkout) {
   } else if (handoverId) {
     await completeHandover(context, transaction, handoverId, bookingId);
   }
-  return updatedCheckout;
+  return { ...checkout, ...newState };
 }
 
 async function closeNewBookingCheckout(context, transaction, checkout) {

@@ -1,24 +1,27 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { Piscina } from 'piscina';
 import { POOL_NAMES, startWorkers } from './worker.js';
 
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8 };
-
-/** An error on the thread ends the process, as one on the main thread does. */
+/** An uncaught error on the thread ends the process, as one on the main thread does. */
 async function startMailThread(config) {
-  const thread = new Worker(new URL('./mailThreadEntry.js', import.meta.url), {
-    workerData: config,
-    resourceLimits: RESOURCE_LIMITS,
+  const pool = new Piscina({
+    filename: new URL('./mailWorker.js', import.meta.url).href,
+    name: 'startMailJobs',
+    minThreads: 1,
+    maxThreads: 1,
+    // The thread would otherwise block between these two calls, and run no job.
+    atomics: 'disabled',
+    niceIncrement: 10,
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
-  await once(thread, 'message');
-  return function stopMailThread() {
-    thread.postMessage('stop');
-    return once(thread, 'exit');
+  await pool.run(config);
+  return async function stopMailThread() {
+    await pool.run(null, { name: 'stopMailJobs' });
+    await pool.destroy();
   };
 }
 
 /**
- * Like startWorkers, with the mail jobs on a thread of their own, since composing an email would
+ * Like startWorkers, with the mail jobs on a low-priority thread, since composing an email would
  * delay requests. That thread builds its own context, with the real clock and no adapter.
  */
 export async function startWorkersWithMailThread(context) {

@@ -173,7 +173,9 @@ CREATE INDEX package_search_relevance_index ON package_search USING gist (
   fact_vector tsvector_ops (siglen = 32), headline_vector, search_vector tsvector_ops (siglen = 384)
 ) WHERE quality_rank >= 0;
 
--- A map area. The first index has every column that clusters read, and the second tests words.
+-- A map area. The first index counts its packages, the second has every column that clusters read,
+-- and the third tests words.
+CREATE INDEX package_search_pin_index ON package_search USING gist (point(lng, lat)) INCLUDE (lat, lng);
 CREATE INDEX package_search_area_index ON package_search USING gist (
   point(lng, lat), category, capacity, fact_vector tsvector_ops (siglen = 32)
 ) INCLUDE (lat, lng, id, quality_rank, guide_id, min_age, payouts_enabled, min_lead_time);

@@ -28,11 +28,11 @@ function listBookingValues(booking) {
 /** Returns a row of slot_availability with RESTATED_COLUMNS in place of its own. */
 export async function restateSlotForEntry(connection, slot, booking) {
   if (!slot.is_occupied && !slot.is_overlapped) return slot;
-  const columns = await queryRow(
-    connection,
-    `SELECT ${RESTATED_COLUMNS} FROM slots WHERE id = $4`,
-    [...listBookingValues(booking), slot.id],
-  );
+  const columns = await queryRow(connection, {
+    name: 'restate_slot_for_entry',
+    text: `SELECT ${RESTATED_COLUMNS} FROM slots WHERE id = $4`,
+    values: [...listBookingValues(booking), slot.id],
+  });
   return { ...slot, ...columns };
 }
 

@@ -1,4 +1,4 @@
-import compression from 'compression';
+import { compressResponse } from '../../middleware/compression.js';
 import { getPackageDetail, listSlots } from '../../services/catalog/packageDetail.js';
 
 export function addPackageDetailRoutes(router, context) {
@@ -7,7 +7,7 @@ export function addPackageDetailRoutes(router, context) {
   });
 
   // A whole booking window can hold thousands of slots.
-  router.get('/packages/:id/slots', compression(), async (req, res) => {
+  router.get('/packages/:id/slots', compressResponse, async (req, res) => {
     res.json(await listSlots(context, req.user, req.params.id, req.query));
   });
 }

@@ -1,4 +1,4 @@
-import compression from 'compression';
+import { compressResponse } from '../../middleware/compression.js';
 import {
   getAgenda,
   getCalendar,
@@ -9,11 +9,11 @@ import { cancelDay, getDayCancellation } from '../../services/schedule/slotCance
 
 export function addCalendarRoutes(router, context) {
   // A busy week repeats most of its text in each booking, and guides load it on a weak signal.
-  router.get('/me/calendar', compression(), async (req, res) => {
+  router.get('/me/calendar', compressResponse, async (req, res) => {
     res.json(await getCalendar(context, req.user, req.query));
   });
 
-  router.get('/me/calendar/agenda', compression(), async (req, res) => {
+  router.get('/me/calendar/agenda', compressResponse, async (req, res) => {
     res.json(await getAgenda(context, req.user, req.query));
   });
 

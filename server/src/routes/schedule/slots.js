@@ -1,4 +1,4 @@
-import compression from 'compression';
+import { compressResponse } from '../../middleware/compression.js';
 import { getGuideSlot } from '../../services/schedule/guideSlots.js';
 import { runSlot } from '../../services/schedule/minimums.js';
 import { cancelSlot } from '../../services/schedule/slotCancellations.js';
@@ -12,7 +12,7 @@ export function addSlotRoutes(router, context) {
   });
 
   // Each booking repeats the slot and the package, and guides load these on a weak signal.
-  router.get('/slots/:id', compression(), async (req, res) => {
+  router.get('/slots/:id', compressResponse, async (req, res) => {
     res.json(await getGuideSlot(context, req.user, req.params.id));
   });
 

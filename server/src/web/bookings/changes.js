@@ -43,17 +43,20 @@ function addPartyPage(router, context, requireClient) {
     }
   }
 
+  async function readParty(req) {
+    const bookedFields = listPartyFields(req.booking);
+    const fields = { ...bookedFields, ...readQuery(req), ...req.body };
+    const [priceList, result] = await Promise.all([
+      previewBookingChange(context, req.user, req.booking.id, {}),
+      previewParty(req, fields),
+    ]);
+    return { priceList, bookedFields, fields, ...result };
+  }
+
   async function showPage(req, res) {
     const { booking } = req;
     if (!isAllowed(req, 'cancel')) return redirectTo(res, getBookingPath(booking.id));
-    const bookedFields = listPartyFields(booking);
-    const fields = { ...bookedFields, ...readQuery(req), ...req.body };
-    const party = isAllowed(req, 'change_party') && {
-      priceList: await previewBookingChange(context, req.user, booking.id, {}),
-      bookedFields,
-      fields,
-      ...(await previewParty(req, fields)),
-    };
+    const party = isAllowed(req, 'change_party') && (await readParty(req));
     sendPage(res, 'bookings/change', buildChangePage(booking, party));
   }
 

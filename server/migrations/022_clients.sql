@@ -200,4 +200,8 @@ ALTER TABLE bookings ADD COLUMN search_text text GENERATED ALWAYS AS (
 
 CREATE INDEX client_records_search_index ON client_records
   USING gin (guide_id, search_text gin_trgm_ops);
-CREATE INDEX bookings_search_index ON bookings USING gin (guide_id, search_text gin_trgm_ops);
+-- A search lists the upcoming bookings first, and these are the smaller part.
+CREATE INDEX bookings_upcoming_search_index ON bookings
+  USING gin (guide_id, search_text gin_trgm_ops) WHERE isfinite(upcoming_until);
+CREATE INDEX bookings_past_search_index ON bookings
+  USING gin (guide_id, search_text gin_trgm_ops) WHERE upcoming_until = '-infinity';

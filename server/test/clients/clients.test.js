@@ -105,7 +105,7 @@ test("a job leaves nothing in the search index's pending list", async () => {
 
   await server.runDueJobs();
 
-  const query = "SELECT gin_clean_pending_list('bookings_search_index') AS page_count";
+  const query = "SELECT gin_clean_pending_list('bookings_upcoming_search_index') AS page_count";
   expect(await server.queryRows(query)).toEqual([{ page_count: 0 }]);
 });
 

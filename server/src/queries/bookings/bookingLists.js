@@ -5,11 +5,11 @@ import { MAX_SLOT_DURATION } from '../schedule/slotAvailability.js';
 
 const USER_COLUMNS_BY_ROLE = { client: 'client_id', guide: 'guide_id' };
 
-// The starts_at bound only narrows the index scan. With `upcoming_until > now`, the planner would
-// count that range twice, expect few rows, and sort them all.
+// This means `upcoming_until > now`, with which the planner would count the range twice, expect few
+// rows, and sort them all. The other two conditions only select and narrow an index.
 const IS_UPCOMING = `
   greatest(upcoming_until, parameters.now) <> parameters.now
-  AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
+  AND isfinite(upcoming_until) AND starts_at > parameters.now - ${MAX_SLOT_DURATION}`;
 const HAS_ENDED_STATUS = "upcoming_until = '-infinity'";
 const AWAITS_COMPLETION = "upcoming_until > '-infinity' AND upcoming_until <= parameters.now";
 

@@ -57,6 +57,7 @@ export function createSearchCondition(bind, readings) {
  */
 export async function cleanPendingLists(connection) {
   await connection.query(`
-    SELECT gin_clean_pending_list('bookings_search_index'),
+    SELECT gin_clean_pending_list('bookings_upcoming_search_index'),
+      gin_clean_pending_list('bookings_past_search_index'),
       gin_clean_pending_list('client_records_search_index')`);
 }

@@ -54,13 +54,13 @@ export async function listBookings({ config, database, clock }, user, query) {
     throw createFieldError('cursor', 'invalid', `cursor does not belong to status ${status}`);
   }
 
-  const sectionRows = await Promise.all(
-    sections.slice(sections.indexOf(firstSection)).map((section) => {
-      const after = section === firstSection ? cursorValues : [];
-      return listBookingSection(database, section, { ...filter, after, limit: limit + 1 });
-    }),
-  );
-  const { items: bookingIds, next_cursor } = createPage(sectionRows.flat(), limit, {
+  const rows = [];
+  for (const section of sections.slice(sections.indexOf(firstSection))) {
+    if (rows.length > limit) break;
+    const page = { after: section === firstSection ? cursorValues : [], limit: limit + 1 };
+    rows.push(...(await listBookingSection(database, section, { ...filter, ...page })));
+  }
+  const { items: bookingIds, next_cursor } = createPage(rows, limit, {
     getCursorValues: (row) => [row.section, row.sort_value, row.id],
     serializeRow: (row) => row.id,
   });

@@ -144,6 +144,17 @@ describe('a search with more than 500 title matches', () => {
     expect(body.items).toMatchObject([{ package_count: 5, is_truncated: true }]);
   });
 
+  it('stops counting a crowded cell at 3 matches with a slot on the date', async () => {
+    const packages = await server.queryRows('SELECT * FROM packages LIMIT 4');
+    const [slot] = await Promise.all(packages.map((row) => createSlot(server, row)));
+
+    const { body } = await server.api
+      .get('/package-clusters', { ...AREA, date: slot.local_date })
+      .expect(200);
+
+    expect(body.items).toMatchObject([{ package_count: 3, is_truncated: true }]);
+  });
+
   it('clusters the lowest rated match beside a crowded cell', async () => {
     const lowRating = { app_rating_avg: 1, app_rating_count: 200 };
     await createPackages(server, [{ title: 'Kayak lesson', ...WHITEFISH }], lowRating);

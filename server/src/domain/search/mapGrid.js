@@ -6,6 +6,7 @@ const MIN_SPAN_DEGREES = 0.0001;
 
 const INDEX_ONLY_LIMITS = { maxAreaCount: 1000, maxCellCount: 20 };
 const ROW_READING_LIMITS = { maxAreaCount: 500, maxCellCount: 5 };
+const DATE_LIMITS = { maxAreaCount: 500, maxCellCount: 3 };
 
 /**
  * @typedef {{ north: number, south: number, east: number, west: number }} Box
@@ -19,9 +20,10 @@ const ROW_READING_LIMITS = { maxAreaCount: 500, maxCellCount: 5 };
 /**
  * An area with up to `maxAreaCount` packages is counted in full. In a more crowded one, each cell
  * stops at `maxCellCount` matches, so that the cost does not grow with the catalogue. Words, facts
- * and slots cost a further read for each package.
+ * and slots cost a further read for each package, and most packages have no slot on a given date.
  */
 export function getCountLimits(search) {
+  if (search.date) return DATE_LIMITS;
   const hasWords = search.tiers.some((tier) => tier.tsquery);
   const readsRows = hasWords || search.facts.length > 0 || needsSlot(search);
   return readsRows ? ROW_READING_LIMITS : INDEX_ONLY_LIMITS;

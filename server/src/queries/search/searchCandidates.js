@@ -59,11 +59,14 @@ export function countAreaPackages(connection, area, maxCount) {
   return countRows(connection, maxCount, buildQuery);
 }
 
-async function estimateOpenSlotCount(connection, search) {
+/** Whether so few slots are open on the search's date that their packages are the candidates. */
+export async function hasFewOpenSlots(connection, search) {
+  if (!search.date) return false;
   const { fraction, maxId } = PACKAGE_SAMPLE;
   const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)}
     AND package_id < '${maxId}' ORDER BY package_id`;
-  return (await countRows(connection, MAX_OPEN_SLOT_COUNT * fraction, buildQuery)) / fraction;
+  const maxSampleCount = MAX_OPEN_SLOT_COUNT * fraction;
+  return (await countRows(connection, maxSampleCount, buildQuery)) <= maxSampleCount;
 }
 
 /**
@@ -71,7 +74,7 @@ async function estimateOpenSlotCount(connection, search) {
  * A tier without one is scanned in result order, until it has `rowCount` rows.
  */
 export async function chooseCandidateFilters(connection, search, rowCount) {
-  const { tiers, totalCount, area, date } = search;
+  const { tiers, totalCount, area } = search;
   const hasFewMatches = (tier) =>
     tier.fraction * totalCount <= getMaxMatchCount(tier, rowCount, totalCount);
   // A title has its own index in result order.
@@ -82,14 +85,13 @@ export async function chooseCandidateFilters(connection, search, rowCount) {
     area && hasBroadTier
       ? await countAreaPackages(connection, area, Math.max(...areaLimits))
       : Infinity;
-  const openSlotCount =
-    date && hasBroadTier ? await estimateOpenSlotCount(connection, search) : Infinity;
+  const isDateSelective = hasBroadTier && (await hasFewOpenSlots(connection, search));
 
   function chooseFilter(tier) {
     if (tier.title) return undefined;
     if (hasFewMatches(tier)) return 'keywords';
     if (areaPackageCount <= getMaxAreaPackageCount(tier, rowCount)) return 'area';
-    return openSlotCount <= MAX_OPEN_SLOT_COUNT ? 'date' : undefined;
+    return isDateSelective ? 'date' : undefined;
   }
   return tiers.map((tier) => ({ ...tier, candidateFilter: chooseFilter(tier) }));
 }

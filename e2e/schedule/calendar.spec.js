@@ -151,11 +151,27 @@ test('searching by name opens the booking', async ({ api, app, page }) => {
 });
 
 test.describe('after a cold start without a network', () => {
-  async function openOfflineDay({ api, app, page }) {
-    const offer = await createBookedOffer(api);
-    await app.open({ as: offer.guide });
-    await openCalendarDate(page, offer.slot.local_date);
+  test.use({ timezoneId: 'Pacific/Kiritimati' });
+
+  /** Runs `openCalendar`, and waits for the slot's guest list, which the calendar then saves. */
+  async function saveGuestList(page, slot, openCalendar) {
+    const guestList = page.waitForResponse(new RegExp(`/slots/${slot.id}$`));
+    await openCalendar();
+    await guestList;
     await expect(page.getByText('Jo Rivera')).toBeVisible();
+  }
+
+  async function openOfflineDay({ api, app, page }, changeOffer) {
+    const offer = await createBookedOffer(api);
+    await saveGuestList(page, offer.slot, async () => {
+      await app.open({ as: offer.guide });
+      await openCalendarDate(page, offer.slot.local_date);
+    });
+    if (changeOffer) {
+      await app.openTab('Packages');
+      await changeOffer(offer);
+      await saveGuestList(page, offer.slot, () => app.openTab('Calendar'));
+    }
     await app.restartOffline();
     await openCalendarDate(page, offer.slot.local_date);
     return offer;
@@ -168,6 +184,15 @@ test.describe('after a cold start without a network', () => {
 
     await expect(page.getByRole('status')).toContainText('Showing what was saved');
     await expect(page.getByRole('checkbox', { name: 'Check in Jo Rivera' })).toBeDisabled();
+  });
+
+  test('the guest list has a booking made after it was first saved', async ({ api, app, page }) => {
+    const client = await api.createUser({ name: 'Ana Reyes' });
+    await openOfflineDay({ api, app, page }, ({ slot }) => createBooking(client, { slot }));
+
+    await pressButton(page, /^Morning float/);
+
+    await expect(page.getByRole('checkbox', { name: 'Check in Ana Reyes' })).toBeVisible();
   });
 
   test('a booking opens', async ({ api, app, page }) => {

@@ -3063,11 +3063,6 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
         next_cursor: { $ref: '#/components/schemas/NextCursor' }
-    Booking:
-      allOf:
-        - $ref: '#/components/schemas/BookingOwnFields'
-        - $ref: '#/components/schemas/SlotTime'
-        - $ref: '#/components/schemas/BookingPackage'
     BookingPackage:
       type: object
       description: What the bookings of one package have in common.
@@ -3095,8 +3090,10 @@ components:
             slug: { type: string, nullable: true, description: Null once the guide is hidden. }
             photo_url: { type: string, nullable: true }
             phone: { type: string, nullable: true, description: A client gets it once confirmed. }
-    BookingOwnFields:
+    Booking:
       allOf:
+        - $ref: '#/components/schemas/SlotTime'
+        - $ref: '#/components/schemas/BookingPackage'
         - $ref: '#/components/schemas/BookingBalances'
         - $ref: '#/components/schemas/BookingAnswers'
         - type: object

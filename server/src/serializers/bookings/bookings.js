@@ -45,7 +45,7 @@ export function serializeBookingPackage(config, booking, role) {
   };
 }
 
-/** The `BookingOwnFields` schema: a `Booking` without its slot's times and its package. */
+/** The `Booking` schema without its slot's times and its package. */
 export function serializeOwnFields(config, booking, role, now) {
   return {
     id: booking.id,

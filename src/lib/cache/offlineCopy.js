@@ -25,9 +25,10 @@ function countDaysFromToday({ meta }) {
  */
 function serializeClient(persistedClient) {
   const { clientState } = persistedClient;
+  const dayCounts = new Map(clientState.queries.map((query) => [query, countDaysFromToday(query)]));
   const sortedQueries = [...clientState.queries].sort(
     (first, second) =>
-      countDaysFromToday(first) - countDaysFromToday(second) ||
+      dayCounts.get(first) - dayCounts.get(second) ||
       second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const queries = [];

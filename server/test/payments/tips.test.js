@@ -125,6 +125,14 @@ describe('a refund of $80 of a tip that fails', () => {
     ]);
   });
 
+  test('is paid by a retry', async () => {
+    const retry = { amount_cents: 8000, purpose: 'tip', is_retry: true };
+
+    const { body } = await postAction(await createFailedTipRefund(), 'refund', retry).expect(200);
+
+    expect(body.failed_tip_refund_cents).toBe(0);
+  });
+
   const TRANSFER = { amount_cents: 8000, purpose: 'tip', method: 'transfer' };
 
   test('can be paid another way', async () => {

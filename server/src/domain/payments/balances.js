@@ -75,6 +75,11 @@ export function splitRefundOwed(booking) {
   return splitRefund(booking, booking.refund_owed_cents);
 }
 
+/** @param {'trip' | 'tip'} purpose */
+export function getFailedRefundCents(booking, purpose) {
+  return purpose === 'tip' ? booking.tip_refund_owed_cents : splitRefundOwed(booking).cardCents;
+}
+
 /** After the free period, the guide keeps what was paid up to the deposit on the current total. */
 export function getClientCancellationRefund(booking, now) {
   if (!isPastFreePeriod(booking, now)) return getRefundableCents(booking);

@@ -5,7 +5,7 @@ import {
   getRecordedCents,
   getRefundableCents,
   getRefundOwedCents,
-  splitRefundOwed,
+  getFailedRefundCents,
 } from './balances.js';
 
 /** A tip's card charges, less what was refunded to them or paid back another way. */
@@ -22,7 +22,7 @@ function getRefundLimits(booking, charges, { purpose, method }) {
   const recordedCents = getRecordedCents(booking, purpose);
   if (method) {
     // A card refund that failed can be paid another way.
-    const failedCents = isTip ? booking.tip_refund_owed_cents : splitRefundOwed(booking).cardCents;
+    const failedCents = getFailedRefundCents(booking, purpose);
     return { cardCents: 0, cashCents: recordedCents + failedCents };
   }
   const cardCents = isTip

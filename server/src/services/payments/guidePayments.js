@@ -3,7 +3,7 @@
 import { assertGuide } from '../../domain/accounts/users.js';
 import { assertActionAllowed } from '../../domain/bookings/bookingActions.js';
 import { ApiError } from '../../domain/errors.js';
-import { splitRefundOwed } from '../../domain/payments/balances.js';
+import { getFailedRefundCents } from '../../domain/payments/balances.js';
 import { choosePaidOn } from '../../domain/payments/paymentDates.js';
 import { divideRefund } from '../../domain/payments/refunds.js';
 import { getLocalDateTime } from '../../domain/time.js';
@@ -86,8 +86,7 @@ export async function previewRefund({ database }, user, bookingId, query) {
 
 /** Once a failed refund is settled, repeating its request would be a second refund. */
 function assertRefundStillFailed(booking, { amount_cents: amountCents, purpose }) {
-  const failedCents =
-    purpose === 'tip' ? booking.tip_refund_owed_cents : splitRefundOwed(booking).cardCents;
+  const failedCents = getFailedRefundCents(booking, purpose);
   if (amountCents === failedCents) return;
   const message = `amount_cents ${amountCents} is not the failed amount ${failedCents}`;
   throw new ApiError('failed_refund_changed', message);

@@ -135,19 +135,20 @@ test('reorders photos by dragging', async ({ page, api, app }) => {
   await getButton(page, /Morning float/).click();
   await openSection(page, /2 photos/);
   const [firstPhoto, secondPhoto] = (await readFirstPackage(guide)).photos;
+  // The grid ignores a press until it has measured its tiles, and then positions them absolutely.
+  await getButton(page, 'Photo 2')
+    .locator(
+      'xpath=ancestor::*[contains(@style, "position: absolute")][not(.//*[@aria-label="Photo 1"])]',
+    )
+    .waitFor();
   const targetBox = await getButton(page, 'Photo 1').boundingBox();
 
-  // The grid ignores a press that starts before it has measured its tiles.
-  await expect(async () => {
-    await page.mouse.move(0, 0);
-    await page.mouse.up();
-    await getButton(page, 'Photo 2').hover();
-    await page.mouse.down();
-    // The held tile grows when the drag starts.
-    await expect
-      .poll(async () => (await getButton(page, 'Photo 2').boundingBox()).width, { timeout: 3000 })
-      .toBeGreaterThan(targetBox.width + 4);
-  }).toPass();
+  await getButton(page, 'Photo 2').hover();
+  await page.mouse.down();
+  // The held tile grows when the drag starts.
+  await expect
+    .poll(async () => (await getButton(page, 'Photo 2').boundingBox()).width)
+    .toBeGreaterThan(targetBox.width + 4);
   await page.mouse.move(targetBox.x + 20, targetBox.y + 40, { steps: 10 });
   await page.mouse.up();
   await closeSection(page);

@@ -118,12 +118,8 @@ test.describe('with location', () => {
     await expect(page.getByText('Pick a time')).toBeVisible();
     await captureScreen(page, 'search-detail');
 
-    // On a busy machine the mouse moves too slowly for a swipe, and the carousel snaps back.
-    await expect(async () => {
-      if (await page.getByText('1 / 3').isVisible())
-        await swipeLeft(page, page.getByRole('slider'));
-      await expect(page.getByText('2 / 3')).toBeVisible({ timeout: 3000 });
-    }).toPass();
+    await swipeLeft(page, page.getByRole('slider'));
+    await expect(page.getByText('2 / 3')).toBeVisible();
     await page.getByRole('slider').click();
     await expect(getButton(page, 'Close')).toBeVisible();
     await captureScreen(page, 'search-photo-viewer');

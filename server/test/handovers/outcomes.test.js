@@ -16,7 +16,7 @@ import {
   postHandoverCheckout,
   readHandover,
 } from '../support/handoverFactories.js';
-import { listNotifications } from '../support/notifications.js';
+import { listNotifications, listNotificationsOfType } from '../support/notifications.js';
 import { createOutsideFixture } from '../support/outsideBookingFactories.js';
 import { useTestServer } from '../support/server.js';
 
@@ -204,6 +204,20 @@ test('the end of the hold tells all three people', async () => {
   expect(await listNotificationTitles(guide)).toContain('Jo Park was not handed over');
   expect(await listNotificationTitles(receiver)).toContain('The offer from Nora Lind has ended');
   expect(await listNotificationTitles(client)).toContain('The offer from Sam Hale has ended');
+});
+
+test("the end of a handover is unread for the sender only, after the client's cancellation", async () => {
+  const { guide, client, booking } = await createAcceptedHandover(server);
+  await client.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+
+  await server.runRecurringJobs();
+
+  expect(await listNotificationsOfType(client, 'handover_ended')).toMatchObject([
+    { is_read: true },
+  ]);
+  expect(await listNotificationsOfType(guide, 'handover_ended')).toMatchObject([
+    { is_read: false },
+  ]);
 });
 
 test('cancelling the original booking ends the handover', async () => {

@@ -9,6 +9,7 @@ const SELECT_HANDOVERS = `
     EXISTS (SELECT FROM checkouts WHERE handover_id = handovers.id AND state = 'capturing')
       AS is_capturing,
     bookings.lifecycle_status AS booking_status, bookings.starts_at AS booking_starts_at,
+    bookings.end_reason AS booking_end_reason,
     bookings.party_size AS booking_party_size, bookings.amount_cents AS booking_amount_cents,
     bookings.client_id, bookings.client_name, bookings.client_email, bookings.is_email_withheld,
     clients.id AS client_user_id,

@@ -4,6 +4,9 @@ import { updateHandover } from '../../../queries/handovers/handovers.js';
 import { queueNotification } from '../../notifications/notifications.js';
 import { syncSlotSeats } from '../../schedule/steps/slotSeats.js';
 
+// To whoever cancelled the booking, the end of its handover is their own action.
+const ACTOR_ROLES_BY_END_REASON = { cancelled_by_client: 'client', cancelled_by_guide: 'guide' };
+
 export function getNotificationData(handover) {
   return {
     handover_id: handover.id,
@@ -34,6 +37,7 @@ export async function endHandover(context, transaction, handover, { reason, acto
   const event = {
     type: 'handover_ended',
     bookingId: handover.booking_id,
+    actorRole: ACTOR_ROLES_BY_END_REASON[handover.booking_end_reason],
     data: { ...getNotificationData(handover), ...data },
   };
   if (actorRole !== 'sender') {

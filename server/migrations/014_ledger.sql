@@ -155,10 +155,8 @@ ALTER TABLE refunds
   ADD COLUMN reason text NOT NULL DEFAULT 'goodwill'
     CHECK (reason IN ('goodwill', 'cancellation', 'change')),
   ADD COLUMN succeeded_at timestamptz,
-  -- Of a failed refund that succeeded after all: the part that the guide had settled another way,
-  -- and the part of that which exceeded the booking's balance, and which its totals leave out.
+  -- Of a failed refund that succeeded after all: the part that the guide had settled another way.
   ADD COLUMN duplicate_cents int NOT NULL DEFAULT 0,
-  ADD COLUMN uncovered_cents int NOT NULL DEFAULT 0,
   DROP CONSTRAINT refunds_status_check,
   -- A reversed refund succeeded, and failed later.
   ADD CHECK (status IN ('pending', 'succeeded', 'failed', 'reversed'));
@@ -190,16 +188,18 @@ ALTER TABLE bookings
   ADD COLUMN written_off_cents int NOT NULL DEFAULT 0,
   -- Promised to the client and not on its way: a failed card refund, or cash to hand back.
   ADD COLUMN refund_owed_cents int NOT NULL DEFAULT 0 CHECK (refund_owed_cents >= 0),
-  ADD COLUMN tip_cents bigint NOT NULL DEFAULT 0 CHECK (tip_cents >= 0),
+  ADD COLUMN tip_cents bigint NOT NULL DEFAULT 0,
   -- The part of tip_cents whose card refund failed.
   ADD COLUMN tip_refund_owed_cents bigint NOT NULL DEFAULT 0 CHECK (tip_refund_owed_cents >= 0),
   -- The starts_at for which the balance reminder was sent.
   ADD COLUMN balance_reminded_starts_at timestamptz,
   DROP COLUMN due_cents,
+  DROP COLUMN status,
   ADD CHECK (written_off_cents BETWEEN 0 AND waived_cents),
   DROP CONSTRAINT bookings_refund_check,
+  -- A refund that was paid twice can take refunded_cents above paid_cents, and tip_cents below 0.
   ADD CONSTRAINT bookings_refund_check
-    CHECK (refunded_cents + refund_pending_cents + refund_owed_cents <= paid_cents);
+    CHECK (refund_pending_cents + refund_owed_cents <= greatest(paid_cents - refunded_cents, 0));
 
 UPDATE bookings
 SET refund_owed_cents = least(refund.amount_cents, paid_cents - refunded_cents - refund_pending_cents)
@@ -222,6 +222,12 @@ ALTER TABLE bookings ADD COLUMN due_cents int GENERATED ALWAYS AS (
     THEN greatest(amount_cents - waived_cents
       - (paid_cents - refunded_cents - refund_pending_cents - refund_owed_cents), 0)
     ELSE 0
+  END
+) STORED, ADD COLUMN status text GENERATED ALWAYS AS (
+  CASE
+    WHEN refunded_cents = 0 THEN lifecycle_status
+    WHEN refunded_cents >= paid_cents THEN 'refunded'
+    ELSE 'partially_refunded'
   END
 ) STORED;
 CREATE INDEX bookings_due_index ON bookings (guide_id, starts_at) WHERE due_cents > 0;

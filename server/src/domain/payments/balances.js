@@ -16,14 +16,20 @@ export function getDepositDueCents(booking) {
   return Math.min(Math.max(depositCents - booking.paid_cents, 0), booking.due_cents);
 }
 
+/** @param {'trip' | 'tip'} purpose The balance is negative when a duplicate refund exceeded it. */
+export function getBalanceCents(booking, purpose) {
+  return purpose === 'tip' ? booking.tip_cents : booking.paid_cents - booking.refunded_cents;
+}
+
 /** Pending refunds count against the balance, since they may still succeed. */
 export function getRefundableCents(booking) {
-  return booking.paid_cents - booking.refunded_cents - booking.refund_pending_cents;
+  return Math.max(getBalanceCents(booking, 'trip') - booking.refund_pending_cents, 0);
 }
 
 /** What the guide holds for the trip and has not promised back. */
 export function getNetPaidCents(booking) {
-  return getRefundableCents(booking) - booking.refund_owed_cents;
+  const promisedCents = booking.refund_pending_cents + booking.refund_owed_cents;
+  return getBalanceCents(booking, 'trip') - promisedCents;
 }
 
 /** The total, less what a goodwill refund or a write-off gave up. */
@@ -34,11 +40,6 @@ export function getExpectedCents(booking) {
 /** The amount due, less the card payments that are being captured. */
 export function getPayableCents(booking) {
   return Math.max(booking.due_cents - booking.payment_pending_cents, 0);
-}
-
-/** @param {'trip' | 'tip'} purpose */
-export function getBalanceCents(booking, purpose) {
-  return purpose === 'tip' ? booking.tip_cents : booking.paid_cents - booking.refunded_cents;
 }
 
 /**
@@ -84,7 +85,7 @@ export function getFailedRefundCents(booking, purpose) {
 export function getClientCancellationRefund(booking, now) {
   if (!isPastFreePeriod(booking, now)) return getRefundableCents(booking);
   const depositCents = calculateDeposit(booking.amount_cents, booking.deposit_percent);
-  return getRefundableCents(booking) - Math.min(getNetPaidCents(booking), depositCents);
+  return booking.refund_owed_cents + Math.max(getNetPaidCents(booking) - depositCents, 0);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { ApiError } from '../errors.js';
 import {
-  getBalanceCents,
+  getNetPaidCents,
   getRecordedBalance,
   getRecordedCents,
   getRefundableCents,
@@ -13,7 +13,7 @@ function getTipCardCents(booking, charges) {
   const balanceCents = charges
     .filter((charge) => charge.method === 'card')
     .reduce((sum, charge) => sum + charge.balance_cents, 0);
-  return balanceCents + Math.min(getRecordedBalance(booking, 'tip'), 0);
+  return Math.max(balanceCents + Math.min(getRecordedBalance(booking, 'tip'), 0), 0);
 }
 
 /** The most that can go back to cards, and the most that the guide can hand back. */
@@ -49,13 +49,21 @@ export function divideRefund(booking, charges, refund) {
 
 /**
  * Divides a failed refund that has succeeded after all. `owedCents` was still owed, and the guide
- * had settled `duplicateCents` another way, of which `uncoveredCents` exceeds the booking's balance.
+ * had settled `duplicateCents` another way.
  */
 export function divideLateRefund(booking, { amount_cents: amountCents, purpose }) {
   const owedCents = Math.min(amountCents, getRefundOwedCents(booking, purpose));
-  return {
-    owedCents,
-    duplicateCents: amountCents - owedCents,
-    uncoveredCents: Math.max(amountCents - getBalanceCents(booking, purpose), 0),
-  };
+  return { owedCents, duplicateCents: amountCents - owedCents };
+}
+
+/**
+ * The part of a refund that is owed again once the bank has returned it. What the client got twice
+ * is not. `booking` already has the correction.
+ */
+export function getReversalOwedCents(booking, refund) {
+  const heldCents =
+    refund.purpose === 'tip'
+      ? booking.tip_cents - booking.tip_refund_owed_cents
+      : getNetPaidCents(booking);
+  return Math.min(refund.amount_cents - refund.duplicate_cents, Math.max(heldCents, 0));
 }

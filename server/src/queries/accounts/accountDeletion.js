@@ -3,7 +3,7 @@ import { ERASE_CHECKOUTS, eraseClientData, eraseCorrespondence } from '../client
 
 // A guide can add such a booking without the client's consent, so it never blocks their deletion.
 const IS_UNPAID_OUTSIDE_BOOKING = `
-  (source = 'outside' AND paid_cents = refunded_cents
+  (source = 'outside' AND paid_cents <= refunded_cents
    AND NOT EXISTS (SELECT FROM checkouts WHERE booking_id = bookings.id AND state = 'capturing'))`;
 
 /**

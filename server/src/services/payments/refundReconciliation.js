@@ -2,7 +2,7 @@ import { isDefiniteFailure } from '../../adapters/paymentGateway.js';
 import { withGuideLock } from '../../database/locks.js';
 import { getRefundOwedCents } from '../../domain/payments/balances.js';
 import { getPaymentReference } from '../../domain/payments/checkouts.js';
-import { divideLateRefund } from '../../domain/payments/refunds.js';
+import { divideLateRefund, getReversalOwedCents } from '../../domain/payments/refunds.js';
 import { findBooking } from '../../queries/bookings/bookings.js';
 import { adjustBookingTotals, findPaymentByExternalId } from '../../queries/payments/payments.js';
 import { findRefund, listPendingRefunds, updateRefund } from '../../queries/payments/refunds.js';
@@ -33,8 +33,7 @@ async function findOrSendRefund(context, refund) {
 
 /** Tips have their own totals, and none for what is pending. */
 function adjustRefundTotals(transaction, refund, changes) {
-  const { refundOwedCents, refundedCents = 0 } = changes;
-  const tipChanges = { tipRefundOwedCents: refundOwedCents, tipCents: -refundedCents };
+  const tipChanges = { tipRefundOwedCents: changes.refundOwedCents };
   const totalChanges = refund.purpose === 'tip' ? tipChanges : changes;
   return adjustBookingTotals(transaction, refund.booking_id, totalChanges);
 }
@@ -69,20 +68,15 @@ async function recordSuccess(context, transaction, refund, externalId) {
 /** Records a failed refund that has succeeded after all, and that the guide may have paid again. */
 async function recordLateSuccess(context, transaction, refund, externalId) {
   const booking = await findBooking(transaction, refund.booking_id);
-  const { owedCents, duplicateCents, uncoveredCents } = divideLateRefund(booking, refund);
+  const { owedCents, duplicateCents } = divideLateRefund(booking, refund);
   // A pending refund may be its replacement, and may still fail. The next recheck records it.
   if (duplicateCents > 0 && (await listPendingRefunds(transaction, booking.id)).length > 0) return;
 
-  // The ledger row adds the whole amount to the refunded total.
-  const changes = { refundOwedCents: -owedCents, refundedCents: -uncoveredCents };
-  await adjustRefundTotals(transaction, refund, changes);
+  await adjustRefundTotals(transaction, refund, { refundOwedCents: -owedCents });
   await appendCardRefund(context, transaction, refund, externalId);
   if (duplicateCents === 0) return;
 
-  await updateRefund(transaction, refund.id, {
-    duplicate_cents: duplicateCents,
-    uncovered_cents: uncoveredCents,
-  });
+  await updateRefund(transaction, refund.id, { duplicate_cents: duplicateCents });
   await notifyOfDuplicate(context, transaction, refund, 'refund_duplicated', duplicateCents);
 }
 
@@ -139,10 +133,9 @@ async function recordReversal(context, transaction, refund, externalId) {
   const payment = await findPaymentByExternalId(transaction, externalId);
   await updateRefund(transaction, refund.id, { status: 'reversed' });
   await appendCorrection(context, transaction, booking, payment, refund.amount_cents);
-  const { duplicate_cents: duplicateCents, uncovered_cents: uncoveredCents } = refund;
-  const owedCents = refund.amount_cents - duplicateCents;
-  const changes = { refundOwedCents: owedCents, refundedCents: uncoveredCents };
-  await adjustRefundTotals(transaction, refund, changes);
+  const owedCents = getReversalOwedCents(await findBooking(transaction, booking.id), refund);
+  const duplicateCents = refund.amount_cents - owedCents;
+  await adjustRefundTotals(transaction, refund, { refundOwedCents: owedCents });
   if (owedCents > 0) await notifyOfFailure(context, transaction, refund);
   if (duplicateCents > 0) {
     await notifyOfDuplicate(

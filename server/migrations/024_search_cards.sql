@@ -68,6 +68,11 @@ RETURN convert_from(
     PLACING ',' FROM octet_length(first_object::text) FOR 2),
   'UTF8');
 
+-- A date that is not after the guide's today, so a count of days from it holds as time passes.
+CREATE FUNCTION get_horizon_start(guide guide_profiles) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN coalesce(guide.slots_extended_on, (guide.created_at AT TIME ZONE guide.time_zone)::date);
+
 -- The two source views define what is searchable. Triggers copy them into tables of the same
 -- columns, so that a search reads one indexed row for each result. Availability is not copied.
 CREATE VIEW package_search_source AS
@@ -79,6 +84,11 @@ SELECT
   packages.min_age,
   -- The languages and the difficulty, in a type that a GiST index can test.
   array_to_tsvector(array_remove(packages.languages || packages.difficulty, NULL)) AS fact_vector,
+  -- No slot is more days ahead than this. One that was added, moved or booked can be beyond the window.
+  greatest(packages.booking_window_days, (
+    SELECT max(local_date) - horizon_start FROM slots
+    WHERE package_id = packages.id AND starts_at > horizon_start AND status <> 'retired'
+  )) AS horizon_days,
   packages.lat,
   packages.lng,
   to_location(packages.lat, packages.lng) AS location,
@@ -107,6 +117,7 @@ JOIN users ON users.id = packages.guide_id
 CROSS JOIN LATERAL (SELECT * FROM package_cards WHERE id = packages.id LIMIT 1) cards
 CROSS JOIN concat_ws(' ', packages.title, packages.category, array_to_string(packages.keywords, ' '))
   headline
+CROSS JOIN get_horizon_start(guide_profiles) horizon_start
 WHERE packages.active AND packages.hidden_at IS NULL AND guide_profiles.hidden_at IS NULL;
 
 CREATE VIEW guide_search_source AS
@@ -133,6 +144,22 @@ CREATE CONSTRAINT TRIGGER refresh_search
     hidden_at
   ON guide_profiles
   INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION handle_guide_search_change('user_id');
+
+CREATE FUNCTION handle_distant_slot() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM lock_guide_search(NEW.guide_id);
+  PERFORM refresh_package_search(ARRAY[id])
+  FROM package_search JOIN guide_profiles ON user_id = guide_id
+  WHERE id = NEW.package_id AND horizon_days < NEW.local_date - get_horizon_start(guide_profiles);
+  RETURN NULL;
+END
+$$;
+
+-- Only a slot that is added or moved by hand can be beyond its package's horizon_days.
+CREATE CONSTRAINT TRIGGER refresh_search AFTER INSERT OR UPDATE OF starts_at ON slots
+  INITIALLY DEFERRED FOR EACH ROW
+  WHEN (NEW.is_edited OR (NEW.is_on_sale AND NEW.rule_local_start IS NULL))
+  EXECUTE FUNCTION handle_distant_slot();
 
 CREATE TABLE package_search (LIKE package_search_source, PRIMARY KEY (id));
 CREATE TABLE guide_search (LIKE guide_search_source, PRIMARY KEY (id));
@@ -183,6 +210,23 @@ CREATE INDEX package_search_area_words_index ON package_search USING gist (
   point(lng, lat), category, capacity, fact_vector tsvector_ops (siglen = 32),
   search_vector tsvector_ops (siglen = 256)
 );
+
+-- A date beyond the default booking window, which few packages reach. The indexes are those above
+-- for nearest first, best rated first, relevance and a map area.
+CREATE INDEX ON package_search USING gist (
+  location, horizon_days, category, capacity, fact_vector tsvector_ops (siglen = 32),
+  search_vector tsvector_ops (siglen = 256)
+) WHERE horizon_days > 90;
+CREATE INDEX ON package_search (quality_rank, id, lat, lng, horizon_days, category, capacity)
+  WHERE horizon_days > 90;
+CREATE INDEX ON package_search USING gist (
+  quality_rank, horizon_days, category, point(lng, lat), get_id_prefix(id), capacity,
+  fact_vector tsvector_ops (siglen = 32), headline_vector, search_vector tsvector_ops (siglen = 384)
+) WHERE horizon_days > 90 AND quality_rank >= 0;
+CREATE INDEX ON package_search USING gist (
+  point(lng, lat), horizon_days, category, capacity, fact_vector tsvector_ops (siglen = 32),
+  search_vector tsvector_ops (siglen = 256)
+) WHERE horizon_days > 90;
 
 -- The candidates of rare words.
 CREATE INDEX ON package_search USING gin (headline_vector) WITH (fastupdate = off);

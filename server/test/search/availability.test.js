@@ -109,17 +109,20 @@ async function listDecidingColumns() {
 }
 
 describe('search and slot_availability', () => {
-  it.each([{}, { party_size: 3 }, { date: '2027-02-02' }, { date: '2027-02-03', party_size: 2 }])(
-    'agree on the first bookable slot of every package for %o',
-    async (filters) => {
-      await createRandomCatalog();
+  it.each([
+    {},
+    { party_size: 3 },
+    { date: '2027-02-02' },
+    { date: '2027-02-03', party_size: 2 },
+    { date: '2027-05-12' },
+  ])('agree on the first bookable slot of every package for %o', async (filters) => {
+    await createRandomCatalog();
 
-      const expectedSlots = await readFirstSlots(filters);
+    const expectedSlots = await readFirstSlots(filters);
 
-      expect(Object.keys(expectedSlots).length).toBeGreaterThan(2);
-      expect(await searchFirstSlots(filters)).toEqual(expectedSlots);
-    },
-  );
+    expect(Object.keys(expectedSlots).length).toBeGreaterThan(2);
+    expect(await searchFirstSlots(filters)).toEqual(expectedSlots);
+  });
 
   // After a failure, add the new column to VARIED_COLUMNS.
   it('are compared on every column that decides availability', async () => {

@@ -1,7 +1,11 @@
 import { createFieldError } from '../errors.js';
 import { decodeCursor, encodeCursor } from '../pagination.js';
+import { DAY_MS, getLocalDateTime } from '../time.js';
 
 export const MAX_SEARCH_DEPTH = 2000;
+/** The default booking window. The predicates of package_search's partial indexes have this value. */
+export const DEFAULT_HORIZON_DAYS = 90;
+const EASTERNMOST_TIME_ZONE = 'Pacific/Kiritimati';
 
 /** Returns the named query parameters, which come all together or not at all. */
 function readParameterGroup(query, names) {
@@ -32,6 +36,17 @@ export function readMapArea(query) {
 /** Inside a map area every result is near, so relevance decides. */
 export function chooseOrder({ position, area }) {
   return position && !area ? 'nearest' : 'relevance';
+}
+
+/**
+ * The `horizon_days` of any package that has a slot on `date`, wherever its guide is. It is undefined
+ * for a date that most packages reach.
+ */
+export function getMinHorizonDays(date, now) {
+  if (!date) return undefined;
+  const { local_date: latestToday } = getLocalDateTime(now, EASTERNMOST_TIME_ZONE);
+  const dayCount = (Date.parse(date) - Date.parse(latestToday)) / DAY_MS;
+  return dayCount > DEFAULT_HORIZON_DAYS ? dayCount : undefined;
 }
 
 export function needsSlot({ date, partySize }) {

@@ -10,6 +10,8 @@ const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
 const MAX_OPEN_SLOT_COUNT = 1000;
+// A scan for a distant date reads only the packages that reach it.
+const MAX_DISTANT_OPEN_SLOT_COUNT = 250;
 // Ids are random, so the packages whose id is below `maxId` are a sample of this fraction.
 const PACKAGE_SAMPLE = { fraction: 1 / 8, maxId: '20000000-0000-0000-0000-000000000000' };
 // The more rows a scan in result order must find, the more candidates it is worth sorting instead.
@@ -65,7 +67,8 @@ export async function hasFewOpenSlots(connection, search) {
   const { fraction, maxId } = PACKAGE_SAMPLE;
   const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)}
     AND package_id < '${maxId}' ORDER BY package_id`;
-  const maxSampleCount = MAX_OPEN_SLOT_COUNT * fraction;
+  const maxCount = search.horizonDays ? MAX_DISTANT_OPEN_SLOT_COUNT : MAX_OPEN_SLOT_COUNT;
+  const maxSampleCount = Math.round(maxCount * fraction);
   return (await countRows(connection, maxSampleCount, buildQuery)) <= maxSampleCount;
 }
 

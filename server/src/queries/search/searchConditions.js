@@ -1,6 +1,6 @@
 // Conditions on a row of package_search or guide_search, which is always aliased `entry`.
 
-import { crossesAntimeridian } from '../../domain/search/search.js';
+import { crossesAntimeridian, DEFAULT_HORIZON_DAYS } from '../../domain/search/search.js';
 
 export function buildNotBlockedCondition(bind, guideIdColumn, blockedIds) {
   return blockedIds.length > 0 ? `${guideIdColumn} <> ALL (${bind(blockedIds, 'uuid[]')})` : 'true';
@@ -40,9 +40,15 @@ function buildFactMatch(bind, facts) {
   return `entry.fact_vector @@ (SELECT ${bind(facts.join(' & '), 'tsquery')})`;
 }
 
+/** The constant selects the partial indexes, whatever the value of the parameter. */
+function buildHorizonMatch(bind, horizonDays) {
+  return `entry.horizon_days > ${DEFAULT_HORIZON_DAYS}
+    AND entry.horizon_days >= (SELECT ${bind(horizonDays, 'int')})`;
+}
+
 /** Every filter on a package's own columns. The date and the free seats are tested on its slots. */
 export function buildPackageFilters(bind, search) {
-  const { blockedIds, category, area, partySize, youngestAge, facts } = search;
+  const { blockedIds, category, area, partySize, youngestAge, facts, horizonDays } = search;
   const conditions = [
     buildNotBlockedCondition(bind, 'entry.guide_id', blockedIds),
     category && `entry.category = ${bind(category, 'text')}`,
@@ -50,6 +56,7 @@ export function buildPackageFilters(bind, search) {
     partySize && `entry.capacity >= (SELECT ${bind(partySize, 'int')})`,
     youngestAge !== undefined && `entry.min_age <= ${bind(youngestAge, 'int')}`,
     facts.length > 0 && buildFactMatch(bind, facts),
+    horizonDays && buildHorizonMatch(bind, horizonDays),
   ];
   return conditions.filter(Boolean).join(' AND ');
 }

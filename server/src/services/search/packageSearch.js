@@ -1,6 +1,7 @@
 import {
   chooseOrder,
   createNextCursor,
+  getMinHorizonDays,
   readMapArea,
   readPageRequest,
   readPosition,
@@ -31,6 +32,7 @@ export async function resolveSearch(context, user, query, { after, limit } = {})
     area,
     category: query.category,
     date: query.date,
+    horizonDays: getMinHorizonDays(query.date, context.clock.now()),
     partySize: query.party_size,
     youngestAge: query.youngest_age,
     facts: [query.difficulty, query.language].filter(Boolean),

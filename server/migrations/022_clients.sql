@@ -37,7 +37,6 @@ CREATE TABLE client_records (
   UNIQUE (user_id, guide_id),
   UNIQUE (guide_id, email)
 );
-CREATE INDEX ON client_records (guide_id, search_name, id);
 CREATE INDEX ON client_records (guide_id, phone);
 CREATE INDEX client_records_merged_index ON client_records (guide_id) WHERE merged_emails <> '{}';
 CREATE INDEX ON client_records (import_id) WHERE import_id IS NOT NULL;
@@ -178,7 +177,7 @@ $$;
 CREATE FUNCTION list_search_pairs(name text, email text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
 DECLARE
-  folded_name text := fold_search_text(name);
+  folded_name text := left(fold_search_text(name), 100);
 BEGIN
   RETURN regexp_replace(folded_name, '..?', ' \&', 'g')
     || regexp_replace(substr(folded_name, 2), '..?', ' \&', 'g')
@@ -187,9 +186,9 @@ END
 $$;
 
 -- Folded fields with a space between them. queries/clients/contactSearch.js expects the name first
--- and the email second.
+-- and the email second. Folding expands ligatures, so the name is cut to fit a B-tree's entry.
 ALTER TABLE client_records ADD COLUMN search_text text GENERATED ALWAYS AS (
-  fold_search_text(name) || ' ' || fold_search_text(email) || ' ' || coalesce(phone, '')
+  left(fold_search_text(name), 100) || ' ' || fold_search_text(email) || ' ' || coalesce(phone, '')
     || list_search_pairs(name, email)
 ) STORED;
 ALTER TABLE bookings ADD COLUMN search_text text GENERATED ALWAYS AS (
@@ -198,6 +197,7 @@ ALTER TABLE bookings ADD COLUMN search_text text GENERATED ALWAYS AS (
     || fold_search_text(package_title) || list_search_pairs(client_name, client_email)
 ) STORED;
 
+CREATE INDEX ON client_records (guide_id, search_name, id) INCLUDE (search_text);
 CREATE INDEX client_records_search_index ON client_records
   USING gin (guide_id, search_text gin_trgm_ops);
 -- A search lists the upcoming bookings first, and these are the smaller part.

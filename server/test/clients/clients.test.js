@@ -100,6 +100,17 @@ test('the search finds a client by their edited name', async () => {
   expect(await listNames(guide, 'marsh')).toEqual(['Zoë Marsh']);
 });
 
+test('the search finds a client whose name folds to several times its length', async () => {
+  // Each of these squared Katakana words folds to as many as six characters.
+  const ligatures = Array.from({ length: 88 }, (value, index) =>
+    String.fromCodePoint(0x3300 + index),
+  );
+  const name = `Jo ${ligatures.join('')}`;
+  const { guide } = await createBookings(server, { client_name: name });
+
+  expect(await listNames(guide, 'jo')).toEqual([name]);
+});
+
 test("a job leaves nothing in the search index's pending list", async () => {
   await createBookings(server, ZOE);
 

@@ -22,14 +22,19 @@ export async function listClientRecords(connection, guideId, { searchText, now, 
   const isAfterCursor = recordId
     ? `(search_name, id) > (${bind(searchName, 'text')}, ${bind(recordId, 'uuid')})`
     : 'true';
+  // A scan in name order passes most clients before it reaches those of "pr", so it reads only the
+  // index. A longer term has fewer matches, which OFFSET 0 makes it find in the search index first.
+  const fence = search?.flat().some((term) => term.length > 2) ? 'OFFSET 0' : '';
   return queryRows(
     connection,
     `SELECT * FROM (
-       SELECT * FROM client_records
-       WHERE guide_id = ${bind(guideId, 'uuid')} AND ${createSearchCondition(bind, search)}
-         AND ${isAfterCursor}
+       SELECT id FROM (
+         SELECT id, search_name FROM client_records
+         WHERE guide_id = ${bind(guideId, 'uuid')} AND ${createSearchCondition(bind, search)}
+           AND ${isAfterCursor} ${fence}
+       ) matches
        ORDER BY search_name, id LIMIT ${bind(limit, 'int')}
-     ) client_records, ${selectTrips(bind(now, 'timestamptz'))}
+     ) page JOIN client_records USING (id), ${selectTrips(bind(now, 'timestamptz'))}
      ORDER BY search_name, id`,
     values,
   );

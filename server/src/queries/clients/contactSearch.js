@@ -26,9 +26,10 @@ export async function parseContactSearch(connection, searchText) {
 /** A LIKE pattern that the index serves. A folded term has no punctuation, so needs no escaping. */
 function createIndexPattern(term) {
   const characters = [...term];
-  // A term shorter than a trigram is looked up in the words that list_search_pairs adds.
+  // A term shorter than a trigram is looked up in the words that list_search_pairs adds. A
+  // space before a pair would add the trigram of its first character, which many more rows have.
   if (characters.length === 1) return `% ${term}%`;
-  if (characters.length === 2) return `% ${term} %`;
+  if (characters.length === 2) return `%${term} %`;
   return `%${characters.slice(0, INDEXED_PREFIX_LENGTH).join('')}%`;
 }
 

@@ -17,12 +17,16 @@ async function rollBackAndRelease(connection) {
  * @property {Set<string>} lockedGuideIds The guides whose lock it holds. Empty once it has ended.
  */
 
-/** @param {(transaction: Transaction) => Promise} action */
-export async function withTransaction(database, action) {
+/**
+ * @param {(transaction: Transaction) => Promise} action
+ * @param {{ isCommitSynchronous?: boolean }} [options] As in createDatabase.
+ */
+export async function withTransaction(database, action, { isCommitSynchronous = true } = {}) {
+  const begin = isCommitSynchronous ? 'BEGIN' : 'BEGIN; SET LOCAL synchronous_commit = off';
   const connection = await database.connect();
   const transaction = { query: connection.query.bind(connection), lockedGuideIds: new Set() };
   try {
-    const [, result] = await waitForPipeline([connection.query('BEGIN'), action(transaction)]);
+    const [, result] = await waitForPipeline([connection.query(begin), action(transaction)]);
     await connection.query('COMMIT');
     connection.release();
     return result;

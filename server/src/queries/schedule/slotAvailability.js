@@ -55,9 +55,9 @@ export function listUpcomingPackageSlots(connection, packageId, { from, now }) {
 }
 
 /**
- * Recomputes is_overlapped and is_time_blocked for the guide's slots in and near a period. Call it
- * under the guide's lock after inserting or moving slots (for the old and the new period), and
- * after changing a time block.
+ * Recomputes is_overlapped and is_time_blocked for the guide's slots within a buffer of a period.
+ * Call it under the guide's lock after inserting or moving slots (for the old and the new period),
+ * after changing a time block, and for all time after changing a buffer.
  * @param {{ starts_at: Date, ends_at: Date }} period
  */
 export async function refreshSlotConflicts(connection, guideId, period) {
@@ -65,7 +65,9 @@ export async function refreshSlotConflicts(connection, guideId, period) {
   await connection.query({
     name: 'refresh_slot_conflicts',
     text: `
-      WITH conflicts AS MATERIALIZED (
+      WITH longest AS (
+        SELECT make_interval(mins => max(buffer_min)) AS buffer FROM packages WHERE guide_id = $1
+      ), conflicts AS MATERIALIZED (
         SELECT slots.id, slots.is_overlapped AS was_overlapped,
           slots.is_time_blocked AS was_time_blocked,
           EXISTS (SELECT FROM slots other WHERE ${OTHER_SLOT_OVERLAPS}) AS is_overlapped,
@@ -76,9 +78,9 @@ export async function refreshSlotConflicts(connection, guideId, period) {
           ) AS is_time_blocked
         FROM slots
         WHERE slots.guide_id = $1 AND slots.status <> 'retired'
-          AND slots.ends_at > $2::timestamptz - ${MAX_BUFFER}
-          AND slots.starts_at >= $2::timestamptz - ${MAX_BUFFER} - ${MAX_SLOT_DURATION}
-          AND slots.starts_at < $3::timestamptz + ${MAX_BUFFER}
+          AND slots.ends_at > $2::timestamptz - (TABLE longest)
+          AND slots.starts_at >= $2::timestamptz - (TABLE longest) - ${MAX_SLOT_DURATION}
+          AND slots.starts_at < $3::timestamptz + (TABLE longest)
       )
       UPDATE slots
       SET is_overlapped = conflicts.is_overlapped, is_time_blocked = conflicts.is_time_blocked

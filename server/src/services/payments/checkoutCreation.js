@@ -76,11 +76,15 @@ export async function createCheckout(context, user, input, options = {}) {
   const now = context.clock.now();
   const clientPhone = normalizePhone('client_phone', input.client_phone ?? user.phone, phoneRegion);
 
-  // An open checkout holds no seats, so it does not need the guide's lock.
-  const checkoutId = await withTransaction(context.database, (connection) =>
-    runIdempotently(connection, idempotency, now, () =>
-      openCheckout(connection, user, { ...input, client_phone: clientPhone }, now),
-    ),
+  // An open checkout holds no seats, so it does not need the guide's lock. It takes no money until
+  // openCardPayment has committed, which also writes this commit to disk.
+  const checkoutId = await withTransaction(
+    context.database,
+    (connection) =>
+      runIdempotently(connection, idempotency, now, () =>
+        openCheckout(connection, user, { ...input, client_phone: clientPhone }, now),
+      ),
+    { isCommitSynchronous: false },
   );
 
   return openCardPayment(context, checkoutId, getReturnUrl);

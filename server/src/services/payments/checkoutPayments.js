@@ -92,7 +92,7 @@ async function attachPayment(context, checkout, returnUrl) {
 async function closeSurplusCheckouts(context, clientId) {
   const limit = { keptCount: MAX_OPEN_CHECKOUT_COUNT, now: context.clock.now() };
   const checkouts = await expireOldestOpenCheckouts(context.database, clientId, limit);
-  await settleCheckouts(context, checkouts);
+  if (checkouts.length > 0) await settleCheckouts(context, checkouts);
 }
 
 /**

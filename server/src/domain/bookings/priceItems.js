@@ -33,7 +33,7 @@ export function sumItems(items) {
   return items.reduce((total, item) => total + item.quantity * item.unit_price_cents, 0);
 }
 
-function listOptionItems({ price_options: priceOptions }, selectedOptions) {
+function listOptionItems({ price_options: priceOptions = [] }, selectedOptions) {
   const quantities = new Map();
   for (const { id, quantity } of selectedOptions) {
     if (quantity > 0 && !priceOptions.some((option) => option.id === id)) {

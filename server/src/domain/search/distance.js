@@ -4,6 +4,11 @@ function convertToRadians(degrees) {
   return (degrees * Math.PI) / 180;
 }
 
+/** The great-circle distance that a chord of the unit sphere spans. */
+export function convertChordToKm(chord) {
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+}
+
 /** The great-circle distance between two `{ lat, lng }` points, by the haversine formula. */
 export function getDistanceKm(origin, destination) {
   const haversine =
@@ -11,5 +16,5 @@ export function getDistanceKm(origin, destination) {
     Math.cos(convertToRadians(origin.lat)) *
       Math.cos(convertToRadians(destination.lat)) *
       Math.sin(convertToRadians(destination.lng - origin.lng) / 2) ** 2;
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+  return convertChordToKm(2 * Math.sqrt(haversine));
 }

@@ -1,28 +1,28 @@
 // `sort` reorders the first matches of a search in memory, so that prices come from priceSelection.
 
 import { priceSelection, sumItems } from '../bookings/priceItems.js';
-import { getDistanceKm } from './distance.js';
+import { convertChordToKm } from './distance.js';
 
 export const MAX_SORTED_COUNT = 250;
 const NEARBY_RANGE_KM = 100;
 
 /**
- * @typedef {object} SortInput A package's `tier`, and those fields of its card that give its
- *   position, its base price and its rating.
+ * @typedef {object} SortInput A package's `id`, `tier` and `sort_value`, and those fields of its
+ *   card that give its base price or its rating.
  */
 
 /** What the party pays at the base price, without extras. */
 export function getPartyTotalCents(card, partySize = 1) {
-  return sumItems(priceSelection({ price_options: [], ...card }, { party_size: partySize }));
+  return sumItems(priceSelection(card, { party_size: partySize }));
 }
 
 /**
  * The area that a position searches. It is measured from the first match, so that a distant place
  * name still has results.
- * @param {SortInput[]} matches
+ * @param {SortInput[]} matches In nearest-first order, whose `sort_value` is a chord.
  */
-export function listNearbyMatches(matches, position) {
-  const distancesKm = matches.map((match) => getDistanceKm(position, match));
+export function listNearbyMatches(matches) {
+  const distancesKm = matches.map((match) => convertChordToKm(match.sort_value));
   return matches.filter((match, index) => distancesKm[index] <= distancesKm[0] + NEARBY_RANGE_KM);
 }
 

@@ -31,7 +31,7 @@ function buildPhotoUrl(bind, photoUrlTemplate) {
  * test/search/availability.test.js checks that the two agree.
  */
 export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
-  const dateCondition = date ? `slots.local_date = ${bind(date, 'date')}` : 'true';
+  const dateCondition = date ? `slots.local_date = (SELECT ${bind(date, 'date')})` : 'true';
   const currentTime = bind(now, 'timestamptz');
   return `
     SELECT next_slot
@@ -39,7 +39,7 @@ export function buildNextSlotQuery(bind, { now, date, partySize = 1 }) {
       SELECT local_date, to_char(starts_at AT TIME ZONE time_zone, 'HH24:MI') AS local_time
     ) next_slot
     WHERE package_id = entry.id AND entry.payouts_enabled
-      AND seats_open > 0 AND seats_open >= ${bind(partySize, 'int')}
+      AND seats_open > 0 AND seats_open >= (SELECT ${bind(partySize, 'int')})
       AND starts_at > ${currentTime} AND starts_at >= ${currentTime} + entry.min_lead_time
       AND ${dateCondition}
     ORDER BY starts_at LIMIT 1`;

@@ -21,9 +21,12 @@ import {
 
 const MAX_LOCAL_GUIDE_COUNT = 8;
 const ROW_COUNT_STEP = 20;
-const SORT_INPUTS = `entry.id, entry.lat, entry.lng, entry.currency, entry.pricing_unit,
-  entry.price_cents, entry.included_guest_count, entry.extra_guest_cents, entry.rating_avg,
-  entry.rating_count`;
+// Each column of 250 rows costs about 0.1 ms, so a `sort` reads only its own.
+const SORT_COLUMNS = {
+  price: `entry.currency, entry.pricing_unit, entry.price_cents, entry.included_guest_count,
+    entry.extra_guest_cents`,
+  rating: 'entry.rating_avg, entry.rating_count',
+};
 
 /** For each order of results, the builder of one tier's query. */
 const ORDERS = {
@@ -95,7 +98,11 @@ export async function findPackageSearchPage(connection, search, cardType) {
 
 function querySortInputs(connection, search, { rowCount, buildJoin = () => '' }) {
   const { values, bind } = createParameters();
-  const scan = { columns: SORT_INPUTS, join: buildJoin(bind, search), rowCount };
+  const scan = {
+    columns: `entry.id, ${SORT_COLUMNS[search.sort]}`,
+    join: buildJoin(bind, search),
+    rowCount,
+  };
   return queryRows(
     connection,
     createTieredStatement(search, buildMatchQuery(bind, search, scan), values),

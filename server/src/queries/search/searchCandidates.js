@@ -9,9 +9,11 @@ import { buildAreaMatch, buildTierMatch } from './searchConditions.js';
 const MAX_KEYWORD_MATCH_COUNT = 300;
 const MAX_AREA_PACKAGE_COUNT = 500;
 const MAX_AREA_MATCH_COUNT = 50;
+// A date's packages are always the candidates up to the first count, and never above the second.
+const FEW_OPEN_SLOT_COUNT = 250;
 const MAX_OPEN_SLOT_COUNT = 1000;
-// A scan for a distant date reads only the packages that reach it.
-const MAX_DISTANT_OPEN_SLOT_COUNT = 250;
+// Between them, a scan costs as much as sorting this many times `packageCount / slotCount` candidates.
+const DATE_BREAK_EVEN_FACTOR = 10;
 // Ids are random, so the packages whose id is below `maxId` are a sample of this fraction.
 const PACKAGE_SAMPLE = { fraction: 1 / 8, maxId: '20000000-0000-0000-0000-000000000000' };
 // The more rows a scan in result order must find, the more candidates it is worth sorting instead.
@@ -19,7 +21,7 @@ const MAX_CANDIDATES_PER_ROW = 4;
 
 function buildOpenSlotsQuery(bind, { date, partySize = 1, now }) {
   return `SELECT package_id FROM slots
-    WHERE local_date = ${bind(date, 'date')} AND starts_at > ${bind(now, 'timestamptz')}
+    WHERE local_date = (SELECT ${bind(date, 'date')}) AND starts_at > ${bind(now, 'timestamptz')}
       AND seats_open > 0 AND seats_open >= ${bind(partySize, 'int')}`;
 }
 
@@ -61,15 +63,23 @@ export function countAreaPackages(connection, area, maxCount) {
   return countRows(connection, maxCount, buildQuery);
 }
 
+async function estimatePackageCount(connection) {
+  const query = "SELECT reltuples FROM pg_class WHERE oid = 'package_search'::regclass";
+  return (await queryRow(connection, query)).reltuples;
+}
+
 /** Whether so few slots are open on the search's date that their packages are the candidates. */
 export async function hasFewOpenSlots(connection, search) {
   if (!search.date) return false;
   const { fraction, maxId } = PACKAGE_SAMPLE;
   const buildQuery = (bind) => `${buildOpenSlotsQuery(bind, search)}
     AND package_id < '${maxId}' ORDER BY package_id`;
-  const maxCount = search.horizonDays ? MAX_DISTANT_OPEN_SLOT_COUNT : MAX_OPEN_SLOT_COUNT;
-  const maxSampleCount = Math.round(maxCount * fraction);
-  return (await countRows(connection, maxSampleCount, buildQuery)) <= maxSampleCount;
+  const sampleCount = await countRows(connection, MAX_OPEN_SLOT_COUNT * fraction, buildQuery);
+  const slotCount = sampleCount / fraction;
+  if (slotCount <= FEW_OPEN_SLOT_COUNT) return true;
+  // A scan for a distant date reads only the packages that reach it.
+  if (slotCount > MAX_OPEN_SLOT_COUNT || search.horizonDays) return false;
+  return slotCount ** 2 <= DATE_BREAK_EVEN_FACTOR * (await estimatePackageCount(connection));
 }
 
 /**

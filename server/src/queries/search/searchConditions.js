@@ -54,7 +54,7 @@ export function buildPackageFilters(bind, search) {
     category && `entry.category = ${bind(category, 'text')}`,
     area && buildAreaCondition(bind, area),
     partySize && `entry.capacity >= (SELECT ${bind(partySize, 'int')})`,
-    youngestAge !== undefined && `entry.min_age <= ${bind(youngestAge, 'int')}`,
+    youngestAge !== undefined && `entry.min_age <= (SELECT ${bind(youngestAge, 'int')})`,
     facts.length > 0 && buildFactMatch(bind, facts),
     horizonDays && buildHorizonMatch(bind, horizonDays),
   ];

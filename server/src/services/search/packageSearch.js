@@ -28,6 +28,7 @@ export async function resolveSearch(context, user, query, { after, limit } = {})
     after,
     limit,
     order,
+    sort: query.sort,
     position,
     area,
     category: query.category,
@@ -67,8 +68,7 @@ async function findSortedPage(context, user, query) {
   const search = await resolveSearch(context, user, query);
 
   const matches = await listSortInputs(context.database, search, MAX_SORTED_COUNT + 1);
-  const areaMatches =
-    search.order === 'nearest' ? listNearbyMatches(matches, search.position) : matches;
+  const areaMatches = search.order === 'nearest' ? listNearbyMatches(matches) : matches;
   const rows = sortMatches(areaMatches.slice(0, MAX_SORTED_COUNT), query.sort, search.partySize);
   const remainingIds = rows.slice(depth).map((row) => row.id);
   const cards = await listPackageCardsByIds(context.database, remainingIds, search, limit + 1);

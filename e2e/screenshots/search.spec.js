@@ -8,7 +8,7 @@ const {
   test,
 } = require('../support');
 const { getButton, pressButton } = require('../support/steps');
-const { holdResponses, LONG_TITLE } = require('./steps');
+const { captureWhenVisible, holdResponses, LONG_TITLE } = require('./steps');
 
 const WHITEFISH = { latitude: 48.4, longitude: -114.31 };
 const SEARCH_URL_PATTERN = /\/packages(\?|$)/;
@@ -24,6 +24,8 @@ async function swipeLeft(page, locator) {
   await page.mouse.move(x + width * 0.9, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width * 0.1, y + height / 2, { steps: 8 });
+  // A drag that rests before its release has no velocity, and must still change the photo.
+  await page.waitForTimeout(300);
   await page.mouse.up();
 }
 
@@ -103,6 +105,24 @@ test.describe('with location', () => {
     await page.getByRole('searchbox').fill('fado');
     await expect(page.getByText('No trips here')).toBeVisible();
     await captureScreen(page, 'search-map-empty');
+  });
+
+  test('a crowded map, whose markers stop counting', async ({ app, page }) => {
+    // The seed data has too few trips for the server to stop a count.
+    await page.route('**/package-clusters?*', async (route) => {
+      const response = await route.fetch();
+      const { items } = await response.json();
+      const truncatedItems = items.map((item) => ({
+        ...item,
+        package_count: 3,
+        is_truncated: true,
+      }));
+      await route.fulfill({ response, json: { items: truncatedItems } });
+    });
+    await app.open({ mode: 'client' });
+    await expect(getFirstCard(page)).toBeVisible();
+    await pressButton(page, 'Map');
+    await captureWhenVisible(page, /^\d+\+$/, 'search-map-crowded');
   });
 
   test('Package Detail', async ({ api, app, page }) => {

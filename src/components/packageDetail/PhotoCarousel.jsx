@@ -9,6 +9,8 @@ import Badge from '../ui/Badge';
 import CoverImage from '../ui/CoverImage';
 
 const SWIPE_THRESHOLD = 10;
+// A flick carries on for this long, which is about one photo at a thumb's speed.
+const SNAP_MOMENTUM_SECONDS = 0.12;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
 /** Leaves vertical drags to the screen's scroll view. */
@@ -84,8 +86,12 @@ export default function PhotoCarousel({
               renderItem={renderPhoto}
               defaultIndex={initialIndex}
               loop={false}
+              overscrollEnabled={false}
               itemSize={size.width}
               renderWindowSize={3}
+              // The default mode goes back after any drag that pauses before its release.
+              snapMode="nearest"
+              snapMomentum={SNAP_MOMENTUM_SECONDS}
               onSnapToItem={setPhotoIndex}
               onConfigurePanGesture={configurePanGesture}
               style={size}

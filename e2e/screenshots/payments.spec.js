@@ -102,6 +102,18 @@ test('a refund of card and cash, which fails', async ({ api, app, page }) => {
   await captureSheet(page, 'I’ve handed it back', 'money-hand-back');
 });
 
+test('a retry of a refund that was settled on another phone', async ({ api, app, page }) => {
+  const { guide, client, booking } = await createDepositOffer(api);
+  await api.post('/dev/payment-faults', { method: 'createRefund', kind: 'rejected' });
+  await client.post(`/bookings/${booking.id}/cancel`, {});
+  await openBooking(app, guide, booking);
+  await page.getByText('The $45.00 refund failed').waitFor();
+  await guide.post(`/bookings/${booking.id}/refund`, { amount_cents: 4500, method: 'transfer' });
+
+  await pressButton(page, /^Retry the/);
+  await captureWhenVisible(page, /^What you owe has changed/, 'money-retry-refused');
+});
+
 test('an outside booking that is partly paid', async ({ api, app, page }) => {
   const { guide } = await createOffer(api);
   await app.open({ as: guide });

@@ -11,15 +11,20 @@ import {
 // The sub-select hides the number of ids from the planner, which then reuses one plan.
 const ANY_ID = 'ANY((SELECT $1::uuid[])::uuid[])';
 
-/** LATERAL joins the package and the guide once for each slot, instead of for each booking. */
+/**
+ * LATERAL joins the package and the guide once for each slot, instead of for each booking. Sorting
+ * before the other joins lets the first rows be parsed while PostgreSQL builds the rest.
+ */
 function selectSlotBookings(columns) {
   return `
     SELECT slot_bookings.* FROM slots
     JOIN packages ON packages.id = slots.package_id
     ${GUIDE_JOINS}
     CROSS JOIN LATERAL (
-      SELECT ${columns} FROM bookings ${CLIENT_JOINS}
-      WHERE bookings.slot_id = slots.id ORDER BY bookings.created_at, bookings.id
+      SELECT ${columns}
+      FROM (SELECT * FROM bookings WHERE slot_id = slots.id ORDER BY created_at, id) bookings
+      ${CLIENT_JOINS}
+      ORDER BY bookings.created_at, bookings.id
     ) slot_bookings
     WHERE slots.id = ${ANY_ID}`;
 }

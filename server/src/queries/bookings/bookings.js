@@ -26,11 +26,14 @@ export function findBookingDetailByCheckout(connection, checkoutId) {
 
 /** Lists the bookings in the order of `bookingIds`. */
 export function listBookingsById(connection, bookingIds) {
-  // The sub-select hides the number of ids from the planner, which then reuses one plan.
+  // The sub-select hides the number of ids from the planner, which then reuses one plan. The rows
+  // need no sort, so the first are parsed while PostgreSQL builds the rest.
   return queryRows(connection, {
     name: 'list_bookings_by_id',
-    text: `${SELECT_BOOKINGS} WHERE bookings.id = ANY((SELECT $1::uuid[])::uuid[])
-           ORDER BY array_position($1, bookings.id)`,
+    text: `
+      SELECT booking.* FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY requested (id, position),
+        LATERAL (${SELECT_BOOKINGS} WHERE bookings.id = requested.id OFFSET 0) booking
+      ORDER BY position`,
     values: [bookingIds],
   });
 }

@@ -28,6 +28,17 @@ export async function getBooking({ config, database, clock }, user, bookingId) {
   return serializeBooking(config, booking, role, clock.now());
 }
 
+/** Concatenates the results of simultaneous reads, and waits only until it has `rowCount` rows. */
+async function collectRows(reads, rowCount) {
+  // This handles the rejection of a read that is not awaited.
+  Promise.allSettled(reads);
+  const rows = [];
+  for (const read of reads) {
+    if (rows.length < rowCount) rows.push(...(await read));
+  }
+  return rows;
+}
+
 /**
  * Requests come by expiry. Otherwise upcoming bookings come soonest first, then the rest latest
  * first.
@@ -54,12 +65,11 @@ export async function listBookings({ config, database, clock }, user, query) {
     throw createFieldError('cursor', 'invalid', `cursor does not belong to status ${status}`);
   }
 
-  const rows = [];
-  for (const section of sections.slice(sections.indexOf(firstSection))) {
-    if (rows.length > limit) break;
+  const sectionReads = sections.slice(sections.indexOf(firstSection)).map((section) => {
     const page = { after: section === firstSection ? cursorValues : [], limit: limit + 1 };
-    rows.push(...(await listBookingSection(database, section, { ...filter, ...page })));
-  }
+    return listBookingSection(database, section, { ...filter, ...page });
+  });
+  const rows = await collectRows(sectionReads, limit + 1);
   const { items: bookingIds, next_cursor } = createPage(rows, limit, {
     getCursorValues: (row) => [row.section, row.sort_value, row.id],
     serializeRow: (row) => row.id,

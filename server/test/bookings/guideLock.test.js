@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { assertGuideLock, lockGuides, withGuideLock } from '../../src/database/locks.js';
+import { createDatabase } from '../../src/database/pool.js';
 import { queryRow } from '../../src/database/rows.js';
 import { waitForPipeline, withTransaction } from '../../src/database/transactions.js';
 import { applyBookingTransition } from '../../src/services/bookings/steps/bookingTransitions.js';
@@ -123,4 +124,21 @@ describe('waitForPipeline', () => {
     await slowStep;
     expect(await server.queryRows("SELECT FROM users WHERE display_name = 'Jo'")).toEqual([]);
   });
+});
+
+test('an asynchronous commit does not carry over to the next transaction', async () => {
+  const { config, logger } = server.context;
+  const database = createDatabase({ databaseUrl: config.databaseUrl, poolSize: 1, logger });
+  onTestFinished(() => database.end());
+  // vitest.config.js turns the setting off.
+  await database.query('SET synchronous_commit = on');
+  const readSetting = async (transaction) =>
+    (await transaction.query('SHOW synchronous_commit')).rows[0].synchronous_commit;
+
+  const settings = [
+    await withTransaction(database, readSetting, { isCommitSynchronous: false }),
+    await withTransaction(database, readSetting),
+  ];
+
+  expect(settings).toEqual(['off', 'on']);
 });

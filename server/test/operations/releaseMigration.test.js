@@ -299,6 +299,13 @@ describe('the guide with a group trip', () => {
     expect(card).toMatchObject({ rating_avg: 5, rating_count: 1 });
   });
 
+  test("the package's horizon_days reaches its last slot", async () => {
+    const rows = await queryGuideRows(`
+      SELECT date '2027-02-01' + horizon_days AS last_date FROM package_search WHERE guide_id = $1`);
+
+    expect(rows).toEqual([{ last_date: '2099-01-08' }]);
+  });
+
   test('a checkout that was open during the upgrade becomes a paid booking', async () => {
     const client = await findUserByEmail(context.database, 'jo@trailhand.test');
     const [{ id }] = await queryGuideRows(

@@ -5,5 +5,5 @@ import { layout, spacing } from '../../theme';
 export const styles = StyleSheet.create({
   row: { ...layout.row, justifyContent: 'space-between', gap: spacing.md },
   label: { flexShrink: 1 },
-  value: { maxWidth: '60%' },
+  value: { flexShrink: 0, maxWidth: '60%' },
 });

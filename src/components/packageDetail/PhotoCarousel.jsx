@@ -9,7 +9,7 @@ import Badge from '../ui/Badge';
 import CoverImage from '../ui/CoverImage';
 
 const SWIPE_THRESHOLD = 10;
-// A flick carries on for this long, which is about one photo at a thumb's speed.
+// The snap target is the offset at release plus the velocity multiplied by this duration.
 const SNAP_MOMENTUM_SECONDS = 0.12;
 const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
@@ -89,7 +89,7 @@ export default function PhotoCarousel({
               overscrollEnabled={false}
               itemSize={size.width}
               renderWindowSize={3}
-              // The default mode goes back after any drag that pauses before its release.
+              // The default snapMode restores the current photo when the release velocity is 0.
               snapMode="nearest"
               snapMomentum={SNAP_MOMENTUM_SECONDS}
               onSnapToItem={setPhotoIndex}

@@ -7,7 +7,7 @@ export const MAX_TOTAL_CENTS = 2_000_000_000;
  * @property {'person' | 'group'} pricing_unit
  * @property {number} price_cents
  * @property {string} price_name
- * @property {{ id: string, name: string, price_cents: number, kind: 'guest' | 'extra' }[]} price_options
+ * @property {{ id: string, name: string, price_cents: number, kind: 'guest' | 'extra' }[]} [price_options]
  * @property {number | null} included_guest_count
  * @property {number} extra_guest_cents
  *

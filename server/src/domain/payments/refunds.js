@@ -57,13 +57,13 @@ export function divideLateRefund(booking, { amount_cents: amountCents, purpose }
 }
 
 /**
- * The part of a refund that is owed again once the bank has returned it. What the client got twice
- * is not. `booking` already has the correction.
+ * The part of a refund that is owed again once the bank has returned it, which excludes any
+ * duplicate. `booking` already has the correction.
  */
 export function getReversalOwedCents(booking, refund) {
-  const heldCents =
+  const netPaidCents =
     refund.purpose === 'tip'
       ? booking.tip_cents - booking.tip_refund_owed_cents
       : getNetPaidCents(booking);
-  return Math.min(refund.amount_cents - refund.duplicate_cents, Math.max(heldCents, 0));
+  return Math.min(refund.amount_cents - refund.duplicate_cents, Math.max(netPaidCents, 0));
 }

@@ -39,8 +39,8 @@ export function chooseOrder({ position, area }) {
 }
 
 /**
- * The `horizon_days` of any package that has a slot on `date`, wherever its guide is. It is undefined
- * for a date that most packages reach.
+ * The lowest `horizon_days` that a package with a slot on `date` can have, in any time zone. It is
+ * undefined up to DEFAULT_HORIZON_DAYS.
  */
 export function getMinHorizonDays(date, now) {
   if (!date) return undefined;

@@ -22,8 +22,8 @@ export async function listClientRecords(connection, guideId, { searchText, now, 
   const isAfterCursor = recordId
     ? `(search_name, id) > (${bind(searchName, 'text')}, ${bind(recordId, 'uuid')})`
     : 'true';
-  // A scan in name order passes most clients before it reaches those of "pr", so it reads only the
-  // index. A longer term has fewer matches, which OFFSET 0 makes it find in the search index first.
+  // A term's matches can all sort late, so the scan in name order selects indexed columns only. For a
+  // term of 3 or more characters, OFFSET 0 makes the planner use client_records_search_index instead.
   const fence = search?.flat().some((term) => term.length > 2) ? 'OFFSET 0' : '';
   return queryRows(
     connection,

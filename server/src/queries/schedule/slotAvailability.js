@@ -65,8 +65,8 @@ export async function refreshSlotConflicts(connection, guideId, period) {
   await connection.query({
     name: 'refresh_slot_conflicts',
     text: `
-      WITH longest AS (
-        SELECT make_interval(mins => max(buffer_min)) AS buffer FROM packages WHERE guide_id = $1
+      WITH max_buffer AS (
+        SELECT make_interval(mins => max(buffer_min)) FROM packages WHERE guide_id = $1
       ), conflicts AS MATERIALIZED (
         SELECT slots.id, slots.is_overlapped AS was_overlapped,
           slots.is_time_blocked AS was_time_blocked,
@@ -78,9 +78,9 @@ export async function refreshSlotConflicts(connection, guideId, period) {
           ) AS is_time_blocked
         FROM slots
         WHERE slots.guide_id = $1 AND slots.status <> 'retired'
-          AND slots.ends_at > $2::timestamptz - (TABLE longest)
-          AND slots.starts_at >= $2::timestamptz - (TABLE longest) - ${MAX_SLOT_DURATION}
-          AND slots.starts_at < $3::timestamptz + (TABLE longest)
+          AND slots.ends_at > $2::timestamptz - (TABLE max_buffer)
+          AND slots.starts_at >= $2::timestamptz - (TABLE max_buffer) - ${MAX_SLOT_DURATION}
+          AND slots.starts_at < $3::timestamptz + (TABLE max_buffer)
       )
       UPDATE slots
       SET is_overlapped = conflicts.is_overlapped, is_time_blocked = conflicts.is_time_blocked

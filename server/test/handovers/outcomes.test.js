@@ -220,6 +220,20 @@ test("the end of a handover is unread for the sender only, after the client's ca
   ]);
 });
 
+test("the end of a handover is unread for the client only, after the sender's cancellation", async () => {
+  const fixture = await createAcceptedHandover(server);
+  await cancelAsGuide(fixture);
+
+  await server.runRecurringJobs();
+
+  expect(await listNotificationsOfType(fixture.guide, 'handover_ended')).toMatchObject([
+    { is_read: true },
+  ]);
+  expect(await listNotificationsOfType(fixture.client, 'handover_ended')).toMatchObject([
+    { is_read: false },
+  ]);
+});
+
 test('cancelling the original booking ends the handover', async () => {
   const fixture = await createAcceptedHandover(server);
   await cancelAsGuide(fixture);
